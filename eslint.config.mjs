@@ -1,0 +1,132 @@
+import js from '@eslint/js'
+import prettier from 'eslint-config-prettier/flat'
+import jest from 'eslint-plugin-jest'
+import react from 'eslint-plugin-react'
+import reactHooks from 'eslint-plugin-react-hooks'
+import sonarjs from 'eslint-plugin-sonarjs'
+import testingLibrary from 'eslint-plugin-testing-library'
+import unusedImports from 'eslint-plugin-unused-imports'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
+import tseslint from 'typescript-eslint'
+
+const TESTS = ['**/*.test.{ts,tsx}']
+const TEST_CODE = [...TESTS, 'src/test/**']
+
+// A folder imports only from those after it.
+const LAYERS = [
+    'phone',
+    'app',
+    'screens',
+    'components',
+    'context',
+    'store',
+    'bridge',
+    'services',
+    'domain',
+    'i18n',
+]
+const LAYERS_WITHOUT_REACT = ['store', 'bridge', 'domain']
+
+const NO_DEV = {
+    regex: '^(\\.\\./)+dev/|^node:',
+    message: 'Shipped code uses neither dev/ nor Node.',
+}
+const NO_REACT = {
+    regex: '^(react|@react-native|expo|@expo)',
+    message: 'This layer runs without React and Expo. Use a service.',
+}
+const NO_MANUAL_MEMO = {
+    name: 'react',
+    importNames: ['memo', 'useCallback', 'useMemo'],
+    message: 'React Compiler does this.',
+}
+
+function importDirection(layer, index) {
+    const above = [...LAYERS.slice(0, index), 'test'].join('|')
+    const patterns = [
+        NO_DEV,
+        {
+            regex: `^(\\.\\./)+(${above})/`,
+            message: 'Imports point down the layers: see docs/architecture.md.',
+        },
+        ...(LAYERS_WITHOUT_REACT.includes(layer) ? [NO_REACT] : []),
+    ]
+    return {
+        files: [`src/${layer}/**`],
+        ignores: TESTS,
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                { patterns, paths: [NO_MANUAL_MEMO] },
+            ],
+        },
+    }
+}
+
+export default defineConfig(
+    globalIgnores([
+        '**/.expo',
+        'android',
+        'ios',
+        'dist',
+        'coverage',
+        '**/expo-env.d.ts',
+    ]),
+    js.configs.recommended,
+    sonarjs.configs.recommended,
+    {
+        files: ['**/*.{js,mjs}'],
+        languageOptions: { globals: globals.node },
+    },
+    {
+        files: ['**/*.{ts,tsx}'],
+        extends: [
+            tseslint.configs.strictTypeChecked,
+            react.configs.flat.recommended,
+            react.configs.flat['jsx-runtime'],
+            reactHooks.configs.flat.recommended,
+        ],
+        plugins: { 'unused-imports': unusedImports },
+        languageOptions: { parserOptions: { project: './tsconfig.json' } },
+        settings: { react: { version: 'detect' } },
+        rules: { 'unused-imports/no-unused-imports': 'error' },
+    },
+    {
+        files: ['**/*.{ts,tsx}'],
+        ignores: TEST_CODE,
+        rules: {
+            '@typescript-eslint/explicit-function-return-type': [
+                'error',
+                { allowExpressions: true },
+            ],
+        },
+    },
+    {
+        // A logged request would hold the bridge credential.
+        files: ['src/**', 'modules/**', 'index.ts'],
+        ignores: TEST_CODE,
+        rules: { 'no-console': 'error' },
+    },
+    LAYERS.map(importDirection),
+    {
+        files: TESTS,
+        extends: [jest.configs['flat/recommended']],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    name: '@testing-library/react-native',
+                    importNames: ['fireEvent'],
+                    message:
+                        'Use userEvent, or a helper from src/test/gestures.',
+                },
+            ],
+        },
+    },
+    {
+        files: ['**/*.test.tsx'],
+        extends: [testingLibrary.configs['flat/react']],
+    },
+    prettier,
+)

@@ -1,0 +1,41 @@
+const ES_MODULE_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'standard-navigation',
+    '@reduxjs',
+    'immer',
+    'react-redux',
+    '@shopify/flash-list',
+    '@sentry',
+    '@bacons',
+]
+
+// Screens and the phone's services run once for each platform.
+const onPhone = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+        '<rootDir>/src/**/*.test.tsx',
+        '<rootDir>/src/phone/**/*.test.ts',
+    ],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/src/test/phoneEnvironment.ts'],
+    transformIgnorePatterns: [
+        `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+        '/node_modules/@react-native/babel-preset/',
+    ],
+})
+
+const logic = {
+    displayName: 'logic',
+    testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'],
+    testPathIgnorePatterns: ['<rootDir>/src/phone/'],
+}
+
+module.exports = {
+    projects: [logic, onPhone('ios'), onPhone('android')],
+    testTimeout: 120_000,
+    workerIdleMemoryLimit: '2GB',
+}

@@ -1,0 +1,26 @@
+import type { LightAction } from './target'
+import type { Weekday } from './time'
+
+export const MIN_RADIUS_M = 100
+export const MAX_RADIUS_M = 1000
+
+export interface GeoHome {
+    lat: number
+    lng: number
+    radiusM: number
+    enabled: boolean
+}
+
+export interface GeoProfile {
+    id: string
+    name: string
+    enabled: boolean
+    weekdays: Weekday[]
+    /** "HH:MM" */
+    startTime: string
+    /** "HH:MM" */
+    endTime: string
+    onlyAfterDark: boolean
+    arrivePresetId: string | null
+    leave: LightAction | null
+}

@@ -1,0 +1,6 @@
+import type { Address } from '../domain/address'
+
+export interface Discovery {
+    /** The addresses at which a bridge may be; none without Wi-Fi. */
+    candidates: () => Promise<Address[]>
+}

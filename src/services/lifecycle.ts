@@ -1,0 +1,11 @@
+import type { Subscribe } from './subscription'
+
+export interface Lifecycle {
+    /** Still true under a system prompt on iOS; false when started headless. */
+    isInForeground: () => boolean
+    onForegroundChange: Subscribe<boolean>
+    /** The app is in front again, from the background or from a system prompt. */
+    onActive: Subscribe<void>
+    openSystemSettings: () => Promise<void>
+    hideSplash: () => void
+}

@@ -1,0 +1,44 @@
+export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE'
+
+export interface TransportRequest {
+    url: string
+    method: HttpMethod
+    body: string | null
+    /** Covers the whole exchange, from name look-up to the last byte. */
+    timeoutMs: number
+    /**
+     * SHA-256 of the only certificate to accept, as lower-case hex. With null
+     * any is accepted, so an HTTPS request must then carry no credential.
+     */
+    pin: string | null
+}
+
+export type TransportFailure =
+    /** The port is closed. */
+    | 'refused'
+    /** The port answered the handshake with something other than TLS. */
+    | 'notTls'
+    /** The certificate is not the pinned one. Nothing was sent. */
+    | 'wrongCertificate'
+    | 'timeout'
+    /** Anything else: no network, an unknown name, a reset, an oversized reply. */
+    | 'failed'
+
+export interface TransportReply {
+    outcome: 'answered'
+    status: number
+    body: string
+    /** SHA-256 of the certificate seen; null over plain HTTP. */
+    fingerprint: string | null
+}
+
+export type TransportResult = TransportReply | { outcome: TransportFailure }
+
+export interface Transport {
+    /** One exchange with no redirect, cache, cookie or retry. Never rejects. */
+    request: (request: TransportRequest) => Promise<TransportResult>
+    /** Unlike a JavaScript timer on Android, this also ends in the background. */
+    delay: (ms: number) => Promise<void>
+    /** Asks iOS not to suspend the app before the work ends. */
+    finishInBackground: <T>(work: () => Promise<T>) => Promise<T>
+}
