@@ -1,0 +1,70 @@
+import { type Microphone, SILENCE_DB } from '../../src/services/microphone'
+import type { DevClock } from './clocks'
+
+/** The level in dBFS, so many milliseconds after listening began. */
+export type LevelTrace = (ms: number) => number
+
+export interface FakeMicrophone extends Microphone {
+    grant: () => void
+    deny: () => void
+    play: (trace: LevelTrace) => void
+    isListening: () => boolean
+    /** How often `deleteLeftovers` was called. */
+    cleanUps: () => number
+}
+
+const BEAT_DB = -6
+const BACKING_DB = -28
+const DECAY_DB_PER_MS = 0.12
+
+/** A drum that starts at 0 ms and dies away over a steady backing. */
+export function drumAt(bpm: number): LevelTrace {
+    const beatMs = 60_000 / bpm
+    return (ms) =>
+        Math.max(BEAT_DB - (ms % beatMs) * DECAY_DB_PER_MS, BACKING_DB)
+}
+
+export function createFakeMicrophone(
+    clock: Pick<DevClock, 'now'>,
+): FakeMicrophone {
+    const recordings = new Set<{ startedAt: number }>()
+    let isGranted = true
+    let trace = drumAt(120)
+    let cleanUps = 0
+
+    return {
+        requestAccess: () => Promise.resolve(isGranted),
+        listen: () => {
+            if (!isGranted) {
+                return Promise.reject(new Error('The microphone is denied.'))
+            }
+            const recording = { startedAt: clock.now() }
+            recordings.add(recording)
+            return Promise.resolve({
+                level: () =>
+                    recordings.has(recording)
+                        ? trace(clock.now() - recording.startedAt)
+                        : SILENCE_DB,
+                stop: () => {
+                    recordings.delete(recording)
+                    return Promise.resolve()
+                },
+            })
+        },
+        deleteLeftovers: () => {
+            cleanUps += 1
+            return Promise.resolve()
+        },
+        grant: () => {
+            isGranted = true
+        },
+        deny: () => {
+            isGranted = false
+        },
+        play: (next) => {
+            trace = next
+        },
+        isListening: () => recordings.size > 0,
+        cleanUps: () => cleanUps,
+    }
+}

@@ -1,0 +1,44 @@
+/** Only "granted" lets the phone watch a region. */
+export type LocationAccess =
+    | 'granted'
+    /** The phone has not asked yet. */
+    | 'undecided'
+    /** Allowed while the app is open, but not "always". */
+    | 'foregroundOnly'
+    | 'denied'
+    /** Allowed, but with precise location off. */
+    | 'approximate'
+    /** Location is off for the whole phone. */
+    | 'switchedOff'
+
+export interface Position {
+    lat: number
+    lng: number
+}
+
+export interface Region extends Position {
+    radiusM: number
+}
+
+export type RegionSide = 'inside' | 'outside'
+
+export type ReportHandler = (side: RegionSide) => Promise<void>
+
+export interface Location {
+    access: () => Promise<LocationAccess>
+    /** Asks for foreground access, then for background access. */
+    requestAccess: () => Promise<LocationAccess>
+    position: () => Promise<Position>
+    /** Replaces the region watched so far. Watching outlasts the app's process. */
+    watch: (region: Region) => Promise<void>
+    /** Safe without access, and when nothing is watched. */
+    unwatch: () => Promise<void>
+    isWatching: () => Promise<boolean>
+    /**
+     * Call this synchronously from the entry point: the phone stops watching
+     * if a report finds no handler. A report comes at each crossing, but also
+     * after `watch` and at every start. The app stays alive until the handler
+     * ends, or the platform's time runs out.
+     */
+    onReport: (handler: ReportHandler) => void
+}
