@@ -1,0 +1,52 @@
+import { pickBy } from 'es-toolkit'
+import type { StateChange, WireLight } from '../wire'
+import { ctRange, supports } from '../world/lightState'
+import {
+    isOverloaded,
+    transmit,
+    type Budget,
+    type Delivery,
+} from '../world/radio'
+import { flag, integer, isList, must, oneOf, type Checks } from './checks'
+import { Refusal } from './replies'
+import type { Call } from './route'
+
+function isXy(value: unknown): boolean {
+    return (
+        isList(value) &&
+        value.length === 2 &&
+        value.every(
+            (part) => typeof part === 'number' && part >= 0 && part <= 1,
+        )
+    )
+}
+
+/** What any lamp at all might accept. */
+export const STATE_CHECKS: Checks<StateChange> = {
+    on: flag,
+    bri: integer(1, 254),
+    hue: integer(0, 65535),
+    sat: integer(0, 254),
+    xy: must(isXy),
+    ct: integer(151, 666),
+    alert: oneOf('none', 'select', 'lselect'),
+    effect: oneOf('none', 'colorloop'),
+    transitiontime: integer(0, 65535),
+}
+
+export function stateChecksFor(light: WireLight): Checks<StateChange> {
+    const { min, max } = ctRange(light)
+    const checks = { ...STATE_CHECKS, ct: integer(min, max) }
+    return pickBy(checks, (_, attribute) => supports(light, attribute))
+}
+
+export function send(
+    { model, address }: Call,
+    budget: Budget,
+    deliveries: Delivery[],
+): void {
+    if (deliveries.every(([, change]) => Object.keys(change).length === 0))
+        return
+    if (isOverloaded(model, budget)) throw new Refusal(901, address)
+    transmit(model, budget, deliveries)
+}

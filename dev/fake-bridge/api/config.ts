@@ -1,0 +1,39 @@
+import type { WireConfig } from '../wire'
+import type { Model } from '../world/model'
+import { moveToZone } from '../world/scheduler'
+import { isTimeZone, stamp, wallTimeAt } from '../world/wallClock'
+import { must, readEdit, readOnly, text } from './checks'
+import type { Entry } from './replies'
+import type { Call, Routes } from './route'
+
+export function viewConfig(model: Model): WireConfig {
+    const { now, timeZone } = model
+    return {
+        ...model.capturedConfig,
+        ...model.identity,
+        UTC: stamp(now),
+        localtime:
+            timeZone === 'none' ? 'none' : stamp(wallTimeAt(now, timeZone)),
+        timezone: timeZone,
+        linkbutton: now < model.linkButtonUntil,
+        whitelist: Object.fromEntries(model.users),
+    }
+}
+
+function edit(call: Call): Entry[] {
+    const { accepted, reply } = readEdit<WireConfig>(call, {
+        name: text(4, 16),
+        timezone: must(isTimeZone),
+        bridgeid: readOnly,
+        localtime: readOnly,
+        linkbutton: readOnly,
+    })
+    if (accepted.name) call.model.identity.name = accepted.name
+    if (accepted.timezone) moveToZone(call.model, accepted.timezone)
+    return reply
+}
+
+export const configRoutes: Routes = {
+    'GET /config': ({ model }) => viewConfig(model),
+    'PUT /config': edit,
+}

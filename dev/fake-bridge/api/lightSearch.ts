@@ -1,0 +1,67 @@
+import { createLamp } from '../world/lamp'
+import { lowestFreeId, type Model } from '../world/model'
+import { stamp } from '../world/wallClock'
+import type { Body } from '../wire'
+import { isList, readCreation, type Check, type Checks } from './checks'
+import { Refusal, type Entry } from './replies'
+import type { Call, Routes } from './route'
+
+const FIRST_FINDS_MS = 10_000
+const SEARCH_MS = 40_000
+const MOST_SERIALS = 10
+
+const validSerials: Check = (serials) => {
+    if (!isList(serials)) return 7
+    if (serials.length > MOST_SERIALS) return 11
+    const isSerial = (it: unknown): boolean =>
+        typeof it === 'string' && /^[\dA-F]{6}$/i.test(it)
+    return serials.every(isSerial) ? null : 7
+}
+
+function adoptLamps(model: Model, serials: string[]): void {
+    const { search, lamps, limits } = model
+    const answering = search.waiting.filter(
+        ({ serial }) => !serial || serials.includes(serial.toUpperCase()),
+    )
+    const adopted = answering.slice(0, limits.lights - lamps.size)
+    for (const { light } of adopted) {
+        const id = lowestFreeId(lamps)
+        lamps.set(id, createLamp(light))
+        search.foundIds.push(id)
+    }
+    search.waiting = search.waiting.filter((it) => !adopted.includes(it))
+}
+
+function startSearch(call: Call): Entry[] {
+    const { model, address } = call
+    const checks: Checks<{ deviceid: string[] }> = { deviceid: validSerials }
+    const { deviceid = [] } = readCreation(call, checks, [])
+    if (model.lamps.size >= model.limits.lights) throw new Refusal(203, address)
+    const serials = deviceid.map((serial) => serial.toUpperCase())
+
+    model.search.lastscan = 'active'
+    model.search.foundIds = []
+    model.agenda.cancel('search')
+    model.agenda.add(model.now + FIRST_FINDS_MS, 'search', () => {
+        adoptLamps(model, serials)
+    })
+    model.agenda.add(model.now + SEARCH_MS, 'search', () => {
+        adoptLamps(model, serials)
+        model.search.lastscan = stamp(model.now)
+    })
+    return [{ success: { [address]: 'Searching for new devices' } }]
+}
+
+function viewFinds({ model }: Call): Body {
+    const finds: Body = { lastscan: model.search.lastscan }
+    for (const id of model.search.foundIds) {
+        const lamp = model.lamps.get(id)
+        if (lamp) finds[id] = { name: lamp.light.name }
+    }
+    return finds
+}
+
+export const lightSearchRoutes: Routes = {
+    'POST /lights': startSearch,
+    'GET /lights/new': viewFinds,
+}

@@ -1,0 +1,51 @@
+import { without } from 'es-toolkit'
+import type { ById, StateChange } from '../wire'
+import { lightstateOf } from '../world/lightState'
+import type { Model } from '../world/model'
+
+/** A lightstate for each light: the given one, or else its present state. */
+export function lightstatesFor(
+    model: Model,
+    lightIds: string[],
+    given: ById<StateChange> = {},
+): ById<StateChange> {
+    const present = (id: string): StateChange =>
+        lightstateOf(model.lamps.get(id)?.cached.state ?? { on: false })
+    return Object.fromEntries(
+        lightIds.map((id) => [id, given[id] ?? present(id)]),
+    )
+}
+
+function setSceneLights(model: Model, sceneId: string, lights: string[]): void {
+    const scene = model.scenes.get(sceneId)
+    if (!scene || lights.length === 0) {
+        model.scenes.delete(sceneId)
+        return
+    }
+    scene.lights = lights
+    scene.lightstates = lightstatesFor(model, lights, scene.lightstates)
+}
+
+/** A group's scenes track its lights, and die when it has none. */
+export function alignGroupScenes(model: Model, groupId: string): void {
+    const lights = model.groups.get(groupId)?.lights ?? []
+    for (const [sceneId, scene] of model.scenes) {
+        if (scene.group === groupId) setSceneLights(model, sceneId, lights)
+    }
+}
+
+export function removeLight(model: Model, lightId: string): void {
+    model.lamps.delete(lightId)
+    for (const [groupId, group] of model.groups) {
+        if (!group.lights.includes(lightId)) continue
+        group.lights = without(group.lights, lightId)
+        if (group.type === 'LightGroup' && group.lights.length === 0) {
+            model.groups.delete(groupId)
+        }
+    }
+    for (const [sceneId, { lights }] of model.scenes) {
+        if (lights.includes(lightId)) {
+            setSceneLights(model, sceneId, without(lights, lightId))
+        }
+    }
+}

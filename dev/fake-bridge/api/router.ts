@@ -1,0 +1,98 @@
+import { attempt } from 'es-toolkit'
+import type { Body } from '../wire'
+import type { Model } from '../world/model'
+import { capabilityRoutes } from './capabilities'
+import { isBody } from './checks'
+import { configRoutes, viewConfig } from './config'
+import { groupRoutes, viewGroups } from './groups'
+import { lightRoutes, viewLights } from './lights'
+import { lightSearchRoutes } from './lightSearch'
+import { pair } from './pairing'
+import { Refusal } from './replies'
+import type { Call, Routes } from './route'
+import { ruleRoutes, viewRules } from './rules'
+import { listScenes, sceneRoutes } from './scenes'
+import { scheduleRoutes, viewSchedules } from './schedules'
+import { sensorRoutes, viewSensors } from './sensors'
+
+function viewFullState({ model }: Call): Body {
+    return {
+        lights: viewLights(model),
+        groups: viewGroups(model),
+        config: viewConfig(model),
+        schedules: viewSchedules(model),
+        scenes: listScenes(model),
+        rules: viewRules(model),
+        sensors: viewSensors(model),
+    }
+}
+
+const ROUTES: Routes = {
+    'GET /': viewFullState,
+    ...capabilityRoutes,
+    ...configRoutes,
+    ...groupRoutes,
+    ...lightRoutes,
+    ...lightSearchRoutes,
+    ...ruleRoutes,
+    ...sceneRoutes,
+    ...scheduleRoutes,
+    ...sensorRoutes,
+}
+
+/** A request's JSON, or the text itself where it is no JSON. */
+export function parseBody(text: string | null): unknown {
+    if (!text) return null
+    const [error, body] = attempt((): unknown => JSON.parse(text))
+    return error ? text : body
+}
+
+function findHandler(method: string, segments: string[]): Routes[string] {
+    const address = `/${segments.join('/')}`
+    const shape = segments
+        .map((part, index) => (index % 2 ? ':id' : part))
+        .join('/')
+    const handler =
+        ROUTES[`${method} ${address}`] ?? ROUTES[`${method} /${shape}`]
+    if (handler) return handler
+    const exists = Object.keys(ROUTES).some((key) => key.endsWith(` /${shape}`))
+    throw new Refusal(exists ? 4 : 3, address)
+}
+
+function route(
+    model: Model,
+    method: string,
+    path: string,
+    body: unknown,
+): unknown {
+    const [, username, ...segments] = path.split('/').filter(Boolean)
+    const address = `/${segments.join('/')}`
+    if (!isBody(body)) throw new Refusal(2, address)
+    if (username === undefined) {
+        if (method !== 'POST') throw new Refusal(4, address)
+        return pair(model, body)
+    }
+    if (!model.users.has(username)) {
+        const wantsConfig = path === '/api/config' || address === '/config'
+        if (method === 'GET' && wantsConfig) return model.identity
+        throw new Refusal(1, address)
+    }
+    const [, id = '', , innerId = ''] = segments
+    const handler = findHandler(method, segments)
+    return handler({ model, username, address, id, innerId, body })
+}
+
+/** Carries out a request under `/api`, and gives the JSON of its reply. */
+export function serve(
+    model: Model,
+    method: string,
+    path: string,
+    body: unknown,
+): unknown {
+    try {
+        return route(model, method, path, body ?? {})
+    } catch (error) {
+        if (error instanceof Refusal) return [error.entry]
+        throw error
+    }
+}

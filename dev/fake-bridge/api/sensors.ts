@@ -1,0 +1,55 @@
+import { omit, pick } from 'es-toolkit'
+import type { ById, WireSensor } from '../wire'
+import { followSun } from '../world/daylight'
+import type { Model } from '../world/model'
+import {
+    flag,
+    integer,
+    must,
+    readEdit,
+    type Check,
+    type Checks,
+} from './checks'
+import { Refusal, type Entry } from './replies'
+import { find, type Call, type Routes } from './route'
+
+function coordinate(form: RegExp, mostDegrees: number): Check {
+    return must(
+        (value) =>
+            typeof value === 'string' &&
+            form.test(value) &&
+            Number.parseFloat(value) <= mostDegrees,
+    )
+}
+
+const DAYLIGHT_CHECKS: Checks<WireSensor['config'] & Model['location']> = {
+    on: flag,
+    lat: coordinate(/^\d{3}\.\d{4}[NS]$/, 90),
+    long: coordinate(/^\d{3}\.\d{4}[EW]$/, 180),
+    sunriseoffset: integer(-120, 120),
+    sunsetoffset: integer(-120, 120),
+}
+
+export function viewSensors(model: Model): ById<WireSensor> {
+    return Object.fromEntries(model.sensors)
+}
+
+function configure(call: Call): Entry[] {
+    const { model, id, address } = call
+    const sensor = find(model.sensors, call)
+    if (sensor.type !== 'Daylight') throw new Refusal(8, address)
+    const { accepted, reply } = readEdit(call, DAYLIGHT_CHECKS)
+    // The location is write-only, so it is kept out of the sensor.
+    Object.assign(model.location, pick(accepted, ['lat', 'long']))
+    Object.assign(sensor.config, omit(accepted, ['lat', 'long']))
+    if (model.location.lat && model.location.long)
+        sensor.config.configured = true
+    followSun(model, id, sensor)
+    return reply
+}
+
+export const sensorRoutes: Routes = {
+    'GET /sensors': ({ model }) => viewSensors(model),
+    'GET /sensors/:id': (call) => find(call.model.sensors, call),
+    'PUT /sensors/:id/config': configure,
+}

@@ -1,0 +1,22 @@
+import { readCliOptions } from './cliOptions'
+import { startFakeBridge } from './start'
+
+const USAGE = `Usage: npm run bridge -- [--home FILE | --lamps N] [--port N] [--host H]
+       [--generation httpOnly|both|httpBlocked] [--zone Europe/Berlin|none]`
+
+async function main(): Promise<void> {
+    const options = readCliOptions(process.argv.slice(2))
+    const { bridge, server } = await startFakeBridge(options)
+    const address = `${options.host ?? '127.0.0.1'}:${String(server.port)}`
+    const lampCount = Object.keys(bridge.lights()).length
+    console.log(`Fake bridge with ${String(lampCount)} lamps
+  Bridge address   ${address}
+  Lamps, switches  http://${address}/
+  Link button      on that page, or: curl -X POST http://${address}/dev/link-button`)
+}
+
+main().catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error)
+    console.error(USAGE)
+    process.exitCode = 1
+})

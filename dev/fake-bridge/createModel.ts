@@ -1,0 +1,95 @@
+import { cloneDeep } from 'es-toolkit'
+import { serve } from './api/router'
+import type { FakeHome, WireIdentity } from './wire'
+import { Agenda } from './world/agenda'
+import { createLamp } from './world/lamp'
+import { OTHER_APP, type Limits, type Model } from './world/model'
+import { planSchedule } from './world/scheduler'
+import { isTimeZone, stamp } from './world/wallClock'
+
+const LIMITS: Limits = {
+    lights: 63,
+    groups: 64,
+    scenes: 200,
+    lightstates: 2048,
+    schedules: 100,
+    rules: 250,
+}
+
+export interface ModelOptions {
+    bridgeId?: string
+    name?: string
+    apiVersion?: string
+    /** An IANA name, or 'none'. */
+    timeZone?: string
+    /** How far the bridge's clock is ahead. */
+    clockSkewMs?: number
+    limits?: Partial<Limits>
+}
+
+function identityOf({ config }: FakeHome, options: ModelOptions): WireIdentity {
+    const apiversion = options.apiVersion ?? config.apiversion ?? '1.72.0'
+    const isRound = Number(apiversion.split('.')[1]) <= 16
+    return {
+        name: options.name ?? config.name ?? 'Hue Bridge',
+        bridgeid: options.bridgeId ?? config.bridgeid ?? '020000FFFE0A0B0C',
+        modelid: config.modelid ?? (isRound ? 'BSB001' : 'BSB002'),
+        apiversion,
+        swversion: config.swversion ?? (isRound ? '01043155' : '1972004020'),
+        datastoreversion: config.datastoreversion ?? '180',
+        mac: config.mac ?? '02:00:00:0a:0b:0c',
+        factorynew: false,
+        replacesbridgeid: config.replacesbridgeid ?? null,
+        starterkitid: '',
+    }
+}
+
+export function createModel(
+    original: FakeHome,
+    options: ModelOptions,
+    clockTime: number,
+): Model {
+    const home = cloneDeep(original)
+    const { clockSkewMs = 0 } = options
+    const now = clockTime + clockSkewMs
+    const timeZone = options.timeZone ?? home.config.timezone ?? 'Europe/Berlin'
+    if (timeZone !== 'none' && !isTimeZone(timeZone)) {
+        throw new Error(
+            `"${timeZone}" is no time zone. Try Europe/Berlin or none.`,
+        )
+    }
+    const otherApp = { name: 'Other app#tablet', 'create date': stamp(now) }
+    const model: Model = {
+        now,
+        clockSkewMs,
+        agenda: new Agenda(),
+        limits: { ...LIMITS, ...options.limits },
+        identity: identityOf(home, options),
+        capturedConfig: home.config,
+        timeZone,
+        linkButtonUntil: -Infinity,
+        users: new Map(
+            Object.entries({ ...home.config.whitelist, [OTHER_APP]: otherApp }),
+        ),
+        lamps: new Map(
+            Object.entries(home.lights).map(([id, light]) => [
+                id,
+                createLamp({ ...light }),
+            ]),
+        ),
+        groups: new Map(Object.entries(home.groups)),
+        scenes: new Map(Object.entries(home.scenes)),
+        schedules: new Map(Object.entries(home.schedules)),
+        rules: new Map(Object.entries(home.rules)),
+        sensors: new Map(Object.entries(home.sensors)),
+        serialNumber: 0,
+        location: {},
+        radioFreeAt: { light: now, group: now },
+        lampChanges: [],
+        search: { lastscan: 'none', foundIds: [], waiting: [] },
+        perform: (method, path, body) =>
+            serve(model, method, path, cloneDeep(body)),
+    }
+    for (const id of model.schedules.keys()) planSchedule(model, id)
+    return model
+}

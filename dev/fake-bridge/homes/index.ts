@@ -1,0 +1,5 @@
+export { aLamp } from './aLamp'
+export { demoHome } from './demoHome'
+export { homeOf } from './homeOf'
+export { largeHome } from './largeHome'
+export { parseHome } from './parseHome'

@@ -1,0 +1,110 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Evenglow fake bridge</title>
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/dev/page.css" />
+    </head>
+    <body>
+        <header>
+            <div>
+                <h1>Fake bridge</h1>
+                <p id="about"></p>
+            </div>
+            <p id="pairing" role="status"></p>
+            <button id="link">Press link button</button>
+        </header>
+        <form id="switches" aria-label="Switches">
+            <label><input type="checkbox" name="slow" /> Slow</label>
+            <label
+                ><input type="checkbox" name="unreachable" /> Unreachable</label
+            >
+            <label><input type="checkbox" name="refusing" /> Refusing</label>
+            <label
+                >Generation
+                <select name="generation">
+                    <option value="httpOnly">HTTP only</option>
+                    <option value="both">HTTP and HTTPS</option>
+                    <option value="httpBlocked">HTTP blocked</option>
+                </select></label
+            >
+            <label
+                ><input type="checkbox" name="redirectsHttp" /> Blocked HTTP
+                redirects</label
+            >
+        </form>
+        <ul id="lamps" aria-label="Lamps"></ul>
+        <template id="lamp"
+            ><li>
+                <div class="bulb"></div>
+                <h2></h2>
+                <p></p></li
+        ></template>
+        <script type="module">
+            const byId = (id) => document.getElementById(id)
+            const valueName = (input) =>
+                input.type === 'checkbox' ? 'checked' : 'value'
+
+            function describe({ reachable, on, bri }) {
+                if (!reachable) return 'Unreachable'
+                if (!on) return 'Off'
+                return bri === undefined
+                    ? 'On'
+                    : `${Math.max(1, Math.round(bri / 2.54))}%`
+            }
+
+            function card(lamp) {
+                const item =
+                    byId('lamp').content.firstElementChild.cloneNode(true)
+                item.classList.toggle('lit', lamp.on)
+                item.style.setProperty('--glow', lamp.glow)
+                item.style.setProperty('--level', (lamp.bri ?? 254) / 254)
+                item.querySelector('h2').textContent = lamp.name
+                item.querySelector('p').textContent =
+                    `${lamp.room ?? 'No room'} · ${describe(lamp)}`
+                return item
+            }
+
+            function show(state) {
+                const time =
+                    state.timezone === 'none'
+                        ? 'no time zone'
+                        : `${state.localtime.slice(11)} ${state.timezone}`
+                byId('about').textContent =
+                    `${state.name} · ${state.id} · ${time}`
+                byId('pairing').textContent = state.linkbutton
+                    ? 'Ready to pair'
+                    : ''
+                byId('lamps').replaceChildren(...state.lamps.map(card))
+                for (const input of byId('switches').elements) {
+                    const value = state.switches[input.name]
+                    // Setting an unchanged value would disturb an open menu.
+                    if (input[valueName(input)] !== value)
+                        input[valueName(input)] = value
+                }
+            }
+
+            async function load(path, options) {
+                try {
+                    const reply = await fetch(path, options)
+                    show(await reply.json())
+                } catch {
+                    byId('about').textContent = 'The fake bridge has stopped.'
+                }
+            }
+
+            byId('link').addEventListener('click', () =>
+                load('/dev/link-button', { method: 'POST' }),
+            )
+            byId('switches').addEventListener('change', ({ target }) => {
+                const body = JSON.stringify({
+                    [target.name]: target[valueName(target)],
+                })
+                load('/dev/switches', { method: 'POST', body })
+            })
+            setInterval(() => load('/dev/state'), 200)
+        </script>
+    </body>
+</html>

@@ -1,0 +1,93 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { boolean, number, object, string, ValidationError } from 'yup'
+import { parseBody } from '../api/router'
+import type { FakeBridge } from '../fakeBridge'
+import {
+    GENERATIONS,
+    jsonReply,
+    type FakeReply,
+    type FakeRequest,
+} from '../network'
+import { glowOf } from './glow'
+
+const SWITCH_PATCH = object({
+    generation: string().oneOf(GENERATIONS),
+    latencyMs: number().min(0).max(60_000),
+    slow: boolean(),
+    unreachable: boolean(),
+    refusing: boolean(),
+    redirectsHttp: boolean(),
+})
+    .noUnknown()
+    .strict()
+    .required()
+    .label('The body')
+
+function file(name: string, type: string): FakeReply {
+    const body = readFileSync(join(__dirname, name), 'utf8')
+    return { status: 200, body, headers: { 'Content-Type': type } }
+}
+
+function state(bridge: FakeBridge): FakeReply {
+    const { name, localtime, timezone, linkbutton } = bridge.config()
+    const rooms = Object.values(bridge.groups()).filter(
+        ({ type }) => type === 'Room',
+    )
+    const lamps = Object.entries(bridge.lights()).map(([id, light]) => {
+        const look = bridge.lamp(id)
+        return {
+            ...look,
+            id,
+            name: light.name,
+            room: rooms.find(({ lights }) => lights.includes(id))?.name ?? null,
+            reachable: light.state.reachable !== false,
+            glow: glowOf(look),
+        }
+    })
+    const { id, switches } = bridge
+    return jsonReply({
+        id,
+        name,
+        localtime,
+        timezone,
+        linkbutton,
+        switches,
+        lamps,
+    })
+}
+
+function setSwitches(bridge: FakeBridge, body: string | null): FakeReply {
+    try {
+        Object.assign(
+            bridge.switches,
+            SWITCH_PATCH.validateSync(parseBody(body)),
+        )
+        return state(bridge)
+    } catch (error) {
+        if (!ValidationError.isError(error)) throw error
+        return jsonReply({ error: error.message }, 400)
+    }
+}
+
+/** Answers for the page and its controls; null for any other request. */
+export function answerPanel(
+    bridge: FakeBridge,
+    { method, path, body }: FakeRequest,
+): FakeReply | null {
+    switch (`${method} ${path}`) {
+        case 'GET /':
+            return file('page.html', 'text/html')
+        case 'GET /dev/page.css':
+            return file('page.css', 'text/css')
+        case 'GET /dev/state':
+            return state(bridge)
+        case 'POST /dev/link-button':
+            bridge.pressLinkButton()
+            return state(bridge)
+        case 'POST /dev/switches':
+            return setSwitches(bridge, body)
+        default:
+            return null
+    }
+}

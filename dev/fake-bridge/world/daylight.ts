@@ -1,0 +1,65 @@
+import { sortBy } from 'es-toolkit'
+import { getTimes } from 'suncalc'
+import type { WireSensor } from '../wire'
+import type { Model } from './model'
+import { triggerRules } from './ruleEngine'
+import { DAY_MS, MINUTE_MS, stamp } from './wallClock'
+
+type Place = [latitude: number, longitude: number]
+
+interface Turn {
+    at: number
+    daylight: boolean
+}
+
+function degrees(text: string): number {
+    return Number.parseFloat(text) * (/[SW]$/.test(text) ? -1 : 1)
+}
+
+function turn(
+    time: Date | null,
+    offsetMinutes: number,
+    daylight: boolean,
+): Turn[] {
+    if (!time) return []
+    return [{ at: time.getTime() + offsetMinutes * MINUTE_MS, daylight }]
+}
+
+function turnsAround(now: number, place: Place, sensor: WireSensor): Turn[] {
+    const { sunriseoffset = 0, sunsetoffset = 0 } = sensor.config
+    const turns = [-1, 0, 1].flatMap((day) => {
+        const sun = getTimes(new Date(now + day * DAY_MS), ...place)
+        return [
+            ...turn(sun.sunrise, sunriseoffset, true),
+            ...turn(sun.sunset, sunsetoffset, false),
+        ]
+    })
+    return sortBy(turns, ['at'])
+}
+
+/** Sets the Daylight sensor by the sun, now and at each dusk and dawn. */
+export function followSun(model: Model, id: string, sensor: WireSensor): void {
+    model.agenda.cancel('sun')
+    const { lat, long } = model.location
+    if (!lat || !long || sensor.config.on === false) return
+    const { now } = model
+    const place: Place = [degrees(lat), degrees(long)]
+    const turns = turnsAround(now, place, sensor)
+
+    // A polar day or night has no turns.
+    const daylight =
+        turns.findLast(({ at }) => at <= now)?.daylight ??
+        getTimes(new Date(now - DAY_MS), ...place).alwaysUp === true
+    const nextAt = turns.find(({ at }) => at > now)?.at ?? now + DAY_MS / 2
+    model.agenda.add(nextAt, 'sun', () => {
+        followSun(model, id, sensor)
+    })
+
+    if (sensor.state.daylight === daylight) return
+    sensor.state = { daylight, lastupdated: stamp(now) }
+    const changed = Object.keys(sensor.state)
+    triggerRules(
+        model,
+        changed.map((name) => `/sensors/${id}/state/${name}`),
+    )
+}

@@ -1,0 +1,92 @@
+import { clamp, omit, pick, pickBy } from 'es-toolkit'
+import type { Look, StateChange, WireLight, WireLightState } from '../wire'
+import { withinGamut } from './gamut'
+
+const NEEDS_POWER = new Set(['bri', 'xy', 'ct', 'hue', 'sat', 'effect'])
+const COLOR_FIELDS = { xy: ['xy'], ct: ['ct'], hs: ['hue', 'sat'] } as const
+
+/** A light's state, as the lamp holds it or as the bridge believes it. */
+export interface Memory {
+    state: WireLightState
+    /** It went off with a transition, and so comes back at its minimum. */
+    dimmedOut: boolean
+}
+
+export function needsPower(attribute: string): boolean {
+    return NEEDS_POWER.has(attribute)
+}
+
+export function supports(light: WireLight, attribute: string): boolean {
+    if (!needsPower(attribute)) return true
+    // Some plugs report a brightness that means nothing.
+    return attribute in light.state && !light.type.startsWith('On/Off')
+}
+
+export function ctRange(light: WireLight): { min: number; max: number } {
+    return light.capabilities?.control?.ct ?? { min: 153, max: 500 }
+}
+
+export function lookOf(state: WireLightState): Look {
+    const color = state.colormode ? COLOR_FIELDS[state.colormode] : []
+    return pick(state, ['on', 'bri', 'colormode', ...color])
+}
+
+/** The lightstate that a scene captures from a light. */
+export function lightstateOf(state: WireLightState): StateChange {
+    return state.on ? omit(lookOf(state), ['colormode']) : { on: false }
+}
+
+/** The part of a change that this light acts on. */
+export function usablePart(
+    light: WireLight,
+    isOn: boolean,
+    change: StateChange,
+): StateChange {
+    const lit = change.on ?? isOn
+    return pickBy(
+        change,
+        (_, key) => supports(light, key) && (lit || !needsPower(key)),
+    )
+}
+
+function colorOf(light: WireLight, change: StateChange): Partial<Look> {
+    if (change.xy) {
+        const gamut = light.capabilities?.control?.colorgamut
+        return { colormode: 'xy', xy: withinGamut(change.xy, gamut) }
+    }
+    if (change.ct !== undefined) {
+        const { min, max } = ctRange(light)
+        return { colormode: 'ct', ct: clamp(change.ct, min, max) }
+    }
+    if (change.hue === undefined && change.sat === undefined) return {}
+    return { colormode: 'hs', ...pick(change, ['hue', 'sat']) }
+}
+
+export function afterChange(
+    light: WireLight,
+    { state, dimmedOut }: Memory,
+    wanted: StateChange,
+): Memory {
+    const change = usablePart(light, state.on, wanted)
+    const next = {
+        ...state,
+        ...(dimmedOut && change.on ? { bri: 1 } : {}),
+        ...pick(change, ['on', 'bri', 'alert', 'effect']),
+        ...colorOf(light, change),
+    }
+    const dimsOut =
+        state.on && 'transitiontime' in change && supports(light, 'bri')
+    return { state: next, dimmedOut: !next.on && (dimmedOut || dimsOut) }
+}
+
+/** Sets readings as given, unchecked. A colour brings its `colormode` along. */
+export function patched(
+    state: WireLightState,
+    patch: Partial<WireLightState>,
+): WireLightState {
+    const modes = ['xy', 'ct', 'hs'] as const
+    const colormode = modes.find((mode) =>
+        COLOR_FIELDS[mode].some((field) => field in patch),
+    )
+    return { ...state, ...(colormode ? { colormode } : {}), ...patch }
+}
