@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz'
+import { attempt } from 'es-toolkit'
 
 // A wall time is a clock's reading, held as the instant at which UTC reads so.
 
@@ -22,7 +23,8 @@ export function parseTimeOfDay(text: string): number | null {
 
 export function isTimeZone(name: unknown): boolean {
     if (typeof name !== 'string' || !/^[A-Z]/.test(name)) return false
-    return !Number.isNaN(tzOffset(name, new Date(0)))
+    const [error] = attempt(() => Intl.DateTimeFormat('en', { timeZone: name }))
+    return error === null
 }
 
 function offsetAt(instant: number, zone: string): number {

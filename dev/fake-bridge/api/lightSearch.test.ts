@@ -1,0 +1,47 @@
+import { aLamp } from '../homes'
+import { SECOND, testBench } from '../testBench'
+
+const NEW_LAMP = aLamp('color', 'New')
+
+test('a search lists its finds while still active', () => {
+    const { bridge, pass } = testBench()
+    bridge.addNewLamp(NEW_LAMP)
+    bridge.call('POST', '/lights')
+    pass(39 * SECOND)
+    expect(bridge.call('GET', '/lights/new')).toEqual({
+        6: { name: 'New' },
+        lastscan: 'active',
+    })
+})
+
+test('a found lamp takes the lowest free id', () => {
+    const { bridge, pass } = testBench()
+    bridge.addNewLamp(NEW_LAMP)
+    bridge.call('DELETE', '/lights/2')
+    bridge.call('POST', '/lights')
+    pass(40 * SECOND)
+    expect(bridge.lights()[2]?.name).toBe('New')
+})
+
+test.each([
+    [{}, {}],
+    [{ deviceid: ['A1B2C3'] }, { 6: { name: 'New' } }],
+])(
+    'with a lamp that needs its serial, the search %j finds %j',
+    (body, finds) => {
+        const { bridge, pass } = testBench()
+        bridge.addNewLamp(NEW_LAMP, 'A1B2C3')
+        bridge.call('POST', '/lights', body)
+        pass(40 * SECOND)
+        expect(bridge.call('GET', '/lights/new')).toEqual({
+            ...finds,
+            lastscan: '2027-01-04T11:00:40',
+        })
+    },
+)
+
+test('a bridge full of lamps refuses to search', () => {
+    expect(
+        testBench({ limits: { lights: 5 } }).errors('POST', '/lights'),
+    ).toEqual([203])
+})

@@ -1,0 +1,77 @@
+import { MINUTE, SECOND, testBench } from '../testBench'
+import type { StateChange } from '../wire'
+
+const TWO_MINUTES = 1200
+
+/** What the lamp shows a minute after the last of commands a minute apart. */
+function after(id: string, ...commands: StateChange[]) {
+    const { bridge, pass } = testBench()
+    for (const command of commands) {
+        bridge.call('PUT', `/lights/${id}/state`, command)
+        pass(MINUTE)
+    }
+    return bridge.lamp(id)
+}
+
+test('a lamp comes back as bright as it was', () => {
+    expect(
+        after('1', { on: true, bri: 90 }, { on: false }, { on: true }).bri,
+    ).toBe(90)
+})
+
+test('after going off with a transition, a lamp comes back at its minimum', () => {
+    expect(
+        after('1', { on: true }, { on: false, transitiontime: 4 }, { on: true })
+            .bri,
+    ).toBe(1)
+})
+
+test('a fade from off starts at the old brightness', () => {
+    expect(
+        after('1', { on: true, bri: 54, transitiontime: TWO_MINUTES }).bri,
+    ).toBe(154)
+})
+
+test('halfway through a fade, brightness and colour are halfway', () => {
+    const look = after(
+        '1',
+        { on: true, bri: 1, ct: 400 },
+        { bri: 201, ct: 200, transitiontime: TWO_MINUTES },
+    )
+    expect(look).toMatchObject({ bri: 101, ct: 300 })
+})
+
+test('a lamp that fades out stays lit until the end', () => {
+    const { bridge, pass } = testBench()
+    bridge.setLamp('3', { on: true, bri: 101 })
+    bridge.call('PUT', '/lights/3/state', { on: false, transitiontime: 100 })
+    pass(9 * SECOND)
+    expect(bridge.lamp('3')).toEqual({ on: true, bri: 11 })
+    pass(SECOND)
+    expect(bridge.lamp('3').on).toBe(false)
+})
+
+test('switching off ends a fade', () => {
+    expect(
+        after('1', { on: true, bri: 9, transitiontime: 6000 }, { on: false })
+            .on,
+    ).toBe(false)
+})
+
+test('xy wins over the other colour forms', () => {
+    expect(
+        after('1', { on: true, hue: 0, ct: 200, xy: [0.3, 0.3] }).colormode,
+    ).toBe('xy')
+})
+
+test('a colour outside the gamut moves to the nearest inside', () => {
+    expect(after('1', { on: true, xy: [0.9, 0.3] }).xy).toEqual([
+        0.6915, 0.3083,
+    ])
+})
+
+test('the colour-only lamp ignores hue and saturation', () => {
+    const blue = { on: true, hue: 46_920, sat: 254 }
+    expect(after('1', blue).colormode).toBe('hs')
+    expect(after('5', blue).colormode).toBe('xy')
+})

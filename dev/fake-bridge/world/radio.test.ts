@@ -1,0 +1,70 @@
+import { range } from 'es-toolkit'
+import { SECOND, testBench } from '../testBench'
+
+test('light and group commands wait for slots in separate budgets', () => {
+    const { bridge, pass } = testBench()
+    bridge.call('PUT', '/groups/1/action', { on: true })
+    bridge.call('PUT', '/groups/1/action', { on: false })
+    bridge.call('PUT', '/lights/3/state', { on: true })
+    bridge.call('PUT', '/lights/4/state', { on: true })
+    pass(SECOND)
+    const timeline = bridge
+        .lampChanges()
+        .map(({ at, lightId }) => [lightId, at % (10 * SECOND)])
+    expect(timeline).toEqual([
+        ['1', 0],
+        ['2', 0],
+        ['3', 0],
+        ['4', 100],
+        ['1', 1000],
+        ['2', 1000],
+    ])
+})
+
+function withCommandWaitingForLamp2() {
+    const bench = testBench()
+    bench.bridge.call('PUT', '/lights/1/state', { on: true })
+    bench.bridge.call('PUT', '/lights/2/state', { on: true })
+    return bench
+}
+
+test('a read gives the prediction before the lamp changes', () => {
+    const { bridge } = withCommandWaitingForLamp2()
+    expect(bridge.lights()[2]?.state.on).toBe(true)
+    expect(bridge.lamp('2').on).toBe(false)
+})
+
+test('a wrong prediction is corrected once the radio is idle', () => {
+    const { bridge, pass } = withCommandWaitingForLamp2()
+    bridge.call('PUT', '/groups/1/action', { on: false })
+    pass(5 * SECOND)
+    expect(bridge.lights()[2]?.state.on).toBe(true)
+})
+
+test('a restart drops the commands that wait', () => {
+    const { bridge, pass } = withCommandWaitingForLamp2()
+    bridge.restart()
+    pass(SECOND)
+    expect(bridge.lampChanges()).toMatchObject([{ lightId: '1' }])
+    expect(bridge.lights()[2]?.state.on).toBe(false)
+})
+
+test('a backlog of over ten seconds earns error 901', () => {
+    const { errors } = testBench()
+    const types = range(12).flatMap(() =>
+        errors('PUT', '/groups/1/action', { on: true }),
+    )
+    expect(types).toEqual([901])
+})
+
+test('an unreachable lamp accepts a write and stays dark', () => {
+    const { bridge, pass } = testBench()
+    bridge.setLamp('1', { reachable: false })
+    bridge.call('PUT', '/lights/1/state', { on: true })
+    pass(5 * SECOND)
+    expect(bridge.lights()[1]?.state).toMatchObject({
+        on: true,
+        reachable: false,
+    })
+    expect(bridge.lamp('1').on).toBe(false)
+})
