@@ -1,0 +1,81 @@
+import { partition, range } from 'es-toolkit'
+
+import { isIpv4 } from './address'
+
+/** A run of IPv4 addresses, as numbers. */
+interface Block {
+    first: number
+    last: number
+}
+
+const OCTET_WEIGHTS = [2 ** 24, 2 ** 16, 2 ** 8, 1]
+const USUAL_PREFIX = 24
+/** A wider network would take minutes to search. */
+const WIDEST_PREFIX = 22
+
+const LOCAL_BLOCKS = [
+    blockAround(toNumber([10, 0, 0, 0]), 8),
+    blockAround(toNumber([172, 16, 0, 0]), 12),
+    blockAround(toNumber([192, 168, 0, 0]), 16),
+    blockAround(toNumber([169, 254, 0, 0]), 16),
+]
+
+/**
+ * The other hosts of the phone's network, those of its own /24 first, and at
+ * most those of its /22. A public address has none: they would be strangers.
+ */
+export function neighboursOf(
+    address: string | null,
+    mask: string | null,
+): string[] {
+    const phone = parse(address)
+    if (phone === null) return []
+    if (!LOCAL_BLOCKS.some((block) => holds(block, phone))) return []
+
+    const subnet = blockAround(phone, prefixOf(mask))
+    const widest = blockAround(phone, WIDEST_PREFIX)
+    const nearest = blockAround(phone, USUAL_PREFIX)
+    const hosts = range(widest.first, widest.last + 1).filter(
+        (host) => host > subnet.first && host < subnet.last && host !== phone,
+    )
+    return partition(hosts, (host) => holds(nearest, host))
+        .flat()
+        .map(format)
+}
+
+// Phones report an unknown mask as null or as 0.0.0.0.
+function prefixOf(mask: string | null): number {
+    const bits = parse(mask)
+    const prefix = range(1, 33).find(
+        (length) => bits === sizeOf(0) - sizeOf(length),
+    )
+    return prefix ?? USUAL_PREFIX
+}
+
+function sizeOf(prefix: number): number {
+    return 2 ** (32 - prefix)
+}
+
+function blockAround(host: number, prefix: number): Block {
+    const first = host - (host % sizeOf(prefix))
+    return { first, last: first + sizeOf(prefix) - 1 }
+}
+
+function holds({ first, last }: Block, host: number): boolean {
+    return host >= first && host <= last
+}
+
+function parse(text: string | null): number | null {
+    if (text === null || !isIpv4(text)) return null
+    return toNumber(text.split('.').map(Number))
+}
+
+function toNumber(octets: number[]): number {
+    return octets.reduce((value, octet) => value * 256 + octet, 0)
+}
+
+function format(host: number): string {
+    return OCTET_WEIGHTS.map((weight) => Math.floor(host / weight) % 256).join(
+        '.',
+    )
+}

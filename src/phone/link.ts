@@ -1,0 +1,44 @@
+import NetInfo, {
+    type NetInfoState,
+    NetInfoStateType,
+} from '@react-native-community/netinfo'
+
+import type { NetworkKind } from '../services/network'
+import type { Unsubscribe } from '../services/subscription'
+
+/** How the phone is connected. */
+export interface Link {
+    kind: NetworkKind
+    type: NetInfoStateType
+    address: string | null
+    mask: string | null
+}
+
+// Otherwise netinfo keeps calling Google on iOS to see if the internet is there.
+NetInfo.configure({ reachabilityShouldRun: () => false })
+
+// Not `fetch`, which answers from a cache that is stale in an app just woken.
+export async function currentLink(): Promise<Link> {
+    return linkOf(await NetInfo.refresh())
+}
+
+/** Reports the present link first, and may repeat itself. */
+export function watchLink(listener: (link: Link) => void): Unsubscribe {
+    return NetInfo.addEventListener((state) => {
+        listener(linkOf(state))
+    })
+}
+
+function linkOf({ type, details }: NetInfoState): Link {
+    if (type === NetInfoStateType.wifi || type === NetInfoStateType.ethernet) {
+        // Android leaves out what it does not know.
+        return {
+            kind: 'wifi',
+            type,
+            address: details.ipAddress ?? null,
+            mask: details.subnet ?? null,
+        }
+    }
+    const kind = type === NetInfoStateType.none ? 'none' : 'other'
+    return { kind, type, address: null, mask: null }
+}
