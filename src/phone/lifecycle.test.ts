@@ -1,0 +1,87 @@
+import * as SplashScreen from 'expo-splash-screen'
+import { AppState, type AppStateStatus, Linking } from 'react-native'
+
+import { createEmitter } from '../../dev/stand-ins/emitter'
+import { lifecycle } from './lifecycle'
+
+jest.mock('expo-splash-screen')
+
+const changes = createEmitter<AppStateStatus>()
+jest.spyOn(AppState, 'addEventListener').mockImplementation(
+    (_type, listener) => ({ remove: changes.subscribe(listener) }),
+)
+
+function goThrough(...states: AppStateStatus[]) {
+    for (const state of states) {
+        AppState.currentState = state
+        changes.emit(state)
+    }
+}
+
+beforeEach(() => {
+    goThrough('active')
+})
+
+test.each([
+    ['active', true],
+    ['inactive', true],
+    ['background', false],
+] as const)('an app that is %s is in the foreground: %p', (state, expected) => {
+    goThrough(state)
+
+    expect(lifecycle.isInForeground()).toBe(expected)
+})
+
+test('leaving and coming back are reported once each', () => {
+    const listener = jest.fn()
+    lifecycle.onForegroundChange(listener)
+
+    goThrough('inactive', 'background', 'inactive', 'active')
+
+    expect(listener.mock.calls).toEqual([[false], [true]])
+})
+
+test('a system prompt on iOS is no change of foreground', () => {
+    const listener = jest.fn()
+    lifecycle.onForegroundChange(listener)
+
+    goThrough('inactive', 'active')
+
+    expect(listener).not.toHaveBeenCalled()
+})
+
+test('the app becomes active after a prompt and after the background', () => {
+    const listener = jest.fn()
+    lifecycle.onActive(listener)
+
+    goThrough('inactive', 'active', 'background', 'active')
+
+    expect(listener).toHaveBeenCalledTimes(2)
+})
+
+test('a listener that unsubscribed hears nothing', () => {
+    const listener = jest.fn()
+    lifecycle.onActive(listener)()
+    lifecycle.onForegroundChange(listener)()
+
+    goThrough('background', 'active')
+
+    expect(listener).not.toHaveBeenCalled()
+})
+
+test('the splash stays until the app hides it', () => {
+    expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled()
+    expect(SplashScreen.hide).not.toHaveBeenCalled()
+
+    lifecycle.hideSplash()
+
+    expect(SplashScreen.hide).toHaveBeenCalled()
+})
+
+test('the settings page of the app can be opened', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings')
+
+    await lifecycle.openSystemSettings()
+
+    expect(openSettings).toHaveBeenCalled()
+})
