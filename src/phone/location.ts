@@ -1,0 +1,72 @@
+import * as ExpoLocation from 'expo-location'
+import * as TaskManager from 'expo-task-manager'
+
+import type { Location, LocationAccess } from '../services/location'
+
+/** Phones store this name: changing it ends the watch of every installed app. */
+const TASK = 'evenglow-home-boundary'
+
+export const location: Location = {
+    access,
+    requestAccess: async () => {
+        await ExpoLocation.requestForegroundPermissionsAsync()
+        if ((await access()) === 'foregroundOnly') {
+            await ExpoLocation.requestBackgroundPermissionsAsync()
+        }
+        return access()
+    },
+    position: async () => {
+        const { coords } = await ExpoLocation.getCurrentPositionAsync({
+            accuracy: ExpoLocation.Accuracy.High,
+        })
+        return { lat: coords.latitude, lng: coords.longitude }
+    },
+    watch: ({ lat, lng, radiusM }) =>
+        ExpoLocation.startGeofencingAsync(TASK, [
+            {
+                identifier: 'home',
+                latitude: lat,
+                longitude: lng,
+                radius: radiusM,
+            },
+        ]),
+    // expo-location's own calls for these two throw on Android without access.
+    unwatch: async () => {
+        try {
+            await TaskManager.unregisterTaskAsync(TASK)
+        } catch (error) {
+            // It also throws where there was no watch to end.
+            if (await location.isWatching()) throw error
+        }
+    },
+    isWatching: () => TaskManager.isTaskRegisteredAsync(TASK),
+    onReport: (handler) => {
+        const { Inside, Outside } = ExpoLocation.GeofencingRegionState
+        TaskManager.defineTask<{ region: ExpoLocation.LocationRegion }>(
+            TASK,
+            async ({ data, error }) => {
+                if (error) return
+                // Not the event type: iOS calls an unknown state an exit.
+                if (data.region.state === Inside) await handler('inside')
+                if (data.region.state === Outside) await handler('outside')
+            },
+        )
+    },
+}
+
+async function access(): Promise<LocationAccess> {
+    // First, because iOS reports every permission as denied while location is off.
+    if (!(await ExpoLocation.hasServicesEnabledAsync())) return 'switchedOff'
+
+    const { status, granted, android, ios } =
+        await ExpoLocation.getForegroundPermissionsAsync()
+    if (status === ExpoLocation.PermissionStatus.UNDETERMINED)
+        return 'undecided'
+    if (!granted) return 'denied'
+    if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') {
+        return 'approximate'
+    }
+
+    const background = await ExpoLocation.getBackgroundPermissionsAsync()
+    return background.granted ? 'granted' : 'foregroundOnly'
+}

@@ -1,0 +1,109 @@
+import { clamp, noop, once } from 'es-toolkit'
+import {
+    AudioModule,
+    type AudioRecorder,
+    RecordingPresets,
+    requestRecordingPermissionsAsync,
+    setAudioModeAsync,
+} from 'expo-audio'
+import { File, Paths } from 'expo-file-system'
+import { Platform } from 'react-native'
+
+import { MINUTE } from '../domain/time'
+import {
+    type Listening,
+    type Microphone,
+    SILENCE_DB,
+} from '../services/microphone'
+
+// Only a recorder reports a level, and it always writes a file. At this bit
+// rate, starting afresh every ten minutes keeps the file under 2 MB.
+const RESTART_MS = 10 * MINUTE
+const RECORDING = {
+    ...RecordingPresets.HIGH_QUALITY[Platform.OS === 'ios' ? 'ios' : 'android'],
+    fileName: 'level-meter',
+    extension: '.m4a',
+    sampleRate: 16_000,
+    numberOfChannels: 1,
+    bitRate: 24_000,
+    isMeteringEnabled: true,
+}
+/** Where in the cache expo-audio records. */
+const FOLDER = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'
+
+export const microphone: Microphone = {
+    requestAccess: async () =>
+        (await requestRecordingPermissionsAsync()).granted,
+    listen: () => inTurn(listen),
+    deleteLeftovers: () => inTurn(deleteRecording),
+}
+
+let lastStep: Promise<unknown> = Promise.resolve()
+
+// All recorders share one file and one audio mode, so steps must not overlap.
+function inTurn<T>(step: () => T | Promise<T>): Promise<T> {
+    const result = lastStep.then(step)
+    lastStep = result.catch(noop)
+    return result
+}
+
+async function listen(): Promise<Listening> {
+    let recorder: AudioRecorder | null = null
+
+    async function record(): Promise<void> {
+        await discard()
+        recorder = new AudioModule.AudioRecorder(RECORDING)
+        await recorder.prepareToRecordAsync()
+        recorder.record()
+    }
+
+    async function discard(): Promise<void> {
+        const old = recorder
+        recorder = null
+        // Releasing frees the microphone even where stopping fails.
+        await old?.stop().catch(noop)
+        old?.release()
+        deleteRecording()
+    }
+
+    function finish(): Promise<void> {
+        return discard().finally(() => allowRecording(false))
+    }
+
+    try {
+        await allowRecording(true)
+        await record()
+    } catch (error) {
+        await finish()
+        throw error
+    }
+
+    // After a failed restart the level is silence, until the next one works.
+    const restarts = setInterval(() => {
+        inTurn(record).catch(noop)
+    }, RESTART_MS)
+
+    return {
+        level: () =>
+            clamp(recorder?.getStatus().metering ?? SILENCE_DB, SILENCE_DB, 0),
+        stop: once(() => {
+            clearInterval(restarts)
+            return inTurn(finish)
+        }),
+    }
+}
+
+// iOS resets whatever a call leaves out, and records only with both switches on.
+function allowRecording(isAllowed: boolean): Promise<void> {
+    return setAudioModeAsync({
+        allowsRecording: isAllowed,
+        playsInSilentMode: isAllowed,
+        interruptionMode: 'mixWithOthers',
+    })
+}
+
+function deleteRecording(): void {
+    const name = RECORDING.fileName + RECORDING.extension
+    const file = new File(Paths.cache, FOLDER, name)
+    if (file.exists) file.delete()
+}
