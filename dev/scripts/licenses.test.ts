@@ -1,0 +1,6 @@
+import { dependencies } from '../../package.json'
+import licenses from '../../src/screens/about/licenses.json'
+
+test('the list from `npm run licenses` names exactly the dependencies', () => {
+    expect(licenses.map(({ name }) => name)).toEqual(Object.keys(dependencies))
+})
