@@ -6,29 +6,18 @@ import { chunk } from 'es-toolkit'
 import type { JSX } from 'react'
 import {
     FlexWidget,
-    SvgWidget,
     TextWidget,
     type FlexWidgetStyle,
-    type WidgetInfo,
     type WidgetRepresentation,
 } from 'react-native-android-widget'
-import type { WidgetButton, WidgetContent } from '../../services/widget'
-import { badgeSvg, DARK, LIGHT, type Palette } from './artwork'
-
-type Size = Pick<WidgetInfo, 'width' | 'height'>
+import type { WidgetContent } from '../../services/widget'
+import { AndroidTile, type Size } from './AndroidTile'
+import { DARK, LIGHT, type Palette } from './artwork'
 
 interface FaceProps {
     content: WidgetContent
     size: Size
     palette: Palette
-}
-
-interface TileProps {
-    button: Omit<WidgetButton, 'key'>
-    size: Size
-    palette: Palette
-    clickAction: 'PRESS' | 'OPEN_URI'
-    clickActionData: Record<string, string>
 }
 
 const SETTINGS_LINK = 'evenglow://widget-settings'
@@ -37,7 +26,6 @@ const SETTINGS_LINK = 'evenglow://widget-settings'
 const GAP = 6
 const FAILURE_HEIGHT = 18
 const MIN_HEIGHT_FOR_TWO_ROWS = 140
-const MIN_ROOMY_TILE_HEIGHT = 84
 
 export function drawFace(
     content: WidgetContent,
@@ -56,7 +44,7 @@ function Face({ content, size, palette }: Readonly<FaceProps>): JSX.Element {
     if (buttons.length === 0) {
         return (
             <FlexWidget style={{ ...style, flexDirection: 'row' }}>
-                <Tile
+                <AndroidTile
                     button={{ kind: 'toggle', label: texts.setUp, colors: [] }}
                     size={size}
                     palette={palette}
@@ -68,8 +56,10 @@ function Face({ content, size, palette }: Readonly<FaceProps>): JSX.Element {
     }
 
     const hasTwoRows =
-        buttons.length > 2 && size.height >= MIN_HEIGHT_FOR_TWO_ROWS
-    const rows = hasTwoRows ? chunk(buttons, 2) : [buttons]
+        buttons.length > 1 && size.height >= MIN_HEIGHT_FOR_TWO_ROWS
+    const rows = hasTwoRows
+        ? chunk(buttons, Math.ceil(buttons.length / 2))
+        : [buttons]
     const height = size.height - (failure === null ? 0 : FAILURE_HEIGHT + GAP)
     const share = (length: number, count: number): number =>
         (length - GAP) / count - GAP
@@ -79,7 +69,7 @@ function Face({ content, size, palette }: Readonly<FaceProps>): JSX.Element {
             {rows.map((row) => (
                 <FlexWidget key={row[0]?.key} style={styles.row}>
                     {row.map((button) => (
-                        <Tile
+                        <AndroidTile
                             key={button.key}
                             button={button}
                             size={{
@@ -110,45 +100,6 @@ function Face({ content, size, palette }: Readonly<FaceProps>): JSX.Element {
     )
 }
 
-function Tile({
-    button,
-    size,
-    palette,
-    ...click
-}: Readonly<TileProps>): JSX.Element {
-    const isRoomy = size.height >= MIN_ROOMY_TILE_HEIGHT
-    const isWide = size.width >= 2 * size.height
-    const badge = isRoomy ? 36 : 26
-    return (
-        <FlexWidget
-            {...click}
-            accessibilityLabel={button.label}
-            style={{
-                ...styles.tile,
-                flexDirection: isWide ? 'row' : 'column',
-                flexGap: isWide ? 10 : 4,
-                backgroundColor: palette.tile,
-            }}
-        >
-            <SvgWidget
-                svg={badgeSvg(button, palette)}
-                style={{ width: badge, height: badge }}
-            />
-            <TextWidget
-                text={button.label}
-                maxLines={isRoomy || isWide ? 2 : 1}
-                truncate="END"
-                style={{
-                    color: palette.text,
-                    fontSize: isWide ? 14 : 12,
-                    fontWeight: '500',
-                    textAlign: isWide ? 'left' : 'center',
-                }}
-            />
-        </FlexWidget>
-    )
-}
-
 // A length of 0 with `flex` shares the room evenly, whatever the labels say.
 const styles = {
     face: {
@@ -165,14 +116,5 @@ const styles = {
         flex: 1,
         flexDirection: 'row',
         flexGap: GAP,
-    },
-    tile: {
-        width: 0,
-        height: 'match_parent',
-        flex: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        paddingHorizontal: 4,
-        borderRadius: 18,
     },
 } satisfies Record<string, FlexWidgetStyle>

@@ -1,0 +1,77 @@
+'use no memo'
+
+import type { JSX } from 'react'
+import {
+    FlexWidget,
+    SvgWidget,
+    TextWidget,
+    type FlexWidgetStyle,
+    type WidgetInfo,
+} from 'react-native-android-widget'
+import type { WidgetButton } from '../../services/widget'
+import { badgeSvg, type Palette } from './artwork'
+
+/** In dp. */
+export type Size = Pick<WidgetInfo, 'width' | 'height'>
+
+interface TileProps {
+    button: Omit<WidgetButton, 'key'>
+    size: Size
+    palette: Palette
+    clickAction: 'PRESS' | 'OPEN_URI'
+    clickActionData: Record<string, string>
+}
+
+const MIN_ROOMY_TILE_HEIGHT = 84
+const MIN_WIDTH_FOR_LARGE_TEXT = 130
+
+export function AndroidTile({
+    button,
+    size,
+    palette,
+    ...click
+}: Readonly<TileProps>): JSX.Element {
+    const isRoomy = size.height >= MIN_ROOMY_TILE_HEIGHT
+    const isWide = size.width >= 2 * size.height
+    const badge = isRoomy ? 36 : 26
+    return (
+        <FlexWidget
+            {...click}
+            accessibilityLabel={button.label}
+            style={{
+                ...styles.tile,
+                flexDirection: isWide ? 'row' : 'column',
+                flexGap: isWide ? 8 : 4,
+                paddingHorizontal: isWide ? 8 : 4,
+                backgroundColor: palette.tile,
+            }}
+        >
+            <SvgWidget
+                svg={badgeSvg(button, palette)}
+                style={{ width: badge, height: badge }}
+            />
+            <TextWidget
+                text={button.label}
+                maxLines={isRoomy || isWide ? 2 : 1}
+                truncate="END"
+                style={{
+                    color: palette.text,
+                    fontSize: size.width >= MIN_WIDTH_FOR_LARGE_TEXT ? 14 : 12,
+                    fontWeight: '500',
+                    textAlign: isWide ? 'left' : 'center',
+                }}
+            />
+        </FlexWidget>
+    )
+}
+
+const styles = {
+    tile: {
+        width: 0,
+        height: 'match_parent',
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: 18,
+    },
+} satisfies Record<string, FlexWidgetStyle>
