@@ -1,0 +1,3 @@
+// Runs Android's transport on a desktop JVM, against servers on loopback.
+import './jvm/requests'
+import './jvm/failures'
