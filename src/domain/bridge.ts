@@ -29,6 +29,16 @@ export interface Bridge extends FoundBridge {
     lastSeen: string
 }
 
+export type RemoteVerdict =
+    | 'working'
+    /** Our bridge answers, but only over plain HTTP. */
+    | 'plainOnly'
+    /** Our bridge answers only over HTTPS, but was paired before it had a certificate. */
+    | 'needsPin'
+    | 'otherBridge'
+    | 'notABridge'
+    | 'noAnswer'
+
 export type RouteKind = 'local' | 'remote'
 
 export type ConnectionStatus =

@@ -13,6 +13,8 @@ const LAMP_WHITE: Xy = [0.3804, 0.3768]
 const SCREEN_WHITE: Xy = [0.3127, 0.329]
 /** The 2700 K of a lamp whose white cannot be changed. */
 const FIXED_WHITE_CT = 370
+/** Eyes adapt to a room's white. Drawn as measured, a warm white would look orange. */
+const PERCEIVED_WARMTH = 0.76
 
 /** The colour that a state or change names, in whichever form; null if it names none. */
 export function xyOf(
@@ -30,7 +32,10 @@ export function screenColor(
     state: LightChange,
     gamut: Gamut | null = null,
 ): string {
-    return xyToHex(xyOf(state, gamut) ?? ctToXy(FIXED_WHITE_CT))
+    const color = xyOf({ ...state, ct: undefined }, gamut)
+    return xyToHex(
+        color ?? ctToXy((state.ct ?? FIXED_WHITE_CT) * PERCEIVED_WARMTH),
+    )
 }
 
 // The bridge's hue runs along the edges of the lamp's own gamut.
@@ -76,7 +81,7 @@ export function hexToXy(hex: string): Xy {
     const y = 0.2126 * r + 0.7152 * g + 0.0722 * b
     const z = 0.0193 * r + 0.1192 * g + 0.9505 * b
     const sum = x + y + z
-    return sum === 0 ? SCREEN_WHITE : [x / sum, y / sum]
+    return sum > 0 ? [x / sum, y / sum] : SCREEN_WHITE
 }
 
 export function xyToHex([x, y]: Xy): string {

@@ -1,2 +1,14 @@
 /** The bridge's limit, which the app's own names share. */
 export const MAX_NAME_LENGTH = 32
+
+/** The name with the lowest number after it that makes it unlike those taken. */
+export function freeName(name: string, taken: string[]): string {
+    for (let number = 2; ; number += 1) {
+        const suffix = ` ${String(number)}`
+        // The cut must not leave half an emoji.
+        const stem = name
+            .slice(0, MAX_NAME_LENGTH - suffix.length)
+            .replace(/[\uD800-\uDBFF]$/, '')
+        if (!taken.includes(stem + suffix)) return stem + suffix
+    }
+}

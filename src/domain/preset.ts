@@ -4,11 +4,15 @@ import {
     type LightChanges,
     type LightStates,
 } from './light'
-import { fitEach } from './lightChange'
+import { fitChange, fitEach } from './lightChange'
+import { looksLike } from './likeness'
 import type { Home } from './target'
 import { SECOND } from './time'
 
 export const MAX_TRANSITION_SEC = 60
+
+/** Up to this many lamps answer sooner one by one than as a group or a scene. */
+export const FEW_LAMPS = 3
 
 export interface Preset {
     id: string
@@ -40,4 +44,20 @@ export function presetChanges(preset: Preset, home: Home): LightChanges {
         ...preset.states[light.id],
         ...transition,
     }))
+}
+
+/** What a preset keeps of these lamps as they are now. */
+export function captureStates(lights: Light[]): LightStates {
+    return Object.fromEntries(lights.map(({ id, state }) => [id, state]))
+}
+
+export function isShowing(preset: Preset, home: Home): boolean {
+    const lights = presetLights(preset, home).filter((light) => light.reachable)
+    const shows = ({ id, state, abilities }: Light): boolean =>
+        looksLike(
+            state,
+            fitChange(preset.states[id] ?? {}, abilities),
+            abilities.gamut,
+        )
+    return lights.length > 0 && lights.every(shows)
 }

@@ -1,9 +1,12 @@
 /** Why something could not be done. Each has a text in plain words. */
 export type Problem =
     | 'offline'
+    | 'noAnswer'
+    | 'tooLate'
     | 'notPaired'
     | 'linkButton'
     | 'notABridge'
+    | 'notEncrypted'
     | 'busy'
     | 'refused'
     | 'badReply'
@@ -12,7 +15,9 @@ export type Problem =
     | 'lightInRoom'
     | 'fixedGroup'
     | 'sceneLocked'
+    | 'sceneUnreadable'
     | 'noTimeZone'
+    | 'noSunLocation'
     | 'lightsFull'
     | 'groupsFull'
     | 'scenesFull'
@@ -20,6 +25,12 @@ export type Problem =
     | 'rulesFull'
     | 'bridgeTooOld'
     | 'noLights'
+    | 'notOwned'
+    | 'noStore'
+    | 'storeUnreachable'
+    | 'noMicrophone'
+    | 'microphoneBusy'
+    | 'noPosition'
     | 'secretsLocked'
     | 'storageFailed'
     | 'storageFull'
@@ -38,4 +49,30 @@ export class ProblemError extends Error {
 
 export function problemOf(error: unknown): Problem {
     return error instanceof ProblemError ? error.problem : 'unexpected'
+}
+
+/** For `catch`: swallows the named problems, and lets every other error through. */
+export function ignoring(
+    ...problems: Problem[]
+): (error: unknown) => undefined {
+    return (error) => {
+        if (!problems.includes(problemOf(error))) throw error
+    }
+}
+
+/** For `catch` on work whose failure the state already shows. A bug still gets through. */
+export function ignoreProblems(error: unknown): void {
+    if (!(error instanceof ProblemError)) throw error
+}
+
+/** Whether the problem may well be gone at the next try, with nobody doing anything. */
+export function isPassing(problem: Problem): boolean {
+    return [
+        'offline',
+        'noAnswer',
+        'busy',
+        'badReply',
+        'secretsLocked',
+        'storageFailed',
+    ].includes(problem)
 }

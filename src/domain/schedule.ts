@@ -1,8 +1,10 @@
 import type { LightAction } from './target'
-import type { Weekday } from './time'
+import { minutesOf, type Weekday } from './time'
 
 export const MAX_FADE_MIN = 30
-export const MAX_SUN_DELAY_MIN = 180
+export const MAX_SUN_DELAY_MIN = 120
+export const MIN_TIMER_SEC = 60
+export const MAX_TIMER_SEC = 24 * 60 * 60
 
 export type AlarmTrigger =
     /** "HH:MM" on the home's clock. */
@@ -40,3 +42,25 @@ export interface OneOffEvent {
 
 /** What the owner asked for. Whether the bridge holds it is recorded apart. */
 export type Schedule = Alarm | Timer | OneOffEvent
+
+/** The instant at which a timer or an event fires. An alarm has no single one. */
+export function dueAt(schedule: Schedule): number | null {
+    if (schedule.kind === 'alarm') return null
+    return Date.parse(schedule.kind === 'timer' ? schedule.endsAt : schedule.at)
+}
+
+/** Stands in for the time of an alarm that follows the sun. */
+const NOMINAL_TIMES = { dawn: '06:00', dusk: '18:00' }
+
+export function nominalTime(trigger: AlarmTrigger): string {
+    return trigger.kind === 'time' ? trigger.time : NOMINAL_TIMES[trigger.kind]
+}
+
+/** Orders schedules of one kind. Timers go by length, so that starting one does not move it. */
+export function listOrder(schedule: Schedule): number {
+    if (schedule.kind === 'alarm')
+        return minutesOf(nominalTime(schedule.trigger))
+    return schedule.kind === 'timer'
+        ? schedule.durationSec
+        : Date.parse(schedule.at)
+}

@@ -29,3 +29,20 @@ export function targetLights(target: Target, home: Home): Light[] {
         ...new Set([...target.lightIds, ...members]),
     ])
 }
+
+export function lightTarget(lightId: string): Selection {
+    return { lightIds: [lightId], groupIds: [] }
+}
+
+export function groupTarget(groupId: string): Selection {
+    return { lightIds: [], groupIds: [groupId] }
+}
+
+export function lightsWithoutRoom({ lights, groups }: Home): Light[] {
+    const inRooms = new Set(
+        groups
+            .filter(({ kind }) => kind === 'room')
+            .flatMap(({ lightIds }) => lightIds),
+    )
+    return Object.values(lights).filter(({ id }) => !inRooms.has(id))
+}

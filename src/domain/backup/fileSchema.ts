@@ -1,0 +1,176 @@
+import { isValid, parseISO } from 'date-fns'
+import { isPlainObject, mapValues } from 'es-toolkit'
+import {
+    array,
+    boolean,
+    lazy,
+    number,
+    object,
+    string,
+    tuple,
+    type InferType,
+    type NumberSchema,
+} from 'yup'
+import { parseAddress } from '../address'
+import { MAX_HUE, MAX_SAT } from '../color'
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '../geofence'
+import type { GroupKind } from '../group'
+import { FULL_CT_RANGE, MAX_BRI, MIN_BRI } from '../light'
+import { MAX_NAME_LENGTH } from '../name'
+import { MAX_TRANSITION_SEC } from '../preset'
+import { MAX_FADE_MIN, MAX_SUN_DELAY_MIN } from '../schedule'
+import { WEEKDAYS, type Weekday } from '../time'
+import { MAX_WIDGET_SLOTS } from '../widgetSlot'
+
+// The format is described in docs/backup-format.md.
+
+export const BACKUP_VERSION = 1
+
+const whole = (min: number, max: number): NumberSchema =>
+    number().integer().min(min).max(max)
+const id = string().required()
+const ids = array(id)
+const name = string().required().max(MAX_NAME_LENGTH)
+const timeOfDay = string().matches(/^([01]\d|2[0-3]):[0-5]\d$/)
+const weekdays = array(number<Weekday>().oneOf(WEEKDAYS).required())
+    .min(1)
+    .required()
+const share = number().min(0).max(1).required()
+// Without a zone, the same text would mean another instant on each phone.
+const instant = string()
+    .required()
+    .matches(/^[\d-]{10}T[\d:.]+(Z|[+-]\d\d:\d\d)$/)
+    .test({
+        name: 'matches',
+        skipAbsent: true,
+        test: (text) => isValid(parseISO(text)),
+    })
+
+const lightState = object({
+    on: boolean().required(),
+    bri: whole(MIN_BRI, MAX_BRI).nullable(),
+    hue: whole(0, MAX_HUE).nullable(),
+    sat: whole(0, MAX_SAT).nullable(),
+    ct: whole(FULL_CT_RANGE.min, FULL_CT_RANGE.max).nullable(),
+    xy: tuple([share, share]).nullable(),
+}).required()
+
+const target = object({
+    all: boolean().required(),
+    lightIds: ids.required(),
+    groupIds: ids.required(),
+}).optional()
+
+const light = object({
+    id,
+    name: string().required(),
+    uniqueid: string().nullable(),
+})
+
+const group = object({
+    id,
+    bridgeGroupId: string().nullable(),
+    name: string().required(),
+    lightIds: ids.required(),
+    kind: string<GroupKind>().oneOf(['room', 'zone', 'group', 'fixed']),
+    roomClass: string().nullable(),
+})
+
+const preset = object({
+    id,
+    name,
+    targetType: string().oneOf(['lights', 'group']).required(),
+    targetIds: ids.required(),
+    states: lazy((states: unknown) =>
+        object(
+            mapValues(isPlainObject(states) ? states : {}, () => lightState),
+        ).required(),
+    ),
+    transitionSec: whole(0, MAX_TRANSITION_SEC).required(),
+    createdAt: instant,
+})
+
+const alarm = object({
+    id,
+    time: timeOfDay.required(),
+    weekdays,
+    presetId: string().nullable(),
+    fadeMin: whole(0, MAX_FADE_MIN).required(),
+    enabled: boolean().required(),
+    target,
+    sun: object({
+        event: string().oneOf(['dusk', 'dawn']).required(),
+        delayMin: whole(0, MAX_SUN_DELAY_MIN).required(),
+    }).optional(),
+})
+
+const event = object({
+    id,
+    at: instant,
+    action: string().oneOf(['preset', 'off']).required(),
+    presetId: string().nullable(),
+    targetIds: ids.required(),
+    enabled: boolean().required(),
+    state: string().oneOf(['pending', 'done', 'failed']),
+    target,
+})
+
+const geoHome = object({
+    lat: number().min(-90).max(90).required(),
+    lng: number().min(-180).max(180).required(),
+    radiusM: whole(MIN_RADIUS_M, MAX_RADIUS_M).required(),
+    enabled: boolean().required(),
+})
+
+const geoProfile = object({
+    id,
+    name,
+    weekdays,
+    startTime: timeOfDay.required(),
+    endTime: timeOfDay.required(),
+    arrivePresetId: string().nullable(),
+    leaveAction: string().oneOf(['off', 'preset', 'none']).required(),
+    leavePresetId: string().nullable(),
+    priority: number().integer().required(),
+    enabled: boolean(),
+    onlyAfterDark: boolean(),
+    leaveTarget: target,
+})
+
+const widgetSlot = object({
+    index: whole(0, MAX_WIDGET_SLOTS - 1).required(),
+    kind: string().oneOf(['preset', 'allOff', 'group']).required(),
+    refId: string().nullable(),
+    lights: object({
+        name: string().required(),
+        lightIds: ids.required(),
+    }).optional(),
+})
+
+export const fileSchema = object({
+    version: number().required(),
+    exportedAt: instant,
+    bridgeId: string().nullable(),
+    lights: array(light.required()),
+    groups: array(group.required()).required(),
+    presets: array(preset.required()).required(),
+    alarms: array(alarm.required()).required(),
+    events: array(event.required()).required(),
+    geoHome: geoHome.nullable().optional(),
+    geoProfiles: array(geoProfile.required()).required(),
+    widgetSlots: array(widgetSlot.required()).required(),
+    remoteHost: string()
+        .nullable()
+        .test('matches', (text) =>
+            [null, 'empty'].includes(parseAddress(text ?? '').fault),
+        ),
+})
+
+export type BackupFile = InferType<typeof fileSchema>
+export type FileLightState = InferType<typeof lightState>
+export type FileTarget = InferType<typeof target>
+export type FilePreset = InferType<typeof preset>
+export type FileAlarm = InferType<typeof alarm>
+export type FileEvent = InferType<typeof event>
+export type FileProfile = InferType<typeof geoProfile>
+export type FileSlot = InferType<typeof widgetSlot>

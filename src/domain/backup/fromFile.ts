@@ -1,0 +1,220 @@
+import { parseISO } from 'date-fns'
+import { isNotNil, mapValues, orderBy, pick, sortBy, uniq } from 'es-toolkit'
+import { parseAddress } from '../address'
+import { MAX_SAT } from '../color'
+import type { GeoProfile } from '../geofence'
+import type { LightChange, LightState } from '../light'
+import type { Preset } from '../preset'
+import type { Alarm, OneOffEvent, Schedule } from '../schedule'
+import type { LightAction, Target } from '../target'
+import type { WidgetSlot } from '../widgetSlot'
+import type { Belongings } from './belongings'
+import type {
+    BackupFile,
+    FileAlarm,
+    FileEvent,
+    FileLightState,
+    FilePreset,
+    FileProfile,
+    FileSlot,
+    FileTarget,
+} from './fileSchema'
+
+// Each field is picked by name, so that no unknown key of the file gets into the app's data.
+
+export interface ReadBackup {
+    belongings: Belongings
+    /** How many references to presets and groups that are not in the file became none. */
+    danglingCount: number
+}
+
+/** Gives back an id that the file defines, or else null. */
+type Resolve = (
+    list: 'presets' | 'groups',
+    id: string | null | undefined,
+) => string | null
+
+export function fromFile(file: BackupFile): ReadBackup {
+    let danglingCount = 0
+    const resolve: Resolve = (list, id) => {
+        const item = file[list].find((candidate) => candidate.id === id)
+        if (!item && isNotNil(id)) danglingCount += 1
+        return item?.id ?? null
+    }
+
+    const belongings: Belongings = {
+        bridgeId: file.bridgeId?.toUpperCase() ?? null,
+        lights: (file.lights ?? []).map(({ id, name, uniqueid }) => ({
+            id,
+            name,
+            uniqueId: uniqueid?.toLowerCase() ?? null,
+        })),
+        groups: file.groups.map(
+            ({
+                id,
+                bridgeGroupId,
+                name,
+                lightIds,
+                kind = 'group',
+                roomClass = null,
+            }) => ({
+                id,
+                bridgeGroupId: bridgeGroupId ?? '',
+                name,
+                lightIds: uniq(lightIds),
+                kind,
+                roomClass,
+            }),
+        ),
+        doneIds: file.events
+            .filter(({ state }) => state === 'done')
+            .map(({ id }) => id),
+        remoteAddress: parseAddress(file.remoteHost ?? '').address,
+        library: {
+            presets: file.presets.map((preset) => readPreset(preset, resolve)),
+            schedules: [
+                ...file.alarms.map((alarm) => readAlarm(alarm, resolve)),
+                ...file.events.map((event) => readEvent(event, resolve)),
+            ],
+            geoHome: file.geoHome
+                ? pick(file.geoHome, ['lat', 'lng', 'radiusM', 'enabled'])
+                : null,
+            geoProfiles: orderBy(file.geoProfiles, ['priority'], ['desc']).map(
+                (profile) => readProfile(profile, resolve),
+            ),
+            widgetSlots: sortBy(file.widgetSlots, ['index']).flatMap(
+                (slot) => readSlot(slot, resolve) ?? [],
+            ),
+        },
+    }
+    return { belongings, danglingCount }
+}
+
+function readPreset(preset: FilePreset, resolve: Resolve): Preset {
+    return {
+        ...pick(preset, ['id', 'name', 'transitionSec']),
+        groupId:
+            preset.targetType === 'group'
+                ? resolve('groups', preset.targetIds[0])
+                : null,
+        states: mapValues(preset.states, readState),
+        createdAt: parseISO(preset.createdAt).toISOString(),
+    }
+}
+
+function readState(state: FileLightState): LightState {
+    return {
+        on: state.on,
+        ...(isNotNil(state.bri) ? { bri: state.bri } : {}),
+        ...readColor(state),
+    }
+}
+
+// Of several forms of colour, a bridge too takes the first of these.
+function readColor({ xy, ct, hue, sat }: FileLightState): LightChange {
+    if (isNotNil(xy)) return { xy }
+    if (isNotNil(ct)) return { ct }
+    return isNotNil(hue) ? { hue, sat: sat ?? MAX_SAT } : {}
+}
+
+function readAlarm(alarm: FileAlarm, resolve: Resolve): Alarm {
+    const { id, time, sun, fadeMin, target, presetId } = alarm
+    const action = target
+        ? offAction(target, 'all', resolve)
+        : presetAction(presetId, resolve)
+    return {
+        kind: 'alarm',
+        id,
+        trigger: sun
+            ? { kind: sun.event, delayMin: sun.delayMin }
+            : { kind: 'time', time },
+        weekdays: uniq(alarm.weekdays),
+        fadeMin,
+        ...orDisabled(action, alarm.enabled),
+    }
+}
+
+function readEvent(event: FileEvent, resolve: Resolve): OneOffEvent {
+    const listed: Target =
+        event.targetIds.length > 0
+            ? { lightIds: event.targetIds, groupIds: [] }
+            : 'all'
+    const action =
+        event.action === 'off'
+            ? offAction(event.target, listed, resolve)
+            : presetAction(event.presetId, resolve)
+    return {
+        kind: 'event',
+        id: event.id,
+        at: parseISO(event.at).toISOString(),
+        ...orDisabled(action, event.enabled),
+    }
+}
+
+function readProfile(profile: FileProfile, resolve: Resolve): GeoProfile {
+    return {
+        ...pick(profile, ['id', 'name', 'startTime', 'endTime']),
+        weekdays: uniq(profile.weekdays),
+        enabled: profile.enabled ?? true,
+        onlyAfterDark: profile.onlyAfterDark ?? false,
+        arrivePresetId: resolve('presets', profile.arrivePresetId),
+        leave: readLeave(profile, resolve),
+    }
+}
+
+function readLeave(
+    { leaveAction, leaveTarget, leavePresetId }: FileProfile,
+    resolve: Resolve,
+): LightAction | null {
+    if (leaveAction === 'none') return null
+    return leaveAction === 'off'
+        ? offAction(leaveTarget, 'all', resolve)
+        : presetAction(leavePresetId, resolve)
+}
+
+function readSlot(
+    { kind, refId, lights }: FileSlot,
+    resolve: Resolve,
+): WidgetSlot | null {
+    if (kind === 'allOff') return { kind }
+    if (lights)
+        return { kind: 'lights', name: lights.name, lightIds: lights.lightIds }
+
+    const id = resolve(kind === 'preset' ? 'presets' : 'groups', refId)
+    if (id === null) return null
+    return kind === 'preset' ? { kind, presetId: id } : { kind, groupId: id }
+}
+
+function presetAction(
+    id: string | null | undefined,
+    resolve: Resolve,
+): LightAction | null {
+    const presetId = resolve('presets', id)
+    return presetId === null ? null : { kind: 'preset', presetId }
+}
+
+function offAction(
+    target: FileTarget,
+    otherwise: Target,
+    resolve: Resolve,
+): LightAction {
+    if (!target) return { kind: 'off', target: otherwise }
+    if (target.all) return { kind: 'off', target: 'all' }
+
+    const groupIds = target.groupIds.flatMap(
+        (id) => resolve('groups', id) ?? [],
+    )
+    return { kind: 'off', target: { lightIds: target.lightIds, groupIds } }
+}
+
+/** A schedule that has lost its preset is kept, but switched off and aimed at no light. */
+function orDisabled(
+    action: LightAction | null,
+    enabled: boolean,
+): Pick<Schedule, 'action' | 'enabled'> {
+    if (action) return { action, enabled }
+    return {
+        action: { kind: 'off', target: { lightIds: [], groupIds: [] } },
+        enabled: false,
+    }
+}

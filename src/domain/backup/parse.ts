@@ -1,0 +1,103 @@
+import { attempt, isPlainObject } from 'es-toolkit'
+import { ValidationError } from 'yup'
+import { BACKUP_VERSION, fileSchema, type BackupFile } from './fileSchema'
+
+export const MAX_BACKUP_BYTES = 5 * 1024 * 1024
+
+export type BackupFault =
+    | 'tooLarge'
+    | 'notJson'
+    | 'otherApp'
+    | 'unknownVersion'
+    | 'missing'
+    | 'wrongType'
+    | 'wrongForm'
+    | 'outOfRange'
+    | 'duplicate'
+
+export class BackupError extends Error {
+    readonly fault: BackupFault
+    /** A path into the file, such as "presets[2].name". */
+    readonly place: string
+    /** What stands there, shortened. */
+    readonly value: string
+
+    constructor(fault: BackupFault, place = '', value: unknown = null) {
+        super(fault)
+        this.name = 'BackupError'
+        this.fault = fault
+        this.place = place
+        this.value = JSON.stringify(value).slice(0, 48)
+    }
+}
+
+const FAULT_BY_TEST = new Map<unknown, BackupFault>([
+    ['optionality', 'missing'],
+    ['nullable', 'missing'],
+    ['required', 'missing'],
+    ['typeError', 'wrongType'],
+    ['matches', 'wrongForm'],
+    ['integer', 'wrongForm'],
+])
+
+/** Throws a BackupError that names the cause and the place. */
+export function parseBackup(text: string): BackupFile {
+    // Trimming also takes off a byte order mark.
+    const [notJson, data] = attempt((): unknown => JSON.parse(text.trim()))
+    if (notJson) throw new BackupError('notJson')
+    if (!isPlainObject(data) || !('version' in data && 'exportedAt' in data))
+        throw new BackupError('otherApp')
+    if (data.version !== BACKUP_VERSION)
+        throw new BackupError('unknownVersion', 'version', data.version)
+    if (!('presets' in data || 'alarms' in data))
+        throw new BackupError('otherApp')
+
+    const file = validate(data)
+    const {
+        presets,
+        alarms,
+        events,
+        groups,
+        geoProfiles,
+        lights = [],
+        widgetSlots,
+    } = file
+    // These three share their ids' marks on the bridge.
+    assertUnique('id', { presets, alarms, events })
+    assertUnique('id', { groups })
+    assertUnique('id', { geoProfiles })
+    assertUnique('id', { lights })
+    assertUnique('index', { widgetSlots })
+    return file
+}
+
+function validate(data: unknown): BackupFile {
+    try {
+        return fileSchema.validateSync(data, { strict: true })
+    } catch (error) {
+        if (!(error instanceof ValidationError)) throw error
+        throw new BackupError(
+            FAULT_BY_TEST.get(error.type) ?? 'outOfRange',
+            error.path,
+            error.params?.value,
+        )
+    }
+}
+
+function assertUnique<Key extends string>(
+    key: Key,
+    lists: Record<string, Record<Key, unknown>[]>,
+): void {
+    const seen = new Set<unknown>()
+    for (const [listName, items] of Object.entries(lists)) {
+        for (const [index, item] of items.entries()) {
+            if (seen.has(item[key]))
+                throw new BackupError(
+                    'duplicate',
+                    `${listName}[${String(index)}].${key}`,
+                    item[key],
+                )
+            seen.add(item[key])
+        }
+    }
+}

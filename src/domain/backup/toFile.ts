@@ -1,0 +1,143 @@
+import { union } from 'es-toolkit'
+import { formatAddress } from '../address'
+import type { GeoProfile } from '../geofence'
+import type { Preset } from '../preset'
+import { nominalTime, type Alarm, type OneOffEvent } from '../schedule'
+import type { LightAction } from '../target'
+import type { WidgetSlot } from '../widgetSlot'
+import type { Belongings } from './belongings'
+import {
+    BACKUP_VERSION,
+    type BackupFile,
+    type FileAlarm,
+    type FileEvent,
+    type FilePreset,
+    type FileProfile,
+    type FileSlot,
+    type FileTarget,
+} from './fileSchema'
+
+export function toFile(belongings: Belongings, now: number): BackupFile {
+    const { library, bridgeId, lights, groups, remoteAddress } = belongings
+    const { schedules, geoProfiles } = library
+    return {
+        version: BACKUP_VERSION,
+        exportedAt: new Date(now).toISOString(),
+        bridgeId,
+        lights: lights.map(({ id, name, uniqueId }) => ({
+            id,
+            name,
+            uniqueid: uniqueId,
+        })),
+        groups,
+        presets: library.presets.map(writePreset),
+        alarms: schedules
+            .filter((item) => item.kind === 'alarm')
+            .map(writeAlarm),
+        events: schedules
+            .filter((item) => item.kind === 'event')
+            .map((event) => writeEvent(event, belongings)),
+        geoHome: library.geoHome,
+        geoProfiles: geoProfiles.map((profile, index) =>
+            writeProfile(profile, geoProfiles.length - index),
+        ),
+        widgetSlots: library.widgetSlots.map(writeSlot),
+        remoteHost: remoteAddress && formatAddress(remoteAddress),
+    }
+}
+
+function writePreset({ groupId, ...preset }: Preset): FilePreset {
+    return groupId === null
+        ? {
+              ...preset,
+              targetType: 'lights',
+              targetIds: Object.keys(preset.states),
+          }
+        : { ...preset, targetType: 'group', targetIds: [groupId] }
+}
+
+function writeAlarm({
+    id,
+    trigger,
+    weekdays,
+    fadeMin,
+    enabled,
+    action,
+}: Alarm): FileAlarm {
+    const sun =
+        trigger.kind === 'time'
+            ? undefined
+            : { event: trigger.kind, delayMin: trigger.delayMin }
+    return {
+        id,
+        time: nominalTime(trigger),
+        sun,
+        weekdays,
+        fadeMin,
+        enabled,
+        presetId: presetIdOf(action),
+        target: targetOf(action),
+    }
+}
+
+function writeEvent(
+    { id, at, enabled, action }: OneOffEvent,
+    { doneIds, groups }: Belongings,
+): FileEvent {
+    const target = targetOf(action)
+    const members = groups
+        .filter((group) => target?.groupIds.includes(group.id))
+        .flatMap((group) => group.lightIds)
+    return {
+        id,
+        at,
+        enabled,
+        action: action.kind,
+        presetId: presetIdOf(action),
+        targetIds: union(target?.lightIds ?? [], members),
+        target,
+        state: doneIds.includes(id) ? 'done' : 'pending',
+    }
+}
+
+function writeProfile(
+    { leave, ...profile }: GeoProfile,
+    priority: number,
+): FileProfile {
+    return {
+        ...profile,
+        priority,
+        leaveAction: leave?.kind ?? 'none',
+        leavePresetId: presetIdOf(leave),
+        leaveTarget: targetOf(leave),
+    }
+}
+
+function writeSlot(slot: WidgetSlot, index: number): FileSlot {
+    switch (slot.kind) {
+        case 'allOff':
+            return { index, kind: 'allOff', refId: null }
+        case 'preset':
+            return { index, kind: 'preset', refId: slot.presetId }
+        case 'group':
+            return { index, kind: 'group', refId: slot.groupId }
+        case 'lights':
+            return {
+                index,
+                kind: 'group',
+                refId: null,
+                lights: { name: slot.name, lightIds: slot.lightIds },
+            }
+    }
+}
+
+function presetIdOf(action: LightAction | null): string | null {
+    return action?.kind === 'preset' ? action.presetId : null
+}
+
+function targetOf(action: LightAction | null): FileTarget {
+    if (action?.kind !== 'off') return undefined
+    return action.target === 'all'
+        ? { all: true, lightIds: [], groupIds: [] }
+        : { all: false, ...action.target }
+}

@@ -1,0 +1,37 @@
+import { hexToXy } from '../color'
+import type { Light, LightChange } from '../light'
+import { fitChange } from '../lightChange'
+import { SECOND } from '../time'
+import { FRAME_MS } from './settings'
+
+/** For a lamp that was off. One that was on keeps its level. */
+const START_BRI = 200
+/** The share of its level to which a lamp without colour sinks. */
+const EBB = 0.3
+
+/** The time between two colours of one lamp. It grows where the bridge could not serve all the lamps. */
+export function lavaStepMs(speed: number, lampCount: number): number {
+    return Math.max((6 - speed) * SECOND, lampCount * FRAME_MS)
+}
+
+/** Walks up the palette and down again, so that each step is to a neighbouring colour. */
+export function paletteIndexAt(step: number, size: number): number {
+    const roundTrip = 2 * (size - 1)
+    const position = step % roundTrip
+    return Math.min(position, roundTrip - position)
+}
+
+export function lavaFrame(
+    { state, abilities }: Light,
+    palette: string[],
+    step: number,
+    stepMs: number,
+): LightChange {
+    const index = paletteIndexAt(step, palette.length)
+    const bri = state.on ? (state.bri ?? START_BRI) : START_BRI
+    const look =
+        abilities.gamut === null
+            ? { bri: bri * (1 - ((1 - EBB) * index) / (palette.length - 1)) }
+            : { bri, xy: hexToXy(palette[index] ?? '') }
+    return fitChange({ on: true, ...look, transitionMs: stepMs }, abilities)
+}

@@ -1,0 +1,36 @@
+import { clamp } from 'es-toolkit'
+import { hexToXy } from '../color'
+import { MAX_BRI, type Light, type LightChange } from '../light'
+import { fitChange } from '../lightChange'
+import type { Beat } from './beats'
+import { FRAME_MS } from './settings'
+
+/** A lamp that changes later than this no longer seems to belong to the beat. */
+const LONGEST_BEAT_MS = 500
+/** The share of the beat's brightness that a lamp without colour shows on every other turn. */
+const OFF_BEAT = 0.3
+
+/** How long the frames of a beat stay worth sending. */
+export function beatLengthMs(beat: Beat): number {
+    return Math.min(beat.sinceLastMs, LONGEST_BEAT_MS)
+}
+
+/** How many lamps the bridge can serve before the next beat. */
+export function lampsPerBeat(beat: Beat, lampCount: number): number {
+    return clamp(Math.floor(beatLengthMs(beat) / FRAME_MS), 1, lampCount)
+}
+
+/** `turn` counts how often this lamp has been changed. */
+export function musicFrame(
+    { abilities }: Light,
+    color: string,
+    beat: Beat,
+    turn: number,
+): LightChange {
+    const bri = MAX_BRI * beat.strength
+    // Under an even beat, a lamp without colour would otherwise stand still.
+    const pulse = turn % 2 === 0 ? bri : bri * OFF_BEAT
+    const look =
+        abilities.gamut === null ? { bri: pulse } : { bri, xy: hexToXy(color) }
+    return fitChange({ on: true, ...look, transitionMs: 0 }, abilities)
+}

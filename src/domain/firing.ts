@@ -1,0 +1,85 @@
+import { range } from 'es-toolkit'
+import {
+    instantAt,
+    shiftDate,
+    wallTimeAt,
+    weekdayOf,
+    type Zone,
+} from './homeTime'
+import { dueAt, type Alarm, type Schedule } from './schedule'
+import { leadSec } from './scheduleCues'
+import { sunEventAt, type Sky } from './sun'
+import { MINUTE, MINUTES_PER_DAY, minutesOf, SECOND, timeAt } from './time'
+
+/** Two weeks, since daylight saving can skip a weekly alarm once. */
+const DAYS_AHEAD = 15
+
+export interface Calendar {
+    zone: Zone
+    /** Null until the phone knows where the home is. */
+    sky: Sky | null
+}
+
+/**
+ * When a schedule next fires, if the bridge has held it since `heldSince`. Null
+ * if it never will, or if the time of dusk or dawn is not known.
+ */
+export function nextFiring(
+    schedule: Schedule,
+    calendar: Calendar,
+    now: number,
+    heldSince: number = now,
+): number | null {
+    if (schedule.kind !== 'alarm') {
+        const due = dueAt(schedule) ?? now
+        return due > now ? due : null
+    }
+
+    const today = wallTimeAt(now, calendar.zone).date
+    for (const days of range(-1, DAYS_AHEAD)) {
+        const firing = firingOn(shiftDate(today, days), schedule, calendar)
+        if (
+            firing !== null &&
+            firing > now &&
+            firing - leadSec(schedule) * SECOND > heldSince
+        )
+            return firing
+    }
+    return null
+}
+
+function firingOn(
+    date: string,
+    alarm: Alarm,
+    { zone, sky }: Calendar,
+): number | null {
+    const { trigger, weekdays } = alarm
+    if (trigger.kind === 'time') {
+        return weekdays.includes(weekdayOf(date))
+            ? clockFiringOn(date, trigger.time, alarm.fadeMin, zone)
+            : null
+    }
+
+    const event = sky && sunEventAt(trigger.kind, date, sky, zone)
+    if (event === null) return null
+
+    // The bridge looks at the weekday when the delay is over.
+    const firing = event + trigger.delayMin * MINUTE
+    return weekdays.includes(weekdayOf(wallTimeAt(firing, zone).date))
+        ? firing
+        : null
+}
+
+// The bridge knows only when the fade starts. On a night when the clocks
+// change, that time can be skipped, or lie on the other side of the change.
+function clockFiringOn(
+    date: string,
+    time: string,
+    fadeMin: number,
+    zone: Zone,
+): number | null {
+    const startMin = minutesOf(time) - fadeMin
+    const startDate = shiftDate(date, Math.floor(startMin / MINUTES_PER_DAY))
+    const start = instantAt({ date: startDate, time: timeAt(startMin) }, zone)
+    return start === null ? null : start + fadeMin * MINUTE
+}

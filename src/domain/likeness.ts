@@ -1,0 +1,36 @@
+import { uniq } from 'es-toolkit'
+import { screenColor, xyOf } from './color'
+import { distance } from './gamut'
+import type { Gamut, LightChange } from './light'
+
+// Lamps round what they are sent.
+const BRI_TOLERANCE = 3
+const XY_TOLERANCE = 0.006
+const MAX_SWATCH_COLORS = 5
+
+/** Whether a lamp in the `actual` state shows all that `wanted` asks for. */
+export function looksLike(
+    actual: LightChange,
+    wanted: LightChange,
+    gamut: Gamut | null = null,
+): boolean {
+    if (actual.on !== wanted.on) return false
+    if (wanted.on === false) return true
+
+    const [actualXy, wantedXy] = [xyOf(actual, gamut), xyOf(wanted, gamut)]
+    const hasBri =
+        wanted.bri === undefined ||
+        Math.abs((actual.bri ?? 0) - wanted.bri) <= BRI_TOLERANCE
+    const hasColor =
+        wantedXy === null ||
+        (actualXy !== null && distance(actualXy, wantedXy) <= XY_TOLERANCE)
+    return hasBri && hasColor
+}
+
+/** A few screen colours that stand for the lamps that are on. */
+export function swatchColors(states: LightChange[]): string[] {
+    const colors = states
+        .filter((state) => state.on)
+        .map((state) => screenColor(state))
+    return uniq(colors).slice(0, MAX_SWATCH_COLORS)
+}

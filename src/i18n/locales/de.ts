@@ -1,0 +1,38 @@
+import { backup } from './de/backup'
+import { common, shell, time } from './de/common'
+import { connection, setup } from './de/connection'
+import { effects } from './de/effects'
+import { geofence } from './de/geofence'
+import { groups } from './de/groups'
+import { action, lamp, lights, look } from './de/lights'
+import { presets } from './de/presets'
+import { invalid, problem } from './de/problems'
+import { guide, remote } from './de/remote'
+import { schedules } from './de/schedules'
+import { about, settings, widget } from './de/settings'
+import type { en } from './en'
+
+export const de: typeof en = {
+    about,
+    action,
+    backup,
+    common,
+    connection,
+    effects,
+    geofence,
+    groups,
+    guide,
+    invalid,
+    lamp,
+    lights,
+    look,
+    presets,
+    problem,
+    remote,
+    schedules,
+    settings,
+    setup,
+    shell,
+    time,
+    widget,
+}

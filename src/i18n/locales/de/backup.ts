@@ -1,0 +1,53 @@
+export const backup = {
+    title: 'Sicherung',
+    export: 'Exportieren',
+    exportHint:
+        'Sicherungsdatei teilen. Sie enthält den Standort deines Zuhauses.',
+    import: 'Importieren',
+    importHint: 'Daten dieses Telefons durch eine Sicherung ersetzen',
+    chooseTitle: 'Sicherung wiederherstellen',
+    chooseText:
+        'Wähle eine von Evenglow exportierte Datei. Du siehst ihren Inhalt, bevor sich etwas ändert.',
+    choose: 'Datei wählen',
+    refused: '{{reason}} Es wurde nichts geändert.',
+    unreadable: 'Die Datei ließ sich nicht als Text lesen.',
+    fault: {
+        tooLarge: 'Die Datei ist mit über 5 MB zu groß für eine Sicherung.',
+        notJson: 'Die Datei ist kein JSON in UTF-8 oder unvollständig.',
+        otherApp: 'Die Datei ist keine Evenglow-Sicherung.',
+        unknownVersion:
+            'Die Datei hat Version {{value}}, die dieses Evenglow nicht kennt.',
+        missing: 'Bei {{place}} fehlt ein Wert.',
+        wrongType: 'Der Wert {{value}} bei {{place}} hat den falschen Typ.',
+        wrongForm:
+            'Der Wert {{value}} bei {{place}} hat nicht die erwartete Form.',
+        outOfRange:
+            'Der Wert {{value}} bei {{place}} liegt außerhalb des erlaubten Bereichs.',
+        duplicate: 'Der Wert {{value}} bei {{place}} kommt doppelt vor.',
+    },
+    exportedAt: 'Exportiert: {{moment}}',
+    part: {
+        presets: 'Presets',
+        alarms: 'Wecker',
+        events: 'Termine',
+        profiles: 'Geofence-Profile',
+        home: 'Standort des Zuhauses',
+        buttons: 'Widget-Tasten',
+    },
+    replaces: '{{incoming}} in der Datei, bisher {{current}}',
+    none: 'keiner',
+    newGroups: '{{number}} auf der Bridge anzulegen, keine wird gelöscht',
+    dropped_one:
+        '{{count}} Verweis auf eine Lampe, die dieser Bridge fehlt, entfällt.',
+    dropped_other:
+        '{{count}} Verweise auf Lampen, die dieser Bridge fehlen, entfallen.',
+    dangling_one:
+        '{{count}} Verweis auf ein Preset oder eine Gruppe außerhalb der Datei entfällt.',
+    dangling_other:
+        '{{count}} Verweise auf Presets oder Gruppen außerhalb der Datei entfallen.',
+    confirm: 'Meine Daten ersetzen',
+    writing:
+        'Zeitpläne werden auf die Bridge geschrieben: {{written}} von {{total}}',
+    doneTitle: 'Sicherung importiert',
+    doneText: 'Deine Presets, Zeitpläne und Profile sind wieder da.',
+}

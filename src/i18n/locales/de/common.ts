@@ -1,0 +1,67 @@
+export const common = {
+    appName: 'Evenglow',
+    ok: 'OK',
+    cancel: 'Abbrechen',
+    continue: 'Weiter',
+    done: 'Fertig',
+    back: 'Zurück',
+    save: 'Speichern',
+    edit: 'Bearbeiten',
+    rename: 'Umbenennen',
+    delete: 'Löschen',
+    deleteNamed: '{{name}} löschen',
+    deleteTitle: '„{{name}}“ löschen?',
+    noUndo: 'Das lässt sich nicht rückgängig machen.',
+    remove: 'Entfernen',
+    removeNamed: '{{name}} entfernen',
+    retry: 'Erneut versuchen',
+    name: 'Name',
+    choose: 'Auswählen …',
+    loading: 'Wird geladen',
+    moreFor: 'Mehr zu {{name}}',
+    openSettings: 'Einstellungen öffnen',
+    checkFields: 'Nicht gespeichert. Prüfe die markierten Felder.',
+    discard: 'Verwerfen',
+    discardTitle: 'Änderungen verwerfen?',
+    discardText: 'Deine Änderungen sind noch nicht gespeichert.',
+    goneTitle: 'Nicht mehr vorhanden',
+    goneText:
+        'Es wurde von der Bridge entfernt. Geh zurück, um den aktuellen Stand zu sehen.',
+}
+
+export const time = {
+    today: 'Heute',
+    tomorrow: 'Morgen',
+    yesterday: 'Gestern',
+    everyDay: 'Täglich',
+    dusk: 'Abenddämmerung',
+    dawn: 'Morgendämmerung',
+    seconds: '{{seconds}} s',
+    minutes: '{{minutes}} Min.',
+    hours: '{{hours}} Std.',
+    hoursMinutes: '{{hours}} Std. {{minutes}} Min.',
+    days: '{{days}} Tagen',
+}
+
+export const shell = {
+    menu: 'Menü öffnen',
+    closeMenu: 'Menü schließen',
+    loadTitle: 'Deine Daten sind nicht geladen',
+    load: {
+        slow: 'Das Lesen dauert länger als üblich. Es wurde nichts verändert.',
+        unreadable:
+            'Der Speicher des Telefons ließ sich nicht lesen. Es wurde nichts verändert.',
+        damaged:
+            'Die gespeicherten Daten sind beschädigt. Sie wurden nicht verändert.',
+        newer: 'Sie stammen von einer neueren Version. Aktualisiere Evenglow, um sie zu öffnen.',
+    },
+    afresh: 'Neu anfangen',
+    afreshTitle: 'Ohne Daten anfangen?',
+    afreshText:
+        'Du koppelst die Bridge neu und kannst dann eine Sicherung importieren. Die beschädigten Daten bleiben auf diesem Telefon aufbewahrt.',
+    afreshYes: 'Ohne Daten anfangen',
+    crashTitle: 'Etwas ist schiefgelaufen',
+    crashText:
+        'Deine Daten sind sicher, und deine Zeitpläne laufen auf der Bridge weiter.',
+    restart: 'Neu starten',
+}

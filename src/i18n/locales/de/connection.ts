@@ -1,0 +1,50 @@
+export const connection = {
+    badge: {
+        connecting: 'Verbinde',
+        local: 'Lokal',
+        remote: 'Fern',
+        offline: 'Offline',
+    },
+    badgeName: 'Verbindung: {{state}}',
+    about: {
+        connecting:
+            'Evenglow versucht die Adresse der Bridge zu Hause und danach deinen Fernzugriff, falls eingerichtet.',
+        local: 'Du bist direkt mit der Bridge in deinem Heimnetz verbunden.',
+        remote: 'Du bist über das Internet und deinen Router verbunden. Zu Hause wechselt Evenglow von selbst zurück.',
+        offline:
+            'Die Bridge antwortet weder zu Hause noch per Fernzugriff. Verbinde dich mit deinem WLAN oder richte den Fernzugriff ein. Zeitpläne laufen auf der Bridge weiter.',
+        revoked:
+            'Die Bridge kennt dieses Telefon nicht mehr. Kopple neu: Presets und Zeitpläne bleiben erhalten.',
+        newCertificate:
+            'Deine Bridge zeigt ein neues Zertifikat, etwa nach einem Update. Kopple zu Hause neu: Alles bleibt erhalten.',
+    },
+    offline:
+        'Die Bridge ist außer Reichweite. Du siehst den letzten bekannten Stand.',
+    find: 'Meine Bridge suchen',
+    notFound: 'Deine Bridge wurde in diesem Netzwerk nicht gefunden.',
+    pairAgain: 'Neu koppeln',
+    movingIn:
+        'Deine Presets und Zeitpläne werden übernommen, sobald diese Bridge ihre Lampen meldet.',
+}
+
+export const setup = {
+    welcome: 'Willkommen bei Evenglow',
+    promise: 'Deine Hue-Lampen, ohne Konto und ohne Cloud.',
+    again: 'Wenn du dieselbe Bridge neu koppelst, bleibt alles erhalten.',
+    bridges: 'Wähle deine Bridge',
+    searching: 'Netzwerk wird durchsucht …',
+    searchAgain: 'Erneut suchen',
+    noneFound:
+        'Keine Bridge gefunden. Prüfe, ob dieses Telefon im selben WLAN wie die Bridge ist, oder gib unten ihre Adresse ein.',
+    localNetwork: 'Evenglow braucht außerdem Zugriff auf das lokale Netzwerk.',
+    manual: 'Oder gib ihre Adresse ein',
+    address: 'Adresse der Bridge',
+    connect: 'Verbinden',
+    pressButton: 'Drücke die Link-Taste auf der Bridge',
+    whichButton: 'Es ist die große runde Taste oben auf „{{name}}“.',
+    secondsLeft: 'Noch {{seconds}} s',
+    anotherTitle: 'Zu einer anderen Bridge wechseln?',
+    anotherText:
+        'Deine Presets und Zeitpläne ziehen auf die neue Bridge um. Füge ihr zuerst deine Lampen hinzu: Fehlende werden daraus entfernt. Ist die alte Bridge erreichbar, werden Evenglows Zeitpläne dort gelöscht.',
+    anotherYes: 'Bridge wechseln',
+}

@@ -1,0 +1,55 @@
+export const groups = {
+    title: 'Gruppen',
+    new: 'Neue Gruppe',
+    edit: 'Gruppe ändern',
+    delete: 'Gruppe löschen',
+    deleteText:
+        'Sie verschwindet samt ihren Szenen aus allen Apps in deinem Zuhause. Ihre Lampen bleiben, auch in Presets und Zeitplänen.',
+    emptyTitle: 'Noch keine Gruppen',
+    emptyText: 'Tippe auf +, um mehrere Lampen gemeinsam zu steuern.',
+    kind: {
+        room: 'Raum',
+        zone: 'Zone',
+        group: 'Gruppe',
+        fixed: 'Feste Gruppe',
+    },
+    kinds: {
+        room: 'Räume',
+        zone: 'Zonen',
+        group: 'Lampengruppen',
+        fixed: 'Leuchten und Entertainment-Bereiche',
+    },
+    aboutRoom:
+        'Eine Lampe gehört zu nur einem Raum. Gewählte Lampen verlassen ihren bisherigen.',
+    aboutOthers:
+        'Eine Lampe kann in vielen Gruppen und Zonen sein und bleibt in ihrem Raum.',
+    tooOld: 'Diese Bridge ist zu alt für: {{kinds}}.',
+    lastLight:
+        'Eine Gruppe braucht mindestens eine Lampe. Du kannst stattdessen die Gruppe löschen.',
+    move: 'Verschieben',
+    moveTitle: 'Nach „{{name}}“ verschieben?',
+    moveText:
+        'Eine Lampe gehört zu nur einem Raum. Diese Räume und ihre Szenen verlieren deshalb Lampen: {{rooms}}.',
+    roomClass: 'Art',
+    class: {
+        'Living room': 'Wohnzimmer',
+        Kitchen: 'Küche',
+        Dining: 'Esszimmer',
+        Bedroom: 'Schlafzimmer',
+        'Kids bedroom': 'Kinderzimmer',
+        Bathroom: 'Badezimmer',
+        Nursery: 'Babyzimmer',
+        Recreation: 'Hobbyraum',
+        Office: 'Büro',
+        Gym: 'Fitnessraum',
+        Hallway: 'Flur',
+        Toilet: 'Toilette',
+        'Front door': 'Haustür',
+        Garage: 'Garage',
+        Terrace: 'Terrasse',
+        Garden: 'Garten',
+        Driveway: 'Einfahrt',
+        Carport: 'Carport',
+        Other: 'Sonstiges',
+    },
+}

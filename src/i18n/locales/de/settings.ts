@@ -1,0 +1,65 @@
+export const settings = {
+    title: 'Einstellungen',
+    bridge: 'Bridge',
+    encrypted: 'verschlüsselt',
+    notEncrypted: 'unverschlüsselt',
+    model: '{{modelId}} · API {{apiVersion}}',
+    id: 'ID {{id}}',
+    lastSeen: 'Zuletzt erreicht: {{moment}}',
+    pairHint: 'Diese oder eine andere Bridge',
+    app: 'App',
+    language: 'Sprache',
+    languages: {
+        system: 'Wie das Telefon',
+        en: 'English',
+        de: 'Deutsch',
+    },
+    restore: 'Käufe wiederherstellen',
+}
+
+export const widget = {
+    title: 'Widget-Tasten',
+    summary: 'Auf dem Startbildschirm und am App-Symbol',
+    preview: 'Vorschau des Widgets',
+    buttons: 'Tasten ({{used}} von {{max}})',
+    add: 'Taste hinzufügen',
+    does: {
+        preset: 'Wendet das Preset an',
+        allOff: 'Schaltet alle Lampen aus',
+        toggle: 'Schaltet diese Lampen an oder aus',
+    },
+    howTo: 'Halte den Startbildschirm gedrückt und wähle Evenglow, um das Widget zu platzieren. Dieselben Tasten erscheinen, wenn du das App-Symbol gedrückt hältst.',
+    setUp: 'Tasten in Evenglow wählen',
+    failed: 'Die Bridge hat nicht reagiert',
+}
+
+export const about = {
+    title: 'Über Evenglow',
+    version: 'Version',
+    licenses: 'Lizenzen',
+    licensesIntro:
+        'Evenglow baut auf dieser Open-Source-Software auf. Es stammt nicht von Signify, der Inhaberin der Marke Hue.',
+    privacy: 'Datenschutz',
+    topic: {
+        data: {
+            title: 'Kein Konto, kein Server',
+            text: 'Deine Presets, Zeitpläne und Einstellungen liegen auf diesem Telefon und auf deiner Bridge. Der Schlüssel zur Bridge liegt im sicheren Speicher des Telefons.',
+        },
+        location: {
+            title: 'Standort',
+            text: 'Evenglow speichert die Position deines Zuhauses und deine letzten 50 Ereignisse auf diesem Telefon. Deine Bridge erhält die Position nur mit deiner Zustimmung, für die Dämmerung.',
+        },
+        microphone: {
+            title: 'Mikrofon',
+            text: 'Musik misst, wie laut es im Raum ist. Das Telefon nimmt dafür in eine temporäre Datei auf, die beim Stoppen gelöscht und nirgendwohin gesendet wird.',
+        },
+        backups: {
+            title: 'Sicherungen',
+            text: 'Ein Export enthält die Position deines Zuhauses und deinen Fernzugriff-Host, aber nie den Schlüssel zur Bridge. Du bestimmst, wohin er geht.',
+        },
+        crashes: {
+            title: 'Absturzberichte',
+            text: 'Stürzt die App ab, können der Fehler und die Versionen von App und System an Sentry gehen. Ein Bericht enthält weder Schlüssel noch Standort oder Netzwerkadressen.',
+        },
+    },
+}

@@ -1,0 +1,37 @@
+import { backup } from './en/backup'
+import { common, shell, time } from './en/common'
+import { connection, setup } from './en/connection'
+import { effects } from './en/effects'
+import { geofence } from './en/geofence'
+import { groups } from './en/groups'
+import { action, lamp, lights, look } from './en/lights'
+import { presets } from './en/presets'
+import { invalid, problem } from './en/problems'
+import { guide, remote } from './en/remote'
+import { schedules } from './en/schedules'
+import { about, settings, widget } from './en/settings'
+
+export const en = {
+    about,
+    action,
+    backup,
+    common,
+    connection,
+    effects,
+    geofence,
+    groups,
+    guide,
+    invalid,
+    lamp,
+    lights,
+    look,
+    presets,
+    problem,
+    remote,
+    schedules,
+    settings,
+    setup,
+    shell,
+    time,
+    widget,
+}

@@ -1,0 +1,50 @@
+export const backup = {
+    title: 'Backup',
+    export: 'Export',
+    exportHint: 'Share a backup file. It includes your home’s location.',
+    import: 'Import',
+    importHint: 'Replace this phone’s data with a backup',
+    chooseTitle: 'Restore a backup',
+    chooseText:
+        'Pick a file that Evenglow exported. You will see what it holds before anything changes.',
+    choose: 'Choose file',
+    refused: '{{reason}} Nothing was changed.',
+    unreadable: 'The file could not be read as text.',
+    fault: {
+        tooLarge: 'The file is over 5 MB, too large to be a backup.',
+        notJson: 'The file is not JSON in UTF-8, or is cut short.',
+        otherApp: 'The file is not an Evenglow backup.',
+        unknownVersion:
+            'The file has version {{value}}, which this Evenglow does not know.',
+        missing: 'A value is missing at {{place}}.',
+        wrongType: 'The value {{value}} at {{place}} is of the wrong type.',
+        wrongForm:
+            'The value {{value}} at {{place}} is not in the expected form.',
+        outOfRange: 'The value {{value}} at {{place}} is out of range.',
+        duplicate: 'The value {{value}} at {{place}} is used twice.',
+    },
+    exportedAt: 'Exported: {{moment}}',
+    part: {
+        presets: 'Presets',
+        alarms: 'Alarms',
+        events: 'Events',
+        profiles: 'Geofence profiles',
+        home: 'Home location',
+        buttons: 'Widget buttons',
+    },
+    replaces: '{{incoming}} in the file, replacing {{current}}',
+    none: 'none',
+    newGroups: '{{number}} to create on the bridge, none deleted',
+    dropped_one:
+        '{{count}} reference to a light that this bridge lacks is dropped.',
+    dropped_other:
+        '{{count}} references to lights that this bridge lacks are dropped.',
+    dangling_one:
+        '{{count}} reference to a preset or group that is not in the file becomes none.',
+    dangling_other:
+        '{{count}} references to presets or groups that are not in the file become none.',
+    confirm: 'Replace my data',
+    writing: 'Writing schedules to the bridge: {{written}} of {{total}}',
+    doneTitle: 'Backup imported',
+    doneText: 'Your presets, schedules and profiles are back.',
+}

@@ -1,0 +1,66 @@
+export const common = {
+    appName: 'Evenglow',
+    ok: 'OK',
+    cancel: 'Cancel',
+    continue: 'Continue',
+    done: 'Done',
+    back: 'Back',
+    save: 'Save',
+    edit: 'Edit',
+    rename: 'Rename',
+    delete: 'Delete',
+    deleteNamed: 'Delete {{name}}',
+    deleteTitle: 'Delete “{{name}}”?',
+    noUndo: 'This cannot be undone.',
+    remove: 'Remove',
+    removeNamed: 'Remove {{name}}',
+    retry: 'Retry',
+    name: 'Name',
+    choose: 'Choose…',
+    loading: 'Loading',
+    moreFor: 'More for {{name}}',
+    openSettings: 'Open settings',
+    checkFields: 'Not saved. Check the marked fields.',
+    discard: 'Discard',
+    discardTitle: 'Discard changes?',
+    discardText: 'Your changes have not been saved.',
+    goneTitle: 'No longer there',
+    goneText:
+        'It has been removed from the bridge. Go back to see what is there now.',
+}
+
+export const time = {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    yesterday: 'Yesterday',
+    everyDay: 'Every day',
+    dusk: 'Dusk',
+    dawn: 'Dawn',
+    seconds: '{{seconds}} s',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursMinutes: '{{hours}} h {{minutes}} min',
+    days: '{{days}} days',
+}
+
+export const shell = {
+    menu: 'Open menu',
+    closeMenu: 'Close menu',
+    loadTitle: 'Your data has not loaded',
+    load: {
+        slow: 'Reading it is taking longer than usual. Nothing has been changed.',
+        unreadable:
+            'The phone’s storage could not be read. Nothing has been changed.',
+        damaged: 'The saved data is damaged. It has been left as it is.',
+        newer: 'It was saved by a newer Evenglow. Update the app to open it.',
+    },
+    afresh: 'Start afresh',
+    afreshTitle: 'Start with no data?',
+    afreshText:
+        'You will pair the bridge again, and can then import a backup. The damaged data is set aside on this phone.',
+    afreshYes: 'Start with no data',
+    crashTitle: 'Something went wrong',
+    crashText:
+        'Your data is safe, and your schedules keep running on the bridge.',
+    restart: 'Restart',
+}

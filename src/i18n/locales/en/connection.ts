@@ -1,0 +1,50 @@
+export const connection = {
+    badge: {
+        connecting: 'Connecting',
+        local: 'Local',
+        remote: 'Remote',
+        offline: 'Offline',
+    },
+    badgeName: 'Connection: {{state}}',
+    about: {
+        connecting:
+            'Evenglow is trying the bridge’s address at home, then your remote host if you have set one.',
+        local: 'You are connected straight to the bridge, on your home network.',
+        remote: 'You are connected through your router, over the internet. At home, Evenglow goes back to Local by itself.',
+        offline:
+            'The bridge answers neither at home nor by remote access. Join your home Wi-Fi, or set up remote access. Schedules still run on the bridge.',
+        revoked:
+            'The bridge no longer knows this phone. Pair again: your presets and schedules are kept.',
+        newCertificate:
+            'Your bridge shows a new certificate, as it may after an update. Pair again when you are at home: everything is kept.',
+    },
+    offline:
+        'The bridge is out of reach. You are seeing the lights as they last were.',
+    find: 'Find my bridge',
+    notFound: 'Your bridge was not found on this network.',
+    pairAgain: 'Pair again',
+    movingIn:
+        'Your presets and schedules will come over as soon as this bridge lists its lights.',
+}
+
+export const setup = {
+    welcome: 'Welcome to Evenglow',
+    promise: 'Your Hue lights, with no account and no cloud.',
+    again: 'Pairing the same bridge again keeps everything.',
+    bridges: 'Choose your bridge',
+    searching: 'Searching your network…',
+    searchAgain: 'Search again',
+    noneFound:
+        'No bridge found. Check that this phone is on the same Wi-Fi as the bridge, or enter its address below.',
+    localNetwork: 'Evenglow also needs Local Network access.',
+    manual: 'Or enter its address',
+    address: 'Bridge address',
+    connect: 'Connect',
+    pressButton: 'Press the link button on the bridge',
+    whichButton: 'It is the large round button on top of “{{name}}”.',
+    secondsLeft: '{{seconds}} s left',
+    anotherTitle: 'Change to another bridge?',
+    anotherText:
+        'Your presets and schedules move to the new bridge, so add your lights to it first: those that it lacks are dropped from them. If the old bridge is reachable, Evenglow’s schedules are removed from it.',
+    anotherYes: 'Change bridge',
+}

@@ -1,0 +1,73 @@
+export const geofence = {
+    title: 'Geofence',
+    enable: 'Follow me home',
+    enableHint: 'Lights change as you arrive and leave',
+    noHome: 'Start at home, and tell Evenglow where that is.',
+    homeAt: 'Home is at {{lat}}, {{lng}}',
+    useCurrent: 'Use current location',
+    radius: 'Radius',
+    metres: '{{metres}} m',
+    askTitle: 'Allow location all the time',
+    askText:
+        'To notice you arriving and leaving while it is closed, Evenglow needs your precise location “always”. Your phone may ask twice. Your location stays on this phone.',
+    access: {
+        undecided:
+            'The geofence is off until you allow location access. Switch it on to be asked.',
+        foregroundOnly:
+            'The geofence is off: location is allowed only while the app is open. Choose “Always” in the settings.',
+        denied: 'The geofence is off: location access is denied. Choose “Always” in the settings.',
+        approximate:
+            'The geofence is off: an approximate location is too coarse. Allow precise location in the settings.',
+        switchedOff:
+            'The geofence is off: location is switched off on this phone.',
+    },
+    needsRemote:
+        'The boundary usually lies beyond your Wi-Fi, where only remote access reaches the bridge.',
+    setUpRemote: 'Set up remote access',
+    profiles: 'Profiles',
+    noProfiles:
+        'A profile says what happens on which days and at which hours. Tap + to add one.',
+    order: 'Where several profiles match, the highest in the list wins.',
+    moveUp: 'Move {{name}} up',
+    allDay: 'All day',
+    whenDark: '{{hours}}, after dark',
+    does: {
+        arrive: 'Arrive: {{action}}',
+        leave: 'Leave: {{action}}',
+    },
+    test: 'Try it',
+    simulate: {
+        arrive: 'Simulate arrive',
+        leave: 'Simulate leave',
+    },
+    activity: 'Recent activity',
+    noActivity:
+        'Your last 50 arrivals and departures will appear here. They stay on this phone.',
+    crossed: {
+        arrive: 'Arrived · {{moment}}',
+        leave: 'Left · {{moment}}',
+    },
+    outcome: {
+        applied: '{{preset}} applied ({{profile}})',
+        switchedOff: 'Lights switched off ({{profile}})',
+        nothingToDo: 'Nothing to do ({{profile}})',
+        noProfile: 'No profile matched',
+        tooSoon: 'Ignored: within 2 minutes of the last event',
+        drift: 'Ignored: still on home Wi-Fi',
+        unreachable: 'Bridge not reachable',
+    },
+    profile: {
+        new: 'New profile',
+        edit: 'Edit profile',
+        delete: 'Delete profile',
+        when: 'When',
+        from: 'From',
+        until: 'Until',
+        allDayHint: 'With both times the same, it applies all day.',
+        overnightHint: 'It runs past midnight, into the next day.',
+        afterDark: 'Only after dark',
+        onArrive: 'On arriving',
+        arrivePreset: 'Arrive preset',
+        onLeave: 'On leaving',
+    },
+}

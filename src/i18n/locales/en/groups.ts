@@ -1,0 +1,55 @@
+export const groups = {
+    title: 'Groups',
+    new: 'New group',
+    edit: 'Edit group',
+    delete: 'Delete group',
+    deleteText:
+        'It goes from every app in your home, with its scenes. Its lights stay, and presets and schedules keep them.',
+    emptyTitle: 'No groups yet',
+    emptyText: 'Tap + to control several lights as one.',
+    kind: {
+        room: 'Room',
+        zone: 'Zone',
+        group: 'Group',
+        fixed: 'Fixed group',
+    },
+    kinds: {
+        room: 'Rooms',
+        zone: 'Zones',
+        group: 'Light groups',
+        fixed: 'Fittings and entertainment areas',
+    },
+    aboutRoom:
+        'A light is in one room only. Those you pick leave their old room.',
+    aboutOthers:
+        'A light can be in many groups and zones, and stays in its room.',
+    tooOld: 'This bridge is too old for: {{kinds}}.',
+    lastLight:
+        'A group needs at least one light. You can delete the group instead.',
+    move: 'Move',
+    moveTitle: 'Move to “{{name}}”?',
+    moveText:
+        'A light is in one room only, so this takes lights out of these rooms and their scenes: {{rooms}}.',
+    roomClass: 'Kind',
+    class: {
+        'Living room': 'Living room',
+        Kitchen: 'Kitchen',
+        Dining: 'Dining room',
+        Bedroom: 'Bedroom',
+        'Kids bedroom': 'Children’s room',
+        Bathroom: 'Bathroom',
+        Nursery: 'Nursery',
+        Recreation: 'Playroom',
+        Office: 'Office',
+        Gym: 'Gym',
+        Hallway: 'Hallway',
+        Toilet: 'Toilet',
+        'Front door': 'Front door',
+        Garage: 'Garage',
+        Terrace: 'Terrace',
+        Garden: 'Garden',
+        Driveway: 'Driveway',
+        Carport: 'Carport',
+        Other: 'Other',
+    },
+}

@@ -1,0 +1,65 @@
+export const settings = {
+    title: 'Settings',
+    bridge: 'Bridge',
+    encrypted: 'encrypted',
+    notEncrypted: 'not encrypted',
+    model: '{{modelId}} · API {{apiVersion}}',
+    id: 'ID {{id}}',
+    lastSeen: 'Last seen: {{moment}}',
+    pairHint: 'This bridge, or another one',
+    app: 'App',
+    language: 'Language',
+    languages: {
+        system: 'As the phone',
+        en: 'English',
+        de: 'Deutsch',
+    },
+    restore: 'Restore purchases',
+}
+
+export const widget = {
+    title: 'Widget buttons',
+    summary: 'On your home screen and the app’s icon',
+    preview: 'Preview of the widget',
+    buttons: 'Buttons ({{used}} of {{max}})',
+    add: 'Add a button',
+    does: {
+        preset: 'Applies the preset',
+        allOff: 'Switches every light off',
+        toggle: 'Switches these lights on or off',
+    },
+    howTo: 'To place the widget, press and hold your home screen and pick Evenglow. The same buttons appear when you press and hold the app’s icon.',
+    setUp: 'Choose buttons in Evenglow',
+    failed: 'The bridge did not respond',
+}
+
+export const about = {
+    title: 'About',
+    version: 'Version',
+    licenses: 'Licences',
+    licensesIntro:
+        'Evenglow is built on this open-source software. It is not made or endorsed by Signify, whose trademark Hue is.',
+    privacy: 'Privacy',
+    topic: {
+        data: {
+            title: 'No account, no server',
+            text: 'Your presets, schedules and settings are on this phone and on your bridge. The key to the bridge is in the phone’s secure storage.',
+        },
+        location: {
+            title: 'Location',
+            text: 'Evenglow keeps your home’s position and your last 50 arrivals and departures, on this phone. It gives the position to your bridge only if you agree, for dusk and dawn.',
+        },
+        microphone: {
+            title: 'Microphone',
+            text: 'Music measures how loud the room is. The phone records to a temporary file for that, which is deleted when the effect stops and is sent nowhere.',
+        },
+        backups: {
+            title: 'Backups',
+            text: 'An export holds your home’s position and remote host, but never the key to the bridge. You choose where it goes.',
+        },
+        crashes: {
+            title: 'Crash reports',
+            text: 'If the app crashes, the error and the versions of the app and system may be sent to Sentry. A report holds no key, location or network address.',
+        },
+    },
+}
