@@ -1,0 +1,174 @@
+import type { Bridge, ConnectionStatus } from '../domain/bridge'
+import { problemOf, ProblemError } from '../domain/problem'
+import type { Services } from '../services/services'
+import { exchange, readReply, type BridgeRequest } from './exchange'
+import {
+    chooseRoute,
+    confirmRoute,
+    isRoute,
+    localRoute,
+    type Route,
+} from './routes'
+
+/** Plain HTTP has no certificate to prove who answers, so the bridge's id is checked this often. */
+const PLAIN_TRUST_MS = 2000
+const LOCAL_RETRY_MS = 10_000
+/** A bridge that is known to be there may take this long over a large reply. */
+const MIN_REQUEST_TIMEOUT_MS = 5000
+
+/** Sends a request whose path follows `/api/<credential>`. */
+export type Send = (request: BridgeRequest) => Promise<unknown>
+
+export interface Connection {
+    /** Finds a route to the bridge, or keeps the one in use. One call at a time. */
+    open: () => Promise<Send>
+    /** Makes the next request choose its route afresh. */
+    forget: () => void
+    credential: () => Promise<string>
+}
+
+export interface ConnectionOwner {
+    bridge: () => Bridge | null
+    onStatus: (status: ConnectionStatus) => void
+}
+
+interface Link {
+    bridge: Bridge
+    credential: string
+    route: Route
+    confirmedAt: number
+    localTriedAt: number
+}
+
+type ConnectionServices = Pick<
+    Services,
+    'transport' | 'network' | 'secrets' | 'clock'
+>
+
+export function createConnection(
+    services: ConnectionServices,
+    owner: ConnectionOwner,
+): Connection {
+    const { transport, secrets, clock } = services
+    let current: Link | null = null
+    let timesForgotten = 0
+
+    function forget(): void {
+        current = null
+        timesForgotten += 1
+    }
+
+    function pairedBridge(): Bridge {
+        const bridge = owner.bridge()
+        if (bridge === null) throw new ProblemError('notPaired')
+        return bridge
+    }
+
+    async function readCredential(bridge: Bridge): Promise<string> {
+        const credential = await secrets.read(bridge.id).catch(() => {
+            owner.onStatus('offline')
+            throw new ProblemError('secretsLocked')
+        })
+        if (credential !== null) return credential
+
+        owner.onStatus('revoked')
+        throw new ProblemError('notPaired')
+    }
+
+    async function connect(): Promise<Link> {
+        const startedAfter = timesForgotten
+        const bridge = pairedBridge()
+        const credential = await readCredential(bridge)
+        const route = await chooseRoute(services, bridge)
+        // What was learnt on another network, or of another address, no longer holds.
+        if (timesForgotten !== startedAfter) return connect()
+
+        if (!isRoute(route)) {
+            owner.onStatus(route)
+            throw new ProblemError(
+                route === 'offline' ? 'offline' : 'notPaired',
+            )
+        }
+        current = {
+            bridge,
+            credential,
+            route,
+            confirmedAt: clock.now(),
+            localTriedAt: 0,
+        }
+        return current
+    }
+
+    function hasPassed(ms: number, since: number): boolean {
+        // The phone's clock can also be set back.
+        return Math.abs(clock.now() - since) >= ms
+    }
+
+    async function isStillGood(link: Link): Promise<boolean> {
+        if (link.route.secure || !hasPassed(PLAIN_TRUST_MS, link.confirmedAt))
+            return true
+
+        const route = await confirmRoute(transport, link.route, link.bridge.id)
+        link.confirmedAt = clock.now()
+        return isRoute(route) && link === current
+    }
+
+    async function moveHomeIfPossible(link: Link): Promise<void> {
+        if (
+            link.route.kind === 'local' ||
+            !hasPassed(LOCAL_RETRY_MS, link.localTriedAt)
+        )
+            return
+
+        link.localTriedAt = clock.now()
+        const route = await confirmRoute(
+            transport,
+            localRoute(link.bridge),
+            link.bridge.id,
+        )
+        if (isRoute(route) && link === current) {
+            current = { ...link, route, confirmedAt: clock.now() }
+            owner.onStatus('local')
+        }
+    }
+
+    async function send(link: Link, request: BridgeRequest): Promise<unknown> {
+        const { route, credential } = link
+        const result = await exchange(
+            transport,
+            {
+                ...route,
+                timeoutMs: Math.max(route.timeoutMs, MIN_REQUEST_TIMEOUT_MS),
+            },
+            { ...request, path: `/api/${credential}${request.path}` },
+        )
+        if (result.outcome !== 'answered') {
+            if (link === current) current = null
+            throw new ProblemError('noAnswer')
+        }
+
+        try {
+            const reply = readReply(result)
+            if (link === current) owner.onStatus(route.kind)
+            return reply
+        } catch (error) {
+            if (link === current && problemOf(error) === 'notPaired')
+                owner.onStatus('revoked')
+            throw error
+        }
+    }
+
+    async function open(): Promise<Send> {
+        if (current && !(await isStillGood(current))) current = null
+        const link = current ?? (await connect())
+        void moveHomeIfPossible(link)
+        return (request) => send(link, request)
+    }
+
+    return {
+        open,
+        forget,
+        credential: async () =>
+            current?.credential ?? readCredential(pairedBridge()),
+    }
+}

@@ -1,0 +1,116 @@
+import { uniq } from 'es-toolkit'
+import { combinedAbilities } from '../domain/lightSet'
+import {
+    isLit,
+    type Light,
+    type LightChange,
+    type LightChanges,
+} from '../domain/light'
+import { fitChange, fitEach } from '../domain/lightChange'
+import { FEW_LAMPS } from '../domain/preset'
+import type { Command, Urgency } from './command'
+
+/** Lights, with the bridge group that holds exactly these if there is one. */
+export interface LightSet {
+    lights: Light[]
+    bridgeGroupId: string | null
+}
+
+export function planEach(changes: LightChanges, urgency?: Urgency): Command[] {
+    const entries = Object.entries(changes).filter(
+        ([, change]) => !isEmpty(change),
+    )
+    return entries.map(([id, change]) => ({
+        kind: 'light',
+        id,
+        change,
+        expected: { [id]: change },
+        urgency: urgency ?? (entries.length > FEW_LAMPS ? 'bulk' : 'tap'),
+    }))
+}
+
+export function planScene(sceneId: string, expected: LightChanges): Command[] {
+    return [{ kind: 'scene', id: sceneId, expected, urgency: 'tap' }]
+}
+
+export function planSwitch(set: LightSet, on: boolean): Command[] {
+    if (on) return planOn(set)
+    return (
+        planForGroup(set, { on }) ??
+        planEach(fitEach(set.lights, () => ({ on })))
+    )
+}
+
+// After a fade to off, a bare "on" lights a lamp at its minimum. So each lamp's
+// brightness goes with it or, where a group's lamps differ, follows it.
+function planOn(set: LightSet): Command[] {
+    const levels = uniq(set.lights.flatMap(({ state }) => state.bri ?? []))
+    const together = planForGroup(
+        set,
+        levels.length === 1 ? { on: true, bri: levels[0] } : { on: true },
+    )
+    if (together === null)
+        return planEach(
+            fitEach(set.lights, ({ state }) => ({ on: true, bri: state.bri })),
+        )
+    if (levels.length <= 1) return together
+
+    return [
+        ...together,
+        ...planEach(
+            fitEach(set.lights, ({ state }) => ({ bri: state.bri })),
+            'bulk',
+        ),
+    ]
+}
+
+/** Dims or colours the lamps that are on. If none is, it lights all that can show the change. */
+export function planAdjust(set: LightSet, change: LightChange): Command[] {
+    const able = set.lights.filter(
+        (light) => !isEmpty(fitChange(change, light.abilities)),
+    )
+    const isAnyLit = able.some(isLit)
+    const touched = isAnyLit ? able.filter((light) => light.state.on) : able
+    const oneByOne = planEach(fitEach(touched, () => ({ ...change, on: true })))
+    if (isAnyLit) return planForGroup(set, change) ?? oneByOne
+
+    // "On" to the whole group would also start its plugs.
+    if (able.length < set.lights.length) return oneByOne
+    return planForGroup(set, { ...change, on: true }) ?? oneByOne
+}
+
+/** Null where light by light is the only way, or the quicker one. */
+function planForGroup(
+    { lights, bridgeGroupId }: LightSet,
+    change: LightChange,
+): Command[] | null {
+    if (bridgeGroupId === null || lights.length <= FEW_LAMPS) return null
+
+    const reachesLampsThatAreOff = change.on !== undefined
+    return [
+        {
+            kind: 'group',
+            id: bridgeGroupId,
+            change: fitChange(change, combinedAbilities(lights)),
+            expected: fitEach(lights, (light) =>
+                light.state.on || reachesLampsThatAreOff
+                    ? heardBy(light, change)
+                    : {},
+            ),
+            urgency: 'tap',
+        },
+    ]
+}
+
+// In a group, a lamp ignores a form of colour that it does not have.
+function heardBy({ abilities }: Light, change: LightChange): LightChange {
+    return {
+        ...change,
+        xy: abilities.gamut === null ? undefined : change.xy,
+        ct: abilities.ct === null ? undefined : change.ct,
+    }
+}
+
+function isEmpty(change: LightChange): boolean {
+    return Object.keys(change).length === 0
+}

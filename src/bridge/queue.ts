@@ -1,0 +1,113 @@
+import { pull } from 'es-toolkit'
+import { problemOf, ProblemError } from '../domain/problem'
+import type { Services } from '../services/services'
+import { GAP_MS, requestOf } from './command'
+import type { Connection, Send } from './connection'
+import type { BridgeRequest } from './exchange'
+import { admit, gatesOf, nextJob, type Gate, type Job, type Task } from './jobs'
+
+export const MAX_ATTEMPTS = 4
+const FIRST_RETRY_MS = 200
+
+export type Enqueue = (task: Task) => Promise<unknown>
+
+/** The one line in which every request to the paired bridge waits. */
+export function createQueue(
+    { transport, clock }: Pick<Services, 'transport' | 'clock'>,
+    connection: Pick<Connection, 'open'>,
+): Enqueue {
+    let waiting: Job[] = []
+    const inFlight: Job[] = []
+    const closedGates = new Set<Gate>()
+    let isOpening = false
+
+    async function advance(): Promise<void> {
+        if (isOpening || !nextJob(waiting, inFlight, closedGates)) return
+
+        isOpening = true
+        try {
+            const send = await connection.open()
+            // Finding a route takes time, in which jobs come, go and grow stale.
+            dropLateJobs()
+            const job = nextJob(waiting, inFlight, closedGates)
+            if (job) void run(job, send)
+        } catch (error) {
+            // Without a route all of them fail now: none may land minutes later.
+            for (const job of waiting.splice(0)) fail(job, error)
+        }
+        isOpening = false
+        void advance()
+    }
+
+    async function run(job: Job, send: Send): Promise<void> {
+        const request =
+            job.task.kind === 'call' ? job.task.request : requestOf(job.task)
+        pull(waiting, [job])
+        inFlight.push(job)
+        job.attempts += 1
+        for (const gate of gatesOf(job.task)) void closeGate(gate)
+
+        try {
+            const reply = await send(request)
+            for (const caller of job.callers) caller.resolve(reply)
+        } catch (error) {
+            if (job.attempts < MAX_ATTEMPTS && isWorthRepeating(request, error))
+                void retry(job)
+            else fail(job, error)
+        }
+        pull(inFlight, [job])
+        void advance()
+    }
+
+    async function closeGate(gate: Gate): Promise<void> {
+        closedGates.add(gate)
+        await transport.delay(GAP_MS[gate])
+        closedGates.delete(gate)
+        void advance()
+    }
+
+    // At the head of the line, it still lands before newer commands for its lights.
+    async function retry(job: Job): Promise<void> {
+        job.resting = true
+        waiting.unshift(job)
+        await transport.delay(FIRST_RETRY_MS * 2 ** (job.attempts - 1))
+        job.resting = false
+        void advance()
+    }
+
+    function dropLateJobs(): void {
+        const late = waiting.filter(
+            ({ task }) =>
+                task.kind !== 'call' &&
+                clock.now() > (task.expiresAt ?? Infinity),
+        )
+        pull(waiting, late)
+        for (const job of late) fail(job, new ProblemError('tooLate'))
+    }
+
+    return (task) =>
+        new Promise((resolve, reject) => {
+            waiting = admit(waiting, {
+                task,
+                callers: [{ resolve, reject }],
+                attempts: 0,
+                resting: false,
+            })
+            void advance()
+        })
+}
+
+function fail(job: Job, error: unknown): void {
+    for (const caller of job.callers) caller.reject(error)
+}
+
+// When only the reply was lost, a second POST would make a second copy, and a
+// second DELETE could hit whatever has taken the freed id.
+function isWorthRepeating({ method }: BridgeRequest, error: unknown): boolean {
+    const problem = problemOf(error)
+    const isHarmlessTwice = method === 'GET' || method === 'PUT'
+    return (
+        problem === 'busy' ||
+        (isHarmlessTwice && (problem === 'noAnswer' || problem === 'badReply'))
+    )
+}
