@@ -1,0 +1,76 @@
+import { identify } from '../../bridge/identify'
+import { awaitLinkButton } from '../../bridge/pairing'
+import { searchAddresses, type SearchWatcher } from '../../bridge/search'
+import type { Address } from '../../domain/address'
+import type { FoundBridge } from '../../domain/bridge'
+import { ProblemError } from '../../domain/problem'
+import { changeBridge } from '../backup/changeBridge'
+import { saveEdit } from '../persistence/savedData'
+import type { AppThunk } from '../types'
+import { bridgePaired, bridgeUpdated } from './bridgeSlice'
+import { requireBridge, selectBridge } from './selectors'
+
+const LOOK_UP_TIMEOUT_MS = 5000
+
+export function searchForBridges(watcher: SearchWatcher): AppThunk {
+    return async (_dispatch, _getState, { services }) => {
+        await searchAddresses(
+            services.transport,
+            await services.discovery.candidates(),
+            watcher,
+        )
+    }
+}
+
+export function lookUpBridge(address: Address): AppThunk<Promise<FoundBridge>> {
+    return async (_dispatch, _getState, { services }) => {
+        const result = await identify(
+            services.transport,
+            address,
+            LOOK_UP_TIMEOUT_MS,
+        )
+        if (result.outcome === 'bridge') return result.bridge
+        throw new ProblemError(
+            result.outcome === 'notABridge' ? 'notABridge' : 'noAnswer',
+        )
+    }
+}
+
+/** Waits for the link button, then stores the bridge and its credential. */
+export function pairBridge(found: FoundBridge, signal: AbortSignal): AppThunk {
+    return async (dispatch, getState, { services }) => {
+        const previous = selectBridge(getState())
+        const same = previous?.id === found.id ? previous : null
+        if (same?.pin && found.pin === null)
+            throw new ProblemError('notEncrypted')
+
+        const credential = await awaitLinkButton(services, found, signal)
+        if (credential === null) return
+
+        await services.secrets.write(found.id, credential).catch(() => {
+            throw new ProblemError('secretsLocked')
+        })
+        const lastSeen = new Date(services.clock.now()).toISOString()
+        const bridge = { ...found, remote: same?.remote ?? null, lastSeen }
+        await dispatch(
+            previous && !same
+                ? changeBridge(bridge)
+                : saveEdit(bridgePaired(bridge)),
+        )
+    }
+}
+
+/** Looks for the paired bridge at another address, and tells whether it was found. */
+export function findMyBridge(): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState) => {
+        const { id, pin } = requireBridge(getState())
+        const search = new AbortController()
+        const onFound = (found: FoundBridge): void => {
+            if (found.id !== id || found.pin !== pin) return
+            search.abort()
+            dispatch(bridgeUpdated({ address: found.address }))
+        }
+        await dispatch(searchForBridges({ signal: search.signal, onFound }))
+        return search.signal.aborted
+    }
+}

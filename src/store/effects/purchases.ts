@@ -1,0 +1,64 @@
+import { ProblemError } from '../../domain/problem'
+import { PRODUCTS, type Product } from '../../domain/product'
+import type { Billing, Offer, PurchaseOutcome } from '../../services/billing'
+import { saveEdit } from '../persistence/savedData'
+import type { AppThunk } from '../types'
+import { ownershipVerified } from './effectsSlice'
+import { selectIsOwned } from './selectors'
+
+export function loadOffers(): AppThunk<Promise<Offer[]>> {
+    return askStore((billing) => billing.getProducts())
+}
+
+export function buyEffect(
+    product: Product,
+): AppThunk<Promise<PurchaseOutcome>> {
+    return async (dispatch) => {
+        const outcome = await dispatch(
+            askStore((billing) => billing.buy(product)),
+        )
+        if (outcome === 'bought') await dispatch(noteOwnership(product, true))
+        return outcome
+    }
+}
+
+/** Gives the effects that are owned afterwards. */
+export function restorePurchases(): AppThunk<Promise<Product[]>> {
+    return async (dispatch, getState) => {
+        await dispatch(askStore((billing) => billing.restore()))
+        await dispatch(verifyPurchases())
+        return PRODUCTS.filter((product) => selectIsOwned(getState(), product))
+    }
+}
+
+/** Takes the store's word for each effect. If the store is unreachable, its last word stands. */
+export function verifyPurchases(): AppThunk {
+    return async (dispatch) => {
+        for (const product of PRODUCTS) {
+            const isOwned = await dispatch(
+                askStore((billing) => billing.isOwned(product)),
+            )
+            await dispatch(noteOwnership(product, isOwned))
+        }
+    }
+}
+
+function noteOwnership(product: Product, owned: boolean): AppThunk {
+    return (dispatch, _getState, { services }) => {
+        const verifiedAt = new Date(services.clock.now()).toISOString()
+        return dispatch(
+            saveEdit(ownershipVerified({ product, owned, verifiedAt })),
+        )
+    }
+}
+
+function askStore<T>(
+    ask: (billing: Billing) => Promise<T>,
+): AppThunk<Promise<T>> {
+    return async (_dispatch, _getState, { services: { billing } }) => {
+        if (billing === null) throw new ProblemError('noStore')
+        return ask(billing).catch(() => {
+            throw new ProblemError('storeUnreachable')
+        })
+    }
+}

@@ -1,0 +1,78 @@
+import { confirmRoute, isRoute, localRoute } from '../../bridge/routes'
+import type { CrossingOutcome } from '../../domain/activity'
+import { ignoreProblems } from '../../domain/problem'
+import type { Crossing } from '../../domain/profileChoice'
+import { MINUTE } from '../../domain/time'
+import type { RegionSide } from '../../services/location'
+import { selectBridge } from '../connection/selectors'
+import { selectGeoHome } from '../library/selectors'
+import type { AppThunk } from '../types'
+import { actOnCrossing } from './crossing'
+import { activityNoted, fenceCrossed, sideLearnt } from './presenceSlice'
+
+const MIN_CROSSING_GAP_MS = 2 * MINUTE
+
+const CROSSING_TO: Record<RegionSide, Crossing> = {
+    inside: 'arrive',
+    outside: 'leave',
+}
+
+/** Handles what the phone reports. It does so at each start too, so only a change of side is an event. */
+export function handleReport(side: RegionSide, deadline: number): AppThunk {
+    return async (dispatch, getState, { services, persistence }) => {
+        if (!selectGeoHome(getState())?.enabled)
+            return services.location.unwatch()
+
+        const before = getState().saved.presence.side
+        if (before === null) {
+            dispatch(sideLearnt(side))
+        } else if (before !== side) {
+            const at = new Date(services.clock.now()).toISOString()
+            const outcome = await dispatch(handleCrossing(side, deadline))
+            dispatch(
+                activityNoted({ at, crossing: CROSSING_TO[side], outcome }),
+            )
+        }
+        await persistence.flush()
+    }
+}
+
+function handleCrossing(
+    side: RegionSide,
+    deadline: number,
+): AppThunk<Promise<CrossingOutcome>> {
+    return async (dispatch, getState, { services, persistence, bridge }) => {
+        const at = services.clock.now()
+        // The side stays "inside", so that the Enter that ends the drift is no event either.
+        if (side === 'outside' && (await dispatch(isOnHomeWifi())))
+            return { kind: 'drift' }
+
+        const { lastCrossedAt } = getState().saved.presence
+        dispatch(fenceCrossed({ side, at }))
+        // Stored before acting: if the app is ended now, its next start must not act late.
+        await persistence.flush().catch(ignoreProblems)
+        if (
+            lastCrossedAt !== null &&
+            Math.abs(at - lastCrossedAt) < MIN_CROSSING_GAP_MS
+        )
+            return { kind: 'tooSoon' }
+
+        bridge.forgetRoute()
+        return dispatch(actOnCrossing(CROSSING_TO[side], deadline))
+    }
+}
+
+function isOnHomeWifi(): AppThunk<Promise<boolean>> {
+    return async (_dispatch, getState, { services }) => {
+        const bridge = selectBridge(getState())
+        if (bridge === null || (await services.network.current()) !== 'wifi')
+            return false
+        return isRoute(
+            await confirmRoute(
+                services.transport,
+                localRoute(bridge),
+                bridge.id,
+            ),
+        )
+    }
+}

@@ -1,0 +1,61 @@
+import { difference, intersection } from 'es-toolkit'
+import { updateGroup } from '../../bridge/groups'
+import { roomsLosingLights, type GroupDraft } from '../../domain/group'
+import { lightsWithoutRoom } from '../../domain/target'
+import { readHome } from '../home/refresh'
+import { selectGroup, selectGroups, selectHome } from '../home/selectors'
+import { saveEdit } from '../persistence/savedData'
+import type { AppThunk } from '../types'
+import { movesBegun, movesEnded } from './movesSlice'
+
+// The bridge lets a lamp into a room only once it has left its old one. Each
+// such move is noted first, so that a failure halfway can be mended, even after
+// a restart.
+
+/** Takes the lamps of a room that is about to be saved out of every other room. */
+export function leaveOtherRooms(
+    draft: GroupDraft,
+    id: string | null,
+): AppThunk {
+    return async (dispatch, getState, { bridge }) => {
+        const { lightIds } = draft
+        const rooms = roomsLosingLights(draft, id, selectGroups(getState()))
+        if (rooms.length === 0) return
+
+        const moves = rooms.map((room) => ({
+            fromGroupId: room.id,
+            lightIds: intersection(room.lightIds, lightIds),
+        }))
+        await dispatch(saveEdit(movesBegun(moves)))
+        for (const room of rooms) {
+            await updateGroup(bridge, room.bridgeGroupId, {
+                lightIds: difference(room.lightIds, lightIds),
+            })
+        }
+    }
+}
+
+/** Puts each lamp that left a room and arrived in none back where it was. */
+export function returnStrandedLights(): AppThunk {
+    return (dispatch, getState, { bridge, turns }) =>
+        turns.take('home', async () => {
+            const { moves } = getState().saved
+            if (moves.length === 0) return
+
+            await dispatch(readHome())
+            for (const move of moves) {
+                const room = selectGroup(getState(), move.fromGroupId)
+                const roomless = lightsWithoutRoom(selectHome(getState())).map(
+                    ({ id }) => id,
+                )
+                const stranded = intersection(move.lightIds, roomless)
+                if (!room || stranded.length === 0) continue
+
+                await updateGroup(bridge, room.bridgeGroupId, {
+                    lightIds: [...room.lightIds, ...stranded],
+                })
+                await dispatch(readHome())
+            }
+            dispatch(movesEnded())
+        })
+}

@@ -1,0 +1,54 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import {
+    presetNeed,
+    scheduleNeed,
+    type Need,
+    type ScheduleNeed,
+} from '../../domain/need'
+import type { Placement } from '../../domain/placement'
+import type { Preset } from '../../domain/preset'
+import { selectZone } from '../home/calendar'
+import { selectLayout } from '../home/selectors'
+import { selectPresets, selectSchedules } from '../library/selectors'
+import type { RootState } from '../types'
+
+export const selectPlacements = (state: RootState): Record<string, Placement> =>
+    state.saved.placements.byItem
+
+const rememberedPresetNeed = weakMapMemoize(presetNeed)
+
+export const selectPresetNeeds = createSelector(
+    [selectPresets, selectLayout],
+    (presets, home): Need[] =>
+        presets.map((preset) => rememberedPresetNeed(preset, home)),
+)
+
+export const selectScheduleNeeds = createSelector(
+    [
+        selectSchedules,
+        (state: RootState) => state.saved.placements.deleting,
+        selectPresets,
+        selectLayout,
+        selectZone,
+    ],
+    (schedules, deleting, presets, home, zone): ScheduleNeed[] =>
+        schedules.map((schedule) =>
+            scheduleNeed(schedule, deleting.includes(schedule.id), {
+                presets,
+                home,
+                zone,
+            }),
+        ),
+)
+
+/** The scene that shows the preset as it is now, if the bridge holds one. */
+export function selectPresetSceneId(
+    state: RootState,
+    preset: Preset,
+): string | null {
+    const placement = selectPlacements(state)[preset.id]
+    return placement?.digest ===
+        rememberedPresetNeed(preset, selectLayout(state)).digest
+        ? placement.sceneId
+        : null
+}

@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { xor } from 'es-toolkit'
+import type { LanguageChoice } from '../../i18n/languages'
+
+interface Preferences {
+    language: LanguageChoice
+    collapsedRoomIds: string[]
+}
+
+const initialState: Preferences = { language: 'system', collapsedRoomIds: [] }
+
+export const preferencesSlice = createSlice({
+    name: 'preferences',
+    initialState,
+    reducers: {
+        languageChosen(state, { payload }: PayloadAction<LanguageChoice>) {
+            state.language = payload
+        },
+        roomToggled(state, { payload: groupId }: PayloadAction<string>) {
+            state.collapsedRoomIds = xor(state.collapsedRoomIds, [groupId])
+        },
+    },
+})
+
+export const { languageChosen, roomToggled } = preferencesSlice.actions

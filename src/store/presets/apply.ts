@@ -1,0 +1,56 @@
+import { planEach } from '../../bridge/plans'
+import { lookStates, type Look } from '../../domain/looks'
+import { presetChanges } from '../../domain/preset'
+import { ProblemError } from '../../domain/problem'
+import {
+    targetLights,
+    type LightAction,
+    type Target,
+} from '../../domain/target'
+import { refreshHome } from '../home/refresh'
+import { selectHasReadHome, selectLayout } from '../home/selectors'
+import { selectPreset } from '../library/selectors'
+import { sendCommands, switchLights } from '../lights/commands'
+import { showChanges } from '../lights/showChanges'
+import { selectPresetSceneId } from '../placements/selectors'
+import type { AppThunk } from '../types'
+
+export function applyPreset(presetId: string, expiresAt?: number): AppThunk {
+    return async (dispatch, getState) => {
+        const preset = selectPreset(getState(), presetId)
+        if (!preset) throw new ProblemError('missing')
+
+        const changes = presetChanges(preset, selectLayout(getState()))
+        if (Object.keys(changes).length === 0)
+            throw new ProblemError('noLights')
+        await dispatch(
+            showChanges(
+                changes,
+                selectPresetSceneId(getState(), preset),
+                expiresAt,
+            ),
+        )
+    }
+}
+
+export function applyLook(look: Look, target: Target): AppThunk {
+    return async (dispatch, getState) => {
+        const commands = planEach(
+            lookStates(look, targetLights(target, selectLayout(getState()))),
+        )
+        if (commands.length === 0) throw new ProblemError('noLights')
+        await dispatch(sendCommands(commands))
+    }
+}
+
+export function runAction(action: LightAction, expiresAt?: number): AppThunk {
+    return async (dispatch, getState) => {
+        if (!selectHasReadHome(getState())) await dispatch(refreshHome())
+        if (action.kind === 'preset')
+            return dispatch(applyPreset(action.presetId, expiresAt))
+
+        if (targetLights(action.target, selectLayout(getState())).length === 0)
+            throw new ProblemError('noLights')
+        return dispatch(switchLights(action.target, false, expiresAt))
+    }
+}

@@ -1,0 +1,83 @@
+import { isEqual } from 'es-toolkit'
+import { ignoreProblems, problemOf } from '../../domain/problem'
+import type { WidgetContent } from '../../services/widget'
+import { byDeadline } from '../deadline'
+import { selectLayout } from '../home/selectors'
+import { selectIsLoaded } from '../persistence/savedData'
+import { selectLanguage } from '../preferences/watchLocale'
+import type { Watcher } from '../watcher'
+import { widgetContent } from './content'
+import { widgetTapEnded } from './failureSlice'
+import { pressButton } from './press'
+
+/** Android ends a widget's task after 30 seconds. */
+const TAP_BUDGET_MS = 25_000
+
+/** Keeps the widget and the quick actions up to date, and carries out their taps. */
+export const watchWidget: Watcher = (context) => {
+    const {
+        dispatch,
+        getState,
+        onChange,
+        whenLoaded,
+        services,
+        i18n,
+        turns,
+        bridge,
+        persistence,
+    } = context
+    const { widget, quickActions, lifecycle, transport, clock } = services
+    let shown: WidgetContent | null = null
+
+    const currentContent = (): WidgetContent =>
+        widgetContent(getState(), i18n.getFixedT(selectLanguage(getState())))
+
+    async function carryOut(key: string, deadline: number): Promise<void> {
+        await whenLoaded()
+        // Unwatched, the phone may have changed networks.
+        if (!lifecycle.isInForeground()) bridge.forgetRoute()
+        await dispatch(pressButton(key, deadline))
+    }
+
+    async function press(key: string): Promise<void> {
+        const deadline = clock.now() + TAP_BUDGET_MS
+        const tap = turns.take('widget', () => carryOut(key, deadline))
+        dispatch(
+            widgetTapEnded(
+                await byDeadline(services, deadline, tap).then(
+                    () => null,
+                    problemOf,
+                ),
+            ),
+        )
+        await persistence.flush().catch(ignoreProblems)
+    }
+
+    function redraw(): void {
+        if (!selectIsLoaded(getState())) return
+
+        const content = currentContent()
+        if (!isEqual(content.buttons, shown?.buttons))
+            void quickActions.show(content.buttons)
+        if (!isEqual(content, shown)) void widget.show(content)
+        shown = content
+    }
+
+    widget.register({
+        content: () => whenLoaded().catch(ignoreProblems).then(currentContent),
+        press: (key) => transport.finishInBackground(() => press(key)),
+    })
+
+    return [
+        quickActions.onPress((key) => void press(key)),
+        onChange(selectIsLoaded, redraw),
+        onChange((state) => state.saved, redraw),
+        onChange(selectLayout, redraw),
+        onChange(selectLanguage, redraw),
+        onChange((state) => state.widgetFailure, redraw),
+        // Whoever has been in the app has seen how things stand.
+        lifecycle.onForegroundChange((isInForeground) => {
+            if (!isInForeground) dispatch(widgetTapEnded(null))
+        }),
+    ]
+}
