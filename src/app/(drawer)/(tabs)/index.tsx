@@ -1,0 +1,1 @@
+export { LightsScreen as default } from '../../../screens/lights/LightsScreen'

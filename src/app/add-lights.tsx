@@ -1,0 +1,1 @@
+export { AddLightsScreen as default } from '../screens/lights/AddLightsScreen'

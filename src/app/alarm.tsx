@@ -1,0 +1,1 @@
+export { AlarmEditorScreen as default } from '../screens/schedules/AlarmEditorScreen'

@@ -1,0 +1,1 @@
+export { GroupEditorScreen as default } from '../screens/groups/GroupEditorScreen'

@@ -1,0 +1,1 @@
+export { EventEditorScreen as default } from '../screens/schedules/EventEditorScreen'

@@ -1,0 +1,1 @@
+export { GeofenceScreen as default } from '../screens/geofence/GeofenceScreen'

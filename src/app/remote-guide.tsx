@@ -1,0 +1,1 @@
+export { RemoteGuideScreen as default } from '../screens/remote/RemoteGuideScreen'

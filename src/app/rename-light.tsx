@@ -1,0 +1,1 @@
+export { RenameLightScreen as default } from '../screens/lights/RenameLightScreen'

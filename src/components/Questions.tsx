@@ -1,0 +1,67 @@
+import {
+    createContext,
+    use,
+    useState,
+    type ReactElement,
+    type ReactNode,
+} from 'react'
+import { Text } from 'react-native-paper'
+import { AppDialog } from './AppDialog'
+
+export interface Question {
+    title: string
+    text: string
+    /** The label of the button that agrees. */
+    yes: string
+    isDestructive?: boolean
+}
+
+type Ask = (question: Question) => Promise<boolean>
+
+interface OpenQuestion extends Question {
+    resolve: (isAgreed: boolean) => void
+}
+
+const AskContext = createContext<Ask | null>(null)
+
+export function useAsk(): Ask {
+    const ask = use(AskContext)
+    if (ask === null) throw new Error('useAsk needs a Questions provider')
+    return ask
+}
+
+/** Lets whatever is inside it ask a yes-or-no question in a dialog. */
+export function Questions({
+    children,
+}: Readonly<{ children: ReactNode }>): ReactElement {
+    const [open, setOpen] = useState<OpenQuestion | null>(null)
+
+    const ask: Ask = (question) =>
+        new Promise((resolve) => {
+            setOpen({ ...question, resolve })
+        })
+
+    const answer = (isAgreed: boolean) => () => {
+        open?.resolve(isAgreed)
+        setOpen(null)
+    }
+
+    return (
+        <AskContext value={ask}>
+            {children}
+            {open && (
+                <AppDialog
+                    title={open.title}
+                    onDismiss={answer(false)}
+                    confirm={{
+                        label: open.yes,
+                        isDestructive: open.isDestructive,
+                        onPress: answer(true),
+                    }}
+                >
+                    <Text variant="bodyMedium">{open.text}</Text>
+                </AppDialog>
+            )}
+        </AskContext>
+    )
+}

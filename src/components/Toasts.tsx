@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react'
+import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { Icon, Surface, Text, useTheme } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig } from 'react-native-toast-message'
+import { GAP, GUTTER } from '../context/theme'
+
+const TAB_BAR_HEIGHT = 80
+
+export function showToast(type: 'success' | 'error', text: string): void {
+    Toast.show({
+        type,
+        text1: text,
+        visibilityTime: type === 'error' ? 6000 : 3000,
+    })
+    AccessibilityInfo.announceForAccessibility(text)
+}
+
+const config: ToastConfig = {
+    success: ({ text1 }) => (
+        <ToastCard icon="check-circle-outline" text={text1} />
+    ),
+    error: ({ text1 }) => (
+        <ToastCard icon="alert-circle-outline" text={text1} />
+    ),
+}
+
+export function Toasts(): ReactElement {
+    const { bottom } = useSafeAreaInsets()
+    return (
+        <Toast
+            config={config}
+            position="bottom"
+            bottomOffset={bottom + TAB_BAR_HEIGHT + GAP}
+        />
+    )
+}
+
+function ToastCard({
+    icon,
+    text,
+}: Readonly<{ icon: string; text?: string }>): ReactElement {
+    const { colors } = useTheme()
+    return (
+        <Surface
+            style={[styles.card, { backgroundColor: colors.inverseSurface }]}
+        >
+            <Icon source={icon} size={22} color={colors.inversePrimary} />
+            <Text
+                variant="bodyMedium"
+                style={[styles.text, { color: colors.inverseOnSurface }]}
+            >
+                {text}
+            </Text>
+        </Surface>
+    )
+}
+
+const styles = StyleSheet.create({
+    card: {
+        width: '92%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: GAP,
+        padding: GUTTER,
+        borderRadius: 12,
+    },
+    text: { flex: 1 },
+})

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { ALL_OFF, firstPresetAction } from '../../domain/action'
+import type { InputFault } from '../../domain/inputRules'
+import type { LightAction } from '../../domain/target'
+import { selectPresets } from '../../store/library/selectors'
+import { Notice } from '../layout/Notice'
+import { Segments } from '../Segments'
+import { presetChoices } from './choices'
+import { SelectField } from './SelectField'
+import { TargetField } from './TargetField'
+
+type Kind = LightAction['kind'] | 'none'
+
+interface Props {
+    value: LightAction | null
+    fault?: InputFault
+    onChange: (action: LightAction) => void
+    /** With this, "Nothing" is offered too. */
+    onClear?: () => void
+}
+
+/** Chooses between applying a preset and switching lights off. */
+export function ActionField({
+    value,
+    fault,
+    onChange,
+    onClear,
+}: Readonly<Props>): ReactElement {
+    const { t } = useTranslation()
+    const presets = useAppSelector(selectPresets)
+    const kinds: Kind[] = onClear
+        ? ['preset', 'off', 'none']
+        : ['preset', 'off']
+
+    function changeKind(kind: Kind): void {
+        if (kind === 'none') onClear?.()
+        else if (kind !== value?.kind)
+            onChange(kind === 'off' ? ALL_OFF : firstPresetAction(presets))
+    }
+
+    return (
+        <>
+            <Segments
+                values={kinds}
+                value={value?.kind ?? 'none'}
+                labelOf={(kind) => t(`action.kind.${kind}`)}
+                onChange={changeKind}
+            />
+            {value?.kind === 'off' && (
+                <TargetField
+                    value={value.target}
+                    fault={fault}
+                    onChange={(target) => {
+                        onChange({ kind: 'off', target })
+                    }}
+                />
+            )}
+            {value?.kind === 'preset' &&
+                (presets.length === 0 ? (
+                    <Notice
+                        tone={fault ? 'problem' : 'info'}
+                        text={t('action.noPresets')}
+                    />
+                ) : (
+                    <SelectField
+                        label={t('action.kind.preset')}
+                        choices={presetChoices(presets)}
+                        value={value.presetId}
+                        fault={fault}
+                        onChange={(presetId) => {
+                            onChange({ kind: 'preset', presetId })
+                        }}
+                    />
+                ))}
+        </>
+    )
+}

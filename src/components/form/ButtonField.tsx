@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { GAP, GUTTER } from '../../context/theme'
+import type { InputFault } from '../../domain/inputRules'
+import { Muted } from '../layout/Muted'
+import { FaultText } from './FaultText'
+
+interface Props {
+    label: string
+    text: string
+    icon?: string
+    fault?: InputFault
+    disabled?: boolean
+    onPress: () => void
+}
+
+/** An outlined field whose value is chosen in a dialog. */
+export function ButtonField({
+    label,
+    text,
+    icon = 'menu-down',
+    fault,
+    disabled,
+    onPress,
+}: Readonly<Props>): ReactElement {
+    const { colors } = useTheme()
+    return (
+        <View>
+            <TouchableRipple
+                borderless
+                role="button"
+                aria-label={`${label}: ${text}`}
+                disabled={disabled}
+                style={[
+                    styles.outline,
+                    { borderColor: fault ? colors.error : colors.outline },
+                    disabled && styles.disabled,
+                ]}
+                onPress={() => {
+                    // A dialog does not move out of the keyboard's way.
+                    Keyboard.dismiss()
+                    onPress()
+                }}
+            >
+                <View style={styles.content}>
+                    <View style={styles.texts}>
+                        <Muted variant="bodySmall">{label}</Muted>
+                        <Text variant="bodyLarge">{text}</Text>
+                    </View>
+                    <Icon
+                        source={icon}
+                        size={24}
+                        color={colors.onSurfaceVariant}
+                    />
+                </View>
+            </TouchableRipple>
+            <FaultText fault={fault} />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    outline: { borderWidth: 1, borderRadius: 4 },
+    disabled: { opacity: 0.55 },
+    content: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: GAP,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 8,
+    },
+    texts: { flex: 1 },
+})

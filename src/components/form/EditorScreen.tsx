@@ -1,0 +1,85 @@
+import { usePreventRemove } from 'expo-router'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import {
+    useFormState,
+    type FieldValues,
+    type UseFormReturn,
+} from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { AppButton } from '../AppButton'
+import { Screen } from '../layout/Screen'
+import { ReleaseContext, useLeave } from '../layout/useLeave'
+import { useAsk } from '../Questions'
+import { showToast } from '../Toasts'
+
+interface Props<Values extends FieldValues> {
+    title: string
+    form: UseFormReturn<Values>
+    /** The editor closes unless this gives null. */
+    onSave: (values: Values) => Promise<object | null>
+    children: ReactNode
+}
+
+/** A form with Save in its header, which asks before unsaved edits are dropped. */
+export function EditorScreen<Values extends FieldValues>({
+    title,
+    form,
+    onSave,
+    children,
+}: Readonly<Props<Values>>): ReactElement {
+    const { t } = useTranslation()
+    const leave = useLeave()
+    const ask = useAsk()
+    const { isDirty, isSubmitting } = useFormState({ control: form.control })
+    const [isReleased, setIsReleased] = useState(false)
+
+    async function askToDiscard(goOn: () => void): Promise<void> {
+        const question = {
+            title: t('common.discardTitle'),
+            text: t('common.discardText'),
+            yes: t('common.discard'),
+        }
+        if (!(await ask({ ...question, isDestructive: true }))) return
+        setIsReleased(true)
+        goOn()
+    }
+
+    const stopPreventing = usePreventRemove(
+        isDirty && !isReleased,
+        ({ repeat }) => void askToDiscard(repeat),
+    )
+
+    function release(): void {
+        setIsReleased(true)
+        stopPreventing()
+    }
+
+    async function save(values: Values): Promise<void> {
+        if ((await onSave(values)) === null) return
+        release()
+        leave()
+    }
+
+    // The field at fault may be out of sight.
+    function pointOutFault(): void {
+        showToast('error', t('common.checkFields'))
+    }
+
+    return (
+        <Screen
+            title={title}
+            actions={
+                <AppButton
+                    loading={isSubmitting}
+                    onPress={() =>
+                        void form.handleSubmit(save, pointOutFault)()
+                    }
+                >
+                    {t('common.save')}
+                </AppButton>
+            }
+        >
+            <ReleaseContext value={release}>{children}</ReleaseContext>
+        </Screen>
+    )
+}

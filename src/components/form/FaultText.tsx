@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { HelperText } from 'react-native-paper'
+import type { InputFault } from '../../domain/inputRules'
+
+export function FaultText({
+    fault,
+}: Readonly<{ fault?: InputFault }>): ReactElement | null {
+    const { t } = useTranslation()
+    if (fault === undefined) return null
+    return (
+        <HelperText type="error" role="alert">
+            {t(`invalid.${fault}`)}
+        </HelperText>
+    )
+}

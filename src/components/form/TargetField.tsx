@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Divider } from 'react-native-paper'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { GUTTER } from '../../context/theme'
+import type { Selection, Target } from '../../domain/target'
+import { selectLayout } from '../../store/home/selectors'
+import { AppDialog } from '../AppDialog'
+import { describeTarget } from '../light/describe'
+import { useDisclosure } from '../useDisclosure'
+import { ButtonField } from './ButtonField'
+import { Checklist } from './Checklist'
+import { lightItems } from './choices'
+import type { Field } from './useField'
+
+const NOTHING: Selection = { lightIds: [], groupIds: [] }
+
+/** Chooses all lights, or some groups and lamps. */
+export function TargetField({
+    value,
+    fault,
+    onChange,
+}: Readonly<Field<Target>>): ReactElement {
+    const { t } = useTranslation()
+    const dialog = useDisclosure()
+    const home = useAppSelector(selectLayout)
+    const selection = value === 'all' ? NOTHING : value
+
+    return (
+        <>
+            <ButtonField
+                label={t('lights.title')}
+                text={describeTarget(value, home, t)}
+                fault={fault}
+                onPress={dialog.open}
+            />
+            {dialog.isOpen && (
+                <AppDialog
+                    title={t('lights.title')}
+                    dismissLabel={t('common.done')}
+                    onDismiss={dialog.close}
+                >
+                    <View style={styles.lists}>
+                        <Checklist
+                            items={[{ id: 'all', name: t('action.allLights') }]}
+                            value={value === 'all' ? ['all'] : []}
+                            onChange={() => {
+                                onChange(value === 'all' ? NOTHING : 'all')
+                            }}
+                        />
+                        <Divider />
+                        <Checklist
+                            items={home.groups}
+                            value={selection.groupIds}
+                            onChange={(groupIds) => {
+                                onChange({ ...selection, groupIds })
+                            }}
+                        />
+                        <Divider />
+                        <Checklist
+                            items={lightItems(home)}
+                            value={selection.lightIds}
+                            onChange={(lightIds) => {
+                                onChange({ ...selection, lightIds })
+                            }}
+                        />
+                    </View>
+                </AppDialog>
+            )}
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    lists: { marginHorizontal: -GUTTER },
+})

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native-paper'
+import { FaultText } from './FaultText'
+import type { Field } from './useField'
+
+type InputOptions = Pick<
+    TextInputProps,
+    | 'placeholder'
+    | 'keyboardType'
+    | 'autoCapitalize'
+    | 'autoCorrect'
+    | 'onSubmitEditing'
+>
+
+interface Props extends Field<string>, InputOptions {
+    label: string
+}
+
+/** For host names and IP addresses. */
+export const ADDRESS_INPUT: InputOptions = {
+    keyboardType: 'url',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+}
+
+export function TextField({
+    label,
+    value,
+    onChange,
+    fault,
+    ...options
+}: Readonly<Props>): ReactElement {
+    return (
+        <View>
+            <TextInput
+                {...options}
+                mode="outlined"
+                label={label}
+                accessibilityLabel={label}
+                value={value}
+                error={fault !== undefined}
+                onChangeText={onChange}
+            />
+            <FaultText fault={fault} />
+        </View>
+    )
+}

@@ -1,0 +1,72 @@
+import { xor } from 'es-toolkit'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { TOUCH_SIZE } from '../../context/theme'
+import type { Weekday } from '../../domain/time'
+import { useFormats } from '../useFormats'
+import { FaultText } from './FaultText'
+import type { Field } from './useField'
+
+export function WeekdaysField({
+    value,
+    fault,
+    onChange,
+}: Readonly<Field<Weekday[]>>): ReactElement {
+    const { colors } = useTheme()
+    const formats = useFormats()
+
+    return (
+        <View>
+            <View style={styles.week}>
+                {formats.week.map((day) => {
+                    const isChosen = value.includes(day)
+                    return (
+                        <TouchableRipple
+                            key={day}
+                            borderless
+                            role="checkbox"
+                            aria-checked={isChosen}
+                            aria-label={formats.weekday(day, 'wide')}
+                            hitSlop={2}
+                            style={[
+                                styles.day,
+                                {
+                                    backgroundColor: isChosen
+                                        ? colors.primary
+                                        : colors.elevation.level3,
+                                },
+                            ]}
+                            onPress={() => {
+                                onChange(xor(value, [day]))
+                            }}
+                        >
+                            <Text
+                                variant="labelLarge"
+                                style={{
+                                    color: isChosen
+                                        ? colors.onPrimary
+                                        : colors.onSurfaceVariant,
+                                }}
+                            >
+                                {formats.weekday(day, 'narrow')}
+                            </Text>
+                        </TouchableRipple>
+                    )
+                })}
+            </View>
+            <FaultText fault={fault} />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    week: { flexDirection: 'row', gap: 4 },
+    day: {
+        flex: 1,
+        minHeight: TOUCH_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: TOUCH_SIZE / 2,
+    },
+})

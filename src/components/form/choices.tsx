@@ -1,0 +1,36 @@
+import type { Group } from '../../domain/group'
+import { swatchColors } from '../../domain/likeness'
+import type { Preset } from '../../domain/preset'
+import type { Home } from '../../domain/target'
+import type { Choice } from '../ChoiceDialog'
+import { groupIcon } from '../light/icons'
+import { Swatch } from '../light/Swatch'
+import type { ChecklistItem } from './Checklist'
+
+export function presetChoices(presets: Preset[]): Choice<string>[] {
+    return presets.map(({ id, name, states }) => ({
+        value: id,
+        label: name,
+        leading: (
+            <Swatch colors={swatchColors(Object.values(states))} size={24} />
+        ),
+    }))
+}
+
+export function groupChoices(groups: Group[]): Choice<string>[] {
+    return groups.map((group) => ({
+        value: group.id,
+        label: group.name,
+        leading: groupIcon(group),
+    }))
+}
+
+/** Each with its room, since lamps often share a name. */
+export function lightItems({ lights, groups }: Home): ChecklistItem[] {
+    const rooms = groups.filter(({ kind }) => kind === 'room')
+    return Object.values(lights).map(({ id, name }) => ({
+        id,
+        name,
+        detail: rooms.find(({ lightIds }) => lightIds.includes(id))?.name,
+    }))
+}

@@ -1,0 +1,30 @@
+import {
+    useController,
+    type FieldPath,
+    type FieldPathValue,
+    type FieldValues,
+    type UseFormReturn,
+} from 'react-hook-form'
+import type { InputFault } from '../../domain/inputRules'
+
+/** One value of a form, as an input needs it. */
+export interface Field<Value> {
+    value: Value
+    onChange: (value: Value) => void
+    fault?: InputFault
+}
+
+export function useField<
+    Values extends FieldValues,
+    Name extends FieldPath<Values>,
+>(
+    form: UseFormReturn<Values>,
+    name: Name,
+): Field<FieldPathValue<Values, Name>> {
+    const { field, fieldState } = useController({ control: form.control, name })
+    return {
+        value: field.value,
+        onChange: field.onChange,
+        fault: fieldState.error?.message as InputFault | undefined,
+    }
+}

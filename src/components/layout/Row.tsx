@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { GUTTER } from '../../context/theme'
+import { Muted } from './Muted'
+
+interface Props {
+    title: string
+    isProminent?: boolean
+    detail?: string
+    /** The name of an icon, or a picture. */
+    leading?: ReactNode
+    /** A picture at the end, inside the area that is pressed. */
+    mark?: ReactNode
+    /** Controls at the end. They stay outside that area, so that a screen reader reaches them. */
+    controls?: ReactNode
+    isSelected?: boolean
+    disabled?: boolean
+    style?: StyleProp<ViewStyle>
+    onPress?: () => void
+    onLongPress?: () => void
+}
+
+export function Row({
+    title,
+    isProminent = false,
+    detail,
+    leading,
+    mark,
+    controls,
+    isSelected,
+    disabled,
+    style,
+    onPress,
+    onLongPress,
+}: Readonly<Props>): ReactElement {
+    const { colors } = useTheme()
+    const content = (
+        <View style={[styles.content, disabled && styles.disabled]}>
+            {typeof leading === 'string' ? (
+                <Icon
+                    source={leading}
+                    size={24}
+                    color={colors.onSurfaceVariant}
+                />
+            ) : (
+                leading
+            )}
+            <View style={styles.fill}>
+                <Text variant={isProminent ? 'titleMedium' : 'bodyLarge'}>
+                    {title}
+                </Text>
+                {detail !== undefined && <Muted>{detail}</Muted>}
+            </View>
+            {mark}
+        </View>
+    )
+
+    return (
+        <View style={[styles.row, style]}>
+            {onPress ? (
+                <TouchableRipple
+                    role="button"
+                    aria-selected={isSelected}
+                    disabled={disabled}
+                    style={styles.fill}
+                    onPress={onPress}
+                    onLongPress={onLongPress}
+                >
+                    {content}
+                </TouchableRipple>
+            ) : (
+                <View accessible style={styles.fill}>
+                    {content}
+                </View>
+            )}
+            {controls !== undefined && (
+                <View style={styles.controls}>{controls}</View>
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    fill: { flex: 1 },
+    content: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: GUTTER,
+        minHeight: 56,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 10,
+    },
+    controls: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
+    disabled: { opacity: 0.55 },
+})

@@ -1,0 +1,16 @@
+import { useRouter } from 'expo-router'
+import { createContext, use } from 'react'
+
+/** Inside an editor, what turns off its question about unsaved edits. */
+export const ReleaseContext = createContext<(() => void) | null>(null)
+
+/** Goes back, or to Lights from a screen that a link opened. */
+export function useLeave(): () => void {
+    const router = useRouter()
+    const release = use(ReleaseContext)
+    return () => {
+        release?.()
+        if (router.canGoBack()) router.back()
+        else router.replace('/')
+    }
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { presetOfAction } from '../../domain/action'
+import { swatchColors } from '../../domain/likeness'
+import type { LightAction } from '../../domain/target'
+import { selectLayout } from '../../store/home/selectors'
+import { selectPresets } from '../../store/library/selectors'
+import { describeAction } from './describe'
+import { Swatch } from './Swatch'
+
+export function ActionLine({
+    action,
+}: Readonly<{ action: LightAction }>): ReactElement {
+    const { t } = useTranslation()
+    const presets = useAppSelector(selectPresets)
+    const home = useAppSelector(selectLayout)
+    const states = Object.values(presetOfAction(action, presets)?.states ?? {})
+
+    return (
+        <View style={styles.line}>
+            <Swatch colors={swatchColors(states)} size={24} />
+            <Text variant="bodyLarge" style={styles.text}>
+                {describeAction(action, presets, home, t)}
+            </Text>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    text: { flex: 1 },
+})

@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { Selection } from '../../domain/target'
+import { AppButton } from '../AppButton'
+import { Panel } from '../layout/Panel'
+import { Row } from '../layout/Row'
+import { Toggle } from '../Toggle'
+import { LookControls } from './LookControls'
+import { Swatch } from './Swatch'
+import { useLiveLights } from './useLiveLights'
+
+interface Props {
+    name: string
+    icon: string
+    /** One lamp or one group. */
+    target: Selection
+}
+
+/** The upper part of the screen of a lamp or a group. */
+export function LiveControls({
+    name,
+    icon,
+    target,
+}: Readonly<Props>): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const live = useLiveLights(target)
+    const params = { lightId: target.lightIds[0], groupId: target.groupIds[0] }
+
+    return (
+        <>
+            <Panel>
+                <Row
+                    title={live.description}
+                    leading={
+                        <Swatch colors={live.colors} icon={icon} size={48} />
+                    }
+                    controls={
+                        <Toggle
+                            name={name}
+                            value={live.state.on}
+                            disabled={live.isReadOnly}
+                            onChange={live.switchTo}
+                        />
+                    }
+                />
+            </Panel>
+            {live.abilities.dims && (
+                <Panel padded>
+                    <LookControls
+                        state={live.state}
+                        abilities={live.abilities}
+                        disabled={live.isReadOnly}
+                        onChange={live.adjust}
+                    />
+                </Panel>
+            )}
+            <AppButton
+                mode="contained-tonal"
+                icon="palette-outline"
+                disabled={live.lights.length === 0}
+                onPress={() => {
+                    router.push({ pathname: '/preset', params })
+                }}
+            >
+                {t('presets.saveAs')}
+            </AppButton>
+        </>
+    )
+}

@@ -1,0 +1,95 @@
+import { clamp } from 'es-toolkit'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+import { hexToXy, screenColor, xyToCt } from '../../domain/color'
+import {
+    MAX_BRI,
+    MIN_BRI,
+    type Abilities,
+    type LightChange,
+    type LightState,
+} from '../../domain/light'
+import { LabelledSlider } from '../LabelledSlider'
+import { Segments } from '../Segments'
+import { ColorWheel } from './ColorWheel'
+import { describeBri } from './describe'
+import { WarmthSlider } from './WarmthSlider'
+
+const MODES = ['color', 'white'] as const
+const MAX_WHEEL_SIZE = 280
+/** Leaves a strip beside the wheel by which the screen can be scrolled. */
+const WHEEL_MARGINS = 110
+
+interface Props {
+    state: LightState
+    abilities: Abilities
+    disabled?: boolean
+    onChange: (change: LightChange) => void
+}
+
+/** Brightness, colour and white, as far as the lamps have them. */
+export function LookControls({
+    state,
+    abilities: { dims, ct, gamut },
+    disabled,
+    onChange,
+}: Readonly<Props>): ReactElement {
+    const { t } = useTranslation()
+    const { width } = useWindowDimensions()
+    const [mode, setMode] = useState<(typeof MODES)[number]>(
+        state.ct === undefined ? 'color' : 'white',
+    )
+    const color = screenColor(state, gamut)
+
+    return (
+        <>
+            {dims && (
+                <LabelledSlider
+                    name={t('look.brightness')}
+                    value={state.bri ?? MAX_BRI}
+                    min={MIN_BRI}
+                    max={MAX_BRI}
+                    look={state.on ? 'active' : 'idle'}
+                    disabled={disabled}
+                    describe={(bri) => describeBri(bri, t)}
+                    onChange={(bri) => {
+                        onChange({ bri })
+                    }}
+                />
+            )}
+            {gamut && ct && (
+                <Segments
+                    values={MODES}
+                    value={mode}
+                    labelOf={(each) => t(`look.${each}`)}
+                    onChange={setMode}
+                />
+            )}
+            {gamut && (mode === 'color' || !ct) && (
+                <ColorWheel
+                    color={color}
+                    size={Math.min(MAX_WHEEL_SIZE, width - WHEEL_MARGINS)}
+                    disabled={disabled}
+                    onChange={(picked) => {
+                        onChange({ xy: hexToXy(picked) })
+                    }}
+                />
+            )}
+            {ct && (mode === 'white' || !gamut) && (
+                <WarmthSlider
+                    ct={clamp(
+                        state.ct ?? xyToCt(hexToXy(color)),
+                        ct.min,
+                        ct.max,
+                    )}
+                    range={ct}
+                    disabled={disabled}
+                    onChange={(picked) => {
+                        onChange({ ct: picked })
+                    }}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from 'react-native-paper'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import type { Scene } from '../../domain/scene'
+import { selectIsReadOnly } from '../../store/connection/selectors'
+import { recallScene } from '../../store/home/scenes'
+import { selectLayout } from '../../store/home/selectors'
+import { ChoiceDialog } from '../ChoiceDialog'
+import { Row } from '../layout/Row'
+import { useDisclosure } from '../useDisclosure'
+import { useRun } from '../useRun'
+import { describeTarget } from './describe'
+import { Swatch } from './Swatch'
+
+/** One of the scenes that the owner made in another app. */
+export function SceneRow({ scene }: Readonly<{ scene: Scene }>): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const run = useRun()
+    const menu = useDisclosure()
+    const home = useAppSelector(selectLayout)
+    const isReadOnly = useAppSelector(selectIsReadOnly)
+
+    return (
+        <>
+            <Row
+                title={scene.name}
+                detail={describeTarget(
+                    { lightIds: scene.lightIds, groupIds: [] },
+                    home,
+                    t,
+                )}
+                leading={<Swatch colors={[]} icon="image-filter-vintage" />}
+                disabled={isReadOnly}
+                controls={
+                    <IconButton
+                        icon="dots-vertical"
+                        accessibilityLabel={t('common.moreFor', {
+                            name: scene.name,
+                        })}
+                        disabled={isReadOnly}
+                        onPress={menu.open}
+                    />
+                }
+                onPress={() => void run(recallScene(scene))}
+                onLongPress={menu.open}
+            />
+            {menu.isOpen && (
+                <ChoiceDialog
+                    title={scene.name}
+                    choices={[
+                        {
+                            value: 'save',
+                            label: t('presets.saveAs'),
+                            leading: 'palette-outline',
+                        },
+                    ]}
+                    onChoose={() => {
+                        router.push({
+                            pathname: '/preset',
+                            params: { sceneId: scene.id },
+                        })
+                    }}
+                    onDismiss={menu.close}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,80 @@
+import { LinearGradient } from 'expo-linear-gradient'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
+import { TOUCH_SIZE } from '../../context/theme'
+import { screenColor } from '../../domain/color'
+import type { CtRange } from '../../domain/light'
+import { Muted } from '../layout/Muted'
+import { ValueSlider } from '../ValueSlider'
+
+interface Props {
+    ct: number
+    range: CtRange
+    disabled?: boolean
+    onChange: (ct: number) => void
+}
+
+export function WarmthSlider({
+    ct,
+    range: { min, max },
+    disabled,
+    onChange,
+}: Readonly<Props>): ReactElement {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    // Mireds grow towards warm, but the track runs from warm to cool.
+    const mirror = (value: number): number => min + max - value
+
+    return (
+        <View style={styles.whole}>
+            <LinearGradient
+                colors={[
+                    screenColor({ ct: max }),
+                    screenColor({ ct: (min + max) / 2 }),
+                    screenColor({ ct: min }),
+                ]}
+                start={{ x: 0, y: 0 }}
+                end={{ x: 1, y: 0 }}
+                style={[styles.track, { borderColor: colors.outlineVariant }]}
+            >
+                <ValueSlider
+                    name={t('look.warmth')}
+                    look="bare"
+                    value={mirror(ct)}
+                    min={min}
+                    max={max}
+                    disabled={disabled}
+                    describe={(value) =>
+                        t('look.kelvin', {
+                            kelvin: Math.round(1e4 / mirror(value)) * 100,
+                        })
+                    }
+                    onChange={(value) => {
+                        onChange(mirror(value))
+                    }}
+                />
+            </LinearGradient>
+            <View style={styles.ends}>
+                <Muted>{t('look.warm')}</Muted>
+                <Muted>{t('look.cool')}</Muted>
+            </View>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    whole: { gap: 4 },
+    track: {
+        borderRadius: TOUCH_SIZE / 2,
+        borderWidth: StyleSheet.hairlineWidth,
+        paddingHorizontal: 10,
+        overflow: 'hidden',
+    },
+    ends: {
+        flexDirection: 'row',
+        justifyContent: 'space-between',
+        paddingHorizontal: 8,
+    },
+})

@@ -1,0 +1,69 @@
+import type { TFunction } from 'i18next'
+import { presetOfAction } from '../../domain/action'
+import {
+    briToPercent,
+    isLit,
+    pickLights,
+    type Light,
+    type LightState,
+} from '../../domain/light'
+import { combinedState } from '../../domain/lightSet'
+import type { Preset } from '../../domain/preset'
+import type { Home, LightAction, Target } from '../../domain/target'
+
+const MAX_NAMES = 3
+
+export function describeState({ on, bri }: LightState, t: TFunction): string {
+    if (!on) return t('lights.off')
+    return bri === undefined ? t('lights.on') : describeBri(bri, t)
+}
+
+export function describeLights(lights: Light[], t: TFunction): string {
+    if (lights.length === 0) return t('action.noLights')
+    if (lights.every(({ reachable }) => !reachable))
+        return t('lights.unreachable')
+
+    const lit = lights.filter(isLit).length
+    if (lights.length === 1 || lit === 0)
+        return describeState(combinedState(lights), t)
+    return t('lights.someOn', { lit, total: lights.length })
+}
+
+export function describeBri(bri: number, t: TFunction): string {
+    return t('lights.percent', { percent: briToPercent(bri) })
+}
+
+export function describeTarget(
+    target: Target,
+    home: Home,
+    t: TFunction,
+): string {
+    if (target === 'all') return t('action.allLights')
+
+    const groups = home.groups.filter(({ id }) => target.groupIds.includes(id))
+    const names = [...groups, ...pickLights(home.lights, target.lightIds)].map(
+        ({ name }) => name,
+    )
+    if (names.length === 0) return t('action.noLights')
+    if (names.length <= MAX_NAMES) return names.join(', ')
+
+    const shown = names.slice(0, MAX_NAMES - 1)
+    return t('action.andMore', {
+        names: shown.join(', '),
+        more: names.length - shown.length,
+    })
+}
+
+export function describeAction(
+    action: LightAction | null,
+    presets: Preset[],
+    home: Home,
+    t: TFunction,
+): string {
+    if (action?.kind !== 'off')
+        return presetOfAction(action, presets)?.name ?? t('action.kind.none')
+    if (action.target === 'all') return t('action.allOff')
+    return t('action.someOff', {
+        target: describeTarget(action.target, home, t),
+    })
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppDialog } from '../../components/AppDialog'
+import { Muted } from '../../components/layout/Muted'
+import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
+import { Screen } from '../../components/layout/Screen'
+import licenses from './licenses.json'
+
+export function CreditsScreen(): ReactElement {
+    const { t } = useTranslation()
+    const [openName, setOpenName] = useState<string | null>(null)
+    const open = licenses.find(({ name }) => name === openName)
+
+    return (
+        <Screen title={t('about.licenses')}>
+            <Muted>{t('about.licensesIntro')}</Muted>
+            <Panel>
+                {licenses.map(({ name, version, license }) => (
+                    <Row
+                        key={name}
+                        title={name}
+                        detail={
+                            license === null
+                                ? version
+                                : `${version} · ${license}`
+                        }
+                        onPress={() => {
+                            setOpenName(name)
+                        }}
+                    />
+                ))}
+            </Panel>
+            {open && (
+                <AppDialog
+                    title={open.name}
+                    dismissLabel={t('common.done')}
+                    onDismiss={() => {
+                        setOpenName(null)
+                    }}
+                >
+                    <Muted variant="bodySmall" selectable>
+                        {open.text ?? open.license}
+                    </Muted>
+                </AppDialog>
+            )}
+        </Screen>
+    )
+}

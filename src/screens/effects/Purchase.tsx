@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Text } from 'react-native-paper'
+import { AppButton } from '../../components/AppButton'
+import { Notice } from '../../components/layout/Notice'
+import { Wrap } from '../../components/layout/Wrap'
+import { showToast } from '../../components/Toasts'
+import { useRestorePurchases } from '../../components/useRestorePurchases'
+import { useBusyRun } from '../../components/useRun'
+import type { Product } from '../../domain/product'
+import { buyEffect } from '../../store/effects/purchases'
+import type { Offers } from './useOffers'
+
+/** The price with Buy and Restore, or why there is none. */
+export function Purchase({
+    effect,
+    offers,
+}: Readonly<{ effect: Product; offers: Offers }>): ReactElement {
+    const { t } = useTranslation()
+    const [run, isBuying] = useBusyRun()
+    const [restore, isRestoring] = useRestorePurchases()
+    const name = t(`effects.${effect}.title`)
+    const price = offers.list.find(({ product }) => product === effect)?.price
+
+    async function buy(): Promise<void> {
+        const outcome = (await run(buyEffect(effect)))?.value
+        if (outcome === 'bought')
+            showToast('success', t('effects.bought', { name }))
+        if (outcome === 'refused') showToast('error', t('effects.refused'))
+    }
+
+    return (
+        <>
+            {offers.problem && <Notice text={t(`problem.${offers.problem}`)} />}
+            {offers.problem !== 'noStore' && (
+                <Wrap>
+                    <Text variant="titleLarge" style={styles.price}>
+                        {price}
+                    </Text>
+                    <AppButton
+                        loading={isRestoring}
+                        onPress={() => void restore()}
+                    >
+                        {t('effects.restore')}
+                    </AppButton>
+                    <AppButton
+                        mode="contained"
+                        accessibilityLabel={t('effects.buyNamed', { name })}
+                        disabled={price === undefined}
+                        loading={isBuying}
+                        onPress={() => void buy()}
+                    >
+                        {t('effects.buy')}
+                    </AppButton>
+                </Wrap>
+            )}
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    price: { flexGrow: 1 },
+})

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppButton } from '../../components/AppButton'
+import { Heading } from '../../components/layout/Heading'
+import { Notice } from '../../components/layout/Notice'
+import { Wrap } from '../../components/layout/Wrap'
+import { useBusyRun } from '../../components/useRun'
+import type { CrossingOutcome } from '../../domain/activity'
+import { CROSSINGS, type Crossing } from '../../domain/profileChoice'
+import { actOnCrossing } from '../../store/geofence/crossing'
+import { CROSSING_ICONS, describeOutcome } from './describeOutcome'
+
+export function CrossingTest(): ReactElement {
+    const { t } = useTranslation()
+    const [run, isBusy] = useBusyRun()
+    const [outcome, setOutcome] = useState<CrossingOutcome | null>(null)
+
+    async function simulate(crossing: Crossing): Promise<void> {
+        setOutcome(null)
+        const result = await run(actOnCrossing(crossing))
+        setOutcome(result?.value ?? null)
+    }
+
+    return (
+        <>
+            <Heading>{t('geofence.test')}</Heading>
+            <Wrap>
+                {CROSSINGS.map((crossing) => (
+                    <AppButton
+                        key={crossing}
+                        mode="outlined"
+                        icon={CROSSING_ICONS[crossing]}
+                        disabled={isBusy}
+                        style={styles.button}
+                        onPress={() => void simulate(crossing)}
+                    >
+                        {t(`geofence.simulate.${crossing}`)}
+                    </AppButton>
+                ))}
+            </Wrap>
+            {outcome && (
+                <Notice
+                    tone={outcome.kind === 'failed' ? 'problem' : 'info'}
+                    text={describeOutcome(outcome, t)}
+                />
+            )}
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    button: { flexGrow: 1 },
+})

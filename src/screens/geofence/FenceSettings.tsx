@@ -1,0 +1,136 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppButton } from '../../components/AppButton'
+import { LabelledSlider } from '../../components/LabelledSlider'
+import { Muted } from '../../components/layout/Muted'
+import { Notice } from '../../components/layout/Notice'
+import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
+import { useAsk } from '../../components/Questions'
+import { Toggle } from '../../components/Toggle'
+import { useBusyRun, useRun } from '../../components/useRun'
+import {
+    useAppDispatch,
+    useAppSelector,
+    useServices,
+} from '../../context/RuntimeProvider'
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../domain/geofence'
+import {
+    requestLocationAccess,
+    selectIsFenceActive,
+    setHomeHere,
+} from '../../store/geofence/fence'
+import { geoHomeSaved } from '../../store/library/librarySlice'
+import { selectGeoHome } from '../../store/library/selectors'
+import { saveEdit } from '../../store/persistence/savedData'
+
+/** The enable switch, the home's position and the radius. */
+export function FenceSettings(): ReactElement {
+    const { t } = useTranslation()
+    const dispatch = useAppDispatch()
+    const [locate, isLocating] = useBusyRun()
+    const home = useAppSelector(selectGeoHome)
+
+    return (
+        <>
+            <EnableSwitch />
+            <Panel padded>
+                <Muted>
+                    {home
+                        ? t('geofence.homeAt', {
+                              lat: home.lat.toFixed(4),
+                              lng: home.lng.toFixed(4),
+                          })
+                        : t('geofence.noHome')}
+                </Muted>
+                <AppButton
+                    mode={home ? 'contained-tonal' : 'contained'}
+                    icon="crosshairs-gps"
+                    loading={isLocating}
+                    onPress={() => void locate(setHomeHere())}
+                >
+                    {t('geofence.useCurrent')}
+                </AppButton>
+                {home && (
+                    <LabelledSlider
+                        name={t('geofence.radius')}
+                        value={home.radiusM}
+                        min={MIN_RADIUS_M}
+                        max={MAX_RADIUS_M}
+                        step={50}
+                        describe={(metres) => t('geofence.metres', { metres })}
+                        onChange={(radiusM) =>
+                            dispatch(geoHomeSaved({ ...home, radiusM }))
+                        }
+                    />
+                )}
+            </Panel>
+        </>
+    )
+}
+
+function EnableSwitch(): ReactElement {
+    const { t } = useTranslation()
+    const { lifecycle } = useServices()
+    const run = useRun()
+    const ask = useAsk()
+    const home = useAppSelector(selectGeoHome)
+    const access = useAppSelector((state) => state.locationAccess)
+    const isActive = useAppSelector(selectIsFenceActive)
+    const [hasAsked, setHasAsked] = useState(false)
+
+    async function obtainAccess(): Promise<boolean> {
+        if (access === 'granted') return true
+        const question = {
+            title: t('geofence.askTitle'),
+            text: t('geofence.askText'),
+            yes: t('common.continue'),
+        }
+        if (!(await ask(question))) return false
+
+        const answer = await run(requestLocationAccess())
+        setHasAsked(true)
+        return answer?.value === 'granted'
+    }
+
+    async function switchTo(enabled: boolean): Promise<void> {
+        if (home && (!enabled || (await obtainAccess())))
+            await run(saveEdit(geoHomeSaved({ ...home, enabled })))
+    }
+
+    // Access only while the app is open is no fault until the owner wants the fence.
+    const isWanted = hasAsked || home?.enabled === true
+    const isNotYetAsked = access === 'undecided' || access === 'foregroundOnly'
+    const isLacking =
+        access !== null && access !== 'granted' && (isWanted || !isNotYetAsked)
+
+    return (
+        <>
+            <Panel>
+                <Row
+                    title={t('geofence.enable')}
+                    detail={t('geofence.enableHint')}
+                    controls={
+                        <Toggle
+                            name={t('geofence.enable')}
+                            value={isActive}
+                            disabled={home === null}
+                            onChange={(enabled) => void switchTo(enabled)}
+                        />
+                    }
+                />
+            </Panel>
+            {isLacking && (
+                <Notice
+                    tone="problem"
+                    icon="map-marker-off-outline"
+                    text={t(`geofence.access.${access}`)}
+                    action={{
+                        label: t('common.openSettings'),
+                        onPress: () => void lifecycle.openSystemSettings(),
+                    }}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,50 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Appbar } from 'react-native-paper'
+import { Notice } from '../../components/layout/Notice'
+import { Screen } from '../../components/layout/Screen'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { requireBridge } from '../../store/connection/selectors'
+import { CrossingTest } from './CrossingTest'
+import { FenceSettings } from './FenceSettings'
+import { ProfileList } from './ProfileList'
+import { RecentActivity } from './RecentActivity'
+
+export function GeofenceScreen(): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const { remote } = useAppSelector(requireBridge)
+
+    return (
+        <Screen
+            title={t('geofence.title')}
+            actions={
+                <Appbar.Action
+                    icon="plus"
+                    accessibilityLabel={t('geofence.profile.new')}
+                    onPress={() => {
+                        router.push('/profile')
+                    }}
+                />
+            }
+        >
+            <FenceSettings />
+            {remote === null && (
+                <Notice
+                    icon="earth"
+                    text={t('geofence.needsRemote')}
+                    action={{
+                        label: t('geofence.setUpRemote'),
+                        onPress: () => {
+                            router.push('/remote')
+                        },
+                    }}
+                />
+            )}
+            <ProfileList />
+            <CrossingTest />
+            <RecentActivity />
+        </Screen>
+    )
+}

@@ -1,0 +1,147 @@
+import { yupResolver } from '@hookform/resolvers/yup'
+import { useLocalSearchParams } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { boolean, object, string, type ObjectSchema } from 'yup'
+import { DeleteButton } from '../../components/DeleteButton'
+import { ActionField } from '../../components/form/ActionField'
+import { presetChoices } from '../../components/form/choices'
+import { EditorScreen } from '../../components/form/EditorScreen'
+import { PickerField } from '../../components/form/PickerField'
+import { SelectField } from '../../components/form/SelectField'
+import { TextField } from '../../components/form/TextField'
+import { useField } from '../../components/form/useField'
+import { WeekdaysField } from '../../components/form/WeekdaysField'
+import { Heading } from '../../components/layout/Heading'
+import { Muted } from '../../components/layout/Muted'
+import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
+import { Toggle } from '../../components/Toggle'
+import { useRun } from '../../components/useRun'
+import { useAppSelector, useServices } from '../../context/RuntimeProvider'
+import { ALL_OFF } from '../../domain/action'
+import type { GeoProfile } from '../../domain/geofence'
+import { actionRule, nameRule, weekdaysRule } from '../../domain/inputRules'
+import { WEEKDAYS } from '../../domain/time'
+import { profileDeleted, profileSaved } from '../../store/library/librarySlice'
+import { selectPresets, selectProfiles } from '../../store/library/selectors'
+import { saveEdit } from '../../store/persistence/savedData'
+
+const NEW_PROFILE: Omit<GeoProfile, 'id'> = {
+    name: '',
+    enabled: true,
+    weekdays: [...WEEKDAYS],
+    startTime: '00:00',
+    endTime: '00:00',
+    onlyAfterDark: false,
+    arrivePresetId: null,
+    leave: ALL_OFF,
+}
+
+const schema: ObjectSchema<GeoProfile> = object({
+    id: string().required(),
+    name: nameRule,
+    enabled: boolean().required(),
+    weekdays: weekdaysRule,
+    startTime: string().required(),
+    endTime: string().required(),
+    onlyAfterDark: boolean().required(),
+    arrivePresetId: string().nullable().defined(),
+    leave: actionRule.nullable().defined(),
+})
+
+export function ProfileEditorScreen(): ReactElement {
+    const { t } = useTranslation()
+    const run = useRun()
+    const params = useLocalSearchParams<{ id?: string }>()
+    const [newId] = useState(useServices().newUuid)
+    const presets = useAppSelector(selectPresets)
+    const existing = useAppSelector(selectProfiles).find(
+        ({ id }) => id === params.id,
+    )
+    const form = useForm<GeoProfile>({
+        resolver: yupResolver(schema),
+        defaultValues: existing ?? { ...NEW_PROFILE, id: newId },
+    })
+    const name = useField(form, 'name')
+    const weekdays = useField(form, 'weekdays')
+    const start = useField(form, 'startTime')
+    const end = useField(form, 'endTime')
+    const afterDark = useField(form, 'onlyAfterDark')
+    const arrive = useField(form, 'arrivePresetId')
+    const leave = useField(form, 'leave')
+
+    return (
+        <EditorScreen
+            title={t(
+                existing ? 'geofence.profile.edit' : 'geofence.profile.new',
+            )}
+            form={form}
+            onSave={(profile) => run(saveEdit(profileSaved(profile)))}
+        >
+            <TextField {...name} label={t('common.name')} />
+            <Heading>{t('geofence.profile.when')}</Heading>
+            <WeekdaysField {...weekdays} />
+            <PickerField
+                {...start}
+                mode="time"
+                label={t('geofence.profile.from')}
+            />
+            <PickerField
+                {...end}
+                mode="time"
+                label={t('geofence.profile.until')}
+            />
+            {start.value === end.value && (
+                <Muted>{t('geofence.profile.allDayHint')}</Muted>
+            )}
+            {start.value > end.value && (
+                <Muted>{t('geofence.profile.overnightHint')}</Muted>
+            )}
+            <Panel>
+                <Row
+                    title={t('geofence.profile.afterDark')}
+                    leading="weather-night"
+                    controls={
+                        <Toggle
+                            name={t('geofence.profile.afterDark')}
+                            value={afterDark.value}
+                            onChange={afterDark.onChange}
+                        />
+                    }
+                />
+            </Panel>
+            <Heading>{t('geofence.profile.onArrive')}</Heading>
+            <SelectField
+                {...arrive}
+                label={t('geofence.profile.arrivePreset')}
+                choices={[
+                    {
+                        value: null,
+                        label: t('action.kind.none'),
+                        leading: 'cancel',
+                    },
+                    ...presetChoices(presets),
+                ]}
+            />
+            <Heading>{t('geofence.profile.onLeave')}</Heading>
+            <ActionField
+                {...leave}
+                onClear={() => {
+                    leave.onChange(null)
+                }}
+            />
+            {existing && (
+                <DeleteButton
+                    label={t('geofence.profile.delete')}
+                    question={{
+                        title: t('common.deleteTitle', { name: existing.name }),
+                        text: t('common.noUndo'),
+                    }}
+                    deletion={saveEdit(profileDeleted(existing.id))}
+                />
+            )}
+        </EditorScreen>
+    )
+}

@@ -1,0 +1,122 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { IconButton } from 'react-native-paper'
+import { Heading } from '../../components/layout/Heading'
+import { Muted } from '../../components/layout/Muted'
+import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
+import { describeAction } from '../../components/light/describe'
+import { Toggle } from '../../components/Toggle'
+import { useFormats } from '../../components/useFormats'
+import { useRun } from '../../components/useRun'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import type { GeoProfile } from '../../domain/geofence'
+import { actionOf, CROSSINGS } from '../../domain/profileChoice'
+import { selectLayout } from '../../store/home/selectors'
+import { profileMoved, profileSaved } from '../../store/library/librarySlice'
+import { selectPresets, selectProfiles } from '../../store/library/selectors'
+import { saveEdit } from '../../store/persistence/savedData'
+
+export function ProfileList(): ReactElement {
+    const { t } = useTranslation()
+    const profiles = useAppSelector(selectProfiles)
+    return (
+        <>
+            <Heading>{t('geofence.profiles')}</Heading>
+            {profiles.length === 0 && (
+                <Panel padded>
+                    <Muted>{t('geofence.noProfiles')}</Muted>
+                </Panel>
+            )}
+            {profiles.map((profile, index) => (
+                <ProfileCard key={profile.id} profile={profile} index={index} />
+            ))}
+            {profiles.length > 1 && (
+                <Muted variant="bodySmall">{t('geofence.order')}</Muted>
+            )}
+        </>
+    )
+}
+
+function ProfileCard({
+    profile,
+    index,
+}: Readonly<{ profile: GeoProfile; index: number }>): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const run = useRun()
+    const formats = useFormats()
+    const presets = useAppSelector(selectPresets)
+    const home = useAppSelector(selectLayout)
+    const { id, name, startTime, endTime } = profile
+
+    const hours =
+        startTime === endTime
+            ? t('geofence.allDay')
+            : `${formats.time(startTime)} – ${formats.time(endTime)}`
+    const lines = [
+        formats.weekdays(profile.weekdays),
+        profile.onlyAfterDark ? t('geofence.whenDark', { hours }) : hours,
+        ...CROSSINGS.map((crossing) =>
+            t(`geofence.does.${crossing}`, {
+                action: describeAction(
+                    actionOf(profile, crossing),
+                    presets,
+                    home,
+                    t,
+                ),
+            }),
+        ),
+    ]
+
+    return (
+        <Panel>
+            <Row
+                title={name}
+                detail={lines.join('\n')}
+                controls={
+                    <View style={styles.controls}>
+                        <Toggle
+                            name={name}
+                            value={profile.enabled}
+                            onChange={(enabled) =>
+                                void run(
+                                    saveEdit(
+                                        profileSaved({ ...profile, enabled }),
+                                    ),
+                                )
+                            }
+                        />
+                        {index > 0 && (
+                            <IconButton
+                                icon="arrow-up"
+                                accessibilityLabel={t('geofence.moveUp', {
+                                    name,
+                                })}
+                                onPress={() =>
+                                    void run(
+                                        saveEdit(
+                                            profileMoved({
+                                                from: index,
+                                                to: index - 1,
+                                            }),
+                                        ),
+                                    )
+                                }
+                            />
+                        )}
+                    </View>
+                }
+                onPress={() => {
+                    router.push({ pathname: '/profile', params: { id } })
+                }}
+            />
+        </Panel>
+    )
+}
+
+const styles = StyleSheet.create({
+    controls: { alignItems: 'center' },
+})

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Heading } from '../../components/layout/Heading'
+import { Muted } from '../../components/layout/Muted'
+import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
+import { useFormats } from '../../components/useFormats'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { wallTimeAt } from '../../domain/homeTime'
+import { selectZone } from '../../store/home/calendar'
+import { CROSSING_ICONS, describeOutcome } from './describeOutcome'
+
+export function RecentActivity(): ReactElement {
+    const { t } = useTranslation()
+    const formats = useFormats()
+    const zone = useAppSelector(selectZone)
+    const activity = useAppSelector((state) => state.saved.presence.activity)
+
+    return (
+        <>
+            <Heading>{t('geofence.activity')}</Heading>
+            <Panel padded={activity.length === 0}>
+                {activity.length === 0 && (
+                    <Muted>{t('geofence.noActivity')}</Muted>
+                )}
+                {activity.map(({ at, crossing, outcome }) => (
+                    <Row
+                        key={at + crossing}
+                        title={describeOutcome(outcome, t)}
+                        detail={t(`geofence.crossed.${crossing}`, {
+                            moment: formats.moment(
+                                wallTimeAt(Date.parse(at), zone),
+                            ),
+                        })}
+                        leading={
+                            outcome.kind === 'failed'
+                                ? 'alert-circle-outline'
+                                : CROSSING_ICONS[crossing]
+                        }
+                    />
+                ))}
+            </Panel>
+        </>
+    )
+}

@@ -1,0 +1,87 @@
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Appbar } from 'react-native-paper'
+import { StatusNotices } from '../../components/connection/StatusNotices'
+import { DeleteButton } from '../../components/DeleteButton'
+import { GoneScreen } from '../../components/layout/GoneScreen'
+import { Heading } from '../../components/layout/Heading'
+import { Panel } from '../../components/layout/Panel'
+import { Screen } from '../../components/layout/Screen'
+import { groupIcon } from '../../components/light/icons'
+import { LiveControls } from '../../components/light/LiveControls'
+import { LookTiles } from '../../components/light/LookTiles'
+import { SceneRow } from '../../components/light/SceneRow'
+import { useRun } from '../../components/useRun'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { groupOfScene } from '../../domain/scene'
+import { groupTarget } from '../../domain/target'
+import { selectIsReadOnly } from '../../store/connection/selectors'
+import { removeGroup } from '../../store/groups/manage'
+import { selectOwnersScenes } from '../../store/home/scenes'
+import { selectGroups } from '../../store/home/selectors'
+import { applyLook } from '../../store/presets/apply'
+import { Members } from './Members'
+
+export function GroupScreen(): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const run = useRun()
+    const { id } = useLocalSearchParams<{ id: string }>()
+    const groups = useAppSelector(selectGroups)
+    const isReadOnly = useAppSelector(selectIsReadOnly)
+    const scenes = useAppSelector(selectOwnersScenes).filter(
+        (scene) => groupOfScene(scene, groups)?.id === id,
+    )
+    const group = groups.find((candidate) => candidate.id === id)
+    if (!group) return <GoneScreen />
+
+    return (
+        <Screen
+            title={group.name}
+            actions={
+                <Appbar.Action
+                    icon="pencil-outline"
+                    accessibilityLabel={t('common.rename')}
+                    disabled={isReadOnly}
+                    onPress={() => {
+                        router.push({ pathname: '/edit-group', params: { id } })
+                    }}
+                />
+            }
+        >
+            <StatusNotices />
+            <LiveControls
+                name={group.name}
+                icon={groupIcon(group)}
+                target={groupTarget(id)}
+            />
+            {scenes.length > 0 && (
+                <>
+                    <Heading>{t('presets.scenes')}</Heading>
+                    <Panel>
+                        {scenes.map((scene) => (
+                            <SceneRow key={scene.id} scene={scene} />
+                        ))}
+                    </Panel>
+                </>
+            )}
+            <LookTiles
+                disabled={isReadOnly}
+                onPress={(look) => void run(applyLook(look, groupTarget(id)))}
+            />
+            <Members group={group} disabled={isReadOnly} />
+            {group.kind !== 'fixed' && (
+                <DeleteButton
+                    label={t('groups.delete')}
+                    question={{
+                        title: t('common.deleteTitle', { name: group.name }),
+                        text: t('groups.deleteText'),
+                    }}
+                    deletion={removeGroup(id)}
+                    disabled={isReadOnly}
+                />
+            )}
+        </Screen>
+    )
+}

@@ -1,0 +1,83 @@
+import { useRouter } from 'expo-router'
+import { Fragment, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Appbar } from 'react-native-paper'
+import { StatusNotices } from '../../components/connection/StatusNotices'
+import { Heading } from '../../components/layout/Heading'
+import { Panel } from '../../components/layout/Panel'
+import { Placeholder } from '../../components/layout/Placeholder'
+import { Row } from '../../components/layout/Row'
+import { Screen } from '../../components/layout/Screen'
+import { groupIcon } from '../../components/light/icons'
+import { Swatch } from '../../components/light/Swatch'
+import { useLiveLights } from '../../components/light/useLiveLights'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import type { Group, GroupKind } from '../../domain/group'
+import { groupTarget } from '../../domain/target'
+import { selectIsReadOnly } from '../../store/connection/selectors'
+import { selectGroups } from '../../store/home/selectors'
+
+const KINDS: GroupKind[] = ['room', 'zone', 'group', 'fixed']
+
+export function GroupsScreen(): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const groups = useAppSelector(selectGroups)
+    const isReadOnly = useAppSelector(selectIsReadOnly)
+    const kinds = KINDS.filter((kind) =>
+        groups.some((group) => group.kind === kind),
+    )
+
+    return (
+        <Screen
+            title={t('groups.title')}
+            actions={
+                <Appbar.Action
+                    icon="plus"
+                    accessibilityLabel={t('groups.new')}
+                    disabled={isReadOnly}
+                    onPress={() => {
+                        router.push('/edit-group')
+                    }}
+                />
+            }
+        >
+            <StatusNotices />
+            {groups.length === 0 && (
+                <Placeholder
+                    icon="lightbulb-group-outline"
+                    title={t('groups.emptyTitle')}
+                    text={t('groups.emptyText')}
+                />
+            )}
+            {kinds.map((kind) => (
+                <Fragment key={kind}>
+                    <Heading>{t(`groups.kinds.${kind}`)}</Heading>
+                    <Panel>
+                        {groups
+                            .filter((group) => group.kind === kind)
+                            .map((group) => (
+                                <GroupLink key={group.id} group={group} />
+                            ))}
+                    </Panel>
+                </Fragment>
+            ))}
+        </Screen>
+    )
+}
+
+function GroupLink({ group }: Readonly<{ group: Group }>): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const { lights, colors } = useLiveLights(groupTarget(group.id))
+    return (
+        <Row
+            title={group.name}
+            detail={t('lights.count', { count: lights.length })}
+            leading={<Swatch colors={colors} icon={groupIcon(group)} />}
+            onPress={() => {
+                router.push({ pathname: '/group', params: { id: group.id } })
+            }}
+        />
+    )
+}

@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { IconButton } from 'react-native-paper'
+import { groupIcon } from '../../components/light/icons'
+import { useLiveLights } from '../../components/light/useLiveLights'
+import { useAppDispatch } from '../../context/RuntimeProvider'
+import type { Group } from '../../domain/group'
+import { groupTarget } from '../../domain/target'
+import { roomToggled } from '../../store/preferences/preferencesSlice'
+import { ControlRow } from './ControlRow'
+import type { Edges } from './listItems'
+
+interface Props extends Edges {
+    group: Group
+    /** Null for a group whose lamps are never listed under it. */
+    isCollapsed: boolean | null
+}
+
+export function GroupRow({
+    group,
+    isCollapsed,
+    isFirst,
+    isLast,
+}: Readonly<Props>): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const dispatch = useAppDispatch()
+    const { id, name } = group
+    const live = useLiveLights(groupTarget(id))
+
+    const expander =
+        isCollapsed === null ? undefined : (
+            <IconButton
+                icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
+                accessibilityLabel={t(
+                    isCollapsed ? 'lights.expand' : 'lights.collapse',
+                    { name },
+                )}
+                style={styles.expander}
+                onPress={() => dispatch(roomToggled(id))}
+            />
+        )
+
+    return (
+        <ControlRow
+            name={name}
+            icon={groupIcon(group)}
+            live={live}
+            isGroup
+            expander={expander}
+            isFirst={isFirst}
+            isLast={isLast}
+            onOpen={() => {
+                router.push({ pathname: '/group', params: { id } })
+            }}
+        />
+    )
+}
+
+const styles = StyleSheet.create({
+    expander: { margin: 0, marginTop: 4 },
+})

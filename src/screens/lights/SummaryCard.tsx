@@ -1,0 +1,84 @@
+import { minBy } from 'es-toolkit'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text, useTheme } from 'react-native-paper'
+import { AppButton } from '../../components/AppButton'
+import { Panel } from '../../components/layout/Panel'
+import { describeAction } from '../../components/light/describe'
+import { useLiveLights } from '../../components/light/useLiveLights'
+import { useFormats } from '../../components/useFormats'
+import { useHomeNow } from '../../components/useHomeNow'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { GAP } from '../../context/theme'
+import { isLit } from '../../domain/light'
+import { selectLayout } from '../../store/home/selectors'
+import { selectPresets } from '../../store/library/selectors'
+import { selectScheduleViews } from '../../store/schedules/selectors'
+
+export function SummaryCard(): ReactElement {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const all = useLiveLights('all')
+    const count = all.lights.filter(isLit).length
+
+    return (
+        <Panel
+            padded
+            style={[styles.card, { backgroundColor: colors.primaryContainer }]}
+        >
+            <View style={styles.texts}>
+                <Text
+                    variant="titleLarge"
+                    style={{ color: colors.onPrimaryContainer }}
+                >
+                    {count === 0
+                        ? t('lights.noneOn')
+                        : t('lights.countOn', { count })}
+                </Text>
+                <NextUp />
+            </View>
+            <AppButton
+                mode="contained"
+                icon="power"
+                disabled={all.isReadOnly}
+                onPress={() => {
+                    all.switchTo(false)
+                }}
+            >
+                {t('lights.allOff')}
+            </AppButton>
+        </Panel>
+    )
+}
+
+function NextUp(): ReactElement | null {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const formats = useFormats()
+    const now = useHomeNow()
+    const home = useAppSelector(selectLayout)
+    const presets = useAppSelector(selectPresets)
+    const views = useAppSelector((state) => selectScheduleViews(state, now))
+    const next = minBy(views, ({ firesAt }) => firesAt ?? Infinity)
+    if (!next?.firesAt) return null
+
+    return (
+        <Text variant="bodyMedium" style={{ color: colors.onPrimaryContainer }}>
+            {t('lights.next', {
+                action: describeAction(next.schedule.action, presets, home, t),
+                span: formats.span(next.firesAt - now),
+            })}
+        </Text>
+    )
+}
+
+const styles = StyleSheet.create({
+    card: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: GAP,
+    },
+    texts: { flexGrow: 1, flexBasis: 130, gap: 2 },
+})

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Icon, IconButton, useTheme } from 'react-native-paper'
+import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
+import { describeTarget } from '../../components/light/describe'
+import { Swatch } from '../../components/light/Swatch'
+import { useDisclosure } from '../../components/useDisclosure'
+import { useRun } from '../../components/useRun'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { swatchColors } from '../../domain/likeness'
+import { isShowing, type Preset } from '../../domain/preset'
+import { groupTarget } from '../../domain/target'
+import { selectIsReadOnly } from '../../store/connection/selectors'
+import { selectHome, selectLayout } from '../../store/home/selectors'
+import { applyPreset } from '../../store/presets/apply'
+import { PresetMenu } from './PresetMenu'
+
+export function PresetRow({
+    preset,
+}: Readonly<{ preset: Preset }>): ReactElement {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const run = useRun()
+    const menu = useDisclosure()
+    const home = useAppSelector(selectLayout)
+    const isReadOnly = useAppSelector(selectIsReadOnly)
+    const isCurrent = useAppSelector((state) =>
+        isShowing(preset, selectHome(state)),
+    )
+    const { id, name, groupId, states } = preset
+    const target =
+        groupId === null
+            ? { lightIds: Object.keys(states), groupIds: [] }
+            : groupTarget(groupId)
+
+    return (
+        <Panel
+            style={isCurrent && { backgroundColor: colors.secondaryContainer }}
+        >
+            <Row
+                title={name}
+                detail={describeTarget(target, home, t)}
+                leading={
+                    <Swatch
+                        colors={swatchColors(Object.values(states))}
+                        size={48}
+                    />
+                }
+                mark={
+                    isCurrent && (
+                        <Icon
+                            source="check-circle"
+                            size={22}
+                            color={colors.primary}
+                        />
+                    )
+                }
+                isSelected={isCurrent}
+                disabled={isReadOnly}
+                controls={
+                    <IconButton
+                        icon="dots-vertical"
+                        accessibilityLabel={t('common.moreFor', { name })}
+                        onPress={menu.open}
+                    />
+                }
+                onPress={() => void run(applyPreset(id))}
+                onLongPress={menu.open}
+            />
+            {menu.isOpen && (
+                <PresetMenu preset={preset} onDismiss={menu.close} />
+            )}
+        </Panel>
+    )
+}

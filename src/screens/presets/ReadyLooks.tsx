@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ChoiceDialog } from '../../components/ChoiceDialog'
+import { groupChoices } from '../../components/form/choices'
+import { Notice } from '../../components/layout/Notice'
+import { LookTiles } from '../../components/light/LookTiles'
+import { useRun } from '../../components/useRun'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import type { Look, LookId } from '../../domain/looks'
+import { groupTarget } from '../../domain/target'
+import { selectIsReadOnly } from '../../store/connection/selectors'
+import { selectGroups } from '../../store/home/selectors'
+import { applyLook } from '../../store/presets/apply'
+
+/** Applies a ready-made look to a group of the owner's choice, then offers to keep it. */
+export function ReadyLooks(): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const run = useRun()
+    const groups = useAppSelector(selectGroups)
+    const isReadOnly = useAppSelector(selectIsReadOnly)
+    const [chosen, setChosen] = useState<Look | null>(null)
+    const [applied, setApplied] = useState<{
+        lookId: LookId
+        groupId?: string
+    } | null>(null)
+
+    async function apply(look: Look, groupId: string | null): Promise<void> {
+        const result = await run(
+            applyLook(look, groupId === null ? 'all' : groupTarget(groupId)),
+        )
+        setApplied(result && { lookId: look.id, groupId: groupId ?? undefined })
+    }
+
+    return (
+        <>
+            <LookTiles disabled={isReadOnly} onPress={setChosen} />
+            {applied && (
+                <Notice
+                    icon="check"
+                    text={t('presets.lookApplied', {
+                        name: t(`presets.look.${applied.lookId}`),
+                    })}
+                    action={{
+                        label: t('presets.saveAs'),
+                        onPress: () => {
+                            setApplied(null)
+                            router.push({
+                                pathname: '/preset',
+                                params: applied,
+                            })
+                        },
+                    }}
+                />
+            )}
+            {chosen && (
+                <ChoiceDialog<string | null>
+                    title={t('presets.applyTo', {
+                        name: t(`presets.look.${chosen.id}`),
+                    })}
+                    choices={[
+                        ...groupChoices(groups),
+                        {
+                            value: null,
+                            label: t('action.allLights'),
+                            leading: 'home-outline',
+                        },
+                    ]}
+                    onChoose={(groupId) => void apply(chosen, groupId)}
+                    onDismiss={() => {
+                        setChosen(null)
+                    }}
+                />
+            )}
+        </>
+    )
+}

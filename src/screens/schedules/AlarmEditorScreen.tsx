@@ -1,0 +1,106 @@
+import { yupResolver } from '@hookform/resolvers/yup'
+import type { ReactElement } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { mixed, number, object, type ObjectSchema } from 'yup'
+import { ActionField } from '../../components/form/ActionField'
+import { EditorScreen } from '../../components/form/EditorScreen'
+import { useField } from '../../components/form/useField'
+import { WeekdaysField } from '../../components/form/WeekdaysField'
+import { LabelledSlider } from '../../components/LabelledSlider'
+import { Heading } from '../../components/layout/Heading'
+import { Muted } from '../../components/layout/Muted'
+import { Panel } from '../../components/layout/Panel'
+import { useRun } from '../../components/useRun'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { firstPresetAction } from '../../domain/action'
+import { actionRule, weekdaysRule } from '../../domain/inputRules'
+import {
+    MAX_FADE_MIN,
+    type Alarm,
+    type AlarmTrigger,
+} from '../../domain/schedule'
+import { selectPresets } from '../../store/library/selectors'
+import { saveSchedule } from '../../store/schedules/manage'
+import { DeleteScheduleButton } from './DeleteScheduleButton'
+import { FirstFiring } from './FirstFiring'
+import { MORNING, TriggerField } from './TriggerField'
+import { useEditedSchedule } from './useEditedSchedule'
+import { ZoneNotice } from './ZoneNotice'
+
+type Values = Pick<Alarm, 'trigger' | 'weekdays' | 'action' | 'fadeMin'>
+
+const schema: ObjectSchema<Values> = object({
+    trigger: mixed<AlarmTrigger>().required(),
+    weekdays: weekdaysRule,
+    action: actionRule.required(),
+    fadeMin: number().required(),
+})
+
+export function AlarmEditorScreen(): ReactElement {
+    const { t } = useTranslation()
+    const run = useRun()
+    const presets = useAppSelector(selectPresets)
+    const { id, existing } = useEditedSchedule('alarm')
+    const form = useForm<Values>({
+        resolver: yupResolver(schema),
+        defaultValues: existing ?? {
+            trigger: MORNING,
+            weekdays: [1, 2, 3, 4, 5],
+            action: firstPresetAction(presets),
+            fadeMin: 0,
+        },
+    })
+    const trigger = useField(form, 'trigger')
+    const weekdays = useField(form, 'weekdays')
+    const action = useField(form, 'action')
+    const fade = useField(form, 'fadeMin')
+    const alarm: Alarm = {
+        kind: 'alarm',
+        id,
+        enabled: true,
+        trigger: trigger.value,
+        weekdays: weekdays.value,
+        action: action.value,
+        fadeMin: fade.value,
+    }
+
+    return (
+        <EditorScreen
+            title={t(existing ? 'schedules.alarm.edit' : 'schedules.alarm.new')}
+            form={form}
+            onSave={() => run(saveSchedule(alarm))}
+        >
+            <ZoneNotice />
+            <TriggerField {...trigger} />
+            <WeekdaysField {...weekdays} />
+            <Heading>{t('schedules.action')}</Heading>
+            <ActionField {...action} />
+            <Panel padded>
+                <LabelledSlider
+                    name={t(
+                        action.value.kind === 'off'
+                            ? 'schedules.alarm.fadeOut'
+                            : 'schedules.alarm.fadeIn',
+                    )}
+                    value={fade.value}
+                    min={0}
+                    max={MAX_FADE_MIN}
+                    describe={(minutes) => t('time.minutes', { minutes })}
+                    onChange={fade.onChange}
+                />
+                {fade.value > 0 && (
+                    <Muted>
+                        {t(
+                            trigger.value.kind === 'time'
+                                ? 'schedules.alarm.fadeEnds'
+                                : 'schedules.alarm.fadeStarts',
+                        )}
+                    </Muted>
+                )}
+            </Panel>
+            <FirstFiring alarm={alarm} />
+            {existing && <DeleteScheduleButton schedule={existing} />}
+        </EditorScreen>
+    )
+}

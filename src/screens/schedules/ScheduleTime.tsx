@@ -1,0 +1,144 @@
+import { clamp } from 'es-toolkit'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Text, useTheme } from 'react-native-paper'
+import { CountdownRing } from '../../components/CountdownRing'
+import { Muted } from '../../components/layout/Muted'
+import { useFormats } from '../../components/useFormats'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { GUTTER } from '../../context/theme'
+import { formatCountdown } from '../../domain/formats'
+import { wallTimeAt } from '../../domain/homeTime'
+import { SECOND, type Weekday } from '../../domain/time'
+import { selectZone } from '../../store/home/calendar'
+import type { ScheduleView } from '../../store/schedules/selectors'
+import { HomeTimeNote } from './HomeTimeNote'
+
+/** The large part of a schedule's card: when it fires. */
+export function ScheduleTime({
+    view: { schedule, status, firesAt },
+    now,
+}: Readonly<{ view: ScheduleView; now: number }>): ReactElement {
+    const { colors } = useTheme()
+    const formats = useFormats()
+    const zone = useAppSelector(selectZone)
+    const tone = {
+        color:
+            status.kind === 'active'
+                ? colors.onSurface
+                : colors.onSurfaceVariant,
+    }
+
+    switch (schedule.kind) {
+        case 'alarm':
+            return (
+                <>
+                    <Text
+                        variant={
+                            schedule.trigger.kind === 'time'
+                                ? 'displaySmall'
+                                : 'headlineSmall'
+                        }
+                        style={tone}
+                    >
+                        {formats.trigger(schedule.trigger)}
+                    </Text>
+                    <HomeTimeNote at={firesAt ?? now} />
+                    <WeekdayInitials weekdays={schedule.weekdays} />
+                </>
+            )
+        case 'event': {
+            const at = Date.parse(schedule.at)
+            const { date, time } = wallTimeAt(at, zone)
+            return (
+                <>
+                    <Text variant="displaySmall" style={tone}>
+                        {formats.time(time)}
+                    </Text>
+                    <HomeTimeNote at={at} />
+                    <Muted variant="labelLarge">{formats.date(date)}</Muted>
+                </>
+            )
+        }
+        case 'timer': {
+            const { durationSec } = schedule
+            const leftSec = clamp(
+                Math.ceil(((firesAt ?? now) - now) / SECOND),
+                0,
+                durationSec,
+            )
+            return (
+                <View style={styles.timer}>
+                    {firesAt !== null && (
+                        <CountdownRing
+                            totalSec={durationSec}
+                            leftSec={leftSec}
+                            size={92}
+                        >
+                            <Text
+                                variant="titleMedium"
+                                role="timer"
+                                maxFontSizeMultiplier={1.1}
+                                style={styles.digits}
+                            >
+                                {formatCountdown(leftSec)}
+                            </Text>
+                        </CountdownRing>
+                    )}
+                    <Text
+                        variant="headlineMedium"
+                        style={[styles.length, tone]}
+                    >
+                        {formats.span(durationSec * SECOND)}
+                    </Text>
+                </View>
+            )
+        }
+    }
+}
+
+function WeekdayInitials({
+    weekdays,
+}: Readonly<{ weekdays: Weekday[] }>): ReactElement {
+    const { colors } = useTheme()
+    const formats = useFormats()
+    return (
+        <View
+            accessible
+            aria-label={formats.weekdays(weekdays)}
+            style={styles.week}
+        >
+            {formats.week.map((day) => {
+                const look = weekdays.includes(day)
+                    ? {
+                          color: colors.onPrimaryContainer,
+                          backgroundColor: colors.primaryContainer,
+                      }
+                    : { color: colors.onSurfaceVariant }
+                return (
+                    <Text
+                        key={day}
+                        variant="labelMedium"
+                        style={[styles.initial, look]}
+                    >
+                        {formats.weekday(day, 'narrow')}
+                    </Text>
+                )
+            })}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    timer: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
+    digits: { fontVariant: ['tabular-nums'] },
+    length: { flex: 1 },
+    week: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+    initial: {
+        minWidth: 24,
+        paddingVertical: 4,
+        borderRadius: 12,
+        overflow: 'hidden',
+        textAlign: 'center',
+    },
+})

@@ -1,0 +1,71 @@
+import { sortBy } from 'es-toolkit'
+import { useRouter } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StatusNotices } from '../../components/connection/StatusNotices'
+import { Placeholder } from '../../components/layout/Placeholder'
+import { TabBody } from '../../components/layout/TabBody'
+import { TabScreen } from '../../components/layout/TabScreen'
+import { RetryNotice } from '../../components/RetryNotice'
+import { Segments } from '../../components/Segments'
+import { useHomeNow } from '../../components/useHomeNow'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { listOrder, type Schedule } from '../../domain/schedule'
+import { selectScheduleViews } from '../../store/schedules/selectors'
+import { ForeignSchedules } from './ForeignSchedules'
+import { ScheduleCard } from './ScheduleCard'
+import { ZoneNotice } from './ZoneNotice'
+
+const KINDS = ['alarm', 'timer', 'event'] as const
+const ICONS = { alarm: 'alarm', timer: 'timer-sand', event: 'calendar-clock' }
+
+export function SchedulesScreen(): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const now = useHomeNow()
+    const [kind, setKind] = useState<Schedule['kind']>('alarm')
+    const views = useAppSelector((state) => selectScheduleViews(state, now))
+    const shown = sortBy(
+        views.filter(({ schedule }) => schedule.kind === kind),
+        [({ schedule }) => listOrder(schedule)],
+    )
+
+    return (
+        <TabScreen
+            title={t('schedules.title')}
+            add={{
+                label: t(`schedules.${kind}.new`),
+                onPress: () => {
+                    router.push(`/${kind}`)
+                },
+            }}
+        >
+            <TabBody>
+                <Segments
+                    values={KINDS}
+                    value={kind}
+                    labelOf={(each) => t(`schedules.${each}.tab`)}
+                    onChange={setKind}
+                />
+                <StatusNotices />
+                <ZoneNotice />
+                <RetryNotice views={views} />
+                {shown.length === 0 && (
+                    <Placeholder
+                        icon={ICONS[kind]}
+                        title={t(`schedules.${kind}.emptyTitle`)}
+                        text={t(`schedules.${kind}.emptyText`)}
+                    />
+                )}
+                {shown.map((view) => (
+                    <ScheduleCard
+                        key={view.schedule.id}
+                        view={view}
+                        now={now}
+                    />
+                ))}
+                <ForeignSchedules />
+            </TabBody>
+        </TabScreen>
+    )
+}

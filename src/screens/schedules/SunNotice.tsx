@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { canFollowSun } from '../../bridge/rules'
+import { Notice } from '../../components/layout/Notice'
+import { useAsk } from '../../components/Questions'
+import { useFormats } from '../../components/useFormats'
+import { useBusyRun } from '../../components/useRun'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { wallTimeAt } from '../../domain/homeTime'
+import { sunEventAt, type Position, type SunEvent } from '../../domain/sun'
+import { requireBridge } from '../../store/connection/selectors'
+import { setHomeHere } from '../../store/geofence/fence'
+import { selectCalendar, selectDaylight } from '../../store/home/calendar'
+import { giveBridgeLocation } from '../../store/schedules/manage'
+
+/** Shows today's dusk or dawn, or else the next step towards knowing it. */
+export function SunNotice({
+    event,
+    now,
+}: Readonly<{ event: SunEvent; now: number }>): ReactElement {
+    const { t } = useTranslation()
+    const formats = useFormats()
+    const ask = useAsk()
+    const [run, isBusy] = useBusyRun()
+    const bridge = useAppSelector(requireBridge)
+    const daylight = useAppSelector(selectDaylight)
+    const { zone, sky } = useAppSelector(selectCalendar)
+
+    async function askToGiveLocation(position: Position): Promise<void> {
+        const question = {
+            title: t('schedules.sun.giveTitle'),
+            text: t('schedules.sun.giveText'),
+            yes: t('schedules.sun.giveYes'),
+        }
+        if (await ask(question)) await run(giveBridgeLocation(position))
+    }
+
+    if (!canFollowSun(bridge) || daylight === null)
+        return <Notice tone="problem" text={t('schedules.sun.tooOld')} />
+    if (sky === null) {
+        return (
+            <Notice
+                icon="crosshairs-gps"
+                text={t('schedules.sun.noHome')}
+                action={{
+                    label: t('geofence.useCurrent'),
+                    isBusy,
+                    onPress: () => void run(setHomeHere()),
+                }}
+            />
+        )
+    }
+    if (!daylight.hasLocation) {
+        return (
+            <Notice
+                tone="problem"
+                text={t('problem.noSunLocation')}
+                action={{
+                    label: t('schedules.sun.give'),
+                    isBusy,
+                    onPress: () => void askToGiveLocation(sky.position),
+                }}
+            />
+        )
+    }
+
+    const today = sunEventAt(event, wallTimeAt(now, zone).date, sky, zone)
+    const text =
+        today === null
+            ? t('schedules.sun.polar')
+            : t(`schedules.sun.today.${event}`, {
+                  time: formats.time(wallTimeAt(today, zone).time),
+              })
+    return (
+        <Notice
+            icon={
+                event === 'dawn' ? 'weather-sunset-up' : 'weather-sunset-down'
+            }
+            text={text}
+        />
+    )
+}

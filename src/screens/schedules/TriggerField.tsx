@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { PickerField } from '../../components/form/PickerField'
+import type { Field } from '../../components/form/useField'
+import { LabelledSlider } from '../../components/LabelledSlider'
+import { Panel } from '../../components/layout/Panel'
+import { Segments } from '../../components/Segments'
+import { useHomeNow } from '../../components/useHomeNow'
+import { MAX_SUN_DELAY_MIN, type AlarmTrigger } from '../../domain/schedule'
+import { HomeTimeNote } from './HomeTimeNote'
+import { SunNotice } from './SunNotice'
+
+const KINDS = ['time', 'dawn', 'dusk'] as const
+
+export const MORNING: AlarmTrigger = { kind: 'time', time: '07:00' }
+
+/** Chooses a time of day, or dusk or dawn with a delay. */
+export function TriggerField({
+    value,
+    onChange,
+}: Readonly<Field<AlarmTrigger>>): ReactElement {
+    const { t } = useTranslation()
+    const now = useHomeNow()
+
+    function changeKind(kind: AlarmTrigger['kind']): void {
+        if (kind !== value.kind)
+            onChange(kind === 'time' ? MORNING : { kind, delayMin: 0 })
+    }
+
+    return (
+        <>
+            <Segments
+                values={KINDS}
+                value={value.kind}
+                labelOf={(kind) => t(`schedules.trigger.${kind}`)}
+                onChange={changeKind}
+            />
+            {value.kind === 'time' ? (
+                <>
+                    <PickerField
+                        mode="time"
+                        label={t('schedules.time')}
+                        value={value.time}
+                        onChange={(time) => {
+                            onChange({ kind: 'time', time })
+                        }}
+                    />
+                    <HomeTimeNote at={now} />
+                </>
+            ) : (
+                <>
+                    <SunNotice event={value.kind} now={now} />
+                    <Panel padded>
+                        <LabelledSlider
+                            name={t('schedules.sun.delay')}
+                            value={value.delayMin}
+                            min={0}
+                            max={MAX_SUN_DELAY_MIN}
+                            step={5}
+                            describe={(minutes) =>
+                                t('time.minutes', { minutes })
+                            }
+                            onChange={(delayMin) => {
+                                onChange({ kind: value.kind, delayMin })
+                            }}
+                        />
+                    </Panel>
+                </>
+            )}
+        </>
+    )
+}

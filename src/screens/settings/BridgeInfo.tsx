@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Row } from '../../components/layout/Row'
+import { useFormats } from '../../components/useFormats'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { formatAddress } from '../../domain/address'
+import { isOnline } from '../../domain/bridge'
+import { wallTimeAt } from '../../domain/homeTime'
+import { requireBridge, selectStatus } from '../../store/connection/selectors'
+
+export function BridgeInfo(): ReactElement {
+    const { t } = useTranslation()
+    const formats = useFormats()
+    const { id, name, address, pin, modelId, apiVersion, lastSeen } =
+        useAppSelector(requireBridge)
+    const status = useAppSelector(selectStatus)
+    const zone = useAppSelector((state) => state.phone.zone)
+    const moment = formats.moment(wallTimeAt(Date.parse(lastSeen), zone))
+
+    const lines = [
+        `${formatAddress(address)} · ${t(pin === null ? 'settings.notEncrypted' : 'settings.encrypted')}`,
+        t('settings.model', { modelId, apiVersion }),
+        t('settings.id', { id }),
+        ...(isOnline(status) ? [] : [t('settings.lastSeen', { moment })]),
+    ]
+    return (
+        <Row title={name} detail={lines.join('\n')} leading="router-wireless" />
+    )
+}

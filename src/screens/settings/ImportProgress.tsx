@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppButton } from '../../components/AppButton'
+import { Placeholder } from '../../components/layout/Placeholder'
+import { ProgressPanel } from '../../components/ProgressPanel'
+import { RetryNotice } from '../../components/RetryNotice'
+import { useHomeNow } from '../../components/useHomeNow'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { selectScheduleViews } from '../../store/schedules/selectors'
+
+/** Follows the imported schedules on their way to the bridge. */
+export function ImportProgress(): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const now = useHomeNow()
+    const views = useAppSelector((state) => selectScheduleViews(state, now))
+    const total = views.length
+    const written = views.filter(
+        ({ status }) => status.kind !== 'saving',
+    ).length
+
+    if (written < total)
+        return (
+            <ProgressPanel
+                text={t('backup.writing', { written, total })}
+                progress={written / total}
+            />
+        )
+
+    return (
+        <>
+            <Placeholder
+                icon="check"
+                title={t('backup.doneTitle')}
+                text={t('backup.doneText')}
+            />
+            <RetryNotice views={views} />
+            <AppButton
+                mode="contained"
+                onPress={() => {
+                    router.dismissTo('/')
+                }}
+            >
+                {t('common.done')}
+            </AppButton>
+        </>
+    )
+}

@@ -1,0 +1,91 @@
+import { useRouter } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { AppIcon } from '../../components/AppIcon'
+import { Heading } from '../../components/layout/Heading'
+import { Muted } from '../../components/layout/Muted'
+import { Screen } from '../../components/layout/Screen'
+import { useAsk } from '../../components/Questions'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { GAP } from '../../context/theme'
+import type { FoundBridge } from '../../domain/bridge'
+import { selectBridge } from '../../store/connection/selectors'
+import { AddressForm } from './AddressForm'
+import { BridgeList } from './BridgeList'
+import { LinkButtonStep } from './LinkButtonStep'
+
+/** Pairs a bridge: the first one, the same one again, or another. */
+export function SetupScreen(): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    const ask = useAsk()
+    // As it was when the screen opened.
+    const [previous] = useState(useAppSelector(selectBridge))
+    const [chosen, setChosen] = useState<FoundBridge | null>(null)
+
+    async function choose(bridge: FoundBridge): Promise<void> {
+        const isAnother = previous !== null && previous.id !== bridge.id
+        const question = {
+            title: t('setup.anotherTitle'),
+            text: t('setup.anotherText'),
+            yes: t('setup.anotherYes'),
+        }
+        if (!isAnother || (await ask(question))) setChosen(bridge)
+    }
+
+    // After the first pairing, the stack moves to Lights by itself.
+    function finish(): void {
+        if (previous) router.dismissTo('/')
+    }
+
+    return (
+        <Screen
+            title={previous ? t('connection.pairAgain') : ''}
+            hasBack={previous !== null}
+        >
+            {chosen ? (
+                <LinkButtonStep
+                    bridge={chosen}
+                    onPaired={finish}
+                    onCancel={() => {
+                        setChosen(null)
+                    }}
+                />
+            ) : (
+                <>
+                    {previous ? <Muted>{t('setup.again')}</Muted> : <Welcome />}
+                    <Heading>{t('setup.bridges')}</Heading>
+                    <BridgeList onChoose={(bridge) => void choose(bridge)} />
+                    <Heading>{t('setup.manual')}</Heading>
+                    <AddressForm onFound={(bridge) => void choose(bridge)} />
+                </>
+            )}
+        </Screen>
+    )
+}
+
+function Welcome(): ReactElement {
+    const { t } = useTranslation()
+    return (
+        <View style={styles.welcome}>
+            <AppIcon size={96} />
+            <Text
+                variant="headlineMedium"
+                role="heading"
+                style={styles.centred}
+            >
+                {t('setup.welcome')}
+            </Text>
+            <Muted variant="bodyLarge" style={styles.centred}>
+                {t('setup.promise')}
+            </Muted>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    welcome: { alignItems: 'center', gap: GAP, paddingBottom: GAP },
+    centred: { textAlign: 'center' },
+})

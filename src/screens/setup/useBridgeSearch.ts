@@ -1,0 +1,66 @@
+import { uniqBy } from 'es-toolkit'
+import { useEffect, useState } from 'react'
+import { useAppDispatch, useServices } from '../../context/RuntimeProvider'
+import type { FoundBridge } from '../../domain/bridge'
+import { searchForBridges } from '../../store/connection/pairing'
+
+export interface BridgeSearch {
+    bridges: FoundBridge[]
+    isSearching: boolean
+    /** From 0 to 1. */
+    progress: number
+    restart: () => void
+    cancel: () => void
+}
+
+/** Searches the network from the moment it is mounted. */
+export function useBridgeSearch(): BridgeSearch {
+    const dispatch = useAppDispatch()
+    const { lifecycle } = useServices()
+    const [bridges, setBridges] = useState<FoundBridge[]>([])
+    const [progress, setProgress] = useState(0)
+    // Each new object is a new search.
+    const [search, setSearch] = useState<object | null>({})
+
+    useEffect(() => {
+        if (search === null) return
+
+        const controller = new AbortController()
+        const { signal } = controller
+        const onFound = (bridge: FoundBridge): void => {
+            setBridges((found) => uniqBy([bridge, ...found], ({ id }) => id))
+        }
+        void dispatch(
+            searchForBridges({ signal, onFound, onProgress: setProgress }),
+        ).finally(() => {
+            if (!signal.aborted) setSearch(null)
+        })
+        return () => {
+            controller.abort()
+        }
+    }, [search, dispatch])
+
+    function restart(): void {
+        setProgress(0)
+        setSearch({})
+    }
+
+    // iOS fails every probe while it asks for access to the local network.
+    const hasFound = bridges.length > 0
+    useEffect(() => {
+        if (hasFound) return
+        return lifecycle.onActive(() => {
+            setSearch({})
+        })
+    }, [hasFound, lifecycle])
+
+    return {
+        bridges,
+        progress,
+        isSearching: search !== null,
+        restart,
+        cancel: () => {
+            setSearch(null)
+        },
+    }
+}

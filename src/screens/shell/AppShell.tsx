@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Questions } from '../../components/Questions'
+import { Toasts } from '../../components/Toasts'
+import { AppearanceProvider } from '../../context/AppearanceProvider'
+
+/** What every screen stands in: gestures, the theme, questions and toasts. */
+export function AppShell({
+    children,
+}: Readonly<{ children: ReactNode }>): ReactElement {
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <AppearanceProvider>
+                <Questions>{children}</Questions>
+                <Toasts />
+            </AppearanceProvider>
+        </GestureHandlerRootView>
+    )
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1, overflow: 'hidden' },
+})

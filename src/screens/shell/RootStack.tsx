@@ -1,0 +1,62 @@
+import { Stack } from 'expo-router'
+import { useEffect, type ReactElement } from 'react'
+import { useAppSelector, useServices } from '../../context/RuntimeProvider'
+import { selectIsPaired } from '../../store/connection/selectors'
+import { LoadingScreen } from './LoadingScreen'
+import { useWidgetFailureToast } from './useWidgetFailureToast'
+
+const PAIRED_ROUTES = [
+    '(drawer)',
+    'light',
+    'rename-light',
+    'add-lights',
+    'groups',
+    'group',
+    'edit-group',
+    'preset',
+    'alarm',
+    'timer',
+    'event',
+    'geofence',
+    'profile',
+    'remote',
+    'remote-guide',
+    'settings',
+    'widget-settings',
+    'import',
+    'pair',
+    'licenses',
+    'privacy',
+]
+
+export function RootStack(): ReactElement {
+    const { lifecycle } = useServices()
+    const load = useAppSelector((state) => state.storage.load)
+    const isPaired = useAppSelector(selectIsPaired)
+    useWidgetFailureToast()
+
+    useEffect(() => {
+        if (load !== 'loading') lifecycle.hideSplash()
+    }, [load, lifecycle])
+
+    if (load !== 'loaded') return <LoadingScreen load={load} />
+
+    // A swipe from anywhere to go back would fight with the sliders.
+    return (
+        <Stack
+            screenOptions={{
+                headerShown: false,
+                fullScreenGestureEnabled: false,
+            }}
+        >
+            <Stack.Protected guard={isPaired} redirectTo="setup">
+                {PAIRED_ROUTES.map((name) => (
+                    <Stack.Screen key={name} name={name} />
+                ))}
+            </Stack.Protected>
+            <Stack.Protected guard={!isPaired} redirectTo="(drawer)">
+                <Stack.Screen name="setup" />
+            </Stack.Protected>
+        </Stack>
+    )
+}

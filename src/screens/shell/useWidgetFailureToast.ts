@@ -1,0 +1,14 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { showToast } from '../../components/Toasts'
+import { useAppSelector } from '../../context/RuntimeProvider'
+
+/** A quick action opens the app, so that is where its failure must show. */
+export function useWidgetFailureToast(): void {
+    const { t } = useTranslation()
+    const failure = useAppSelector((state) => state.widgetFailure)
+
+    useEffect(() => {
+        if (failure) showToast('error', t(`problem.${failure}`))
+    }, [failure, t])
+}
