@@ -12,6 +12,8 @@ const ES_MODULE_PACKAGES = [
     '@bacons',
 ]
 
+const SILENT_CONSOLE = '<rootDir>/src/test/silentConsole.ts'
+
 // Screens and the phone's services run once for each platform.
 const onPhone = (platform) => ({
     displayName: platform,
@@ -21,7 +23,10 @@ const onPhone = (platform) => ({
         '<rootDir>/src/phone/**/*.test.ts',
     ],
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/src/test/phoneEnvironment.ts'],
+    setupFilesAfterEnv: [
+        SILENT_CONSOLE,
+        '<rootDir>/src/test/phoneEnvironment.ts',
+    ],
     transformIgnorePatterns: [
         `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
         '/node_modules/@react-native/babel-preset/',
@@ -30,6 +35,7 @@ const onPhone = (platform) => ({
 
 const logic = {
     displayName: 'logic',
+    setupFilesAfterEnv: [SILENT_CONSOLE],
     testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'],
     testPathIgnorePatterns: ['<rootDir>/src/phone/'],
 }

@@ -1,7 +1,7 @@
 // Draws assets/*.png from the SVG files here: npx tsx dev/icons/render.ts
-import { existsSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import { chromium } from 'playwright-core'
+import { launchChromium } from '../screenshots/chromium'
 import { badgeSvg, LIGHT } from '../../src/phone/widget/artwork'
 import type { WidgetButton } from '../../src/services/widget'
 
@@ -72,17 +72,8 @@ const PICTURES: Record<string, Picture> = {
     'widget-preview': widgetPreview(),
 }
 
-function findChromium(): string {
-    const found = (process.env.PATH ?? '')
-        .split(path.delimiter)
-        .map((folder) => path.join(folder, 'chromium'))
-        .find((file) => existsSync(file))
-    if (!found) throw new Error('Put chromium on the PATH to draw the icons.')
-    return found
-}
-
 async function render(): Promise<void> {
-    const browser = await chromium.launch({ executablePath: findChromium() })
+    const browser = await launchChromium()
     try {
         const page = await browser.newPage()
         for (const [name, { html, ...size }] of Object.entries(PICTURES)) {

@@ -1,0 +1,157 @@
+import { once } from 'node:events'
+import { createServer, type AddressInfo } from 'node:net'
+import { parseArgs } from 'node:util'
+import { retry } from 'es-toolkit'
+import type { Browser } from 'playwright-core'
+import { createTranslator } from '../../src/i18n/translator'
+import { startFakeBridge } from '../fake-bridge/start'
+import { startExpo } from '../scripts/expo'
+import { launchChromium } from './chromium'
+import { createStage, type Tour } from './stage'
+import { away } from './tours/away'
+import { effects } from './tours/effects'
+import { groups } from './tours/groups'
+import { lights } from './tours/lights'
+import { presets } from './tours/presets'
+import { schedules } from './tours/schedules'
+import { settings } from './tours/settings'
+import { setup } from './tours/setup'
+
+// npm run screenshots -- [--tours lights,presets] [--looks light,dark,narrow]
+
+const TOURS = {
+    setup,
+    lights,
+    groups,
+    presets,
+    schedules,
+    away,
+    effects,
+    settings,
+}
+
+const LOOKS = [
+    {
+        name: 'light',
+        colorScheme: 'light',
+        language: 'en',
+        width: 390,
+        height: 844,
+    },
+    {
+        name: 'dark',
+        colorScheme: 'dark',
+        language: 'en',
+        width: 390,
+        height: 844,
+    },
+    {
+        name: 'narrow',
+        colorScheme: 'light',
+        language: 'de',
+        width: 320,
+        height: 640,
+    },
+] as const
+
+interface Ports {
+    app: number
+    bridge: number
+}
+
+async function freePort(): Promise<number> {
+    const server = createServer().listen(0, '127.0.0.1')
+    await once(server, 'listening')
+    const { port } = server.address() as AddressInfo
+    await once(server.close(), 'close')
+    return port
+}
+
+const urlOf = (port: number): string => `http://localhost:${String(port)}`
+
+/** Gives what went wrong on the way. */
+async function walk(
+    browser: Browser,
+    ports: Ports,
+    tour: Tour,
+    look: (typeof LOOKS)[number],
+): Promise<string[]> {
+    const { bridge, server } = await startFakeBridge({ port: ports.bridge })
+    const { colorScheme, language, width, height } = look
+    const page = await browser.newPage({
+        colorScheme,
+        locale: language,
+        viewport: { width, height },
+        deviceScaleFactor: 2,
+    })
+    const stage = createStage(
+        page,
+        bridge,
+        createTranslator().getFixedT(language),
+        (name) => `screenshots/${name}-${look.name}.png`,
+    )
+    const errors: string[] = []
+    page.setDefaultTimeout(20_000)
+    page.on('pageerror', (error) => errors.push(error.message))
+    page.on(
+        'console',
+        (message) => message.type() === 'error' && errors.push(message.text()),
+    )
+
+    try {
+        // The first visit waits for the bundle to be built.
+        await page.goto(urlOf(ports.app), { timeout: 600_000 })
+        await tour(stage)
+    } catch (error) {
+        errors.push(String(error))
+        await stage.shoot(`failed-${tour.name}`)
+    }
+    await page.close()
+    await server.close()
+    return errors
+}
+
+async function main(): Promise<void> {
+    const { values } = parseArgs({
+        options: { tours: { type: 'string' }, looks: { type: 'string' } },
+    })
+    const isWanted = (name: string, list?: string): boolean =>
+        list?.split(',').includes(name) ?? true
+    const ports = { app: await freePort(), bridge: await freePort() }
+    const browser = await launchChromium()
+    // With this, Expo does not reload the page when a file changes.
+    process.env.CI = '1'
+    const expo = startExpo(
+        ['--localhost', '--port', String(ports.app)],
+        ports.bridge,
+        'ignore',
+    )
+
+    try {
+        await retry(() => fetch(`${urlOf(ports.app)}/status`), {
+            retries: 120,
+            delay: 1000,
+        })
+        for (const [name, tour] of Object.entries(TOURS).filter(([key]) =>
+            isWanted(key, values.tours),
+        )) {
+            for (const look of LOOKS.filter((each) =>
+                isWanted(each.name, values.looks),
+            )) {
+                const errors = await walk(browser, ports, tour, look)
+                console.log(
+                    [
+                        `${name}, ${look.name}: ${errors.length > 0 ? 'failed' : 'ok'}`,
+                        ...new Set(errors),
+                    ].join('\n  '),
+                )
+                if (errors.length > 0) process.exitCode = 1
+            }
+        }
+    } finally {
+        await browser.close()
+        expo.kill()
+    }
+}
+
+void main()

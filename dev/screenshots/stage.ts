@@ -1,0 +1,103 @@
+import type { TFunction } from 'i18next'
+import type { Locator, Page } from 'playwright-core'
+import type { FakeBridge } from '../fake-bridge/fakeBridge'
+import { demoBackup } from './demoBackup'
+
+/** Some screens never come to rest. */
+const MAX_GLANCES = 8
+
+/** The preview in a browser, with a fake bridge of its own. */
+export interface Stage {
+    page: Page
+    bridge: FakeBridge
+    t: TFunction
+    /** Presses the last visible control with this label or text. */
+    press: (name: string) => Promise<void>
+    fill: (label: string, text: string) => Promise<void>
+    see: (text: string) => Promise<void>
+    scrollTo: (text: string) => Promise<void>
+    openMenu: (entry: string) => Promise<void>
+    openTab: (title: string) => Promise<void>
+    pair: () => Promise<void>
+    chooseFile: (text: string) => Promise<void>
+    /** Pairs, imports the demo library, and ends on Lights. */
+    moveIn: () => Promise<void>
+    shoot: (name: string) => Promise<void>
+}
+
+/** A walk through some screens that starts from a fresh install. */
+export type Tour = (stage: Stage) => Promise<void>
+
+export function createStage(
+    page: Page,
+    bridge: FakeBridge,
+    t: TFunction,
+    fileOf: (name: string) => string,
+): Stage {
+    const find = (name: string): Locator =>
+        page
+            .getByLabel(name, { exact: true })
+            .or(page.getByText(name, { exact: true }))
+            .filter({ visible: true })
+            .last()
+
+    const stage: Stage = {
+        page,
+        bridge,
+        t,
+        press: (name) => find(name).click(),
+        fill: (label, text) =>
+            page.getByRole('textbox', { name: label }).fill(text),
+        see: (text) => find(text).waitFor(),
+        scrollTo: (text) =>
+            find(text).evaluate((element) => {
+                element.scrollIntoView()
+            }),
+        async openMenu(entry) {
+            await page.getByRole('button', { name: t('shell.menu') }).click()
+            await stage.press(entry)
+        },
+        openTab: (name) => page.getByRole('tab', { name }).click(),
+        async pair() {
+            bridge.pressLinkButton()
+            await stage.press(bridge.config().name)
+            await stage.see(t('lights.allOff'))
+        },
+        async chooseFile(text) {
+            const chooser = page.waitForEvent('filechooser')
+            await stage.press(t('backup.choose'))
+            await (
+                await chooser
+            ).setFiles({
+                name: 'evenglow-backup.json',
+                mimeType: 'application/json',
+                buffer: Buffer.from(text),
+            })
+        },
+        async moveIn() {
+            await stage.pair()
+            await stage.openMenu(t('settings.title'))
+            await stage.press(t('backup.import'))
+            await stage.chooseFile(JSON.stringify(demoBackup()))
+            await stage.press(t('backup.confirm'))
+            await stage.press(t('common.done'))
+        },
+        async shoot(name) {
+            await page.mouse.move(0, 0)
+            await untilStill(page)
+            await page.screenshot({ path: fileOf(name) })
+        },
+    }
+    return stage
+}
+
+async function untilStill(page: Page): Promise<void> {
+    const glances: string[] = []
+    while (glances.length < MAX_GLANCES) {
+        const glance = (await page.screenshot({ scale: 'css' })).toString(
+            'base64',
+        )
+        if (glance === glances.at(-1) && glance === glances.at(-2)) return
+        glances.push(glance)
+    }
+}

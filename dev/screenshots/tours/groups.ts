@@ -1,0 +1,28 @@
+import type { Tour } from '../stage'
+
+export const groups: Tour = async ({
+    t,
+    press,
+    scrollTo,
+    openMenu,
+    pair,
+    shoot,
+}) => {
+    await pair()
+    await openMenu(t('groups.title'))
+    await shoot('groups')
+
+    await press('Living room')
+    await shoot('group')
+    await scrollTo(t('presets.scenes'))
+    await shoot('group-scenes')
+    await press(t('groups.delete'))
+    await shoot('group-delete')
+    await press(t('common.cancel'))
+    await press(t('common.back'))
+
+    await press(t('groups.new'))
+    await press(t('groups.kind.room'))
+    await press(t('common.save'))
+    await shoot('group-editor')
+}

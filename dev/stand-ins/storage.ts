@@ -1,0 +1,34 @@
+import type { Storage } from '../../src/services/storage'
+import type { DevClock } from './clocks'
+
+export interface FakeStorage extends Storage {
+    items: Map<string, string>
+    faults: { failsReads: boolean; failsWrites: boolean; readMs: number }
+    writeCount: () => number
+}
+
+export function createFakeStorage(clock: DevClock): FakeStorage {
+    const items = new Map<string, string>()
+    const faults = { failsReads: false, failsWrites: false, readMs: 0 }
+    let writeCount = 0
+
+    return {
+        items,
+        faults,
+        writeCount: () => writeCount,
+        async getItem(key) {
+            if (faults.failsReads)
+                throw new Error('The storage cannot be read.')
+            const value = items.get(key) ?? null
+            if (faults.readMs > 0) await clock.delay(faults.readMs)
+            return value
+        },
+        setItem(key, value) {
+            if (faults.failsWrites)
+                return Promise.reject(new Error('The storage is full.'))
+            writeCount += 1
+            items.set(key, value)
+            return Promise.resolve()
+        },
+    }
+}

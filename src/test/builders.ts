@@ -1,0 +1,73 @@
+import { ALL_OFF } from '../domain/action'
+import { GAMUTS } from '../domain/gamut'
+import type { GeoProfile } from '../domain/geofence'
+import type { Group } from '../domain/group'
+import { FULL_CT_RANGE, type Light } from '../domain/light'
+import type { Preset } from '../domain/preset'
+import type { Alarm, OneOffEvent } from '../domain/schedule'
+import { WEEKDAYS } from '../domain/time'
+
+function builder<T>(defaults: T) {
+    return (changes: Partial<T> = {}): T => ({ ...defaults, ...changes })
+}
+
+export const aLight = builder<Light>({
+    id: '1',
+    name: 'Desk',
+    uniqueId: null,
+    reachable: true,
+    state: { on: true, bri: 254, ct: 366 },
+    abilities: { dims: true, ct: FULL_CT_RANGE, gamut: GAMUTS.C },
+    maker: null,
+    model: null,
+    firmware: null,
+    powerOn: null,
+})
+
+export const aGroup = builder<Group>({
+    id: 'group',
+    bridgeGroupId: '1',
+    name: 'Study',
+    kind: 'group',
+    roomClass: null,
+    lightIds: ['1'],
+})
+
+export const aPreset = builder<Preset>({
+    id: 'preset',
+    name: 'Evening',
+    groupId: null,
+    states: { 1: { on: true, bri: 200 } },
+    transitionSec: 0,
+    createdAt: '2027-01-01T12:00:00.000Z',
+})
+
+export const anAlarm = builder<Alarm>({
+    kind: 'alarm',
+    id: 'alarm',
+    enabled: true,
+    action: ALL_OFF,
+    trigger: { kind: 'time', time: '07:00' },
+    weekdays: [...WEEKDAYS],
+    fadeMin: 0,
+})
+
+export const anEvent = builder<OneOffEvent>({
+    kind: 'event',
+    id: 'event',
+    enabled: true,
+    action: ALL_OFF,
+    at: '2027-01-12T20:00:00.000Z',
+})
+
+export const aProfile = builder<GeoProfile>({
+    id: 'profile',
+    name: 'Any time',
+    enabled: true,
+    weekdays: [...WEEKDAYS],
+    startTime: '00:00',
+    endTime: '00:00',
+    onlyAfterDark: false,
+    arrivePresetId: null,
+    leave: ALL_OFF,
+})

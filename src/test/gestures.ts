@@ -1,0 +1,66 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { PICKER_PATTERNS } from '../../dev/stand-ins/TypedPicker'
+
+// What a person does to the app. Each waits for its control to appear.
+
+type Name = string | RegExp
+
+/** Of several with that text, the last is the one in a dialog. */
+export async function tapText(text: Name) {
+    const matches = await screen.findAllByText(text)
+    await userEvent.press(matches.at(-1) ?? screen.getByText(text))
+}
+
+export async function tapLabel(label: Name) {
+    await userEvent.press(await screen.findByLabelText(label))
+}
+
+export async function typeInto(label: Name, text: string) {
+    await userEvent.paste(await screen.findByLabelText(label), text)
+}
+
+export async function flipSwitch(name: Name) {
+    const toggle = await screen.findByLabelText(name)
+    await fireEvent(toggle, 'valueChange', !isSwitchOn(name))
+}
+
+// The native switches of the two platforms name their props differently.
+export function isSwitchOn(name: Name) {
+    const { props } = screen.getByLabelText(name)
+    return (props.value ?? props.on) === true
+}
+
+export function isSwitchEnabled(name: Name) {
+    const { props } = screen.getByLabelText(name)
+    return props.disabled !== true && props.enabled !== false
+}
+
+export async function slideTo(name: Name, value: number) {
+    await fireEvent(await screen.findByLabelText(name), 'valueChange', value)
+}
+
+/** Opens the date or time field with this label, and picks "2027-03-01" or "07:30". */
+export async function pick(label: string, value: string) {
+    await tapLabel(new RegExp(`^${label}: `))
+    await typeInto(
+        value.includes(':') ? PICKER_PATTERNS.time : PICKER_PATTERNS.date,
+        value,
+    )
+    await tapText('OK')
+}
+
+export async function openTab(title: string) {
+    // Paper's bar ignores presses until it has been laid out.
+    const layout = { width: 400, height: 80 }
+    await fireEvent(
+        await screen.findByTestId('bottom-navigation-bar'),
+        'layout',
+        { nativeEvent: { layout } },
+    )
+    await tapLabel(title)
+}
+
+export async function openMenuEntry(title: string) {
+    await tapLabel('Open menu')
+    await tapText(title)
+}
