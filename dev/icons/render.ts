@@ -1,9 +1,9 @@
 // Draws assets/*.png from the SVG files here: npx tsx dev/icons/render.ts
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import { launchChromium } from '../screenshots/chromium'
-import { badgeSvg, LIGHT } from '../../src/phone/widget/artwork'
+import { badgeSvg, LIGHT } from '../../src/store/widget/artwork'
 import type { WidgetButton } from '../../src/services/widget'
+import { launchChromium } from '../screenshots/chromium'
 
 interface Picture {
     html: string

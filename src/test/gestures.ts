@@ -36,7 +36,11 @@ export function isSwitchEnabled(name: Name) {
 }
 
 export async function slideTo(name: Name, value: number) {
-    await fireEvent(await screen.findByLabelText(name), 'valueChange', value)
+    const control = await screen.findByLabelText(name)
+    const [slider = control] = control.queryAll(
+        ({ type }) => type === 'RNCSlider',
+    )
+    await fireEvent(slider, 'valueChange', value)
 }
 
 /** Opens the date or time field with this label, and picks "2027-03-01" or "07:30". */

@@ -41,7 +41,7 @@ export const problem = {
     microphoneBusy:
         'Das Mikrofon ließ sich nicht starten. Vielleicht nutzt es eine andere App.',
     noPosition:
-        'Das Telefon konnte seinen Standort nicht bestimmen. Prüfe, ob der Standort eingeschaltet und für Evenglow erlaubt ist.',
+        'Das Telefon konnte seinen Standort nicht genau bestimmen. Prüfe, ob der Standort an ist und Evenglow den genauen Standort nutzen darf.',
     secretsLocked:
         'Der sichere Speicher ist gesperrt. Entsperre das Telefon und versuche es erneut.',
     storageFailed:

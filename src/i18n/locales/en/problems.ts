@@ -38,7 +38,7 @@ export const problem = {
     microphoneBusy:
         'The microphone could not be started. Another app may be using it.',
     noPosition:
-        'The phone could not tell where it is. Check that location is on and allowed for Evenglow.',
+        'The phone could not tell exactly where it is. Check that location is on, and that Evenglow may use precise location.',
     secretsLocked:
         'The phone’s secure storage is locked. Unlock the phone and try again.',
     storageFailed:
