@@ -1,8 +1,8 @@
+import { regionIdOf, type Region } from '../../src/domain/geofence'
+import type { Position } from '../../src/domain/sun'
 import type {
     Location,
     LocationAccess,
-    Position,
-    Region,
     RegionSide,
     ReportHandler,
 } from '../../src/services/location'
@@ -14,8 +14,8 @@ export interface FakeLocation extends Location {
     setAnswer: (access: LocationAccess) => void
     /** With null, the phone finds no position. */
     setPosition: (position: Position | null) => void
-    /** Runs the background task, and resolves when it ends. */
-    report: (side: RegionSide) => Promise<void>
+    /** Runs the background task, by default for the watched region, and resolves when it ends. */
+    report: (side: RegionSide, region?: Region | null) => Promise<void>
     watched: () => Region | null
 }
 
@@ -36,6 +36,11 @@ export function createFakeLocation(): FakeLocation {
 
     return {
         access: () => Promise.resolve(access),
+        requestForegroundAccess: () => {
+            if (access === 'undecided')
+                access = answer === 'granted' ? 'foregroundOnly' : answer
+            return Promise.resolve(access)
+        },
         requestAccess: () => {
             if (access !== 'granted') access = answer
             return Promise.resolve(access)
@@ -55,7 +60,6 @@ export function createFakeLocation(): FakeLocation {
             watched = null
             return Promise.resolve()
         },
-        isWatching: () => Promise.resolve(watched !== null),
         onReport: (next) => {
             handler = next
         },
@@ -68,10 +72,10 @@ export function createFakeLocation(): FakeLocation {
         setPosition: (next) => {
             position = next
         },
-        report: (side) =>
-            handler
-                ? handler(side)
-                : Promise.reject(new Error('The task was never defined.')),
+        report: (side, region = watched) =>
+            handler && region
+                ? handler(side, regionIdOf(region))
+                : Promise.reject(new Error('No task watches a region.')),
         watched: () => watched,
     }
 }

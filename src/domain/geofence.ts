@@ -1,13 +1,15 @@
+import type { Position } from './sun'
 import type { LightAction } from './target'
 import type { Weekday } from './time'
 
 export const MIN_RADIUS_M = 100
 export const MAX_RADIUS_M = 1000
 
-export interface GeoHome {
-    lat: number
-    lng: number
+export interface Region extends Position {
     radiusM: number
+}
+
+export interface GeoHome extends Region {
     enabled: boolean
 }
 
@@ -23,4 +25,9 @@ export interface GeoProfile {
     onlyAfterDark: boolean
     arrivePresetId: string | null
     leave: LightAction | null
+}
+
+/** Changes whenever the region moves or grows. */
+export function regionIdOf({ lat, lng, radiusM }: Region): string {
+    return [lat, lng, radiusM].join()
 }

@@ -79,3 +79,10 @@ test.each([
     expect(await location.requestAccess()).toBe(access)
     expect(mockPhone.prompts).toEqual(['foreground'])
 })
+
+test('asking for the foreground alone shows one prompt', async () => {
+    mockPhone.answers = { foreground: PRECISE, background: GRANTED }
+
+    expect(await location.requestForegroundAccess()).toBe('foregroundOnly')
+    expect(mockPhone.prompts).toEqual(['foreground'])
+})

@@ -1,6 +1,7 @@
 import * as ExpoLocation from 'expo-location'
 import * as TaskManager from 'expo-task-manager'
 
+import { regionIdOf } from '../domain/geofence'
 import type { Location, LocationAccess } from '../services/location'
 
 /** Phones store this name: changing it ends the watch of every installed app. */
@@ -8,9 +9,9 @@ const TASK = 'evenglow-home-boundary'
 
 export const location: Location = {
     access,
+    requestForegroundAccess,
     requestAccess: async () => {
-        await ExpoLocation.requestForegroundPermissionsAsync()
-        if ((await access()) === 'foregroundOnly') {
+        if ((await requestForegroundAccess()) === 'foregroundOnly') {
             await ExpoLocation.requestBackgroundPermissionsAsync()
         }
         return access()
@@ -21,25 +22,24 @@ export const location: Location = {
         })
         return { lat: coords.latitude, lng: coords.longitude }
     },
-    watch: ({ lat, lng, radiusM }) =>
+    watch: (region) =>
         ExpoLocation.startGeofencingAsync(TASK, [
             {
-                identifier: 'home',
-                latitude: lat,
-                longitude: lng,
-                radius: radiusM,
+                identifier: regionIdOf(region),
+                latitude: region.lat,
+                longitude: region.lng,
+                radius: region.radiusM,
             },
         ]),
-    // expo-location's own calls for these two throw on Android without access.
+    // expo-location's own call for this throws on Android without access.
     unwatch: async () => {
         try {
             await TaskManager.unregisterTaskAsync(TASK)
         } catch (error) {
             // It also throws where there was no watch to end.
-            if (await location.isWatching()) throw error
+            if (await TaskManager.isTaskRegisteredAsync(TASK)) throw error
         }
     },
-    isWatching: () => TaskManager.isTaskRegisteredAsync(TASK),
     onReport: (handler) => {
         const { Inside, Outside } = ExpoLocation.GeofencingRegionState
         TaskManager.defineTask<{ region: ExpoLocation.LocationRegion }>(
@@ -47,11 +47,17 @@ export const location: Location = {
             async ({ data, error }) => {
                 if (error) return
                 // Not the event type: iOS calls an unknown state an exit.
-                if (data.region.state === Inside) await handler('inside')
-                if (data.region.state === Outside) await handler('outside')
+                const { state, identifier = '' } = data.region
+                if (state === Inside) await handler('inside', identifier)
+                if (state === Outside) await handler('outside', identifier)
             },
         )
     },
+}
+
+async function requestForegroundAccess(): Promise<LocationAccess> {
+    await ExpoLocation.requestForegroundPermissionsAsync()
+    return access()
 }
 
 async function access(): Promise<LocationAccess> {

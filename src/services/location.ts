@@ -1,3 +1,6 @@
+import type { Region } from '../domain/geofence'
+import type { Position } from '../domain/sun'
+
 /** Only "granted" lets the phone watch a region. */
 export type LocationAccess =
     | 'granted'
@@ -11,29 +14,26 @@ export type LocationAccess =
     /** Location is off for the whole phone. */
     | 'switchedOff'
 
-export interface Position {
-    lat: number
-    lng: number
-}
-
-export interface Region extends Position {
-    radiusM: number
-}
-
 export type RegionSide = 'inside' | 'outside'
 
-export type ReportHandler = (side: RegionSide) => Promise<void>
+/** The id is `regionIdOf` the region reported on, which may have been replaced since. */
+export type ReportHandler = (
+    side: RegionSide,
+    regionId: string,
+) => Promise<void>
 
 export interface Location {
     access: () => Promise<LocationAccess>
+    /** Asks only for what `position` needs. */
+    requestForegroundAccess: () => Promise<LocationAccess>
     /** Asks for foreground access, then for background access. */
     requestAccess: () => Promise<LocationAccess>
+    /** Has no time limit: with no signal, it may never end. */
     position: () => Promise<Position>
     /** Replaces the region watched so far. Watching outlasts the app's process. */
     watch: (region: Region) => Promise<void>
     /** Safe without access, and when nothing is watched. */
     unwatch: () => Promise<void>
-    isWatching: () => Promise<boolean>
     /**
      * Call this synchronously from the entry point: the phone stops watching
      * if a report finds no handler. A report comes at each crossing, but also

@@ -15,6 +15,7 @@ import {
     useServices,
 } from '../../context/RuntimeProvider'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../domain/geofence'
+import type { FenceAccess } from '../../store/geofence/accessSlice'
 import {
     requestLocationAccess,
     selectIsFenceActive,
@@ -24,12 +25,25 @@ import { geoHomeSaved } from '../../store/library/librarySlice'
 import { selectGeoHome } from '../../store/library/selectors'
 import { saveEdit } from '../../store/persistence/savedData'
 
+/** These also stand in the way of setting the home. Any other lack matters only once the owner wants the fence. */
+const REFUSALS: FenceAccess[] = ['denied', 'approximate', 'switchedOff']
+
 /** The enable switch, the home's position and the radius. */
 export function FenceSettings(): ReactElement {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
+    const ask = useAsk()
     const [locate, isLocating] = useBusyRun()
     const home = useAppSelector(selectGeoHome)
+
+    async function moveHome(): Promise<void> {
+        const question = {
+            title: t('geofence.moveTitle'),
+            text: t('geofence.moveText'),
+            yes: t('geofence.moveYes'),
+        }
+        if (home === null || (await ask(question))) await locate(setHomeHere())
+    }
 
     return (
         <>
@@ -47,7 +61,7 @@ export function FenceSettings(): ReactElement {
                     mode={home ? 'contained-tonal' : 'contained'}
                     icon="crosshairs-gps"
                     loading={isLocating}
-                    onPress={() => void locate(setHomeHere())}
+                    onPress={() => void moveHome()}
                 >
                     {t('geofence.useCurrent')}
                 </AppButton>
@@ -98,11 +112,11 @@ function EnableSwitch(): ReactElement {
             await run(saveEdit(geoHomeSaved({ ...home, enabled })))
     }
 
-    // Access only while the app is open is no fault until the owner wants the fence.
     const isWanted = hasAsked || home?.enabled === true
-    const isNotYetAsked = access === 'undecided' || access === 'foregroundOnly'
     const isLacking =
-        access !== null && access !== 'granted' && (isWanted || !isNotYetAsked)
+        access !== null &&
+        access !== 'granted' &&
+        (isWanted || REFUSALS.includes(access))
 
     return (
         <>

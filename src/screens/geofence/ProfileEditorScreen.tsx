@@ -102,6 +102,7 @@ export function ProfileEditorScreen(): ReactElement {
             <Panel>
                 <Row
                     title={t('geofence.profile.afterDark')}
+                    detail={t('geofence.profile.afterDarkHint')}
                     leading="weather-night"
                     controls={
                         <Toggle

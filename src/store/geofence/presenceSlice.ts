@@ -7,7 +7,7 @@ import { geoHomeSaved } from '../library/librarySlice'
 export const MAX_ACTIVITY = 50
 
 interface Presence {
-    /** Null until the first report about the present fence. */
+    /** While it is null, the next report only sets it. */
     side: RegionSide | null
     lastCrossedAt: number | null
     /** The newest first. */
@@ -35,7 +35,7 @@ export const presenceSlice = createSlice({
             state.side = payload.side
             state.lastCrossedAt = payload.at
         },
-        watchingEnded: forgetSide,
+        sideForgotten: forgetSide,
         activityNoted(state, { payload }: PayloadAction<Activity>) {
             state.activity = [payload, ...state.activity].slice(0, MAX_ACTIVITY)
         },
@@ -44,5 +44,5 @@ export const presenceSlice = createSlice({
         builder.addMatcher(isAnyOf(geoHomeSaved, libraryReplaced), forgetSide),
 })
 
-export const { sideLearnt, fenceCrossed, watchingEnded, activityNoted } =
+export const { sideLearnt, fenceCrossed, sideForgotten, activityNoted } =
     presenceSlice.actions

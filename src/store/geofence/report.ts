@@ -1,5 +1,6 @@
 import { confirmRoute, isRoute, localRoute } from '../../bridge/routes'
 import type { CrossingOutcome } from '../../domain/activity'
+import { regionIdOf } from '../../domain/geofence'
 import { ignoreProblems } from '../../domain/problem'
 import type { Crossing } from '../../domain/profileChoice'
 import { MINUTE } from '../../domain/time'
@@ -8,7 +9,13 @@ import { selectBridge } from '../connection/selectors'
 import { selectGeoHome } from '../library/selectors'
 import type { AppThunk } from '../types'
 import { actOnCrossing } from './crossing'
-import { activityNoted, fenceCrossed, sideLearnt } from './presenceSlice'
+import { registerFence } from './fence'
+import {
+    activityNoted,
+    fenceCrossed,
+    sideForgotten,
+    sideLearnt,
+} from './presenceSlice'
 
 const MIN_CROSSING_GAP_MS = 2 * MINUTE
 
@@ -18,10 +25,16 @@ const CROSSING_TO: Record<RegionSide, Crossing> = {
 }
 
 /** Handles what the phone reports. It does so at each start too, so only a change of side is an event. */
-export function handleReport(side: RegionSide, deadline: number): AppThunk {
+export function handleReport(
+    side: RegionSide,
+    regionId: string,
+    deadline: number,
+): AppThunk {
     return async (dispatch, getState, { services, persistence }) => {
-        if (!selectGeoHome(getState())?.enabled)
-            return services.location.unwatch()
+        const home = selectGeoHome(getState())
+        // The phone is, or just was, watching a fence that the app no longer has.
+        if (!home?.enabled || regionId !== regionIdOf(home))
+            return dispatch(registerFence())
 
         const before = getState().saved.presence.side
         if (before === null) {
@@ -43,9 +56,11 @@ function handleCrossing(
 ): AppThunk<Promise<CrossingOutcome>> {
     return async (dispatch, getState, { services, persistence, bridge }) => {
         const at = services.clock.now()
-        // The side stays "inside", so that the Enter that ends the drift is no event either.
-        if (side === 'outside' && (await dispatch(isOnHomeWifi())))
+        if (side === 'outside' && (await dispatch(isOnHomeWifi()))) {
+            // The next report ends the drift, or repeats it at some later start. Neither is an event.
+            dispatch(sideForgotten())
             return { kind: 'drift' }
+        }
 
         const { lastCrossedAt } = getState().saved.presence
         dispatch(fenceCrossed({ side, at }))

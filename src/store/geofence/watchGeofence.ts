@@ -4,9 +4,14 @@ import { selectGeoHome } from '../library/selectors'
 import { selectIsLoaded } from '../persistence/savedData'
 import type { Watcher } from '../watcher'
 import { CROSSING_BUDGET_MS } from './crossing'
-import { registerFence, selectIsFenceActive } from './fence'
+import { registerFence } from './fence'
 import { handleReport } from './report'
 
+const LAST_SAVE_MS = 1000
+/** A drag of the radius changes the home many times, and is registered once. */
+const REST_MS = 500
+
+/** Keeps the phone watching the fence, and handles its reports. */
 export const watchGeofence: Watcher = ({
     dispatch,
     getState,
@@ -17,26 +22,37 @@ export const watchGeofence: Watcher = ({
 }) => {
     const { location, lifecycle, transport, clock } = services
 
-    location.onReport((side) => {
+    location.onReport((side, regionId) => {
         const deadline = clock.now() + CROSSING_BUDGET_MS
-        const handle = async (): Promise<void> => {
-            await byDeadline(services, deadline, whenLoaded())
-            await dispatch(handleReport(side, deadline))
-        }
+        // Even past the deadline the side is noted, or the next start would act on it.
+        const handling = turns.take('geofence', async () => {
+            await whenLoaded()
+            await dispatch(handleReport(side, regionId, deadline))
+        })
         return transport
-            .finishInBackground(() => turns.take('geofence', handle))
+            .finishInBackground(() =>
+                byDeadline(services, deadline + LAST_SAVE_MS, handling),
+            )
             .catch(ignoreProblems)
     })
 
-    function register(): void {
+    function registerIfOpen(): void {
         if (lifecycle.isInForeground() && selectIsLoaded(getState()))
             void dispatch(registerFence())
     }
 
+    async function registerAtRest(): Promise<void> {
+        const home = selectGeoHome(getState())
+        await transport.delay(REST_MS)
+        if (selectGeoHome(getState()) === home) await dispatch(registerFence())
+    }
+
     return [
-        onChange(selectIsLoaded, register),
-        onChange(selectGeoHome, register),
-        onChange(selectIsFenceActive, register),
-        lifecycle.onActive(register),
+        onChange(selectIsLoaded, registerIfOpen),
+        lifecycle.onActive(registerIfOpen),
+        // Also in the background, which is where a permission prompt puts the app on Android.
+        onChange(selectGeoHome, () => {
+            if (selectIsLoaded(getState())) void registerAtRest()
+        }),
     ]
 }

@@ -5,6 +5,9 @@ export const geofence = {
     noHome: 'Beginne zu Hause und zeige Evenglow, wo das ist.',
     homeAt: 'Zuhause liegt bei {{lat}}, {{lng}}',
     useCurrent: 'Aktuellen Standort nutzen',
+    moveTitle: 'Zuhause hierher verlegen?',
+    moveText: 'Dein jetziger Standort ersetzt den gespeicherten.',
+    moveYes: 'Verlegen',
     radius: 'Radius',
     metres: '{{metres}} m',
     askTitle: 'Standort immer erlauben',
@@ -20,6 +23,8 @@ export const geofence = {
             'Der Geofence ist aus: Ein ungefährer Standort ist zu grob. Erlaube in den Einstellungen den genauen Standort.',
         switchedOff:
             'Der Geofence ist aus: Der Standort ist auf diesem Telefon ausgeschaltet.',
+        unavailable:
+            'Der Geofence ist aus: Das Telefon konnte die Grenze nicht überwachen. Prüfe die Standorteinstellungen und schalte ihn wieder ein.',
     },
     needsRemote:
         'Die Grenze liegt meist außerhalb deines WLANs. Dort erreicht nur der Fernzugriff die Bridge.',
@@ -66,6 +71,7 @@ export const geofence = {
         allDayHint: 'Sind beide Zeiten gleich, gilt es den ganzen Tag.',
         overnightHint: 'Es reicht über Mitternacht in den nächsten Tag.',
         afterDark: 'Nur bei Dunkelheit',
+        afterDarkHint: 'Von Sonnenuntergang bis Sonnenaufgang bei dir zu Hause',
         onArrive: 'Beim Ankommen',
         arrivePreset: 'Preset beim Ankommen',
         onLeave: 'Beim Weggehen',

@@ -5,6 +5,9 @@ export const geofence = {
     noHome: 'Start at home, and tell Evenglow where that is.',
     homeAt: 'Home is at {{lat}}, {{lng}}',
     useCurrent: 'Use current location',
+    moveTitle: 'Move home here?',
+    moveText: 'The place where you are now replaces the saved one.',
+    moveYes: 'Move home',
     radius: 'Radius',
     metres: '{{metres}} m',
     askTitle: 'Allow location all the time',
@@ -20,6 +23,8 @@ export const geofence = {
             'The geofence is off: an approximate location is too coarse. Allow precise location in the settings.',
         switchedOff:
             'The geofence is off: location is switched off on this phone.',
+        unavailable:
+            'The geofence is off: the phone could not start watching the boundary. Check its location settings, then switch the geofence on again.',
     },
     needsRemote:
         'The boundary usually lies beyond your Wi-Fi, where only remote access reaches the bridge.',
@@ -66,6 +71,7 @@ export const geofence = {
         allDayHint: 'With both times the same, it applies all day.',
         overnightHint: 'It runs past midnight, into the next day.',
         afterDark: 'Only after dark',
+        afterDarkHint: 'From sunset to sunrise at your home’s location',
         onArrive: 'On arriving',
         arrivePreset: 'Arrive preset',
         onLeave: 'On leaving',

@@ -1,0 +1,104 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { geoHomeSaved } from '../../store/library/librarySlice'
+import { saveEdit } from '../../store/persistence/savedData'
+import { FENCE } from '../../test/background'
+import { flipSwitch, isSwitchOn, slideTo, tapText } from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+const SWITCH = 'Follow me home'
+
+async function openWithHome(enabled: boolean) {
+    const world = await aPairedInstall()
+    world.phone.location.setAccess(enabled ? 'granted' : 'foregroundOnly')
+    await world.app.dispatch(saveEdit(geoHomeSaved({ ...FENCE, enabled })))
+    await world.openApp('/geofence')
+    return world
+}
+
+it('sets the home on a phone that has never been asked for access', async () => {
+    const { openApp, phone } = await aPairedInstall()
+    phone.location.setPosition({ lat: 48.1371, lng: 11.5754 })
+    await openApp('/geofence')
+
+    await tapText('Use current location')
+
+    expect(
+        await screen.findByText('Home is at 48.1371, 11.5754'),
+    ).toBeOnTheScreen()
+})
+
+it('offers the phone’s settings when the position is refused', async () => {
+    const { openApp, phone } = await aPairedInstall()
+    phone.location.setAnswer('denied')
+    await openApp('/geofence')
+
+    await tapText('Use current location')
+    await screen.findByText(/^The phone could not tell/)
+    await tapText('Open settings')
+
+    expect(phone.lifecycle.settingsVisits()).toBe(1)
+})
+
+it('asks before it replaces the home', async () => {
+    const { phone } = await openWithHome(false)
+    phone.location.setPosition({ lat: 48.1371, lng: 11.5754 })
+
+    await tapText('Use current location')
+    await tapText('Move home')
+
+    expect(
+        await screen.findByText('Home is at 48.1371, 11.5754'),
+    ).toBeOnTheScreen()
+})
+
+it('explains, asks, and then watches the fence at the chosen radius', async () => {
+    const { phone } = await openWithHome(false)
+    await slideTo('Radius', 450)
+
+    await flipSwitch(SWITCH)
+    await screen.findByText('Allow location all the time')
+    expect(await phone.location.access()).toBe('foregroundOnly')
+    await tapText('Continue')
+
+    await waitFor(() => {
+        expect(phone.location.watched()).toEqual({ ...FENCE, radiusM: 450 })
+    })
+    expect(isSwitchOn(SWITCH)).toBe(true)
+})
+
+it('stays off, and says why, when "always" is refused', async () => {
+    const { phone } = await openWithHome(false)
+    phone.location.setAnswer('foregroundOnly')
+
+    await flipSwitch(SWITCH)
+    await tapText('Continue')
+
+    expect(
+        await screen.findByText(/allowed only while the app is open/),
+    ).toBeOnTheScreen()
+    expect(isSwitchOn(SWITCH)).toBe(false)
+})
+
+it('goes off, and says why, when precise location is revoked', async () => {
+    const { phone } = await openWithHome(true)
+
+    phone.location.setAccess('approximate')
+    phone.lifecycle.setForeground(true)
+
+    expect(
+        await screen.findByText(/approximate location is too coarse/),
+    ).toBeOnTheScreen()
+    expect(isSwitchOn(SWITCH)).toBe(false)
+})
+
+it('goes off, and says why, when the phone cannot watch the fence', async () => {
+    const { phone } = await openWithHome(true)
+    phone.location.watch = () => Promise.reject(new Error('Not available'))
+
+    await slideTo('Radius', 450)
+
+    expect(
+        await screen.findByText(/could not start watching/),
+    ).toBeOnTheScreen()
+    expect(isSwitchOn(SWITCH)).toBe(false)
+})

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native'
+import { geoHomeSaved, presetSaved } from '../../store/library/librarySlice'
+import { saveEdit, saveNow } from '../../store/persistence/savedData'
+import { addProfiles, ANY_TIME, FENCE } from '../../test/background'
+import { aPreset, aProfile } from '../../test/builders'
+import {
+    flipSwitch,
+    openMenuEntry,
+    tapLabel,
+    tapText,
+} from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+it('Geofence profile matches', async () => {
+    const { app, bridge, openApp } = await aPairedInstall()
+    app.dispatch(
+        presetSaved(
+            aPreset({
+                id: 'party',
+                name: 'Party',
+                states: { 8: { on: true, bri: 30 } },
+            }),
+        ),
+    )
+    addProfiles(
+        app,
+        aProfile({
+            id: 'weekend',
+            name: 'Weekend',
+            weekdays: [0, 6],
+            arrivePresetId: 'party',
+        }),
+        aProfile({
+            name: 'Weekday evening',
+            weekdays: [1, 2, 3, 4, 5],
+            startTime: '17:00',
+            endTime: '23:00',
+            arrivePresetId: 'evening',
+        }),
+    )
+    await app.dispatch(saveNow())
+    await openApp()
+    await openMenuEntry('Geofence')
+
+    await tapText('Simulate arrive')
+
+    expect(
+        await screen.findByText('Evening applied (Weekday evening)'),
+    ).toBeOnTheScreen()
+    expect(bridge.lights()[8]?.state).toMatchObject({ on: true, bri: 200 })
+})
+
+describe('with two profiles that match', () => {
+    async function openWithTwoProfiles() {
+        const { app, openApp } = await aPairedInstall()
+        addProfiles(
+            app,
+            ANY_TIME,
+            aProfile({ id: 'guests', name: 'Guests', leave: null }),
+        )
+        await app.dispatch(saveNow())
+        await openApp('/geofence')
+    }
+
+    it('lets the one that was moved up win', async () => {
+        await openWithTwoProfiles()
+
+        await tapLabel('Move Guests up')
+        await tapText('Simulate leave')
+
+        expect(
+            await screen.findByText('Nothing to do (Guests)'),
+        ).toBeOnTheScreen()
+    })
+
+    it('passes over the one that was switched off', async () => {
+        await openWithTwoProfiles()
+
+        await flipSwitch('Any time')
+        await tapText('Simulate leave')
+
+        expect(
+            await screen.findByText('Nothing to do (Guests)'),
+        ).toBeOnTheScreen()
+    })
+})
+
+it('lists a departure that could not reach the bridge', async () => {
+    const { app, phone, clock, start, openApp } = await aPairedInstall()
+    addProfiles(app, ANY_TIME)
+    await app.dispatch(saveEdit(geoHomeSaved({ ...FENCE, enabled: true })))
+    start('background')
+    await phone.location.report('inside', FENCE)
+    phone.network.join('other')
+    const task = phone.location.report('outside', FENCE)
+    clock.skip(8000)
+    await task
+
+    await openApp('/geofence')
+
+    expect(await screen.findByText('Bridge not reachable')).toBeOnTheScreen()
+    expect(screen.getByText(/^Left · Today/)).toBeOnTheScreen()
+})
+
+it('leads to remote access where that is not set up', async () => {
+    const { openApp } = await aPairedInstall()
+    const { i18n } = (await openApp('/geofence')).runtime
+
+    await tapText('Set up remote access')
+
+    expect(await screen.findByText(i18n.t('guide.title'))).toBeOnTheScreen()
+})

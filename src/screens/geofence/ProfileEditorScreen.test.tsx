@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native'
+import { selectProfiles } from '../../store/library/selectors'
+import { saveNow } from '../../store/persistence/savedData'
+import { addProfiles, ANY_TIME } from '../../test/background'
+import {
+    flipSwitch,
+    pick,
+    tapLabel,
+    tapText,
+    typeInto,
+} from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+async function openGeofence() {
+    const { app, openApp } = await aPairedInstall()
+    addProfiles(app, ANY_TIME)
+    await app.dispatch(saveNow())
+    return openApp('/geofence')
+}
+
+it('adds a new profile below the others', async () => {
+    const app = await openGeofence()
+    await tapLabel('New profile')
+
+    await typeInto('Name', ' Late ')
+    await tapLabel('Sunday')
+    await pick('From', '22:00')
+    await pick('Until', '02:00')
+    await flipSwitch('Only after dark')
+    await tapLabel(/^Arrive preset: /)
+    await tapText('Evening')
+    await tapText('Save')
+
+    await screen.findByLabelText('Move Late up')
+    expect(selectProfiles(app.state())[1]).toMatchObject({
+        name: 'Late',
+        weekdays: [1, 2, 3, 4, 5, 6],
+        startTime: '22:00',
+        endTime: '02:00',
+        onlyAfterDark: true,
+        arrivePresetId: 'evening',
+        leave: { kind: 'off', target: 'all' },
+    })
+})
+
+it('refuses a profile with no name', async () => {
+    const { openApp } = await aPairedInstall()
+    const app = await openApp('/profile')
+
+    await tapText('Save')
+
+    expect(await screen.findByText('Enter a name')).toBeOnTheScreen()
+    expect(selectProfiles(app.state())).toEqual([])
+})
+
+it('shows an edit in the list', async () => {
+    await openGeofence()
+    await tapText('Any time')
+
+    await tapText('Nothing')
+    await tapText('Save')
+
+    expect(await screen.findByText(/Leave: Nothing/)).toBeOnTheScreen()
+})
+
+it('deletes a profile after a question', async () => {
+    await openGeofence()
+    await tapText('Any time')
+
+    await tapText('Delete profile')
+    await tapText('Delete')
+
+    expect(
+        await screen.findByText(/^A profile says what happens/),
+    ).toBeOnTheScreen()
+})

@@ -1,0 +1,130 @@
+import { lightTarget } from '../../domain/target'
+import {
+    addProfiles,
+    aFencedWorld,
+    ANY_TIME,
+    commandsTo,
+} from '../../test/background'
+import { aPairedWorld } from '../../test/world'
+import { phoneSettingsRead } from '../preferences/phoneSlice'
+import { actOnCrossing } from './crossing'
+
+it('does nothing where no profile matches', async () => {
+    const world = await aPairedWorld()
+    addProfiles(world.app, { ...ANY_TIME, weekdays: [0, 6] })
+
+    expect(await world.app.dispatch(actOnCrossing('leave'))).toEqual({
+        kind: 'noProfile',
+    })
+    expect(commandsTo(world)).toEqual([])
+})
+
+it('lets a higher profile that does nothing win over a lower one', async () => {
+    const { app } = await aPairedWorld()
+    addProfiles(
+        app,
+        { ...ANY_TIME, id: 'guests', name: 'Guests', leave: null },
+        ANY_TIME,
+    )
+
+    expect(await app.dispatch(actOnCrossing('leave'))).toEqual({
+        kind: 'nothingToDo',
+        profile: 'Guests',
+    })
+})
+
+it('switches off only the chosen lights', async () => {
+    const { app, bridge } = await aPairedWorld()
+    addProfiles(app, {
+        ...ANY_TIME,
+        leave: { kind: 'off', target: lightTarget('1') },
+    })
+
+    await app.dispatch(actOnCrossing('leave'))
+
+    expect(bridge.lights()).toMatchObject({
+        1: { state: { on: false } },
+        2: { state: { on: true } },
+    })
+})
+
+it('can apply a preset on leaving', async () => {
+    const { app, bridge } = await aPairedWorld()
+    addProfiles(app, {
+        ...ANY_TIME,
+        leave: { kind: 'preset', presetId: 'evening' },
+    })
+
+    await app.dispatch(actOnCrossing('leave'))
+
+    expect(bridge.lights()[8]?.state).toMatchObject({ on: true, bri: 200 })
+})
+
+it('does not repeat what the bridge refused', async () => {
+    const world = await aFencedWorld()
+    world.bridge.switches.refusing = true
+
+    expect(await world.app.dispatch(actOnCrossing('leave'))).toEqual({
+        kind: 'failed',
+        problem: 'refused',
+    })
+    expect(commandsTo(world)).toHaveLength(1)
+})
+
+it('goes by the time at home, whatever the phone’s zone', async () => {
+    const { app } = await aPairedWorld()
+    addProfiles(app, {
+        ...ANY_TIME,
+        weekdays: [2],
+        startTime: '18:30',
+        endTime: '19:30',
+    })
+    app.dispatch(
+        phoneSettingsRead({
+            ...app.state().phone,
+            zone: { name: 'Asia/Tokyo', offsetMin: 540 },
+        }),
+    )
+
+    expect((await app.dispatch(actOnCrossing('arrive'))).kind).toBe('applied')
+})
+
+it.each([
+    ['19:00 in January', 'applied', '2027-01-12T18:00:00Z'],
+    ['00:30 in January', 'applied', '2027-01-12T23:30:00Z'],
+    ['07:00 in January', 'applied', '2027-01-13T06:00:00Z'],
+    ['noon in January', 'noProfile', '2027-01-13T11:00:00Z'],
+    ['19:00 in June', 'noProfile', '2027-06-15T17:00:00Z'],
+])(
+    'with "only after dark", arriving in Berlin at %s ends in "%s"',
+    async (_when, kind, now) => {
+        const { app } = await aFencedWorld({ now })
+        addProfiles(app, { ...ANY_TIME, onlyAfterDark: true })
+
+        expect((await app.dispatch(actOnCrossing('arrive'))).kind).toBe(kind)
+    },
+)
+
+describe('a simulated crossing', () => {
+    it('acts on home Wi-Fi, and straight after another', async () => {
+        const { app, bridge } = await aFencedWorld()
+        await app.dispatch(actOnCrossing('arrive'))
+
+        await app.dispatch(actOnCrossing('leave'))
+
+        expect(bridge.lights()[8]?.state.on).toBe(false)
+    })
+
+    it('leaves the stored presence alone', async () => {
+        const { app, phone } = await aFencedWorld()
+        await phone.location.report('inside')
+
+        await app.dispatch(actOnCrossing('leave'))
+
+        expect(app.state().saved.presence).toEqual({
+            side: 'inside',
+            lastCrossedAt: null,
+            activity: [],
+        })
+    })
+})
