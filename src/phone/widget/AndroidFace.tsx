@@ -11,8 +11,8 @@ import {
     type WidgetRepresentation,
 } from 'react-native-android-widget'
 import type { WidgetContent } from '../../services/widget'
+import { DARK, LIGHT, MEASURES, type Palette } from '../../store/widget/artwork'
 import { AndroidTile, type Size } from './AndroidTile'
-import { DARK, LIGHT, type Palette } from './artwork'
 
 interface FaceProps {
     content: WidgetContent
@@ -23,7 +23,7 @@ interface FaceProps {
 const SETTINGS_LINK = 'evenglow://widget-settings'
 
 // Lengths are in dp.
-const GAP = 6
+const GAP = MEASURES.gap
 const FAILURE_HEIGHT = 18
 const MIN_HEIGHT_FOR_TWO_ROWS = 140
 
@@ -45,7 +45,11 @@ function Face({ content, size, palette }: Readonly<FaceProps>): JSX.Element {
         return (
             <FlexWidget style={{ ...style, flexDirection: 'row' }}>
                 <AndroidTile
-                    button={{ kind: 'toggle', label: texts.setUp, colors: [] }}
+                    button={{
+                        kind: 'toggle',
+                        label: failure ?? texts.setUp,
+                        colors: [],
+                    }}
                     size={size}
                     palette={palette}
                     clickAction="OPEN_URI"
@@ -108,7 +112,7 @@ const styles = {
         alignItems: 'center',
         padding: GAP,
         flexGap: GAP,
-        borderRadius: 24,
+        borderRadius: MEASURES.corner,
     },
     row: {
         width: 'match_parent',

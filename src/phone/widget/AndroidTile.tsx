@@ -9,7 +9,7 @@ import {
     type WidgetInfo,
 } from 'react-native-android-widget'
 import type { WidgetButton } from '../../services/widget'
-import { badgeSvg, type Palette } from './artwork'
+import { badgeSvg, MEASURES, type Palette } from '../../store/widget/artwork'
 
 /** In dp. */
 export type Size = Pick<WidgetInfo, 'width' | 'height'>
@@ -33,7 +33,7 @@ export function AndroidTile({
 }: Readonly<TileProps>): JSX.Element {
     const isRoomy = size.height >= MIN_ROOMY_TILE_HEIGHT
     const isWide = size.width >= 2 * size.height
-    const badge = isRoomy ? 36 : 26
+    const badge = isRoomy ? MEASURES.badge : 26
     return (
         <FlexWidget
             {...click}
@@ -72,6 +72,6 @@ const styles = {
         flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: 18,
+        borderRadius: MEASURES.tileCorner,
     },
 } satisfies Record<string, FlexWidgetStyle>

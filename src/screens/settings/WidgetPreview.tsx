@@ -3,15 +3,16 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
-import { Swatch } from '../../components/light/Swatch'
+import { SvgXml } from 'react-native-svg'
 import { CORNER } from '../../context/theme'
 import type { WidgetButton } from '../../services/widget'
-
-const ICONS = {
-    preset: undefined,
-    allOff: 'power',
-    toggle: 'lightbulb-outline',
-}
+import {
+    badgeSvg,
+    DARK,
+    LIGHT,
+    MEASURES,
+    type Palette,
+} from '../../store/widget/artwork'
 
 /** The widget as it will look on a home screen. */
 export function WidgetPreview({
@@ -19,6 +20,14 @@ export function WidgetPreview({
 }: Readonly<{ buttons: WidgetButton[] }>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
+    const palette = usePalette()
+    const invitation: WidgetButton = {
+        key: 'setUp',
+        kind: 'toggle',
+        label: t('widget.setUp'),
+        colors: [],
+    }
+    const tiles = buttons.length > 0 ? buttons : [invitation]
 
     return (
         <LinearGradient
@@ -29,23 +38,19 @@ export function WidgetPreview({
             style={styles.wallpaper}
         >
             <View
-                style={[styles.widget, { backgroundColor: colors.background }]}
+                style={[styles.face, { backgroundColor: palette.background }]}
             >
-                {buttons.length === 0 && (
-                    <Text variant="bodyMedium" style={styles.invitation}>
-                        {t('widget.setUp')}
-                    </Text>
-                )}
-                {buttons.map((button, index) => (
+                {tiles.map((button, index) => (
                     <View
                         key={`${button.key}-${String(index)}`}
-                        style={[
-                            styles.button,
-                            { backgroundColor: colors.elevation.level2 },
-                        ]}
+                        style={[styles.tile, { backgroundColor: palette.tile }]}
                     >
-                        <ButtonSwatch button={button} size={32} />
-                        <Text variant="labelSmall" numberOfLines={1}>
+                        <ButtonBadge button={button} />
+                        <Text
+                            variant="labelMedium"
+                            numberOfLines={2}
+                            style={[styles.label, { color: palette.text }]}
+                        >
                             {button.label}
                         </Text>
                     </View>
@@ -55,35 +60,44 @@ export function WidgetPreview({
     )
 }
 
-export function ButtonSwatch({
+export function ButtonBadge({
     button,
-    size,
-}: Readonly<{ button: WidgetButton; size: number }>): ReactElement {
+}: Readonly<{ button: WidgetButton }>): ReactElement {
+    const palette = usePalette()
     return (
-        <Swatch colors={button.colors} icon={ICONS[button.kind]} size={size} />
+        <SvgXml
+            xml={badgeSvg(button, palette)}
+            width={MEASURES.badge}
+            height={MEASURES.badge}
+        />
     )
+}
+
+// The widget keeps its own colours, whatever the app's theme takes from the wallpaper.
+function usePalette(): Palette {
+    return useTheme().dark ? DARK : LIGHT
 }
 
 const styles = StyleSheet.create({
     wallpaper: {
         borderRadius: CORNER,
-        paddingHorizontal: 14,
+        paddingHorizontal: 10,
         paddingVertical: 32,
     },
-    widget: {
+    face: {
         flexDirection: 'row',
-        gap: 6,
-        minHeight: 92,
-        padding: 8,
-        borderRadius: 24,
+        gap: MEASURES.gap,
+        minHeight: 100,
+        padding: MEASURES.gap,
+        borderRadius: MEASURES.corner,
     },
-    invitation: { flex: 1, alignSelf: 'center', textAlign: 'center' },
-    button: {
+    tile: {
         flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 6,
+        gap: 4,
         padding: 4,
-        borderRadius: 16,
+        borderRadius: MEASURES.tileCorner,
     },
+    label: { maxWidth: '100%', textAlign: 'center', letterSpacing: 0 },
 })

@@ -22,7 +22,7 @@ import { widgetSlotsSaved } from '../../store/library/librarySlice'
 import { selectPresets, selectWidgetSlots } from '../../store/library/selectors'
 import { saveEdit } from '../../store/persistence/savedData'
 import { buttonOf } from '../../store/widget/content'
-import { ButtonSwatch, WidgetPreview } from './WidgetPreview'
+import { ButtonBadge, WidgetPreview } from './WidgetPreview'
 
 export function WidgetSettingsScreen(): ReactElement {
     const { t } = useTranslation()
@@ -66,7 +66,7 @@ export function WidgetSettingsScreen(): ReactElement {
                         key={`${button.key}-${String(index)}`}
                         title={button.label}
                         detail={t(`widget.does.${button.kind}`)}
-                        leading={<ButtonSwatch button={button} size={32} />}
+                        leading={<ButtonBadge button={button} />}
                         controls={
                             <IconButton
                                 icon="close"
@@ -103,7 +103,7 @@ export function WidgetSettingsScreen(): ReactElement {
                         value: button.key,
                         label: button.label,
                         detail: t(`widget.does.${button.kind}`),
-                        leading: <ButtonSwatch button={button} size={32} />,
+                        leading: <ButtonBadge button={button} />,
                     }))}
                     onChoose={(key) => {
                         save([

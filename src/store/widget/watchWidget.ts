@@ -58,26 +58,37 @@ export const watchWidget: Watcher = (context) => {
 
         const content = currentContent()
         if (!isEqual(content.buttons, shown?.buttons))
-            void quickActions.show(content.buttons)
-        if (!isEqual(content, shown)) void widget.show(content)
+            quickActions.show(content.buttons).catch(forgetShown)
+        if (!isEqual(content, shown)) widget.show(content).catch(forgetShown)
         shown = content
     }
 
+    /** Makes the next redraw hand everything over again. */
+    function forgetShown(): void {
+        shown = null
+    }
+
+    const pressToTheEnd = (key: string): Promise<void> =>
+        transport.finishInBackground(() => press(key))
+
     widget.register({
         content: () => whenLoaded().catch(ignoreProblems).then(currentContent),
-        press: (key) => transport.finishInBackground(() => press(key)),
+        press: pressToTheEnd,
     })
 
     return [
-        quickActions.onPress((key) => void press(key)),
+        quickActions.onPress((key) => void pressToTheEnd(key)),
         onChange(selectIsLoaded, redraw),
         onChange((state) => state.saved, redraw),
         onChange(selectLayout, redraw),
         onChange(selectLanguage, redraw),
         onChange((state) => state.widgetFailure, redraw),
-        // Whoever has been in the app has seen how things stand.
+        // Whoever has been in the app has seen how things stand, so a visit
+        // clears the failure: the app's, and one that iOS's widget noted itself.
         lifecycle.onForegroundChange((isInForeground) => {
-            if (!isInForeground) dispatch(widgetTapEnded(null))
+            if (isInForeground) forgetShown()
+            else dispatch(widgetTapEnded(null))
+            redraw()
         }),
     ]
 }

@@ -1,6 +1,8 @@
 import { colord } from 'colord'
 import type { WidgetButton } from '../../services/widget'
 
+// The look that Android's widget and the preview in Settings share.
+
 export type Palette = Record<
     'background' | 'tile' | 'badge' | 'glyph' | 'text' | 'error',
     `#${string}`
@@ -24,6 +26,9 @@ export const DARK: Palette = {
     text: '#EFE0D5',
     error: '#FFB4AB',
 }
+
+/** In dp. */
+export const MEASURES = { gap: 6, corner: 24, tileCorner: 18, badge: 36 }
 
 // A sun, a power sign and a bulb, as strokes on a grid of 24.
 const GLYPHS: Record<WidgetButton['kind'], string> = {
@@ -52,7 +57,8 @@ function swatch(colors: string[]): string {
         const offset = (index + 0.5) / colors.length
         return `<stop offset="${offset.toFixed(2)}" stop-color="${colord(color).toHex()}"/>`
     })
+    const id = `fill${colors.join('').replaceAll(/\W/g, '')}`
     // The rim sets a white preset off from a light tile.
-    return `<linearGradient id="colors" x2="1" y2="1">${stops.join('')}</linearGradient>
-        <circle cx="20" cy="20" r="19.5" fill="url(#colors)" stroke="#000" stroke-opacity="0.12"/>`
+    return `<defs><linearGradient id="${id}" x2="1" y2="1">${stops.join('')}</linearGradient></defs>
+        <circle cx="20" cy="20" r="19.5" fill="url(#${id})" stroke="#000" stroke-opacity="0.12"/>`
 }

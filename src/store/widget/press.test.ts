@@ -1,0 +1,137 @@
+import { createFakeBridge } from '../../../dev/fake-bridge/fakeBridge'
+import { inProcessDevice } from '../../../dev/world/devices'
+import { BRIDGE_HOST } from '../../../dev/world/world'
+import { HOUR, SECOND } from '../../domain/time'
+import { aWidgetWorld, commandsTo } from '../../test/background'
+
+async function aColdStart() {
+    const world = await aWidgetWorld()
+    await world.closeApp()
+    world.start('background')
+    return world
+}
+
+it('toggles by how the lamps are now, not by what the app last saw', async () => {
+    const { phone, bridge, keys } = await aColdStart()
+    bridge.call('PUT', '/groups/2/action', { on: false })
+
+    await phone.widget.tap(keys.kitchen)
+
+    expect(bridge.lights()[5]?.state.on).toBe(true)
+})
+
+it('undoes one toggle with a second that follows at once', async () => {
+    const world = await aColdStart()
+    const { tap } = world.phone.widget
+
+    await Promise.all([tap(world.keys.balcony), tap(world.keys.balcony)])
+
+    expect(commandsTo(world)).toMatchObject([
+        { body: { on: true } },
+        { body: { on: false } },
+    ])
+})
+
+it('works away from home', async () => {
+    const { phone, bridge, keys } = await aColdStart()
+    phone.network.join('other')
+
+    await phone.widget.tap(keys.allOff)
+
+    expect(bridge.lights()[1]?.state.on).toBe(false)
+})
+
+it('gives no credential to a stranger at the bridge’s address', async () => {
+    const { phone, bridge, net, clock, keys } = await aColdStart()
+    const stranger = createFakeBridge({ clock })
+    net.wifi.set(
+        BRIDGE_HOST,
+        inProcessDevice(stranger, clock, 'another-certificate'),
+    )
+
+    await phone.widget.tap(keys.allOff)
+
+    expect(stranger.requests).not.toEqual([])
+    expect(JSON.stringify(stranger.requests)).not.toContain(
+        phone.secrets.items.get(bridge.id),
+    )
+})
+
+it('switches nothing for a button that has been removed', async () => {
+    const world = await aColdStart()
+
+    await world.phone.widget.tap('preset:deleted')
+
+    expect(commandsTo(world)).toEqual([])
+    expect(world.phone.widget.shown()?.failure).toBe('That no longer exists.')
+})
+
+it('ends each of many taps on a silent bridge in the time that Android gives', async () => {
+    const { phone, bridge, clock, keys } = await aColdStart()
+    bridge.switches.unreachable = true
+    const began = clock.now()
+
+    await Promise.all(Object.values(keys).map((key) => phone.widget.tap(key)))
+
+    expect(clock.now() - began).toBeLessThan(30 * SECOND)
+})
+
+it('carries out no failed tap when the bridge comes back', async () => {
+    const world = await aColdStart()
+    world.bridge.switches.unreachable = true
+    await Promise.all(
+        Object.values(world.keys).map((key) => world.phone.widget.tap(key)),
+    )
+
+    world.bridge.switches.unreachable = false
+    await world.clock.delay(HOUR)
+
+    expect(commandsTo(world)).toEqual([])
+})
+
+describe('a failure', () => {
+    async function aFailedTap() {
+        const world = await aColdStart()
+        world.bridge.switches.refusing = true
+        await world.phone.widget.tap(world.keys.allOff)
+        world.bridge.switches.refusing = false
+        return world
+    }
+
+    it('shows its cause on the widget', async () => {
+        const { phone } = await aFailedTap()
+
+        expect(phone.widget.shown()?.failure).toBe(
+            'The bridge refused the change.',
+        )
+    })
+
+    it('goes with the next tap that works', async () => {
+        const { phone, keys } = await aFailedTap()
+
+        await phone.widget.tap(keys.allOff)
+
+        expect(phone.widget.shown()?.failure).toBeNull()
+    })
+
+    it('goes after a visit to the app', async () => {
+        const { phone } = await aFailedTap()
+
+        phone.lifecycle.setForeground(true)
+        phone.lifecycle.setForeground(false)
+
+        expect(phone.widget.shown()?.failure).toBeNull()
+    })
+})
+
+it('carries out a quick action that comes before the data has loaded', async () => {
+    const { phone, bridge, clock, keys, closeApp, start } = await aWidgetWorld()
+    await closeApp()
+    phone.storage.faults.readMs = SECOND
+    start()
+
+    phone.quickActions.tap(keys.preset)
+    await clock.delay(3 * SECOND)
+
+    expect(bridge.lamp('8')).toMatchObject({ on: true, bri: 200 })
+})
