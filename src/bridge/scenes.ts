@@ -23,6 +23,7 @@ export async function readScenes(client: BridgeClient): Promise<Scene[]> {
         lightIds: textsOf(scene.lights),
         mark: findMark(textOf(fieldsOf(scene.appdata).data)),
         revision: textOf(scene.lastupdated),
+        isRecyclable: scene.recycle === true,
     }))
 }
 

@@ -6,7 +6,7 @@ import { Notice } from '../../components/layout/Notice'
 import { Screen } from '../../components/layout/Screen'
 import { useAppDispatch } from '../../context/RuntimeProvider'
 import type { Preset } from '../../domain/preset'
-import { problemOf, type Problem } from '../../domain/problem'
+import { isPassing, problemOf, type Problem } from '../../domain/problem'
 import { draftPreset, type DraftSource } from '../../store/presets/drafts'
 import { PresetForm } from './PresetForm'
 
@@ -28,6 +28,12 @@ export function PresetEditorScreen(): ReactElement {
 
     if (draft) return <PresetForm title={title} draft={draft} />
 
+    const retry = {
+        label: t('common.retry'),
+        onPress: () => {
+            setProblem(null)
+        },
+    }
     return (
         <Screen title={title}>
             {problem === null ? (
@@ -36,12 +42,7 @@ export function PresetEditorScreen(): ReactElement {
                 <Notice
                     tone="problem"
                     text={t(`problem.${problem}`)}
-                    action={{
-                        label: t('common.retry'),
-                        onPress: () => {
-                            setProblem(null)
-                        },
-                    }}
+                    action={isPassing(problem) ? retry : undefined}
                 />
             )}
         </Screen>

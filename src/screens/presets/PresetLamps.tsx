@@ -1,12 +1,14 @@
-import { xor } from 'es-toolkit'
-import { useState, type ReactElement } from 'react'
+import { isSubset, xor } from 'es-toolkit'
+import { Fragment, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../components/AppButton'
+import { Checklist } from '../../components/form/Checklist'
+import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import type { Group } from '../../domain/group'
-import { pickLights, type LightState } from '../../domain/light'
+import type { Light, LightState } from '../../domain/light'
 import type { Home } from '../../domain/target'
-import { chooseLamps, type LampEntry } from './lampEntries'
+import { chooseLamps, lampsByRoom, type LampEntry } from './lampEntries'
 import { PresetLamp } from './PresetLamp'
 
 interface Props {
@@ -25,10 +27,16 @@ export function PresetLamps({
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const [openId, setOpenId] = useState<string | null>(null)
-    const offered = group
-        ? pickLights(home.lights, group.lightIds)
-        : Object.values(home.lights)
+    const sections = lampsByRoom(home, group)
+    const offeredIds = sections.flatMap(({ lights }) =>
+        lights.map(({ id }) => id),
+    )
     const ids = entries.map(({ id }) => id)
+    const hasAll = ids.length > 0 && isSubset(ids, offeredIds)
+
+    function choose(chosenIds: string[]): void {
+        onChange(chooseLamps(chosenIds, entries, home.lights))
+    }
 
     function changeState(id: string, state: LightState): void {
         onChange(
@@ -45,33 +53,45 @@ export function PresetLamps({
         )
     }
 
+    function rowOf(light: Light): ReactElement {
+        return (
+            <PresetLamp
+                key={light.id}
+                light={light}
+                state={entries.find(({ id }) => id === light.id)?.state}
+                isOpen={openId === light.id}
+                onToggleChosen={() => {
+                    choose(xor(ids, [light.id]))
+                }}
+                onToggleOpen={() => {
+                    setOpenId(openId === light.id ? null : light.id)
+                }}
+                onChange={(state) => {
+                    changeState(light.id, state)
+                }}
+            />
+        )
+    }
+
     return (
         <>
             <Panel>
-                {offered.map((light) => (
-                    <PresetLamp
-                        key={light.id}
-                        light={light}
-                        state={entries.find(({ id }) => id === light.id)?.state}
-                        isOpen={openId === light.id}
-                        onToggleChosen={() => {
-                            onChange(
-                                chooseLamps(
-                                    xor(ids, [light.id]),
-                                    entries,
-                                    home.lights,
-                                ),
-                            )
-                        }}
-                        onToggleOpen={() => {
-                            setOpenId(openId === light.id ? null : light.id)
-                        }}
-                        onChange={(state) => {
-                            changeState(light.id, state)
-                        }}
-                    />
-                ))}
+                <Checklist
+                    items={[{ id: 'all', name: t('presets.selectAll') }]}
+                    value={hasAll ? ['all'] : []}
+                    onChange={() => {
+                        choose(hasAll ? [] : offeredIds)
+                    }}
+                />
             </Panel>
+            {sections.map(({ room, lights }) => (
+                <Fragment key={room?.id ?? 'no-room'}>
+                    {sections.length > 1 && (
+                        <Heading>{room?.name ?? t('lights.noRoom')}</Heading>
+                    )}
+                    <Panel>{lights.map(rowOf)}</Panel>
+                </Fragment>
+            ))}
             <AppButton
                 icon="camera-iris"
                 disabled={entries.length === 0}

@@ -9,11 +9,12 @@ import { useDisclosure } from '../../components/useDisclosure'
 import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { swatchColors } from '../../domain/likeness'
-import { isShowing, type Preset } from '../../domain/preset'
+import type { Preset } from '../../domain/preset'
 import { groupTarget } from '../../domain/target'
 import { selectIsReadOnly } from '../../store/connection/selectors'
-import { selectHome, selectLayout } from '../../store/home/selectors'
+import { selectLayout } from '../../store/home/selectors'
 import { applyPreset } from '../../store/presets/apply'
+import { selectIsShowing } from '../../store/presets/selectors'
 import { PresetMenu } from './PresetMenu'
 
 export function PresetRow({
@@ -25,9 +26,7 @@ export function PresetRow({
     const menu = useDisclosure()
     const home = useAppSelector(selectLayout)
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const isCurrent = useAppSelector((state) =>
-        isShowing(preset, selectHome(state)),
-    )
+    const isCurrent = useAppSelector((state) => selectIsShowing(state, preset))
     const { id, name, groupId, states } = preset
     const target =
         groupId === null

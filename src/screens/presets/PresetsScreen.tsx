@@ -1,31 +1,48 @@
-import { FlashList } from '@shopify/flash-list'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useRouter } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { Searchbar } from 'react-native-paper'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import { Placeholder } from '../../components/layout/Placeholder'
+import { Row } from '../../components/layout/Row'
 import { TabScreen } from '../../components/layout/TabScreen'
 import { useRefreshControl } from '../../components/layout/useRefreshControl'
 import { SceneRow } from '../../components/light/SceneRow'
+import { useDisclosure, type Disclosure } from '../../components/useDisclosure'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
 import { selectOwnersScenes } from '../../store/home/scenes'
 import { selectGroups } from '../../store/home/selectors'
-import { selectPresets } from '../../store/library/selectors'
+import { selectPresetsByName } from '../../store/presets/selectors'
+import { LeftoversRow } from './LeftoversRow'
 import { listItems, type ListItem } from './listItems'
 import { PresetRow } from './PresetRow'
 import { ReadyLooks } from './ReadyLooks'
+
+/** Fewer presets and scenes than this are found sooner by scrolling. */
+const MIN_ROWS_FOR_SEARCH = 16
 
 export function PresetsScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     const refreshControl = useRefreshControl()
-    const presets = useAppSelector(selectPresets)
+    const presets = useAppSelector(selectPresetsByName)
     const scenes = useAppSelector(selectOwnersScenes)
     const groups = useAppSelector(selectGroups)
+    const list = useRef<FlashListRef<ListItem>>(null)
+    const leftovers = useDisclosure()
+    const [search, setSearch] = useState('')
+    const hasSearch =
+        search !== '' || presets.length + scenes.length >= MIN_ROWS_FOR_SEARCH
+
+    function changeSearch(text: string): void {
+        setSearch(text)
+        list.current?.scrollToOffset({ offset: 0, animated: false })
+    }
 
     return (
         <TabScreen
@@ -37,40 +54,75 @@ export function PresetsScreen(): ReactElement {
                 },
             }}
         >
+            {hasSearch && (
+                <Searchbar
+                    value={search}
+                    placeholder={t('presets.search')}
+                    accessibilityLabel={t('presets.search')}
+                    searchAccessibilityLabel={t('presets.search')}
+                    clearAccessibilityLabel={t('presets.clearSearch')}
+                    autoCorrect={false}
+                    style={styles.search}
+                    onChangeText={changeSearch}
+                />
+            )}
             <FlashList
-                data={listItems(presets, scenes, groups)}
+                ref={list}
+                data={listItems({
+                    presets,
+                    scenes,
+                    groups,
+                    search,
+                    showsLeftovers: leftovers.isOpen,
+                })}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
                 renderItem={({ item }) => (
                     <View style={styles.item}>
-                        <Item item={item} />
+                        <Item item={item} leftovers={leftovers} />
                     </View>
                 )}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
                 refreshControl={refreshControl}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.list}
                 ListHeaderComponent={
                     <View style={styles.item}>
                         <StatusNotices />
-                        {presets.length === 0 && (
-                            <Placeholder
-                                icon="palette-outline"
-                                title={t('presets.emptyTitle')}
-                                text={t('presets.emptyText')}
-                            />
-                        )}
                     </View>
+                }
+                ListEmptyComponent={
+                    <Placeholder
+                        icon="magnify"
+                        title={t('presets.noMatchTitle')}
+                        text={t('presets.noMatchText')}
+                    />
                 }
             />
         </TabScreen>
     )
 }
 
-function Item({ item }: Readonly<{ item: ListItem }>): ReactElement {
+function Item({
+    item,
+    leftovers,
+}: Readonly<{ item: ListItem; leftovers: Disclosure }>): ReactElement {
     const { t } = useTranslation()
     switch (item.type) {
         case 'preset':
             return <PresetRow preset={item.preset} />
+        case 'noPresets':
+            return (
+                <Row
+                    isProminent
+                    leading="palette-outline"
+                    title={t('presets.emptyTitle')}
+                    detail={t('presets.emptyText')}
+                />
+            )
+        case 'leftovers':
+            return <LeftoversRow count={item.count} disclosure={leftovers} />
         case 'looks':
             return <ReadyLooks />
         case 'room':
@@ -91,6 +143,7 @@ function Item({ item }: Readonly<{ item: ListItem }>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    search: { marginHorizontal: GUTTER, marginBottom: 4 },
     list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
     item: { gap: GAP, paddingBottom: 8 },
 })

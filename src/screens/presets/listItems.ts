@@ -1,46 +1,83 @@
-import { groupBy } from 'es-toolkit'
+import { groupBy, partition } from 'es-toolkit'
 import type { Group } from '../../domain/group'
+import { matchesSearch } from '../../domain/name'
 import type { Preset } from '../../domain/preset'
-import { groupOfScene, type Scene } from '../../domain/scene'
+import { groupOfScene, isLeftover, type Scene } from '../../domain/scene'
 
 export type ListItem = { key: string } & (
     | { type: 'preset'; preset: Preset }
-    | { type: 'looks' }
+    | { type: 'noPresets' | 'looks' }
     | { type: 'room'; name: string | null }
     | { type: 'scene'; scene: Scene }
+    | { type: 'leftovers'; count: number }
 )
 
+interface Content {
+    presets: Preset[]
+    scenes: Scene[]
+    groups: Group[]
+    search: string
+    showsLeftovers: boolean
+}
+
 const NO_ROOM = { id: 'no-room', name: null }
+const NO_PRESETS: ListItem = { key: 'no-presets', type: 'noPresets' }
 const LOOKS: ListItem = { key: 'looks', type: 'looks' }
 
-/** The presets, the bridge's scenes by room, and the ready-made looks, which lead while there is no preset. */
-export function listItems(
-    presets: Preset[],
-    scenes: Scene[],
-    groups: Group[],
-): ListItem[] {
+/** The presets, the ready-made looks, the bridge's scenes by room, and last the leftover ones. */
+export function listItems(content: Content): ListItem[] {
+    const [leftovers, kept] = partition(content.scenes, isLeftover)
+    const presets = presetItems(content)
+    const scenes = [
+        ...roomItems(kept, content),
+        ...leftoverItems(leftovers, content),
+    ]
+    if (content.search.trim() !== '') return [...presets, ...scenes]
+    return [...(presets.length > 0 ? presets : [NO_PRESETS]), LOOKS, ...scenes]
+}
+
+function presetItems({ presets, groups, search }: Content): ListItem[] {
+    return presets
+        .filter(({ name, groupId }) => {
+            const group = groups.find(({ id }) => id === groupId)
+            return matchesSearch(search, [name, group?.name ?? ''])
+        })
+        .map((preset) => ({
+            key: `preset-${preset.id}`,
+            type: 'preset',
+            preset,
+        }))
+}
+
+function roomItems(scenes: Scene[], { groups, search }: Content): ListItem[] {
     const byGroup = groupBy(
         scenes,
         (scene) => groupOfScene(scene, groups)?.id ?? NO_ROOM.id,
     )
-    const sceneItems = [...groups, NO_ROOM].flatMap(
-        ({ id, name }): ListItem[] => {
-            const ofRoom = byGroup[id]?.map((scene): ListItem => ({
-                key: `scene-${scene.id}`,
-                type: 'scene',
-                scene,
-            }))
-            return ofRoom
-                ? [{ key: `room-${id}`, type: 'room', name }, ...ofRoom]
-                : []
-        },
-    )
-    if (presets.length === 0) return [LOOKS, ...sceneItems]
+    return [...groups, NO_ROOM].flatMap(({ id, name }): ListItem[] => {
+        const found = (byGroup[id] ?? []).filter((scene) =>
+            matchesSearch(search, [scene.name, name ?? '']),
+        )
+        if (found.length === 0) return []
+        return [
+            { key: `room-${id}`, type: 'room', name },
+            ...found.map(sceneItem),
+        ]
+    })
+}
 
-    const presetItems = presets.map((preset): ListItem => ({
-        key: `preset-${preset.id}`,
-        type: 'preset',
-        preset,
-    }))
-    return [...presetItems, ...sceneItems, LOOKS]
+function leftoverItems(
+    scenes: Scene[],
+    { search, showsLeftovers }: Content,
+): ListItem[] {
+    const found = scenes.filter(({ name }) => matchesSearch(search, [name]))
+    if (found.length === 0) return []
+    return [
+        { key: 'leftovers', type: 'leftovers', count: found.length },
+        ...(showsLeftovers ? found.map(sceneItem) : []),
+    ]
+}
+
+function sceneItem(scene: Scene): ListItem {
+    return { key: `scene-${scene.id}`, type: 'scene', scene }
 }

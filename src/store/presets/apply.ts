@@ -1,5 +1,4 @@
-import { planEach } from '../../bridge/plans'
-import { lookStates, type Look } from '../../domain/looks'
+import type { Look } from '../../domain/looks'
 import { presetChanges } from '../../domain/preset'
 import { ProblemError } from '../../domain/problem'
 import {
@@ -8,12 +7,14 @@ import {
     type Target,
 } from '../../domain/target'
 import { refreshHome } from '../home/refresh'
-import { selectHasReadHome, selectLayout } from '../home/selectors'
+import { selectHasReadHome, selectHome, selectLayout } from '../home/selectors'
 import { selectPreset } from '../library/selectors'
 import { sendCommands, switchLights } from '../lights/commands'
+import { lightSetOf } from '../lights/lightSet'
 import { showChanges } from '../lights/showChanges'
 import { selectPresetSceneId } from '../placements/selectors'
 import type { AppThunk } from '../types'
+import { planLook } from './planLook'
 
 export function applyPreset(presetId: string, expiresAt?: number): AppThunk {
     return async (dispatch, getState) => {
@@ -35,8 +36,9 @@ export function applyPreset(presetId: string, expiresAt?: number): AppThunk {
 
 export function applyLook(look: Look, target: Target): AppThunk {
     return async (dispatch, getState) => {
-        const commands = planEach(
-            lookStates(look, targetLights(target, selectLayout(getState()))),
+        const commands = planLook(
+            look,
+            lightSetOf(target, selectHome(getState())),
         )
         if (commands.length === 0) throw new ProblemError('noLights')
         await dispatch(sendCommands(commands))

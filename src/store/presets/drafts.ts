@@ -1,6 +1,8 @@
+import { pick } from 'es-toolkit'
 import { LOOKS, lookStates } from '../../domain/looks'
 import { freeName } from '../../domain/name'
-import { captureStates, type Preset } from '../../domain/preset'
+import { captureStates, presetLights, type Preset } from '../../domain/preset'
+import { ProblemError } from '../../domain/problem'
 import { groupOfScene } from '../../domain/scene'
 import {
     groupTarget,
@@ -8,8 +10,8 @@ import {
     targetLights,
     type Selection,
 } from '../../domain/target'
-import { readSceneStates, selectScenes } from '../home/scenes'
-import { selectHome } from '../home/selectors'
+import { readSceneStates, selectScene } from '../home/scenes'
+import { selectGroups, selectHome } from '../home/selectors'
 import { presetSaved } from '../library/librarySlice'
 import { selectPreset, selectPresets } from '../library/selectors'
 import { saveEdit } from '../persistence/savedData'
@@ -20,44 +22,17 @@ export type DraftSource = Partial<
     Record<'id' | 'sceneId' | 'lookId' | 'groupId' | 'lightId', string>
 >
 
+type Content = Pick<Preset, 'name' | 'groupId' | 'states'>
+
 export function draftPreset(source: DraftSource): AppThunk<Promise<Preset>> {
-    return async (dispatch, getState, { i18n }) => {
-        const existing = selectPreset(getState(), source.id)
-        if (existing) return existing
+    return async (dispatch) => {
+        if (source.id !== undefined) return dispatch(draftOfPreset(source.id))
 
-        const home = selectHome(getState())
-        const blank = {
-            ...dispatch(newIdentity()),
-            name: '',
-            groupId: source.groupId ?? null,
-            transitionSec: 0,
-        }
-        const scene = selectScenes(getState()).find(
-            ({ id }) => id === source.sceneId,
-        )
-        if (scene) {
-            const groupId = groupOfScene(scene, home.groups)?.id ?? null
-            return {
-                ...blank,
-                name: scene.name,
-                groupId,
-                states: await dispatch(readSceneStates(scene)),
-            }
-        }
-
-        const target = targetOf(source)
-        const look = LOOKS.find(({ id }) => id === source.lookId)
-        if (look) {
-            return {
-                ...blank,
-                name: i18n.t(`presets.look.${look.id}`),
-                states: lookStates(look, targetLights(target ?? 'all', home)),
-            }
-        }
-        return {
-            ...blank,
-            states: captureStates(target ? targetLights(target, home) : []),
-        }
+        const content =
+            source.sceneId === undefined
+                ? dispatch(contentOfLights(source))
+                : await dispatch(contentOfScene(source.sceneId))
+        return { ...dispatch(newIdentity()), transitionSec: 0, ...content }
     }
 }
 
@@ -72,6 +47,49 @@ export function duplicatePreset(preset: Preset): AppThunk {
                 presetSaved({ ...preset, ...dispatch(newIdentity()), name }),
             ),
         )
+    }
+}
+
+// The editor shows only the lamps that the preset still reaches, and saves what it shows.
+function draftOfPreset(presetId: string): AppThunk<Preset> {
+    return (_dispatch, getState) => {
+        const preset = selectPreset(getState(), presetId)
+        if (!preset) throw new ProblemError('missing')
+
+        const lights = presetLights(preset, selectHome(getState()))
+        const ids = lights.map(({ id }) => id)
+        return { ...preset, states: pick(preset.states, ids) }
+    }
+}
+
+function contentOfScene(sceneId: string): AppThunk<Promise<Content>> {
+    return async (dispatch, getState) => {
+        const scene = selectScene(getState(), sceneId)
+        if (!scene) throw new ProblemError('missing')
+
+        return {
+            name: scene.name,
+            groupId: groupOfScene(scene, selectGroups(getState()))?.id ?? null,
+            states: await dispatch(readSceneStates(scene)),
+        }
+    }
+}
+
+function contentOfLights(source: DraftSource): AppThunk<Content> {
+    return (_dispatch, getState, { i18n }) => {
+        const home = selectHome(getState())
+        const groupId = source.groupId ?? null
+        const target = targetOf(source)
+        const look = LOOKS.find(({ id }) => id === source.lookId)
+        if (look) {
+            return {
+                name: i18n.t(`presets.look.${look.id}`),
+                groupId,
+                states: lookStates(look, targetLights(target ?? 'all', home)),
+            }
+        }
+        const lights = target ? targetLights(target, home) : []
+        return { name: '', groupId, states: captureStates(lights) }
     }
 }
 

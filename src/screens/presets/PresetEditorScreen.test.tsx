@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native'
+import { selectPresets } from '../../store/library/selectors'
+import { aPreset } from '../../test/builders'
+import {
+    flipSwitch,
+    slideTo,
+    tapLabel,
+    tapText,
+    typeInto,
+} from '../../test/gestures'
+import { groupNamed, storePresets } from '../../test/presets'
+import { aPairedInstall } from '../../test/wholeApp'
+
+it('asks for a name and a light', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/preset')
+
+    await typeInto('Name', '  ')
+    await tapText('Save')
+
+    expect(await screen.findByText('Enter a name')).toBeOnTheScreen()
+    expect(screen.getByText('Pick at least one light')).toBeOnTheScreen()
+})
+
+it('saves the edited name, group, transition and lamps in place', async () => {
+    const world = await aPairedInstall()
+    await storePresets(world.app, aPreset())
+    const app = await world.openApp('/presets')
+    await tapLabel('More for Evening')
+    await tapText('Edit')
+
+    await typeInto('Name', ' Bedtime ')
+    await tapLabel(/^Applies to/)
+    await tapText('Bedroom')
+    await slideTo('Transition', 30)
+    await tapLabel(/^Adjust Bedside/)
+    await flipSwitch('Bedside on')
+    await tapText('Save')
+
+    await screen.findByLabelText('More for Bedtime')
+    expect(selectPresets(app.state())).toEqual([
+        aPreset({
+            name: 'Bedtime',
+            groupId: groupNamed(app, 'Bedroom').id,
+            transitionSec: 30,
+            states: {
+                8: { on: true, bri: 77, ct: 447 },
+                9: { on: false, bri: 254, ct: 366 },
+            },
+        }),
+    ])
+})
+
+it('saves a scene as a preset', async () => {
+    const { openApp } = await aPairedInstall()
+    const app = await openApp('/presets')
+
+    await tapLabel('More for Film night')
+    await tapText('Save as preset')
+    await tapText('Save')
+
+    await screen.findByText('Living room')
+    expect(selectPresets(app.state())).toMatchObject([
+        { name: 'Film night', states: { 1: { bri: 60 }, 2: { on: false } } },
+    ])
+})
+
+it('says that a bridge is too old to hand out a scene', async () => {
+    const { openApp } = await aPairedInstall({ apiVersion: '1.10.0' })
+
+    await openApp('/preset?sceneId=filmNight')
+
+    expect(await screen.findByText(/too old/)).toBeOnTheScreen()
+})
+
+describe('going back with unsaved edits', () => {
+    async function editAndGoBack() {
+        const { openApp } = await aPairedInstall()
+        await openApp('/presets')
+        await tapLabel('New preset')
+        await tapLabel('Select all')
+        await tapLabel('Back')
+        await screen.findByText('Discard changes?')
+    }
+
+    it('keeps them when the question is cancelled', async () => {
+        await editAndGoBack()
+
+        await tapText('Cancel')
+
+        expect(screen.getByLabelText('Balcony')).toBeChecked()
+    })
+
+    it('drops them when the owner agrees', async () => {
+        await editAndGoBack()
+
+        await tapText('Discard')
+
+        expect(await screen.findByText('No presets yet')).toBeOnTheScreen()
+        expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen()
+    })
+})

@@ -1,0 +1,178 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import {
+    presetSaved,
+    profileSaved,
+    widgetSlotsSaved,
+} from '../../store/library/librarySlice'
+import { selectLibrary, selectPresets } from '../../store/library/selectors'
+import { saveNow } from '../../store/persistence/savedData'
+import { saveSchedule } from '../../store/schedules/manage'
+import { anAlarm, aPreset, aProfile } from '../../test/builders'
+import {
+    openTab,
+    slideTo,
+    tapLabel,
+    tapText,
+    typeInto,
+} from '../../test/gestures'
+import { firstIds, groupNamed, storePresets } from '../../test/presets'
+import { aPairedInstall } from '../../test/wholeApp'
+
+it('Apply a preset', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    const untilBrightness = (bri: number) =>
+        waitFor(() => {
+            expect(bridge.lamp('1').bri).toBe(bri)
+        })
+    bridge.setLamp('1', { bri: 50 })
+    await openApp('/presets')
+    await tapLabel('New preset')
+    await typeInto('Name', 'Bright')
+    await tapLabel('Floor lamp')
+    await tapLabel(/^Adjust Floor lamp/)
+    await slideTo('Brightness', 200)
+    await tapText('Save')
+    await screen.findByText('Bright')
+    expect(bridge.lamp('1').bri).toBe(50)
+    await openTab('Lights')
+    await slideTo('Floor lamp brightness', 90)
+    await untilBrightness(90)
+
+    await openTab('Presets')
+    await tapText('Bright')
+
+    await untilBrightness(200)
+})
+
+it('duplicates a preset from the menu of a long press', async () => {
+    const { app, openApp } = await aPairedInstall()
+    await storePresets(app, aPreset())
+    await openApp('/presets')
+
+    await userEvent.longPress(await screen.findByText('Evening'))
+    await tapText('Duplicate')
+
+    expect(await screen.findByText('Evening 2')).toBeOnTheScreen()
+})
+
+it('names what uses a preset before it deletes it', async () => {
+    const { app, openApp } = await aPairedInstall()
+    const action = { kind: 'preset', presetId: 'preset' } as const
+    app.dispatch(profileSaved(aProfile({ arrivePresetId: 'preset' })))
+    app.dispatch(widgetSlotsSaved([action]))
+    await storePresets(app, aPreset())
+    await app.dispatch(saveSchedule(anAlarm({ action })))
+    const { state } = await openApp('/presets')
+
+    await tapLabel('More for Evening')
+    await tapText('Delete')
+
+    expect(
+        await screen.findByText(/Alarm 0?7:00.*Profile Any time.*The widget/s),
+    ).toBeOnTheScreen()
+    expect(selectPresets(state())).toHaveLength(1)
+    await tapText('Delete')
+    await screen.findByText('No presets yet')
+    expect(selectLibrary(state()).schedules).toMatchObject([{ enabled: false }])
+})
+
+it('finds one of 300 presets by its name', async () => {
+    const { app, openApp } = await aPairedInstall()
+    for (const id of firstIds(300))
+        app.dispatch(presetSaved(aPreset({ id, name: `Mood ${id}` })))
+    await app.dispatch(saveNow())
+    await openApp('/presets')
+
+    await userEvent.paste(
+        await screen.findByPlaceholderText('Search by name or room'),
+        'mood 299',
+    )
+
+    expect(await screen.findByText('Mood 299')).toBeOnTheScreen()
+    expect(screen.queryByText('Mood 1')).not.toBeOnTheScreen()
+})
+
+it('Same scene name', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/presets')
+    await screen.findByText('Welcome home')
+
+    const texts = screen.getAllByText(
+        /^(Scenes · .*|Other scenes|Relax|Welcome home)$/,
+    )
+    await tapText('Relax')
+
+    expect(texts.flatMap(({ children }) => children)).toEqual([
+        'Scenes · Living room',
+        'Relax',
+        'Scenes · Kitchen',
+        'Scenes · Bedroom',
+        'Relax',
+        'Other scenes',
+        'Welcome home',
+    ])
+    await waitFor(() => {
+        expect(bridge.lampChanges().map(({ lightId }) => lightId)).toEqual([
+            '8',
+            '9',
+        ])
+    })
+})
+
+it('folds away the scenes that other apps left behind', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    bridge.call('POST', '/scenes', {
+        name: 'Off fon 0',
+        lights: ['1'],
+        recycle: true,
+    })
+    await openApp('/presets')
+    await screen.findByText('Left by other apps')
+    expect(screen.queryByText('Off fon 0')).not.toBeOnTheScreen()
+
+    await tapText('Show 1 scene')
+
+    expect(await screen.findByText('Off fon 0')).toBeOnTheScreen()
+})
+
+it('says so when the bridge refuses a scene', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    bridge.switches.refusing = true
+    await openApp('/presets')
+
+    await tapText('Film night')
+
+    expect(
+        await screen.findByText('The bridge refused the change.'),
+    ).toBeOnTheScreen()
+})
+
+it('offers a ready-made look while empty, and keeps it as a preset', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    const app = await openApp('/presets')
+
+    await tapText('Ember')
+    await tapText('Bedroom')
+    await tapText('Save as preset')
+    await tapText('Save')
+
+    expect(
+        await screen.findByRole('button', { name: /Ember/, selected: true }),
+    ).toBeOnTheScreen()
+    expect(bridge.lamp('9')).toMatchObject({ on: true, bri: 70, ct: 454 })
+    expect(selectPresets(app.state())).toMatchObject([
+        { groupId: groupNamed(app, 'Bedroom').id },
+    ])
+})
+
+it('does not offer to keep a look that the bridge refused', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    bridge.switches.refusing = true
+    await openApp('/presets')
+
+    await tapText('Ember')
+    await tapText('Bedroom')
+
+    await screen.findByText('The bridge refused the change.')
+    expect(screen.queryByText('Save as preset')).not.toBeOnTheScreen()
+})

@@ -1,0 +1,74 @@
+import { demoHome } from '../../../dev/fake-bridge/homes'
+import { aPreset } from '../../test/builders'
+import {
+    aScene,
+    firstIds,
+    helperSceneIds,
+    statesOf,
+    storePresets,
+} from '../../test/presets'
+import { aPairedWorld } from '../../test/world'
+import {
+    readSceneStates,
+    recallScene,
+    selectOwnersScenes,
+    selectScene,
+} from './scenes'
+import { selectLight } from './selectors'
+
+const filmNight = aScene({ id: 'filmNight', lightIds: firstIds(4) })
+
+it('lists the owner’s scenes by name, without the app’s own', async () => {
+    const { app, bridge } = await aPairedWorld()
+
+    await storePresets(
+        app,
+        aPreset({ states: statesOf(firstIds(5), { on: true }) }),
+    )
+
+    expect(helperSceneIds(bridge)).toHaveLength(1)
+    expect(selectOwnersScenes(app.state()).map(({ name }) => name)).toEqual([
+        'Cooking',
+        'Film night',
+        'Relax',
+        'Relax',
+        'Welcome home',
+    ])
+})
+
+it('shows a recalled scene without waiting for the next poll', async () => {
+    const { app } = await aPairedWorld()
+
+    await app.dispatch(recallScene(filmNight))
+
+    expect(selectLight(app.state(), '1')?.state.bri).toBe(60)
+})
+
+it('drops a scene that another app has deleted, and says so', async () => {
+    const { app, bridge } = await aPairedWorld()
+    bridge.call('DELETE', '/scenes/filmNight')
+
+    await expect(app.dispatch(recallScene(filmNight))).rejects.toThrow(
+        'missing',
+    )
+
+    expect(selectScene(app.state(), 'filmNight')).toBeUndefined()
+})
+
+it('fills in what a scene leaves open from the lamp as it is', async () => {
+    const { app } = await aPairedWorld()
+
+    const states = await app.dispatch(readSceneStates(filmNight))
+
+    expect(states[2]).toEqual({ on: false, bri: 140, ct: 400 })
+})
+
+it('says that a scene which lives in the lamps cannot be read', async () => {
+    const home = demoHome()
+    for (const scene of Object.values(home.scenes)) scene.lightstates = {}
+    const { app } = await aPairedWorld({ home })
+
+    await expect(app.dispatch(readSceneStates(filmNight))).rejects.toThrow(
+        'sceneUnreadable',
+    )
+})

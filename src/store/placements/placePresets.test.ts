@@ -1,0 +1,162 @@
+import { largeHome } from '../../../dev/fake-bridge/homes'
+import { MINUTE, SECOND } from '../../domain/time'
+import { anAlarm, aPreset } from '../../test/builders'
+import {
+    commandsDuring,
+    firstIds,
+    helperSceneIds,
+    requestTo,
+    statesOf,
+    storePresets,
+} from '../../test/presets'
+import { aPairedWorld } from '../../test/world'
+import { presetSaved } from '../library/librarySlice'
+import { applyPreset } from '../presets/apply'
+import { saveSchedule } from '../schedules/manage'
+import { syncBridge } from './sync'
+
+const large = aPreset({ states: statesOf(firstIds(5), { on: true, bri: 99 }) })
+const copies = (count: number) =>
+    firstIds(count).map((id) => ({ ...large, id }))
+
+/** Beside the five scenes of the demo home, this leaves space for three presets. */
+const TIGHT = { limits: { scenes: 28 } }
+
+it('stores no scene for a preset of three lamps', async () => {
+    const { app, bridge } = await aPairedWorld()
+
+    await storePresets(
+        app,
+        aPreset({ states: statesOf(firstIds(3), { on: true }) }),
+    )
+
+    expect(helperSceneIds(bridge)).toEqual([])
+})
+
+it('keeps one scene for a preset that is edited', async () => {
+    const { app, bridge } = await aPairedWorld()
+    await storePresets(app, large)
+
+    await storePresets(app, { ...large, transitionSec: 5 })
+
+    expect(helperSceneIds(bridge)).toHaveLength(1)
+})
+
+it('leaves the scene alone when the preset is only renamed', async () => {
+    const { app, bridge } = await aPairedWorld()
+    await storePresets(app, large)
+    const before = helperSceneIds(bridge)
+
+    await storePresets(app, { ...large, name: 'Dusk' })
+
+    expect(helperSceneIds(bridge)).toEqual(before)
+})
+
+it('gives the scene back when the preset shrinks', async () => {
+    const { app, bridge } = await aPairedWorld()
+    await storePresets(app, large)
+
+    await storePresets(app, aPreset())
+
+    expect(helperSceneIds(bridge)).toEqual([])
+})
+
+it('leaves 20 scenes free with 300 presets', async () => {
+    const { app, bridge } = await aPairedWorld({ home: largeHome(40) })
+
+    await storePresets(app, ...copies(300))
+
+    expect(Object.keys(bridge.scenes())).toHaveLength(180)
+})
+
+it('leaves space for the lamps of 20 more scenes', async () => {
+    // The demo home has 12 lamps, and its scenes hold 16 states.
+    const lightstates = 16 + 20 * 12 + 2 * 5
+    const { app, bridge } = await aPairedWorld({ limits: { lightstates } })
+
+    await storePresets(app, ...copies(4))
+
+    expect(helperSceneIds(bridge)).toHaveLength(2)
+})
+
+it('applies a preset that found no space light by light', async () => {
+    const { app, bridge } = await aPairedWorld(TIGHT)
+    await storePresets(app, ...copies(4))
+
+    expect(
+        await commandsDuring(bridge, () => app.dispatch(applyPreset('4'))),
+    ).toHaveLength(5)
+})
+
+it('gives a scene back when another app uses up the spare ones', async () => {
+    const { app, bridge } = await aPairedWorld(TIGHT)
+    await storePresets(app, ...copies(4))
+
+    bridge.call('POST', '/scenes', { name: 'Theirs', lights: ['1'] })
+    await app.dispatch(syncBridge())
+
+    expect(helperSceneIds(bridge)).toHaveLength(2)
+})
+
+it('neither reads nor writes a scene again while nothing changes', async () => {
+    const { app, bridge, clock, launch } = await aPairedWorld(TIGHT)
+    await storePresets(app, ...copies(4))
+    const before = bridge.requests.length
+
+    await launch()
+    await clock.delay(2 * MINUTE)
+
+    expect(
+        bridge.requests
+            .slice(before)
+            .filter(
+                ({ method, path }) =>
+                    method !== 'GET' || path.includes('/scenes/'),
+            ),
+    ).toEqual([])
+})
+
+it('mends a scene that another app has changed', async () => {
+    const { app, bridge } = await aPairedWorld()
+    await storePresets(app, large)
+    for (const id of helperSceneIds(bridge))
+        bridge.call('PUT', `/scenes/${id}/lightstates/1`, { on: false })
+
+    await app.dispatch(syncBridge())
+    await app.dispatch(applyPreset(large.id))
+
+    expect(bridge.lamp('1')).toMatchObject({ on: true, bri: 99 })
+})
+
+it('makes no second scene after a lost reply', async () => {
+    const { app, bridge, clock } = await aPairedWorld()
+    bridge.failNext('lostReply', requestTo('POST', '/scenes'))
+
+    app.dispatch(presetSaved(large))
+    await clock.delay(2 * MINUTE)
+
+    expect(helperSceneIds(bridge)).toHaveLength(1)
+})
+
+it('does not recall a scene that an old bridge took only half of', async () => {
+    const { app, bridge, clock } = await aPairedWorld({ apiVersion: '1.16.0' })
+    bridge.failNext('refusal', requestTo('PUT', '/lightstates/2'))
+    app.dispatch(presetSaved(large))
+    await clock.delay(5 * SECOND)
+
+    await app.dispatch(applyPreset(large.id))
+
+    expect(bridge.lamp('5').bri).toBe(99)
+})
+
+it('writes a new alarm without waiting for a hundred presets', async () => {
+    const { app, bridge, clock } = await aPairedWorld()
+    for (const preset of copies(100)) app.dispatch(presetSaved(preset))
+    await clock.delay(SECOND)
+
+    await app.dispatch(saveSchedule(anAlarm()))
+    await clock.delay(SECOND)
+
+    expect(Object.keys(bridge.schedules())).toHaveLength(2)
+    expect(helperSceneIds(bridge).length).toBeLessThan(30)
+})

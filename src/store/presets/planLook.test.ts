@@ -1,0 +1,130 @@
+import fc from 'fast-check'
+import { aLamp, homeOf } from '../../../dev/fake-bridge/homes'
+import type { LampKind } from '../../../dev/fake-bridge/homes/aLamp'
+import { LOOKS, lookStates, type Look } from '../../domain/looks'
+import { groupTarget } from '../../domain/target'
+import { SECOND } from '../../domain/time'
+import { aPreset } from '../../test/builders'
+import { commandsDuring, firstIds, groupNamed } from '../../test/presets'
+import { aPairedWorld } from '../../test/world'
+import { selectLights } from '../home/selectors'
+import { applyLook } from './apply'
+import { selectIsShowing } from './selectors'
+
+type Lamp = [kind: LampKind, on: boolean]
+
+const white: Look = { id: 'ember', bri: 70, ct: 480, colors: [] }
+const several = (count: number, lamp: Lamp) =>
+    Array.from({ length: count }, () => lamp)
+
+async function aRoomOf(lamps: Lamp[]) {
+    const lights = Object.fromEntries(
+        lamps.map(([kind, on], index) => [
+            index + 1,
+            aLamp(kind, `Lamp ${String(index)}`, { on }),
+        ]),
+    )
+    const groups = { 1: { name: 'Hall', lights: firstIds(lamps.length) } }
+    const world = await aPairedWorld({ home: homeOf({ lights, groups }) })
+    const target = groupTarget(groupNamed(world.app, 'Hall').id)
+    const apply = (look: Look) =>
+        commandsDuring(world.bridge, () =>
+            world.app.dispatch(applyLook(look, target)),
+        )
+    return { ...world, apply }
+}
+
+it('lights 30 mixed lamps in a white look with one command', async () => {
+    const { apply } = await aRoomOf([
+        ...several(10, ['color', false]),
+        ...several(10, ['white', true]),
+        ...several(10, ['dimmable', false]),
+    ])
+
+    expect(await apply(white)).toEqual(['/groups/1/action'])
+})
+
+it('follows up on a lamp that has to mix its white', async () => {
+    const { apply } = await aRoomOf([
+        ['colorOnly', true],
+        ...several(5, ['white', true]),
+    ])
+
+    expect(await apply(white)).toEqual(['/groups/1/action', '/lights/1/state'])
+})
+
+it('beside a plug, lights the lamps that are off one by one', async () => {
+    const { apply } = await aRoomOf([
+        ['plug', false],
+        ['white', false],
+        ...several(5, ['white', true]),
+    ])
+
+    expect(await apply(white)).toEqual(['/groups/1/action', '/lights/2/state'])
+})
+
+it('sends one colour to the group, and the other lamp by lamp', async () => {
+    const { apply } = await aRoomOf(several(12, ['color', false]))
+
+    const [first, ...rest] = await apply({
+        ...white,
+        colors: ['#ff0000', '#0000ff'],
+    })
+
+    expect(first).toBe('/groups/1/action')
+    expect(rest).toHaveLength(6)
+})
+
+it('says so when a group has only plugs', async () => {
+    const { apply } = await aRoomOf(several(4, ['plug', false]))
+
+    await expect(apply(white)).rejects.toThrow('noLights')
+})
+
+it('ends on the last of several quick looks in any room, with its plugs untouched', async () => {
+    const kinds = fc.constantFrom<LampKind>(
+        'color',
+        'color',
+        'white',
+        'white',
+        'colorOnly',
+        'dimmable',
+        'plug',
+    )
+    const rooms = fc.array(fc.tuple(kinds, fc.boolean()), {
+        maxLength: 16,
+        size: 'max',
+    })
+    const looks = fc.constantFrom(...LOOKS)
+    await fc.assert(
+        fc.asyncProperty(
+            rooms,
+            fc.array(looks, { maxLength: 2 }),
+            looks,
+            async (lamps, earlier, last) => {
+                const { app, bridge, clock, apply, killApp } = await aRoomOf([
+                    ...lamps,
+                    ['color', false],
+                ])
+
+                await Promise.all([...earlier, last].map(apply))
+                await clock.delay(8 * SECOND)
+                killApp()
+
+                const states = lookStates(
+                    last,
+                    Object.values(selectLights(app.state())),
+                )
+                expect(selectIsShowing(app.state(), aPreset({ states }))).toBe(
+                    true,
+                )
+                expect(
+                    bridge
+                        .lampChanges()
+                        .filter(({ lightId }) => !(lightId in states)),
+                ).toEqual([])
+            },
+        ),
+        { seed: 1, numRuns: 40 },
+    )
+})

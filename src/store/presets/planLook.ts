@@ -1,0 +1,30 @@
+import { isEqual, maxBy, omit } from 'es-toolkit'
+import type { Command } from '../../bridge/command'
+import { planAdjust, planEach, type LightSet } from '../../bridge/plans'
+import { hexToXy } from '../../domain/color'
+import { lookStates, type Look } from '../../domain/looks'
+import { FEW_LAMPS } from '../../domain/preset'
+
+/** The group command that serves the most lamps, then one command for each of the others. */
+export function planLook(look: Look, set: LightSet): Command[] {
+    const states = lookStates(look, set.lights)
+    const servedBy = ({ expected }: Command): string[] =>
+        Object.keys(states).filter((id) =>
+            isEqual({ on: true, ...expected[id] }, states[id]),
+        )
+    const best = maxBy(
+        groupCommands(look, set),
+        (command) => servedBy(command).length,
+    )
+    if (!best || servedBy(best).length <= FEW_LAMPS) return planEach(states)
+    return [best, ...planEach(omit(states, servedBy(best)))]
+}
+
+function groupCommands({ bri, ct, colors }: Look, set: LightSet): Command[] {
+    // "On" to the whole group would also start its plugs.
+    const hasPlug = set.lights.some(({ abilities }) => !abilities.dims)
+    const power = hasPlug ? {} : { on: true }
+    return [{ ct }, ...colors.map((color) => ({ xy: hexToXy(color) }))]
+        .flatMap((color) => planAdjust(set, { ...power, bri, ...color }))
+        .filter(({ kind }) => kind === 'group')
+}
