@@ -24,33 +24,34 @@ export const ROOM_ICONS = {
     Other: 'floor-plan',
 }
 
-export type RoomClass = keyof typeof ROOM_ICONS
+/** These came with zones. */
+export const NEWER_ROOM_ICONS = {
+    Home: 'home-outline',
+    Downstairs: 'stairs-down',
+    Upstairs: 'stairs-up',
+    'Top floor': 'home-roof',
+    Attic: 'home-roof',
+    'Guest room': 'bed-single-outline',
+    Staircase: 'stairs',
+    Lounge: 'sofa-single-outline',
+    Computer: 'monitor',
+    Studio: 'palette-outline',
+    Music: 'music',
+    TV: 'television',
+    Reading: 'book-open-variant',
+    Closet: 'wardrobe-outline',
+    Storage: 'archive-outline',
+    'Laundry room': 'washing-machine',
+    Balcony: 'balcony',
+    Porch: 'door',
+    Barbecue: 'grill-outline',
+    Pool: 'pool',
+}
 
-/** Newer bridges have more, which other apps may have chosen. */
+export type RoomClass = keyof typeof ROOM_ICONS | keyof typeof NEWER_ROOM_ICONS
+
 const ICON_BY_CLASS = new Map<string | null, string>(
-    Object.entries({
-        ...ROOM_ICONS,
-        Home: 'home-outline',
-        Downstairs: 'stairs-down',
-        Upstairs: 'stairs-up',
-        'Top floor': 'home-roof',
-        Attic: 'home-roof',
-        'Guest room': 'bed-single-outline',
-        Staircase: 'stairs',
-        Lounge: 'sofa-single-outline',
-        Computer: 'monitor',
-        Studio: 'palette-outline',
-        Music: 'music',
-        TV: 'television',
-        Reading: 'book-open-variant',
-        Closet: 'wardrobe-outline',
-        Storage: 'archive-outline',
-        'Laundry room': 'washing-machine',
-        Balcony: 'balcony',
-        Porch: 'door',
-        Barbecue: 'grill-outline',
-        Pool: 'pool',
-    }),
+    Object.entries({ ...ROOM_ICONS, ...NEWER_ROOM_ICONS }),
 )
 
 export function groupIcon({ roomClass }: GroupDraft): string {

@@ -8,28 +8,21 @@ import { Checklist } from '../../components/form/Checklist'
 import { lightItems } from '../../components/form/choices'
 import { EditorScreen } from '../../components/form/EditorScreen'
 import { FaultText } from '../../components/form/FaultText'
-import { SelectField } from '../../components/form/SelectField'
 import { TextField } from '../../components/form/TextField'
-import { useField, type Field } from '../../components/form/useField'
+import { useField } from '../../components/form/useField'
+import { GoneScreen } from '../../components/layout/GoneScreen'
 import { Heading } from '../../components/layout/Heading'
-import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
-import { ROOM_ICONS, type RoomClass } from '../../components/light/icons'
-import { Segments } from '../../components/Segments'
 import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import {
-    canHaveGroup,
-    type GroupDraft,
-    type GroupKind,
-} from '../../domain/group'
+import { type GroupDraft, type GroupKind } from '../../domain/group'
 import { bridgeNameRule, fault } from '../../domain/inputRules'
-import { requireBridge } from '../../store/connection/selectors'
 import { saveGroup } from '../../store/groups/manage'
 import { selectGroup, selectLayout } from '../../store/home/selectors'
-import { useAskToMove } from './useAskToMove'
+import { KindField } from './KindField'
+import { RoomClassField } from './RoomClassField'
+import { useAskAboutMembers } from './useAskAboutMembers'
 
-const NEW_KINDS = ['group', 'room', 'zone'] as const
 const NEW_GROUP: GroupDraft = {
     name: '',
     kind: 'group',
@@ -37,22 +30,31 @@ const NEW_GROUP: GroupDraft = {
     lightIds: [],
 }
 
+const lightIdsRule = array(string().required()).required()
+
 const schema: ObjectSchema<GroupDraft> = object({
     name: bridgeNameRule,
     kind: string<GroupKind>().required(),
     roomClass: string().nullable().defined(),
-    lightIds: array(string().required()).required().min(1, fault('noLight')),
+    lightIds: lightIdsRule.min(1, fault('noLight')),
+})
+
+// A room that another app has emptied can still be renamed.
+const emptyRoomSchema: ObjectSchema<GroupDraft> = schema.shape({
+    lightIds: lightIdsRule,
 })
 
 export function GroupEditorScreen(): ReactElement {
     const { t } = useTranslation()
     const run = useRun()
-    const askToMove = useAskToMove()
+    const askAboutMembers = useAskAboutMembers()
     const { id = null } = useLocalSearchParams<{ id?: string }>()
     const group = useAppSelector((state) => selectGroup(state, id))
     const home = useAppSelector(selectLayout)
     const form = useForm<GroupDraft>({
-        resolver: yupResolver(schema),
+        resolver: yupResolver(
+            group?.lightIds.length === 0 ? emptyRoomSchema : schema,
+        ),
         defaultValues: group ?? NEW_GROUP,
     })
     const name = useField(form, 'name')
@@ -63,8 +65,12 @@ export function GroupEditorScreen(): ReactElement {
 
     async function save(values: GroupDraft): Promise<object | null> {
         const draft = hasClass ? values : { ...values, roomClass: null }
-        return (await askToMove(draft, id)) ? run(saveGroup(draft, id)) : null
+        return (await askAboutMembers(draft, group))
+            ? run(saveGroup(draft, id))
+            : null
     }
+
+    if (id !== null && !group) return <GoneScreen />
 
     return (
         <EditorScreen
@@ -89,67 +95,5 @@ export function GroupEditorScreen(): ReactElement {
                 </>
             )}
         </EditorScreen>
-    )
-}
-
-function KindField({
-    value,
-    onChange,
-}: Readonly<Field<GroupKind>>): ReactElement {
-    const { t } = useTranslation()
-    const bridge = useAppSelector(requireBridge)
-    const kinds = NEW_KINDS.filter((kind) => canHaveGroup(bridge, kind))
-    const lacking = NEW_KINDS.filter((kind) => !kinds.includes(kind)).map(
-        (kind) => t(`groups.kinds.${kind}`),
-    )
-
-    return (
-        <>
-            <Segments
-                values={kinds}
-                value={value}
-                labelOf={(kind) => t(`groups.kind.${kind}`)}
-                onChange={onChange}
-            />
-            <Muted>
-                {t(
-                    value === 'room'
-                        ? 'groups.aboutRoom'
-                        : 'groups.aboutOthers',
-                )}
-            </Muted>
-            {lacking.length > 0 && (
-                <Muted>
-                    {t('groups.tooOld', { kinds: lacking.join(', ') })}
-                </Muted>
-            )}
-        </>
-    )
-}
-
-function RoomClassField(field: Readonly<Field<string | null>>): ReactElement {
-    const { t } = useTranslation()
-    const choices = Object.entries(ROOM_ICONS).map(([value, icon]) => ({
-        value,
-        label: t(`groups.class.${value as RoomClass}`),
-        leading: icon,
-    }))
-    // A class chosen in another app stays on offer.
-    const foreign =
-        field.value === null || field.value in ROOM_ICONS
-            ? []
-            : [
-                  {
-                      value: field.value,
-                      label: field.value,
-                      leading: 'shape-outline',
-                  },
-              ]
-    return (
-        <SelectField
-            {...field}
-            label={t('groups.roomClass')}
-            choices={[...foreign, ...choices]}
-        />
     )
 }

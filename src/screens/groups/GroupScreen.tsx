@@ -14,7 +14,7 @@ import { LookTiles } from '../../components/light/LookTiles'
 import { SceneRow } from '../../components/light/SceneRow'
 import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { groupOfScene } from '../../domain/scene'
+import { groupOfScene, isLeftover } from '../../domain/scene'
 import { groupTarget } from '../../domain/target'
 import { selectIsReadOnly } from '../../store/connection/selectors'
 import { removeGroup } from '../../store/groups/manage'
@@ -31,7 +31,7 @@ export function GroupScreen(): ReactElement {
     const groups = useAppSelector(selectGroups)
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const scenes = useAppSelector(selectOwnersScenes).filter(
-        (scene) => groupOfScene(scene, groups)?.id === id,
+        (scene) => !isLeftover(scene) && groupOfScene(scene, groups)?.id === id,
     )
     const group = groups.find((candidate) => candidate.id === id)
     if (!group) return <GoneScreen />
@@ -42,7 +42,7 @@ export function GroupScreen(): ReactElement {
             actions={
                 <Appbar.Action
                     icon="pencil-outline"
-                    accessibilityLabel={t('common.rename')}
+                    accessibilityLabel={t('groups.edit')}
                     disabled={isReadOnly}
                     onPress={() => {
                         router.push({ pathname: '/edit-group', params: { id } })

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react'
+import { partition } from 'es-toolkit'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Checklist } from '../../components/form/Checklist'
 import { lightItems } from '../../components/form/choices'
@@ -11,7 +12,7 @@ import { useAppSelector } from '../../context/RuntimeProvider'
 import type { Group } from '../../domain/group'
 import { saveGroup } from '../../store/groups/manage'
 import { selectLayout } from '../../store/home/selectors'
-import { useAskToMove } from './useAskToMove'
+import { useAskAboutMembers } from './useAskAboutMembers'
 
 /** The group's lamps, to tick. Each tick goes to the bridge at once. */
 export function Members({
@@ -20,17 +21,20 @@ export function Members({
 }: Readonly<{ group: Group; disabled: boolean }>): ReactElement {
     const { t } = useTranslation()
     const [run, isSaving] = useBusyRun()
-    const askToMove = useAskToMove()
+    const askAboutMembers = useAskAboutMembers()
     const isFixed = group.kind === 'fixed'
-    const items = lightItems(useAppSelector(selectLayout)).filter(
-        ({ id }) => !isFixed || group.lightIds.includes(id),
+    // The members lead as they were on opening, so that no row moves under the finger.
+    const [firstIds] = useState(group.lightIds)
+    const [members, others] = partition(
+        lightItems(useAppSelector(selectLayout)),
+        ({ id }) => firstIds.includes(id),
     )
 
     async function change(lightIds: string[]): Promise<void> {
         const draft = { ...group, lightIds }
         // The bridge deletes the scenes of a group that is emptied.
         if (lightIds.length === 0) showToast('error', t('groups.lastLight'))
-        else if (await askToMove(draft, group.id))
+        else if (await askAboutMembers(draft, group))
             await run(saveGroup(draft, group.id))
     }
 
@@ -40,7 +44,7 @@ export function Members({
             {isFixed && <Muted>{t('problem.fixedGroup')}</Muted>}
             <Panel>
                 <Checklist
-                    items={items}
+                    items={isFixed ? members : [...members, ...others]}
                     value={group.lightIds}
                     disabled={disabled || isSaving || isFixed}
                     onChange={(lightIds) => void change(lightIds)}

@@ -1,5 +1,10 @@
-import { createGroup, deleteGroup, updateGroup } from '../../bridge/groups'
-import { hasSameLights, type Group, type GroupDraft } from '../../domain/group'
+import { createGroup, deleteGroup } from '../../bridge/groups'
+import {
+    hasSameLights,
+    roomsLosingLights,
+    type Group,
+    type GroupDraft,
+} from '../../domain/group'
 import { ignoreProblems, ProblemError } from '../../domain/problem'
 import { groupRemoved } from '../home/actions'
 import { readHome } from '../home/refresh'
@@ -7,6 +12,7 @@ import { selectGroup, selectGroups } from '../home/selectors'
 import type { AppThunk } from '../types'
 import { groupWritten } from './groupsSlice'
 import { leaveOtherRooms, returnStrandedLights } from './moves'
+import { writeGroup } from './writeGroup'
 
 // Each of these reads the groups first: since the last poll, another app may
 // have deleted the group and given its id to a new one.
@@ -16,15 +22,19 @@ export function saveGroup(
     draft: GroupDraft,
     id: string | null = null,
 ): AppThunk<Promise<Group>> {
-    return (dispatch, _getState, { turns }) =>
+    return (dispatch, getState, { turns }) =>
         turns
             .take('home', async () => {
                 await dispatch(readHome())
-                const group = await dispatch(
-                    id === null ? addGroup(draft) : changeGroup(id, draft),
-                )
-                dispatch(groupWritten(group))
-                return group
+                const group =
+                    id === null
+                        ? await dispatch(addGroup(draft))
+                        : selectGroup(getState(), id)
+                if (!group) throw new ProblemError('missing')
+
+                // Two steps, since a group that changed in both at once is not recognised after a lost reply.
+                const labelled = await dispatch(changeLabel(group, draft))
+                return dispatch(changeMembers(labelled, draft.lightIds))
             })
             .finally(() =>
                 dispatch(returnStrandedLights()).catch(ignoreProblems),
@@ -45,32 +55,54 @@ export function removeGroup(id: string): AppThunk {
 
 function addGroup(draft: GroupDraft): AppThunk<Promise<Group>> {
     return async (dispatch, getState, { bridge, services }) => {
-        // An earlier try may have made it, with only the reply lost.
-        const twin = selectGroups(getState()).find(
+        const groups = selectGroups(getState())
+        // An earlier try may have made it, and then failed or lost the reply.
+        const twin = groups.find(
             ({ name, kind, lightIds }) =>
                 name === draft.name &&
                 kind === draft.kind &&
-                hasSameLights(lightIds, draft.lightIds),
+                (lightIds.length === 0 ||
+                    hasSameLights(lightIds, draft.lightIds)),
         )
         if (twin) return twin
 
-        await dispatch(leaveOtherRooms(draft, null))
-        return {
-            ...draft,
+        // A lamp that leaves a room drops out of its scenes for good, so none
+        // leaves before the bridge has accepted the new room.
+        const takesLamps = roomsLosingLights(draft, null, groups).length > 0
+        const first = takesLamps ? { ...draft, lightIds: [] } : draft
+        const group = {
+            ...first,
             id: services.newUuid(),
-            bridgeGroupId: await createGroup(bridge, draft),
+            bridgeGroupId: await createGroup(bridge, first),
         }
+        dispatch(groupWritten(group))
+        return group
     }
 }
 
-function changeGroup(id: string, draft: GroupDraft): AppThunk<Promise<Group>> {
-    return async (dispatch, getState, { bridge }) => {
-        const group = selectGroup(getState(), id)
-        if (!group) throw new ProblemError('missing')
+function changeLabel(
+    group: Group,
+    { name, roomClass }: GroupDraft,
+): AppThunk<Promise<Group>> {
+    return async (dispatch) => {
+        const change = {
+            ...(name !== group.name && { name }),
+            ...(roomClass !== group.roomClass && { roomClass }),
+        }
+        if (Object.keys(change).length === 0) return group
+        return dispatch(writeGroup(group, change))
+    }
+}
 
-        const change = group.kind === 'fixed' ? { name: draft.name } : draft
-        await dispatch(leaveOtherRooms(draft, id))
-        await updateGroup(bridge, group.bridgeGroupId, change)
-        return { ...group, ...change }
+function changeMembers(
+    group: Group,
+    lightIds: string[],
+): AppThunk<Promise<Group>> {
+    return async (dispatch) => {
+        if (group.kind === 'fixed' || hasSameLights(group.lightIds, lightIds))
+            return group
+
+        await dispatch(leaveOtherRooms({ ...group, lightIds }, group.id))
+        return dispatch(writeGroup(group, { lightIds }))
     }
 }

@@ -1,5 +1,4 @@
 import { difference, intersection } from 'es-toolkit'
-import { updateGroup } from '../../bridge/groups'
 import { roomsLosingLights, type GroupDraft } from '../../domain/group'
 import { lightsWithoutRoom } from '../../domain/target'
 import { readHome } from '../home/refresh'
@@ -7,6 +6,7 @@ import { selectGroup, selectGroups, selectHome } from '../home/selectors'
 import { saveEdit } from '../persistence/savedData'
 import type { AppThunk } from '../types'
 import { movesBegun, movesEnded } from './movesSlice'
+import { writeGroup } from './writeGroup'
 
 // The bridge lets a lamp into a room only once it has left its old one. Each
 // such move is noted first, so that a failure halfway can be mended, even after
@@ -17,7 +17,7 @@ export function leaveOtherRooms(
     draft: GroupDraft,
     id: string | null,
 ): AppThunk {
-    return async (dispatch, getState, { bridge }) => {
+    return async (dispatch, getState) => {
         const { lightIds } = draft
         const rooms = roomsLosingLights(draft, id, selectGroups(getState()))
         if (rooms.length === 0) return
@@ -28,16 +28,15 @@ export function leaveOtherRooms(
         }))
         await dispatch(saveEdit(movesBegun(moves)))
         for (const room of rooms) {
-            await updateGroup(bridge, room.bridgeGroupId, {
-                lightIds: difference(room.lightIds, lightIds),
-            })
+            const staying = difference(room.lightIds, lightIds)
+            await dispatch(writeGroup(room, { lightIds: staying }))
         }
     }
 }
 
 /** Puts each lamp that left a room and arrived in none back where it was. */
 export function returnStrandedLights(): AppThunk {
-    return (dispatch, getState, { bridge, turns }) =>
+    return (dispatch, getState, { turns }) =>
         turns.take('home', async () => {
             const { moves } = getState().saved
             if (moves.length === 0) return
@@ -51,10 +50,8 @@ export function returnStrandedLights(): AppThunk {
                 const stranded = intersection(move.lightIds, roomless)
                 if (!room || stranded.length === 0) continue
 
-                await updateGroup(bridge, room.bridgeGroupId, {
-                    lightIds: [...room.lightIds, ...stranded],
-                })
-                await dispatch(readHome())
+                const lightIds = [...room.lightIds, ...stranded]
+                await dispatch(writeGroup(room, { lightIds }))
             }
             dispatch(movesEnded())
         })

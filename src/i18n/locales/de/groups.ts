@@ -11,7 +11,6 @@ export const groups = {
         room: 'Raum',
         zone: 'Zone',
         group: 'Gruppe',
-        fixed: 'Feste Gruppe',
     },
     kinds: {
         room: 'Räume',
@@ -23,13 +22,20 @@ export const groups = {
         'Eine Lampe gehört zu nur einem Raum. Gewählte Lampen verlassen ihren bisherigen.',
     aboutOthers:
         'Eine Lampe kann in vielen Gruppen und Zonen sein und bleibt in ihrem Raum.',
-    tooOld: 'Diese Bridge ist zu alt für: {{kinds}}.',
+    tooOldForRooms: 'Diese Bridge ist zu alt für Räume und Zonen.',
+    tooOldForZones: 'Diese Bridge ist zu alt für Zonen.',
     lastLight:
         'Eine Gruppe braucht mindestens eine Lampe. Du kannst stattdessen die Gruppe löschen.',
     move: 'Verschieben',
     moveTitle: 'Nach „{{name}}“ verschieben?',
     moveText:
         'Eine Lampe gehört zu nur einem Raum. Diese Räume und ihre Szenen verlieren deshalb Lampen: {{rooms}}.',
+    emptiedText:
+        'Die Bridge löscht alle Szenen eines Raums, der keine Lampe mehr hat: {{rooms}}.',
+    takeOut: 'Herausnehmen',
+    takeOutTitle: 'Aus „{{name}}“ nehmen?',
+    takeOutText:
+        'Die Szenen dort vergessen in allen Apps, wie diese Lampen eingestellt waren: {{lights}}.',
     roomClass: 'Art',
     class: {
         'Living room': 'Wohnzimmer',
@@ -50,6 +56,26 @@ export const groups = {
         Garden: 'Garten',
         Driveway: 'Einfahrt',
         Carport: 'Carport',
+        Home: 'Ganzes Zuhause',
+        Downstairs: 'Erdgeschoss',
+        Upstairs: 'Obergeschoss',
+        'Top floor': 'Dachgeschoss',
+        Attic: 'Dachboden',
+        'Guest room': 'Gästezimmer',
+        Staircase: 'Treppenhaus',
+        Lounge: 'Lounge',
+        Computer: 'Computer',
+        Studio: 'Atelier',
+        Music: 'Musik',
+        TV: 'Fernsehen',
+        Reading: 'Leseecke',
+        Closet: 'Ankleide',
+        Storage: 'Abstellraum',
+        'Laundry room': 'Waschküche',
+        Balcony: 'Balkon',
+        Porch: 'Veranda',
+        Barbecue: 'Grillplatz',
+        Pool: 'Pool',
         Other: 'Sonstiges',
     },
 }

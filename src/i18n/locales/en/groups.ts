@@ -11,7 +11,6 @@ export const groups = {
         room: 'Room',
         zone: 'Zone',
         group: 'Group',
-        fixed: 'Fixed group',
     },
     kinds: {
         room: 'Rooms',
@@ -23,13 +22,20 @@ export const groups = {
         'A light is in one room only. Those you pick leave their old room.',
     aboutOthers:
         'A light can be in many groups and zones, and stays in its room.',
-    tooOld: 'This bridge is too old for: {{kinds}}.',
+    tooOldForRooms: 'This bridge is too old for rooms and zones.',
+    tooOldForZones: 'This bridge is too old for zones.',
     lastLight:
         'A group needs at least one light. You can delete the group instead.',
     move: 'Move',
     moveTitle: 'Move to “{{name}}”?',
     moveText:
         'A light is in one room only, so this takes lights out of these rooms and their scenes: {{rooms}}.',
+    emptiedText:
+        'The bridge deletes all scenes of a room that has no light left: {{rooms}}.',
+    takeOut: 'Take out',
+    takeOutTitle: 'Take out of “{{name}}”?',
+    takeOutText:
+        'Its scenes forget how these lights were set, in every app: {{lights}}.',
     roomClass: 'Kind',
     class: {
         'Living room': 'Living room',
@@ -50,6 +56,26 @@ export const groups = {
         Garden: 'Garden',
         Driveway: 'Driveway',
         Carport: 'Carport',
+        Home: 'Whole home',
+        Downstairs: 'Downstairs',
+        Upstairs: 'Upstairs',
+        'Top floor': 'Top floor',
+        Attic: 'Attic',
+        'Guest room': 'Guest room',
+        Staircase: 'Staircase',
+        Lounge: 'Lounge',
+        Computer: 'Computer',
+        Studio: 'Studio',
+        Music: 'Music',
+        TV: 'TV',
+        Reading: 'Reading corner',
+        Closet: 'Dressing room',
+        Storage: 'Storage room',
+        'Laundry room': 'Laundry room',
+        Balcony: 'Balcony',
+        Porch: 'Porch',
+        Barbecue: 'Barbecue',
+        Pool: 'Pool',
         Other: 'Other',
     },
 }

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native'
+import { tapLabel, tapText, typeInto } from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+it('asks for a name and a light', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/edit-group')
+
+    await tapText('Save')
+
+    expect(await screen.findByText('Enter a name')).toBeOnTheScreen()
+    expect(screen.getByText('Pick at least one light')).toBeOnTheScreen()
+})
+
+it('creates a room of a kind, after a warning about the room that it empties', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/groups')
+    await tapLabel('New group')
+
+    await typeInto('Name', ' Den ')
+    await tapText('Room')
+    await tapLabel(/^Kind/)
+    await tapText('Guest room')
+    await tapLabel('Bedside')
+    await tapLabel('Wardrobe')
+    await tapText('Save')
+    await screen.findByText(/deletes all scenes .*: Bedroom/)
+    await tapText('Move')
+
+    await screen.findByText('Rooms')
+    expect(screen.getByText('Den')).toBeOnTheScreen()
+    expect(bridge.groups()).toMatchObject({
+        3: { lights: [] },
+        6: {
+            name: 'Den',
+            type: 'Room',
+            class: 'Guest room',
+            lights: ['8', '9'],
+        },
+    })
+})
+
+it('keeps what was typed when the bridge has no space', async () => {
+    const { openApp } = await aPairedInstall({ limits: { groups: 5 } })
+    await openApp('/edit-group')
+
+    await typeInto('Name', 'Corner')
+    await tapLabel('Balcony')
+    await tapText('Save')
+
+    await screen.findByText(/no space for more groups/)
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Corner')
+})
+
+it.each([
+    ['1.10.0', 'This bridge is too old for rooms and zones.'],
+    ['1.16.0', 'This bridge is too old for zones.'],
+])('says what a bridge of version %s lacks', async (apiVersion, text) => {
+    const { openApp } = await aPairedInstall({ apiVersion })
+
+    await openApp('/edit-group')
+
+    expect(await screen.findByText(text)).toBeOnTheScreen()
+    expect(screen.queryByText('Zone')).not.toBeOnTheScreen()
+})

@@ -1,0 +1,73 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { tapLabel, tapText, typeInto } from '../../test/gestures'
+import { groupNamed, requestTo } from '../../test/presets'
+import { aPairedInstall } from '../../test/wholeApp'
+
+async function openBedroom() {
+    const { app, bridge, openApp } = await aPairedInstall()
+    await openApp(`/group?id=${groupNamed(app, 'Bedroom').id}`)
+    return bridge
+}
+
+it('recalls the room’s own scene', async () => {
+    const bridge = await openBedroom()
+
+    await tapText('Relax')
+
+    await waitFor(() => {
+        expect(bridge.lamp('8')).toMatchObject({ on: true, bri: 144 })
+    })
+    expect(screen.getAllByText('Relax')).toHaveLength(1)
+})
+
+it('leaves a lamp in its old room when the move is refused halfway', async () => {
+    const bridge = await openBedroom()
+    bridge.failNext('refusal', requestTo('PUT', '/groups/3'))
+
+    await tapLabel('Counter')
+    await tapText('Move')
+
+    await screen.findByText('The bridge refused the change.')
+    expect(bridge.groups()[2]?.lights).toContain('5')
+    expect(screen.getByLabelText('Counter')).not.toBeChecked()
+})
+
+it('asks before a lamp leaves the room’s scenes', async () => {
+    const bridge = await openBedroom()
+
+    await tapLabel('Wardrobe')
+    await tapText('Take out')
+
+    await waitFor(() => {
+        expect(screen.getByLabelText('Wardrobe')).not.toBeChecked()
+    })
+    expect(bridge.groups()[3]?.lights).toEqual(['8'])
+})
+
+it('renames a room that has no lamps', async () => {
+    const { app, bridge, openApp } = await aPairedInstall()
+    bridge.call('PUT', '/groups/3', { lights: [] })
+    await openApp(`/group?id=${groupNamed(app, 'Bedroom').id}`)
+    await screen.findByRole('checkbox', { name: 'Bedside', checked: false })
+
+    await tapLabel('Edit group')
+    await typeInto('Name', 'Spare room')
+    await tapText('Save')
+
+    expect(await screen.findByText('Spare room')).toBeOnTheScreen()
+    expect(bridge.groups()[3]?.name).toBe('Spare room')
+})
+
+it('warns that a room goes from every app before it deletes it', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/groups')
+    await tapText('Bedroom')
+
+    await tapText('Delete group')
+    await screen.findByText(/every app in your home, with its scenes/)
+    await tapText('Delete')
+
+    await screen.findByText('Rooms')
+    expect(screen.queryByText('Bedroom')).not.toBeOnTheScreen()
+    expect(bridge.groups()[3]).toBeUndefined()
+})
