@@ -1,59 +1,67 @@
 import { isValid, parseISO } from 'date-fns'
-import { isPlainObject, mapValues } from 'es-toolkit'
+import { isPlainObject, isString } from 'es-toolkit'
 import {
     array,
     boolean,
-    lazy,
+    mixed,
     number,
     object,
     string,
-    tuple,
     type InferType,
     type NumberSchema,
 } from 'yup'
 import { parseAddress } from '../address'
-import { MAX_HUE, MAX_SAT } from '../color'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../geofence'
 import type { GroupKind } from '../group'
-import { FULL_CT_RANGE, MAX_BRI, MIN_BRI } from '../light'
 import { MAX_NAME_LENGTH } from '../name'
 import { MAX_TRANSITION_SEC } from '../preset'
 import { MAX_FADE_MIN, MAX_SUN_DELAY_MIN } from '../schedule'
 import { WEEKDAYS, type Weekday } from '../time'
 import { MAX_WIDGET_SLOTS } from '../widgetSlot'
+import type { FileLightStates } from './fileStates'
 
 // The format is described in docs/backup-format.md.
 
 export const BACKUP_VERSION = 1
 
+/** Without outer spaces, and with each accent joined to its letter. */
+export function tidyName(name: string): string {
+    // A few Indic and Hebrew letters come apart instead, which could make a name too long.
+    const joined = name.normalize()
+    return (joined.length < name.length ? joined : name).trim()
+}
+
 const whole = (min: number, max: number): NumberSchema =>
     number().integer().min(min).max(max)
-const id = string().required()
-const ids = array(id)
-const name = string().required().max(MAX_NAME_LENGTH)
+// Ids become keys of records, where "constructor" or "__proto__" would find what every object has.
+const id = string()
+    .required()
+    .test('matches', (text) => !(text in Object.prototype))
+// One check for the whole list: a schema for each id is slow in a large home.
+const ids = mixed(
+    (list): list is string[] => Array.isArray(list) && list.every(isString),
+)
+const name = string()
+    .required()
+    .matches(/\S/, { name: 'required' })
+    .test({
+        name: 'nameLength',
+        skipAbsent: true,
+        test: (text) => Array.from(tidyName(text)).length <= MAX_NAME_LENGTH,
+    })
 const timeOfDay = string().matches(/^([01]\d|2[0-3]):[0-5]\d$/)
 const weekdays = array(number<Weekday>().oneOf(WEEKDAYS).required())
     .min(1)
     .required()
-const share = number().min(0).max(1).required()
 // Without a zone, the same text would mean another instant on each phone.
 const instant = string()
     .required()
-    .matches(/^[\d-]{10}T[\d:.]+(Z|[+-]\d\d:\d\d)$/)
+    .matches(/^[12]\d{3}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/)
     .test({
         name: 'matches',
         skipAbsent: true,
         test: (text) => isValid(parseISO(text)),
     })
-
-const lightState = object({
-    on: boolean().required(),
-    bri: whole(MIN_BRI, MAX_BRI).nullable(),
-    hue: whole(0, MAX_HUE).nullable(),
-    sat: whole(0, MAX_SAT).nullable(),
-    ct: whole(FULL_CT_RANGE.min, FULL_CT_RANGE.max).nullable(),
-    xy: tuple([share, share]).nullable(),
-}).required()
 
 const target = object({
     all: boolean().required(),
@@ -81,11 +89,10 @@ const preset = object({
     name,
     targetType: string().oneOf(['lights', 'group']).required(),
     targetIds: ids.required(),
-    states: lazy((states: unknown) =>
-        object(
-            mapValues(isPlainObject(states) ? states : {}, () => lightState),
-        ).required(),
-    ),
+    // `assertStates` checks what is inside.
+    states: mixed((states): states is FileLightStates =>
+        isPlainObject(states),
+    ).required(),
     transitionSec: whole(0, MAX_TRANSITION_SEC).required(),
     createdAt: instant,
 })
@@ -167,7 +174,6 @@ export const fileSchema = object({
 })
 
 export type BackupFile = InferType<typeof fileSchema>
-export type FileLightState = InferType<typeof lightState>
 export type FileTarget = InferType<typeof target>
 export type FilePreset = InferType<typeof preset>
 export type FileAlarm = InferType<typeof alarm>

@@ -1,16 +1,19 @@
+import { uniq } from 'es-toolkit'
 import { actionChanges } from '../action'
-import { hasSameLights, type Group } from '../group'
+import type { GeoProfile } from '../geofence'
 import type { Library } from '../library'
-import type { Lights, LightStates } from '../light'
-import { mapSelections, withoutGroup, withoutPreset } from '../references'
-import type { Home } from '../target'
+import type { LightIdentity, Lights, LightStates } from '../light'
+import { mapSelections } from '../references'
+import type { Home, LightAction } from '../target'
 import type { Belongings } from './belongings'
-import { matchLights } from './matchLights'
+import { matchLights, type LightMatch } from './matchLights'
 
 export interface Fitted {
     belongings: Belongings
     /** How many references to lamps that the bridge does not have were dropped. */
     droppedCount: number
+    /** The lamps of those references, as far as the belongings describe them. */
+    missingLights: LightIdentity[]
 }
 
 /** The belongings with the light ids of the paired bridge. */
@@ -19,46 +22,21 @@ export function fitToLights(
     bridgeId: string,
     lights: Lights,
 ): Fitted {
-    const idNow = matchLights(
+    const match = matchLights(
         belongings.lights,
         Object.values(lights),
         belongings.bridgeId === bridgeId,
     )
-    let droppedCount = 0
-    const renumber = (ids: string[]): string[] => {
-        const kept = ids.flatMap((id) => idNow(id) ?? [])
-        droppedCount += ids.length - kept.length
-        return kept
-    }
-    const renumberStates = (states: LightStates): LightStates =>
-        Object.fromEntries(
-            Object.entries(states).flatMap(([id, state]) =>
-                renumber([id]).map((newId) => [newId, state] as const),
-            ),
-        )
-
-    const { presets, widgetSlots } = belongings.library
-    const groups = belongings.groups.map((group) => ({
-        ...group,
-        lightIds: renumber(group.lightIds),
-    }))
-    const library: Library = {
-        ...mapSelections(belongings.library, (selection) => ({
-            ...selection,
-            lightIds: renumber(selection.lightIds),
-        })),
-        presets: presets.map((preset) => ({
-            ...preset,
-            states: renumberStates(preset.states),
-        })),
-        widgetSlots: widgetSlots.map((slot) =>
-            slot.kind === 'lights'
-                ? { ...slot, lightIds: renumber(slot.lightIds) }
-                : slot,
-        ),
-    }
+    const droppedIds: string[] = []
+    const { library, groups } = renumberLights(belongings, (id) => {
+        const idNow = match(id)
+        if (idNow === null) droppedIds.push(id)
+        return idNow
+    })
+    const missingIds = new Set(droppedIds)
     return {
-        droppedCount,
+        droppedCount: droppedIds.length,
+        missingLights: belongings.lights.filter(({ id }) => missingIds.has(id)),
         belongings: {
             ...belongings,
             bridgeId,
@@ -69,80 +47,63 @@ export function fitToLights(
     }
 }
 
-/** The bridge's group that stands for one of the backup: the same, or else one of that name that shares a lamp. */
-export function matchGroup(group: Group, groups: Group[]): Group | undefined {
-    const namesakes = groups.filter(
-        ({ name }) =>
-            name.trim().toLowerCase() === group.name.trim().toLowerCase(),
-    )
-    const isTwin = ({ lightIds }: Group): boolean =>
-        hasSameLights(lightIds, group.lightIds)
-    return (
-        groups.find(({ id }) => id === group.id) ??
-        namesakes.find(isTwin) ??
-        groups.find(
-            (other) =>
-                other.bridgeGroupId === group.bridgeGroupId && isTwin(other),
-        ) ??
-        namesakes.find(({ lightIds }) =>
-            lightIds.some((id) => group.lightIds.includes(id)),
-        )
-    )
-}
-
-/** Points what aimed at a group of the backup at the bridge's group, or with none at its lamps. */
-export function repointGroup(
-    library: Library,
-    from: Group,
-    to: Group | undefined,
-): Library {
-    if (!to || from.lightIds.length === 0) return withoutGroup(library, from)
-
-    const repoint = (id: string): string => (id === from.id ? to.id : id)
+/** Changes each reference to a lamp, and drops those that have no match. */
+export function renumberLights(
+    { library, groups }: Belongings,
+    match: LightMatch,
+): Pick<Belongings, 'library' | 'groups'> {
+    const renumber = <T extends { lightIds: string[] }>(item: T): T => ({
+        ...item,
+        lightIds: uniq(item.lightIds.flatMap((id) => match(id) ?? [])),
+    })
     return {
-        ...mapSelections(library, (selection) => ({
-            ...selection,
-            groupIds: selection.groupIds.map(repoint),
-        })),
-        presets: library.presets.map((preset) =>
-            preset.groupId === from.id ? { ...preset, groupId: to.id } : preset,
-        ),
-        widgetSlots: library.widgetSlots.map((slot) =>
-            slot.kind === 'group'
-                ? { ...slot, groupId: repoint(slot.groupId) }
-                : slot,
-        ),
+        groups: groups.map(renumber),
+        library: {
+            ...mapSelections(library, renumber),
+            presets: library.presets.map((preset) => ({
+                ...preset,
+                states: renumberStates(preset.states, match),
+            })),
+            widgetSlots: library.widgetSlots.map((slot) =>
+                slot.kind === 'lights' ? renumber(slot) : slot,
+            ),
+        },
     }
 }
 
-/** A backup holds no timers, so those on the phone stay. One whose preset goes is cancelled. */
-export function keepTimers(incoming: Library, current: Library): Library {
-    const incomingIds = new Set(
-        [...incoming.presets, ...incoming.schedules].map(({ id }) => id),
-    )
-    const timers = current.schedules.filter(
-        ({ kind, id }) => kind === 'timer' && !incomingIds.has(id),
-    )
-    const gonePresets = current.presets.filter(({ id }) => !incomingIds.has(id))
-    const merged = {
-        ...incoming,
-        schedules: [...incoming.schedules, ...timers],
+function renumberStates(states: LightStates, match: LightMatch): LightStates {
+    const renumbered: LightStates = {}
+    for (const [id, state] of Object.entries(states)) {
+        const idNow = match(id)
+        if (idNow !== null) renumbered[idNow] = state
     }
-    return gonePresets.reduce(
-        (library, preset) => withoutPreset(library, preset),
-        merged,
-    )
+    return renumbered
 }
 
 function disableAimless(library: Library, home: Home): Library {
+    const isAimless = (action: LightAction): boolean =>
+        Object.keys(actionChanges(action, library.presets, home)).length === 0
     return {
         ...library,
-        schedules: library.schedules.map((schedule) => {
-            const hasLights =
-                Object.keys(
-                    actionChanges(schedule.action, library.presets, home),
-                ).length > 0
-            return hasLights ? schedule : { ...schedule, enabled: false }
+        schedules: library.schedules.map((schedule) =>
+            isAimless(schedule.action)
+                ? { ...schedule, enabled: false }
+                : schedule,
+        ),
+        geoProfiles: library.geoProfiles.map((profile) => {
+            // A profile that does nothing on purpose keeps those below it quiet.
+            const actions = actionsOf(profile)
+            return actions.length > 0 && actions.every(isAimless)
+                ? { ...profile, enabled: false }
+                : profile
         }),
     }
+}
+
+function actionsOf({ arrivePresetId, leave }: GeoProfile): LightAction[] {
+    const arrive: LightAction | null =
+        arrivePresetId === null
+            ? null
+            : { kind: 'preset', presetId: arrivePresetId }
+    return [arrive, leave].filter((action) => action !== null)
 }

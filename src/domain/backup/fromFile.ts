@@ -1,24 +1,28 @@
 import { parseISO } from 'date-fns'
-import { isNotNil, mapValues, orderBy, pick, sortBy, uniq } from 'es-toolkit'
+import { isNotNil, orderBy, pick, sortBy, uniq } from 'es-toolkit'
 import { parseAddress } from '../address'
-import { MAX_SAT } from '../color'
 import type { GeoProfile } from '../geofence'
-import type { LightChange, LightState } from '../light'
 import type { Preset } from '../preset'
-import type { Alarm, OneOffEvent, Schedule } from '../schedule'
+import type { Alarm, OneOffEvent } from '../schedule'
 import type { LightAction, Target } from '../target'
 import type { WidgetSlot } from '../widgetSlot'
 import type { Belongings } from './belongings'
-import type {
-    BackupFile,
-    FileAlarm,
-    FileEvent,
-    FileLightState,
-    FilePreset,
-    FileProfile,
-    FileSlot,
-    FileTarget,
+import {
+    offAction,
+    orDisabled,
+    presetAction,
+    type Resolve,
+} from './fileActions'
+import {
+    tidyName,
+    type BackupFile,
+    type FileAlarm,
+    type FileEvent,
+    type FilePreset,
+    type FileProfile,
+    type FileSlot,
 } from './fileSchema'
+import { tidyStates } from './fileStates'
 
 // Each field is picked by name, so that no unknown key of the file gets into the app's data.
 
@@ -27,12 +31,6 @@ export interface ReadBackup {
     /** How many references to presets and groups that are not in the file became none. */
     danglingCount: number
 }
-
-/** Gives back an id that the file defines, or else null. */
-type Resolve = (
-    list: 'presets' | 'groups',
-    id: string | null | undefined,
-) => string | null
 
 export function fromFile(file: BackupFile): ReadBackup {
     let danglingCount = 0
@@ -60,7 +58,7 @@ export function fromFile(file: BackupFile): ReadBackup {
             }) => ({
                 id,
                 bridgeGroupId: bridgeGroupId ?? '',
-                name,
+                name: tidyName(name),
                 lightIds: uniq(lightIds),
                 kind,
                 roomClass,
@@ -92,29 +90,15 @@ export function fromFile(file: BackupFile): ReadBackup {
 
 function readPreset(preset: FilePreset, resolve: Resolve): Preset {
     return {
-        ...pick(preset, ['id', 'name', 'transitionSec']),
+        ...pick(preset, ['id', 'transitionSec']),
+        name: tidyName(preset.name),
         groupId:
             preset.targetType === 'group'
                 ? resolve('groups', preset.targetIds[0])
                 : null,
-        states: mapValues(preset.states, readState),
+        states: tidyStates(preset.states),
         createdAt: parseISO(preset.createdAt).toISOString(),
     }
-}
-
-function readState(state: FileLightState): LightState {
-    return {
-        on: state.on,
-        ...(isNotNil(state.bri) ? { bri: state.bri } : {}),
-        ...readColor(state),
-    }
-}
-
-// Of several forms of colour, a bridge too takes the first of these.
-function readColor({ xy, ct, hue, sat }: FileLightState): LightChange {
-    if (isNotNil(xy)) return { xy }
-    if (isNotNil(ct)) return { ct }
-    return isNotNil(hue) ? { hue, sat: sat ?? MAX_SAT } : {}
 }
 
 function readAlarm(alarm: FileAlarm, resolve: Resolve): Alarm {
@@ -153,7 +137,8 @@ function readEvent(event: FileEvent, resolve: Resolve): OneOffEvent {
 
 function readProfile(profile: FileProfile, resolve: Resolve): GeoProfile {
     return {
-        ...pick(profile, ['id', 'name', 'startTime', 'endTime']),
+        ...pick(profile, ['id', 'startTime', 'endTime']),
+        name: tidyName(profile.name),
         weekdays: uniq(profile.weekdays),
         enabled: profile.enabled ?? true,
         onlyAfterDark: profile.onlyAfterDark ?? false,
@@ -183,38 +168,4 @@ function readSlot(
     const id = resolve(kind === 'preset' ? 'presets' : 'groups', refId)
     if (id === null) return null
     return kind === 'preset' ? { kind, presetId: id } : { kind, groupId: id }
-}
-
-function presetAction(
-    id: string | null | undefined,
-    resolve: Resolve,
-): LightAction | null {
-    const presetId = resolve('presets', id)
-    return presetId === null ? null : { kind: 'preset', presetId }
-}
-
-function offAction(
-    target: FileTarget,
-    otherwise: Target,
-    resolve: Resolve,
-): LightAction {
-    if (!target) return { kind: 'off', target: otherwise }
-    if (target.all) return { kind: 'off', target: 'all' }
-
-    const groupIds = target.groupIds.flatMap(
-        (id) => resolve('groups', id) ?? [],
-    )
-    return { kind: 'off', target: { lightIds: target.lightIds, groupIds } }
-}
-
-/** A schedule that has lost its preset is kept, but switched off and aimed at no light. */
-function orDisabled(
-    action: LightAction | null,
-    enabled: boolean,
-): Pick<Schedule, 'action' | 'enabled'> {
-    if (action) return { action, enabled }
-    return {
-        action: { kind: 'off', target: { lightIds: [], groupIds: [] } },
-        enabled: false,
-    }
 }

@@ -2,49 +2,66 @@ import type { LightIdentity } from '../light'
 
 type Likeness = (a: LightIdentity, b: LightIdentity) => boolean
 
+/** Gives for the id that a lamp had the id that it has now, or null if it is gone. */
+export type LightMatch = (id: string) => string | null
+
+/** Ignores letter case, outer spaces, and how an accent is encoded. */
+export function plainName({ name }: { name: string }): string {
+    return name.normalize().trim().toLowerCase()
+}
+
 const isSameRadio: Likeness = (a, b) =>
     a.uniqueId !== null && a.uniqueId === b.uniqueId
-const isSameName: Likeness = (a, b) =>
-    a.name.trim().toLowerCase() === b.name.trim().toLowerCase()
+const isSameName: Likeness = (a, b) => a.name === b.name
 const isSameNumber: Likeness = (a, b) =>
     a.id === b.id &&
     (a.uniqueId === null || b.uniqueId === null || isSameRadio(a, b))
 
-/**
- * Gives for the id that a lamp had the id that it has now, or null if it is
- * gone. A lamp that `before` does not describe is matched by its number.
- */
+/** A lamp that `before` does not describe is matched by its number. */
 export function matchLights(
     before: LightIdentity[],
     now: LightIdentity[],
     isSameBridge: boolean,
-): (id: string) => string | null {
-    const matches = new Map<string, string | null>(
-        before.map(({ id }) => [id, null]),
+): LightMatch {
+    // A lamp that was deleted and added again is described under both its numbers.
+    const matches = new Map(
+        before.map((lamp) => [
+            lamp.id,
+            onlyAlike(lamp, now, isSameRadio)?.id ?? null,
+        ]),
     )
-    const unmatched = new Set(before)
-    const free = new Set(now)
+    const freeLamps = (): LightIdentity[] => {
+        const taken = new Set(matches.values())
+        return now.filter(({ id }) => !taken.has(id))
+    }
 
-    const likenesses = isSameBridge
-        ? [isSameRadio, isSameNumber, isSameName]
-        : [isSameRadio, isSameName]
-    for (const isAlike of likenesses) {
+    const hints = isSameBridge ? [isSameNumber, isSameName] : [isSameName]
+    for (const isAlike of hints) {
+        const free = freeLamps().map(withPlainName)
+        const unmatched = before
+            .filter(({ id }) => matches.get(id) === null)
+            .map(withPlainName)
         for (const lamp of unmatched) {
-            const [match, ...others] = [...free].filter((candidate) =>
-                isAlike(lamp, candidate),
-            )
-            const hasRival = [...unmatched].some(
-                (rival) => rival !== lamp && isAlike(lamp, rival),
-            )
-            // A guess between two alike lamps could light the wrong room.
-            if (!match || others.length > 0 || hasRival) continue
-
-            matches.set(lamp.id, match.id)
-            unmatched.delete(lamp)
-            free.delete(match)
+            const match = onlyAlike(lamp, free, isAlike)
+            if (match && onlyAlike(match, unmatched, isAlike))
+                matches.set(lamp.id, match.id)
         }
     }
-    for (const { id } of free) if (!matches.has(id)) matches.set(id, id)
+    for (const { id } of freeLamps()) if (!matches.has(id)) matches.set(id, id)
 
     return (id) => matches.get(id) ?? null
+}
+
+// A guess between two alike lamps could light the wrong room.
+function onlyAlike(
+    lamp: LightIdentity,
+    others: LightIdentity[],
+    isAlike: Likeness,
+): LightIdentity | undefined {
+    const alike = others.filter((other) => isAlike(lamp, other))
+    return alike.length === 1 ? alike[0] : undefined
+}
+
+function withPlainName(lamp: LightIdentity): LightIdentity {
+    return { ...lamp, name: plainName(lamp) }
 }

@@ -1,35 +1,10 @@
 import { attempt, isPlainObject } from 'es-toolkit'
 import { ValidationError } from 'yup'
+import { BackupError, type BackupFault } from './backupError'
 import { BACKUP_VERSION, fileSchema, type BackupFile } from './fileSchema'
+import { assertStates } from './fileStates'
 
 export const MAX_BACKUP_BYTES = 5 * 1024 * 1024
-
-export type BackupFault =
-    | 'tooLarge'
-    | 'notJson'
-    | 'otherApp'
-    | 'unknownVersion'
-    | 'missing'
-    | 'wrongType'
-    | 'wrongForm'
-    | 'outOfRange'
-    | 'duplicate'
-
-export class BackupError extends Error {
-    readonly fault: BackupFault
-    /** A path into the file, such as "presets[2].name". */
-    readonly place: string
-    /** What stands there, shortened. */
-    readonly value: string
-
-    constructor(fault: BackupFault, place = '', value: unknown = null) {
-        super(fault)
-        this.name = 'BackupError'
-        this.fault = fault
-        this.place = place
-        this.value = JSON.stringify(value).slice(0, 48)
-    }
-}
 
 const FAULT_BY_TEST = new Map<unknown, BackupFault>([
     ['optionality', 'missing'],
@@ -38,6 +13,8 @@ const FAULT_BY_TEST = new Map<unknown, BackupFault>([
     ['typeError', 'wrongType'],
     ['matches', 'wrongForm'],
     ['integer', 'wrongForm'],
+    ['oneOf', 'unknownValue'],
+    ['nameLength', 'nameTooLong'],
 ])
 
 /** Throws a BackupError that names the cause and the place. */
@@ -47,7 +24,7 @@ export function parseBackup(text: string): BackupFile {
     if (notJson) throw new BackupError('notJson')
     if (!isPlainObject(data) || !('version' in data && 'exportedAt' in data))
         throw new BackupError('otherApp')
-    if (data.version !== BACKUP_VERSION)
+    if (typeof data.version === 'number' && data.version !== BACKUP_VERSION)
         throw new BackupError('unknownVersion', 'version', data.version)
     if (!('presets' in data || 'alarms' in data))
         throw new BackupError('otherApp')
@@ -62,6 +39,8 @@ export function parseBackup(text: string): BackupFile {
         lights = [],
         widgetSlots,
     } = file
+    for (const [index, { states }] of presets.entries())
+        assertStates(states, `presets[${String(index)}].states`)
     // These three share their ids' marks on the bridge.
     assertUnique('id', { presets, alarms, events })
     assertUnique('id', { groups })

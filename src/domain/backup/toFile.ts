@@ -16,6 +16,7 @@ import {
     type FileSlot,
     type FileTarget,
 } from './fileSchema'
+import { tidyStates } from './fileStates'
 
 export function toFile(belongings: Belongings, now: number): BackupFile {
     const { library, bridgeId, lights, groups, remoteAddress } = belongings
@@ -46,14 +47,13 @@ export function toFile(belongings: Belongings, now: number): BackupFile {
     }
 }
 
-function writePreset({ groupId, ...preset }: Preset): FilePreset {
-    return groupId === null
-        ? {
-              ...preset,
-              targetType: 'lights',
-              targetIds: Object.keys(preset.states),
-          }
-        : { ...preset, targetType: 'group', targetIds: [groupId] }
+function writePreset({ groupId, states, ...preset }: Preset): FilePreset {
+    return {
+        ...preset,
+        targetType: groupId === null ? 'lights' : 'group',
+        targetIds: groupId === null ? Object.keys(states) : [groupId],
+        states: tidyStates(states),
+    }
 }
 
 function writeAlarm({

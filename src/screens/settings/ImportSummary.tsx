@@ -4,15 +4,16 @@ import { Notice } from '../../components/layout/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { useFormats } from '../../components/useFormats'
+import { useHomeNow } from '../../components/useHomeNow'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { formatAddress, type Address } from '../../domain/address'
-import { matchGroup } from '../../domain/backup/fitToBridge'
+import { canBeCreated, matchGroup } from '../../domain/backup/matchGroups'
 import { wallTimeAt } from '../../domain/homeTime'
 import type { Library } from '../../domain/library'
 import type { ImportPreview } from '../../store/backup/import'
-import { requireBridge } from '../../store/connection/selectors'
+import { selectBelongings } from '../../store/backup/selectors'
 import { selectGroups } from '../../store/home/selectors'
-import { selectLibrary } from '../../store/library/selectors'
+import { listMissing } from './listMissing'
 
 const PARTS = [
     {
@@ -38,11 +39,6 @@ const PARTS = [
         count: (library: Library) => library.geoProfiles.length,
     },
     {
-        name: 'home',
-        icon: 'home-map-marker',
-        count: (library: Library) => (library.geoHome ? 1 : 0),
-    },
-    {
         name: 'buttons',
         icon: 'widgets-outline',
         count: (library: Library) => library.widgetSlots.length,
@@ -55,19 +51,20 @@ export function ImportSummary({
 }: Readonly<{ preview: ImportPreview }>): ReactElement {
     const { t } = useTranslation()
     const formats = useFormats()
-    const library = useAppSelector(selectLibrary)
+    const now = useHomeNow()
+    const { library, remoteAddress } = useAppSelector((state) =>
+        selectBelongings(state, now),
+    )
     const groups = useAppSelector(selectGroups)
-    const { remote } = useAppSelector(requireBridge)
     const zone = useAppSelector((state) => state.phone.zone)
-    const { belongings, droppedCount, danglingCount } = preview
+    const { belongings, droppedCount, missingLights, danglingCount } = preview
     const newGroups = belongings.groups.filter(
-        (group) =>
-            group.lightIds.length > 0 &&
-            group.kind !== 'fixed' &&
-            !matchGroup(group, groups),
+        (group) => canBeCreated(group) && !matchGroup(group, groups),
     )
     const hostOf = (address?: Address | null): string =>
         address ? formatAddress(address) : t('backup.none')
+    const homeOf = ({ geoHome }: Library): string =>
+        t(geoHome ? 'backup.set' : 'backup.none')
 
     return (
         <>
@@ -76,7 +73,7 @@ export function ImportSummary({
                     title={preview.fileName}
                     detail={t('backup.exportedAt', {
                         moment: formats.moment(
-                            wallTimeAt(Date.parse(preview.exportedAt), zone),
+                            wallTimeAt(preview.exportedAt, zone),
                         ),
                     })}
                     leading="file-outline"
@@ -85,7 +82,7 @@ export function ImportSummary({
             {droppedCount > 0 && (
                 <Notice
                     tone="problem"
-                    text={t('backup.dropped', { count: droppedCount })}
+                    text={`${t('backup.dropped', { count: droppedCount })}${listMissing(t, missingLights)}`}
                 />
             )}
             {danglingCount > 0 && (
@@ -107,10 +104,18 @@ export function ImportSummary({
                     />
                 ))}
                 <Row
+                    title={t('backup.part.home')}
+                    detail={t('backup.replaces', {
+                        incoming: homeOf(belongings.library),
+                        current: homeOf(library),
+                    })}
+                    leading="home-map-marker"
+                />
+                <Row
                     title={t('remote.title')}
                     detail={t('backup.replaces', {
                         incoming: hostOf(belongings.remoteAddress),
-                        current: hostOf(remote?.address),
+                        current: hostOf(remoteAddress),
                     })}
                     leading="earth"
                 />

@@ -11,6 +11,7 @@ import { useBusyRun } from '../../components/useRun'
 import { exportBackup } from '../../store/backup/export'
 import { BridgeInfo } from './BridgeInfo'
 import { LanguageRow } from './LanguageRow'
+import { MoveNotice } from './MoveNotice'
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation()
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
 
     return (
         <Screen title={t('settings.title')}>
+            <MoveNotice />
             <Heading>{t('settings.bridge')}</Heading>
             <Panel>
                 <BridgeInfo />

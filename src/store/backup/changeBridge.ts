@@ -1,68 +1,99 @@
 import { noop } from 'es-toolkit'
-import { fitToLights } from '../../domain/backup/fitToBridge'
-import { isOnline, type Bridge } from '../../domain/bridge'
-import { ignoreProblems } from '../../domain/problem'
+import type { Belongings } from '../../domain/backup/belongings'
+import { joinLibraries } from '../../domain/backup/merge'
+import type { Bridge } from '../../domain/bridge'
+import { ignoreProblems, ignoring } from '../../domain/problem'
 import { bridgePaired } from '../connection/bridgeSlice'
-import { requireBridge, selectStatus } from '../connection/selectors'
+import { requireBridge, selectIsReadOnly } from '../connection/selectors'
 import { stopEffect } from '../effects/show'
 import { homeNow } from '../home/calendar'
 import { refreshHome } from '../home/refresh'
-import { selectLights } from '../home/selectors'
 import { saveEdit } from '../persistence/savedData'
 import { openWriter } from '../placements/openWriter'
+import { rewriteRequested } from '../placements/placementsSlice'
 import { selectPlacements } from '../placements/selectors'
 import type { AppThunk } from '../types'
 import { bridgeLeft } from './actions'
-import { selectBelongings } from './export'
-import { installBelongings } from './install'
+import { placeBelongings } from './install'
+import { selectBelongings, selectFittedLuggage } from './selectors'
 
 /** Packs the library and moves to another bridge. `unpackLuggage` sets it up there. */
 export function changeBridge(next: Bridge): AppThunk {
     return async (dispatch, getState, { services, turns }) => {
         const previous = requireBridge(getState())
         await dispatch(stopEffect()).catch(ignoreProblems)
-        await turns.take('placements', async () => {
-            if (isOnline(selectStatus(getState())))
-                await dispatch(clearOldBridge()).catch(ignoreProblems)
-            dispatch(
-                bridgeLeft(
-                    selectBelongings(
-                        getState(),
-                        homeNow(getState(), services.clock),
-                    ),
-                ),
-            )
-            await dispatch(saveEdit(bridgePaired(next)))
-        })
+        const move = (): Promise<void> => dispatch(moveTo(next))
+        await turns.take('luggage', () => turns.take('placements', move))
         await services.secrets.remove(previous.id).catch(noop)
     }
 }
 
-/** Does nothing unless a change of bridge is unfinished. */
+/**
+ * Finishes a change of bridge once nothing would be lost. Lamps join a new
+ * bridge one by one, so a missing one may well be on its way.
+ */
 export function unpackLuggage(): AppThunk {
     return (dispatch, getState, { turns }) =>
         turns.share('luggage', async () => {
-            const { luggage } = getState().saved
-            if (luggage === null) return
-
-            await dispatch(refreshHome())
-            const lights = selectLights(getState())
-            // A new bridge has no lamps at first, and every preset would come out empty.
-            if (Object.keys(lights).length === 0) return
-            await dispatch(
-                installBelongings(
-                    fitToLights(luggage, requireBridge(getState()).id, lights)
-                        .belongings,
-                ),
+            const fitted = selectFittedLuggage(getState())
+            if (
+                fitted?.droppedCount === 0 &&
+                fitted.belongings.lights.length > 0
             )
+                await dispatch(unpack())
         })
+}
+
+/** Finishes a change of bridge without the lamps that are still missing. */
+export function unpackLuggageNow(): AppThunk {
+    return (dispatch, _getState, { turns }) =>
+        turns.take('luggage', async () => {
+            await dispatch(refreshHome())
+            await dispatch(unpack())
+        })
+}
+
+function unpack(): AppThunk {
+    return async (dispatch, getState) => {
+        const fitted = selectFittedLuggage(getState())
+        if (fitted === null) return
+
+        await dispatch(
+            placeBelongings(fitted.belongings, (luggage, made) => ({
+                library: joinLibraries(luggage.library, made.library),
+                remoteAddress: made.remoteAddress ?? luggage.remoteAddress,
+            })),
+        )
+    }
+}
+
+function moveTo(next: Bridge): AppThunk {
+    return async (dispatch, getState, { services }) => {
+        const belongingsNow = (): Belongings =>
+            selectBelongings(getState(), homeNow(getState(), services.clock))
+        // Clearing the bridge forgets what has only just fired.
+        const { doneIds } = belongingsNow()
+        if (!selectIsReadOnly(getState())) await dispatch(clearOldBridge())
+
+        dispatch(bridgeLeft({ ...belongingsNow(), doneIds }))
+        await dispatch(saveEdit(bridgePaired(next)))
+    }
 }
 
 // Its alarms would otherwise keep firing where this app no longer shows them.
 function clearOldBridge(): AppThunk {
     return async (dispatch, getState) => {
-        const writer = await dispatch(openWriter())
-        for (const itemId of Object.keys(selectPlacements(getState())))
-            await writer.clear(itemId)
+        const itemIds = Object.keys(selectPlacements(getState()))
+        // If the app ends halfway, it starts on the old bridge and writes them again.
+        await dispatch(saveEdit(rewriteRequested(itemIds)))
+        try {
+            const writer = await dispatch(openWriter())
+            for (const itemId of itemIds)
+                await writer
+                    .clear(itemId)
+                    .catch(ignoring('refused', 'sceneLocked'))
+        } catch (error) {
+            ignoreProblems(error)
+        }
     }
 }

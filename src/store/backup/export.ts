@@ -1,26 +1,8 @@
-import type { Belongings } from '../../domain/backup/belongings'
 import { toFile } from '../../domain/backup/toFile'
 import { wallTimeAt } from '../../domain/homeTime'
 import { homeNow } from '../home/calendar'
-import { selectScheduleViews } from '../schedules/selectors'
-import type { AppThunk, RootState } from '../types'
-
-export function selectBelongings(state: RootState, now: number): Belongings {
-    const { luggage, library, bridge, knownLights, groups } = state.saved
-    if (luggage) return luggage
-
-    const done = selectScheduleViews(state, now).filter(
-        ({ status }) => status.kind === 'done',
-    )
-    return {
-        library,
-        groups,
-        bridgeId: bridge?.id ?? null,
-        lights: Object.values(knownLights),
-        doneIds: done.map(({ schedule }) => schedule.id),
-        remoteAddress: bridge?.remote?.address ?? null,
-    }
-}
+import type { AppThunk } from '../types'
+import { selectBelongings } from './selectors'
 
 export function exportBackup(): AppThunk {
     return (_dispatch, getState, { services: { files, clock } }) => {

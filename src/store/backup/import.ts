@@ -1,10 +1,8 @@
+import { parseISO } from 'date-fns'
+import { BackupError } from '../../domain/backup/backupError'
 import { fitToLights, type Fitted } from '../../domain/backup/fitToBridge'
 import { fromFile } from '../../domain/backup/fromFile'
-import {
-    BackupError,
-    MAX_BACKUP_BYTES,
-    parseBackup,
-} from '../../domain/backup/parse'
+import { MAX_BACKUP_BYTES, parseBackup } from '../../domain/backup/parse'
 import { requireBridge } from '../connection/selectors'
 import { refreshHome } from '../home/refresh'
 import { selectLights } from '../home/selectors'
@@ -14,8 +12,7 @@ import type { AppThunk } from '../types'
 /** What an import would bring in. Nothing has changed yet: `installBelongings` does that. */
 export interface ImportPreview extends Fitted {
     fileName: string
-    /** ISO instant. */
-    exportedAt: string
+    exportedAt: number
     danglingCount: number
 }
 
@@ -41,7 +38,7 @@ export function pickBackup(): AppThunk<Promise<ImportPreview | null>> {
             ...fitted,
             danglingCount,
             fileName: picked.name,
-            exportedAt: file.exportedAt,
+            exportedAt: parseISO(file.exportedAt).getTime(),
         }
     }
 }

@@ -1,12 +1,12 @@
 import { isEqual } from 'es-toolkit'
 import type { Belongings } from '../../domain/backup/belongings'
 import {
-    keepTimers,
+    canBeCreated,
     matchGroup,
     repointGroup,
-} from '../../domain/backup/fitToBridge'
+} from '../../domain/backup/matchGroups'
+import { keepTimers } from '../../domain/backup/merge'
 import { canHaveGroup, type Group, type GroupDraft } from '../../domain/group'
-import type { Library } from '../../domain/library'
 import { ignoring } from '../../domain/problem'
 import { dueAt } from '../../domain/schedule'
 import { lightsWithoutRoom } from '../../domain/target'
@@ -17,12 +17,33 @@ import { selectGroups, selectHome } from '../home/selectors'
 import { saveEdit } from '../persistence/savedData'
 import type { AppThunk, RootState } from '../types'
 import { libraryReplaced, replacementUndone } from './actions'
+import { selectKeptLibrary } from './selectors'
+
+type OwnData = Pick<Belongings, 'library' | 'remoteAddress'>
+
+/** Decides what the phone holds afterwards. */
+type Combine = (incoming: OwnData, current: OwnData) => OwnData
+
+/** Replaces the library with belongings that use this bridge's light ids. */
+export function installBelongings(belongings: Belongings): AppThunk {
+    const replace: Combine = (incoming, current) => ({
+        ...incoming,
+        library: keepTimers(incoming.library, current.library),
+    })
+    return (dispatch, _getState, { turns }) =>
+        turns.take('luggage', () =>
+            dispatch(placeBelongings(belongings, replace)),
+        )
+}
 
 /**
- * Replaces the library with belongings that use this bridge's light ids. Their
- * schedules then reach the bridge like any other edit.
+ * For work that already has the luggage's turn. Finds or makes the groups, then
+ * stores the library. Its schedules reach the bridge like any other edit.
  */
-export function installBelongings(belongings: Belongings): AppThunk {
+export function placeBelongings(
+    belongings: Belongings,
+    combine: Combine,
+): AppThunk {
     return async (dispatch, _getState, { turns }) => {
         let { library } = belongings
         for (const group of belongings.groups) {
@@ -34,7 +55,7 @@ export function installBelongings(belongings: Belongings): AppThunk {
         }
         // No sync may act on the new library before it is safely stored.
         await turns.take('placements', () =>
-            dispatch(replaceLibrary(library, belongings)),
+            dispatch(replaceLibrary({ ...belongings, library }, combine)),
         )
     }
 }
@@ -42,12 +63,7 @@ export function installBelongings(belongings: Belongings): AppThunk {
 function matchOrCreate(group: Group): AppThunk<Promise<Group | undefined>> {
     return async (dispatch, getState) => {
         const match = matchGroup(group, selectGroups(getState()))
-        if (
-            match !== undefined ||
-            group.lightIds.length === 0 ||
-            group.kind === 'fixed'
-        )
-            return match
+        if (match !== undefined || !canBeCreated(group)) return match
         return dispatch(saveGroup(draftOf(group, getState()))).catch(
             ignoring('groupsFull', 'refused'),
         )
@@ -67,38 +83,32 @@ function draftOf(
         : { name, lightIds, kind, roomClass }
 }
 
-function replaceLibrary(
-    incoming: Library,
-    { remoteAddress: address, doneIds }: Belongings,
-): AppThunk {
+function replaceLibrary(incoming: Belongings, combine: Combine): AppThunk {
     return async (dispatch, getState, { services }) => {
         const before = getState().saved
+        const known = before.bridge?.remote
+        const { library, remoteAddress: address } = combine(incoming, {
+            library: selectKeptLibrary(getState()),
+            remoteAddress: known?.address ?? null,
+        })
         const now = homeNow(getState(), services.clock)
-        const done = incoming.schedules
+        const done = incoming.library.schedules
             .map((schedule) => ({
                 itemId: schedule.id,
                 dueAt: dueAt(schedule) ?? Infinity,
             }))
             .filter(
-                (item) => doneIds.includes(item.itemId) && item.dueAt <= now,
+                (item) =>
+                    incoming.doneIds.includes(item.itemId) && item.dueAt <= now,
             )
         // Consent to plain HTTP was given on this phone for one address, and no file can give it.
-        const known = before.bridge?.remote
         const remote = address && {
             address,
             plain: known?.plain === true && isEqual(known.address, address),
         }
 
         try {
-            await dispatch(
-                saveEdit(
-                    libraryReplaced({
-                        library: keepTimers(incoming, before.library),
-                        remote,
-                        done,
-                    }),
-                ),
-            )
+            await dispatch(saveEdit(libraryReplaced({ library, remote, done })))
         } catch (error) {
             dispatch(replacementUndone(before))
             throw error

@@ -23,6 +23,9 @@ export const backup = {
             'Der Wert {{value}} bei {{place}} hat nicht die erwartete Form.',
         outOfRange:
             'Der Wert {{value}} bei {{place}} liegt außerhalb des erlaubten Bereichs.',
+        unknownValue: 'Den Wert {{value}} bei {{place}} kennt Evenglow nicht.',
+        nameTooLong:
+            'Der Name {{value}} bei {{place}} hat mehr als 32 Zeichen.',
         duplicate: 'Der Wert {{value}} bei {{place}} kommt doppelt vor.',
     },
     exportedAt: 'Exportiert: {{moment}}',
@@ -34,13 +37,15 @@ export const backup = {
         home: 'Standort des Zuhauses',
         buttons: 'Widget-Tasten',
     },
-    replaces: '{{incoming}} in der Datei, bisher {{current}}',
+    replaces: 'In der Datei: {{incoming}} · bisher: {{current}}',
+    set: 'festgelegt',
     none: 'keiner',
     newGroups: '{{number}} auf der Bridge anzulegen, keine wird gelöscht',
     dropped_one:
-        '{{count}} Verweis auf eine Lampe, die dieser Bridge fehlt, entfällt.',
+        '{{count}} Verweis auf eine Lampe, die dieser Bridge fehlt, entfällt. Zeitpläne und Profile, denen keine Lampe bleibt, werden ausgeschaltet.',
     dropped_other:
-        '{{count}} Verweise auf Lampen, die dieser Bridge fehlen, entfallen.',
+        '{{count}} Verweise auf Lampen, die dieser Bridge fehlen, entfallen. Zeitpläne und Profile, denen keine Lampe bleibt, werden ausgeschaltet.',
+    missing: 'Nicht gefunden: {{names}}',
     dangling_one:
         '{{count}} Verweis auf ein Preset oder eine Gruppe außerhalb der Datei entfällt.',
     dangling_other:
@@ -50,4 +55,10 @@ export const backup = {
         'Zeitpläne werden auf die Bridge geschrieben: {{written}} von {{total}}',
     doneTitle: 'Sicherung importiert',
     doneText: 'Deine Presets, Zeitpläne und Profile sind wieder da.',
+    move: {
+        waiting:
+            'Deine Presets und Zeitpläne ziehen um, sobald diese Bridge alle ihre Lampen hat. Bis dahin laufen sie nicht.',
+        finish: 'Ohne sie umziehen',
+        title: 'Ohne die fehlenden Lampen umziehen?',
+    },
 }

@@ -21,6 +21,10 @@ export const backup = {
         wrongForm:
             'The value {{value}} at {{place}} is not in the expected form.',
         outOfRange: 'The value {{value}} at {{place}} is out of range.',
+        unknownValue:
+            'The value {{value}} at {{place}} is not one that Evenglow knows.',
+        nameTooLong:
+            'The name {{value}} at {{place}} has more than 32 characters.',
         duplicate: 'The value {{value}} at {{place}} is used twice.',
     },
     exportedAt: 'Exported: {{moment}}',
@@ -32,13 +36,15 @@ export const backup = {
         home: 'Home location',
         buttons: 'Widget buttons',
     },
-    replaces: '{{incoming}} in the file, replacing {{current}}',
+    replaces: 'In the file: {{incoming}} · now: {{current}}',
+    set: 'set',
     none: 'none',
     newGroups: '{{number}} to create on the bridge, none deleted',
     dropped_one:
-        '{{count}} reference to a light that this bridge lacks is dropped.',
+        '{{count}} reference to a light that this bridge lacks is dropped. A schedule or profile that is left with no light is switched off.',
     dropped_other:
-        '{{count}} references to lights that this bridge lacks are dropped.',
+        '{{count}} references to lights that this bridge lacks are dropped. A schedule or profile that is left with no light is switched off.',
+    missing: 'Missing: {{names}}',
     dangling_one:
         '{{count}} reference to a preset or group that is not in the file becomes none.',
     dangling_other:
@@ -47,4 +53,10 @@ export const backup = {
     writing: 'Writing schedules to the bridge: {{written}} of {{total}}',
     doneTitle: 'Backup imported',
     doneText: 'Your presets, schedules and profiles are back.',
+    move: {
+        waiting:
+            'Your presets and schedules come over as soon as this bridge has all their lights. Until then, they do not run.',
+        finish: 'Move without them',
+        title: 'Move without the missing lights?',
+    },
 }

@@ -1,0 +1,43 @@
+import type { Schedule } from '../schedule'
+import type { LightAction, Target } from '../target'
+import type { FileTarget } from './fileSchema'
+
+/** Gives back an id that the file defines, or else null. */
+export type Resolve = (
+    list: 'presets' | 'groups',
+    id: string | null | undefined,
+) => string | null
+
+export function presetAction(
+    id: string | null | undefined,
+    resolve: Resolve,
+): LightAction | null {
+    const presetId = resolve('presets', id)
+    return presetId === null ? null : { kind: 'preset', presetId }
+}
+
+export function offAction(
+    target: FileTarget,
+    otherwise: Target,
+    resolve: Resolve,
+): LightAction {
+    if (!target) return { kind: 'off', target: otherwise }
+    if (target.all) return { kind: 'off', target: 'all' }
+
+    const groupIds = target.groupIds.flatMap(
+        (id) => resolve('groups', id) ?? [],
+    )
+    return { kind: 'off', target: { lightIds: target.lightIds, groupIds } }
+}
+
+/** A schedule that has lost its preset is kept, but switched off and aimed at no light. */
+export function orDisabled(
+    action: LightAction | null,
+    enabled: boolean,
+): Pick<Schedule, 'action' | 'enabled'> {
+    if (action) return { action, enabled }
+    return {
+        action: { kind: 'off', target: { lightIds: [], groupIds: [] } },
+        enabled: false,
+    }
+}

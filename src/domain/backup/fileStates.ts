@@ -1,0 +1,123 @@
+import { clamp, isNil, isNotNil, isPlainObject } from 'es-toolkit'
+import { MAX_HUE, MAX_SAT } from '../color'
+import {
+    FULL_CT_RANGE,
+    MAX_BRI,
+    MIN_BRI,
+    type LightChange,
+    type LightState,
+    type LightStates,
+    type Xy,
+} from '../light'
+import { BackupError, type BackupFault } from './backupError'
+
+// A large home has tens of thousands of lamp states, over which yup takes
+// seconds. So they alone are checked by hand.
+
+export interface FileLightState {
+    on: boolean
+    bri?: number | null
+    hue?: number | null
+    sat?: number | null
+    ct?: number | null
+    xy?: Xy | null
+}
+
+export type FileLightStates = Record<string, FileLightState>
+
+const RANGES = {
+    bri: { min: MIN_BRI, max: MAX_BRI },
+    hue: { min: 0, max: MAX_HUE },
+    sat: { min: 0, max: MAX_SAT },
+    ct: FULL_CT_RANGE,
+}
+
+type Level = keyof typeof RANGES
+type Check = (value: unknown) => BackupFault | null
+
+const CHECKS = Object.entries<Check>({
+    on: checkOn,
+    bri: checkLevel('bri'),
+    hue: checkLevel('hue'),
+    sat: checkLevel('sat'),
+    ct: checkLevel('ct'),
+    xy: checkXy,
+})
+
+export function assertStates(
+    states: Record<string, unknown>,
+    place: string,
+): void {
+    for (const [id, state] of Object.entries(states)) {
+        if (!isPlainObject(state))
+            throw new BackupError('wrongType', `${place}.${id}`, state)
+
+        for (const [key, check] of CHECKS) {
+            const fault = check(state[key])
+            if (fault !== null)
+                throw new BackupError(
+                    fault,
+                    `${place}.${id}.${key}`,
+                    state[key],
+                )
+        }
+    }
+}
+
+/**
+ * The states with only the known fields, one form of colour, and each value in
+ * its range. Lamps and scenes report values outside it, which a preset may hold.
+ */
+export function tidyStates(states: FileLightStates): LightStates {
+    return Object.fromEntries(
+        Object.entries(states).map(([id, state]) => [id, tidyState(state)]),
+    )
+}
+
+function tidyState(state: FileLightState): LightState {
+    return {
+        on: state.on,
+        ...(isNotNil(state.bri) ? { bri: fitLevel('bri', state.bri) } : {}),
+        ...tidyColor(state),
+    }
+}
+
+// Of several forms of colour, a bridge too takes the first of these.
+function tidyColor({ xy, ct, hue, sat }: FileLightState): LightChange {
+    if (isNotNil(xy)) return { xy: [clamp(xy[0], 0, 1), clamp(xy[1], 0, 1)] }
+    if (isNotNil(ct)) return { ct: fitLevel('ct', ct) }
+    if (isNil(hue)) return {}
+    return { hue: fitLevel('hue', hue), sat: fitLevel('sat', sat ?? MAX_SAT) }
+}
+
+function fitLevel(level: Level, value: number): number {
+    return clamp(Math.round(value), RANGES[level].min, RANGES[level].max)
+}
+
+function checkOn(value: unknown): BackupFault | null {
+    if (isNil(value)) return 'missing'
+    return typeof value === 'boolean' ? null : 'wrongType'
+}
+
+function checkLevel(level: Level): Check {
+    return (value) => {
+        if (isNil(value)) return null
+        if (typeof value !== 'number') return 'wrongType'
+        if (!Number.isInteger(value)) return 'wrongForm'
+        return fitLevel(level, value) === value ? null : 'outOfRange'
+    }
+}
+
+function checkXy(value: unknown): BackupFault | null {
+    if (isNil(value)) return null
+    if (!isPair(value)) return 'wrongType'
+    return value.every((part) => part >= 0 && part <= 1) ? null : 'outOfRange'
+}
+
+function isPair(value: unknown): value is Xy {
+    return (
+        Array.isArray(value) &&
+        value.length === 2 &&
+        value.every((part) => typeof part === 'number')
+    )
+}

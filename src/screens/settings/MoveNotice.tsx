@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Notice } from '../../components/layout/Notice'
+import { useAsk } from '../../components/Questions'
+import { useBusyRun } from '../../components/useRun'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { unpackLuggageNow } from '../../store/backup/changeBridge'
+import { selectFittedLuggage } from '../../store/backup/selectors'
+import { listMissing } from './listMissing'
+
+/** Names the lamps that a change of bridge waits for, and offers to go on without them. */
+export function MoveNotice(): ReactElement | null {
+    const { t } = useTranslation()
+    const ask = useAsk()
+    const [run, isBusy] = useBusyRun()
+    const fitted = useAppSelector(selectFittedLuggage)
+    if (fitted === null || fitted.droppedCount === 0) return null
+
+    const { droppedCount, missingLights } = fitted
+
+    async function finish(): Promise<void> {
+        const isAgreed = await ask({
+            title: t('backup.move.title'),
+            text: t('backup.dropped', { count: droppedCount }),
+            yes: t('common.continue'),
+            isDestructive: true,
+        })
+        if (isAgreed) await run(unpackLuggageNow())
+    }
+
+    return (
+        <Notice
+            text={`${t('backup.move.waiting')}${listMissing(t, missingLights)}`}
+            action={{
+                label: t('backup.move.finish'),
+                isBusy,
+                onPress: () => void finish(),
+            }}
+        />
+    )
+}
