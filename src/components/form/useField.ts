@@ -24,7 +24,10 @@ export function useField<
     const { field, fieldState } = useController({ control: form.control, name })
     return {
         value: field.value,
-        onChange: field.onChange,
+        // Given a value that has a `target` of its own, the library would take it for an event.
+        onChange: (value) => {
+            field.onChange({ target: { value } })
+        },
         fault: fieldState.error?.message as InputFault | undefined,
     }
 }
