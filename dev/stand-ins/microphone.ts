@@ -7,6 +7,8 @@ export type LevelTrace = (ms: number) => number
 export interface FakeMicrophone extends Microphone {
     grant: () => void
     deny: () => void
+    /** As when another app takes it. */
+    fail: () => void
     play: (trace: LevelTrace) => void
     isListening: () => boolean
     /** How often `deleteLeftovers` was called. */
@@ -29,22 +31,25 @@ export function createFakeMicrophone(
 ): FakeMicrophone {
     const recordings = new Set<{ startedAt: number }>()
     let isGranted = true
+    let hasFailed = false
     let trace = drumAt(120)
     let cleanUps = 0
 
     return {
         requestAccess: () => Promise.resolve(isGranted),
         listen: () => {
-            if (!isGranted) {
-                return Promise.reject(new Error('The microphone is denied.'))
+            if (!isGranted || hasFailed) {
+                return Promise.reject(new Error('The microphone is not free.'))
             }
             const recording = { startedAt: clock.now() }
             recordings.add(recording)
             return Promise.resolve({
-                level: () =>
-                    recordings.has(recording)
+                level: () => {
+                    if (hasFailed) return null
+                    return recordings.has(recording)
                         ? trace(clock.now() - recording.startedAt)
-                        : SILENCE_DB,
+                        : SILENCE_DB
+                },
                 stop: () => {
                     recordings.delete(recording)
                     return Promise.resolve()
@@ -60,6 +65,9 @@ export function createFakeMicrophone(
         },
         deny: () => {
             isGranted = false
+        },
+        fail: () => {
+            hasFailed = true
         },
         play: (next) => {
             trace = next

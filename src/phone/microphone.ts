@@ -78,14 +78,19 @@ async function listen(): Promise<Listening> {
         throw error
     }
 
-    // After a failed restart the level is silence, until the next one works.
+    let hasFailed = false
     const restarts = setInterval(() => {
-        inTurn(record).catch(noop)
+        inTurn(record).catch(() => {
+            hasFailed = true
+        })
     }, RESTART_MS)
 
     return {
-        level: () =>
-            clamp(recorder?.getStatus().metering ?? SILENCE_DB, SILENCE_DB, 0),
+        level() {
+            if (hasFailed) return null
+            const reading = recorder?.getStatus().metering ?? SILENCE_DB
+            return clamp(reading, SILENCE_DB, 0)
+        },
         stop: once(() => {
             clearInterval(restarts)
             return inTurn(finish)

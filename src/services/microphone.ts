@@ -3,10 +3,10 @@ export const SILENCE_DB = -160
 
 export interface Listening {
     /**
-     * In dBFS, from SILENCE_DB to 0. Android gives the peak since the last
-     * call, so read it in one place only.
+     * In dBFS, from SILENCE_DB to 0, or null once the microphone has failed.
+     * Android gives the peak since the last call, so read it in one place only.
      */
-    level: () => number
+    level: () => number | null
     stop: () => Promise<void>
 }
 

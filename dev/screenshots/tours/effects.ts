@@ -1,8 +1,9 @@
 import type { Tour } from '../stage'
 
 export const effects: Tour = async ({
+    page,
+    bridge,
     t,
-
     press,
     see,
     scrollTo,
@@ -11,19 +12,41 @@ export const effects: Tour = async ({
     shoot,
 }) => {
     const lava = { name: t('effects.lava.title') }
+    const music = { name: t('effects.music.title') }
+
+    async function buyAndStart(effect: { name: string }): Promise<void> {
+        await press(t('effects.buyNamed', effect))
+        const toast = await page
+            .getByText(t('effects.bought', effect))
+            .elementHandle()
+        await press(t('effects.startNamed', effect))
+        await see(t('effects.stopNamed', effect))
+        // A toast stays in the page after it has faded.
+        await page.waitForFunction(
+            (element) => !element.checkVisibility({ opacityProperty: true }),
+            toast,
+        )
+    }
+
     await pair()
     await openTab(t('effects.title'))
     await shoot('effects-locked')
     await press(t('effects.startNamed', lava))
     await shoot('effects-buy')
 
-    await press(t('effects.buyNamed', lava))
-    await press(t('common.choose'))
-    await press('Living room')
-    await press(t('effects.startNamed', lava))
-    await see(t('effects.stop'))
-    await scrollTo(t('effects.lava.preview'))
+    await buyAndStart(lava)
     await shoot('effects-lava')
+    await press(t('effects.palettes.aurora'))
     await press(t('effects.color', { number: 2 }))
     await shoot('effects-color')
+    await press(t('common.done'))
+
+    await buyAndStart(music)
+    await scrollTo(t('effects.music.meter'))
+    await shoot('effects-music')
+
+    bridge.switches.unreachable = true
+    await see(t('effects.restoreOwed', { reason: t('problem.noAnswer') }))
+    await scrollTo(t('effects.music.meter'))
+    await shoot('effects-interrupted')
 }

@@ -20,13 +20,17 @@ export function lampsPerBeat(beat: Beat, lampCount: number): number {
     return clamp(Math.floor(beatLengthMs(beat) / FRAME_MS), 1, lampCount)
 }
 
-/** `turn` counts how often this lamp has been changed. */
+/**
+ * `turn` counts how often this lamp has been changed. Counting beats instead
+ * could hand a lamp that takes turns the same colour each time.
+ */
 export function musicFrame(
     { abilities }: Light,
-    color: string,
+    palette: string[],
     beat: Beat,
     turn: number,
 ): LightChange {
+    const color = palette[turn % palette.length] ?? ''
     const bri = MAX_BRI * beat.strength
     // Under an even beat, a lamp without colour would otherwise stand still.
     const pulse = turn % 2 === 0 ? bri : bri * OFF_BEAT

@@ -1,29 +1,30 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Icon, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 import { groupChoices } from '../../components/form/choices'
 import { SelectField } from '../../components/form/SelectField'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { useAppDispatch, useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
+import type { EffectSettings } from '../../domain/effects/settings'
 import type { Product } from '../../domain/product'
 import { effectTuned } from '../../store/effects/effectsSlice'
 import {
     selectEffectGroup,
     selectEffectSettings,
     selectIsOwned,
-    selectRunningShow,
+    selectIsRunning,
 } from '../../store/effects/selectors'
 import { selectGroups } from '../../store/home/selectors'
+import { Artwork } from './Artwork'
+import { InterruptionNotice } from './InterruptionNotice'
 import { PaletteField } from './PaletteField'
 import { Purchase } from './Purchase'
 import { StartButton } from './StartButton'
+import { UnlockButton } from './UnlockButton'
 import type { Offers } from './useOffers'
-
-/** A dark room in both themes: the lamps' colours need one. */
-const NIGHT = '#140B10'
 
 interface Props {
     effect: Product
@@ -45,67 +46,59 @@ export function EffectCard({
     const group = useAppSelector((state) => selectEffectGroup(state, effect))
     const { palette } = useAppSelector(selectEffectSettings)[effect]
     const isOwned = useAppSelector((state) => selectIsOwned(state, effect))
-    const isRunning = useAppSelector(
-        (state) => selectRunningShow(state)?.effect === effect,
-    )
+    const isRunning = useAppSelector((state) => selectIsRunning(state, effect))
+    const ownersBadge = isRunning ? 'playing' : null
+    const allLights = { value: '', label: t('effects.allLights') }
+
+    function tune(change: Partial<EffectSettings[Product]>): void {
+        dispatch(effectTuned({ effect, change }))
+    }
 
     return (
         <Panel>
-            <View style={styles.artwork}>{artwork}</View>
+            <Artwork palette={palette} badge={isOwned ? ownersBadge : 'locked'}>
+                {artwork}
+            </Artwork>
             <View style={styles.body}>
                 <View style={styles.title}>
                     <Text variant="titleLarge" role="heading">
                         {t(`effects.${effect}.title`)}
                     </Text>
-                    {!isOwned && <Icon source="lock-outline" size={20} />}
+                    <Muted>{t(`effects.${effect}.text`)}</Muted>
                 </View>
-                <Muted>{t(`effects.${effect}.text`)}</Muted>
+                <InterruptionNotice effect={effect} />
                 {isOwned ? (
                     <>
+                        <StartButton effect={effect} isRunning={isRunning} />
                         <SelectField
                             label={t('effects.group')}
-                            choices={groupChoices(groups)}
-                            value={group?.id ?? ''}
-                            disabled={isRunning || groups.length === 0}
-                            onChange={(groupId) =>
-                                dispatch(
-                                    effectTuned({
-                                        effect,
-                                        change: { groupId },
-                                    }),
-                                )
-                            }
+                            choices={group ? groupChoices(groups) : [allLights]}
+                            value={group?.id ?? allLights.value}
+                            disabled={isRunning || !group}
+                            onChange={(groupId) => {
+                                tune({ groupId })
+                            }}
                         />
                         <PaletteField
                             value={palette}
-                            onChange={(colors) =>
-                                dispatch(
-                                    effectTuned({
-                                        effect,
-                                        change: { palette: colors },
-                                    }),
-                                )
-                            }
+                            onChange={(colors) => {
+                                tune({ palette: colors })
+                            }}
                         />
                         {children}
                     </>
                 ) : (
-                    <Purchase effect={effect} offers={offers} />
+                    <>
+                        <Purchase effect={effect} offers={offers} />
+                        <UnlockButton effect={effect} offers={offers} />
+                    </>
                 )}
-                <StartButton
-                    effect={effect}
-                    offers={offers}
-                    isOwned={isOwned}
-                    isRunning={isRunning}
-                    hasGroup={group !== undefined}
-                />
             </View>
         </Panel>
     )
 }
 
 const styles = StyleSheet.create({
-    artwork: { height: 150, overflow: 'hidden', backgroundColor: NIGHT },
     body: { gap: GAP, padding: GUTTER },
-    title: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    title: { gap: 4 },
 })

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { LabelledSlider } from '../../components/LabelledSlider'
-import { Notice } from '../../components/layout/Notice'
 import { TabBody } from '../../components/layout/TabBody'
 import { TabScreen } from '../../components/layout/TabScreen'
 import { useAppDispatch, useAppSelector } from '../../context/RuntimeProvider'
@@ -19,20 +18,11 @@ export function EffectsScreen(): ReactElement {
     const dispatch = useAppDispatch()
     const offers = useOffers()
     const { lava, music } = useAppSelector(selectEffectSettings)
-    const interruption = useAppSelector((state) => state.show.interruption)
 
     return (
         <TabScreen title={t('effects.title')}>
             <TabBody>
                 <StatusNotices />
-                {interruption && (
-                    <Notice
-                        tone="problem"
-                        text={t('effects.interrupted', {
-                            reason: t(`problem.${interruption}`),
-                        })}
-                    />
-                )}
                 <EffectCard
                     effect="lava"
                     offers={offers}

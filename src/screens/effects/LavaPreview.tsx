@@ -1,132 +1,161 @@
-import { LinearGradient } from 'expo-linear-gradient'
 import { useIsFocused } from 'expo-router'
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useId, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, type DimensionValue } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, {
     cancelAnimation,
     Easing,
+    useAnimatedProps,
     useAnimatedStyle,
+    useReducedMotion,
     useSharedValue,
     withRepeat,
     withTiming,
     type SharedValue,
 } from 'react-native-reanimated'
-import { lavaStepMs, paletteIndexAt } from '../../domain/effects/lava'
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg'
+import { lavaStepMs } from '../../domain/effects/lava'
+import { colorAlong } from './colorAlong'
+import { Glow } from './Glow'
+import {
+    ARTWORK_HEIGHT,
+    heightOf,
+    PLUMES,
+    swayOf,
+    waxPath,
+    type Drop,
+    type Plume,
+} from './waxShape'
 
-const STEPS_PER_CYCLE = 4
+const AnimatedPath = Animated.createAnimatedComponent(Path)
 
-interface Drop {
-    left: DimensionValue
-    size: number
-    /** Its place in the cycle, from 0 to 1. */
-    phase: number
+const STEPS_PER_CYCLE = 7
+const HEAT = '#FFF3DC'
+const DROPS = PLUMES.flatMap((plume) =>
+    plume.drops.map((drop) => ({ plume, drop })),
+)
+
+interface Lamp {
+    palette: string[]
+    width: number
+    cycle: SharedValue<number>
 }
 
-const DROPS: Drop[] = [
-    { left: '-4%', size: 118, phase: 0.1 },
-    { left: '25%', size: 62, phase: 0.68 },
-    { left: '38%', size: 132, phase: 0.36 },
-    { left: '66%', size: 48, phase: 0.82 },
-    { left: '76%', size: 104, phase: 0.55 },
-]
-
-/** Drops of wax in the palette's colours, rising and sinking at the effect's speed. */
+/** Wax in the palette's colours, rising and sinking at the effect's speed. */
 export function LavaPreview({
     palette,
     speed,
 }: Readonly<{ palette: string[]; speed: number }>): ReactElement {
     const { t } = useTranslation()
     const isFocused = useIsFocused()
+    const isMotionReduced = useReducedMotion()
+    const [width, setWidth] = useState(0)
     const cycle = useSharedValue(0)
-    const colorAt = (step: number): string =>
-        palette[paletteIndexAt(step, palette.length)] ?? ''
+    const isMoving = isFocused && !isMotionReduced && width > 0
+    const lamp = { palette, width, cycle }
 
-    // Reanimated leaves the drops still where the phone asks for reduced motion.
     useEffect(() => {
-        if (!isFocused) return
+        if (!isMoving) return
         const duration = lavaStepMs(speed, 1) * STEPS_PER_CYCLE
+        const easing = Easing.linear
         cycle.set(
-            withRepeat(
-                withTiming(cycle.get() + 1, {
-                    duration,
-                    easing: Easing.linear,
-                }),
-                -1,
-            ),
+            withRepeat(withTiming(cycle.get() + 1, { duration, easing }), -1),
         )
         return () => {
             cancelAnimation(cycle)
         }
-    }, [cycle, speed, isFocused])
+    }, [cycle, speed, isMoving])
 
     return (
         <View
             accessible
             role="img"
             aria-label={t('effects.lava.preview')}
-            style={styles.lamp}
+            style={StyleSheet.absoluteFill}
+            onLayout={({ nativeEvent }) => {
+                setWidth(nativeEvent.layout.width)
+            }}
         >
-            <LinearGradient
-                colors={['transparent', colorAt(0)]}
-                style={styles.glow}
-            />
-            {DROPS.map((drop, index) => (
-                <WaxDrop
-                    key={drop.phase}
-                    drop={drop}
-                    cycle={cycle}
-                    from={colorAt(index)}
-                    to={colorAt(index + 1)}
-                />
+            {DROPS.map((place, index) => (
+                <DropLight key={index} part="halo" {...lamp} {...place} />
+            ))}
+            <Wax {...lamp} />
+            {DROPS.map((place, index) => (
+                <DropLight key={index} part="core" {...lamp} {...place} />
             ))}
         </View>
     )
 }
 
-interface DropProps {
-    drop: Drop
-    cycle: SharedValue<number>
-    from: string
-    to: string
+function Wax({ palette, width, cycle }: Readonly<Lamp>): ReactElement {
+    const id = useId()
+    const shape = useAnimatedProps(() => ({ d: waxPath(width, cycle.get()) }))
+    return (
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+            <Defs>
+                <LinearGradient
+                    id={id}
+                    gradientUnits="userSpaceOnUse"
+                    x1={0.3 * width}
+                    y1={1.1 * ARTWORK_HEIGHT}
+                    x2={0.7 * width}
+                    y2={-0.1 * ARTWORK_HEIGHT}
+                >
+                    {palette.map((color, index) => (
+                        <Stop
+                            key={index}
+                            offset={index / (palette.length - 1)}
+                            stopColor={color}
+                        />
+                    ))}
+                </LinearGradient>
+            </Defs>
+            <AnimatedPath animatedProps={shape} fill={`url(#${id})`} />
+        </Svg>
+    )
 }
 
-function WaxDrop({
-    drop: { left, size, phase },
+interface DropLightProps extends Lamp {
+    plume: Plume
+    drop: Drop
+    /** The light that a drop casts around it, or the heat within. */
+    part: 'halo' | 'core'
+}
+
+// A view of its own, so that its gradient is moved and not drawn again.
+function DropLight({
+    palette,
+    width,
     cycle,
-    from,
-    to,
-}: Readonly<DropProps>): ReactElement {
+    plume,
+    drop,
+    part,
+}: Readonly<DropLightProps>): ReactElement {
+    const isHalo = part === 'halo'
+    const size = drop.radius * (isHalo ? 5.6 : 2.2)
     const motion = useAnimatedStyle(() => {
-        const angle = (cycle.get() + phase) * 2 * Math.PI
-        const stretch = 1 + 0.1 * Math.cos(2 * angle)
+        const y = heightOf(drop, cycle.get())
+        const x = plume.x * width + swayOf(plume, y, cycle.get())
+        const afloat = Math.max(0, 1 - (y / ARTWORK_HEIGHT) ** 3)
         return {
+            opacity: isHalo ? 0.5 : 0.45 * afloat,
             transform: [
-                { translateY: 48 * Math.sin(angle) },
-                { scaleY: stretch },
-                { scaleX: 1 / stretch },
+                { translateX: x - size / 2 },
+                { translateY: y - size / 2 },
             ],
         }
     })
-
     return (
         <Animated.View
-            style={[
-                styles.drop,
-                { left, borderRadius: size / 2, boxShadow: `0 0 32px ${from}` },
-                motion,
-            ]}
+            style={[styles.light, { width: size, height: size }, motion]}
         >
-            <LinearGradient
-                colors={[to, from]}
-                style={{ width: size, height: size, borderRadius: size / 2 }}
+            <Glow
+                color={isHalo ? colorAlong(palette, Math.round(plume.x)) : HEAT}
             />
         </Animated.View>
     )
 }
 
 const styles = StyleSheet.create({
-    lamp: { flex: 1, justifyContent: 'center' },
-    glow: { position: 'absolute', inset: 0, opacity: 0.35 },
-    drop: { position: 'absolute', opacity: 0.92 },
+    light: { position: 'absolute' },
 })

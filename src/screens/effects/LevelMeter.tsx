@@ -7,12 +7,21 @@ import Animated, {
     useSharedValue,
     type SharedValue,
 } from 'react-native-reanimated'
-import { useAppDispatch } from '../../context/RuntimeProvider'
+import { useAppDispatch, useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
 import { followMeter } from '../../store/effects/meter'
+import { selectIsRunning } from '../../store/effects/selectors'
+import { colorAlong } from './colorAlong'
+import { Glow } from './Glow'
 
-const BAR_COUNT = 28
-const QUIETEST_DB = -60
+const BAR_COUNT = 30
+const BAR_HEIGHT = 116
+const QUIETEST_DB = -50
+const GLOW_PLACES = [
+    { share: 0, left: '-25%' },
+    { share: 0.75, left: '20%' },
+    { share: 1, left: '50%' },
+] as const
 
 interface Bar {
     /** From 0 to 1. */
@@ -20,37 +29,41 @@ interface Bar {
     isBeat: boolean
 }
 
-/** The card's artwork until the microphone has been heard. */
-const RESTING_BARS: Bar[] = range(BAR_COUNT).map((index) => ({
-    height:
-        (0.95 - 0.2 * (index % 4)) *
-        (0.55 + 0.45 * Math.sin((index / BAR_COUNT) * Math.PI)),
-    isBeat: index % 4 === 0,
-}))
+/** The card's artwork while the microphone is off. */
+const RESTING_BARS: Bar[] = range(BAR_COUNT).map((index) => {
+    const swell = Math.sin(((index + 0.5) / BAR_COUNT) * Math.PI)
+    return {
+        height: 0.08 + swell * (0.62 + 0.3 * Math.cos((index - 14) * 0.9)),
+        isBeat: true,
+    }
+})
 
-/** The last second and a half of sound, with the beats at full strength. A reading renders nothing. */
+/** The last second and a half of sound, with the beats lit. A reading renders nothing. */
 export function LevelMeter({
     palette,
 }: Readonly<{ palette: string[] }>): ReactElement {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
+    const isListening = useAppSelector((state) =>
+        selectIsRunning(state, 'music'),
+    )
     const bars = useSharedValue(RESTING_BARS)
 
     useEffect(() => {
+        if (!isListening) return
         let latest = RESTING_BARS
-        return dispatch(
+        const unfollow = dispatch(
             followMeter(({ levelDb, isBeat }) => {
-                latest = [
-                    ...latest.slice(1),
-                    {
-                        height: clamp(1 - levelDb / QUIETEST_DB, 0.04, 1),
-                        isBeat,
-                    },
-                ]
+                const height = clamp(1 - levelDb / QUIETEST_DB, 0.04, 1)
+                latest = [...latest.slice(1), { height, isBeat }]
                 bars.set(latest)
             }),
         )
-    }, [bars, dispatch])
+        return () => {
+            unfollow()
+            bars.set(RESTING_BARS)
+        }
+    }, [bars, dispatch, isListening])
 
     return (
         <View
@@ -59,46 +72,59 @@ export function LevelMeter({
             aria-label={t('effects.music.meter')}
             style={styles.meter}
         >
+            {GLOW_PLACES.map(({ share, left }) => (
+                <View key={left} style={[styles.glow, { left }]}>
+                    <Glow color={colorAlong(palette, share)} />
+                </View>
+            ))}
             {range(BAR_COUNT).map((index) => (
                 <MeterBar
                     key={index}
                     index={index}
                     bars={bars}
-                    color={
-                        palette[
-                            Math.floor((index * palette.length) / BAR_COUNT)
-                        ]
-                    }
+                    color={colorAlong(palette, index / (BAR_COUNT - 1))}
                 />
             ))}
         </View>
     )
 }
 
-function MeterBar({
-    index,
-    bars,
-    color,
-}: Readonly<{
+interface BarProps {
     index: number
     bars: SharedValue<Bar[]>
-    color?: string
-}>): ReactElement {
+    color: string
+}
+
+function MeterBar({ index, bars, color }: Readonly<BarProps>): ReactElement {
     const level = useAnimatedStyle(() => {
         const bar = bars.get()[index]
         return {
             opacity: bar?.isBeat ? 1 : 0.5,
-            transform: [{ scaleY: bar?.height ?? 0 }],
+            transform: [
+                { scaleY: bar?.height ?? 0 },
+                { scaleX: bar?.isBeat ? 1 : 0.6 },
+            ],
         }
     })
-    return (
-        <Animated.View
-            style={[styles.bar, { backgroundColor: color }, level]}
-        />
-    )
+    const light = { backgroundColor: color, boxShadow: `0 0 12px ${color}` }
+    return <Animated.View style={[styles.bar, light, level]} />
 }
 
 const styles = StyleSheet.create({
-    meter: { flex: 1, flexDirection: 'row', gap: 5, padding: GUTTER },
-    bar: { flex: 1, borderRadius: 4 },
+    meter: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        paddingHorizontal: GUTTER,
+        paddingTop: GUTTER,
+    },
+    glow: {
+        position: 'absolute',
+        top: 0,
+        width: '75%',
+        height: '130%',
+        opacity: 0.3,
+    },
+    bar: { width: 5, height: BAR_HEIGHT, borderRadius: 3 },
 })

@@ -1,20 +1,14 @@
-import { colord } from 'colord'
 import { isEqual } from 'es-toolkit'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { IconButton, TouchableRipple } from 'react-native-paper'
-import { AppDialog } from '../../components/AppDialog'
-import { SelectField } from '../../components/form/SelectField'
+import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import type { Field } from '../../components/form/useField'
-import { ColorWheel } from '../../components/light/ColorWheel'
+import { Muted } from '../../components/layout/Muted'
 import { Swatch } from '../../components/light/Swatch'
 import { TOUCH_SIZE } from '../../context/theme'
-import {
-    MAX_PALETTE_SIZE,
-    MIN_PALETTE_SIZE,
-    PALETTES,
-} from '../../domain/effects/settings'
+import { PALETTES } from '../../domain/effects/settings'
+import { ColorRibbon } from './ColorRibbon'
 
 const PALETTE_NAMES = Object.keys(PALETTES) as (keyof typeof PALETTES)[]
 
@@ -24,116 +18,55 @@ export function PaletteField({
     onChange,
 }: Readonly<Field<string[]>>): ReactElement {
     const { t } = useTranslation()
-    const [edited, setEdited] = useState<number | null>(null)
-    const ready =
-        PALETTE_NAMES.find((name) => isEqual(PALETTES[name], value)) ?? null
-    const choices = PALETTE_NAMES.map((name) => ({
-        value: name,
-        label: t(`effects.palettes.${name}`),
-        leading: <Swatch colors={PALETTES[name]} size={24} />,
-    }))
-    const own = ready
-        ? []
-        : [
-              {
-                  value: null,
-                  label: t('effects.palettes.own'),
-                  leading: <Swatch colors={value} size={24} />,
-              },
-          ]
-
-    function closeEditor(): void {
-        setEdited(null)
-    }
-
-    function addColor(): void {
-        onChange([
-            ...value,
-            colord(value.at(-1) ?? '')
-                .rotate(40)
-                .toHex(),
-        ])
-        setEdited(value.length)
-    }
-
-    function removeColor(): void {
-        closeEditor()
-        onChange(value.filter((_, index) => index !== edited))
-    }
+    const { colors } = useTheme()
+    const chosen =
+        PALETTE_NAMES.find((name) => isEqual(PALETTES[name], value)) ?? 'own'
 
     return (
-        <>
-            <SelectField
-                label={t('effects.palette')}
-                choices={[...own, ...choices]}
-                value={ready}
-                onChange={(name) => {
-                    onChange(name ? PALETTES[name] : value)
-                }}
-            />
-            <View style={styles.colors}>
-                {value.map((color, index) => (
+        <View style={styles.field}>
+            <View style={styles.row}>
+                <Text variant="titleSmall">{t('effects.palette')}</Text>
+                <Muted>{t(`effects.palettes.${chosen}`)}</Muted>
+            </View>
+            <View role="radiogroup" style={styles.row}>
+                {PALETTE_NAMES.map((name) => (
                     <TouchableRipple
-                        key={index}
+                        key={name}
                         borderless
-                        role="button"
-                        aria-label={t('effects.color', { number: index + 1 })}
-                        style={styles.color}
+                        role="radio"
+                        aria-label={t(`effects.palettes.${name}`)}
+                        aria-checked={name === chosen}
+                        style={[
+                            styles.choice,
+                            name === chosen && { borderColor: colors.primary },
+                        ]}
                         onPress={() => {
-                            setEdited(index)
+                            onChange(PALETTES[name])
                         }}
                     >
-                        <Swatch colors={[color]} size={38} />
+                        <Swatch colors={PALETTES[name]} size={38} />
                     </TouchableRipple>
                 ))}
-                {value.length < MAX_PALETTE_SIZE && (
-                    <IconButton
-                        icon="plus"
-                        mode="outlined"
-                        size={22}
-                        accessibilityLabel={t('effects.addColor')}
-                        onPress={addColor}
-                    />
-                )}
             </View>
-            {edited !== null && (
-                <AppDialog
-                    title={t('effects.color', { number: edited + 1 })}
-                    dismissLabel={t('common.done')}
-                    confirm={
-                        value.length > MIN_PALETTE_SIZE
-                            ? {
-                                  label: t('common.remove'),
-                                  isDestructive: true,
-                                  onPress: removeColor,
-                              }
-                            : undefined
-                    }
-                    onDismiss={closeEditor}
-                >
-                    <ColorWheel
-                        color={value[edited] ?? ''}
-                        size={210}
-                        onChange={(picked) => {
-                            onChange(
-                                value.map((color, index) =>
-                                    index === edited ? picked : color,
-                                ),
-                            )
-                        }}
-                    />
-                </AppDialog>
-            )}
-        </>
+            <ColorRibbon value={value} onChange={onChange} />
+        </View>
     )
 }
 
 const styles = StyleSheet.create({
-    colors: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-    color: {
+    field: { gap: 8 },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+    },
+    choice: {
         width: TOUCH_SIZE,
         height: TOUCH_SIZE,
         borderRadius: TOUCH_SIZE / 2,
+        borderWidth: 2,
+        borderColor: 'transparent',
         alignItems: 'center',
         justifyContent: 'center',
     },

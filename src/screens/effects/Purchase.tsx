@@ -22,6 +22,8 @@ export function Purchase({
     const [restore, isRestoring] = useRestorePurchases()
     const name = t(`effects.${effect}.title`)
     const price = offers.list.find(({ product }) => product === effect)?.price
+    const hasStore = offers.problem !== 'noStore'
+    const retry = { label: t('common.retry'), onPress: offers.reload }
 
     async function buy(): Promise<void> {
         const outcome = (await run(buyEffect(effect)))?.value
@@ -32,8 +34,13 @@ export function Purchase({
 
     return (
         <>
-            {offers.problem && <Notice text={t(`problem.${offers.problem}`)} />}
-            {offers.problem !== 'noStore' && (
+            {offers.problem && (
+                <Notice
+                    text={t(`problem.${offers.problem}`)}
+                    action={hasStore ? retry : undefined}
+                />
+            )}
+            {hasStore && (
                 <Wrap>
                     <Text variant="titleLarge" style={styles.price}>
                         {price}

@@ -1,33 +1,38 @@
 import { useIsFocused } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useEffect, useReducer, useState } from 'react'
 import { useAppDispatch } from '../../context/RuntimeProvider'
 import { problemOf, type Problem } from '../../domain/problem'
 import type { Offer } from '../../services/billing'
 import { loadOffers } from '../../store/effects/purchases'
 
-export interface Offers {
+interface Answer {
     list: Offer[]
     /** Why there are no prices. */
     problem: Problem | null
+}
+
+export interface Offers extends Answer {
+    reload: () => void
 }
 
 /** The store's prices, asked for each time the screen comes to the front. */
 export function useOffers(): Offers {
     const dispatch = useAppDispatch()
     const isFocused = useIsFocused()
-    const [offers, setOffers] = useState<Offers>({ list: [], problem: null })
+    const [answer, setAnswer] = useState<Answer>({ list: [], problem: null })
+    const [attempt, reload] = useReducer((count: number) => count + 1, 0)
 
     useEffect(() => {
         if (!isFocused) return
         dispatch(loadOffers()).then(
             (list) => {
-                setOffers({ list, problem: null })
+                setAnswer({ list, problem: null })
             },
             (error: unknown) => {
-                setOffers({ list: [], problem: problemOf(error) })
+                setAnswer({ list: [], problem: problemOf(error) })
             },
         )
-    }, [isFocused, dispatch])
+    }, [isFocused, attempt, dispatch])
 
-    return offers
+    return { ...answer, reload }
 }

@@ -42,7 +42,11 @@ export const effectsSlice = createSlice({
         ) {
             entitlements[product] = entitlement
         },
+        entitlementsDropped(state) {
+            state.entitlements = {}
+        },
     },
 })
 
-export const { effectTuned, ownershipVerified } = effectsSlice.actions
+export const { effectTuned, ownershipVerified, entitlementsDropped } =
+    effectsSlice.actions

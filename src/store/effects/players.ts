@@ -1,5 +1,9 @@
 import { planEach } from '../../bridge/plans'
-import { createBeatDetector, SAMPLE_MS } from '../../domain/effects/beats'
+import {
+    createBeatDetector,
+    SAMPLE_MS,
+    type Beat,
+} from '../../domain/effects/beats'
 import { lavaFrame, lavaStepMs } from '../../domain/effects/lava'
 import {
     beatLengthMs,
@@ -24,15 +28,12 @@ const playLava: Player =
 
             const { palette, speed } = selectEffectSettings(getState()).lava
             const stepMs = lavaStepMs(speed, lamps.length)
-            const slotMs = stepMs / lamps.length
-            dispatch(
-                sendFrame(
-                    lamp,
-                    lavaFrame(lamp, palette, round + index, stepMs),
-                    slotMs,
-                ),
-            )
-            await services.transport.delay(slotMs)
+            const frame = lavaFrame(lamp, palette, round + index, stepMs)
+            // Running ahead of a slow bridge would drop the frames of the same lamps in each round.
+            await Promise.all([
+                dispatch(sendFrame(lamp, frame, stepMs)),
+                services.transport.delay(stepMs / lamps.length),
+            ])
         }
     }
 
@@ -45,34 +46,30 @@ const playMusic: Player =
         })
         const detect = createBeatDetector()
         const rotation = inRotation(lamps)
-        let beatCount = 0
+        const startedAt = clock.now()
+
+        function flash(beat: Beat, palette: string[]): void {
+            const count = lampsPerBeat(beat, lamps.length)
+            for (let sent = 0; sent < count; sent += 1) {
+                const { lamp, round } = rotation.next().value
+                const frame = musicFrame(lamp, palette, beat, round)
+                void dispatch(sendFrame(lamp, frame, beatLengthMs(beat)))
+            }
+        }
 
         try {
             while (!signal.aborted) {
                 const { palette, sensitivity } =
                     selectEffectSettings(getState()).music
                 const levelDb = listening.level()
+                if (levelDb === null) throw new ProblemError('microphoneBusy')
+
                 const beat = detect(levelDb, clock.now(), sensitivity)
                 meter.report({ levelDb, isBeat: beat !== null })
-                if (beat) {
-                    const color = palette[beatCount % palette.length] ?? ''
-                    beatCount += 1
-                    for (
-                        let sent = 0;
-                        sent < lampsPerBeat(beat, lamps.length);
-                        sent += 1
-                    ) {
-                        const { lamp, round } = rotation.next().value
-                        dispatch(
-                            sendFrame(
-                                lamp,
-                                musicFrame(lamp, color, beat, round),
-                                beatLengthMs(beat),
-                            ),
-                        )
-                    }
-                }
-                await transport.delay(SAMPLE_MS)
+                if (beat) flash(beat, palette)
+                // Counted from the start, so that a late timer does not thin out the readings.
+                const lateMs = (clock.now() - startedAt) % SAMPLE_MS
+                await transport.delay(SAMPLE_MS - lateMs)
             }
         } finally {
             await listening.stop()
@@ -85,20 +82,13 @@ export const PLAYERS: Record<Product, Player> = {
 }
 
 // A frame that fails is simply missed. A lost connection shows in the status, which ends the show.
-function sendFrame(
-    lamp: Light,
-    change: LightChange,
-    lifeMs: number,
-): AppThunk<void> {
-    return (_dispatch, _getState, { bridge, services }) => {
-        for (const command of planEach({ [lamp.id]: change }, 'frame')) {
-            void bridge
-                .command({
-                    ...command,
-                    expiresAt: services.clock.now() + lifeMs,
-                })
+function sendFrame(lamp: Light, change: LightChange, lifeMs: number): AppThunk {
+    return async (_dispatch, _getState, { bridge, services }) => {
+        const expiresAt = services.clock.now() + lifeMs
+        for (const command of planEach({ [lamp.id]: change }, 'frame'))
+            await bridge
+                .command({ ...command, expiresAt })
                 .catch(ignoreProblems)
-        }
     }
 }
 

@@ -2,9 +2,9 @@ import { ProblemError } from '../../domain/problem'
 import { PRODUCTS, type Product } from '../../domain/product'
 import type { Billing, Offer, PurchaseOutcome } from '../../services/billing'
 import { saveEdit } from '../persistence/savedData'
-import type { AppThunk } from '../types'
-import { ownershipVerified } from './effectsSlice'
-import { selectIsOwned } from './selectors'
+import type { AppThunk, RootState } from '../types'
+import { entitlementsDropped, ownershipVerified } from './effectsSlice'
+import { selectEntitlement, selectIsOwned } from './selectors'
 
 export function loadOffers(): AppThunk<Promise<Offer[]>> {
     return askStore((billing) => billing.getProducts())
@@ -27,20 +27,31 @@ export function restorePurchases(): AppThunk<Promise<Product[]>> {
     return async (dispatch, getState) => {
         await dispatch(askStore((billing) => billing.restore()))
         await dispatch(verifyPurchases())
-        return PRODUCTS.filter((product) => selectIsOwned(getState(), product))
+        return selectOwned(getState())
     }
 }
 
 /** Takes the store's word for each effect. If the store is unreachable, its last word stands. */
 export function verifyPurchases(): AppThunk {
-    return async (dispatch) => {
+    return async (dispatch, getState, { services }) => {
+        // Stored data can come from another build, or have been edited.
+        if (services.billing === null && selectOwned(getState()).length > 0)
+            dispatch(entitlementsDropped())
+
         for (const product of PRODUCTS) {
+            const before = selectEntitlement(getState(), product)
             const isOwned = await dispatch(
                 askStore((billing) => billing.isOwned(product)),
             )
-            await dispatch(noteOwnership(product, isOwned))
+            // A purchase that ended meanwhile is newer than a "no".
+            if (isOwned || selectEntitlement(getState(), product) === before)
+                await dispatch(noteOwnership(product, isOwned))
         }
     }
+}
+
+function selectOwned(state: RootState): Product[] {
+    return PRODUCTS.filter((product) => selectIsOwned(state, product))
 }
 
 function noteOwnership(product: Product, owned: boolean): AppThunk {

@@ -1,0 +1,123 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import type { Product } from '../../domain/product'
+import { buyEffect } from '../../store/effects/purchases'
+import { framesOf, whatShows } from '../../test/effects'
+import { slideTo, tapLabel, tapText } from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+import { isCommand } from '../../test/world'
+
+async function openAsOwnerOf(effect: Product) {
+    const world = await aPairedInstall()
+    await world.app.dispatch(buyEffect(effect))
+    await world.openApp('/effects')
+    await screen.findByText('Local')
+    return world
+}
+
+test('Music without microphone', async () => {
+    const { phone, bridge } = await openAsOwnerOf('music')
+    phone.microphone.deny()
+
+    await tapLabel('Start Music')
+
+    expect(
+        await screen.findByText(/Music needs the microphone/),
+    ).toBeOnTheScreen()
+    expect(screen.getByLabelText('Start Music')).toBeOnTheScreen()
+    expect(bridge.requests.filter(isCommand)).toEqual([])
+})
+
+test('the microphone’s explanation leads to the phone’s settings', async () => {
+    const { phone } = await openAsOwnerOf('music')
+    phone.microphone.deny()
+    await tapLabel('Start Music')
+
+    await tapText('Open settings')
+
+    expect(phone.lifecycle.settingsVisits()).toBe(1)
+})
+
+test('Stop gives the room back after Music has played', async () => {
+    const { bridge } = await openAsOwnerOf('music')
+    const before = whatShows(bridge)
+    await tapLabel('Start Music')
+    await waitFor(() => {
+        expect(whatShows(bridge)).not.toEqual(before)
+    })
+
+    await tapLabel('Stop Music')
+
+    await waitFor(() => {
+        expect(whatShows(bridge)).toEqual(before)
+    })
+})
+
+test('Lava plays in the chosen group at the chosen speed', async () => {
+    const { bridge } = await openAsOwnerOf('lava')
+    await tapLabel('Group: Living room')
+    await tapText('Bedroom')
+    await slideTo('Speed', 5)
+
+    await tapLabel('Start Lava lamp')
+
+    await waitFor(() => {
+        expect(framesOf(bridge)[0]).toMatchObject({
+            lightId: '8',
+            transitiontime: 10,
+        })
+    })
+})
+
+test('a lost connection stops the effect with a message', async () => {
+    const { phone } = await openAsOwnerOf('lava')
+    await tapLabel('Start Lava lamp')
+    await screen.findByText('Playing')
+
+    phone.network.join('none')
+
+    expect(await screen.findByText(/^The effect stopped/)).toBeOnTheScreen()
+    expect(screen.getByLabelText('Start Lava lamp')).toBeDisabled()
+})
+
+test('the message about a failed microphone can be dismissed', async () => {
+    const { phone } = await openAsOwnerOf('music')
+    phone.microphone.fail()
+    await tapLabel('Start Music')
+    await screen.findByText(/^The effect stopped. The microphone/)
+
+    await tapText('OK')
+
+    expect(screen.queryByText(/^The effect stopped/)).not.toBeOnTheScreen()
+})
+
+test('the chosen palette is still there after a restart', async () => {
+    const { openApp, quitApp } = await openAsOwnerOf('lava')
+    await tapLabel('Deep sea')
+
+    await quitApp()
+    await openApp('/effects')
+
+    expect(await screen.findByLabelText('Deep sea')).toBeChecked()
+})
+
+test('a palette grows to five colours and no further', async () => {
+    await openAsOwnerOf('lava')
+
+    await tapLabel('Add a colour')
+    await tapText('Done')
+
+    expect(screen.getByLabelText('Colour 5')).toBeOnTheScreen()
+    expect(screen.queryByLabelText('Add a colour')).not.toBeOnTheScreen()
+})
+
+test('a palette shrinks to two colours and no further', async () => {
+    await openAsOwnerOf('lava')
+    await tapLabel('Nebula')
+    await tapLabel('Colour 3')
+    await tapText('Remove colour')
+
+    await tapLabel('Colour 2')
+
+    expect(await screen.findByText('Done')).toBeOnTheScreen()
+    expect(screen.queryByText('Remove colour')).not.toBeOnTheScreen()
+})

@@ -1,0 +1,95 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { framesOf } from '../../test/effects'
+import { tapLabel, tapText } from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+import { isCommand } from '../../test/world'
+
+test('Lava lamp locked', async () => {
+    const { bridge, clock, openApp } = await aPairedInstall()
+    await openApp('/effects')
+
+    await tapLabel('Start Lava lamp')
+    await clock.delay(500)
+
+    expect(await screen.findByText('Unlock Lava lamp')).toBeOnTheScreen()
+    expect(bridge.requests.filter(isCommand)).toEqual([])
+})
+
+test('locked cards show the store’s prices and their previews', async () => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp('/effects')
+
+    expect(await screen.findByText('€2.99')).toBeOnTheScreen()
+    expect(screen.getByText('€3.99')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Preview of the lava lamp')).toBeOnTheScreen()
+})
+
+test('an effect bought in the sheet starts with one more tap', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/effects')
+    await tapLabel('Start Lava lamp')
+    await tapText('Buy')
+    await screen.findByLabelText('Group: Living room')
+
+    await tapLabel('Start Lava lamp')
+
+    await waitFor(() => {
+        expect(framesOf(bridge, '1')).not.toEqual([])
+    })
+})
+
+test('a refused purchase says so', async () => {
+    const { phone, openApp } = await aPairedInstall()
+    phone.billing.setMode('refuses')
+    await openApp('/effects')
+    await screen.findByText('€3.99')
+
+    await tapLabel('Buy Music')
+
+    expect(
+        await screen.findByText('The store refused the purchase.'),
+    ).toBeOnTheScreen()
+})
+
+test('Restore names what it unlocked', async () => {
+    const { phone, openApp } = await aPairedInstall()
+    await openApp('/effects')
+    phone.billing.setOwned('lava', true)
+
+    await tapText('Restore')
+
+    expect(await screen.findByText('Restored: Lava lamp')).toBeOnTheScreen()
+})
+
+test('Restore says so when there is nothing to restore', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/effects')
+
+    await tapText('Restore')
+
+    expect(await screen.findByText(/knows of no purchases/)).toBeOnTheScreen()
+})
+
+test('Retry fetches the prices once the store is reachable again', async () => {
+    const { phone, openApp } = await aPairedInstall()
+    phone.billing.setMode('unreachable')
+    await openApp('/effects')
+    await screen.findAllByText(/The store cannot be reached/)
+    phone.billing.setMode('grants')
+
+    await tapText('Retry')
+
+    expect(await screen.findByText('€2.99')).toBeOnTheScreen()
+})
+
+test('with no store connected, the cards say so and offer nothing', async () => {
+    const { openApp } = await aPairedInstall({ services: { billing: null } })
+
+    await openApp('/effects')
+
+    expect(
+        await screen.findAllByText(/Purchases are unavailable/),
+    ).toHaveLength(2)
+    expect(screen.queryByText(/€|^Buy$/)).not.toBeOnTheScreen()
+})

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { AppButton } from '../../components/AppButton'
+import { AppDialog } from '../../components/AppDialog'
+import { useDisclosure } from '../../components/useDisclosure'
+import { GAP } from '../../context/theme'
+import type { Product } from '../../domain/product'
+import { Purchase } from './Purchase'
+import type { Offers } from './useOffers'
+
+/** The Start of a locked effect, which opens the buy sheet. */
+export function UnlockButton({
+    effect,
+    offers,
+}: Readonly<{ effect: Product; offers: Offers }>): ReactElement {
+    const { t } = useTranslation()
+    const sheet = useDisclosure()
+    const name = t(`effects.${effect}.title`)
+
+    return (
+        <>
+            <AppButton
+                mode="outlined"
+                icon="play"
+                accessibilityLabel={t('effects.startNamed', { name })}
+                onPress={sheet.open}
+            >
+                {t('effects.start')}
+            </AppButton>
+            {sheet.isOpen && (
+                <AppDialog
+                    title={t('effects.unlock', { name })}
+                    dismissLabel={t('effects.notNow')}
+                    onDismiss={sheet.close}
+                >
+                    <View style={styles.sheet}>
+                        <Text variant="bodyMedium">
+                            {t('effects.unlockText')}
+                        </Text>
+                        <Purchase effect={effect} offers={offers} />
+                    </View>
+                </AppDialog>
+            )}
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    sheet: { gap: GAP },
+})
