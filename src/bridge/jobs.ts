@@ -44,6 +44,7 @@ export function admit(waiting: Job[], job: Job): Job[] {
     if (latest && merged) {
         // It keeps its place in the line, so that a drag starves no lamp.
         latest.task = merged
+        latest.attempts = job.attempts
         latest.callers.push(...job.callers)
         return waiting
     }

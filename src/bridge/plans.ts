@@ -72,11 +72,25 @@ export function planAdjust(set: LightSet, change: LightChange): Command[] {
     const isAnyLit = able.some(isLit)
     const touched = isAnyLit ? able.filter((light) => light.state.on) : able
     const oneByOne = planEach(fitEach(touched, () => ({ ...change, on: true })))
-    if (isAnyLit) return planForGroup(set, change) ?? oneByOne
-
     // "On" to the whole group would also start its plugs.
-    if (able.length < set.lights.length) return oneByOne
-    return planForGroup(set, { ...change, on: true }) ?? oneByOne
+    if (!isAnyLit && able.length < set.lights.length) return oneByOne
+
+    const together = planForGroup(
+        set,
+        isAnyLit ? change : { ...change, on: true },
+    )
+    if (together === null) return oneByOne
+
+    const deaf = touched.filter((light) =>
+        isEmpty(fitChange(heardBy(light, change), light.abilities)),
+    )
+    return [
+        ...together,
+        ...planEach(
+            fitEach(deaf, () => change),
+            'bulk',
+        ),
+    ]
 }
 
 /** Null where light by light is the only way, or the quicker one. */

@@ -1,6 +1,7 @@
 import { pull } from 'es-toolkit'
 import { problemOf, ProblemError } from '../domain/problem'
-import type { Services } from '../services/services'
+import type { Clock } from '../services/clock'
+import type { Transport } from '../services/transport'
 import { GAP_MS, requestOf } from './command'
 import type { Connection, Send } from './connection'
 import type { BridgeRequest } from './exchange'
@@ -11,9 +12,15 @@ const FIRST_RETRY_MS = 200
 
 export type Enqueue = (task: Task) => Promise<unknown>
 
+interface Timing {
+    clock: Clock
+    /** Its delay runs on in the background, where Android freezes JS timers. */
+    transport: Pick<Transport, 'delay'>
+}
+
 /** The one line in which every request to the paired bridge waits. */
 export function createQueue(
-    { transport, clock }: Pick<Services, 'transport' | 'clock'>,
+    { transport, clock }: Timing,
     connection: Pick<Connection, 'open'>,
 ): Enqueue {
     let waiting: Job[] = []
@@ -66,11 +73,13 @@ export function createQueue(
         void advance()
     }
 
-    // At the head of the line, it still lands before newer commands for its lights.
+    // It goes back to the head of the line, where newer commands for its lights
+    // replace it or else wait for it.
     async function retry(job: Job): Promise<void> {
+        const pauseMs = FIRST_RETRY_MS * 2 ** (job.attempts - 1)
         job.resting = true
-        waiting.unshift(job)
-        await transport.delay(FIRST_RETRY_MS * 2 ** (job.attempts - 1))
+        waiting = waiting.reduce((line, newer) => admit(line, newer), [job])
+        await transport.delay(pauseMs)
         job.resting = false
         void advance()
     }

@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit'
+import { isEqual, meanBy, sortBy, uniqWith } from 'es-toolkit'
 import { GAMUTS } from './gamut'
 import {
     isLit,
@@ -16,12 +16,14 @@ export function combinedAbilities(lights: Light[]): Abilities {
         min: Math.min(...ranges.map(({ min }) => min)),
         max: Math.max(...ranges.map(({ max }) => max)),
     }
+    const gamuts = uniqWith(
+        lights.flatMap(({ abilities: { gamut } }) => (gamut ? [gamut] : [])),
+        isEqual,
+    )
     return {
         dims: lights.some(({ abilities }) => abilities.dims),
         ct: ranges.length > 0 ? widest : null,
-        gamut: lights.some(({ abilities }) => abilities.gamut !== null)
-            ? GAMUTS.C
-            : null,
+        gamut: gamuts.length > 1 ? GAMUTS.C : (gamuts[0] ?? null),
     }
 }
 
@@ -36,7 +38,11 @@ export function isSwitchedOn(lights: Light[]): boolean {
 /** One state that stands for them all: the mean brightness, and the first colour, of those that are lit. */
 export function combinedState(lights: Light[]): LightState {
     const on = isSwitchedOn(lights)
-    const dimmable = lights.filter(({ abilities }) => abilities.dims)
+    // Colour lamps come first: a white one cannot tell which colour was chosen.
+    const dimmable = sortBy(
+        lights.filter(({ abilities }) => abilities.dims),
+        [({ abilities }) => (abilities.gamut ? 0 : 1)],
+    )
     const states = (
         dimmable.some(isLit) ? dimmable.filter(isLit) : dimmable
     ).map(({ state }) => state)

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit'
 import { screenColor, xyOf } from './color'
-import { distance } from './gamut'
-import type { Gamut, LightChange } from './light'
+import { distance, GAMUTS, nearestInGamut } from './gamut'
+import type { Gamut, LightChange, Xy } from './light'
 
 // Lamps round what they are sent.
 const BRI_TOLERANCE = 3
@@ -25,6 +25,14 @@ export function looksLike(
         wantedXy === null ||
         (actualXy !== null && distance(actualXy, wantedXy) <= XY_TOLERANCE)
     return hasBri && hasColor
+}
+
+/** Whether a lamp with this gamut, or one of Hue's, shows `shown` when it is asked for `wanted`. */
+export function isBestEffort(shown: Xy, wanted: Xy, gamut: Gamut): boolean {
+    const sent = nearestInGamut(wanted, gamut)
+    return [gamut, ...Object.values(GAMUTS)].some(
+        (own) => distance(shown, nearestInGamut(sent, own)) <= XY_TOLERANCE,
+    )
 }
 
 /** A few screen colours that stand for the lamps that are on. */

@@ -68,6 +68,10 @@ export const selectLayout = createSelector(
 
 function areSameLamps(a: Lights, b: Lights): boolean {
     const describe = (lights: Lights): unknown =>
-        mapValues(lights, ({ name, abilities }) => [name, abilities])
+        mapValues(lights, ({ name, uniqueId, abilities }) => [
+            name,
+            uniqueId,
+            abilities,
+        ])
     return isEqual(describe(a), describe(b))
 }

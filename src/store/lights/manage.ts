@@ -7,14 +7,16 @@ import {
     writeLightName,
     writePowerOn,
 } from '../../bridge/lights'
+import { hasApi } from '../../domain/bridge'
 import type { PowerOnMode } from '../../domain/light'
 import { lightRemoved } from '../home/actions'
 import { readHome, refreshHome } from '../home/refresh'
-import type { AppThunk } from '../types'
+import type { AppThunk, RootState } from '../types'
 
 /** The least that a bridge takes to look for new lamps. */
 export const SCAN_MS = 40_000
 const SCAN_POLL_MS = 2000
+const REMOVAL_SINCE = 7
 
 // Reads the lamp back, since the bridge may have changed what it was given.
 function editLight(write: (bridge: BridgeClient) => Promise<void>): AppThunk {
@@ -37,6 +39,9 @@ export function blinkLight(id: string): AppThunk {
     return (_dispatch, _getState, { bridge }) => pulseLight(bridge, id)
 }
 
+export const selectCanRemoveLights = ({ saved }: RootState): boolean =>
+    saved.bridge !== null && hasApi(saved.bridge, REMOVAL_SINCE)
+
 export function removeLight(id: string): AppThunk {
     return (dispatch, _getState, { bridge, turns }) =>
         turns.take('home', async () => {
@@ -45,7 +50,7 @@ export function removeLight(id: string): AppThunk {
         })
 }
 
-/** Has the bridge look for new lamps, and reports the ids of all found so far. */
+/** Has the bridge look for new lamps. It reports all found so far, and "none" only at the end. */
 export function scanForLights(
     serials: string[],
     signal: AbortSignal,
@@ -57,7 +62,7 @@ export function scanForLights(
             await services.transport.delay(SCAN_POLL_MS)
             const { isRunning, foundIds } = await readLightScan(bridge)
             if (foundIds.length > 0) await dispatch(refreshHome())
-            onFound(foundIds)
+            if (foundIds.length > 0 || !isRunning) onFound(foundIds)
             if (!isRunning) return
         }
     }
