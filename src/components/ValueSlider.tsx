@@ -1,8 +1,18 @@
 import Slider from '@react-native-community/slider'
-import { useState, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { clamp } from 'es-toolkit'
+import type { ReactElement, ReactNode } from 'react'
+import {
+    Platform,
+    StyleSheet,
+    View,
+    type AccessibilityActionEvent,
+} from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { TOUCH_SIZE } from '../context/theme'
+import { useDrag } from './useDrag'
+
+/** A screen reader crosses a long track in about this many swipes. */
+const SWIPES = 20
 
 export interface ValueSliderProps {
     name: string
@@ -19,49 +29,93 @@ export interface ValueSliderProps {
 }
 
 export function ValueSlider({
-    name,
-    value,
-    min,
-    max,
     step = 1,
-    describe,
     disabled = false,
     look = 'active',
     onChange,
+    ...scale
 }: Readonly<ValueSliderProps>): ReactElement {
     const { colors } = useTheme()
     // The native thumb moves only when the prop changes. Following the finger
     // makes sure that it does, also where the value ends up as it was.
-    const [dragged, setDragged] = useState<number | null>(null)
-    const shown = dragged ?? value
+    const { dragged, grab, move, release } = useDrag<number>(disabled)
     const tint = look === 'idle' || disabled ? colors.outline : colors.primary
 
     return (
-        <Slider
-            accessibilityLabel={name}
-            aria-valuetext={describe(shown)}
-            value={shown}
-            minimumValue={min}
-            maximumValue={max}
+        <Adjustable
+            {...scale}
             step={step}
             disabled={disabled}
-            tapToSeek
-            thumbTintColor={look === 'bare' ? BARE_THUMB : tint}
-            minimumTrackTintColor={look === 'bare' ? 'transparent' : tint}
-            maximumTrackTintColor={
-                look === 'bare' ? 'transparent' : colors.outlineVariant
-            }
-            style={styles.slider}
-            onSlidingStart={setDragged}
-            onValueChange={(next) => {
-                // A screen reader changes the value without a drag.
-                setDragged((current) => (current === null ? null : next))
-                onChange(next)
-            }}
-            onSlidingComplete={() => {
-                setDragged(null)
-            }}
-        />
+            onValueChange={onChange}
+        >
+            <Slider
+                // Disabled mid-drag, a native slider would go on ignoring its value.
+                key={String(disabled)}
+                importantForAccessibility="no"
+                value={dragged ?? scale.value}
+                minimumValue={scale.min}
+                maximumValue={scale.max}
+                step={step}
+                disabled={disabled}
+                tapToSeek
+                thumbTintColor={look === 'bare' ? BARE_THUMB : tint}
+                minimumTrackTintColor={look === 'bare' ? 'transparent' : tint}
+                maximumTrackTintColor={
+                    look === 'bare' ? 'transparent' : colors.outlineVariant
+                }
+                style={styles.slider}
+                onSlidingStart={grab}
+                onValueChange={(next) => {
+                    move(next)
+                    onChange(next)
+                }}
+                onSlidingComplete={release}
+            />
+        </Adjustable>
+    )
+}
+
+interface AdjustableProps extends Required<
+    Omit<ValueSliderProps, 'look' | 'onChange'>
+> {
+    onValueChange: (value: number) => void
+    children: ReactNode
+}
+
+/** Stands in for the slider with screen readers, since the library passes none of VoiceOver's swipes on. */
+function Adjustable({
+    name,
+    value,
+    min,
+    max,
+    step,
+    describe,
+    disabled,
+    onValueChange,
+    children,
+}: Readonly<AdjustableProps>): ReactElement {
+    function swipe({ nativeEvent }: AccessibilityActionEvent): void {
+        const stride =
+            step * Math.max(1, Math.floor((max - min) / step / SWIPES))
+        const sign = nativeEvent.actionName === 'increment' ? 1 : -1
+        if (!disabled) onValueChange(clamp(value + sign * stride, min, max))
+    }
+
+    return (
+        <View
+            accessible
+            accessibilityRole="adjustable"
+            aria-label={name}
+            aria-valuetext={describe(value)}
+            aria-disabled={disabled}
+            accessibilityActions={[
+                { name: 'increment' },
+                { name: 'decrement' },
+            ]}
+            onAccessibilityAction={swipe}
+        >
+            {children}
+        </View>
     )
 }
 
@@ -69,5 +123,9 @@ export function ValueSlider({
 const BARE_THUMB = '#3C332C'
 
 const styles = StyleSheet.create({
-    slider: { height: TOUCH_SIZE },
+    slider: {
+        height: TOUCH_SIZE,
+        // The style reaches only a wrapper. In a row, Android's thin bar stretches to fill it.
+        flexDirection: Platform.OS === 'android' ? 'row' : 'column',
+    },
 })

@@ -1,6 +1,6 @@
 import { colord } from 'colord'
 import { range } from 'es-toolkit'
-import { useId, useState, type ReactElement } from 'react'
+import { useId, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
@@ -11,6 +11,7 @@ import Svg, {
     RadialGradient,
     Stop,
 } from 'react-native-svg'
+import { useDrag } from '../useDrag'
 import { colorAt, pointAt, pointOf, type Point } from './wheelGeometry'
 
 const THUMB_SIZE = 34
@@ -55,8 +56,7 @@ export function ColorWheel({
     onChange,
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
-    // Under the finger the thumb stays put, though the lamp may show only a colour nearby.
-    const [dragged, setDragged] = useState<string | null>(null)
+    const { dragged, grab, release } = useDrag<string>(disabled)
     const shown = dragged ?? color
     const radius = size / 2
     const thumb = pointOf(shown, radius)
@@ -64,7 +64,7 @@ export function ColorWheel({
 
     function pick(point: Point): void {
         const picked = colorAt(point, radius)
-        setDragged(picked)
+        grab(picked)
         onChange(picked)
     }
 
@@ -83,13 +83,12 @@ export function ColorWheel({
     const pan = usePanGesture({
         testID: 'color-wheel',
         enabled: !disabled,
+        // It takes the touch at once, before the screen can begin to scroll.
         minDistance: 0,
-        runOnJS: true,
+        disableReanimated: true,
         onBegin: pick,
         onUpdate: pick,
-        onFinalize: () => {
-            setDragged(null)
-        },
+        onFinalize: release,
     })
 
     return (

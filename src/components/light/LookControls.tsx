@@ -10,6 +10,7 @@ import {
     type LightChange,
     type LightState,
 } from '../../domain/light'
+import { isBestEffort } from '../../domain/likeness'
 import { LabelledSlider } from '../LabelledSlider'
 import { Segments } from '../Segments'
 import { ColorWheel } from './ColorWheel'
@@ -40,7 +41,16 @@ export function LookControls({
     const [mode, setMode] = useState<(typeof MODES)[number]>(
         state.ct === undefined ? 'color' : 'white',
     )
-    const color = screenColor(state, gamut)
+    const [picked, setPicked] = useState<string | null>(null)
+    // The thumb stays on a colour that the lamp can only come near. Otherwise a
+    // screen reader could never step past the hues that the lamp lacks.
+    const color =
+        picked &&
+        gamut &&
+        state.xy &&
+        isBestEffort(state.xy, hexToXy(picked), gamut)
+            ? picked
+            : screenColor(state, gamut)
 
     return (
         <>
@@ -71,8 +81,9 @@ export function LookControls({
                     color={color}
                     size={Math.min(MAX_WHEEL_SIZE, width - WHEEL_MARGINS)}
                     disabled={disabled}
-                    onChange={(picked) => {
-                        onChange({ xy: hexToXy(picked) })
+                    onChange={(hex) => {
+                        setPicked(hex)
+                        onChange({ xy: hexToXy(hex) })
                     }}
                 />
             )}
@@ -85,8 +96,8 @@ export function LookControls({
                     )}
                     range={ct}
                     disabled={disabled}
-                    onChange={(picked) => {
-                        onChange({ ct: picked })
+                    onChange={(white) => {
+                        onChange({ ct: white })
                     }}
                 />
             )}
