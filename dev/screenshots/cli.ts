@@ -13,6 +13,7 @@ import { effects } from './tours/effects'
 import { groups } from './tours/groups'
 import { lights } from './tours/lights'
 import { presets } from './tours/presets'
+import { remote } from './tours/remote'
 import { schedules } from './tours/schedules'
 import { settings } from './tours/settings'
 import { setup } from './tours/setup'
@@ -26,6 +27,7 @@ const TOURS = {
     presets,
     schedules,
     away,
+    remote,
     effects,
     settings,
 }

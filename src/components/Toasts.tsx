@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { Icon, Surface, Text, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
@@ -28,11 +28,13 @@ const config: ToastConfig = {
 export function Toasts(): ReactElement {
     const { bottom } = useSafeAreaInsets()
     return (
-        <Toast
-            config={config}
-            position="bottom"
-            bottomOffset={bottom + TAB_BAR_HEIGHT + GAP}
-        />
+        <View pointerEvents="box-none" style={styles.layer}>
+            <Toast
+                config={config}
+                position="bottom"
+                bottomOffset={bottom + TAB_BAR_HEIGHT + GAP}
+            />
+        </View>
     )
 }
 
@@ -57,6 +59,8 @@ function ToastCard({
 }
 
 const styles = StyleSheet.create({
+    // A hidden toast waits below the screen's edge.
+    layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
     card: {
         width: '92%',
         flexDirection: 'row',

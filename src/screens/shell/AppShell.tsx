@@ -20,5 +20,5 @@ export function AppShell({
 }
 
 const styles = StyleSheet.create({
-    root: { flex: 1, overflow: 'hidden' },
+    root: { flex: 1 },
 })
