@@ -1,7 +1,6 @@
 import { hasApi, type BridgeIdentity } from '../domain/bridge'
 import type { SunTiming, Trigger } from '../domain/cue'
 import { findMark } from '../domain/mark'
-import { WEEKDAYS } from '../domain/time'
 import { readRecall, recallRequest } from './command'
 import {
     readSeconds,
@@ -9,10 +8,15 @@ import {
     writeSeconds,
     writeWeekdays,
 } from './timePattern'
-import { fieldsOf, listOf, textOf, type Fields } from './wire'
+import { fieldsOf, instantOf, listOf, textOf, type Fields } from './wire'
 
 /** The first API with both the `ddx` and the `in` condition. */
 const SUN_RULES_SINCE = 14
+
+// A rule takes its weekdays as a window of at most 23 hours, which it looks at
+// when its delay is over. Dusk's reaches past midnight, so that a late dusk with
+// a delay still belongs to its own day.
+const WINDOWS = { dawn: 'T00:00:00/T23:00:00', dusk: 'T09:00:00/T08:00:00' }
 
 export function canFollowSun(bridge: BridgeIdentity): boolean {
     return hasApi(bridge, SUN_RULES_SINCE)
@@ -31,6 +35,7 @@ export function readRule(
         enabled: rule.status === 'enabled',
         timing: readSunTiming(listOf(rule.conditions).map(fieldsOf)),
         sceneId: readRecall(fieldsOf(listOf(rule.actions)[0])),
+        createdAt: instantOf(rule.created),
         hasOurCredential: rule.owner === credential,
     }
 }
@@ -45,7 +50,6 @@ export function writeRule(
     { mark, sceneId, timing }: NewRule,
     daylightSensorId: string,
 ): object {
-    const { path, method, body } = recallRequest(sceneId)
     const address = `/sensors/${daylightSensorId}/state/daylight`
     const onChange =
         timing.delaySec > 0
@@ -59,11 +63,16 @@ export function writeRule(
             {
                 address: '/config/localtime',
                 operator: 'in',
-                value: `${writeWeekdays(timing.weekdays)}/T00:00:00/T23:59:59`,
+                value: `${writeWeekdays(timing.weekdays)}/${WINDOWS[timing.kind]}`,
             },
         ],
-        actions: [{ address: path, method, body }],
+        ...writeRuleRecall(sceneId),
     }
+}
+
+export function writeRuleRecall(sceneId: string): object {
+    const { path, method, body } = recallRequest(sceneId)
+    return { actions: [{ address: path, method, body }] }
 }
 
 function readSunTiming(conditions: Fields[]): SunTiming | null {
@@ -77,11 +86,12 @@ function readSunTiming(conditions: Fields[]): SunTiming | null {
         valueOf('ddx'),
         valueOf('in'),
     ]
-    if (daylight === null) return null
+    const kind = daylight === 'true' ? 'dawn' : 'dusk'
+    if (daylight === null || !days?.endsWith(WINDOWS[kind])) return null
 
     return {
-        kind: daylight === 'true' ? 'dawn' : 'dusk',
+        kind,
         delaySec: delay === null ? 0 : readSeconds(delay),
-        weekdays: days === null ? [...WEEKDAYS] : readWeekdays(days),
+        weekdays: readWeekdays(days),
     }
 }

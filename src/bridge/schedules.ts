@@ -21,6 +21,7 @@ export function readSchedule(
             instantOf(schedule.starttime),
         ),
         sceneId: readRecall(command),
+        createdAt: instantOf(schedule.created),
         hasOurCredential:
             textOf(command.address)?.startsWith(`/api/${credential}/`) ?? false,
     }
@@ -37,15 +38,22 @@ export function writeSchedule(
     credential: string,
     now: number,
 ): object {
-    const { path, method, body } = recallRequest(sceneId)
     return {
         name: 'Evenglow',
         // The bridge adds a number to a name that is taken, so the mark goes here.
         description: mark,
         localtime: writePattern(timing, now),
-        command: { address: `/api/${credential}${path}`, method, body },
+        ...writeScheduleRecall(sceneId, credential),
         recycle: false,
         // Left behind as "disabled", a schedule is the only proof that it fired.
         ...(timing.kind === 'weekly' ? {} : { autodelete: false }),
     }
+}
+
+export function writeScheduleRecall(
+    sceneId: string,
+    credential: string,
+): object {
+    const { path, method, body } = recallRequest(sceneId)
+    return { command: { address: `/api/${credential}${path}`, method, body } }
 }

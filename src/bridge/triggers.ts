@@ -2,8 +2,8 @@ import { isSunTiming, type Timing, type Trigger } from '../domain/cue'
 import { ignoring, ProblemError } from '../domain/problem'
 import type { Daylight } from '../domain/sun'
 import type { BridgeClient } from './client'
-import { readRule, writeRule } from './rules'
-import { readSchedule, writeSchedule } from './schedules'
+import { readRule, writeRule, writeRuleRecall } from './rules'
+import { readSchedule, writeSchedule, writeScheduleRecall } from './schedules'
 import { mapResources } from './wire'
 
 const READERS = { schedules: readSchedule, rules: readRule }
@@ -36,6 +36,10 @@ export async function createTrigger(
     { timing, ...recall }: NewTrigger,
     { now, daylight }: { now: number; daylight: Daylight | null },
 ): Promise<void> {
+    // The bridge refuses a past date, but would count a timer from now.
+    if (timing.kind === 'countdown' && timing.endsAt <= now)
+        throw new ProblemError('tooLate')
+
     if (!isSunTiming(timing)) {
         await client.create(
             '/schedules',
@@ -55,16 +59,47 @@ export async function createTrigger(
     )
 }
 
-/** Ids are reused, so this first makes sure that the id still names the same thing. */
+/** Has a trigger recall another scene. */
+export async function redirectTrigger(
+    client: BridgeClient,
+    trigger: Trigger,
+    sceneId: string,
+): Promise<void> {
+    if (!(await isStillThere(client, trigger)))
+        throw new ProblemError('missing')
+
+    const recall =
+        trigger.resource === 'rules'
+            ? writeRuleRecall(sceneId)
+            : writeScheduleRecall(sceneId, await client.credential())
+    await client.put(pathOf(trigger), recall)
+}
+
 export async function deleteTrigger(
     client: BridgeClient,
-    { resource, id, mark, name }: Trigger,
+    trigger: Trigger,
 ): Promise<void> {
-    const path = `/${resource}/${id}`
-    const fields = await client.get(path).catch(ignoring('missing'))
-    if (!fields) return
+    if (await isStillThere(client, trigger))
+        await client.remove(pathOf(trigger))
+}
 
+// Ids are reused, so by now this one may name something else.
+async function isStillThere(
+    client: BridgeClient,
+    trigger: Trigger,
+): Promise<boolean> {
+    const fields = await client.get(pathOf(trigger)).catch(ignoring('missing'))
+    if (!fields) return false
+
+    const { resource, id, mark, name, createdAt } = trigger
     const current = READERS[resource](id, fields, await client.credential())
-    if (current.mark === mark && current.name === name)
-        await client.remove(path)
+    return (
+        current.mark === mark &&
+        current.name === name &&
+        current.createdAt === createdAt
+    )
+}
+
+function pathOf({ resource, id }: Trigger): string {
+    return `/${resource}/${id}`
 }

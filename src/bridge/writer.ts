@@ -1,6 +1,6 @@
-import { groupBy } from 'es-toolkit'
+import { groupBy, sumBy } from 'es-toolkit'
 import type { BridgeIdentity } from '../domain/bridge'
-import { isSameTiming, type Cue, type Trigger } from '../domain/cue'
+import type { Cue } from '../domain/cue'
 import { hasSameLights } from '../domain/group'
 import { looksLike } from '../domain/likeness'
 import { markOf, ownerMark, ownerOf } from '../domain/mark'
@@ -8,18 +8,20 @@ import type { Need } from '../domain/need'
 import type { Scene } from '../domain/scene'
 import type { Daylight } from '../domain/sun'
 import type { BridgeClient } from './client'
+import { readSceneSpace } from './config'
+import {
+    deleteInventory,
+    hasTimings,
+    partOf,
+    type Inventory,
+} from './inventory'
 import { createScene, deleteScene, readSceneChanges } from './scenes'
-import { createTrigger, deleteTrigger } from './triggers'
-
-/** What the bridge held when it was last read. */
-export interface Inventory {
-    scenes: Scene[]
-    triggers: Trigger[]
-}
+import { createTrigger, redirectTrigger } from './triggers'
 
 export interface WriterContext extends Inventory {
     client: BridgeClient
     bridge: BridgeIdentity
+    /** Null where the bridge cannot follow the sun. */
     daylight: Daylight | null
     /** The present instant on the bridge's clock. */
     now: () => number
@@ -31,12 +33,21 @@ export interface WriterContext extends Inventory {
  * nothing of anyone else's and a second try makes no second copy.
  */
 export interface Writer {
+    /** When the bridge was read, on its clock. */
+    readAt: number
     held: (itemId: string) => Inventory
     /** Whether the bridge holds exactly this. Scenes at a trusted revision are not read. */
     holds: (need: Need, trustedRevisions: string[]) => Promise<boolean>
+    /** Whether the item fires, and at just the right times, whatever it then shows. */
+    firesOnTime: (need: Need) => boolean
     clear: (itemId: string) => Promise<void>
     /** Replaces all that the item has, and gives the id of its main scene. */
     write: (need: Need) => Promise<string | null>
+    /**
+     * Gives an item that fires on time new scenes under its old triggers, so that
+     * no firing falls into a gap. False where the bridge lacks the space for that.
+     */
+    swapScenes: (need: Need) => Promise<boolean>
     /** The items for which this writer has changed the bridge, or tried to. What it knows of them is stale. */
     touched: Set<string>
 }
@@ -64,37 +75,33 @@ export function createWriter({
         }
     }
 
+    function firesOnTime(need: Need): boolean {
+        const own = held(need.itemId)
+        return (
+            !touched.has(need.itemId) &&
+            own.triggers.length > 0 &&
+            hasTimings(own, need)
+        )
+    }
+
     async function holds(
-        { itemId, cues }: Need,
+        need: Need,
         trustedRevisions: string[],
     ): Promise<boolean> {
-        const { scenes, triggers } = held(itemId)
-        const timedCues = cues.filter(({ timing }) => timing !== null)
-        if (
-            scenes.length !== cues.length ||
-            triggers.length !== timedCues.length
-        )
+        const own = held(need.itemId)
+        if (own.scenes.length !== need.cues.length || !hasTimings(own, need))
             return false
 
-        for (const cue of cues) {
-            const scene = scenes.find(
-                ({ mark }) => mark === markOf(itemId, cue.part),
-            )
-            if (
-                !scene ||
-                !hasSameLights(scene.lightIds, Object.keys(cue.changes))
-            )
-                return false
-            if (
-                cue.timing &&
-                !triggers.some((trigger) => recallsOnCue(trigger, scene, cue))
-            )
-                return false
-            if (
-                !trustedRevisions.includes(revisionOf(scene)) &&
-                !(await shows(scene, cue))
-            )
-                return false
+        for (const cue of need.cues) {
+            const { scenes, triggers } = partOf(own, need.itemId, cue)
+            const [scene] = scenes
+            const isRight =
+                scene !== undefined &&
+                hasSameLights(scene.lightIds, Object.keys(cue.changes)) &&
+                triggers.every(({ sceneId }) => sceneId === scene.id) &&
+                (trustedRevisions.includes(revisionOf(scene)) ||
+                    (await shows(scene, cue)))
+            if (!isRight) return false
         }
         return true
     }
@@ -110,12 +117,10 @@ export function createWriter({
         })
     }
 
-    // Triggers go first: a scene is locked while one refers to it.
     async function clear(itemId: string): Promise<void> {
-        const { scenes, triggers } = held(itemId)
-        if (scenes.length + triggers.length > 0) touched.add(itemId)
-        for (const trigger of triggers) await deleteTrigger(client, trigger)
-        for (const scene of scenes) await deleteScene(client, scene.id)
+        const own = held(itemId)
+        if (own.scenes.length + own.triggers.length > 0) touched.add(itemId)
+        await deleteInventory(client, own)
     }
 
     async function write({ itemId, cues }: Need): Promise<string | null> {
@@ -137,13 +142,33 @@ export function createWriter({
         return mainSceneId
     }
 
-    return { held, holds, clear, write, touched }
-}
+    async function swapScenes({ itemId, cues }: Need): Promise<boolean> {
+        const free = await readSceneSpace(client, bridge, inventory.scenes)
+        const states = sumBy(cues, ({ changes }) => Object.keys(changes).length)
+        if (free.scenes < cues.length || free.lightStates < states) return false
 
-function recallsOnCue(trigger: Trigger, scene: Scene, cue: Cue): boolean {
-    return (
-        trigger.enabled &&
-        trigger.sceneId === scene.id &&
-        isSameTiming(trigger.timing, cue.timing)
-    )
+        const own = held(itemId)
+        touched.add(itemId)
+        for (const cue of cues) {
+            const sceneId = await createScene(client, bridge, {
+                mark: markOf(itemId, cue.part),
+                changes: cue.changes,
+            })
+            for (const trigger of partOf(own, itemId, cue).triggers)
+                await redirectTrigger(client, trigger, sceneId)
+        }
+        for (const scene of own.scenes) await deleteScene(client, scene.id)
+        return true
+    }
+
+    return {
+        readAt: now(),
+        held,
+        holds,
+        firesOnTime,
+        clear,
+        write,
+        swapScenes,
+        touched,
+    }
 }

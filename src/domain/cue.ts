@@ -40,6 +40,8 @@ export interface Trigger {
     /** Null where it follows a pattern that this app does not know. */
     timing: Timing | null
     sceneId: string | null
+    /** An instant on the home's clock. */
+    createdAt: number | null
     /** It acts under a credential, and stops working if that is revoked. */
     hasOurCredential: boolean
 }

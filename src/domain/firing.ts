@@ -36,38 +36,33 @@ export function nextFiring(
     }
 
     const today = wallTimeAt(now, calendar.zone).date
+    // The bridge's clock may have been set back since.
+    const earliest = Math.min(heldSince, now) + runUpMs(schedule)
     for (const days of range(-1, DAYS_AHEAD)) {
         const firing = firingOn(shiftDate(today, days), schedule, calendar)
-        if (
-            firing !== null &&
-            firing > now &&
-            firing - leadSec(schedule) * SECOND > heldSince
-        )
-            return firing
+        if (firing !== null && firing > Math.max(now, earliest)) return firing
     }
     return null
 }
 
+/** How long before it fires the bridge must hold an alarm: from the start of its fade, or of its delay. */
+function runUpMs(alarm: Alarm): number {
+    return alarm.trigger.kind === 'time'
+        ? leadSec(alarm) * SECOND
+        : alarm.trigger.delayMin * MINUTE
+}
+
 function firingOn(
     date: string,
-    alarm: Alarm,
+    { trigger, weekdays, fadeMin }: Alarm,
     { zone, sky }: Calendar,
 ): number | null {
-    const { trigger, weekdays } = alarm
-    if (trigger.kind === 'time') {
-        return weekdays.includes(weekdayOf(date))
-            ? clockFiringOn(date, trigger.time, alarm.fadeMin, zone)
-            : null
-    }
+    if (!weekdays.includes(weekdayOf(date))) return null
+    if (trigger.kind === 'time')
+        return clockFiringOn(date, trigger.time, fadeMin, zone)
 
     const event = sky && sunEventAt(trigger.kind, date, sky, zone)
-    if (event === null) return null
-
-    // The bridge looks at the weekday when the delay is over.
-    const firing = event + trigger.delayMin * MINUTE
-    return weekdays.includes(weekdayOf(wallTimeAt(firing, zone).date))
-        ? firing
-        : null
+    return event === null ? null : event + trigger.delayMin * MINUTE
 }
 
 // The bridge knows only when the fade starts. On a night when the clocks

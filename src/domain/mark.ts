@@ -24,6 +24,10 @@ export function ownerOf({ mark }: { mark: string | null }): string {
     return mark?.slice(0, mark.lastIndexOf(':')) ?? ''
 }
 
+export function isMainPart({ mark }: { mark: string | null }): boolean {
+    return mark?.endsWith(PART_LETTERS.main) ?? false
+}
+
 export function findMark(text: string | null): string | null {
     return MARK.exec(text ?? '')?.[0] ?? null
 }

@@ -1,5 +1,5 @@
 import type { Need, ScheduleNeed } from './need'
-import type { Problem } from './problem'
+import { isPassing, type Problem } from './problem'
 import { dueAt } from './schedule'
 
 export type PlacementResult =
@@ -52,6 +52,12 @@ export function trustedRevisions(
     placement: Placement | undefined,
 ): string[] {
     return placement?.digest === need.digest ? placement.revisions : []
+}
+
+/** After a passing problem the app tries again unasked, and so it does once it is paired again. */
+export function isToBeWritten(result: PlacementResult): boolean {
+    if (result.state !== 'failed') return result.state === 'waiting'
+    return isPassing(result.problem) || result.problem === 'notPaired'
 }
 
 export function isOver({ state }: PlacementResult): boolean {

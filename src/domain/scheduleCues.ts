@@ -8,6 +8,7 @@ import {
     minutesOf,
     SECOND,
     shiftWeekday,
+    timeAt,
     WEEKDAYS,
     type Weekday,
 } from './time'
@@ -16,6 +17,9 @@ import {
 export const FADE_LEAD_SEC = 5
 
 const SECONDS_PER_DAY = DAY / SECOND
+
+/** The times of day at which daylight saving moves the clocks, or to which. */
+const CLOCK_CHANGE_TIMES = ['01:00', '02:00', '03:00', '04:00']
 
 /** The scenes and timings by which the bridge makes these changes when the schedule is due. */
 export function scheduleCues(
@@ -48,9 +52,15 @@ export function timingOf(schedule: Schedule, zone: Zone): Timing {
 
 /** How long before its time an alarm starts to act. The bridge cannot act ahead of the sun. */
 export function leadSec({ trigger, fadeMin }: Alarm): number {
-    return trigger.kind === 'time' && fadeMin > 0
-        ? fadeMin * 60 + FADE_LEAD_SEC
-        : 0
+    if (trigger.kind !== 'time' || fadeMin === 0) return 0
+
+    // A skipped hour must take both parts of a fade or neither: alone, one leaves
+    // the lamps at their minimum and the other lights them at full blast.
+    const startTime = timeAt(minutesOf(trigger.time) - fadeMin)
+    return (
+        fadeMin * 60 +
+        (CLOCK_CHANGE_TIMES.includes(startTime) ? 0 : FADE_LEAD_SEC)
+    )
 }
 
 function fadeCues(alarm: Alarm, changes: LightChanges, lights: Lights): Cue[] {

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
+import { canFollowSun } from '../../bridge/rules'
 import type { Calendar } from '../../domain/firing'
 import type { Zone } from '../../domain/homeTime'
 import type { Daylight } from '../../domain/sun'
@@ -16,8 +17,11 @@ export const selectLacksZone = (state: RootState): boolean =>
 export const selectSkewMs = (state: RootState): number =>
     state.cache.holdings?.clock.skewMs ?? 0
 
-export const selectDaylight = (state: RootState): Daylight | null =>
-    state.cache.holdings?.daylight ?? null
+/** Null where the bridge cannot follow the sun. */
+export const selectDaylight = ({ saved, cache }: RootState): Daylight | null =>
+    saved.bridge && canFollowSun(saved.bridge)
+        ? (cache.holdings?.daylight ?? null)
+        : null
 
 export const selectCalendar = createSelector(
     [selectZone, selectGeoHome, selectDaylight],

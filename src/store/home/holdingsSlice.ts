@@ -2,9 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { isEqual } from 'es-toolkit'
 import type { Trigger } from '../../domain/cue'
 import type { HomeClock } from '../../domain/homeTime'
+import { ownerMark, ownerOf } from '../../domain/mark'
 import type { Scene } from '../../domain/scene'
 import type { Daylight } from '../../domain/sun'
 import { bridgeLeft } from '../backup/actions'
+import { scheduleErased } from '../placements/placementsSlice'
 
 /** The bridge tells its time in whole seconds, so two readings of the skew never quite agree. */
 const SKEW_NOISE_MS = 2000
@@ -35,7 +37,16 @@ export const holdingsSlice = createSlice({
             return held
         },
     },
-    extraReducers: (builder) => builder.addCase(bridgeLeft, () => null),
+    extraReducers: (builder) =>
+        builder
+            .addCase(bridgeLeft, () => null)
+            // Until the next reading, its triggers would be listed as someone else's.
+            .addCase(scheduleErased, (state, { payload }) => {
+                if (state === null) return
+                state.triggers = state.triggers.filter(
+                    (trigger) => ownerOf(trigger) !== ownerMark(payload),
+                )
+            }),
 })
 
 export const { holdingsRead } = holdingsSlice.actions

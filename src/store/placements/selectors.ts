@@ -5,7 +5,11 @@ import {
     type Need,
     type ScheduleNeed,
 } from '../../domain/need'
-import type { Placement } from '../../domain/placement'
+import {
+    scheduleResult,
+    type Placement,
+    type PlacementResult,
+} from '../../domain/placement'
 import type { Preset } from '../../domain/preset'
 import { selectZone } from '../home/calendar'
 import { selectLayout } from '../home/selectors'
@@ -40,6 +44,17 @@ export const selectScheduleNeeds = createSelector(
             }),
         ),
 )
+
+export const selectScheduleNeed = (
+    state: RootState,
+    itemId: string,
+): ScheduleNeed | undefined =>
+    selectScheduleNeeds(state).find((need) => need.itemId === itemId)
+
+export const selectScheduleResult = (
+    state: RootState,
+    need: ScheduleNeed,
+): PlacementResult => scheduleResult(need, selectPlacements(state)[need.itemId])
 
 /** The scene that shows the preset as it is now, if the bridge holds one. */
 export function selectPresetSceneId(

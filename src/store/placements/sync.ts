@@ -1,17 +1,16 @@
 import { revisionOf, type Writer } from '../../bridge/writer'
 import type { ScheduleNeed } from '../../domain/need'
-import { scheduleResult, type PlacementResult } from '../../domain/placement'
 import { ignoreProblems, problemOf, ProblemError } from '../../domain/problem'
 import { selectShow } from '../effects/selectors'
 import { refreshHome } from '../home/refresh'
-import { selectLibrary } from '../library/selectors'
-import { saveEdit } from '../persistence/savedData'
+import { selectLibrary, selectSchedules } from '../library/selectors'
 import type { AppThunk, RootState } from '../types'
+import { noteFailure, noteFailureOfAll } from './notes'
 import { openWriter } from './openWriter'
-import { itemsClaimed, placementNoted } from './placementsSlice'
+import { placementNoted } from './placementsSlice'
 import { placePresets, releaseItem } from './placePresets'
-import { isToBeWritten, noteSchedule, placeSchedule } from './placeSchedule'
-import { selectPlacements, selectScheduleNeeds } from './selectors'
+import { placeSchedule } from './placeSchedule'
+import { selectPlacements, selectScheduleNeed } from './selectors'
 
 /**
  * One round of making the bridge hold what the library needs. It is safe at any
@@ -19,28 +18,40 @@ import { selectPlacements, selectScheduleNeeds } from './selectors'
  */
 export function syncBridge(): AppThunk {
     return (dispatch, _getState, { turns, services }) =>
-        turns.share('placements', () =>
-            services.transport.finishInBackground(() => dispatch(syncOnce())),
+        services.transport.finishInBackground(() =>
+            turns.share('placements', async () => {
+                const writer = await dispatch(syncSchedules())
+                await dispatch(placePresets(writer))
+                await dispatch(review(writer))
+            }),
         )
 }
 
-function syncOnce(): AppThunk {
+/** Gives a writer that is up to date. */
+function syncSchedules(): AppThunk<Promise<Writer>> {
     return async (dispatch, getState) => {
         try {
-            const [, writer] = await Promise.all([
+            const [, first] = await Promise.all([
                 dispatch(refreshHome()),
                 dispatch(openWriter()),
             ])
             for (const itemId of selectLeftoverIds(getState()))
-                await dispatch(releaseItem(itemId, writer))
+                await dispatch(releaseItem(itemId, first))
 
-            await dispatch(placeSchedules(writer))
-            const presetWriter = await dispatch(review(writer))
-            await dispatch(placePresets(presetWriter))
-            await dispatch(review(presetWriter))
+            await dispatch(placeSchedules(first))
+            const second = await dispatch(review(first))
+            if (
+                ![...first.touched].some((id) =>
+                    selectHasFailed(getState(), id),
+                )
+            )
+                return second
+
+            // One lost reply must not cost a wake-up, and the owner may leave before the next round.
+            await dispatch(placeSchedules(second))
+            return await dispatch(review(second))
         } catch (error) {
-            for (const need of selectScheduleNeeds(getState()))
-                dispatch(noteFailure(need, error))
+            dispatch(noteFailureOfAll(problemOf(error)))
             throw error
         }
     }
@@ -48,17 +59,11 @@ function syncOnce(): AppThunk {
 
 function placeSchedules(writer: Writer): AppThunk {
     return async (dispatch, getState) => {
-        const needs = selectScheduleNeeds(getState())
-        const toWrite = needs.filter((need) =>
-            isToBeWritten(selectResult(getState(), need)),
-        )
-        // Stored first: the bridge must never hold a schedule that the phone could forget.
-        if (toWrite.length > 0)
-            await dispatch(
-                saveEdit(itemsClaimed(toWrite.map(({ itemId }) => itemId))),
-            )
+        for (const { id } of selectSchedules(getState())) {
+            // Looked up only now, since the owner goes on editing during a round.
+            const need = selectScheduleNeed(getState(), id)
+            if (!need) continue
 
-        for (const need of needs) {
             try {
                 await dispatch(placeSchedule(need, writer))
             } catch (error) {
@@ -68,7 +73,7 @@ function placeSchedules(writer: Writer): AppThunk {
                     error.problem === 'offline'
                 )
                     throw error
-                dispatch(noteFailure(need, error))
+                dispatch(noteFailure(need, error.problem))
             }
         }
     }
@@ -76,7 +81,7 @@ function placeSchedules(writer: Writer): AppThunk {
 
 /**
  * Reads back what a writer changed, and gives a writer that is up to date. New
- * scenes are trusted as they are, and what a refusal left half-written goes.
+ * scenes are trusted as they are, and what a failure left half-written goes.
  */
 function review(used: Writer): AppThunk<Promise<Writer>> {
     return async (dispatch, getState) => {
@@ -84,37 +89,27 @@ function review(used: Writer): AppThunk<Promise<Writer>> {
 
         const writer = await dispatch(openWriter())
         for (const itemId of used.touched) {
-            const placement = selectPlacements(getState())[itemId]
-            if (placement?.result.state === 'failed')
-                await writer.clear(itemId).catch(ignoreProblems)
-            else if (placement)
-                dispatch(
-                    placementNoted({
-                        itemId,
-                        revisions: writer.held(itemId).scenes.map(revisionOf),
-                    }),
-                )
+            const need = selectScheduleNeed(getState(), itemId)
+            if (need && selectHasFailed(getState(), itemId)) {
+                if (isHalfWritten(need, writer))
+                    await writer.clear(itemId).catch(ignoreProblems)
+            } else if (itemId in selectPlacements(getState())) {
+                const revisions = writer.held(itemId).scenes.map(revisionOf)
+                dispatch(placementNoted({ itemId, revisions }))
+            }
         }
         return writer
     }
 }
 
-// A check that fails says nothing about a schedule that is already on the bridge.
-function noteFailure(need: ScheduleNeed, error: unknown): AppThunk<void> {
-    return (dispatch, getState) => {
-        if (isToBeWritten(selectResult(getState(), need))) {
-            dispatch(
-                noteSchedule(need, {
-                    state: 'failed',
-                    problem: problemOf(error),
-                }),
-            )
-        }
-    }
+// An alarm with its old look is better than none, and a disabled trigger may be the proof of a firing.
+function isHalfWritten(need: ScheduleNeed, writer: Writer): boolean {
+    const { triggers } = writer.held(need.itemId)
+    return !writer.firesOnTime(need) && triggers.every(({ enabled }) => enabled)
 }
 
-function selectResult(state: RootState, need: ScheduleNeed): PlacementResult {
-    return scheduleResult(need, selectPlacements(state)[need.itemId])
+function selectHasFailed(state: RootState, itemId: string): boolean {
+    return selectPlacements(state)[itemId]?.result.state === 'failed'
 }
 
 /** Items that the app no longer has, but the bridge perhaps does. */

@@ -5,6 +5,7 @@ import { selectIsPaired, selectStatus } from '../connection/selectors'
 import { selectShow } from '../effects/selectors'
 import { createRepeater } from '../repeater'
 import type { Watcher } from '../watcher'
+import { noteFailureOfAll } from './notes'
 import { selectScheduleNeeds } from './selectors'
 import { syncBridge } from './sync'
 
@@ -38,6 +39,8 @@ export const watchPlacements: Watcher = ({
             if (show === null) syncNow()
         }),
         onChange(selectStatus, (status, before) => {
+            if (status === 'revoked') dispatch(noteFailureOfAll('notPaired'))
+
             const isPairedAnew = status === 'connecting'
             const isBack =
                 isOnline(status) && !isOnline(before) && before !== 'connecting'

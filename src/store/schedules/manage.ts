@@ -1,8 +1,9 @@
 import { writeTimeZone } from '../../bridge/config'
 import { writeSunLocation } from '../../bridge/daylight'
-import { deleteScene } from '../../bridge/scenes'
+import { deleteInventory } from '../../bridge/inventory'
 import { deleteTrigger } from '../../bridge/triggers'
 import type { Trigger } from '../../domain/cue'
+import { ownerOf } from '../../domain/mark'
 import { ProblemError } from '../../domain/problem'
 import type { Schedule, Timer } from '../../domain/schedule'
 import type { Position } from '../../domain/sun'
@@ -17,7 +18,7 @@ import {
 } from '../placements/placementsSlice'
 import { syncBridge } from '../placements/sync'
 import type { AppThunk } from '../types'
-import { selectScheduleViews } from './selectors'
+import { selectScheduleViews, selectTriggers } from './selectors'
 
 // An edit is stored on the phone and resolves. Writing it to the bridge follows
 // by itself, and the list shows how that went.
@@ -52,9 +53,12 @@ export function deleteSchedule(id: string): AppThunk {
 
 /** Writes these schedules again: after a failure, or to undo what someone did on the bridge. */
 export function rewriteSchedules(ids: string[]): AppThunk {
-    return (dispatch) => {
-        dispatch(rewriteRequested(ids))
-        return dispatch(syncBridge())
+    return async (dispatch, _getState, { turns }) => {
+        // A round that is under way would answer the request from its old reading.
+        await turns.take('placements', () =>
+            dispatch(saveEdit(rewriteRequested(ids))),
+        )
+        await dispatch(syncBridge())
     }
 }
 
@@ -71,17 +75,19 @@ export function retryFailedSchedules(): AppThunk {
     }
 }
 
+/** Another Evenglow's schedule goes with all its parts: its scenes are hidden, so nobody could delete them later. */
 export function deleteForeignTrigger(trigger: Trigger): AppThunk {
     return async (dispatch, getState, { bridge }) => {
-        await deleteTrigger(bridge, trigger)
-        // Evenglow's own scenes are hidden, so nobody could delete this one later.
-        const helper = selectScenes(getState()).find(
-            ({ id, mark }) =>
-                id === trigger.sceneId &&
-                mark !== null &&
-                mark === trigger.mark,
-        )
-        if (helper) await deleteScene(bridge, helper.id)
+        const isPart = (part: Pick<Trigger, 'mark'>): boolean =>
+            ownerOf(part) === ownerOf(trigger)
+        if (trigger.mark === null) {
+            await deleteTrigger(bridge, trigger)
+        } else {
+            await deleteInventory(bridge, {
+                triggers: selectTriggers(getState()).filter(isPart),
+                scenes: selectScenes(getState()).filter(isPart),
+            })
+        }
         await dispatch(syncBridge())
     }
 }

@@ -1,16 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit'
+import { sortBy, uniqBy } from 'es-toolkit'
 import type { Trigger } from '../../domain/cue'
-import { nextFiring, type Calendar } from '../../domain/firing'
-import { ownerMark, ownerOf } from '../../domain/mark'
-import type { ScheduleNeed } from '../../domain/need'
+import { nextFiring } from '../../domain/firing'
+import { isMainPart, ownerMark, ownerOf } from '../../domain/mark'
 import {
     scheduleResult,
     scheduleStatus,
-    type PlacementResult,
     type ScheduleStatus,
 } from '../../domain/placement'
 import type { Schedule } from '../../domain/schedule'
-import { selectStatus } from '../connection/selectors'
 import { selectCalendar } from '../home/calendar'
 import { selectSchedules } from '../library/selectors'
 import { selectPlacements, selectScheduleNeeds } from '../placements/selectors'
@@ -24,8 +22,10 @@ export interface ScheduleView {
     firesAt: number | null
 }
 
-const selectIsRevoked = (state: RootState): boolean =>
-    selectStatus(state) === 'revoked'
+const NO_TRIGGERS: Trigger[] = []
+
+export const selectTriggers = (state: RootState): Trigger[] =>
+    state.cache.holdings?.triggers ?? NO_TRIGGERS
 
 /** Each schedule as the owner should see it at an instant of the home's clock. */
 export const selectScheduleViews = createSelector(
@@ -33,46 +33,46 @@ export const selectScheduleViews = createSelector(
         selectScheduleNeeds,
         selectPlacements,
         selectCalendar,
-        selectIsRevoked,
         (_state: RootState, now: number) => now,
     ],
-    (needs, placements, calendar, isRevoked, now): ScheduleView[] =>
+    (needs, placements, calendar, now): ScheduleView[] =>
         needs.map((need) => {
+            const { schedule, isBeingDeleted } = need
             const result = scheduleResult(need, placements[need.itemId])
-            // A schedule acts under the credential that wrote it.
-            const isPowerless =
-                isRevoked && result.state === 'placed' && need.schedule.enabled
-            return viewOf(
-                need,
-                isPowerless
-                    ? { state: 'failed', problem: 'notPaired' }
-                    : result,
-                calendar,
-                now,
-            )
+            const status = scheduleStatus(need, result, now)
+            const firesAt =
+                status.kind === 'active'
+                    ? nextFiring(schedule, calendar, now, status.since)
+                    : null
+            return { schedule, status, isBeingDeleted, firesAt }
         }),
 )
 
-/** What other apps, other phones or an earlier installation left on the bridge. */
+/** Whether the bridge, when it was last read, was set to fire some version of this schedule. */
+export function selectIsArmed(state: RootState, id: string): boolean {
+    const owner = ownerMark(id)
+    return selectTriggers(state).some(
+        (trigger) => trigger.enabled && ownerOf(trigger) === owner,
+    )
+}
+
+/**
+ * What other apps, other phones or an earlier installation left on the bridge.
+ * One trigger stands for all the parts of a fade.
+ */
 export const selectForeignTriggers = createSelector(
-    [(state: RootState) => state.cache.holdings?.triggers, selectSchedules],
+    [selectTriggers, selectSchedules],
     (triggers, schedules): Trigger[] => {
         const ours = new Set(schedules.map(({ id }) => ownerMark(id)))
-        return (triggers ?? []).filter((trigger) => !ours.has(ownerOf(trigger)))
+        const foreign = triggers.filter(
+            (trigger) => !ours.has(ownerOf(trigger)),
+        )
+        const mainPartsFirst = sortBy(foreign, [
+            (trigger) => (isMainPart(trigger) ? 0 : 1),
+        ])
+        return uniqBy(
+            mainPartsFirst,
+            (trigger) => ownerOf(trigger) || trigger.id,
+        )
     },
 )
-
-function viewOf(
-    need: ScheduleNeed,
-    result: PlacementResult,
-    calendar: Calendar,
-    now: number,
-): ScheduleView {
-    const { schedule, isBeingDeleted } = need
-    const status = scheduleStatus(need, result, now)
-    const firesAt =
-        status.kind === 'active'
-            ? nextFiring(schedule, calendar, now, status.since)
-            : null
-    return { schedule, status, isBeingDeleted, firesAt }
-}

@@ -1,0 +1,179 @@
+import { DAY, SECOND } from '../../domain/time'
+import { anAlarm } from '../../test/builders'
+import {
+    aScheduleWorld,
+    atTime,
+    aWakeUp,
+    heldBy,
+    NOTHING_HELD,
+    patternsOn,
+    requestTo,
+    saveSunrise,
+    SUNRISE,
+    WARDROBE,
+} from '../../test/schedules'
+import {
+    deleteSchedule,
+    retryFailedSchedules,
+    saveSchedule,
+    switchSchedule,
+} from '../schedules/manage'
+
+describe.each([
+    ['an edit', saveSchedule(anAlarm(atTime('08:00'))), ['W127/T08:00:00']],
+    ['a switch-off', switchSchedule(anAlarm(), false), []],
+    ['a deletion', deleteSchedule('alarm'), []],
+])('%s that the bridge refuses', (_, change, patterns) => {
+    async function aRefusal() {
+        const world = await aScheduleWorld()
+        await world.edit(saveSchedule(anAlarm()))
+        world.bridge.switches.refusing = true
+        await world.edit(change)
+        world.bridge.switches.refusing = false
+        return world
+    }
+
+    it('stays in the list as failed, across a restart', async () => {
+        const { reopen, list } = await aRefusal()
+
+        await reopen()
+
+        expect(list()).toMatchObject([
+            { status: { kind: 'failed', problem: 'refused' }, firesAt: null },
+        ])
+    })
+
+    it('goes through at a retry', async () => {
+        const { bridge, edit } = await aRefusal()
+
+        await edit(retryFailedSchedules())
+
+        expect(patternsOn(bridge)).toEqual(patterns)
+        expect(heldBy(bridge).scenes).toBe(patterns.length)
+    })
+})
+
+it('writes what was saved offline as soon as the bridge is back', async () => {
+    const { phone, clock, edit, status } = await aScheduleWorld()
+    phone.network.join('none')
+    await edit(saveSchedule(anAlarm()))
+    expect(status()).toEqual({ kind: 'failed', problem: 'offline' })
+
+    phone.network.join('wifi')
+    await clock.delay(3 * SECOND)
+
+    expect(status()?.kind).toBe('active')
+})
+
+it('goes on promising an alarm that is on the bridge while the phone is offline', async () => {
+    const { phone, edit, reopen, status } = await aScheduleWorld()
+    await edit(saveSchedule(anAlarm()))
+
+    phone.network.join('none')
+    await reopen()
+
+    expect(status()?.kind).toBe('active')
+})
+
+describe.each(['lostReply', 'lostRequest', 'truncated'] as const)(
+    'after a %s',
+    (fault) => {
+        it.each([
+            ['DELETE', 'schedules'],
+            ['DELETE', 'scenes'],
+            ['POST', 'scenes'],
+            ['POST', 'schedules'],
+        ])(
+            'at %s /%s a new time is on the bridge once, though the owner has left',
+            async (method, resource) => {
+                const { app, bridge, clock, phone, edit, status } =
+                    await aScheduleWorld()
+                await edit(saveSunrise(), saveSchedule(aWakeUp()))
+                bridge.failNext(fault, requestTo(method, resource))
+
+                await app().dispatch(saveSchedule(aWakeUp(atTime('08:00'))))
+                phone.lifecycle.setForeground(false)
+                await clock.delay(15 * SECOND)
+
+                expect(status()?.kind).toBe('active')
+                expect(patternsOn(bridge)).toEqual([
+                    'W127/T07:29:55',
+                    'W127/T07:30:00',
+                ])
+                expect(heldBy(bridge).scenes).toBe(2)
+            },
+        )
+    },
+)
+
+it.each([
+    [{ schedules: 2 }, 'schedulesFull'],
+    [{ scenes: 6 }, 'scenesFull'],
+])(
+    'says what is full at %j, and leaves no half of a fade',
+    async (limits, problem) => {
+        const { bridge, edit, status } = await aScheduleWorld({ limits })
+
+        await edit(saveSunrise(), saveSchedule(aWakeUp()))
+
+        expect(status()).toEqual({ kind: 'failed', problem })
+        expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+    },
+)
+
+it('writes the other schedules when one is refused', async () => {
+    const { bridge, edit, list } = await aScheduleWorld()
+    bridge.failNext('refusal', requestTo('POST', 'schedules'))
+
+    await edit(saveSchedule(anAlarm()), saveSchedule(anAlarm({ id: 'second' })))
+
+    expect(list().map(({ status }) => status.kind)).toEqual([
+        'failed',
+        'active',
+    ])
+})
+
+it('still wakes with the old look when the new one is refused', async () => {
+    const { bridge, clock, edit, closeApp, status } = await aScheduleWorld()
+    await edit(saveSunrise(), saveSchedule(anAlarm({ action: SUNRISE })))
+    bridge.failNext('refusal', requestTo('POST', 'scenes'))
+
+    await edit(saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }))
+    await closeApp()
+    await clock.delay(DAY)
+
+    expect(status()?.kind).toBe('failed')
+    expect(bridge.lamp(WARDROBE)).toMatchObject({ on: true, bri: 254 })
+})
+
+it('fails an alarm whose last lamp has left the bridge', async () => {
+    const { bridge, edit, reopen, status } = await aScheduleWorld()
+    await edit(saveSunrise(), saveSchedule(aWakeUp()))
+
+    bridge.call('DELETE', `/lights/${WARDROBE}`)
+    await reopen()
+
+    expect(status()).toEqual({ kind: 'failed', problem: 'noLights' })
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
+
+it('says that a bridge from before stored scenes is too old', async () => {
+    const { edit, status } = await aScheduleWorld({ apiVersion: '1.10.0' })
+
+    await edit(saveSchedule(anAlarm()))
+
+    expect(status()).toEqual({ kind: 'failed', problem: 'bridgeTooOld' })
+})
+
+it('gives the bridge nothing that the phone could not store', async () => {
+    const { app, bridge, clock, phone, status } = await aScheduleWorld()
+    phone.storage.faults.failsWrites = true
+
+    await expect(app().dispatch(saveSchedule(anAlarm()))).rejects.toThrow(
+        'storageFailed',
+    )
+    await clock.delay(3 * SECOND)
+
+    expect(status()).toEqual({ kind: 'failed', problem: 'storageFailed' })
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})

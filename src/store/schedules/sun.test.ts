@@ -1,0 +1,218 @@
+import type { Alarm } from '../../domain/schedule'
+import { DAY, HOUR, MINUTE } from '../../domain/time'
+import { anAlarm } from '../../test/builders'
+import {
+    aScheduleWorld,
+    BERLIN,
+    heldBy,
+    NOTHING_HELD,
+    ownPath,
+    PLUG,
+    saveSunrise,
+    settleAt,
+    SUNRISE,
+    WARDROBE,
+} from '../../test/schedules'
+import type { TestWorldOptions } from '../../test/world'
+import { deleteSchedule, giveBridgeLocation, saveSchedule } from './manage'
+
+// On 12 January the sun sets on Berlin at 16:16, and the bridge calls it dusk half an hour before.
+const BEFORE_DUSK = '2027-01-12T15:00+01:00'
+const AFTER_DUSK = '2027-01-12T16:00+01:00'
+
+function aDuskAlarm(delayMin = 0, changes: Partial<Alarm> = {}) {
+    return anAlarm({
+        action: SUNRISE,
+        trigger: { kind: 'dusk', delayMin },
+        ...changes,
+    })
+}
+
+async function aSunlitWorld(options?: TestWorldOptions, position = BERLIN) {
+    const world = await aScheduleWorld(options)
+    await world.edit(saveSunrise(), settleAt(position))
+    return world
+}
+
+it.each([
+    { kind: 'dusk', delayMin: 0, about: '2027-01-13T15:48+01:00' },
+    { kind: 'dusk', delayMin: 45, about: '2027-01-13T16:33+01:00' },
+    { kind: 'dawn', delayMin: 0, about: '2027-01-13T08:42+01:00' },
+] as const)(
+    'fires $delayMin minutes after $kind with the app closed, just when the list said',
+    async ({ about, ...trigger }) => {
+        const { bridge, clock, edit, closeApp, firesAt } = await aSunlitWorld()
+        await edit(saveSchedule(anAlarm({ action: SUNRISE, trigger })))
+        const promised = firesAt() ?? NaN
+        await closeApp()
+
+        await clock.delay(DAY)
+
+        expect(Math.abs(promised - Date.parse(about))).toBeLessThan(2 * MINUTE)
+        expect(bridge.lampChanges()).toMatchObject([{ at: promised }])
+    },
+)
+
+it('fires only on its weekdays', async () => {
+    const { bridge, edit, closeApp, waitUntil } = await aSunlitWorld()
+    await edit(saveSchedule(aDuskAlarm(0, { weekdays: [5] })))
+    await closeApp()
+
+    await waitUntil('2027-01-15T12:00+01:00')
+    expect(bridge.lamp(WARDROBE).on).toBe(false)
+    await waitUntil('2027-01-15T18:00+01:00')
+    expect(bridge.lamp(WARDROBE).on).toBe(true)
+})
+
+describe('at midsummer in Helsinki, where dusk is at 22:20', () => {
+    const aNorthernWorld = () =>
+        aSunlitWorld(
+            { now: '2027-06-17T12:00+03:00', timeZone: 'Europe/Helsinki' },
+            { lat: 60.17, lng: 24.94 },
+        )
+
+    it('follows Friday’s dusk into Saturday, and not Thursday’s into Friday', async () => {
+        const { bridge, clock, edit, closeApp, firesAt } =
+            await aNorthernWorld()
+        await edit(saveSchedule(aDuskAlarm(120, { weekdays: [5] })))
+        const promised = firesAt() ?? NaN
+        await closeApp()
+
+        await clock.delay(3 * DAY)
+
+        expect(
+            Math.abs(promised - Date.parse('2027-06-19T00:20+03:00')),
+        ).toBeLessThan(3 * MINUTE)
+        expect(bridge.lampChanges()).toMatchObject([{ at: promised }])
+    })
+
+    it('keeps the parts of a fade together across midnight', async () => {
+        const { bridge, edit, closeApp, waitUntil } = await aNorthernWorld()
+        await edit(
+            saveSunrise({
+                [WARDROBE]: { on: true, bri: 254 },
+                [PLUG]: { on: true },
+            }),
+            saveSchedule(aDuskAlarm(90, { weekdays: [5], fadeMin: 30 })),
+        )
+        await closeApp()
+
+        await waitUntil('2027-06-19T00:00+03:00')
+        expect([bridge.lamp(WARDROBE).on, bridge.lamp(PLUG).on]).toEqual([
+            true,
+            false,
+        ])
+        await waitUntil('2027-06-19T00:30+03:00')
+        expect(bridge.lamp(PLUG).on).toBe(true)
+    })
+})
+
+it('promises only tomorrow when it is saved between dusk and the end of its delay', async () => {
+    const { bridge, clock, edit, closeApp, firesAt } = await aSunlitWorld({
+        now: AFTER_DUSK,
+    })
+    await edit(saveSchedule(aDuskAlarm(60)))
+    const promised = firesAt()
+    await closeApp()
+
+    await clock.delay(2 * DAY)
+
+    expect(promised).toBeGreaterThan(Date.parse(AFTER_DUSK) + DAY)
+    expect(bridge.lampChanges()).toMatchObject([{ at: promised }])
+})
+
+it('still fires today, with the new look, when its preset is edited during the delay', async () => {
+    const { bridge, clock, edit, closeApp, waitUntil, reopen, firesAt } =
+        await aSunlitWorld({ now: BEFORE_DUSK })
+    await edit(saveSchedule(aDuskAlarm(60)))
+    await closeApp()
+    await waitUntil(AFTER_DUSK)
+    await reopen()
+
+    await edit(saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }))
+    const promised = firesAt()
+    await closeApp()
+    await clock.delay(HOUR)
+
+    expect(bridge.lampChanges()).toMatchObject([
+        { at: promised, state: { bri: 90 } },
+    ])
+})
+
+it('promises no time in the polar night', async () => {
+    const { edit, list } = await aSunlitWorld({}, { lat: 78.22, lng: 15.63 })
+
+    await edit(saveSchedule(aDuskAlarm()))
+
+    expect(list()).toMatchObject([
+        { status: { kind: 'active' }, firesAt: null },
+    ])
+})
+
+it('fails until the bridge has a location, and never gives it one unasked', async () => {
+    const { bridge, edit, status } = await aScheduleWorld()
+
+    await edit(saveSunrise(), saveSchedule(aDuskAlarm()))
+    expect(status()).toEqual({ kind: 'failed', problem: 'noSunLocation' })
+    expect(bridge.sensors()[1]?.config.configured).toBe(false)
+
+    await edit(giveBridgeLocation(BERLIN))
+    expect(status()?.kind).toBe('active')
+})
+
+it('gives the bridge only the position, and leaves the shared offsets alone', async () => {
+    const { bridge, edit } = await aScheduleWorld()
+
+    await edit(giveBridgeLocation({ lat: -34.6, lng: -58.38159 }))
+
+    const writes = bridge.requests.filter(({ method }) => method === 'PUT')
+    expect(writes.map(({ body }) => body)).toEqual([
+        { lat: '034.6000S', long: '058.3816W' },
+    ])
+})
+
+it('says that the rules are full, and leaves no half of a fade', async () => {
+    const { bridge, edit, status } = await aSunlitWorld({
+        limits: { rules: 1 },
+    })
+
+    await edit(saveSchedule(aDuskAlarm(0, { fadeMin: 10 })))
+
+    expect(status()).toEqual({ kind: 'failed', problem: 'rulesFull' })
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
+
+it('writes no rule to a bridge that is too old for its conditions', async () => {
+    const { bridge, edit, status } = await aScheduleWorld({
+        apiVersion: '1.13.0',
+    })
+    bridge.call('PUT', '/sensors/1/config', {
+        lat: '052.5200N',
+        long: '013.4050E',
+    })
+
+    await edit(saveSunrise(), saveSchedule(aDuskAlarm()))
+
+    expect(status()).toEqual({ kind: 'failed', problem: 'bridgeTooOld' })
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
+
+it('shows a rule that another app disabled as changed', async () => {
+    const { bridge, edit, reopen, status } = await aSunlitWorld()
+    await edit(saveSchedule(aDuskAlarm()))
+
+    bridge.call('PUT', ownPath(bridge, 'rules'), { status: 'disabled' })
+    await reopen()
+
+    expect(status()).toEqual({ kind: 'changed' })
+})
+
+it('leaves no rule or scene behind when it is deleted', async () => {
+    const { bridge, edit } = await aSunlitWorld()
+    await edit(saveSchedule(aDuskAlarm(0, { fadeMin: 10 })))
+    expect(heldBy(bridge)).toEqual({ schedules: 0, rules: 2, scenes: 2 })
+
+    await edit(deleteSchedule('alarm'))
+
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})

@@ -1,0 +1,147 @@
+import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
+import type { LoggedRequest } from '../../dev/fake-bridge/network'
+import type { RunningApp } from '../../dev/world/runningApp'
+import { BRIDGE_HOST } from '../../dev/world/world'
+import { ALL_OFF } from '../domain/action'
+import type { Preset } from '../domain/preset'
+import { ignoreProblems } from '../domain/problem'
+import type { Alarm, Timer } from '../domain/schedule'
+import type { LightAction } from '../domain/target'
+import { homeNow } from '../store/home/calendar'
+import { geoHomeSaved, presetSaved } from '../store/library/librarySlice'
+import { saveEdit, saveNow } from '../store/persistence/savedData'
+import { syncBridge } from '../store/placements/sync'
+import { giveBridgeLocation } from '../store/schedules/manage'
+import { selectScheduleViews } from '../store/schedules/selectors'
+import type { AppThunk } from '../store/types'
+import { anAlarm, aPreset } from './builders'
+import { aPairedWorld, type TestWorldOptions } from './world'
+
+// Lamps of the demo home. Only the floor lamp is lit at the start.
+export const FLOOR_LAMP = '1'
+export const PLUG = '4'
+export const WARDROBE = '9'
+
+export const BERLIN = { lat: 52.52, lng: 13.405 }
+
+export const SUNRISE: LightAction = { kind: 'preset', presetId: 'sunrise' }
+
+export function saveSunrise(
+    states: Preset['states'] = { [WARDROBE]: { on: true, bri: 254 } },
+) {
+    return saveEdit(
+        presetSaved(aPreset({ id: 'sunrise', name: 'Sunrise', states })),
+    )
+}
+
+/** Every day at 07:00, after a fade of 30 minutes. */
+export function aWakeUp(changes: Partial<Alarm> = {}) {
+    return anAlarm({ action: SUNRISE, fadeMin: 30, ...changes })
+}
+
+export function atTime(time: string): Pick<Alarm, 'trigger'> {
+    return { trigger: { kind: 'time', time } }
+}
+
+export function aTimer(changes: Partial<Timer> = {}) {
+    return { id: 'timer', action: ALL_OFF, durationSec: 600, ...changes }
+}
+
+/** Tells both the phone and the bridge where home is. */
+export function settleAt(position = BERLIN): AppThunk {
+    return async (dispatch) => {
+        await dispatch(
+            saveEdit(
+                geoHomeSaved({ ...position, radiusM: 200, enabled: false }),
+            ),
+        )
+        await dispatch(giveBridgeLocation(position))
+    }
+}
+
+/** Makes the edits, and waits until they have reached the bridge or failed to. */
+export async function editAndSync(app: RunningApp, ...edits: AppThunk[]) {
+    for (const edit of edits) await app.dispatch(edit)
+    await app.dispatch(syncBridge()).catch(ignoreProblems)
+    await app.dispatch(saveNow())
+}
+
+type Request = Pick<LoggedRequest, 'method' | 'path'>
+
+export function requestTo(method: string, resource: string) {
+    return (request: Request) =>
+        request.method === method && request.path.includes(`/${resource}`)
+}
+
+export const NOTHING_HELD = { schedules: 0, rules: 0, scenes: 0 }
+
+function ownIds(resources: Record<string, { name: string }>) {
+    return Object.keys(resources).filter((id) =>
+        resources[id]?.name.startsWith('Evenglow'),
+    )
+}
+
+/** How much of Evenglow's the bridge holds. */
+export function heldBy(bridge: FakeBridge) {
+    return {
+        schedules: ownIds(bridge.schedules()).length,
+        rules: ownIds(bridge.rules()).length,
+        scenes: ownIds(bridge.scenes()).length,
+    }
+}
+
+export function patternsOn(bridge: FakeBridge) {
+    const schedules = bridge.schedules()
+    return ownIds(schedules).map((id) => schedules[id]?.localtime)
+}
+
+/** Where another app finds the first of Evenglow's schedules, rules or scenes. */
+export function ownPath(
+    bridge: FakeBridge,
+    resource: 'schedules' | 'rules' | 'scenes',
+) {
+    return `/${resource}/${ownIds(bridge[resource]())[0] ?? 'none'}`
+}
+
+/** A paired world whose helpers follow the app through its restarts. */
+export async function aScheduleWorld(options?: TestWorldOptions) {
+    const { app: firstRun, ...world } = await aPairedWorld(options)
+    const { clock, net } = world
+    let app = firstRun
+    const list = () =>
+        selectScheduleViews(app.state(), homeNow(app.state(), clock))
+
+    return {
+        ...world,
+        app: () => app,
+        edit: (...edits: AppThunk[]) => editAndSync(app, ...edits),
+        list,
+        /** Of the first schedule in the list. */
+        status: () => list()[0]?.status,
+        firesAt: () => list()[0]?.firesAt,
+        waitUntil: (instant: string) =>
+            clock.delay(Date.parse(instant) - clock.now()),
+        reopen: async () => {
+            app = await world.launch()
+            await editAndSync(app)
+        },
+        pairAgain: async () => {
+            app = await world.pair()
+        },
+        /** Acts once, when the bridge has carried out such a request and before the app hears of it. */
+        upon: (matches: (request: Request) => boolean, act: () => unknown) => {
+            const device = net.wifi.get(BRIDGE_HOST)
+            if (!device) throw new Error('The bridge is not on the network.')
+
+            net.wifi.set(BRIDGE_HOST, async (request) => {
+                if (!matches({ method: request.method, path: request.url }))
+                    return device(request)
+
+                net.wifi.set(BRIDGE_HOST, device)
+                const reply = await device(request)
+                await act()
+                return reply
+            })
+        },
+    }
+}
