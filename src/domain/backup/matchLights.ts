@@ -65,3 +65,20 @@ function onlyAlike(
 function withPlainName(lamp: LightIdentity): LightIdentity {
     return { ...lamp, name: plainName(lamp) }
 }
+
+/** Whether a bridge has forgotten all its lamps, or given one the number of another. */
+export function looksReset(
+    before: LightIdentity[],
+    now: LightIdentity[],
+): boolean {
+    if (now.length === 0) return before.length > 0
+
+    const radioById = new Map(before.map(({ id, uniqueId }) => [id, uniqueId]))
+    return now.some((lamp) => {
+        const radio = radioById.get(lamp.id) ?? lamp.uniqueId
+        return (
+            radio !== lamp.uniqueId &&
+            before.some((known) => isSameRadio(known, lamp))
+        )
+    })
+}

@@ -20,5 +20,5 @@ export const replacementUndone = createAction<SavedState>(
     'backup/replacementUndone',
 )
 
-/** The app is about to pair another bridge, on which none of the old ids means anything. */
+/** The app moves to another bridge, or a reset one, on which none of the old ids means anything. */
 export const bridgeLeft = createAction<Belongings>('backup/bridgeLeft')
