@@ -3,6 +3,7 @@ import type { Tour } from '../stage'
 export const away: Tour = async ({
     t,
     press,
+    see,
     scrollTo,
     openMenu,
     moveIn,
@@ -14,18 +15,28 @@ export const away: Tour = async ({
     await shoot('geofence-permission')
     await press(t('common.continue'))
     await shoot('geofence')
+    await press(t('geofence.useCurrent'))
+    await shoot('geofence-move')
+    await press(t('common.cancel'))
     await press(t('geofence.simulate.arrive'))
     await scrollTo(t('geofence.activity'))
     await shoot('geofence-test')
 
     await press(t('geofence.profile.new'))
     await shoot('profile-editor')
+    await scrollTo(t('geofence.profile.onLeave'))
+    await shoot('profile-editor-end')
+    await press(t('common.back'))
+    await see(t('geofence.activity'))
     await press(t('common.back'))
 
-    await press(t('geofence.setUpRemote'))
-    await shoot('remote')
-    await press(t('guide.title'))
-    await shoot('remote-guide')
-    await scrollTo(t('guide.step.findPublic.text'))
-    await shoot('remote-guide-end')
+    await openMenu(t('settings.title'))
+    await press(t('widget.title'))
+    await press(t('widget.add'))
+    await shoot('widget-choice')
+    await press('Party')
+    await shoot('widget-filled')
+    for (const name of ['Party', 'Evening', 'Living room', t('lights.allOff')])
+        await press(t('common.removeNamed', { name }))
+    await shoot('widget-empty')
 }

@@ -5,7 +5,7 @@ import { AppButton } from '../../components/AppButton'
 import { Heading } from '../../components/layout/Heading'
 import { Notice } from '../../components/layout/Notice'
 import { Wrap } from '../../components/layout/Wrap'
-import { useBusyRun } from '../../components/useRun'
+import { useRun } from '../../components/useRun'
 import type { CrossingOutcome } from '../../domain/activity'
 import { CROSSINGS, type Crossing } from '../../domain/profileChoice'
 import { actOnCrossing } from '../../store/geofence/crossing'
@@ -13,12 +13,15 @@ import { CROSSING_ICONS, describeOutcome } from './describeOutcome'
 
 export function CrossingTest(): ReactElement {
     const { t } = useTranslation()
-    const [run, isBusy] = useBusyRun()
+    const run = useRun()
+    const [running, setRunning] = useState<Crossing | null>(null)
     const [outcome, setOutcome] = useState<CrossingOutcome | null>(null)
 
     async function simulate(crossing: Crossing): Promise<void> {
         setOutcome(null)
+        setRunning(crossing)
         const result = await run(actOnCrossing(crossing))
+        setRunning(null)
         setOutcome(result?.value ?? null)
     }
 
@@ -31,7 +34,8 @@ export function CrossingTest(): ReactElement {
                         key={crossing}
                         mode="outlined"
                         icon={CROSSING_ICONS[crossing]}
-                        disabled={isBusy}
+                        loading={running === crossing}
+                        disabled={running !== null}
                         style={styles.button}
                         onPress={() => void simulate(crossing)}
                     >

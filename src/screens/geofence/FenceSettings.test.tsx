@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { geoHomeSaved } from '../../store/library/librarySlice'
 import { saveEdit } from '../../store/persistence/savedData'
+import { languageChosen } from '../../store/preferences/preferencesSlice'
 import { FENCE } from '../../test/background'
 import { flipSwitch, isSwitchOn, slideTo, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
@@ -24,6 +25,18 @@ it('sets the home on a phone that has never been asked for access', async () => 
 
     expect(
         await screen.findByText('Home is at 48.1371, 11.5754'),
+    ).toBeOnTheScreen()
+})
+
+it('gives the home’s position in the chosen language', async () => {
+    const { app, openApp } = await aPairedInstall()
+    app.dispatch(languageChosen('de'))
+    await app.dispatch(saveEdit(geoHomeSaved({ ...FENCE, enabled: false })))
+
+    await openApp('/geofence')
+
+    expect(
+        await screen.findByText('Zuhause liegt bei 52.5200, 13.4050'),
     ).toBeOnTheScreen()
 })
 

@@ -52,8 +52,8 @@ export function FenceSettings(): ReactElement {
                 <Muted>
                     {home
                         ? t('geofence.homeAt', {
-                              lat: home.lat.toFixed(4),
-                              lng: home.lng.toFixed(4),
+                              latitude: home.lat.toFixed(4),
+                              longitude: home.lng.toFixed(4),
                           })
                         : t('geofence.noHome')}
                 </Muted>

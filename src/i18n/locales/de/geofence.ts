@@ -3,7 +3,7 @@ export const geofence = {
     enable: 'Kommen und Gehen',
     enableHint: 'Das Licht folgt dir beim Ankommen und Weggehen',
     noHome: 'Beginne zu Hause und zeige Evenglow, wo das ist.',
-    homeAt: 'Zuhause liegt bei {{lat}}, {{lng}}',
+    homeAt: 'Zuhause liegt bei {{latitude}}, {{longitude}}',
     useCurrent: 'Aktuellen Standort nutzen',
     moveTitle: 'Zuhause hierher verlegen?',
     moveText: 'Dein jetziger Standort ersetzt den gespeicherten.',

@@ -3,7 +3,7 @@ export const geofence = {
     enable: 'Follow me home',
     enableHint: 'Lights change as you arrive and leave',
     noHome: 'Start at home, and tell Evenglow where that is.',
-    homeAt: 'Home is at {{lat}}, {{lng}}',
+    homeAt: 'Home is at {{latitude}}, {{longitude}}',
     useCurrent: 'Use current location',
     moveTitle: 'Move home here?',
     moveText: 'The place where you are now replaces the saved one.',
