@@ -40,7 +40,8 @@ export async function aFreshInstall({
 
     /** Starts the app afresh, with its screens, from what is stored. */
     async function openApp(path = '/') {
-        const app = await world.launch()
+        const app = world.start('background')
+        await world.clock.delay(0)
         await render(
             <RuntimeProvider runtime={app.runtime}>
                 <ExpoRoot
@@ -49,6 +50,8 @@ export async function aFreshInstall({
                 />
             </RuntimeProvider>,
         )
+        // Only now: the first render loads every module, which can outlast a request's timeout.
+        world.phone.lifecycle.setForeground(true)
         return app
     }
 
