@@ -14,7 +14,7 @@ export interface FakeLocation extends Location {
     setAnswer: (access: LocationAccess) => void
     /** With null, the phone finds no position. */
     setPosition: (position: Position | null) => void
-    /** Runs the background task, by default for the watched region, and resolves when it ends. */
+    /** Runs the background task, by default for the watched region if there is one, and resolves when it ends. */
     report: (side: RegionSide, region?: Region | null) => Promise<void>
     watched: () => Region | null
 }
@@ -72,10 +72,10 @@ export function createFakeLocation(): FakeLocation {
         setPosition: (next) => {
             position = next
         },
-        report: (side, region = watched) =>
-            handler && region
-                ? handler(side, regionIdOf(region))
-                : Promise.reject(new Error('No task watches a region.')),
+        report: async (side, region = watched) => {
+            if (!handler) throw new Error('The task was never defined.')
+            if (region) await handler(side, regionIdOf(region))
+        },
         watched: () => watched,
     }
 }
