@@ -16,6 +16,9 @@ export const groups: Tour = async ({
     await shoot('group')
     await scrollTo(t('presets.scenes'))
     await shoot('group-scenes')
+    await press('Counter')
+    await shoot('group-move')
+    await press(t('common.cancel'))
     await press(t('groups.delete'))
     await shoot('group-delete')
     await press(t('common.cancel'))
@@ -23,6 +26,9 @@ export const groups: Tour = async ({
 
     await press(t('groups.new'))
     await press(t('groups.kind.room'))
+    await press(t('groups.class.Other'))
+    await shoot('group-kinds')
+    await press(t('groups.class.Office'))
     await press(t('common.save'))
     await shoot('group-editor')
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { Scene } from '../../domain/scene'
+import { hasSameLights } from '../../domain/group'
+import { groupOfScene, type Scene } from '../../domain/scene'
 import { selectIsReadOnly } from '../../store/connection/selectors'
 import { recallScene } from '../../store/home/scenes'
 import { selectLayout } from '../../store/home/selectors'
@@ -22,17 +23,20 @@ export function SceneRow({ scene }: Readonly<{ scene: Scene }>): ReactElement {
     const menu = useDisclosure()
     const home = useAppSelector(selectLayout)
     const isReadOnly = useAppSelector(selectIsReadOnly)
+    const { lightIds } = scene
+    const group = groupOfScene(scene, home.groups)
+    const fillsGroup = group && hasSameLights(group.lightIds, lightIds)
 
     return (
         <>
             <Row
                 title={scene.name}
-                detail={describeTarget(
-                    { lightIds: scene.lightIds, groupIds: [] },
-                    home,
-                    t,
-                )}
-                leading={<Swatch colors={[]} icon="image-filter-vintage" />}
+                detail={
+                    fillsGroup
+                        ? undefined
+                        : describeTarget({ lightIds, groupIds: [] }, home, t)
+                }
+                leading={<Swatch colors={[]} icon="image-outline" />}
                 disabled={isReadOnly}
                 controls={
                     <IconButton

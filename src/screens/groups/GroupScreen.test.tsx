@@ -20,6 +20,16 @@ it('recalls the room’s own scene', async () => {
     expect(screen.getAllByText('Relax')).toHaveLength(1)
 })
 
+it('applies a ready-made look to the room', async () => {
+    const bridge = await openBedroom()
+
+    await tapText('Work light')
+
+    await waitFor(() => {
+        expect(bridge.lamp('9')).toMatchObject({ on: true, ct: 200 })
+    })
+})
+
 it('leaves a lamp in its old room when the move is refused halfway', async () => {
     const bridge = await openBedroom()
     bridge.failNext('refusal', requestTo('PUT', '/groups/3'))

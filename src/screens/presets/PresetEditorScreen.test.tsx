@@ -8,7 +8,7 @@ import {
     tapText,
     typeInto,
 } from '../../test/gestures'
-import { groupNamed, storePresets } from '../../test/presets'
+import { firstIds, groupNamed, storePresets } from '../../test/presets'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('asks for a name and a light', async () => {
@@ -63,6 +63,22 @@ it('saves a scene as a preset', async () => {
     expect(selectPresets(app.state())).toMatchObject([
         { name: 'Film night', states: { 1: { bri: 60 }, 2: { on: false } } },
     ])
+})
+
+it('saves a look on all lights as a preset of every lamp but the plug', async () => {
+    const { openApp } = await aPairedInstall()
+    const app = await openApp('/presets')
+
+    await tapText('Reading')
+    await tapText('All lights')
+    await tapText('Save as preset')
+    await tapText('Save')
+
+    await screen.findByLabelText('More for Reading')
+    const lampIds = selectPresets(app.state()).flatMap(({ states }) =>
+        Object.keys(states),
+    )
+    expect(lampIds).toEqual(firstIds(12).filter((id) => id !== '4'))
 })
 
 it('says that a bridge is too old to hand out a scene', async () => {

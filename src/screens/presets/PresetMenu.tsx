@@ -24,7 +24,7 @@ export function PresetMenu({
     const nameOf = useScheduleName()
     const uses = usesOfPreset(useAppSelector(selectLibrary), preset.id)
 
-    async function askAndDelete(): Promise<void> {
+    function consequences(): string {
         const users = [
             ...uses.schedules.map(nameOf),
             ...uses.profiles.map(({ name }) =>
@@ -32,13 +32,18 @@ export function PresetMenu({
             ),
             ...(uses.isOnWidget ? [t('presets.usedByWidget')] : []),
         ]
+        if (users.length === 0) return t('common.noUndo')
+
         const list = users.map((user) => `• ${user}`).join('\n')
+        const lines = [t('presets.deleteUsed', { list })]
+        if (uses.schedules.length > 0) lines.push(t('presets.schedulesGoOff'))
+        return lines.join('\n\n')
+    }
+
+    async function askAndDelete(): Promise<void> {
         const isAgreed = await ask({
             title: t('common.deleteTitle', { name: preset.name }),
-            text:
-                users.length > 0
-                    ? t('presets.deleteUsed', { list })
-                    : t('common.noUndo'),
+            text: consequences(),
             yes: t('common.delete'),
             isDestructive: true,
         })

@@ -68,7 +68,9 @@ it('names what uses a preset before it deletes it', async () => {
     await tapText('Delete')
 
     expect(
-        await screen.findByText(/Alarm 0?7:00.*Profile Any time.*The widget/s),
+        await screen.findByText(
+            /Alarm 0?7:00.*“Any time”.*The widget.*switched off/s,
+        ),
     ).toBeOnTheScreen()
     expect(selectPresets(state())).toHaveLength(1)
     await tapText('Delete')

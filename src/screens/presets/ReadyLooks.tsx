@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { ChoiceDialog } from '../../components/ChoiceDialog'
 import { groupChoices } from '../../components/form/choices'
 import { Notice } from '../../components/layout/Notice'
+import { describeTarget } from '../../components/light/describe'
 import { LookTiles } from '../../components/light/LookTiles'
 import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import type { Look, LookId } from '../../domain/looks'
-import { groupTarget } from '../../domain/target'
+import { groupTarget, type Target } from '../../domain/target'
 import { selectIsReadOnly } from '../../store/connection/selectors'
-import { selectGroups } from '../../store/home/selectors'
+import { selectLayout } from '../../store/home/selectors'
 import { applyLook } from '../../store/presets/apply'
 
 /** Applies a ready-made look to a group of the owner's choice, then offers to keep it. */
@@ -18,7 +19,7 @@ export function ReadyLooks(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     const run = useRun()
-    const groups = useAppSelector(selectGroups)
+    const home = useAppSelector(selectLayout)
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const [chosen, setChosen] = useState<Look | null>(null)
     const [applied, setApplied] = useState<{
@@ -26,11 +27,9 @@ export function ReadyLooks(): ReactElement {
         groupId?: string
     } | null>(null)
 
-    async function apply(look: Look, groupId: string | null): Promise<void> {
-        const result = await run(
-            applyLook(look, groupId === null ? 'all' : groupTarget(groupId)),
-        )
-        setApplied(result && { lookId: look.id, groupId: groupId ?? undefined })
+    async function apply(look: Look, groupId?: string): Promise<void> {
+        const result = await run(applyLook(look, targetOf(groupId)))
+        setApplied(result && { lookId: look.id, groupId })
     }
 
     return (
@@ -41,6 +40,11 @@ export function ReadyLooks(): ReactElement {
                     icon="check"
                     text={t('presets.lookApplied', {
                         name: t(`presets.look.${applied.lookId}`),
+                        target: describeTarget(
+                            targetOf(applied.groupId),
+                            home,
+                            t,
+                        ),
                     })}
                     action={{
                         label: t('presets.saveAs'),
@@ -60,14 +64,16 @@ export function ReadyLooks(): ReactElement {
                         name: t(`presets.look.${chosen.id}`),
                     })}
                     choices={[
-                        ...groupChoices(groups),
+                        ...groupChoices(home.groups),
                         {
                             value: null,
                             label: t('action.allLights'),
                             leading: 'home-outline',
                         },
                     ]}
-                    onChoose={(groupId) => void apply(chosen, groupId)}
+                    onChoose={(groupId) =>
+                        void apply(chosen, groupId ?? undefined)
+                    }
                     onDismiss={() => {
                         setChosen(null)
                     }}
@@ -75,4 +81,8 @@ export function ReadyLooks(): ReactElement {
             )}
         </>
     )
+}
+
+function targetOf(groupId?: string): Target {
+    return groupId === undefined ? 'all' : groupTarget(groupId)
 }

@@ -7,9 +7,9 @@ export const presets = {
     emptyTitle: 'Noch keine Presets',
     emptyText:
         'Tippe auf +, um dein Licht so zu speichern, wie es gerade ist, oder beginne mit einer fertigen Stimmung.',
-    deleteUsed:
-        'Es wird verwendet von:\n{{list}}\n\nSeine Zeitpläne werden ausgeschaltet. Profile und das Widget verwenden es nicht mehr.',
-    usedByProfile: 'Profil {{name}}',
+    deleteUsed: 'Hier wird es verwendet und fällt dann weg:\n{{list}}',
+    schedulesGoOff: 'Die Zeitpläne werden ausgeschaltet.',
+    usedByProfile: 'Profil „{{name}}“',
     usedByWidget: 'Widget',
     target: 'Gilt für',
     chosenLights: 'Ausgewählte Lampen',
@@ -33,7 +33,7 @@ export const presets = {
     noMatchText: 'Versuche einen Teil des Namens von Preset, Szene oder Raum.',
     looks: 'Fertige Stimmungen',
     applyTo: '{{name}} anwenden auf',
-    lookApplied: '{{name}} ist an.',
+    lookApplied: 'Zuletzt angewendet: {{name}} · {{target}}',
     look: {
         workLight: 'Arbeitslicht',
         reading: 'Lesen',

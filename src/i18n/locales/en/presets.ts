@@ -7,9 +7,9 @@ export const presets = {
     emptyTitle: 'No presets yet',
     emptyText:
         'Tap + to keep your lights as they are now, or start from a ready-made look.',
-    deleteUsed:
-        'It is used by:\n{{list}}\n\nIts schedules will be switched off. Profiles and the widget will no longer use it.',
-    usedByProfile: 'Profile {{name}}',
+    deleteUsed: 'These use it, and will lose it:\n{{list}}',
+    schedulesGoOff: 'The schedules will be switched off.',
+    usedByProfile: 'Profile “{{name}}”',
     usedByWidget: 'The widget',
     target: 'Applies to',
     chosenLights: 'Chosen lights',
@@ -33,7 +33,7 @@ export const presets = {
     noMatchText: 'Try part of the name of a preset, scene or room.',
     looks: 'Ready-made looks',
     applyTo: 'Apply {{name}} to',
-    lookApplied: '{{name}} is on.',
+    lookApplied: 'Last applied: {{name}} · {{target}}',
     look: {
         workLight: 'Work light',
         reading: 'Reading',
