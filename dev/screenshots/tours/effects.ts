@@ -6,7 +6,6 @@ export const effects: Tour = async ({
     t,
     press,
     see,
-    scrollTo,
     openTab,
     pair,
     shoot,
@@ -28,6 +27,9 @@ export const effects: Tour = async ({
         )
     }
 
+    // The wax then stands still, in the same place in each picture.
+    await page.emulateMedia({ reducedMotion: 'reduce' })
+    await page.reload()
     await pair()
     await openTab(t('effects.title'))
     await shoot('effects-locked')
@@ -42,11 +44,10 @@ export const effects: Tour = async ({
     await press(t('common.done'))
 
     await buyAndStart(music)
-    await scrollTo(t('effects.music.meter'))
+    await page.getByLabel(t('effects.sensitivity')).scrollIntoViewIfNeeded()
     await shoot('effects-music')
 
     bridge.switches.unreachable = true
     await see(t('effects.restoreOwed', { reason: t('problem.noAnswer') }))
-    await scrollTo(t('effects.music.meter'))
     await shoot('effects-interrupted')
 }

@@ -42,23 +42,27 @@ export function Purchase({
             )}
             {hasStore && (
                 <Wrap>
-                    <Text variant="titleLarge" style={styles.price}>
-                        {price}
-                    </Text>
-                    <AppButton
-                        loading={isRestoring}
-                        onPress={() => void restore()}
-                    >
-                        {t('effects.restore')}
-                    </AppButton>
+                    {price !== undefined && (
+                        <Text variant="titleLarge" style={styles.price}>
+                            {price}
+                        </Text>
+                    )}
                     <AppButton
                         mode="contained"
                         accessibilityLabel={t('effects.buyNamed', { name })}
                         disabled={price === undefined}
                         loading={isBuying}
+                        style={styles.buy}
                         onPress={() => void buy()}
                     >
                         {t('effects.buy')}
+                    </AppButton>
+                    <AppButton
+                        loading={isRestoring}
+                        style={styles.restore}
+                        onPress={() => void restore()}
+                    >
+                        {t('effects.restore')}
                     </AppButton>
                 </Wrap>
             )}
@@ -67,5 +71,7 @@ export function Purchase({
 }
 
 const styles = StyleSheet.create({
-    price: { flexGrow: 1 },
+    price: { marginRight: 8 },
+    buy: { flexGrow: 12 },
+    restore: { flexGrow: 1 },
 })
