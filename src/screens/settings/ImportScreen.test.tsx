@@ -1,0 +1,160 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import {
+    aBackup,
+    applying,
+    furnish,
+    ownTimesOn,
+    uninstall,
+} from '../../test/backup'
+import { aGroup, anAlarm, aPreset } from '../../test/builders'
+import { openMenuEntry, openTab, tapText } from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+async function openImport() {
+    const world = await aPairedInstall()
+    await furnish(world, { presets: [aPreset()] })
+    const app = await world.openApp('/import')
+    async function choose(text: string) {
+        world.phone.files.offer('backup.json', text)
+        await tapText('Choose file')
+    }
+    return { ...world, app, choose }
+}
+
+it('Export and import round trip', async () => {
+    const world = await aPairedInstall()
+    const { bridge, phone, openApp, quitApp } = world
+    const names = ['Sunrise', 'Dinner', 'Late shift']
+    await furnish(world, {
+        presets: names.map((name) => aPreset({ id: name, name })),
+        schedules: [anAlarm({ action: applying('Sunrise') })],
+    })
+    await openApp('/settings')
+    await tapText('Export')
+    for (const { name, text } of phone.files.shared)
+        phone.files.offer(name, text)
+
+    await quitApp()
+    uninstall(world)
+    await openApp()
+    bridge.pressLinkButton()
+    await tapText('Hue Bridge')
+    await openMenuEntry('Settings')
+    await tapText('Import')
+    await tapText('Choose file')
+    await tapText('Replace my data')
+    await tapText('Done')
+
+    await openTab('Presets')
+    for (const name of names)
+        expect(await screen.findByText(name)).toBeOnTheScreen()
+    await openTab('Schedules')
+    expect(await screen.findByText('07:00')).toBeOnTheScreen()
+    expect(ownTimesOn(bridge)).toEqual(['W127/T07:00:00'])
+})
+
+it('shows what comes in and what it replaces', async () => {
+    const { choose } = await openImport()
+
+    await choose(
+        aBackup({
+            presets: [aPreset({ id: 'one' }), aPreset({ id: 'two' })],
+            groups: [aGroup(), aGroup({ id: 'known', name: 'Living room' })],
+            remoteAddress: { host: 'home.example', port: null },
+        }),
+    )
+
+    expect(await screen.findByText('In the file: 2 · now: 1')).toBeOnTheScreen()
+    expect(
+        screen.getByText('In the file: home.example · now: none'),
+    ).toBeOnTheScreen()
+    expect(
+        screen.getByText('1 to create on the bridge, none deleted'),
+    ).toBeOnTheScreen()
+})
+
+it('counts the references that would be dropped, and names the missing lamps', async () => {
+    const { choose } = await openImport()
+
+    await choose(
+        aBackup({
+            lights: [{ id: '99', name: 'Shed', uniqueId: null }],
+            presets: [
+                aPreset({ states: { 98: { on: true }, 99: { on: true } } }),
+            ],
+            schedules: [anAlarm({ action: applying('gone') })],
+        }),
+    )
+
+    expect(
+        await screen.findByText(/^2 references to lights .* Missing: Shed$/),
+    ).toBeOnTheScreen()
+    expect(
+        screen.getByText(/^1 reference to a preset or group/),
+    ).toBeOnTheScreen()
+})
+
+it('changes nothing when the preview is cancelled', async () => {
+    const { app, choose } = await openImport()
+    await choose(aBackup())
+
+    await tapText('Cancel')
+
+    expect(await screen.findByText('Choose file')).toBeOnTheScreen()
+    expect(app.state().saved.library.presets).toEqual([aPreset()])
+})
+
+it('says where a refused file is wrong', async () => {
+    const { choose } = await openImport()
+
+    await choose(aBackup({ schedules: [anAlarm({ fadeMin: 45 })] }))
+
+    expect(
+        await screen.findByText(
+            'The value 45 at alarms[0].fadeMin is out of range. Nothing was changed.',
+        ),
+    ).toBeOnTheScreen()
+})
+
+it('says so when the phone cannot read the file', async () => {
+    const pick = () => Promise.reject(new Error('No access'))
+    const { openApp } = await aPairedInstall({
+        services: { files: { pick, share: jest.fn() } },
+    })
+    await openApp('/import')
+
+    await tapText('Choose file')
+
+    expect(
+        await screen.findByText(/^The file could not be read/),
+    ).toBeOnTheScreen()
+})
+
+it('shows the schedules’ progress to the bridge', async () => {
+    const { bridge, choose } = await openImport()
+    await choose(aBackup({ schedules: [anAlarm(), anAlarm({ id: 'other' })] }))
+    await screen.findByText('Replace my data')
+    bridge.failNext('slowReply', ({ method }) => method === 'POST')
+
+    await tapText('Replace my data')
+
+    expect(
+        await screen.findByText('Writing schedules to the bridge: 0 of 2'),
+    ).toBeOnTheScreen()
+    expect(await screen.findByText('Backup imported')).toBeOnTheScreen()
+})
+
+it('offers to retry a schedule that the bridge refused', async () => {
+    const { bridge, choose } = await openImport()
+    bridge.switches.refusing = true
+    await choose(aBackup({ schedules: [anAlarm()] }))
+    await tapText('Replace my data')
+    await screen.findByText('1 schedule could not be written to the bridge.')
+
+    bridge.switches.refusing = false
+    await tapText('Retry')
+
+    await waitFor(() => {
+        expect(ownTimesOn(bridge)).toHaveLength(1)
+    })
+})

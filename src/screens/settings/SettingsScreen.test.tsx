@@ -1,0 +1,148 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { version } from '../../../package.json'
+import {
+    aNewBridge,
+    furnish,
+    homeWithLamps,
+    ownTimesOn,
+    pairWith,
+} from '../../test/backup'
+import { anAlarm, aPreset } from '../../test/builders'
+import { tapText } from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+async function openSettings() {
+    const world = await aPairedInstall()
+    return { ...world, app: await world.openApp('/settings') }
+}
+
+it('describes the bridge', async () => {
+    await openSettings()
+
+    expect(
+        await screen.findByText(
+            '192.0.2.20 · encrypted BSB002 · API 1.72.0 ID 020000FFFE0A0B0C',
+        ),
+    ).toBeOnTheScreen()
+})
+
+it('says when a bridge that is out of reach was last seen', async () => {
+    const { phone, openApp } = await aPairedInstall()
+    phone.network.join('none')
+
+    await openApp('/settings')
+
+    expect(
+        await screen.findByText(/Last seen: Today, 19:0\d/),
+    ).toBeOnTheScreen()
+})
+
+it('says that an export includes the home’s location', async () => {
+    await openSettings()
+
+    expect(
+        await screen.findByRole('button', { name: /Export/ }),
+    ).toHaveTextContent(/includes your home’s location/)
+})
+
+it('changes the language at once', async () => {
+    await openSettings()
+
+    await tapText('Language')
+    await tapText('Deutsch')
+
+    expect(await screen.findByText('Käufe wiederherstellen')).toBeOnTheScreen()
+})
+
+it('restores a purchase', async () => {
+    const { phone } = await openSettings()
+    phone.billing.setOwned('lava', true)
+
+    await tapText('Restore purchases')
+
+    expect(await screen.findByText('Restored: Lava lamp')).toBeOnTheScreen()
+})
+
+it('shows the version', async () => {
+    await openSettings()
+
+    expect(await screen.findByText(version)).toBeOnTheScreen()
+})
+
+it('leads to the privacy notes', async () => {
+    await openSettings()
+
+    await tapText('Privacy')
+
+    expect(await screen.findByText('No account, no server')).toBeOnTheScreen()
+})
+
+it('leads to the text of each licence', async () => {
+    await openSettings()
+
+    await tapText('Licences')
+    await tapText('yup')
+
+    expect(
+        await screen.findByText(/Permission is hereby granted/),
+    ).toBeOnTheScreen()
+})
+
+describe('another bridge', () => {
+    async function chooseAnother() {
+        const world = await aPairedInstall()
+        await furnish(world, { schedules: [anAlarm()] })
+        const next = aNewBridge(world)
+        next.pressLinkButton()
+        const app = await world.openApp('/settings')
+        await tapText('Pair again')
+        await tapText('New bridge')
+        await screen.findByText('Change to another bridge?')
+        return { ...world, app, next }
+    }
+
+    it('is not paired unless the owner agrees', async () => {
+        const { app, bridge, next } = await chooseAnother()
+
+        await tapText('Cancel')
+
+        expect(app.state().saved.bridge?.id).toBe(bridge.id)
+        expect(next.requests.map(({ method }) => method)).not.toContain('POST')
+    })
+
+    it('gets the alarms once the owner agrees', async () => {
+        const { next } = await chooseAnother()
+
+        await tapText('Change bridge')
+
+        await waitFor(() => {
+            expect(ownTimesOn(next)).toHaveLength(1)
+        })
+    })
+
+    it('that lacks a lamp names it, and gets the rest after a question', async () => {
+        const world = await aPairedInstall({
+            home: homeWithLamps(['Desk', 'Shed']),
+        })
+        await furnish(world, {
+            presets: [
+                aPreset({ states: { 1: { on: true }, 2: { on: true } } }),
+            ],
+        })
+        await pairWith(
+            world,
+            aNewBridge(world, { home: homeWithLamps(['Desk']) }),
+        )
+        const app = await world.openApp('/settings')
+        await screen.findByText(/Missing: Shed$/)
+
+        await tapText('Move without them')
+        await tapText('Continue')
+
+        await waitFor(() => {
+            expect(app.state().saved.library.presets).toEqual([
+                aPreset({ states: { 1: { on: true } } }),
+            ])
+        })
+    })
+})

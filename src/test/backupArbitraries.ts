@@ -1,0 +1,203 @@
+import fc from 'fast-check'
+import type { Address } from '../domain/address'
+import type { Belongings } from '../domain/backup/belongings'
+import type { Library } from '../domain/library'
+import type { LightState } from '../domain/light'
+import type { AlarmTrigger } from '../domain/schedule'
+import type { LightAction } from '../domain/target'
+import { MINUTES_PER_DAY, timeAt, WEEKDAYS } from '../domain/time'
+import type { WidgetSlot } from '../domain/widgetSlot'
+
+const LIGHT_IDS = ['1', '2', '3', '17']
+const GROUP_IDS = ['group-0', 'group-1']
+const PRESET_IDS = ['preset-0', 'preset-1']
+
+const record = <T>(model: { [Key in keyof T]: fc.Arbitrary<T[Key]> }) =>
+    fc.record(model, { noNullPrototype: true }) as fc.Arbitrary<T>
+const whole = (min: number, max: number) => fc.integer({ min, max })
+const decimal = (min: number, max: number) =>
+    whole(min * 1e6, max * 1e6).map((value) => value / 1e6)
+
+function listOf<T>(kind: string, item: fc.Arbitrary<T>, minLength = 0) {
+    return fc.array(item, { minLength, maxLength: 3 }).map((items) =>
+        items.map((rest, index) => ({
+            ...rest,
+            id: `${kind}-${String(index)}`,
+        })),
+    )
+}
+
+const name = fc
+    .string({
+        unit: fc.constantFrom('a', 'Z', ' ', 'ü', '灯', '💡', '"', '\\'),
+        maxLength: 32,
+        size: 'max',
+    })
+    .map((text) => text.trim() || 'Lamp')
+const instant = fc
+    .date({
+        min: new Date('2020-01-01'),
+        max: new Date('2040-01-01'),
+        noInvalidDate: true,
+    })
+    .map((date) => date.toISOString())
+const time = whole(0, MINUTES_PER_DAY - 1).map(timeAt)
+const weekdays = fc.subarray([...WEEKDAYS], { minLength: 1 })
+const lightIds = fc.subarray(LIGHT_IDS)
+const groupId = fc.constantFrom(...GROUP_IDS)
+const presetId = fc.constantFrom(...PRESET_IDS)
+const [on, enabled, bri] = [fc.boolean(), fc.boolean(), whole(1, 254)]
+
+const state = fc.oneof<fc.Arbitrary<LightState>[]>(
+    record({ on }),
+    record({ on, bri }),
+    record({ on, bri, ct: whole(153, 500) }),
+    record({ on, bri, hue: whole(0, 65535), sat: whole(0, 254) }),
+    record({ on, bri, xy: fc.tuple(decimal(0, 1), decimal(0, 1)) }),
+)
+
+const action = fc.oneof<fc.Arbitrary<LightAction>[]>(
+    record({ kind: fc.constant('preset'), presetId }),
+    fc.constant({ kind: 'off', target: 'all' }),
+    record({
+        kind: fc.constant('off'),
+        target: record({ lightIds, groupIds: fc.subarray(GROUP_IDS) }),
+    }),
+)
+
+const trigger = fc.oneof<fc.Arbitrary<AlarmTrigger>[]>(
+    record({ kind: fc.constant('time'), time }),
+    record({ kind: fc.constantFrom('dusk', 'dawn'), delayMin: whole(0, 120) }),
+)
+
+const slot = fc.oneof<fc.Arbitrary<WidgetSlot>[]>(
+    fc.constant({ kind: 'allOff' }),
+    record({ kind: fc.constant('preset'), presetId }),
+    record({ kind: fc.constant('group'), groupId }),
+    record({ kind: fc.constant('lights'), name, lightIds }),
+)
+
+const preset = record({
+    name,
+    groupId: fc.option(groupId),
+    states: fc.dictionary(fc.constantFrom(...LIGHT_IDS), state),
+    transitionSec: whole(0, 60),
+    createdAt: instant,
+})
+const alarm = record({
+    kind: fc.constant('alarm' as const),
+    enabled,
+    action,
+    trigger,
+    weekdays,
+    fadeMin: whole(0, 30),
+})
+const event = record({
+    kind: fc.constant('event' as const),
+    enabled,
+    action,
+    at: instant,
+})
+const profile = record({
+    name,
+    enabled,
+    weekdays,
+    startTime: time,
+    endTime: time,
+    onlyAfterDark: fc.boolean(),
+    arrivePresetId: fc.option(presetId),
+    leave: fc.option(action),
+})
+const group = record({
+    name,
+    lightIds,
+    bridgeGroupId: whole(1, 64).map(String),
+    kind: fc.constantFrom('room', 'zone', 'group', 'fixed'),
+    roomClass: fc.constantFrom(null, 'Kitchen'),
+})
+
+const library = record<Library>({
+    presets: listOf('preset', preset, PRESET_IDS.length),
+    schedules: fc
+        .tuple(listOf('alarm', alarm), listOf('event', event, 1))
+        .map((lists) => lists.flat()),
+    geoHome: fc.option(
+        record({
+            lat: decimal(-90, 90),
+            lng: decimal(-180, 180),
+            radiusM: whole(100, 1000),
+            enabled,
+        }),
+    ),
+    geoProfiles: listOf('profile', profile),
+    widgetSlots: fc.array(slot, { maxLength: 4 }),
+})
+
+/** Anything that the app can hold, but for timers, which no backup has. */
+export const anyBelongings = record<Belongings>({
+    library,
+    bridgeId: fc.constant('020000FFFE0A0B0C'),
+    lights: fc.tuple(
+        ...LIGHT_IDS.map((id) =>
+            record({
+                id: fc.constant(id),
+                name,
+                uniqueId: fc.constantFrom(null, `radio-${id}`),
+            }),
+        ),
+    ),
+    groups: listOf('group', group, GROUP_IDS.length),
+    doneIds: fc.subarray(['event-0']),
+    remoteAddress: fc.option(
+        record<Address>({
+            host: fc.constantFrom('home.example', '203.0.113.7'),
+            port: fc.option(whole(1, 65535)),
+        }),
+    ),
+})
+
+const junk = fc.oneof(
+    fc.constantFrom<unknown>(
+        undefined,
+        null,
+        '',
+        '__proto__',
+        'constructor',
+        'toString',
+        '1',
+        -1,
+        0,
+        0.5,
+        1e21,
+        [],
+        ['constructor'],
+        {},
+    ),
+    fc.jsonValue({ maxDepth: 1 }),
+)
+
+/** The JSON text cut short, or with one character or one value replaced. */
+export function anyDamageTo(text: string) {
+    const withValue = (place: number, value: unknown) => {
+        let count = 0
+        const damaged = JSON.stringify(
+            JSON.parse(text),
+            (_key, old: unknown) => (count++ === place ? value : old),
+        )
+        return { damaged, count }
+    }
+    const offset = fc.noBias(fc.nat(text.length - 1))
+    const place = fc.noBias(whole(1, withValue(-1, null).count - 1))
+    return fc.oneof(
+        offset.map((end) => text.slice(0, end)),
+        fc
+            .tuple(offset, fc.string({ maxLength: 1 }))
+            .map(([at, typo]) => text.slice(0, at) + typo + text.slice(at + 1)),
+        {
+            weight: 8,
+            arbitrary: fc
+                .tuple(place, junk)
+                .map(([at, value]) => withValue(at, value).damaged),
+        },
+    )
+}

@@ -1,0 +1,76 @@
+import { omit } from 'es-toolkit'
+import { SAVED_KEY } from '../../store/persistence/document'
+import { exportText, importText, statusesIn } from '../backup'
+import { aPairedWorld, aWorld } from '../world'
+import exportV1 from './export-v1.json'
+import savedV1 from './saved-v1.json'
+
+// Version 1.0.0 wrote these samples, and owners hold files like them. A later
+// format gets a sample of its own: these are never edited.
+
+describe('the export of version 1', () => {
+    it('imports with no reference dropped', async () => {
+        const world = await aPairedWorld()
+
+        expect(await importText(world, JSON.stringify(exportV1))).toMatchObject(
+            { droppedCount: 0, danglingCount: 0 },
+        )
+    })
+
+    it('comes out again whole, under the phone’s own group ids', async () => {
+        const world = await aPairedWorld()
+        await importText(world, JSON.stringify(exportV1))
+
+        expect(withGroupsByName(await exportText(world))).toMatchObject(
+            omit(withGroupsByName(JSON.stringify(exportV1)), ['exportedAt']),
+        )
+    })
+})
+
+describe('the stored data of version 1', () => {
+    function anUpdatedPhone() {
+        const world = aWorld()
+        world.phone.storage.items.set(SAVED_KEY, JSON.stringify(savedV1))
+        return world
+    }
+
+    it('opens whole', async () => {
+        const world = anUpdatedPhone()
+        world.phone.location.setAccess('granted')
+
+        const app = world.start('background')
+        await world.clock.delay(0)
+
+        expect(app.state().saved).toMatchObject(omit(savedV1, ['version']))
+    })
+
+    it('puts its schedules on the bridge', async () => {
+        const world = anUpdatedPhone()
+        world.bridge.call('PUT', '/sensors/1/config', {
+            lat: '052.5200N',
+            long: '013.4050E',
+        })
+
+        const statuses = statusesIn({ ...world, app: await world.pair() })
+
+        expect(Object.values(statuses)).toEqual([
+            'active',
+            'active',
+            'off',
+            'done',
+            'active',
+            'active',
+        ])
+    })
+})
+
+function withGroupsByName(text: string) {
+    const { groups } = JSON.parse(text) as typeof exportV1
+    const names = new Map<unknown, string>(
+        groups.map(({ id, name }) => [id, name]),
+    )
+    return JSON.parse(
+        text,
+        (_key, value: unknown) => names.get(value) ?? value,
+    ) as typeof exportV1
+}
