@@ -1,10 +1,15 @@
 import { demoBackup } from '../demoBackup'
 import type { Tour } from '../stage'
 
+/** A lamp that the demo home does not have. */
+const SHED = { id: '12', name: 'Shed' }
+
 export const settings: Tour = async ({
     t,
+    bridge,
     press,
     see,
+    scrollTo,
     openMenu,
     chooseFile,
     pair,
@@ -13,10 +18,18 @@ export const settings: Tour = async ({
     await pair()
     await openMenu(t('settings.title'))
     await shoot('settings')
+    await press(t('settings.language'))
+    await shoot('language')
+    await press(t('common.cancel'))
+    await scrollTo(t('about.version'))
+    await shoot('settings-end')
 
     await press(t('backup.import'))
     await chooseFile('not a backup')
     await shoot('import-refused')
+    await chooseFile(JSON.stringify({ ...demoBackup(), lights: [SHED] }))
+    await shoot('import-missing')
+    await press(t('common.cancel'))
     await chooseFile(JSON.stringify(demoBackup()))
     await shoot('import-preview')
     await press(t('backup.confirm'))
@@ -24,13 +37,21 @@ export const settings: Tour = async ({
     await shoot('import-done')
     await press(t('common.back'))
 
-    for (const [name, title] of [
-        ['widget', t('widget.title')],
-        ['privacy', t('about.privacy')],
-        ['licenses', t('about.licenses')],
-    ] as const) {
-        await press(title)
-        await shoot(name)
-        await press(t('common.back'))
-    }
+    await press(t('about.privacy'))
+    await shoot('privacy')
+    await press(t('common.back'))
+    await press(t('about.licenses'))
+    await shoot('licenses')
+    await press('@date-fns/tz')
+    await shoot('license')
+    await press(t('common.done'))
+    await press(t('common.back'))
+
+    // As after a factory reset.
+    for (const id of Object.keys(bridge.lights()))
+        bridge.call('DELETE', `/lights/${id}`)
+    await press(t('backup.move.finish'))
+    await shoot('move-question')
+    await press(t('common.cancel'))
+    await shoot('move-waiting')
 }

@@ -13,7 +13,8 @@ export const backup = {
     unreadable: 'Die Datei ließ sich nicht als Text lesen.',
     fault: {
         tooLarge: 'Die Datei ist mit über 5 MB zu groß für eine Sicherung.',
-        notJson: 'Die Datei ist kein JSON in UTF-8 oder unvollständig.',
+        notJson:
+            'Die Datei ist beschädigt oder keine Sicherung: Sie ist kein gültiges JSON in UTF-8.',
         otherApp: 'Die Datei ist keine Evenglow-Sicherung.',
         unknownVersion:
             'Die Datei hat Version {{value}}, die dieses Evenglow nicht kennt.',
@@ -37,7 +38,7 @@ export const backup = {
         home: 'Standort des Zuhauses',
         buttons: 'Widget-Tasten',
     },
-    replaces: 'In der Datei: {{incoming}} · bisher: {{current}}',
+    replaces: 'In der Datei: {{incoming}} · bisher:\u00a0{{current}}',
     set: 'festgelegt',
     none: 'keiner',
     newGroups: '{{number}} auf der Bridge anzulegen, keine wird gelöscht',

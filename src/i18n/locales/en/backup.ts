@@ -12,7 +12,8 @@ export const backup = {
     unreadable: 'The file could not be read as text.',
     fault: {
         tooLarge: 'The file is over 5 MB, too large to be a backup.',
-        notJson: 'The file is not JSON in UTF-8, or is cut short.',
+        notJson:
+            'The file is damaged or not a backup: it is not valid JSON in UTF-8.',
         otherApp: 'The file is not an Evenglow backup.',
         unknownVersion:
             'The file has version {{value}}, which this Evenglow does not know.',
