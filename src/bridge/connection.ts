@@ -12,6 +12,8 @@ import {
 
 /** Plain HTTP has no certificate to prove who answers, so the bridge's id is checked this often. */
 const PLAIN_TRUST_MS = 2000
+/** Longer than all timeouts together, so only an app that was suspended takes this long to find a route. */
+const SUSPENDED_AFTER_MS = 30_000
 const LOCAL_RETRY_MS = 10_000
 /** A bridge that is known to be there may take this long over a large reply. */
 const MIN_REQUEST_TIMEOUT_MS = 5000
@@ -149,18 +151,27 @@ export function createConnection(
 
         try {
             const reply = readReply(result)
-            if (link === current) owner.onStatus(route.kind)
+            if (link === current && needsCredential(request))
+                owner.onStatus(route.kind)
             return reply
         } catch (error) {
-            if (link === current && problemOf(error) === 'notPaired')
-                owner.onStatus('revoked')
+            // A write earns the same error where a good credential lacks one right.
+            const isRevoked =
+                problemOf(error) === 'notPaired' && request.method === 'GET'
+            if (link === current && isRevoked) owner.onStatus('revoked')
             throw error
         }
     }
 
     async function open(): Promise<Send> {
+        const startedAt = clock.now()
         if (current && !(await isStillGood(current))) current = null
         const link = current ?? (await connect())
+        // The bridge may then have answered on a network that the phone has since left.
+        if (hasPassed(SUSPENDED_AFTER_MS, startedAt)) {
+            forget()
+            return open()
+        }
         void moveHomeIfPossible(link)
         return (request) => send(link, request)
     }
@@ -171,4 +182,9 @@ export function createConnection(
         credential: async () =>
             current?.credential ?? readCredential(pairedBridge()),
     }
+}
+
+// A bridge shows its config to anyone, also to a phone that it has revoked.
+function needsCredential({ method, path }: BridgeRequest): boolean {
+    return method !== 'GET' || path !== '/config'
 }

@@ -5,6 +5,8 @@ import type { Transport, TransportFailure } from '../services/transport'
 import { exchange, readReply, type Endpoint } from './exchange'
 import { fieldsOf, textOf, type Fields } from './wire'
 
+const HTTP_PORT = 80
+
 export type Probe =
     | { outcome: 'bridge'; bridge: FoundBridge }
     | { outcome: 'notABridge' | TransportFailure }
@@ -39,9 +41,11 @@ export async function probe(
  */
 export async function identify(
     transport: Transport,
-    address: Address,
+    { host, port }: Address,
     timeoutMs: number,
 ): Promise<Probe> {
+    // Port 80 never has TLS, so naming it would give up the bridge's port 443.
+    const address = { host, port: port === HTTP_PORT ? null : port }
     const endpoint = { address, pin: null, timeoutMs }
     const secure = await probe(transport, { ...endpoint, secure: true })
     const hasNoTls = secure.outcome === 'refused' || secure.outcome === 'notTls'

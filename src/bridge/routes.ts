@@ -79,11 +79,21 @@ export async function confirmRoute(
     route: Route,
     bridgeId: string,
 ): Promise<Route | NoRoute> {
-    const pinned = await probe(transport, route)
-    if (isBridge(pinned, bridgeId)) return route
-    if (pinned.outcome !== 'wrongCertificate') return 'offline'
+    const answer = await probe(transport, route)
+    if (isBridge(answer, bridgeId)) return route
 
-    const unpinned = await probe(transport, { ...route, pin: null })
+    // An update can give a bridge its first certificate, and block its HTTP.
+    const mayBlockHttp =
+        route.kind === 'local' &&
+        !route.secure &&
+        answer.outcome === 'notABridge'
+    if (answer.outcome !== 'wrongCertificate' && !mayBlockHttp) return 'offline'
+
+    const unpinned = await probe(transport, {
+        ...route,
+        secure: true,
+        pin: null,
+    })
     return isBridge(unpinned, bridgeId) ? 'newCertificate' : 'offline'
 }
 

@@ -23,19 +23,18 @@ export async function searchAddresses(
     let finished = 0
 
     async function probeUntilDone(): Promise<void> {
-        for (
-            let address = untried.shift();
-            address;
-            address = untried.shift()
-        ) {
-            const result = await identify(transport, address, PROBE_TIMEOUT_MS)
-            if (watcher.signal.aborted) return
+        const address = untried.shift()
+        if (!address) return
 
-            finished += 1
-            if (result.outcome === 'bridge') watcher.onFound(result.bridge)
-            watcher.onProgress?.(finished / addresses.length)
-        }
+        const result = await identify(transport, address, PROBE_TIMEOUT_MS)
+        if (watcher.signal.aborted) return
+
+        finished += 1
+        if (result.outcome === 'bridge') watcher.onFound(result.bridge)
+        watcher.onProgress?.(finished / addresses.length)
+        await probeUntilDone()
     }
 
+    if (watcher.signal.aborted) return
     await Promise.all(Array.from({ length: PROBES_AT_ONCE }, probeUntilDone))
 }

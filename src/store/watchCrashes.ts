@@ -4,21 +4,21 @@ import type { Watcher } from './watcher'
 
 /** Starts the crash reports, and tells them what must never appear in one. */
 export const watchCrashes: Watcher = ({ getState, onChange, services }) => {
-    let credential: string | null = null
+    // Pairing again leaves the earlier credential valid.
+    const credentials = new Set<string>()
 
     async function learnCredential(): Promise<void> {
         const bridge = selectBridge(getState())
-        if (bridge)
-            credential = await services.secrets
-                .read(bridge.id)
-                .catch(() => credential)
+        const credential =
+            bridge && (await services.secrets.read(bridge.id).catch(() => null))
+        if (credential !== null) credentials.add(credential)
     }
 
     services.crashReports.start(() => {
         const bridge = selectBridge(getState())
         const home = selectGeoHome(getState())
         const texts = [
-            credential,
+            ...credentials,
             bridge?.id,
             bridge?.address.host,
             bridge?.remote?.address.host,

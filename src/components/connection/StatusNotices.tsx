@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { needsPairing } from '../../domain/bridge'
@@ -23,17 +23,7 @@ export function StatusNotices(): ReactElement {
         <>
             {status === 'offline' && <OfflineNotice />}
             {needsPairing(status) && (
-                <Notice
-                    tone="problem"
-                    icon="link-off"
-                    text={t(`connection.about.${status}`)}
-                    action={{
-                        label: t('connection.pairAgain'),
-                        onPress: () => {
-                            router.push('/pair')
-                        },
-                    }}
-                />
+                <PairAgainNotice text={t(`connection.about.${status}`)} />
             )}
             {saveProblem && (
                 <Notice
@@ -45,20 +35,53 @@ export function StatusNotices(): ReactElement {
                     }}
                 />
             )}
-            {isMovingIn && <Notice text={t('connection.movingIn')} />}
+            {isMovingIn && (
+                <Notice
+                    text={t('backup.move.waiting')}
+                    action={{
+                        label: t('common.openSettings'),
+                        onPress: () => {
+                            router.push('/settings')
+                        },
+                    }}
+                />
+            )}
         </>
+    )
+}
+
+function PairAgainNotice({ text }: Readonly<{ text: string }>): ReactElement {
+    const { t } = useTranslation()
+    const router = useRouter()
+    return (
+        <Notice
+            tone="problem"
+            icon="link-off"
+            text={text}
+            action={{
+                label: t('connection.pairAgain'),
+                onPress: () => {
+                    router.push('/pair')
+                },
+            }}
+        />
     )
 }
 
 function OfflineNotice(): ReactElement {
     const { t } = useTranslation()
     const [run, isBusy] = useBusyRun()
+    const [hasNewCertificate, setHasNewCertificate] = useState(false)
 
     async function find(): Promise<void> {
         const search = await run(findMyBridge())
-        if (search?.value === false)
+        setHasNewCertificate(search?.value === 'newCertificate')
+        if (search?.value === 'notFound')
             showToast('error', t('connection.notFound'))
     }
+
+    if (hasNewCertificate)
+        return <PairAgainNotice text={t('connection.about.newCertificate')} />
 
     return (
         <Notice

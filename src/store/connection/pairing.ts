@@ -45,7 +45,7 @@ export function pairBridge(found: FoundBridge, signal: AbortSignal): AppThunk {
             throw new ProblemError('notEncrypted')
 
         const credential = await awaitLinkButton(services, found, signal)
-        if (credential === null) return
+        if (credential === null || signal.aborted) return
 
         await services.secrets.write(found.id, credential).catch(() => {
             throw new ProblemError('secretsLocked')
@@ -60,17 +60,28 @@ export function pairBridge(found: FoundBridge, signal: AbortSignal): AppThunk {
     }
 }
 
-/** Looks for the paired bridge at another address, and tells whether it was found. */
-export function findMyBridge(): AppThunk<Promise<boolean>> {
+/** Looks for the paired bridge at another address. Its id alone is not enough to follow it there. */
+export function findMyBridge(): AppThunk<
+    Promise<'found' | 'newCertificate' | 'notFound'>
+> {
     return async (dispatch, getState) => {
         const { id, pin } = requireBridge(getState())
         const search = new AbortController()
+        const withOurId: FoundBridge[] = []
         const onFound = (found: FoundBridge): void => {
-            if (found.id !== id || found.pin !== pin) return
-            search.abort()
-            dispatch(bridgeUpdated({ address: found.address }))
+            if (found.id !== id) return
+            withOurId.push(found)
+            if (found.pin === pin) search.abort()
         }
         await dispatch(searchForBridges({ signal: search.signal, onFound }))
-        return search.signal.aborted
+
+        const ours = withOurId.find((found) => found.pin === pin)
+        if (ours) {
+            await dispatch(saveEdit(bridgeUpdated({ address: ours.address })))
+            return 'found'
+        }
+        return withOurId.some((found) => found.pin !== null)
+            ? 'newCertificate'
+            : 'notFound'
     }
 }

@@ -32,11 +32,16 @@ export const watchConnection: Watcher = ({
 }) => {
     const { lifecycle, network, transport, clock } = services
     const polling = createRepeater(transport, POLL_MS, () =>
-        dispatch(refreshHome())
-            .then(() => dispatch(returnStrandedLights()))
-            .then(() => dispatch(unpackLuggage()))
-            .catch(ignoreProblems),
+        poll().catch(ignoreProblems),
     )
+    let lastSeen: string | null = null
+
+    async function poll(): Promise<void> {
+        await dispatch(refreshHome())
+        lastSeen = new Date(clock.now()).toISOString()
+        await dispatch(returnStrandedLights())
+        await dispatch(unpackLuggage())
+    }
 
     function reconnect(): void {
         bridge.forgetRoute()
@@ -46,14 +51,12 @@ export const watchConnection: Watcher = ({
 
     // Not at each poll, which would write to storage every two seconds.
     function noteLastSeen(): void {
-        dispatch(
-            bridgeUpdated({ lastSeen: new Date(clock.now()).toISOString() }),
-        )
+        if (lastSeen !== null) dispatch(bridgeUpdated({ lastSeen }))
     }
 
     function leave(): void {
         polling.stop()
-        if (isOnline(selectStatus(getState()))) noteLastSeen()
+        noteLastSeen()
     }
 
     return [

@@ -21,10 +21,9 @@ export const connection = {
     offline:
         'Die Bridge ist außer Reichweite. Du siehst den letzten bekannten Stand.',
     find: 'Meine Bridge suchen',
-    notFound: 'Deine Bridge wurde in diesem Netzwerk nicht gefunden.',
+    notFound:
+        'Deine Bridge wurde nicht gefunden. Prüfe, ob sie Strom hat und dieses Telefon in deinem WLAN ist.',
     pairAgain: 'Neu koppeln',
-    movingIn:
-        'Deine Presets und Zeitpläne werden übernommen, sobald diese Bridge ihre Lampen meldet.',
 }
 
 export const setup = {
@@ -45,6 +44,6 @@ export const setup = {
     secondsLeft: 'Noch {{seconds}} s',
     anotherTitle: 'Zu einer anderen Bridge wechseln?',
     anotherText:
-        'Deine Presets und Zeitpläne ziehen auf die neue Bridge um. Füge ihr zuerst deine Lampen hinzu: Fehlende werden daraus entfernt. Ist die alte Bridge erreichbar, werden Evenglows Zeitpläne dort gelöscht.',
+        'Deine Presets und Zeitpläne ziehen um, sobald die neue Bridge ihre Lampen hat oder du ohne diese fortfährst. Ist die alte Bridge erreichbar, werden Evenglows Zeitpläne dort gelöscht.',
     anotherYes: 'Bridge wechseln',
 }

@@ -21,10 +21,9 @@ export const connection = {
     offline:
         'The bridge is out of reach. You are seeing the lights as they last were.',
     find: 'Find my bridge',
-    notFound: 'Your bridge was not found on this network.',
+    notFound:
+        'Your bridge was not found. Check that it has power, and that this phone is on your home Wi-Fi.',
     pairAgain: 'Pair again',
-    movingIn:
-        'Your presets and schedules will come over as soon as this bridge lists its lights.',
 }
 
 export const setup = {
@@ -45,6 +44,6 @@ export const setup = {
     secondsLeft: '{{seconds}} s left',
     anotherTitle: 'Change to another bridge?',
     anotherText:
-        'Your presets and schedules move to the new bridge, so add your lights to it first: those that it lacks are dropped from them. If the old bridge is reachable, Evenglow’s schedules are removed from it.',
+        'Your presets and schedules move to the new bridge once it has their lights, or when you choose to go on without those. If the old bridge is reachable, Evenglow’s schedules are removed from it.',
     anotherYes: 'Change bridge',
 }

@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { loopbackDevice } from '../../../dev/world/devices'
+import { BRIDGE_HOST } from '../../../dev/world/world'
+import { presetSaved } from '../../store/library/librarySlice'
+import { SAVED_KEY } from '../../store/persistence/document'
+import { saveEdit } from '../../store/persistence/savedData'
+import { aPreset } from '../../test/builders'
+import { aStrangerAt } from '../../test/connection'
+import { tapLabel, tapText } from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+async function aBridgeThatMoved() {
+    const world = await aPairedInstall()
+    aStrangerAt(world, BRIDGE_HOST)
+    world.net.wifi.set('192.0.2.37', loopbackDevice(world.server.port))
+    return world
+}
+
+it('explains the state when the badge is tapped', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp()
+
+    await tapLabel('Connection: Local')
+
+    expect(await screen.findByText(/on your home network/)).toBeOnTheScreen()
+})
+
+it('finds a bridge that moved, from the Offline banner', async () => {
+    const { openApp } = await aBridgeThatMoved()
+    await openApp()
+
+    await tapText('Find my bridge')
+
+    expect(await screen.findByText('Local')).toBeOnTheScreen()
+})
+
+it('pairs again with a bridge that moved and has a new certificate', async () => {
+    const { bridge, server, openApp } = await aBridgeThatMoved()
+    await server.replaceCertificate()
+    await openApp()
+    bridge.pressLinkButton()
+
+    await tapText('Find my bridge')
+    await tapText('Pair again')
+    await tapText('Hue Bridge')
+
+    expect(await screen.findByText('Local')).toBeOnTheScreen()
+})
+
+it('offers to retry a write that failed', async () => {
+    const { phone, openApp } = await aPairedInstall()
+    phone.network.join('none')
+    const app = await openApp()
+    phone.storage.faults.failsWrites = true
+    const edit = saveEdit(presetSaved(aPreset({ name: 'Late supper' })))
+    await Promise.allSettled([app.dispatch(edit)])
+    await screen.findByText(/your last changes are not saved/)
+
+    phone.storage.faults.failsWrites = false
+    await tapText('Retry')
+
+    await waitFor(() => {
+        expect(phone.storage.items.get(SAVED_KEY)).toContain('Late supper')
+    })
+})
