@@ -23,6 +23,8 @@ const WRITE_THROTTLE_MS = 500
 export interface Document<State> {
     /** Reads and checks the value, and keeps it for redux-persist to start from. */
     load: () => Promise<void>
+    /** Lets redux-persist start from the initial state after all. */
+    unload: () => void
     config: PersistConfig<State>
     /** Waits for the last write, repeats it if it failed, and gives what went wrong. */
     settle: () => Promise<Problem | null>
@@ -110,6 +112,9 @@ function createDocument<State>(
 
     return {
         load,
+        unload() {
+            loaded = undefined
+        },
         settle,
         config: {
             key,

@@ -7,6 +7,7 @@ import type { Documents } from './document'
 export interface Persistence {
     /** Rejects if the saved data cannot be read. */
     load: () => Promise<void>
+    dropCache: () => void
     /** Puts what was loaded into the store. Nothing is written before this. */
     start: () => Promise<void>
     /** Resolves once the state is stored, and rejects if it is not. */
@@ -26,6 +27,7 @@ export function createPersistence(
                 documents.cache.load().catch(noop),
             ])
         },
+        dropCache: documents.cache.unload,
         start: once(
             () =>
                 new Promise<void>((resolve) => {
@@ -33,7 +35,9 @@ export function createPersistence(
                 }),
         ),
         async flush() {
-            await persistor?.flush()
+            if (persistor === null) throw new ProblemError('storageFailed')
+
+            await persistor.flush()
             const problem = await documents.saved.settle()
             if (problem !== null) throw new ProblemError(problem)
         },

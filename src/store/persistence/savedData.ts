@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit'
 import type { Library } from '../../domain/library'
 import { ProblemError } from '../../domain/problem'
+import type { Services } from '../../services/services'
 import { librarySlice } from '../library/librarySlice'
 import type { AppThunk, RootState } from '../types'
 import { MAX_DOCUMENT_LENGTH, SAVED_KEY } from './document'
@@ -41,19 +42,25 @@ export function loadSavedData(): AppThunk {
 
 /** Starts with no data, after copying the damaged data to a key of its own. */
 export function startAfresh(): AppThunk {
-    return async (
-        dispatch,
-        _getState,
-        { persistence, services: { storage, clock } },
-    ) => {
-        const damaged = await storage.getItem(SAVED_KEY)
-        await storage.setItem(
-            `${SAVED_KEY}.damaged.${String(clock.now())}`,
-            damaged ?? '',
-        )
+    return async (dispatch, getState, { persistence, services }) => {
+        if (getState().storage.load !== 'damaged') return
+
+        await setAside(services).catch(() => {
+            throw new ProblemError('storageFailed')
+        })
+        persistence.dropCache()
         await persistence.start()
         dispatch(loadProgressed('loaded'))
+        await persistence.flush()
     }
+}
+
+async function setAside({ storage, clock }: Services): Promise<void> {
+    const damaged = await storage.getItem(SAVED_KEY)
+    await storage.setItem(
+        `${SAVED_KEY}.damaged.${String(clock.now())}`,
+        damaged ?? '',
+    )
 }
 
 /** Makes an edit, and resolves once it is stored. One that would not fit is refused. */
@@ -61,7 +68,8 @@ export function saveEdit(edit: UnknownAction): AppThunk {
     return async (dispatch, getState, { persistence }) => {
         const { library } = getState().saved
         const edited = librarySlice.reducer(library, edit)
-        if (edited !== library) assertFits(edited)
+        if (edited !== library && sizeOf(edited) > sizeOf(library))
+            assertFits(edited)
 
         dispatch(edit)
         await persistence.flush()
@@ -69,8 +77,12 @@ export function saveEdit(edit: UnknownAction): AppThunk {
 }
 
 export function assertFits(library: Library): void {
-    if (JSON.stringify(library).length > MAX_DOCUMENT_LENGTH - HEADROOM)
+    if (sizeOf(library) > MAX_DOCUMENT_LENGTH - HEADROOM)
         throw new ProblemError('storageFull')
+}
+
+function sizeOf(library: Library): number {
+    return JSON.stringify(library).length
 }
 
 export function saveNow(): AppThunk {

@@ -1,5 +1,5 @@
 import { isPlainObject } from 'es-toolkit'
-import { array, mixed, number, object } from 'yup'
+import { array, mixed, number, object, string } from 'yup'
 
 /**
  * Raise this with any change that data of the version before would not fit, and
@@ -26,9 +26,21 @@ export class LoadError extends Error {
 const versioned = object({ version: number().integer().positive().required() })
 const records = array(mixed(isPlainObject).required()).required()
 
+// These fields decide where the credential may go.
+const address = object({
+    host: string().required(),
+    port: number().nullable().defined(),
+}).required()
+const bridge = object({
+    id: string().required(),
+    address,
+    pin: string().nullable().defined(),
+    remote: object({ address }).nullable().defined(),
+})
+
 // Only the outline: checking every lamp of every preset would slow each start.
 const savedOutline = object({
-    bridge: object().nullable().defined(),
+    bridge: bridge.nullable().defined(),
     knownLights: object().required(),
     groups: records,
     library: object({
