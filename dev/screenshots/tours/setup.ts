@@ -1,6 +1,7 @@
+import { SAVED_KEY } from '../../../src/store/persistence/document'
 import type { Tour } from '../stage'
 
-export const setup: Tour = async ({ t, bridge, press, fill, see, shoot }) => {
+const pairing: Tour = async ({ t, bridge, press, fill, see, shoot }) => {
     await see(bridge.config().name)
     await shoot('setup')
 
@@ -10,4 +11,49 @@ export const setup: Tour = async ({ t, bridge, press, fill, see, shoot }) => {
 
     await press(bridge.config().name)
     await shoot('setup-link-button')
+    bridge.failNext('refusal')
+    await see(t('common.retry'))
+    await shoot('setup-refused')
+
+    bridge.failNext('html')
+    await press(t('common.cancel'))
+    await see(t('setup.noneFound'))
+    await shoot('setup-none-found')
+    await press(t('setup.searchAgain'))
+}
+
+const connectionLost: Tour = async ({ t, bridge, press, see, shoot }) => {
+    bridge.switches.unreachable = true
+    await see(t('connection.find'))
+    await press(t('connection.badge.offline'))
+    await shoot('connection-badge')
+    await press(t('common.ok'))
+    bridge.switches.unreachable = false
+
+    const poll = bridge.requests.findLast(({ path }) =>
+        path.endsWith('/lights'),
+    )
+    bridge.revoke(poll?.path.split('/')[2] ?? '')
+    await see(t('connection.about.revoked'))
+    await shoot('connection-revoked')
+    await press(t('connection.pairAgain'))
+    await shoot('setup-again')
+}
+
+const damagedData: Tour = async ({ t, page, press, see, shoot }) => {
+    await page.addInitScript((key) => {
+        localStorage.setItem(key, '{')
+    }, SAVED_KEY)
+    await page.reload()
+    await see(t('shell.load.damaged'))
+    await shoot('data-damaged')
+    await press(t('shell.afresh'))
+    await shoot('data-start-afresh')
+}
+
+export const setup: Tour = async (stage) => {
+    await pairing(stage)
+    await stage.pair()
+    await connectionLost(stage)
+    await damagedData(stage)
 }

@@ -79,6 +79,7 @@ export function RemoteScreen(): ReactElement {
                 {...ADDRESS_INPUT}
                 label={t('remote.host')}
                 placeholder="home.example.org"
+                onSubmitEditing={() => void test()}
             />
             <AppButton
                 mode="contained-tonal"
@@ -104,6 +105,9 @@ export function RemoteScreen(): ReactElement {
                     icon="lock-open-outline"
                     text={t('remote.plainInUse')}
                 />
+            )}
+            {pin === null && remote?.plain === false && (
+                <Notice tone="problem" text={t('remote.needsConsent')} />
             )}
             <Muted>{t('remote.testHint')}</Muted>
             <Panel>

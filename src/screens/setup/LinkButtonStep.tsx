@@ -15,6 +15,7 @@ import type { FoundBridge } from '../../domain/bridge'
 import { problemOf, type Problem } from '../../domain/problem'
 import { SECOND } from '../../domain/time'
 import { pairBridge } from '../../store/connection/pairing'
+import { useBackButton } from './useBackButton'
 
 interface Props {
     bridge: FoundBridge
@@ -31,6 +32,7 @@ export function LinkButtonStep({
     const dispatch = useAppDispatch()
     const [problem, setProblem] = useState<Problem | null>(null)
     const finish = useEffectEvent(onPaired)
+    useBackButton(onCancel)
 
     useEffect(() => {
         if (problem !== null) return

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit'
-import { useEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useAppDispatch, useServices } from '../../context/RuntimeProvider'
 import type { FoundBridge } from '../../domain/bridge'
 import { searchForBridges } from '../../store/connection/pairing'
@@ -21,14 +21,16 @@ export function useBridgeSearch(): BridgeSearch {
     const [progress, setProgress] = useState(0)
     // Each new object is a new search.
     const [search, setSearch] = useState<object | null>({})
+    const [isCancelled, setIsCancelled] = useState(false)
 
     useEffect(() => {
         if (search === null) return
 
         const controller = new AbortController()
         const { signal } = controller
+        // At the end, so that no row moves under a finger.
         const onFound = (bridge: FoundBridge): void => {
-            setBridges((found) => uniqBy([bridge, ...found], ({ id }) => id))
+            setBridges((found) => uniqBy([...found, bridge], ({ id }) => id))
         }
         void dispatch(
             searchForBridges({ signal, onFound, onProgress: setProgress }),
@@ -41,18 +43,17 @@ export function useBridgeSearch(): BridgeSearch {
     }, [search, dispatch])
 
     function restart(): void {
+        setBridges([])
         setProgress(0)
+        setIsCancelled(false)
         setSearch({})
     }
 
     // iOS fails every probe while it asks for access to the local network.
-    const hasFound = bridges.length > 0
-    useEffect(() => {
-        if (hasFound) return
-        return lifecycle.onActive(() => {
-            setSearch({})
-        })
-    }, [hasFound, lifecycle])
+    const resume = useEffectEvent(() => {
+        if (bridges.length === 0 && !isCancelled) restart()
+    })
+    useEffect(() => lifecycle.onActive(resume), [lifecycle])
 
     return {
         bridges,
@@ -60,6 +61,7 @@ export function useBridgeSearch(): BridgeSearch {
         isSearching: search !== null,
         restart,
         cancel: () => {
+            setIsCancelled(true)
             setSearch(null)
         },
     }

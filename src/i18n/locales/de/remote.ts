@@ -15,19 +15,21 @@ export const remote = {
         otherBridge:
             'Dort antwortet eine andere Bridge, nicht deine. Prüfe die Adresse.',
         notABridge:
-            'Dort antwortet etwas, aber keine Bridge. Vielleicht ist es dein Router: Prüfe die Weiterleitung.',
+            'Dort antwortet etwas, aber nicht als Bridge: vielleicht dein Router oder eine Bridge, die Port 80 ablehnt. Prüfe die Weiterleitung.',
         noAnswer: 'Keine Antwort. Prüfe die Adresse und die Weiterleitung.',
     },
     plainTitle: 'Unverschlüsselt verwenden?',
     plainText:
         'Über Port 80 wird der Schlüssel zu deiner Bridge im Klartext übertragen. Wer mitliest, etwa in einem öffentlichen WLAN, kann deine Lampen steuern.',
     plainYes: 'Trotzdem verwenden',
+    needsConsent:
+        'Diese Adresse wird noch nicht genutzt: Deine Bridge ist unverschlüsselt gekoppelt. Speichere, um darüber zu entscheiden.',
     plainInUse:
         'Du nutzt diese Adresse unverschlüsselt. Sobald Port 443 weitergeleitet ist, teste und speichere erneut.',
 }
 
 export const guide = {
-    title: 'Anleitung zum Fernzugriff',
+    title: 'Hilfe zum Fernzugriff',
     summary: 'Den Router in vier Schritten einrichten',
     step: {
         findBridge: {

@@ -14,13 +14,15 @@ export const remote = {
         otherBridge:
             'Another bridge answers there, not yours. Check the address.',
         notABridge:
-            'Something answers there, but it is not a bridge. It may be your router: check the forwarding.',
+            'Something answers there, but not as a bridge. It may be your router, or a bridge that refuses port 80. Check the forwarding.',
         noAnswer: 'No answer. Check the address and the forwarding.',
     },
     plainTitle: 'Use it without encryption?',
     plainText:
         'Over port 80, the key to your bridge travels in clear. Anyone on the way, such as on public Wi-Fi, could read it and control your lights.',
     plainYes: 'Use unencrypted',
+    needsConsent:
+        'This address is not in use yet: your bridge was paired without encryption. Save to decide on that.',
     plainInUse:
         'You agreed to use this address without encryption. Once port 443 is forwarded, test and save again.',
 }

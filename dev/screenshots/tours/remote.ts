@@ -1,0 +1,22 @@
+import type { Tour } from '../stage'
+
+export const remote: Tour = async (stage) => {
+    const { t, page, press, fill, see, scrollTo, openMenu, shoot } = stage
+    const bridgeAddress = await page.getByText(/^127\.0\.0\.1:/).innerText()
+    await stage.pair()
+    await openMenu(t('remote.title'))
+    await shoot('remote')
+
+    await fill(t('remote.host'), bridgeAddress)
+    await press(t('remote.test'))
+    await see(t('remote.verdict.plainOnly'))
+    await shoot('remote-tested')
+    await press(t('common.save'))
+    await shoot('remote-consent')
+    await press(t('common.cancel'))
+
+    await press(t('guide.title'))
+    await shoot('remote-guide')
+    await scrollTo(t('guide.step.findPublic.text'))
+    await shoot('remote-guide-end')
+}
