@@ -145,3 +145,21 @@ export async function aScheduleWorld(options?: TestWorldOptions) {
         },
     }
 }
+
+export function aDuskAlarm(delayMin = 0, changes: Partial<Alarm> = {}) {
+    return anAlarm({
+        action: SUNRISE,
+        trigger: { kind: 'dusk', delayMin },
+        ...changes,
+    })
+}
+
+/** With the preset Sunrise, and a home whose position is known. */
+export async function aSunlitWorld(
+    options?: TestWorldOptions,
+    position = BERLIN,
+) {
+    const world = await aScheduleWorld(options)
+    await world.edit(saveSunrise(), settleAt(position))
+    return world
+}

@@ -20,6 +20,7 @@ import {
     type Alarm,
     type AlarmTrigger,
 } from '../../domain/schedule'
+import { selectDaylight } from '../../store/home/calendar'
 import { selectPresets } from '../../store/library/selectors'
 import { saveSchedule } from '../../store/schedules/manage'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
@@ -30,20 +31,26 @@ import { ZoneNotice } from './ZoneNotice'
 
 type Values = Pick<Alarm, 'trigger' | 'weekdays' | 'action' | 'fadeMin'>
 
-const schema: ObjectSchema<Values> = object({
-    trigger: mixed<AlarmTrigger>().required(),
-    weekdays: weekdaysRule,
-    action: actionRule.required(),
-    fadeMin: number().required(),
-})
+function schemaOf(canFollowSun: boolean): ObjectSchema<Values> {
+    return object({
+        // The field already says that the bridge is too old.
+        trigger: mixed<AlarmTrigger>()
+            .required()
+            .test(({ kind }) => kind === 'time' || canFollowSun),
+        weekdays: weekdaysRule,
+        action: actionRule.required(),
+        fadeMin: number().required(),
+    })
+}
 
 export function AlarmEditorScreen(): ReactElement {
     const { t } = useTranslation()
     const run = useRun()
     const presets = useAppSelector(selectPresets)
+    const daylight = useAppSelector(selectDaylight)
     const { id, existing } = useEditedSchedule('alarm')
     const form = useForm<Values>({
-        resolver: yupResolver(schema),
+        resolver: yupResolver(schemaOf(daylight !== null)),
         defaultValues: existing ?? {
             trigger: MORNING,
             weekdays: [1, 2, 3, 4, 5],

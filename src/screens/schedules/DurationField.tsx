@@ -80,5 +80,5 @@ export function DurationField({
 const styles = StyleSheet.create({
     parts: { flexDirection: 'row', gap: GAP },
     part: { flex: 1 },
-    quick: { flexGrow: 1, minWidth: '22%' },
+    quick: { flexGrow: 1, minWidth: '22.5%' },
 })

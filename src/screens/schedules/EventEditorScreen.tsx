@@ -10,7 +10,7 @@ import { useField } from '../../components/form/useField'
 import { Heading } from '../../components/layout/Heading'
 import { useHomeNow } from '../../components/useHomeNow'
 import { useRun } from '../../components/useRun'
-import { useAppSelector } from '../../context/RuntimeProvider'
+import { useAppSelector, useServices } from '../../context/RuntimeProvider'
 import { ALL_OFF } from '../../domain/action'
 import {
     instantAt,
@@ -20,8 +20,8 @@ import {
 } from '../../domain/homeTime'
 import { actionRule, fault } from '../../domain/inputRules'
 import type { LightAction } from '../../domain/target'
-import { HOUR } from '../../domain/time'
-import { selectZone } from '../../store/home/calendar'
+import { HOUR, MINUTE } from '../../domain/time'
+import { selectSkewMs, selectZone } from '../../store/home/calendar'
 import { saveSchedule } from '../../store/schedules/manage'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
 import { HomeTimeNote } from './HomeTimeNote'
@@ -33,7 +33,7 @@ interface Values {
     action: LightAction
 }
 
-function schemaAt(now: number, zone: Zone): ObjectSchema<Values> {
+function schemaOf(now: () => number, zone: Zone): ObjectSchema<Values> {
     return object({
         when: mixed<WallTime>()
             .required()
@@ -45,7 +45,7 @@ function schemaAt(now: number, zone: Zone): ObjectSchema<Values> {
             .test(
                 'future',
                 fault('pastTime'),
-                (when) => (instantAt(when, zone) ?? Infinity) > now,
+                (when) => (instantAt(when, zone) ?? Infinity) > now(),
             ),
         action: actionRule.required(),
     })
@@ -54,14 +54,16 @@ function schemaAt(now: number, zone: Zone): ObjectSchema<Values> {
 export function EventEditorScreen(): ReactElement {
     const { t } = useTranslation()
     const run = useRun()
-    const now = useHomeNow()
+    const { clock } = useServices()
+    const skewMs = useAppSelector(selectSkewMs)
+    const now = useHomeNow(MINUTE)
     const zone = useAppSelector(selectZone)
     const { id, existing } = useEditedSchedule('event')
     const startAt = existing
         ? Date.parse(existing.at)
         : Math.round(now / HOUR + 1) * HOUR
     const form = useForm<Values>({
-        resolver: yupResolver(schemaAt(now, zone)),
+        resolver: yupResolver(schemaOf(() => clock.now() + skewMs, zone)),
         defaultValues: {
             when: wallTimeAt(startAt, zone),
             action: existing?.action ?? ALL_OFF,

@@ -20,7 +20,9 @@ export function FirstFiring({
     const now = useHomeNow()
     const calendar = useAppSelector(selectCalendar)
     const first = nextFiring(alarm, calendar, now)
-    if (first === null) return null
+    const lacksLocation =
+        alarm.trigger.kind !== 'time' && !calendar.sky?.daylight.hasLocation
+    if (first === null || lacksLocation) return null
 
     const ifSavedEarlier = nextFiring(
         alarm,

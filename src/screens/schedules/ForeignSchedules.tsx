@@ -57,11 +57,10 @@ function ForeignRow({ trigger }: Readonly<{ trigger: Trigger }>): ReactElement {
                 return formats.moment(splitWallText(timing.wallTime))
             case 'weekly':
                 return `${formats.time(timeAt(Math.floor(timing.secondOfDay / 60)))} · ${formats.weekdays(timing.weekdays)}`
-            default:
-                return formats.trigger({
-                    kind: timing.kind,
-                    delayMin: Math.floor(timing.delaySec / 60),
-                })
+            default: {
+                const delayMin = Math.floor(timing.delaySec / 60)
+                return `${formats.trigger({ kind: timing.kind, delayMin })} · ${formats.weekdays(timing.weekdays)}`
+            }
         }
     }
 

@@ -8,12 +8,15 @@ import { Panel } from '../../components/layout/Panel'
 import { ActionLine } from '../../components/light/ActionLine'
 import { showToast } from '../../components/Toasts'
 import { Toggle } from '../../components/Toggle'
-import { useRun } from '../../components/useRun'
+import { useBusyRun, useRun } from '../../components/useRun'
 import { useScheduleName } from '../../components/useScheduleName'
+import { useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
 import { dueAt } from '../../domain/schedule'
+import { selectIsReadOnly } from '../../store/connection/selectors'
 import { rewriteSchedules, switchSchedule } from '../../store/schedules/manage'
 import type { ScheduleView } from '../../store/schedules/selectors'
+import { HomeTimeNote } from './HomeTimeNote'
 import { ScheduleTime } from './ScheduleTime'
 import { StatusLine } from './StatusLine'
 
@@ -24,8 +27,10 @@ export function ScheduleCard({
     const { t } = useTranslation()
     const router = useRouter()
     const run = useRun()
+    const [runPutBack, isPuttingBack] = useBusyRun()
+    const isReadOnly = useAppSelector(selectIsReadOnly)
     const nameOf = useScheduleName()
-    const { schedule, status, isBeingDeleted } = view
+    const { schedule, status, firesAt, isBeingDeleted } = view
     const isPast = (dueAt(schedule) ?? Infinity) <= now
 
     function edit(): void {
@@ -57,21 +62,28 @@ export function ScheduleCard({
                     </View>
                     <ActionLine action={schedule.action} />
                     <StatusLine view={view} now={now} />
+                    {schedule.kind === 'timer' && firesAt !== null && (
+                        <HomeTimeNote at={firesAt} />
+                    )}
                 </View>
             </TouchableRipple>
             <View style={styles.toggle}>
                 <Toggle
                     name={nameOf(schedule)}
                     value={schedule.enabled && !isPast}
-                    disabled={isBeingDeleted}
+                    disabled={isBeingDeleted || isReadOnly}
                     onChange={switchTo}
                 />
             </View>
             {(status.kind === 'missing' || status.kind === 'changed') && (
                 <AppButton
                     icon="restore"
+                    disabled={isReadOnly}
+                    loading={isPuttingBack}
                     style={styles.putBack}
-                    onPress={() => void run(rewriteSchedules([schedule.id]))}
+                    onPress={() =>
+                        void runPutBack(rewriteSchedules([schedule.id]))
+                    }
                 >
                     {t('schedules.putBack')}
                 </AppButton>

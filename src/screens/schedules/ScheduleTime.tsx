@@ -37,7 +37,7 @@ export function ScheduleTime({
                         variant={
                             schedule.trigger.kind === 'time'
                                 ? 'displaySmall'
-                                : 'headlineSmall'
+                                : 'titleLarge'
                         }
                         style={tone}
                     >
@@ -63,7 +63,7 @@ export function ScheduleTime({
         case 'timer': {
             const { durationSec } = schedule
             const leftSec = clamp(
-                Math.ceil(((firesAt ?? now) - now) / SECOND),
+                Math.floor(((firesAt ?? now) - now) / SECOND),
                 0,
                 durationSec,
             )
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     timer: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
     digits: { fontVariant: ['tabular-nums'] },
     length: { flex: 1 },
-    week: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+    week: { flexDirection: 'row', flexWrap: 'wrap', gap: 3, marginTop: 2 },
     initial: {
         minWidth: 24,
         paddingVertical: 4,

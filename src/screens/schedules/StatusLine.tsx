@@ -5,8 +5,14 @@ import { useFormats } from '../../components/useFormats'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { wallTimeAt } from '../../domain/homeTime'
 import { needsAttention } from '../../domain/placement'
+import type { Problem } from '../../domain/problem'
+import { dueAt } from '../../domain/schedule'
+import { selectStatus } from '../../store/connection/selectors'
 import { selectZone } from '../../store/home/calendar'
-import type { ScheduleView } from '../../store/schedules/selectors'
+import {
+    selectIsArmed,
+    type ScheduleView,
+} from '../../store/schedules/selectors'
 
 /** When a schedule next fires, or why it will not. */
 export function StatusLine({
@@ -18,6 +24,11 @@ export function StatusLine({
     const formats = useFormats()
     const zone = useAppSelector(selectZone)
     const { schedule, status, firesAt, isBeingDeleted } = view
+    const isArmed = useAppSelector(
+        (state) =>
+            status.kind === 'failed' && selectIsArmed(state, schedule.id),
+    )
+    const isRevoked = useAppSelector(selectStatus) === 'revoked'
 
     function describeFiring(): string {
         if (firesAt === null) return t('schedules.status.sunUnknown')
@@ -39,15 +50,26 @@ export function StatusLine({
         return [wait, ...sun, ...fade].join(' · ')
     }
 
+    function describeFailure(problem: Problem): string {
+        const reason = t(`problem.${problem}`)
+        const isAhead = (dueAt(schedule) ?? Infinity) > now
+        if (isRevoked || !(isAhead || isArmed))
+            return t('schedules.status.failed', { reason })
+        if (isBeingDeleted)
+            return t('schedules.status.deleteFailed', { reason })
+        if (!schedule.enabled)
+            return t('schedules.status.offFailed', { reason })
+        return t(`schedules.status.${isArmed ? 'editFailed' : 'failed'}`, {
+            reason,
+        })
+    }
+
     function describe(): string {
         switch (status.kind) {
             case 'active':
                 return describeFiring()
             case 'failed':
-                return t(
-                    `schedules.status.${isBeingDeleted ? 'deleteFailed' : 'failed'}`,
-                    { reason: t(`problem.${status.problem}`) },
-                )
+                return describeFailure(status.problem)
             case 'done':
                 return t(
                     `schedules.status.${schedule.kind === 'timer' ? 'fired' : 'done'}`,

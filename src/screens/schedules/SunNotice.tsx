@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { canFollowSun } from '../../bridge/rules'
 import { Notice } from '../../components/layout/Notice'
 import { useAsk } from '../../components/Questions'
 import { useFormats } from '../../components/useFormats'
@@ -8,7 +7,6 @@ import { useBusyRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { wallTimeAt } from '../../domain/homeTime'
 import { sunEventAt, type Position, type SunEvent } from '../../domain/sun'
-import { requireBridge } from '../../store/connection/selectors'
 import { setHomeHere } from '../../store/geofence/fence'
 import { selectCalendar, selectDaylight } from '../../store/home/calendar'
 import { giveBridgeLocation } from '../../store/schedules/manage'
@@ -22,7 +20,6 @@ export function SunNotice({
     const formats = useFormats()
     const ask = useAsk()
     const [run, isBusy] = useBusyRun()
-    const bridge = useAppSelector(requireBridge)
     const daylight = useAppSelector(selectDaylight)
     const { zone, sky } = useAppSelector(selectCalendar)
 
@@ -35,13 +32,17 @@ export function SunNotice({
         if (await ask(question)) await run(giveBridgeLocation(position))
     }
 
-    if (!canFollowSun(bridge) || daylight === null)
+    if (daylight === null)
         return <Notice tone="problem" text={t('schedules.sun.tooOld')} />
     if (sky === null) {
         return (
             <Notice
                 icon="crosshairs-gps"
-                text={t('schedules.sun.noHome')}
+                text={t(
+                    daylight.hasLocation
+                        ? 'schedules.sun.noTime'
+                        : 'schedules.sun.noHome',
+                )}
                 action={{
                     label: t('geofence.useCurrent'),
                     isBusy,

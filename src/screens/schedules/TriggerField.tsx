@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PickerField } from '../../components/form/PickerField'
 import type { Field } from '../../components/form/useField'
@@ -6,7 +6,9 @@ import { LabelledSlider } from '../../components/LabelledSlider'
 import { Panel } from '../../components/layout/Panel'
 import { Segments } from '../../components/Segments'
 import { useHomeNow } from '../../components/useHomeNow'
+import { useAppSelector } from '../../context/RuntimeProvider'
 import { MAX_SUN_DELAY_MIN, type AlarmTrigger } from '../../domain/schedule'
+import { selectDaylight } from '../../store/home/calendar'
 import { HomeTimeNote } from './HomeTimeNote'
 import { SunNotice } from './SunNotice'
 
@@ -21,10 +23,14 @@ export function TriggerField({
 }: Readonly<Field<AlarmTrigger>>): ReactElement {
     const { t } = useTranslation()
     const now = useHomeNow()
+    const canFollowSun = useAppSelector(selectDaylight) !== null
+    // A look at dusk or dawn does not cost the time that was picked.
+    const [timeOfDay, setTimeOfDay] = useState(MORNING)
 
     function changeKind(kind: AlarmTrigger['kind']): void {
-        if (kind !== value.kind)
-            onChange(kind === 'time' ? MORNING : { kind, delayMin: 0 })
+        if (kind === value.kind) return
+        if (value.kind === 'time') setTimeOfDay(value)
+        onChange(kind === 'time' ? timeOfDay : { kind, delayMin: 0 })
     }
 
     return (
@@ -36,36 +42,32 @@ export function TriggerField({
                 onChange={changeKind}
             />
             {value.kind === 'time' ? (
-                <>
-                    <PickerField
-                        mode="time"
-                        label={t('schedules.time')}
-                        value={value.time}
-                        onChange={(time) => {
-                            onChange({ kind: 'time', time })
+                <PickerField
+                    mode="time"
+                    label={t('schedules.time')}
+                    value={value.time}
+                    onChange={(time) => {
+                        onChange({ kind: 'time', time })
+                    }}
+                />
+            ) : (
+                <SunNotice event={value.kind} now={now} />
+            )}
+            <HomeTimeNote at={now} />
+            {value.kind !== 'time' && canFollowSun && (
+                <Panel padded>
+                    <LabelledSlider
+                        name={t('schedules.sun.delay')}
+                        value={value.delayMin}
+                        min={0}
+                        max={MAX_SUN_DELAY_MIN}
+                        step={5}
+                        describe={(minutes) => t('time.minutes', { minutes })}
+                        onChange={(delayMin) => {
+                            onChange({ kind: value.kind, delayMin })
                         }}
                     />
-                    <HomeTimeNote at={now} />
-                </>
-            ) : (
-                <>
-                    <SunNotice event={value.kind} now={now} />
-                    <Panel padded>
-                        <LabelledSlider
-                            name={t('schedules.sun.delay')}
-                            value={value.delayMin}
-                            min={0}
-                            max={MAX_SUN_DELAY_MIN}
-                            step={5}
-                            describe={(minutes) =>
-                                t('time.minutes', { minutes })
-                            }
-                            onChange={(delayMin) => {
-                                onChange({ kind: value.kind, delayMin })
-                            }}
-                        />
-                    </Panel>
-                </>
+                </Panel>
             )}
         </>
     )

@@ -13,8 +13,8 @@ export const schedules = {
     homeTime: 'Zeit zu Hause ({{city}})',
     trigger: {
         time: 'Uhrzeit',
-        dawn: 'Morgenrot',
-        dusk: 'Abendrot',
+        dawn: 'Morgens',
+        dusk: 'Abends',
     },
     alarm: {
         tab: 'Wecker',
@@ -73,6 +73,9 @@ export const schedules = {
         changed:
             'Jemand hat das auf der Bridge geändert. Es tut vielleicht nicht, was du eingestellt hast.',
         failed: 'Fehlgeschlagen: {{reason}}',
+        editFailed:
+            'Fehlgeschlagen, löst vielleicht noch wie bisher aus: {{reason}}',
+        offFailed: 'Nicht ausgeschaltet, löst vielleicht noch aus: {{reason}}',
         deleteFailed: 'Nicht gelöscht, löst vielleicht noch aus: {{reason}}',
     },
     sun: {
@@ -84,10 +87,11 @@ export const schedules = {
         polar: 'Bei dir zu Hause geht die Sonne heute weder auf noch unter.',
         tooOld: 'Diese Bridge ist zu alt, um der Dämmerung zu folgen.',
         noHome: 'Um die Dämmerung zu berechnen, muss Evenglow wissen, wo dein Zuhause ist.',
+        noTime: 'Die Bridge kennt die Dämmerung. Um dir die Uhrzeit zu zeigen, muss Evenglow wissen, wo dein Zuhause ist.',
         give: 'Der Bridge mitteilen',
         giveTitle: 'Standort an die Bridge geben?',
         giveText:
-            'Die Bridge speichert die Position deines Zuhauses und berechnet daraus Sonnenauf- und -untergang, für alle Apps.',
+            'Die Bridge speichert die Position deines Zuhauses und berechnet daraus Sonnenaufgang und Sonnenuntergang, für alle Apps.',
         giveYes: 'Standort geben',
     },
     foreign: {

@@ -71,6 +71,8 @@ export const schedules = {
         changed:
             'Someone changed this on the bridge, so it may not do what you set.',
         failed: 'Failed: {{reason}}',
+        editFailed: 'Failed, so it may still fire as it was before: {{reason}}',
+        offFailed: 'Not switched off, so it may still fire: {{reason}}',
         deleteFailed: 'Not deleted, so it may still fire: {{reason}}',
     },
     sun: {
@@ -82,6 +84,7 @@ export const schedules = {
         polar: 'The sun neither rises nor sets at your home today.',
         tooOld: 'This bridge is too old to follow dusk and dawn.',
         noHome: 'To work out dusk and dawn, Evenglow needs to know where home is.',
+        noTime: 'The bridge knows dusk and dawn. To show you their times, Evenglow needs to know where home is.',
         give: 'Tell the bridge',
         giveTitle: 'Give the bridge your location?',
         giveText:

@@ -1,0 +1,153 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { deleteSchedule, saveSchedule } from '../../store/schedules/manage'
+import { anAlarm, anEvent } from '../../test/builders'
+import {
+    flipSwitch,
+    isSwitchEnabled,
+    tapLabel,
+    tapText,
+} from '../../test/gestures'
+import {
+    atTime,
+    editAndSync,
+    heldBy,
+    NOTHING_HELD,
+    ownPath,
+    patternsOn,
+    saveSunrise,
+    SUNRISE,
+} from '../../test/schedules'
+import { aPairedInstall } from '../../test/wholeApp'
+import type { TestWorldOptions } from '../../test/world'
+
+const UNTIL_MORNING = /^in (12 h|11 h 5\d min)$/
+const BANNER = '1 schedule could not be written to the bridge.'
+
+async function anInstallWithAlarm(options?: TestWorldOptions) {
+    const install = await aPairedInstall(options)
+    await editAndSync(install.app, saveSchedule(anAlarm()))
+    return install
+}
+
+it('warns that an alarm may still fire until its switch-off is retried', async () => {
+    const { bridge, openApp } = await anInstallWithAlarm()
+    await openApp('/schedules')
+    bridge.switches.refusing = true
+
+    await flipSwitch('Alarm 07:00')
+    await screen.findByText(
+        'Not switched off, so it may still fire: The bridge refused the change.',
+    )
+    expect(screen.getByText(BANNER)).toBeOnTheScreen()
+
+    bridge.switches.refusing = false
+    await tapText('Retry')
+    await screen.findByText('Off')
+    expect(screen.queryByText(BANNER)).not.toBeOnTheScreen()
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
+
+it.each([
+    ['Failed', saveSchedule(anAlarm({ id: 'new' }))],
+    [
+        'Failed, so it may still fire as it was before',
+        saveSchedule(anAlarm(atTime('08:00'))),
+    ],
+    ['Not deleted, so it may still fire', deleteSchedule('alarm')],
+])(
+    'still says “%s” after a restart, with the reason and the banner',
+    async (text, change) => {
+        const { app, bridge, openApp } = await anInstallWithAlarm()
+        bridge.switches.refusing = true
+        await editAndSync(app, change)
+
+        await openApp('/schedules')
+
+        expect(
+            await screen.findByText(`${text}: The bridge refused the change.`),
+        ).toBeOnTheScreen()
+        expect(screen.getByText(BANNER)).toBeOnTheScreen()
+    },
+)
+
+it('offers to put back an alarm that someone removed from the bridge', async () => {
+    const { bridge, openApp } = await anInstallWithAlarm()
+    bridge.call('DELETE', ownPath(bridge, 'schedules'))
+    await openApp('/schedules')
+    await screen.findByText(/^Someone removed this from the bridge/)
+
+    await tapText('Put it back')
+
+    expect(await screen.findByText(UNTIL_MORNING)).toBeOnTheScreen()
+    expect(patternsOn(bridge)).toEqual(['W127/T07:00:00'])
+})
+
+it('gives a bridge with no zone the phone’s in one tap', async () => {
+    const { bridge, openApp } = await anInstallWithAlarm({ timeZone: 'none' })
+    await openApp('/schedules')
+
+    await tapText('Use Europe/Berlin')
+
+    expect(await screen.findByText(UNTIL_MORNING)).toBeOnTheScreen()
+    expect(bridge.config().timezone).toBe('Europe/Berlin')
+})
+
+it('shows the next firing while offline, and disables the switch', async () => {
+    const { phone, openApp } = await anInstallWithAlarm()
+    phone.network.join('none')
+
+    await openApp('/schedules')
+    await screen.findByText('Offline')
+
+    expect(screen.getByText(UNTIL_MORNING)).toBeOnTheScreen()
+    expect(isSwitchEnabled('Alarm 07:00')).toBe(false)
+})
+
+it('shows the very next firing in the summary on Lights', async () => {
+    const { app, openApp } = await anInstallWithAlarm()
+    const sooner = anEvent({ action: SUNRISE, at: '2027-01-12T18:30:00Z' })
+    const off = anEvent({
+        id: 'off',
+        enabled: false,
+        at: '2027-01-12T18:10:00Z',
+    })
+    await editAndSync(
+        app,
+        saveSunrise(),
+        saveSchedule(sooner),
+        saveSchedule(off),
+    )
+
+    await openApp()
+
+    expect(
+        await screen.findByText(/^Next: Sunrise in (30|2\d) min$/),
+    ).toBeOnTheScreen()
+})
+
+it('lists the schedules of others apart, and says what it cannot see', async () => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp('/schedules')
+
+    expect(await screen.findByText('Made by others')).toBeOnTheScreen()
+    expect(screen.getByText('23:30 · Every day')).toBeOnTheScreen()
+    expect(
+        screen.getByText(/newer automations cannot be seen/),
+    ).toBeOnTheScreen()
+})
+
+it('deletes another app’s schedule only after a question', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/schedules')
+
+    await tapLabel('Delete Balcony off')
+    await screen.findByText('Delete “Balcony off”?')
+    expect(bridge.schedules()).toHaveProperty('1')
+    await tapText('Delete')
+
+    await waitFor(() => {
+        expect(screen.queryByText('Made by others')).not.toBeOnTheScreen()
+    })
+    expect(bridge.schedules()).toEqual({})
+})

@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native'
+import { HOUR, MINUTE } from '../../domain/time'
+import { selectSchedules } from '../../store/library/selectors'
+import { slideTo, tapLabel, tapText } from '../../test/gestures'
+import {
+    editAndSync,
+    heldBy,
+    requestTo,
+    saveSunrise,
+    settleAt,
+    WARDROBE,
+} from '../../test/schedules'
+import { aPairedInstall } from '../../test/wholeApp'
+import type { TestWorldOptions } from '../../test/world'
+
+const TODAYS_DUSK = /^Dusk today: about 15:4\d$/
+
+async function anInstallWithPreset(options?: TestWorldOptions) {
+    const install = await aPairedInstall(options)
+    await editAndSync(install.app, saveSunrise())
+
+    async function startDuskAlarm() {
+        const app = await install.openApp('/schedules')
+        await tapLabel('New alarm')
+        await tapText('Dusk')
+        return app
+    }
+    return { ...install, startDuskAlarm }
+}
+
+it('fires a dusk alarm after its delay with the app unmounted', async () => {
+    const { app, bridge, clock, startDuskAlarm, quitApp } =
+        await anInstallWithPreset()
+    await editAndSync(app, settleAt())
+    await startDuskAlarm()
+    await screen.findByText(TODAYS_DUSK)
+    await slideTo('Delay', 30)
+    await tapText('Save')
+    await screen.findByText(/^in 21 h \d+ min · Tomorrow, 16:1\d$/)
+    await quitApp()
+
+    clock.skip(21 * HOUR + 10 * MINUTE)
+    expect(bridge.lamp(WARDROBE).on).toBe(false)
+    clock.skip(10 * MINUTE)
+    expect(bridge.lamp(WARDROBE).on).toBe(true)
+})
+
+describe('on a bridge with no location', () => {
+    async function askedForLocation() {
+        const install = await anInstallWithPreset()
+        await install.startDuskAlarm()
+        await tapText('Use current location')
+        await tapText('Tell the bridge')
+        await screen.findByText('Give the bridge your location?')
+        return install
+    }
+
+    it('gives it one when the owner agrees, and shows today’s dusk', async () => {
+        const { bridge } = await askedForLocation()
+
+        await tapText('Give location')
+
+        expect(await screen.findByText(TODAYS_DUSK)).toBeOnTheScreen()
+        expect(bridge.sensors()[1]?.config).toMatchObject({
+            configured: true,
+            sunriseoffset: 30,
+            sunsetoffset: -30,
+        })
+    })
+
+    it('gives it none when the owner declines, and promises no firing', async () => {
+        const { bridge } = await askedForLocation()
+
+        await tapText('Cancel')
+        expect(screen.queryByText(/^First fires/)).not.toBeOnTheScreen()
+        await tapText('Save')
+
+        expect(
+            await screen.findByText(
+                /^Failed: The bridge needs your home’s location/,
+            ),
+        ).toBeOnTheScreen()
+        expect(bridge.requests.filter(requestTo('PUT', 'sensors'))).toEqual([])
+    })
+
+    it('says so when the bridge refuses the location', async () => {
+        const { bridge } = await askedForLocation()
+        bridge.switches.refusing = true
+
+        await tapText('Give location')
+
+        expect(
+            await screen.findByText('The bridge refused the change.'),
+        ).toBeOnTheScreen()
+        expect(await screen.findByText('Tell the bridge')).toBeOnTheScreen()
+    })
+})
+
+it('needs no position from the phone where the bridge already has one', async () => {
+    const { bridge, startDuskAlarm } = await anInstallWithPreset()
+    bridge.call('PUT', '/sensors/1/config', {
+        lat: '052.5200N',
+        long: '013.4050E',
+    })
+    await startDuskAlarm()
+    await screen.findByText(/^The bridge knows dusk and dawn/)
+
+    await tapText('Save')
+
+    expect(
+        await screen.findByText('On the bridge. The time follows the sun.'),
+    ).toBeOnTheScreen()
+    expect(heldBy(bridge).rules).toBe(1)
+})
+
+it('says that the bridge has no space for the rule', async () => {
+    const { app, startDuskAlarm } = await anInstallWithPreset({
+        limits: { rules: 0 },
+    })
+    await editAndSync(app, settleAt())
+    await startDuskAlarm()
+
+    await tapText('Save')
+
+    expect(
+        await screen.findByText(
+            /^Failed: The bridge has no space for more rules/,
+        ),
+    ).toBeOnTheScreen()
+})
+
+it('says that a bridge is too old, and saves no dusk alarm for it', async () => {
+    const { startDuskAlarm } = await anInstallWithPreset({
+        apiVersion: '1.13.0',
+    })
+    const app = await startDuskAlarm()
+
+    await tapText('Save')
+
+    await screen.findByText(/^Not saved/)
+    expect(
+        screen.getByText('This bridge is too old to follow dusk and dawn.'),
+    ).toBeOnTheScreen()
+    expect(selectSchedules(app.state())).toEqual([])
+})
