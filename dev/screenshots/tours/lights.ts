@@ -1,36 +1,66 @@
-import type { Tour } from '../stage'
+import type { Stage, Tour } from '../stage'
 
-export const lights: Tour = async ({
-    t,
-    bridge,
-    page,
-    press,
-    see,
-    scrollTo,
-    moveIn,
-    shoot,
-}) => {
+export const lights: Tour = async (stage) => {
+    const { t, bridge, page, see, moveIn, shoot } = stage
     await moveIn()
     await shoot('lights')
 
+    await colorLamp(stage)
+    await newLamp(stage)
+    await lowerList(stage)
+
+    bridge.switches.unreachable = true
+    await see(t('connection.find'))
+    await page.mouse.move(10, 300)
+    await page.mouse.wheel(0, -2000)
+    await shoot('lights-offline')
+
+    bridge.switches.unreachable = false
+    for (const id of Object.keys(bridge.lights()))
+        bridge.call('DELETE', `/lights/${id}`)
+    await see(t('lights.emptyTitle'))
+    await shoot('lights-empty')
+
+    await page.getByRole('button', { name: t('shell.menu') }).click()
+    await shoot('drawer')
+}
+
+async function colorLamp({ t, press, scrollTo, shoot }: Stage): Promise<void> {
     await press(t('lights.percent', { percent: 72 }))
     await shoot('light-color')
     await press(t('look.white'))
     await scrollTo(t('lamp.remove'))
     await shoot('light-white')
+
+    await press(t('lamp.powerOn'))
+    await shoot('light-power-on')
+    await press(t('common.cancel'))
+    await press(t('lamp.remove'))
+    await shoot('light-remove')
+    await press(t('common.cancel'))
+
     await press(t('common.rename'))
     await shoot('light-rename')
     await press(t('common.back'))
     await press(t('common.back'))
+}
 
+async function newLamp({ t, press, see, shoot }: Stage): Promise<void> {
     await press(t('lamp.add'))
     await shoot('lights-add')
+    await press(t('lamp.search'))
+    await see(t('lamp.found'))
+    await shoot('lights-found')
     await press(t('common.back'))
+}
 
-    bridge.switches.unreachable = true
-    await see(t('connection.find'))
-    await shoot('lights-offline')
+async function lowerList({ t, press, scrollTo, shoot }: Stage): Promise<void> {
+    for (const name of ['Living room', 'Kitchen', 'Bedroom'])
+        await press(t('lights.collapse', { name }))
+    await scrollTo(t('lights.noRoom'))
+    await shoot('lights-end')
 
-    await page.getByRole('button', { name: t('shell.menu') }).click()
-    await shoot('drawer')
+    await press(t('lights.unreachable'))
+    await shoot('light-unreachable')
+    await press(t('common.back'))
 }

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     lower: {
         flexDirection: 'row',
         alignItems: 'center',
-        marginTop: -14,
+        marginTop: -8,
         paddingRight: GUTTER,
     },
     gutter: { width: 72, alignItems: 'center' },

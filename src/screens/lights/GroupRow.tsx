@@ -6,6 +6,7 @@ import { IconButton } from 'react-native-paper'
 import { groupIcon } from '../../components/light/icons'
 import { useLiveLights } from '../../components/light/useLiveLights'
 import { useAppDispatch } from '../../context/RuntimeProvider'
+import { TOUCH_SIZE } from '../../context/theme'
 import type { Group } from '../../domain/group'
 import { groupTarget } from '../../domain/target'
 import { roomToggled } from '../../store/preferences/preferencesSlice'
@@ -60,5 +61,5 @@ export function GroupRow({
 }
 
 const styles = StyleSheet.create({
-    expander: { margin: 0, marginTop: 4 },
+    expander: { margin: 0, width: TOUCH_SIZE, height: TOUCH_SIZE },
 })

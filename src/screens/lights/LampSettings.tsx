@@ -3,17 +3,24 @@ import { useTranslation } from 'react-i18next'
 import { ChoiceDialog } from '../../components/ChoiceDialog'
 import { DeleteButton } from '../../components/DeleteButton'
 import { Heading } from '../../components/layout/Heading'
+import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { useDisclosure } from '../../components/useDisclosure'
 import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { POWER_ON_MODES, type Light } from '../../domain/light'
+import type { Light, PowerOnMode } from '../../domain/light'
 import { selectPresets } from '../../store/library/selectors'
-import { blinkLight, removeLight, setPowerOn } from '../../store/lights/manage'
+import {
+    blinkLight,
+    removeLight,
+    selectCanRemoveLights,
+    setPowerOn,
+} from '../../store/lights/manage'
 
 /** A custom look after a power cut is set in the official app. */
-const OFFERED_MODES = POWER_ON_MODES.filter((mode) => mode !== 'custom')
+const LAMP_MODES: PowerOnMode[] = ['safety', 'powerfail', 'lastonstate']
+const PLUG_MODES: PowerOnMode[] = ['safety', 'powerfail']
 
 export function LampSettings({
     light,
@@ -23,6 +30,7 @@ export function LampSettings({
     const run = useRun()
     const powerOnDialog = useDisclosure()
     const { id, name, powerOn, maker, model, firmware } = light
+    const canRemove = useAppSelector(selectCanRemoveLights)
     const affected = useAppSelector(selectPresets)
         .filter(({ states }) => id in states)
         .map((preset) => preset.name)
@@ -30,6 +38,11 @@ export function LampSettings({
         affected.length > 0
             ? ` ${t('lamp.removePresets', { names: affected.join(', ') })}`
             : ''
+    const isPlug = !light.abilities.dims
+    const labelOf = (mode: PowerOnMode | null): string =>
+        isPlug && (mode === 'safety' || mode === 'lastonstate')
+            ? t('lights.on')
+            : t(`lamp.powerOnMode.${mode ?? 'unsupported'}`)
 
     return (
         <>
@@ -43,7 +56,7 @@ export function LampSettings({
                 />
                 <Row
                     title={t('lamp.powerOn')}
-                    detail={t(`lamp.powerOnMode.${powerOn ?? 'unsupported'}`)}
+                    detail={labelOf(powerOn)}
                     leading="flash-outline"
                     disabled={disabled}
                     onPress={powerOn ? powerOnDialog.open : undefined}
@@ -70,14 +83,15 @@ export function LampSettings({
                     text: t('lamp.removeText') + warning,
                 }}
                 deletion={removeLight(id)}
-                disabled={disabled}
+                disabled={disabled || !canRemove}
             />
+            {!canRemove && <Muted>{t('lamp.removeTooOld')}</Muted>}
             {powerOnDialog.isOpen && (
                 <ChoiceDialog
                     title={t('lamp.powerOn')}
-                    choices={OFFERED_MODES.map((mode) => ({
+                    choices={(isPlug ? PLUG_MODES : LAMP_MODES).map((mode) => ({
                         value: mode,
-                        label: t(`lamp.powerOnMode.${mode}`),
+                        label: labelOf(mode),
                     }))}
                     selected={powerOn ?? undefined}
                     onChoose={(mode) => void run(setPowerOn(id, mode))}

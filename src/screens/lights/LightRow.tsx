@@ -21,7 +21,6 @@ export function LightRow({
             name={light.name}
             icon={lightIcon(light)}
             live={live}
-
             isFirst={isFirst}
             isLast={isLast}
             onOpen={() => {

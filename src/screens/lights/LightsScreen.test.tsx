@@ -1,10 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { homeOf } from '../../../dev/fake-bridge/homes'
 import {
     flipSwitch,
     isSwitchEnabled,
+    isSwitchOn,
     openMenuEntry,
     slideTo,
+    tapLabel,
+    tapText,
 } from '../../test/gestures'
+import { dragSlider, thumbOf } from '../../test/lightGestures'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('Offline state', async () => {
@@ -38,6 +43,88 @@ it('dims a lamp from its row', async () => {
     await waitFor(() => {
         expect(bridge.lamp('1').bri).toBe(50)
     })
+})
+
+it('rolls a refused tap back with a message', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp()
+    bridge.switches.refusing = true
+
+    await flipSwitch('Floor lamp')
+
+    expect(
+        await screen.findByText('The bridge refused the change.'),
+    ).toBeOnTheScreen()
+    expect(isSwitchOn('Floor lamp')).toBe(true)
+})
+
+it('puts the thumb back after a refused drag', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp()
+    bridge.switches.refusing = true
+
+    await dragSlider('Floor lamp brightness', 90, 50)
+
+    await waitFor(() => {
+        expect(thumbOf('Floor lamp brightness')).toBe(183)
+    })
+})
+
+it('marks an unreachable lamp, and does not count it as lit', async () => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp()
+
+    expect(
+        await screen.findByRole('button', { name: /Stairs.*Unreachable/ }),
+    ).toBeOnTheScreen()
+    expect(screen.getByText('6 lights on')).toBeOnTheScreen()
+})
+
+it('still switches an unreachable lamp', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp()
+
+    await flipSwitch('Stairs')
+
+    await waitFor(() => {
+        expect(bridge.lights()[11]?.state.on).toBe(false)
+    })
+})
+
+it('switches everything off from the summary', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp()
+
+    await tapText('All off')
+
+    await waitFor(() => {
+        expect(
+            Object.values(bridge.lights()).filter(({ state }) => state.on),
+        ).toEqual([])
+    })
+})
+
+it('folds the lamps of a room away', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp()
+
+    await tapLabel('Hide the lights of Kitchen')
+
+    expect(
+        await screen.findByLabelText('Show the lights of Kitchen'),
+    ).toBeOnTheScreen()
+    expect(screen.queryByText('Pantry')).not.toBeOnTheScreen()
+})
+
+it('says when the bridge has no lights', async () => {
+    const { openApp } = await aPairedInstall({ home: homeOf({ lights: {} }) })
+
+    await openApp()
+
+    expect(
+        await screen.findByText('No lights found on bridge'),
+    ).toBeOnTheScreen()
 })
 
 it('leads to the groups through the drawer', async () => {

@@ -25,20 +25,17 @@ export function listItems(home: Home, collapsedIds: string[]): ListItem[] {
             roomItems(room, home, collapsedIds.includes(room.id)),
         ),
         ...(rooms.length > 0 && roomless.length > 0 ? [heading('noRoom')] : []),
-        ...lightItems(roomless, true),
+        ...lightItems(roomless, null),
         ...(others.length > 0 ? [heading('otherGroups')] : []),
         ...others.map((group) => groupItem(group, null, true)),
     ]
 }
 
 function roomItems(room: Group, home: Home, isCollapsed: boolean): ListItem[] {
-    const ids = isCollapsed
-        ? []
-        : pickLights(home.lights, room.lightIds).map(({ id }) => id)
-    return [
-        groupItem(room, isCollapsed, ids.length === 0),
-        ...lightItems(ids, false),
-    ]
+    const ids = pickLights(home.lights, room.lightIds).map(({ id }) => id)
+    if (ids.length === 0) return [groupItem(room, null, true)]
+    if (isCollapsed) return [groupItem(room, true, true)]
+    return [groupItem(room, false, false), ...lightItems(ids, room)]
 }
 
 function groupItem(
@@ -56,12 +53,12 @@ function groupItem(
     }
 }
 
-function lightItems(ids: string[], startsCard: boolean): ListItem[] {
+function lightItems(ids: string[], room: Group | null): ListItem[] {
     return ids.map((id, index) => ({
-        key: `light-${id}`,
+        key: `${room?.id ?? 'light'}-${id}`,
         type: 'light',
         id,
-        isFirst: startsCard && index === 0,
+        isFirst: room === null && index === 0,
         isLast: index === ids.length - 1,
     }))
 }

@@ -3,7 +3,7 @@ import { useRun } from '../../components/useRun'
 import { scanForLights } from '../../store/lights/manage'
 
 export interface LampScan {
-    /** Null until a search has been made. */
+    /** Null until a search has found a lamp or come to its end. */
     foundIds: string[] | null
     isRunning: boolean
     start: (serials: string[]) => Promise<void>

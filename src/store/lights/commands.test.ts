@@ -176,6 +176,17 @@ it('switches a whole home off with one request', async () => {
     ])
 })
 
+it('keeps two lamps with one name apart', async () => {
+    const { app, looks } = await aRoomOf([
+        aLamp('white', 'Spot'),
+        aLamp('white', 'Spot'),
+    ])
+
+    await app.dispatch(switchLights(FIRST, true))
+
+    expect(looks()).toMatchObject([{ on: true }, { on: false }])
+})
+
 it('leaves a lamp to a newer tap when a scene turns out to be gone', async () => {
     const { app, looks } = await aRoomOf(litLamps(2))
     const dim = { on: true, bri: 9 }

@@ -44,7 +44,7 @@ it.each([
     [3, 400],
     [8, 1100],
 ])(
-    'lands the last value on %i lamps within %i ms of the bridge’s time',
+    'lands the last value on %i lamps within %i virtual ms',
     async (count, ms) => {
         const world = await aRoomOf(litLamps(count))
 

@@ -52,17 +52,16 @@ describe('a search for lamps', () => {
         expect(reports).toEqual([[]])
     })
 
-    it('stops asking once it is left', async () => {
-        const { app, bridge } = await aPairedWorld()
+    it('reports no failure once it is left', async () => {
+        const { app, bridge, clock } = await aPairedWorld()
         const { scan, control } = aScan()
-
         const search = app.dispatch(scan)
-        control.abort()
-        await search
+        await clock.delay(3000)
 
-        expect(
-            bridge.requests.filter(({ path }) => path.endsWith('/new')),
-        ).toEqual([])
+        control.abort()
+        bridge.switches.unreachable = true
+
+        await expect(search).resolves.toBeUndefined()
     })
 
     it('says when the bridge is full', async () => {

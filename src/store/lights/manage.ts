@@ -59,11 +59,11 @@ export function scanForLights(
     return async (dispatch, _getState, { bridge, services }) => {
         await startLightScan(bridge, serials)
         while (!signal.aborted) {
-            await services.transport.delay(SCAN_POLL_MS)
             const { isRunning, foundIds } = await readLightScan(bridge)
             if (foundIds.length > 0) await dispatch(refreshHome())
             if (foundIds.length > 0 || !isRunning) onFound(foundIds)
             if (!isRunning) return
+            await services.transport.delay(SCAN_POLL_MS)
         }
     }
 }

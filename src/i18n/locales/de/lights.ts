@@ -60,7 +60,7 @@ export const lamp = {
         powerfail: 'Wie zuvor, an oder aus',
         lastonstate: 'An, wie zuletzt',
         custom: 'In einer anderen App festgelegt',
-        unsupported: 'Lampe oder Bridge ist dafür zu alt',
+        unsupported: 'Mit dieser Lampe oder Bridge nicht einstellbar',
     },
     model: 'Modell',
     firmware: 'Firmware',
@@ -68,6 +68,7 @@ export const lamp = {
     removeTitle: '„{{name}}“ entfernen?',
     removeText: 'Sie verschwindet aus allen Apps in deinem Zuhause.',
     removePresets: 'Diese Presets verlieren sie: {{names}}.',
+    removeTooOld: 'Die Software der Bridge ist zu alt, um Lampen zu entfernen.',
     add: 'Lampen hinzufügen',
     addTitle: 'Neue Lampen finden',
     addText:

@@ -1,0 +1,92 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { aLamp, homeOf } from '../../../dev/fake-bridge/homes'
+import { slideTo } from '../../test/gestures'
+import { dragWheel, perform } from '../../test/lightGestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+const findControl = (name: string) => screen.findByRole('adjustable', { name })
+
+it.each([
+    ['a plug', '4', []],
+    ['a plain lamp', '7', ['Brightness']],
+    ['a white lamp', '5', ['Brightness', 'Colour temperature']],
+    ['a colour lamp', '3', ['Brightness', 'Colour wheel']],
+])('offers %s only what it can do', async (_, id, expected) => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp(`/light?id=${id}`)
+
+    await screen.findByText('This lamp')
+    expect(
+        screen
+            .queryAllByRole('adjustable')
+            .map(({ props }): unknown => props['aria-label']),
+    ).toEqual(expected)
+})
+
+it('gives a lamp the colour under the finger', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/light?id=3')
+
+    await dragWheel({ x: 280, y: 140 })
+
+    await waitFor(() => {
+        expect(bridge.lamp('3').xy).toEqual([
+            expect.closeTo(0.64),
+            expect.closeTo(0.33),
+        ])
+    })
+})
+
+it('ends the warm side of the track at the warmest white of the lamp', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/light?id=5')
+
+    await slideTo('Colour temperature', 153)
+
+    await waitFor(() => {
+        expect(bridge.lamp('5').ct).toBe(454)
+    })
+})
+
+describe('a screen reader', () => {
+    it('finds a name, a role and a value on the colour wheel', async () => {
+        const { openApp } = await aPairedInstall()
+
+        await openApp('/light?id=1')
+
+        expect(await findControl('Colour wheel')).toHaveAccessibilityValue({
+            text: /^Orange, \d+% saturated$/,
+        })
+    })
+
+    it('steps round the wheel past the greens that an old lamp lacks', async () => {
+        const old = {
+            ...aLamp('color', 'Old', { on: true, xy: [0.409, 0.518] }),
+            capabilities: { control: { colorgamuttype: 'B' } },
+        }
+        const { openApp } = await aPairedInstall({
+            home: homeOf({ lights: { 1: old } }),
+        })
+        await openApp('/light?id=1')
+
+        for (const text of [/^Lime/, /^Green/, /^Mint/, /^Cyan/]) {
+            await perform('Colour wheel', 'increment')
+
+            expect(
+                await screen.findByRole('adjustable', { value: { text } }),
+            ).toBeOnTheScreen()
+        }
+    })
+
+    it('dims by about 5% with one swipe', async () => {
+        const { openApp } = await aPairedInstall()
+        await openApp('/light?id=1')
+
+        await perform('Brightness', 'decrement')
+
+        expect(await findControl('Brightness')).toHaveAccessibilityValue({
+            text: '67%',
+        })
+    })
+})

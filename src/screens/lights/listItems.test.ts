@@ -1,0 +1,50 @@
+import { keyBy } from 'es-toolkit'
+import type { Group } from '../../domain/group'
+import { aGroup, aLight } from '../../test/builders'
+import { listItems } from './listItems'
+
+const lights = keyBy([aLight({ id: '1' }), aLight({ id: '2' })], ({ id }) => id)
+const room = aGroup({ id: 'room', kind: 'room', lightIds: ['2'] })
+
+function outline(groups: Group[], collapsedIds: string[] = []) {
+    return listItems({ lights, groups }, collapsedIds).map((item) =>
+        item.type === 'light' ? item.id : item.key,
+    )
+}
+
+it('lists rooms with their lamps, then lamps without a room, then other groups', () => {
+    expect(outline([aGroup({ id: 'zone', kind: 'zone' }), room])).toEqual([
+        'room',
+        '2',
+        'noRoom',
+        '1',
+        'otherGroups',
+        'zone',
+    ])
+})
+
+it('needs no heading in a home without rooms', () => {
+    expect(outline([])).toEqual(['1', '2'])
+})
+
+it('hides the lamps of a collapsed room', () => {
+    expect(outline([room], ['room'])).toEqual(['room', 'noRoom', '1'])
+})
+
+it('offers nothing to expand in a room whose lamps the bridge does not list', () => {
+    const [row] = listItems(
+        { lights, groups: [{ ...room, lightIds: ['77'] }] },
+        [],
+    )
+
+    expect(row).toMatchObject({ isCollapsed: null, isLast: true })
+})
+
+it('keeps the rows of a lamp apart that two rooms claim', () => {
+    const items = listItems(
+        { lights, groups: [room, { ...room, id: 'other' }] },
+        [],
+    )
+
+    expect(new Set(items.map(({ key }) => key)).size).toBe(items.length)
+})
