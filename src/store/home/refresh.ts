@@ -7,6 +7,7 @@ import { readScenes } from '../../bridge/scenes'
 import { readTriggers } from '../../bridge/triggers'
 import { recogniseGroups } from '../../domain/group'
 import { mergeReadings, reusedIds } from '../../domain/readings'
+import { packIfReset } from '../backup/reset'
 import { bridgeUpdated } from '../connection/bridgeSlice'
 import type { AppThunk } from '../types'
 import { homeRead } from './actions'
@@ -27,8 +28,10 @@ export function readHome(): AppThunk {
             readGroups(bridge),
         ])
 
+        if (getState().saved.bridge?.id !== before.saved.bridge?.id) return
+
+        dispatch(packIfReset(readings))
         const { saved, cache, pending } = getState()
-        if (saved.bridge?.id !== before.saved.bridge?.id) return
 
         // A command that ended meanwhile is newer than what was read of its lights.
         const isOutdated = (id: string): boolean =>
