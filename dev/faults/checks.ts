@@ -1,0 +1,177 @@
+import { inspect } from 'node:util'
+import { isEqual, windowed } from 'es-toolkit'
+import { findMark, markOf } from '../../src/domain/mark'
+import { ProblemError } from '../../src/domain/problem'
+import { selectGroups, selectLights } from '../../src/store/home/selectors'
+import {
+    selectPresetNeeds,
+    selectScheduleNeeds,
+} from '../../src/store/placements/selectors'
+import { selectScheduleViews } from '../../src/store/schedules/selectors'
+import type { LoggedRequest } from '../fake-bridge/network'
+import type { Trial } from './trial'
+
+/** Gives a line for each breach. It is asked once all faults have passed. */
+type Check = (trial: Trial) => string[]
+
+const sorted = (texts: string[]): string[] =>
+    texts.toSorted((a, b) => a.localeCompare(b))
+
+function compare(what: string, actual: string[], expected: string[]): string[] {
+    if (isEqual(sorted(actual), sorted(expected))) return []
+    return [
+        `${what}:\n  found    ${sorted(actual).join(' ')}\n  expected ${sorted(expected).join(' ')}`,
+    ]
+}
+
+const nothingSavedIsLost: Check = ({ app, ledger }) =>
+    ledger.audit(app.state().saved.library)
+
+const everyScheduleIsSettled: Check = ({ app, clock }) =>
+    selectScheduleViews(app.state(), clock.now())
+        .filter(
+            ({ status }) =>
+                !['active', 'off', 'done', 'missed'].includes(status.kind),
+        )
+        .filter(
+            ({ status }) =>
+                !isEqual(status, { kind: 'failed', problem: 'noLights' }),
+        )
+        .map(
+            ({ schedule, status }) =>
+                `${schedule.id} is still ${JSON.stringify(status)}`,
+        )
+
+const bridgeHoldsWhatTheListShows: Check = ({ app, bridge, clock }) => {
+    const state = app.state()
+    const activeIds = selectScheduleViews(state, clock.now())
+        .filter(({ status }) => status.kind === 'active')
+        .map(({ schedule }) => schedule.id)
+    const marksOf = (needs: ReturnType<typeof selectPresetNeeds>): string[] =>
+        needs.flatMap(({ itemId, cues }) =>
+            cues.map(({ part }) => markOf(itemId, part)),
+        )
+    const active = marksOf(
+        selectScheduleNeeds(state).filter(({ itemId }) =>
+            activeIds.includes(itemId),
+        ),
+    )
+
+    const triggers = [
+        ...Object.values(bridge.schedules()).map(({ description, status }) => ({
+            mark: findMark(description),
+            status,
+        })),
+        ...Object.values(bridge.rules()).map(({ name, status }) => ({
+            mark: findMark(name),
+            status,
+        })),
+    ]
+    const scenes = Object.values(bridge.scenes()).flatMap(
+        ({ appdata }) => findMark(JSON.stringify(appdata ?? '')) ?? [],
+    )
+    return [
+        ...compare(
+            'Schedules and rules',
+            triggers.flatMap(({ mark, status }) =>
+                mark === null ? [] : `${mark}=${status}`,
+            ),
+            active.map((mark) => `${mark}=enabled`),
+        ),
+        ...compare('Scenes', scenes, [
+            ...active,
+            ...marksOf(selectPresetNeeds(state)),
+        ]),
+    ]
+}
+
+const foreignSchedulesAreUnchanged: Check = ({ bridge, foreignSchedules }) => {
+    const schedules = bridge.schedules()
+    return [...foreignSchedules]
+        .filter(([id, json]) => JSON.stringify(schedules[id]) !== json)
+        .map(([id]) => `Another app's schedule ${id} was changed`)
+}
+
+const screenEqualsBridge: Check = ({ app, bridge }) => {
+    const describe = ([id, { state }]: [
+        string,
+        { state: { on?: boolean; bri?: number } },
+    ]): string => `${id}=${String(state.on && (state.bri ?? true))}`
+    return [
+        ...compare(
+            'Lights',
+            Object.entries(selectLights(app.state())).map(describe),
+            Object.entries(bridge.lights()).map(describe),
+        ),
+        ...compare(
+            'Groups',
+            selectGroups(app.state()).map(
+                ({ bridgeGroupId, lightIds }) =>
+                    `${bridgeGroupId}=${sorted(lightIds).join()}`,
+            ),
+            Object.entries(bridge.groups()).map(
+                ([id, { lights }]) => `${id}=${sorted(lights).join()}`,
+            ),
+        ),
+    ]
+}
+
+const rateLimitHolds: Check = ({ bridge }) => {
+    const writes = bridge.requests
+        .splice(0)
+        .filter(({ method }) => method !== 'GET')
+    const tooClose = (requests: LoggedRequest[], gapMs: number): string[] =>
+        windowed(
+            requests.map(({ at }) => at),
+            2,
+        )
+            .map(([first = 0, second = 0]) => second - first)
+            .filter((gap) => gap < gapMs)
+            .map(
+                (gap) =>
+                    `Two requests came ${String(gap)} ms apart, not ${String(gapMs)}`,
+            )
+    return [
+        ...tooClose(writes, 100),
+        ...tooClose(
+            writes.filter(({ path }) => path.endsWith('/action')),
+            1000,
+        ),
+    ]
+}
+
+const credentialStaysSecret: Check = ({ app, phone, errors }) => {
+    const places = {
+        store: JSON.stringify(app.state()),
+        storage: [...phone.storage.items.values()].join(),
+        export: JSON.stringify(phone.files.shared.slice(-10)),
+        widget: JSON.stringify(phone.widget.shown()),
+        errors: inspect([errors, phone.crashReports.reported], {
+            depth: null,
+            maxArrayLength: null,
+        }),
+    }
+    const credentials = [...phone.secrets.items.values()]
+    return Object.entries(places)
+        .filter(([, text]) =>
+            credentials.some((credential) => text.includes(credential)),
+        )
+        .map(([place]) => `The credential is in the ${place}`)
+}
+
+const everyErrorHasAName: Check = ({ errors }) =>
+    errors
+        .splice(0)
+        .filter((error) => !(error instanceof ProblemError))
+        .map((error) => inspect(error))
+
+export const CHECKS = [
+    nothingSavedIsLost,
+    everyScheduleIsSettled,
+    bridgeHoldsWhatTheListShows,
+    foreignSchedulesAreUnchanged,
+    screenEqualsBridge,
+    rateLimitHolds,
+    credentialStaysSecret,
+    everyErrorHasAName,
+]
