@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit'
 import type { Services } from '../../src/services/services'
+import { saveNow } from '../../src/store/persistence/savedData'
 import { createRuntime, type Runtime } from '../../src/store/runtime'
 import type { AppDispatch, RootState } from '../../src/store/types'
 
@@ -45,6 +46,8 @@ export function runApp(services: Services): RunningApp {
         kill() {
             life.abort()
             runtime.stop()
+            // This stores nothing any more, but ends redux-persist's timer.
+            runtime.store.dispatch(saveNow()).catch(noop)
         },
     }
 }

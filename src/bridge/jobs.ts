@@ -3,7 +3,7 @@ import { mergeChanges, overrides } from '../domain/lightChange'
 import type { Command, GAP_MS } from './command'
 import type { BridgeRequest } from './exchange'
 
-export const MAX_IN_FLIGHT = 3
+const MAX_IN_FLIGHT = 3
 
 /** A read, or a write to what the bridge stores. */
 export interface Call {

@@ -21,6 +21,7 @@ import { pendingSlice } from './lights/pendingSlice'
 import type { Documents } from './persistence/document'
 import { storageSlice } from './persistence/storageSlice'
 import { placementsSlice } from './placements/placementsSlice'
+import { wishesSlice } from './placements/wishesSlice'
 import { phoneSlice } from './preferences/phoneSlice'
 import { preferencesSlice } from './preferences/preferencesSlice'
 import { widgetFailureSlice } from './widget/failureSlice'
@@ -33,6 +34,7 @@ export const savedReducer = combineReducers({
     moves: movesSlice.reducer,
     library: librarySlice.reducer,
     placements: placementsSlice.reducer,
+    sceneWishes: wishesSlice.reducer,
     preferences: preferencesSlice.reducer,
     presence: presenceSlice.reducer,
     effects: effectsSlice.reducer,

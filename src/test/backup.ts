@@ -27,7 +27,7 @@ import { syncBridge } from '../store/placements/sync'
 import { selectScheduleViews } from '../store/schedules/selectors'
 import { aStrangerAt } from './connection'
 
-export const NEW_HOST = '192.0.2.30'
+const NEW_HOST = '192.0.2.30'
 
 type Phone = Pick<World, 'phone' | 'clock'> & { app: RunningApp }
 type Contents = Partial<Library> & Partial<Omit<Belongings, 'library'>>

@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit'
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
-import type { LoggedRequest } from '../../dev/fake-bridge/network'
 import type { RunningApp } from '../../dev/world/runningApp'
 import type { LightState } from '../domain/light'
 import type { Preset } from '../domain/preset'
@@ -59,7 +58,3 @@ export async function commandsDuring(
         .filter(isCommand)
         .map(({ path }) => path.replace(/^\/api\/[^/]+/, ''))
 }
-
-export const requestTo =
-    (method: string, pathEnd: string) => (request: LoggedRequest) =>
-        request.method === method && request.path.endsWith(pathEnd)

@@ -68,11 +68,6 @@ export async function editAndSync(app: RunningApp, ...edits: AppThunk[]) {
 
 type Request = Pick<LoggedRequest, 'method' | 'path'>
 
-export function requestTo(method: string, resource: string) {
-    return (request: Request) =>
-        request.method === method && request.path.includes(`/${resource}`)
-}
-
 export const NOTHING_HELD = { schedules: 0, rules: 0, scenes: 0 }
 
 function ownIds(resources: Record<string, { name: string }>) {

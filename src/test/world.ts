@@ -42,3 +42,9 @@ export async function aPairedWorld(options?: TestWorldOptions) {
 export function isCommand({ method, path }: LoggedRequest) {
     return method === 'PUT' && /\/(state|action)$/.test(path)
 }
+
+/** For `bridge.failNext`. */
+export function requestTo(method: string, pathPart: string) {
+    return (request: Pick<LoggedRequest, 'method' | 'path'>) =>
+        request.method === method && request.path.includes(pathPart)
+}

@@ -5,7 +5,7 @@ export const SAMPLE_MS = 50
 const WINDOW_MS = 1000
 const MIN_BEAT_GAP_MS = 250
 /** Below this, the rustle of a quiet room would count as beats. */
-export const SILENCE_FLOOR_DB = -45
+const SILENCE_FLOOR_DB = -45
 
 export interface Beat {
     /** Its level against the loudest of the last second, from 0 to 1. */

@@ -1,4 +1,6 @@
+import { isEqual } from 'es-toolkit'
 import { looksReset } from '../../domain/backup/matchLights'
+import { EMPTY_LIBRARY } from '../../domain/library'
 import type { LightIdentity } from '../../domain/light'
 import { homeNow } from '../home/calendar'
 import type { AppThunk } from '../types'
@@ -12,8 +14,9 @@ import { selectBelongings } from './selectors'
 export function packIfReset(readings: LightIdentity[]): AppThunk<void> {
     return (dispatch, getState, { services }) => {
         const state = getState()
-        if (!looksReset(Object.values(state.saved.knownLights), readings))
-            return
+        const { library, knownLights } = state.saved
+        if (isEqual(library, EMPTY_LIBRARY)) return
+        if (!looksReset(Object.values(knownLights), readings)) return
 
         const now = homeNow(state, services.clock)
         dispatch(bridgeLeft(selectBelongings(state, now)))

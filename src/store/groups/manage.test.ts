@@ -2,13 +2,8 @@ import { aLamp, homeOf } from '../../../dev/fake-bridge/homes'
 import type { WireGroup } from '../../../dev/fake-bridge/wire'
 import type { GroupDraft } from '../../domain/group'
 import { aPreset } from '../../test/builders'
-import {
-    groupNamed,
-    requestTo,
-    statesOf,
-    storePresets,
-} from '../../test/presets'
-import { aPairedWorld } from '../../test/world'
+import { groupNamed, statesOf, storePresets } from '../../test/presets'
+import { aPairedWorld, requestTo } from '../../test/world'
 import { refreshHome } from '../home/refresh'
 import { selectGroups } from '../home/selectors'
 import { applyPreset } from '../presets/apply'

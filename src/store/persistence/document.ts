@@ -17,7 +17,8 @@ export const CACHE_KEY = 'evenglow.cache'
 /** Android writes a value of over 2 MB, but then cannot read it. Nearly all of ours is ASCII. */
 export const MAX_DOCUMENT_LENGTH = 1_800_000
 
-const WRITE_THROTTLE_MS = 500
+/** redux-persist waits this long for each key that has changed. */
+const WRITE_THROTTLE_MS = 250
 
 /** One JSON value in the phone's storage. */
 export interface Document<State> {

@@ -5,11 +5,10 @@ import {
     commandsDuring,
     firstIds,
     helperSceneIds,
-    requestTo,
     statesOf,
     storePresets,
 } from '../../test/presets'
-import { aPairedWorld } from '../../test/world'
+import { aPairedWorld, requestTo } from '../../test/world'
 import { presetSaved } from '../library/librarySlice'
 import { applyPreset } from '../presets/apply'
 import { saveSchedule } from '../schedules/manage'

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit'
+import { sumBy, union } from 'es-toolkit'
 import { readSceneSpace } from '../../bridge/config'
 import { canStoreScenes } from '../../bridge/scenes'
 import { revisionOf, type Writer } from '../../bridge/writer'
@@ -12,13 +12,16 @@ import { saveEdit } from '../persistence/savedData'
 import type { AppThunk } from '../types'
 import { itemReleased, itemsClaimed, placementNoted } from './placementsSlice'
 import {
+    selectFavouredPresetIds,
     selectPlacements,
     selectPresetNeeds,
     selectScheduleNeeds,
 } from './selectors'
 
 /** Presets work without scenes, so they leave this many to schedules and to other apps. */
-export const SPARE_SCENES = 20
+const SPARE_SCENES = 20
+/** Few scenes are larger, and reckoning with more would leave a large home no space at all. */
+const SPARE_SCENE_LAMPS = 40
 
 /** Gives each large preset a scene, as far as the bridge has space. */
 export function placePresets(writer: Writer): AppThunk {
@@ -35,11 +38,10 @@ export function placePresets(writer: Writer): AppThunk {
         for (const { itemId } of others)
             await dispatch(releaseItem(itemId, writer))
 
-        const unclaimed = [...fitting]
-            .map(({ itemId }) => itemId)
-            .filter((id) => !(id in selectPlacements(getState())))
-        if (unclaimed.length > 0)
-            await dispatch(saveEdit(itemsClaimed(unclaimed)))
+        // Stored first: the bridge must never hold a scene that the phone could forget.
+        await dispatch(
+            saveEdit(itemsClaimed([...fitting].map(({ itemId }) => itemId))),
+        )
 
         for (const need of fitting) {
             // A new alarm does not wait for hundreds of presets. The next round goes on from here.
@@ -79,15 +81,19 @@ function thoseThatFit(
             selectScenes(getState()),
         )
         const ours = needs.flatMap(({ itemId }) => writer.held(itemId).scenes)
+        const lampCount = Object.keys(selectLayout(getState()).lights).length
         const spareStates =
-            SPARE_SCENES * Object.keys(selectLayout(getState()).lights).length
+            SPARE_SCENES * Math.min(lampCount, SPARE_SCENE_LAMPS)
         const maxScenes = free.scenes + ours.length - SPARE_SCENES
         let statesLeft =
             free.lightStates +
             sumBy(ours, ({ lightIds }) => lightIds.length) -
             spareStates
 
-        for (const need of large) {
+        const favoured = selectFavouredPresetIds(getState()).flatMap(
+            (id) => large.find(({ itemId }) => itemId === id) ?? [],
+        )
+        for (const need of union(favoured, large)) {
             statesLeft -= sumBy(
                 need.cues,
                 ({ changes }) => Object.keys(changes).length,

@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { union } from 'es-toolkit'
 import {
     presetNeed,
     scheduleNeed,
@@ -11,9 +12,15 @@ import {
     type PlacementResult,
 } from '../../domain/placement'
 import type { Preset } from '../../domain/preset'
+import { actionOf, CROSSINGS } from '../../domain/profileChoice'
 import { selectZone } from '../home/calendar'
 import { selectLayout } from '../home/selectors'
-import { selectPresets, selectSchedules } from '../library/selectors'
+import {
+    selectPresets,
+    selectProfiles,
+    selectSchedules,
+    selectWidgetSlots,
+} from '../library/selectors'
 import type { RootState } from '../types'
 
 export const selectPlacements = (state: RootState): Record<string, Placement> =>
@@ -67,3 +74,24 @@ export function selectPresetSceneId(
         ? placement.sceneId
         : null
 }
+
+/**
+ * The presets that get scenes first, in order. Those of the geofence and the
+ * widget lead: they have only seconds, too few to go light by light.
+ */
+export const selectFavouredPresetIds = createSelector(
+    [
+        selectProfiles,
+        selectWidgetSlots,
+        (state: RootState) => state.saved.sceneWishes,
+    ],
+    (profiles, slots, wishes): string[] => {
+        const crossings = profiles.flatMap((profile) =>
+            CROSSINGS.map((crossing) => actionOf(profile, crossing)),
+        )
+        const inBackground = [...crossings, ...slots].flatMap((use) =>
+            use?.kind === 'preset' ? use.presetId : [],
+        )
+        return union(inBackground, wishes)
+    },
+)

@@ -7,11 +7,11 @@ import {
     heldBy,
     NOTHING_HELD,
     patternsOn,
-    requestTo,
     saveSunrise,
     SUNRISE,
     WARDROBE,
 } from '../../test/schedules'
+import { requestTo } from '../../test/world'
 import {
     deleteSchedule,
     retryFailedSchedules,

@@ -10,12 +10,12 @@ import {
     heldBy,
     NOTHING_HELD,
     ownPath,
-    requestTo,
     saveSunrise,
     settleAt,
     SUNRISE,
     WARDROBE,
 } from '../../test/schedules'
+import { requestTo } from '../../test/world'
 import {
     deleteSchedule,
     retryFailedSchedules,

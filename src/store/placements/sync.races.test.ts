@@ -9,10 +9,10 @@ import {
     NOTHING_HELD,
     ownPath,
     patternsOn,
-    requestTo,
     saveSunrise,
     WARDROBE,
 } from '../../test/schedules'
+import { requestTo } from '../../test/world'
 import {
     deleteSchedule,
     rewriteSchedules,

@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit'
 import { revisionOf, type Writer } from '../../bridge/writer'
 import type { ScheduleNeed } from '../../domain/need'
 import { ignoreProblems, problemOf, ProblemError } from '../../domain/problem'
@@ -30,22 +31,25 @@ export function syncBridge(): AppThunk {
 /** Gives a writer that is up to date. */
 function syncSchedules(): AppThunk<Promise<Writer>> {
     return async (dispatch, getState) => {
+        // What is left over only later may have put something on the bridge after it was read.
+        const leftovers = selectLeftoverIds(getState())
         try {
             const [, first] = await Promise.all([
                 dispatch(refreshHome()),
                 dispatch(openWriter()),
             ])
-            for (const itemId of selectLeftoverIds(getState()))
+            for (const itemId of intersection(
+                leftovers,
+                selectLeftoverIds(getState()),
+            ))
                 await dispatch(releaseItem(itemId, first))
 
             await dispatch(placeSchedules(first))
             const second = await dispatch(review(first))
-            if (
-                ![...first.touched].some((id) =>
-                    selectHasFailed(getState(), id),
-                )
+            const hasFailures = [...first.touched].some((id) =>
+                selectHasFailed(getState(), id),
             )
-                return second
+            if (!hasFailures) return second
 
             // One lost reply must not cost a wake-up, and the owner may leave before the next round.
             await dispatch(placeSchedules(second))

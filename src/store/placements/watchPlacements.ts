@@ -6,7 +6,7 @@ import { selectShow } from '../effects/selectors'
 import { createRepeater } from '../repeater'
 import type { Watcher } from '../watcher'
 import { noteFailureOfAll } from './notes'
-import { selectScheduleNeeds } from './selectors'
+import { selectFavouredPresetIds, selectScheduleNeeds } from './selectors'
 import { syncBridge } from './sync'
 
 export const RECHECK_MS = MINUTE
@@ -35,6 +35,7 @@ export const watchPlacements: Watcher = ({
         onChange(selectIsPaired, syncNow),
         // These also change with each preset, lamp and group.
         onChange(selectScheduleNeeds, syncNow),
+        onChange(selectFavouredPresetIds, syncNow),
         onChange(selectShow, (show) => {
             if (show === null) syncNow()
         }),

@@ -1,5 +1,5 @@
 import type { Look } from '../../domain/looks'
-import { presetChanges } from '../../domain/preset'
+import { FEW_LAMPS, presetChanges } from '../../domain/preset'
 import { ProblemError } from '../../domain/problem'
 import {
     targetLights,
@@ -13,6 +13,7 @@ import { sendCommands, switchLights } from '../lights/commands'
 import { lightSetOf } from '../lights/lightSet'
 import { showChanges } from '../lights/showChanges'
 import { selectPresetSceneId } from '../placements/selectors'
+import { sceneWished } from '../placements/wishesSlice'
 import type { AppThunk } from '../types'
 import { planLook } from './planLook'
 
@@ -22,15 +23,13 @@ export function applyPreset(presetId: string, expiresAt?: number): AppThunk {
         if (!preset) throw new ProblemError('missing')
 
         const changes = presetChanges(preset, selectLayout(getState()))
-        if (Object.keys(changes).length === 0)
-            throw new ProblemError('noLights')
-        await dispatch(
-            showChanges(
-                changes,
-                selectPresetSceneId(getState(), preset),
-                expiresAt,
-            ),
-        )
+        const lampCount = Object.keys(changes).length
+        if (lampCount === 0) throw new ProblemError('noLights')
+
+        const sceneId = selectPresetSceneId(getState(), preset)
+        if (sceneId === null && lampCount > FEW_LAMPS)
+            dispatch(sceneWished(presetId))
+        await dispatch(showChanges(changes, sceneId, expiresAt))
     }
 }
 

@@ -4,9 +4,9 @@ import {
     aWakeUp,
     heldBy,
     NOTHING_HELD,
-    requestTo,
     saveSunrise,
 } from '../../test/schedules'
+import { requestTo } from '../../test/world'
 import { deleteForeignTrigger, deleteSchedule, saveSchedule } from './manage'
 import { selectForeignTriggers } from './selectors'
 

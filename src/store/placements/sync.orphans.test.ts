@@ -1,0 +1,34 @@
+import { MINUTE, SECOND } from '../../domain/time'
+import { aPreset } from '../../test/builders'
+import { anOwnersHome } from '../../test/effects'
+import { firstIds, helperSceneIds, statesOf } from '../../test/presets'
+import { aPairedWorld, requestTo } from '../../test/world'
+import { startEffect } from '../effects/show'
+import { presetSaved } from '../library/librarySlice'
+import { syncBridge } from './sync'
+
+it('stores no scene for a preset that the phone could not store', async () => {
+    const { app, bridge, phone, clock } = await aPairedWorld()
+    phone.storage.faults.failsWrites = true
+
+    app.dispatch(
+        presetSaved(aPreset({ states: statesOf(firstIds(5), { on: true }) })),
+    )
+    await clock.delay(2 * MINUTE)
+
+    expect(helperSceneIds(bridge)).toEqual([])
+})
+
+it('removes the scene of an effect that failed to start during a round', async () => {
+    const { app, bridge, clock } = await anOwnersHome()
+    bridge.failNext('slowReply', requestTo('GET', '/scenes'))
+    const round = app.dispatch(syncBridge())
+    await clock.delay(SECOND / 10)
+
+    bridge.failNext('truncated', requestTo('POST', '/scenes'))
+    await expect(app.dispatch(startEffect('lava'))).rejects.toThrow('badReply')
+    await round
+    await clock.delay(2 * MINUTE)
+
+    expect(helperSceneIds(bridge)).toEqual([])
+})
