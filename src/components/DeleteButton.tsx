@@ -9,7 +9,7 @@ import { useBusyRun } from './useRun'
 
 interface Props {
     label: string
-    question: Pick<Question, 'title' | 'text'>
+    question: Pick<Question, 'title' | 'text'> & Partial<Question>
     deletion: AppThunk
     disabled?: boolean
 }
@@ -29,9 +29,9 @@ export function DeleteButton({
 
     async function askAndDelete(): Promise<void> {
         const isAgreed = await ask({
-            ...question,
             yes: t('common.delete'),
             isDestructive: true,
+            ...question,
         })
         if (isAgreed && (await run(deletion))) leave()
     }

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
-import { groupNamed, requestTo } from '../../test/presets'
+import { groupNamed } from '../../test/presets'
 import { aPairedInstall } from '../../test/wholeApp'
+import { requestTo } from '../../test/world'
 
 async function openBedroom() {
     const { app, bridge, openApp } = await aPairedInstall()

@@ -84,7 +84,7 @@ it('removes a lamp after a question that names its presets', async () => {
 
     await tapText('Remove from bridge')
     await screen.findByText(/These presets lose it: Snack\./)
-    await tapText('Delete')
+    await tapText('Remove')
 
     expect(await screen.findByText('All off')).toBeOnTheScreen()
     expect(bridge.lights()[7]).toBeUndefined()

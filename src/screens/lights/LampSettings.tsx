@@ -81,6 +81,7 @@ export function LampSettings({
                 question={{
                     title: t('lamp.removeTitle', { name }),
                     text: t('lamp.removeText') + warning,
+                    yes: t('common.remove'),
                 }}
                 deletion={removeLight(id)}
                 disabled={disabled || !canRemove}

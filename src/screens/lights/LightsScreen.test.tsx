@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { homeOf } from '../../../dev/fake-bridge/homes'
+import { saveSchedule } from '../../store/schedules/manage'
+import { anAlarm } from '../../test/builders'
 import {
     flipSwitch,
     isSwitchEnabled,
@@ -10,6 +12,7 @@ import {
     tapText,
 } from '../../test/gestures'
 import { dragSlider, thumbOf } from '../../test/lightGestures'
+import { editAndSync } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('Offline state', async () => {
@@ -134,4 +137,18 @@ it('leads to the groups through the drawer', async () => {
     await openMenuEntry('Groups')
 
     expect(await screen.findByText('Rooms')).toBeOnTheScreen()
+})
+
+it('shows a schedule that could not be written', async () => {
+    const { app, bridge, openApp } = await aPairedInstall()
+    bridge.switches.refusing = true
+    await editAndSync(app, saveSchedule(anAlarm()))
+
+    await openApp()
+
+    expect(
+        await screen.findByText(
+            '1 schedule could not be written to the bridge.',
+        ),
+    ).toBeOnTheScreen()
 })

@@ -9,6 +9,7 @@ import { Heading } from '../../components/layout/Heading'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { TabScreen } from '../../components/layout/TabScreen'
 import { useRefreshControl } from '../../components/layout/useRefreshControl'
+import { RetryNotice } from '../../components/RetryNotice'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
 import { selectIsReadOnly } from '../../store/connection/selectors'
@@ -52,6 +53,7 @@ export function LightsScreen(): ReactElement {
                 ListHeaderComponent={
                     <View style={styles.header}>
                         <StatusNotices />
+                        <RetryNotice />
                         {hasLights ? <SummaryCard /> : <NoLights />}
                     </View>
                 }

@@ -49,7 +49,7 @@ export function SchedulesScreen(): ReactElement {
                 />
                 <StatusNotices />
                 <ZoneNotice />
-                <RetryNotice views={views} />
+                <RetryNotice />
                 {shown.length === 0 && (
                     <Placeholder
                         icon={ICONS[kind]}

@@ -5,13 +5,13 @@ import { slideTo, tapLabel, tapText } from '../../test/gestures'
 import {
     editAndSync,
     heldBy,
-    requestTo,
     saveSunrise,
     settleAt,
     WARDROBE,
 } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 import type { TestWorldOptions } from '../../test/world'
+import { requestTo } from '../../test/world'
 
 const TODAYS_DUSK = /^Dusk today: about 15:4\d$/
 

@@ -35,7 +35,7 @@ export function ImportProgress(): ReactElement {
                 title={t('backup.doneTitle')}
                 text={t('backup.doneText')}
             />
-            <RetryNotice views={views} />
+            <RetryNotice />
             <AppButton
                 mode="contained"
                 onPress={() => {
