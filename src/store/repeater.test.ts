@@ -1,15 +1,23 @@
+import { createFakeCrashReports } from '../../dev/stand-ins/crashReports'
 import { createVirtualClock } from '../../dev/world/virtualClock'
+import { ProblemError } from '../domain/problem'
 import { createRepeater } from './repeater'
 
 /** Its work takes 30 ms, and its pause 100 ms. */
-function aRepeater() {
+function aRepeater(failure?: Error) {
     const clock = createVirtualClock(0)
+    const crashReports = createFakeCrashReports()
     const starts: number[] = []
-    const repeater = createRepeater(clock, 100, () => {
+
+    async function work() {
         starts.push(clock.now())
-        return clock.delay(30)
-    })
-    return { clock, starts, repeater }
+        await clock.delay(30)
+        if (failure) throw failure
+    }
+
+    const services = { transport: clock, crashReports }
+    const repeater = createRepeater(services, 100, work)
+    return { clock, starts, repeater, reported: crashReports.reported }
 }
 
 it('pauses between the end of one round and the start of the next', async () => {
@@ -43,4 +51,25 @@ it('starts no round after it is stopped in the middle of one', async () => {
     await clock.delay(1000)
 
     expect(starts).toEqual([0])
+})
+
+it('reports a bug once, however often it comes back', async () => {
+    const bug = new TypeError('A bug')
+    const { clock, repeater, reported } = aRepeater(bug)
+
+    repeater.restart()
+    await clock.delay(1000)
+    repeater.stop()
+
+    expect(reported).toEqual([bug])
+})
+
+it('reports no problem as a bug', async () => {
+    const { clock, repeater, reported } = aRepeater(new ProblemError('offline'))
+
+    repeater.restart()
+    await clock.delay(1000)
+    repeater.stop()
+
+    expect(reported).toEqual([])
 })

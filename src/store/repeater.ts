@@ -1,3 +1,6 @@
+import { once } from 'es-toolkit'
+import { ignoreProblems } from '../domain/problem'
+import type { CrashReports } from '../services/crashReports'
 import type { Transport } from '../services/transport'
 
 export interface Repeater {
@@ -6,16 +9,24 @@ export interface Repeater {
     stop: () => void
 }
 
+interface RepeaterServices {
+    transport: Pick<Transport, 'delay'>
+    crashReports: Pick<CrashReports, 'report'>
+}
+
+/** No failure ends the repeating. A problem shows in the state, and a bug is reported. */
 export function createRepeater(
-    transport: Pick<Transport, 'delay'>,
+    { transport, crashReports }: RepeaterServices,
     pauseMs: number,
     work: () => Promise<void>,
 ): Repeater {
     let running = new AbortController()
 
     async function repeat(signal: AbortSignal): Promise<void> {
+        // The same bug may come back in every round.
+        const reportFirst = once(crashReports.report)
         while (!signal.aborted) {
-            await work()
+            await work().catch(ignoreProblems).catch(reportFirst)
             await transport.delay(pauseMs)
         }
     }

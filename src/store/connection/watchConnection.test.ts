@@ -67,6 +67,20 @@ describe('polling', () => {
         ).toHaveLength(10)
     })
 
+    it('goes on after an unexpected error', async () => {
+        const { app, bridge, clock, phone } = await aPairedWorld()
+        jest.spyOn(phone.network, 'current').mockRejectedValueOnce(
+            new TypeError('A bug'),
+        )
+        phone.network.join('wifi')
+        await clock.delay(SECOND)
+
+        bridge.setLamp('1', { on: false })
+        await clock.delay(POLL_MS)
+
+        expect(isFloorLampOn(app.state())).toBe(false)
+    })
+
     it('writes no storage while nothing changes', async () => {
         const { app, clock, phone } = await aPairedWorld()
         await app.dispatch(saveNow())

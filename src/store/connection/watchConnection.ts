@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { isOnline } from '../../domain/bridge'
-import { ignoreProblems } from '../../domain/problem'
 import { unpackLuggage } from '../backup/changeBridge'
 import { returnStrandedLights } from '../groups/moves'
 import { refreshHome } from '../home/refresh'
@@ -30,10 +29,8 @@ export const watchConnection: Watcher = ({
     services,
     bridge,
 }) => {
-    const { lifecycle, network, transport, clock } = services
-    const polling = createRepeater(transport, POLL_MS, () =>
-        poll().catch(ignoreProblems),
-    )
+    const { lifecycle, network, clock } = services
+    const polling = createRepeater(services, POLL_MS, poll)
     let lastSeen: string | null = null
 
     async function poll(): Promise<void> {

@@ -79,10 +79,11 @@ const watchAftermath: Watcher = ({
     dispatch,
     getState,
     onChange,
-    services: { lifecycle, transport },
+    services,
 }) => {
-    const retrying = createRepeater(transport, RESTORE_RETRY_MS, () =>
-        dispatch(retryRestore()).catch(ignoreProblems),
+    const { lifecycle, transport } = services
+    const retrying = createRepeater(services, RESTORE_RETRY_MS, () =>
+        dispatch(retryRestore()),
     )
     const selectCanRetry = (state: RootState): boolean =>
         selectIsRestoreOwed(state) && !selectIsReadOnly(state)
@@ -113,9 +114,10 @@ const watchOwnership: Watcher = ({
     dispatch,
     getState,
     onChange,
-    services: { lifecycle, transport },
+    services,
 }) => {
-    const verifying = createRepeater(transport, OWNERSHIP_CHECK_MS, verify)
+    const { lifecycle } = services
+    const verifying = createRepeater(services, OWNERSHIP_CHECK_MS, verify)
 
     async function verify(): Promise<void> {
         if (lifecycle.isInForeground() && selectIsLoaded(getState()))

@@ -1,5 +1,4 @@
 import { isOnline } from '../../domain/bridge'
-import { ignoreProblems } from '../../domain/problem'
 import { MINUTE } from '../../domain/time'
 import { selectIsPaired, selectStatus } from '../connection/selectors'
 import { selectShow } from '../effects/selectors'
@@ -18,9 +17,9 @@ export const watchPlacements: Watcher = ({
     onChange,
     services,
 }) => {
-    const { lifecycle, transport } = services
-    const syncing = createRepeater(transport, RECHECK_MS, () =>
-        dispatch(syncBridge()).catch(ignoreProblems),
+    const { lifecycle } = services
+    const syncing = createRepeater(services, RECHECK_MS, () =>
+        dispatch(syncBridge()),
     )
 
     function syncNow(): void {
