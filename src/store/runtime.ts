@@ -1,7 +1,6 @@
 import { configureStore, type EnhancedStore } from '@reduxjs/toolkit'
 import type { i18n } from 'i18next'
 import { createBridgeClient } from '../bridge/client'
-import { ProblemError } from '../domain/problem'
 import { createTranslator } from '../i18n/translator'
 import type { Services } from '../services/services'
 import { selectBridge } from './connection/selectors'
@@ -13,7 +12,7 @@ import { watchGeofence } from './geofence/watchGeofence'
 import { createThrottle } from './lights/throttle'
 import { createDocuments } from './persistence/document'
 import { createPersistence } from './persistence/persistence'
-import { loadSavedData, selectIsLoaded } from './persistence/savedData'
+import { loadSavedData } from './persistence/savedData'
 import { saveEnded } from './persistence/storageSlice'
 import { watchBackground } from './persistence/watchBackground'
 import { watchPlacements } from './placements/watchPlacements'
@@ -22,7 +21,7 @@ import { createRootReducer } from './reducers'
 import { createTurns } from './turns'
 import type { AppDispatch, RootState, Tools } from './types'
 import { watchCrashes } from './watchCrashes'
-import type { WatchContext, Watcher } from './watcher'
+import { createWatchContext, type Watcher } from './watcher'
 import { watchWidget } from './widget/watchWidget'
 
 const WATCHERS: Watcher[] = [
@@ -74,11 +73,8 @@ export function createRuntime(services: Services): Runtime {
             }),
     })
 
-    const context = watchContextOf(
-        store,
-        tools,
-        store.dispatch(loadSavedData()),
-    )
+    const firstLoad = store.dispatch(loadSavedData())
+    const context = createWatchContext(store, tools, firstLoad)
     const endings = WATCHERS.flatMap((watch) => watch(context))
 
     return {
@@ -87,32 +83,6 @@ export function createRuntime(services: Services): Runtime {
         i18n: tools.i18n,
         stop() {
             for (const end of endings) end()
-        },
-    }
-}
-
-function watchContextOf(
-    store: AppStore,
-    tools: Tools,
-    firstLoad: Promise<void>,
-): WatchContext {
-    return {
-        ...tools,
-        dispatch: store.dispatch,
-        getState: () => store.getState(),
-        async whenLoaded() {
-            await firstLoad
-            await store.dispatch(loadSavedData())
-            if (!selectIsLoaded(store.getState()))
-                throw new ProblemError('storageFailed')
-        },
-        onChange(select, listener) {
-            let current = select(store.getState())
-            return store.subscribe(() => {
-                const before = current
-                current = select(store.getState())
-                if (current !== before) listener(current, before)
-            })
         },
     }
 }

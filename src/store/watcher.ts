@@ -1,4 +1,7 @@
+import type { Store } from '@reduxjs/toolkit'
+import { ProblemError } from '../domain/problem'
 import type { Unsubscribe } from '../services/subscription'
+import { loadSavedData, selectIsLoaded } from './persistence/savedData'
 import type { AppDispatch, RootState, Tools } from './types'
 
 export interface WatchContext extends Tools {
@@ -18,3 +21,35 @@ export interface WatchContext extends Tools {
  * data is loaded, and gives back what ends its work.
  */
 export type Watcher = (context: WatchContext) => Unsubscribe[]
+
+export function createWatchContext(
+    store: Store<RootState> & { dispatch: AppDispatch },
+    tools: Tools,
+    firstLoad: Promise<void>,
+): WatchContext {
+    const onChange: WatchContext['onChange'] = (select, listener) => {
+        let current = select(store.getState())
+        return store.subscribe(() => {
+            const before = current
+            current = select(store.getState())
+            if (current !== before) listener(current, before)
+        })
+    }
+    const loaded = new Promise((resolve) => onChange(selectIsLoaded, resolve))
+
+    async function whenLoaded(): Promise<void> {
+        const secondTry = firstLoad.then(() => store.dispatch(loadSavedData()))
+        // The owner's retry can succeed while one of these reads still hangs.
+        await Promise.race([secondTry, loaded])
+        if (!selectIsLoaded(store.getState()))
+            throw new ProblemError('storageFailed')
+    }
+
+    return {
+        ...tools,
+        dispatch: store.dispatch,
+        getState: () => store.getState(),
+        whenLoaded,
+        onChange,
+    }
+}

@@ -3,6 +3,7 @@ import { inProcessDevice } from '../../../dev/world/devices'
 import { BRIDGE_HOST } from '../../../dev/world/world'
 import { HOUR, SECOND } from '../../domain/time'
 import { aWidgetWorld, commandsTo } from '../../test/background'
+import { loadSavedData } from '../persistence/savedData'
 
 async function aColdStart() {
     const world = await aWidgetWorld()
@@ -134,4 +135,18 @@ it('carries out a quick action that comes before the data has loaded', async () 
     await clock.delay(3 * SECOND)
 
     expect(bridge.lamp('8')).toMatchObject({ on: true, bri: 200 })
+})
+
+it('does not wait for a slow read of the data once a retry has brought it', async () => {
+    const { phone, bridge, keys, closeApp, launch } = await aWidgetWorld()
+    await closeApp()
+    phone.storage.faults.readMs = HOUR
+    const app = await launch()
+    const tap = phone.widget.tap(keys.preset)
+
+    phone.storage.faults.readMs = 0
+    await app.dispatch(loadSavedData())
+    await tap
+
+    expect(bridge.lights()[8]?.state.on).toBe(true)
 })
