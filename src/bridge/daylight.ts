@@ -17,9 +17,17 @@ export async function readDaylight(
     return {
         sensorId,
         hasLocation: config.configured === true,
+        isSwitchedOff: config.on === false,
         dawnOffsetMin: numberOf(config.sunriseoffset) ?? 0,
         duskOffsetMin: numberOf(config.sunsetoffset) ?? 0,
     }
+}
+
+export function switchDaylightOn(
+    client: BridgeClient,
+    { sensorId }: Daylight,
+): Promise<void> {
+    return client.put(`/sensors/${sensorId}/config`, { on: true })
 }
 
 // The sensor's offsets are left alone: every app's rules share them.

@@ -2,6 +2,7 @@ import { isSunTiming, type Timing, type Trigger } from '../domain/cue'
 import { ignoring, ProblemError } from '../domain/problem'
 import type { Daylight } from '../domain/sun'
 import type { BridgeClient } from './client'
+import { switchDaylightOn } from './daylight'
 import { readRule, writeRule, writeRuleRecall } from './rules'
 import { readSchedule, writeSchedule, writeScheduleRecall } from './schedules'
 import { mapResources } from './wire'
@@ -53,6 +54,8 @@ export async function createTrigger(
     }
     if (daylight === null) throw new ProblemError('bridgeTooOld')
     if (!daylight.hasLocation) throw new ProblemError('noSunLocation')
+    // The sensor goes first, or the rule could take the sensor's catching up for a dusk or dawn.
+    if (daylight.isSwitchedOff) await switchDaylightOn(client, daylight)
     await client.create(
         '/rules',
         writeRule({ ...recall, timing }, daylight.sensorId),

@@ -75,12 +75,20 @@ export function createWriter({
         }
     }
 
-    function firesOnTime(need: Need): boolean {
+    function keepsTimes(need: Need): boolean {
         const own = held(need.itemId)
+        const followsSun = own.triggers.some(
+            ({ resource }) => resource === 'rules',
+        )
+        if (followsSun && daylight?.isSwitchedOff) return false
+        return hasTimings(own, need)
+    }
+
+    function firesOnTime(need: Need): boolean {
         return (
             !touched.has(need.itemId) &&
-            own.triggers.length > 0 &&
-            hasTimings(own, need)
+            held(need.itemId).triggers.length > 0 &&
+            keepsTimes(need)
         )
     }
 
@@ -89,7 +97,7 @@ export function createWriter({
         trustedRevisions: string[],
     ): Promise<boolean> {
         const own = held(need.itemId)
-        if (own.scenes.length !== need.cues.length || !hasTimings(own, need))
+        if (own.scenes.length !== need.cues.length || !keepsTimes(need))
             return false
 
         for (const cue of need.cues) {

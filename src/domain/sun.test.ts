@@ -8,6 +8,7 @@ const ZONE = { name: 'Europe/Berlin', offsetMin: 60 }
 const daylight = {
     sensorId: '1',
     hasLocation: true,
+    isSwitchedOff: false,
     dawnOffsetMin: 0,
     duskOffsetMin: 0,
 }

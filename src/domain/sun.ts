@@ -14,6 +14,8 @@ export interface Daylight {
     sensorId: string
     /** The bridge takes a location, but never gives it back. */
     hasLocation: boolean
+    /** Any app can switch the sensor off. The bridge then sees neither dusk nor dawn. */
+    isSwitchedOff: boolean
     /** How long after sunrise the bridge calls it dawn. */
     dawnOffsetMin: number
     /** How long after sunset the bridge calls it dusk; usually negative. */

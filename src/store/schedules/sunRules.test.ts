@@ -7,17 +7,30 @@ import {
     NOTHING_HELD,
     ownPath,
     saveSunrise,
+    WARDROBE,
 } from '../../test/schedules'
-import { deleteSchedule, giveBridgeLocation, saveSchedule } from './manage'
+import {
+    deleteSchedule,
+    giveBridgeLocation,
+    rewriteSchedules,
+    saveSchedule,
+} from './manage'
 
-it('fails until the bridge has a location, and never gives it one unasked', async () => {
+it('fails rather than give the bridge a location unasked', async () => {
     const { bridge, edit, status } = await aScheduleWorld()
 
     await edit(saveSunrise(), saveSchedule(aDuskAlarm()))
+
     expect(status()).toEqual({ kind: 'failed', problem: 'noSunLocation' })
     expect(bridge.sensors()[1]?.config.configured).toBe(false)
+})
+
+it('writes a failed alarm once the bridge is given a location', async () => {
+    const { edit, status } = await aScheduleWorld()
+    await edit(saveSunrise(), saveSchedule(aDuskAlarm()))
 
     await edit(giveBridgeLocation(BERLIN))
+
     expect(status()?.kind).toBe('active')
 })
 
@@ -66,6 +79,47 @@ it('shows a rule that another app disabled as changed', async () => {
     await reopen()
 
     expect(status()).toEqual({ kind: 'changed' })
+})
+
+describe('after another app switched the Daylight sensor off', () => {
+    async function aWorldWithoutDusk() {
+        const world = await aSunlitWorld()
+        await world.edit(saveSchedule(aDuskAlarm()))
+        world.bridge.call('PUT', '/sensors/1/config', { on: false })
+        await world.reopen()
+        return world
+    }
+
+    it('shows the alarm as changed', async () => {
+        const { status } = await aWorldWithoutDusk()
+
+        expect(status()).toEqual({ kind: 'changed' })
+    })
+
+    it('does not switch the sensor on unasked', async () => {
+        const { bridge } = await aWorldWithoutDusk()
+
+        expect(bridge.sensors()[1]?.config.on).toBe(false)
+    })
+
+    it('fires again once the alarm is put back', async () => {
+        const { bridge, edit, closeApp, waitUntil } = await aWorldWithoutDusk()
+
+        await edit(rewriteSchedules(['alarm']))
+        await closeApp()
+        await waitUntil('2027-01-13T18:00+01:00')
+
+        expect(bridge.lamp(WARDROBE).on).toBe(true)
+    })
+
+    it('shows the alarm as active once the sensor is on again', async () => {
+        const { bridge, reopen, status } = await aWorldWithoutDusk()
+
+        bridge.call('PUT', '/sensors/1/config', { on: true })
+        await reopen()
+
+        expect(status()?.kind).toBe('active')
+    })
 })
 
 it('leaves no rule or scene behind when it is deleted', async () => {
