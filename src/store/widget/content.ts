@@ -28,6 +28,24 @@ import {
 import { selectPresetSceneId } from '../placements/selectors'
 import type { RootState } from '../types'
 
+/** What `widgetContent` is made from. It need not be made again until one of these changes. */
+export const CONTENT_SOURCES: ((state: RootState) => unknown)[] = [
+    selectBridge,
+    selectWidgetSlots,
+    selectPresets,
+    selectLayout,
+    selectSceneIdsOfButtons,
+    (state) => state.widgetFailure,
+]
+
+// As one text, which stays equal while a sync notes the scenes of other presets.
+function selectSceneIdsOfButtons(state: RootState): string {
+    return selectWidgetSlots(state)
+        .flatMap((slot) => presetOf(slot, state) ?? [])
+        .map((preset) => selectPresetSceneId(state, preset))
+        .join()
+}
+
 export function widgetContent(state: RootState, t: TFunction): WidgetContent {
     const bridge = selectBridge(state)
     const slots = selectWidgetSlots(state)
@@ -94,12 +112,17 @@ export function buttonOf(
     }
 }
 
+function presetOf(slot: WidgetSlot, state: RootState): Preset | undefined {
+    return slot.kind === 'preset'
+        ? selectPreset(state, slot.presetId)
+        : undefined
+}
+
 function planOf(slot: WidgetSlot, state: RootState): WidgetPlan | null {
     if (slot.kind === 'allOff')
         return { requests: prepareSwitch(ALL_LIGHTS, false) }
 
-    const preset =
-        slot.kind === 'preset' ? selectPreset(state, slot.presetId) : undefined
+    const preset = presetOf(slot, state)
     if (preset) {
         const changes = presetChanges(preset, selectLayout(state))
         const sceneId = selectPresetSceneId(state, preset)

@@ -2,11 +2,10 @@ import { isEqual } from 'es-toolkit'
 import { ignoreProblems, problemOf } from '../../domain/problem'
 import type { WidgetContent } from '../../services/widget'
 import { byDeadline } from '../deadline'
-import { selectLayout } from '../home/selectors'
 import { selectIsLoaded } from '../persistence/savedData'
 import { selectLanguage } from '../preferences/watchLocale'
 import type { Watcher } from '../watcher'
-import { widgetContent } from './content'
+import { CONTENT_SOURCES, widgetContent } from './content'
 import { widgetTapEnded } from './failureSlice'
 import { pressButton } from './press'
 
@@ -79,10 +78,8 @@ export const watchWidget: Watcher = (context) => {
     return [
         quickActions.onPress((key) => void pressToTheEnd(key)),
         onChange(selectIsLoaded, redraw),
-        onChange((state) => state.saved, redraw),
-        onChange(selectLayout, redraw),
         onChange(selectLanguage, redraw),
-        onChange((state) => state.widgetFailure, redraw),
+        ...CONTENT_SOURCES.map((select) => onChange(select, redraw)),
         // Whoever has been in the app has seen how things stand, so a visit
         // clears the failure: the app's, and one that iOS's widget noted itself.
         lifecycle.onForegroundChange((isInForeground) => {
