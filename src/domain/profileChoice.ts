@@ -35,6 +35,10 @@ export function actionOf(
         : { kind: 'preset', presetId: arrivePresetId }
 }
 
+export function actionsOf(profile: GeoProfile): LightAction[] {
+    return CROSSINGS.flatMap((crossing) => actionOf(profile, crossing) ?? [])
+}
+
 // A window includes its start but not its end, and belongs to the day on which it starts.
 function covers(
     { weekdays, startTime, endTime }: GeoProfile,

@@ -27,7 +27,7 @@ import { preferencesSlice } from './preferences/preferencesSlice'
 import { widgetFailureSlice } from './widget/failureSlice'
 
 /** What cannot be had again. A change to its shape needs a migration: see savedFormat.ts. */
-export const savedReducer = combineReducers({
+const savedReducer = combineReducers({
     bridge: bridgeSlice.reducer,
     knownLights: knownLightsSlice.reducer,
     groups: groupsSlice.reducer,
@@ -42,7 +42,7 @@ export const savedReducer = combineReducers({
 })
 
 /** What the bridge said last, kept so that the app has something to draw at once. */
-export const cacheReducer = combineReducers({
+const cacheReducer = combineReducers({
     lights: lightsSlice.reducer,
     holdings: holdingsSlice.reducer,
 })

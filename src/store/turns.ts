@@ -1,13 +1,21 @@
 import { noop } from 'es-toolkit'
 
+/** Work may wait for a line further down this list. Waiting for its own, or one above, can deadlock. */
 type Line =
-    | 'home'
-    | 'placements'
-    | 'geofence'
-    | 'fence'
+    /** Taps on the widget and on quick actions. */
     | 'widget'
+    /** What the phone reports of the geofence. */
+    | 'reports'
+    /** Telling the phone which fence to watch. */
+    | 'fence'
+    /** Starting an effect, and restoring its room. */
     | 'effects'
+    /** An import, or a change of bridge. */
     | 'luggage'
+    /** A sync, and edits that must not fall into one. */
+    | 'placements'
+    /** Reading and editing lights and groups. */
+    | 'home'
 
 /** Runs work of one kind strictly one after another. */
 export interface Turns {

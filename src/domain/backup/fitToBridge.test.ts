@@ -1,13 +1,13 @@
 import { applying, someBelongings, switchingOff } from '../../test/backup'
 import { aGroup, aLight, anAlarm, aPreset, aProfile } from '../../test/builders'
-import { fitToLights } from './fitToBridge'
+import { fitToBridge } from './fitToBridge'
 
 const DESK = { id: '1', name: 'Desk', uniqueId: 'a' }
 const PORCH = { id: '2', name: 'Porch', uniqueId: 'b' }
 
 /** The desk lamp is now number 7, and the porch lamp is gone. */
 const fit = (contents: Parameters<typeof someBelongings>[0]) =>
-    fitToLights(someBelongings({ ...contents, lights: [DESK, PORCH] }), 'NEW', {
+    fitToBridge(someBelongings({ ...contents, lights: [DESK, PORCH] }), 'NEW', {
         7: aLight({ ...DESK, id: '7' }),
     })
 

@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit'
 import { actionChanges } from '../action'
-import type { GeoProfile } from '../geofence'
 import type { Library } from '../library'
 import type { LightIdentity, Lights, LightStates } from '../light'
+import { actionsOf } from '../profileChoice'
 import { mapSelections } from '../references'
 import type { Home, LightAction } from '../target'
 import type { Belongings } from './belongings'
@@ -17,7 +17,7 @@ export interface Fitted {
 }
 
 /** The belongings with the light ids of the paired bridge. */
-export function fitToLights(
+export function fitToBridge(
     belongings: Belongings,
     bridgeId: string,
     lights: Lights,
@@ -98,12 +98,4 @@ function disableAimless(library: Library, home: Home): Library {
                 : profile
         }),
     }
-}
-
-function actionsOf({ arrivePresetId, leave }: GeoProfile): LightAction[] {
-    const arrive: LightAction | null =
-        arrivePresetId === null
-            ? null
-            : { kind: 'preset', presetId: arrivePresetId }
-    return [arrive, leave].filter((action) => action !== null)
 }

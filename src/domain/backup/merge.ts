@@ -8,7 +8,7 @@ import { matchLights } from './matchLights'
 
 const idOf = ({ id }: { id: string }): string => id
 
-/** Where only one fits, the newer wins. Both use the same light ids. */
+/** Of two libraries that use the same light ids. The newer one's home and widget buttons go first. */
 export function joinLibraries(older: Library, newer: Library): Library {
     return {
         presets: unionBy(older.presets, newer.presets, idOf),

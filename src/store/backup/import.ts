@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns'
 import { BackupError } from '../../domain/backup/backupError'
-import { fitToLights, type Fitted } from '../../domain/backup/fitToBridge'
+import { fitToBridge, type Fitted } from '../../domain/backup/fitToBridge'
 import { fromFile } from '../../domain/backup/fromFile'
 import { MAX_BACKUP_BYTES, parseBackup } from '../../domain/backup/parse'
 import { requireBridge } from '../connection/selectors'
@@ -29,7 +29,7 @@ export function pickBackup(): AppThunk<Promise<ImportPreview | null>> {
 
         // Against an old list of lamps, references would be dropped for good.
         await dispatch(refreshHome())
-        const fitted = fitToLights(
+        const fitted = fitToBridge(
             belongings,
             requireBridge(getState()).id,
             selectLights(getState()),

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import type { Belongings } from '../../domain/backup/belongings'
-import { fitToLights, type Fitted } from '../../domain/backup/fitToBridge'
+import { fitToBridge, type Fitted } from '../../domain/backup/fitToBridge'
 import { joinBelongings } from '../../domain/backup/merge'
 import type { Library } from '../../domain/library'
 import { selectLibrary } from '../library/selectors'
@@ -43,6 +43,6 @@ export const selectFittedLuggage = createSelector(
     ],
     (luggage, bridgeId, lights): Fitted | null =>
         luggage && lights && bridgeId !== undefined
-            ? fitToLights(luggage, bridgeId, lights)
+            ? fitToBridge(luggage, bridgeId, lights)
             : null,
 )

@@ -25,7 +25,7 @@ export const watchGeofence: Watcher = ({
     location.onReport((side, regionId) => {
         const deadline = clock.now() + CROSSING_BUDGET_MS
         // Even past the deadline the side is noted, or the next start would act on it.
-        const handling = turns.take('geofence', async () => {
+        const handling = turns.take('reports', async () => {
             await whenLoaded()
             await dispatch(handleReport(side, regionId, deadline))
         })

@@ -102,7 +102,7 @@ function changeMembers(
         if (group.kind === 'fixed' || hasSameLights(group.lightIds, lightIds))
             return group
 
-        await dispatch(leaveOtherRooms({ ...group, lightIds }, group.id))
+        await dispatch(leaveOtherRooms({ ...group, lightIds }))
         return dispatch(writeGroup(group, { lightIds }))
     }
 }

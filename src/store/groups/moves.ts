@@ -1,5 +1,5 @@
 import { difference, intersection } from 'es-toolkit'
-import { roomsLosingLights, type GroupDraft } from '../../domain/group'
+import { roomsLosingLights, type Group } from '../../domain/group'
 import { lightsWithoutRoom } from '../../domain/target'
 import { readHome } from '../home/refresh'
 import { selectGroup, selectGroups, selectHome } from '../home/selectors'
@@ -13,13 +13,10 @@ import { writeGroup } from './writeGroup'
 // a restart.
 
 /** Takes the lamps of a room that is about to be saved out of every other room. */
-export function leaveOtherRooms(
-    draft: GroupDraft,
-    id: string | null,
-): AppThunk {
+export function leaveOtherRooms(group: Group): AppThunk {
     return async (dispatch, getState) => {
-        const { lightIds } = draft
-        const rooms = roomsLosingLights(draft, id, selectGroups(getState()))
+        const { id, lightIds } = group
+        const rooms = roomsLosingLights(group, id, selectGroups(getState()))
         if (rooms.length === 0) return
 
         const moves = rooms.map((room) => ({

@@ -12,7 +12,7 @@ import {
     type PlacementResult,
 } from '../../domain/placement'
 import type { Preset } from '../../domain/preset'
-import { actionOf, CROSSINGS } from '../../domain/profileChoice'
+import { actionsOf } from '../../domain/profileChoice'
 import { selectZone } from '../home/calendar'
 import { selectLayout } from '../home/selectors'
 import {
@@ -86,11 +86,9 @@ export const selectFavouredPresetIds = createSelector(
         (state: RootState) => state.saved.sceneWishes,
     ],
     (profiles, slots, wishes): string[] => {
-        const crossings = profiles.flatMap((profile) =>
-            CROSSINGS.map((crossing) => actionOf(profile, crossing)),
-        )
-        const inBackground = [...crossings, ...slots].flatMap((use) =>
-            use?.kind === 'preset' ? use.presetId : [],
+        const uses = [...profiles.flatMap(actionsOf), ...slots]
+        const inBackground = uses.flatMap((use) =>
+            use.kind === 'preset' ? use.presetId : [],
         )
         return union(inBackground, wishes)
     },
