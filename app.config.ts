@@ -51,6 +51,10 @@ const plugins: ExpoConfig['plugins'] = [
                 usesCleartextTraffic: true,
                 // From 37 on, the app must also ask for ACCESS_LOCAL_NETWORK.
                 targetSdkVersion: 36,
+                // The widget library brings WorkManager 2.8, whose own rules let R8
+                // drop constructors that it needs. A release would crash at launch.
+                extraProguardRules:
+                    '-keep class androidx.work.** { <init>(...); }',
             },
         },
     ],

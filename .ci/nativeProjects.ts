@@ -77,6 +77,14 @@ check(
     },
 )
 
+check("a shrunk Android release keeps WorkManager's constructors", () => {
+    assert.ok(
+        read('android/app/proguard-rules.pro').includes(
+            '-keep class androidx.work.** { <init>(...); }',
+        ),
+    )
+})
+
 check('Android backs nothing up', async () => {
     assert.equal((await readApplication()).$['android:allowBackup'], 'false')
 })
