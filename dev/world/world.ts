@@ -83,11 +83,7 @@ export function createWorld<Clock extends DevClock>(
 
     async function pair(): Promise<RunningApp> {
         const started = await launch()
-        const found = await started.dispatch(
-            lookUpBridge({ host: BRIDGE_HOST, port: null }),
-        )
-        bridge.pressLinkButton()
-        await started.dispatch(pairBridge(found, new AbortController().signal))
+        await pairAt(BRIDGE_HOST, started, bridge)
         await started.dispatch(syncBridge())
         await started.dispatch(saveNow())
         return started
@@ -100,4 +96,15 @@ export function createWorld<Clock extends DevClock>(
     }
 
     return { clock, bridge, phone, net, start, launch, pair, closeApp, killApp }
+}
+
+/** Goes through pairing, with the link button of the bridge that is at this host. */
+export async function pairAt(
+    host: string,
+    app: RunningApp,
+    bridge: FakeBridge,
+): Promise<void> {
+    const found = await app.dispatch(lookUpBridge({ host, port: null }))
+    bridge.pressLinkButton()
+    await app.dispatch(pairBridge(found, new AbortController().signal))
 }

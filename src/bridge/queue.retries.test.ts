@@ -1,4 +1,5 @@
-import { aQueue, gapsBetween, toGroup, toLight } from '../test/lights'
+import { gapsBetween } from '../test/commands'
+import { aQueue, toGroup, toLight } from '../test/queue'
 
 it('pauses longer before each retry', async () => {
     const { send, sent } = aQueue({ problems: ['busy', 'busy', 'busy'] })

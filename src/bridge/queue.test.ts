@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit'
-import { aQueue, gapsBetween, toGroup, toLight, toScene } from '../test/lights'
+import { gapsBetween } from '../test/commands'
+import { aQueue, toGroup, toLight, toScene } from '../test/queue'
 import type { Task } from './jobs'
 
 const RED = { xy: [0.6, 0.3] as [number, number] }

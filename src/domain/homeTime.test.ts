@@ -18,25 +18,37 @@ const ZONE_NAMES = [
     'Pacific/Kiritimati',
 ]
 
-it('reads the wall clock as the system does, and finds the way back', () => {
-    fc.assert(
-        fc.property(
-            fc.constantFrom(...ZONE_NAMES),
-            fc.noBias(fc.nat(365 * MINUTES_PER_DAY)),
-            (name, minutes) => {
-                const zone = { name, offsetMin: 0 }
-                const instant = Date.parse('2027-01-01') + minutes * MINUTE
-                const wallTime = wallTimeAt(instant, zone)
+const RUNS = { seed: 1, numRuns: 200 }
+const anyZone = fc
+    .constantFrom(...ZONE_NAMES)
+    .map((name) => ({ name, offsetMin: 0 }))
+const anyInstant = fc
+    .noBias(fc.nat(365 * MINUTES_PER_DAY))
+    .map((minutes) => Date.parse('2027-01-01') + minutes * MINUTE)
 
-                expect(`${wallTime.date} ${wallTime.time}:00`).toBe(
-                    new Date(instant).toLocaleString('sv', { timeZone: name }),
-                )
-                expect(
-                    wallTimeAt(instantAt(wallTime, zone) ?? NaN, zone),
-                ).toEqual(wallTime)
-            },
-        ),
-        { seed: 1, numRuns: 200 },
+it('reads the wall clock as the system does', () => {
+    fc.assert(
+        fc.property(anyZone, anyInstant, (zone, instant) => {
+            const { date, time } = wallTimeAt(instant, zone)
+
+            expect(`${date} ${time}:00`).toBe(
+                new Date(instant).toLocaleString('sv', { timeZone: zone.name }),
+            )
+        }),
+        RUNS,
+    )
+})
+
+it('finds the way back from the wall clock to an instant', () => {
+    fc.assert(
+        fc.property(anyZone, anyInstant, (zone, instant) => {
+            const wallTime = wallTimeAt(instant, zone)
+
+            expect(wallTimeAt(instantAt(wallTime, zone) ?? NaN, zone)).toEqual(
+                wallTime,
+            )
+        }),
+        RUNS,
     )
 })
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { keyBy } from 'es-toolkit'
+import { switchingOff } from '../test/backup'
 import { aGroup, aLight, anAlarm, aPreset, aProfile } from '../test/builders'
 import { firstIds, statesOf } from '../test/presets'
 import { actionChanges } from './action'
@@ -14,10 +15,6 @@ import type { Home, LightAction } from './target'
 
 const preset = aPreset()
 const applyIt: LightAction = { kind: 'preset', presetId: preset.id }
-const off = (lightIds: string[], groupIds: string[] = []): LightAction => ({
-    kind: 'off',
-    target: { lightIds, groupIds },
-})
 
 describe('a preset that goes', () => {
     const wakeUp = anAlarm({ action: applyIt })
@@ -45,7 +42,7 @@ describe('a preset that goes', () => {
 
     it('turns its schedules to off and disables them', () => {
         expect(withoutPreset(library, preset).schedules).toEqual([
-            { ...wakeUp, action: off(['1']), enabled: false },
+            { ...wakeUp, action: switchingOff(['1']), enabled: false },
             bedtime,
         ])
     })
@@ -82,7 +79,7 @@ describe('a group that goes', () => {
                 const library = {
                     ...EMPTY_LIBRARY,
                     presets: [aPreset({ groupId: group.id, states })],
-                    schedules: [applyIt, off(picked, [group.id])].map(
+                    schedules: [applyIt, switchingOff(picked, [group.id])].map(
                         (action) => anAlarm({ action }),
                     ),
                 }
@@ -134,11 +131,11 @@ describe('a lamp that goes', () => {
     it('leaves a schedule that had no other with no lamp, not with all', () => {
         const library = {
             ...EMPTY_LIBRARY,
-            schedules: [anAlarm({ action: off(['1']) })],
+            schedules: [anAlarm({ action: switchingOff(['1']) })],
         }
 
         expect(withoutLights(library, ['1']).schedules[0]?.action).toEqual(
-            off([]),
+            switchingOff([]),
         )
     })
 })

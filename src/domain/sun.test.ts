@@ -1,8 +1,8 @@
+import { BERLIN } from '../test/builders'
 import { wallTimeAt } from './homeTime'
 import { isDark, sunEventAt } from './sun'
 import { MINUTE } from './time'
 
-const BERLIN = { lat: 52.52, lng: 13.405 }
 const SVALBARD = { lat: 78.22, lng: 15.63 }
 const ZONE = { name: 'Europe/Berlin', offsetMin: 60 }
 const daylight = {

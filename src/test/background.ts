@@ -1,23 +1,23 @@
 import { mapValues } from 'es-toolkit'
-import { inProcessDevice } from '../../dev/world/devices'
 import type { RunningApp } from '../../dev/world/runningApp'
 import type { World } from '../../dev/world/world'
 import type { GeoProfile } from '../domain/geofence'
 import { SECOND } from '../domain/time'
 import { slotKey, type WidgetSlot } from '../domain/widgetSlot'
 import type { RegionSide } from '../services/location'
-import { saveRemote } from '../store/connection/remote'
 import {
     geoHomeSaved,
     presetSaved,
     profileSaved,
     widgetSlotsSaved,
 } from '../store/library/librarySlice'
-import { aPreset, aProfile } from './builders'
-import { aPairedWorld, isCommand, type TestWorldOptions } from './world'
+import { aPreset, aProfile, BERLIN } from './builders'
+import { sentCommands } from './commands'
+import { setUpRemote } from './connection'
+import { groupNamed } from './presets'
+import { aPairedWorld, type TestWorldOptions } from './world'
 
-export const REMOTE_HOST = 'home.example.org'
-export const FENCE = { lat: 52.52, lng: 13.405, radiusM: 200 }
+export const FENCE = { ...BERLIN, radiusM: 200 }
 
 /** Lights the bedside lamp, which is off in the demo home. */
 export const EVENING = aPreset({
@@ -29,7 +29,7 @@ export const EVENING = aPreset({
 export const ANY_TIME = aProfile({ arrivePresetId: EVENING.id })
 
 export const commandsTo = ({ bridge }: Pick<World, 'bridge'>) =>
-    bridge.requests.filter(isCommand)
+    sentCommands(bridge)
 
 export const outcomesIn = (app: RunningApp) =>
     app.state().saved.presence.activity.map(({ outcome }) => outcome)
@@ -45,18 +45,7 @@ interface Options extends TestWorldOptions {
 
 async function aHome({ hasRemote = true, ...options }: Options) {
     const world = await aPairedWorld(options)
-    if (hasRemote) {
-        world.net.internet.set(
-            REMOTE_HOST,
-            inProcessDevice(world.bridge, world.clock),
-        )
-        await world.app.dispatch(
-            saveRemote({
-                address: { host: REMOTE_HOST, port: null },
-                plain: false,
-            }),
-        )
-    }
+    if (hasRemote) await setUpRemote(world)
     return world
 }
 
@@ -89,12 +78,10 @@ export async function aWorldWithPhone(side: RegionSide, options?: Options) {
 /** The app is open, and its widget has a button of each kind. The kitchen is lit, the balcony is not. */
 export async function aWidgetWorld(options: Options = {}) {
     const world = await aHome(options)
-    const kitchen = world.app
-        .state()
-        .saved.groups.find(({ name }) => name === 'Kitchen')
+    const kitchen = groupNamed(world.app, 'Kitchen')
     const slots = {
         preset: { kind: 'preset', presetId: EVENING.id },
-        kitchen: { kind: 'group', groupId: kitchen?.id ?? '' },
+        kitchen: { kind: 'group', groupId: kitchen.id },
         balcony: { kind: 'lights', name: 'Balcony', lightIds: ['12'] },
         allOff: { kind: 'allOff' },
     } satisfies Record<string, WidgetSlot>

@@ -5,16 +5,14 @@ import type {
 import { aLamp, homeOf } from '../../dev/fake-bridge/homes'
 import type { HomeParts } from '../../dev/fake-bridge/homes/homeOf'
 import type { RunningApp } from '../../dev/world/runningApp'
-import type { World } from '../../dev/world/world'
+import { pairAt, type World } from '../../dev/world/world'
 import type { Belongings } from '../domain/backup/belongings'
 import { toFile } from '../domain/backup/toFile'
 import { EMPTY_LIBRARY, type Library } from '../domain/library'
-import { findMark } from '../domain/mark'
 import type { LightAction } from '../domain/target'
 import { exportBackup } from '../store/backup/export'
 import { pickBackup } from '../store/backup/import'
 import { installBelongings } from '../store/backup/install'
-import { lookUpBridge, pairBridge } from '../store/connection/pairing'
 import {
     geoHomeSaved,
     presetSaved,
@@ -26,6 +24,7 @@ import { saveNow } from '../store/persistence/savedData'
 import { syncBridge } from '../store/placements/sync'
 import { selectScheduleViews } from '../store/schedules/selectors'
 import { aStrangerAt } from './connection'
+import { numbered } from './lights'
 
 const NEW_HOST = '192.0.2.30'
 
@@ -75,14 +74,15 @@ export function homeWithLamps(
     names: string[],
     groups: HomeParts['groups'] = {},
 ) {
-    const lights = names.map(
-        (name, index) => [index + 1, aLamp('color', name)] as const,
-    )
-    return homeOf({ lights: Object.fromEntries(lights), groups })
+    const lights = numbered(names.map((name) => aLamp('color', name)))
+    return homeOf({ lights, groups })
 }
 
 /** Saves these as the editors do, and waits until the bridge holds them. */
-export async function furnish({ app }: Phone, library: Partial<Library>) {
+export async function furnish(
+    { app }: Pick<Phone, 'app'>,
+    library: Partial<Library>,
+) {
     const { presets, schedules, geoHome, geoProfiles, widgetSlots } = {
         ...EMPTY_LIBRARY,
         ...library,
@@ -125,22 +125,11 @@ export function aNewBridge(world: World, options?: FakeBridgeOptions) {
     return aStrangerAt(world, NEW_HOST, { name: 'New bridge', ...options })
 }
 
-export async function pairWith(
-    { app }: Phone,
-    bridge: FakeBridge,
-    host = NEW_HOST,
-) {
-    const found = await app.dispatch(lookUpBridge({ host, port: null }))
-    bridge.pressLinkButton()
-    await app.dispatch(pairBridge(found, new AbortController().signal))
+export function pairWith({ app }: Phone, bridge: FakeBridge, host = NEW_HOST) {
+    return pairAt(host, app, bridge)
 }
 
-/** The times of the schedules that Evenglow has put on a bridge. */
-export function ownTimesOn(bridge: FakeBridge) {
-    return Object.values(bridge.schedules())
-        .filter(({ name, description }) => findMark(`${name} ${description}`))
-        .map(({ localtime }) => localtime)
-}
+export { patternsOn as ownTimesOn } from './schedules'
 
 /** By schedule id. */
 export function statusesIn({ app, clock }: Phone) {

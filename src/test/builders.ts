@@ -7,6 +7,8 @@ import type { Preset } from '../domain/preset'
 import type { Alarm, OneOffEvent } from '../domain/schedule'
 import { WEEKDAYS } from '../domain/time'
 
+export const BERLIN = { lat: 52.52, lng: 13.405 }
+
 function builder<T>(defaults: T) {
     return (changes: Partial<T> = {}): T => ({ ...defaults, ...changes })
 }

@@ -5,8 +5,7 @@ import {
 } from '../../dev/fake-bridge/fakeBridge'
 import { inProcessDevice } from '../../dev/world/devices'
 import type { RunningApp } from '../../dev/world/runningApp'
-import { BRIDGE_HOST, type World } from '../../dev/world/world'
-import { lookUpBridge, pairBridge } from '../store/connection/pairing'
+import { BRIDGE_HOST, pairAt, type World } from '../../dev/world/world'
 import { saveRemote } from '../store/connection/remote'
 
 export const HOME_ADDRESS = { host: BRIDGE_HOST, port: null }
@@ -57,13 +56,8 @@ export async function setUpRemote(
     await world.app.dispatch(saveRemote({ address: REMOTE_ADDRESS, plain }))
 }
 
-export async function pairAgain({
-    app,
-    bridge,
-}: Surroundings & { app: RunningApp }) {
-    const found = await app.dispatch(lookUpBridge(HOME_ADDRESS))
-    bridge.pressLinkButton()
-    await app.dispatch(pairBridge(found, new AbortController().signal))
+export function pairAgain({ app, bridge }: Surroundings & { app: RunningApp }) {
+    return pairAt(BRIDGE_HOST, app, bridge)
 }
 
 /** The list grows by each status that the badge goes through from now on. */

@@ -1,13 +1,14 @@
 import { mapValues, range } from 'es-toolkit'
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
 import { aLamp } from '../../dev/fake-bridge/homes/aLamp'
-import { homeOf } from '../../dev/fake-bridge/homes/homeOf'
 import type { LoggedRequest } from '../../dev/fake-bridge/network'
 import type { StateChange } from '../../dev/fake-bridge/wire'
 import { PRODUCTS, type Product } from '../domain/product'
 import { SECOND } from '../domain/time'
 import { buyEffect } from '../store/effects/purchases'
 import { startEffect } from '../store/effects/show'
+import { sentCommands } from './commands'
+import { oneRoomHome } from './lights'
 import { aPairedWorld, isCommand, type TestWorldOptions } from './world'
 
 export const ROOM_SIZES = [3, 10, 40]
@@ -28,16 +29,12 @@ function nthLamp(number: number) {
     return aLamp('color', name, { on: true, bri, xy: [0.3, 0.4] })
 }
 
-/** One room, in a paired home whose owner has bought both effects. */
-export async function aRoom(lampCount: number, options?: TestWorldOptions) {
-    const lights = Object.fromEntries(
-        range(1, lampCount + 1).map((number) => [number, nthLamp(number)]),
-    )
-    const lounge = { name: 'Lounge', lights: Object.keys(lights) }
-    const home = homeOf({ lights, groups: { 1: lounge } })
+export function anOwnersRoom(lampCount: number, options?: TestWorldOptions) {
+    const home = oneRoomHome(range(1, lampCount + 1).map(nthLamp))
     return anOwnersHome({ home, ...options })
 }
 
+/** A paired home whose owner has bought both effects. */
 export async function anOwnersHome(options?: TestWorldOptions) {
     const world = await aPairedWorld(options)
     world.bridge.switches.latencyMs = 30
@@ -51,7 +48,7 @@ export async function aShow(
     lampCount: number,
     options?: TestWorldOptions,
 ) {
-    const world = await aRoom(lampCount, options)
+    const world = await anOwnersRoom(lampCount, options)
     await world.app.dispatch(startEffect(effect))
     await world.clock.delay(6050)
     return world
@@ -70,8 +67,7 @@ export function isRecall(request: LoggedRequest) {
 
 /** Only an effect's commands both light a lamp and name a transition. */
 export function framesOf(bridge: FakeBridge, lightId?: string) {
-    return bridge.requests
-        .filter(isCommand)
+    return sentCommands(bridge)
         .map(({ at, path, body }) => ({
             ...(body as StateChange),
             at,
@@ -82,7 +78,7 @@ export function framesOf(bridge: FakeBridge, lightId?: string) {
 }
 
 export function mostCommandsInASecond(bridge: FakeBridge) {
-    const times = bridge.requests.filter(isCommand).map(({ at }) => at)
+    const times = sentCommands(bridge).map(({ at }) => at)
     const counts = times.map(
         (from) => times.filter((at) => at >= from && at < from + SECOND).length,
     )

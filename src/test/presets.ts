@@ -1,14 +1,10 @@
 import { range } from 'es-toolkit'
-import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
 import type { RunningApp } from '../../dev/world/runningApp'
 import type { LightState } from '../domain/light'
 import type { Preset } from '../domain/preset'
 import type { Scene } from '../domain/scene'
 import { selectGroups } from '../store/home/selectors'
-import { presetSaved } from '../store/library/librarySlice'
-import { saveNow } from '../store/persistence/savedData'
-import { syncBridge } from '../store/placements/sync'
-import { isCommand } from './world'
+import { furnish } from './backup'
 
 export const aScene = (changes: Partial<Scene> = {}): Scene => ({
     id: 'scene',
@@ -34,27 +30,6 @@ export function groupNamed(app: RunningApp, name: string) {
 }
 
 /** Saves the presets, and waits until the bridge has their scenes. */
-export async function storePresets(app: RunningApp, ...presets: Preset[]) {
-    for (const preset of presets) app.dispatch(presetSaved(preset))
-    await app.dispatch(syncBridge())
-    await app.dispatch(saveNow())
-}
-
-export function helperSceneIds(bridge: FakeBridge) {
-    return Object.entries(bridge.scenes())
-        .filter(([, { name }]) => name.startsWith('Evenglow'))
-        .map(([id]) => id)
-}
-
-/** The paths, less the credential, of the commands that the work sends. */
-export async function commandsDuring(
-    bridge: FakeBridge,
-    work: () => Promise<unknown>,
-) {
-    const before = bridge.requests.length
-    await work()
-    return bridge.requests
-        .slice(before)
-        .filter(isCommand)
-        .map(({ path }) => path.replace(/^\/api\/[^/]+/, ''))
+export function storePresets(app: RunningApp, ...presets: Preset[]) {
+    return furnish({ app }, { presets })
 }

@@ -14,15 +14,13 @@ import { syncBridge } from '../store/placements/sync'
 import { giveBridgeLocation } from '../store/schedules/manage'
 import { selectScheduleViews } from '../store/schedules/selectors'
 import type { AppThunk } from '../store/types'
-import { anAlarm, aPreset } from './builders'
+import { anAlarm, aPreset, BERLIN } from './builders'
 import { aPairedWorld, type TestWorldOptions } from './world'
 
 // Lamps of the demo home. Only the floor lamp is lit at the start.
 export const FLOOR_LAMP = '1'
 export const PLUG = '4'
 export const WARDROBE = '9'
-
-export const BERLIN = { lat: 52.52, lng: 13.405 }
 
 export const SUNRISE: LightAction = { kind: 'preset', presetId: 'sunrise' }
 
@@ -81,10 +79,15 @@ export function heldBy(bridge: FakeBridge) {
     return {
         schedules: ownIds(bridge.schedules()).length,
         rules: ownIds(bridge.rules()).length,
-        scenes: ownIds(bridge.scenes()).length,
+        scenes: ownSceneIds(bridge).length,
     }
 }
 
+export function ownSceneIds(bridge: FakeBridge) {
+    return ownIds(bridge.scenes())
+}
+
+/** The times of the schedules that Evenglow has put on a bridge. */
 export function patternsOn(bridge: FakeBridge) {
     const schedules = bridge.schedules()
     return ownIds(schedules).map((id) => schedules[id]?.localtime)

@@ -6,7 +6,6 @@ import {
     furnish,
     homeWithLamps,
     libraryIn,
-    ownTimesOn,
     pairWith,
     statusesIn,
 } from '../../test/backup'
@@ -17,6 +16,7 @@ import {
     REMOTE_ADDRESS,
     setUpRemote,
 } from '../../test/connection'
+import { patternsOn } from '../../test/schedules'
 import { aPairedWorld } from '../../test/world'
 import { deleteSchedule, startTimer } from '../schedules/manage'
 
@@ -48,7 +48,7 @@ it('keeps everything when the same bridge is paired again', async () => {
     await world.clock.delay(SETTLE_MS)
 
     expect(world.app.state().saved).toMatchObject({ library, groups })
-    expect(ownTimesOn(world.bridge)).toHaveLength(1)
+    expect(patternsOn(world.bridge)).toHaveLength(1)
 })
 
 it('carries presets over under the new numbers of their lamps', async () => {
@@ -66,8 +66,8 @@ it('moves the alarms from the old bridge to the new', async () => {
 
     await move()
 
-    expect(ownTimesOn(bridge)).toEqual([])
-    expect(ownTimesOn(next)).toEqual(['W127/T07:00:00'])
+    expect(patternsOn(bridge)).toEqual([])
+    expect(patternsOn(next)).toEqual(['W127/T07:00:00'])
 })
 
 it('makes the rooms again', async () => {
@@ -86,16 +86,24 @@ it('moves also when the old bridge is dead', async () => {
 
     await move()
 
-    expect(ownTimesOn(next)).toHaveLength(1)
+    expect(patternsOn(next)).toHaveLength(1)
 })
 
-it('forgets the old credential, and never shows it to the new bridge', async () => {
+it('forgets the old credential', async () => {
     const world = await aHomeAboutToMove()
     const credential = credentialOf(world)
 
     await world.move()
 
     expect([...world.phone.secrets.items.values()]).not.toContain(credential)
+})
+
+it('never shows the old credential to the new bridge', async () => {
+    const world = await aHomeAboutToMove()
+    const credential = credentialOf(world)
+
+    await world.move()
+
     expect(JSON.stringify(world.next.requests)).not.toContain(credential)
 })
 
@@ -169,7 +177,7 @@ it('has the alarm on exactly the paired bridge, at whatever moment of the move t
             ms,
             statuses: statusesIn({ ...world, app }),
             holders: bridges.flatMap((bridge) =>
-                ownTimesOn(bridge).map(() => bridge.id),
+                patternsOn(bridge).map(() => bridge.id),
             ),
         }).toEqual({ ms, statuses: { alarm: 'active' }, holders: [pairedId] })
     }
@@ -183,5 +191,5 @@ it('stays with the old bridge and its alarms when the phone cannot store the mov
     await expect(move()).rejects.toThrow('storageFailed')
 
     expect(app.state().saved.bridge?.id).toBe(bridge.id)
-    expect(ownTimesOn(bridge)).toHaveLength(1)
+    expect(patternsOn(bridge)).toHaveLength(1)
 })

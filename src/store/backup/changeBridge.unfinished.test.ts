@@ -9,11 +9,11 @@ import {
     homeWithLamps,
     importText,
     libraryIn,
-    ownTimesOn,
     pairWith,
 } from '../../test/backup'
 import { anAlarm, aPreset, aProfile } from '../../test/builders'
 import { aStrangerAt, REMOTE_ADDRESS, setUpRemote } from '../../test/connection'
+import { patternsOn } from '../../test/schedules'
 import { aPairedWorld } from '../../test/world'
 import { unpackLuggageNow } from './changeBridge'
 
@@ -55,7 +55,7 @@ it('waits for the last lamp when they join the new bridge one by one', async () 
     await world.addLamp('A')
 
     expect(libraryIn(world).presets).toEqual([presetOf('old', ['1', '2'])])
-    expect(ownTimesOn(world.next)).toHaveLength(1)
+    expect(patternsOn(world.next)).toHaveLength(1)
 })
 
 it('goes on waiting after a restart', async () => {
@@ -97,7 +97,7 @@ it('keeps what the owner makes meanwhile', async () => {
         geoProfiles: [aProfile()],
         widgetSlots: [{ kind: 'allOff' }, { kind: 'preset', presetId: 'old' }],
     })
-    expect(ownTimesOn(world.next)).toHaveLength(2)
+    expect(patternsOn(world.next)).toHaveLength(2)
 })
 
 it('keeps a remote host that is set meanwhile', async () => {
@@ -152,7 +152,7 @@ it('puts everything back when the owner returns to the old bridge', async () => 
     await world.clock.delay(SETTLE_MS)
 
     expect(libraryIn(world).presets).toEqual([presetOf('old', ['1', '2'])])
-    expect(ownTimesOn(world.bridge)).toHaveLength(1)
+    expect(patternsOn(world.bridge)).toHaveLength(1)
 })
 
 it('lets an import replace what waits, too', async () => {

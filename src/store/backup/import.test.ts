@@ -8,11 +8,11 @@ import {
     homeWithLamps,
     importText,
     libraryIn,
-    ownTimesOn,
     previewOf,
 } from '../../test/backup'
 import { anAlarm, aPreset, aProfile } from '../../test/builders'
 import { REMOTE_ADDRESS, setUpRemote } from '../../test/connection'
+import { patternsOn } from '../../test/schedules'
 import { aPairedWorld } from '../../test/world'
 import { applyPreset } from '../presets/apply'
 import { pickBackup } from './import'
@@ -130,7 +130,7 @@ it('keeps the old data, on the phone and the bridge, when the new cannot be stor
     expect(libraryIn({ ...world, app: await world.launch() })).toEqual(
         world.before,
     )
-    expect(ownTimesOn(world.bridge)).toHaveLength(1)
+    expect(patternsOn(world.bridge)).toHaveLength(1)
 })
 
 it('drops light ids that every object has as keys', async () => {

@@ -1,4 +1,3 @@
-import { ALL_OFF } from '../../domain/action'
 import { HOUR } from '../../domain/time'
 import {
     aBackup,
@@ -7,7 +6,6 @@ import {
     furnish,
     importText,
     libraryIn,
-    ownTimesOn,
     previewOf,
     statusesIn,
     switchingOff,
@@ -15,6 +13,7 @@ import {
 } from '../../test/backup'
 import { anAlarm, anEvent, aPreset } from '../../test/builders'
 import { credentialOf } from '../../test/connection'
+import { aTimer, patternsOn } from '../../test/schedules'
 import { aPairedWorld } from '../../test/world'
 import { syncBridge } from '../placements/sync'
 import {
@@ -26,7 +25,6 @@ import { installBelongings } from './install'
 
 const WITH_ALARM = aBackup({ schedules: [anAlarm()] })
 const ALARM_TIME = 'W127/T07:00:00'
-const TIMER = { id: 'timer', action: ALL_OFF, durationSec: 600 }
 
 it('leaves one copy of an alarm that is imported twice', async () => {
     const world = await aPairedWorld()
@@ -34,7 +32,7 @@ it('leaves one copy of an alarm that is imported twice', async () => {
     await importText(world, WITH_ALARM)
     await importText(world, WITH_ALARM)
 
-    expect(ownTimesOn(world.bridge)).toEqual([ALARM_TIME])
+    expect(patternsOn(world.bridge)).toEqual([ALARM_TIME])
 })
 
 it('makes an alarm from before a reinstall independent of the old credential', async () => {
@@ -48,7 +46,7 @@ it('makes an alarm from before a reinstall independent of the old credential', a
     world.bridge.revoke(oldCredential)
     await world.clock.delay(13 * HOUR)
 
-    expect(ownTimesOn(world.bridge)).toEqual([ALARM_TIME])
+    expect(patternsOn(world.bridge)).toEqual([ALARM_TIME])
     expect(world.bridge.lamp('1').on).toBe(false)
 })
 
@@ -70,7 +68,7 @@ it('writes the alarms at the next start if the app ends right after the import',
     await world.launch()
     await world.clock.delay(5000)
 
-    expect(ownTimesOn(world.bridge)).toEqual([ALARM_TIME])
+    expect(patternsOn(world.bridge)).toEqual([ALARM_TIME])
 })
 
 it('keeps an alarm that the bridge refuses, for a retry', async () => {
@@ -82,7 +80,7 @@ it('keeps an alarm that the bridge refuses, for a retry', async () => {
     world.bridge.switches.refusing = false
     await world.app.dispatch(retryFailedSchedules())
 
-    expect(ownTimesOn(world.bridge)).toEqual([ALARM_TIME])
+    expect(patternsOn(world.bridge)).toEqual([ALARM_TIME])
 })
 
 it('schedules only the events that are still to come', async () => {
@@ -101,7 +99,7 @@ it('schedules only the events that are still to come', async () => {
         passed: 'missed',
         coming: 'active',
     })
-    expect(ownTimesOn(world.bridge)).toEqual(['2027-01-12T21:00:00'])
+    expect(patternsOn(world.bridge)).toEqual(['2027-01-12T21:00:00'])
 })
 
 it('writes nothing for an alarm whose lamps are all gone', async () => {
@@ -115,36 +113,34 @@ it('writes nothing for an alarm whose lamps are all gone', async () => {
     expect(libraryIn(world).schedules).toEqual([
         anAlarm({ enabled: false, action: switchingOff([]) }),
     ])
-    expect(ownTimesOn(world.bridge)).toEqual([])
+    expect(patternsOn(world.bridge)).toEqual([])
 })
 
 it('leaves a timer running', async () => {
     const world = await aPairedWorld()
-    await world.app.dispatch(startTimer(TIMER))
+    await world.app.dispatch(startTimer(aTimer()))
 
     await importText(world, aBackup())
 
     expect(statusesIn(world)).toEqual({ timer: 'active' })
-    expect(ownTimesOn(world.bridge)).toHaveLength(1)
+    expect(patternsOn(world.bridge)).toHaveLength(1)
 })
 
 it('cancels a timer whose preset is not in the file', async () => {
     const world = await aPairedWorld()
     await furnish(world, { presets: [aPreset()] })
-    await world.app.dispatch(
-        startTimer({ ...TIMER, action: applying('preset') }),
-    )
+    await world.app.dispatch(startTimer(aTimer({ action: applying('preset') })))
 
     await importText(world, aBackup())
 
     expect(statusesIn(world)).toEqual({ timer: 'off' })
-    expect(ownTimesOn(world.bridge)).toEqual([])
+    expect(patternsOn(world.bridge)).toEqual([])
 })
 
 it('does not bring back a deleted timer that the bridge still held', async () => {
     const world = await aPairedWorld()
     const { app, bridge } = world
-    await app.dispatch(startTimer(TIMER))
+    await app.dispatch(startTimer(aTimer()))
     await app.dispatch(syncBridge())
     bridge.switches.refusing = true
     await app.dispatch(deleteSchedule('timer'))
@@ -154,5 +150,5 @@ it('does not bring back a deleted timer that the bridge still held', async () =>
     await importText(world, aBackup())
 
     expect(statusesIn(world)).toEqual({})
-    expect(ownTimesOn(bridge)).toEqual([])
+    expect(patternsOn(bridge)).toEqual([])
 })

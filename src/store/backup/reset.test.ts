@@ -3,15 +3,10 @@ import { aLamp } from '../../../dev/fake-bridge/homes'
 import { inProcessDevice } from '../../../dev/world/devices'
 import { BRIDGE_HOST } from '../../../dev/world/world'
 import { MINUTE } from '../../domain/time'
-import {
-    applying,
-    furnish,
-    homeWithLamps,
-    libraryIn,
-    ownTimesOn,
-} from '../../test/backup'
+import { applying, furnish, homeWithLamps, libraryIn } from '../../test/backup'
 import { anAlarm, aPreset } from '../../test/builders'
 import { pairAgain } from '../../test/connection'
+import { patternsOn } from '../../test/schedules'
 import { aPairedWorld } from '../../test/world'
 
 const ON_LAMP_2 = [aPreset({ states: { 2: { on: true, bri: 200 } } })]
@@ -48,7 +43,7 @@ it('gives the bridge its rooms and alarms back', async () => {
     expect(Object.values(bridge.groups())).toMatchObject([
         { name: 'Study', lights: ['2'] },
     ])
-    expect(ownTimesOn(bridge)).toHaveLength(1)
+    expect(patternsOn(bridge)).toHaveLength(1)
 })
 
 it('waits for lamps that are added after pairing', async () => {

@@ -1,13 +1,14 @@
 import { inProcessDevice } from '../../../dev/world/devices'
 import { BRIDGE_HOST } from '../../../dev/world/world'
 import { SECOND } from '../../domain/time'
+import { sentCommands } from '../../test/commands'
 import {
     aStrangerAt,
     recordStatuses,
     REMOTE_HOST,
     setUpRemote,
 } from '../../test/connection'
-import { aPairedWorld, isCommand } from '../../test/world'
+import { aPairedWorld } from '../../test/world'
 import { switchLights } from '../lights/commands'
 import { saveRemote } from './remote'
 import { selectIsReadOnly } from './selectors'
@@ -109,7 +110,7 @@ describe('off Wi-Fi', () => {
         phone.network.join('other')
         await app.dispatch(switchLights(FLOOR_LAMP, false))
 
-        expect(bridge.requests.filter(isCommand)).toHaveLength(1)
+        expect(sentCommands(bridge)).toHaveLength(1)
     })
 
     it('is Local as soon as home Wi-Fi is back', async () => {

@@ -7,6 +7,7 @@ import { serveFakeBridge } from '../../../dev/fake-bridge/server'
 import { loopbackDevice } from '../../../dev/world/devices'
 import { createRunningClock } from '../../../dev/world/runningClock'
 import { BRIDGE_HOST, createWorld } from '../../../dev/world/world'
+import { sentCommands } from '../../test/commands'
 import { requestsSeenBy, STRANGER_ID } from '../../test/connection'
 import { isCommand, TEST_START } from '../../test/world'
 import { switchLights } from '../lights/commands'
@@ -78,5 +79,5 @@ it('takes a redirect as a refusal', async () => {
     bridge.failNext('redirect', isCommand)
 
     await expect(app.dispatch(allOff())).rejects.toThrow('refused')
-    expect(bridge.requests.filter(isCommand)).toHaveLength(1)
+    expect(sentCommands(bridge)).toHaveLength(1)
 })

@@ -2,27 +2,23 @@ import { countBy, isEqual, uniq, windowed } from 'es-toolkit'
 import { drumAt } from '../../../dev/stand-ins/microphone'
 import { MINUTE, SECOND } from '../../domain/time'
 import { SILENCE_DB } from '../../services/microphone'
+import { gapsBetween, sentCommands } from '../../test/commands'
 import {
     anOwnersHome,
-    aRoom,
+    anOwnersRoom,
     aShow,
     framesOf,
     ROOM_SIZES,
 } from '../../test/effects'
-import { isCommand } from '../../test/world'
 import { switchLights } from '../lights/commands'
 import { effectTuned } from './effectsSlice'
 import { followMeter } from './meter'
 import { startEffect } from './show'
 
-function gapsBetween(frames: { at: number }[]) {
-    return uniq(
-        windowed(frames, 2).map(([a, b]) => (b?.at ?? 0) - (a?.at ?? 0)),
-    )
-}
+const differentGaps = (frames: { at: number }[]) => uniq(gapsBetween(frames))
 
 async function lavaFor(ms: number, lampCount: number, speed: number) {
-    const world = await aRoom(lampCount)
+    const world = await anOwnersRoom(lampCount)
     world.app.dispatch(effectTuned({ effect: 'lava', change: { speed } }))
     await world.app.dispatch(startEffect('lava'))
     // The first frames wait behind the scene that is stored at the start.
@@ -42,14 +38,14 @@ describe('Lava', () => {
         async (speed, stepMs) => {
             const { bridge } = await lavaFor(15 * SECOND, 4, speed)
 
-            expect(gapsBetween(framesOf(bridge, '1'))).toEqual([stepMs])
+            expect(differentGaps(framesOf(bridge, '1'))).toEqual([stepMs])
         },
     )
 
     test('spreads the lamps evenly over a step', async () => {
         const { bridge } = await lavaFor(10 * SECOND, 3, 3)
 
-        expect(gapsBetween(framesOf(bridge))).toEqual([1000])
+        expect(differentGaps(framesOf(bridge))).toEqual([1000])
     })
 
     test('slows down evenly for forty lamps', async () => {
@@ -86,7 +82,7 @@ describe('Music', () => {
         const { bridge } = await aShow('music', 3)
 
         const gaps = ['1', '2', '3'].map((id) =>
-            gapsBetween(framesOf(bridge, id)),
+            differentGaps(framesOf(bridge, id)),
         )
 
         expect(gaps).toEqual([[500], [500], [500]])
@@ -95,7 +91,7 @@ describe('Music', () => {
     test.each(ROOM_SIZES)(
         'gives %i lamps equal turns at 174 BPM',
         async (lampCount) => {
-            const { app, phone, bridge, clock } = await aRoom(lampCount)
+            const { app, phone, bridge, clock } = await anOwnersRoom(lampCount)
             phone.microphone.play(drumAt(174))
 
             await app.dispatch(startEffect('music'))
@@ -144,9 +140,9 @@ describe('Music', () => {
         )
         await clock.delay(300)
 
-        const served = bridge.requests
-            .filter(isCommand)
-            .map(({ path }) => path.split('/').at(-2))
+        const served = sentCommands(bridge).map(({ path }) =>
+            path.split('/').at(-2),
+        )
         expect(served).toEqual(['1', '5', '2', '3'])
     })
 
@@ -161,7 +157,7 @@ describe('Music', () => {
     })
 
     test('keeps its readings out of the state that screens render', async () => {
-        const { app, phone, clock } = await aRoom(3)
+        const { app, phone, clock } = await anOwnersRoom(3)
         phone.microphone.play((ms) => -55 + Math.sin(ms))
         await app.dispatch(startEffect('music'))
         await clock.delay(SECOND)

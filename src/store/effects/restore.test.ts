@@ -5,6 +5,7 @@ import { MAX_ATTEMPTS } from '../../bridge/queue'
 import { ignoreProblems } from '../../domain/problem'
 import { PRODUCTS } from '../../domain/product'
 import { MINUTE, SECOND } from '../../domain/time'
+import { sentCommands } from '../../test/commands'
 import {
     AFTERMATH_MS,
     aShow,
@@ -79,12 +80,12 @@ test('a bridge that is back after more than ten minutes is left as it is', async
     const { bridge, clock } = await aShow('lava', 3)
     bridge.switches.unreachable = true
     await clock.delay(11 * MINUTE)
-    const sent = bridge.requests.filter(isCommand)
+    const sent = sentCommands(bridge)
 
     bridge.switches.unreachable = false
     await clock.delay(AFTERMATH_MS)
 
-    expect(bridge.requests.filter(isCommand)).toEqual(sent)
+    expect(sentCommands(bridge)).toEqual(sent)
 })
 
 test('a restore that the bridge refuses is reported', async () => {

@@ -2,15 +2,15 @@ import { uniq } from 'es-toolkit'
 import type { FakeBridge } from '../../../dev/fake-bridge/fakeBridge'
 import type { RunningApp } from '../../../dev/world/runningApp'
 import { SECOND } from '../../domain/time'
+import { sentCommands } from '../../test/commands'
 import {
     AFTERMATH_MS,
     anOwnersHome,
-    aRoom,
+    anOwnersRoom,
     aShow,
     framesOf,
     ROOM_SIZES,
 } from '../../test/effects'
-import { isCommand } from '../../test/world'
 import { selectGroups } from '../home/selectors'
 import { switchLights } from '../lights/commands'
 import { effectTuned } from './effectsSlice'
@@ -48,7 +48,7 @@ test('an unreachable lamp of the chosen group is left out', async () => {
 })
 
 test('a home with no groups plays on all its lamps', async () => {
-    const { app, bridge, clock } = await aRoom(3)
+    const { app, bridge, clock } = await anOwnersRoom(3)
     bridge.call('DELETE', '/groups/1')
 
     await app.dispatch(startEffect('lava'))
@@ -75,7 +75,7 @@ test('a command to a lamp of another room does not end the effect', async () => 
 })
 
 test('the screen stays awake only while an effect runs', async () => {
-    const { app, phone } = await aRoom(3)
+    const { app, phone } = await anOwnersRoom(3)
     const held = [phone.keepAwake.isHeld()]
 
     for (const step of [
@@ -91,7 +91,7 @@ test('the screen stays awake only while an effect runs', async () => {
 })
 
 test('a stop also ends a start that is under way', async () => {
-    const { app } = await aRoom(3)
+    const { app } = await anOwnersRoom(3)
 
     await Promise.all([
         app.dispatch(startEffect('lava')),
@@ -106,7 +106,7 @@ describe.each([
     ['the scene is being stored', 45],
 ])('leaving the app while %s', (_, afterMs) => {
     async function anAbandonedStart(lampCount: number) {
-        const world = await aRoom(lampCount)
+        const world = await anOwnersRoom(lampCount)
         void world.app.dispatch(startEffect('lava'))
         await world.clock.delay(afterMs)
         world.phone.lifecycle.setForeground(false)
@@ -117,7 +117,7 @@ describe.each([
     test.each(ROOM_SIZES)('changes none of %i lamps', async (lampCount) => {
         const { bridge } = await anAbandonedStart(lampCount)
 
-        expect(bridge.requests.filter(isCommand)).toEqual([])
+        expect(sentCommands(bridge)).toEqual([])
     })
 
     test('leaves no scene once the owner is back', async () => {
@@ -131,7 +131,7 @@ describe.each([
 })
 
 test('a start whose reply was lost leaves no scene', async () => {
-    const { app, bridge, clock } = await aRoom(3)
+    const { app, bridge, clock } = await anOwnersRoom(3)
     bridge.failNext('lostReply', ({ method }) => method === 'POST')
 
     await expect(app.dispatch(startEffect('lava'))).rejects.toThrow('noAnswer')
@@ -142,7 +142,7 @@ test('a start whose reply was lost leaves no scene', async () => {
 
 describe('the microphone', () => {
     test('can be asked for with a prompt that hides the app', async () => {
-        const { app, phone, clock } = await aRoom(3)
+        const { app, phone, clock } = await anOwnersRoom(3)
         phone.microphone.requestAccess = async () => {
             phone.lifecycle.setForeground(false)
             await clock.delay(3 * SECOND)
@@ -159,7 +159,7 @@ describe('the microphone', () => {
     })
 
     test('is reported if it cannot be started', async () => {
-        const { app, phone, clock } = await aRoom(3)
+        const { app, phone, clock } = await anOwnersRoom(3)
         phone.microphone.fail()
 
         await app.dispatch(startEffect('music'))
@@ -169,7 +169,7 @@ describe('the microphone', () => {
     })
 
     test('does not end Lava by failing late', async () => {
-        const { app, phone, clock } = await aRoom(3)
+        const { app, phone, clock } = await anOwnersRoom(3)
         phone.microphone.listen = () =>
             clock
                 .delay(5 * SECOND)
@@ -191,7 +191,7 @@ describe('the microphone', () => {
     })
 
     test('has its leftover recording deleted at launch', async () => {
-        const { phone } = await aRoom(3)
+        const { phone } = await anOwnersRoom(3)
 
         expect(phone.microphone.cleanUps()).toBe(1)
     })

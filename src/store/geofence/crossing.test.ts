@@ -1,10 +1,6 @@
 import { lightTarget } from '../../domain/target'
-import {
-    addProfiles,
-    aFencedWorld,
-    ANY_TIME,
-    commandsTo,
-} from '../../test/background'
+import { addProfiles, aFencedWorld, ANY_TIME } from '../../test/background'
+import { sentCommands } from '../../test/commands'
 import { aPairedWorld } from '../../test/world'
 import { phoneSettingsRead } from '../preferences/phoneSlice'
 import { actOnCrossing } from './crossing'
@@ -16,7 +12,7 @@ it('does nothing where no profile matches', async () => {
     expect(await world.app.dispatch(actOnCrossing('leave'))).toEqual({
         kind: 'noProfile',
     })
-    expect(commandsTo(world)).toEqual([])
+    expect(sentCommands(world.bridge)).toEqual([])
 })
 
 it('lets a higher profile that does nothing win over a lower one', async () => {
@@ -68,7 +64,7 @@ it('does not repeat what the bridge refused', async () => {
         kind: 'failed',
         problem: 'refused',
     })
-    expect(commandsTo(world)).toHaveLength(1)
+    expect(sentCommands(world.bridge)).toHaveLength(1)
 })
 
 it('goes by the time at home, whatever the phone’s zone', async () => {

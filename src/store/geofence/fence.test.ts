@@ -1,11 +1,7 @@
 import { noop } from 'es-toolkit'
 import { HOUR, MINUTE, SECOND } from '../../domain/time'
-import {
-    aFencedWorld,
-    aWorldWithPhone,
-    commandsTo,
-    FENCE,
-} from '../../test/background'
+import { aFencedWorld, aWorldWithPhone, FENCE } from '../../test/background'
+import { sentCommands } from '../../test/commands'
 import { aPairedWorld } from '../../test/world'
 import { geoHomeSaved } from '../library/librarySlice'
 import { selectGeoHome } from '../library/selectors'
@@ -78,7 +74,7 @@ describe('after the home has moved', () => {
         await world.phone.location.report('inside')
 
         expect(world.phone.location.watched()).toMatchObject(MUNICH)
-        expect(commandsTo(world)).toEqual([])
+        expect(sentCommands(world.bridge)).toEqual([])
     })
 
     it('does not count late reports about the old fence', async () => {
@@ -89,7 +85,7 @@ describe('after the home has moved', () => {
         await world.phone.location.report('inside')
         await world.phone.location.report('outside', FENCE)
 
-        expect(commandsTo(world)).toEqual([])
+        expect(sentCommands(world.bridge)).toEqual([])
     })
 
     it('replaces the old fence at its next report, if the app was ended first', async () => {
@@ -168,7 +164,7 @@ it('does not act on a departure that it missed without access', async () => {
 
     await world.phone.location.report('outside')
 
-    expect(commandsTo(world)).toEqual([])
+    expect(sentCommands(world.bridge)).toEqual([])
 })
 
 describe.each(['access', 'watch'] as const)(

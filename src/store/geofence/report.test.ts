@@ -2,9 +2,9 @@ import { HOUR, MINUTE, SECOND } from '../../domain/time'
 import {
     aFencedWorld,
     aWorldWithPhone,
-    commandsTo,
     outcomesIn,
 } from '../../test/background'
+import { sentCommands } from '../../test/commands'
 import { MAX_ACTIVITY } from './presenceSlice'
 
 it('applies the preset on arriving', async () => {
@@ -49,7 +49,7 @@ it('Geofence fires on launch: a report of the same side switches nothing', async
 
     await world.phone.location.report('inside')
 
-    expect(commandsTo(world)).toEqual([])
+    expect(sentCommands(world.bridge)).toEqual([])
     expect(outcomesIn(app)).toEqual([])
 })
 
@@ -61,7 +61,7 @@ it.each(['inside', 'outside'] as const)(
 
         await world.phone.location.report(side)
 
-        expect(commandsTo(world)).toEqual([])
+        expect(sentCommands(world.bridge)).toEqual([])
     },
 )
 
@@ -72,7 +72,7 @@ it('acts once when a crossing and the start both report it', async () => {
 
     await Promise.all([report('outside'), report('outside')])
 
-    expect(commandsTo(world)).toHaveLength(1)
+    expect(sentCommands(world.bridge)).toHaveLength(1)
     expect(outcomesIn(app)).toHaveLength(1)
 })
 
@@ -136,7 +136,7 @@ describe('an exit on home Wi-Fi', () => {
 
         await world.wakeWith('inside')
 
-        expect(commandsTo(world)).toEqual([])
+        expect(sentCommands(world.bridge)).toEqual([])
         expect(outcomesIn(await world.launch())).toEqual([{ kind: 'drift' }])
     })
 
@@ -157,7 +157,7 @@ describe('an exit on home Wi-Fi', () => {
 
         await world.wakeWith('outside')
 
-        expect(commandsTo(world)).toEqual([])
+        expect(sentCommands(world.bridge)).toEqual([])
     })
 })
 

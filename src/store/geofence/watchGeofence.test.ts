@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '../../domain/time'
-import { aWorldWithPhone, commandsTo, outcomesIn } from '../../test/background'
+import { aWorldWithPhone, outcomesIn } from '../../test/background'
+import { sentCommands } from '../../test/commands'
 import { isCommand } from '../../test/world'
 
 const IOS_BUDGET_MS = 10 * SECOND
@@ -21,7 +22,9 @@ describe('Stale route on leaving', () => {
     it('sends off once, by the remote host', async () => {
         const world = await leaveUnnoticed(true)
 
-        expect(commandsTo(world)).toMatchObject([{ body: { on: false } }])
+        expect(sentCommands(world.bridge)).toMatchObject([
+            { body: { on: false } },
+        ])
         expect(world.app.state().status).toBe('remote')
     })
 
@@ -118,7 +121,7 @@ describe('a missed action', () => {
         await world.clock.delay(HOUR)
         await world.wakeWith('outside')
 
-        expect(commandsTo(world)).toEqual([])
+        expect(sentCommands(world.bridge)).toEqual([])
     })
 
     it('is not applied at the next start, if the system ended the task halfway', async () => {
@@ -145,7 +148,7 @@ describe('a missed action', () => {
         world.phone.storage.faults.readMs = 0
         await world.wakeWith('outside')
 
-        expect(commandsTo(world)).toEqual([])
+        expect(sentCommands(world.bridge)).toEqual([])
         expect(outcomesIn(await world.launch())).toEqual([
             { kind: 'failed', problem: 'tooLate' },
         ])

@@ -1,6 +1,7 @@
 import { aLamp } from '../../../dev/fake-bridge/homes'
 import { lightTarget } from '../../domain/target'
-import { sentCommands, shownState } from '../../test/lights'
+import { sentCommands } from '../../test/commands'
+import { shownState } from '../../test/lights'
 import { aPairedWorld, isCommand } from '../../test/world'
 import { switchLights } from '../lights/commands'
 import { selectLayout, selectLight, selectLights } from './selectors'

@@ -1,12 +1,7 @@
 import { demoHome } from '../../../dev/fake-bridge/homes'
 import { aPreset } from '../../test/builders'
-import {
-    aScene,
-    firstIds,
-    helperSceneIds,
-    statesOf,
-    storePresets,
-} from '../../test/presets'
+import { aScene, firstIds, statesOf, storePresets } from '../../test/presets'
+import { ownSceneIds } from '../../test/schedules'
 import { aPairedWorld } from '../../test/world'
 import {
     readSceneStates,
@@ -26,7 +21,7 @@ it('lists the owner’s scenes by name, without the app’s own', async () => {
         aPreset({ states: statesOf(firstIds(5), { on: true }) }),
     )
 
-    expect(helperSceneIds(bridge)).toHaveLength(1)
+    expect(ownSceneIds(bridge)).toHaveLength(1)
     expect(selectOwnersScenes(app.state()).map(({ name }) => name)).toEqual([
         'Cooking',
         'Film night',

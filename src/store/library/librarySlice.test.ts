@@ -4,10 +4,10 @@ import { anAlarm, aPreset } from '../../test/builders'
 import {
     firstIds,
     groupNamed,
-    helperSceneIds,
     statesOf,
     storePresets,
 } from '../../test/presets'
+import { ownSceneIds } from '../../test/schedules'
 import { aPairedWorld } from '../../test/world'
 import { removeGroup } from '../groups/manage'
 import { saveEdit } from '../persistence/savedData'
@@ -46,7 +46,7 @@ it('changes no lamp at the time of an alarm whose preset was deleted', async () 
 it('leaves no scene of a deleted preset or its alarm on the bridge', async () => {
     const { bridge } = await aWorldWithDeletedWakeUpPreset()
 
-    expect(helperSceneIds(bridge)).toEqual([])
+    expect(ownSceneIds(bridge)).toEqual([])
 })
 
 it('still switches off the lamps of a room that was deleted', async () => {

@@ -1,12 +1,7 @@
 import { range } from 'es-toolkit'
 import { lightTarget } from '../../domain/target'
-import {
-    aRoomOf,
-    gapsBetween,
-    litLamps,
-    sentCommands,
-    shownState,
-} from '../../test/lights'
+import { gapsBetween, sentCommands } from '../../test/commands'
+import { aRoomOf, litLamps, shownState } from '../../test/lights'
 import { adjustLights, switchLights } from './commands'
 
 /** Moves the room's slider from 51 up to 200, a step each 20 ms. */

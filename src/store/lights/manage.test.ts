@@ -1,6 +1,6 @@
 import { aLamp } from '../../../dev/fake-bridge/homes'
 import { aPreset } from '../../test/builders'
-import { sentCommands } from '../../test/lights'
+import { sentCommands } from '../../test/commands'
 import { aPairedWorld } from '../../test/world'
 import { selectLight } from '../home/selectors'
 import { presetSaved } from '../library/librarySlice'

@@ -113,13 +113,21 @@ describe('a slow read', () => {
 })
 
 describe('starting afresh', () => {
-    it('sets the damaged data aside, and opens normally from then on', async () => {
+    it('sets the damaged data aside', async () => {
         const { storage, spoil, launch } = await aUsedPhone()
         const damaged = spoil(cutShort).get(SAVED_KEY)
 
         await (await launch()).dispatch(startAfresh())
 
         expect([...storage.items.values()]).toContain(damaged)
+    })
+
+    it('opens normally from then on', async () => {
+        const { spoil, launch } = await aUsedPhone()
+        spoil(cutShort)
+
+        await (await launch()).dispatch(startAfresh())
+
         expect((await launch()).state().storage.load).toBe('loaded')
     })
 

@@ -1,12 +1,8 @@
 import { largeHome } from '../../../dev/fake-bridge/homes'
 import { SECOND } from '../../domain/time'
 import { aPreset, aProfile } from '../../test/builders'
-import {
-    commandsDuring,
-    firstIds,
-    statesOf,
-    storePresets,
-} from '../../test/presets'
+import { pathsSentBy } from '../../test/commands'
+import { firstIds, statesOf, storePresets } from '../../test/presets'
 import { aPairedWorld } from '../../test/world'
 import { profileSaved, widgetSlotsSaved } from '../library/librarySlice'
 import { applyPreset } from '../presets/apply'
@@ -29,7 +25,7 @@ it.each([
     await world.clock.delay(SECOND)
 
     expect(
-        await commandsDuring(world.bridge, () =>
+        await pathsSentBy(world.bridge, () =>
             world.app.dispatch(applyPreset('newer')),
         ),
     ).toHaveLength(1)
@@ -40,7 +36,7 @@ it('applies a preset of 150 lamps in one request', async () => {
     await storePresets(world.app, presetOf('all', 150))
 
     expect(
-        await commandsDuring(world.bridge, () =>
+        await pathsSentBy(world.bridge, () =>
             world.app.dispatch(applyPreset('all')),
         ),
     ).toHaveLength(1)
@@ -56,6 +52,6 @@ it('gives a scene to a preset that had to go light by light', async () => {
     await clock.delay(SECOND)
 
     expect(
-        await commandsDuring(bridge, () => app.dispatch(applyPreset('newer'))),
+        await pathsSentBy(bridge, () => app.dispatch(applyPreset('newer'))),
     ).toHaveLength(1)
 })

@@ -1,13 +1,9 @@
 import { largeHome } from '../../../dev/fake-bridge/homes'
 import { MINUTE, SECOND } from '../../domain/time'
 import { anAlarm, aPreset } from '../../test/builders'
-import {
-    commandsDuring,
-    firstIds,
-    helperSceneIds,
-    statesOf,
-    storePresets,
-} from '../../test/presets'
+import { pathsSentBy } from '../../test/commands'
+import { firstIds, statesOf, storePresets } from '../../test/presets'
+import { ownSceneIds } from '../../test/schedules'
 import { aPairedWorld, requestTo } from '../../test/world'
 import { presetSaved } from '../library/librarySlice'
 import { applyPreset } from '../presets/apply'
@@ -29,7 +25,7 @@ it('stores no scene for a preset of three lamps', async () => {
         aPreset({ states: statesOf(firstIds(3), { on: true }) }),
     )
 
-    expect(helperSceneIds(bridge)).toEqual([])
+    expect(ownSceneIds(bridge)).toEqual([])
 })
 
 it('keeps one scene for a preset that is edited', async () => {
@@ -38,17 +34,17 @@ it('keeps one scene for a preset that is edited', async () => {
 
     await storePresets(app, { ...large, transitionSec: 5 })
 
-    expect(helperSceneIds(bridge)).toHaveLength(1)
+    expect(ownSceneIds(bridge)).toHaveLength(1)
 })
 
 it('leaves the scene alone when the preset is only renamed', async () => {
     const { app, bridge } = await aPairedWorld()
     await storePresets(app, large)
-    const before = helperSceneIds(bridge)
+    const before = ownSceneIds(bridge)
 
     await storePresets(app, { ...large, name: 'Dusk' })
 
-    expect(helperSceneIds(bridge)).toEqual(before)
+    expect(ownSceneIds(bridge)).toEqual(before)
 })
 
 it('gives the scene back when the preset shrinks', async () => {
@@ -57,7 +53,7 @@ it('gives the scene back when the preset shrinks', async () => {
 
     await storePresets(app, aPreset())
 
-    expect(helperSceneIds(bridge)).toEqual([])
+    expect(ownSceneIds(bridge)).toEqual([])
 })
 
 it('leaves 20 scenes free with 300 presets', async () => {
@@ -75,7 +71,7 @@ it('leaves space for the lamps of 20 more scenes', async () => {
 
     await storePresets(app, ...copies(4))
 
-    expect(helperSceneIds(bridge)).toHaveLength(2)
+    expect(ownSceneIds(bridge)).toHaveLength(2)
 })
 
 it('applies a preset that found no space light by light', async () => {
@@ -83,7 +79,7 @@ it('applies a preset that found no space light by light', async () => {
     await storePresets(app, ...copies(4))
 
     expect(
-        await commandsDuring(bridge, () => app.dispatch(applyPreset('4'))),
+        await pathsSentBy(bridge, () => app.dispatch(applyPreset('4'))),
     ).toHaveLength(5)
 })
 
@@ -94,7 +90,7 @@ it('gives a scene back when another app uses up the spare ones', async () => {
     bridge.call('POST', '/scenes', { name: 'Theirs', lights: ['1'] })
     await app.dispatch(syncBridge())
 
-    expect(helperSceneIds(bridge)).toHaveLength(2)
+    expect(ownSceneIds(bridge)).toHaveLength(2)
 })
 
 it('neither reads nor writes a scene again while nothing changes', async () => {
@@ -118,7 +114,7 @@ it('neither reads nor writes a scene again while nothing changes', async () => {
 it('mends a scene that another app has changed', async () => {
     const { app, bridge } = await aPairedWorld()
     await storePresets(app, large)
-    for (const id of helperSceneIds(bridge))
+    for (const id of ownSceneIds(bridge))
         bridge.call('PUT', `/scenes/${id}/lightstates/1`, { on: false })
 
     await app.dispatch(syncBridge())
@@ -134,7 +130,7 @@ it('makes no second scene after a lost reply', async () => {
     app.dispatch(presetSaved(large))
     await clock.delay(2 * MINUTE)
 
-    expect(helperSceneIds(bridge)).toHaveLength(1)
+    expect(ownSceneIds(bridge)).toHaveLength(1)
 })
 
 it('does not recall a scene that an old bridge took only half of', async () => {
@@ -157,5 +153,5 @@ it('writes a new alarm without waiting for a hundred presets', async () => {
     await clock.delay(SECOND)
 
     expect(Object.keys(bridge.schedules())).toHaveLength(2)
-    expect(helperSceneIds(bridge).length).toBeLessThan(30)
+    expect(ownSceneIds(bridge).length).toBeLessThan(30)
 })

@@ -1,7 +1,8 @@
 import { MINUTE, SECOND } from '../../domain/time'
 import { aPreset } from '../../test/builders'
 import { anOwnersHome } from '../../test/effects'
-import { firstIds, helperSceneIds, statesOf } from '../../test/presets'
+import { firstIds, statesOf } from '../../test/presets'
+import { ownSceneIds } from '../../test/schedules'
 import { aPairedWorld, requestTo } from '../../test/world'
 import { startEffect } from '../effects/show'
 import { presetSaved } from '../library/librarySlice'
@@ -16,7 +17,7 @@ it('stores no scene for a preset that the phone could not store', async () => {
     )
     await clock.delay(2 * MINUTE)
 
-    expect(helperSceneIds(bridge)).toEqual([])
+    expect(ownSceneIds(bridge)).toEqual([])
 })
 
 it('removes the scene of an effect that failed to start during a round', async () => {
@@ -30,5 +31,5 @@ it('removes the scene of an effect that failed to start during a round', async (
     await round
     await clock.delay(2 * MINUTE)
 
-    expect(helperSceneIds(bridge)).toEqual([])
+    expect(ownSceneIds(bridge)).toEqual([])
 })

@@ -1,13 +1,9 @@
 import { largeHome } from '../../../dev/fake-bridge/homes'
 import { SECOND } from '../../domain/time'
 import { aPreset } from '../../test/builders'
-import {
-    commandsDuring,
-    firstIds,
-    helperSceneIds,
-    statesOf,
-    storePresets,
-} from '../../test/presets'
+import { pathsSentBy } from '../../test/commands'
+import { firstIds, statesOf, storePresets } from '../../test/presets'
+import { ownSceneIds } from '../../test/schedules'
 import { aPairedWorld, type TestWorldOptions } from '../../test/world'
 import { refreshHome } from '../home/refresh'
 import { presetSaved } from '../library/librarySlice'
@@ -26,7 +22,7 @@ async function aWorldWith(preset = presetOf(8), options?: TestWorldOptions) {
     return {
         ...world,
         apply: () =>
-            commandsDuring(bridge, () => app.dispatch(applyPreset(preset.id))),
+            pathsSentBy(bridge, () => app.dispatch(applyPreset(preset.id))),
         levels: () => new Set(firstIds(8).map((id) => bridge.lamp(id).bri)),
     }
 }
@@ -60,8 +56,7 @@ it('touches no lamp outside the preset', async () => {
 
 it('goes light by light when another app has deleted the scene', async () => {
     const { bridge, apply, levels } = await aWorldWith()
-    for (const id of helperSceneIds(bridge))
-        bridge.call('DELETE', `/scenes/${id}`)
+    for (const id of ownSceneIds(bridge)) bridge.call('DELETE', `/scenes/${id}`)
 
     await apply()
 

@@ -1,12 +1,11 @@
 import fc from 'fast-check'
-import { aLamp, homeOf } from '../../../dev/fake-bridge/homes'
+import { aLamp } from '../../../dev/fake-bridge/homes'
 import type { LampKind } from '../../../dev/fake-bridge/homes/aLamp'
 import { LOOKS, lookStates, type Look } from '../../domain/looks'
-import { groupTarget } from '../../domain/target'
 import { SECOND } from '../../domain/time'
 import { aPreset } from '../../test/builders'
-import { commandsDuring, firstIds, groupNamed } from '../../test/presets'
-import { aPairedWorld } from '../../test/world'
+import { pathsSentBy } from '../../test/commands'
+import { aRoomOf } from '../../test/lights'
 import { selectLights } from '../home/selectors'
 import { applyLook } from './apply'
 import { selectIsShowing } from './selectors'
@@ -17,25 +16,21 @@ const white: Look = { id: 'ember', bri: 70, ct: 480, colors: [] }
 const several = (count: number, lamp: Lamp) =>
     Array.from({ length: count }, () => lamp)
 
-async function aRoomOf(lamps: Lamp[]) {
-    const lights = Object.fromEntries(
-        lamps.map(([kind, on], index) => [
-            index + 1,
+async function aRoomForLooks(lamps: Lamp[]) {
+    const world = await aRoomOf(
+        lamps.map(([kind, on], index) =>
             aLamp(kind, `Lamp ${String(index)}`, { on }),
-        ]),
+        ),
     )
-    const groups = { 1: { name: 'Hall', lights: firstIds(lamps.length) } }
-    const world = await aPairedWorld({ home: homeOf({ lights, groups }) })
-    const target = groupTarget(groupNamed(world.app, 'Hall').id)
     const apply = (look: Look) =>
-        commandsDuring(world.bridge, () =>
-            world.app.dispatch(applyLook(look, target)),
+        pathsSentBy(world.bridge, () =>
+            world.app.dispatch(applyLook(look, world.room)),
         )
     return { ...world, apply }
 }
 
 it('lights 30 mixed lamps in a white look with one command', async () => {
-    const { apply } = await aRoomOf([
+    const { apply } = await aRoomForLooks([
         ...several(10, ['color', false]),
         ...several(10, ['white', true]),
         ...several(10, ['dimmable', false]),
@@ -45,7 +40,7 @@ it('lights 30 mixed lamps in a white look with one command', async () => {
 })
 
 it('follows up on a lamp that has to mix its white', async () => {
-    const { apply } = await aRoomOf([
+    const { apply } = await aRoomForLooks([
         ['colorOnly', true],
         ...several(5, ['white', true]),
     ])
@@ -54,7 +49,7 @@ it('follows up on a lamp that has to mix its white', async () => {
 })
 
 it('beside a plug, lights the lamps that are off one by one', async () => {
-    const { apply } = await aRoomOf([
+    const { apply } = await aRoomForLooks([
         ['plug', false],
         ['white', false],
         ...several(5, ['white', true]),
@@ -64,7 +59,7 @@ it('beside a plug, lights the lamps that are off one by one', async () => {
 })
 
 it('sends one colour to the group, and the other lamp by lamp', async () => {
-    const { apply } = await aRoomOf(several(12, ['color', false]))
+    const { apply } = await aRoomForLooks(several(12, ['color', false]))
 
     const [first, ...rest] = await apply({
         ...white,
@@ -76,7 +71,7 @@ it('sends one colour to the group, and the other lamp by lamp', async () => {
 })
 
 it('says so when a group has only plugs', async () => {
-    const { apply } = await aRoomOf(several(4, ['plug', false]))
+    const { apply } = await aRoomForLooks(several(4, ['plug', false]))
 
     await expect(apply(white)).rejects.toThrow('noLights')
 })
@@ -102,10 +97,8 @@ it('ends on the last of several quick looks in any room, with its plugs untouche
             fc.array(looks, { maxLength: 2 }),
             looks,
             async (lamps, earlier, last) => {
-                const { app, bridge, clock, apply, killApp } = await aRoomOf([
-                    ...lamps,
-                    ['color', false],
-                ])
+                const { app, bridge, clock, apply, killApp } =
+                    await aRoomForLooks([...lamps, ['color', false]])
 
                 await Promise.all([...earlier, last].map(apply))
                 await clock.delay(8 * SECOND)

@@ -100,7 +100,7 @@ describe('an alarm', () => {
 })
 
 describe('an event', () => {
-    it('reads done after it fired with the app closed, and gives its slots back', async () => {
+    it('reads done after it fired with the app closed', async () => {
         const { bridge, edit, closeApp, waitUntil, reopen, status } =
             await aScheduleWorld()
         await edit(saveSchedule(anEvent()))
@@ -111,6 +111,17 @@ describe('an event', () => {
 
         expect(bridge.lamp(FLOOR_LAMP).on).toBe(false)
         expect(status()).toEqual({ kind: 'done' })
+    })
+
+    it('gives its slots back after it fired', async () => {
+        const { bridge, edit, closeApp, waitUntil, reopen } =
+            await aScheduleWorld()
+        await edit(saveSchedule(anEvent()))
+        await closeApp()
+
+        await waitUntil(anEvent().at)
+        await reopen()
+
         expect(heldBy(bridge)).toEqual(NOTHING_HELD)
     })
 

@@ -73,10 +73,15 @@ it('spares a newer schedule that has taken the same id and name', async () => {
     expect(bridge.schedules()[1]?.localtime).toBe('W127/T22:00:00')
 })
 
-it('leaves the fade of another Evenglow alone, and lists it once', async () => {
-    const { bridge, foreign } = await afterAReinstall()
+it('leaves the fade of another Evenglow alone', async () => {
+    const { bridge } = await afterAReinstall()
 
     expect(heldBy(bridge)).toEqual({ schedules: 2, rules: 0, scenes: 2 })
+})
+
+it('lists the fade of another Evenglow once', async () => {
+    const { foreign } = await afterAReinstall()
+
     expect(foreign()).toMatchObject([{ timing: { secondOfDay: 6.5 * 3600 } }])
 })
 

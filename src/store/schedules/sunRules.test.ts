@@ -1,8 +1,8 @@
+import { BERLIN } from '../../test/builders'
 import {
     aDuskAlarm,
     aScheduleWorld,
     aSunlitWorld,
-    BERLIN,
     heldBy,
     NOTHING_HELD,
     ownPath,

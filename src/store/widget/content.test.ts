@@ -1,6 +1,7 @@
 import { BRIDGE_HOST, type World } from '../../../dev/world/world'
 import { SECOND } from '../../domain/time'
-import { aWidgetWorld, EVENING, REMOTE_HOST } from '../../test/background'
+import { aWidgetWorld, EVENING } from '../../test/background'
+import { REMOTE_HOST } from '../../test/connection'
 import { saveRemote } from '../connection/remote'
 import { presetSaved } from '../library/librarySlice'
 

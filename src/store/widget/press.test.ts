@@ -2,7 +2,8 @@ import { createFakeBridge } from '../../../dev/fake-bridge/fakeBridge'
 import { inProcessDevice } from '../../../dev/world/devices'
 import { BRIDGE_HOST } from '../../../dev/world/world'
 import { HOUR, SECOND } from '../../domain/time'
-import { aWidgetWorld, commandsTo } from '../../test/background'
+import { aWidgetWorld } from '../../test/background'
+import { sentCommands } from '../../test/commands'
 import { loadSavedData } from '../persistence/savedData'
 
 async function aColdStart() {
@@ -27,7 +28,7 @@ it('undoes one toggle with a second that follows at once', async () => {
 
     await Promise.all([tap(world.keys.balcony), tap(world.keys.balcony)])
 
-    expect(commandsTo(world)).toMatchObject([
+    expect(sentCommands(world.bridge)).toMatchObject([
         { body: { on: true } },
         { body: { on: false } },
     ])
@@ -63,7 +64,7 @@ it('switches nothing for a button that has been removed', async () => {
 
     await world.phone.widget.tap('preset:deleted')
 
-    expect(commandsTo(world)).toEqual([])
+    expect(sentCommands(world.bridge)).toEqual([])
     expect(world.phone.widget.shown()?.failure).toBe('That no longer exists.')
 })
 
@@ -87,7 +88,7 @@ it('carries out no failed tap when the bridge comes back', async () => {
     world.bridge.switches.unreachable = false
     await world.clock.delay(HOUR)
 
-    expect(commandsTo(world)).toEqual([])
+    expect(sentCommands(world.bridge)).toEqual([])
 })
 
 describe('a failure', () => {
