@@ -8,6 +8,11 @@ interface Metadata {
     fileMetadata: Record<'android' | 'ios', { bundle: string }>
 }
 
+interface SourceMap {
+    sources: string[]
+    debugId: string
+}
+
 // A source map names each file from the project's root.
 const NOT_FOR_RELEASE =
     /^\/(dev\/|src\/test\/|src\/.*\.test\.tsx?$|node_modules\/react-native-web\/)/
@@ -20,7 +25,7 @@ const { fileMetadata } = readJson('dist/metadata.json') as Metadata
 
 for (const platform of ['android', 'ios'] as const) {
     const bundle = path.join('dist', fileMetadata[platform].bundle)
-    const { sources } = readJson(`${bundle}.map`) as { sources: string[] }
+    const { sources, debugId } = readJson(`${bundle}.map`) as SourceMap
     const megabytes = (statSync(bundle).size / 1e6).toFixed(2)
 
     check(`the ${platform} bundle is Hermes bytecode (${megabytes} MB)`, () => {
@@ -29,6 +34,10 @@ for (const platform of ['android', 'ios'] as const) {
 
     check(`the ${platform} bundle holds the phone's own transport`, () => {
         assert.ok(sources.includes('/src/phone/transport.ts'))
+    })
+
+    check(`the ${platform} bundle names its source map for Sentry`, () => {
+        assert.ok(readFileSync(bundle).includes(`sentry-dbid-${debugId}`))
     })
 
     check(`the ${platform} bundle holds nothing from dev/ or the tests`, () => {
