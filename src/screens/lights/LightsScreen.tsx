@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
+import { ListCell } from '../../components/layout/ListCell'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { TabScreen } from '../../components/layout/TabScreen'
 import { useRefreshControl } from '../../components/layout/useRefreshControl'
@@ -45,6 +46,7 @@ export function LightsScreen(): ReactElement {
                 data={hasLights ? listItems(home, collapsedIds) : []}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
+                CellRendererComponent={ListCell}
                 renderItem={({ item }) => <Item item={item} />}
                 refreshControl={refreshControl}
                 // A banner that appears must push the list down, not hide above it.

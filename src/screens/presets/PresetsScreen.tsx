@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { Searchbar } from 'react-native-paper'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
+import { ListCell } from '../../components/layout/ListCell'
 import { Panel } from '../../components/layout/Panel'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { Row } from '../../components/layout/Row'
@@ -77,6 +78,7 @@ export function PresetsScreen(): ReactElement {
                 })}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
+                CellRendererComponent={ListCell}
                 renderItem={({ item }) => (
                     <View style={styles.item}>
                         <Item item={item} leftovers={leftovers} />
