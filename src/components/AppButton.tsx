@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, type ButtonProps } from 'react-native-paper'
-import { TOUCH_SIZE } from '../context/theme'
+import { MAX_LABEL_SCALE, TOUCH_SIZE } from '../context/theme'
 
 /** Paper's button, tall enough for a thumb, and not to be pressed while it is loading. */
 export function AppButton({
@@ -11,6 +11,7 @@ export function AppButton({
     const isDisabled = props.disabled === true || props.loading === true
     return (
         <Button
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
             {...props}
             disabled={isDisabled}
             style={[styles.button, style]}

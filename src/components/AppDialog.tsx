@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Dialog, Portal, useTheme } from 'react-native-paper'
+import { Dialog, Modal, Portal, useTheme } from 'react-native-paper'
+import { MAX_HEADER_SCALE } from '../context/theme'
 import { AppButton } from './AppButton'
+import { useCoverScreen } from './BehindDialogs'
 
 export interface DialogAction {
     label: string
@@ -29,11 +31,27 @@ export function AppDialog({
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
+    useCoverScreen()
+
+    // Not Paper's Dialog, whose backdrop has an English name in every language.
     return (
         <Portal>
-            <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-                <Dialog.Title>{title}</Dialog.Title>
-                <ScrollView contentContainerStyle={styles.content}>
+            <Modal
+                visible
+                overlayAccessibilityLabel={t('common.close')}
+                contentContainerStyle={[
+                    styles.dialog,
+                    { backgroundColor: colors.elevation.level3 },
+                ]}
+                onDismiss={onDismiss}
+            >
+                <Dialog.Title maxFontSizeMultiplier={MAX_HEADER_SCALE}>
+                    {title}
+                </Dialog.Title>
+                <ScrollView
+                    persistentScrollbar
+                    contentContainerStyle={styles.content}
+                >
                     {children}
                 </ScrollView>
                 <Dialog.Actions style={styles.actions}>
@@ -51,13 +69,18 @@ export function AppDialog({
                         </AppButton>
                     )}
                 </Dialog.Actions>
-            </Dialog>
+            </Modal>
         </Portal>
     )
 }
 
 const styles = StyleSheet.create({
-    dialog: { maxHeight: '86%' },
+    dialog: {
+        maxHeight: '86%',
+        marginHorizontal: 24,
+        paddingTop: 8,
+        borderRadius: 28,
+    },
     content: { paddingHorizontal: 24, paddingBottom: 8 },
     actions: { flexWrap: 'wrap', paddingTop: 8 },
 })

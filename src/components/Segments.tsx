@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { SegmentedButtons } from 'react-native-paper'
+import { MAX_LABEL_SCALE } from '../context/theme'
 
 interface Props<Value> {
     values: readonly Value[]
@@ -23,12 +24,13 @@ export function Segments<Value extends string>({
                 value: each,
                 label: labelOf(each),
                 labelStyle: styles.label,
+                labelMaxFontSizeMultiplier: MAX_LABEL_SCALE,
             }))}
         />
     )
 }
 
 const styles = StyleSheet.create({
-    // Makes each segment 48 dp high.
-    label: { paddingVertical: 4 },
+    // Makes each segment 48 dp high, and lets a long label use its padding.
+    label: { paddingVertical: 5, marginHorizontal: -14 },
 })

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { Icon, Surface, Text, useTheme } from 'react-native-paper'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
 import { GAP, GUTTER } from '../context/theme'
 
 const TAB_BAR_HEIGHT = 80
+const AT_ONCE = { type: 'timing', duration: 0 } as const
 
 export function showToast(type: 'success' | 'error', text: string): void {
     Toast.show({
@@ -14,6 +16,10 @@ export function showToast(type: 'success' | 'error', text: string): void {
         visibilityTime: type === 'error' ? 6000 : 3000,
     })
     AccessibilityInfo.announceForAccessibility(text)
+}
+
+export function hideToast(): void {
+    Toast.hide()
 }
 
 const config: ToastConfig = {
@@ -27,11 +33,13 @@ const config: ToastConfig = {
 
 export function Toasts(): ReactElement {
     const { bottom } = useSafeAreaInsets()
+    const isMotionReduced = useReducedMotion()
     return (
         <View pointerEvents="box-none" style={styles.layer}>
             <Toast
                 config={config}
                 position="bottom"
+                animationConfig={isMotionReduced ? AT_ONCE : undefined}
                 bottomOffset={bottom + TAB_BAR_HEIGHT + GAP}
             />
         </View>

@@ -7,6 +7,9 @@ export const GAP = 12
 export const CORNER = 20
 /** The least size of anything that can be tapped. */
 export const TOUCH_SIZE = 48
+/** Text that cannot wrap follows the phone's text size only this far, so that it is not cut off. */
+export const MAX_LABEL_SCALE = 1.5
+export const MAX_HEADER_SCALE = 1.2
 
 const AMBER_LIGHT: Colors = {
     primary: '#855318',

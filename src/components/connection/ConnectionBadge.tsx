@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { TOUCH_SIZE } from '../../context/theme'
+import { MAX_HEADER_SCALE, TOUCH_SIZE } from '../../context/theme'
 import { selectStatus } from '../../store/connection/selectors'
 import { AppDialog } from '../AppDialog'
 import { useDisclosure } from '../useDisclosure'
@@ -41,7 +41,7 @@ export function ConnectionBadge(): ReactElement {
                     <Icon source={ICONS[badge]} size={16} color={color} />
                     <Text
                         variant="labelMedium"
-                        maxFontSizeMultiplier={1.3}
+                        maxFontSizeMultiplier={MAX_HEADER_SCALE}
                         style={{ color }}
                     >
                         {label}

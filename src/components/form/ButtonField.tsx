@@ -38,7 +38,7 @@ export function ButtonField({
                     disabled && styles.disabled,
                 ]}
                 onPress={() => {
-                    // A dialog does not move out of the keyboard's way.
+                    // The phone's pickers do not move out of the keyboard's way.
                     Keyboard.dismiss()
                     onPress()
                 }}

@@ -55,14 +55,12 @@ export function Checklist({
                                         : colors.onSurfaceVariant
                                 }
                             />
-                            <Text variant="bodyLarge" style={styles.name}>
-                                {name}
-                            </Text>
-                            {detail !== undefined && (
-                                <Muted numberOfLines={1} style={styles.detail}>
-                                    {detail}
-                                </Muted>
-                            )}
+                            <View style={styles.texts}>
+                                <Text variant="bodyLarge">{name}</Text>
+                                {detail !== undefined && (
+                                    <Muted variant="bodySmall">{detail}</Muted>
+                                )}
+                            </View>
                         </View>
                     </TouchableRipple>
                 )
@@ -78,9 +76,8 @@ const styles = StyleSheet.create({
         gap: GUTTER,
         minHeight: TOUCH_SIZE,
         paddingHorizontal: GUTTER,
-        paddingVertical: 4,
+        paddingVertical: 6,
     },
-    name: { flex: 1 },
-    detail: { maxWidth: '35%' },
+    texts: { flex: 1 },
     disabled: { opacity: 0.55 },
 })

@@ -6,11 +6,12 @@ import {
     type UseFormReturn,
 } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { MAX_HEADER_SCALE } from '../../context/theme'
 import { AppButton } from '../AppButton'
 import { Screen } from '../layout/Screen'
 import { ReleaseContext, useLeave } from '../layout/useLeave'
 import { useAsk } from '../Questions'
-import { showToast } from '../Toasts'
+import { hideToast, showToast } from '../Toasts'
 
 interface Props<Values extends FieldValues> {
     title: string
@@ -55,6 +56,8 @@ export function EditorScreen<Values extends FieldValues>({
     }
 
     async function save(values: Values): Promise<void> {
+        // An earlier try may still be saying "Not saved".
+        hideToast()
         if ((await onSave(values)) === null) return
         release()
         leave()
@@ -71,6 +74,7 @@ export function EditorScreen<Values extends FieldValues>({
             actions={
                 <AppButton
                     loading={isSubmitting}
+                    maxFontSizeMultiplier={MAX_HEADER_SCALE}
                     onPress={() =>
                         void form.handleSubmit(save, pointOutFault)()
                     }

@@ -9,7 +9,12 @@ export function FaultText({
     const { t } = useTranslation()
     if (fault === undefined) return null
     return (
-        <HelperText type="error" role="alert">
+        <HelperText
+            type="error"
+            role="alert"
+            aria-live="polite"
+            maxFontSizeMultiplier={2}
+        >
             {t(`invalid.${fault}`)}
         </HelperText>
     )

@@ -36,7 +36,13 @@ export function Row({
 }: Readonly<Props>): ReactElement {
     const { colors } = useTheme()
     const content = (
-        <View style={[styles.content, disabled && styles.disabled]}>
+        <View
+            style={[
+                styles.content,
+                controls !== undefined && styles.beforeControls,
+                disabled && styles.disabled,
+            ]}
+        >
             {typeof leading === 'string' ? (
                 <Icon
                     source={leading}
@@ -92,6 +98,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         paddingVertical: 10,
     },
+    beforeControls: { paddingRight: 4 },
     controls: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
     disabled: { opacity: 0.55 },
 })

@@ -1,10 +1,18 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
-import { Appbar } from 'react-native-paper'
+import {
+    KeyboardAvoidingView,
+    Platform,
+    ScrollView,
+    StyleSheet,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GAP, GUTTER } from '../../context/theme'
+import { AppIconButton } from '../AppIconButton'
+import { Header } from './Header'
 import { useLeave } from './useLeave'
+
+const BACK_ICON = Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left'
 
 interface Props {
     title: string
@@ -27,16 +35,20 @@ export function Screen({
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-            <Appbar.Header mode="small">
-                {hasBack && (
-                    <Appbar.BackAction
-                        accessibilityLabel={t('common.back')}
-                        onPress={leave}
-                    />
-                )}
-                <Appbar.Content title={title} />
+            <Header
+                title={title}
+                leading={
+                    hasBack && (
+                        <AppIconButton
+                            icon={BACK_ICON}
+                            name={t('common.back')}
+                            onPress={leave}
+                        />
+                    )
+                }
+            >
                 {actions}
-            </Appbar.Header>
+            </Header>
             <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[

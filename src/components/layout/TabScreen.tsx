@@ -3,9 +3,10 @@ import { DrawerActions } from 'expo-router/react-navigation'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Appbar } from 'react-native-paper'
 import { GAP } from '../../context/theme'
+import { AppIconButton } from '../AppIconButton'
 import { ConnectionBadge } from '../connection/ConnectionBadge'
+import { Header } from './Header'
 
 interface Props {
     title: string
@@ -23,28 +24,31 @@ export function TabScreen({
 
     return (
         <View style={styles.screen}>
-            <Appbar.Header mode="small">
-                <Appbar.Action
-                    icon="menu"
-                    isLeading
-                    accessibilityLabel={t('shell.menu')}
-                    onPress={() => {
-                        navigation.dispatch(DrawerActions.openDrawer())
-                    }}
-                />
-                <Appbar.Content title={title} />
+            <Header
+                title={title}
+                leading={
+                    <AppIconButton
+                        icon="menu"
+
+                        name={t('shell.menu')}
+                        onPress={() => {
+                            navigation.dispatch(DrawerActions.openDrawer())
+                        }}
+                    />
+                }
+            >
                 <View style={!add && styles.lastInHeader}>
                     <ConnectionBadge />
                 </View>
                 {add && (
-                    <Appbar.Action
+                    <AppIconButton
                         icon="plus"
-                        accessibilityLabel={add.label}
+                        name={add.label}
                         disabled={add.disabled}
                         onPress={add.onPress}
                     />
                 )}
-            </Appbar.Header>
+            </Header>
             {children}
         </View>
     )

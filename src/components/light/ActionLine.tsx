@@ -31,5 +31,5 @@ export function ActionLine({
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
 })

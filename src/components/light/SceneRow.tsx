@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconButton } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { hasSameLights } from '../../domain/group'
 import { groupOfScene, type Scene } from '../../domain/scene'
 import { selectIsReadOnly } from '../../store/connection/selectors'
 import { recallScene } from '../../store/home/scenes'
 import { selectLayout } from '../../store/home/selectors'
+import { AppIconButton } from '../AppIconButton'
 import { ChoiceDialog } from '../ChoiceDialog'
 import { Row } from '../layout/Row'
 import { useDisclosure } from '../useDisclosure'
@@ -39,9 +39,9 @@ export function SceneRow({ scene }: Readonly<{ scene: Scene }>): ReactElement {
                 leading={<Swatch colors={[]} icon="image-outline" />}
                 disabled={isReadOnly}
                 controls={
-                    <IconButton
+                    <AppIconButton
                         icon="dots-vertical"
-                        accessibilityLabel={t('common.moreFor', {
+                        name={t('common.moreFor', {
                             name: scene.name,
                         })}
                         disabled={isReadOnly}

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { CORNER, GAP } from '../../context/theme'
 import { Swatch } from './Swatch'
+
+const LEAST_WIDTH = 138
 
 interface Props {
     name: string
@@ -11,7 +13,7 @@ interface Props {
     onPress: () => void
 }
 
-/** A named look to tap. Two fit side by side in a Wrap. */
+/** A named look to tap. Two fit side by side in a Wrap, unless the text is large. */
 export function SwatchTile({
     name,
     colors,
@@ -19,6 +21,7 @@ export function SwatchTile({
     onPress,
 }: Readonly<Props>): ReactElement {
     const theme = useTheme()
+    const { fontScale } = useWindowDimensions()
     return (
         <TouchableRipple
             borderless
@@ -26,7 +29,10 @@ export function SwatchTile({
             disabled={disabled}
             style={[
                 styles.tile,
-                { backgroundColor: theme.colors.elevation.level1 },
+                {
+                    flexBasis: LEAST_WIDTH * fontScale,
+                    backgroundColor: theme.colors.elevation.level1,
+                },
             ]}
             onPress={onPress}
         >
@@ -41,7 +47,7 @@ export function SwatchTile({
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, flexBasis: '45%', borderRadius: CORNER },
+    tile: { flexGrow: 1, flexShrink: 1, minWidth: '45%', borderRadius: CORNER },
     content: {
         flexDirection: 'row',
         alignItems: 'center',

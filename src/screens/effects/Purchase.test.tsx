@@ -93,3 +93,14 @@ test('with no store connected, the cards say so and offer nothing', async () => 
     ).toHaveLength(2)
     expect(screen.queryByText(/€|^Buy$/)).not.toBeOnTheScreen()
 })
+
+test('with no store connected, the buy sheet invites no purchase', async () => {
+    const { openApp } = await aPairedInstall({ services: { billing: null } })
+    await openApp('/effects')
+    await screen.findAllByText(/Purchases are unavailable/)
+
+    await tapLabel('Start Lava lamp')
+
+    expect(await screen.findByText('Unlock Lava lamp')).toBeOnTheScreen()
+    expect(screen.queryByText(/^Buy/)).not.toBeOnTheScreen()
+})

@@ -36,9 +36,11 @@ export function UnlockButton({
                     onDismiss={sheet.close}
                 >
                     <View style={styles.sheet}>
-                        <Text variant="bodyMedium">
-                            {t('effects.unlockText')}
-                        </Text>
+                        {offers.problem !== 'noStore' && (
+                            <Text variant="bodyMedium">
+                                {t('effects.unlockText')}
+                            </Text>
+                        )}
                         <Purchase effect={effect} offers={offers} />
                     </View>
                 </AppDialog>

@@ -36,7 +36,7 @@ it('gives the home’s position in the chosen language', async () => {
     await openApp('/geofence')
 
     expect(
-        await screen.findByText('Zuhause liegt bei 52.5200, 13.4050'),
+        await screen.findByText('Dein Zuhause liegt bei 52.5200, 13.4050'),
     ).toBeOnTheScreen()
 })
 

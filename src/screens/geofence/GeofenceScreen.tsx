@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Appbar } from 'react-native-paper'
+import { AppIconButton } from '../../components/AppIconButton'
 import { Notice } from '../../components/layout/Notice'
 import { Screen } from '../../components/layout/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
@@ -20,9 +20,9 @@ export function GeofenceScreen(): ReactElement {
         <Screen
             title={t('geofence.title')}
             actions={
-                <Appbar.Action
+                <AppIconButton
                     icon="plus"
-                    accessibilityLabel={t('geofence.profile.new')}
+                    name={t('geofence.profile.new')}
                     onPress={() => {
                         router.push('/profile')
                     }}

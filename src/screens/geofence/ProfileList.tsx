@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { IconButton } from 'react-native-paper'
+import { AppIconButton } from '../../components/AppIconButton'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
@@ -90,9 +90,9 @@ function ProfileCard({
                             }
                         />
                         {index > 0 && (
-                            <IconButton
+                            <AppIconButton
                                 icon="arrow-up"
-                                accessibilityLabel={t('geofence.moveUp', {
+                                name={t('geofence.moveUp', {
                                     name,
                                 })}
                                 onPress={() =>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Appbar } from 'react-native-paper'
+import { AppIconButton } from '../../components/AppIconButton'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { DeleteButton } from '../../components/DeleteButton'
 import { GoneScreen } from '../../components/layout/GoneScreen'
@@ -40,9 +40,9 @@ export function GroupScreen(): ReactElement {
         <Screen
             title={group.name}
             actions={
-                <Appbar.Action
+                <AppIconButton
                     icon="pencil-outline"
-                    accessibilityLabel={t('groups.edit')}
+                    name={t('groups.edit')}
                     disabled={isReadOnly}
                     onPress={() => {
                         router.push({ pathname: '/edit-group', params: { id } })

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router'
 import { Fragment, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Appbar } from 'react-native-paper'
+import { AppIconButton } from '../../components/AppIconButton'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
@@ -32,9 +32,9 @@ export function GroupsScreen(): ReactElement {
         <Screen
             title={t('groups.title')}
             actions={
-                <Appbar.Action
+                <AppIconButton
                     icon="plus"
-                    accessibilityLabel={t('groups.new')}
+                    name={t('groups.new')}
                     disabled={isReadOnly}
                     onPress={() => {
                         router.push('/edit-group')

@@ -1,12 +1,10 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { IconButton } from 'react-native-paper'
+import { AppIconButton } from '../../components/AppIconButton'
 import { groupIcon } from '../../components/light/icons'
 import { useLiveLights } from '../../components/light/useLiveLights'
 import { useAppDispatch } from '../../context/RuntimeProvider'
-import { TOUCH_SIZE } from '../../context/theme'
 import type { Group } from '../../domain/group'
 import { groupTarget } from '../../domain/target'
 import { roomToggled } from '../../store/preferences/preferencesSlice'
@@ -33,13 +31,12 @@ export function GroupRow({
 
     const expander =
         isCollapsed === null ? undefined : (
-            <IconButton
+            <AppIconButton
                 icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
-                accessibilityLabel={t(
-                    isCollapsed ? 'lights.expand' : 'lights.collapse',
-                    { name },
-                )}
-                style={styles.expander}
+                name={t(isCollapsed ? 'lights.expand' : 'lights.collapse', {
+                    name,
+                })}
+
                 onPress={() => dispatch(roomToggled(id))}
             />
         )
@@ -59,7 +56,3 @@ export function GroupRow({
         />
     )
 }
-
-const styles = StyleSheet.create({
-    expander: { margin: 0, width: TOUCH_SIZE, height: TOUCH_SIZE },
-})

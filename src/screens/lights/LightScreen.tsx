@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Appbar } from 'react-native-paper'
+import { AppIconButton } from '../../components/AppIconButton'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { GoneScreen } from '../../components/layout/GoneScreen'
 import { Notice } from '../../components/layout/Notice'
@@ -26,9 +26,9 @@ export function LightScreen(): ReactElement {
         <Screen
             title={light.name}
             actions={
-                <Appbar.Action
+                <AppIconButton
                     icon="pencil-outline"
-                    accessibilityLabel={t('common.rename')}
+                    name={t('common.rename')}
                     disabled={isReadOnly}
                     onPress={() => {
                         router.push({

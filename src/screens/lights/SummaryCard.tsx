@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import { AppButton } from '../../components/AppButton'
 import { Panel } from '../../components/layout/Panel'
@@ -16,9 +16,13 @@ import { selectLayout } from '../../store/home/selectors'
 import { selectPresets } from '../../store/library/selectors'
 import { selectScheduleViews } from '../../store/schedules/selectors'
 
+/** With less room than this beside it, the button goes below the text. */
+const LEAST_TEXT_WIDTH = 130
+
 export function SummaryCard(): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
+    const { fontScale } = useWindowDimensions()
     const all = useLiveLights('all')
     const count = all.lights.filter(isLit).length
 
@@ -27,7 +31,12 @@ export function SummaryCard(): ReactElement {
             padded
             style={[styles.card, { backgroundColor: colors.primaryContainer }]}
         >
-            <View style={styles.texts}>
+            <View
+                style={[
+                    styles.texts,
+                    { flexBasis: LEAST_TEXT_WIDTH * fontScale },
+                ]}
+            >
                 <Text
                     variant="titleLarge"
                     style={{ color: colors.onPrimaryContainer }}
@@ -80,5 +89,5 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: GAP,
     },
-    texts: { flexGrow: 1, flexBasis: 130, gap: 2 },
+    texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 })

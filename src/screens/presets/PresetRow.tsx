@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Icon, IconButton, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
+import { AppIconButton } from '../../components/AppIconButton'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { describeTarget } from '../../components/light/describe'
@@ -43,24 +44,16 @@ export function PresetRow({
                 leading={
                     <Swatch
                         colors={swatchColors(Object.values(states))}
+                        icon={isCurrent ? 'check-bold' : undefined}
                         size={48}
                     />
-                }
-                mark={
-                    isCurrent && (
-                        <Icon
-                            source="check-circle"
-                            size={22}
-                            color={colors.primary}
-                        />
-                    )
                 }
                 isSelected={isCurrent}
                 disabled={isReadOnly}
                 controls={
-                    <IconButton
+                    <AppIconButton
                         icon="dots-vertical"
-                        accessibilityLabel={t('common.moreFor', { name })}
+                        name={t('common.moreFor', { name })}
                         onPress={menu.open}
                     />
                 }

@@ -91,7 +91,7 @@ it('keeps the picked time after a look at dusk', async () => {
     await pick('Time', '06:10')
 
     await tapText('Dusk')
-    await tapText('Time of day')
+    await tapText('Time')
 
     expect(await screen.findByLabelText('Time: 06:10')).toBeOnTheScreen()
 })

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import Toast from 'react-native-toast-message'
 import { HOUR, MINUTE } from '../../domain/time'
 import { selectSchedules } from '../../store/library/selectors'
 import { saveSchedule } from '../../store/schedules/manage'
@@ -49,6 +50,22 @@ it('Past event rejected', async () => {
     expect(await screen.findByText('Pick a future time')).toBeOnTheScreen()
     expect(selectSchedules(app.state())).toEqual([])
     expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
+
+it('takes back "Not saved" once the event is saved', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/event')
+    await pick('Time', '18:59')
+    await tapText('Save')
+    await screen.findByText(/^Not saved/)
+    // A hidden toast keeps its text, so only the call shows it.
+    const hide = jest.spyOn(Toast, 'hide')
+
+    await pick('Time', '19:30')
+    await tapText('Save')
+    await screen.findByText('Floor lamp')
+
+    expect(hide).toHaveBeenCalledTimes(1)
 })
 
 it('rejects a time that has passed while the editor was open', async () => {

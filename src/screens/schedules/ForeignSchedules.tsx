@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconButton } from 'react-native-paper'
+import { AppIconButton } from '../../components/AppIconButton'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
@@ -89,9 +89,9 @@ function ForeignRow({ trigger }: Readonly<{ trigger: Trigger }>): ReactElement {
                     : `${when} · ${t('schedules.status.off')}`
             }
             controls={
-                <IconButton
+                <AppIconButton
                     icon="delete-outline"
-                    accessibilityLabel={t('common.deleteNamed', { name })}
+                    name={t('common.deleteNamed', { name })}
                     disabled={isReadOnly}
                     onPress={() => void askAndDelete()}
                 />

@@ -6,7 +6,7 @@ import { CountdownRing } from '../../components/CountdownRing'
 import { Muted } from '../../components/layout/Muted'
 import { useFormats } from '../../components/useFormats'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { GUTTER } from '../../context/theme'
+import { GAP } from '../../context/theme'
 import { formatCountdown } from '../../domain/formats'
 import { wallTimeAt } from '../../domain/homeTime'
 import { SECOND, type Weekday } from '../../domain/time'
@@ -85,10 +85,7 @@ export function ScheduleTime({
                             </Text>
                         </CountdownRing>
                     )}
-                    <Text
-                        variant="headlineMedium"
-                        style={[styles.length, tone]}
-                    >
+                    <Text variant="headlineSmall" style={tone}>
                         {formats.span(durationSec * SECOND)}
                     </Text>
                 </View>
@@ -130,9 +127,13 @@ function WeekdayInitials({
 }
 
 const styles = StyleSheet.create({
-    timer: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
+    timer: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: GAP,
+    },
     digits: { fontVariant: ['tabular-nums'] },
-    length: { flex: 1 },
     week: { flexDirection: 'row', flexWrap: 'wrap', gap: 3, marginTop: 2 },
     initial: {
         minWidth: 24,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconButton } from 'react-native-paper'
 import { AppButton } from '../../components/AppButton'
+import { AppIconButton } from '../../components/AppIconButton'
 import { ChoiceDialog } from '../../components/ChoiceDialog'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
@@ -68,9 +68,9 @@ export function WidgetSettingsScreen(): ReactElement {
                         detail={t(`widget.does.${button.kind}`)}
                         leading={<ButtonBadge button={button} />}
                         controls={
-                            <IconButton
+                            <AppIconButton
                                 icon="close"
-                                accessibilityLabel={t('common.removeNamed', {
+                                name={t('common.removeNamed', {
                                     name: button.label,
                                 })}
                                 onPress={() => {

@@ -42,6 +42,8 @@ export function SetupScreen(): ReactElement {
 
     return (
         <Screen
+            // Each step starts scrolled to its top.
+            key={chosen?.id}
             title={previous ? t('connection.pairAgain') : ''}
             hasBack={previous !== null}
         >

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { BehindDialogs } from '../../components/BehindDialogs'
 import { Questions } from '../../components/Questions'
 import { Toasts } from '../../components/Toasts'
 import { AppearanceProvider } from '../../context/AppearanceProvider'
@@ -12,7 +13,9 @@ export function AppShell({
     return (
         <GestureHandlerRootView style={styles.root}>
             <AppearanceProvider>
-                <Questions>{children}</Questions>
+                <BehindDialogs>
+                    <Questions>{children}</Questions>
+                </BehindDialogs>
                 <Toasts />
             </AppearanceProvider>
         </GestureHandlerRootView>

@@ -2,6 +2,7 @@ export const common = {
     appName: 'Evenglow',
     ok: 'OK',
     cancel: 'Abbrechen',
+    close: 'Schließen',
     continue: 'Weiter',
     done: 'Fertig',
     back: 'Zurück',

@@ -2,7 +2,7 @@ export const connection = {
     badge: {
         connecting: 'Verbinde',
         local: 'Lokal',
-        remote: 'Fern',
+        remote: 'Extern',
         offline: 'Offline',
     },
     badgeName: 'Verbindung: {{state}}',
@@ -19,7 +19,7 @@ export const connection = {
             'Deine Bridge zeigt ein neues Zertifikat, etwa nach einem Update. Kopple zu Hause neu: Alles bleibt erhalten.',
     },
     offline:
-        'Die Bridge ist außer Reichweite. Du siehst den letzten bekannten Stand.',
+        'Die Bridge ist nicht erreichbar. Du siehst den letzten bekannten Stand.',
     find: 'Meine Bridge suchen',
     notFound:
         'Deine Bridge wurde nicht gefunden. Prüfe, ob sie Strom hat und dieses Telefon in deinem WLAN ist.',

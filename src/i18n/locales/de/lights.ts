@@ -52,7 +52,7 @@ export const look = {
 export const lamp = {
     title: 'Diese Lampe',
     unreachable:
-        'Die Bridge erreicht diese Lampe nicht. Prüfe ihren Wandschalter. Du kannst sie trotzdem steuern.',
+        'Die Bridge erreicht diese Lampe nicht. Prüfe ihren Wandschalter. Du kannst trotzdem versuchen, sie zu steuern.',
     blink: 'Zum Erkennen blinken',
     powerOn: 'Nach einem Stromausfall',
     powerOnMode: {
@@ -64,7 +64,7 @@ export const lamp = {
     },
     model: 'Modell',
     firmware: 'Firmware',
-    remove: 'Von der Bridge entfernen',
+    remove: 'Lampe entfernen',
     removeTitle: '„{{name}}“ entfernen?',
     removeText: 'Sie verschwindet aus allen Apps in deinem Zuhause.',
     removePresets: 'Diese Presets verlieren sie: {{names}}.',

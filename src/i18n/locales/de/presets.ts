@@ -15,7 +15,7 @@ export const presets = {
     chosenLights: 'Ausgewählte Lampen',
     transition: 'Übergang',
     selectAll: 'Alle auswählen',
-    capture: 'Aktuelles Licht übernehmen',
+    capture: 'Aktuelles Licht nutzen',
     adjust: '{{name}} anpassen, {{state}}',
     lampOn: '{{name}} an',
     scenes: 'Szenen',

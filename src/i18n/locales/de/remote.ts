@@ -55,7 +55,7 @@ export const guide = {
     topic: {
         fixedAddress: {
             title: 'Feste Adresse für die Bridge',
-            text: 'Die Weiterleitung bricht ab, wenn der Router der Bridge eine andere Adresse gibt. Reserviere sie in den DHCP-Einstellungen.',
+            text: 'Die Weiterleitung bricht ab, wenn der Router der Bridge eine andere Adresse gibt. Reserviere ihre Adresse in den DHCP-Einstellungen.',
         },
         dynamicDns: {
             title: 'Wenn die öffentliche Adresse wechselt',
@@ -67,7 +67,7 @@ export const guide = {
         },
         port80: {
             title: 'Port 443 oder Port 80?',
-            text: 'Port 443 ist verschlüsselt, Port 80 nicht, und nur ältere Bridges bieten ihn an. Evenglow nutzt ihn nur mit deiner Zustimmung.',
+            text: 'Port 443 ist verschlüsselt. Port 80 ist es nicht, und nur ältere Bridges bieten ihn an. Evenglow nutzt ihn nur mit deiner Zustimmung.',
         },
     },
 }

@@ -41,7 +41,7 @@ export const schedules = {
         delete: 'Timer löschen',
         emptyTitle: 'Noch keine Timer',
         emptyText:
-            'Tippe auf +, um das Licht nach einer Weile zu ändern, etwa in 30 Minuten aus.',
+            'Tippe auf +, um das Licht nach einer Weile zu ändern oder auszuschalten, etwa in 30 Minuten.',
         hours: 'Stunden',
         minutes: 'Minuten',
         startsOnSave: 'Der Timer startet beim Speichern.',
@@ -69,7 +69,7 @@ export const schedules = {
         fired: 'Ausgelöst',
         missed: 'Nicht ausgelöst',
         missing:
-            'Jemand hat das von der Bridge entfernt. Es wird nicht auslösen.',
+            'Jemand hat das von der Bridge entfernt. Es wird nicht ausgelöst.',
         changed:
             'Jemand hat das auf der Bridge geändert. Es tut vielleicht nicht, was du eingestellt hast.',
         failed: 'Fehlgeschlagen: {{reason}}',
@@ -89,10 +89,10 @@ export const schedules = {
         noHome: 'Um die Dämmerung zu berechnen, muss Evenglow wissen, wo dein Zuhause ist.',
         noTime: 'Die Bridge kennt die Dämmerung. Um dir die Uhrzeit zu zeigen, muss Evenglow wissen, wo dein Zuhause ist.',
         give: 'Der Bridge mitteilen',
-        giveTitle: 'Standort an die Bridge geben?',
+        giveTitle: 'Standort an die Bridge senden?',
         giveText:
             'Die Bridge speichert die Position deines Zuhauses und berechnet daraus Sonnenaufgang und Sonnenuntergang, für alle Apps.',
-        giveYes: 'Standort geben',
+        giveYes: 'Standort senden',
     },
     foreign: {
         title: 'Von anderen angelegt',

@@ -10,7 +10,7 @@ export const settings = {
     app: 'App',
     language: 'Sprache',
     languages: {
-        system: 'Wie das Telefon',
+        system: 'Sprache des Telefons',
         en: 'English',
         de: 'Deutsch',
     },
@@ -47,7 +47,7 @@ export const about = {
         },
         location: {
             title: 'Standort',
-            text: 'Evenglow speichert die Position deines Zuhauses und deine letzten 50 Ereignisse auf diesem Telefon. Deine Bridge erhält die Position nur mit deiner Zustimmung, für die Dämmerung.',
+            text: 'Evenglow speichert die Position deines Zuhauses und die letzten 50 Geofence-Ereignisse auf diesem Telefon. Deine Bridge erhält die Position nur mit deiner Zustimmung, für die Dämmerung.',
         },
         microphone: {
             title: 'Mikrofon',

@@ -47,9 +47,9 @@ export const backup = {
         '{{count}} references to lights that this bridge lacks are dropped. A schedule or profile that is left with no light is switched off.',
     missing: 'Missing: {{names}}',
     dangling_one:
-        '{{count}} reference to a preset or group that is not in the file becomes none.',
+        '{{count}} reference to a preset or group that is not in the file is dropped.',
     dangling_other:
-        '{{count}} references to presets or groups that are not in the file become none.',
+        '{{count}} references to presets or groups that are not in the file are dropped.',
     confirm: 'Replace my data',
     writing: 'Writing schedules to the bridge: {{written}} of {{total}}',
     doneTitle: 'Backup imported',

@@ -2,6 +2,7 @@ export const common = {
     appName: 'Evenglow',
     ok: 'OK',
     cancel: 'Cancel',
+    close: 'Close',
     continue: 'Continue',
     done: 'Done',
     back: 'Back',

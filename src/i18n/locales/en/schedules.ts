@@ -11,7 +11,7 @@ export const schedules = {
     useZone: 'Use {{zone}}',
     homeTime: 'Home time ({{city}})',
     trigger: {
-        time: 'Time of day',
+        time: 'Time',
         dawn: 'Dawn',
         dusk: 'Dusk',
     },

@@ -10,7 +10,7 @@ export const settings = {
     app: 'App',
     language: 'Language',
     languages: {
-        system: 'As the phone',
+        system: 'Same as phone',
         en: 'English',
         de: 'Deutsch',
     },
