@@ -1,5 +1,6 @@
-import { tzOffset } from '@date-fns/tz'
-import { getDay, parseISO } from 'date-fns'
+import { tzOffset } from '@date-fns/tz/tzOffset'
+import { getDay } from 'date-fns/getDay'
+import { parseISO } from 'date-fns/parseISO'
 import { DAY, MINUTE, type Weekday } from './time'
 
 export interface Zone {

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns'
+import { parseISO } from 'date-fns/parseISO'
 import { isNotNil, orderBy, pick, sortBy, uniq } from 'es-toolkit'
 import { parseAddress } from '../address'
 import type { GeoProfile } from '../geofence'

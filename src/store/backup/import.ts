@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns'
+import { parseISO } from 'date-fns/parseISO'
 import { BackupError } from '../../domain/backup/backupError'
 import { fitToBridge, type Fitted } from '../../domain/backup/fitToBridge'
 import { fromFile } from '../../domain/backup/fromFile'
