@@ -2,7 +2,8 @@ import { GeofencingRegionState, type LocationRegion } from 'expo-location'
 import type { World } from '../../dev/world/world'
 import { SECOND } from '../domain/time'
 import { setHomeHere } from '../store/geofence/fence'
-import { aFencedWorld, commandsTo, outcomesIn } from '../test/background'
+import { aFencedWorld, outcomesIn } from '../test/background'
+import { sentCommands } from '../test/commands'
 import { location } from './location'
 
 type Task = (body: object) => Promise<void>
@@ -80,7 +81,7 @@ it('switches nothing when the phone loses its position and finds it again', asyn
     await runTask(world, Unknown)
     await runTask(world, Inside)
 
-    expect(commandsTo(world)).toEqual([])
+    expect(sentCommands(world.bridge)).toEqual([])
 })
 
 it('has stored the failure when the bridge cannot be reached', async () => {
@@ -101,5 +102,5 @@ it('tells a report about the old home from one about the new', async () => {
 
     await runTask(world, Outside, oldWatch)
 
-    expect(commandsTo(world)).toEqual([])
+    expect(sentCommands(world.bridge)).toEqual([])
 })

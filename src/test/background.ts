@@ -1,6 +1,5 @@
 import { mapValues } from 'es-toolkit'
 import type { RunningApp } from '../../dev/world/runningApp'
-import type { World } from '../../dev/world/world'
 import type { GeoProfile } from '../domain/geofence'
 import { SECOND } from '../domain/time'
 import { slotKey, type WidgetSlot } from '../domain/widgetSlot'
@@ -12,7 +11,6 @@ import {
     widgetSlotsSaved,
 } from '../store/library/librarySlice'
 import { aPreset, aProfile, BERLIN } from './builders'
-import { sentCommands } from './commands'
 import { setUpRemote } from './connection'
 import { groupNamed } from './presets'
 import { aPairedWorld, type TestWorldOptions } from './world'
@@ -27,9 +25,6 @@ export const EVENING = aPreset({
 
 /** Evening on arriving and all off on leaving, at any time. */
 export const ANY_TIME = aProfile({ arrivePresetId: EVENING.id })
-
-export const commandsTo = ({ bridge }: Pick<World, 'bridge'>) =>
-    sentCommands(bridge)
 
 export const outcomesIn = (app: RunningApp) =>
     app.state().saved.presence.activity.map(({ outcome }) => outcome)

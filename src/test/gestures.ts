@@ -20,8 +20,12 @@ export async function typeInto(label: Name, text: string) {
 }
 
 export async function flipSwitch(name: Name) {
-    const toggle = await screen.findByLabelText(name)
-    await fireEvent(toggle, 'valueChange', !isSwitchOn(name))
+    await screen.findByLabelText(name)
+    await fireEvent(
+        screen.getByLabelText(name),
+        'valueChange',
+        !isSwitchOn(name),
+    )
 }
 
 // The native switches of the two platforms name their props differently.

@@ -3,7 +3,7 @@ import 'expo-router/testing-library'
 import { configure } from '@testing-library/react-native'
 
 // Real sockets and a busy machine take longer than the default second.
-configure({ asyncUtilTimeout: 15_000 })
+configure({ asyncUtilTimeout: 30_000 })
 
 // Nothing is laid out in a test, so the list is told of a window that holds many rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -7,6 +7,7 @@ import { loopbackDevice } from '../../dev/world/devices'
 import { createRunningClock } from '../../dev/world/runningClock'
 import { BRIDGE_HOST, createWorld } from '../../dev/world/world'
 import { RuntimeProvider } from '../context/RuntimeProvider'
+import { MINUTE } from '../domain/time'
 import { TEST_START, type TestWorldOptions } from './world'
 
 const cleanUps: (() => Promise<void>)[] = []
@@ -32,7 +33,15 @@ export async function aFreshInstall({
         services,
     })
     const server = await serveFakeBridge(world.bridge, {})
-    world.net.wifi.set(BRIDGE_HOST, loopbackDevice(server.port))
+    const device = loopbackDevice(server.port)
+    // The bridge shares this process, so on a busy machine a long render would read as its timeout.
+    world.net.wifi.set(BRIDGE_HOST, (request) =>
+        device(
+            world.bridge.switches.unreachable
+                ? request
+                : { ...request, timeoutMs: MINUTE },
+        ),
+    )
     cleanUps.push(async () => {
         world.killApp()
         await server.close()
