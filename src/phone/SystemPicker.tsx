@@ -5,8 +5,9 @@ import { noop } from 'es-toolkit'
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
-import { Button, Dialog, Portal, useTheme } from 'react-native-paper'
-
+import { Dialog, Portal, useTheme } from 'react-native-paper'
+import { AppButton } from '../components/AppButton'
+import { useCoverScreen } from '../components/BehindDialogs'
 import type { Picker, PickerProps } from '../services/picker'
 
 type Mode = PickerProps['mode']
@@ -81,9 +82,11 @@ function IosPicker({
     const { t, i18n } = useTranslation()
     const { colors, dark } = useTheme()
     const [chosen, setChosen] = useState(toInstant(mode, value))
+    useCoverScreen()
     // The wheel has no 24-hour switch: it follows the region of its locale.
     const clockLocale = `${i18n.language}_${uses24HourClock ? 'GB' : 'US'}`
 
+    // Not an AppDialog: its scrolling would take the wheel's drags.
     return (
         <Portal>
             <Dialog visible onDismiss={onDismiss}>
@@ -103,14 +106,16 @@ function IosPicker({
                     }}
                 />
                 <Dialog.Actions>
-                    <Button onPress={onDismiss}>{t('common.cancel')}</Button>
-                    <Button
+                    <AppButton onPress={onDismiss}>
+                        {t('common.cancel')}
+                    </AppButton>
+                    <AppButton
                         onPress={() => {
                             onPick(toWallClock(mode, chosen))
                         }}
                     >
                         {t('common.ok')}
-                    </Button>
+                    </AppButton>
                 </Dialog.Actions>
             </Dialog>
         </Portal>
