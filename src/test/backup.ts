@@ -129,8 +129,6 @@ export function pairWith({ app }: Phone, bridge: FakeBridge, host = NEW_HOST) {
     return pairAt(host, app, bridge)
 }
 
-export { patternsOn as ownTimesOn } from './schedules'
-
 /** By schedule id. */
 export function statusesIn({ app, clock }: Phone) {
     return Object.fromEntries(

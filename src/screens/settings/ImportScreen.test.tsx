@@ -1,13 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import {
-    aBackup,
-    applying,
-    furnish,
-    ownTimesOn,
-    uninstall,
-} from '../../test/backup'
+import { aBackup, applying, furnish, uninstall } from '../../test/backup'
 import { aGroup, anAlarm, aPreset } from '../../test/builders'
 import { openMenuEntry, openTab, tapText } from '../../test/gestures'
+import { patternsOn } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openImport() {
@@ -50,7 +45,7 @@ it('Export and import round trip', async () => {
         expect(await screen.findByText(name)).toBeOnTheScreen()
     await openTab('Schedules')
     expect(await screen.findByText('07:00')).toBeOnTheScreen()
-    expect(ownTimesOn(bridge)).toEqual(['W127/T07:00:00'])
+    expect(patternsOn(bridge)).toEqual(['W127/T07:00:00'])
 })
 
 it('shows what comes in and what it replaces', async () => {
@@ -155,6 +150,6 @@ it('offers to retry a schedule that the bridge refused', async () => {
     await tapText('Retry')
 
     await waitFor(() => {
-        expect(ownTimesOn(bridge)).toHaveLength(1)
+        expect(patternsOn(bridge)).toHaveLength(1)
     })
 })

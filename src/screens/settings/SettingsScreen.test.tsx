@@ -1,14 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { version } from '../../../package.json'
-import {
-    aNewBridge,
-    furnish,
-    homeWithLamps,
-    ownTimesOn,
-    pairWith,
-} from '../../test/backup'
+import { aNewBridge, furnish, homeWithLamps, pairWith } from '../../test/backup'
 import { anAlarm, aPreset } from '../../test/builders'
 import { tapText } from '../../test/gestures'
+import { patternsOn } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openSettings() {
@@ -116,7 +111,7 @@ describe('another bridge', () => {
         await tapText('Change bridge')
 
         await waitFor(() => {
-            expect(ownTimesOn(next)).toHaveLength(1)
+            expect(patternsOn(next)).toHaveLength(1)
         })
     })
 
