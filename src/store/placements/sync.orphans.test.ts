@@ -22,9 +22,11 @@ it('stores no scene for a preset that the phone could not store', async () => {
 
 it('removes the scene of an effect that failed to start during a round', async () => {
     const { app, bridge, clock } = await anOwnersHome()
-    bridge.failNext('slowReply', requestTo('GET', '/scenes'))
+    // The round has read the scenes, and then waits out three timeouts.
+    for (const fault of ['lostRequest', 'lostReply', 'lostRequest'] as const)
+        bridge.failNext(fault, requestTo('GET', '/sensors'))
     const round = app.dispatch(syncBridge())
-    await clock.delay(SECOND / 10)
+    await clock.delay(SECOND)
 
     bridge.failNext('truncated', requestTo('POST', '/scenes'))
     await expect(app.dispatch(startEffect('lava'))).rejects.toThrow('badReply')
