@@ -8,6 +8,7 @@ import type { BridgeClient } from './client'
 import { readIdentity } from './identify'
 import { fieldsOf, instantOf, numberOf, textOf } from './wire'
 
+const FRESH_TIME_MS = 2000
 const CAPABILITIES_SINCE = 15
 /** The documented limits, for bridges that do not tell theirs. */
 const MAX_SCENES = 200
@@ -22,7 +23,11 @@ export async function readConfig(
     client: BridgeClient,
     phoneClock: Clock,
 ): Promise<BridgeConfig> {
-    const config = await client.get('/config')
+    const askedAt = phoneClock.now()
+    const reply = await client.get('/config')
+    // A reply that waited, as it does for a suspended app, tells a time that is long past.
+    const isLate = phoneClock.now() - askedAt > FRESH_TIME_MS
+    const config = isLate ? await client.get('/config') : reply
     const identity = readIdentity(config)
     if (identity === null) throw new ProblemError('badReply')
 
