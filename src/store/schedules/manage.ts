@@ -18,7 +18,7 @@ import {
 } from '../placements/placementsSlice'
 import { syncBridge } from '../placements/sync'
 import type { AppThunk } from '../types'
-import { selectScheduleViews, selectTriggers } from './selectors'
+import { selectFailedScheduleIds, selectTriggers } from './selectors'
 
 // An edit is stored on the phone and resolves. Writing it to the bridge follows
 // by itself, and the list shows how that went.
@@ -63,16 +63,8 @@ export function rewriteSchedules(ids: string[]): AppThunk {
 }
 
 export function retryFailedSchedules(): AppThunk {
-    return (dispatch, getState, { services }) => {
-        const views = selectScheduleViews(
-            getState(),
-            homeNow(getState(), services.clock),
-        )
-        const failed = views.filter(({ status }) => status.kind === 'failed')
-        return dispatch(
-            rewriteSchedules(failed.map(({ schedule }) => schedule.id)),
-        )
-    }
+    return (dispatch, getState) =>
+        dispatch(rewriteSchedules(selectFailedScheduleIds(getState())))
 }
 
 /** Another Evenglow's schedule goes with all its parts: its scenes are hidden, so nobody could delete them later. */

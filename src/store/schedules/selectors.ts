@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import { sortBy, uniqBy } from 'es-toolkit'
 import type { Trigger } from '../../domain/cue'
 import { nextFiring } from '../../domain/firing'
@@ -27,25 +27,45 @@ const NO_TRIGGERS: Trigger[] = []
 export const selectTriggers = (state: RootState): Trigger[] =>
     state.cache.holdings?.triggers ?? NO_TRIGGERS
 
+// The instant is no argument of this selector, whose caches would keep every second asked for.
+const selectViewsAt = createSelector(
+    [selectScheduleNeeds, selectPlacements, selectCalendar],
+    (needs, placements, calendar) =>
+        lruMemoize(
+            (now: number): ScheduleView[] =>
+                needs.map((need) => {
+                    const { schedule, isBeingDeleted } = need
+                    const result = scheduleResult(need, placements[need.itemId])
+                    const status = scheduleStatus(need, result, now)
+                    const firesAt =
+                        status.kind === 'active'
+                            ? nextFiring(schedule, calendar, now, status.since)
+                            : null
+                    return { schedule, status, isBeingDeleted, firesAt }
+                }),
+            // Mounted screens tick apart.
+            { maxSize: 5 },
+        ),
+)
+
 /** Each schedule as the owner should see it at an instant of the home's clock. */
-export const selectScheduleViews = createSelector(
-    [
-        selectScheduleNeeds,
-        selectPlacements,
-        selectCalendar,
-        (_state: RootState, now: number) => now,
-    ],
-    (needs, placements, calendar, now): ScheduleView[] =>
-        needs.map((need) => {
-            const { schedule, isBeingDeleted } = need
-            const result = scheduleResult(need, placements[need.itemId])
-            const status = scheduleStatus(need, result, now)
-            const firesAt =
-                status.kind === 'active'
-                    ? nextFiring(schedule, calendar, now, status.since)
-                    : null
-            return { schedule, status, isBeingDeleted, firesAt }
-        }),
+export function selectScheduleViews(
+    state: RootState,
+    now: number,
+): ScheduleView[] {
+    return selectViewsAt(state)(now)
+}
+
+export const selectFailedScheduleIds = createSelector(
+    [selectScheduleNeeds, selectPlacements],
+    (needs, placements): string[] =>
+        needs
+            .filter(
+                (need) =>
+                    scheduleResult(need, placements[need.itemId]).state ===
+                    'failed',
+            )
+            .map(({ itemId }) => itemId),
 )
 
 /** Whether the bridge, when it was last read, was set to fire some version of this schedule. */
