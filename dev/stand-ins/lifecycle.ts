@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit'
+import { createEmitter } from '../../src/services/emitter'
 import type { Lifecycle } from '../../src/services/lifecycle'
-import { createEmitter } from './emitter'
 
 export interface FakeLifecycle extends Lifecycle {
     setForeground: (isInForeground: boolean) => void

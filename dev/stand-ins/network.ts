@@ -1,5 +1,5 @@
+import { createEmitter } from '../../src/services/emitter'
 import type { Network, NetworkKind } from '../../src/services/network'
-import { createEmitter } from './emitter'
 
 export interface FakeNetwork extends Network {
     join: (kind: NetworkKind) => void

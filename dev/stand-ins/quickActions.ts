@@ -1,6 +1,6 @@
+import { createEmitter } from '../../src/services/emitter'
 import type { QuickActions } from '../../src/services/quickActions'
 import type { WidgetButton } from '../../src/services/widget'
-import { createEmitter } from './emitter'
 
 export interface FakeQuickActions extends QuickActions {
     shown: () => WidgetButton[]

@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen'
 import { AppState, type AppStateStatus, Linking } from 'react-native'
 
-import { createEmitter } from '../../dev/stand-ins/emitter'
+import { createEmitter } from '../services/emitter'
 import { lifecycle } from './lifecycle'
 
 jest.mock('expo-splash-screen')

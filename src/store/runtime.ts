@@ -2,11 +2,11 @@ import { configureStore, type EnhancedStore } from '@reduxjs/toolkit'
 import type { i18n } from 'i18next'
 import { createBridgeClient } from '../bridge/client'
 import { createTranslator } from '../i18n/translator'
+import { createEmitter } from '../services/emitter'
 import type { Services } from '../services/services'
 import { selectBridge } from './connection/selectors'
 import { statusChanged } from './connection/statusSlice'
 import { watchConnection } from './connection/watchConnection'
-import { createMeter } from './effects/meter'
 import { watchEffects } from './effects/watchEffects'
 import { watchGeofence } from './geofence/watchGeofence'
 import { createThrottle } from './lights/throttle'
@@ -59,7 +59,7 @@ export function createRuntime(services: Services): Runtime {
         persistence: createPersistence(documents, () => store),
         turns: createTurns(),
         dragThrottle: createThrottle(services.transport),
-        meter: createMeter(),
+        meter: createEmitter(),
         i18n: createTranslator(),
     }
     const store: AppStore = configureStore({

@@ -65,7 +65,7 @@ const playMusic: Player =
                 if (levelDb === null) throw new ProblemError('microphoneBusy')
 
                 const beat = detect(levelDb, clock.now(), sensitivity)
-                meter.report({ levelDb, isBeat: beat !== null })
+                meter.emit({ levelDb, isBeat: beat !== null })
                 if (beat) flash(beat, palette)
                 // Counted from the start, so that a late timer does not thin out the readings.
                 const lateMs = (clock.now() - startedAt) % SAMPLE_MS

@@ -1,4 +1,4 @@
-import type { Subscribe } from '../../src/services/subscription'
+import type { Subscribe } from './subscription'
 
 export interface Emitter<T> {
     subscribe: Subscribe<T>
