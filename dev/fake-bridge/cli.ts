@@ -1,17 +1,17 @@
 import { readCliOptions } from './cliOptions'
 import { startFakeBridge } from './start'
 
-const USAGE = `Usage: npm run bridge -- [--home FILE | --lamps N] [--port N] [--host H]
+const USAGE = `Usage: npm run bridge -- [--home FILE | --lights N] [--port N] [--host H]
        [--generation httpOnly|both|httpBlocked] [--zone Europe/Berlin|none]`
 
 async function main(): Promise<void> {
     const options = readCliOptions(process.argv.slice(2))
     const { bridge, server } = await startFakeBridge(options)
     const address = `${options.host ?? '127.0.0.1'}:${String(server.port)}`
-    const lampCount = Object.keys(bridge.lights()).length
-    console.log(`Fake bridge with ${String(lampCount)} lamps
+    const lightCount = Object.keys(bridge.lights()).length
+    console.log(`Fake bridge with ${String(lightCount)} lights
   Bridge address   ${address}
-  Lamps, switches  http://${address}/
+  Lights, switches  http://${address}/
   Link button      on that page, or: curl -X POST http://${address}/dev/link-button`)
 }
 

@@ -2,7 +2,7 @@ import { readCliOptions } from './cliOptions'
 import { largeHome } from './homes'
 
 test('arguments become the options to start with', () => {
-    const args = '--port 9000 --lamps 3 --zone none --generation httpOnly'
+    const args = '--port 9000 --lights 3 --zone none --generation httpOnly'
     expect(readCliOptions(args.split(' '))).toEqual({
         port: 9000,
         home: largeHome(3),
@@ -15,7 +15,7 @@ test.each([
     ['--port eighty', '--port must be a number'],
     ['--port 70000', '--port must be less than'],
     ['--generation pro', '--generation must be one of'],
-    ['--home a.json --lamps 3', 'not both'],
+    ['--home a.json --lights 3', 'not both'],
     ['--home missing.json', 'missing.json'],
     ['--colour red', '--colour'],
 ])('%s is refused with "%s"', (args, message) => {

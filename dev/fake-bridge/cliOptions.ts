@@ -15,15 +15,15 @@ const ARGUMENTS = object({
     host: string(),
     zone: string(),
     port: wholeNumber.max(65535).label('--port'),
-    lamps: wholeNumber.max(1000).label('--lamps'),
+    lights: wholeNumber.max(1000).label('--lights'),
     generation: string().oneOf(GENERATIONS).label('--generation'),
 })
 
-function chooseHome(file?: string, lamps?: number): FakeHome | undefined {
+function chooseHome(file?: string, lights?: number): FakeHome | undefined {
     if (file === undefined)
-        return lamps === undefined ? undefined : largeHome(lamps)
-    if (lamps !== undefined)
-        throw new Error('Give --home or --lamps, not both.')
+        return lights === undefined ? undefined : largeHome(lights)
+    if (lights !== undefined)
+        throw new Error('Give --home or --lights, not both.')
     return parseHome(readFileSync(file, 'utf8'))
 }
 
@@ -35,6 +35,8 @@ export function readCliOptions(args: string[]): StartOptions {
         ]),
     )
     const { values } = parseArgs({ args, options })
-    const { home, lamps, zone, ...rest } = ARGUMENTS.validateSync({ ...values })
-    return { ...rest, home: chooseHome(home, lamps), timeZone: zone }
+    const { home, lights, zone, ...rest } = ARGUMENTS.validateSync({
+        ...values,
+    })
+    return { ...rest, home: chooseHome(home, lights), timeZone: zone }
 }

@@ -1,11 +1,11 @@
 import { cloneDeep } from 'es-toolkit'
 import { serve } from './api/router'
 import type { FakeHome, WireIdentity } from './wire'
-import { Agenda } from './world/agenda'
-import { createLamp } from './world/lamp'
-import { OTHER_APP, type Limits, type Model } from './world/model'
-import { planSchedule } from './world/scheduler'
-import { isTimeZone, stamp } from './world/wallClock'
+import { Agenda } from './simulation/agenda'
+import { createLight } from './simulation/light'
+import { OTHER_APP, type Limits, type Model } from './simulation/model'
+import { planSchedule } from './simulation/scheduler'
+import { isTimeZone, stamp } from './simulation/wallClock'
 
 const LIMITS: Limits = {
     lights: 63,
@@ -71,10 +71,10 @@ export function createModel(
         users: new Map(
             Object.entries({ ...home.config.whitelist, [OTHER_APP]: otherApp }),
         ),
-        lamps: new Map(
+        lights: new Map(
             Object.entries(home.lights).map(([id, light]) => [
                 id,
-                createLamp({ ...light }),
+                createLight({ ...light }),
             ]),
         ),
         groups: new Map(Object.entries(home.groups)),
@@ -85,7 +85,7 @@ export function createModel(
         serialNumber: 0,
         location: {},
         radioFreeAt: { light: now, group: now },
-        lampChanges: [],
+        lightChanges: [],
         search: { lastscan: 'none', foundIds: [], waiting: [] },
         perform: (method, path, body) =>
             serve(model, method, path, cloneDeep(body)),

@@ -19,9 +19,14 @@ import type {
     WireLight,
     WireLightState,
 } from './wire'
-import { force, shownAt, type Lamp } from './world/lamp'
-import { catchUp, OTHER_APP, type LampChange, type Model } from './world/model'
-import { alterLamp, restartRadio } from './world/radio'
+import { force, shownAt, type SimulatedLight } from './simulation/light'
+import {
+    catchUp,
+    OTHER_APP,
+    type LoggedLightChange,
+    type Model,
+} from './simulation/model'
+import { alterLight, restartRadio } from './simulation/radio'
 
 export interface FakeBridgeOptions extends ModelOptions {
     home?: FakeHome
@@ -38,17 +43,17 @@ interface Controls {
     restart: () => void
     /** An unlogged request by another app. The path omits `/api/<username>`. */
     call: (method: string, path: string, body?: unknown) => unknown
-    /** A wall switch or a power cut. An unreachable lamp is dark. */
-    setLamp: (id: string, state: Partial<WireLightState>) => void
-    /** With a serial, only a search for that serial finds the lamp. */
-    addNewLamp: (lamp: WireLight, serial?: string) => void
+    /** A wall switch or a power cut. An unreachable light is dark. */
+    setLight: (id: string, state: Partial<WireLightState>) => void
+    /** With a serial, only a search for that serial finds the light. */
+    addNewLight: (light: WireLight, serial?: string) => void
 }
 
 /** Copies, as of now. */
 interface Views {
-    /** What the lamp physically shows, where `lights` gives the prediction. */
-    lamp: (id: string) => Look
-    lampChanges: () => LampChange[]
+    /** What the light physically shows, where `lights` gives the prediction. */
+    light: (id: string) => Look
+    lightChanges: () => LoggedLightChange[]
     lights: () => FakeHome['lights']
     groups: () => FakeHome['groups']
     scenes: () => FakeHome['scenes']
@@ -62,10 +67,10 @@ export interface FakeBridge extends Network, Controls, Views {
     id: string
 }
 
-function lampOf(model: Model, id: string): Lamp {
-    const lamp = model.lamps.get(id)
-    if (!lamp) throw new Error(`The fake bridge has no light ${id}.`)
-    return lamp
+function lightOf(model: Model, id: string): SimulatedLight {
+    const light = model.lights.get(id)
+    if (!light) throw new Error(`The fake bridge has no light ${id}.`)
+    return light
 }
 
 function createControls(current: () => Model): Controls {
@@ -88,26 +93,26 @@ function createControls(current: () => Model): Controls {
                 current().perform(method, `/api/${OTHER_APP}${path}`, sent),
             )
         },
-        setLamp: (id, state) => {
+        setLight: (id, state) => {
             const model = current()
-            const lamp = lampOf(model, id)
-            alterLamp(model, id, () => {
-                force(lamp, state)
+            const light = lightOf(model, id)
+            alterLight(model, id, () => {
+                force(light, state)
             })
         },
-        addNewLamp: (lamp, serial) => {
-            current().search.waiting.push({ light: cloneDeep(lamp), serial })
+        addNewLight: (light, serial) => {
+            current().search.waiting.push({ light: cloneDeep(light), serial })
         },
     }
 }
 
 function createViews(current: () => Model): Views {
     return {
-        lamp: (id) => {
+        light: (id) => {
             const model = current()
-            return cloneDeep(shownAt(lampOf(model, id), model.now))
+            return cloneDeep(shownAt(lightOf(model, id), model.now))
         },
-        lampChanges: () => [...current().lampChanges],
+        lightChanges: () => [...current().lightChanges],
         lights: () => cloneDeep(viewLights(current())),
         groups: () => cloneDeep(viewGroups(current())),
         scenes: () => cloneDeep(viewScenes(current())),

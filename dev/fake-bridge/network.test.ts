@@ -43,7 +43,7 @@ test.each<[Fault, RegExp, boolean]>([
         const { bridge, switchOn } = setUp()
         bridge.failNext(fault)
         expect(summary(await switchOn())).toMatch(answer)
-        expect(bridge.lamp('1').on).toBe(lands)
+        expect(bridge.light('1').on).toBe(lands)
     },
 )
 
@@ -84,7 +84,7 @@ test('a slow reply holds the state from when it was asked', async () => {
     const { bridge, read } = setUp()
     bridge.failNext('slowReply')
     const reply = read()
-    bridge.setLamp('1', { on: true })
+    bridge.setLight('1', { on: true })
     expect(summary(await reply)).toContain('"on":false')
 })
 

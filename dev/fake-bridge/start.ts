@@ -3,7 +3,7 @@ import {
     type FakeBridge,
     type FakeBridgeOptions,
 } from './fakeBridge'
-import { aLamp } from './homes'
+import { aFakeLight } from './homes'
 import {
     serveFakeBridge,
     type FakeBridgeServer,
@@ -27,6 +27,8 @@ export async function startFakeBridge(
             Intl.DateTimeFormat().resolvedOptions().timeZone,
     })
     if (!home)
-        bridge.addNewLamp(aLamp('color', 'Hue color lamp 1', { on: true }))
+        bridge.addNewLight(
+            aFakeLight('color', 'Hue color lamp 1', { on: true }),
+        )
     return { bridge, server: await serveFakeBridge(bridge, { host, port }) }
 }

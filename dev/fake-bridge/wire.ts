@@ -2,7 +2,7 @@ export type ById<T> = Record<string, T>
 export type Body = Record<string, unknown>
 export type Xy = [number, number]
 
-/** What a lamp shows. Only the colour that `colormode` names counts. */
+/** What a light shows. Only the colour that `colormode` names counts. */
 export interface Look {
     on: boolean
     bri?: number

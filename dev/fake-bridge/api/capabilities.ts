@@ -1,5 +1,5 @@
 import type { Body } from '../wire'
-import { hasApi } from '../world/model'
+import { hasApi } from '../simulation/model'
 import { Refusal } from './replies'
 import type { Call, Routes } from './route'
 import { countLightstates } from './scenes'
@@ -14,7 +14,7 @@ function viewCapabilities({ model, address }: Call): Body {
     if (!hasApi(model, 15)) throw new Refusal(3, address)
     const { limits } = model
     return {
-        lights: space(limits.lights, model.lamps.size),
+        lights: space(limits.lights, model.lights.size),
         groups: space(limits.groups, model.groups.size),
         scenes: {
             ...space(limits.scenes, model.scenes.size),

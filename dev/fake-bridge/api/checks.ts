@@ -1,6 +1,6 @@
 import { isBoolean } from 'es-toolkit'
 import type { Body, WireCommand } from '../wire'
-import type { Model } from '../world/model'
+import type { Model } from '../simulation/model'
 import { failure, Refusal, type Entry, type ErrorType } from './replies'
 
 /** The error that a value earns, or null. */
@@ -61,7 +61,7 @@ export function knownLights(model: Model, fewest: number): Check {
             isList(ids) &&
             ids.length >= fewest &&
             new Set(ids).size === ids.length &&
-            ids.every((id) => typeof id === 'string' && model.lamps.has(id)),
+            ids.every((id) => typeof id === 'string' && model.lights.has(id)),
     )
 }
 

@@ -1,12 +1,12 @@
 import { pickBy } from 'es-toolkit'
 import type { StateChange, WireLight } from '../wire'
-import { ctRange, supports } from '../world/lightState'
+import { ctRange, supports } from '../simulation/lightState'
 import {
     isOverloaded,
     transmit,
     type Budget,
     type Delivery,
-} from '../world/radio'
+} from '../simulation/radio'
 import { flag, integer, isList, must, oneOf, type Checks } from './checks'
 import { Refusal } from './replies'
 import type { Call } from './route'
@@ -21,7 +21,7 @@ function isXy(value: unknown): boolean {
     )
 }
 
-/** What any lamp at all might accept. */
+/** What any light at all might accept. */
 export const STATE_CHECKS: Checks<StateChange> = {
     on: flag,
     bri: integer(1, 254),

@@ -3,7 +3,7 @@ import { testBench } from '../testBench'
 test('an action gives each member what it can do', () => {
     const { bridge } = testBench()
     bridge.call('PUT', '/groups/0/action', { on: true, bri: 50, ct: 500 })
-    expect(['2', '3', '4'].map(bridge.lamp)).toEqual([
+    expect(['2', '3', '4'].map(bridge.light)).toEqual([
         { on: true, bri: 50, ct: 454, colormode: 'ct' },
         { on: true, bri: 50 },
         { on: true },
@@ -12,9 +12,9 @@ test('an action gives each member what it can do', () => {
 
 test('dimming a group leaves the members that are off alone', () => {
     const { bridge } = testBench()
-    bridge.setLamp('1', { on: true })
+    bridge.setLight('1', { on: true })
     bridge.call('PUT', '/groups/1/action', { bri: 50 })
-    expect(['1', '2'].map(bridge.lamp)).toMatchObject([
+    expect(['1', '2'].map(bridge.light)).toMatchObject([
         { on: true, bri: 50 },
         { on: false, bri: 254 },
     ])
@@ -22,7 +22,7 @@ test('dimming a group leaves the members that are off alone', () => {
 
 test("a group's state sums up its members", () => {
     const { bridge } = testBench()
-    bridge.setLamp('2', { on: true })
+    bridge.setLight('2', { on: true })
     expect(bridge.groups()[1]?.state).toEqual({ any_on: true, all_on: false })
 })
 

@@ -1,7 +1,7 @@
 import { intersection, omit, pick } from 'es-toolkit'
 import type { ById, StateChange, WireGroup, WireScene } from '../wire'
-import { hasApi, lowestFreeId, type Model } from '../world/model'
-import type { Delivery } from '../world/radio'
+import { hasApi, lowestFreeId, type Model } from '../simulation/model'
+import type { Delivery } from '../simulation/radio'
 import {
     flag,
     knownLights,
@@ -25,7 +25,7 @@ const MADE_BY_BRIDGE = ['Luminaire', 'LightSource']
 
 function viewGroup(model: Model, group: WireGroup): WireGroup {
     const states = group.lights.flatMap(
-        (id) => model.lamps.get(id)?.cached.state ?? [],
+        (id) => model.lights.get(id)?.cached.state ?? [],
     )
     const [mirrored = { on: false }] = states
     const action = omit(mirrored, ['reachable', 'mode'])
@@ -41,7 +41,7 @@ export function viewGroups(model: Model): ById<WireGroup> {
 
 function findGroup(call: Call): WireGroup {
     if (call.id !== '0') return find(call.model.groups, call)
-    const lights = [...call.model.lamps.keys()]
+    const lights = [...call.model.lights.keys()]
     return { name: 'Group 0', type: 'LightGroup', lights }
 }
 

@@ -1,11 +1,11 @@
-import { aLamp } from '../homes'
+import { aFakeLight } from '../homes'
 import { SECOND, testBench } from '../testBench'
 
-const NEW_LAMP = aLamp('color', 'New')
+const NEW_LIGHT = aFakeLight('color', 'New')
 
 test('a search lists its finds while still active', () => {
     const { bridge, pass } = testBench()
-    bridge.addNewLamp(NEW_LAMP)
+    bridge.addNewLight(NEW_LIGHT)
     bridge.call('POST', '/lights')
     pass(39 * SECOND)
     expect(bridge.call('GET', '/lights/new')).toEqual({
@@ -14,9 +14,9 @@ test('a search lists its finds while still active', () => {
     })
 })
 
-test('a found lamp takes the lowest free id', () => {
+test('a found light takes the lowest free id', () => {
     const { bridge, pass } = testBench()
-    bridge.addNewLamp(NEW_LAMP)
+    bridge.addNewLight(NEW_LIGHT)
     bridge.call('DELETE', '/lights/2')
     bridge.call('POST', '/lights')
     pass(40 * SECOND)
@@ -27,10 +27,10 @@ test.each([
     [{}, {}],
     [{ deviceid: ['A1B2C3'] }, { 6: { name: 'New' } }],
 ])(
-    'with a lamp that needs its serial, the search %j finds %j',
+    'with a light that needs its serial, the search %j finds %j',
     (body, finds) => {
         const { bridge, pass } = testBench()
-        bridge.addNewLamp(NEW_LAMP, 'A1B2C3')
+        bridge.addNewLight(NEW_LIGHT, 'A1B2C3')
         bridge.call('POST', '/lights', body)
         pass(40 * SECOND)
         expect(bridge.call('GET', '/lights/new')).toEqual({
@@ -40,7 +40,7 @@ test.each([
     },
 )
 
-test('a bridge full of lamps refuses to search', () => {
+test('a bridge full of lights refuses to search', () => {
     expect(
         testBench({ limits: { lights: 5 } }).errors('POST', '/lights'),
     ).toEqual([203])

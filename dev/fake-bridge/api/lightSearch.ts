@@ -1,6 +1,6 @@
-import { createLamp } from '../world/lamp'
-import { lowestFreeId, type Model } from '../world/model'
-import { stamp } from '../world/wallClock'
+import { createLight } from '../simulation/light'
+import { lowestFreeId, type Model } from '../simulation/model'
+import { stamp } from '../simulation/wallClock'
 import type { Body } from '../wire'
 import { isList, readCreation, type Check, type Checks } from './checks'
 import { Refusal, type Entry } from './replies'
@@ -18,15 +18,15 @@ const validSerials: Check = (serials) => {
     return serials.every(isSerial) ? null : 7
 }
 
-function adoptLamps(model: Model, serials: string[]): void {
-    const { search, lamps, limits } = model
+function adoptLights(model: Model, serials: string[]): void {
+    const { search, lights, limits } = model
     const answering = search.waiting.filter(
         ({ serial }) => !serial || serials.includes(serial.toUpperCase()),
     )
-    const adopted = answering.slice(0, limits.lights - lamps.size)
+    const adopted = answering.slice(0, limits.lights - lights.size)
     for (const { light } of adopted) {
-        const id = lowestFreeId(lamps)
-        lamps.set(id, createLamp(light))
+        const id = lowestFreeId(lights)
+        lights.set(id, createLight(light))
         search.foundIds.push(id)
     }
     search.waiting = search.waiting.filter((it) => !adopted.includes(it))
@@ -36,17 +36,18 @@ function startSearch(call: Call): Entry[] {
     const { model, address } = call
     const checks: Checks<{ deviceid: string[] }> = { deviceid: validSerials }
     const { deviceid = [] } = readCreation(call, checks, [])
-    if (model.lamps.size >= model.limits.lights) throw new Refusal(203, address)
+    if (model.lights.size >= model.limits.lights)
+        throw new Refusal(203, address)
     const serials = deviceid.map((serial) => serial.toUpperCase())
 
     model.search.lastscan = 'active'
     model.search.foundIds = []
     model.agenda.cancel('search')
     model.agenda.add(model.now + FIRST_FINDS_MS, 'search', () => {
-        adoptLamps(model, serials)
+        adoptLights(model, serials)
     })
     model.agenda.add(model.now + SEARCH_MS, 'search', () => {
-        adoptLamps(model, serials)
+        adoptLights(model, serials)
         model.search.lastscan = stamp(model.now)
     })
     return [{ success: { [address]: 'Searching for new devices' } }]
@@ -55,8 +56,8 @@ function startSearch(call: Call): Entry[] {
 function viewFinds({ model }: Call): Body {
     const finds: Body = { lastscan: model.search.lastscan }
     for (const id of model.search.foundIds) {
-        const lamp = model.lamps.get(id)
-        if (lamp) finds[id] = { name: lamp.light.name }
+        const light = model.lights.get(id)
+        if (light) finds[id] = { name: light.info.name }
     }
     return finds
 }

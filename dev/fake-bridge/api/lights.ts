@@ -1,8 +1,8 @@
 import { mapValues } from 'es-toolkit'
 import type { ById, StateChange, WireLight, WireStartup } from '../wire'
-import type { Lamp } from '../world/lamp'
-import { needsPower } from '../world/lightState'
-import type { Model } from '../world/model'
+import type { SimulatedLight } from '../simulation/light'
+import { needsPower } from '../simulation/lightState'
+import type { Model } from '../simulation/model'
 import {
     isBody,
     nested,
@@ -20,16 +20,16 @@ import { find, viewAll, type Call, type Routes } from './route'
 
 const refusedWhileOff: Check = () => 201
 
-function viewLight({ light, cached }: Lamp): WireLight {
+function viewLight({ info: light, cached }: SimulatedLight): WireLight {
     return { ...light, state: cached.state }
 }
 
 export function viewLights(model: Model): ById<WireLight> {
-    return viewAll(model.lamps, viewLight)
+    return viewAll(model.lights, viewLight)
 }
 
 function setState(call: Call): Entry[] {
-    const { light, cached } = find(call.model.lamps, call)
+    const { info: light, cached } = find(call.model.lights, call)
     const lit =
         typeof call.body.on === 'boolean' ? call.body.on : cached.state.on
     const checks: Checks<StateChange> = mapValues(
@@ -43,11 +43,11 @@ function setState(call: Call): Entry[] {
 }
 
 function rename(call: Call): Entry[] {
-    const { light } = find(call.model.lamps, call)
+    const { info: light } = find(call.model.lights, call)
     const checks = { name: validName, type: readOnly, uniqueid: readOnly }
     const { accepted, reply } = readEdit<WireLight>(call, checks)
     if (accepted.name === undefined) return reply
-    const lights = Array.from(call.model.lamps.values(), (lamp) => lamp.light)
+    const lights = Array.from(call.model.lights.values(), (light) => light.info)
     light.name = distinctName(
         accepted.name,
         lights.filter((other) => other !== light),
@@ -68,7 +68,7 @@ function validStartup(light: WireLight): Check {
 }
 
 function configure(call: Call): Entry[] {
-    const { light } = find(call.model.lamps, call)
+    const { info: light } = find(call.model.lights, call)
     const { accepted, reply } = readEdit<{ startup: WireStartup }>(call, {
         startup: validStartup(light),
     })
@@ -80,14 +80,14 @@ function configure(call: Call): Entry[] {
 }
 
 function remove(call: Call): Entry[] {
-    find(call.model.lamps, call)
+    find(call.model.lights, call)
     removeLight(call.model, call.id)
     return deleted(call.address)
 }
 
 export const lightRoutes: Routes = {
     'GET /lights': ({ model }) => viewLights(model),
-    'GET /lights/:id': (call) => viewLight(find(call.model.lamps, call)),
+    'GET /lights/:id': (call) => viewLight(find(call.model.lights, call)),
     'PUT /lights/:id': rename,
     'PUT /lights/:id/state': setState,
     'PUT /lights/:id/config': configure,

@@ -1,7 +1,7 @@
 import { without } from 'es-toolkit'
 import type { ById, StateChange } from '../wire'
-import { lightstateOf } from '../world/lightState'
-import type { Model } from '../world/model'
+import { lightstateOf } from '../simulation/lightState'
+import type { Model } from '../simulation/model'
 
 /** A lightstate for each light: the given one, or else its present state. */
 export function lightstatesFor(
@@ -10,7 +10,7 @@ export function lightstatesFor(
     given: ById<StateChange> = {},
 ): ById<StateChange> {
     const present = (id: string): StateChange =>
-        lightstateOf(model.lamps.get(id)?.cached.state ?? { on: false })
+        lightstateOf(model.lights.get(id)?.cached.state ?? { on: false })
     return Object.fromEntries(
         lightIds.map((id) => [id, given[id] ?? present(id)]),
     )
@@ -35,7 +35,7 @@ export function alignGroupScenes(model: Model, groupId: string): void {
 }
 
 export function removeLight(model: Model, lightId: string): void {
-    model.lamps.delete(lightId)
+    model.lights.delete(lightId)
     for (const [groupId, group] of model.groups) {
         if (!group.lights.includes(lightId)) continue
         group.lights = without(group.lights, lightId)

@@ -1,6 +1,6 @@
 import type { Body } from '../wire'
-import type { Model } from '../world/model'
-import { stamp } from '../world/wallClock'
+import type { Model } from '../simulation/model'
+import { stamp } from '../simulation/wallClock'
 import { readCreation, text, type Check, type Checks } from './checks'
 import { Refusal, type Entry } from './replies'
 

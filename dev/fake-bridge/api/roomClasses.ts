@@ -1,4 +1,4 @@
-import { hasApi, type Model } from '../world/model'
+import { hasApi, type Model } from '../simulation/model'
 
 const FIRST_CLASSES = [
     'Living room',

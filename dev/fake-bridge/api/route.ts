@@ -1,5 +1,5 @@
 import type { Body, ById } from '../wire'
-import type { Model } from '../world/model'
+import type { Model } from '../simulation/model'
 import { Refusal } from './replies'
 
 export interface Call {

@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit'
 import type { Body } from '../wire'
-import type { Model } from '../world/model'
+import type { Model } from '../simulation/model'
 import { capabilityRoutes } from './capabilities'
 import { isBody } from './checks'
 import { configRoutes, viewConfig } from './config'

@@ -1,8 +1,12 @@
 import type { ById, WireRule } from '../wire'
-import { lowestFreeId, type Model } from '../world/model'
-import { cancelDelay, parseInterval, sensorValue } from '../world/ruleEngine'
-import { parseDuration } from '../world/timePattern'
-import { stamp } from '../world/wallClock'
+import { lowestFreeId, type Model } from '../simulation/model'
+import {
+    cancelDelay,
+    parseInterval,
+    sensorValue,
+} from '../simulation/ruleEngine'
+import { parseDuration } from '../simulation/timePattern'
+import { stamp } from '../simulation/wallClock'
 import {
     enabledOrDisabled,
     flag,

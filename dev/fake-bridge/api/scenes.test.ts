@@ -10,7 +10,7 @@ const IN_ROOM = { name: 'Relax', type: 'GroupScene', group: '1' }
 test("a recall on group 0 touches only the scene's lights", () => {
     const { bridge, create } = testBench()
     bridge.call('PUT', '/groups/0/action', { scene: create('/scenes', DIM) })
-    expect(bridge.lampChanges()).toMatchObject([
+    expect(bridge.lightChanges()).toMatchObject([
         { lightId: '3', state: { on: true, bri: 54 } },
     ])
 })
@@ -65,7 +65,7 @@ test.each([
         7,
         { appdata: { version: 1, data: 'x'.repeat(17) } },
     ],
-    ['a colour that its lamp lacks', 6, { lightstates: { 3: { ct: 300 } } }],
+    ['a colour that its light lacks', 6, { lightstates: { 3: { ct: 300 } } }],
     [
         'a lightstate for an unlisted light',
         6,
@@ -119,5 +119,5 @@ test.each([
     const scene = create('/scenes', { ...DIM, lightstates })
     bridge.call('PUT', '/groups/0/action', { scene, transitiontime: 200 })
     pass(5 * SECOND)
-    expect(bridge.lamp('3').bri).toBe(bri)
+    expect(bridge.light('3').bri).toBe(bri)
 })

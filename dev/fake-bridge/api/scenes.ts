@@ -1,7 +1,7 @@
 import { mapValues, omit, sumBy } from 'es-toolkit'
 import type { ById, StateChange, WireScene } from '../wire'
-import { hasApi, type Model } from '../world/model'
-import { parseStamp, stamp } from '../world/wallClock'
+import { hasApi, type Model } from '../simulation/model'
+import { parseStamp, stamp } from '../simulation/wallClock'
 import {
     flag,
     integer,
@@ -53,8 +53,8 @@ function read(call: Call): WireScene {
 }
 
 function lightstateChecks(model: Model, lightId: string): Checks<StateChange> {
-    const lamp = model.lamps.get(lightId)
-    return lamp ? omit(stateChecksFor(lamp.light), ['alert']) : {}
+    const light = model.lights.get(lightId)
+    return light ? omit(stateChecksFor(light.info), ['alert']) : {}
 }
 
 function sceneChecks(model: Model, lightIds: string[]): Checks<WireScene> {

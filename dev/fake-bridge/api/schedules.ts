@@ -1,8 +1,12 @@
 import type { ById, WireSchedule } from '../wire'
-import { lowestFreeId, type Model } from '../world/model'
-import { planSchedule } from '../world/scheduler'
-import { hasPassed, isRecurring, parseTimePattern } from '../world/timePattern'
-import { instantOf, parseStamp, stamp } from '../world/wallClock'
+import { lowestFreeId, type Model } from '../simulation/model'
+import { planSchedule } from '../simulation/scheduler'
+import {
+    hasPassed,
+    isRecurring,
+    parseTimePattern,
+} from '../simulation/timePattern'
+import { instantOf, parseStamp, stamp } from '../simulation/wallClock'
 import {
     enabledOrDisabled,
     flag,

@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit'
 import type { ById, WireSensor } from '../wire'
-import { followSun } from '../world/daylight'
-import type { Model } from '../world/model'
+import { followSun } from '../simulation/daylight'
+import type { Model } from '../simulation/model'
 import {
     flag,
     integer,

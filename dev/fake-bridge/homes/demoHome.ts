@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit'
 import type { ById, FakeHome, WireLight, WireScene } from '../wire'
-import { OTHER_APP } from '../world/model'
-import { aLamp } from './aLamp'
+import { OTHER_APP } from '../simulation/model'
+import { aFakeLight } from './aFakeLight'
 import { evenLook, homeOf } from './homeOf'
 
 const LIVING_ROOM = ['1', '2', '3', '4']
@@ -12,26 +12,26 @@ const RELAXED = { bri: 144, ct: 447 }
 
 function demoLights(): ById<WireLight> {
     return {
-        1: aLamp('color', 'Floor lamp', {
+        1: aFakeLight('color', 'Floor lamp', {
             on: true,
             bri: 183,
             xy: [0.5612, 0.4042],
         }),
-        2: aLamp('color', 'Sofa', { on: true, bri: 140, ct: 400 }),
-        3: aLamp('colorOnly', 'Bookshelf', {
+        2: aFakeLight('color', 'Sofa', { on: true, bri: 140, ct: 400 }),
+        3: aFakeLight('colorOnly', 'Bookshelf', {
             on: true,
             bri: 102,
             xy: [0.3826, 0.1597],
         }),
-        4: aLamp('plug', 'Fairy lights'),
-        5: aLamp('white', 'Counter', { on: true, ct: 233 }),
-        6: aLamp('white', 'Dining table', { on: true, bri: 203 }),
-        7: aLamp('dimmable', 'Pantry'),
-        8: aLamp('color', 'Bedside', { bri: 77, ct: 447 }),
-        9: aLamp('white', 'Wardrobe'),
-        10: aLamp('dimmable', 'Entrance', { on: true, bri: 127 }),
-        11: aLamp('dimmable', 'Stairs', { on: true, reachable: false }),
-        12: aLamp('color', 'Balcony', { bri: 180, xy: [0.2, 0.35] }),
+        4: aFakeLight('plug', 'Fairy lights'),
+        5: aFakeLight('white', 'Counter', { on: true, ct: 233 }),
+        6: aFakeLight('white', 'Dining table', { on: true, bri: 203 }),
+        7: aFakeLight('dimmable', 'Pantry'),
+        8: aFakeLight('color', 'Bedside', { bri: 77, ct: 447 }),
+        9: aFakeLight('white', 'Wardrobe'),
+        10: aFakeLight('dimmable', 'Entrance', { on: true, bri: 127 }),
+        11: aFakeLight('dimmable', 'Stairs', { on: true, reachable: false }),
+        12: aFakeLight('color', 'Balcony', { bri: 180, xy: [0.2, 0.35] }),
     }
 }
 

@@ -10,8 +10,8 @@ import type {
     WireSchedule,
     WireSensor,
 } from '../wire'
-import { lightstateOf, usablePart } from '../world/lightState'
-import { OTHER_APP } from '../world/model'
+import { lightstateOf, usablePart } from '../simulation/lightState'
+import { OTHER_APP } from '../simulation/model'
 
 const LONG_AGO = '2024-03-01T18:00:00'
 
@@ -42,7 +42,7 @@ function daylightSensor(): WireSensor {
 
 function completeLight(light: Partial<WireLight>): WireLight {
     const state = { on: false, bri: 254, alert: 'none', reachable: true }
-    return { name: 'Lamp', type: 'Dimmable light', state, ...light }
+    return { name: 'Light', type: 'Dimmable light', state, ...light }
 }
 
 function completeGroup(group: Partial<WireGroup>): WireGroup {
@@ -61,7 +61,7 @@ function completeScene(scene: Partial<WireScene>, home: HomeParts): WireScene {
     const groupLights = home.groups?.[scene.group ?? '']?.lights
     const lights =
         scene.lights ?? groupLights ?? Object.keys(scene.lightstates ?? {})
-    // A captured list of scenes has no lightstates, so these light their lamps.
+    // A captured list of scenes has no lightstates, so these light their lights.
     const lit = (id: string): StateChange =>
         lightstateOf({ ...home.lights[id]?.state, on: true })
     return {
@@ -123,7 +123,7 @@ export function homeOf(parts: HomeParts): FakeHome {
     }
 }
 
-/** Lightstates that give each lamp as much of one look as it can show. */
+/** Lightstates that give each light as much of one look as it can show. */
 export function evenLook(
     lights: ById<WireLight>,
     look: StateChange,

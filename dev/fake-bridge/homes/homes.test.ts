@@ -1,8 +1,8 @@
 import { createFakeBridge } from '../fakeBridge'
-import { aLamp, demoHome, largeHome, parseHome } from '.'
+import { aFakeLight, demoHome, largeHome, parseHome } from '.'
 
 const ODD_LIGHTS = {
-    first_lamp: {
+    first_light: {
         name: 'Old',
         type: 'Extended color light',
         state: { on: true, bri: 0, ct: 0, xy: [0, 0], colormode: 'hs' },
@@ -49,20 +49,22 @@ test('a bridge leaves the home that it was given untouched', () => {
     expect(home).toEqual(demoHome())
 })
 
-test('in a large home, each lamp is in exactly one room', () => {
+test('in a large home, each light is in exactly one room', () => {
     const { lights, groups } = largeHome(150)
     expect(Object.values(groups).flatMap((room) => room.lights)).toEqual(
         Object.keys(lights),
     )
 })
 
-test('in a large home, no two lamps share a uniqueid', () => {
+test('in a large home, no two lights share a uniqueid', () => {
     const ids = Object.values(largeHome(150).lights).map(
         ({ uniqueid }) => uniqueid,
     )
     expect(new Set(ids).size).toBe(150)
 })
 
-test('a lamp given a colour is in that colour mode', () => {
-    expect(aLamp('color', 'Red', { xy: [0.6, 0.3] }).state.colormode).toBe('xy')
+test('a light given a colour is in that colour mode', () => {
+    expect(aFakeLight('color', 'Red', { xy: [0.6, 0.3] }).state.colormode).toBe(
+        'xy',
+    )
 })

@@ -1,4 +1,4 @@
-export { aLamp } from './aLamp'
+export { aFakeLight } from './aFakeLight'
 export { demoHome } from './demoHome'
 export { homeOf } from './homeOf'
 export { largeHome } from './largeHome'

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit'
 import type { ById, FakeHome, WireGroup, WireLight, WireScene } from '../wire'
-import { aLamp, type LampKind } from './aLamp'
+import { aFakeLight, type LightKind } from './aFakeLight'
 import { evenLook, homeOf } from './homeOf'
 
 type Cycle<T> = [T, ...T[]]
@@ -16,7 +16,7 @@ const ROOMS: Cycle<{ kind: string; size: number }> = [
     { kind: 'Garage', size: 1 },
     { kind: 'Dining', size: 4 },
 ]
-const KINDS: Cycle<LampKind> = [
+const KINDS: Cycle<LightKind> = [
     'color',
     'white',
     'color',
@@ -40,14 +40,17 @@ function nth<T>(cycle: Cycle<T>, index: number): T {
     return cycle[index % cycle.length] ?? cycle[0]
 }
 
-function numberedLamp(index: number): [string, WireLight] {
+function numberedLight(index: number): [string, WireLight] {
     const id = String(index + 1)
-    return [id, aLamp(nth(KINDS, index), `Lamp ${id}`, { on: index % 3 !== 2 })]
+    return [
+        id,
+        aFakeLight(nth(KINDS, index), `Light ${id}`, { on: index % 3 !== 2 }),
+    ]
 }
 
-/** Rooms of one to eight lamps, with three scenes each. Forty lamps fill nine. */
-export function largeHome(lampCount: number): FakeHome {
-    const unplaced = range(lampCount).map(numberedLamp)
+/** Rooms of one to eight lights, with three scenes each. Forty lights fill nine. */
+export function largeHome(lightCount: number): FakeHome {
+    const unplaced = range(lightCount).map(numberedLight)
     const lights = Object.fromEntries(unplaced)
     const groups: ById<Partial<WireGroup>> = {}
     const scenes: ById<Partial<WireScene>> = {}

@@ -28,7 +28,7 @@ function ofMireds(mireds: number): string {
     }).toHex()
 }
 
-/** Roughly the lamp's colour at full brightness, for CSS. */
+/** Roughly the light's colour at full brightness, for CSS. */
 export function glowOf({ xy, ct, hue, sat = 0 }: Look): string {
     if (xy) return ofXy(xy)
     if (hue === undefined) return ofMireds(ct ?? WARM_WHITE_MIREDS)

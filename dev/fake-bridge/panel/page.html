@@ -35,8 +35,8 @@
                 redirects</label
             >
         </form>
-        <ul id="lamps" aria-label="Lamps"></ul>
-        <template id="lamp"
+        <ul id="lights" aria-label="Lights"></ul>
+        <template id="light"
             ><li>
                 <div class="bulb"></div>
                 <h2></h2>
@@ -55,15 +55,15 @@
                     : `${Math.max(1, Math.round(bri / 2.54))}%`
             }
 
-            function card(lamp) {
+            function card(light) {
                 const item =
-                    byId('lamp').content.firstElementChild.cloneNode(true)
-                item.classList.toggle('lit', lamp.on)
-                item.style.setProperty('--glow', lamp.glow)
-                item.style.setProperty('--level', (lamp.bri ?? 254) / 254)
-                item.querySelector('h2').textContent = lamp.name
+                    byId('light').content.firstElementChild.cloneNode(true)
+                item.classList.toggle('lit', light.on)
+                item.style.setProperty('--glow', light.glow)
+                item.style.setProperty('--level', (light.bri ?? 254) / 254)
+                item.querySelector('h2').textContent = light.name
                 item.querySelector('p').textContent =
-                    `${lamp.room ?? 'No room'} · ${describe(lamp)}`
+                    `${light.room ?? 'No room'} · ${describe(light)}`
                 return item
             }
 
@@ -77,7 +77,7 @@
                 byId('pairing').textContent = state.linkbutton
                     ? 'Ready to pair'
                     : ''
-                byId('lamps').replaceChildren(...state.lamps.map(card))
+                byId('lights').replaceChildren(...state.lights.map(card))
                 for (const input of byId('switches').elements) {
                     const value = state.switches[input.name]
                     // Setting an unchanged value would disturb an open menu.

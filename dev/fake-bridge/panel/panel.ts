@@ -34,8 +34,8 @@ function state(bridge: FakeBridge): FakeReply {
     const rooms = Object.values(bridge.groups()).filter(
         ({ type }) => type === 'Room',
     )
-    const lamps = Object.entries(bridge.lights()).map(([id, light]) => {
-        const look = bridge.lamp(id)
+    const lights = Object.entries(bridge.lights()).map(([id, light]) => {
+        const look = bridge.light(id)
         return {
             ...look,
             id,
@@ -53,7 +53,7 @@ function state(bridge: FakeBridge): FakeReply {
         timezone,
         linkbutton,
         switches,
-        lamps,
+        lights,
     })
 }
 

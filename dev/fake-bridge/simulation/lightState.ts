@@ -5,7 +5,7 @@ import { withinGamut } from './gamut'
 const NEEDS_POWER = new Set(['bri', 'xy', 'ct', 'hue', 'sat', 'effect'])
 const COLOR_FIELDS = { xy: ['xy'], ct: ['ct'], hs: ['hue', 'sat'] } as const
 
-/** A light's state, as the lamp holds it or as the bridge believes it. */
+/** A light's state, as the light holds it or as the bridge believes it. */
 export interface Memory {
     state: WireLightState
     /** It went off with a transition, and so comes back at its minimum. */

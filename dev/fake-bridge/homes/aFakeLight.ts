@@ -1,8 +1,8 @@
 import { cloneDeep } from 'es-toolkit'
 import type { WireLight, WireLightState } from '../wire'
-import { patched } from '../world/lightState'
+import { patched } from '../simulation/lightState'
 
-export type LampKind = 'color' | 'colorOnly' | 'white' | 'dimmable' | 'plug'
+export type LightKind = 'color' | 'colorOnly' | 'white' | 'dimmable' | 'plug'
 
 const SWITCHED = {
     on: false,
@@ -24,7 +24,7 @@ const HUE = {
     config: { startup: { mode: 'safety', configured: true } },
 }
 
-const MODELS: Record<LampKind, Omit<WireLight, 'name'>> = {
+const MODELS: Record<LightKind, Omit<WireLight, 'name'>> = {
     color: {
         ...HUE,
         type: 'Extended color light',
@@ -88,11 +88,11 @@ function uniqueIdOf(name: string): string {
 }
 
 /**
- * A lamp that is off, and was last at full brightness. Its `uniqueid` follows
- * from its name, so one name is the same lamp in every home.
+ * A light that is off, and was last at full brightness. Its `uniqueid` follows
+ * from its name, so one name is the same light in every home.
  */
-export function aLamp(
-    kind: LampKind,
+export function aFakeLight(
+    kind: LightKind,
     name: string,
     state: Partial<WireLightState> = {},
 ): WireLight {

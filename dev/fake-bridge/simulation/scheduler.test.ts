@@ -2,7 +2,7 @@ import { aSchedule, MINUTE, testBench } from '../testBench'
 
 function firstFiring({ bridge, jumpTo }: ReturnType<typeof testBench>) {
     jumpTo('2028-01-01T00:00Z')
-    const [change] = bridge.lampChanges()
+    const [change] = bridge.lightChanges()
     return change ? new Date(change.at).toISOString().slice(0, 16) : 'never'
 }
 
@@ -66,7 +66,7 @@ test('a jump over days fires everything in time order', () => {
     create('/schedules', aSchedule('W127/T18:00:00'))
     jumpTo('2027-01-06T19:00Z')
     const changes = bridge
-        .lampChanges()
+        .lightChanges()
         .filter(({ lightId }) => lightId === '1')
     expect(changes.map(({ state }) => state.on)).toEqual([
         true,

@@ -15,7 +15,7 @@ function nearestOnEdge([x, y]: Xy, [ax, ay]: Xy, [bx, by]: Xy): Xy {
     return [round(ax + share * dx, 4), round(ay + share * dy, 4)]
 }
 
-/** The nearest colour that a lamp with this gamut can show. */
+/** The nearest colour that a light with this gamut can show. */
 export function withinGamut(point: Xy, gamut?: [Xy, Xy, Xy]): Xy {
     if (!gamut || side(...gamut) === 0) return point
     const [red, green, blue] = gamut

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit'
 import type { StateChange } from '../wire'
-import { hasPower, receive, type Lamp } from './lamp'
+import { hasPower, receive, type SimulatedLight } from './light'
 import { afterChange, lookOf } from './lightState'
 import type { Model } from './model'
 
@@ -11,36 +11,36 @@ const POLL_AFTER_MS = 3000
 export type Budget = keyof typeof SLOT_MS
 export type Delivery = [lightId: string, change: StateChange]
 
-/** Alters a lamp, and logs it if that shows. */
-export function alterLamp(
+/** Alters a light, and logs it if that shows. */
+export function alterLight(
     model: Model,
     lightId: string,
-    alter: (lamp: Lamp) => void,
+    alter: (light: SimulatedLight) => void,
 ): void {
-    const lamp = model.lamps.get(lightId)
-    if (!lamp) return
-    const before = lookOf(lamp.actual.state)
-    alter(lamp)
-    const state = lookOf(lamp.actual.state)
+    const light = model.lights.get(lightId)
+    if (!light) return
+    const before = lookOf(light.actual.state)
+    alter(light)
+    const state = lookOf(light.actual.state)
     if (isEqual(before, state)) return
-    model.lampChanges.push({
+    model.lightChanges.push({
         at: model.now - model.clockSkewMs,
         lightId,
         state,
     })
 }
 
-// Corrects predictions that a lamp ignored, or that landed in another order.
-function pollLamps(model: Model): void {
-    for (const lamp of model.lamps.values()) {
-        if (hasPower(lamp)) lamp.cached = lamp.actual
+// Corrects predictions that a light ignored, or that landed in another order.
+function pollLights(model: Model): void {
+    for (const light of model.lights.values()) {
+        if (hasPower(light)) light.cached = light.actual
     }
 }
 
 function deliver(model: Model, deliveries: Delivery[]): void {
     for (const [lightId, change] of deliveries) {
-        alterLamp(model, lightId, (lamp) => {
-            if (hasPower(lamp)) receive(lamp, change, model.now)
+        alterLight(model, lightId, (light) => {
+            if (hasPower(light)) receive(light, change, model.now)
         })
     }
 }
@@ -49,15 +49,15 @@ export function isOverloaded(model: Model, budget: Budget): boolean {
     return model.radioFreeAt[budget] - model.now > LONGEST_BACKLOG_MS
 }
 
-/** Reads show the command at once; the lamps get it in the next free slot. */
+/** Reads show the command at once; the lights get it in the next free slot. */
 export function transmit(
     model: Model,
     budget: Budget,
     deliveries: Delivery[],
 ): void {
     for (const [lightId, change] of deliveries) {
-        const lamp = model.lamps.get(lightId)
-        if (lamp) lamp.cached = afterChange(lamp.light, lamp.cached, change)
+        const light = model.lights.get(lightId)
+        if (light) light.cached = afterChange(light.info, light.cached, change)
     }
     const { agenda, radioFreeAt } = model
     const slot = Math.max(model.now, radioFreeAt[budget])
@@ -68,12 +68,12 @@ export function transmit(
     const idleAt = Math.max(radioFreeAt.light, radioFreeAt.group)
     agenda.cancel('poll')
     agenda.add(idleAt + POLL_AFTER_MS, 'poll', () => {
-        pollLamps(model)
+        pollLights(model)
     })
 }
 
 export function restartRadio(model: Model): void {
     model.agenda.cancel('radio')
     model.radioFreeAt = { light: model.now, group: model.now }
-    pollLamps(model)
+    pollLights(model)
 }

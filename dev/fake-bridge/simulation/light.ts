@@ -16,23 +16,23 @@ interface Fade {
     ms: number
 }
 
-export interface Lamp {
-    /** Its description. The state in it only tells what the lamp can do. */
-    light: WireLight
+export interface SimulatedLight {
+    /** Its description. The state in it only tells what the light can do. */
+    info: WireLight
     /** What API reads give: the bridge's prediction. */
     cached: Memory
-    /** What the lamp shows once its fades have ended. */
+    /** What the light shows once its fades have ended. */
     actual: Memory
     fades: { bri?: Fade; color?: Fade }
 }
 
-export function createLamp(light: WireLight): Lamp {
-    const memory = { state: light.state, dimmedOut: false }
-    return { light, cached: memory, actual: memory, fades: {} }
+export function createLight(info: WireLight): SimulatedLight {
+    const memory = { state: info.state, dimmedOut: false }
+    return { info, cached: memory, actual: memory, fades: {} }
 }
 
-export function hasPower(lamp: Lamp): boolean {
-    return lamp.actual.state.reachable !== false
+export function hasPower(light: SimulatedLight): boolean {
+    return light.actual.state.reachable !== false
 }
 
 function isRunning(fade: Fade | undefined, now: number): fade is Fade {
@@ -58,10 +58,10 @@ function fadingColor(fade: Fade, to: Look, now: number): Partial<Look> {
     return { xy: [round(x, 4), round(y, 4)] }
 }
 
-export function shownAt(lamp: Lamp, now: number): Look {
-    const target = lookOf(lamp.actual.state)
-    if (!hasPower(lamp)) return { ...target, on: false }
-    const { bri, color } = lamp.fades
+export function shownAt(light: SimulatedLight, now: number): Look {
+    const target = lookOf(light.actual.state)
+    if (!hasPower(light)) return { ...target, on: false }
+    const { bri, color } = light.fades
     return {
         ...target,
         ...(isRunning(bri, now) ? fadingBrightness(bri, target, now) : {}),
@@ -69,43 +69,53 @@ export function shownAt(lamp: Lamp, now: number): Look {
     }
 }
 
-function heardPart(lamp: Lamp, change: StateChange): StateChange {
-    const usable = usablePart(lamp.light, lamp.actual.state.on, change)
-    const ignoresHue = lamp.light.manufacturername?.startsWith('IKEA')
+function heardPart(light: SimulatedLight, change: StateChange): StateChange {
+    const usable = usablePart(light.info, light.actual.state.on, change)
+    const ignoresHue = light.info.manufacturername?.startsWith('IKEA')
     return ignoresHue ? omit(usable, ['hue', 'sat']) : usable
 }
 
 function fadeFor(
-    lamp: Lamp,
+    light: SimulatedLight,
     change: StateChange,
     now: number,
 ): Fade | undefined {
     const ms = (change.transitiontime ?? 0) * 100
     if (ms <= LONGEST_INSTANT_MS) return undefined
-    const shown = shownAt(lamp, now)
+    const shown = shownAt(light, now)
     if (shown.on) return { from: shown, startsAt: now, ms }
     if (!change.on) return undefined
-    // From off, a lamp first jumps to where a bare `on` would put it.
-    const { state } = afterChange(lamp.light, lamp.actual, { on: true })
+    // From off, a light first jumps to where a bare `on` would put it.
+    const { state } = afterChange(light.info, light.actual, { on: true })
     return { from: lookOf(state), startsAt: now, ms }
 }
 
-/** A command reaches the lamp by radio. */
-export function receive(lamp: Lamp, sent: StateChange, now: number): void {
-    const change = heardPart(lamp, sent)
-    const fade = fadeFor(lamp, change, now)
+/** A command reaches the light by radio. */
+export function receive(
+    light: SimulatedLight,
+    sent: StateChange,
+    now: number,
+): void {
+    const change = heardPart(light, sent)
+    const fade = fadeFor(light, change, now)
     const switches =
-        change.on === false || (change.on === true && !lamp.actual.state.on)
-    if (switches || 'bri' in change) lamp.fades.bri = fade
+        change.on === false || (change.on === true && !light.actual.state.on)
+    if (switches || 'bri' in change) light.fades.bri = fade
     if (switches || ['xy', 'ct', 'hue', 'sat'].some((key) => key in change)) {
-        lamp.fades.color = fade
+        light.fades.color = fade
     }
-    lamp.actual = afterChange(lamp.light, lamp.actual, change)
+    light.actual = afterChange(light.info, light.actual, change)
 }
 
 /** A wall switch or a power cut, which the bridge notices at once. */
-export function force(lamp: Lamp, patch: Partial<WireLightState>): void {
-    lamp.actual = { state: patched(lamp.actual.state, patch), dimmedOut: false }
-    lamp.cached = lamp.actual
-    lamp.fades = {}
+export function force(
+    light: SimulatedLight,
+    patch: Partial<WireLightState>,
+): void {
+    light.actual = {
+        state: patched(light.actual.state, patch),
+        dimmedOut: false,
+    }
+    light.cached = light.actual
+    light.fades = {}
 }

@@ -11,7 +11,7 @@ import type {
     WireUser,
 } from '../wire'
 import type { Agenda } from './agenda'
-import type { Lamp } from './lamp'
+import type { SimulatedLight } from './light'
 
 /** The credential of the home's other app, which owns what a home starts with. */
 export const OTHER_APP = 'other-app'.padEnd(40, '0')
@@ -25,11 +25,11 @@ export interface Limits {
     rules: number
 }
 
-export interface LampChange {
+export interface LoggedLightChange {
     /** On the injected clock, without the bridge's skew. */
     at: number
     lightId: string
-    /** Where the lamp is heading, if the change is a fade. */
+    /** Where the light is heading, if the change is a fade. */
     state: Look
 }
 
@@ -44,7 +44,7 @@ export interface Model {
     timeZone: string
     linkButtonUntil: number
     users: Map<string, WireUser>
-    lamps: Map<string, Lamp>
+    lights: Map<string, SimulatedLight>
     groups: Map<string, WireGroup>
     scenes: Map<string, WireScene>
     schedules: Map<string, WireSchedule>
@@ -54,7 +54,7 @@ export interface Model {
     serialNumber: number
     location: { lat?: string; long?: string }
     radioFreeAt: { light: number; group: number }
-    lampChanges: LampChange[]
+    lightChanges: LoggedLightChange[]
     search: {
         lastscan: string
         foundIds: string[]

@@ -3,23 +3,23 @@ import type { StateChange } from '../wire'
 
 const TWO_MINUTES = 1200
 
-/** What the lamp shows a minute after the last of commands a minute apart. */
+/** What the light shows a minute after the last of commands a minute apart. */
 function after(id: string, ...commands: StateChange[]) {
     const { bridge, pass } = testBench()
     for (const command of commands) {
         bridge.call('PUT', `/lights/${id}/state`, command)
         pass(MINUTE)
     }
-    return bridge.lamp(id)
+    return bridge.light(id)
 }
 
-test('a lamp comes back as bright as it was', () => {
+test('a light comes back as bright as it was', () => {
     expect(
         after('1', { on: true, bri: 90 }, { on: false }, { on: true }).bri,
     ).toBe(90)
 })
 
-test('after going off with a transition, a lamp comes back at its minimum', () => {
+test('after going off with a transition, a light comes back at its minimum', () => {
     expect(
         after('1', { on: true }, { on: false, transitiontime: 4 }, { on: true })
             .bri,
@@ -41,14 +41,14 @@ test('halfway through a fade, brightness and colour are halfway', () => {
     expect(look).toMatchObject({ bri: 101, ct: 300 })
 })
 
-test('a lamp that fades out stays lit until the end', () => {
+test('a light that fades out stays lit until the end', () => {
     const { bridge, pass } = testBench()
-    bridge.setLamp('3', { on: true, bri: 101 })
+    bridge.setLight('3', { on: true, bri: 101 })
     bridge.call('PUT', '/lights/3/state', { on: false, transitiontime: 100 })
     pass(9 * SECOND)
-    expect(bridge.lamp('3')).toEqual({ on: true, bri: 11 })
+    expect(bridge.light('3')).toEqual({ on: true, bri: 11 })
     pass(SECOND)
-    expect(bridge.lamp('3').on).toBe(false)
+    expect(bridge.light('3').on).toBe(false)
 })
 
 test('switching off ends a fade', () => {
@@ -70,7 +70,7 @@ test('a colour outside the gamut moves to the nearest inside', () => {
     ])
 })
 
-test('the colour-only lamp ignores hue and saturation', () => {
+test('the colour-only light ignores hue and saturation', () => {
     const blue = { on: true, hue: 46_920, sat: 254 }
     expect(after('1', blue).colormode).toBe('hs')
     expect(after('5', blue).colormode).toBe('xy')

@@ -12,7 +12,7 @@ function litAt(rule: Body, ...times: string[]) {
     create('/rules', rule)
     return times.map((time) => {
         jumpTo(`2027-01-${time}+01:00`)
-        return bridge.lamp('1').on
+        return bridge.light('1').on
     })
 }
 

@@ -9,7 +9,7 @@ test('light and group commands wait for slots in separate budgets', () => {
     bridge.call('PUT', '/lights/4/state', { on: true })
     pass(SECOND)
     const timeline = bridge
-        .lampChanges()
+        .lightChanges()
         .map(({ at, lightId }) => [lightId, at % (10 * SECOND)])
     expect(timeline).toEqual([
         ['1', 0],
@@ -21,31 +21,31 @@ test('light and group commands wait for slots in separate budgets', () => {
     ])
 })
 
-function withCommandWaitingForLamp2() {
+function withCommandWaitingForLight2() {
     const bench = testBench()
     bench.bridge.call('PUT', '/lights/1/state', { on: true })
     bench.bridge.call('PUT', '/lights/2/state', { on: true })
     return bench
 }
 
-test('a read gives the prediction before the lamp changes', () => {
-    const { bridge } = withCommandWaitingForLamp2()
+test('a read gives the prediction before the light changes', () => {
+    const { bridge } = withCommandWaitingForLight2()
     expect(bridge.lights()[2]?.state.on).toBe(true)
-    expect(bridge.lamp('2').on).toBe(false)
+    expect(bridge.light('2').on).toBe(false)
 })
 
 test('a wrong prediction is corrected once the radio is idle', () => {
-    const { bridge, pass } = withCommandWaitingForLamp2()
+    const { bridge, pass } = withCommandWaitingForLight2()
     bridge.call('PUT', '/groups/1/action', { on: false })
     pass(5 * SECOND)
     expect(bridge.lights()[2]?.state.on).toBe(true)
 })
 
 test('a restart drops the commands that wait', () => {
-    const { bridge, pass } = withCommandWaitingForLamp2()
+    const { bridge, pass } = withCommandWaitingForLight2()
     bridge.restart()
     pass(SECOND)
-    expect(bridge.lampChanges()).toMatchObject([{ lightId: '1' }])
+    expect(bridge.lightChanges()).toMatchObject([{ lightId: '1' }])
     expect(bridge.lights()[2]?.state.on).toBe(false)
 })
 
@@ -57,14 +57,14 @@ test('a backlog of over ten seconds earns error 901', () => {
     expect(types).toEqual([901])
 })
 
-test('an unreachable lamp accepts a write and stays dark', () => {
+test('an unreachable light accepts a write and stays dark', () => {
     const { bridge, pass } = testBench()
-    bridge.setLamp('1', { reachable: false })
+    bridge.setLight('1', { reachable: false })
     bridge.call('PUT', '/lights/1/state', { on: true })
     pass(5 * SECOND)
     expect(bridge.lights()[1]?.state).toMatchObject({
         on: true,
         reachable: false,
     })
-    expect(bridge.lamp('1').on).toBe(false)
+    expect(bridge.light('1').on).toBe(false)
 })
