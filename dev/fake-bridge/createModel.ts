@@ -3,7 +3,12 @@ import { serve } from './api/router'
 import type { FakeHome, WireIdentity } from './wire'
 import { Agenda } from './simulation/agenda'
 import { createLight } from './simulation/light'
-import { OTHER_APP, type Limits, type Model } from './simulation/model'
+import {
+    OTHER_APP,
+    type Limits,
+    type Model,
+    type Quirks,
+} from './simulation/model'
 import { planSchedule } from './simulation/scheduler'
 import { isTimeZone, stamp } from './simulation/wallClock'
 
@@ -25,6 +30,7 @@ export interface ModelOptions {
     /** How far the bridge's clock is ahead. */
     clockSkewMs?: number
     limits?: Partial<Limits>
+    quirks?: Quirks
 }
 
 function identityOf({ config }: FakeHome, options: ModelOptions): WireIdentity {
@@ -47,23 +53,27 @@ function identityOf({ config }: FakeHome, options: ModelOptions): WireIdentity {
 export function createModel(
     original: FakeHome,
     options: ModelOptions,
-    clockTime: number,
+    now: number,
 ): Model {
     const home = cloneDeep(original)
     const { clockSkewMs = 0 } = options
-    const now = clockTime + clockSkewMs
     const timeZone = options.timeZone ?? home.config.timezone ?? 'Europe/Berlin'
     if (timeZone !== 'none' && !isTimeZone(timeZone)) {
         throw new Error(
             `"${timeZone}" is no time zone. Try Europe/Berlin or none.`,
         )
     }
-    const otherApp = { name: 'Other app#tablet', 'create date': stamp(now) }
+    const otherApp = {
+        name: 'Other app#tablet',
+        'create date': stamp(now + clockSkewMs),
+    }
     const model: Model = {
         now,
         clockSkewMs,
         agenda: new Agenda(),
         limits: { ...LIMITS, ...options.limits },
+        quirks: options.quirks ?? {},
+        opaqueOwnerIds: new Map(),
         identity: identityOf(home, options),
         capturedConfig: home.config,
         timeZone,
@@ -86,9 +96,9 @@ export function createModel(
         location: {},
         radioFreeAt: { light: now, group: now },
         lightChanges: [],
+        deliveries: [],
         search: { lastscan: 'none', foundIds: [], waiting: [] },
-        perform: (method, path, body) =>
-            serve(model, method, path, cloneDeep(body)),
+        perform: (request) => serve(model, cloneDeep(request)),
     }
     for (const id of model.schedules.keys()) planSchedule(model, id)
     return model

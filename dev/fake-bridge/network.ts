@@ -1,6 +1,18 @@
+import { cloneDeep, without } from 'es-toolkit'
 import type { DevClock } from '../stand-ins/clocks'
-import { failure, type ErrorType } from './api/replies'
 import { parseBody } from './api/router'
+import { OUTCOMES, type Fault } from './faults'
+import {
+    htmlReply,
+    jsonReply,
+    type FakeAnswer,
+    type FakeReply,
+    type FakeRequest,
+    type LoggedRequest,
+} from './http'
+
+export { jsonReply }
+export type { FakeAnswer, FakeReply, FakeRequest, Fault, LoggedRequest }
 
 const SLOW_MS = 1500
 
@@ -20,44 +32,8 @@ export interface Switches {
     redirectsHttp: boolean
 }
 
-/** Only with 'truncated', 'lostReply' and 'slowReply' is the request carried out. */
-export type Fault =
-    | 'http503'
-    | 'http429'
-    | 'error901'
-    | 'redirect'
-    | 'html'
-    | 'truncated'
-    | 'lostReply'
-    | 'lostRequest'
-    | 'reset'
-    | 'slowReply'
-    | 'refusal'
-
-export interface FakeRequest {
-    method: string
-    path: string
-    body: string | null
-    secure: boolean
-    /** The Host header, where a redirect points. */
-    host?: string
-}
-
-export interface LoggedRequest extends Omit<FakeRequest, 'body' | 'host'> {
-    at: number
-    /** Parsed; null where there was none. */
-    body: unknown
-}
-
-export interface FakeReply {
-    status: number
-    body: string
-    headers?: Record<string, string>
-}
-
-export type FakeAnswer = FakeReply | 'silence' | 'reset'
 type Matcher = (request: LoggedRequest) => boolean
-type Outcome = (request: FakeRequest, carryOut: () => FakeReply) => FakeAnswer
+type Distortion = (request: LoggedRequest, reply: unknown) => unknown
 
 /** All that lies between an app and the bridge's API. */
 export interface Network {
@@ -66,54 +42,10 @@ export interface Network {
     peakInFlight: number
     answer: (request: FakeRequest) => Promise<FakeAnswer>
     failNext: (fault: Fault, matches?: Matcher) => void
+    /** Passes the JSON of each GET reply through `edit`. Returns a stop function. */
+    distort: (edit: Distortion) => () => void
+    /** Drops the queued faults, and ends every distortion. */
     clearFaults: () => void
-}
-
-export function jsonReply(content: unknown, status = 200): FakeReply {
-    const headers = { 'Content-Type': 'application/json' }
-    return { status, body: JSON.stringify(content), headers }
-}
-
-function htmlReply(
-    status: number,
-    title: string,
-    headers: FakeReply['headers'] = {},
-): FakeReply {
-    const body = `<html><body><h1>${title}</h1></body></html>`
-    return {
-        status,
-        body,
-        headers: { 'Content-Type': 'text/html', ...headers },
-    }
-}
-
-function errorReply(type: ErrorType, path: string): FakeReply {
-    return jsonReply([failure(type, path.replace(/^\/api(\/[^/]+)?/, ''))])
-}
-
-const OUTCOMES: Record<Fault | 'blocked' | 'none', Outcome> = {
-    none: (_, carryOut) => carryOut(),
-    slowReply: (_, carryOut) => carryOut(),
-    blocked: () => htmlReply(403, 'HTTP access is blocked'),
-    http503: () => htmlReply(503, 'Service Unavailable'),
-    http429: () => htmlReply(429, 'Too Many Requests'),
-    html: () => htmlReply(200, 'Welcome'),
-    redirect: ({ host = 'bridge.invalid', path }) =>
-        htmlReply(301, 'Moved Permanently', {
-            Location: `https://${host}${path}`,
-        }),
-    error901: ({ path }) => errorReply(901, path),
-    refusal: ({ path }) => errorReply(8, path),
-    reset: () => 'reset',
-    lostRequest: () => 'silence',
-    lostReply: (_, carryOut) => {
-        carryOut()
-        return 'silence'
-    },
-    truncated: (_, carryOut) => {
-        const reply = carryOut()
-        return { ...reply, body: reply.body.slice(0, reply.body.length / 2) }
-    },
 }
 
 export function createNetwork(
@@ -122,6 +54,7 @@ export function createNetwork(
     callApi: (request: LoggedRequest) => unknown,
 ): Network {
     let faults: { fault: Fault; matches: Matcher }[] = []
+    let distortions: Distortion[] = []
     let inFlight = 0
 
     function takeFault(request: LoggedRequest): keyof typeof OUTCOMES {
@@ -140,7 +73,13 @@ export function createNetwork(
 
     function carryOut(request: LoggedRequest): FakeReply {
         const isApi = /^\/api(\/|$)/.test(request.path)
-        return isApi ? jsonReply(callApi(request)) : htmlReply(404, 'Not Found')
+        if (!isApi) return htmlReply(404, 'Not Found')
+        let reply = callApi(request)
+        if (request.method === 'GET') {
+            for (const edit of distortions)
+                reply = edit(request, cloneDeep(reply))
+        }
+        return jsonReply(reply)
     }
 
     async function answer(sent: FakeRequest): Promise<FakeAnswer> {
@@ -179,7 +118,14 @@ export function createNetwork(
         failNext: (fault, matches = () => true) => {
             faults.push({ fault, matches })
         },
+        distort: (edit) => {
+            distortions.push(edit)
+            return () => {
+                distortions = without(distortions, edit)
+            }
+        },
         clearFaults: () => {
+            distortions = []
             faults = []
         },
     }

@@ -41,12 +41,12 @@ export function stateChecksFor(light: WireLight): Checks<StateChange> {
 }
 
 export function send(
-    { model, address }: Call,
+    { model, address, source }: Call,
     budget: Budget,
     deliveries: Delivery[],
 ): void {
     if (deliveries.every(([, change]) => Object.keys(change).length === 0))
         return
     if (isOverloaded(model, budget)) throw new Refusal(901, address)
-    transmit(model, budget, deliveries)
+    transmit(model, budget, deliveries, source)
 }

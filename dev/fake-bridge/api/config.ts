@@ -1,21 +1,22 @@
 import type { WireConfig } from '../wire'
-import type { Model } from '../simulation/model'
-import { moveToZone } from '../simulation/scheduler'
+import { bridgeTime, type Model } from '../simulation/model'
+import { moveToZone } from '../simulation/clockChanges'
 import { isTimeZone, stamp, wallTimeAt } from '../simulation/wallClock'
 import { must, readEdit, readOnly, text } from './checks'
 import type { Entry } from './replies'
 import type { Call, Routes } from './route'
 
 export function viewConfig(model: Model): WireConfig {
-    const { now, timeZone } = model
+    const { timeZone } = model
+    const time = bridgeTime(model)
     return {
         ...model.capturedConfig,
         ...model.identity,
-        UTC: stamp(now),
+        UTC: stamp(time),
         localtime:
-            timeZone === 'none' ? 'none' : stamp(wallTimeAt(now, timeZone)),
+            timeZone === 'none' ? 'none' : stamp(wallTimeAt(time, timeZone)),
         timezone: timeZone,
-        linkbutton: now < model.linkButtonUntil,
+        linkbutton: model.now < model.linkButtonUntil,
         whitelist: Object.fromEntries(model.users),
     }
 }

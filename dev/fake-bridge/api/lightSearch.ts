@@ -1,8 +1,8 @@
-import { createLight } from '../simulation/light'
-import { lowestFreeId, type Model } from '../simulation/model'
+import { bridgeTime, type Model } from '../simulation/model'
 import { stamp } from '../simulation/wallClock'
 import type { Body } from '../wire'
 import { isList, readCreation, type Check, type Checks } from './checks'
+import { addLight } from './membership'
 import { Refusal, type Entry } from './replies'
 import type { Call, Routes } from './route'
 
@@ -25,9 +25,7 @@ function adoptLights(model: Model, serials: string[]): void {
     )
     const adopted = answering.slice(0, limits.lights - lights.size)
     for (const { light } of adopted) {
-        const id = lowestFreeId(lights)
-        lights.set(id, createLight(light))
-        search.foundIds.push(id)
+        search.foundIds.push(addLight(model, light))
     }
     search.waiting = search.waiting.filter((it) => !adopted.includes(it))
 }
@@ -48,7 +46,7 @@ function startSearch(call: Call): Entry[] {
     })
     model.agenda.add(model.now + SEARCH_MS, 'search', () => {
         adoptLights(model, serials)
-        model.search.lastscan = stamp(model.now)
+        model.search.lastscan = stamp(bridgeTime(model))
     })
     return [{ success: { [address]: 'Searching for new devices' } }]
 }

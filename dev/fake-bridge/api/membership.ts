@@ -1,7 +1,8 @@
 import { without } from 'es-toolkit'
-import type { ById, StateChange } from '../wire'
+import type { ById, StateChange, WireLight } from '../wire'
+import { createLight } from '../simulation/light'
 import { lightstateOf } from '../simulation/lightState'
-import type { Model } from '../simulation/model'
+import { lowestFreeId, type Model } from '../simulation/model'
 
 /** A lightstate for each light: the given one, or else its present state. */
 export function lightstatesFor(
@@ -32,6 +33,13 @@ export function alignGroupScenes(model: Model, groupId: string): void {
     for (const [sceneId, scene] of model.scenes) {
         if (scene.group === groupId) setSceneLights(model, sceneId, lights)
     }
+}
+
+/** Returns the new light's id, which may have belonged to a deleted light. */
+export function addLight(model: Model, light: WireLight): string {
+    const id = lowestFreeId(model.lights)
+    model.lights.set(id, createLight(light))
+    return id
 }
 
 export function removeLight(model: Model, lightId: string): void {

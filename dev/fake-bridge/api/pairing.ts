@@ -1,5 +1,5 @@
 import type { Body } from '../wire'
-import type { Model } from '../simulation/model'
+import { bridgeTime, type Model } from '../simulation/model'
 import { stamp } from '../simulation/wallClock'
 import { readCreation, text, type Check, type Checks } from './checks'
 import { Refusal, type Entry } from './replies'
@@ -21,7 +21,7 @@ export function addUser(model: Model, name: string): string {
     model.serialNumber += 1
     const tail = `-${model.identity.bridgeid}-${String(model.serialNumber)}`
     const username = tail.toLowerCase().padStart(40, 'fakeUser')
-    model.users.set(username, { name, 'create date': stamp(model.now) })
+    model.users.set(username, { name, 'create date': stamp(bridgeTime(model)) })
     return username
 }
 

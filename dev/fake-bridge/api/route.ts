@@ -1,10 +1,11 @@
 import type { Body, ById } from '../wire'
-import type { Model } from '../simulation/model'
+import type { Model, RequestSource } from '../simulation/model'
 import { Refusal } from './replies'
 
 export interface Call {
     model: Model
     username: string
+    source: RequestSource
     /** The path after `/api/<username>`. */
     address: string
     id: string

@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit'
 import type { Body } from '../wire'
-import type { Model } from '../simulation/model'
+import type { ApiRequest, Model } from '../simulation/model'
 import { capabilityRoutes } from './capabilities'
 import { isBody } from './checks'
 import { configRoutes, viewConfig } from './config'
@@ -59,12 +59,9 @@ function findHandler(method: string, segments: string[]): Routes[string] {
     throw new Refusal(exists ? 4 : 3, address)
 }
 
-function route(
-    model: Model,
-    method: string,
-    path: string,
-    body: unknown,
-): unknown {
+function route(model: Model, request: ApiRequest): unknown {
+    const { method, path, source } = request
+    const body = request.body ?? {}
     const [, username, ...segments] = path.split('/').filter(Boolean)
     const address = `/${segments.join('/')}`
     if (!isBody(body)) throw new Refusal(2, address)
@@ -79,18 +76,13 @@ function route(
     }
     const [, id = '', , innerId = ''] = segments
     const handler = findHandler(method, segments)
-    return handler({ model, username, address, id, innerId, body })
+    return handler({ model, username, source, address, id, innerId, body })
 }
 
 /** Carries out a request under `/api`, and gives the JSON of its reply. */
-export function serve(
-    model: Model,
-    method: string,
-    path: string,
-    body: unknown,
-): unknown {
+export function serve(model: Model, request: ApiRequest): unknown {
     try {
-        return route(model, method, path, body ?? {})
+        return route(model, request)
     } catch (error) {
         if (error instanceof Refusal) return [error.entry]
         throw error

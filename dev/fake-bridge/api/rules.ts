@@ -1,5 +1,5 @@
 import type { ById, WireRule } from '../wire'
-import { lowestFreeId, type Model } from '../simulation/model'
+import { bridgeTime, lowestFreeId, type Model } from '../simulation/model'
 import {
     cancelDelay,
     parseInterval,
@@ -19,6 +19,7 @@ import {
     type Checks,
 } from './checks'
 import { validName } from './names'
+import { ownerAsRead } from './quirks'
 import {
     created,
     deleted,
@@ -26,13 +27,17 @@ import {
     type Entry,
     type ErrorType,
 } from './replies'
-import { find, type Call, type Routes } from './route'
+import { find, viewAll, type Call, type Routes } from './route'
 
 const MOST_ITEMS = 8
 const ACTION_ADDRESS = /^\/(lights|groups|scenes|schedules|sensors)\//
 
+function viewRule(model: Model, rule: WireRule): WireRule {
+    return { ...rule, owner: ownerAsRead(model, rule.owner) }
+}
+
 export function viewRules(model: Model): ById<WireRule> {
-    return Object.fromEntries(model.rules)
+    return viewAll(model.rules, (rule) => viewRule(model, rule))
 }
 
 function isCondition(model: Model, condition: unknown): boolean {
@@ -85,7 +90,7 @@ function create(call: Call): Entry[] {
         name: `Rule ${id}`,
         owner: username,
         status: 'enabled',
-        created: stamp(model.now),
+        created: stamp(bridgeTime(model)),
         lasttriggered: 'none',
         timestriggered: 0,
         recycle: false,
@@ -113,7 +118,8 @@ function remove(call: Call): Entry[] {
 
 export const ruleRoutes: Routes = {
     'GET /rules': ({ model }) => viewRules(model),
-    'GET /rules/:id': (call) => find(call.model.rules, call),
+    'GET /rules/:id': (call) =>
+        viewRule(call.model, find(call.model.rules, call)),
     'POST /rules': create,
     'PUT /rules/:id': edit,
     'DELETE /rules/:id': remove,

@@ -1,6 +1,6 @@
 import { mapValues, omit, sumBy } from 'es-toolkit'
 import type { ById, StateChange, WireScene } from '../wire'
-import { hasApi, type Model } from '../simulation/model'
+import { bridgeTime, hasApi, type Model } from '../simulation/model'
 import { parseStamp, stamp } from '../simulation/wallClock'
 import {
     flag,
@@ -18,6 +18,7 @@ import {
 import { stateChecksFor } from './commands'
 import { lightstatesFor } from './membership'
 import { validName } from './names'
+import { lightstateAsRead, ownerAsRead } from './quirks'
 import { created, deleted, Refusal, type Entry } from './replies'
 import { find, type Call, type Routes } from './route'
 
@@ -35,9 +36,11 @@ function scenesInUse(model: Model): Set<unknown> {
 
 export function viewScenes(model: Model): ById<WireScene> {
     const inUse = scenesInUse(model)
-    return mapValues(Object.fromEntries(model.scenes), (scene, id) =>
-        inUse.has(id) ? { ...scene, locked: true } : scene,
-    )
+    return mapValues(Object.fromEntries(model.scenes), (scene, id) => ({
+        ...scene,
+        owner: ownerAsRead(model, scene.owner),
+        locked: scene.locked || inUse.has(id),
+    }))
 }
 
 export function listScenes(model: Model): ById<Omit<WireScene, 'lightstates'>> {
@@ -45,10 +48,15 @@ export function listScenes(model: Model): ById<Omit<WireScene, 'lightstates'>> {
 }
 
 function read(call: Call): WireScene {
-    const scene = find(call.model.scenes, call)
+    const { model, id } = call
+    const scene = find(model.scenes, call)
     return {
         ...scene,
-        locked: scene.locked || scenesInUse(call.model).has(call.id),
+        owner: ownerAsRead(model, scene.owner),
+        locked: scene.locked || scenesInUse(model).has(id),
+        lightstates: mapValues(scene.lightstates, (lightstate) =>
+            lightstateAsRead(model, lightstate),
+        ),
     }
 }
 
@@ -117,7 +125,7 @@ function create(call: Call): Entry[] {
         recycle: false,
         locked: false,
         appdata: {},
-        lastupdated: stamp(model.now),
+        lastupdated: stamp(bridgeTime(model)),
         version: 2,
         ...fields,
         ...members,
@@ -129,7 +137,7 @@ function create(call: Call): Entry[] {
 // Two edits within a second still get different stamps.
 function markEdited(model: Model, scene: WireScene): void {
     const last = parseStamp(scene.lastupdated ?? '') ?? 0
-    scene.lastupdated = stamp(Math.max(model.now, last + 1000))
+    scene.lastupdated = stamp(Math.max(bridgeTime(model), last + 1000))
 }
 
 function edit(call: Call): Entry[] {

@@ -1,5 +1,5 @@
 import type { ById, WireSchedule } from '../wire'
-import { lowestFreeId, type Model } from '../simulation/model'
+import { bridgeTime, lowestFreeId, type Model } from '../simulation/model'
 import { planSchedule } from '../simulation/scheduler'
 import {
     hasPassed,
@@ -48,12 +48,13 @@ const validCommand: Check = (command) => {
     )
 }
 
-function validLocaltime({ now, timeZone }: Model): Check {
+function validLocaltime(model: Model): Check {
+    const { timeZone } = model
     return (localtime) => {
         if (timeZone === 'none') return 702
         if (typeof localtime !== 'string' || !parseTimePattern(localtime))
             return 7
-        return hasPassed(localtime, now, timeZone) ? 7 : null
+        return hasPassed(localtime, bridgeTime(model), timeZone) ? 7 : null
     }
 }
 
@@ -66,7 +67,7 @@ function scheduleChecks(
     const time = localtime(body.localtime)
         ? presentTime
         : String(body.localtime)
-    const isExpired = hasPassed(time, model.now, model.timeZone)
+    const isExpired = hasPassed(time, bridgeTime(model), model.timeZone)
     return {
         name: validName,
         description: text(0, 64),
@@ -97,9 +98,9 @@ function create(call: Call): Entry[] {
         throw new Refusal(701, address)
     const schedule = {
         description: '',
-        status: 'enabled',
+        status: model.quirks.diyHueSchedules ? 'disabled' : 'enabled',
         recycle: false,
-        created: stamp(model.now),
+        created: stamp(bridgeTime(model)),
         ...fields,
         name: distinctName(fields.name ?? 'schedule', [...schedules.values()]),
     }

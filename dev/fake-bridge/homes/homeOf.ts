@@ -8,8 +8,8 @@ import type {
     WireRule,
     WireScene,
     WireSchedule,
-    WireSensor,
 } from '../wire'
+import { newDaylightSensor } from '../simulation/daylight'
 import { lightstateOf, usablePart } from '../simulation/lightState'
 import { OTHER_APP } from '../simulation/model'
 
@@ -23,21 +23,6 @@ export interface HomeParts {
     rules?: ById<Partial<WireRule>>
     sensors?: FakeHome['sensors']
     config?: FakeHome['config']
-}
-
-function daylightSensor(): WireSensor {
-    return {
-        name: 'Daylight',
-        type: 'Daylight',
-        modelid: 'PHDL00',
-        state: { daylight: null, lastupdated: 'none' },
-        config: {
-            on: true,
-            configured: false,
-            sunriseoffset: 30,
-            sunsetoffset: -30,
-        },
-    }
 }
 
 function completeLight(light: Partial<WireLight>): WireLight {
@@ -118,7 +103,7 @@ export function homeOf(parts: HomeParts): FakeHome {
         scenes: mapValues(parts.scenes ?? {}, (it) => completeScene(it, parts)),
         schedules: mapValues(parts.schedules ?? {}, completeSchedule),
         rules: mapValues(parts.rules ?? {}, completeRule),
-        sensors: parts.sensors ?? { 1: daylightSensor() },
+        sensors: parts.sensors ?? { 1: newDaylightSensor() },
         config: parts.config ?? {},
     }
 }

@@ -17,6 +17,10 @@ export class Agenda {
         this.appointments = this.appointments.filter((it) => it.topic !== topic)
     }
 
+    clear(): void {
+        this.appointments = []
+    }
+
     takeDue(now: number): Appointment | undefined {
         const [next] = this.appointments
         return next && next.at <= now ? this.appointments.shift() : undefined

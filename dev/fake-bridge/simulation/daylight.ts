@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit'
 import { getTimes } from 'suncalc'
 import type { WireSensor } from '../wire'
-import type { Model } from './model'
+import { bridgeTime, type Model } from './model'
 import { triggerRules } from './ruleEngine'
 import { DAY_MS, MINUTE_MS, stamp } from './wallClock'
 
@@ -10,6 +10,22 @@ type Place = [latitude: number, longitude: number]
 interface Turn {
     at: number
     daylight: boolean
+}
+
+/** The built-in sensor, before it is given a location. */
+export function newDaylightSensor(): WireSensor {
+    return {
+        name: 'Daylight',
+        type: 'Daylight',
+        modelid: 'PHDL00',
+        state: { daylight: null, lastupdated: 'none' },
+        config: {
+            on: true,
+            configured: false,
+            sunriseoffset: 30,
+            sunsetoffset: -30,
+        },
+    }
 }
 
 function degrees(text: string): number {
@@ -42,7 +58,7 @@ export function followSun(model: Model, id: string, sensor: WireSensor): void {
     model.agenda.cancel('sun')
     const { lat, long } = model.location
     if (!lat || !long || sensor.config.on === false) return
-    const { now } = model
+    const now = bridgeTime(model)
     const place: Place = [degrees(lat), degrees(long)]
     const turns = turnsAround(now, place, sensor)
 
@@ -51,7 +67,7 @@ export function followSun(model: Model, id: string, sensor: WireSensor): void {
         turns.findLast(({ at }) => at <= now)?.daylight ??
         getTimes(new Date(now - DAY_MS), ...place).alwaysUp === true
     const nextAt = turns.find(({ at }) => at > now)?.at ?? now + DAY_MS / 2
-    model.agenda.add(nextAt, 'sun', () => {
+    model.agenda.add(nextAt - model.clockSkewMs, 'sun', () => {
         followSun(model, id, sensor)
     })
 

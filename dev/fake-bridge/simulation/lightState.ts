@@ -2,6 +2,9 @@ import { clamp, omit, pick, pickBy } from 'es-toolkit'
 import type { Look, StateChange, WireLight, WireLightState } from '../wire'
 import { withinGamut } from './gamut'
 
+/** In tenths of a second. */
+export const DEFAULT_TRANSITION_TIME = 4
+
 const NEEDS_POWER = new Set(['bri', 'xy', 'ct', 'hue', 'sat', 'effect'])
 const COLOR_FIELDS = { xy: ['xy'], ct: ['ct'], hs: ['hue', 'sat'] } as const
 

@@ -25,20 +25,47 @@ export interface Limits {
     rules: number
 }
 
+/** Ways in which some bridges differ from the documented behaviour. */
+export interface Quirks {
+    /** A new schedule is disabled by default, and a fired one-off stays enabled. */
+    diyHueSchedules?: boolean
+    /** Reading a scene drops a `transitiontime` of 4 or 0, or adds a missing 4. */
+    sceneTransitions?: 'dropsDefault' | 'addsDefault'
+    /** An `owner` reads as an opaque id, not as the credential. */
+    opaqueOwners?: boolean
+}
+
+export type RequestSource = 'request' | 'schedule' | 'rule'
+
+export interface ApiRequest {
+    method: string
+    /** Starts with `/api`. */
+    path: string
+    body: unknown
+    source: RequestSource
+}
+
 export interface LoggedLightChange {
     /** On the injected clock, without the bridge's skew. */
     at: number
     lightId: string
     /** Where the light is heading, if the change is a fade. */
     state: Look
+    /** 400 where the command names no transition, and 0 for a wall switch. */
+    transitionMs: number
+    source: RequestSource | 'wall'
 }
 
 export interface Model {
-    /** By the bridge's own clock. */
+    /** On the injected clock, which times delays. For the date, see `bridgeTime`. */
     now: number
+    /** How far the bridge's own clock is ahead of the injected one. */
     clockSkewMs: number
     agenda: Agenda
     limits: Limits
+    quirks: Quirks
+    /** By credential, for the `opaqueOwners` quirk. */
+    opaqueOwnerIds: Map<string, string>
     identity: WireIdentity
     capturedConfig: Partial<WireConfig>
     timeZone: string
@@ -55,13 +82,19 @@ export interface Model {
     location: { lat?: string; long?: string }
     radioFreeAt: { light: number; group: number }
     lightChanges: LoggedLightChange[]
+    deliveries: LoggedLightChange[]
     search: {
         lastscan: string
         foundIds: string[]
         waiting: { light: WireLight; serial?: string }[]
     }
-    /** Makes a request from inside, as a schedule or a rule does. */
-    perform: (method: string, path: string, body: unknown) => unknown
+    /** Carries out a request with no network in between, and returns the reply. */
+    perform: (request: ApiRequest) => unknown
+}
+
+/** The time by the bridge's own clock, which may be wrong and may jump. */
+export function bridgeTime(model: Model): number {
+    return model.now + model.clockSkewMs
 }
 
 /** Does everything that fell due up to `now`, each at its own time. */
@@ -78,6 +111,12 @@ export function catchUp(model: Model, now: number): void {
 /** Whether the bridge speaks API 1.`minor` or later. */
 export function hasApi(model: Model, minor: number): boolean {
     return Number(model.identity.apiversion.split('.')[1]) >= minor
+}
+
+export function lightOf(model: Model, id: string): SimulatedLight {
+    const light = model.lights.get(id)
+    if (!light) throw new Error(`The fake bridge has no light ${id}.`)
+    return light
 }
 
 export function lowestFreeId(resources: Map<string, unknown>): string {

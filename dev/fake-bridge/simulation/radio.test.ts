@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit'
-import { SECOND, testBench } from '../testBench'
+import { aSchedule, SECOND, testBench } from '../testBench'
 
 test('light and group commands wait for slots in separate budgets', () => {
     const { bridge, pass } = testBench()
@@ -67,4 +67,44 @@ test('an unreachable light accepts a write and stays dark', () => {
         reachable: false,
     })
     expect(bridge.light('1').on).toBe(false)
+})
+
+it('logs a command that changes nothing as a delivery only', () => {
+    const { bridge } = testBench()
+    bridge.call('PUT', '/lights/1/state', { on: false })
+    expect(bridge.deliveries()).toMatchObject([{ lightId: '1' }])
+    expect(bridge.lightChanges()).toEqual([])
+})
+
+it('logs no delivery to a light without power', () => {
+    const { bridge } = testBench()
+    bridge.setLight('1', { reachable: false })
+    bridge.call('PUT', '/lights/1/state', { on: true })
+    expect(bridge.deliveries()).toMatchObject([{ source: 'wall' }])
+})
+
+it.each([
+    [undefined, 400],
+    [0, 0],
+    [600, 60_000],
+])('logs a transitiontime of %s as %i ms', (transitiontime, transitionMs) => {
+    const { bridge } = testBench()
+    bridge.call('PUT', '/lights/1/state', { on: true, transitiontime })
+    expect(bridge.lightChanges()).toMatchObject([{ transitionMs }])
+})
+
+it('logs what caused each change', () => {
+    const { bridge, create, pass } = testBench()
+    bridge.call('PUT', '/lights/1/state', { on: true })
+    bridge.setLight('1', { on: false })
+    create('/schedules', aSchedule('PT00:00:10'))
+    pass(10 * SECOND)
+    const changes = bridge
+        .lightChanges()
+        .filter(({ lightId }) => lightId === '1')
+    expect(changes.map(({ source }) => source)).toEqual([
+        'request',
+        'wall',
+        'schedule',
+    ])
 })

@@ -1,8 +1,13 @@
 import { isEqual } from 'es-toolkit'
-import type { StateChange } from '../wire'
-import { hasPower, receive, type SimulatedLight } from './light'
-import { afterChange, lookOf } from './lightState'
-import type { Model } from './model'
+import type { StateChange, WireLightState } from '../wire'
+import { force, hasPower, receive, type SimulatedLight } from './light'
+import { afterChange, DEFAULT_TRANSITION_TIME, lookOf } from './lightState'
+import {
+    lightOf,
+    type LoggedLightChange,
+    type Model,
+    type RequestSource,
+} from './model'
 
 const SLOT_MS = { light: 100, group: 1000 }
 const LONGEST_BACKLOG_MS = 10_000
@@ -11,23 +16,35 @@ const POLL_AFTER_MS = 3000
 export type Budget = keyof typeof SLOT_MS
 export type Delivery = [lightId: string, change: StateChange]
 
-/** Alters a light, and logs it if that shows. */
-export function alterLight(
+/** Runs `apply` and logs a delivery, and a change too if the light looks different. */
+function applyAndLog(
+    model: Model,
+    light: SimulatedLight,
+    cause: Omit<LoggedLightChange, 'at' | 'state'>,
+    apply: () => void,
+): void {
+    const before = lookOf(light.actual.state)
+    apply()
+    const entry = { at: model.now, state: lookOf(light.actual.state), ...cause }
+    model.deliveries.push(entry)
+    if (!isEqual(before, entry.state)) model.lightChanges.push(entry)
+}
+
+/** A wall switch or a power cut. */
+export function changeAtWall(
     model: Model,
     lightId: string,
-    alter: (light: SimulatedLight) => void,
+    state: Partial<WireLightState>,
 ): void {
-    const light = model.lights.get(lightId)
-    if (!light) return
-    const before = lookOf(light.actual.state)
-    alter(light)
-    const state = lookOf(light.actual.state)
-    if (isEqual(before, state)) return
-    model.lightChanges.push({
-        at: model.now - model.clockSkewMs,
-        lightId,
-        state,
-    })
+    const light = lightOf(model, lightId)
+    applyAndLog(
+        model,
+        light,
+        { lightId, transitionMs: 0, source: 'wall' },
+        () => {
+            force(light, state)
+        },
+    )
 }
 
 // Corrects predictions that a light ignored, or that landed in another order.
@@ -37,10 +54,18 @@ function pollLights(model: Model): void {
     }
 }
 
-function deliver(model: Model, deliveries: Delivery[]): void {
+function deliver(
+    model: Model,
+    deliveries: Delivery[],
+    source: RequestSource,
+): void {
     for (const [lightId, change] of deliveries) {
-        alterLight(model, lightId, (light) => {
-            if (hasPower(light)) receive(light, change, model.now)
+        const light = model.lights.get(lightId)
+        if (!light || !hasPower(light)) continue
+        const transitionMs =
+            (change.transitiontime ?? DEFAULT_TRANSITION_TIME) * 100
+        applyAndLog(model, light, { lightId, transitionMs, source }, () => {
+            receive(light, change, model.now)
         })
     }
 }
@@ -54,6 +79,7 @@ export function transmit(
     model: Model,
     budget: Budget,
     deliveries: Delivery[],
+    source: RequestSource,
 ): void {
     for (const [lightId, change] of deliveries) {
         const light = model.lights.get(lightId)
@@ -63,7 +89,7 @@ export function transmit(
     const slot = Math.max(model.now, radioFreeAt[budget])
     radioFreeAt[budget] = slot + SLOT_MS[budget]
     agenda.add(slot, 'radio', () => {
-        deliver(model, deliveries)
+        deliver(model, deliveries, source)
     })
     const idleAt = Math.max(radioFreeAt.light, radioFreeAt.group)
     agenda.cancel('poll')

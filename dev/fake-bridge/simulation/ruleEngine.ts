@@ -1,5 +1,5 @@
 import type { Body, WireCondition, WireRule } from '../wire'
-import type { Model } from './model'
+import { bridgeTime, type Model } from './model'
 import { parseDuration } from './timePattern'
 import {
     DAY_MS,
@@ -62,10 +62,15 @@ function holds(
 function tryRule(model: Model, rule: WireRule, changed: string[]): void {
     if (rule.status !== 'enabled') return
     if (!rule.conditions.every((it) => holds(model, it, changed))) return
-    rule.lasttriggered = stamp(model.now)
+    rule.lasttriggered = stamp(bridgeTime(model))
     rule.timestriggered += 1
     for (const { method, address, body } of rule.actions) {
-        model.perform(method, `/api/${rule.owner}${address}`, body)
+        model.perform({
+            method,
+            path: `/api/${rule.owner}${address}`,
+            body,
+            source: 'rule',
+        })
     }
 }
 

@@ -1,5 +1,5 @@
 import type { WireSchedule } from '../wire'
-import type { Model } from './model'
+import { bridgeTime, type Model } from './model'
 import { nextFiring, parseTimePattern, type TimePattern } from './timePattern'
 import { stamp } from './wallClock'
 
@@ -9,8 +9,11 @@ function totalRuns(pattern: TimePattern): number {
 }
 
 function expire(model: Model, id: string, schedule: WireSchedule): void {
-    if (schedule.autodelete === false) schedule.status = 'disabled'
-    else model.schedules.delete(id)
+    const staysEnabled =
+        model.quirks.diyHueSchedules &&
+        parseTimePattern(schedule.localtime)?.kind === 'once'
+    if (schedule.autodelete !== false) model.schedules.delete(id)
+    else if (!staysEnabled) schedule.status = 'disabled'
 }
 
 /** Replaces the schedule's next firing, which restarts a timer. */
@@ -21,21 +24,20 @@ export function planSchedule(model: Model, id: string, run = 1): void {
     if (schedule?.status !== 'enabled') return
     const pattern = parseTimePattern(schedule.localtime)
     if (!pattern) return
-    const at = nextFiring(pattern, model.now, model.timeZone)
+    const at = nextFiring(pattern, bridgeTime(model), model.timeZone)
     if (at === null) return
 
-    if (pattern.kind === 'timer') schedule.starttime = stamp(model.now)
-    model.agenda.add(at, topic, () => {
+    if (pattern.kind === 'timer') schedule.starttime = stamp(bridgeTime(model))
+    model.agenda.add(at - model.clockSkewMs, topic, () => {
         if (run < totalRuns(pattern)) planSchedule(model, id, run + 1)
         else expire(model, id, schedule)
         const { method, address, body } = schedule.command
-        model.perform(method, address, body)
+        model.perform({ method, path: address, body, source: 'schedule' })
     })
 }
 
-/** Schedules follow the new wall clock, while timers run on. */
-export function moveToZone(model: Model, timeZone: string): void {
-    model.timeZone = timeZone
+/** Plans dated and weekly schedules afresh. Timers keep their remaining time. */
+export function replanClockSchedules(model: Model): void {
     for (const [id, { localtime }] of model.schedules) {
         if (parseTimePattern(localtime)?.kind !== 'timer')
             planSchedule(model, id)

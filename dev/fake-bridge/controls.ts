@@ -1,0 +1,70 @@
+import { cloneDeep } from 'es-toolkit'
+import { addLight } from './api/membership'
+import { addUser, pressLinkButton } from './api/pairing'
+import { parseBody } from './api/router'
+import { jumpClock } from './simulation/clockChanges'
+import { OTHER_APP, type Model } from './simulation/model'
+import { changeAtWall } from './simulation/radio'
+import { factoryReset, restart } from './simulation/restart'
+import type { WireLight, WireLightState } from './wire'
+
+/** What people, and other apps, can do in the home. */
+export interface Controls {
+    pressLinkButton: () => void
+    addUser: () => string
+    revoke: (username: string) => void
+    /** Keeps the resources, and drops the commands that wait for the radio. */
+    restart: () => void
+    /** Keeps only the identity, the time zone and the other app's credential. */
+    factoryReset: () => void
+    /**
+     * Moves the bridge's own clock. Schedules that it passes over do not fire.
+     * Timers, fades and rule delays keep their remaining time.
+     */
+    jumpClock: (ms: number) => void
+    /** An unlogged request by another app. The path omits `/api/<username>`. */
+    call: (method: string, path: string, body?: unknown) => unknown
+    /** A wall switch or a power cut. An unreachable light is dark. */
+    setLight: (id: string, state: Partial<WireLightState>) => void
+    /** Adds a light at once, under the lowest free id, and returns that id. */
+    joinLight: (light: WireLight) => string
+    /** A light for a search to find. With a serial, the search must name it. */
+    addNewLight: (light: WireLight, serial?: string) => void
+}
+
+export function createControls(current: () => Model): Controls {
+    return {
+        pressLinkButton: () => {
+            pressLinkButton(current())
+        },
+        addUser: () => addUser(current(), 'Evenglow#test'),
+        revoke: (username) => {
+            current().users.delete(username)
+        },
+        restart: () => {
+            restart(current())
+        },
+        factoryReset: () => {
+            factoryReset(current())
+        },
+        jumpClock: (ms) => {
+            jumpClock(current(), ms)
+        },
+        call: (method, path, body = null) =>
+            cloneDeep(
+                current().perform({
+                    method,
+                    path: `/api/${OTHER_APP}${path}`,
+                    body: parseBody(JSON.stringify(body)),
+                    source: 'request',
+                }),
+            ),
+        setLight: (id, state) => {
+            changeAtWall(current(), id, state)
+        },
+        joinLight: (light) => addLight(current(), cloneDeep(light)),
+        addNewLight: (light, serial) => {
+            current().search.waiting.push({ light: cloneDeep(light), serial })
+        },
+    }
+}

@@ -1,0 +1,40 @@
+export interface FakeRequest {
+    method: string
+    path: string
+    body: string | null
+    secure: boolean
+    /** The Host header, where a redirect points. */
+    host?: string
+}
+
+export interface LoggedRequest extends Omit<FakeRequest, 'body' | 'host'> {
+    at: number
+    /** Parsed; null where there was none. */
+    body: unknown
+}
+
+export interface FakeReply {
+    status: number
+    body: string
+    headers?: Record<string, string>
+}
+
+export type FakeAnswer = FakeReply | 'silence' | 'reset'
+
+export function jsonReply(content: unknown, status = 200): FakeReply {
+    const headers = { 'Content-Type': 'application/json' }
+    return { status, body: JSON.stringify(content), headers }
+}
+
+export function htmlReply(
+    status: number,
+    title: string,
+    headers: FakeReply['headers'] = {},
+): FakeReply {
+    const body = `<html><body><h1>${title}</h1></body></html>`
+    return {
+        status,
+        body,
+        headers: { 'Content-Type': 'text/html', ...headers },
+    }
+}

@@ -1,0 +1,24 @@
+import { newDaylightSensor } from './daylight'
+import { OTHER_APP, type Model } from './model'
+import { restartRadio } from './radio'
+
+export function restart(model: Model): void {
+    model.linkButtonUntil = -Infinity
+    restartRadio(model)
+}
+
+export function factoryReset(model: Model): void {
+    for (const username of model.users.keys()) {
+        if (username !== OTHER_APP) model.users.delete(username)
+    }
+    model.lights.clear()
+    model.groups.clear()
+    model.scenes.clear()
+    model.schedules.clear()
+    model.rules.clear()
+    model.sensors = new Map([['1', newDaylightSensor()]])
+    model.location = {}
+    model.search = { ...model.search, lastscan: 'none', foundIds: [] }
+    model.agenda.clear()
+    restart(model)
+}
