@@ -1,7 +1,7 @@
 import { readCliOptions } from './cliOptions'
 import { largeHome } from './homes'
 
-test('arguments become the options to start with', () => {
+it('arguments become the options to start with', () => {
     const args = '--port 9000 --lights 3 --zone none --generation httpOnly'
     expect(readCliOptions(args.split(' '))).toEqual({
         port: 9000,
@@ -11,7 +11,7 @@ test('arguments become the options to start with', () => {
     })
 })
 
-test.each([
+it.each([
     ['--port eighty', '--port must be a number'],
     ['--port 70000', '--port must be less than'],
     ['--generation pro', '--generation must be one of'],

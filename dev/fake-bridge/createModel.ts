@@ -1,7 +1,7 @@
 import { cloneDeep } from 'es-toolkit'
 import { serve } from './api/router'
 import type { FakeHome, WireIdentity } from './wire'
-import { Agenda } from './simulation/agenda'
+import { EventQueue } from './simulation/eventQueue'
 import { createLight } from './simulation/light'
 import {
     OTHER_APP,
@@ -70,7 +70,7 @@ export function createModel(
     const model: Model = {
         now,
         clockSkewMs,
-        agenda: new Agenda(),
+        events: new EventQueue(),
         limits: { ...LIMITS, ...options.limits },
         quirks: options.quirks ?? {},
         opaqueOwnerIds: new Map(),

@@ -26,7 +26,7 @@ export interface FakeBridgeOptions extends ModelOptions {
     generation?: Generation
 }
 
-/** Copies, as of now. */
+/** Snapshots of the bridge's present state. */
 interface Views {
     /** What the light physically shows, where `lights` gives the prediction. */
     light: (id: string) => Look

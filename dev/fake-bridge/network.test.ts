@@ -25,7 +25,7 @@ function summary(answer: FakeAnswer) {
         : `${String(answer.status)} ${answer.body}`
 }
 
-test.each<[Fault, RegExp, boolean]>([
+it.each<[Fault, RegExp, boolean]>([
     ['http503', /^503 /, false],
     ['http429', /^429 <html>/, false],
     ['error901', /^200 .*"type":901/, false],
@@ -47,7 +47,7 @@ test.each<[Fault, RegExp, boolean]>([
     },
 )
 
-test.each<[Partial<Switches>, string, RegExp]>([
+it.each<[Partial<Switches>, string, RegExp]>([
     [{}, 'HTTP', /^403 .*HTTP access is blocked/],
     [{ redirectsHttp: true }, 'HTTP', /^301 /],
     [{ generation: 'both' }, 'HTTP', /^200 /],
@@ -60,27 +60,27 @@ test.each<[Partial<Switches>, string, RegExp]>([
     )
 })
 
-test('a refusing bridge refuses a write', async () => {
+it('a refusing bridge refuses a write', async () => {
     expect(summary(await setUp({ refusing: true }).switchOn())).toContain(
         '"type":8,"address":"/lights/1/state"',
     )
 })
 
-test('a fault strikes once, at the first request that it matches', async () => {
+it('a fault strikes once, at the first request that it matches', async () => {
     const { bridge, read, switchOn } = setUp()
     bridge.failNext('reset', ({ method }) => method === 'PUT')
     const answers = [await read(), await switchOn(), await switchOn()]
     expect(answers).toMatchObject([{ status: 200 }, 'reset', { status: 200 }])
 })
 
-test('cleared faults do not strike', async () => {
+it('cleared faults do not strike', async () => {
     const { bridge, read } = setUp()
     bridge.failNext('reset')
     bridge.clearFaults()
     expect(await read()).toHaveProperty('status', 200)
 })
 
-test('a slow reply holds the state from when it was asked', async () => {
+it('a slow reply holds the state from when it was asked', async () => {
     const { bridge, read } = setUp()
     bridge.failNext('slowReply')
     const reply = read()
@@ -88,7 +88,7 @@ test('a slow reply holds the state from when it was asked', async () => {
     expect(summary(await reply)).toContain('"on":false')
 })
 
-test('the log has each request with its time and parsed body', async () => {
+it('the log has each request with its time and parsed body', async () => {
     const { bridge, read, switchOn } = setUp({ slow: true, latencyMs: 20 })
     await read()
     await switchOn()
@@ -98,7 +98,7 @@ test('the log has each request with its time and parsed body', async () => {
     ])
 })
 
-test('the most requests at once are counted', async () => {
+it('the most requests at once are counted', async () => {
     const { bridge, read } = setUp({ latencyMs: 20 })
     await Promise.all([read(), read()])
     await read()

@@ -11,7 +11,6 @@ import {
     type LoggedRequest,
 } from './http'
 
-export { jsonReply }
 export type { FakeAnswer, FakeReply, FakeRequest, Fault, LoggedRequest }
 
 const SLOW_MS = 1500
@@ -35,7 +34,7 @@ export interface Switches {
 type Matcher = (request: LoggedRequest) => boolean
 type Distortion = (request: LoggedRequest, reply: unknown) => unknown
 
-/** All that lies between an app and the bridge's API. */
+/** The simulated network in front of the API: latency, faults and a request log. */
 export interface Network {
     switches: Switches
     requests: LoggedRequest[]

@@ -22,14 +22,14 @@ function send(
     return nodeRequest({ url, method, body, pin, timeoutMs: 20_000 })
 }
 
-test('the certificate has a P-256 key and names the bridge', async () => {
+it('the certificate has a P-256 key and names the bridge', async () => {
     const { cert } = await createCertificate('020000FFFE0A0B0C')
     const { subject, publicKey } = new X509Certificate(cert)
     expect(subject).toBe('CN=020000fffe0a0b0c')
     expect(publicKey.asymmetricKeyDetails?.namedCurve).toBe('prime256v1')
 })
 
-test('one port blocks HTTP and answers HTTPS', async () => {
+it('one port blocks HTTP and answers HTTPS', async () => {
     running.bridge.switches.generation = 'httpBlocked'
     const pin = running.server.fingerprint()
     expect(await send('GET', '/api/config')).toHaveProperty('status', 403)
@@ -39,7 +39,7 @@ test('one port blocks HTTP and answers HTTPS', async () => {
     )
 })
 
-test('after the certificate is replaced, only the new pin fits', async () => {
+it('after the certificate is replaced, only the new pin fits', async () => {
     const oldPin = running.server.fingerprint()
     await running.server.replaceCertificate()
     const newPin = running.server.fingerprint()
@@ -52,14 +52,14 @@ test('after the certificate is replaced, only the new pin fits', async () => {
     )
 })
 
-test("a browser's preflight is allowed", async () => {
+it("a browser's preflight is allowed", async () => {
     const url = `http://127.0.0.1:${String(running.server.port)}/api`
     const { headers } = await fetch(url, { method: 'OPTIONS' })
     expect(headers.get('Access-Control-Allow-Origin')).toBe('*')
     expect(headers.get('Access-Control-Allow-Methods')).toContain('PUT')
 })
 
-test('closing ends a request that was met with silence', async () => {
+it('closing ends a request that was met with silence', async () => {
     const arrived = new Promise((resolve) => {
         running.bridge.failNext('lostReply', (request) => {
             resolve(request)
@@ -72,13 +72,13 @@ test('closing ends a request that was met with silence', async () => {
     expect(await reply).toEqual({ outcome: 'failed' })
 })
 
-test('a port in use is an error', async () => {
+it('a port in use is an error', async () => {
     await expect(
         startFakeBridge({ port: running.server.port }),
     ).rejects.toThrow('EADDRINUSE')
 })
 
-test.each(['/', '/dev/page.css', '/dev/state'])(
+it.each(['/', '/dev/page.css', '/dev/state'])(
     '%s works whatever the switches say',
     async (path) => {
         Object.assign(running.bridge.switches, {
@@ -89,18 +89,18 @@ test.each(['/', '/dev/page.css', '/dev/state'])(
     },
 )
 
-test('the link button can be pressed by a request', async () => {
+it('the link button can be pressed by a request', async () => {
     await send('POST', '/dev/link-button')
     expect(running.bridge.config().linkbutton).toBe(true)
 })
 
-test('a patch changes only the switches that it names', async () => {
+it('a patch changes only the switches that it names', async () => {
     const before = { ...running.bridge.switches }
     await send('POST', '/dev/switches', '{"slow":true}')
     expect(running.bridge.switches).toEqual({ ...before, slow: true })
 })
 
-test.each([
+it.each([
     '{"slow":"yes"}',
     '{"fast":true}',
     '{"generation":"pro"}',

@@ -3,7 +3,7 @@ import type { Body, WireCommand } from '../wire'
 import type { Model } from '../simulation/model'
 import { failure, Refusal, type Entry, type ErrorType } from './replies'
 
-/** The error that a value earns, or null. */
+/** Returns the error type for an invalid value, and null for a valid one. */
 export type Check = (value: unknown) => ErrorType | null
 export type Checks<T> = { [Key in keyof T]?: Check }
 
@@ -78,7 +78,7 @@ function errorOf(
     return check ? check(value) : 6
 }
 
-/** An object inside a body, which earns the first error of its attributes. */
+/** Checks an object inside a body, and reports its first bad attribute. */
 export function nested(checks: Checks<Body>): Check {
     return (body) => {
         if (!isBody(body)) return 7
@@ -89,7 +89,7 @@ export function nested(checks: Checks<Body>): Check {
     }
 }
 
-/** A PUT: each attribute stands or falls alone. */
+/** Validates a PUT: each attribute is accepted or refused separately. */
 export function readEdit<T>(
     { address, body }: Input,
     checks: Checks<T>,
@@ -105,7 +105,7 @@ export function readEdit<T>(
     return { accepted: accepted as Partial<T>, reply }
 }
 
-/** A POST: one bad attribute refuses it all, and unknown ones are ignored. */
+/** Validates a POST: one bad attribute fails it, and unknown ones are ignored. */
 export function readCreation<T, Needed extends keyof T & string>(
     { address, body }: Input,
     checks: Checks<T>,

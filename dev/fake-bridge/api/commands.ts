@@ -4,8 +4,8 @@ import { ctRange, supports } from '../simulation/lightState'
 import {
     isOverloaded,
     transmit,
-    type Budget,
-    type Delivery,
+    type CommandKind,
+    type LightCommand,
 } from '../simulation/radio'
 import { flag, integer, isList, must, oneOf, type Checks } from './checks'
 import { Refusal } from './replies'
@@ -42,11 +42,10 @@ export function stateChecksFor(light: WireLight): Checks<StateChange> {
 
 export function send(
     { model, address, source }: Call,
-    budget: Budget,
-    deliveries: Delivery[],
+    kind: CommandKind,
+    commands: LightCommand[],
 ): void {
-    if (deliveries.every(([, change]) => Object.keys(change).length === 0))
-        return
-    if (isOverloaded(model, budget)) throw new Refusal(901, address)
-    transmit(model, budget, deliveries, source)
+    if (commands.every(([, change]) => Object.keys(change).length === 0)) return
+    if (isOverloaded(model, kind)) throw new Refusal(901, address)
+    transmit(model, kind, commands, source)
 }

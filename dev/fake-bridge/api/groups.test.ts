@@ -1,6 +1,6 @@
 import { testBench } from '../testBench'
 
-test('an action gives each member what it can do', () => {
+it('an action gives each member what it can do', () => {
     const { bridge } = testBench()
     bridge.call('PUT', '/groups/0/action', { on: true, bri: 50, ct: 500 })
     expect(['2', '3', '4'].map(bridge.light)).toEqual([
@@ -10,7 +10,7 @@ test('an action gives each member what it can do', () => {
     ])
 })
 
-test('dimming a group leaves the members that are off alone', () => {
+it('dimming a group leaves the members that are off alone', () => {
     const { bridge } = testBench()
     bridge.setLight('1', { on: true })
     bridge.call('PUT', '/groups/1/action', { bri: 50 })
@@ -20,19 +20,19 @@ test('dimming a group leaves the members that are off alone', () => {
     ])
 })
 
-test("a group's state sums up its members", () => {
+it("a group's state sums up its members", () => {
     const { bridge } = testBench()
     bridge.setLight('2', { on: true })
     expect(bridge.groups()[1]?.state).toEqual({ any_on: true, all_on: false })
 })
 
-test('early firmware gives a group no state', () => {
+it('early firmware gives a group no state', () => {
     expect(
         testBench({ apiVersion: '1.10.0' }).bridge.groups()[1],
     ).not.toHaveProperty('state')
 })
 
-test.each([
+it.each([
     ["another room's light", 306, { type: 'Room', lights: ['1'] }],
     ['an unknown light', 7, { lights: ['9'] }],
     ['no lights', 7, { lights: [] }],
@@ -45,34 +45,34 @@ test.each([
     expect(testBench().errors('POST', '/groups', body)).toEqual([type])
 })
 
-test('a room may keep its own lights in an edit', () => {
+it('a room may keep its own lights in an edit', () => {
     expect(
         testBench().errors('PUT', '/groups/1', { lights: ['1', '3'] }),
     ).toEqual([])
 })
 
-test('zones need API 1.30', () => {
+it('zones need API 1.30', () => {
     const { errors } = testBench({ apiVersion: '1.29.0' })
     expect(errors('POST', '/groups', { type: 'Zone', lights: [] })).toEqual([7])
 })
 
-test('a full group table earns error 301', () => {
+it('a full group table earns error 301', () => {
     const { errors } = testBench({ limits: { groups: 1 } })
     expect(errors('POST', '/groups', { lights: ['1'] })).toEqual([301])
 })
 
-test('group 0 cannot be deleted', () => {
+it('group 0 cannot be deleted', () => {
     expect(testBench().errors('DELETE', '/groups/0')).toEqual([305])
 })
 
-test("a deleted group's id is used again", () => {
+it("a deleted group's id is used again", () => {
     const { bridge, create } = testBench()
     create('/groups', { lights: ['1'] })
     bridge.call('DELETE', '/groups/1')
     expect(create('/groups', { lights: ['2'] })).toBe('1')
 })
 
-test('a LightGroup vanishes with its last light, while a room stays', () => {
+it('a LightGroup vanishes with its last light, while a room stays', () => {
     const { bridge, create } = testBench()
     create('/groups', { lights: ['1', '2'] })
     bridge.call('DELETE', '/lights/1')

@@ -1,7 +1,7 @@
 import { intersection, omit, pick } from 'es-toolkit'
 import type { ById, StateChange, WireGroup, WireScene } from '../wire'
 import { hasApi, lowestFreeId, type Model } from '../simulation/model'
-import type { Delivery } from '../simulation/radio'
+import type { LightCommand } from '../simulation/radio'
 import {
     flag,
     knownLights,
@@ -49,12 +49,12 @@ function validMembers(model: Model, type: string, edited?: WireGroup): Check {
     if (MADE_BY_BRIDGE.includes(type)) return () => 305
     const known = knownLights(model, type === 'LightGroup' ? 1 : 0)
     if (type !== 'Room') return known
-    const housed = [...model.groups.values()]
+    const inOtherRooms = [...model.groups.values()]
         .filter((group) => group.type === 'Room' && group !== edited)
         .flatMap((room) => room.lights)
     return (ids) =>
         known(ids) ??
-        (intersection(housed, ids as string[]).length > 0 ? 306 : null)
+        (intersection(inOtherRooms, ids as string[]).length > 0 ? 306 : null)
 }
 
 function groupChecks(
@@ -123,14 +123,14 @@ function recall(
     scene: WireScene,
     lightIds: string[],
     override: StateChange,
-): Delivery[] {
+): LightCommand[] {
     return intersection(lightIds, scene.lights).map((id) => [
         id,
         { ...scene.lightstates[id], ...override },
     ])
 }
 
-function act(call: Call): Entry[] {
+function setAction(call: Call): Entry[] {
     const { model } = call
     const { lights } = findGroup(call)
     const { accepted, reply } = readEdit<StateChange & { scene: string }>(
@@ -161,6 +161,6 @@ export const groupRoutes: Routes = {
     'GET /groups/:id': (call) => viewGroup(call.model, findGroup(call)),
     'POST /groups': create,
     'PUT /groups/:id': edit,
-    'PUT /groups/:id/action': act,
+    'PUT /groups/:id/action': setAction,
     'DELETE /groups/:id': remove,
 }

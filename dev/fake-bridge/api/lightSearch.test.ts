@@ -3,7 +3,7 @@ import { SECOND, testBench } from '../testBench'
 
 const NEW_LIGHT = aFakeLight('color', 'New')
 
-test('a search lists its finds while still active', () => {
+it('a search lists its finds while still active', () => {
     const { bridge, pass } = testBench()
     bridge.addNewLight(NEW_LIGHT)
     bridge.call('POST', '/lights')
@@ -14,7 +14,7 @@ test('a search lists its finds while still active', () => {
     })
 })
 
-test('a found light takes the lowest free id', () => {
+it('a found light takes the lowest free id', () => {
     const { bridge, pass } = testBench()
     bridge.addNewLight(NEW_LIGHT)
     bridge.call('DELETE', '/lights/2')
@@ -23,7 +23,7 @@ test('a found light takes the lowest free id', () => {
     expect(bridge.lights()[2]?.name).toBe('New')
 })
 
-test.each([
+it.each([
     [{}, {}],
     [{ deviceid: ['A1B2C3'] }, { 6: { name: 'New' } }],
 ])(
@@ -40,7 +40,7 @@ test.each([
     },
 )
 
-test('a bridge full of lights refuses to search', () => {
+it('a bridge full of lights refuses to search', () => {
     expect(
         testBench({ limits: { lights: 5 } }).errors('POST', '/lights'),
     ).toEqual([203])

@@ -18,16 +18,16 @@ const validSerials: Check = (serials) => {
     return serials.every(isSerial) ? null : 7
 }
 
-function adoptLights(model: Model, serials: string[]): void {
+function addFoundLights(model: Model, serials: string[]): void {
     const { search, lights, limits } = model
     const answering = search.waiting.filter(
         ({ serial }) => !serial || serials.includes(serial.toUpperCase()),
     )
-    const adopted = answering.slice(0, limits.lights - lights.size)
-    for (const { light } of adopted) {
+    const found = answering.slice(0, limits.lights - lights.size)
+    for (const { light } of found) {
         search.foundIds.push(addLight(model, light))
     }
-    search.waiting = search.waiting.filter((it) => !adopted.includes(it))
+    search.waiting = search.waiting.filter((it) => !found.includes(it))
 }
 
 function startSearch(call: Call): Entry[] {
@@ -40,18 +40,18 @@ function startSearch(call: Call): Entry[] {
 
     model.search.lastscan = 'active'
     model.search.foundIds = []
-    model.agenda.cancel('search')
-    model.agenda.add(model.now + FIRST_FINDS_MS, 'search', () => {
-        adoptLights(model, serials)
+    model.events.cancel('search')
+    model.events.add(model.now + FIRST_FINDS_MS, 'search', () => {
+        addFoundLights(model, serials)
     })
-    model.agenda.add(model.now + SEARCH_MS, 'search', () => {
-        adoptLights(model, serials)
+    model.events.add(model.now + SEARCH_MS, 'search', () => {
+        addFoundLights(model, serials)
         model.search.lastscan = stamp(bridgeTime(model))
     })
     return [{ success: { [address]: 'Searching for new devices' } }]
 }
 
-function viewFinds({ model }: Call): Body {
+function viewNewLights({ model }: Call): Body {
     const finds: Body = { lastscan: model.search.lastscan }
     for (const id of model.search.foundIds) {
         const light = model.lights.get(id)
@@ -62,5 +62,5 @@ function viewFinds({ model }: Call): Body {
 
 export const lightSearchRoutes: Routes = {
     'POST /lights': startSearch,
-    'GET /lights/new': viewFinds,
+    'GET /lights/new': viewNewLights,
 }

@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit'
 import type { ById, StateChange, WireLight, WireStartup } from '../wire'
 import type { SimulatedLight } from '../simulation/light'
-import { needsPower } from '../simulation/lightState'
+import { needsLightOn } from '../simulation/lightState'
 import type { Model } from '../simulation/model'
 import {
     isBody,
@@ -35,7 +35,7 @@ function setState(call: Call): Entry[] {
     const checks: Checks<StateChange> = mapValues(
         stateChecksFor(light),
         (check, attribute) =>
-            !lit && needsPower(attribute) ? refusedWhileOff : check,
+            !lit && needsLightOn(attribute) ? refusedWhileOff : check,
     )
     const { accepted, reply } = readEdit(call, checks)
     send(call, 'light', [[call.id, accepted]])

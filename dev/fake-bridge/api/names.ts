@@ -4,7 +4,7 @@ const LONGEST_NAME = 32
 
 export const validName: Check = text(1, LONGEST_NAME)
 
-/** A name that one of the others has gains a number. */
+/** Appends a number where the name is taken: "Tea" becomes "Tea 1". */
 export function distinctName(name: string, others: { name: string }[]): string {
     const taken = new Set(others.map((other) => other.name))
     let candidate = name

@@ -15,7 +15,7 @@ async function ask(
     return typeof answer === 'string' ? answer : JSON.parse(answer.body)
 }
 
-test('pairing after a press gives a credential of 40 characters', async () => {
+it('pairing after a press gives a credential of 40 characters', async () => {
     const { bridge, pass } = testBench()
     bridge.pressLinkButton()
     pass(29 * SECOND)
@@ -25,7 +25,7 @@ test('pairing after a press gives a credential of 40 characters', async () => {
     )
 })
 
-test('a press counts for only 30 seconds', async () => {
+it('a press counts for only 30 seconds', async () => {
     const { bridge, pass } = testBench()
     bridge.pressLinkButton()
     pass(30 * SECOND)
@@ -40,7 +40,7 @@ test('a press counts for only 30 seconds', async () => {
     ])
 })
 
-test.each(['/api/config', '/api/0/config', '/api/stranger/config'])(
+it.each(['/api/config', '/api/0/config', '/api/stranger/config'])(
     '%s tells anyone the identity, and no more',
     async (path) => {
         const { bridge } = testBench()
@@ -50,7 +50,7 @@ test.each(['/api/config', '/api/0/config', '/api/stranger/config'])(
     },
 )
 
-test('a revoked credential earns error 1', async () => {
+it('a revoked credential earns error 1', async () => {
     const { bridge } = testBench()
     const username = bridge.addUser()
     bridge.revoke(username)
@@ -59,7 +59,7 @@ test('a revoked credential earns error 1', async () => {
     ])
 })
 
-test.each([
+it.each([
     ['GET', null, 4],
     ['POST', '{"devicetype"', 2],
     ['POST', '{}', 5],
@@ -70,7 +70,7 @@ test.each([
     ])
 })
 
-test('the full state holds what the single reads give', () => {
+it('the full state holds what the single reads give', () => {
     const { bridge } = testBench()
     const names = [
         'lights',
@@ -85,7 +85,7 @@ test('the full state holds what the single reads give', () => {
     expect(bridge.call('GET', '')).toEqual(Object.fromEntries(parts))
 })
 
-test("the config tells the time by the bridge's own clock and zone", () => {
+it("the config tells the time by the bridge's own clock and zone", () => {
     const { bridge } = testBench({ clockSkewMs: 5 * MINUTE })
     expect(bridge.config()).toMatchObject({
         UTC: '2027-01-04T11:05:00',
@@ -93,14 +93,14 @@ test("the config tells the time by the bridge's own clock and zone", () => {
     })
 })
 
-test.each(['Mars/Olympus', '+01:00', 'GMT+01:00', 'none'])(
+it.each(['Mars/Olympus', '+01:00', 'GMT+01:00', 'none'])(
     'the time zone %s earns error 7',
     (timezone) => {
         expect(testBench().errors('PUT', '/config', { timezone })).toEqual([7])
     },
 )
 
-test('the capabilities count what is free', () => {
+it('the capabilities count what is free', () => {
     const { bridge, create } = testBench({ limits: { scenes: 30 } })
     create('/scenes', { name: 'Two', lights: ['1', '2'] })
     expect(bridge.call('GET', '/capabilities')).toHaveProperty('scenes', {
@@ -110,13 +110,13 @@ test('the capabilities count what is free', () => {
     })
 })
 
-test('there are no capabilities before API 1.15', () => {
+it('there are no capabilities before API 1.15', () => {
     expect(
         testBench({ apiVersion: '1.14.0' }).errors('GET', '/capabilities'),
     ).toEqual([3])
 })
 
-test('any write gets a list as its reply, and leaves the bridge readable', () => {
+it('any write gets a list as its reply, and leaves the bridge readable', () => {
     const paths = [
         '/config',
         '/lights',

@@ -1,6 +1,6 @@
 import { aDuskRule, aSchedule, testBench } from '../testBench'
 
-test.each([
+it.each([
     ['a delay with no length', 607, aDuskRule({ operator: 'ddx' })],
     [
         'an unknown sensor',
@@ -22,7 +22,7 @@ test.each([
     expect(testBench().errors('POST', '/rules', body)).toEqual([type])
 })
 
-test('a full rule engine earns error 601', () => {
+it('a full rule engine earns error 601', () => {
     expect(
         testBench({ limits: { rules: 0 } }).errors(
             'POST',
@@ -32,13 +32,13 @@ test('a full rule engine earns error 601', () => {
     ).toEqual([601])
 })
 
-test("a deleted rule's id is used again", () => {
+it("a deleted rule's id is used again", () => {
     const { bridge, create } = testBench()
     bridge.call('DELETE', `/rules/${create('/rules', aDuskRule())}`)
     expect(create('/rules', aDuskRule())).toBe('1')
 })
 
-test('a rule locks the scene that it recalls', () => {
+it('a rule locks the scene that it recalls', () => {
     const { bridge, create } = testBench()
     const scene = create('/scenes', { name: 'Dusk', lights: ['1'] })
     const actions = [

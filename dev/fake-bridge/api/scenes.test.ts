@@ -7,7 +7,7 @@ const DIM = {
 }
 const IN_ROOM = { name: 'Relax', type: 'GroupScene', group: '1' }
 
-test("a recall on group 0 touches only the scene's lights", () => {
+it("a recall on group 0 touches only the scene's lights", () => {
     const { bridge, create } = testBench()
     bridge.call('PUT', '/groups/0/action', { scene: create('/scenes', DIM) })
     expect(bridge.lightChanges()).toMatchObject([
@@ -15,7 +15,7 @@ test("a recall on group 0 touches only the scene's lights", () => {
     ])
 })
 
-test('only a single scene is read with its lightstates', () => {
+it('only a single scene is read with its lightstates', () => {
     const { bridge, create } = testBench()
     const id = create('/scenes', DIM)
     expect(bridge.call('GET', `/scenes/${id}`)).toMatchObject(DIM)
@@ -25,26 +25,26 @@ test('only a single scene is read with its lightstates', () => {
     ])
 })
 
-test('scenes cannot be made before API 1.11', () => {
+it('scenes cannot be made before API 1.11', () => {
     expect(
         testBench({ apiVersion: '1.10.0' }).errors('POST', '/scenes', DIM),
     ).toEqual([4])
 })
 
-test('before API 1.29, the present state is captured in place of inline lightstates', () => {
+it('before API 1.29, the present state is captured in place of inline lightstates', () => {
     const { bridge, create } = testBench({ apiVersion: '1.16.0' })
     const id = create('/scenes', DIM)
     expect(bridge.scenes()[id]?.lightstates).toEqual({ 3: { on: false } })
 })
 
-test('a lightstate can be written by itself', () => {
+it('a lightstate can be written by itself', () => {
     const { bridge, create } = testBench({ apiVersion: '1.16.0' })
     const id = create('/scenes', DIM)
     bridge.call('PUT', `/scenes/${id}/lightstates/3`, DIM.lightstates[3])
     expect(bridge.scenes()[id]?.lightstates).toEqual(DIM.lightstates)
 })
 
-test('one edit can change both the lights and their states', () => {
+it('one edit can change both the lights and their states', () => {
     const { bridge, create } = testBench()
     const id = create('/scenes', DIM)
     const lightstates = { 4: { on: true } }
@@ -52,14 +52,14 @@ test('one edit can change both the lights and their states', () => {
     expect(bridge.scenes()[id]?.lightstates).toEqual(lightstates)
 })
 
-test('an edit within the same second still changes lastupdated', () => {
+it('an edit within the same second still changes lastupdated', () => {
     const { bridge, create } = testBench()
     const id = create('/scenes', DIM)
     bridge.call('PUT', `/scenes/${id}`, { name: 'Dimmer' })
     expect(bridge.scenes()[id]?.lastupdated).toBe('2027-01-04T11:00:01')
 })
 
-test.each([
+it.each([
     [
         '17 characters of appdata',
         7,
@@ -78,7 +78,7 @@ test.each([
     ).toEqual([type])
 })
 
-test.each([{ scenes: 0 }, { lightstates: 0 }])(
+it.each([{ scenes: 0 }, { lightstates: 0 }])(
     'the limit %j earns error 402',
     (limits) => {
         expect(testBench({ limits }).errors('POST', '/scenes', DIM)).toEqual([
@@ -87,7 +87,7 @@ test.each([{ scenes: 0 }, { lightstates: 0 }])(
     },
 )
 
-test('a scene is locked for as long as a schedule refers to it', () => {
+it('a scene is locked for as long as a schedule refers to it', () => {
     const { bridge, create, errors } = testBench()
     const scene = create('/scenes', DIM)
     create('/schedules', aSchedule('PT00:10:00', { scene }))
@@ -96,21 +96,21 @@ test('a scene is locked for as long as a schedule refers to it', () => {
     expect(errors('DELETE', `/scenes/${scene}`)).toEqual([])
 })
 
-test("a GroupScene tracks its group's lights", () => {
+it("a GroupScene tracks its group's lights", () => {
     const { bridge, create } = testBench()
     const id = create('/scenes', IN_ROOM)
     bridge.call('PUT', '/groups/1', { lights: ['2', '3'] })
     expect(bridge.scenes()[id]?.lights).toEqual(['2', '3'])
 })
 
-test('a GroupScene dies with its group', () => {
+it('a GroupScene dies with its group', () => {
     const { bridge, create } = testBench()
     create('/scenes', IN_ROOM)
     bridge.call('DELETE', '/groups/1')
     expect(bridge.scenes()).toEqual({})
 })
 
-test.each([
+it.each([
     ['1.35.0', 'lightstate', 154],
     ['1.36.0', 'recall', 204],
 ])("on API %s, the %s's transition governs", (apiVersion, _, bri) => {

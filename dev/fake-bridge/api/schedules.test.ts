@@ -2,7 +2,7 @@ import { aSchedule, MINUTE, testBench } from '../testBench'
 
 const TIMER = aSchedule('PT00:10:00')
 
-test.each([
+it.each([
     '2027-01-04T12:00:00',
     '2027-02-30T07:00:00',
     'W000/T07:00:00',
@@ -16,7 +16,7 @@ test.each([
     ).toEqual([7])
 })
 
-test.each([
+it.each([
     ['a long name', 7, { ...TIMER, name: 'x'.repeat(33) }],
     ['a long description', 7, { ...TIMER, description: 'x'.repeat(65) }],
     ['a 65-character address', 7, aSchedule('PT00:10:00', {}, 'x'.repeat(44))],
@@ -37,13 +37,13 @@ test.each([
     expect(testBench().errors('POST', '/schedules', body)).toEqual([type])
 })
 
-test('a bridge with no time zone earns error 702', () => {
+it('a bridge with no time zone earns error 702', () => {
     expect(
         testBench({ timeZone: 'none' }).errors('POST', '/schedules', TIMER),
     ).toEqual([702])
 })
 
-test('a full bridge earns error 701', () => {
+it('a full bridge earns error 701', () => {
     expect(
         testBench({ limits: { schedules: 0 } }).errors(
             'POST',
@@ -53,7 +53,7 @@ test('a full bridge earns error 701', () => {
     ).toEqual([701])
 })
 
-test('an expired schedule can be enabled only with a new time', () => {
+it('an expired schedule can be enabled only with a new time', () => {
     const { create, errors, pass } = testBench()
     create('/schedules', {
         ...aSchedule('2027-01-04T12:01:00'),
@@ -70,20 +70,20 @@ test('an expired schedule can be enabled only with a new time', () => {
     ).toEqual([])
 })
 
-test('a read adds the time in UTC', () => {
+it('a read adds the time in UTC', () => {
     const { bridge, create } = testBench()
     create('/schedules', aSchedule('2027-01-05T07:00:00'))
     expect(bridge.schedules()[1]?.time).toBe('2027-01-05T06:00:00')
 })
 
-test('a duplicate name gains a number', () => {
+it('a duplicate name gains a number', () => {
     const { bridge, create } = testBench()
     create('/schedules', { ...TIMER, name: 'Tea' })
     create('/schedules', { ...TIMER, name: 'Tea' })
     expect(bridge.schedules()[2]?.name).toBe('Tea 1')
 })
 
-test("a fired schedule's id is used again", () => {
+it("a fired schedule's id is used again", () => {
     const { create, pass } = testBench()
     create('/schedules', TIMER)
     pass(10 * MINUTE)

@@ -79,8 +79,8 @@ function scheduleChecks(
     }
 }
 
-/** Gives a schedule just the fields that its kind of time has. */
-function fitToTime(schedule: WireSchedule): void {
+/** Only a started timer has `starttime`, and nothing recurring has `autodelete`. */
+function resetTimeFields(schedule: WireSchedule): void {
     delete schedule.starttime
     if (isRecurring(schedule.localtime)) delete schedule.autodelete
     else schedule.autodelete ??= true
@@ -104,7 +104,7 @@ function create(call: Call): Entry[] {
         ...fields,
         name: distinctName(fields.name ?? 'schedule', [...schedules.values()]),
     }
-    fitToTime(schedule)
+    resetTimeFields(schedule)
     const id = lowestFreeId(schedules)
     schedules.set(id, schedule)
     planSchedule(model, id)
@@ -126,7 +126,7 @@ function edit(call: Call): Entry[] {
         )
         schedule.name = distinctName(accepted.name, others)
     }
-    if (accepted.localtime) fitToTime(schedule)
+    if (accepted.localtime) resetTimeFields(schedule)
     if (accepted.localtime ?? accepted.status) planSchedule(model, id)
     return reply
 }

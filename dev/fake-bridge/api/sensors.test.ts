@@ -1,6 +1,6 @@
 import { testBench } from '../testBench'
 
-test('a location is confirmed, and cannot be read back', () => {
+it('a location is confirmed, and cannot be read back', () => {
     const { bridge } = testBench()
     bridge.call('PUT', '/sensors/1/config', {
         lat: '052.5200N',
@@ -14,7 +14,7 @@ test('a location is confirmed, and cannot be read back', () => {
     })
 })
 
-test.each([
+it.each([
     { lat: '52.52N' },
     { lat: '091.0000N' },
     { long: 13.4 },
@@ -23,7 +23,7 @@ test.each([
     expect(testBench().errors('PUT', '/sensors/1/config', body)).toEqual([7])
 })
 
-test.each([
+it.each([
     ['Berlin', true, '052.5200N', '013.4050E'],
     ['Seattle', false, '047.6000N', '122.3300W'],
     ['the polar night', false, '078.2200N', '015.6500E'],

@@ -46,7 +46,7 @@ function completeScene(scene: Partial<WireScene>, home: HomeParts): WireScene {
     const groupLights = home.groups?.[scene.group ?? '']?.lights
     const lights =
         scene.lights ?? groupLights ?? Object.keys(scene.lightstates ?? {})
-    // A captured list of scenes has no lightstates, so these light their lights.
+    // A captured list of scenes has no lightstates, so assume each light is on.
     const lit = (id: string): StateChange =>
         lightstateOf({ ...home.lights[id]?.state, on: true })
     return {

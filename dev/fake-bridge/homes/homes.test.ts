@@ -10,17 +10,17 @@ const ODD_LIGHTS = {
     },
 }
 
-test('a /lights reply is served with its oddities', () => {
+it('a /lights reply is served with its oddities', () => {
     const bridge = createFakeBridge({ home: parseHome(ODD_LIGHTS) })
     expect(bridge.call('GET', '/lights')).toEqual(ODD_LIGHTS)
 })
 
-test('a file with a BOM and CRLF reads like a clean one', () => {
+it('a file with a BOM and CRLF reads like a clean one', () => {
     const saved = `\uFEFF${JSON.stringify(ODD_LIGHTS)}\r\n`
     expect(parseHome(saved)).toEqual(parseHome(ODD_LIGHTS))
 })
 
-test('a captured full state is served as it was', () => {
+it('a captured full state is served as it was', () => {
     const clock = { now: () => 0, delay: () => Promise.resolve() }
     const original = createFakeBridge({
         clock,
@@ -34,7 +34,7 @@ test('a captured full state is served as it was', () => {
     ).toEqual(capture)
 })
 
-test.each([
+it.each([
     ['<html>', 'not valid JSON'],
     ['[{"error":{"type":1}}]', 'neither'],
     ['{"name":"evenglow"}', 'neither'],
@@ -43,27 +43,27 @@ test.each([
     expect(() => parseHome(file)).toThrow(message)
 })
 
-test('a bridge leaves the home that it was given untouched', () => {
+it('a bridge leaves the home that it was given untouched', () => {
     const home = demoHome()
     createFakeBridge({ home }).call('PUT', '/groups/1', { name: 'Den' })
     expect(home).toEqual(demoHome())
 })
 
-test('in a large home, each light is in exactly one room', () => {
+it('in a large home, each light is in exactly one room', () => {
     const { lights, groups } = largeHome(150)
     expect(Object.values(groups).flatMap((room) => room.lights)).toEqual(
         Object.keys(lights),
     )
 })
 
-test('in a large home, no two lights share a uniqueid', () => {
+it('in a large home, no two lights share a uniqueid', () => {
     const ids = Object.values(largeHome(150).lights).map(
         ({ uniqueid }) => uniqueid,
     )
     expect(new Set(ids).size).toBe(150)
 })
 
-test('a light given a colour is in that colour mode', () => {
+it('a light given a colour is in that colour mode', () => {
     expect(aFakeLight('color', 'Red', { xy: [0.6, 0.3] }).state.colormode).toBe(
         'xy',
     )

@@ -50,15 +50,15 @@ function numberedLight(index: number): [string, WireLight] {
 
 /** Rooms of one to eight lights, with three scenes each. Forty lights fill nine. */
 export function largeHome(lightCount: number): FakeHome {
-    const unplaced = range(lightCount).map(numberedLight)
-    const lights = Object.fromEntries(unplaced)
+    const withoutRoom = range(lightCount).map(numberedLight)
+    const lights = Object.fromEntries(withoutRoom)
     const groups: ById<Partial<WireGroup>> = {}
     const scenes: ById<Partial<WireScene>> = {}
-    while (unplaced.length > 0) {
+    while (withoutRoom.length > 0) {
         const index = Object.keys(groups).length
         const { kind, size } = nth(ROOMS, index)
         const floor = Math.floor(index / ROOMS.length) + 1
-        const members = Object.fromEntries(unplaced.splice(0, size))
+        const members = Object.fromEntries(withoutRoom.splice(0, size))
         const group = String(index + 1)
         groups[group] = {
             name: floor === 1 ? kind : `${kind} ${String(floor)}`,

@@ -3,12 +3,8 @@ import { join } from 'node:path'
 import { boolean, number, object, string, ValidationError } from 'yup'
 import { parseBody } from '../api/router'
 import type { FakeBridge } from '../fakeBridge'
-import {
-    GENERATIONS,
-    jsonReply,
-    type FakeReply,
-    type FakeRequest,
-} from '../network'
+import { GENERATIONS, type FakeReply, type FakeRequest } from '../network'
+import { jsonReply } from '../http'
 import { glowOf } from './glow'
 
 const SWITCH_PATCH = object({

@@ -7,7 +7,7 @@ import { DAY_MS, MINUTE_MS, stamp } from './wallClock'
 
 type Place = [latitude: number, longitude: number]
 
-interface Turn {
+interface SunEvent {
     at: number
     daylight: boolean
 }
@@ -32,42 +32,46 @@ function degrees(text: string): number {
     return Number.parseFloat(text) * (/[SW]$/.test(text) ? -1 : 1)
 }
 
-function turn(
+function sunEvent(
     time: Date | null,
     offsetMinutes: number,
     daylight: boolean,
-): Turn[] {
+): SunEvent[] {
     if (!time) return []
     return [{ at: time.getTime() + offsetMinutes * MINUTE_MS, daylight }]
 }
 
-function turnsAround(now: number, place: Place, sensor: WireSensor): Turn[] {
+function sunEventsAround(
+    now: number,
+    place: Place,
+    sensor: WireSensor,
+): SunEvent[] {
     const { sunriseoffset = 0, sunsetoffset = 0 } = sensor.config
-    const turns = [-1, 0, 1].flatMap((day) => {
+    const sunEvents = [-1, 0, 1].flatMap((day) => {
         const sun = getTimes(new Date(now + day * DAY_MS), ...place)
         return [
-            ...turn(sun.sunrise, sunriseoffset, true),
-            ...turn(sun.sunset, sunsetoffset, false),
+            ...sunEvent(sun.sunrise, sunriseoffset, true),
+            ...sunEvent(sun.sunset, sunsetoffset, false),
         ]
     })
-    return sortBy(turns, ['at'])
+    return sortBy(sunEvents, ['at'])
 }
 
 /** Sets the Daylight sensor by the sun, now and at each dusk and dawn. */
 export function followSun(model: Model, id: string, sensor: WireSensor): void {
-    model.agenda.cancel('sun')
+    model.events.cancel('sun')
     const { lat, long } = model.location
     if (!lat || !long || sensor.config.on === false) return
     const now = bridgeTime(model)
     const place: Place = [degrees(lat), degrees(long)]
-    const turns = turnsAround(now, place, sensor)
+    const sunEvents = sunEventsAround(now, place, sensor)
 
-    // A polar day or night has no turns.
+    // A polar day or night has neither sunrise nor sunset.
     const daylight =
-        turns.findLast(({ at }) => at <= now)?.daylight ??
+        sunEvents.findLast(({ at }) => at <= now)?.daylight ??
         getTimes(new Date(now - DAY_MS), ...place).alwaysUp === true
-    const nextAt = turns.find(({ at }) => at > now)?.at ?? now + DAY_MS / 2
-    model.agenda.add(nextAt - model.clockSkewMs, 'sun', () => {
+    const nextAt = sunEvents.find(({ at }) => at > now)?.at ?? now + DAY_MS / 2
+    model.events.add(nextAt - model.clockSkewMs, 'sun', () => {
         followSun(model, id, sensor)
     })
 

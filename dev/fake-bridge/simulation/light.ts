@@ -5,9 +5,10 @@ import {
     lookOf,
     patched,
     usablePart,
-    type Memory,
+    type StoredState,
 } from './lightState'
 
+/** A transition up to this long is simulated as taking no time. */
 const LONGEST_INSTANT_MS = 1000
 
 interface Fade {
@@ -17,18 +18,18 @@ interface Fade {
 }
 
 export interface SimulatedLight {
-    /** Its description. The state in it only tells what the light can do. */
+    /** Name, model and so on. Its `state` only tells which attributes exist. */
     info: WireLight
     /** What API reads give: the bridge's prediction. */
-    cached: Memory
+    cached: StoredState
     /** What the light shows once its fades have ended. */
-    actual: Memory
+    actual: StoredState
     fades: { bri?: Fade; color?: Fade }
 }
 
 export function createLight(info: WireLight): SimulatedLight {
-    const memory = { state: info.state, dimmedOut: false }
-    return { info, cached: memory, actual: memory, fades: {} }
+    const stored = { state: info.state, resumesAtMinimum: false }
+    return { info, cached: stored, actual: stored, fades: {} }
 }
 
 export function hasPower(light: SimulatedLight): boolean {
@@ -69,7 +70,7 @@ export function shownAt(light: SimulatedLight, now: number): Look {
     }
 }
 
-function heardPart(light: SimulatedLight, change: StateChange): StateChange {
+function obeyedPart(light: SimulatedLight, change: StateChange): StateChange {
     const usable = usablePart(light.info, light.actual.state.on, change)
     const ignoresHue = light.info.manufacturername?.startsWith('IKEA')
     return ignoresHue ? omit(usable, ['hue', 'sat']) : usable
@@ -96,7 +97,7 @@ export function receive(
     sent: StateChange,
     now: number,
 ): void {
-    const change = heardPart(light, sent)
+    const change = obeyedPart(light, sent)
     const fade = fadeFor(light, change, now)
     const switches =
         change.on === false || (change.on === true && !light.actual.state.on)
@@ -108,13 +109,13 @@ export function receive(
 }
 
 /** A wall switch or a power cut, which the bridge notices at once. */
-export function force(
+export function overrideState(
     light: SimulatedLight,
     patch: Partial<WireLightState>,
 ): void {
     light.actual = {
         state: patched(light.actual.state, patch),
-        dimmedOut: false,
+        resumesAtMinimum: false,
     }
     light.cached = light.actual
     light.fades = {}

@@ -5,22 +5,22 @@ import { withinGamut } from './gamut'
 /** In tenths of a second. */
 export const DEFAULT_TRANSITION_TIME = 4
 
-const NEEDS_POWER = new Set(['bri', 'xy', 'ct', 'hue', 'sat', 'effect'])
+const NEEDS_LIGHT_ON = new Set(['bri', 'xy', 'ct', 'hue', 'sat', 'effect'])
 const COLOR_FIELDS = { xy: ['xy'], ct: ['ct'], hs: ['hue', 'sat'] } as const
 
 /** A light's state, as the light holds it or as the bridge believes it. */
-export interface Memory {
+export interface StoredState {
     state: WireLightState
     /** It went off with a transition, and so comes back at its minimum. */
-    dimmedOut: boolean
+    resumesAtMinimum: boolean
 }
 
-export function needsPower(attribute: string): boolean {
-    return NEEDS_POWER.has(attribute)
+export function needsLightOn(attribute: string): boolean {
+    return NEEDS_LIGHT_ON.has(attribute)
 }
 
 export function supports(light: WireLight, attribute: string): boolean {
-    if (!needsPower(attribute)) return true
+    if (!needsLightOn(attribute)) return true
     // Some plugs report a brightness that means nothing.
     return attribute in light.state && !light.type.startsWith('On/Off')
 }
@@ -48,7 +48,7 @@ export function usablePart(
     const lit = change.on ?? isOn
     return pickBy(
         change,
-        (_, key) => supports(light, key) && (lit || !needsPower(key)),
+        (_, key) => supports(light, key) && (lit || !needsLightOn(key)),
     )
 }
 
@@ -67,22 +67,25 @@ function colorOf(light: WireLight, change: StateChange): Partial<Look> {
 
 export function afterChange(
     light: WireLight,
-    { state, dimmedOut }: Memory,
+    { state, resumesAtMinimum }: StoredState,
     wanted: StateChange,
-): Memory {
+): StoredState {
     const change = usablePart(light, state.on, wanted)
     const next = {
         ...state,
-        ...(dimmedOut && change.on ? { bri: 1 } : {}),
+        ...(resumesAtMinimum && change.on ? { bri: 1 } : {}),
         ...pick(change, ['on', 'bri', 'alert', 'effect']),
         ...colorOf(light, change),
     }
-    const dimsOut =
+    const hasTransition =
         state.on && 'transitiontime' in change && supports(light, 'bri')
-    return { state: next, dimmedOut: !next.on && (dimmedOut || dimsOut) }
+    return {
+        state: next,
+        resumesAtMinimum: !next.on && (resumesAtMinimum || hasTransition),
+    }
 }
 
-/** Sets readings as given, unchecked. A colour brings its `colormode` along. */
+/** Merges a patch without validating it. A colour in it also sets `colormode`. */
 export function patched(
     state: WireLightState,
     patch: Partial<WireLightState>,

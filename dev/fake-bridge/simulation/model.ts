@@ -10,10 +10,10 @@ import type {
     WireSensor,
     WireUser,
 } from '../wire'
-import type { Agenda } from './agenda'
+import type { EventQueue } from './eventQueue'
 import type { SimulatedLight } from './light'
 
-/** The credential of the home's other app, which owns what a home starts with. */
+/** The credential of another app, which owns the initial scenes and rules. */
 export const OTHER_APP = 'other-app'.padEnd(40, '0')
 
 export interface Limits {
@@ -61,7 +61,7 @@ export interface Model {
     now: number
     /** How far the bridge's own clock is ahead of the injected one. */
     clockSkewMs: number
-    agenda: Agenda
+    events: EventQueue
     limits: Limits
     quirks: Quirks
     /** By credential, for the `opaqueOwners` quirk. */
@@ -77,7 +77,7 @@ export interface Model {
     schedules: Map<string, WireSchedule>
     rules: Map<string, WireRule>
     sensors: Map<string, WireSensor>
-    /** Numbers credentials and scene ids, which are never reused. */
+    /** A counter for new credentials and scene ids, which are never reused. */
     serialNumber: number
     location: { lat?: string; long?: string }
     radioFreeAt: { light: number; group: number }
@@ -99,11 +99,11 @@ export function bridgeTime(model: Model): number {
 
 /** Does everything that fell due up to `now`, each at its own time. */
 export function catchUp(model: Model, now: number): void {
-    let due = model.agenda.takeDue(now)
+    let due = model.events.takeDue(now)
     while (due) {
         model.now = due.at
         due.run()
-        due = model.agenda.takeDue(now)
+        due = model.events.takeDue(now)
     }
     model.now = now
 }

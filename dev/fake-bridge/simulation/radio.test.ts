@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit'
 import { aSchedule, SECOND, testBench } from '../testBench'
 
-test('light and group commands wait for slots in separate budgets', () => {
+it('light and group commands wait for slots in separate budgets', () => {
     const { bridge, pass } = testBench()
     bridge.call('PUT', '/groups/1/action', { on: true })
     bridge.call('PUT', '/groups/1/action', { on: false })
@@ -28,20 +28,20 @@ function withCommandWaitingForLight2() {
     return bench
 }
 
-test('a read gives the prediction before the light changes', () => {
+it('a read gives the prediction before the light changes', () => {
     const { bridge } = withCommandWaitingForLight2()
     expect(bridge.lights()[2]?.state.on).toBe(true)
     expect(bridge.light('2').on).toBe(false)
 })
 
-test('a wrong prediction is corrected once the radio is idle', () => {
+it('a wrong prediction is corrected once the radio is idle', () => {
     const { bridge, pass } = withCommandWaitingForLight2()
     bridge.call('PUT', '/groups/1/action', { on: false })
     pass(5 * SECOND)
     expect(bridge.lights()[2]?.state.on).toBe(true)
 })
 
-test('a restart drops the commands that wait', () => {
+it('a restart drops the commands that wait', () => {
     const { bridge, pass } = withCommandWaitingForLight2()
     bridge.restart()
     pass(SECOND)
@@ -49,7 +49,7 @@ test('a restart drops the commands that wait', () => {
     expect(bridge.lights()[2]?.state.on).toBe(false)
 })
 
-test('a backlog of over ten seconds earns error 901', () => {
+it('a backlog of over ten seconds earns error 901', () => {
     const { errors } = testBench()
     const types = range(12).flatMap(() =>
         errors('PUT', '/groups/1/action', { on: true }),
@@ -57,7 +57,7 @@ test('a backlog of over ten seconds earns error 901', () => {
     expect(types).toEqual([901])
 })
 
-test('an unreachable light accepts a write and stays dark', () => {
+it('an unreachable light accepts a write and stays dark', () => {
     const { bridge, pass } = testBench()
     bridge.setLight('1', { reachable: false })
     bridge.call('PUT', '/lights/1/state', { on: true })

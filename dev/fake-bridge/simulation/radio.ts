@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit'
 import type { StateChange, WireLightState } from '../wire'
-import { force, hasPower, receive, type SimulatedLight } from './light'
+import { overrideState, hasPower, receive, type SimulatedLight } from './light'
 import { afterChange, DEFAULT_TRANSITION_TIME, lookOf } from './lightState'
 import {
     lightOf,
@@ -9,12 +9,13 @@ import {
     type RequestSource,
 } from './model'
 
+/** How long one command keeps the radio busy. */
 const SLOT_MS = { light: 100, group: 1000 }
 const LONGEST_BACKLOG_MS = 10_000
 const POLL_AFTER_MS = 3000
 
-export type Budget = keyof typeof SLOT_MS
-export type Delivery = [lightId: string, change: StateChange]
+export type CommandKind = keyof typeof SLOT_MS
+export type LightCommand = [lightId: string, change: StateChange]
 
 /** Runs `apply` and logs a delivery, and a change too if the light looks different. */
 function applyAndLog(
@@ -42,12 +43,13 @@ export function changeAtWall(
         light,
         { lightId, transitionMs: 0, source: 'wall' },
         () => {
-            force(light, state)
+            overrideState(light, state)
         },
     )
 }
 
-// Corrects predictions that a light ignored, or that landed in another order.
+// The bridge's prediction is wrong where a light ignored a command, or got
+// commands in another order. Polling corrects it.
 function pollLights(model: Model): void {
     for (const light of model.lights.values()) {
         if (hasPower(light)) light.cached = light.actual
@@ -56,10 +58,10 @@ function pollLights(model: Model): void {
 
 function deliver(
     model: Model,
-    deliveries: Delivery[],
+    commands: LightCommand[],
     source: RequestSource,
 ): void {
-    for (const [lightId, change] of deliveries) {
+    for (const [lightId, change] of commands) {
         const light = model.lights.get(lightId)
         if (!light || !hasPower(light)) continue
         const transitionMs =
@@ -70,36 +72,36 @@ function deliver(
     }
 }
 
-export function isOverloaded(model: Model, budget: Budget): boolean {
-    return model.radioFreeAt[budget] - model.now > LONGEST_BACKLOG_MS
+export function isOverloaded(model: Model, kind: CommandKind): boolean {
+    return model.radioFreeAt[kind] - model.now > LONGEST_BACKLOG_MS
 }
 
 /** Reads show the command at once; the lights get it in the next free slot. */
 export function transmit(
     model: Model,
-    budget: Budget,
-    deliveries: Delivery[],
+    kind: CommandKind,
+    commands: LightCommand[],
     source: RequestSource,
 ): void {
-    for (const [lightId, change] of deliveries) {
+    for (const [lightId, change] of commands) {
         const light = model.lights.get(lightId)
         if (light) light.cached = afterChange(light.info, light.cached, change)
     }
-    const { agenda, radioFreeAt } = model
-    const slot = Math.max(model.now, radioFreeAt[budget])
-    radioFreeAt[budget] = slot + SLOT_MS[budget]
-    agenda.add(slot, 'radio', () => {
-        deliver(model, deliveries, source)
+    const { events, radioFreeAt } = model
+    const slot = Math.max(model.now, radioFreeAt[kind])
+    radioFreeAt[kind] = slot + SLOT_MS[kind]
+    events.add(slot, 'radio', () => {
+        deliver(model, commands, source)
     })
     const idleAt = Math.max(radioFreeAt.light, radioFreeAt.group)
-    agenda.cancel('poll')
-    agenda.add(idleAt + POLL_AFTER_MS, 'poll', () => {
+    events.cancel('poll')
+    events.add(idleAt + POLL_AFTER_MS, 'poll', () => {
         pollLights(model)
     })
 }
 
 export function restartRadio(model: Model): void {
-    model.agenda.cancel('radio')
+    model.events.cancel('radio')
     model.radioFreeAt = { light: model.now, group: model.now }
     pollLights(model)
 }

@@ -19,6 +19,6 @@ export function factoryReset(model: Model): void {
     model.sensors = new Map([['1', newDaylightSensor()]])
     model.location = {}
     model.search = { ...model.search, lastscan: 'none', foundIds: [] }
-    model.agenda.clear()
+    model.events.clear()
     restart(model)
 }

@@ -75,7 +75,7 @@ function tryRule(model: Model, rule: WireRule, changed: string[]): void {
 }
 
 export function cancelDelay(model: Model, ruleId: string): void {
-    model.agenda.cancel(`rule ${ruleId}`)
+    model.events.cancel(`rule ${ruleId}`)
 }
 
 /** Tries each rule that watches a changed address, after its delay if any. */
@@ -88,7 +88,7 @@ export function triggerRules(model: Model, changed: string[]): void {
         const delayed = watching.find((it) => it.operator === 'ddx')
         const delayMs = parseDuration(delayed?.value ?? '') ?? 0
         cancelDelay(model, id)
-        model.agenda.add(model.now + delayMs, `rule ${id}`, () => {
+        model.events.add(model.now + delayMs, `rule ${id}`, () => {
             tryRule(model, rule, changed)
         })
     }

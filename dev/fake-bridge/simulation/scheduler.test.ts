@@ -6,7 +6,7 @@ function firstFiring({ bridge, jumpTo }: ReturnType<typeof testBench>) {
     return change ? new Date(change.at).toISOString().slice(0, 16) : 'never'
 }
 
-test.each([
+it.each([
     ['2027-01-04T11:00', '2027-01-05T07:30:00', '2027-01-05T06:30'],
     ['2027-01-04T11:00', 'PT23:59:00', '2027-01-05T10:59'],
     ['2027-01-04T11:00', 'W064/T07:30:00', '2027-01-11T06:30'],
@@ -23,20 +23,20 @@ test.each([
     expect(firstFiring(bench)).toBe(firing)
 })
 
-test('a bridge whose clock is ahead fires early', () => {
+it('a bridge whose clock is ahead fires early', () => {
     const bench = testBench({ clockSkewMs: 5 * MINUTE })
     bench.create('/schedules', aSchedule('2027-01-04T13:00:00'))
     expect(firstFiring(bench)).toBe('2027-01-04T11:55')
 })
 
-test('a schedule follows a change of time zone', () => {
+it('a schedule follows a change of time zone', () => {
     const bench = testBench()
     bench.create('/schedules', aSchedule('W127/T07:00:00'))
     bench.bridge.call('PUT', '/config', { timezone: 'America/New_York' })
     expect(firstFiring(bench)).toBe('2027-01-04T12:00')
 })
 
-test.each([
+it.each([
     ['PUT', { status: 'enabled' }, '2027-01-04T11:14'],
     ['PUT', { name: 'Tea' }, '2027-01-04T11:10'],
     ['PUT', { status: 'disabled' }, 'never'],
@@ -52,7 +52,7 @@ test.each([
     },
 )
 
-test('a schedule with a revoked credential does nothing', () => {
+it('a schedule with a revoked credential does nothing', () => {
     const bench = testBench()
     const username = bench.bridge.addUser()
     bench.create('/schedules', aSchedule('PT00:10:00', { on: true }, username))
@@ -60,7 +60,7 @@ test('a schedule with a revoked credential does nothing', () => {
     expect(firstFiring(bench)).toBe('never')
 })
 
-test('a jump over days fires everything in time order', () => {
+it('a jump over days fires everything in time order', () => {
     const { bridge, create, jumpTo } = testBench()
     create('/schedules', aSchedule('W127/T23:00:00', { on: false }))
     create('/schedules', aSchedule('W127/T18:00:00'))
@@ -77,14 +77,14 @@ test('a jump over days fires everything in time order', () => {
     ])
 })
 
-test('without autodelete, a fired schedule stays as disabled', () => {
+it('without autodelete, a fired schedule stays as disabled', () => {
     const { bridge, create, pass } = testBench()
     create('/schedules', { ...aSchedule('PT00:01:00'), autodelete: false })
     pass(MINUTE)
     expect(bridge.schedules()[1]?.status).toBe('disabled')
 })
 
-test('a repeated timer goes after its last run', () => {
+it('a repeated timer goes after its last run', () => {
     const { bridge, create, pass } = testBench()
     create('/schedules', aSchedule('R02/PT00:01:00'))
     pass(MINUTE)

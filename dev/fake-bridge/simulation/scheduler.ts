@@ -18,8 +18,8 @@ function expire(model: Model, id: string, schedule: WireSchedule): void {
 
 /** Replaces the schedule's next firing, which restarts a timer. */
 export function planSchedule(model: Model, id: string, run = 1): void {
-    const topic = `schedule ${id}`
-    model.agenda.cancel(topic)
+    const key = `schedule ${id}`
+    model.events.cancel(key)
     const schedule = model.schedules.get(id)
     if (schedule?.status !== 'enabled') return
     const pattern = parseTimePattern(schedule.localtime)
@@ -28,7 +28,7 @@ export function planSchedule(model: Model, id: string, run = 1): void {
     if (at === null) return
 
     if (pattern.kind === 'timer') schedule.starttime = stamp(bridgeTime(model))
-    model.agenda.add(at - model.clockSkewMs, topic, () => {
+    model.events.add(at - model.clockSkewMs, key, () => {
         if (run < totalRuns(pattern)) planSchedule(model, id, run + 1)
         else expire(model, id, schedule)
         const { method, address, body } = schedule.command

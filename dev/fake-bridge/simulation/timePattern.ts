@@ -36,7 +36,7 @@ function parseTimer(text: string): TimePattern | null {
     return ms === null || runs === 0 ? null : { kind: 'timer', ms, runs }
 }
 
-/** A random suffix is accepted, and always comes out as no offset. */
+/** A random offset (`A00:30:00`) is accepted, and is always zero. */
 export function parseTimePattern(localtime: string): TimePattern | null {
     const text = localtime.replace(/A(0\d|1[01]):[0-5]\d:[0-5]\d$/, '')
     const wallTime = parseStamp(text)

@@ -1,7 +1,8 @@
 import { tzOffset } from '@date-fns/tz'
 import { attempt } from 'es-toolkit'
 
-// A wall time is a clock's reading, held as the instant at which UTC reads so.
+// A wall time is a local date and time, stored as a timestamp as if it were UTC:
+// 07:00 in Berlin is stored as 07:00Z.
 
 export const MINUTE_MS = 60_000
 export const DAY_MS = 24 * 60 * MINUTE_MS
