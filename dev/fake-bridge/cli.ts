@@ -10,9 +10,9 @@ async function main(): Promise<void> {
     const address = `${options.host ?? '127.0.0.1'}:${String(server.port)}`
     const lightCount = Object.keys(bridge.lights()).length
     console.log(`Fake bridge with ${String(lightCount)} lights
-  Bridge address   ${address}
+  Bridge address    ${address}
   Lights, switches  http://${address}/
-  Link button      on that page, or: curl -X POST http://${address}/dev/link-button`)
+  Link button       on that page, or: curl -X POST http://${address}/dev/link-button`)
 }
 
 main().catch((error: unknown) => {

@@ -6,14 +6,15 @@ import { jumpClock } from './simulation/clockChanges'
 import { OTHER_APP, type Model } from './simulation/model'
 import { changeAtWall } from './simulation/radio'
 import { factoryReset, restart } from './simulation/restart'
-import type { WireLight, WireLightState } from './wire'
+import { setSensorState } from './simulation/sensor'
+import type { WireLight, WireLightState, WireSensor } from './wire'
 
 /** What people, and other apps, can do in the home. */
 export interface Controls {
     pressLinkButton: () => void
     addUser: () => string
     revoke: (username: string) => void
-    /** Keeps the resources, and drops the commands that wait for the radio. */
+    /** Keeps the resources. Drops unsent commands, rule delays and counters. */
     restart: () => void
     /** Keeps only the identity, the time zone and the other app's credential. */
     factoryReset: () => void
@@ -26,6 +27,8 @@ export interface Controls {
     call: (method: string, path: string, body?: unknown) => unknown
     /** A wall switch or a power cut. An unreachable light is dark. */
     setLight: (id: string, state: Partial<WireLightState>) => void
+    /** A switch or sensor reports, such as `{ buttonevent: 1002 }`. */
+    setSensor: (id: string, state: WireSensor['state']) => void
     /** Adds a light at once, under the lowest free id, and returns that id. */
     joinLight: (light: WireLight) => string
     /** A light for a search to find. With a serial, the search must name it. */
@@ -61,6 +64,9 @@ export function createControls(current: () => Model): Controls {
             ),
         setLight: (id, state) => {
             changeAtWall(current(), id, state)
+        },
+        setSensor: (id, state) => {
+            setSensorState(current(), id, state)
         },
         joinLight: (light) => addLight(current(), cloneDeep(light)),
         addNewLight: (light, serial) => {

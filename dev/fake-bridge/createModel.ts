@@ -3,23 +3,16 @@ import { serve } from './api/router'
 import type { FakeHome, WireIdentity } from './wire'
 import { EventQueue } from './simulation/eventQueue'
 import { createLight } from './simulation/light'
+import { limitsFor, type Limits } from './simulation/limits'
 import {
+    minorVersionOf,
     OTHER_APP,
-    type Limits,
     type Model,
     type Quirks,
 } from './simulation/model'
+import { planRules } from './simulation/ruleEngine'
 import { planSchedule } from './simulation/scheduler'
 import { isTimeZone, stamp } from './simulation/wallClock'
-
-const LIMITS: Limits = {
-    lights: 63,
-    groups: 64,
-    scenes: 200,
-    lightstates: 2048,
-    schedules: 100,
-    rules: 250,
-}
 
 export interface ModelOptions {
     bridgeId?: string
@@ -35,7 +28,7 @@ export interface ModelOptions {
 
 function identityOf({ config }: FakeHome, options: ModelOptions): WireIdentity {
     const apiversion = options.apiVersion ?? config.apiversion ?? '1.72.0'
-    const isRound = Number(apiversion.split('.')[1]) <= 16
+    const isRound = minorVersionOf(apiversion) <= 16
     return {
         name: options.name ?? config.name ?? 'Hue Bridge',
         bridgeid: options.bridgeId ?? config.bridgeid ?? '020000FFFE0A0B0C',
@@ -67,14 +60,18 @@ export function createModel(
         name: 'Other app#tablet',
         'create date': stamp(now + clockSkewMs),
     }
+    const identity = identityOf(home, options)
     const model: Model = {
         now,
         clockSkewMs,
         events: new EventQueue(),
-        limits: { ...LIMITS, ...options.limits },
+        limits: {
+            ...limitsFor(minorVersionOf(identity.apiversion)),
+            ...options.limits,
+        },
         quirks: options.quirks ?? {},
         opaqueOwnerIds: new Map(),
-        identity: identityOf(home, options),
+        identity,
         capturedConfig: home.config,
         timeZone,
         linkButtonUntil: -Infinity,
@@ -92,6 +89,12 @@ export function createModel(
         schedules: new Map(Object.entries(home.schedules)),
         rules: new Map(Object.entries(home.rules)),
         sensors: new Map(Object.entries(home.sensors)),
+        resourcelinks: new Map(Object.entries(home.resourcelinks)),
+        ruleEngine: {
+            changedAt: new Map(),
+            delayEnds: new WeakMap(),
+            chain: null,
+        },
         serialNumber: 0,
         location: {},
         radioFreeAt: { light: now, group: now },
@@ -101,5 +104,6 @@ export function createModel(
         perform: (request) => serve(model, cloneDeep(request)),
     }
     for (const id of model.schedules.keys()) planSchedule(model, id)
+    planRules(model)
     return model
 }

@@ -3,8 +3,9 @@ import { realClock, type DevClock } from '../stand-ins/clocks'
 import { viewConfig } from './api/config'
 import { viewGroups } from './api/groups'
 import { viewLights } from './api/lights'
+import { viewResourcelinks } from './api/resourcelinks'
 import { viewRules } from './api/rules'
-import { viewScenes } from './api/scenes'
+import { viewScenes } from './api/sceneViews'
 import { viewSchedules } from './api/schedules'
 import { viewSensors } from './api/sensors'
 import { createControls, type Controls } from './controls'
@@ -40,6 +41,7 @@ interface Views {
     schedules: () => FakeHome['schedules']
     rules: () => FakeHome['rules']
     sensors: () => FakeHome['sensors']
+    resourcelinks: () => FakeHome['resourcelinks']
     config: () => WireConfig
 }
 
@@ -61,6 +63,7 @@ function createViews(current: () => Model): Views {
         schedules: () => cloneDeep(viewSchedules(current())),
         rules: () => cloneDeep(viewRules(current())),
         sensors: () => cloneDeep(viewSensors(current())),
+        resourcelinks: () => cloneDeep(viewResourcelinks(current())),
         config: () => cloneDeep(viewConfig(current())),
     }
 }

@@ -25,6 +25,8 @@ export interface StateChange extends Partial<Omit<Look, 'colormode'>> {
     alert?: string
     effect?: string
     transitiontime?: number
+    /** Not allowed in a lightstate. */
+    bri_inc?: number
 }
 
 export interface WireStartup {
@@ -117,13 +119,39 @@ export interface WireSensor {
     name: string
     type: string
     modelid?: string
-    state: { daylight?: boolean | null; lastupdated?: string }
+    manufacturername?: string
+    swversion?: string
+    uniqueid?: string
+    recycle?: boolean
+    state: {
+        buttonevent?: number | null
+        dark?: boolean | null
+        daylight?: boolean | null
+        flag?: boolean
+        lightlevel?: number | null
+        presence?: boolean | null
+        status?: number
+        temperature?: number | null
+        lastupdated?: string
+    }
     config: {
         on?: boolean
+        reachable?: boolean
         configured?: boolean
         sunriseoffset?: number
         sunsetoffset?: number
     }
+}
+
+export interface WireResourcelink {
+    name: string
+    description: string
+    type: string
+    classid: number
+    owner: string
+    recycle: boolean
+    /** Addresses such as `/rules/3`. */
+    links: string[]
 }
 
 export interface WireUser {
@@ -160,5 +188,6 @@ export interface FakeHome {
     schedules: ById<WireSchedule>
     rules: ById<WireRule>
     sensors: ById<WireSensor>
+    resourcelinks: ById<WireResourcelink>
     config: Partial<WireConfig>
 }

@@ -1,13 +1,41 @@
 import type { Body } from '../wire'
-import { hasApi } from '../simulation/model'
+import { hasApi, type Model } from '../simulation/model'
 import { Refusal } from './replies'
 import type { Call, Routes } from './route'
+import { countRuleItems } from './rules'
 import { countLightstates } from './scenes'
 
+/** Applies to ZLL and to ZGP sensors separately. */
+const MOST_RADIO_SENSORS = 64
 const TIME_ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])]
 
-function space(total: number, used: number): Body {
+interface Space {
+    available: number
+    total: number
+}
+
+function space(total: number, used: number): Space {
     return { available: Math.max(0, total - used), total }
+}
+
+function sensorSpace({ limits, sensors }: Model): Body {
+    const overall = space(limits.sensors, sensors.size)
+    const spaceFor = (typePrefix: string): Space => {
+        const used = [...sensors.values()].filter(({ type }) =>
+            type.startsWith(typePrefix),
+        )
+        const { available, total } = space(
+            Math.min(MOST_RADIO_SENSORS, overall.total),
+            used.length,
+        )
+        return { available: Math.min(available, overall.available), total }
+    }
+    return {
+        ...overall,
+        clip: overall,
+        zll: spaceFor('ZLL'),
+        zgp: spaceFor('ZGP'),
+    }
 }
 
 function viewCapabilities({ model, address }: Call): Body {
@@ -15,13 +43,22 @@ function viewCapabilities({ model, address }: Call): Body {
     const { limits } = model
     return {
         lights: space(limits.lights, model.lights.size),
+        sensors: sensorSpace(model),
         groups: space(limits.groups, model.groups.size),
         scenes: {
             ...space(limits.scenes, model.scenes.size),
             lightstates: space(limits.lightstates, countLightstates(model)),
         },
         schedules: space(limits.schedules, model.schedules.size),
-        rules: space(limits.rules, model.rules.size),
+        rules: {
+            ...space(limits.rules, model.rules.size),
+            conditions: space(
+                limits.conditions,
+                countRuleItems(model, 'conditions'),
+            ),
+            actions: space(limits.actions, countRuleItems(model, 'actions')),
+        },
+        resourcelinks: space(limits.resourcelinks, model.resourcelinks.size),
         timezones: { values: TIME_ZONES },
     }
 }

@@ -25,6 +25,7 @@ function isXy(value: unknown): boolean {
 export const STATE_CHECKS: Checks<StateChange> = {
     on: flag,
     bri: integer(1, 254),
+    bri_inc: integer(-254, 254),
     hue: integer(0, 65535),
     sat: integer(0, 254),
     xy: must(isXy),

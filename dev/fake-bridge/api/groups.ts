@@ -1,6 +1,8 @@
 import { intersection, omit, pick } from 'es-toolkit'
 import type { ById, StateChange, WireGroup, WireScene } from '../wire'
+import { groupOf, groupState } from '../simulation/attributes'
 import { hasApi, lowestFreeId, type Model } from '../simulation/model'
+import { deleteResource } from '../simulation/resources'
 import type { LightCommand } from '../simulation/radio'
 import {
     flag,
@@ -18,7 +20,7 @@ import { alignGroupScenes } from './membership'
 import { validName } from './names'
 import { created, deleted, Refusal, type Entry } from './replies'
 import { roomClasses } from './roomClasses'
-import { find, viewAll, type Call, type Routes } from './route'
+import { viewAll, type Call, type Routes } from './route'
 
 const CREATABLE_SINCE = { LightGroup: 0, Room: 11, Entertainment: 22, Zone: 30 }
 const MADE_BY_BRIDGE = ['Luminaire', 'LightSource']
@@ -30,19 +32,17 @@ function viewGroup(model: Model, group: WireGroup): WireGroup {
     const [mirrored = { on: false }] = states
     const action = omit(mirrored, ['reachable', 'mode'])
     if (!hasApi(model, 12)) return { ...group, action }
-    const anyOn = states.some(({ on }) => on)
-    const allOn = anyOn && states.every(({ on }) => on)
-    return { ...group, action, state: { all_on: allOn, any_on: anyOn } }
+    return { ...group, action, state: groupState(model, group) }
 }
 
 export function viewGroups(model: Model): ById<WireGroup> {
     return viewAll(model.groups, (group) => viewGroup(model, group))
 }
 
-function findGroup(call: Call): WireGroup {
-    if (call.id !== '0') return find(call.model.groups, call)
-    const lights = [...call.model.lights.keys()]
-    return { name: 'Group 0', type: 'LightGroup', lights }
+function findGroup({ model, id, address }: Call): WireGroup {
+    const group = groupOf(model, id)
+    if (!group) throw new Refusal(3, address)
+    return group
 }
 
 function validMembers(model: Model, type: string, edited?: WireGroup): Check {
@@ -114,7 +114,7 @@ function remove(call: Call): Entry[] {
     if (id === '0' || MADE_BY_BRIDGE.includes(findGroup(call).type)) {
         throw new Refusal(305, address)
     }
-    model.groups.delete(id)
+    deleteResource(model, 'groups', id)
     alignGroupScenes(model, id)
     return deleted(address)
 }

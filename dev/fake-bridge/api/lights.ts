@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit'
+import { mapValues, omit } from 'es-toolkit'
 import type { ById, StateChange, WireLight, WireStartup } from '../wire'
 import type { SimulatedLight } from '../simulation/light'
 import { needsLightOn } from '../simulation/lightState'
@@ -59,7 +59,7 @@ function rename(call: Call): Entry[] {
 function validStartup(light: WireLight): Check {
     const validParts = nested({
         mode: oneOf('safety', 'powerfail', 'lastonstate', 'custom'),
-        customsettings: nested(stateChecksFor(light)),
+        customsettings: nested(omit(stateChecksFor(light), ['bri_inc'])),
     })
     return (startup) => {
         if (!light.config?.startup) return 6

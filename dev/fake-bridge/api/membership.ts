@@ -3,6 +3,7 @@ import type { ById, StateChange, WireLight } from '../wire'
 import { createLight } from '../simulation/light'
 import { lightstateOf } from '../simulation/lightState'
 import { lowestFreeId, type Model } from '../simulation/model'
+import { deleteResource } from '../simulation/resources'
 
 /** A lightstate for each light: the given one, or else its present state. */
 export function lightstatesFor(
@@ -20,7 +21,7 @@ export function lightstatesFor(
 function setSceneLights(model: Model, sceneId: string, lights: string[]): void {
     const scene = model.scenes.get(sceneId)
     if (!scene || lights.length === 0) {
-        model.scenes.delete(sceneId)
+        deleteResource(model, 'scenes', sceneId)
         return
     }
     scene.lights = lights
@@ -43,12 +44,12 @@ export function addLight(model: Model, light: WireLight): string {
 }
 
 export function removeLight(model: Model, lightId: string): void {
-    model.lights.delete(lightId)
+    deleteResource(model, 'lights', lightId)
     for (const [groupId, group] of model.groups) {
         if (!group.lights.includes(lightId)) continue
         group.lights = without(group.lights, lightId)
         if (group.type === 'LightGroup' && group.lights.length === 0) {
-            model.groups.delete(groupId)
+            deleteResource(model, 'groups', groupId)
         }
     }
     for (const [sceneId, { lights }] of model.scenes) {

@@ -80,6 +80,7 @@ it('the full state holds what the single reads give', () => {
         'scenes',
         'rules',
         'sensors',
+        'resourcelinks',
     ]
     const parts = names.map((name) => [name, bridge.call('GET', `/${name}`)])
     expect(bridge.call('GET', '')).toEqual(Object.fromEntries(parts))
@@ -131,10 +132,14 @@ it('any write gets a list as its reply, and leaves the bridge readable', () => {
         '/schedules',
         '/schedules/1',
         '/rules',
+        '/sensors',
+        '/sensors/1',
+        '/sensors/1/state',
         '/sensors/1/config',
+        '/resourcelinks',
     ]
     const keys =
-        'name type group lights lightstates on xy scene command localtime status conditions actions startup timezone lat deviceid'.split(
+        'name type group lights lightstates on xy scene command localtime status conditions actions startup timezone lat deviceid links classid bri_inc storelightstate'.split(
             ' ',
         )
     const write = fc.tuple(

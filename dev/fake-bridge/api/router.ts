@@ -3,15 +3,22 @@ import type { Body } from '../wire'
 import type { ApiRequest, Model } from '../simulation/model'
 import { capabilityRoutes } from './capabilities'
 import { isBody } from './checks'
+import { clipSensorRoutes } from './clipSensors'
 import { configRoutes, viewConfig } from './config'
 import { groupRoutes, viewGroups } from './groups'
 import { lightRoutes, viewLights } from './lights'
 import { lightSearchRoutes } from './lightSearch'
 import { pair } from './pairing'
 import { Refusal } from './replies'
+import {
+    hasResourcelinks,
+    resourcelinkRoutes,
+    viewResourcelinks,
+} from './resourcelinks'
 import type { Call, Routes } from './route'
 import { ruleRoutes, viewRules } from './rules'
-import { listScenes, sceneRoutes } from './scenes'
+import { sceneRoutes } from './scenes'
+import { listScenes } from './sceneViews'
 import { scheduleRoutes, viewSchedules } from './schedules'
 import { sensorRoutes, viewSensors } from './sensors'
 
@@ -24,16 +31,21 @@ function viewFullState({ model }: Call): Body {
         scenes: listScenes(model),
         rules: viewRules(model),
         sensors: viewSensors(model),
+        ...(hasResourcelinks(model)
+            ? { resourcelinks: viewResourcelinks(model) }
+            : {}),
     }
 }
 
 const ROUTES: Routes = {
     'GET /': viewFullState,
     ...capabilityRoutes,
+    ...clipSensorRoutes,
     ...configRoutes,
     ...groupRoutes,
     ...lightRoutes,
     ...lightSearchRoutes,
+    ...resourcelinkRoutes,
     ...ruleRoutes,
     ...sceneRoutes,
     ...scheduleRoutes,

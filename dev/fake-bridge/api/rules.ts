@@ -1,36 +1,25 @@
+import { sumBy } from 'es-toolkit'
 import type { ById, WireRule } from '../wire'
 import { bridgeTime, lowestFreeId, type Model } from '../simulation/model'
 import {
-    cancelDelay,
-    parseInterval,
-    sensorValue,
-} from '../simulation/ruleEngine'
-import { parseDuration } from '../simulation/timePattern'
+    deleteResource,
+    resourceAt,
+    resourcesUsedBy,
+} from '../simulation/resources'
+import { planRule } from '../simulation/ruleEngine'
 import { stamp } from '../simulation/wallClock'
 import {
     enabledOrDisabled,
     flag,
-    isBody,
-    isCommand,
-    isList,
     readCreation,
     readEdit,
-    type Check,
     type Checks,
 } from './checks'
 import { validName } from './names'
 import { ownerAsRead } from './quirks'
-import {
-    created,
-    deleted,
-    Refusal,
-    type Entry,
-    type ErrorType,
-} from './replies'
+import { created, deleted, Refusal, type Entry } from './replies'
 import { find, viewAll, type Call, type Routes } from './route'
-
-const MOST_ITEMS = 8
-const ACTION_ADDRESS = /^\/(lights|groups|scenes|schedules|sensors)\//
+import { validActions, validConditions } from './ruleChecks'
 
 function viewRule(model: Model, rule: WireRule): WireRule {
     return { ...rule, owner: ownerAsRead(model, rule.owner) }
@@ -40,34 +29,23 @@ export function viewRules(model: Model): ById<WireRule> {
     return viewAll(model.rules, (rule) => viewRule(model, rule))
 }
 
-function isCondition(model: Model, condition: unknown): boolean {
-    if (!isBody(condition)) return false
-    const { address, operator, value } = condition
-    const reading = sensorValue(model, String(address))
-    if (operator === 'dx') return reading !== undefined && value === undefined
-    if (typeof value !== 'string') return false
-    if (address === '/config/localtime') {
-        const isInterval = operator === 'in' || operator === 'not in'
-        return (
-            isInterval &&
-            model.timeZone !== 'none' &&
-            parseInterval(value) !== null
-        )
-    }
-    if (reading === undefined) return false
-    if (operator === 'ddx') return parseDuration(value) !== null
-    return operator === 'eq' && /^(true|false|\d+)$/.test(value)
+export function countRuleItems(
+    model: Model,
+    list: 'conditions' | 'actions',
+): number {
+    return sumBy([...model.rules.values()], (rule) => rule[list].length)
 }
 
-function isAction(action: unknown): boolean {
-    return isCommand(action) && ACTION_ADDRESS.test(action.address)
-}
-
-function listOf(isItem: (item: unknown) => boolean, error: ErrorType): Check {
-    return (items) => {
-        if (!isList(items) || items.length === 0) return error
-        if (items.length > MOST_ITEMS) return 11
-        return items.every(isItem) ? null : error
+function requireSpace(
+    { model, address }: Call,
+    wanted: Partial<WireRule>,
+    replaced?: WireRule,
+): void {
+    for (const list of ['conditions', 'actions'] as const) {
+        const more =
+            (wanted[list]?.length ?? 0) - (replaced?.[list].length ?? 0)
+        const free = model.limits[list] - countRuleItems(model, list)
+        if (more > Math.max(0, free)) throw new Refusal(601, address)
     }
 }
 
@@ -75,8 +53,8 @@ function ruleChecks(model: Model): Checks<WireRule> {
     return {
         name: validName,
         status: enabledOrDisabled,
-        conditions: listOf((condition) => isCondition(model, condition), 607),
-        actions: listOf(isAction, 608),
+        conditions: validConditions(model),
+        actions: validActions(model),
     }
 }
 
@@ -85,6 +63,7 @@ function create(call: Call): Entry[] {
     const checks: Checks<WireRule> = { ...ruleChecks(model), recycle: flag }
     const fields = readCreation(call, checks, ['conditions', 'actions'])
     if (model.rules.size >= model.limits.rules) throw new Refusal(601, address)
+    requireSpace(call, fields)
     const id = lowestFreeId(model.rules)
     model.rules.set(id, {
         name: `Rule ${id}`,
@@ -96,23 +75,38 @@ function create(call: Call): Entry[] {
         recycle: false,
         ...fields,
     })
+    planRule(model, id)
     return created(id)
+}
+
+/** One request may both replace what is missing and enable the rule. */
+function canBeEnabled(call: Call, rule: WireRule): boolean {
+    const { accepted } = readEdit(call, ruleChecks(call.model))
+    return resourcesUsedBy({ ...rule, ...accepted }).every((address) =>
+        resourceAt(call.model, address),
+    )
 }
 
 function edit(call: Call): Entry[] {
     const { model, id } = call
     const rule = find(model.rules, call)
-    const { accepted, reply } = readEdit(call, ruleChecks(model))
+    const { accepted, reply } = readEdit<WireRule>(call, {
+        ...ruleChecks(model),
+        status: (status) =>
+            status === 'enabled' && !canBeEnabled(call, rule)
+                ? 609
+                : enabledOrDisabled(status),
+    })
+    requireSpace(call, accepted, rule)
     Object.assign(rule, accepted)
-    if (accepted.conditions) cancelDelay(model, id)
+    planRule(model, id)
     return reply
 }
 
 function remove(call: Call): Entry[] {
     const { model, id, address } = call
     find(model.rules, call)
-    model.rules.delete(id)
-    cancelDelay(model, id)
+    deleteResource(model, 'rules', id)
     return deleted(address)
 }
 

@@ -121,3 +121,13 @@ it.each([
     pass(5 * SECOND)
     expect(bridge.light('3').bri).toBe(bri)
 })
+
+it("storelightstate captures the lights' present states", () => {
+    const { bridge, create } = testBench()
+    const id = create('/scenes', { name: 'Spare', lights: ['3'] })
+    bridge.setLight('3', { on: true, bri: 77 })
+    bridge.call('PUT', `/scenes/${id}`, { storelightstate: true })
+    expect(bridge.scenes()[id]?.lightstates).toEqual({
+        3: { on: true, bri: 77 },
+    })
+})

@@ -1,6 +1,7 @@
-import { mapValues, omit, sumBy } from 'es-toolkit'
-import type { ById, StateChange, WireScene } from '../wire'
+import { omit, sumBy } from 'es-toolkit'
+import type { StateChange, WireScene } from '../wire'
 import { bridgeTime, hasApi, type Model } from '../simulation/model'
+import { deleteResource } from '../simulation/resources'
 import { parseStamp, stamp } from '../simulation/wallClock'
 import {
     flag,
@@ -18,51 +19,19 @@ import {
 import { stateChecksFor } from './commands'
 import { lightstatesFor } from './membership'
 import { validName } from './names'
-import { lightstateAsRead, ownerAsRead } from './quirks'
 import { created, deleted, Refusal, type Entry } from './replies'
 import { find, type Call, type Routes } from './route'
+import { listScenes, readScene } from './sceneViews'
+
+type SceneEdit = WireScene & { storelightstate: boolean }
 
 export function countLightstates(model: Model): number {
     return sumBy([...model.scenes.values()], (scene) => scene.lights.length)
 }
 
-function scenesInUse(model: Model): Set<unknown> {
-    const commands = [
-        ...[...model.schedules.values()].map((schedule) => schedule.command),
-        ...[...model.rules.values()].flatMap((rule) => rule.actions),
-    ]
-    return new Set(commands.map(({ body }) => body.scene))
-}
-
-export function viewScenes(model: Model): ById<WireScene> {
-    const inUse = scenesInUse(model)
-    return mapValues(Object.fromEntries(model.scenes), (scene, id) => ({
-        ...scene,
-        owner: ownerAsRead(model, scene.owner),
-        locked: scene.locked || inUse.has(id),
-    }))
-}
-
-export function listScenes(model: Model): ById<Omit<WireScene, 'lightstates'>> {
-    return mapValues(viewScenes(model), (scene) => omit(scene, ['lightstates']))
-}
-
-function read(call: Call): WireScene {
-    const { model, id } = call
-    const scene = find(model.scenes, call)
-    return {
-        ...scene,
-        owner: ownerAsRead(model, scene.owner),
-        locked: scene.locked || scenesInUse(model).has(id),
-        lightstates: mapValues(scene.lightstates, (lightstate) =>
-            lightstateAsRead(model, lightstate),
-        ),
-    }
-}
-
 function lightstateChecks(model: Model, lightId: string): Checks<StateChange> {
     const light = model.lights.get(lightId)
-    return light ? omit(stateChecksFor(light.info), ['alert']) : {}
+    return light ? omit(stateChecksFor(light.info), ['alert', 'bri_inc']) : {}
 }
 
 function sceneChecks(model: Model, lightIds: string[]): Checks<WireScene> {
@@ -145,13 +114,16 @@ function edit(call: Call): Entry[] {
     const scene = find(model.scenes, call)
     const lights = listedLights(call) ?? scene.lights
     requireSpace(call, lights.length - scene.lights.length)
-    const { accepted, reply } = readEdit<WireScene>(call, {
+    const { accepted, reply } = readEdit<SceneEdit>(call, {
+        storelightstate: flag,
         ...sceneChecks(model, lights),
         ...(scene.group === undefined ? {} : { lights: readOnly }),
     })
     if (Object.keys(accepted).length > 0) {
-        const lightstates = { ...scene.lightstates, ...accepted.lightstates }
-        Object.assign(scene, accepted)
+        const { storelightstate, ...fields } = accepted
+        const kept = storelightstate ? {} : scene.lightstates
+        const lightstates = { ...kept, ...fields.lightstates }
+        Object.assign(scene, fields)
         scene.lightstates = lightstatesFor(model, scene.lights, lightstates)
         markEdited(model, scene)
     }
@@ -171,14 +143,14 @@ function setLightstate(call: Call): Entry[] {
 }
 
 function remove(call: Call): Entry[] {
-    if (read(call).locked) throw new Refusal(403, call.address)
-    call.model.scenes.delete(call.id)
+    if (readScene(call).locked) throw new Refusal(403, call.address)
+    deleteResource(call.model, 'scenes', call.id)
     return deleted(call.address)
 }
 
 export const sceneRoutes: Routes = {
     'GET /scenes': ({ model }) => listScenes(model),
-    'GET /scenes/:id': read,
+    'GET /scenes/:id': readScene,
     'POST /scenes': create,
     'PUT /scenes/:id': edit,
     'PUT /scenes/:id/lightstates/:id': setLightstate,

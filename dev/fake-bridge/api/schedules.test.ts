@@ -89,3 +89,17 @@ it("a fired schedule's id is used again", () => {
     pass(10 * MINUTE)
     expect(create('/schedules', TIMER)).toBe('1')
 })
+
+it.each(['/schedules/1', '/rules/1'])(
+    'a schedule that edits %s earns error 706',
+    (path) => {
+        const command = {
+            address: `/api/user${path}`,
+            method: 'PUT',
+            body: { status: 'enabled' },
+        }
+        expect(
+            testBench().errors('POST', '/schedules', { ...TIMER, command }),
+        ).toEqual([706])
+    },
+)

@@ -1,5 +1,6 @@
 import type { ById, WireSchedule } from '../wire'
 import { bridgeTime, lowestFreeId, type Model } from '../simulation/model'
+import { deleteResource } from '../simulation/resources'
 import { planSchedule } from '../simulation/scheduler'
 import {
     hasPassed,
@@ -22,8 +23,8 @@ import { distinctName, validName } from './names'
 import { created, deleted, Refusal, type Entry } from './replies'
 import { find, viewAll, type Call, type Routes } from './route'
 
-const COMMAND_ADDRESS =
-    /^\/api\/[^/]+\/(lights|groups|scenes|schedules|sensors)\b/
+// A real bridge is not known to let a schedule edit a schedule or a rule.
+const COMMAND_ADDRESS = /^\/api\/[^/]+\/(lights|groups|scenes|sensors)\b/
 
 function viewSchedule(model: Model, schedule: WireSchedule): WireSchedule {
     const wallTime = parseStamp(schedule.localtime)
@@ -134,8 +135,7 @@ function edit(call: Call): Entry[] {
 function remove(call: Call): Entry[] {
     const { model, id, address } = call
     find(model.schedules, call)
-    model.schedules.delete(id)
-    planSchedule(model, id)
+    deleteResource(model, 'schedules', id)
     return deleted(address)
 }
 

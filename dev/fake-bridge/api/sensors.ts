@@ -2,15 +2,18 @@ import { omit, pick } from 'es-toolkit'
 import type { ById, WireSensor } from '../wire'
 import { followSun } from '../simulation/daylight'
 import type { Model } from '../simulation/model'
+import { deleteResource } from '../simulation/resources'
 import {
     flag,
     integer,
     must,
     readEdit,
+    readOnly,
     type Check,
     type Checks,
 } from './checks'
-import { Refusal, type Entry } from './replies'
+import { validName } from './names'
+import { deleted, type Entry } from './replies'
 import { find, type Call, type Routes } from './route'
 
 function coordinate(form: RegExp, mostDegrees: number): Check {
@@ -34,10 +37,8 @@ export function viewSensors(model: Model): ById<WireSensor> {
     return Object.fromEntries(model.sensors)
 }
 
-function configure(call: Call): Entry[] {
-    const { model, id, address } = call
-    const sensor = find(model.sensors, call)
-    if (sensor.type !== 'Daylight') throw new Refusal(8, address)
+function configureDaylight(call: Call, sensor: WireSensor): Entry[] {
+    const { model, id } = call
     const { accepted, reply } = readEdit(call, DAYLIGHT_CHECKS)
     // The location is write-only, so it is kept out of the sensor.
     Object.assign(model.location, pick(accepted, ['lat', 'long']))
@@ -48,8 +49,38 @@ function configure(call: Call): Entry[] {
     return reply
 }
 
+function configure(call: Call): Entry[] {
+    const sensor = find(call.model.sensors, call)
+    if (sensor.type === 'Daylight') return configureDaylight(call, sensor)
+    const { accepted, reply } = readEdit(call, { on: flag })
+    Object.assign(sensor.config, accepted)
+    return reply
+}
+
+function rename(call: Call): Entry[] {
+    const sensor = find(call.model.sensors, call)
+    const { accepted, reply } = readEdit<WireSensor>(call, {
+        name: validName,
+        type: readOnly,
+        modelid: readOnly,
+        manufacturername: readOnly,
+        swversion: readOnly,
+        uniqueid: readOnly,
+    })
+    Object.assign(sensor, accepted)
+    return reply
+}
+
+function remove(call: Call): Entry[] {
+    find(call.model.sensors, call)
+    deleteResource(call.model, 'sensors', call.id)
+    return deleted(call.address)
+}
+
 export const sensorRoutes: Routes = {
     'GET /sensors': ({ model }) => viewSensors(model),
     'GET /sensors/:id': (call) => find(call.model.sensors, call),
+    'PUT /sensors/:id': rename,
     'PUT /sensors/:id/config': configure,
+    'DELETE /sensors/:id': remove,
 }

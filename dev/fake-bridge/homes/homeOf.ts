@@ -8,6 +8,7 @@ import type {
     WireRule,
     WireScene,
     WireSchedule,
+    WireSensor,
 } from '../wire'
 import { newDaylightSensor } from '../simulation/daylight'
 import { lightstateOf, usablePart } from '../simulation/lightState'
@@ -21,7 +22,8 @@ export interface HomeParts {
     scenes?: ById<Partial<WireScene>>
     schedules?: ById<Partial<WireSchedule>>
     rules?: ById<Partial<WireRule>>
-    sensors?: FakeHome['sensors']
+    sensors?: ById<Partial<WireSensor>>
+    resourcelinks?: FakeHome['resourcelinks']
     config?: FakeHome['config']
 }
 
@@ -95,6 +97,16 @@ function completeRule(rule: Partial<WireRule>): WireRule {
     }
 }
 
+function completeSensor(sensor: Partial<WireSensor>): WireSensor {
+    return {
+        name: 'Sensor',
+        type: 'ZLLSwitch',
+        state: {},
+        config: { on: true },
+        ...sensor,
+    }
+}
+
 /** A home from records in wire shape. Only left-out fields are filled in. */
 export function homeOf(parts: HomeParts): FakeHome {
     return {
@@ -103,7 +115,10 @@ export function homeOf(parts: HomeParts): FakeHome {
         scenes: mapValues(parts.scenes ?? {}, (it) => completeScene(it, parts)),
         schedules: mapValues(parts.schedules ?? {}, completeSchedule),
         rules: mapValues(parts.rules ?? {}, completeRule),
-        sensors: parts.sensors ?? { 1: newDaylightSensor() },
+        sensors: parts.sensors
+            ? mapValues(parts.sensors, completeSensor)
+            : { 1: newDaylightSensor() },
+        resourcelinks: parts.resourcelinks ?? {},
         config: parts.config ?? {},
     }
 }

@@ -3,7 +3,14 @@ import { parseBody } from '../api/router'
 import type { FakeHome } from '../wire'
 import { homeOf, type HomeParts } from './homeOf'
 
-const LISTS = ['groups', 'scenes', 'schedules', 'rules', 'sensors']
+const LISTS = [
+    'groups',
+    'scenes',
+    'schedules',
+    'rules',
+    'sensors',
+    'resourcelinks',
+]
 
 function isLightList(value: unknown): value is HomeParts['lights'] {
     return (

@@ -2,8 +2,8 @@ import { sortBy } from 'es-toolkit'
 import { getTimes } from 'suncalc'
 import type { WireSensor } from '../wire'
 import { bridgeTime, type Model } from './model'
-import { triggerRules } from './ruleEngine'
-import { DAY_MS, MINUTE_MS, stamp } from './wallClock'
+import { setSensorState } from './sensor'
+import { DAY_MS, MINUTE_MS } from './wallClock'
 
 type Place = [latitude: number, longitude: number]
 
@@ -59,7 +59,8 @@ function sunEventsAround(
 
 /** Sets the Daylight sensor by the sun, now and at each dusk and dawn. */
 export function followSun(model: Model, id: string, sensor: WireSensor): void {
-    model.events.cancel('sun')
+    const key = `/sensors/${id}`
+    model.events.cancel(key)
     const { lat, long } = model.location
     if (!lat || !long || sensor.config.on === false) return
     const now = bridgeTime(model)
@@ -71,15 +72,11 @@ export function followSun(model: Model, id: string, sensor: WireSensor): void {
         sunEvents.findLast(({ at }) => at <= now)?.daylight ??
         getTimes(new Date(now - DAY_MS), ...place).alwaysUp === true
     const nextAt = sunEvents.find(({ at }) => at > now)?.at ?? now + DAY_MS / 2
-    model.events.add(nextAt - model.clockSkewMs, 'sun', () => {
+    model.events.add(nextAt - model.clockSkewMs, key, () => {
         followSun(model, id, sensor)
     })
 
-    if (sensor.state.daylight === daylight) return
-    sensor.state = { daylight, lastupdated: stamp(now) }
-    const changed = Object.keys(sensor.state)
-    triggerRules(
-        model,
-        changed.map((name) => `/sensors/${id}/state/${name}`),
-    )
+    if (sensor.state.daylight !== daylight) {
+        setSensorState(model, id, { daylight })
+    }
 }

@@ -91,6 +91,12 @@ function fadeFor(
     return { from: lookOf(state), startsAt: now, ms }
 }
 
+function stopFades(light: SimulatedLight, now: number): void {
+    const state = { ...light.actual.state, ...shownAt(light, now) }
+    light.actual = { ...light.actual, state }
+    light.fades = {}
+}
+
 /** A command reaches the light by radio. */
 export function receive(
     light: SimulatedLight,
@@ -98,17 +104,19 @@ export function receive(
     now: number,
 ): void {
     const change = obeyedPart(light, sent)
+    if ('bri_inc' in change && !('bri' in change)) stopFades(light, now)
     const fade = fadeFor(light, change, now)
     const switches =
         change.on === false || (change.on === true && !light.actual.state.on)
-    if (switches || 'bri' in change) light.fades.bri = fade
+    const dims = 'bri' in change || Boolean(change.bri_inc)
+    if (switches || dims) light.fades.bri = fade
     if (switches || ['xy', 'ct', 'hue', 'sat'].some((key) => key in change)) {
         light.fades.color = fade
     }
     light.actual = afterChange(light.info, light.actual, change)
 }
 
-/** A wall switch or a power cut, which the bridge notices at once. */
+/** Sets the state directly, as a wall switch or a power cut does. */
 export function overrideState(
     light: SimulatedLight,
     patch: Partial<WireLightState>,
@@ -117,6 +125,5 @@ export function overrideState(
         state: patched(light.actual.state, patch),
         resumesAtMinimum: false,
     }
-    light.cached = light.actual
     light.fades = {}
 }

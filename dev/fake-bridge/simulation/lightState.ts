@@ -5,7 +5,15 @@ import { withinGamut } from './gamut'
 /** In tenths of a second. */
 export const DEFAULT_TRANSITION_TIME = 4
 
-const NEEDS_LIGHT_ON = new Set(['bri', 'xy', 'ct', 'hue', 'sat', 'effect'])
+const NEEDS_LIGHT_ON = new Set([
+    'bri',
+    'bri_inc',
+    'xy',
+    'ct',
+    'hue',
+    'sat',
+    'effect',
+])
 const COLOR_FIELDS = { xy: ['xy'], ct: ['ct'], hs: ['hue', 'sat'] } as const
 
 /** A light's state, as the light holds it or as the bridge believes it. */
@@ -21,8 +29,9 @@ export function needsLightOn(attribute: string): boolean {
 
 export function supports(light: WireLight, attribute: string): boolean {
     if (!needsLightOn(attribute)) return true
+    const field = attribute === 'bri_inc' ? 'bri' : attribute
     // Some plugs report a brightness that means nothing.
-    return attribute in light.state && !light.type.startsWith('On/Off')
+    return field in light.state && !light.type.startsWith('On/Off')
 }
 
 export function ctRange(light: WireLight): { min: number; max: number } {
@@ -65,6 +74,13 @@ function colorOf(light: WireLight, change: StateChange): Partial<Look> {
     return { colormode: 'hs', ...pick(change, ['hue', 'sat']) }
 }
 
+function incrementedBrightness(
+    { bri }: WireLightState,
+    { bri_inc: step }: StateChange,
+): Partial<Look> {
+    return bri === undefined || !step ? {} : { bri: clamp(bri + step, 1, 254) }
+}
+
 export function afterChange(
     light: WireLight,
     { state, resumesAtMinimum }: StoredState,
@@ -74,6 +90,7 @@ export function afterChange(
     const next = {
         ...state,
         ...(resumesAtMinimum && change.on ? { bri: 1 } : {}),
+        ...incrementedBrightness(state, change),
         ...pick(change, ['on', 'bri', 'alert', 'effect']),
         ...colorOf(light, change),
     }

@@ -1,9 +1,11 @@
 import type {
     Look,
+    WireCondition,
     WireConfig,
     WireGroup,
     WireIdentity,
     WireLight,
+    WireResourcelink,
     WireRule,
     WireScene,
     WireSchedule,
@@ -12,18 +14,10 @@ import type {
 } from '../wire'
 import type { EventQueue } from './eventQueue'
 import type { SimulatedLight } from './light'
+import type { Limits } from './limits'
 
 /** The credential of another app, which owns the initial scenes and rules. */
 export const OTHER_APP = 'other-app'.padEnd(40, '0')
-
-export interface Limits {
-    lights: number
-    groups: number
-    scenes: number
-    lightstates: number
-    schedules: number
-    rules: number
-}
 
 /** Ways in which some bridges differ from the documented behaviour. */
 export interface Quirks {
@@ -56,11 +50,25 @@ export interface LoggedLightChange {
     source: RequestSource | 'wall'
 }
 
+/** Its times are on the injected clock. */
+interface RuleEngineState {
+    /** When each attribute last changed, by address. */
+    changedAt: Map<string, number>
+    /** When the latest delay of each `ddx` condition ends. */
+    delayEnds: WeakMap<WireCondition, number>
+    /**
+     * Set while a rule's actions run: how often each rule has fired in this
+     * chain of rules that trigger one another.
+     */
+    chain: Map<WireRule, number> | null
+}
+
 export interface Model {
     /** On the injected clock, which times delays. For the date, see `bridgeTime`. */
     now: number
     /** How far the bridge's own clock is ahead of the injected one. */
     clockSkewMs: number
+    /** A resource's events have its address as their key, such as `/rules/3`. */
     events: EventQueue
     limits: Limits
     quirks: Quirks
@@ -77,6 +85,8 @@ export interface Model {
     schedules: Map<string, WireSchedule>
     rules: Map<string, WireRule>
     sensors: Map<string, WireSensor>
+    resourcelinks: Map<string, WireResourcelink>
+    ruleEngine: RuleEngineState
     /** A counter for new credentials and scene ids, which are never reused. */
     serialNumber: number
     location: { lat?: string; long?: string }
@@ -108,9 +118,14 @@ export function catchUp(model: Model, now: number): void {
     model.now = now
 }
 
+/** 72 for `1.72.0`. */
+export function minorVersionOf(apiversion: string): number {
+    return Number(apiversion.split('.')[1])
+}
+
 /** Whether the bridge speaks API 1.`minor` or later. */
 export function hasApi(model: Model, minor: number): boolean {
-    return Number(model.identity.apiversion.split('.')[1]) >= minor
+    return minorVersionOf(model.identity.apiversion) >= minor
 }
 
 export function lightOf(model: Model, id: string): SimulatedLight {

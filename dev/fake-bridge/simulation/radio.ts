@@ -1,13 +1,20 @@
 import { isEqual } from 'es-toolkit'
 import type { StateChange, WireLightState } from '../wire'
+import { onOffAddresses } from './attributes'
 import { overrideState, hasPower, receive, type SimulatedLight } from './light'
-import { afterChange, DEFAULT_TRANSITION_TIME, lookOf } from './lightState'
+import {
+    afterChange,
+    DEFAULT_TRANSITION_TIME,
+    lookOf,
+    type StoredState,
+} from './lightState'
 import {
     lightOf,
     type LoggedLightChange,
     type Model,
     type RequestSource,
 } from './model'
+import { updateAttributes } from './ruleEngine'
 
 /** How long one command keeps the radio busy. */
 const SLOT_MS = { light: 100, group: 1000 }
@@ -16,6 +23,7 @@ const POLL_AFTER_MS = 3000
 
 export type CommandKind = keyof typeof SLOT_MS
 export type LightCommand = [lightId: string, change: StateChange]
+type CacheUpdate = [lightId: string, cached: StoredState]
 
 /** Runs `apply` and logs a delivery, and a change too if the light looks different. */
 function applyAndLog(
@@ -31,7 +39,29 @@ function applyAndLog(
     if (!isEqual(before, entry.state)) model.lightChanges.push(entry)
 }
 
-/** A wall switch or a power cut. */
+/** Sets what the bridge believes of these lights, which is also what rules read. */
+function updateCache(model: Model, updates: CacheUpdate[]): void {
+    const switchedIds = updates
+        .filter(
+            ([id, { state }]) =>
+                lightOf(model, id).cached.state.on !== state.on,
+        )
+        .map(([id]) => id)
+    updateAttributes(model, onOffAddresses(model, switchedIds), () => {
+        for (const [id, cached] of updates) lightOf(model, id).cached = cached
+    })
+}
+
+function predict(model: Model, commands: LightCommand[]): CacheUpdate[] {
+    return commands.flatMap(([id, change]): CacheUpdate[] => {
+        const light = model.lights.get(id)
+        return light
+            ? [[id, afterChange(light.info, light.cached, change)]]
+            : []
+    })
+}
+
+/** A wall switch or a power cut, which the bridge notices at once. */
 export function changeAtWall(
     model: Model,
     lightId: string,
@@ -46,14 +76,17 @@ export function changeAtWall(
             overrideState(light, state)
         },
     )
+    updateCache(model, [[lightId, light.actual]])
 }
 
 // The bridge's prediction is wrong where a light ignored a command, or got
 // commands in another order. Polling corrects it.
 function pollLights(model: Model): void {
-    for (const light of model.lights.values()) {
-        if (hasPower(light)) light.cached = light.actual
-    }
+    const powered = [...model.lights].filter(([, light]) => hasPower(light))
+    updateCache(
+        model,
+        powered.map(([id, light]) => [id, light.actual]),
+    )
 }
 
 function deliver(
@@ -83,10 +116,7 @@ export function transmit(
     commands: LightCommand[],
     source: RequestSource,
 ): void {
-    for (const [lightId, change] of commands) {
-        const light = model.lights.get(lightId)
-        if (light) light.cached = afterChange(light.info, light.cached, change)
-    }
+    updateCache(model, predict(model, commands))
     const { events, radioFreeAt } = model
     const slot = Math.max(model.now, radioFreeAt[kind])
     radioFreeAt[kind] = slot + SLOT_MS[kind]

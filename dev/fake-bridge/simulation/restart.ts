@@ -1,10 +1,12 @@
 import { newDaylightSensor } from './daylight'
 import { OTHER_APP, type Model } from './model'
 import { restartRadio } from './radio'
+import { restartRules } from './ruleEngine'
 
 export function restart(model: Model): void {
     model.linkButtonUntil = -Infinity
     restartRadio(model)
+    restartRules(model)
 }
 
 export function factoryReset(model: Model): void {
@@ -16,6 +18,8 @@ export function factoryReset(model: Model): void {
     model.scenes.clear()
     model.schedules.clear()
     model.rules.clear()
+    model.resourcelinks.clear()
+    model.ruleEngine.changedAt.clear()
     model.sensors = new Map([['1', newDaylightSensor()]])
     model.location = {}
     model.search = { ...model.search, lastscan: 'none', foundIds: [] }

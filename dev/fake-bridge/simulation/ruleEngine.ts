@@ -1,95 +1,111 @@
-import type { Body, WireCondition, WireRule } from '../wire'
-import { bridgeTime, type Model } from './model'
-import { parseDuration } from './timePattern'
+import type { WireRule } from '../wire'
+import { readAttribute } from './attributes'
 import {
-    DAY_MS,
-    isOnWeekday,
-    midnightOf,
-    parseTimeOfDay,
-    parseWeekdays,
-    stamp,
-    wallTimeAt,
-} from './wallClock'
+    durationOf,
+    holds,
+    isTriggeredBy,
+    nextTriggerTime,
+    type Changes,
+} from './conditions'
+import { bridgeTime, type Model } from './model'
+import { stamp } from './wallClock'
 
-interface Interval {
-    mask: number
-    from: number
-    to: number
-}
+// What a real bridge does about rules that trigger each other without end is
+// not known. Disabling the rule ends the loop and lets a test notice it.
+const MOST_FIRINGS_PER_CHAIN = 10
 
-/** `T20:00:00/T08:00:00`, perhaps after `W124/`. */
-export function parseInterval(text: string): Interval | null {
-    const [, days = 'W127', start = '', end = ''] =
-        /^(?:(W\d+)\/)?T([\d:]+)\/T([\d:]+)$/.exec(text) ?? []
-    const mask = parseWeekdays(days)
-    const from = parseTimeOfDay(start)
-    const to = parseTimeOfDay(end)
-    return mask === null || from === null || to === null
-        ? null
-        : { mask, from, to }
-}
-
-function isWithin({ mask, from, to }: Interval, wallTime: number): boolean {
-    const time = wallTime - midnightOf(wallTime)
-    const startedToday = time >= from && isOnWeekday(wallTime, mask)
-    if (from <= to) return startedToday && time < to
-    return startedToday || (time < to && isOnWeekday(wallTime - DAY_MS, mask))
-}
-
-/** The value at `/sensors/<id>/state/<name>`; undefined where there is none. */
-export function sensorValue(model: Model, address: string): unknown {
-    const [, id = '', name = ''] =
-        /^\/sensors\/(\w+)\/state\/(\w+)$/.exec(address) ?? []
-    const state: Body = model.sensors.get(id)?.state ?? {}
-    return Object.hasOwn(state, name) ? state[name] : undefined
-}
-
-function holds(
-    model: Model,
-    condition: WireCondition,
-    changed: string[],
-): boolean {
-    const { address, operator, value = '' } = condition
-    if (operator === 'dx' || operator === 'ddx')
-        return changed.includes(address)
-    if (operator === 'eq') return String(sensorValue(model, address)) === value
-    const interval = parseInterval(value)
-    if (!interval) return false
-    const within = isWithin(interval, wallTimeAt(model.now, model.timeZone))
-    return operator === 'in' ? within : !within
-}
-
-function tryRule(model: Model, rule: WireRule, changed: string[]): void {
-    if (rule.status !== 'enabled') return
-    if (!rule.conditions.every((it) => holds(model, it, changed))) return
+function fire(model: Model, rule: WireRule): void {
+    const chain = model.ruleEngine.chain ?? new Map<WireRule, number>()
+    const firings = (chain.get(rule) ?? 0) + 1
+    if (firings > MOST_FIRINGS_PER_CHAIN) {
+        rule.status = 'disabled'
+        return
+    }
+    chain.set(rule, firings)
     rule.lasttriggered = stamp(bridgeTime(model))
     rule.timestriggered += 1
-    for (const { method, address, body } of rule.actions) {
-        model.perform({
-            method,
-            path: `/api/${rule.owner}${address}`,
-            body,
-            source: 'rule',
-        })
+
+    // Queued, not run, so that every rule is evaluated before any action runs.
+    model.events.add(model.now, 'rule actions', () => {
+        model.ruleEngine.chain = chain
+        for (const { method, address, body } of rule.actions) {
+            const path = `/api/${rule.owner}${address}`
+            model.perform({ method, path, body, source: 'rule' })
+        }
+        model.ruleEngine.chain = null
+    })
+}
+
+function evaluate(model: Model, rule: WireRule, changes: Changes): void {
+    if (rule.status !== 'enabled') return
+    if (rule.conditions.every((it) => holds(model, it, changes))) {
+        fire(model, rule)
     }
 }
 
-export function cancelDelay(model: Model, ruleId: string): void {
-    model.events.cancel(`rule ${ruleId}`)
+/** Queues the rule's next evaluation by time: a delay's end or a window's edge. */
+export function planRule(model: Model, id: string): void {
+    const key = `/rules/${id}`
+    model.events.cancel(key)
+    const rule = model.rules.get(id)
+    if (rule?.status !== 'enabled') return
+    // `dx` holds only during a change, so time alone never fires such a rule.
+    if (rule.conditions.some(({ operator }) => operator === 'dx')) return
+    const times = rule.conditions.flatMap(
+        (it) => nextTriggerTime(model, it) ?? [],
+    )
+    if (times.length === 0) return
+    model.events.add(Math.min(...times), key, () => {
+        evaluate(model, rule, new Map())
+        planRule(model, id)
+    })
 }
 
-/** Tries each rule that watches a changed address, after its delay if any. */
-export function triggerRules(model: Model, changed: string[]): void {
+export function planRules(model: Model): void {
+    for (const id of model.rules.keys()) planRule(model, id)
+}
+
+function triggerRules(model: Model, changes: Changes): void {
     for (const [id, rule] of model.rules) {
-        const watching = rule.conditions.filter((it) =>
-            changed.includes(it.address),
+        if (rule.status !== 'enabled') continue
+        const delayed = rule.conditions.filter(
+            ({ operator, address }) =>
+                operator === 'ddx' && changes.has(address),
         )
-        if (watching.length === 0) continue
-        const delayed = watching.find((it) => it.operator === 'ddx')
-        const delayMs = parseDuration(delayed?.value ?? '') ?? 0
-        cancelDelay(model, id)
-        model.events.add(model.now + delayMs, `rule ${id}`, () => {
-            tryRule(model, rule, changed)
-        })
+        for (const condition of delayed) {
+            const end = model.now + durationOf(condition)
+            model.ruleEngine.delayEnds.set(condition, end)
+        }
+        if (delayed.length > 0) planRule(model, id)
+        if (rule.conditions.some((it) => isTriggeredBy(it, changes))) {
+            evaluate(model, rule, changes)
+        }
     }
+}
+
+/** Runs `update`, and triggers the rules on those addresses whose value it changed. */
+export function updateAttributes(
+    model: Model,
+    addresses: string[],
+    update: () => void,
+): void {
+    const changes: Changes = new Map(
+        addresses.map((address) => [address, readAttribute(model, address)]),
+    )
+    update()
+    for (const [address, before] of changes) {
+        if (readAttribute(model, address) === before) changes.delete(address)
+        else model.ruleEngine.changedAt.set(address, model.now)
+    }
+    if (changes.size > 0) triggerRules(model, changes)
+}
+
+/** A real bridge may lose its pending delays in a restart, so this one does. */
+export function restartRules(model: Model): void {
+    for (const rule of model.rules.values()) {
+        rule.timestriggered = 0
+        rule.lasttriggered = 'none'
+    }
+    model.ruleEngine.delayEnds = new WeakMap()
+    planRules(model)
 }

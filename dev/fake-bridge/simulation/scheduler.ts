@@ -1,5 +1,6 @@
 import type { WireSchedule } from '../wire'
 import { bridgeTime, type Model } from './model'
+import { deleteResource } from './resources'
 import { nextFiring, parseTimePattern, type TimePattern } from './timePattern'
 import { stamp } from './wallClock'
 
@@ -12,13 +13,13 @@ function expire(model: Model, id: string, schedule: WireSchedule): void {
     const staysEnabled =
         model.quirks.diyHueSchedules &&
         parseTimePattern(schedule.localtime)?.kind === 'once'
-    if (schedule.autodelete !== false) model.schedules.delete(id)
+    if (schedule.autodelete !== false) deleteResource(model, 'schedules', id)
     else if (!staysEnabled) schedule.status = 'disabled'
 }
 
 /** Replaces the schedule's next firing, which restarts a timer. */
 export function planSchedule(model: Model, id: string, run = 1): void {
-    const key = `schedule ${id}`
+    const key = `/schedules/${id}`
     model.events.cancel(key)
     const schedule = model.schedules.get(id)
     if (schedule?.status !== 'enabled') return
