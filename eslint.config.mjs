@@ -1,5 +1,6 @@
 import js from '@eslint/js'
 import prettier from 'eslint-config-prettier/flat'
+import importX from 'eslint-plugin-import-x'
 import jest from 'eslint-plugin-jest'
 import react from 'eslint-plugin-react'
 import reactHooks from 'eslint-plugin-react-hooks'
@@ -9,23 +10,11 @@ import unusedImports from 'eslint-plugin-unused-imports'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import tseslint from 'typescript-eslint'
+import { importZones } from './eslint.layers.mjs'
 
 const TESTS = ['**/*.test.{ts,tsx}']
 const TEST_CODE = [...TESTS, 'src/test/**']
 
-// A folder imports only from those after it.
-const LAYERS = [
-    'phone',
-    'app',
-    'screens',
-    'components',
-    'context',
-    'store',
-    'bridge',
-    'services',
-    'domain',
-    'i18n',
-]
 const LAYERS_WITHOUT_REACT = ['store', 'bridge', 'domain']
 
 const NO_DEV = {
@@ -42,19 +31,12 @@ const NO_MANUAL_MEMO = {
     message: 'React Compiler does this.',
 }
 
-function importDirection(layer, index) {
-    const above = [...LAYERS.slice(0, index), 'test'].join('|')
-    const patterns = [
-        NO_DEV,
-        {
-            regex: `^(\\.\\./)+(${above})/`,
-            message: 'Imports point down the layers: see docs/architecture.md.',
-        },
-        ...(LAYERS_WITHOUT_REACT.includes(layer) ? [NO_REACT] : []),
-    ]
+const EXTENSIONS = ['.ts', '.tsx', '.json']
+
+function restrictImports(files, patterns) {
     return {
-        files: [`src/${layer}/**`],
-        ignores: TESTS,
+        files,
+        ignores: TEST_CODE,
         rules: {
             'no-restricted-imports': [
                 'error',
@@ -108,7 +90,26 @@ export default defineConfig(
         ignores: TEST_CODE,
         rules: { 'no-console': 'error' },
     },
-    LAYERS.map(importDirection),
+    restrictImports(['src/**/*.{ts,tsx}'], [NO_DEV]),
+    restrictImports(
+        LAYERS_WITHOUT_REACT.map((layer) => `src/${layer}/**`),
+        [NO_DEV, NO_REACT],
+    ),
+    {
+        files: ['src/**/*.{ts,tsx}'],
+        ignores: TEST_CODE,
+        plugins: { 'import-x': importX },
+        settings: {
+            'import-x/extensions': ['.ts', '.tsx'],
+            'import-x/resolver-next': [
+                importX.createNodeResolver({ extensions: EXTENSIONS }),
+            ],
+        },
+        rules: {
+            'import-x/no-restricted-paths': ['error', { zones: importZones }],
+            'import-x/no-cycle': ['error', { ignoreExternal: true }],
+        },
+    },
     {
         files: TESTS,
         extends: [jest.configs['flat/recommended']],

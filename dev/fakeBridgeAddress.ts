@@ -1,4 +1,4 @@
-import type { Address } from '../src/domain/address'
+import type { Address } from '../src/domain/connection/address'
 
 /** Where `npm run dev` has started the fake bridge, given the host of the dev server. */
 export function fakeBridgeAddress(host: string): Address {

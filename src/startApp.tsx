@@ -2,8 +2,8 @@ import { registerRootComponent } from 'expo'
 import { ExpoRoot } from 'expo-router'
 import type { ReactElement } from 'react'
 import { RuntimeProvider } from './context/RuntimeProvider'
+import { createRuntime } from './createRuntime'
 import type { Services } from './services/services'
-import { createRuntime } from './store/runtime'
 
 /** Starts the app on these services. The phone may never ask for a screen. */
 export function startApp(services: Services): void {

@@ -1,5 +1,6 @@
 import { cloneDeep } from 'es-toolkit'
-import { realClock, type DevClock } from '../stand-ins/clocks'
+import type { Clock } from '../../src/services/clock'
+import { realClock } from '../stand-ins/clocks'
 import { viewConfig } from './api/config'
 import { viewGroups } from './api/groups'
 import { viewLights } from './api/lights'
@@ -12,7 +13,6 @@ import { createControls, type Controls } from './controls'
 import { createModel, type ModelOptions } from './createModel'
 import { demoHome } from './homes'
 import { createNetwork, type Generation, type Network } from './network'
-import type { FakeHome, Look, WireConfig } from './wire'
 import { shownAt } from './simulation/light'
 import {
     catchUp,
@@ -20,10 +20,11 @@ import {
     type LoggedLightChange,
     type Model,
 } from './simulation/model'
+import type { FakeHome, Look, WireConfig } from './wire'
 
 export interface FakeBridgeOptions extends ModelOptions {
     home?: FakeHome
-    clock?: DevClock
+    clock?: Clock
     generation?: Generation
 }
 

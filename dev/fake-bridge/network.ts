@@ -1,5 +1,5 @@
 import { cloneDeep, without } from 'es-toolkit'
-import type { DevClock } from '../stand-ins/clocks'
+import type { Clock } from '../../src/services/clock'
 import { parseBody } from './api/router'
 import { OUTCOMES, type Fault } from './faults'
 import {
@@ -48,7 +48,7 @@ export interface Network {
 }
 
 export function createNetwork(
-    clock: DevClock,
+    clock: Clock,
     generation: Generation,
     callApi: (request: LoggedRequest) => unknown,
 ): Network {

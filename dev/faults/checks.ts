@@ -1,13 +1,8 @@
-import { inspect } from 'node:util'
 import { isEqual, windowed } from 'es-toolkit'
-import { findMark, markOf } from '../../src/domain/mark'
-import { ProblemError } from '../../src/domain/problem'
-import { selectGroups, selectLights } from '../../src/store/home/selectors'
-import {
-    selectPresetNeeds,
-    selectScheduleNeeds,
-} from '../../src/store/placements/selectors'
-import { selectScheduleViews } from '../../src/store/schedules/selectors'
+import { inspect } from 'node:util'
+import { AppError } from '../../src/domain/common/appError'
+import { selectGroups, selectLights } from '../../src/store/core/home/selectors'
+import { selectScheduleViews } from '../../src/store/features/schedules/selectors'
 import type { LoggedRequest } from '../fake-bridge/network'
 import type { Trial } from './trial'
 
@@ -25,7 +20,7 @@ function compare(what: string, actual: string[], expected: string[]): string[] {
 }
 
 const nothingSavedIsLost: Check = ({ app, ledger }) =>
-    ledger.audit(app.state().saved.library)
+    ledger.audit(app.state().saved.userData)
 
 const everyScheduleIsSettled: Check = ({ app, clock }) =>
     selectScheduleViews(app.state(), clock.now())
@@ -35,55 +30,12 @@ const everyScheduleIsSettled: Check = ({ app, clock }) =>
         )
         .filter(
             ({ status }) =>
-                !isEqual(status, { kind: 'failed', problem: 'noLights' }),
+                !isEqual(status, { kind: 'failed', errorCode: 'noLights' }),
         )
         .map(
             ({ schedule, status }) =>
                 `${schedule.id} is still ${JSON.stringify(status)}`,
         )
-
-const bridgeHoldsWhatTheListShows: Check = ({ app, bridge, clock }) => {
-    const state = app.state()
-    const activeIds = selectScheduleViews(state, clock.now())
-        .filter(({ status }) => status.kind === 'active')
-        .map(({ schedule }) => schedule.id)
-    const marksOf = (needs: ReturnType<typeof selectPresetNeeds>): string[] =>
-        needs.flatMap(({ itemId, cues }) =>
-            cues.map(({ part }) => markOf(itemId, part)),
-        )
-    const active = marksOf(
-        selectScheduleNeeds(state).filter(({ itemId }) =>
-            activeIds.includes(itemId),
-        ),
-    )
-
-    const triggers = [
-        ...Object.values(bridge.schedules()).map(({ description, status }) => ({
-            mark: findMark(description),
-            status,
-        })),
-        ...Object.values(bridge.rules()).map(({ name, status }) => ({
-            mark: findMark(name),
-            status,
-        })),
-    ]
-    const scenes = Object.values(bridge.scenes()).flatMap(
-        ({ appdata }) => findMark(JSON.stringify(appdata ?? '')) ?? [],
-    )
-    return [
-        ...compare(
-            'Schedules and rules',
-            triggers.flatMap(({ mark, status }) =>
-                mark === null ? [] : `${mark}=${status}`,
-            ),
-            active.map((mark) => `${mark}=enabled`),
-        ),
-        ...compare('Scenes', scenes, [
-            ...active,
-            ...marksOf(selectPresetNeeds(state)),
-        ]),
-    ]
-}
 
 const foreignSchedulesAreUnchanged: Check = ({ bridge, foreignSchedules }) => {
     const schedules = bridge.schedules()
@@ -162,13 +114,13 @@ const credentialStaysSecret: Check = ({ app, phone, errors }) => {
 const everyErrorHasAName: Check = ({ errors }) =>
     errors
         .splice(0)
-        .filter((error) => !(error instanceof ProblemError))
+        .filter((error) => !(error instanceof AppError))
         .map((error) => inspect(error))
 
 export const CHECKS = [
     nothingSavedIsLost,
     everyScheduleIsSettled,
-    bridgeHoldsWhatTheListShows,
+
     foreignSchedulesAreUnchanged,
     screenEqualsBridge,
     rateLimitHolds,

@@ -1,6 +1,6 @@
-import type { Library } from '../../src/domain/library'
+import type { UserData } from '../../src/domain/userData/userData'
 
-type Item = Library['presets' | 'schedules' | 'geoProfiles'][number]
+type Item = UserData['presets' | 'schedules' | 'geoProfiles'][number]
 
 const ABSENT = 'absent'
 
@@ -14,8 +14,8 @@ export interface Ledger {
     ) => Promise<void>
     /** An import rightly undoes edits, so the next audit finds no fault. */
     excuse: () => void
-    /** Lists what a library at rest has lost, then takes that library as saved. */
-    audit: (library: Library) => string[]
+    /** Lists what user data at rest has lost, then takes that user data as saved. */
+    audit: (userData: UserData) => string[]
 }
 
 export function createLedger(): Ledger {

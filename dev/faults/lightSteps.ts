@@ -1,13 +1,26 @@
-import { LOOKS } from '../../src/domain/looks'
-import { groupTarget, lightTarget, type Target } from '../../src/domain/target'
-import { effectTuned } from '../../src/store/effects/effectsSlice'
-import { startEffect, stopEffect } from '../../src/store/effects/show'
-import { removeGroup, saveGroup } from '../../src/store/groups/manage'
-import { recallScene, selectOwnersScenes } from '../../src/store/home/scenes'
-import { selectGroups } from '../../src/store/home/selectors'
-import { selectPresets } from '../../src/store/library/selectors'
-import { adjustLights, switchLights } from '../../src/store/lights/commands'
-import { applyLook, applyPreset } from '../../src/store/presets/apply'
+import { LOOKS } from '../../src/domain/presets/looks'
+import {
+    groupTarget,
+    lightTarget,
+    type Target,
+} from '../../src/domain/lights/target'
+import { effectTuned } from '../../src/store/features/effects/effectsSlice'
+import {
+    startEffect,
+    stopEffect,
+} from '../../src/store/features/effects/session'
+import { removeGroup, saveGroup } from '../../src/store/core/groups/manage'
+import {
+    recallScene,
+    selectOtherAppsScenes,
+} from '../../src/store/features/presets/scenes'
+import { selectGroups } from '../../src/store/core/home/selectors'
+import { selectPresets } from '../../src/store/core/userData/selectors'
+import {
+    adjustLights,
+    switchLights,
+} from '../../src/store/core/lights/commands'
+import { applyLook, applyPreset } from '../../src/store/features/presets/apply'
 import type { Step, Trial } from './trial'
 
 export const lightIdsOf = ({ bridge }: Trial): string[] =>
@@ -18,7 +31,7 @@ export function anyTarget(trial: Trial): Target {
         groupTarget(id),
     )
     return (
-        trial.dice.pick<Target>([
+        trial.random.pick<Target>([
             'all',
             ...groups,
             ...lightIdsOf(trial).map(lightTarget),
@@ -26,69 +39,74 @@ export function anyTarget(trial: Trial): Target {
     )
 }
 
-/** What an owner does to lamps and groups, by every way in. */
+/** What an owner does to lights and groups, by every way in. */
 export const LIGHT_STEPS: Record<string, Step> = {
     switchLights: (trial) =>
-        trial.app.dispatch(switchLights(anyTarget(trial), trial.dice.flip())),
+        trial.app.dispatch(switchLights(anyTarget(trial), trial.random.flip())),
     dim: (trial) =>
         trial.app.dispatch(
-            adjustLights(anyTarget(trial), { bri: trial.dice.between(1, 254) }),
+            adjustLights(anyTarget(trial), {
+                bri: trial.random.between(1, 254),
+            }),
         ),
     warm: (trial) =>
         trial.app.dispatch(
             adjustLights(anyTarget(trial), {
-                ct: trial.dice.between(153, 500),
+                ct: trial.random.between(153, 500),
             }),
         ),
-    applyPreset({ app, dice }) {
-        const preset = dice.pick(selectPresets(app.state()))
+    applyPreset({ app, random }) {
+        const preset = random.pick(selectPresets(app.state()))
         return preset && app.dispatch(applyPreset(preset.id))
     },
     applyLook(trial) {
-        const look = trial.dice.pick(LOOKS)
+        const look = trial.random.pick(LOOKS)
         return look && trial.app.dispatch(applyLook(look, anyTarget(trial)))
     },
-    recallScene({ app, dice }) {
-        const scene = dice.pick(selectOwnersScenes(app.state()))
+    recallScene({ app, random }) {
+        const scene = random.pick(selectOtherAppsScenes(app.state()))
         return scene && app.dispatch(recallScene(scene))
     },
     addGroup(trial) {
-        const { app, dice } = trial
+        const { app, random } = trial
         const draft = {
-            name: `Group ${String(dice.between(1, 9999))}`,
-            lightIds: dice.some(lightIdsOf(trial)),
+            name: `Group ${String(random.between(1, 9999))}`,
+            lightIds: random.some(lightIdsOf(trial)),
         }
         return app.dispatch(
             saveGroup(
-                dice.flip()
+                random.flip()
                     ? { ...draft, kind: 'room', roomClass: 'Other' }
                     : { ...draft, kind: 'group', roomClass: null },
             ),
         )
     },
     changeMembers(trial) {
-        const group = trial.dice.pick(selectGroups(trial.app.state()))
+        const group = trial.random.pick(selectGroups(trial.app.state()))
         return (
             group &&
             trial.app.dispatch(
                 saveGroup(
-                    { ...group, lightIds: trial.dice.some(lightIdsOf(trial)) },
+                    {
+                        ...group,
+                        lightIds: trial.random.some(lightIdsOf(trial)),
+                    },
                     group.id,
                 ),
             )
         )
     },
-    removeGroup({ app, dice }) {
-        const group = dice.pick(selectGroups(app.state()).slice(2))
+    removeGroup({ app, random }) {
+        const group = random.pick(selectGroups(app.state()).slice(2))
         return group && app.dispatch(removeGroup(group.id))
     },
-    startEffect({ app, dice }) {
-        const effect = dice.flip() ? 'lava' : 'music'
+    startEffect({ app, random }) {
+        const effect = random.flip() ? 'lava' : 'music'
         app.dispatch(
             effectTuned({
                 effect,
                 change: {
-                    groupId: dice.pick(selectGroups(app.state()))?.id ?? null,
+                    groupId: random.pick(selectGroups(app.state()))?.id ?? null,
                 },
             }),
         )
@@ -99,10 +117,10 @@ export const LIGHT_STEPS: Record<string, Step> = {
 
 /** These need no screen. */
 export const BACKGROUND_STEPS: Record<string, Step> = {
-    tapWidget: ({ phone, dice }) =>
+    tapWidget: ({ phone, random }) =>
         phone.widget.tap(
-            dice.pick(phone.widget.shown()?.buttons ?? [])?.key ?? 'gone',
+            random.pick(phone.widget.shown()?.buttons ?? [])?.key ?? 'gone',
         ),
-    crossFence: ({ phone, dice }) =>
-        phone.location.report(dice.flip() ? 'inside' : 'outside'),
+    crossFence: ({ phone, random }) =>
+        phone.location.report(random.flip() ? 'inside' : 'outside'),
 }

@@ -1,33 +1,37 @@
-import { dueAt } from '../../src/domain/schedule'
-import { MINUTE, SECOND } from '../../src/domain/time'
-import { saveRemote } from '../../src/store/connection/remote'
-import { buyEffect } from '../../src/store/effects/purchases'
-import { stopEffect } from '../../src/store/effects/show'
-import { geoHomeSaved } from '../../src/store/library/librarySlice'
-import { selectSchedules } from '../../src/store/library/selectors'
-import { saveEdit, saveNow } from '../../src/store/persistence/savedData'
-import { syncBridge } from '../../src/store/placements/sync'
+import { dueAt } from '../../src/domain/schedules/schedule'
+import { MINUTE, SECOND } from '../../src/domain/time/time'
+import { saveNow } from '../../src/store/core/persistence/savedData'
+import { saveEdit } from '../../src/store/core/userData/saveEdit'
+import { selectSchedules } from '../../src/store/core/userData/selectors'
+import { geoHomeSaved } from '../../src/store/core/userData/userDataSlice'
+import { buyEffect } from '../../src/store/features/effects/purchases'
+import { stopEffect } from '../../src/store/features/effects/session'
+import { saveRemote } from '../../src/store/features/remoteAccess/remote'
 import {
     giveBridgeLocation,
     retryFailedSchedules,
-} from '../../src/store/schedules/manage'
-import { inProcessDevice } from '../world/devices'
-import { createVirtualClock } from '../world/virtualClock'
-import { createWorld } from '../world/world'
+} from '../../src/store/features/schedules/manage'
+import { syncBridge } from '../../src/store/sync/syncBridge'
+import { inProcessDevice } from '../harness/devices'
+import { createHarness } from '../harness/harness'
+import { createVirtualClock } from '../harness/virtualClock'
 import { CHECKS } from './checks'
-import { createDice } from './dice'
+import { FAULT_STEPS } from './faultSteps'
 import { createLedger } from './ledger'
-import { LIBRARY_STEPS } from './librarySteps'
 import { BACKGROUND_STEPS, LIGHT_STEPS } from './lightSteps'
-import { MISHAPS } from './mishaps'
+import { createRandom } from './random'
 import type { Step, Trial } from './trial'
+import { USER_DATA_STEPS } from './userDataSteps'
 
 const STEPS_PER_ROUND = 50
 const REMOTE_HOST = 'home.example'
 const HOME = { lat: 52.52, lng: 13.405, radiusM: 200, enabled: true }
-const STEPS = [LIGHT_STEPS, LIBRARY_STEPS, BACKGROUND_STEPS, MISHAPS].flatMap(
-    (steps) => Object.values(steps),
-)
+const STEPS = [
+    LIGHT_STEPS,
+    USER_DATA_STEPS,
+    BACKGROUND_STEPS,
+    FAULT_STEPS,
+].flatMap((steps) => Object.values(steps))
 
 /** Takes rounds of random steps, and gives the breaches after the first round that has any. */
 export async function runTrial(
@@ -38,7 +42,7 @@ export async function runTrial(
     const breaches: string[] = []
     for (let step = 1; step <= stepCount && breaches.length === 0; step += 1) {
         await takeStep(trial, STEPS)
-        if (trial.dice.between(1, 20) === 1) await interrupt(trial)
+        if (trial.random.between(1, 20) === 1) await interrupt(trial)
         if (step % STEPS_PER_ROUND !== 0) continue
 
         await calmDown(trial)
@@ -53,15 +57,15 @@ export async function runTrial(
 }
 
 async function setUp(seed: number): Promise<Trial> {
-    const world = createWorld(
+    const harness = createHarness(
         createVirtualClock(Date.parse('2027-01-12T18:00:00Z')),
     )
-    const { bridge, phone, net, clock } = world
+    const { bridge, phone, net, clock } = harness
     bridge.switches.latencyMs = 20
     net.internet.set(REMOTE_HOST, inProcessDevice(bridge, clock))
     phone.location.setAccess('granted')
 
-    const app = await world.pair()
+    const app = await harness.pair()
     await app.dispatch(
         saveRemote({
             address: { host: REMOTE_HOST, port: null },
@@ -75,9 +79,9 @@ async function setUp(seed: number): Promise<Trial> {
     // Pairing is not held to the rate limit.
     bridge.requests.length = 0
     return {
-        ...world,
+        ...harness,
         app,
-        dice: createDice(seed),
+        random: createRandom(seed),
         ledger: createLedger(),
         errors: [],
         foreignSchedules: new Map(),
@@ -85,17 +89,17 @@ async function setUp(seed: number): Promise<Trial> {
 }
 
 async function takeStep(trial: Trial, steps: Step[]): Promise<void> {
-    const { dice, clock, errors } = trial
-    Promise.resolve(dice.pick(steps)?.(trial)).catch((error: unknown) =>
+    const { random, clock, errors } = trial
+    Promise.resolve(random.pick(steps)?.(trial)).catch((error: unknown) =>
         errors.push(error),
     )
-    await clock.delay(dice.between(0, dice.flip() ? 200 : 4000))
+    await clock.delay(random.between(0, random.flip() ? 200 : 4000))
 }
 
 /** The app is left or killed, perhaps used with no screen, and opened again. */
 async function interrupt(trial: Trial): Promise<void> {
-    const { dice, clock, phone } = trial
-    if (dice.flip()) {
+    const { random, clock, phone } = trial
+    if (random.flip()) {
         trial.killApp()
         // No phone starts an app again sooner.
         await clock.delay(SECOND)
@@ -103,7 +107,7 @@ async function interrupt(trial: Trial): Promise<void> {
         await clock.delay(0)
     }
     phone.lifecycle.setForeground(false)
-    if (dice.flip()) await takeStep(trial, Object.values(BACKGROUND_STEPS))
+    if (random.flip()) await takeStep(trial, Object.values(BACKGROUND_STEPS))
     phone.lifecycle.setForeground(true)
 }
 
@@ -118,8 +122,7 @@ async function calmDown({ app, bridge, clock }: Trial): Promise<void> {
     // The checks need a moment at which nothing is firing.
     const isFiring = (): boolean =>
         selectSchedules(app.state()).some(
-            (schedule) =>
-                Math.abs((dueAt(schedule) ?? 0) - clock.now()) < MINUTE,
+            (schedule) => Math.abs(dueAt(schedule) - clock.now()) < MINUTE,
         )
     do await clock.delay(15 * SECOND)
     while (isFiring())

@@ -1,12 +1,12 @@
-import type { RunningApp } from '../world/runningApp'
-import type { World } from '../world/world'
-import type { Dice } from './dice'
+import type { RunningApp } from '../harness/runningApp'
+import type { Harness } from '../harness/harness'
+import type { Random } from './random'
 import type { Ledger } from './ledger'
 
 /** One run of the app through random use and random faults. */
-export interface Trial extends World {
+export interface Trial extends Harness {
     app: RunningApp
-    dice: Dice
+    random: Random
     ledger: Ledger
     /** What the app's thunks have rejected with. */
     errors: unknown[]

@@ -1,7 +1,7 @@
 // Draws assets/*.png from the SVG files here: npx tsx dev/icons/render.ts
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import { badgeSvg, LIGHT } from '../../src/store/widget/artwork'
+import { badgeSvg, LIGHT } from '../../src/screens/widget/artwork'
 import type { WidgetButton } from '../../src/services/widget'
 import { launchChromium } from '../screenshots/chromium'
 

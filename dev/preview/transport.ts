@@ -3,7 +3,6 @@ import type {
     TransportRequest,
     TransportResult,
 } from '../../src/services/transport'
-import { realClock } from '../stand-ins/clocks'
 
 // A browser cannot pin a certificate, so to the app every HTTPS port is closed.
 async function request({
@@ -36,6 +35,4 @@ async function request({
 
 export const browserTransport: Transport = {
     request,
-    delay: realClock.delay,
-    finishInBackground: (work) => work(),
 }

@@ -1,5 +1,5 @@
 import type { BackupFile, FilePreset } from '../../src/domain/backup/fileSchema'
-import { DAY, HOUR } from '../../src/domain/time'
+import { DAY, HOUR } from '../../src/domain/time/time'
 
 const EVERYTHING = { all: true, lightIds: [], groupIds: [] }
 
@@ -19,7 +19,7 @@ function preset(
     }
 }
 
-/** A lived-in library for the demo home. */
+/** A lived-in user data for the demo home. */
 export function demoBackup(): BackupFile {
     const inTwoDays = Math.floor(Date.now() / DAY + 2) * DAY + 19 * HOUR
     return {

@@ -20,7 +20,7 @@ export interface Stage {
     openTab: (title: string) => Promise<void>
     pair: () => Promise<void>
     chooseFile: (text: string) => Promise<void>
-    /** Pairs, imports the demo library, and ends on Lights. */
+    /** Pairs, imports the demo user data, and ends on Lights. */
     moveIn: () => Promise<void>
     shoot: (name: string) => Promise<void>
 }

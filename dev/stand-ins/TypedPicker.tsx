@@ -1,6 +1,6 @@
 import { isMatch } from 'date-fns'
 import { useState, type ReactElement } from 'react'
-import { AppDialog } from '../../src/components/AppDialog'
+import { AppDialog } from '../../src/components/controls/AppDialog'
 import { TextField } from '../../src/components/form/TextField'
 import type { PickerProps } from '../../src/services/picker'
 

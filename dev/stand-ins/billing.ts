@@ -1,4 +1,4 @@
-import type { Product } from '../../src/domain/product'
+import type { Product } from '../../src/domain/effects/product'
 import type { Billing, Offer } from '../../src/services/billing'
 
 export type BillingMode = 'grants' | 'refuses' | 'cancels' | 'unreachable'

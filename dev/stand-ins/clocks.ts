@@ -1,10 +1,6 @@
-/** The time that the phone's stand-ins and the fake bridge share. */
-export interface DevClock {
-    now: () => number
-    delay: (ms: number) => Promise<void>
-}
+import type { Clock } from '../../src/services/clock'
 
-export const realClock: DevClock = {
+export const realClock: Clock = {
     now: () => Date.now(),
     delay: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
 }

@@ -18,6 +18,7 @@ export function createFakeLifecycle(): FakeLifecycle {
         isInForeground: () => isInForeground,
         onForegroundChange: changes.subscribe,
         onActive: activations.subscribe,
+        finishInBackground: (work) => work(),
         hideSplash: noop,
         openSystemSettings() {
             settingsVisits += 1

@@ -1,5 +1,5 @@
-import { regionIdOf, type Region } from '../../src/domain/geofence'
-import type { Position } from '../../src/domain/sun'
+import { regionIdOf, type Region } from '../../src/domain/geofence/geofence'
+import type { Position } from '../../src/domain/time/sun'
 import type {
     Location,
     LocationAccess,

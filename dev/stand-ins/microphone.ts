@@ -1,5 +1,5 @@
-import { type Microphone, SILENCE_DB } from '../../src/services/microphone'
-import type { DevClock } from './clocks'
+import type { Clock } from '../../src/services/clock'
+import { SILENCE_DB, type Microphone } from '../../src/services/microphone'
 
 /** The level in dBFS, so many milliseconds after listening began. */
 export type LevelTrace = (ms: number) => number
@@ -27,7 +27,7 @@ export function drumAt(bpm: number): LevelTrace {
 }
 
 export function createFakeMicrophone(
-    clock: Pick<DevClock, 'now'>,
+    clock: Pick<Clock, 'now'>,
 ): FakeMicrophone {
     const recordings = new Set<{ startedAt: number }>()
     let isGranted = true

@@ -1,7 +1,7 @@
 import { mean, range, sumBy } from 'es-toolkit'
 import fc from 'fast-check'
 import { SAMPLE_MS } from '../../src/domain/effects/beats'
-import { MINUTE } from '../../src/domain/time'
+import { MINUTE } from '../../src/domain/time/time'
 
 export interface Reading {
     at: number

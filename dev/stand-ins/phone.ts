@@ -1,6 +1,6 @@
+import type { Clock } from '../../src/services/clock'
 import type { Services } from '../../src/services/services'
 import { createFakeBilling, type FakeBilling } from './billing'
-import type { DevClock } from './clocks'
 import { createFakeCrashReports, type FakeCrashReports } from './crashReports'
 import { createFakeFiles, type FakeFiles } from './files'
 import { createFakeKeepAwake, type FakeKeepAwake } from './keepAwake'
@@ -34,7 +34,7 @@ export interface FakePhone extends Omit<
     crashReports: FakeCrashReports
 }
 
-export function createFakePhone(clock: DevClock): FakePhone {
+export function createFakePhone(clock: Clock): FakePhone {
     return {
         clock,
         network: createFakeNetwork(),

@@ -1,5 +1,5 @@
+import type { Clock } from '../../src/services/clock'
 import type { Storage } from '../../src/services/storage'
-import type { DevClock } from './clocks'
 
 export interface FakeStorage extends Storage {
     items: Map<string, string>
@@ -7,7 +7,7 @@ export interface FakeStorage extends Storage {
     writeCount: () => number
 }
 
-export function createFakeStorage(clock: DevClock): FakeStorage {
+export function createFakeStorage(clock: Clock): FakeStorage {
     const items = new Map<string, string>()
     const faults = { failsReads: false, failsWrites: false, readMs: 0 }
     let writeCount = 0

@@ -1,1 +1,1 @@
-export { WidgetSettingsScreen as default } from '../screens/settings/WidgetSettingsScreen'
+export { WidgetSettingsScreen as default } from '../screens/widget/WidgetSettingsScreen'

@@ -2,8 +2,8 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { Provider, useDispatch, useSelector } from 'react-redux'
 import type { Services } from '../services/services'
-import type { Runtime } from '../store/runtime'
 import type { AppDispatch, RootState } from '../store/types'
+import type { Runtime } from './runtime'
 
 const ServicesContext = createContext<Services | null>(null)
 

@@ -29,7 +29,7 @@ it.each(['<b>Tom & Jo</b>', '$t(common.ok)', '{{name}}', '$& $1'])(
 )
 
 it('does not take a value for the placeholder that follows it', () => {
-    const text = createTranslator().t('backup.fault.duplicate', {
+    const text = createTranslator().t('backup.errorCode.duplicate', {
         value: '{{place}}',
         place: 'id',
     })

@@ -1,4 +1,5 @@
 import { createInstance, type i18n } from 'i18next'
+import type { Language } from './languages'
 import { de } from './locales/de'
 import { en } from './locales/en'
 
@@ -8,11 +9,11 @@ declare module 'i18next' {
     }
 }
 
-export function createTranslator(): i18n {
+export function createTranslator(language: Language = 'en'): i18n {
     const translator = createInstance()
     void translator.init({
         resources: { en: { translation: en }, de: { translation: de } },
-        lng: 'en',
+        lng: language,
         fallbackLng: 'en',
         initAsync: false,
         // React Native draws text as text, so a name needs no escaping.

@@ -6,8 +6,8 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
 import { Dialog, Portal, useTheme } from 'react-native-paper'
-import { AppButton } from '../components/AppButton'
-import { useCoverScreen } from '../components/BehindDialogs'
+import { AppButton } from '../components/controls/AppButton'
+import { useCoverScreen } from '../components/controls/BehindDialogs'
 import type { Picker, PickerProps } from '../services/picker'
 
 type Mode = PickerProps['mode']

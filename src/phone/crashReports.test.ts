@@ -71,10 +71,10 @@ test.each([undefined, null, '', {}])(
 )
 
 test('a report names the error, its place, the release and the system', async () => {
-    const drawLamp = () => new TypeError('Broken')
+    const drawLight = () => new TypeError('Broken')
     start()
 
-    crashReports.report(drawLamp())
+    crashReports.report(drawLight())
 
     const [event] = await sentEvents()
     expect(event).toMatchObject({
@@ -85,7 +85,7 @@ test('a report names the error, its place, the release and the system', async ()
     expect(
         event?.exception?.values?.[0]?.stacktrace?.frames?.at(-1),
     ).toMatchObject({
-        function: 'drawLamp',
+        function: 'drawLight',
         filename: `app:///${Platform.OS === 'ios' ? 'main.jsbundle' : 'index.android.bundle'}`,
     })
 })

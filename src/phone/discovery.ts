@@ -1,4 +1,4 @@
-import { neighboursOf } from '../domain/subnet'
+import { neighboursOf } from '../domain/connection/subnet'
 import type { Discovery } from '../services/discovery'
 import { currentLink } from './link'
 

@@ -1,10 +1,25 @@
 import * as SplashScreen from 'expo-splash-screen'
-import { AppState, type AppStateStatus, Linking } from 'react-native'
-
+import { AppState, Linking, Platform, type AppStateStatus } from 'react-native'
+import { BridgeTransport } from '../../modules/bridge-transport'
 import { createEmitter } from '../services/emitter'
 import { lifecycle } from './lifecycle'
 
 jest.mock('expo-splash-screen')
+jest.mock('../../modules/bridge-transport', () => ({
+    BridgeTransport: {
+        beginBackgroundTask: jest.fn(),
+        endBackgroundTask: jest.fn(),
+    },
+}))
+
+function openTaskCount() {
+    const { beginBackgroundTask, endBackgroundTask } =
+        jest.mocked(BridgeTransport)
+    return (
+        beginBackgroundTask.mock.calls.length -
+        endBackgroundTask.mock.calls.length
+    )
+}
 
 const changes = createEmitter<AppStateStatus>()
 jest.spyOn(AppState, 'addEventListener').mockImplementation(
@@ -84,4 +99,21 @@ test('the settings page of the app can be opened', async () => {
     await lifecycle.openSystemSettings()
 
     expect(openSettings).toHaveBeenCalled()
+})
+
+it('holds a background task during the work, on iOS only', async () => {
+    const held = await lifecycle.finishInBackground(() =>
+        Promise.resolve(openTaskCount()),
+    )
+
+    expect(held).toBe(Platform.OS === 'ios' ? 1 : 0)
+})
+
+it('leaves no background task open after work that fails', async () => {
+    const work = lifecycle.finishInBackground(() =>
+        Promise.reject(new Error('offline')),
+    )
+
+    await expect(work).rejects.toThrow('offline')
+    expect(openTaskCount()).toBe(0)
 })

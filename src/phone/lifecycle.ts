@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen'
-import { AppState, Linking } from 'react-native'
-
+import { AppState, Linking, Platform } from 'react-native'
+import { BridgeTransport } from '../../modules/bridge-transport'
 import type { Lifecycle } from '../services/lifecycle'
 
 // At import, because the splash hides itself on the first render.
@@ -26,6 +26,15 @@ export const lifecycle: Lifecycle = {
         })
         return () => {
             subscription.remove()
+        }
+    },
+    finishInBackground: async (work) => {
+        if (Platform.OS !== 'ios') return work()
+        const task = await BridgeTransport.beginBackgroundTask()
+        try {
+            return await work()
+        } finally {
+            await BridgeTransport.endBackgroundTask(task)
         }
     },
     openSystemSettings: () => Linking.openSettings(),

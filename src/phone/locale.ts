@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit'
 import { getCalendars, getLocales, Weekday } from 'expo-localization'
 
-import { shiftWeekday } from '../domain/time'
+import { shiftWeekday } from '../domain/time/time'
 import type { Locale } from '../services/locale'
 
 export const locale: Locale = {

@@ -1,8 +1,8 @@
 import { GeofencingRegionState, type LocationRegion } from 'expo-location'
-import type { World } from '../../dev/world/world'
-import { SECOND } from '../domain/time'
-import { setHomeHere } from '../store/geofence/fence'
-import { aFencedWorld, outcomesIn } from '../test/background'
+import type { Harness } from '../../dev/harness/harness'
+import { SECOND } from '../domain/time/time'
+import { setHomeHere } from '../store/features/geofence/fence'
+import { aFencedHarness, outcomesIn } from '../test/background'
 import { sentCommands } from '../test/commands'
 import { location } from './location'
 
@@ -36,71 +36,73 @@ jest.mock('expo-task-manager', () => ({
 
 /** The system starts a new process, runs the task at once, and ends the process with it. */
 async function runTask(
-    world: World,
+    harness: Harness,
     state: GeofencingRegionState,
     { name, region } = mockWatch,
 ) {
     mockTasks.clear()
-    world.start('background')
+    harness.start('background')
     const task = mockTasks.get(name)
     if (!task) throw new Error('The start did not define the task.')
     await task({ data: { region: { ...region, state } }, error: null })
-    world.killApp()
+    harness.killApp()
 }
 
 async function aClosedApp(state: GeofencingRegionState) {
-    const world = await aFencedWorld({ services: { location } })
-    await world.closeApp()
-    world.phone.network.join('other')
-    await runTask(world, state)
-    return world
+    const harness = await aFencedHarness({ services: { location } })
+    await harness.closeApp()
+    harness.phone.network.join('other')
+    await runTask(harness, state)
+    return harness
 }
 
 it('applies the preset on arriving, from stored data and with no screen', async () => {
-    const world = await aClosedApp(Outside)
+    const harness = await aClosedApp(Outside)
 
-    await runTask(world, Inside)
+    await runTask(harness, Inside)
 
-    expect(world.bridge.lights()[8]?.state).toMatchObject({
+    expect(harness.bridge.lights()[8]?.state).toMatchObject({
         on: true,
         bri: 200,
     })
 })
 
 it('switches the lights off on leaving', async () => {
-    const world = await aClosedApp(Inside)
+    const harness = await aClosedApp(Inside)
 
-    await runTask(world, Outside)
+    await runTask(harness, Outside)
 
-    expect(world.bridge.lights()[1]?.state.on).toBe(false)
+    expect(harness.bridge.lights()[1]?.state.on).toBe(false)
 })
 
 it('switches nothing when the phone loses its position and finds it again', async () => {
-    const world = await aClosedApp(Inside)
+    const harness = await aClosedApp(Inside)
 
-    await runTask(world, Unknown)
-    await runTask(world, Inside)
+    await runTask(harness, Unknown)
+    await runTask(harness, Inside)
 
-    expect(sentCommands(world.bridge)).toEqual([])
+    expect(sentCommands(harness.bridge)).toEqual([])
 })
 
 it('has stored the failure when the bridge cannot be reached', async () => {
-    const world = await aClosedApp(Inside)
-    world.bridge.switches.unreachable = true
+    const harness = await aClosedApp(Inside)
+    harness.bridge.switches.unreachable = true
 
-    await runTask(world, Outside)
+    await runTask(harness, Outside)
 
-    expect(outcomesIn(await world.launch())).toMatchObject([{ kind: 'failed' }])
+    expect(outcomesIn(await harness.launch())).toMatchObject([
+        { kind: 'failed' },
+    ])
 })
 
 it('tells a report about the old home from one about the new', async () => {
-    const world = await aClosedApp(Outside)
+    const harness = await aClosedApp(Outside)
     const oldWatch = mockWatch
-    await (await world.launch()).dispatch(setHomeHere())
-    await world.clock.delay(SECOND)
-    await runTask(world, Inside)
+    await (await harness.launch()).dispatch(setHomeHere())
+    await harness.clock.delay(SECOND)
+    await runTask(harness, Inside)
 
-    await runTask(world, Outside, oldWatch)
+    await runTask(harness, Outside, oldWatch)
 
-    expect(sentCommands(world.bridge)).toEqual([])
+    expect(sentCommands(harness.bridge)).toEqual([])
 })

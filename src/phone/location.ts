@@ -1,7 +1,7 @@
 import * as ExpoLocation from 'expo-location'
 import * as TaskManager from 'expo-task-manager'
 
-import { regionIdOf } from '../domain/geofence'
+import { regionIdOf } from '../domain/geofence/geofence'
 import type { Location, LocationAccess } from '../services/location'
 
 /** Phones store this name: changing it ends the watch of every installed app. */

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native'
 
-import { MINUTE } from '../domain/time'
+import { MINUTE } from '../domain/time/time'
 import { SILENCE_DB } from '../services/microphone'
 import { audio } from '../test/nativeAudio'
 import { microphone } from './microphone'

@@ -9,7 +9,7 @@ import {
 import { File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 
-import { MINUTE } from '../domain/time'
+import { MINUTE } from '../domain/time/time'
 import {
     type Listening,
     type Microphone,

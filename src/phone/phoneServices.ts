@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import type { Services } from '../services/services'
+import { clock } from './clock'
 import { crashReports } from './crashReports'
 import { discovery } from './discovery'
 import { files } from './files'
@@ -24,7 +25,7 @@ export const phoneServices: Services = {
     secrets,
     storage,
     lifecycle,
-    clock: { now: () => Date.now() },
+    clock,
     locale,
     location,
     microphone,

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native'
 import { BridgeTransport } from '../../modules/bridge-transport'
 import type { Transport } from '../services/transport'
 
@@ -19,19 +18,6 @@ export const transport: Transport = {
         } catch {
             // A native error can quote the URL, which holds the credential.
             return { outcome: 'failed' }
-        }
-    },
-
-    delay: (ms) => BridgeTransport.delay(Math.max(0, Math.ceil(ms))),
-
-    finishInBackground: async (work) => {
-        if (Platform.OS !== 'ios') return work()
-
-        const task = await BridgeTransport.beginBackgroundTask()
-        try {
-            return await work()
-        } finally {
-            await BridgeTransport.endBackgroundTask(task)
         }
     },
 }

@@ -1,4 +1,4 @@
-import type { Address } from '../domain/address'
+import type { Address } from '../domain/connection/address'
 
 export interface Discovery {
     /** The addresses at which a bridge may be; none without Wi-Fi. */

@@ -6,6 +6,8 @@ export interface Lifecycle {
     onForegroundChange: Subscribe<boolean>
     /** The app is in front again, from the background or from a system prompt. */
     onActive: Subscribe<void>
+    /** Asks iOS not to suspend the app before the work ends. */
+    finishInBackground: <T>(work: () => Promise<T>) => Promise<T>
     openSystemSettings: () => Promise<void>
     hideSplash: () => void
 }

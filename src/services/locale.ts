@@ -1,4 +1,4 @@
-import type { Weekday } from '../domain/time'
+import type { Weekday } from '../domain/time/time'
 
 export interface PhoneLocale {
     /** Two-letter language codes, the most preferred first. */

@@ -1,5 +1,5 @@
-import type { Region } from '../domain/geofence'
-import type { Position } from '../domain/sun'
+import type { Region } from '../domain/geofence/geofence'
+import type { Position } from '../domain/time/sun'
 
 /** Only "granted" lets the phone watch a region. */
 export type LocationAccess =

@@ -37,8 +37,4 @@ export type TransportResult = TransportReply | { outcome: TransportFailure }
 export interface Transport {
     /** One exchange with no redirect, cache, cookie or retry. Never rejects. */
     request: (request: TransportRequest) => Promise<TransportResult>
-    /** Unlike a JavaScript timer on Android, this also ends in the background. */
-    delay: (ms: number) => Promise<void>
-    /** Asks iOS not to suspend the app before the work ends. */
-    finishInBackground: <T>(work: () => Promise<T>) => Promise<T>
 }

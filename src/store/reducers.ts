@@ -4,47 +4,47 @@ import {
     type StateFromReducersMapObject,
 } from '@reduxjs/toolkit'
 import { persistReducer } from 'redux-persist'
-import { luggageSlice } from './backup/luggageSlice'
-import { bridgeSlice } from './connection/bridgeSlice'
-import { statusSlice } from './connection/statusSlice'
-import { effectsSlice } from './effects/effectsSlice'
-import { showSlice } from './effects/showSlice'
-import { accessSlice } from './geofence/accessSlice'
-import { presenceSlice } from './geofence/presenceSlice'
-import { groupsSlice } from './groups/groupsSlice'
-import { movesSlice } from './groups/movesSlice'
-import { holdingsSlice } from './home/holdingsSlice'
-import { librarySlice } from './library/librarySlice'
-import { knownLightsSlice } from './lights/knownLightsSlice'
-import { lightsSlice } from './lights/lightsSlice'
-import { pendingSlice } from './lights/pendingSlice'
-import type { Documents } from './persistence/document'
-import { storageSlice } from './persistence/storageSlice'
-import { placementsSlice } from './placements/placementsSlice'
-import { wishesSlice } from './placements/wishesSlice'
-import { phoneSlice } from './preferences/phoneSlice'
-import { preferencesSlice } from './preferences/preferencesSlice'
-import { widgetFailureSlice } from './widget/failureSlice'
+import { bridgeResourcesSlice } from './core/bridgeResources/bridgeResourcesSlice'
+import { bridgeSlice } from './core/connection/bridgeSlice'
+import { statusSlice } from './core/connection/statusSlice'
+import { movesSlice } from './core/groups/movesSlice'
+import { knownGroupsSlice } from './core/home/knownGroupsSlice'
+import { knownLightsSlice } from './core/home/knownLightsSlice'
+import { lightsSlice } from './core/home/lightsSlice'
+import { pendingSlice } from './core/home/pendingSlice'
+import type { Documents } from './core/persistence/document'
+import { storageSlice } from './core/persistence/storageSlice'
+import { phoneSlice } from './core/preferences/phoneSlice'
+import { preferencesSlice } from './core/preferences/preferencesSlice'
+import { userDataSlice } from './core/userData/userDataSlice'
+import { pendingBridgeChangeSlice } from './features/bridgeChange/pendingBridgeChangeSlice'
+import { effectsSlice } from './features/effects/effectsSlice'
+import { sessionSlice } from './features/effects/sessionSlice'
+import { accessSlice } from './features/geofence/accessSlice'
+import { presenceSlice } from './features/geofence/presenceSlice'
+import { recentPresetsSlice } from './features/presets/recentPresetsSlice'
+import { widgetFailureSlice } from './features/widget/failureSlice'
+import { syncRecordsSlice } from './sync/syncRecordsSlice'
 
-/** What cannot be had again. A change to its shape needs a migration: see savedFormat.ts. */
+/** What cannot be had again. A change to its shape needs a migration: see core/persistence/migrations.ts. */
 const savedReducer = combineReducers({
     bridge: bridgeSlice.reducer,
     knownLights: knownLightsSlice.reducer,
-    groups: groupsSlice.reducer,
+    knownGroups: knownGroupsSlice.reducer,
     moves: movesSlice.reducer,
-    library: librarySlice.reducer,
-    placements: placementsSlice.reducer,
-    sceneWishes: wishesSlice.reducer,
+    userData: userDataSlice.reducer,
+    syncRecords: syncRecordsSlice.reducer,
+    recentPresetIds: recentPresetsSlice.reducer,
     preferences: preferencesSlice.reducer,
     presence: presenceSlice.reducer,
     effects: effectsSlice.reducer,
-    luggage: luggageSlice.reducer,
+    pendingBridgeChange: pendingBridgeChangeSlice.reducer,
 })
 
 /** What the bridge said last, kept so that the app has something to draw at once. */
 const cacheReducer = combineReducers({
     lights: lightsSlice.reducer,
-    holdings: holdingsSlice.reducer,
+    bridgeResources: bridgeResourcesSlice.reducer,
 })
 
 const unsavedReducers = {
@@ -53,7 +53,7 @@ const unsavedReducers = {
     pending: pendingSlice.reducer,
     phone: phoneSlice.reducer,
     locationAccess: accessSlice.reducer,
-    show: showSlice.reducer,
+    effectSession: sessionSlice.reducer,
     widgetFailure: widgetFailureSlice.reducer,
 }
 

@@ -1,35 +1,45 @@
 import type {
+    ListenerEffectAPI,
     ThunkAction,
     ThunkDispatch,
+    TypedStartListening,
     UnknownAction,
 } from '@reduxjs/toolkit'
-import type { i18n } from 'i18next'
-import type { BridgeClient } from '../bridge/client'
+import type { BridgeApi } from '../bridge/api'
 import type { Services } from '../services/services'
-import type { Meter } from './effects/meter'
-import type { Throttle } from './lights/throttle'
-import type { Persistence } from './persistence/persistence'
+import type { Mutexes } from './core/async/mutex'
+import type { Throttle } from './core/lights/throttle'
+import type { Persistence } from './core/persistence/persistence'
+import type { Meter } from './features/effects/meter'
 import type { RootState } from './reducers'
-import type { Turns } from './turns'
+import type { ItemKind } from './sync/itemKind'
 
 export type { RootState }
 
-/** What every thunk gets as its extra argument. */
-export interface Tools {
+/** What every thunk and listener gets as its extra argument. */
+export interface ThunkExtra {
     services: Services
-    bridge: BridgeClient
+    bridge: BridgeApi
     persistence: Persistence
-    turns: Turns
+    mutexes: Mutexes
+    itemKinds: ItemKind[]
     dragThrottle: Throttle
     meter: Meter
-    i18n: i18n
 }
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<
     Result,
     RootState,
-    Tools,
+    ThunkExtra,
     UnknownAction
 >
 
-export type AppDispatch = ThunkDispatch<RootState, Tools, UnknownAction>
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>
+
+export type StartListening = TypedStartListening<
+    RootState,
+    AppDispatch,
+    ThunkExtra
+>
+
+export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, ThunkExtra>

@@ -1,23 +1,23 @@
 import { mapValues } from 'es-toolkit'
-import type { RunningApp } from '../../dev/world/runningApp'
-import type { GeoProfile } from '../domain/geofence'
-import { SECOND } from '../domain/time'
-import { slotKey, type WidgetSlot } from '../domain/widgetSlot'
+import type { RunningApp } from '../../dev/harness/runningApp'
+import type { GeoProfile } from '../domain/geofence/geofence'
+import { SECOND } from '../domain/time/time'
+import { slotKey, type WidgetSlot } from '../domain/widget/widgetSlot'
 import type { RegionSide } from '../services/location'
 import {
     geoHomeSaved,
     presetSaved,
     profileSaved,
     widgetSlotsSaved,
-} from '../store/library/librarySlice'
+} from '../store/core/userData/userDataSlice'
 import { aPreset, aProfile, BERLIN } from './builders'
 import { setUpRemote } from './connection'
 import { groupNamed } from './presets'
-import { aPairedWorld, type TestWorldOptions } from './world'
+import { aPairedHarness, type TestHarnessOptions } from './harness'
 
 export const FENCE = { ...BERLIN, radiusM: 200 }
 
-/** Lights the bedside lamp, which is off in the demo home. */
+/** Lights the bedside light, which is off in the demo home. */
 export const EVENING = aPreset({
     id: 'evening',
     states: { 8: { on: true, bri: 200, ct: 400 } },
@@ -34,54 +34,54 @@ export function addProfiles(app: RunningApp, ...profiles: GeoProfile[]) {
     for (const profile of profiles) app.dispatch(profileSaved(profile))
 }
 
-interface Options extends TestWorldOptions {
+interface Options extends TestHarnessOptions {
     hasRemote?: boolean
 }
 
 async function aHome({ hasRemote = true, ...options }: Options) {
-    const world = await aPairedWorld(options)
-    if (hasRemote) await setUpRemote(world)
-    return world
+    const harness = await aPairedHarness(options)
+    if (hasRemote) await setUpRemote(harness)
+    return harness
 }
 
 /** The app is open, and the fence has just been enabled with one profile. */
-export async function aFencedWorld(options: Options = {}) {
-    const world = await aHome(options)
-    world.phone.location.setAccess('granted')
-    addProfiles(world.app, ANY_TIME)
-    world.app.dispatch(geoHomeSaved({ ...FENCE, enabled: true }))
-    await world.clock.delay(5 * SECOND)
-    return world
+export async function aFencedHarness(options: Options = {}) {
+    const harness = await aHome(options)
+    harness.phone.location.setAccess('granted')
+    addProfiles(harness.app, ANY_TIME)
+    harness.app.dispatch(geoHomeSaved({ ...FENCE, enabled: true }))
+    await harness.clock.delay(5 * SECOND)
+    return harness
 }
 
 /** The app knows on which side the phone is, and has been closed. The phone is on mobile data. */
-export async function aWorldWithPhone(side: RegionSide, options?: Options) {
-    const world = await aFencedWorld(options)
-    await world.phone.location.report(side)
-    await world.closeApp()
-    world.phone.network.join('other')
+export async function aHarnessWithPhone(side: RegionSide, options?: Options) {
+    const harness = await aFencedHarness(options)
+    await harness.phone.location.report(side)
+    await harness.closeApp()
+    harness.phone.network.join('other')
 
     /** The system starts the app with no screen, and ends it as soon as the task ends. */
     async function wakeWith(reported: RegionSide) {
-        world.start('background')
-        await world.phone.location.report(reported)
-        world.killApp()
+        harness.start('background')
+        await harness.phone.location.report(reported)
+        harness.killApp()
     }
-    return { ...world, wakeWith }
+    return { ...harness, wakeWith }
 }
 
 /** The app is open, and its widget has a button of each kind. The kitchen is lit, the balcony is not. */
-export async function aWidgetWorld(options: Options = {}) {
-    const world = await aHome(options)
-    const kitchen = groupNamed(world.app, 'Kitchen')
+export async function aWidgetHarness(options: Options = {}) {
+    const harness = await aHome(options)
+    const kitchen = groupNamed(harness.app, 'Kitchen')
     const slots = {
         preset: { kind: 'preset', presetId: EVENING.id },
         kitchen: { kind: 'group', groupId: kitchen.id },
         balcony: { kind: 'lights', name: 'Balcony', lightIds: ['12'] },
         allOff: { kind: 'allOff' },
     } satisfies Record<string, WidgetSlot>
-    world.app.dispatch(presetSaved(EVENING))
-    world.app.dispatch(widgetSlotsSaved(Object.values(slots)))
-    await world.clock.delay(5 * SECOND)
-    return { ...world, keys: mapValues(slots, slotKey) }
+    harness.app.dispatch(presetSaved(EVENING))
+    harness.app.dispatch(widgetSlotsSaved(Object.values(slots)))
+    await harness.clock.delay(5 * SECOND)
+    return { ...harness, keys: mapValues(slots, slotKey) }
 }

@@ -2,34 +2,33 @@ import type {
     FakeBridge,
     FakeBridgeOptions,
 } from '../../dev/fake-bridge/fakeBridge'
-import { aLamp, homeOf } from '../../dev/fake-bridge/homes'
+import { aFakeLight, homeOf } from '../../dev/fake-bridge/homes'
 import type { HomeParts } from '../../dev/fake-bridge/homes/homeOf'
-import type { RunningApp } from '../../dev/world/runningApp'
-import { pairAt, type World } from '../../dev/world/world'
-import type { Belongings } from '../domain/backup/belongings'
+import { pairAt, type Harness } from '../../dev/harness/harness'
+import type { RunningApp } from '../../dev/harness/runningApp'
 import { toFile } from '../domain/backup/toFile'
-import { EMPTY_LIBRARY, type Library } from '../domain/library'
-import type { LightAction } from '../domain/target'
-import { exportBackup } from '../store/backup/export'
-import { pickBackup } from '../store/backup/import'
-import { installBelongings } from '../store/backup/install'
+import type { LightAction } from '../domain/lights/target'
+import type { Snapshot } from '../domain/snapshot/snapshot'
+import { EMPTY_USER_DATA, type UserData } from '../domain/userData/userData'
+import { saveNow } from '../store/core/persistence/savedData'
 import {
     geoHomeSaved,
     presetSaved,
     profileSaved,
     scheduleSaved,
     widgetSlotsSaved,
-} from '../store/library/librarySlice'
-import { saveNow } from '../store/persistence/savedData'
-import { syncBridge } from '../store/placements/sync'
-import { selectScheduleViews } from '../store/schedules/selectors'
+} from '../store/core/userData/userDataSlice'
+import { exportBackup } from '../store/features/backup/export'
+import { importSnapshot, pickBackup } from '../store/features/backup/import'
+import { selectScheduleViews } from '../store/features/schedules/selectors'
+import { syncBridge } from '../store/sync/syncBridge'
 import { aStrangerAt } from './connection'
 import { numbered } from './lights'
 
 const NEW_HOST = '192.0.2.30'
 
-type Phone = Pick<World, 'phone' | 'clock'> & { app: RunningApp }
-type Contents = Partial<Library> & Partial<Omit<Belongings, 'library'>>
+type Phone = Pick<Harness, 'phone' | 'clock'> & { app: RunningApp }
+type Contents = Partial<UserData> & Partial<Omit<Snapshot, 'userData'>>
 
 export const applying = (presetId: string): LightAction => ({
     kind: 'preset',
@@ -44,48 +43,48 @@ export const switchingOff = (
     target: { lightIds, groupIds },
 })
 
-export function someBelongings({
+export function aSnapshot({
     bridgeId = null,
     lights = [],
     groups = [],
     doneIds = [],
     remoteAddress = null,
-    ...library
-}: Contents = {}): Belongings {
+    ...userData
+}: Contents = {}): Snapshot {
     return {
         bridgeId,
         lights,
         groups,
         doneIds,
         remoteAddress,
-        library: { ...EMPTY_LIBRARY, ...library },
+        userData: { ...EMPTY_USER_DATA, ...userData },
     }
 }
 
 /** The text of an export. */
 export function aBackup(contents?: Contents) {
     return JSON.stringify(
-        toFile(someBelongings(contents), Date.parse('2027-01-10T12:00:00Z')),
+        toFile(aSnapshot(contents), Date.parse('2027-01-10T12:00:00Z')),
     )
 }
 
-/** Colour lamps, numbered from 1. One name is the same lamp in every home. */
-export function homeWithLamps(
+/** Colour lights, numbered from 1. One name is the same light in every home. */
+export function homeWithLights(
     names: string[],
     groups: HomeParts['groups'] = {},
 ) {
-    const lights = numbered(names.map((name) => aLamp('color', name)))
+    const lights = numbered(names.map((name) => aFakeLight('color', name)))
     return homeOf({ lights, groups })
 }
 
 /** Saves these as the editors do, and waits until the bridge holds them. */
-export async function furnish(
+export async function seed(
     { app }: Pick<Phone, 'app'>,
-    library: Partial<Library>,
+    userData: Partial<UserData>,
 ) {
     const { presets, schedules, geoHome, geoProfiles, widgetSlots } = {
-        ...EMPTY_LIBRARY,
-        ...library,
+        ...EMPTY_USER_DATA,
+        ...userData,
     }
     for (const preset of presets) app.dispatch(presetSaved(preset))
     for (const schedule of schedules) app.dispatch(scheduleSaved(schedule))
@@ -108,21 +107,21 @@ export async function previewOf({ app, phone }: Phone, text: string) {
     return preview
 }
 
-export async function importText(world: Phone, text: string) {
-    const preview = await previewOf(world, text)
-    await world.app.dispatch(installBelongings(preview.belongings))
-    await world.app.dispatch(syncBridge())
+export async function importText(harness: Phone, text: string) {
+    const preview = await previewOf(harness, text)
+    await harness.app.dispatch(importSnapshot(preview.snapshot))
+    await harness.app.dispatch(syncBridge())
     return preview
 }
 
-export function uninstall({ phone, killApp }: World) {
+export function uninstall({ phone, killApp }: Harness) {
     killApp()
     phone.storage.items.clear()
     phone.secrets.items.clear()
 }
 
-export function aNewBridge(world: World, options?: FakeBridgeOptions) {
-    return aStrangerAt(world, NEW_HOST, { name: 'New bridge', ...options })
+export function aNewBridge(harness: Harness, options?: FakeBridgeOptions) {
+    return aStrangerAt(harness, NEW_HOST, { name: 'New bridge', ...options })
 }
 
 export function pairWith({ app }: Phone, bridge: FakeBridge, host = NEW_HOST) {
@@ -138,4 +137,4 @@ export function statusesIn({ app, clock }: Phone) {
     )
 }
 
-export const libraryIn = ({ app }: Phone) => app.state().saved.library
+export const userDataIn = ({ app }: Phone) => app.state().saved.userData

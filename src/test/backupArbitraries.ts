@@ -1,12 +1,12 @@
 import fc from 'fast-check'
-import type { Address } from '../domain/address'
-import type { Belongings } from '../domain/backup/belongings'
-import type { Library } from '../domain/library'
-import type { LightState } from '../domain/light'
-import type { AlarmTrigger } from '../domain/schedule'
-import type { LightAction } from '../domain/target'
-import { MINUTES_PER_DAY, timeAt, WEEKDAYS } from '../domain/time'
-import type { WidgetSlot } from '../domain/widgetSlot'
+import type { Address } from '../domain/connection/address'
+import type { Snapshot } from '../domain/snapshot/snapshot'
+import type { UserData } from '../domain/userData/userData'
+import type { LightState } from '../domain/lights/light'
+import type { AlarmTrigger } from '../domain/schedules/schedule'
+import type { LightAction } from '../domain/lights/target'
+import { MINUTES_PER_DAY, timeAt, WEEKDAYS } from '../domain/time/time'
+import type { WidgetSlot } from '../domain/widget/widgetSlot'
 
 const LIGHT_IDS = ['1', '2', '3', '17']
 const GROUP_IDS = ['group-0', 'group-1']
@@ -33,7 +33,7 @@ const name = fc
         maxLength: 32,
         size: 'max',
     })
-    .map((text) => text.trim() || 'Lamp')
+    .map((text) => text.trim() || 'Light')
 const instant = fc
     .date({
         min: new Date('2020-01-01'),
@@ -116,7 +116,7 @@ const group = record({
     roomClass: fc.constantFrom(null, 'Kitchen'),
 })
 
-const library = record<Library>({
+const userData = record<UserData>({
     presets: listOf('preset', preset, PRESET_IDS.length),
     schedules: fc
         .tuple(listOf('alarm', alarm), listOf('event', event, 1))
@@ -134,8 +134,8 @@ const library = record<Library>({
 })
 
 /** Anything that the app can hold, but for timers, which no backup has. */
-export const anyBelongings = record<Belongings>({
-    library,
+export const anySnapshot = record<Snapshot>({
+    userData,
     bridgeId: fc.constant('020000FFFE0A0B0C'),
     lights: fc.tuple(
         ...LIGHT_IDS.map((id) =>

@@ -1,11 +1,11 @@
-import { ALL_OFF } from '../domain/action'
-import { GAMUTS } from '../domain/gamut'
-import type { GeoProfile } from '../domain/geofence'
-import type { Group } from '../domain/group'
-import { FULL_CT_RANGE, type Light } from '../domain/light'
-import type { Preset } from '../domain/preset'
-import type { Alarm, OneOffEvent } from '../domain/schedule'
-import { WEEKDAYS } from '../domain/time'
+import { ALL_OFF } from '../domain/presets/action'
+import { GAMUTS } from '../domain/lights/gamut'
+import type { GeoProfile } from '../domain/geofence/geofence'
+import type { Group } from '../domain/lights/group'
+import { FULL_CT_RANGE, type Light } from '../domain/lights/light'
+import type { Preset } from '../domain/presets/preset'
+import type { Alarm, OneOffEvent } from '../domain/schedules/schedule'
+import { WEEKDAYS } from '../domain/time/time'
 
 export const BERLIN = { lat: 52.52, lng: 13.405 }
 

@@ -1,5 +1,5 @@
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
-import { isCommand } from './world'
+import { isCommand } from './harness'
 
 /** The commands that reached the bridge, with paths such as `/lights/1/state`. */
 export function sentCommands(bridge: FakeBridge) {

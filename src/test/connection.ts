@@ -3,17 +3,17 @@ import {
     type FakeBridge,
     type FakeBridgeOptions,
 } from '../../dev/fake-bridge/fakeBridge'
-import { inProcessDevice } from '../../dev/world/devices'
-import type { RunningApp } from '../../dev/world/runningApp'
-import { BRIDGE_HOST, pairAt, type World } from '../../dev/world/world'
-import { saveRemote } from '../store/connection/remote'
+import { inProcessDevice } from '../../dev/harness/devices'
+import type { RunningApp } from '../../dev/harness/runningApp'
+import { BRIDGE_HOST, pairAt, type Harness } from '../../dev/harness/harness'
+import { saveRemote } from '../store/features/remoteAccess/remote'
 
 export const HOME_ADDRESS = { host: BRIDGE_HOST, port: null }
 export const REMOTE_HOST = 'home.example'
 export const REMOTE_ADDRESS = { host: REMOTE_HOST, port: null }
 export const STRANGER_ID = '020000FFFE999999'
 
-type Surroundings = Pick<World, 'bridge' | 'clock' | 'net' | 'phone'>
+type Surroundings = Pick<Harness, 'bridge' | 'clock' | 'net' | 'phone'>
 
 export function credentialOf({ phone, bridge }: Surroundings) {
     const credential = phone.secrets.items.get(bridge.id)
@@ -49,11 +49,11 @@ export function forwardPorts({ net, bridge, clock }: Surroundings) {
 }
 
 export async function setUpRemote(
-    world: Surroundings & { app: RunningApp },
+    harness: Surroundings & { app: RunningApp },
     { plain = false } = {},
 ) {
-    forwardPorts(world)
-    await world.app.dispatch(saveRemote({ address: REMOTE_ADDRESS, plain }))
+    forwardPorts(harness)
+    await harness.app.dispatch(saveRemote({ address: REMOTE_ADDRESS, plain }))
 }
 
 export function pairAgain({ app, bridge }: Surroundings & { app: RunningApp }) {

@@ -1,62 +1,63 @@
 import { mapValues, range } from 'es-toolkit'
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
-import { aLamp } from '../../dev/fake-bridge/homes/aLamp'
+import { aFakeLight } from '../../dev/fake-bridge/homes/aFakeLight'
 import type { LoggedRequest } from '../../dev/fake-bridge/network'
 import type { StateChange } from '../../dev/fake-bridge/wire'
-import { PRODUCTS, type Product } from '../domain/product'
-import { SECOND } from '../domain/time'
-import { buyEffect } from '../store/effects/purchases'
-import { startEffect } from '../store/effects/show'
+import { PRODUCTS, type Product } from '../domain/effects/product'
+import { SECOND } from '../domain/time/time'
+import { buyEffect } from '../store/features/effects/purchases'
+import { startEffect } from '../store/features/effects/session'
 import { sentCommands } from './commands'
 import { oneRoomHome } from './lights'
-import { aPairedWorld, isCommand, type TestWorldOptions } from './world'
+import { aPairedHarness, isCommand, type TestHarnessOptions } from './harness'
 
 export const ROOM_SIZES = [3, 10, 40]
 
-export const EVERY_SHOW = PRODUCTS.flatMap((effect) =>
-    ROOM_SIZES.map((lampCount) => [effect, lampCount] as const),
+export const EVERY_EFFECT_AND_SIZE = PRODUCTS.flatMap((effect) =>
+    ROOM_SIZES.map((lightCount) => [effect, lightCount] as const),
 )
 
 /** Long enough for any restore, and for the clean-up after it. */
 export const AFTERMATH_MS = 30 * SECOND
 
-// Of each three lamps, the second is off and the third has no colour.
-function nthLamp(number: number) {
-    const name = `Lamp ${String(number)}`
+// Of each three lights, the second is off and the third has no colour.
+function nthLight(number: number) {
+    const name = `Light ${String(number)}`
     const bri = 60 + number
-    if (number % 3 === 0) return aLamp('white', name, { on: true, bri })
-    if (number % 3 === 2) return aLamp('color', name, { bri, ct: 447 })
-    return aLamp('color', name, { on: true, bri, xy: [0.3, 0.4] })
+    if (number % 3 === 0) return aFakeLight('white', name, { on: true, bri })
+    if (number % 3 === 2) return aFakeLight('color', name, { bri, ct: 447 })
+    return aFakeLight('color', name, { on: true, bri, xy: [0.3, 0.4] })
 }
 
-export function anOwnersRoom(lampCount: number, options?: TestWorldOptions) {
-    const home = oneRoomHome(range(1, lampCount + 1).map(nthLamp))
+export function anOwnersRoom(lightCount: number, options?: TestHarnessOptions) {
+    const home = oneRoomHome(range(1, lightCount + 1).map(nthLight))
     return anOwnersHome({ home, ...options })
 }
 
 /** A paired home whose owner has bought both effects. */
-export async function anOwnersHome(options?: TestWorldOptions) {
-    const world = await aPairedWorld(options)
-    world.bridge.switches.latencyMs = 30
-    for (const product of PRODUCTS) await world.app.dispatch(buyEffect(product))
-    return { ...world, before: whatShows(world.bridge) }
+export async function anOwnersHome(options?: TestHarnessOptions) {
+    const harness = await aPairedHarness(options)
+    harness.bridge.switches.latencyMs = 30
+    for (const product of PRODUCTS)
+        await harness.app.dispatch(buyEffect(product))
+    return { ...harness, before: whatShows(harness.bridge) }
 }
 
-/** A room in which the effect has played long enough to change every lamp. */
-export async function aShow(
+/** A room in which the effect has played long enough to change every light. */
+export async function aRunningEffect(
     effect: Product,
-    lampCount: number,
-    options?: TestWorldOptions,
+    lightCount: number,
+    options?: TestHarnessOptions,
 ) {
-    const world = await anOwnersRoom(lampCount, options)
-    await world.app.dispatch(startEffect(effect))
-    await world.clock.delay(6050)
-    return world
+    const harness = await anOwnersRoom(lightCount, options)
+    await harness.app.dispatch(startEffect(effect))
+    await harness.clock.delay(6050)
+    return harness
 }
 
 export function whatShows(bridge: FakeBridge) {
     return mapValues(bridge.lights(), (_, id) => {
-        const look = bridge.lamp(id)
+        const look = bridge.light(id)
         return look.on ? look : { on: false }
     })
 }
@@ -65,7 +66,7 @@ export function isRecall(request: LoggedRequest) {
     return isCommand(request) && request.path.endsWith('/groups/0/action')
 }
 
-/** Only an effect's commands both light a lamp and name a transition. */
+/** Only an effect's commands both light a light and name a transition. */
 export function framesOf(bridge: FakeBridge, lightId?: string) {
     return sentCommands(bridge)
         .map(({ at, path, body }) => ({

@@ -1,48 +1,48 @@
 import { range } from 'es-toolkit'
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
-import { aLamp, homeOf } from '../../dev/fake-bridge/homes'
+import { aFakeLight, homeOf } from '../../dev/fake-bridge/homes'
 import type { WireLight } from '../../dev/fake-bridge/wire'
-import type { RunningApp } from '../../dev/world/runningApp'
-import { groupTarget } from '../domain/target'
-import { selectGroups, selectLight } from '../store/home/selectors'
+import type { RunningApp } from '../../dev/harness/runningApp'
+import { groupTarget } from '../domain/lights/target'
+import { selectGroups, selectLight } from '../store/core/home/selectors'
 import { sentCommands } from './commands'
-import { aPairedWorld } from './world'
+import { aPairedHarness } from './harness'
 
 export function sentBodies(bridge: FakeBridge) {
     return sentCommands(bridge).map(({ body }) => body)
 }
 
-/** A lamp's state as the screens show it. */
+/** A light's state as the screens show it. */
 export function shownState(app: RunningApp, id: string) {
     return selectLight(app.state(), id)?.state
 }
 
-export function litLamps(count: number) {
+export function litLights(count: number) {
     return range(count).map((index) =>
-        aLamp('color', `Lamp ${String(index + 1)}`, { on: true }),
+        aFakeLight('color', `Light ${String(index + 1)}`, { on: true }),
     )
 }
 
 /** By id, from 1. */
-export function numbered(lamps: WireLight[]) {
-    return Object.fromEntries(lamps.map((lamp, index) => [index + 1, lamp]))
+export function numbered(lights: WireLight[]) {
+    return Object.fromEntries(lights.map((light, index) => [index + 1, light]))
 }
 
-export function oneRoomHome(lamps: WireLight[]) {
-    const lights = numbered(lamps)
+export function oneRoomHome(members: WireLight[]) {
+    const lights = numbered(members)
     const room = { class: 'Office', lights: Object.keys(lights) }
     return homeOf({ lights, groups: { 1: room } })
 }
 
-/** A paired world whose one room holds these lamps. */
-export async function aRoomOf(lamps: WireLight[]) {
-    const world = await aPairedWorld({ home: oneRoomHome(lamps) })
-    const ids = Object.keys(world.bridge.lights())
+/** A paired harness whose one room holds these lights. */
+export async function aRoomOf(lights: WireLight[]) {
+    const harness = await aPairedHarness({ home: oneRoomHome(lights) })
+    const ids = Object.keys(harness.bridge.lights())
     return {
-        ...world,
+        ...harness,
         ids,
-        room: groupTarget(selectGroups(world.app.state())[0]?.id ?? ''),
-        /** What the lamps physically show. */
-        looks: () => ids.map((id) => world.bridge.lamp(id)),
+        room: groupTarget(selectGroups(harness.app.state())[0]?.id ?? ''),
+        /** What the lights physically show. */
+        looks: () => ids.map((id) => harness.bridge.light(id)),
     }
 }

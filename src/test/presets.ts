@@ -1,17 +1,21 @@
 import { range } from 'es-toolkit'
-import type { RunningApp } from '../../dev/world/runningApp'
-import type { LightState } from '../domain/light'
-import type { Preset } from '../domain/preset'
-import type { Scene } from '../domain/scene'
-import { selectGroups } from '../store/home/selectors'
-import { furnish } from './backup'
+import type { RunningApp } from '../../dev/harness/runningApp'
+import type { LightState } from '../domain/lights/light'
+import type { Preset } from '../domain/presets/preset'
+import type { Scene } from '../domain/sync/resource'
+import { selectGroups } from '../store/core/home/selectors'
+import { seed } from './backup'
 
 export const aScene = (changes: Partial<Scene> = {}): Scene => ({
+    type: 'scene',
     id: 'scene',
     name: 'Relax',
     bridgeGroupId: null,
     lightIds: ['1'],
-    mark: null,
+    tag: null,
+    hasOurCredential: false,
+    isLocked: false,
+    isRecyclable: false,
     revision: null,
     ...changes,
 })
@@ -31,5 +35,5 @@ export function groupNamed(app: RunningApp, name: string) {
 
 /** Saves the presets, and waits until the bridge has their scenes. */
 export function storePresets(app: RunningApp, ...presets: Preset[]) {
-    return furnish({ app }, { presets })
+    return seed({ app }, { presets })
 }

@@ -1,26 +1,30 @@
-import { createVirtualClock } from '../../dev/world/virtualClock'
-import type { Command, Urgency } from '../bridge/command'
-import type { BridgeRequest } from '../bridge/exchange'
-import type { Task } from '../bridge/jobs'
-import { createQueue } from '../bridge/queue'
-import type { LightChange } from '../domain/light'
-import { ProblemError, type Problem } from '../domain/problem'
+import { identity } from 'es-toolkit'
+import { createVirtualClock } from '../../dev/harness/virtualClock'
+import type { Command, Priority } from '../bridge/commands/command'
+import type { BridgeRequest } from '../bridge/http/exchange'
+import type { Task } from '../bridge/queue/jobs'
+import { createQueue } from '../bridge/queue/queue'
+import { requestOf } from '../bridge/v1/commands'
+import { AppError, type ErrorCode } from '../domain/common/appError'
+import type { LightChange } from '../domain/lights/light'
 
-/** A queue alone, from time 0. Its first requests meet the given problems, one each. */
-export function aQueue({ latencyMs = 0, problems = [] as Problem[] } = {}) {
+/** A queue alone, from time 0. Its first requests meet the given errors, one each. */
+export function aQueue({ latencyMs = 0, errorCodes = [] as ErrorCode[] } = {}) {
     const clock = createVirtualClock(0)
     const sent: (BridgeRequest & { at: number })[] = []
 
     async function answer(request: BridgeRequest) {
-        const problem = problems[sent.length]
+        const errorCode = errorCodes[sent.length]
         sent.push({ ...request, at: clock.now() })
         await clock.delay(latencyMs)
-        if (problem) throw new ProblemError(problem)
+        if (errorCode) throw new AppError(errorCode)
     }
 
     const enqueue = createQueue(
-        { clock, transport: clock },
+        clock,
         { open: () => Promise.resolve(answer) },
+        (command) =>
+            requestOf(command, { toBridge: identity, toApp: identity }),
     )
     const send = (...tasks: Task[]) => Promise.all(tasks.map(enqueue))
     return { clock, sent, send }
@@ -29,9 +33,9 @@ export function aQueue({ latencyMs = 0, problems = [] as Problem[] } = {}) {
 export function toLight(
     id: string,
     change: LightChange,
-    urgency: Urgency = 'tap',
+    priority: Priority = 'tap',
 ): Command {
-    return { kind: 'light', change, ...reaching([id], change), urgency }
+    return { kind: 'light', change, ...reaching([id], change), priority }
 }
 
 export function toGroup(lightIds: string[], change: LightChange): Command {
@@ -46,6 +50,6 @@ function reaching(lightIds: string[], change: LightChange) {
     return {
         id: lightIds.join('+'),
         expected: Object.fromEntries(lightIds.map((id) => [id, change])),
-        urgency: 'tap' as const,
+        priority: 'tap' as const,
     }
 }

@@ -1,23 +1,24 @@
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
 import type { LoggedRequest } from '../../dev/fake-bridge/network'
-import type { RunningApp } from '../../dev/world/runningApp'
-import { BRIDGE_HOST } from '../../dev/world/world'
-import { ALL_OFF } from '../domain/action'
-import type { Preset } from '../domain/preset'
-import { ignoreProblems } from '../domain/problem'
-import type { Alarm, Timer } from '../domain/schedule'
-import type { LightAction } from '../domain/target'
-import { homeNow } from '../store/home/calendar'
-import { geoHomeSaved, presetSaved } from '../store/library/librarySlice'
-import { saveEdit, saveNow } from '../store/persistence/savedData'
-import { syncBridge } from '../store/placements/sync'
-import { giveBridgeLocation } from '../store/schedules/manage'
-import { selectScheduleViews } from '../store/schedules/selectors'
+import { BRIDGE_HOST } from '../../dev/harness/harness'
+import type { RunningApp } from '../../dev/harness/runningApp'
+import { ignoreAppErrors } from '../domain/common/appError'
+import type { LightAction } from '../domain/lights/target'
+import { ALL_OFF } from '../domain/presets/action'
+import type { Preset } from '../domain/presets/preset'
+import type { Alarm, Timer } from '../domain/schedules/schedule'
+import { bridgeNow } from '../store/core/bridgeResources/calendar'
+import { saveNow } from '../store/core/persistence/savedData'
+import { saveEdit } from '../store/core/userData/saveEdit'
+import { geoHomeSaved, presetSaved } from '../store/core/userData/userDataSlice'
+import { giveBridgeLocation } from '../store/features/schedules/manage'
+import { selectScheduleViews } from '../store/features/schedules/selectors'
+import { syncBridge } from '../store/sync/syncBridge'
 import type { AppThunk } from '../store/types'
 import { anAlarm, aPreset, BERLIN } from './builders'
-import { aPairedWorld, type TestWorldOptions } from './world'
+import { aPairedHarness, type TestHarnessOptions } from './harness'
 
-// Lamps of the demo home. Only the floor lamp is lit at the start.
+// Lights of the demo home. Only the floor light is lit at the start.
 export const FLOOR_LAMP = '1'
 export const PLUG = '4'
 export const WARDROBE = '9'
@@ -60,7 +61,7 @@ export function settleAt(position = BERLIN): AppThunk {
 /** Makes the edits, and waits until they have reached the bridge or failed to. */
 export async function editAndSync(app: RunningApp, ...edits: AppThunk[]) {
     for (const edit of edits) await app.dispatch(edit)
-    await app.dispatch(syncBridge()).catch(ignoreProblems)
+    await app.dispatch(syncBridge()).catch(ignoreAppErrors)
     await app.dispatch(saveNow())
 }
 
@@ -90,7 +91,9 @@ export function ownSceneIds(bridge: FakeBridge) {
 /** The times of the schedules that Evenglow has put on a bridge. */
 export function patternsOn(bridge: FakeBridge) {
     const schedules = bridge.schedules()
-    return ownIds(schedules).map((id) => schedules[id]?.localtime)
+    return ownIds(schedules)
+        .map((id) => schedules[id]?.localtime ?? '')
+        .sort((a, b) => a.localeCompare(b))
 }
 
 /** Where another app finds the first of Evenglow's schedules, rules or scenes. */
@@ -101,16 +104,16 @@ export function ownPath(
     return `/${resource}/${ownIds(bridge[resource]())[0] ?? 'none'}`
 }
 
-/** A paired world whose helpers follow the app through its restarts. */
-export async function aScheduleWorld(options?: TestWorldOptions) {
-    const { app: firstRun, ...world } = await aPairedWorld(options)
-    const { clock, net } = world
+/** A paired harness whose helpers follow the app through its restarts. */
+export async function aScheduleHarness(options?: TestHarnessOptions) {
+    const { app: firstRun, ...harness } = await aPairedHarness(options)
+    const { clock, net } = harness
     let app = firstRun
     const list = () =>
-        selectScheduleViews(app.state(), homeNow(app.state(), clock))
+        selectScheduleViews(app.state(), bridgeNow(app.state(), clock))
 
     return {
-        ...world,
+        ...harness,
         app: () => app,
         edit: (...edits: AppThunk[]) => editAndSync(app, ...edits),
         list,
@@ -120,11 +123,11 @@ export async function aScheduleWorld(options?: TestWorldOptions) {
         waitUntil: (instant: string) =>
             clock.delay(Date.parse(instant) - clock.now()),
         reopen: async () => {
-            app = await world.launch()
+            app = await harness.launch()
             await editAndSync(app)
         },
         pairAgain: async () => {
-            app = await world.pair()
+            app = await harness.pair()
         },
         /** Acts once, when the bridge has carried out such a request and before the app hears of it. */
         upon: (matches: (request: Request) => boolean, act: () => unknown) => {
@@ -153,11 +156,11 @@ export function aDuskAlarm(delayMin = 0, changes: Partial<Alarm> = {}) {
 }
 
 /** With the preset Sunrise, and a home whose position is known. */
-export async function aSunlitWorld(
-    options?: TestWorldOptions,
+export async function aSunlitHarness(
+    options?: TestHarnessOptions,
     position = BERLIN,
 ) {
-    const world = await aScheduleWorld(options)
-    await world.edit(saveSunrise(), settleAt(position))
-    return world
+    const harness = await aScheduleHarness(options)
+    await harness.edit(saveSunrise(), settleAt(position))
+    return harness
 }

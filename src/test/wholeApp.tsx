@@ -3,12 +3,12 @@ import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
 import { serveFakeBridge } from '../../dev/fake-bridge/server'
 import { TypedPicker } from '../../dev/stand-ins/TypedPicker'
-import { loopbackDevice } from '../../dev/world/devices'
-import { createRunningClock } from '../../dev/world/runningClock'
-import { BRIDGE_HOST, createWorld } from '../../dev/world/world'
+import { loopbackDevice } from '../../dev/harness/devices'
+import { createRunningClock } from '../../dev/harness/runningClock'
+import { BRIDGE_HOST, createHarness } from '../../dev/harness/harness'
 import { RuntimeProvider } from '../context/RuntimeProvider'
-import { MINUTE } from '../domain/time'
-import { TEST_START, type TestWorldOptions } from './world'
+import { MINUTE } from '../domain/time/time'
+import { TEST_START, type TestHarnessOptions } from './harness'
 
 const cleanUps: (() => Promise<void>)[] = []
 
@@ -26,31 +26,31 @@ afterEach(async () => {
 export async function aFreshInstall({
     now = TEST_START,
     ...options
-}: TestWorldOptions = {}) {
+}: TestHarnessOptions = {}) {
     const services = { Picker: TypedPicker, ...options.services }
-    const world = createWorld(createRunningClock(Date.parse(now)), {
+    const harness = createHarness(createRunningClock(Date.parse(now)), {
         ...options,
         services,
     })
-    const server = await serveFakeBridge(world.bridge, {})
+    const server = await serveFakeBridge(harness.bridge, {})
     const device = loopbackDevice(server.port)
     // The bridge shares this process, so on a busy machine a long render would read as its timeout.
-    world.net.wifi.set(BRIDGE_HOST, (request) =>
+    harness.net.wifi.set(BRIDGE_HOST, (request) =>
         device(
-            world.bridge.switches.unreachable
+            harness.bridge.switches.unreachable
                 ? request
                 : { ...request, timeoutMs: MINUTE },
         ),
     )
     cleanUps.push(async () => {
-        world.killApp()
+        harness.killApp()
         await server.close()
     })
 
     /** Starts the app afresh, with its screens, from what is stored. */
     async function openApp(path = '/') {
-        const app = world.start('background')
-        await world.clock.delay(0)
+        const app = harness.start('background')
+        await harness.clock.delay(0)
         await render(
             <RuntimeProvider runtime={app.runtime}>
                 <ExpoRoot
@@ -60,20 +60,20 @@ export async function aFreshInstall({
             </RuntimeProvider>,
         )
         // Only now: the first render loads every module, which can outlast a request's timeout.
-        world.phone.lifecycle.setForeground(true)
+        harness.phone.lifecycle.setForeground(true)
         return app
     }
 
     async function quitApp() {
         await screen.unmount()
-        await world.closeApp()
+        await harness.closeApp()
     }
 
-    return { ...world, server, openApp, quitApp }
+    return { ...harness, server, openApp, quitApp }
 }
 
 /** The same, paired. `app` runs with no screens, for a test to store what it needs before `openApp`. */
-export async function aPairedInstall(options?: TestWorldOptions) {
-    const world = await aFreshInstall(options)
-    return { ...world, app: await world.pair() }
+export async function aPairedInstall(options?: TestHarnessOptions) {
+    const harness = await aFreshInstall(options)
+    return { ...harness, app: await harness.pair() }
 }

@@ -5,8 +5,8 @@ export const lights: Tour = async (stage) => {
     await moveIn()
     await shoot('lights')
 
-    await colorLamp(stage)
-    await newLamp(stage)
+    await colorLight(stage)
+    await newLight(stage)
     await lowerList(stage)
 
     bridge.switches.unreachable = true
@@ -25,17 +25,17 @@ export const lights: Tour = async (stage) => {
     await shoot('drawer')
 }
 
-async function colorLamp({ t, press, scrollTo, shoot }: Stage): Promise<void> {
+async function colorLight({ t, press, scrollTo, shoot }: Stage): Promise<void> {
     await press(t('lights.percent', { percent: 72 }))
     await shoot('light-color')
     await press(t('look.white'))
-    await scrollTo(t('lamp.remove'))
+    await scrollTo(t('light.remove'))
     await shoot('light-white')
 
-    await press(t('lamp.powerOn'))
+    await press(t('light.powerOn'))
     await shoot('light-power-on')
     await press(t('common.cancel'))
-    await press(t('lamp.remove'))
+    await press(t('light.remove'))
     await shoot('light-remove')
     await press(t('common.cancel'))
 
@@ -45,11 +45,11 @@ async function colorLamp({ t, press, scrollTo, shoot }: Stage): Promise<void> {
     await press(t('common.back'))
 }
 
-async function newLamp({ t, press, see, shoot }: Stage): Promise<void> {
-    await press(t('lamp.add'))
+async function newLight({ t, press, see, shoot }: Stage): Promise<void> {
+    await press(t('light.add'))
     await shoot('lights-add')
-    await press(t('lamp.search'))
-    await see(t('lamp.found'))
+    await press(t('light.search'))
+    await see(t('light.found'))
     await shoot('lights-found')
     await press(t('common.back'))
 }

@@ -1,7 +1,7 @@
 import { demoBackup } from '../demoBackup'
 import type { Tour } from '../stage'
 
-/** A lamp that the demo home does not have. */
+/** A light that the demo home does not have. */
 const SHED = { id: '12', name: 'Shed' }
 
 export const settings: Tour = async ({

@@ -1,4 +1,4 @@
-import { SAVED_KEY } from '../../../src/store/persistence/document'
+import { SAVED_KEY } from '../../../src/store/core/persistence/document'
 import type { Tour } from '../stage'
 
 const pairing: Tour = async ({ t, bridge, press, fill, see, shoot }) => {

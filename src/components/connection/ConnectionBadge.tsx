@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { MAX_HEADER_SCALE, TOUCH_SIZE } from '../../context/theme'
-import { selectStatus } from '../../store/connection/selectors'
-import { AppDialog } from '../AppDialog'
-import { useDisclosure } from '../useDisclosure'
+import { selectStatus } from '../../store/core/connection/selectors'
+import { AppDialog } from '../controls/AppDialog'
+import { useDisclosure } from '../../hooks/useDisclosure'
 
 const ICONS = {
     connecting: 'dots-horizontal',

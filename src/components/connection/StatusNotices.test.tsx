@@ -1,19 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { loopbackDevice } from '../../../dev/world/devices'
-import { BRIDGE_HOST } from '../../../dev/world/world'
-import { presetSaved } from '../../store/library/librarySlice'
-import { SAVED_KEY } from '../../store/persistence/document'
-import { saveEdit } from '../../store/persistence/savedData'
+import { loopbackDevice } from '../../../dev/harness/devices'
+import { BRIDGE_HOST } from '../../../dev/harness/harness'
+import { SAVED_KEY } from '../../store/core/persistence/document'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import { presetSaved } from '../../store/core/userData/userDataSlice'
 import { aPreset } from '../../test/builders'
 import { aStrangerAt } from '../../test/connection'
 import { tapLabel, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function aBridgeThatMoved() {
-    const world = await aPairedInstall()
-    aStrangerAt(world, BRIDGE_HOST)
-    world.net.wifi.set('192.0.2.37', loopbackDevice(world.server.port))
-    return world
+    const harness = await aPairedInstall()
+    aStrangerAt(harness, BRIDGE_HOST)
+    harness.net.wifi.set('192.0.2.37', loopbackDevice(harness.server.port))
+    return harness
 }
 
 it('explains the state when the badge is tapped', async () => {

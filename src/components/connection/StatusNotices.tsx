@@ -2,13 +2,17 @@ import { useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { needsPairing } from '../../domain/bridge'
-import { findMyBridge } from '../../store/connection/pairing'
-import { selectStatus } from '../../store/connection/selectors'
-import { saveNow } from '../../store/persistence/savedData'
-import { Notice } from '../layout/Notice'
-import { showToast } from '../Toasts'
-import { useBusyRun, useRun } from '../useRun'
+import { needsPairing } from '../../domain/connection/bridge'
+import { showToast } from '../../hooks/toast'
+import { useBusyRun, useRun } from '../../hooks/useRun'
+import { selectIsClockWrong } from '../../store/core/bridgeResources/calendar'
+import { selectStatus } from '../../store/core/connection/selectors'
+import { saveNow } from '../../store/core/persistence/savedData'
+import { selectIsResetSuspected } from '../../store/features/bridgeChange/reset'
+import { findMyBridge } from '../../store/features/pairing/pairing'
+import { Notice } from '../controls/Notice'
+import { ClockNotice } from './ClockNotice'
+import { ResetNotice } from './ResetNotice'
 
 /** The banners of a bridge that cannot be used and of data that could not be stored. */
 export function StatusNotices(): ReactElement {
@@ -16,8 +20,12 @@ export function StatusNotices(): ReactElement {
     const router = useRouter()
     const run = useRun()
     const status = useAppSelector(selectStatus)
-    const saveProblem = useAppSelector((state) => state.storage.saveProblem)
-    const isMovingIn = useAppSelector((state) => state.saved.luggage !== null)
+    const saveErrorCode = useAppSelector((state) => state.storage.saveErrorCode)
+    const isClockWrong = useAppSelector(selectIsClockWrong)
+    const isResetSuspected = useAppSelector(selectIsResetSuspected)
+    const isMovingIn = useAppSelector(
+        (state) => state.saved.pendingBridgeChange !== null,
+    )
 
     return (
         <>
@@ -25,16 +33,18 @@ export function StatusNotices(): ReactElement {
             {needsPairing(status) && (
                 <PairAgainNotice text={t(`connection.about.${status}`)} />
             )}
-            {saveProblem && (
+            {saveErrorCode && (
                 <Notice
-                    tone="problem"
-                    text={t(`problem.${saveProblem}`)}
+                    tone="error"
+                    text={t(`errorCode.${saveErrorCode}`)}
                     action={{
                         label: t('common.retry'),
                         onPress: () => void run(saveNow()),
                     }}
                 />
             )}
+            {isClockWrong && <ClockNotice />}
+            {isResetSuspected && <ResetNotice />}
             {isMovingIn && (
                 <Notice
                     text={t('backup.move.waiting')}
@@ -55,7 +65,7 @@ function PairAgainNotice({ text }: Readonly<{ text: string }>): ReactElement {
     const router = useRouter()
     return (
         <Notice
-            tone="problem"
+            tone="error"
             icon="link-off"
             text={text}
             action={{
@@ -85,7 +95,7 @@ function OfflineNotice(): ReactElement {
 
     return (
         <Notice
-            tone="problem"
+            tone="error"
             icon="wifi-off"
             text={t('connection.offline')}
             action={{

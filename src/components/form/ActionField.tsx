@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { ALL_OFF, firstPresetAction } from '../../domain/action'
-import type { InputFault } from '../../domain/inputRules'
-import type { LightAction } from '../../domain/target'
-import { selectPresets } from '../../store/library/selectors'
-import { Notice } from '../layout/Notice'
-import { Segments } from '../Segments'
+import { ALL_OFF, firstPresetAction } from '../../domain/presets/action'
+import type { InputErrorCode } from './inputRules'
+import type { LightAction } from '../../domain/lights/target'
+import { selectPresets } from '../../store/core/userData/selectors'
+import { Notice } from '../controls/Notice'
+import { Segments } from '../controls/Segments'
 import { presetChoices } from './choices'
 import { SelectField } from './SelectField'
 import { TargetField } from './TargetField'
@@ -15,7 +15,7 @@ type Kind = LightAction['kind'] | 'none'
 
 interface Props {
     value: LightAction | null
-    fault?: InputFault
+    errorCode?: InputErrorCode
     onChange: (action: LightAction) => void
     /** With this, "Nothing" is offered too. */
     onClear?: () => void
@@ -24,7 +24,7 @@ interface Props {
 /** Chooses between applying a preset and switching lights off. */
 export function ActionField({
     value,
-    fault,
+    errorCode,
     onChange,
     onClear,
 }: Readonly<Props>): ReactElement {
@@ -51,7 +51,7 @@ export function ActionField({
             {value?.kind === 'off' && (
                 <TargetField
                     value={value.target}
-                    fault={fault}
+                    errorCode={errorCode}
                     onChange={(target) => {
                         onChange({ kind: 'off', target })
                     }}
@@ -60,7 +60,7 @@ export function ActionField({
             {value?.kind === 'preset' &&
                 (presets.length === 0 ? (
                     <Notice
-                        tone={fault ? 'problem' : 'info'}
+                        tone={errorCode ? 'error' : 'info'}
                         text={t('action.noPresets')}
                     />
                 ) : (
@@ -68,7 +68,7 @@ export function ActionField({
                         label={t('action.kind.preset')}
                         choices={presetChoices(presets)}
                         value={value.presetId}
-                        fault={fault}
+                        errorCode={errorCode}
                         onChange={(presetId) => {
                             onChange({ kind: 'preset', presetId })
                         }}

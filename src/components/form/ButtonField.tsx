@@ -2,15 +2,15 @@ import type { ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { GAP, GUTTER } from '../../context/theme'
-import type { InputFault } from '../../domain/inputRules'
+import type { InputErrorCode } from './inputRules'
 import { Muted } from '../layout/Muted'
-import { FaultText } from './FaultText'
+import { FieldError } from './FieldError'
 
 interface Props {
     label: string
     text: string
     icon?: string
-    fault?: InputFault
+    errorCode?: InputErrorCode
     disabled?: boolean
     onPress: () => void
 }
@@ -20,7 +20,7 @@ export function ButtonField({
     label,
     text,
     icon = 'menu-down',
-    fault,
+    errorCode,
     disabled,
     onPress,
 }: Readonly<Props>): ReactElement {
@@ -34,7 +34,7 @@ export function ButtonField({
                 disabled={disabled}
                 style={[
                     styles.outline,
-                    { borderColor: fault ? colors.error : colors.outline },
+                    { borderColor: errorCode ? colors.error : colors.outline },
                     disabled && styles.disabled,
                 ]}
                 onPress={() => {
@@ -55,7 +55,7 @@ export function ButtonField({
                     />
                 </View>
             </TouchableRipple>
-            <FaultText fault={fault} />
+            <FieldError errorCode={errorCode} />
         </View>
     )
 }

@@ -7,11 +7,11 @@ import {
 } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { MAX_HEADER_SCALE } from '../../context/theme'
-import { AppButton } from '../AppButton'
-import { Screen } from '../layout/Screen'
-import { ReleaseContext, useLeave } from '../layout/useLeave'
-import { useAsk } from '../Questions'
-import { hideToast, showToast } from '../Toasts'
+import { hideToast, showToast } from '../../hooks/toast'
+import { ReleaseContext, useLeave } from '../../hooks/useLeave'
+import { AppButton } from '../controls/AppButton'
+import { Screen } from '../screen/Screen'
+import { useAsk } from '../controls/Questions'
 
 interface Props<Values extends FieldValues> {
     title: string
@@ -63,7 +63,7 @@ export function EditorScreen<Values extends FieldValues>({
         leave()
     }
 
-    // The field at fault may be out of sight.
+    // The field at errorCode may be out of sight.
     function pointOutFault(): void {
         showToast('error', t('common.checkFields'))
     }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
-import { useDisclosure } from '../useDisclosure'
-import { useFormats } from '../useFormats'
+import { useDisclosure } from '../../hooks/useDisclosure'
+import { useFormats } from '../../hooks/useFormats'
 import { ButtonField } from './ButtonField'
 import type { Field } from './useField'
 
@@ -14,7 +14,7 @@ export function PickerField({
     label,
     mode,
     value,
-    fault,
+    errorCode,
     onChange,
 }: Readonly<Props>): ReactElement {
     const { Picker } = useServices()
@@ -34,7 +34,7 @@ export function PickerField({
                 label={label}
                 text={text}
                 icon={icon}
-                fault={fault}
+                errorCode={errorCode}
                 onPress={picker.open}
             />
             {picker.isOpen && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ChoiceDialog, type Choice } from '../ChoiceDialog'
-import { useDisclosure } from '../useDisclosure'
+import { ChoiceDialog, type Choice } from '../controls/ChoiceDialog'
+import { useDisclosure } from '../../hooks/useDisclosure'
 import { ButtonField } from './ButtonField'
 import type { Field } from './useField'
 
@@ -15,7 +15,7 @@ export function SelectField<Value extends string | null>({
     label,
     choices,
     value,
-    fault,
+    errorCode,
     disabled,
     onChange,
 }: Readonly<Props<Value>>): ReactElement {
@@ -28,7 +28,7 @@ export function SelectField<Value extends string | null>({
             <ButtonField
                 label={label}
                 text={chosen?.label ?? t('common.choose')}
-                fault={fault}
+                errorCode={errorCode}
                 disabled={disabled}
                 onPress={dialog.open}
             />

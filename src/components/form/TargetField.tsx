@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
-import type { Selection, Target } from '../../domain/target'
-import { selectLayout } from '../../store/home/selectors'
-import { AppDialog } from '../AppDialog'
+import type { Selection, Target } from '../../domain/lights/target'
+import { selectLayout } from '../../store/core/home/selectors'
+import { AppDialog } from '../controls/AppDialog'
 import { describeTarget } from '../light/describe'
-import { useDisclosure } from '../useDisclosure'
+import { useDisclosure } from '../../hooks/useDisclosure'
 import { ButtonField } from './ButtonField'
 import { Checklist } from './Checklist'
 import { lightItems } from './choices'
@@ -16,10 +16,10 @@ import type { Field } from './useField'
 
 const NOTHING: Selection = { lightIds: [], groupIds: [] }
 
-/** Chooses all lights, or some groups and lamps. */
+/** Chooses all lights, or some groups and lights. */
 export function TargetField({
     value,
-    fault,
+    errorCode,
     onChange,
 }: Readonly<Field<Target>>): ReactElement {
     const { t } = useTranslation()
@@ -32,7 +32,7 @@ export function TargetField({
             <ButtonField
                 label={t('lights.title')}
                 text={describeTarget(value, home, t)}
-                fault={fault}
+                errorCode={errorCode}
                 onPress={dialog.open}
             />
             {dialog.isOpen && (

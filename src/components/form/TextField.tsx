@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
-import { FaultText } from './FaultText'
+import { FieldError } from './FieldError'
 import type { Field } from './useField'
 
 type InputOptions = Pick<
@@ -28,7 +28,7 @@ export function TextField({
     label,
     value,
     onChange,
-    fault,
+    errorCode,
     ...options
 }: Readonly<Props>): ReactElement {
     return (
@@ -39,10 +39,10 @@ export function TextField({
                 label={label}
                 accessibilityLabel={label}
                 value={value}
-                error={fault !== undefined}
+                error={errorCode !== undefined}
                 onChangeText={onChange}
             />
-            <FaultText fault={fault} />
+            <FieldError errorCode={errorCode} />
         </View>
     )
 }

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { TOUCH_SIZE } from '../../context/theme'
-import type { Weekday } from '../../domain/time'
-import { useFormats } from '../useFormats'
-import { FaultText } from './FaultText'
+import type { Weekday } from '../../domain/time/time'
+import { useFormats } from '../../hooks/useFormats'
+import { FieldError } from './FieldError'
 import type { Field } from './useField'
 
 export function WeekdaysField({
     value,
-    fault,
+    errorCode,
     onChange,
 }: Readonly<Field<Weekday[]>>): ReactElement {
     const { colors } = useTheme()
@@ -55,7 +55,7 @@ export function WeekdaysField({
                     )
                 })}
             </View>
-            <FaultText fault={fault} />
+            <FieldError errorCode={errorCode} />
         </View>
     )
 }

@@ -1,9 +1,9 @@
-import type { Group } from '../../domain/group'
-import { swatchColors } from '../../domain/likeness'
-import type { Preset } from '../../domain/preset'
-import type { Home } from '../../domain/target'
-import type { Choice } from '../ChoiceDialog'
+import type { Group } from '../../domain/lights/group'
+import type { Layout } from '../../domain/lights/target'
+import type { Preset } from '../../domain/presets/preset'
+import type { Choice } from '../controls/ChoiceDialog'
 import { groupIcon } from '../light/icons'
+import { swatchColors } from '../light/screenColor'
 import { Swatch } from '../light/Swatch'
 import type { ChecklistItem } from './Checklist'
 
@@ -25,8 +25,8 @@ export function groupChoices(groups: Group[]): Choice<string>[] {
     }))
 }
 
-/** Each with its room, since lamps often share a name. */
-export function lightItems({ lights, groups }: Home): ChecklistItem[] {
+/** Each with its room, since lights often share a name. */
+export function lightItems({ lights, groups }: Layout): ChecklistItem[] {
     const rooms = groups.filter(({ kind }) => kind === 'room')
     return Object.values(lights).map(({ id, name }) => ({
         id,

@@ -5,13 +5,13 @@ import {
     type FieldValues,
     type UseFormReturn,
 } from 'react-hook-form'
-import type { InputFault } from '../../domain/inputRules'
+import type { InputErrorCode } from './inputRules'
 
 /** One value of a form, as an input needs it. */
 export interface Field<Value> {
     value: Value
     onChange: (value: Value) => void
-    fault?: InputFault
+    errorCode?: InputErrorCode
 }
 
 export function useField<
@@ -28,6 +28,6 @@ export function useField<
         onChange: (value) => {
             field.onChange({ target: { value } })
         },
-        fault: fieldState.error?.message as InputFault | undefined,
+        errorCode: fieldState.error?.message as InputErrorCode | undefined,
     }
 }

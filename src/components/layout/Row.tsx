@@ -8,10 +8,12 @@ interface Props {
     title: string
     isProminent?: boolean
     detail?: string
+    /** Shown under the detail. */
+    note?: ReactNode
     /** The name of an icon, or a picture. */
     leading?: ReactNode
     /** A picture at the end, inside the area that is pressed. */
-    mark?: ReactNode
+    trailing?: ReactNode
     /** Controls at the end. They stay outside that area, so that a screen reader reaches them. */
     controls?: ReactNode
     isSelected?: boolean
@@ -25,8 +27,9 @@ export function Row({
     title,
     isProminent = false,
     detail,
+    note,
     leading,
-    mark,
+    trailing,
     controls,
     isSelected,
     disabled,
@@ -57,8 +60,9 @@ export function Row({
                     {title}
                 </Text>
                 {detail !== undefined && <Muted>{detail}</Muted>}
+                {note}
             </View>
-            {mark}
+            {trailing}
         </View>
     )
 

@@ -11,7 +11,7 @@ import Svg, {
     RadialGradient,
     Stop,
 } from 'react-native-svg'
-import { useDrag } from '../useDrag'
+import { useDrag } from '../../hooks/useDrag'
 import { colorAt, pointAt, pointOf, type Point } from './wheelGeometry'
 
 const THUMB_SIZE = 34

@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { Selection } from '../../domain/target'
-import { AppButton } from '../AppButton'
+import type { Selection } from '../../domain/lights/target'
+import { AppButton } from '../controls/AppButton'
 import { Panel } from '../layout/Panel'
 import { Row } from '../layout/Row'
-import { Toggle } from '../Toggle'
+import { Toggle } from '../controls/Toggle'
 import { LookControls } from './LookControls'
 import { Swatch } from './Swatch'
 import { useLiveLights } from './useLiveLights'
@@ -13,11 +13,11 @@ import { useLiveLights } from './useLiveLights'
 interface Props {
     name: string
     icon: string
-    /** One lamp or one group. */
+    /** One light or one group. */
     target: Selection
 }
 
-/** The upper part of the screen of a lamp or a group. */
+/** The upper part of the screen of a light or a group. */
 export function LiveControls({
     name,
     icon,

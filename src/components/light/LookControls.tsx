@@ -2,19 +2,20 @@ import { clamp } from 'es-toolkit'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
-import { hexToXy, screenColor, xyToCt } from '../../domain/color'
+import { hexToXy, xyToCt } from '../../domain/lights/color'
+import { isBestEffort } from '../../domain/lights/compareStates'
 import {
     MAX_BRI,
     MIN_BRI,
     type Abilities,
     type LightChange,
     type LightState,
-} from '../../domain/light'
-import { isBestEffort } from '../../domain/likeness'
-import { LabelledSlider } from '../LabelledSlider'
-import { Segments } from '../Segments'
+} from '../../domain/lights/light'
+import { LabelledSlider } from '../controls/LabelledSlider'
+import { Segments } from '../controls/Segments'
 import { ColorWheel } from './ColorWheel'
 import { describeBri } from './describe'
+import { screenColor } from './screenColor'
 import { WarmthSlider } from './WarmthSlider'
 
 const MODES = ['color', 'white'] as const
@@ -29,7 +30,7 @@ interface Props {
     onChange: (change: LightChange) => void
 }
 
-/** Brightness, colour and white, as far as the lamps have them. */
+/** Brightness, colour and white, as far as the lights have them. */
 export function LookControls({
     state,
     abilities: { dims, ct, gamut },
@@ -42,8 +43,8 @@ export function LookControls({
         state.ct === undefined ? 'color' : 'white',
     )
     const [picked, setPicked] = useState<string | null>(null)
-    // The thumb stays on a colour that the lamp can only come near. Otherwise a
-    // screen reader could never step past the hues that the lamp lacks.
+    // The thumb stays on a colour that the light can only come near. Otherwise a
+    // screen reader could never step past the hues that the light lacks.
     const color =
         picked &&
         gamut &&

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { screenColor } from '../../domain/color'
-import { LOOKS, type Look } from '../../domain/looks'
+import { LOOKS, type Look } from '../../domain/presets/looks'
 import { Heading } from '../layout/Heading'
 import { Wrap } from '../layout/Wrap'
+import { screenColor } from './screenColor'
 import { SwatchTile } from './SwatchTile'
 
 interface Props {

@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native'
 import { Icon, useTheme } from 'react-native-paper'
 
 interface Props {
-    /** The colours of the lamps that are on. With none, the swatch is dull. */
+    /** The colours of the lights that are on. With none, the swatch is dull. */
     colors: string[]
     icon?: string
     size?: number
 }
 
-/** Dark in both themes, since it lies on a lamp's colour. */
+/** Dark in both themes, since it lies on a light's colour. */
 const ICON_ON_LIGHT = 'rgba(33, 20, 8, 0.78)'
 
-/** A dot in the colours of a lamp, a group or a preset. */
+/** A dot in the colours of a light, a group or a preset. */
 export function Swatch({
     colors,
     icon,

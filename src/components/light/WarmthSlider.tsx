@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { TOUCH_SIZE } from '../../context/theme'
-import { screenColor } from '../../domain/color'
-import type { CtRange } from '../../domain/light'
+import type { CtRange } from '../../domain/lights/light'
 import { Muted } from '../layout/Muted'
-import { ValueSlider } from '../ValueSlider'
+import { ValueSlider } from '../controls/ValueSlider'
+import { screenColor } from './screenColor'
 
 interface Props {
     ct: number

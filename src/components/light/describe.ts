@@ -1,15 +1,20 @@
 import type { TFunction } from 'i18next'
-import { presetOfAction } from '../../domain/action'
 import {
-    briToPercent,
     isLit,
+    MAX_BRI,
     pickLights,
     type Light,
     type LightState,
-} from '../../domain/light'
-import { combinedState } from '../../domain/lightSet'
-import type { Preset } from '../../domain/preset'
-import type { Home, LightAction, Target } from '../../domain/target'
+} from '../../domain/lights/light'
+import { combinedState } from '../../domain/lights/lightSet'
+import {
+    findGroup,
+    type Layout,
+    type LightAction,
+    type Target,
+} from '../../domain/lights/target'
+import { presetOfAction } from '../../domain/presets/action'
+import type { Preset } from '../../domain/presets/preset'
 
 const MAX_NAMES = 3
 
@@ -29,22 +34,29 @@ export function describeLights(lights: Light[], t: TFunction): string {
     return t('lights.someOn', { lit, total: lights.length })
 }
 
+export function briToPercent(bri: number): number {
+    return Math.max(1, Math.round((bri / MAX_BRI) * 100))
+}
+
 export function describeBri(bri: number, t: TFunction): string {
     return t('lights.percent', { percent: briToPercent(bri) })
 }
 
 export function describeTarget(
     target: Target,
-    home: Home,
+    home: Layout,
     t: TFunction,
 ): string {
     if (target === 'all') return t('action.allLights')
 
-    const groups = home.groups.filter(({ id }) => target.groupIds.includes(id))
+    const groups = target.groupIds.flatMap((id) => findGroup(home, id) ?? [])
     const names = [...groups, ...pickLights(home.lights, target.lightIds)].map(
         ({ name }) => name,
     )
-    if (names.length === 0) return t('action.noLights')
+    return names.length === 0 ? t('action.noLights') : listNames(names, t)
+}
+
+export function listNames(names: string[], t: TFunction): string {
     if (names.length <= MAX_NAMES) return names.join(', ')
 
     const shown = names.slice(0, MAX_NAMES - 1)
@@ -57,7 +69,7 @@ export function describeTarget(
 export function describeAction(
     action: LightAction | null,
     presets: Preset[],
-    home: Home,
+    home: Layout,
     t: TFunction,
 ): string {
     if (action?.kind !== 'off')

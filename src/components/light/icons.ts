@@ -1,5 +1,5 @@
-import type { GroupDraft } from '../../domain/group'
-import type { Light } from '../../domain/light'
+import type { GroupDraft } from '../../domain/lights/group'
+import type { Light } from '../../domain/lights/light'
 
 /** By the bridge's own words, which are case-sensitive. Every bridge that has rooms knows these. */
 export const ROOM_ICONS = {

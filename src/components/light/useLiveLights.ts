@@ -7,15 +7,15 @@ import {
     type Light,
     type LightChange,
     type LightState,
-} from '../../domain/light'
-import { combinedAbilities, combinedState } from '../../domain/lightSet'
-import { swatchColors } from '../../domain/likeness'
-import { targetLights, type Target } from '../../domain/target'
-import { selectIsReadOnly } from '../../store/connection/selectors'
-import { selectHome } from '../../store/home/selectors'
-import { adjustLights, switchLights } from '../../store/lights/commands'
-import { useRun } from '../useRun'
+} from '../../domain/lights/light'
+import { combinedAbilities, combinedState } from '../../domain/lights/lightSet'
+import { targetLights, type Target } from '../../domain/lights/target'
+import { useRun } from '../../hooks/useRun'
+import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { selectHome } from '../../store/core/home/selectors'
+import { adjustLights, switchLights } from '../../store/core/lights/commands'
 import { describeLights } from './describe'
+import { swatchColors } from './screenColor'
 
 export interface LiveLights {
     lights: Light[]
@@ -28,7 +28,7 @@ export interface LiveLights {
     adjust: (change: LightChange) => void
 }
 
-/** A lamp or a group as one thing to look at and control. It renders only when its own lamps change. */
+/** A light or a group as one thing to look at and control. It renders only when its own lights change. */
 export function useLiveLights(target: Target): LiveLights {
     const { t } = useTranslation()
     const run = useRun()

@@ -1,6 +1,8 @@
+import { ExpectedError } from '../common/appError'
+
 const MAX_SHOWN_LENGTH = 48
 
-export type BackupFault =
+export type BackupErrorCode =
     | 'tooLarge'
     | 'notJson'
     | 'otherApp'
@@ -13,17 +15,17 @@ export type BackupFault =
     | 'nameTooLong'
     | 'duplicate'
 
-export class BackupError extends Error {
-    readonly fault: BackupFault
+export class BackupError extends ExpectedError {
+    readonly errorCode: BackupErrorCode
     /** A path into the file, such as "presets[2].name". */
     readonly place: string
     /** What stands there, shortened. */
     readonly value: string
 
-    constructor(fault: BackupFault, place = '', value: unknown = null) {
-        super(fault)
+    constructor(errorCode: BackupErrorCode, place = '', value: unknown = null) {
+        super(errorCode)
         this.name = 'BackupError'
-        this.fault = fault
+        this.errorCode = errorCode
         this.place = place
         this.value = shorten(JSON.stringify(value))
     }

@@ -1,5 +1,5 @@
-import type { Schedule } from '../schedule'
-import type { LightAction, Target } from '../target'
+import type { Schedule } from '../schedules/schedule'
+import type { LightAction, Target } from '../lights/target'
 import type { FileTarget } from './fileSchema'
 
 /** Gives back an id that the file defines, or else null. */

@@ -11,14 +11,14 @@ import {
     type InferType,
     type NumberSchema,
 } from 'yup'
-import { parseAddress } from '../address'
-import { MAX_RADIUS_M, MIN_RADIUS_M } from '../geofence'
-import type { GroupKind } from '../group'
-import { MAX_NAME_LENGTH } from '../name'
-import { MAX_TRANSITION_SEC } from '../preset'
-import { MAX_FADE_MIN, MAX_SUN_DELAY_MIN } from '../schedule'
-import { WEEKDAYS, type Weekday } from '../time'
-import { MAX_WIDGET_SLOTS } from '../widgetSlot'
+import { parseAddress } from '../connection/address'
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '../geofence/geofence'
+import type { GroupKind } from '../lights/group'
+import { MAX_NAME_LENGTH } from '../common/name'
+import { MAX_TRANSITION_SEC } from '../presets/preset'
+import { MAX_FADE_MIN, MAX_SUN_DELAY_MIN } from '../schedules/schedule'
+import { WEEKDAYS, type Weekday } from '../time/time'
+import { MAX_WIDGET_SLOTS } from '../widget/widgetSlot'
 import type { FileLightStates } from './fileStates'
 
 // The format is described in docs/backup-format.md.
@@ -170,7 +170,7 @@ export const fileSchema = object({
     remoteHost: string()
         .nullable()
         .test('matches', (text) =>
-            [null, 'empty'].includes(parseAddress(text ?? '').fault),
+            [null, 'empty'].includes(parseAddress(text ?? '').errorCode),
         ),
 })
 

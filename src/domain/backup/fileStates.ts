@@ -1,5 +1,5 @@
 import { clamp, isNil, isNotNil, isPlainObject } from 'es-toolkit'
-import { MAX_HUE, MAX_SAT } from '../color'
+import { MAX_HUE, MAX_SAT } from '../lights/color'
 import {
     FULL_CT_RANGE,
     MAX_BRI,
@@ -8,10 +8,10 @@ import {
     type LightState,
     type LightStates,
     type Xy,
-} from '../light'
-import { BackupError, type BackupFault } from './backupError'
+} from '../lights/light'
+import { BackupError, type BackupErrorCode } from './backupError'
 
-// A large home has tens of thousands of lamp states, over which yup takes
+// A large home has tens of thousands of light states, over which yup takes
 // seconds. So they alone are checked by hand.
 
 export interface FileLightState {
@@ -33,7 +33,7 @@ const RANGES = {
 }
 
 type Level = keyof typeof RANGES
-type Check = (value: unknown) => BackupFault | null
+type Check = (value: unknown) => BackupErrorCode | null
 
 const CHECKS = Object.entries<Check>({
     on: checkOn,
@@ -53,10 +53,10 @@ export function assertStates(
             throw new BackupError('wrongType', `${place}.${id}`, state)
 
         for (const [key, check] of CHECKS) {
-            const fault = check(state[key])
-            if (fault !== null)
+            const errorCode = check(state[key])
+            if (errorCode !== null)
                 throw new BackupError(
-                    fault,
+                    errorCode,
                     `${place}.${id}.${key}`,
                     state[key],
                 )
@@ -66,7 +66,7 @@ export function assertStates(
 
 /**
  * The states with only the known fields, one form of colour, and each value in
- * its range. Lamps and scenes report values outside it, which a preset may hold.
+ * its range. Lights and scenes report values outside it, which a preset may hold.
  */
 export function tidyStates(states: FileLightStates): LightStates {
     return Object.fromEntries(
@@ -94,7 +94,7 @@ function fitLevel(level: Level, value: number): number {
     return clamp(Math.round(value), RANGES[level].min, RANGES[level].max)
 }
 
-function checkOn(value: unknown): BackupFault | null {
+function checkOn(value: unknown): BackupErrorCode | null {
     if (isNil(value)) return 'missing'
     return typeof value === 'boolean' ? null : 'wrongType'
 }
@@ -108,7 +108,7 @@ function checkLevel(level: Level): Check {
     }
 }
 
-function checkXy(value: unknown): BackupFault | null {
+function checkXy(value: unknown): BackupErrorCode | null {
     if (isNil(value)) return null
     if (!isPair(value)) return 'wrongType'
     return value.every((part) => part >= 0 && part <= 1) ? null : 'outOfRange'

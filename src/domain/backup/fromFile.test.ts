@@ -7,7 +7,7 @@ import { parseBackup } from './parse'
 const read = (text: string) => fromFile(parseBackup(text))
 const readWith = (fields: object) =>
     read(JSON.stringify({ ...(JSON.parse(aBackup()) as object), ...fields }))
-        .belongings.library
+        .snapshot.userData
 
 describe('a file as other programs save it', () => {
     const clean = aBackup({
@@ -97,7 +97,7 @@ describe('a file with only the required fields', () => {
 })
 
 describe('references to what is not in the file', () => {
-    const { belongings, danglingCount } = read(
+    const { snapshot, danglingCount } = read(
         aBackup({
             presets: [aPreset({ groupId: 'gone' })],
             schedules: [anAlarm({ action: applying('gone') })],
@@ -116,7 +116,7 @@ describe('references to what is not in the file', () => {
     })
 
     it('become none', () => {
-        expect(belongings.library).toMatchObject({
+        expect(snapshot.userData).toMatchObject({
             presets: [{ groupId: null }],
             geoProfiles: [{ arrivePresetId: null, leave: switchingOff([]) }],
             widgetSlots: [],
@@ -124,7 +124,7 @@ describe('references to what is not in the file', () => {
     })
 
     it('leave an alarm switched off and aimed at no light', () => {
-        expect(belongings.library.schedules).toEqual([
+        expect(snapshot.userData.schedules).toEqual([
             anAlarm({ enabled: false, action: switchingOff([]) }),
         ])
     })

@@ -1,12 +1,12 @@
 import { parseISO } from 'date-fns/parseISO'
 import { isNotNil, orderBy, pick, sortBy, uniq } from 'es-toolkit'
-import { parseAddress } from '../address'
-import type { GeoProfile } from '../geofence'
-import type { Preset } from '../preset'
-import type { Alarm, OneOffEvent } from '../schedule'
-import type { LightAction, Target } from '../target'
-import type { WidgetSlot } from '../widgetSlot'
-import type { Belongings } from './belongings'
+import { parseAddress } from '../connection/address'
+import type { GeoProfile } from '../geofence/geofence'
+import type { Preset } from '../presets/preset'
+import type { Alarm, OneOffEvent } from '../schedules/schedule'
+import type { LightAction, Target } from '../lights/target'
+import type { WidgetSlot } from '../widget/widgetSlot'
+import type { Snapshot } from '../snapshot/snapshot'
 import {
     offAction,
     orDisabled,
@@ -27,7 +27,7 @@ import { tidyStates } from './fileStates'
 // Each field is picked by name, so that no unknown key of the file gets into the app's data.
 
 export interface ReadBackup {
-    belongings: Belongings
+    snapshot: Snapshot
     /** How many references to presets and groups that are not in the file became none. */
     danglingCount: number
 }
@@ -40,7 +40,7 @@ export function fromFile(file: BackupFile): ReadBackup {
         return item?.id ?? null
     }
 
-    const belongings: Belongings = {
+    const snapshot: Snapshot = {
         bridgeId: file.bridgeId?.toUpperCase() ?? null,
         lights: (file.lights ?? []).map(({ id, name, uniqueid }) => ({
             id,
@@ -68,7 +68,7 @@ export function fromFile(file: BackupFile): ReadBackup {
             .filter(({ state }) => state === 'done')
             .map(({ id }) => id),
         remoteAddress: parseAddress(file.remoteHost ?? '').address,
-        library: {
+        userData: {
             presets: file.presets.map((preset) => readPreset(preset, resolve)),
             schedules: [
                 ...file.alarms.map((alarm) => readAlarm(alarm, resolve)),
@@ -85,7 +85,7 @@ export function fromFile(file: BackupFile): ReadBackup {
             ),
         },
     }
-    return { belongings, danglingCount }
+    return { snapshot, danglingCount }
 }
 
 function readPreset(preset: FilePreset, resolve: Resolve): Preset {

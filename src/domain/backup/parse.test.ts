@@ -35,13 +35,13 @@ it.each([
         '{"version":1,"exportedAt":"2027-01-01T00:00:00Z","notes":[]}',
         'otherApp',
     ],
-])('refuses %s', (_, text, fault) => {
-    expect(refusalOf(text)).toMatchObject({ fault })
+])('refuses %s', (_, text, errorCode) => {
+    expect(refusalOf(text)).toMatchObject({ errorCode })
 })
 
 it('names an unknown version, whatever else that file holds', () => {
     expect(refusalOf('{"version":2,"exportedAt":0}')).toMatchObject({
-        fault: 'unknownVersion',
+        errorCode: 'unknownVersion',
         value: '2',
     })
 })
@@ -82,13 +82,16 @@ it.each<[string, unknown, string]>([
     ['events[0].id', 'alarm', 'duplicate'],
     ['groups[1].id', 'group', 'duplicate'],
     ['widgetSlots[1].index', 0, 'duplicate'],
-])('names the place %s, the value %j and the cause', (place, value, fault) => {
-    expect(refusalOf(withValue(place, value))).toMatchObject({
-        fault,
-        place,
-        value: JSON.stringify(value),
-    })
-})
+])(
+    'names the place %s, the value %j and the cause',
+    (place, value, errorCode) => {
+        expect(refusalOf(withValue(place, value))).toMatchObject({
+            errorCode,
+            place,
+            value: JSON.stringify(value),
+        })
+    },
+)
 
 it('shortens a long value without cutting an emoji in half', () => {
     expect(

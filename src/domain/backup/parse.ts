@@ -1,12 +1,12 @@
 import { attempt, isPlainObject } from 'es-toolkit'
 import { ValidationError } from 'yup'
-import { BackupError, type BackupFault } from './backupError'
+import { BackupError, type BackupErrorCode } from './backupError'
 import { BACKUP_VERSION, fileSchema, type BackupFile } from './fileSchema'
 import { assertStates } from './fileStates'
 
 export const MAX_BACKUP_BYTES = 5 * 1024 * 1024
 
-const FAULT_BY_TEST = new Map<unknown, BackupFault>([
+const ERROR_CODE_BY_TEST = new Map<unknown, BackupErrorCode>([
     ['optionality', 'missing'],
     ['nullable', 'missing'],
     ['required', 'missing'],
@@ -56,7 +56,7 @@ function validate(data: unknown): BackupFile {
     } catch (error) {
         if (!(error instanceof ValidationError)) throw error
         throw new BackupError(
-            FAULT_BY_TEST.get(error.type) ?? 'outOfRange',
+            ERROR_CODE_BY_TEST.get(error.type) ?? 'outOfRange',
             error.path,
             error.params?.value,
         )

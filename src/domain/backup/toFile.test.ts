@@ -1,25 +1,25 @@
 import fc from 'fast-check'
-import { someBelongings } from '../../test/backup'
-import { anyBelongings } from '../../test/backupArbitraries'
+import { aSnapshot } from '../../test/backup'
+import { anySnapshot } from '../../test/backupArbitraries'
 import { aPreset } from '../../test/builders'
-import type { Preset } from '../preset'
-import type { Belongings } from './belongings'
+import type { Preset } from '../presets/preset'
+import type { Snapshot } from '../snapshot/snapshot'
 import { fromFile } from './fromFile'
 import { parseBackup } from './parse'
 import { toFile } from './toFile'
 
-const roundTrip = (belongings: Belongings) =>
-    fromFile(parseBackup(JSON.stringify(toFile(belongings, 0))))
+const roundTrip = (snapshot: Snapshot) =>
+    fromFile(parseBackup(JSON.stringify(toFile(snapshot, 0))))
 
 const presetAfterRoundTrip = (changes: Partial<Preset>) =>
-    roundTrip(someBelongings({ presets: [aPreset(changes)] })).belongings
-        .library.presets[0]
+    roundTrip(aSnapshot({ presets: [aPreset(changes)] })).snapshot.userData
+        .presets[0]
 
 it('loses nothing between export and import', () => {
     fc.assert(
-        fc.property(anyBelongings, (belongings) => {
-            expect(roundTrip(belongings)).toEqual({
-                belongings,
+        fc.property(anySnapshot, (snapshot) => {
+            expect(roundTrip(snapshot)).toEqual({
+                snapshot,
                 danglingCount: 0,
             })
         }),
@@ -33,13 +33,13 @@ it.each(['💡', 'ü', '\u0958'])('keeps a name of 32 times %s', (letter) => {
     expect(presetAfterRoundTrip({ name })?.name).toBe(name)
 })
 
-it('keeps a preset that has lost all its lamps', () => {
+it('keeps a preset that has lost all its lights', () => {
     expect(presetAfterRoundTrip({ states: {} })).toEqual(
         aPreset({ states: {} }),
     )
 })
 
-it('writes odd readings of lamps as the nearest values that import', () => {
+it('writes odd readings of lights as the nearest values that import', () => {
     const states = {
         1: { on: true, bri: 0, ct: 65535 },
         2: { on: true, bri: 255, ct: 50 },

@@ -1,11 +1,15 @@
 import { union } from 'es-toolkit'
-import { formatAddress } from '../address'
-import type { GeoProfile } from '../geofence'
-import type { Preset } from '../preset'
-import { nominalTime, type Alarm, type OneOffEvent } from '../schedule'
-import type { LightAction } from '../target'
-import type { WidgetSlot } from '../widgetSlot'
-import type { Belongings } from './belongings'
+import { formatAddress } from '../connection/address'
+import type { GeoProfile } from '../geofence/geofence'
+import type { Preset } from '../presets/preset'
+import {
+    nominalTime,
+    type Alarm,
+    type OneOffEvent,
+} from '../schedules/schedule'
+import type { LightAction } from '../lights/target'
+import type { WidgetSlot } from '../widget/widgetSlot'
+import type { Snapshot } from '../snapshot/snapshot'
 import {
     BACKUP_VERSION,
     type BackupFile,
@@ -18,9 +22,9 @@ import {
 } from './fileSchema'
 import { tidyStates } from './fileStates'
 
-export function toFile(belongings: Belongings, now: number): BackupFile {
-    const { library, bridgeId, lights, groups, remoteAddress } = belongings
-    const { schedules, geoProfiles } = library
+export function toFile(snapshot: Snapshot, now: number): BackupFile {
+    const { userData, bridgeId, lights, groups, remoteAddress } = snapshot
+    const { schedules, geoProfiles } = userData
     return {
         version: BACKUP_VERSION,
         exportedAt: new Date(now).toISOString(),
@@ -31,18 +35,18 @@ export function toFile(belongings: Belongings, now: number): BackupFile {
             uniqueid: uniqueId,
         })),
         groups,
-        presets: library.presets.map(writePreset),
+        presets: userData.presets.map(writePreset),
         alarms: schedules
             .filter((item) => item.kind === 'alarm')
             .map(writeAlarm),
         events: schedules
             .filter((item) => item.kind === 'event')
-            .map((event) => writeEvent(event, belongings)),
-        geoHome: library.geoHome,
+            .map((event) => writeEvent(event, snapshot)),
+        geoHome: userData.geoHome,
         geoProfiles: geoProfiles.map((profile, index) =>
             writeProfile(profile, geoProfiles.length - index),
         ),
-        widgetSlots: library.widgetSlots.map(writeSlot),
+        widgetSlots: userData.widgetSlots.map(writeSlot),
         remoteHost: remoteAddress && formatAddress(remoteAddress),
     }
 }
@@ -82,7 +86,7 @@ function writeAlarm({
 
 function writeEvent(
     { id, at, enabled, action }: OneOffEvent,
-    { doneIds, groups }: Belongings,
+    { doneIds, groups }: Snapshot,
 ): FileEvent {
     const target = targetOf(action)
     const members = groups

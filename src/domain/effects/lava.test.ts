@@ -28,29 +28,29 @@ test('a fade is as long as its step', () => {
     expect(lavaFrame(aLight(), nebula, 0, 3000).transitionMs).toBe(3000)
 })
 
-test('a colour lamp that is on keeps its brightness', () => {
-    const lamp = aLight({ state: { on: true, bri: 40 } })
+test('a colour light that is on keeps its brightness', () => {
+    const light = aLight({ state: { on: true, bri: 40 } })
 
-    expect(lavaFrame(lamp, nebula, 1, 3000).bri).toBe(40)
+    expect(lavaFrame(light, nebula, 1, 3000).bri).toBe(40)
 })
 
-test('a lamp that went off at its dimmest is lit well enough to be seen', () => {
-    const lamp = aLight({ state: { on: false, bri: 1 } })
+test('a light that went off at its dimmest is lit well enough to be seen', () => {
+    const light = aLight({ state: { on: false, bri: 1 } })
 
-    expect(lavaFrame(lamp, nebula, 0, 3000)).toMatchObject({
+    expect(lavaFrame(light, nebula, 0, 3000)).toMatchObject({
         on: true,
         bri: 200,
     })
 })
 
-test('a lamp without colour ebbs and flows in brightness', () => {
-    const lamp = aLight({
+test('a light without colour ebbs and flows in brightness', () => {
+    const light = aLight({
         state: { on: true, bri: 100 },
         abilities: { dims: true, ct: null, gamut: null },
     })
 
     const levels = range(5).map(
-        (step) => lavaFrame(lamp, nebula, step, 3000).bri,
+        (step) => lavaFrame(light, nebula, step, 3000).bri,
     )
 
     expect(levels).toEqual([100, 65, 30, 65, 100])

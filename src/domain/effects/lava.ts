@@ -1,17 +1,17 @@
-import { hexToXy } from '../color'
-import type { Light, LightChange } from '../light'
-import { fitChange } from '../lightChange'
-import { SECOND } from '../time'
+import { hexToXy } from '../lights/color'
+import type { Light, LightChange } from '../lights/light'
+import { fitChange } from '../lights/lightChange'
+import { SECOND } from '../time/time'
 import { FRAME_MS } from './settings'
 
-/** For a lamp that was off. One that was on keeps its level. */
+/** For a light that was off. One that was on keeps its level. */
 const START_BRI = 200
-/** The share of its level to which a lamp without colour sinks. */
+/** The share of its level to which a light without colour sinks. */
 const EBB = 0.3
 
-/** The time between two colours of one lamp. It grows where the bridge could not serve all the lamps. */
-export function lavaStepMs(speed: number, lampCount: number): number {
-    return Math.max((6 - speed) * SECOND, lampCount * FRAME_MS)
+/** The time between two colours of one light. It grows where the bridge could not serve all the lights. */
+export function lavaStepMs(speed: number, lightCount: number): number {
+    return Math.max((6 - speed) * SECOND, lightCount * FRAME_MS)
 }
 
 /** Walks up the palette and down again, so that each step is to a neighbouring colour. */

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit'
 import { aLight } from '../../test/builders'
-import { lampsPerBeat, musicFrame } from './music'
+import { lightsPerBeat, musicFrame } from './music'
 
 const RED_AND_BLUE = ['#ff0000', '#0000ff']
 const beat = { strength: 1, sinceLastMs: 500 }
@@ -16,7 +16,7 @@ test('a beat sets a brightness by its strength, with no transition', () => {
     expect(frame).toMatchObject({ on: true, bri: 127, transitionMs: 0 })
 })
 
-test('a lamp goes round the palette', () => {
+test('a light goes round the palette', () => {
     const isRed = range(4).map((turn) => {
         const [x = 0] = musicFrame(aLight(), RED_AND_BLUE, beat, turn).xy ?? []
         return x > 0.6
@@ -25,11 +25,11 @@ test('a lamp goes round the palette', () => {
     expect(isRed).toEqual([true, false, true, false])
 })
 
-test('a lamp without colour pulses under an even beat', () => {
-    const lamp = aLight({ abilities: { dims: true, ct: null, gamut: null } })
+test('a light without colour pulses under an even beat', () => {
+    const light = aLight({ abilities: { dims: true, ct: null, gamut: null } })
 
     const levels = range(4).map(
-        (turn) => musicFrame(lamp, RED_AND_BLUE, beat, turn).bri,
+        (turn) => musicFrame(light, RED_AND_BLUE, beat, turn).bri,
     )
 
     expect(levels).toEqual([254, 76, 254, 76])
@@ -41,8 +41,8 @@ test.each([
     [500, 4],
     [Infinity, 4],
 ])(
-    'a beat %p ms after the last changes %i of many lamps',
+    'a beat %p ms after the last changes %i of many lights',
     (sinceLastMs, count) => {
-        expect(lampsPerBeat({ ...beat, sinceLastMs }, 40)).toBe(count)
+        expect(lightsPerBeat({ ...beat, sinceLastMs }, 40)).toBe(count)
     },
 )

@@ -1,13 +1,13 @@
 import { clamp } from 'es-toolkit'
-import { hexToXy } from '../color'
-import { MAX_BRI, type Light, type LightChange } from '../light'
-import { fitChange } from '../lightChange'
+import { hexToXy } from '../lights/color'
+import { MAX_BRI, type Light, type LightChange } from '../lights/light'
+import { fitChange } from '../lights/lightChange'
 import type { Beat } from './beats'
 import { FRAME_MS } from './settings'
 
-/** A lamp that changes later than this no longer seems to belong to the beat. */
+/** A light that changes later than this no longer seems to belong to the beat. */
 const LONGEST_BEAT_MS = 500
-/** The share of the beat's brightness that a lamp without colour shows on every other turn. */
+/** The share of the beat's brightness that a light without colour shows on every other turn. */
 const OFF_BEAT = 0.3
 
 /** How long the frames of a beat stay worth sending. */
@@ -15,14 +15,14 @@ export function beatLengthMs(beat: Beat): number {
     return Math.min(beat.sinceLastMs, LONGEST_BEAT_MS)
 }
 
-/** How many lamps the bridge can serve before the next beat. */
-export function lampsPerBeat(beat: Beat, lampCount: number): number {
-    return clamp(Math.floor(beatLengthMs(beat) / FRAME_MS), 1, lampCount)
+/** How many lights the bridge can serve before the next beat. */
+export function lightsPerBeat(beat: Beat, lightCount: number): number {
+    return clamp(Math.floor(beatLengthMs(beat) / FRAME_MS), 1, lightCount)
 }
 
 /**
- * `turn` counts how often this lamp has been changed. Counting beats instead
- * could hand a lamp that takes turns the same colour each time.
+ * `turn` counts how often this light has been changed. Counting beats instead
+ * could hand a light that takes turns the same colour each time.
  */
 export function musicFrame(
     { abilities }: Light,
@@ -32,7 +32,7 @@ export function musicFrame(
 ): LightChange {
     const color = palette[turn % palette.length] ?? ''
     const bri = MAX_BRI * beat.strength
-    // Under an even beat, a lamp without colour would otherwise stand still.
+    // Under an even beat, a light without colour would otherwise stand still.
     const pulse = turn % 2 === 0 ? bri : bri * OFF_BEAT
     const look =
         abilities.gamut === null ? { bri: pulse } : { bri, xy: hexToXy(color) }

@@ -4,9 +4,9 @@ import { connection, setup } from './de/connection'
 import { effects } from './de/effects'
 import { geofence } from './de/geofence'
 import { groups } from './de/groups'
-import { action, lamp, lights, look } from './de/lights'
+import { action, light, lights, look } from './de/lights'
 import { presets } from './de/presets'
-import { invalid, problem } from './de/problems'
+import { invalid, errorCode } from './de/errors'
 import { guide, remote } from './de/remote'
 import { schedules } from './de/schedules'
 import { about, settings, widget } from './de/settings'
@@ -23,11 +23,11 @@ export const de: typeof en = {
     groups,
     guide,
     invalid,
-    lamp,
+    light,
     lights,
     look,
     presets,
-    problem,
+    errorCode,
     remote,
     schedules,
     settings,

@@ -4,9 +4,9 @@ import { connection, setup } from './en/connection'
 import { effects } from './en/effects'
 import { geofence } from './en/geofence'
 import { groups } from './en/groups'
-import { action, lamp, lights, look } from './en/lights'
+import { action, light, lights, look } from './en/lights'
 import { presets } from './en/presets'
-import { invalid, problem } from './en/problems'
+import { invalid, errorCode } from './en/errors'
 import { guide, remote } from './en/remote'
 import { schedules } from './en/schedules'
 import { about, settings, widget } from './en/settings'
@@ -22,11 +22,11 @@ export const en = {
     groups,
     guide,
     invalid,
-    lamp,
+    light,
     lights,
     look,
     presets,
-    problem,
+    errorCode,
     remote,
     schedules,
     settings,

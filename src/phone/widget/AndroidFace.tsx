@@ -11,7 +11,12 @@ import {
     type WidgetRepresentation,
 } from 'react-native-android-widget'
 import type { WidgetContent } from '../../services/widget'
-import { DARK, LIGHT, MEASURES, type Palette } from '../../store/widget/artwork'
+import {
+    DARK,
+    LIGHT,
+    MEASURES,
+    type Palette,
+} from '../../screens/widget/artwork'
 import { AndroidTile, type Size } from './AndroidTile'
 
 interface FaceProps {

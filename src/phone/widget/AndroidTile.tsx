@@ -9,7 +9,7 @@ import {
     type WidgetInfo,
 } from 'react-native-android-widget'
 import type { WidgetButton } from '../../services/widget'
-import { badgeSvg, MEASURES, type Palette } from '../../store/widget/artwork'
+import { badgeSvg, MEASURES, type Palette } from '../../screens/widget/artwork'
 
 /** In dp. */
 export type Size = Pick<WidgetInfo, 'width' | 'height'>

@@ -1,4 +1,4 @@
-import { aWidgetWorld } from '../../test/background'
+import { aWidgetHarness } from '../../test/background'
 import { drawn, faces, runTask, tapTile } from '../../test/nativeWidget'
 import { androidWidget } from './androidWidget'
 
@@ -13,16 +13,18 @@ jest.mock('react-native-android-widget', () =>
 const LABELS = ['Evening', 'Kitchen', 'Balcony', 'All off']
 
 async function aClosedApp() {
-    const world = await aWidgetWorld({ services: { widget: androidWidget } })
-    await world.closeApp()
+    const harness = await aWidgetHarness({
+        services: { widget: androidWidget },
+    })
+    await harness.closeApp()
 
     /** The system starts a new process, runs the task at once, and ends the process with it. */
     async function tap(label: string) {
-        world.start('background')
+        harness.start('background')
         await tapTile(label)
-        world.killApp()
+        harness.killApp()
     }
-    return { ...world, tap }
+    return { ...harness, tap }
 }
 
 it.each([

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppDialog } from '../../components/AppDialog'
+import { AppDialog } from '../../components/controls/AppDialog'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { Screen } from '../../components/layout/Screen'
+import { Screen } from '../../components/screen/Screen'
 import licenses from './licenses.json'
 
 export function CreditsScreen(): ReactElement {

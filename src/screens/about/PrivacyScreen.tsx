@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { Screen } from '../../components/layout/Screen'
+import { Screen } from '../../components/screen/Screen'
 
 const TOPICS = [
     { name: 'data', icon: 'cellphone-lock' },

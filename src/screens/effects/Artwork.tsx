@@ -6,7 +6,7 @@ import { Icon, Text } from 'react-native-paper'
 import { CORNER, GAP } from '../../context/theme'
 import { ARTWORK_HEIGHT } from './waxShape'
 
-/** A dark room in both themes: the lamps' colours need one. */
+/** A dark room in both themes: the lights' colours need one. */
 const NIGHT = '#140B14'
 const ON_NIGHT = '#FFFFFF'
 const BADGE_ICONS = { locked: 'lock-outline', playing: 'play' }

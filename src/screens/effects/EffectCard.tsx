@@ -9,15 +9,15 @@ import { Panel } from '../../components/layout/Panel'
 import { useAppDispatch, useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
 import type { EffectSettings } from '../../domain/effects/settings'
-import type { Product } from '../../domain/product'
-import { effectTuned } from '../../store/effects/effectsSlice'
+import type { Product } from '../../domain/effects/product'
+import { effectTuned } from '../../store/features/effects/effectsSlice'
 import {
     selectEffectGroup,
     selectEffectSettings,
     selectIsOwned,
     selectIsRunning,
-} from '../../store/effects/selectors'
-import { selectGroups } from '../../store/home/selectors'
+} from '../../store/features/effects/selectors'
+import { selectGroups } from '../../store/core/home/selectors'
 import { Artwork } from './Artwork'
 import { InterruptionNotice } from './InterruptionNotice'
 import { PaletteField } from './PaletteField'

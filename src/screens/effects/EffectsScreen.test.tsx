@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import type { Product } from '../../domain/product'
-import { buyEffect } from '../../store/effects/purchases'
+import type { Product } from '../../domain/effects/product'
+import { buyEffect } from '../../store/features/effects/purchases'
 import { framesOf, whatShows } from '../../test/effects'
 import { slideTo, tapLabel, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
-import { isCommand } from '../../test/world'
+import { isCommand } from '../../test/harness'
 
 async function openAsOwnerOf(effect: Product) {
-    const world = await aPairedInstall()
-    await world.app.dispatch(buyEffect(effect))
-    await world.openApp('/effects')
+    const harness = await aPairedInstall()
+    await harness.app.dispatch(buyEffect(effect))
+    await harness.openApp('/effects')
     await screen.findByText('Local')
-    return world
+    return harness
 }
 
 test('Music without microphone', async () => {

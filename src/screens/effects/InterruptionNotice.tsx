@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Notice } from '../../components/layout/Notice'
+import { Notice } from '../../components/controls/Notice'
 import { useAppDispatch, useAppSelector } from '../../context/RuntimeProvider'
-import { isPassing } from '../../domain/problem'
-import type { Product } from '../../domain/product'
+import { isTransient } from '../../domain/common/appError'
+import type { Product } from '../../domain/effects/product'
 import {
     selectInterruption,
     selectIsRestoreOwed,
-} from '../../store/effects/selectors'
-import { interruptionSeen } from '../../store/effects/showSlice'
+} from '../../store/features/effects/selectors'
+import { interruptionSeen } from '../../store/features/effects/sessionSlice'
 
 /** Says why this effect stopped, if something went wrong. */
 export function InterruptionNotice({
@@ -20,13 +20,13 @@ export function InterruptionNotice({
     const isRestoreOwed = useAppSelector(selectIsRestoreOwed)
     if (interruption?.effect !== effect) return null
 
-    const { problem } = interruption
-    const isWaiting = isRestoreOwed && isPassing(problem)
+    const { errorCode } = interruption
+    const isWaiting = isRestoreOwed && isTransient(errorCode)
     return (
         <Notice
-            tone="problem"
+            tone="error"
             text={t(isWaiting ? 'effects.restoreOwed' : 'effects.interrupted', {
-                reason: t(`problem.${problem}`),
+                reason: t(`errorCode.${errorCode}`),
             })}
             action={
                 isRestoreOwed

@@ -35,7 +35,7 @@ const DROPS = PLUMES.flatMap((plume) =>
     plume.drops.map((drop) => ({ plume, drop })),
 )
 
-interface Lamp {
+interface Light {
     palette: string[]
     width: number
     cycle: SharedValue<number>
@@ -52,7 +52,7 @@ export function LavaPreview({
     const [width, setWidth] = useState(0)
     const cycle = useSharedValue(0)
     const isMoving = isFocused && !isMotionReduced && width > 0
-    const lamp = { palette, width, cycle }
+    const light = { palette, width, cycle }
 
     useEffect(() => {
         if (!isMoving) return
@@ -77,17 +77,17 @@ export function LavaPreview({
             }}
         >
             {DROPS.map((place, index) => (
-                <DropLight key={index} part="halo" {...lamp} {...place} />
+                <DropLight key={index} part="halo" {...light} {...place} />
             ))}
-            <Wax {...lamp} />
+            <Wax {...light} />
             {DROPS.map((place, index) => (
-                <DropLight key={index} part="core" {...lamp} {...place} />
+                <DropLight key={index} part="core" {...light} {...place} />
             ))}
         </View>
     )
 }
 
-function Wax({ palette, width, cycle }: Readonly<Lamp>): ReactElement {
+function Wax({ palette, width, cycle }: Readonly<Light>): ReactElement {
     const id = useId()
     const shape = useAnimatedProps(() => ({ d: waxPath(width, cycle.get()) }))
     return (
@@ -115,7 +115,7 @@ function Wax({ palette, width, cycle }: Readonly<Lamp>): ReactElement {
     )
 }
 
-interface DropLightProps extends Lamp {
+interface DropLightProps extends Light {
     plume: Plume
     drop: Drop
     /** The light that a drop casts around it, or the heat within. */

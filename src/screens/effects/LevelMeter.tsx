@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated'
 import { useAppDispatch, useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
-import { followMeter } from '../../store/effects/meter'
-import { selectIsRunning } from '../../store/effects/selectors'
+import { followMeter } from '../../store/features/effects/meter'
+import { selectIsRunning } from '../../store/features/effects/selectors'
 import { colorAlong } from './colorAlong'
 import { Glow } from './Glow'
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { framesOf } from '../../test/effects'
 import { tapLabel, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
-import { isCommand } from '../../test/world'
+import { isCommand } from '../../test/harness'
 
 test('Lava lamp locked', async () => {
     const { bridge, clock, openApp } = await aPairedInstall()

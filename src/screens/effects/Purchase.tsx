@@ -2,14 +2,14 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Text } from 'react-native-paper'
-import { AppButton } from '../../components/AppButton'
-import { Notice } from '../../components/layout/Notice'
+import { AppButton } from '../../components/controls/AppButton'
+import { Notice } from '../../components/controls/Notice'
 import { Wrap } from '../../components/layout/Wrap'
-import { showToast } from '../../components/Toasts'
-import { useRestorePurchases } from '../../components/useRestorePurchases'
-import { useBusyRun } from '../../components/useRun'
-import type { Product } from '../../domain/product'
-import { buyEffect } from '../../store/effects/purchases'
+import type { Product } from '../../domain/effects/product'
+import { showToast } from '../../hooks/toast'
+import { useRestorePurchases } from '../../hooks/useRestorePurchases'
+import { useBusyRun } from '../../hooks/useRun'
+import { buyEffect } from '../../store/features/effects/purchases'
 import type { Offers } from './useOffers'
 
 /** The price with Buy and Restore, or why there is none. */
@@ -22,7 +22,7 @@ export function Purchase({
     const [restore, isRestoring] = useRestorePurchases()
     const name = t(`effects.${effect}.title`)
     const price = offers.list.find(({ product }) => product === effect)?.price
-    const hasStore = offers.problem !== 'noStore'
+    const hasStore = offers.errorCode !== 'noStore'
     const retry = { label: t('common.retry'), onPress: offers.reload }
 
     async function buy(): Promise<void> {
@@ -34,9 +34,9 @@ export function Purchase({
 
     return (
         <>
-            {offers.problem && (
+            {offers.errorCode && (
                 <Notice
-                    text={t(`problem.${offers.problem}`)}
+                    text={t(`errorCode.${offers.errorCode}`)}
                     action={hasStore ? retry : undefined}
                 />
             )}

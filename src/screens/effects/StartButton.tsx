@@ -1,16 +1,20 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppButton } from '../../components/AppButton'
-import { Notice } from '../../components/layout/Notice'
+import { AppButton } from '../../components/controls/AppButton'
+import { Notice } from '../../components/controls/Notice'
 import {
     useAppDispatch,
     useAppSelector,
     useServices,
 } from '../../context/RuntimeProvider'
-import { ignoreProblems, problemOf, type Problem } from '../../domain/problem'
-import type { Product } from '../../domain/product'
-import { selectIsReadOnly } from '../../store/connection/selectors'
-import { startEffect, stopEffect } from '../../store/effects/show'
+import {
+    ignoreAppErrors,
+    errorCodeOf,
+    type ErrorCode,
+} from '../../domain/common/appError'
+import type { Product } from '../../domain/effects/product'
+import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { startEffect, stopEffect } from '../../store/features/effects/session'
 
 /** Start or Stop, and whatever stands in the way of a start. */
 export function StartButton({
@@ -22,7 +26,7 @@ export function StartButton({
     const dispatch = useAppDispatch()
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const [busyWith, setBusyWith] = useState<'start' | 'stop' | null>(null)
-    const [problem, setProblem] = useState<Problem | null>(null)
+    const [errorCode, setErrorCode] = useState<ErrorCode | null>(null)
     const name = t(`effects.${effect}.title`)
     const verb = busyWith ?? (isRunning ? 'stop' : 'start')
 
@@ -30,9 +34,9 @@ export function StartButton({
         setBusyWith(verb)
         // A stop that fails is shown as an interruption.
         const work = isRunning
-            ? dispatch(stopEffect()).catch(ignoreProblems)
+            ? dispatch(stopEffect()).catch(ignoreAppErrors)
             : dispatch(startEffect(effect))
-        setProblem(await work.then(() => null, problemOf))
+        setErrorCode(await work.then(() => null, errorCodeOf))
         setBusyWith(null)
     }
 
@@ -42,12 +46,12 @@ export function StartButton({
     }
     return (
         <>
-            {problem && (
+            {errorCode && (
                 <Notice
-                    tone="problem"
-                    text={t(`problem.${problem}`)}
+                    tone="error"
+                    text={t(`errorCode.${errorCode}`)}
                     action={
-                        problem === 'noMicrophone' ? openSettings : undefined
+                        errorCode === 'noMicrophone' ? openSettings : undefined
                     }
                 />
             )}

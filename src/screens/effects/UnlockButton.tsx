@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { AppButton } from '../../components/AppButton'
-import { AppDialog } from '../../components/AppDialog'
-import { useDisclosure } from '../../components/useDisclosure'
+import { AppButton } from '../../components/controls/AppButton'
+import { AppDialog } from '../../components/controls/AppDialog'
+import { useDisclosure } from '../../hooks/useDisclosure'
 import { GAP } from '../../context/theme'
-import type { Product } from '../../domain/product'
+import type { Product } from '../../domain/effects/product'
 import { Purchase } from './Purchase'
 import type { Offers } from './useOffers'
 
@@ -36,7 +36,7 @@ export function UnlockButton({
                     onDismiss={sheet.close}
                 >
                     <View style={styles.sheet}>
-                        {offers.problem !== 'noStore' && (
+                        {offers.errorCode !== 'noStore' && (
                             <Text variant="bodyMedium">
                                 {t('effects.unlockText')}
                             </Text>

@@ -1,14 +1,14 @@
 import { useIsFocused } from 'expo-router'
 import { useEffect, useReducer, useState } from 'react'
 import { useAppDispatch } from '../../context/RuntimeProvider'
-import { problemOf, type Problem } from '../../domain/problem'
+import { errorCodeOf, type ErrorCode } from '../../domain/common/appError'
 import type { Offer } from '../../services/billing'
-import { loadOffers } from '../../store/effects/purchases'
+import { loadOffers } from '../../store/features/effects/purchases'
 
 interface Answer {
     list: Offer[]
     /** Why there are no prices. */
-    problem: Problem | null
+    errorCode: ErrorCode | null
 }
 
 export interface Offers extends Answer {
@@ -19,17 +19,17 @@ export interface Offers extends Answer {
 export function useOffers(): Offers {
     const dispatch = useAppDispatch()
     const isFocused = useIsFocused()
-    const [answer, setAnswer] = useState<Answer>({ list: [], problem: null })
+    const [answer, setAnswer] = useState<Answer>({ list: [], errorCode: null })
     const [attempt, reload] = useReducer((count: number) => count + 1, 0)
 
     useEffect(() => {
         if (!isFocused) return
         dispatch(loadOffers()).then(
             (list) => {
-                setAnswer({ list, problem: null })
+                setAnswer({ list, errorCode: null })
             },
             (error: unknown) => {
-                setAnswer({ list: [], problem: problemOf(error) })
+                setAnswer({ list: [], errorCode: errorCodeOf(error) })
             },
         )
     }, [isFocused, attempt, dispatch])

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
 import { Heading } from '../../components/layout/Heading'
-import { Notice } from '../../components/layout/Notice'
+import { Notice } from '../../components/controls/Notice'
 import { Wrap } from '../../components/layout/Wrap'
-import { useRun } from '../../components/useRun'
-import type { CrossingOutcome } from '../../domain/activity'
-import { CROSSINGS, type Crossing } from '../../domain/profileChoice'
-import { actOnCrossing } from '../../store/geofence/crossing'
+import { useRun } from '../../hooks/useRun'
+import type { CrossingOutcome } from '../../domain/geofence/activity'
+import { CROSSINGS, type Crossing } from '../../domain/geofence/profileChoice'
+import { actOnCrossing } from '../../store/features/geofence/crossing'
 import { CROSSING_ICONS, describeOutcome } from './describeOutcome'
 
 export function CrossingTest(): ReactElement {
@@ -45,7 +45,7 @@ export function CrossingTest(): ReactElement {
             </Wrap>
             {outcome && (
                 <Notice
-                    tone={outcome.kind === 'failed' ? 'problem' : 'info'}
+                    tone={outcome.kind === 'failed' ? 'error' : 'info'}
                     text={describeOutcome(outcome, t)}
                 />
             )}

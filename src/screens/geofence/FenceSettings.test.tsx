@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { geoHomeSaved } from '../../store/library/librarySlice'
-import { saveEdit } from '../../store/persistence/savedData'
-import { languageChosen } from '../../store/preferences/preferencesSlice'
+import { languageChosen } from '../../store/core/preferences/preferencesSlice'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import { geoHomeSaved } from '../../store/core/userData/userDataSlice'
 import { FENCE } from '../../test/background'
 import { flipSwitch, isSwitchOn, slideTo, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
@@ -9,11 +9,11 @@ import { aPairedInstall } from '../../test/wholeApp'
 const SWITCH = 'Follow me home'
 
 async function openWithHome(enabled: boolean) {
-    const world = await aPairedInstall()
-    world.phone.location.setAccess(enabled ? 'granted' : 'foregroundOnly')
-    await world.app.dispatch(saveEdit(geoHomeSaved({ ...FENCE, enabled })))
-    await world.openApp('/geofence')
-    return world
+    const harness = await aPairedInstall()
+    harness.phone.location.setAccess(enabled ? 'granted' : 'foregroundOnly')
+    await harness.app.dispatch(saveEdit(geoHomeSaved({ ...FENCE, enabled })))
+    await harness.openApp('/geofence')
+    return harness
 }
 
 it('sets the home on a phone that has never been asked for access', async () => {

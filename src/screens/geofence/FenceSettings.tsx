@@ -1,29 +1,29 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppButton } from '../../components/AppButton'
-import { LabelledSlider } from '../../components/LabelledSlider'
+import { AppButton } from '../../components/controls/AppButton'
+import { LabelledSlider } from '../../components/controls/LabelledSlider'
 import { Muted } from '../../components/layout/Muted'
-import { Notice } from '../../components/layout/Notice'
+import { Notice } from '../../components/controls/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { useAsk } from '../../components/Questions'
-import { Toggle } from '../../components/Toggle'
-import { useBusyRun, useRun } from '../../components/useRun'
+import { useAsk } from '../../components/controls/Questions'
+import { Toggle } from '../../components/controls/Toggle'
 import {
     useAppDispatch,
     useAppSelector,
     useServices,
 } from '../../context/RuntimeProvider'
-import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../domain/geofence'
-import type { FenceAccess } from '../../store/geofence/accessSlice'
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../domain/geofence/geofence'
+import { useBusyRun, useRun } from '../../hooks/useRun'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import { selectGeoHome } from '../../store/core/userData/selectors'
+import { geoHomeSaved } from '../../store/core/userData/userDataSlice'
+import type { FenceAccess } from '../../store/features/geofence/accessSlice'
 import {
     requestLocationAccess,
     selectIsFenceActive,
     setHomeHere,
-} from '../../store/geofence/fence'
-import { geoHomeSaved } from '../../store/library/librarySlice'
-import { selectGeoHome } from '../../store/library/selectors'
-import { saveEdit } from '../../store/persistence/savedData'
+} from '../../store/features/geofence/fence'
 
 /** These also stand in the way of setting the home. Any other lack matters only once the owner wants the fence. */
 const REFUSALS: FenceAccess[] = ['denied', 'approximate', 'switchedOff']
@@ -136,7 +136,7 @@ function EnableSwitch(): ReactElement {
             </Panel>
             {isLacking && (
                 <Notice
-                    tone="problem"
+                    tone="error"
                     icon="map-marker-off-outline"
                     text={t(`geofence.access.${access}`)}
                     action={{

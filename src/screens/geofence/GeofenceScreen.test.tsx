@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native'
-import { geoHomeSaved, presetSaved } from '../../store/library/librarySlice'
-import { saveEdit, saveNow } from '../../store/persistence/savedData'
+import { saveNow } from '../../store/core/persistence/savedData'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import {
+    geoHomeSaved,
+    presetSaved,
+} from '../../store/core/userData/userDataSlice'
 import { addProfiles, ANY_TIME, FENCE } from '../../test/background'
 import { aPreset, aProfile } from '../../test/builders'
 import {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { selectProfiles } from '../../store/library/selectors'
-import { saveNow } from '../../store/persistence/savedData'
+import { selectProfiles } from '../../store/core/userData/selectors'
+import { saveNow } from '../../store/core/persistence/savedData'
 import { addProfiles, ANY_TIME } from '../../test/background'
 import {
     flipSwitch,

@@ -4,10 +4,15 @@ import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { boolean, object, string, type ObjectSchema } from 'yup'
-import { DeleteButton } from '../../components/DeleteButton'
+import { DeleteButton } from '../../components/controls/DeleteButton'
 import { ActionField } from '../../components/form/ActionField'
 import { presetChoices } from '../../components/form/choices'
 import { EditorScreen } from '../../components/form/EditorScreen'
+import {
+    actionRule,
+    nameRule,
+    weekdaysRule,
+} from '../../components/form/inputRules'
 import { PickerField } from '../../components/form/PickerField'
 import { SelectField } from '../../components/form/SelectField'
 import { TextField } from '../../components/form/TextField'
@@ -17,16 +22,21 @@ import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { Toggle } from '../../components/Toggle'
-import { useRun } from '../../components/useRun'
+import { Toggle } from '../../components/controls/Toggle'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
-import { ALL_OFF } from '../../domain/action'
-import type { GeoProfile } from '../../domain/geofence'
-import { actionRule, nameRule, weekdaysRule } from '../../domain/inputRules'
-import { WEEKDAYS } from '../../domain/time'
-import { profileDeleted, profileSaved } from '../../store/library/librarySlice'
-import { selectPresets, selectProfiles } from '../../store/library/selectors'
-import { saveEdit } from '../../store/persistence/savedData'
+import type { GeoProfile } from '../../domain/geofence/geofence'
+import { ALL_OFF } from '../../domain/presets/action'
+import { WEEKDAYS } from '../../domain/time/time'
+import { useRun } from '../../hooks/useRun'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import {
+    selectPresets,
+    selectProfiles,
+} from '../../store/core/userData/selectors'
+import {
+    profileDeleted,
+    profileSaved,
+} from '../../store/core/userData/userDataSlice'
 
 const NEW_PROFILE: Omit<GeoProfile, 'id'> = {
     name: '',

@@ -2,22 +2,29 @@ import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppIconButton } from '../../components/AppIconButton'
+import { AppIconButton } from '../../components/controls/AppIconButton'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { describeAction } from '../../components/light/describe'
-import { Toggle } from '../../components/Toggle'
-import { useFormats } from '../../components/useFormats'
-import { useRun } from '../../components/useRun'
+import { MissingNote } from '../../components/light/MissingNote'
+import { Toggle } from '../../components/controls/Toggle'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { GeoProfile } from '../../domain/geofence'
-import { actionOf, CROSSINGS } from '../../domain/profileChoice'
-import { selectLayout } from '../../store/home/selectors'
-import { profileMoved, profileSaved } from '../../store/library/librarySlice'
-import { selectPresets, selectProfiles } from '../../store/library/selectors'
-import { saveEdit } from '../../store/persistence/savedData'
+import type { GeoProfile } from '../../domain/geofence/geofence'
+import { actionOf, CROSSINGS } from '../../domain/geofence/profileChoice'
+import { useFormats } from '../../hooks/useFormats'
+import { useRun } from '../../hooks/useRun'
+import { selectLayout } from '../../store/core/home/selectors'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import {
+    selectPresets,
+    selectProfiles,
+} from '../../store/core/userData/selectors'
+import {
+    profileMoved,
+    profileSaved,
+} from '../../store/core/userData/userDataSlice'
 
 export function ProfileList(): ReactElement {
     const { t } = useTranslation()
@@ -76,6 +83,7 @@ function ProfileCard({
             <Row
                 title={name}
                 detail={lines.join('\n')}
+                note={<MissingNote usedBy={{ geoProfiles: [profile] }} />}
                 controls={
                     <View style={styles.controls}>
                         <Toggle

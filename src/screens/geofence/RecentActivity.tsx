@@ -4,10 +4,10 @@ import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { useFormats } from '../../components/useFormats'
+import { useFormats } from '../../hooks/useFormats'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { wallTimeAt } from '../../domain/homeTime'
-import { selectZone } from '../../store/home/calendar'
+import { wallTimeAt } from '../../domain/time/wallTime'
+import { selectZone } from '../../store/core/bridgeResources/calendar'
 import { CROSSING_ICONS, describeOutcome } from './describeOutcome'
 
 export function RecentActivity(): ReactElement {

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next'
-import type { CrossingOutcome } from '../../domain/activity'
+import type { CrossingOutcome } from '../../domain/geofence/activity'
 
 export function describeOutcome(
     outcome: CrossingOutcome,
@@ -17,9 +17,11 @@ export function describeOutcome(
                 profile: outcome.profile,
             })
         case 'failed':
-            return ['offline', 'noAnswer', 'tooLate'].includes(outcome.problem)
+            return ['offline', 'noAnswer', 'tooLate'].includes(
+                outcome.errorCode,
+            )
                 ? t('geofence.outcome.unreachable')
-                : t(`problem.${outcome.problem}`)
+                : t(`errorCode.${outcome.errorCode}`)
         default:
             return t(`geofence.outcome.${outcome.kind}`)
     }

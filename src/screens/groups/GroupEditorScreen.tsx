@@ -7,18 +7,18 @@ import { array, object, string, type ObjectSchema } from 'yup'
 import { Checklist } from '../../components/form/Checklist'
 import { lightItems } from '../../components/form/choices'
 import { EditorScreen } from '../../components/form/EditorScreen'
-import { FaultText } from '../../components/form/FaultText'
+import { FieldError } from '../../components/form/FieldError'
+import { bridgeNameRule, errorKey } from '../../components/form/inputRules'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
-import { GoneScreen } from '../../components/layout/GoneScreen'
+import { GoneScreen } from '../../components/screen/GoneScreen'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
-import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { type GroupDraft, type GroupKind } from '../../domain/group'
-import { bridgeNameRule, fault } from '../../domain/inputRules'
-import { saveGroup } from '../../store/groups/manage'
-import { selectGroup, selectLayout } from '../../store/home/selectors'
+import type { GroupDraft, GroupKind } from '../../domain/lights/group'
+import { useRun } from '../../hooks/useRun'
+import { saveGroup } from '../../store/core/groups/manage'
+import { selectGroup, selectLayout } from '../../store/core/home/selectors'
 import { KindField } from './KindField'
 import { RoomClassField } from './RoomClassField'
 import { useAskAboutMembers } from './useAskAboutMembers'
@@ -36,7 +36,7 @@ const schema: ObjectSchema<GroupDraft> = object({
     name: bridgeNameRule,
     kind: string<GroupKind>().required(),
     roomClass: string().nullable().defined(),
-    lightIds: lightIdsRule.min(1, fault('noLight')),
+    lightIds: lightIdsRule.min(1, errorKey('noLight')),
 })
 
 // A room that another app has emptied can still be renamed.
@@ -84,7 +84,7 @@ export function GroupEditorScreen(): ReactElement {
             {kind.value !== 'fixed' && (
                 <>
                     <Heading>{t('lights.title')}</Heading>
-                    <FaultText fault={lightIds.fault} />
+                    <FieldError errorCode={lightIds.errorCode} />
                     <Panel>
                         <Checklist
                             items={lightItems(home)}

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { groupNamed } from '../../test/presets'
 import { aPairedInstall } from '../../test/wholeApp'
-import { requestTo } from '../../test/world'
+import { requestTo } from '../../test/harness'
 
 async function openBedroom() {
     const { app, bridge, openApp } = await aPairedInstall()
@@ -16,7 +16,7 @@ it('recalls the room’s own scene', async () => {
     await tapText('Relax')
 
     await waitFor(() => {
-        expect(bridge.lamp('8')).toMatchObject({ on: true, bri: 144 })
+        expect(bridge.light('8')).toMatchObject({ on: true, bri: 144 })
     })
     expect(screen.getAllByText('Relax')).toHaveLength(1)
 })
@@ -27,11 +27,11 @@ it('applies a ready-made look to the room', async () => {
     await tapText('Work light')
 
     await waitFor(() => {
-        expect(bridge.lamp('9')).toMatchObject({ on: true, ct: 200 })
+        expect(bridge.light('9')).toMatchObject({ on: true, ct: 200 })
     })
 })
 
-it('leaves a lamp in its old room when the move is refused halfway', async () => {
+it('leaves a light in its old room when the move is refused halfway', async () => {
     const bridge = await openBedroom()
     bridge.failNext('refusal', requestTo('PUT', '/groups/3'))
 
@@ -43,7 +43,7 @@ it('leaves a lamp in its old room when the move is refused halfway', async () =>
     expect(screen.getByLabelText('Counter')).not.toBeChecked()
 })
 
-it('asks before a lamp leaves the room’s scenes', async () => {
+it('asks before a light leaves the room’s scenes', async () => {
     const bridge = await openBedroom()
 
     await tapLabel('Wardrobe')
@@ -55,7 +55,7 @@ it('asks before a lamp leaves the room’s scenes', async () => {
     expect(bridge.groups()[3]?.lights).toEqual(['8'])
 })
 
-it('renames a room that has no lamps', async () => {
+it('renames a room that has no lights', async () => {
     const { app, bridge, openApp } = await aPairedInstall()
     bridge.call('PUT', '/groups/3', { lights: [] })
     await openApp(`/group?id=${groupNamed(app, 'Bedroom').id}`)

@@ -1,26 +1,26 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppIconButton } from '../../components/AppIconButton'
+import { AppIconButton } from '../../components/controls/AppIconButton'
 import { StatusNotices } from '../../components/connection/StatusNotices'
-import { DeleteButton } from '../../components/DeleteButton'
-import { GoneScreen } from '../../components/layout/GoneScreen'
+import { DeleteButton } from '../../components/controls/DeleteButton'
+import { GoneScreen } from '../../components/screen/GoneScreen'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
-import { Screen } from '../../components/layout/Screen'
+import { Screen } from '../../components/screen/Screen'
 import { groupIcon } from '../../components/light/icons'
 import { LiveControls } from '../../components/light/LiveControls'
 import { LookTiles } from '../../components/light/LookTiles'
 import { SceneRow } from '../../components/light/SceneRow'
-import { useRun } from '../../components/useRun'
+import { useRun } from '../../hooks/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { groupOfScene, isLeftover } from '../../domain/scene'
-import { groupTarget } from '../../domain/target'
-import { selectIsReadOnly } from '../../store/connection/selectors'
-import { removeGroup } from '../../store/groups/manage'
-import { selectOwnersScenes } from '../../store/home/scenes'
-import { selectGroups } from '../../store/home/selectors'
-import { applyLook } from '../../store/presets/apply'
+import { groupOfScene, isLeftover } from '../../domain/presets/scene'
+import { groupTarget } from '../../domain/lights/target'
+import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { removeGroup } from '../../store/core/groups/manage'
+import { selectOtherAppsScenes } from '../../store/features/presets/scenes'
+import { selectGroups } from '../../store/core/home/selectors'
+import { applyLook } from '../../store/features/presets/apply'
 import { Members } from './Members'
 
 export function GroupScreen(): ReactElement {
@@ -30,7 +30,7 @@ export function GroupScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>()
     const groups = useAppSelector(selectGroups)
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const scenes = useAppSelector(selectOwnersScenes).filter(
+    const scenes = useAppSelector(selectOtherAppsScenes).filter(
         (scene) => !isLeftover(scene) && groupOfScene(scene, groups)?.id === id,
     )
     const group = groups.find((candidate) => candidate.id === id)

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Field } from '../../components/form/useField'
 import { Muted } from '../../components/layout/Muted'
-import { Notice } from '../../components/layout/Notice'
-import { Segments } from '../../components/Segments'
+import { Notice } from '../../components/controls/Notice'
+import { Segments } from '../../components/controls/Segments'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { canHaveGroup, type GroupKind } from '../../domain/group'
-import { requireBridge } from '../../store/connection/selectors'
+import { canHaveGroup, type GroupKind } from '../../domain/lights/group'
+import { requireBridge } from '../../store/core/connection/selectors'
 
 const NEW_KINDS = ['group', 'room', 'zone'] as const
 

@@ -6,15 +6,15 @@ import { lightItems } from '../../components/form/choices'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
-import { showToast } from '../../components/Toasts'
-import { useBusyRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { Group } from '../../domain/group'
-import { saveGroup } from '../../store/groups/manage'
-import { selectLayout } from '../../store/home/selectors'
+import type { Group } from '../../domain/lights/group'
+import { showToast } from '../../hooks/toast'
+import { useBusyRun } from '../../hooks/useRun'
+import { saveGroup } from '../../store/core/groups/manage'
+import { selectLayout } from '../../store/core/home/selectors'
 import { useAskAboutMembers } from './useAskAboutMembers'
 
-/** The group's lamps, to tick. Each tick goes to the bridge at once. */
+/** The group's lights, to tick. Each tick goes to the bridge at once. */
 export function Members({
     group,
     disabled,
@@ -41,7 +41,7 @@ export function Members({
     return (
         <>
             <Heading>{t('lights.title')}</Heading>
-            {isFixed && <Muted>{t('problem.fixedGroup')}</Muted>}
+            {isFixed && <Muted>{t('errorCode.fixedGroup')}</Muted>}
             <Panel>
                 <Checklist
                     items={isFixed ? members : [...members, ...others]}

@@ -8,8 +8,8 @@ import {
     type RoomClass,
 } from '../../components/light/icons'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { canHaveGroup } from '../../domain/group'
-import { requireBridge } from '../../store/connection/selectors'
+import { canHaveGroup } from '../../domain/lights/group'
+import { requireBridge } from '../../store/core/connection/selectors'
 
 export function RoomClassField(
     field: Readonly<Field<string | null>>,

@@ -1,18 +1,18 @@
 import { difference, isSubset } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { useAsk } from '../../components/Questions'
+import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
     roomsLosingLights,
     type Group,
     type GroupDraft,
-} from '../../domain/group'
-import { pickLights } from '../../domain/light'
-import { selectScenes } from '../../store/home/scenes'
-import { selectLayout } from '../../store/home/selectors'
+} from '../../domain/lights/group'
+import { pickLights } from '../../domain/lights/light'
+import { selectLayout } from '../../store/core/home/selectors'
+import { selectScenes } from '../../store/features/presets/scenes'
 
 /**
- * Asks before lamps leave another room, or the scenes of this group. Where the
+ * Asks before lights leave another room, or the scenes of this group. Where the
  * draft does neither, the answer is yes.
  */
 export function useAskAboutMembers(): (

@@ -4,32 +4,32 @@ import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { object, string } from 'yup'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
+import { errorKey } from '../../components/form/inputRules'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
-import { Notice } from '../../components/layout/Notice'
+import { Notice } from '../../components/controls/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { Row } from '../../components/layout/Row'
-import { Screen } from '../../components/layout/Screen'
-import { ProgressPanel } from '../../components/ProgressPanel'
-import { useHomeNow } from '../../components/useHomeNow'
+import { Screen } from '../../components/screen/Screen'
+import { ProgressPanel } from '../../components/controls/ProgressPanel'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { fault } from '../../domain/inputRules'
-import { pickLights } from '../../domain/light'
-import { parseSerials } from '../../domain/serials'
-import { selectLayout } from '../../store/home/selectors'
-import { SCAN_MS } from '../../store/lights/manage'
-import { useLampScan } from './useLampScan'
+import { pickLights } from '../../domain/lights/light'
+import { parseSerials } from '../../domain/lights/serials'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
+import { selectLayout } from '../../store/core/home/selectors'
+import { SCAN_MS } from '../../store/core/lights/manage'
+import { useLightScan } from './useLightScan'
 
 const schema = object({
     serials: string()
         .defined()
         .test(
             'serials',
-            fault('badSerial'),
+            errorKey('badSerial'),
             (text) => parseSerials(text) !== null,
         ),
 })
@@ -37,7 +37,7 @@ const schema = object({
 export function AddLightsScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
-    const scan = useLampScan()
+    const scan = useLightScan()
     const form = useForm({
         resolver: yupResolver(schema),
         defaultValues: { serials: '' },
@@ -52,42 +52,42 @@ export function AddLightsScreen(): ReactElement {
     )
 
     return (
-        <Screen title={t('lamp.add')}>
+        <Screen title={t('light.add')}>
             <Placeholder
                 icon="lightbulb-on-outline"
-                title={t('lamp.addTitle')}
-                text={t('lamp.addText')}
+                title={t('light.addTitle')}
+                text={t('light.addText')}
             />
             {scan.isRunning ? (
                 <ScanProgress />
             ) : (
                 <>
                     {scan.foundIds?.length === 0 && (
-                        <Notice text={t('lamp.noneFound')} />
+                        <Notice text={t('light.noneFound')} />
                     )}
                     <TextField
                         {...serials}
-                        label={t('lamp.serials')}
+                        label={t('light.serials')}
                         autoCapitalize="characters"
                         autoCorrect={false}
                     />
-                    <Muted variant="bodySmall">{t('lamp.serialsHelp')}</Muted>
+                    <Muted variant="bodySmall">{t('light.serialsHelp')}</Muted>
                     <AppButton
                         mode="contained"
                         icon="magnify"
                         onPress={() => void search()}
                     >
-                        {t('lamp.search')}
+                        {t('light.search')}
                     </AppButton>
                 </>
             )}
-            {found.length > 0 && <Heading>{t('lamp.found')}</Heading>}
+            {found.length > 0 && <Heading>{t('light.found')}</Heading>}
             <Panel>
                 {found.map(({ id, name }) => (
                     <Row
                         key={id}
                         title={name}
-                        detail={t('lamp.foundHint')}
+                        detail={t('light.foundHint')}
                         leading="lightbulb-outline"
                         onPress={() => {
                             router.push({ pathname: '/light', params: { id } })
@@ -101,11 +101,11 @@ export function AddLightsScreen(): ReactElement {
 
 function ScanProgress(): ReactElement {
     const { t } = useTranslation()
-    const now = useHomeNow()
+    const now = useBridgeNow()
     const [startedAt] = useState(now)
     return (
         <ProgressPanel
-            text={t('lamp.searching')}
+            text={t('light.searching')}
             progress={Math.min(1, (now - startedAt) / SCAN_MS)}
         />
     )

@@ -6,10 +6,10 @@ import { Row } from '../../components/layout/Row'
 import { describeBri } from '../../components/light/describe'
 import { Swatch } from '../../components/light/Swatch'
 import type { LiveLights } from '../../components/light/useLiveLights'
-import { Toggle } from '../../components/Toggle'
-import { ValueSlider } from '../../components/ValueSlider'
+import { Toggle } from '../../components/controls/Toggle'
+import { ValueSlider } from '../../components/controls/ValueSlider'
 import { CORNER, GAP, GUTTER } from '../../context/theme'
-import { MAX_BRI, MIN_BRI } from '../../domain/light'
+import { MAX_BRI, MIN_BRI } from '../../domain/lights/light'
 import type { Edges } from './listItems'
 
 interface Props extends Edges {
@@ -22,7 +22,7 @@ interface Props extends Edges {
     onOpen: () => void
 }
 
-/** The row of a lamp or a group: its dot, name, state, switch and slider. */
+/** The row of a light or a group: its dot, name, state, switch and slider. */
 export function ControlRow({
     name,
     icon,
@@ -68,7 +68,7 @@ export function ControlRow({
                     <View style={styles.slider}>
                         {bri !== undefined && (
                             <ValueSlider
-                                // The list recycles rows, and a drag must not carry over to other lamps.
+                                // The list recycles rows, and a drag must not carry over to other lights.
                                 key={live.lights.map(({ id }) => id).join()}
                                 name={t('lights.brightnessOf', { name })}
                                 value={bri}

@@ -1,19 +1,19 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppIconButton } from '../../components/AppIconButton'
+import { AppIconButton } from '../../components/controls/AppIconButton'
 import { groupIcon } from '../../components/light/icons'
 import { useLiveLights } from '../../components/light/useLiveLights'
 import { useAppDispatch } from '../../context/RuntimeProvider'
-import type { Group } from '../../domain/group'
-import { groupTarget } from '../../domain/target'
-import { roomToggled } from '../../store/preferences/preferencesSlice'
+import type { Group } from '../../domain/lights/group'
+import { groupTarget } from '../../domain/lights/target'
+import { roomToggled } from '../../store/core/preferences/preferencesSlice'
 import { ControlRow } from './ControlRow'
 import type { Edges } from './listItems'
 
 interface Props extends Edges {
     group: Group
-    /** Null for a group whose lamps are never listed under it. */
+    /** Null for a group whose lights are never listed under it. */
     isCollapsed: boolean | null
 }
 

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { lightIcon } from '../../components/light/icons'
 import { useLiveLights } from '../../components/light/useLiveLights'
-import { lightTarget } from '../../domain/target'
+import { lightTarget } from '../../domain/lights/target'
 import { ControlRow } from './ControlRow'
 import type { Edges } from './listItems'
 

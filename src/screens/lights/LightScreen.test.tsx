@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { aLamp, homeOf } from '../../../dev/fake-bridge/homes'
+import { aFakeLight, homeOf } from '../../../dev/fake-bridge/homes'
 import { slideTo } from '../../test/gestures'
 import { dragWheel, perform } from '../../test/lightGestures'
 import { aPairedInstall } from '../../test/wholeApp'
@@ -8,15 +8,15 @@ const findControl = (name: string) => screen.findByRole('adjustable', { name })
 
 it.each([
     ['a plug', '4', []],
-    ['a plain lamp', '7', ['Brightness']],
-    ['a white lamp', '5', ['Brightness', 'Colour temperature']],
-    ['a colour lamp', '3', ['Brightness', 'Colour wheel']],
+    ['a plain light', '7', ['Brightness']],
+    ['a white light', '5', ['Brightness', 'Colour temperature']],
+    ['a colour light', '3', ['Brightness', 'Colour wheel']],
 ])('offers %s only what it can do', async (_, id, expected) => {
     const { openApp } = await aPairedInstall()
 
     await openApp(`/light?id=${id}`)
 
-    await screen.findByText('This lamp')
+    await screen.findByText('This light')
     expect(
         screen
             .queryAllByRole('adjustable')
@@ -24,28 +24,28 @@ it.each([
     ).toEqual(expected)
 })
 
-it('gives a lamp the colour under the finger', async () => {
+it('gives a light the colour under the finger', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp('/light?id=3')
 
     await dragWheel({ x: 280, y: 140 })
 
     await waitFor(() => {
-        expect(bridge.lamp('3').xy).toEqual([
+        expect(bridge.light('3').xy).toEqual([
             expect.closeTo(0.64),
             expect.closeTo(0.33),
         ])
     })
 })
 
-it('ends the warm side of the track at the warmest white of the lamp', async () => {
+it('ends the warm side of the track at the warmest white of the light', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp('/light?id=5')
 
     await slideTo('Colour temperature', 153)
 
     await waitFor(() => {
-        expect(bridge.lamp('5').ct).toBe(454)
+        expect(bridge.light('5').ct).toBe(454)
     })
 })
 
@@ -60,9 +60,9 @@ describe('a screen reader', () => {
         })
     })
 
-    it('steps round the wheel past the greens that an old lamp lacks', async () => {
+    it('steps round the wheel past the greens that an old light lacks', async () => {
         const old = {
-            ...aLamp('color', 'Old', { on: true, xy: [0.409, 0.518] }),
+            ...aFakeLight('color', 'Old', { on: true, xy: [0.409, 0.518] }),
             capabilities: { control: { colorgamuttype: 'B' } },
         }
         const { openApp } = await aPairedInstall({

@@ -1,18 +1,18 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppIconButton } from '../../components/AppIconButton'
+import { AppIconButton } from '../../components/controls/AppIconButton'
 import { StatusNotices } from '../../components/connection/StatusNotices'
-import { GoneScreen } from '../../components/layout/GoneScreen'
-import { Notice } from '../../components/layout/Notice'
-import { Screen } from '../../components/layout/Screen'
+import { GoneScreen } from '../../components/screen/GoneScreen'
+import { Notice } from '../../components/controls/Notice'
+import { Screen } from '../../components/screen/Screen'
 import { lightIcon } from '../../components/light/icons'
 import { LiveControls } from '../../components/light/LiveControls'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { lightTarget } from '../../domain/target'
-import { selectIsReadOnly } from '../../store/connection/selectors'
-import { selectLight } from '../../store/home/selectors'
-import { LampSettings } from './LampSettings'
+import { lightTarget } from '../../domain/lights/target'
+import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { selectLight } from '../../store/core/home/selectors'
+import { LightSettings } from './LightSettings'
 
 export function LightScreen(): ReactElement {
     const { t } = useTranslation()
@@ -40,13 +40,13 @@ export function LightScreen(): ReactElement {
             }
         >
             <StatusNotices />
-            {!light.reachable && <Notice text={t('lamp.unreachable')} />}
+            {!light.reachable && <Notice text={t('light.unreachable')} />}
             <LiveControls
                 name={light.name}
                 icon={lightIcon(light)}
                 target={lightTarget(id)}
             />
-            <LampSettings light={light} disabled={isReadOnly} />
+            <LightSettings light={light} disabled={isReadOnly} />
         </Screen>
     )
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
-import { BRIDGE_HOST } from '../../../dev/world/world'
-import { refreshHome } from '../../store/home/refresh'
+import { BRIDGE_HOST } from '../../../dev/harness/harness'
+import { refreshHome } from '../../store/core/home/refresh'
 import { isSwitchOn } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -28,12 +28,12 @@ it('draws the list before any reply', async () => {
     ).toBeOnTheScreen()
 })
 
-it('renders no unrelated row when one lamp changes', async () => {
+it('renders no unrelated row when one light changes', async () => {
     const { bridge, openApp } = await aPairedInstall()
     const app = await openApp()
     const redrawn = await watchRows()
 
-    bridge.setLamp('5', { on: false })
+    bridge.setLight('5', { on: false })
     await app.dispatch(refreshHome())
 
     await waitFor(() => {

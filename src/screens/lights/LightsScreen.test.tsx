@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { homeOf } from '../../../dev/fake-bridge/homes'
-import { saveSchedule } from '../../store/schedules/manage'
+import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm } from '../../test/builders'
 import {
     flipSwitch,
@@ -26,25 +26,25 @@ it('Offline state', async () => {
     expect(screen.getByLabelText('Floor lamp brightness')).toBeDisabled()
 })
 
-it('switches a lamp from its row', async () => {
+it('switches a light from its row', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp()
 
     await flipSwitch('Floor lamp')
 
     await waitFor(() => {
-        expect(bridge.lamp('1').on).toBe(false)
+        expect(bridge.light('1').on).toBe(false)
     })
 })
 
-it('dims a lamp from its row', async () => {
+it('dims a light from its row', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp()
 
     await slideTo('Floor lamp brightness', 50)
 
     await waitFor(() => {
-        expect(bridge.lamp('1').bri).toBe(50)
+        expect(bridge.light('1').bri).toBe(50)
     })
 })
 
@@ -73,7 +73,7 @@ it('puts the thumb back after a refused drag', async () => {
     })
 })
 
-it('marks an unreachable lamp, and does not count it as lit', async () => {
+it('marks an unreachable light, and does not count it as lit', async () => {
     const { openApp } = await aPairedInstall()
 
     await openApp()
@@ -84,7 +84,7 @@ it('marks an unreachable lamp, and does not count it as lit', async () => {
     expect(screen.getByText('6 lights on')).toBeOnTheScreen()
 })
 
-it('still switches an unreachable lamp', async () => {
+it('still switches an unreachable light', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp()
 
@@ -108,7 +108,7 @@ it('switches everything off from the summary', async () => {
     })
 })
 
-it('folds the lamps of a room away', async () => {
+it('folds the lights of a room away', async () => {
     const { openApp } = await aPairedInstall()
     await openApp()
 

@@ -8,13 +8,16 @@ import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
 import { ListCell } from '../../components/layout/ListCell'
 import { Placeholder } from '../../components/layout/Placeholder'
-import { TabScreen } from '../../components/layout/TabScreen'
-import { useRefreshControl } from '../../components/layout/useRefreshControl'
-import { RetryNotice } from '../../components/RetryNotice'
+import { TabScreen } from '../../components/screen/TabScreen'
+import { useRefreshControl } from '../../components/screen/useRefreshControl'
+import { RetryNotice } from '../../components/connection/RetryNotice'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
-import { selectIsReadOnly } from '../../store/connection/selectors'
-import { selectHasReadHome, selectLayout } from '../../store/home/selectors'
+import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import {
+    selectHasReadHome,
+    selectLayout,
+} from '../../store/core/home/selectors'
 import { GroupRow } from './GroupRow'
 import { LightRow } from './LightRow'
 import { listItems, type ListItem } from './listItems'
@@ -35,7 +38,7 @@ export function LightsScreen(): ReactElement {
         <TabScreen
             title={t('lights.title')}
             add={{
-                label: t('lamp.add'),
+                label: t('light.add'),
                 disabled: isReadOnly,
                 onPress: () => {
                     router.push('/add-lights')

@@ -7,11 +7,11 @@ import { object } from 'yup'
 import { EditorScreen } from '../../components/form/EditorScreen'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
-import { useRun } from '../../components/useRun'
+import { useRun } from '../../hooks/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { bridgeNameRule } from '../../domain/inputRules'
-import { selectLight } from '../../store/home/selectors'
-import { renameLight } from '../../store/lights/manage'
+import { bridgeNameRule } from '../../components/form/inputRules'
+import { selectLight } from '../../store/core/home/selectors'
+import { renameLight } from '../../store/core/lights/manage'
 
 const schema = object({ name: bridgeNameRule })
 

@@ -3,18 +3,18 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
 import { Panel } from '../../components/layout/Panel'
 import { describeAction } from '../../components/light/describe'
 import { useLiveLights } from '../../components/light/useLiveLights'
-import { useFormats } from '../../components/useFormats'
-import { useHomeNow } from '../../components/useHomeNow'
+import { useFormats } from '../../hooks/useFormats'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP } from '../../context/theme'
-import { isLit } from '../../domain/light'
-import { selectLayout } from '../../store/home/selectors'
-import { selectPresets } from '../../store/library/selectors'
-import { selectScheduleViews } from '../../store/schedules/selectors'
+import { isLit } from '../../domain/lights/light'
+import { selectLayout } from '../../store/core/home/selectors'
+import { selectPresets } from '../../store/core/userData/selectors'
+import { selectScheduleViews } from '../../store/features/schedules/selectors'
 
 /** With less room than this beside it, the button goes below the text. */
 const LEAST_TEXT_WIDTH = 130
@@ -65,7 +65,7 @@ function NextUp(): ReactElement | null {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const formats = useFormats()
-    const now = useHomeNow()
+    const now = useBridgeNow()
     const home = useAppSelector(selectLayout)
     const presets = useAppSelector(selectPresets)
     const views = useAppSelector((state) => selectScheduleViews(state, now))

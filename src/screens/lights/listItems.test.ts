@@ -1,5 +1,5 @@
 import { keyBy } from 'es-toolkit'
-import type { Group } from '../../domain/group'
+import type { Group } from '../../domain/lights/group'
 import { aGroup, aLight } from '../../test/builders'
 import { listItems } from './listItems'
 
@@ -12,7 +12,7 @@ function outline(groups: Group[], collapsedIds: string[] = []) {
     )
 }
 
-it('lists rooms with their lamps, then lamps without a room, then other groups', () => {
+it('lists rooms with their lights, then lights without a room, then other groups', () => {
     expect(outline([aGroup({ id: 'zone', kind: 'zone' }), room])).toEqual([
         'room',
         '2',
@@ -27,11 +27,11 @@ it('needs no heading in a home without rooms', () => {
     expect(outline([])).toEqual(['1', '2'])
 })
 
-it('hides the lamps of a collapsed room', () => {
+it('hides the lights of a collapsed room', () => {
     expect(outline([room], ['room'])).toEqual(['room', 'noRoom', '1'])
 })
 
-it('offers nothing to expand in a room whose lamps the bridge does not list', () => {
+it('offers nothing to expand in a room whose lights the bridge does not list', () => {
     const [row] = listItems(
         { lights, groups: [{ ...room, lightIds: ['77'] }] },
         [],
@@ -40,7 +40,7 @@ it('offers nothing to expand in a room whose lamps the bridge does not list', ()
     expect(row).toMatchObject({ isCollapsed: null, isLast: true })
 })
 
-it('keeps the rows of a lamp apart that two rooms claim', () => {
+it('keeps the rows of a light apart that two rooms claim', () => {
     const items = listItems(
         { lights, groups: [room, { ...room, id: 'other' }] },
         [],

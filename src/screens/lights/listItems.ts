@@ -1,6 +1,6 @@
-import type { Group } from '../../domain/group'
-import { pickLights } from '../../domain/light'
-import { lightsWithoutRoom, type Home } from '../../domain/target'
+import type { Group } from '../../domain/lights/group'
+import { pickLights } from '../../domain/lights/light'
+import { lightsWithoutRoom, type Layout } from '../../domain/lights/target'
 
 /** Where a row stands in its card, which decides its rounded corners. */
 export interface Edges {
@@ -14,8 +14,8 @@ export type ListItem = { key: string } & (
     | ({ type: 'light'; id: string } & Edges)
 )
 
-/** Each room with its lamps under it, then the lamps without a room, then the other groups. */
-export function listItems(home: Home, collapsedIds: string[]): ListItem[] {
+/** Each room with its lights under it, then the lights without a room, then the other groups. */
+export function listItems(home: Layout, collapsedIds: string[]): ListItem[] {
     const rooms = home.groups.filter(({ kind }) => kind === 'room')
     const others = home.groups.filter(({ kind }) => kind !== 'room')
     const roomless = lightsWithoutRoom(home).map(({ id }) => id)
@@ -31,7 +31,11 @@ export function listItems(home: Home, collapsedIds: string[]): ListItem[] {
     ]
 }
 
-function roomItems(room: Group, home: Home, isCollapsed: boolean): ListItem[] {
+function roomItems(
+    room: Group,
+    home: Layout,
+    isCollapsed: boolean,
+): ListItem[] {
     const ids = pickLights(home.lights, room.lightIds).map(({ id }) => id)
     if (ids.length === 0) return [groupItem(room, null, true)]
     if (isCollapsed) return [groupItem(room, true, true)]

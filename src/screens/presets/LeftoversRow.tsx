@@ -4,7 +4,7 @@ import { Icon, useTheme } from 'react-native-paper'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import type { Disclosure } from '../../components/useDisclosure'
+import type { Disclosure } from '../../hooks/useDisclosure'
 
 /** Shows and hides the scenes that other apps left behind. */
 export function LeftoversRow({
@@ -23,7 +23,7 @@ export function LeftoversRow({
                         { count },
                     )}
                     detail={t('presets.aboutLeftovers')}
-                    mark={
+                    trailing={
                         <Icon
                             source={isOpen ? 'chevron-up' : 'chevron-down'}
                             size={24}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { selectPresets } from '../../store/library/selectors'
+import { selectPresets } from '../../store/core/userData/selectors'
 import { aPreset } from '../../test/builders'
 import {
     flipSwitch,
@@ -22,10 +22,10 @@ it('asks for a name and a light', async () => {
     expect(screen.getByText('Pick at least one light')).toBeOnTheScreen()
 })
 
-it('saves the edited name, group, transition and lamps in place', async () => {
-    const world = await aPairedInstall()
-    await storePresets(world.app, aPreset())
-    const app = await world.openApp('/presets')
+it('saves the edited name, group, transition and lights in place', async () => {
+    const harness = await aPairedInstall()
+    await storePresets(harness.app, aPreset())
+    const app = await harness.openApp('/presets')
     await tapLabel('More for Evening')
     await tapText('Edit')
 
@@ -65,7 +65,7 @@ it('saves a scene as a preset', async () => {
     ])
 })
 
-it('saves a look on all lights as a preset of every lamp but the plug', async () => {
+it('saves a look on all lights as a preset of every light but the plug', async () => {
     const { openApp } = await aPairedInstall()
     const app = await openApp('/presets')
 
@@ -75,10 +75,10 @@ it('saves a look on all lights as a preset of every lamp but the plug', async ()
     await tapText('Save')
 
     await screen.findByLabelText('More for Reading')
-    const lampIds = selectPresets(app.state()).flatMap(({ states }) =>
+    const lightIds = selectPresets(app.state()).flatMap(({ states }) =>
         Object.keys(states),
     )
-    expect(lampIds).toEqual(firstIds(12).filter((id) => id !== '4'))
+    expect(lightIds).toEqual(firstIds(12).filter((id) => id !== '4'))
 })
 
 it('says that a bridge is too old to hand out a scene', async () => {

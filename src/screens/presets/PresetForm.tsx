@@ -1,39 +1,41 @@
 import { yupResolver } from '@hookform/resolvers/yup'
+import { compact, union } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { array, mixed, number, object, string, type ObjectSchema } from 'yup'
 import { groupChoices } from '../../components/form/choices'
 import { EditorScreen } from '../../components/form/EditorScreen'
-import { FaultText } from '../../components/form/FaultText'
+import { FieldError } from '../../components/form/FieldError'
+import { errorKey, nameRule } from '../../components/form/inputRules'
 import { SelectField } from '../../components/form/SelectField'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
-import { LabelledSlider } from '../../components/LabelledSlider'
+import { LabelledSlider } from '../../components/controls/LabelledSlider'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
-import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { Group } from '../../domain/group'
-import { fault, nameRule } from '../../domain/inputRules'
-import { MAX_TRANSITION_SEC, type Preset } from '../../domain/preset'
-import { selectHome } from '../../store/home/selectors'
-import { presetSaved } from '../../store/library/librarySlice'
-import { saveEdit } from '../../store/persistence/savedData'
-import { chooseLamps, type LampEntry } from './lampEntries'
-import { PresetLamps } from './PresetLamps'
+import type { Group } from '../../domain/lights/group'
+import { findGroup } from '../../domain/lights/target'
+import { MAX_TRANSITION_SEC, type Preset } from '../../domain/presets/preset'
+import { useRun } from '../../hooks/useRun'
+import { selectHome } from '../../store/core/home/selectors'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import { presetSaved } from '../../store/core/userData/userDataSlice'
+import { chooseLights, type LightEntry } from './lightEntries'
+import { PresetLights } from './PresetLights'
 
 interface Values extends Pick<Preset, 'name' | 'groupId' | 'transitionSec'> {
-    lamps: LampEntry[]
+    lights: LightEntry[]
 }
 
 const schema: ObjectSchema<Values> = object({
     name: nameRule,
     groupId: string().nullable().defined(),
     transitionSec: number().required(),
-    lamps: array(mixed<LampEntry>().required())
+    lights: array(mixed<LightEntry>().required())
         .required()
-        .min(1, fault('noLight')),
+        .min(1, errorKey('noLight')),
 })
 
 export function PresetForm({
@@ -49,7 +51,7 @@ export function PresetForm({
             name: draft.name,
             groupId: draft.groupId,
             transitionSec: draft.transitionSec,
-            lamps: Object.entries(draft.states).map(([id, state]) => ({
+            lights: Object.entries(draft.states).map(([id, state]) => ({
                 id,
                 state,
             })),
@@ -58,21 +60,21 @@ export function PresetForm({
     const name = useField(form, 'name')
     const groupId = useField(form, 'groupId')
     const transition = useField(form, 'transitionSec')
-    const lamps = useField(form, 'lamps')
+    const lights = useField(form, 'lights')
     const groupOf = (id: string | null): Group | undefined =>
-        home.groups.find((group) => group.id === id)
+        findGroup(home, id)
 
     function chooseGroup(id: string | null): void {
         const group = groupOf(id)
         groupId.onChange(id)
         if (group)
-            lamps.onChange(
-                chooseLamps(group.lightIds, lamps.value, home.lights),
+            lights.onChange(
+                chooseLights(group.lightIds, lights.value, home.lights),
             )
     }
 
     function save({
-        lamps: entries,
+        lights: entries,
         ...values
     }: Values): Promise<object | null> {
         const states = Object.fromEntries(
@@ -102,7 +104,9 @@ export function PresetForm({
                         label: t('presets.chosenLights'),
                         leading: 'format-list-checks',
                     },
-                    ...groupChoices(home.groups),
+                    ...groupChoices(
+                        union(home.groups, compact([groupOf(draft.groupId)])),
+                    ),
                 ]}
                 value={groupId.value}
                 onChange={chooseGroup}
@@ -118,12 +122,12 @@ export function PresetForm({
                 />
             </Panel>
             <Heading>{t('lights.title')}</Heading>
-            <FaultText fault={lamps.fault} />
-            <PresetLamps
+            <FieldError errorCode={lights.errorCode} />
+            <PresetLights
                 home={home}
                 group={groupOf(groupId.value)}
-                entries={lamps.value}
-                onChange={lamps.onChange}
+                entries={lights.value}
+                onChange={lights.onChange}
             />
         </EditorScreen>
     )

@@ -1,17 +1,19 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ChoiceDialog } from '../../components/ChoiceDialog'
-import { useAsk } from '../../components/Questions'
-import { useRun } from '../../components/useRun'
-import { useScheduleName } from '../../components/useScheduleName'
+import { ChoiceDialog } from '../../components/controls/ChoiceDialog'
+import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { Preset } from '../../domain/preset'
-import { usesOfPreset } from '../../domain/references'
-import { presetDeleted } from '../../store/library/librarySlice'
-import { selectLibrary } from '../../store/library/selectors'
-import { saveEdit } from '../../store/persistence/savedData'
-import { duplicatePreset } from '../../store/presets/drafts'
+import type { Preset } from '../../domain/presets/preset'
+import { usesOfPreset } from '../../domain/userData/uses'
+import { useRun } from '../../hooks/useRun'
+import { useScheduleName } from '../../hooks/useScheduleName'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import { selectUserData } from '../../store/core/userData/selectors'
+import { presetDeleted } from '../../store/core/userData/userDataSlice'
+import { duplicatePreset } from '../../store/features/presets/drafts'
+import { selectIsOwnedByOtherPhone } from '../../store/features/presets/syncItems'
+import { rewriteItems } from '../../store/sync/syncBridge'
 
 export function PresetMenu({
     preset,
@@ -22,7 +24,11 @@ export function PresetMenu({
     const run = useRun()
     const ask = useAsk()
     const nameOf = useScheduleName()
-    const uses = usesOfPreset(useAppSelector(selectLibrary), preset.id)
+    const uses = usesOfPreset(useAppSelector(selectUserData), preset.id)
+
+    const hasOtherOwner = useAppSelector((state) =>
+        selectIsOwnedByOtherPhone(state, preset),
+    )
 
     function consequences(): string {
         const users = [
@@ -50,10 +56,13 @@ export function PresetMenu({
         if (isAgreed) await run(saveEdit(presetDeleted(preset)))
     }
 
-    function choose(choice: 'edit' | 'duplicate' | 'delete'): void {
+    function choose(
+        choice: 'edit' | 'duplicate' | 'takeBack' | 'delete',
+    ): void {
         if (choice === 'edit')
             router.push({ pathname: '/preset', params: { id: preset.id } })
         else if (choice === 'duplicate') void run(duplicatePreset(preset))
+        else if (choice === 'takeBack') void run(rewriteItems([preset.id]))
         else void askAndDelete()
     }
 
@@ -71,6 +80,15 @@ export function PresetMenu({
                     label: t('presets.duplicate'),
                     leading: 'content-copy',
                 },
+                ...(hasOtherOwner
+                    ? [
+                          {
+                              value: 'takeBack' as const,
+                              label: t('common.takeBack'),
+                              leading: 'restore',
+                          },
+                      ]
+                    : []),
                 {
                     value: 'delete',
                     label: t('common.delete'),

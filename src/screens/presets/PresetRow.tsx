@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
-import { AppIconButton } from '../../components/AppIconButton'
+import { AppIconButton } from '../../components/controls/AppIconButton'
+import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { describeTarget } from '../../components/light/describe'
+import { MissingNote } from '../../components/light/MissingNote'
+import { swatchColors } from '../../components/light/screenColor'
 import { Swatch } from '../../components/light/Swatch'
-import { useDisclosure } from '../../components/useDisclosure'
-import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { swatchColors } from '../../domain/likeness'
-import type { Preset } from '../../domain/preset'
-import { groupTarget } from '../../domain/target'
-import { selectIsReadOnly } from '../../store/connection/selectors'
-import { selectLayout } from '../../store/home/selectors'
-import { applyPreset } from '../../store/presets/apply'
-import { selectIsShowing } from '../../store/presets/selectors'
+import { groupTarget } from '../../domain/lights/target'
+import type { Preset } from '../../domain/presets/preset'
+import { useDisclosure } from '../../hooks/useDisclosure'
+import { useRun } from '../../hooks/useRun'
+import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { selectLayout } from '../../store/core/home/selectors'
+import { applyPreset } from '../../store/features/presets/apply'
+import { selectIsShowing } from '../../store/features/presets/selectors'
+import { selectIsOwnedByOtherPhone } from '../../store/features/presets/syncItems'
 import { PresetMenu } from './PresetMenu'
 
 export function PresetRow({
@@ -28,6 +31,9 @@ export function PresetRow({
     const home = useAppSelector(selectLayout)
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const isCurrent = useAppSelector((state) => selectIsShowing(state, preset))
+    const hasOtherOwner = useAppSelector((state) =>
+        selectIsOwnedByOtherPhone(state, preset),
+    )
     const { id, name, groupId, states } = preset
     const target =
         groupId === null
@@ -41,6 +47,14 @@ export function PresetRow({
             <Row
                 title={name}
                 detail={describeTarget(target, home, t)}
+                note={
+                    <>
+                        <MissingNote usedBy={{ presets: [preset] }} />
+                        {hasOtherOwner && (
+                            <Muted>{t('presets.otherPhone')}</Muted>
+                        )}
+                    </>
+                }
                 leading={
                     <Swatch
                         colors={swatchColors(Object.values(states))}

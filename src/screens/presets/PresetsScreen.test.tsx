@@ -3,10 +3,13 @@ import {
     presetSaved,
     profileSaved,
     widgetSlotsSaved,
-} from '../../store/library/librarySlice'
-import { selectLibrary, selectPresets } from '../../store/library/selectors'
-import { saveNow } from '../../store/persistence/savedData'
-import { saveSchedule } from '../../store/schedules/manage'
+} from '../../store/core/userData/userDataSlice'
+import {
+    selectUserData,
+    selectPresets,
+} from '../../store/core/userData/selectors'
+import { saveNow } from '../../store/core/persistence/savedData'
+import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm, aPreset, aProfile } from '../../test/builders'
 import {
     openTab,
@@ -22,9 +25,9 @@ it('Apply a preset', async () => {
     const { bridge, openApp } = await aPairedInstall()
     const untilBrightness = (bri: number) =>
         waitFor(() => {
-            expect(bridge.lamp('1').bri).toBe(bri)
+            expect(bridge.light('1').bri).toBe(bri)
         })
-    bridge.setLamp('1', { bri: 50 })
+    bridge.setLight('1', { bri: 50 })
     await openApp('/presets')
     await tapLabel('New preset')
     await typeInto('Name', 'Bright')
@@ -33,7 +36,7 @@ it('Apply a preset', async () => {
     await slideTo('Brightness', 200)
     await tapText('Save')
     await screen.findByText('Bright')
-    expect(bridge.lamp('1').bri).toBe(50)
+    expect(bridge.light('1').bri).toBe(50)
     await openTab('Lights')
     await slideTo('Floor lamp brightness', 90)
     await untilBrightness(90)
@@ -75,7 +78,9 @@ it('names what uses a preset before it deletes it', async () => {
     expect(selectPresets(state())).toHaveLength(1)
     await tapText('Delete')
     await screen.findByText('No presets yet')
-    expect(selectLibrary(state()).schedules).toMatchObject([{ enabled: false }])
+    expect(selectUserData(state()).schedules).toMatchObject([
+        { enabled: false },
+    ])
 })
 
 it('finds one of 300 presets by its name', async () => {
@@ -114,7 +119,7 @@ it('Same scene name', async () => {
         'Welcome home',
     ])
     await waitFor(() => {
-        expect(bridge.lampChanges().map(({ lightId }) => lightId)).toEqual([
+        expect(bridge.lightChanges().map(({ lightId }) => lightId)).toEqual([
             '8',
             '9',
         ])
@@ -161,7 +166,7 @@ it('offers a ready-made look while empty, and keeps it as a preset', async () =>
     expect(
         await screen.findByRole('button', { name: /Ember/, selected: true }),
     ).toBeOnTheScreen()
-    expect(bridge.lamp('9')).toMatchObject({ on: true, bri: 70, ct: 454 })
+    expect(bridge.light('9')).toMatchObject({ on: true, bri: 70, ct: 454 })
     expect(selectPresets(app.state())).toMatchObject([
         { groupId: groupNamed(app, 'Bedroom').id },
     ])

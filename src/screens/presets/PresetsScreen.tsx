@@ -10,15 +10,15 @@ import { ListCell } from '../../components/layout/ListCell'
 import { Panel } from '../../components/layout/Panel'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { Row } from '../../components/layout/Row'
-import { TabScreen } from '../../components/layout/TabScreen'
-import { useRefreshControl } from '../../components/layout/useRefreshControl'
+import { TabScreen } from '../../components/screen/TabScreen'
+import { useRefreshControl } from '../../components/screen/useRefreshControl'
 import { SceneRow } from '../../components/light/SceneRow'
-import { useDisclosure, type Disclosure } from '../../components/useDisclosure'
+import { useDisclosure, type Disclosure } from '../../hooks/useDisclosure'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
-import { selectOwnersScenes } from '../../store/home/scenes'
-import { selectGroups } from '../../store/home/selectors'
-import { selectPresetsByName } from '../../store/presets/selectors'
+import { selectOtherAppsScenes } from '../../store/features/presets/scenes'
+import { selectGroups } from '../../store/core/home/selectors'
+import { selectPresetsByName } from '../../store/features/presets/selectors'
 import { LeftoversRow } from './LeftoversRow'
 import { listItems, type ListItem } from './listItems'
 import { PresetRow } from './PresetRow'
@@ -32,7 +32,7 @@ export function PresetsScreen(): ReactElement {
     const router = useRouter()
     const refreshControl = useRefreshControl()
     const presets = useAppSelector(selectPresetsByName)
-    const scenes = useAppSelector(selectOwnersScenes)
+    const scenes = useAppSelector(selectOtherAppsScenes)
     const groups = useAppSelector(selectGroups)
     const list = useRef<FlashListRef<ListItem>>(null)
     const leftovers = useDisclosure()

@@ -43,7 +43,7 @@ it('finds presets and scenes by their room', () => {
     ])
 })
 
-it('lists every scene once, whatever its group and lamps', () => {
+it('lists every scene once, whatever its group and lights', () => {
     const scene = fc.record({
         id: fc.uuid(),
         bridgeGroupId: fc.constantFrom(null, '1', '99'),

@@ -1,8 +1,9 @@
 import { groupBy, partition } from 'es-toolkit'
-import type { Group } from '../../domain/group'
-import { matchesSearch } from '../../domain/name'
-import type { Preset } from '../../domain/preset'
-import { groupOfScene, isLeftover, type Scene } from '../../domain/scene'
+import { matchesSearch } from '../../domain/common/name'
+import type { Group } from '../../domain/lights/group'
+import type { Preset } from '../../domain/presets/preset'
+import { groupOfScene, isLeftover } from '../../domain/presets/scene'
+import type { Scene } from '../../domain/sync/resource'
 
 export type ListItem = { key: string } & (
     | { type: 'preset'; preset: Preset }

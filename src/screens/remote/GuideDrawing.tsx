@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { G } from 'react-native-svg'
-import { BridgeShape } from '../../components/BridgeDrawing'
+import { BridgeShape } from '../../components/controls/BridgeDrawing'
 import { Arrow, Globe, Phone, Router, Tag } from './shapes'
 
 export const GUIDE_STEPS = [

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
-import { Notice } from '../../components/layout/Notice'
+import { Notice } from '../../components/controls/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { Screen } from '../../components/layout/Screen'
+import { Screen } from '../../components/screen/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { requireBridge } from '../../store/connection/selectors'
+import { requireBridge } from '../../store/core/connection/selectors'
 import { GUIDE_STEPS, GuideDrawing } from './GuideDrawing'
 
 const HELP_TOPICS = [
@@ -38,7 +38,7 @@ export function RemoteGuideScreen(): ReactElement {
                 </Panel>
             ))}
             <Notice
-                tone="problem"
+                tone="error"
                 icon="shield-alert-outline"
                 text={t('guide.warning')}
             />

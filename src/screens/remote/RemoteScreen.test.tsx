@@ -1,18 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { loopbackDevice } from '../../../dev/world/devices'
-import { saveRemote } from '../../store/connection/remote'
-import { requireBridge } from '../../store/connection/selectors'
+import { loopbackDevice } from '../../../dev/harness/devices'
+import { saveRemote } from '../../store/features/remoteAccess/remote'
+import { requireBridge } from '../../store/core/connection/selectors'
 import { REMOTE_ADDRESS, REMOTE_HOST } from '../../test/connection'
 import { flipSwitch, tapText, typeInto } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
-import type { TestWorldOptions } from '../../test/world'
+import type { TestHarnessOptions } from '../../test/harness'
 
 const HOST_FIELD = 'Public host or IP'
 
-async function aForwardedHome(options?: TestWorldOptions) {
-    const world = await aPairedInstall(options)
-    world.net.internet.set(REMOTE_HOST, loopbackDevice(world.server.port))
-    return world
+async function aForwardedHome(options?: TestHarnessOptions) {
+    const harness = await aPairedInstall(options)
+    harness.net.internet.set(REMOTE_HOST, loopbackDevice(harness.server.port))
+    return harness
 }
 
 it('Remote fallback', async () => {
@@ -26,7 +26,7 @@ it('Remote fallback', async () => {
     await flipSwitch('Floor lamp')
 
     await waitFor(() => {
-        expect(bridge.lamp('1').on).toBe(false)
+        expect(bridge.light('1').on).toBe(false)
     })
 })
 

@@ -6,22 +6,34 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Icon } from 'react-native-paper'
 import { object } from 'yup'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
 import { EditorScreen } from '../../components/form/EditorScreen'
+import { addressRule } from '../../components/form/inputRules'
 import { ADDRESS_INPUT, TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Muted } from '../../components/layout/Muted'
-import { Notice } from '../../components/layout/Notice'
+import { Notice } from '../../components/controls/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { useAsk } from '../../components/Questions'
-import { useBusyRun, useRun } from '../../components/useRun'
+import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { formatAddress, parseAddress, type Address } from '../../domain/address'
-import type { RemoteVerdict } from '../../domain/bridge'
-import { addressRule } from '../../domain/inputRules'
-import { saveRemote, testRemote } from '../../store/connection/remote'
-import { requireBridge } from '../../store/connection/selectors'
+import {
+    formatAddress,
+    parseAddress,
+    type Address,
+} from '../../domain/connection/address'
+import type { RemoteVerdict } from '../../domain/connection/bridge'
+import {
+    hasPlainConsent,
+    lacksPlainConsent,
+    planRemoteAccess,
+} from '../../domain/connection/remoteAccess'
+import { useBusyRun, useRun } from '../../hooks/useRun'
+import { requireBridge } from '../../store/core/connection/selectors'
+import {
+    saveRemote,
+    testRemote,
+} from '../../store/features/remoteAccess/remote'
 
 const schema = object({ host: addressRule })
 
@@ -31,7 +43,8 @@ export function RemoteScreen(): ReactElement {
     const run = useRun()
     const ask = useAsk()
     const [runTest, isTesting] = useBusyRun()
-    const { remote, pin } = useAppSelector(requireBridge)
+    const bridge = useAppSelector(requireBridge)
+    const { remote } = bridge
     const form = useForm({
         resolver: yupResolver(schema),
         defaultValues: { host: remote ? formatAddress(remote.address) : '' },
@@ -45,8 +58,6 @@ export function RemoteScreen(): ReactElement {
     const { address } = parseAddress(host.value)
     const verdict =
         tested && isEqual(tested.address, address) ? tested.verdict : null
-    const hasAgreed =
-        remote !== null && remote.plain && isEqual(remote.address, address)
 
     async function test(): Promise<void> {
         setTested(null)
@@ -58,17 +69,19 @@ export function RemoteScreen(): ReactElement {
     async function save(): Promise<object | null> {
         if (address === null) return run(saveRemote(null))
 
-        const plain =
-            verdict !== 'working' &&
-            (verdict === 'plainOnly' || pin === null || hasAgreed)
+        const { access, needsConsent } = planRemoteAccess(
+            bridge,
+            address,
+            verdict,
+        )
         const question = {
             title: t('remote.plainTitle'),
             text: t('remote.plainText'),
             yes: t('remote.plainYes'),
             isDestructive: true,
         }
-        if (plain && !hasAgreed && !(await ask(question))) return null
-        return run(saveRemote({ address, plain }))
+        if (needsConsent && !(await ask(question))) return null
+        return run(saveRemote(access))
     }
 
     return (
@@ -95,19 +108,19 @@ export function RemoteScreen(): ReactElement {
                     tone={
                         verdict === 'working' || verdict === 'plainOnly'
                             ? 'info'
-                            : 'problem'
+                            : 'error'
                     }
                     text={t(`remote.verdict.${verdict}`)}
                 />
             )}
-            {hasAgreed && (
+            {hasPlainConsent(remote, address) && (
                 <Notice
                     icon="lock-open-outline"
                     text={t('remote.plainInUse')}
                 />
             )}
-            {pin === null && remote?.plain === false && (
-                <Notice tone="problem" text={t('remote.needsConsent')} />
+            {lacksPlainConsent(bridge) && (
+                <Notice tone="error" text={t('remote.needsConsent')} />
             )}
             <Muted>{t('remote.testHint')}</Muted>
             <Panel>
@@ -115,7 +128,7 @@ export function RemoteScreen(): ReactElement {
                     title={t('guide.title')}
                     detail={t('guide.summary')}
                     leading="book-open-outline"
-                    mark={<Icon source="chevron-right" size={24} />}
+                    trailing={<Icon source="chevron-right" size={24} />}
                     onPress={() => {
                         router.push('/remote-guide')
                     }}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { saveSchedule } from '../../store/schedules/manage'
+import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm } from '../../test/builders'
 import { pick, slideTo, tapLabel, tapText } from '../../test/gestures'
 import {

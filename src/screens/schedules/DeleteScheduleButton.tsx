@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { DeleteButton } from '../../components/DeleteButton'
-import { useScheduleName } from '../../components/useScheduleName'
-import type { Schedule } from '../../domain/schedule'
-import { deleteSchedule } from '../../store/schedules/manage'
+import { DeleteButton } from '../../components/controls/DeleteButton'
+import { useScheduleName } from '../../hooks/useScheduleName'
+import type { Schedule } from '../../domain/schedules/schedule'
+import { deleteSchedule } from '../../store/features/schedules/manage'
 
 export function DeleteScheduleButton({
     schedule,

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppButton } from '../../components/AppButton'
-import { FaultText } from '../../components/form/FaultText'
+import { AppButton } from '../../components/controls/AppButton'
+import { FieldError } from '../../components/form/FieldError'
 import { TextField } from '../../components/form/TextField'
 import type { Field } from '../../components/form/useField'
 import { Wrap } from '../../components/layout/Wrap'
-import { useFormats } from '../../components/useFormats'
+import { useFormats } from '../../hooks/useFormats'
 import { GAP } from '../../context/theme'
-import { MINUTE } from '../../domain/time'
+import { MINUTE } from '../../domain/time/time'
 
 const QUICK_MINUTES = [5, 10, 15, 30, 45, 60, 120, 480]
 const PARTS = ['hours', 'minutes'] as const
@@ -31,7 +31,7 @@ export function secondsOf({ hours, minutes }: TypedDuration): number {
 
 export function DurationField({
     value,
-    fault,
+    errorCode,
     onChange,
 }: Readonly<Field<TypedDuration>>): ReactElement {
     const { t } = useTranslation()
@@ -53,7 +53,7 @@ export function DurationField({
                     </View>
                 ))}
             </View>
-            <FaultText fault={fault} />
+            <FieldError errorCode={errorCode} />
             <Wrap>
                 {QUICK_MINUTES.map((minutes) => (
                     <AppButton

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import Toast from 'react-native-toast-message'
-import { HOUR, MINUTE } from '../../domain/time'
-import { selectSchedules } from '../../store/library/selectors'
-import { saveSchedule } from '../../store/schedules/manage'
+import { HOUR, MINUTE } from '../../domain/time/time'
+import { selectSchedules } from '../../store/core/userData/selectors'
+import { saveSchedule } from '../../store/features/schedules/manage'
 import { anEvent } from '../../test/builders'
 import {
     flipSwitch,
@@ -30,11 +30,11 @@ it('Event fires', async () => {
     await tapText('Save')
     await screen.findByText(/^in \d min$/)
     await quitApp()
-    expect(bridge.lamp(FLOOR_LAMP).on).toBe(true)
+    expect(bridge.light(FLOOR_LAMP).on).toBe(true)
 
     clock.skip(2 * MINUTE)
 
-    expect(bridge.lamp(FLOOR_LAMP).on).toBe(false)
+    expect(bridge.light(FLOOR_LAMP).on).toBe(false)
     await editAndSync(await openApp('/schedules'))
     await tapText('Events')
     expect(await screen.findByText('Done')).toBeOnTheScreen()

@@ -5,26 +5,29 @@ import { useTranslation } from 'react-i18next'
 import { mixed, object, type ObjectSchema } from 'yup'
 import { ActionField } from '../../components/form/ActionField'
 import { EditorScreen } from '../../components/form/EditorScreen'
+import { actionRule, errorKey } from '../../components/form/inputRules'
 import { PickerField } from '../../components/form/PickerField'
 import { useField } from '../../components/form/useField'
 import { Heading } from '../../components/layout/Heading'
-import { useHomeNow } from '../../components/useHomeNow'
-import { useRun } from '../../components/useRun'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
-import { ALL_OFF } from '../../domain/action'
+import type { LightAction } from '../../domain/lights/target'
+import { ALL_OFF } from '../../domain/presets/action'
+import { HOUR, MINUTE } from '../../domain/time/time'
 import {
     instantAt,
     wallTimeAt,
     type WallTime,
     type Zone,
-} from '../../domain/homeTime'
-import { actionRule, fault } from '../../domain/inputRules'
-import type { LightAction } from '../../domain/target'
-import { HOUR, MINUTE } from '../../domain/time'
-import { selectSkewMs, selectZone } from '../../store/home/calendar'
-import { saveSchedule } from '../../store/schedules/manage'
+} from '../../domain/time/wallTime'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
+import { useRun } from '../../hooks/useRun'
+import {
+    selectSkewMs,
+    selectZone,
+} from '../../store/core/bridgeResources/calendar'
+import { saveSchedule } from '../../store/features/schedules/manage'
+import { BridgeTimeNote } from './BridgeTimeNote'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
-import { HomeTimeNote } from './HomeTimeNote'
 import { useEditedSchedule } from './useEditedSchedule'
 import { ZoneNotice } from './ZoneNotice'
 
@@ -39,12 +42,12 @@ function schemaOf(now: () => number, zone: Zone): ObjectSchema<Values> {
             .required()
             .test(
                 'exists',
-                fault('skippedTime'),
+                errorKey('skippedTime'),
                 (when) => instantAt(when, zone) !== null,
             )
             .test(
                 'future',
-                fault('pastTime'),
+                errorKey('pastTime'),
                 (when) => (instantAt(when, zone) ?? Infinity) > now(),
             ),
         action: actionRule.required(),
@@ -56,7 +59,7 @@ export function EventEditorScreen(): ReactElement {
     const run = useRun()
     const { clock } = useServices()
     const skewMs = useAppSelector(selectSkewMs)
-    const now = useHomeNow(MINUTE)
+    const now = useBridgeNow(MINUTE)
     const zone = useAppSelector(selectZone)
     const { id, existing } = useEditedSchedule('event')
     const startAt = existing
@@ -105,12 +108,12 @@ export function EventEditorScreen(): ReactElement {
                 mode="time"
                 label={t('schedules.time')}
                 value={when.value.time}
-                fault={when.fault}
+                errorCode={when.errorCode}
                 onChange={(time) => {
                     when.onChange({ ...when.value, time })
                 }}
             />
-            <HomeTimeNote at={instant} />
+            <BridgeTimeNote at={instant} />
             <Heading>{t('schedules.action')}</Heading>
             <ActionField {...action} />
             {existing && <DeleteScheduleButton schedule={existing} />}

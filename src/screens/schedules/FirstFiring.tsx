@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Notice } from '../../components/layout/Notice'
-import { useFormats } from '../../components/useFormats'
-import { useHomeNow } from '../../components/useHomeNow'
+import { Notice } from '../../components/controls/Notice'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { nextFiring } from '../../domain/firing'
-import { wallTimeAt } from '../../domain/homeTime'
-import type { Alarm } from '../../domain/schedule'
-import { leadSec } from '../../domain/scheduleCues'
-import { SECOND } from '../../domain/time'
-import { selectCalendar } from '../../store/home/calendar'
+import { nextFiring } from '../../domain/schedules/firing'
+import type { Alarm } from '../../domain/schedules/schedule'
+import { leadSec } from '../../domain/schedules/steps'
+import { SECOND } from '../../domain/time/time'
+import { wallTimeAt } from '../../domain/time/wallTime'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
+import { useFormats } from '../../hooks/useFormats'
+import { selectCalendar } from '../../store/core/bridgeResources/calendar'
 
 /** Says when an alarm that is saved now will first fire. */
 export function FirstFiring({
@@ -17,7 +17,7 @@ export function FirstFiring({
 }: Readonly<{ alarm: Alarm }>): ReactElement | null {
     const { t } = useTranslation()
     const formats = useFormats()
-    const now = useHomeNow()
+    const now = useBridgeNow()
     const calendar = useAppSelector(selectCalendar)
     const first = nextFiring(alarm, calendar, now)
     const lacksLocation =

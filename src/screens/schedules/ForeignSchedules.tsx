@@ -1,34 +1,39 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppIconButton } from '../../components/AppIconButton'
+import { AppIconButton } from '../../components/controls/AppIconButton'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { useAsk } from '../../components/Questions'
-import { useFormats } from '../../components/useFormats'
-import { useRun } from '../../components/useRun'
+import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { Timing, Trigger } from '../../domain/cue'
-import { splitWallText } from '../../domain/homeTime'
-import { timeAt } from '../../domain/time'
-import { selectIsReadOnly } from '../../store/connection/selectors'
-import { deleteForeignTrigger } from '../../store/schedules/manage'
-import { selectForeignTriggers } from '../../store/schedules/selectors'
+import {
+    timingOfAutomation,
+    type SunTiming,
+} from '../../domain/schedules/sunRule'
+import { keyOf, type Automation } from '../../domain/sync/resource'
+import type { Timing } from '../../domain/sync/timing'
+import { timeAt } from '../../domain/time/time'
+import { splitWallText } from '../../domain/time/wallTime'
+import { useFormats } from '../../hooks/useFormats'
+import { useRun } from '../../hooks/useRun'
+import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { deleteForeignAutomation } from '../../store/features/schedules/manage'
+import { selectForeignAutomations } from '../../store/features/schedules/selectors'
 
 export function ForeignSchedules(): ReactElement {
     const { t } = useTranslation()
-    const triggers = useAppSelector(selectForeignTriggers)
+    const automations = useAppSelector(selectForeignAutomations)
     return (
         <>
-            {triggers.length > 0 && (
+            {automations.length > 0 && (
                 <>
                     <Heading>{t('schedules.foreign.title')}</Heading>
                     <Panel>
-                        {triggers.map((trigger) => (
+                        {automations.map((automation) => (
                             <ForeignRow
-                                key={`${trigger.resource}/${trigger.id}`}
-                                trigger={trigger}
+                                key={keyOf(automation)}
+                                automation={automation}
                             />
                         ))}
                     </Panel>
@@ -39,16 +44,20 @@ export function ForeignSchedules(): ReactElement {
     )
 }
 
-function ForeignRow({ trigger }: Readonly<{ trigger: Trigger }>): ReactElement {
+function ForeignRow({
+    automation,
+}: Readonly<{ automation: Automation }>): ReactElement {
     const { t } = useTranslation()
     const formats = useFormats()
     const ask = useAsk()
     const run = useRun()
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const name =
-        trigger.mark === null ? trigger.name : t('schedules.foreign.otherPhone')
+        automation.tag === null
+            ? automation.name
+            : t('schedules.foreign.otherPhone')
 
-    function describe(timing: Timing | null): string {
+    function describe(timing: Timing | SunTiming | null): string {
         if (timing === null) return t('schedules.foreign.otherPattern')
         switch (timing.kind) {
             case 'countdown':
@@ -76,15 +85,15 @@ function ForeignRow({ trigger }: Readonly<{ trigger: Trigger }>): ReactElement {
                 isDestructive: true,
             })
         )
-            await run(deleteForeignTrigger(trigger))
+            await run(deleteForeignAutomation(automation))
     }
 
-    const when = describe(trigger.timing)
+    const when = describe(timingOfAutomation(automation))
     return (
         <Row
             title={name}
             detail={
-                trigger.enabled
+                automation.enabled
                     ? when
                     : `${when} · ${t('schedules.status.off')}`
             }

@@ -3,20 +3,22 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
 import { Panel } from '../../components/layout/Panel'
 import { ActionLine } from '../../components/light/ActionLine'
-import { showToast } from '../../components/Toasts'
-import { Toggle } from '../../components/Toggle'
-import { useBusyRun, useRun } from '../../components/useRun'
-import { useScheduleName } from '../../components/useScheduleName'
+import { MissingNote } from '../../components/light/MissingNote'
+import { Toggle } from '../../components/controls/Toggle'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
-import { dueAt } from '../../domain/schedule'
-import { selectIsReadOnly } from '../../store/connection/selectors'
-import { rewriteSchedules, switchSchedule } from '../../store/schedules/manage'
-import type { ScheduleView } from '../../store/schedules/selectors'
-import { HomeTimeNote } from './HomeTimeNote'
+import type { ScheduleView } from '../../domain/schedules/scheduleView'
+import { isConflict } from '../../domain/sync/syncRecord'
+import { showToast } from '../../hooks/toast'
+import { useBusyRun, useRun } from '../../hooks/useRun'
+import { useScheduleName } from '../../hooks/useScheduleName'
+import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { switchSchedule } from '../../store/features/schedules/manage'
+import { rewriteItems } from '../../store/sync/syncBridge'
+import { BridgeTimeNote } from './BridgeTimeNote'
 import { ScheduleTime } from './ScheduleTime'
 import { StatusLine } from './StatusLine'
 
@@ -30,8 +32,7 @@ export function ScheduleCard({
     const [runPutBack, isPuttingBack] = useBusyRun()
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const nameOf = useScheduleName()
-    const { schedule, status, firesAt, isBeingDeleted } = view
-    const isPast = (dueAt(schedule) ?? Infinity) <= now
+    const { schedule, status, firesAt, isBeingDeleted, isPast } = view
 
     function edit(): void {
         router.push({
@@ -62,8 +63,9 @@ export function ScheduleCard({
                     </View>
                     <ActionLine action={schedule.action} />
                     <StatusLine view={view} now={now} />
+                    <MissingNote usedBy={{ schedules: [schedule] }} />
                     {schedule.kind === 'timer' && firesAt !== null && (
-                        <HomeTimeNote at={firesAt} />
+                        <BridgeTimeNote at={firesAt} />
                     )}
                 </View>
             </TouchableRipple>
@@ -75,17 +77,19 @@ export function ScheduleCard({
                     onChange={switchTo}
                 />
             </View>
-            {(status.kind === 'missing' || status.kind === 'changed') && (
+            {isConflict(status) && (
                 <AppButton
                     icon="restore"
                     disabled={isReadOnly}
                     loading={isPuttingBack}
                     style={styles.putBack}
-                    onPress={() =>
-                        void runPutBack(rewriteSchedules([schedule.id]))
-                    }
+                    onPress={() => void runPutBack(rewriteItems([schedule.id]))}
                 >
-                    {t('schedules.putBack')}
+                    {t(
+                        status.kind === 'otherPhone'
+                            ? 'common.takeBack'
+                            : 'schedules.putBack',
+                    )}
                 </AppButton>
             )}
         </Panel>

@@ -2,17 +2,17 @@ import { clamp } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
-import { CountdownRing } from '../../components/CountdownRing'
+import { CountdownRing } from '../../components/controls/CountdownRing'
 import { Muted } from '../../components/layout/Muted'
-import { useFormats } from '../../components/useFormats'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP } from '../../context/theme'
-import { formatCountdown } from '../../domain/formats'
-import { wallTimeAt } from '../../domain/homeTime'
-import { SECOND, type Weekday } from '../../domain/time'
-import { selectZone } from '../../store/home/calendar'
-import type { ScheduleView } from '../../store/schedules/selectors'
-import { HomeTimeNote } from './HomeTimeNote'
+import type { ScheduleView } from '../../domain/schedules/scheduleView'
+import { SECOND, type Weekday } from '../../domain/time/time'
+import { wallTimeAt } from '../../domain/time/wallTime'
+import { formatCountdown } from '../../hooks/formats'
+import { useFormats } from '../../hooks/useFormats'
+import { selectZone } from '../../store/core/bridgeResources/calendar'
+import { BridgeTimeNote } from './BridgeTimeNote'
 
 /** The large part of a schedule's card: when it fires. */
 export function ScheduleTime({
@@ -43,7 +43,7 @@ export function ScheduleTime({
                     >
                         {formats.trigger(schedule.trigger)}
                     </Text>
-                    <HomeTimeNote at={firesAt ?? now} />
+                    <BridgeTimeNote at={firesAt ?? now} />
                     <WeekdayInitials weekdays={schedule.weekdays} />
                 </>
             )
@@ -55,7 +55,7 @@ export function ScheduleTime({
                     <Text variant="displaySmall" style={tone}>
                         {formats.time(time)}
                     </Text>
-                    <HomeTimeNote at={at} />
+                    <BridgeTimeNote at={at} />
                     <Muted variant="labelLarge">{formats.date(date)}</Muted>
                 </>
             )

@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { deleteSchedule, saveSchedule } from '../../store/schedules/manage'
+import {
+    deleteSchedule,
+    saveSchedule,
+} from '../../store/features/schedules/manage'
 import { anAlarm, anEvent } from '../../test/builders'
 import {
     flipSwitch,
@@ -18,12 +21,12 @@ import {
     SUNRISE,
 } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
-import type { TestWorldOptions } from '../../test/world'
+import type { TestHarnessOptions } from '../../test/harness'
 
 const UNTIL_MORNING = /^in (12 h|11 h 5\d min)$/
 const BANNER = '1 schedule could not be written to the bridge.'
 
-async function anInstallWithAlarm(options?: TestWorldOptions) {
+async function anInstallWithAlarm(options?: TestHarnessOptions) {
     const install = await aPairedInstall(options)
     await editAndSync(install.app, saveSchedule(anAlarm()))
     return install
@@ -50,7 +53,7 @@ it('warns that an alarm may still fire until its switch-off is retried', async (
 it.each([
     ['Failed', saveSchedule(anAlarm({ id: 'new' }))],
     [
-        'Failed, so it may still fire as it was before',
+        'Failed, so it still fires at its old time',
         saveSchedule(anAlarm(atTime('08:00'))),
     ],
     ['Not deleted, so it may still fire', deleteSchedule('alarm')],

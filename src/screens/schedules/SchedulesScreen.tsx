@@ -4,14 +4,14 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Placeholder } from '../../components/layout/Placeholder'
-import { TabBody } from '../../components/layout/TabBody'
-import { TabScreen } from '../../components/layout/TabScreen'
-import { RetryNotice } from '../../components/RetryNotice'
-import { Segments } from '../../components/Segments'
-import { useHomeNow } from '../../components/useHomeNow'
+import { TabBody } from '../../components/screen/TabBody'
+import { TabScreen } from '../../components/screen/TabScreen'
+import { RetryNotice } from '../../components/connection/RetryNotice'
+import { Segments } from '../../components/controls/Segments'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { listOrder, type Schedule } from '../../domain/schedule'
-import { selectScheduleViews } from '../../store/schedules/selectors'
+import { listOrder, type Schedule } from '../../domain/schedules/schedule'
+import { selectScheduleViews } from '../../store/features/schedules/selectors'
 import { ForeignSchedules } from './ForeignSchedules'
 import { ScheduleCard } from './ScheduleCard'
 import { ZoneNotice } from './ZoneNotice'
@@ -22,7 +22,7 @@ const ICONS = { alarm: 'alarm', timer: 'timer-sand', event: 'calendar-clock' }
 export function SchedulesScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
-    const now = useHomeNow()
+    const now = useBridgeNow()
     const [kind, setKind] = useState<Schedule['kind']>('alarm')
     const views = useAppSelector((state) => selectScheduleViews(state, now))
     const shown = sortBy(

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text, useTheme } from 'react-native-paper'
-import { useFormats } from '../../components/useFormats'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { wallTimeAt } from '../../domain/homeTime'
-import { needsAttention } from '../../domain/placement'
-import type { Problem } from '../../domain/problem'
-import { dueAt } from '../../domain/schedule'
-import { selectStatus } from '../../store/connection/selectors'
-import { selectZone } from '../../store/home/calendar'
-import {
-    selectIsArmed,
-    type ScheduleView,
-} from '../../store/schedules/selectors'
+import type { ErrorCode } from '../../domain/common/appError'
+import type { ScheduleView } from '../../domain/schedules/scheduleView'
+import { needsAttention } from '../../domain/sync/syncRecord'
+import { wallTimeAt } from '../../domain/time/wallTime'
+import { useFormats } from '../../hooks/useFormats'
+import { selectZone } from '../../store/core/bridgeResources/calendar'
+import { selectStatus } from '../../store/core/connection/selectors'
+import { selectPossibleFirings } from '../../store/features/schedules/selectors'
 
 /** When a schedule next fires, or why it will not. */
 export function StatusLine({
@@ -23,10 +20,11 @@ export function StatusLine({
     const { colors } = useTheme()
     const formats = useFormats()
     const zone = useAppSelector(selectZone)
-    const { schedule, status, firesAt, isBeingDeleted } = view
-    const isArmed = useAppSelector(
-        (state) =>
-            status.kind === 'failed' && selectIsArmed(state, schedule.id),
+    const { schedule, status, firesAt, isBeingDeleted, isPast } = view
+    const possible = useAppSelector((state) =>
+        status.kind === 'failed'
+            ? selectPossibleFirings(state, schedule.id)
+            : 'none',
     )
     const isRevoked = useAppSelector(selectStatus) === 'revoked'
 
@@ -50,18 +48,15 @@ export function StatusLine({
         return [wait, ...sun, ...fade].join(' · ')
     }
 
-    function describeFailure(problem: Problem): string {
-        const reason = t(`problem.${problem}`)
-        const isAhead = (dueAt(schedule) ?? Infinity) > now
-        if (isRevoked || !(isAhead || isArmed))
-            return t('schedules.status.failed', { reason })
+    function describeFailure(errorCode: ErrorCode): string {
+        const reason = t(`errorCode.${errorCode}`)
+        if (isRevoked || (isPast && possible === 'none'))
+            return t('schedules.status.failed.none', { reason })
         if (isBeingDeleted)
             return t('schedules.status.deleteFailed', { reason })
         if (!schedule.enabled)
             return t('schedules.status.offFailed', { reason })
-        return t(`schedules.status.${isArmed ? 'editFailed' : 'failed'}`, {
-            reason,
-        })
+        return t(`schedules.status.failed.${possible}`, { reason })
     }
 
     function describe(): string {
@@ -69,7 +64,7 @@ export function StatusLine({
             case 'active':
                 return describeFiring()
             case 'failed':
-                return describeFailure(status.problem)
+                return describeFailure(status.errorCode)
             case 'done':
                 return t(
                     `schedules.status.${schedule.kind === 'timer' ? 'fired' : 'done'}`,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { HOUR, MINUTE } from '../../domain/time'
-import { selectSchedules } from '../../store/library/selectors'
+import { HOUR, MINUTE } from '../../domain/time/time'
+import { selectSchedules } from '../../store/core/userData/selectors'
 import { slideTo, tapLabel, tapText } from '../../test/gestures'
 import {
     editAndSync,
@@ -10,12 +10,12 @@ import {
     WARDROBE,
 } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
-import type { TestWorldOptions } from '../../test/world'
-import { requestTo } from '../../test/world'
+import type { TestHarnessOptions } from '../../test/harness'
+import { requestTo } from '../../test/harness'
 
 const TODAYS_DUSK = /^Dusk today: about 15:4\d$/
 
-async function anInstallWithPreset(options?: TestWorldOptions) {
+async function anInstallWithPreset(options?: TestHarnessOptions) {
     const install = await aPairedInstall(options)
     await editAndSync(install.app, saveSunrise())
 
@@ -40,9 +40,9 @@ it('fires a dusk alarm after its delay with the app unmounted', async () => {
     await quitApp()
 
     clock.skip(21 * HOUR + 10 * MINUTE)
-    expect(bridge.lamp(WARDROBE).on).toBe(false)
+    expect(bridge.light(WARDROBE).on).toBe(false)
     clock.skip(10 * MINUTE)
-    expect(bridge.lamp(WARDROBE).on).toBe(true)
+    expect(bridge.light(WARDROBE).on).toBe(true)
 })
 
 describe('on a bridge with no location', () => {

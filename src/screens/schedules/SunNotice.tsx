@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Notice } from '../../components/layout/Notice'
-import { useAsk } from '../../components/Questions'
-import { useFormats } from '../../components/useFormats'
-import { useBusyRun } from '../../components/useRun'
+import { Notice } from '../../components/controls/Notice'
+import { useAsk } from '../../components/controls/Questions'
+import { useFormats } from '../../hooks/useFormats'
+import { useBusyRun } from '../../hooks/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { wallTimeAt } from '../../domain/homeTime'
-import { sunEventAt, type Position, type SunEvent } from '../../domain/sun'
-import { setHomeHere } from '../../store/geofence/fence'
-import { selectCalendar, selectDaylight } from '../../store/home/calendar'
-import { giveBridgeLocation } from '../../store/schedules/manage'
+import { wallTimeAt } from '../../domain/time/wallTime'
+import { sunEventAt, type Position, type SunEvent } from '../../domain/time/sun'
+import { setHomeHere } from '../../store/features/geofence/fence'
+import {
+    selectCalendar,
+    selectDaylight,
+} from '../../store/core/bridgeResources/calendar'
+import { giveBridgeLocation } from '../../store/features/schedules/manage'
 
 /** Shows today's dusk or dawn, or else the next step towards knowing it. */
 export function SunNotice({
@@ -33,7 +36,7 @@ export function SunNotice({
     }
 
     if (daylight === null)
-        return <Notice tone="problem" text={t('schedules.sun.tooOld')} />
+        return <Notice tone="error" text={t('schedules.sun.tooOld')} />
     if (sky === null) {
         return (
             <Notice
@@ -54,8 +57,8 @@ export function SunNotice({
     if (!daylight.hasLocation) {
         return (
             <Notice
-                tone="problem"
-                text={t('problem.noSunLocation')}
+                tone="error"
+                text={t('errorCode.noSunLocation')}
                 action={{
                     label: t('schedules.sun.give'),
                     isBusy,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { MINUTE } from '../../domain/time'
-import { selectSchedules } from '../../store/library/selectors'
-import { startTimer } from '../../store/schedules/manage'
+import { MINUTE } from '../../domain/time/time'
+import { selectSchedules } from '../../store/core/userData/selectors'
+import { startTimer } from '../../store/features/schedules/manage'
 import {
     flipSwitch,
     isSwitchOn,
@@ -31,7 +31,7 @@ it('counts a quick choice down until it has fired', async () => {
 
     expect(await screen.findByText('Fired')).toBeOnTheScreen()
     expect(isSwitchOn('Timer 15 min')).toBe(false)
-    expect(bridge.lamp(FLOOR_LAMP).on).toBe(false)
+    expect(bridge.light(FLOOR_LAMP).on).toBe(false)
 })
 
 it('has six of ten minutes left after four, on a phone restarted in another zone', async () => {

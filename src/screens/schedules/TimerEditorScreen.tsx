@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next'
 import { mixed, object, type ObjectSchema } from 'yup'
 import { ActionField } from '../../components/form/ActionField'
 import { EditorScreen } from '../../components/form/EditorScreen'
+import { actionRule, errorKey } from '../../components/form/inputRules'
 import { useField } from '../../components/form/useField'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
-import { useRun } from '../../components/useRun'
-import { ALL_OFF } from '../../domain/action'
-import { actionRule, fault } from '../../domain/inputRules'
-import { MAX_TIMER_SEC, MIN_TIMER_SEC } from '../../domain/schedule'
-import type { LightAction } from '../../domain/target'
-import { startTimer } from '../../store/schedules/manage'
+import type { LightAction } from '../../domain/lights/target'
+import { ALL_OFF } from '../../domain/presets/action'
+import { MAX_TIMER_SEC, MIN_TIMER_SEC } from '../../domain/schedules/schedule'
+import { useRun } from '../../hooks/useRun'
+import { startTimer } from '../../store/features/schedules/manage'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
 import {
     DurationField,
@@ -36,7 +36,7 @@ const schema: ObjectSchema<Values> = object({
         .required()
         .test(
             'length',
-            fault('badDuration'),
+            errorKey('badDuration'),
             (typed) =>
                 secondsOf(typed) >= MIN_TIMER_SEC &&
                 secondsOf(typed) <= MAX_TIMER_SEC,

@@ -2,14 +2,17 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PickerField } from '../../components/form/PickerField'
 import type { Field } from '../../components/form/useField'
-import { LabelledSlider } from '../../components/LabelledSlider'
+import { LabelledSlider } from '../../components/controls/LabelledSlider'
 import { Panel } from '../../components/layout/Panel'
-import { Segments } from '../../components/Segments'
-import { useHomeNow } from '../../components/useHomeNow'
+import { Segments } from '../../components/controls/Segments'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { MAX_SUN_DELAY_MIN, type AlarmTrigger } from '../../domain/schedule'
-import { selectDaylight } from '../../store/home/calendar'
-import { HomeTimeNote } from './HomeTimeNote'
+import {
+    MAX_SUN_DELAY_MIN,
+    type AlarmTrigger,
+} from '../../domain/schedules/schedule'
+import { selectDaylight } from '../../store/core/bridgeResources/calendar'
+import { BridgeTimeNote } from './BridgeTimeNote'
 import { SunNotice } from './SunNotice'
 
 const KINDS = ['time', 'dawn', 'dusk'] as const
@@ -22,7 +25,7 @@ export function TriggerField({
     onChange,
 }: Readonly<Field<AlarmTrigger>>): ReactElement {
     const { t } = useTranslation()
-    const now = useHomeNow()
+    const now = useBridgeNow()
     const canFollowSun = useAppSelector(selectDaylight) !== null
     // A look at dusk or dawn does not cost the time that was picked.
     const [timeOfDay, setTimeOfDay] = useState(MORNING)
@@ -53,7 +56,7 @@ export function TriggerField({
             ) : (
                 <SunNotice event={value.kind} now={now} />
             )}
-            <HomeTimeNote at={now} />
+            <BridgeTimeNote at={now} />
             {value.kind !== 'time' && canFollowSun && (
                 <Panel padded>
                     <LabelledSlider

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Notice } from '../../components/layout/Notice'
-import { useBusyRun } from '../../components/useRun'
+import { Notice } from '../../components/controls/Notice'
+import { useBusyRun } from '../../hooks/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { selectLacksZone } from '../../store/home/calendar'
-import { giveBridgeZone } from '../../store/schedules/manage'
+import { selectLacksZone } from '../../store/core/bridgeResources/calendar'
+import { giveBridgeZone } from '../../store/features/schedules/manage'
 
 /** Offers the phone's time zone to a bridge that has none. */
 export function ZoneNotice(): ReactElement | null {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
-import type { Schedule } from '../../domain/schedule'
-import { selectSchedule } from '../../store/library/selectors'
+import type { Schedule } from '../../domain/schedules/schedule'
+import { selectSchedule } from '../../store/core/userData/selectors'
 
 export interface EditedSchedule<Item> {
     /** Stays the same, so that saving again after a failure makes no second schedule. */

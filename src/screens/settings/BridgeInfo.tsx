@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Row } from '../../components/layout/Row'
-import { useFormats } from '../../components/useFormats'
+import { useFormats } from '../../hooks/useFormats'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { formatAddress } from '../../domain/address'
-import { isOnline } from '../../domain/bridge'
-import { wallTimeAt } from '../../domain/homeTime'
-import { requireBridge, selectStatus } from '../../store/connection/selectors'
+import { formatAddress } from '../../domain/connection/address'
+import { isOnline } from '../../domain/connection/bridge'
+import { wallTimeAt } from '../../domain/time/wallTime'
+import {
+    requireBridge,
+    selectStatus,
+} from '../../store/core/connection/selectors'
 
 export function BridgeInfo(): ReactElement {
     const { t } = useTranslation()

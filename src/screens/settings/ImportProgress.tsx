@@ -1,19 +1,19 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
 import { Placeholder } from '../../components/layout/Placeholder'
-import { ProgressPanel } from '../../components/ProgressPanel'
-import { RetryNotice } from '../../components/RetryNotice'
-import { useHomeNow } from '../../components/useHomeNow'
+import { ProgressPanel } from '../../components/controls/ProgressPanel'
+import { RetryNotice } from '../../components/connection/RetryNotice'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { selectScheduleViews } from '../../store/schedules/selectors'
+import { selectScheduleViews } from '../../store/features/schedules/selectors'
 
 /** Follows the imported schedules on their way to the bridge. */
 export function ImportProgress(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
-    const now = useHomeNow()
+    const now = useBridgeNow()
     const views = useAppSelector((state) => selectScheduleViews(state, now))
     const total = views.length
     const written = views.filter(

@@ -1,26 +1,26 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { aBackup, applying, furnish, uninstall } from '../../test/backup'
+import { aBackup, applying, seed, uninstall } from '../../test/backup'
 import { aGroup, anAlarm, aPreset } from '../../test/builders'
 import { openMenuEntry, openTab, tapText } from '../../test/gestures'
 import { patternsOn } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openImport() {
-    const world = await aPairedInstall()
-    await furnish(world, { presets: [aPreset()] })
-    const app = await world.openApp('/import')
+    const harness = await aPairedInstall()
+    await seed(harness, { presets: [aPreset()] })
+    const app = await harness.openApp('/import')
     async function choose(text: string) {
-        world.phone.files.offer('backup.json', text)
+        harness.phone.files.offer('backup.json', text)
         await tapText('Choose file')
     }
-    return { ...world, app, choose }
+    return { ...harness, app, choose }
 }
 
 it('Export and import round trip', async () => {
-    const world = await aPairedInstall()
-    const { bridge, phone, openApp, quitApp } = world
+    const harness = await aPairedInstall()
+    const { bridge, phone, openApp, quitApp } = harness
     const names = ['Sunrise', 'Dinner', 'Late shift']
-    await furnish(world, {
+    await seed(harness, {
         presets: names.map((name) => aPreset({ id: name, name })),
         schedules: [anAlarm({ action: applying('Sunrise') })],
     })
@@ -30,7 +30,7 @@ it('Export and import round trip', async () => {
         phone.files.offer(name, text)
 
     await quitApp()
-    uninstall(world)
+    uninstall(harness)
     await openApp()
     bridge.pressLinkButton()
     await tapText('Hue Bridge')
@@ -68,7 +68,7 @@ it('shows what comes in and what it replaces', async () => {
     ).toBeOnTheScreen()
 })
 
-it('counts the references that would be dropped, and names the missing lamps', async () => {
+it('counts the references that would be dropped, and names the missing lights', async () => {
     const { choose } = await openImport()
 
     await choose(
@@ -96,7 +96,7 @@ it('changes nothing when the preview is cancelled', async () => {
     await tapText('Cancel')
 
     expect(await screen.findByText('Choose file')).toBeOnTheScreen()
-    expect(app.state().saved.library.presets).toEqual([aPreset()])
+    expect(app.state().saved.userData.presets).toEqual([aPreset()])
 })
 
 it('says where a refused file is wrong', async () => {

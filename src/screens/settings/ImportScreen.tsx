@@ -1,15 +1,18 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppButton } from '../../components/AppButton'
-import { Notice } from '../../components/layout/Notice'
+import { AppButton } from '../../components/controls/AppButton'
+import { Notice } from '../../components/controls/Notice'
 import { Placeholder } from '../../components/layout/Placeholder'
-import { Screen } from '../../components/layout/Screen'
-import { useBusyRun } from '../../components/useRun'
+import { Screen } from '../../components/screen/Screen'
 import { useAppDispatch } from '../../context/RuntimeProvider'
 import { BackupError } from '../../domain/backup/backupError'
-import { ProblemError } from '../../domain/problem'
-import { pickBackup, type ImportPreview } from '../../store/backup/import'
-import { installBelongings } from '../../store/backup/install'
+import { AppError } from '../../domain/common/appError'
+import { useBusyRun } from '../../hooks/useRun'
+import {
+    importSnapshot,
+    pickBackup,
+    type ImportPreview,
+} from '../../store/features/backup/import'
 import { ImportProgress } from './ImportProgress'
 import { ImportSummary } from './ImportSummary'
 
@@ -20,8 +23,8 @@ export function ImportScreen(): ReactElement {
     const [preview, setPreview] = useState<ImportPreview | null>(null)
     const [isImported, setIsImported] = useState(false)
 
-    async function confirm({ belongings }: ImportPreview): Promise<void> {
-        setIsImported((await install(installBelongings(belongings))) !== null)
+    async function confirm({ snapshot }: ImportPreview): Promise<void> {
+        setIsImported((await install(importSnapshot(snapshot))) !== null)
     }
 
     return (
@@ -64,12 +67,12 @@ function FileChoice({
 
     function explain(error: unknown): string {
         if (error instanceof BackupError)
-            return t(`backup.fault.${error.fault}`, {
+            return t(`backup.errorCode.${error.errorCode}`, {
                 place: error.place,
                 value: error.value,
             })
-        return error instanceof ProblemError
-            ? t(`problem.${error.problem}`)
+        return error instanceof AppError
+            ? t(`errorCode.${error.errorCode}`)
             : t('backup.unreadable')
     }
 
@@ -91,7 +94,7 @@ function FileChoice({
             />
             {refusal !== null && (
                 <Notice
-                    tone="problem"
+                    tone="error"
                     text={t('backup.refused', { reason: refusal })}
                 />
             )}

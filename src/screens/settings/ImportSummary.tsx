@@ -1,47 +1,46 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Notice } from '../../components/layout/Notice'
+import { Notice } from '../../components/controls/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { useFormats } from '../../components/useFormats'
-import { useHomeNow } from '../../components/useHomeNow'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { formatAddress, type Address } from '../../domain/address'
-import { canBeCreated, matchGroup } from '../../domain/backup/matchGroups'
-import { wallTimeAt } from '../../domain/homeTime'
-import type { Library } from '../../domain/library'
-import type { ImportPreview } from '../../store/backup/import'
-import { selectBelongings } from '../../store/backup/selectors'
-import { selectGroups } from '../../store/home/selectors'
+import { formatAddress, type Address } from '../../domain/connection/address'
+import { canBeCreated, matchGroup } from '../../domain/snapshot/matchGroups'
+import { wallTimeAt } from '../../domain/time/wallTime'
+import type { UserData } from '../../domain/userData/userData'
+import { useFormats } from '../../hooks/useFormats'
+import { selectGroups } from '../../store/core/home/selectors'
+import type { ImportPreview } from '../../store/features/backup/import'
+import { selectSnapshot } from '../../store/features/snapshot/selectors'
 import { listMissing } from './listMissing'
 
 const PARTS = [
     {
         name: 'presets',
         icon: 'palette-outline',
-        count: (library: Library) => library.presets.length,
+        count: (userData: UserData) => userData.presets.length,
     },
     {
         name: 'alarms',
         icon: 'alarm',
-        count: (library: Library) =>
-            library.schedules.filter(({ kind }) => kind === 'alarm').length,
+        count: (userData: UserData) =>
+            userData.schedules.filter(({ kind }) => kind === 'alarm').length,
     },
     {
         name: 'events',
         icon: 'calendar-clock',
-        count: (library: Library) =>
-            library.schedules.filter(({ kind }) => kind === 'event').length,
+        count: (userData: UserData) =>
+            userData.schedules.filter(({ kind }) => kind === 'event').length,
     },
     {
         name: 'profiles',
         icon: 'map-marker-radius-outline',
-        count: (library: Library) => library.geoProfiles.length,
+        count: (userData: UserData) => userData.geoProfiles.length,
     },
     {
         name: 'buttons',
         icon: 'widgets-outline',
-        count: (library: Library) => library.widgetSlots.length,
+        count: (userData: UserData) => userData.widgetSlots.length,
     },
 ] as const
 
@@ -51,19 +50,16 @@ export function ImportSummary({
 }: Readonly<{ preview: ImportPreview }>): ReactElement {
     const { t } = useTranslation()
     const formats = useFormats()
-    const now = useHomeNow()
-    const { library, remoteAddress } = useAppSelector((state) =>
-        selectBelongings(state, now),
-    )
+    const { userData, remoteAddress } = useAppSelector(selectSnapshot)
     const groups = useAppSelector(selectGroups)
     const zone = useAppSelector((state) => state.phone.zone)
-    const { belongings, droppedCount, missingLights, danglingCount } = preview
-    const newGroups = belongings.groups.filter(
+    const { snapshot, droppedCount, missingLights, danglingCount } = preview
+    const newGroups = snapshot.groups.filter(
         (group) => canBeCreated(group) && !matchGroup(group, groups),
     )
     const hostOf = (address?: Address | null): string =>
         address ? formatAddress(address) : t('backup.none')
-    const homeOf = ({ geoHome }: Library): string =>
+    const homeOf = ({ geoHome }: UserData): string =>
         t(geoHome ? 'backup.set' : 'backup.none')
 
     return (
@@ -81,13 +77,13 @@ export function ImportSummary({
             </Panel>
             {droppedCount > 0 && (
                 <Notice
-                    tone="problem"
+                    tone="error"
                     text={`${t('backup.dropped', { count: droppedCount })}${listMissing(t, missingLights)}`}
                 />
             )}
             {danglingCount > 0 && (
                 <Notice
-                    tone="problem"
+                    tone="error"
                     text={t('backup.dangling', { count: danglingCount })}
                 />
             )}
@@ -97,8 +93,8 @@ export function ImportSummary({
                         key={name}
                         title={t(`backup.part.${name}`)}
                         detail={t('backup.replaces', {
-                            incoming: count(belongings.library),
-                            current: count(library),
+                            incoming: count(snapshot.userData),
+                            current: count(userData),
                         })}
                         leading={icon}
                     />
@@ -106,15 +102,15 @@ export function ImportSummary({
                 <Row
                     title={t('backup.part.home')}
                     detail={t('backup.replaces', {
-                        incoming: homeOf(belongings.library),
-                        current: homeOf(library),
+                        incoming: homeOf(snapshot.userData),
+                        current: homeOf(userData),
                     })}
                     leading="home-map-marker"
                 />
                 <Row
                     title={t('remote.title')}
                     detail={t('backup.replaces', {
-                        incoming: hostOf(belongings.remoteAddress),
+                        incoming: hostOf(snapshot.remoteAddress),
                         current: hostOf(remoteAddress),
                     })}
                     leading="earth"

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ChoiceDialog } from '../../components/ChoiceDialog'
+import { ChoiceDialog } from '../../components/controls/ChoiceDialog'
 import { Row } from '../../components/layout/Row'
-import { useDisclosure } from '../../components/useDisclosure'
-import { useRun } from '../../components/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
+import { useDisclosure } from '../../hooks/useDisclosure'
+import { useRun } from '../../hooks/useRun'
 import { LANGUAGES, type LanguageChoice } from '../../i18n/languages'
-import { saveEdit } from '../../store/persistence/savedData'
-import { languageChosen } from '../../store/preferences/preferencesSlice'
+import { languageChosen } from '../../store/core/preferences/preferencesSlice'
+import { saveEdit } from '../../store/core/userData/saveEdit'
 
 const CHOICES: LanguageChoice[] = ['system', ...LANGUAGES]
 

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Notice } from '../../components/layout/Notice'
-import { useAsk } from '../../components/Questions'
-import { useBusyRun } from '../../components/useRun'
+import { Notice } from '../../components/controls/Notice'
+import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { unpackLuggageNow } from '../../store/backup/changeBridge'
-import { selectFittedLuggage } from '../../store/backup/selectors'
+import { useBusyRun } from '../../hooks/useRun'
+import { finishBridgeChangeNow } from '../../store/features/bridgeChange/changeBridge'
+import { selectFittedBridgeChange } from '../../store/features/bridgeChange/selectors'
 import { listMissing } from './listMissing'
 
-/** Names the lamps that a change of bridge waits for, and offers to go on without them. */
+/** Names the lights that a change of bridge waits for, and offers to go on without them. */
 export function MoveNotice(): ReactElement | null {
     const { t } = useTranslation()
     const ask = useAsk()
     const [run, isBusy] = useBusyRun()
-    const fitted = useAppSelector(selectFittedLuggage)
+    const fitted = useAppSelector(selectFittedBridgeChange)
     if (fitted === null || fitted.droppedCount === 0) return null
 
     const { droppedCount, missingLights } = fitted
@@ -25,7 +25,7 @@ export function MoveNotice(): ReactElement | null {
             yes: t('common.continue'),
             isDestructive: true,
         })
-        if (isAgreed) await run(unpackLuggageNow())
+        if (isAgreed) await run(finishBridgeChangeNow())
     }
 
     return (

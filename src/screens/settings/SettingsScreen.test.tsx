@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { version } from '../../../package.json'
-import { aNewBridge, furnish, homeWithLamps, pairWith } from '../../test/backup'
+import { aNewBridge, seed, homeWithLights, pairWith } from '../../test/backup'
 import { anAlarm, aPreset } from '../../test/builders'
 import { tapText } from '../../test/gestures'
 import { patternsOn } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openSettings() {
-    const world = await aPairedInstall()
-    return { ...world, app: await world.openApp('/settings') }
+    const harness = await aPairedInstall()
+    return { ...harness, app: await harness.openApp('/settings') }
 }
 
 it('describes the bridge', async () => {
@@ -85,15 +85,15 @@ it('leads to the text of each licence', async () => {
 
 describe('another bridge', () => {
     async function chooseAnother() {
-        const world = await aPairedInstall()
-        await furnish(world, { schedules: [anAlarm()] })
-        const next = aNewBridge(world)
+        const harness = await aPairedInstall()
+        await seed(harness, { schedules: [anAlarm()] })
+        const next = aNewBridge(harness)
         next.pressLinkButton()
-        const app = await world.openApp('/settings')
+        const app = await harness.openApp('/settings')
         await tapText('Pair again')
         await tapText('New bridge')
         await screen.findByText('Change to another bridge?')
-        return { ...world, app, next }
+        return { ...harness, app, next }
     }
 
     it('is not paired unless the owner agrees', async () => {
@@ -115,27 +115,27 @@ describe('another bridge', () => {
         })
     })
 
-    it('that lacks a lamp names it, and gets the rest after a question', async () => {
-        const world = await aPairedInstall({
-            home: homeWithLamps(['Desk', 'Shed']),
+    it('that lacks a light names it, and gets the rest after a question', async () => {
+        const harness = await aPairedInstall({
+            home: homeWithLights(['Desk', 'Shed']),
         })
-        await furnish(world, {
+        await seed(harness, {
             presets: [
                 aPreset({ states: { 1: { on: true }, 2: { on: true } } }),
             ],
         })
         await pairWith(
-            world,
-            aNewBridge(world, { home: homeWithLamps(['Desk']) }),
+            harness,
+            aNewBridge(harness, { home: homeWithLights(['Desk']) }),
         )
-        const app = await world.openApp('/settings')
+        const app = await harness.openApp('/settings')
         await screen.findByText(/Missing: Shed$/)
 
         await tapText('Move without them')
         await tapText('Continue')
 
         await waitFor(() => {
-            expect(app.state().saved.library.presets).toEqual([
+            expect(app.state().saved.userData.presets).toEqual([
                 aPreset({ states: { 1: { on: true } } }),
             ])
         })

@@ -5,10 +5,13 @@ import { version } from '../../../package.json'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { Screen } from '../../components/layout/Screen'
-import { useRestorePurchases } from '../../components/useRestorePurchases'
-import { useBusyRun } from '../../components/useRun'
-import { exportBackup } from '../../store/backup/export'
+import { Screen } from '../../components/screen/Screen'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { percentFull } from '../../domain/sync/capacity'
+import { useRestorePurchases } from '../../hooks/useRestorePurchases'
+import { useBusyRun } from '../../hooks/useRun'
+import { selectCapacity } from '../../store/core/bridgeResources/selectors'
+import { exportBackup } from '../../store/features/backup/export'
 import { BridgeInfo } from './BridgeInfo'
 import { LanguageRow } from './LanguageRow'
 import { MoveNotice } from './MoveNotice'
@@ -19,6 +22,7 @@ export function SettingsScreen(): ReactElement {
     const [runExport, isExporting] = useBusyRun()
     const [restore, isRestoring] = useRestorePurchases()
 
+    const capacity = useAppSelector(selectCapacity)
     const goTo = (href: string) => () => {
         router.push(href)
     }
@@ -34,6 +38,18 @@ export function SettingsScreen(): ReactElement {
                     detail={t('settings.pairHint')}
                     leading="link-variant"
                     onPress={goTo('/pair')}
+                />
+                <Row
+                    title={t('settings.space.title')}
+                    detail={
+                        capacity
+                            ? t('settings.space.full', {
+                                  percent: percentFull(capacity),
+                              })
+                            : undefined
+                    }
+                    leading="chart-donut"
+                    onPress={goTo('/bridge-space')}
                 />
                 <Row
                     title={t('guide.title')}

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next'
-import type { LightIdentity } from '../../domain/light'
+import type { LightIdentity } from '../../domain/lights/light'
 
 const MAX_NAMES = 8
 
-/** A last line for a notice that names the first few of these lamps. Empty with none. */
+/** A last line for a notice that names the first few of these lights. Empty with none. */
 export function listMissing(t: TFunction, lights: LightIdentity[]): string {
     if (lights.length === 0) return ''
 

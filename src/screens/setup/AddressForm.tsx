@@ -3,17 +3,19 @@ import type { ReactElement } from 'react'
 import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { object } from 'yup'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
+import { addressRule, errorKey } from '../../components/form/inputRules'
 import { ADDRESS_INPUT, TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { useAppDispatch } from '../../context/RuntimeProvider'
-import { parseAddress } from '../../domain/address'
-import type { FoundBridge } from '../../domain/bridge'
-import { addressRule, fault } from '../../domain/inputRules'
-import { problemOf } from '../../domain/problem'
-import { lookUpBridge } from '../../store/connection/pairing'
+import { errorCodeOf } from '../../domain/common/appError'
+import { parseAddress } from '../../domain/connection/address'
+import type { FoundBridge } from '../../domain/connection/bridge'
+import { lookUpBridge } from '../../store/features/pairing/pairing'
 
-const schema = object({ address: addressRule.trim().required(fault('empty')) })
+const schema = object({
+    address: addressRule.trim().required(errorKey('empty')),
+})
 
 export function AddressForm({
     onFound,
@@ -34,8 +36,8 @@ export function AddressForm({
             onFound,
             (error: unknown) => {
                 form.setError('address', {
-                    message: fault(
-                        problemOf(error) === 'notABridge'
+                    message: errorKey(
+                        errorCodeOf(error) === 'notABridge'
                             ? 'notABridge'
                             : 'noAnswer',
                     ),

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { Icon } from 'react-native-paper'
-import { AppButton } from '../../components/AppButton'
-import { Notice } from '../../components/layout/Notice'
+import { AppButton } from '../../components/controls/AppButton'
+import { Notice } from '../../components/controls/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { ProgressPanel } from '../../components/ProgressPanel'
+import { ProgressPanel } from '../../components/controls/ProgressPanel'
 import { useServices } from '../../context/RuntimeProvider'
-import { formatAddress } from '../../domain/address'
-import type { FoundBridge } from '../../domain/bridge'
+import { formatAddress } from '../../domain/connection/address'
+import type { FoundBridge } from '../../domain/connection/bridge'
 import { useBridgeSearch } from './useBridgeSearch'
 
 export function BridgeList({
@@ -26,7 +26,7 @@ export function BridgeList({
                         title={bridge.name}
                         detail={formatAddress(bridge.address)}
                         leading="router-wireless"
-                        mark={<Icon source="chevron-right" size={24} />}
+                        trailing={<Icon source="chevron-right" size={24} />}
                         onPress={() => {
                             onChoose(bridge)
                         }}

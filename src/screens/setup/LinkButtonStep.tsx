@@ -2,19 +2,19 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { AppButton } from '../../components/AppButton'
-import { BridgeDrawing } from '../../components/BridgeDrawing'
-import { CountdownRing } from '../../components/CountdownRing'
+import { PAIRING_WINDOW_MS } from '../../bridge/connection/linkButton'
+import { AppButton } from '../../components/controls/AppButton'
+import { BridgeDrawing } from '../../components/controls/BridgeDrawing'
+import { CountdownRing } from '../../components/controls/CountdownRing'
 import { Muted } from '../../components/layout/Muted'
-import { Notice } from '../../components/layout/Notice'
-import { useHomeNow } from '../../components/useHomeNow'
+import { Notice } from '../../components/controls/Notice'
 import { useAppDispatch } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
-import { PAIRING_WINDOW_MS } from '../../bridge/pairing'
-import type { FoundBridge } from '../../domain/bridge'
-import { problemOf, type Problem } from '../../domain/problem'
-import { SECOND } from '../../domain/time'
-import { pairBridge } from '../../store/connection/pairing'
+import { errorCodeOf, type ErrorCode } from '../../domain/common/appError'
+import type { FoundBridge } from '../../domain/connection/bridge'
+import { SECOND } from '../../domain/time/time'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
+import { pairBridge } from '../../store/features/pairing/pairing'
 import { useBackButton } from './useBackButton'
 
 interface Props {
@@ -30,12 +30,12 @@ export function LinkButtonStep({
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
-    const [problem, setProblem] = useState<Problem | null>(null)
+    const [errorCode, setErrorCode] = useState<ErrorCode | null>(null)
     const finish = useEffectEvent(onPaired)
     useBackButton(onCancel)
 
     useEffect(() => {
-        if (problem !== null) return
+        if (errorCode !== null) return
 
         const pairing = new AbortController()
         dispatch(pairBridge(bridge, pairing.signal)).then(
@@ -43,13 +43,13 @@ export function LinkButtonStep({
                 if (!pairing.signal.aborted) finish()
             },
             (error: unknown) => {
-                setProblem(problemOf(error))
+                setErrorCode(errorCodeOf(error))
             },
         )
         return () => {
             pairing.abort()
         }
-    }, [bridge, problem, dispatch])
+    }, [bridge, errorCode, dispatch])
 
     return (
         <>
@@ -64,19 +64,19 @@ export function LinkButtonStep({
                 <Muted style={styles.centred}>
                     {t('setup.whichButton', { name: bridge.name })}
                 </Muted>
-                {problem === null ? (
+                {errorCode === null ? (
                     <Countdown />
                 ) : (
                     <BridgeDrawing size={140} />
                 )}
             </View>
-            {problem !== null && (
+            {errorCode !== null && (
                 <>
-                    <Notice tone="problem" text={t(`problem.${problem}`)} />
+                    <Notice tone="error" text={t(`errorCode.${errorCode}`)} />
                     <AppButton
                         mode="contained"
                         onPress={() => {
-                            setProblem(null)
+                            setErrorCode(null)
                         }}
                     >
                         {t('common.retry')}
@@ -90,7 +90,7 @@ export function LinkButtonStep({
 
 function Countdown(): ReactElement {
     const { t } = useTranslation()
-    const now = useHomeNow()
+    const now = useBridgeNow()
     const [endsAt] = useState(now + PAIRING_WINDOW_MS)
     const leftSec = Math.max(0, (endsAt - now) / SECOND)
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
 import { DeviceEventEmitter, Platform } from 'react-native'
-import { BRIDGE_HOST } from '../../../dev/world/world'
+import { BRIDGE_HOST } from '../../../dev/harness/harness'
 import { aStrangerAt, requestsSeenBy } from '../../test/connection'
 import { tapText, typeInto } from '../../test/gestures'
 import { aFreshInstall, aPairedInstall } from '../../test/wholeApp'
@@ -118,9 +118,9 @@ it('does not resume a search that was cancelled', async () => {
 })
 
 it('asks before it pairs another bridge', async () => {
-    const world = await aPairedInstall()
-    const other = aStrangerAt(world, '192.0.2.21')
-    await world.openApp('/pair')
+    const harness = await aPairedInstall()
+    const other = aStrangerAt(harness, '192.0.2.21')
+    await harness.openApp('/pair')
 
     await tapText('Next door')
 

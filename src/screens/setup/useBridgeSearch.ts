@@ -1,8 +1,8 @@
 import { uniqBy } from 'es-toolkit'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useAppDispatch, useServices } from '../../context/RuntimeProvider'
-import type { FoundBridge } from '../../domain/bridge'
-import { searchForBridges } from '../../store/connection/pairing'
+import type { FoundBridge } from '../../domain/connection/bridge'
+import { searchForBridges } from '../../store/features/pairing/pairing'
 
 export interface BridgeSearch {
     bridges: FoundBridge[]

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { BehindDialogs } from '../../components/BehindDialogs'
-import { Questions } from '../../components/Questions'
-import { Toasts } from '../../components/Toasts'
+import { BehindDialogs } from '../../components/controls/BehindDialogs'
+import { Questions } from '../../components/controls/Questions'
+import { Toasts } from '../../components/controls/Toasts'
 import { AppearanceProvider } from '../../context/AppearanceProvider'
 
 /** What every screen stands in: gestures, the theme, questions and toasts. */

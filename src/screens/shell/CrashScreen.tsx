@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router'
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { useServices } from '../../context/RuntimeProvider'
 import { AppShell } from './AppShell'

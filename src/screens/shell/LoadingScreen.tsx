@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native-paper'
-import { AppButton } from '../../components/AppButton'
+import { AppButton } from '../../components/controls/AppButton'
 import { Placeholder } from '../../components/layout/Placeholder'
-import { useAsk } from '../../components/Questions'
-import { useRun } from '../../components/useRun'
-import { loadSavedData, startAfresh } from '../../store/persistence/savedData'
-import type { LoadState } from '../../store/persistence/storageSlice'
+import { useAsk } from '../../components/controls/Questions'
+import { useRun } from '../../hooks/useRun'
+import {
+    loadSavedData,
+    startAfresh,
+} from '../../store/core/persistence/savedData'
+import type { LoadState } from '../../store/core/persistence/storageSlice'
 import { BareScreen } from './BareScreen'
 
 /** Shown until the saved data has been read. */

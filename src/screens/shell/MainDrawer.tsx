@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Divider, Drawer, Text, useTheme } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
-import { AppButton } from '../../components/AppButton'
-import { AppIcon } from '../../components/AppIcon'
+import { AppButton } from '../../components/controls/AppButton'
+import { AppIcon } from '../../components/controls/AppIcon'
 import { GAP } from '../../context/theme'
 
 const PLACES = [

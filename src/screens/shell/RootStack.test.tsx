@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
-import { SAVED_KEY } from '../../store/persistence/document'
+import { SAVED_KEY } from '../../store/core/persistence/document'
 import { tapLabel, tapText } from '../../test/gestures'
 import { aFreshInstall, aPairedInstall } from '../../test/wholeApp'
 
@@ -36,11 +36,11 @@ describe('a crash on screen', () => {
         const Picker = () => {
             throw bug
         }
-        const world = await aPairedInstall({ services: { Picker } })
-        await world.openApp('/event')
+        const harness = await aPairedInstall({ services: { Picker } })
+        await harness.openApp('/event')
         await tapLabel(/^Date: /)
         await screen.findByText('Something went wrong')
-        return world
+        return harness
     }
 
     it('is reported once', async () => {

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router'
 import { useEffect, type ReactElement } from 'react'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
-import { selectIsPaired } from '../../store/connection/selectors'
+import { selectIsPaired } from '../../store/core/connection/selectors'
 import { LoadingScreen } from './LoadingScreen'
 import { useWidgetFailureToast } from './useWidgetFailureToast'
 
@@ -23,6 +23,7 @@ const PAIRED_ROUTES = [
     'remote-guide',
     'settings',
     'widget-settings',
+    'bridge-space',
     'import',
     'pair',
     'licenses',

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { showToast } from '../../components/Toasts'
 import { useAppSelector } from '../../context/RuntimeProvider'
+import { showToast } from '../../hooks/toast'
 
 /** A quick action opens the app, so that is where its failure must show. */
 export function useWidgetFailureToast(): void {
@@ -9,6 +9,6 @@ export function useWidgetFailureToast(): void {
     const failure = useAppSelector((state) => state.widgetFailure)
 
     useEffect(() => {
-        if (failure) showToast('error', t(`problem.${failure}`))
+        if (failure) showToast('error', t(`errorCode.${failure}`))
     }, [failure, t])
 }

@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit'
-import { SAVED_KEY } from '../../store/persistence/document'
+import { SAVED_KEY } from '../../store/core/persistence/document'
 import { exportText, importText, statusesIn } from '../backup'
-import { aPairedWorld, aWorld } from '../world'
+import { aPairedHarness, aHarness } from '../harness'
 import exportV1 from './export-v1.json'
 import savedV1 from './saved-v1.json'
 
@@ -10,18 +10,18 @@ import savedV1 from './saved-v1.json'
 
 describe('the export of version 1', () => {
     it('imports with no reference dropped', async () => {
-        const world = await aPairedWorld()
+        const harness = await aPairedHarness()
 
-        expect(await importText(world, JSON.stringify(exportV1))).toMatchObject(
-            { droppedCount: 0, danglingCount: 0 },
-        )
+        expect(
+            await importText(harness, JSON.stringify(exportV1)),
+        ).toMatchObject({ droppedCount: 0, danglingCount: 0 })
     })
 
     it('comes out again whole, under the phone’s own group ids', async () => {
-        const world = await aPairedWorld()
-        await importText(world, JSON.stringify(exportV1))
+        const harness = await aPairedHarness()
+        await importText(harness, JSON.stringify(exportV1))
 
-        expect(withGroupsByName(await exportText(world))).toMatchObject(
+        expect(withGroupsByName(await exportText(harness))).toMatchObject(
             omit(withGroupsByName(JSON.stringify(exportV1)), ['exportedAt']),
         )
     })
@@ -29,29 +29,29 @@ describe('the export of version 1', () => {
 
 describe('the stored data of version 1', () => {
     function anUpdatedPhone() {
-        const world = aWorld()
-        world.phone.storage.items.set(SAVED_KEY, JSON.stringify(savedV1))
-        return world
+        const harness = aHarness()
+        harness.phone.storage.items.set(SAVED_KEY, JSON.stringify(savedV1))
+        return harness
     }
 
     it('opens whole', async () => {
-        const world = anUpdatedPhone()
-        world.phone.location.setAccess('granted')
+        const harness = anUpdatedPhone()
+        harness.phone.location.setAccess('granted')
 
-        const app = world.start('background')
-        await world.clock.delay(0)
+        const app = harness.start('background')
+        await harness.clock.delay(0)
 
         expect(app.state().saved).toMatchObject(omit(savedV1, ['version']))
     })
 
     it('puts its schedules on the bridge', async () => {
-        const world = anUpdatedPhone()
-        world.bridge.call('PUT', '/sensors/1/config', {
+        const harness = anUpdatedPhone()
+        harness.bridge.call('PUT', '/sensors/1/config', {
             lat: '052.5200N',
             long: '013.4050E',
         })
 
-        const statuses = statusesIn({ ...world, app: await world.pair() })
+        const statuses = statusesIn({ ...harness, app: await harness.pair() })
 
         expect(Object.values(statuses)).toEqual([
             'active',

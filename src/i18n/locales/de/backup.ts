@@ -11,7 +11,7 @@ export const backup = {
     choose: 'Datei wählen',
     refused: '{{reason}} Es wurde nichts geändert.',
     unreadable: 'Die Datei ließ sich nicht als Text lesen.',
-    fault: {
+    errorCode: {
         tooLarge: 'Die Datei ist mit über 5 MB zu groß für eine Sicherung.',
         notJson:
             'Die Datei ist beschädigt oder keine Sicherung: Sie ist kein gültiges JSON in UTF-8.',

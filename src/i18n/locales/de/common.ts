@@ -15,6 +15,7 @@ export const common = {
     noUndo: 'Das lässt sich nicht rückgängig machen.',
     remove: 'Entfernen',
     removeNamed: '{{name}} entfernen',
+    takeBack: 'Wieder übernehmen',
     retry: 'Erneut versuchen',
     name: 'Name',
     choose: 'Auswählen …',

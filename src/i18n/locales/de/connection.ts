@@ -23,6 +23,21 @@ export const connection = {
     find: 'Meine Bridge suchen',
     notFound:
         'Deine Bridge wurde nicht gefunden. Prüfe, ob sie Strom hat und dieses Telefon in deinem WLAN ist.',
+    clock: {
+        fast: 'Die Uhr der Bridge geht gegenüber diesem Telefon {{span}} vor. Wecker und Termine lösen entsprechend früher aus. Die Bridge stellt ihre Uhr über das Internet.',
+        slow: 'Die Uhr der Bridge geht gegenüber diesem Telefon {{span}} nach. Wecker und Termine lösen entsprechend später aus. Die Bridge stellt ihre Uhr über das Internet.',
+        wrongDate:
+            'Die Bridge hat ein falsches Datum. Wecker und Termine lösen deshalb vielleicht nicht pünktlich aus. Verbinde sie mit dem Internet, dann stellt sie ihre Uhr.',
+    },
+    reset: {
+        suspected:
+            'Auf der Bridge fehlen alle deine Lampen oder alle deine Räume. Wurde sie zurückgesetzt?',
+        no: 'Nein',
+        setUp: 'Neu einrichten',
+        title: 'Alles neu einrichten?',
+        text: 'Evenglow behandelt die Bridge wie eine neue. Sobald du deine Lampen hinzugefügt hast, kommen deine Räume, Presets und Zeitpläne zurück.',
+        yes: 'Einrichten',
+    },
     pairAgain: 'Neu koppeln',
 }
 

@@ -49,7 +49,7 @@ export const look = {
     },
 }
 
-export const lamp = {
+export const light = {
     title: 'Diese Lampe',
     unreachable:
         'Die Bridge erreicht diese Lampe nicht. Prüfe ihren Wandschalter. Du kannst trotzdem versuchen, sie zu steuern.',
@@ -92,6 +92,8 @@ export const action = {
     },
     allLights: 'Alle Lampen',
     noLights: 'Keine Lampen',
+    missing_one: '{{names}} fehlt auf der Bridge.',
+    missing_other: '{{names}} fehlen auf der Bridge.',
     andMore: '{{names}} und {{more}} weitere',
     allOff: 'Alle Lampen aus',
     someOff: 'Aus: {{target}}',

@@ -2,6 +2,8 @@ export const presets = {
     title: 'Presets',
     new: 'Neues Preset',
     edit: 'Preset ändern',
+    otherPhone:
+        'Ein anderes Telefon hat seine eigene Fassung auf der Bridge. Diese hier wird deshalb langsamer angewendet.',
     duplicate: 'Duplizieren',
     saveAs: 'Als Preset speichern',
     emptyTitle: 'Noch keine Presets',
@@ -17,7 +19,7 @@ export const presets = {
     selectAll: 'Alle auswählen',
     capture: 'Aktuelles Licht nutzen',
     adjust: '{{name}} anpassen, {{state}}',
-    lampOn: '{{name}} an',
+    lightOn: '{{name}} an',
     scenes: 'Szenen',
     scenesOf: 'Szenen · {{name}}',
     otherScenes: 'Weitere Szenen',

@@ -72,9 +72,18 @@ export const schedules = {
             'Jemand hat das von der Bridge entfernt. Es wird nicht ausgelöst.',
         changed:
             'Jemand hat das auf der Bridge geändert. Es tut vielleicht nicht, was du eingestellt hast.',
-        failed: 'Fehlgeschlagen: {{reason}}',
-        editFailed:
-            'Fehlgeschlagen, löst vielleicht noch wie bisher aus: {{reason}}',
+        past: 'Vorbei',
+        otherPhone:
+            'Ein anderes Telefon oder eine frühere Installation hat das zuletzt gespeichert. Die Bridge folgt dieser Fassung.',
+        failed: {
+            none: 'Fehlgeschlagen: {{reason}}',
+            oldTime:
+                'Fehlgeschlagen, löst also weiter zur alten Zeit aus: {{reason}}',
+            newTime:
+                'Fehlgeschlagen, löst aber vielleicht zur gezeigten Zeit aus: {{reason}}',
+            eitherTime:
+                'Fehlgeschlagen, löst also zur alten Zeit, zur neuen oder zu beiden aus: {{reason}}',
+        },
         offFailed: 'Nicht ausgeschaltet, löst vielleicht noch aus: {{reason}}',
         deleteFailed: 'Nicht gelöscht, löst vielleicht noch aus: {{reason}}',
     },

@@ -6,6 +6,31 @@ export const settings = {
     model: '{{modelId}} · API {{apiVersion}}',
     id: 'ID {{id}}',
     lastSeen: 'Zuletzt erreicht: {{moment}}',
+    space: {
+        title: 'Speicher der Bridge',
+        full: 'Zu {{percent}} % belegt',
+        intro: 'Alle Apps teilen sich den Speicher der Bridge. Wecker und größere Presets belegen jeweils einen Teil davon.',
+        unread: 'Die Zahlen erscheinen, sobald die Bridge geantwortet hat.',
+        of: {
+            scenes: 'Szenen',
+            lightStates: 'Lampen in Szenen',
+            schedules: 'Zeitpläne',
+            rules: 'Regeln',
+            sensors: 'Sensoren',
+        },
+        used: '{{used}} von {{total}}',
+        nothingUnused:
+            'Frühere Installationen von Evenglow haben nichts hinterlassen.',
+        unused_one:
+            'Eine frühere Installation von Evenglow hat {{count}} ungenutzten Eintrag auf der Bridge hinterlassen.',
+        unused_other:
+            'Frühere Installationen von Evenglow haben {{count}} ungenutzte Einträge auf der Bridge hinterlassen.',
+        cleanUp: 'Aufräumen',
+        removeTitle: 'Ungenutzte Einträge entfernen?',
+        removeText:
+            'Jeder Wecker, der noch auslösen kann, bleibt erhalten, ebenso alles von anderen Apps. Braucht Evenglow auf einem anderen Telefon eine dieser Szenen, legt es sie neu an.',
+        removeYes: 'Entfernen',
+    },
     pairHint: 'Diese oder eine andere Bridge',
     app: 'App',
     language: 'Sprache',

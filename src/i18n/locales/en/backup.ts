@@ -10,7 +10,7 @@ export const backup = {
     choose: 'Choose file',
     refused: '{{reason}} Nothing was changed.',
     unreadable: 'The file could not be read as text.',
-    fault: {
+    errorCode: {
         tooLarge: 'The file is over 5 MB, too large to be a backup.',
         notJson:
             'The file is damaged or not a backup: it is not valid JSON in UTF-8.',

@@ -15,6 +15,7 @@ export const common = {
     noUndo: 'This cannot be undone.',
     remove: 'Remove',
     removeNamed: 'Remove {{name}}',
+    takeBack: 'Take it back',
     retry: 'Retry',
     name: 'Name',
     choose: 'Choose…',

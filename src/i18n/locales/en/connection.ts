@@ -23,6 +23,21 @@ export const connection = {
     find: 'Find my bridge',
     notFound:
         'Your bridge was not found. Check that it has power, and that this phone is on your home Wi-Fi.',
+    clock: {
+        fast: 'The bridge’s clock is {{span}} ahead of this phone’s, so alarms and events fire that much early. The bridge sets its clock from the internet.',
+        slow: 'The bridge’s clock is {{span}} behind this phone’s, so alarms and events fire that much late. The bridge sets its clock from the internet.',
+        wrongDate:
+            'The bridge has the wrong date, so alarms and events may not fire on time. Connect it to the internet, and it sets its clock.',
+    },
+    reset: {
+        suspected:
+            'All your lights or all your rooms are missing from the bridge. Was it reset?',
+        no: 'No',
+        setUp: 'Set up again',
+        title: 'Set everything up again?',
+        text: 'Evenglow treats the bridge as a new one. Once you have added your lights to it, your rooms, presets and schedules come back.',
+        yes: 'Set up',
+    },
     pairAgain: 'Pair again',
 }
 

@@ -2,7 +2,7 @@ export const effects = {
     title: 'Effects',
     lava: {
         title: 'Lava lamp',
-        text: 'Slow colours drift from lamp to lamp while Evenglow is open.',
+        text: 'Slow colours drift from light to light while Evenglow is open.',
         preview: 'Preview of the lava lamp',
     },
     music: {

@@ -18,7 +18,7 @@ export const lights = {
     expand: 'Show the lights of {{name}}',
     collapse: 'Hide the lights of {{name}}',
     emptyTitle: 'No lights found on bridge',
-    emptyText: 'Give a new lamp power, then tap + to search for it.',
+    emptyText: 'Give a new light power, then tap + to search for it.',
 }
 
 export const look = {
@@ -49,10 +49,10 @@ export const look = {
     },
 }
 
-export const lamp = {
-    title: 'This lamp',
+export const light = {
+    title: 'This light',
     unreachable:
-        'The bridge cannot reach this lamp. Check its wall switch. You can still try the controls.',
+        'The bridge cannot reach this light. Check its wall switch. You can still try the controls.',
     blink: 'Blink to identify',
     powerOn: 'After a power cut',
     powerOnMode: {
@@ -60,7 +60,7 @@ export const lamp = {
         powerfail: 'As before, on or off',
         lastonstate: 'On, as it last shone',
         custom: 'A look set in another app',
-        unsupported: 'This lamp or bridge offers no choice',
+        unsupported: 'This light or bridge offers no choice',
     },
     model: 'Model',
     firmware: 'Firmware',
@@ -68,17 +68,17 @@ export const lamp = {
     removeTitle: 'Remove “{{name}}”?',
     removeText: 'It goes from every app in your home.',
     removePresets: 'These presets lose it: {{names}}.',
-    removeTooOld: 'The bridge’s software is too old to remove lamps.',
+    removeTooOld: 'The bridge’s software is too old to remove lights.',
     add: 'Add lights',
-    addTitle: 'Find new lamps',
-    addText: 'Give the new lamps power, then search. It takes about a minute.',
+    addTitle: 'Find new lights',
+    addText: 'Give the new lights power, then search. It takes about a minute.',
     serials: 'Serial numbers (optional)',
     serialsHelp:
-        'A lamp that was on another bridge needs the 6 characters printed on it.',
+        'A light that was on another bridge needs the 6 characters printed on it.',
     search: 'Search',
     searching: 'The bridge is searching…',
     noneFound:
-        'No new lamps found. Move them closer to the bridge, or enter their serial numbers.',
+        'No new lights found. Move them closer to the bridge, or enter their serial numbers.',
     found: 'Found',
     foundHint: 'Tap to try it and give it a name',
 }
@@ -91,6 +91,8 @@ export const action = {
     },
     allLights: 'All lights',
     noLights: 'No lights',
+    missing_one: '{{names}} is missing from the bridge.',
+    missing_other: '{{names}} are missing from the bridge.',
     andMore: '{{names}} and {{more}} more',
     allOff: 'All lights off',
     someOff: 'Off: {{target}}',

@@ -2,6 +2,8 @@ export const presets = {
     title: 'Presets',
     new: 'New preset',
     edit: 'Edit preset',
+    otherPhone:
+        'Another phone has its own version on the bridge, so this one is applied more slowly.',
     duplicate: 'Duplicate',
     saveAs: 'Save as preset',
     emptyTitle: 'No presets yet',
@@ -17,7 +19,7 @@ export const presets = {
     selectAll: 'Select all',
     capture: 'Capture current look',
     adjust: 'Adjust {{name}}, {{state}}',
-    lampOn: '{{name}} on',
+    lightOn: '{{name}} on',
     scenes: 'Scenes',
     scenesOf: 'Scenes · {{name}}',
     otherScenes: 'Other scenes',

@@ -70,8 +70,16 @@ export const schedules = {
         missing: 'Someone removed this from the bridge, so it will not fire.',
         changed:
             'Someone changed this on the bridge, so it may not do what you set.',
-        failed: 'Failed: {{reason}}',
-        editFailed: 'Failed, so it may still fire as it was before: {{reason}}',
+        past: 'Past',
+        otherPhone:
+            'Another phone or an earlier installation wrote this last, and the bridge follows that version.',
+        failed: {
+            none: 'Failed: {{reason}}',
+            oldTime: 'Failed, so it still fires at its old time: {{reason}}',
+            newTime: 'Failed, but it may fire at the time shown: {{reason}}',
+            eitherTime:
+                'Failed, so it fires at its old time, its new time or both: {{reason}}',
+        },
         offFailed: 'Not switched off, so it may still fire: {{reason}}',
         deleteFailed: 'Not deleted, so it may still fire: {{reason}}',
     },

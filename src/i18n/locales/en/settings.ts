@@ -1,4 +1,29 @@
 export const settings = {
+    space: {
+        title: 'Space on the bridge',
+        full: '{{percent}}% full',
+        intro: 'All apps share the bridge’s memory. Alarms and larger presets each take some of it.',
+        unread: 'The figures appear once the bridge has answered.',
+        of: {
+            scenes: 'Scenes',
+            lightStates: 'Lights in scenes',
+            schedules: 'Schedules',
+            rules: 'Rules',
+            sensors: 'Sensors',
+        },
+        used: '{{used}} of {{total}}',
+        nothingUnused:
+            'Earlier installations of Evenglow have left nothing behind.',
+        unused_one:
+            'An earlier installation of Evenglow left {{count}} unused entry on the bridge.',
+        unused_other:
+            'Earlier installations of Evenglow left {{count}} unused entries on the bridge.',
+        cleanUp: 'Clean up',
+        removeTitle: 'Remove the unused entries?',
+        removeText:
+            'Every alarm that can still fire stays, and so does all that other apps made. If Evenglow on another phone needs one of these scenes, it makes it again.',
+        removeYes: 'Remove',
+    },
     title: 'Settings',
     bridge: 'Bridge',
     encrypted: 'encrypted',

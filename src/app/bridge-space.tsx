@@ -1,0 +1,1 @@
+export { BridgeSpaceScreen as default } from '../screens/settings/BridgeSpaceScreen'

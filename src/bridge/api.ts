@@ -1,0 +1,152 @@
+import type { GroupDraft, GroupReading } from '../domain/lights/group'
+import type { LightIdMap } from '../domain/lights/knownLights'
+import type {
+    LightChanges,
+    LightReading,
+    PowerOnMode,
+} from '../domain/lights/light'
+import type {
+    BridgeResource,
+    DesiredResource,
+    ResourceRef,
+} from '../domain/sync/resource'
+import type { Daylight, Position } from '../domain/time/sun'
+import type { Services } from '../services/services'
+import type { WidgetPlan } from '../services/widget'
+import type { Command } from './commands/command'
+import { createConnection, type ConnectionOwner } from './connection/connection'
+import { createQueue } from './queue/queue'
+import { createV1Client } from './v1/client'
+import { requestOf, widgetPlanOf, widgetTogglePlanOf } from './v1/commands'
+import { readConfig, writeTimeZone, type BridgeConfig } from './v1/config'
+import { switchDaylightOn, writeSunLocation } from './v1/daylight'
+import { createGroup, deleteGroup, readGroups, updateGroup } from './v1/groups'
+import {
+    deleteLight,
+    pulseLight,
+    readLights,
+    readLightScan,
+    startLightScan,
+    writeLightName,
+    writePowerOn,
+    type LightScan,
+} from './v1/lights'
+import {
+    createResource,
+    deleteResource,
+    readResource,
+    readResourceLists,
+    updateResource,
+    type ResourceLists,
+} from './v1/resources'
+import { readSceneChanges } from './v1/scenes'
+
+export type { ResourceLists }
+
+/**
+ * All that the store can ask of the paired bridge. Paths and wire shapes stay
+ * behind it, and light ids are the app's unless their name says otherwise.
+ */
+export interface BridgeApi {
+    send: (command: Command) => Promise<void>
+    /** Makes the next request choose between the local and the remote route afresh. */
+    forgetRoute: () => void
+
+    readLights: () => Promise<LightReading[]>
+    renameLight: (id: string, name: string) => Promise<void>
+    setPowerOn: (id: string, mode: PowerOnMode) => Promise<void>
+    blinkLight: (id: string) => Promise<void>
+    deleteLight: (id: string) => Promise<void>
+    startLightScan: (serials: string[]) => Promise<void>
+    readLightScan: () => Promise<LightScan>
+
+    readGroups: () => Promise<GroupReading[]>
+    /** Gives the bridge's id for the group. */
+    createGroup: (draft: GroupDraft) => Promise<string>
+    updateGroup: (
+        bridgeGroupId: string,
+        change: Partial<GroupDraft>,
+    ) => Promise<void>
+    deleteGroup: (bridgeGroupId: string) => Promise<void>
+
+    readResourceLists: () => Promise<ResourceLists>
+    /** Null where the bridge says that there is none. */
+    readResource: (ref: ResourceRef) => Promise<BridgeResource | null>
+    readSceneChanges: (sceneId: string) => Promise<LightChanges>
+    /** Gives the resource as the bridge now holds it. */
+    createResource: (desired: DesiredResource) => Promise<BridgeResource>
+    /** Fails as "missing" if the resource has changed since it was read. */
+    updateResource: (
+        held: BridgeResource,
+        desired: DesiredResource,
+    ) => Promise<BridgeResource>
+    /** Spares a newer resource that has taken the same id. */
+    deleteResource: (held: BridgeResource) => Promise<void>
+
+    readConfig: () => Promise<BridgeConfig>
+    setTimeZone: (name: string) => Promise<void>
+    setSunLocation: (daylight: Daylight, position: Position) => Promise<void>
+    switchDaylightOn: (daylight: Daylight) => Promise<void>
+
+    /** The commands as requests that the iOS widget can send without the app. */
+    planForWidget: (commands: Command[]) => WidgetPlan
+    planToggleForWidget: (bridgeGroupId: string) => WidgetPlan
+}
+
+export interface BridgeOwner extends ConnectionOwner {
+    lightIds: () => LightIdMap
+}
+
+export function createBridgeApi(
+    services: Services,
+    owner: BridgeOwner,
+): BridgeApi {
+    const { clock } = services
+    const connection = createConnection(services, owner)
+    const enqueue = createQueue(clock, connection, (command) =>
+        requestOf(command, owner.lightIds()),
+    )
+    const v1 = createV1Client({
+        call: (request) => enqueue({ kind: 'call', request }),
+        credential: connection.credential,
+        identity: owner.bridge,
+        lightIds: owner.lightIds,
+        clock,
+    })
+
+    return {
+        async send(command) {
+            await enqueue(command)
+        },
+        forgetRoute: connection.forget,
+
+        readLights: () => readLights(v1),
+        renameLight: (id, name) => writeLightName(v1, id, name),
+        setPowerOn: (id, mode) => writePowerOn(v1, id, mode),
+        blinkLight: (id) => pulseLight(v1, id),
+        deleteLight: (id) => deleteLight(v1, id),
+        startLightScan: (serials) => startLightScan(v1, serials),
+        readLightScan: () => readLightScan(v1),
+
+        readGroups: () => readGroups(v1),
+        createGroup: (draft) => createGroup(v1, draft),
+        updateGroup: (id, change) => updateGroup(v1, id, change),
+        deleteGroup: (id) => deleteGroup(v1, id),
+
+        readResourceLists: () => readResourceLists(v1),
+        readResource: (ref) => readResource(v1, ref),
+        readSceneChanges: (id) => readSceneChanges(v1, id),
+        createResource: (desired) => createResource(v1, desired),
+        updateResource: (held, desired) => updateResource(v1, held, desired),
+        deleteResource: (held) => deleteResource(v1, held),
+
+        readConfig: () => readConfig(v1, clock),
+        setTimeZone: (name) => writeTimeZone(v1, name),
+        setSunLocation: (daylight, position) =>
+            writeSunLocation(v1, daylight, position),
+        switchDaylightOn: (daylight) => switchDaylightOn(v1, daylight),
+
+        planForWidget: (commands) => widgetPlanOf(commands, owner.lightIds()),
+        planToggleForWidget: widgetTogglePlanOf,
+    }
+}

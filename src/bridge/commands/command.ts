@@ -1,0 +1,32 @@
+import type { LightChange, LightChanges } from '../../domain/lights/light'
+
+/** The bridge's own group of every light. */
+export const ALL_LIGHTS = '0'
+
+/** In the order in which they are served. A frame is one step of an effect. */
+export type Priority = 'tap' | 'bulk' | 'frame'
+
+interface CommandBase {
+    /** What each light that the command reaches will do. */
+    expected: LightChanges
+    priority: Priority
+    /** If it is still waiting at this instant, it is dropped as too late. */
+    expiresAt?: number
+}
+
+interface ChangeCommand extends CommandBase {
+    kind: 'light' | 'group'
+    id: string
+    change: LightChange
+}
+
+interface SceneCommand extends CommandBase {
+    kind: 'scene'
+    id: string
+}
+
+/** A request that makes the bridge use its radio. */
+export type Command = ChangeCommand | SceneCommand
+
+/** The bridge manages ten commands a second, but only one of them to a group or scene. */
+export const GAP_MS = { write: 100, broadcast: 1000 }

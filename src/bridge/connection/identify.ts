@@ -1,0 +1,22 @@
+import type { Address } from '../../domain/connection/address'
+import type { Transport } from '../../services/transport'
+import { probe, type Probe } from '../v1/probe'
+
+const HTTP_PORT = 80
+
+/**
+ * Probes over HTTPS, and over HTTP only where the port plainly has no TLS. A
+ * timeout does not count: anyone on the path could cause one.
+ */
+export async function identify(
+    transport: Transport,
+    { host, port }: Address,
+    timeoutMs: number,
+): Promise<Probe> {
+    // Port 80 never has TLS, so naming it would give up the bridge's port 443.
+    const address = { host, port: port === HTTP_PORT ? null : port }
+    const endpoint = { address, pin: null, timeoutMs }
+    const secure = await probe(transport, { ...endpoint, secure: true })
+    const hasNoTls = secure.outcome === 'refused' || secure.outcome === 'notTls'
+    return hasNoTls ? probe(transport, { ...endpoint, secure: false }) : secure
+}

@@ -1,0 +1,42 @@
+import { limitAsync } from 'es-toolkit'
+import type { Address } from '../../domain/connection/address'
+import type { FoundBridge } from '../../domain/connection/bridge'
+import type { Transport } from '../../services/transport'
+import { identify } from './identify'
+
+// Android's transport has 64 threads, and some stay free for commands.
+export const PROBES_AT_ONCE = 48
+const PROBE_TIMEOUT_MS = 1000
+
+export interface SearchOptions {
+    signal: AbortSignal
+    onFound: (bridge: FoundBridge) => void
+    /** From 0 to 1. */
+    onProgress?: (share: number) => void
+}
+
+export async function searchAddresses(
+    transport: Transport,
+    addresses: Address[],
+    options: SearchOptions,
+): Promise<void> {
+    const { signal, onFound, onProgress } = options
+    let finished = 0
+
+    const probeAddress = limitAsync(
+        async (address: Address) =>
+            signal.aborted
+                ? null
+                : identify(transport, address, PROBE_TIMEOUT_MS),
+        PROBES_AT_ONCE,
+    )
+    await Promise.all(
+        addresses.map(async (address) => {
+            const result = await probeAddress(address)
+            if (signal.aborted) return
+            finished += 1
+            if (result?.outcome === 'bridge') onFound(result.bridge)
+            onProgress?.(finished / addresses.length)
+        }),
+    )
+}

@@ -1,0 +1,115 @@
+import { minBy, partition } from 'es-toolkit'
+import { mergeChanges, overrides } from '../../domain/lights/lightChange'
+import type { Command, GAP_MS } from '../commands/command'
+import type { BridgeRequest } from '../http/exchange'
+
+const MAX_IN_FLIGHT = 3
+
+/** A read, or a write to what the bridge stores. */
+export interface Call {
+    kind: 'call'
+    request: BridgeRequest
+}
+
+export type Task = Command | Call
+
+export type Gate = keyof typeof GAP_MS
+
+export interface Caller {
+    resolve: (reply: unknown) => void
+    reject: (error: unknown) => void
+}
+
+export interface Job {
+    task: Task
+    /** Its own caller, after those of the jobs that it replaced. */
+    callers: Caller[]
+    attempts: number
+    /** True during the pause before a retry. */
+    resting: boolean
+}
+
+const SERVING_ORDER = ['tap', 'bulk', 'call', 'frame']
+
+export function gatesOf(task: Task): Gate[] {
+    if (task.kind === 'call')
+        return task.request.method === 'GET' ? [] : ['write']
+    return task.kind === 'light' ? ['write'] : ['write', 'broadcast']
+}
+
+/** The waiting jobs with a new one among them, less those that it makes pointless. */
+export function admit(waiting: Job[], job: Job): Job[] {
+    const latest = waiting.findLast(({ task }) => shareLights(task, job.task))
+    const merged = latest && merge(latest.task, job.task)
+    if (latest && merged) {
+        // It keeps its place in the line, so that a drag starves no light.
+        latest.task = merged
+        latest.attempts = job.attempts
+        latest.callers.push(...job.callers)
+        return waiting
+    }
+
+    const [replaced, kept] = partition(waiting, ({ task }) =>
+        replaces(job.task, task),
+    )
+    job.callers.unshift(...replaced.flatMap(({ callers }) => callers))
+    return [...kept, job]
+}
+
+/** The most urgent job that may be sent now. Jobs for the same light never overtake each other. */
+export function nextJob(
+    waiting: Job[],
+    inFlight: Job[],
+    closedGates: Set<Gate>,
+): Job | undefined {
+    if (inFlight.length >= MAX_IN_FLIGHT) return undefined
+
+    // One place stays free, so that a tap never waits for slow reads.
+    const hasRoomForCall =
+        inFlight.filter(({ task }) => task.kind === 'call').length <
+        MAX_IN_FLIGHT - 1
+    const claimedLights = new Set(
+        inFlight.flatMap(({ task }) => lightsOf(task)),
+    )
+    const ready: Job[] = []
+    for (const job of waiting) {
+        const lights = lightsOf(job.task)
+        const isHeldUp =
+            job.resting ||
+            (job.task.kind === 'call' && !hasRoomForCall) ||
+            gatesOf(job.task).some((gate) => closedGates.has(gate)) ||
+            lights.some((id) => claimedLights.has(id))
+        if (!isHeldUp) ready.push(job)
+        for (const id of lights) claimedLights.add(id)
+    }
+    return minBy(ready, ({ task }) =>
+        SERVING_ORDER.indexOf(task.kind === 'call' ? 'call' : task.priority),
+    )
+}
+
+function merge(older: Task, newer: Task): Command | null {
+    if (!('change' in older && 'change' in newer)) return null
+    if (older.kind !== newer.kind || older.id !== newer.id) return null
+    if (older.priority === 'frame') return newer
+    if (newer.priority === 'frame') return null
+    return { ...newer, change: mergeChanges(older.change, newer.change) }
+}
+
+function replaces(newer: Task, older: Task): boolean {
+    if (newer.kind === 'call' || older.kind === 'call') return false
+    if (!lightsOf(older).every((id) => id in newer.expected)) return false
+    if (older.priority === 'frame') return true
+    if (newer.priority === 'frame') return false
+    if (newer.kind === 'scene') return true
+    return older.kind === 'scene'
+        ? newer.change.on === false
+        : overrides(newer.change, older.change)
+}
+
+function shareLights(a: Task, b: Task): boolean {
+    return b.kind !== 'call' && lightsOf(a).some((id) => id in b.expected)
+}
+
+function lightsOf(task: Task): string[] {
+    return task.kind === 'call' ? [] : Object.keys(task.expected)
+}

@@ -1,0 +1,74 @@
+import type { Condition } from '../../domain/sync/resource'
+import {
+    readSeconds,
+    readWeekdays,
+    writeSeconds,
+    writeWeekdays,
+} from './timePattern'
+import { textOf, type Fields } from './wire'
+
+const CLOCK_ADDRESS = '/config/localtime'
+
+export function writeCondition(condition: Condition): object {
+    if (condition.kind === 'timeWindow') {
+        const { weekdays, fromSec, toSec } = condition
+        return {
+            address: CLOCK_ADDRESS,
+            operator: 'in',
+            value: `${writeWeekdays(weekdays)}/T${writeSeconds(fromSec)}/T${writeSeconds(toSec)}`,
+        }
+    }
+    const address = `/sensors/${condition.sensorId}/state/${condition.attribute}`
+    if (condition.kind === 'sensorEquals')
+        return { address, operator: 'eq', value: String(condition.value) }
+    return condition.delaySec > 0
+        ? {
+              address,
+              operator: 'ddx',
+              value: `PT${writeSeconds(condition.delaySec)}`,
+          }
+        : { address, operator: 'dx' }
+}
+
+/** Null for a condition that this app never writes. */
+export function readCondition(condition: Fields): Condition | null {
+    const address = textOf(condition.address) ?? ''
+    const value = textOf(condition.value) ?? ''
+    if (address === CLOCK_ADDRESS && condition.operator === 'in')
+        return readTimeWindow(value)
+
+    const [, sensorId, attribute] =
+        /^\/sensors\/(\w+)\/state\/(\w+)$/.exec(address) ?? []
+    if (sensorId === undefined || attribute === undefined) return null
+    const sensor = { sensorId, attribute }
+    switch (condition.operator) {
+        case 'eq':
+            return { kind: 'sensorEquals', ...sensor, value: readValue(value) }
+        case 'dx':
+            return { kind: 'sensorChanged', ...sensor, delaySec: 0 }
+        case 'ddx':
+            return {
+                kind: 'sensorChanged',
+                ...sensor,
+                delaySec: readSeconds(value),
+            }
+        default:
+            return null
+    }
+}
+
+function readValue(text: string): boolean | number {
+    return /^-?\d+$/.test(text) ? Number(text) : text === 'true'
+}
+
+function readTimeWindow(text: string): Condition | null {
+    const [days, from, to] = text.split('/')
+    if (days === undefined || from === undefined || to === undefined)
+        return null
+    return {
+        kind: 'timeWindow',
+        weekdays: readWeekdays(days),
+        fromSec: readSeconds(from),
+        toSec: readSeconds(to),
+    }
+}

@@ -1,0 +1,52 @@
+import { attempt } from 'es-toolkit'
+import { AppError, type ErrorCode } from '../../domain/common/appError'
+import type { TransportReply } from '../../services/transport'
+import { fieldsOf, listOf, textOf } from './wire'
+
+const BUSY_STATUSES = [429, 503]
+
+const ERROR_CODE_BY_TYPE = new Map<unknown, ErrorCode>([
+    [1, 'notPaired'],
+    [3, 'missing'],
+    [101, 'linkButton'],
+    [201, 'lightOff'],
+    [203, 'lightsFull'],
+    [301, 'groupsFull'],
+    [302, 'groupsFull'],
+    [305, 'fixedGroup'],
+    [306, 'lightInRoom'],
+    [401, 'busy'],
+    [402, 'scenesFull'],
+    [403, 'sceneLocked'],
+    [502, 'sensorsFull'],
+    [601, 'rulesFull'],
+    [701, 'schedulesFull'],
+    [702, 'noTimeZone'],
+    [901, 'busy'],
+])
+
+/** The JSON of a reply. Errors come with HTTP 200 too, even among successes. */
+export function readReply({ status, body }: TransportReply): unknown {
+    if (BUSY_STATUSES.includes(status)) throw new AppError('busy')
+
+    const [unreadable, json] = attempt((): unknown => JSON.parse(body))
+    const refusal = listOf(json)
+        .map(fieldsOf)
+        .find((entry) => 'error' in entry)
+    if (refusal) {
+        throw new AppError(
+            ERROR_CODE_BY_TYPE.get(fieldsOf(refusal.error).type) ?? 'refused',
+        )
+    }
+    if (status !== 200) throw new AppError('refused')
+    if (unreadable) throw new AppError('badReply')
+    return json
+}
+
+/** The value that the reply to a POST reports under `success`. */
+export function readSuccess(reply: unknown, field: 'id' | 'username'): string {
+    const [entry] = listOf(reply)
+    const value = textOf(fieldsOf(fieldsOf(entry).success)[field])
+    if (value === null) throw new AppError('badReply')
+    return value
+}

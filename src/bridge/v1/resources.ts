@@ -1,0 +1,149 @@
+import { isEmptyObject, isEqual, mapValues } from 'es-toolkit'
+import { AppError, ignoring } from '../../domain/common/appError'
+import type { Capacity } from '../../domain/sync/capacity'
+import { lightIdsOf } from '../../domain/sync/diff'
+import {
+    identityOf,
+    isAutomation,
+    type BridgeResource,
+    type DesiredResource,
+    type ResourceRef,
+    type ResourceType,
+} from '../../domain/sync/resource'
+import type { Daylight } from '../../domain/time/sun'
+import { readCapacity } from './capabilities'
+import type { V1Client } from './client'
+import { findDaylight } from './daylight'
+import { createRule, readRule, updateRule } from './rules'
+import { createScene, readScene, writeSceneChanges } from './scenes'
+import { createSchedule, readSchedule, updateSchedule } from './schedules'
+import { createSensor, readSensor } from './sensors'
+import { mapResources, type Fields } from './wire'
+
+const READERS = {
+    scene: readScene,
+    schedule: readSchedule,
+    rule: readRule,
+    sensor: readSensor,
+}
+
+export interface ResourceLists {
+    /** All scenes and schedules, and the rules and sensors that have a tag. */
+    resources: BridgeResource[]
+    daylight: Daylight | null
+    capacity: Capacity
+}
+
+export async function readResourceLists(
+    client: V1Client,
+): Promise<ResourceLists> {
+    const [scenes, schedules, rules, sensors] = await Promise.all([
+        client.get('/scenes'),
+        client.get('/schedules'),
+        client.get('/rules'),
+        client.get('/sensors'),
+    ])
+    const credential = await client.credential()
+    const read = (type: ResourceType, reply: Fields): BridgeResource[] =>
+        mapResources(reply, (id, fields) =>
+            READERS[type](id, fields, credential, client.lightIds()),
+        )
+    const tagged = [...read('rule', rules), ...read('sensor', sensors)].filter(
+        ({ tag }) => tag !== null,
+    )
+    const resources = [
+        ...read('scene', scenes),
+        ...read('schedule', schedules),
+        ...tagged,
+    ]
+    const capacity = await readCapacity(client, {
+        ...mapValues(
+            { scenes, schedules, rules, sensors },
+            (list) => Object.keys(list).length,
+        ),
+        lightStates: lightIdsOf(resources).length,
+    })
+    return { resources, capacity, daylight: findDaylight(sensors) }
+}
+
+export async function readResource(
+    client: V1Client,
+    ref: ResourceRef,
+): Promise<BridgeResource | null> {
+    const fields = await client.get(pathOf(ref)).catch(ignoring('missing'))
+    if (!fields) return null
+    // Only the bridge's own "no such resource" proves that it is gone.
+    if (isEmptyObject(fields)) throw new AppError('badReply')
+    return READERS[ref.type](
+        ref.id,
+        fields,
+        await client.credential(),
+        client.lightIds(),
+    )
+}
+
+export async function createResource(
+    client: V1Client,
+    desired: DesiredResource,
+): Promise<BridgeResource> {
+    return readBack(client, {
+        type: desired.type,
+        id: await post(client, desired),
+    })
+}
+
+export async function updateResource(
+    client: V1Client,
+    held: BridgeResource,
+    desired: DesiredResource,
+): Promise<BridgeResource> {
+    // Since it was listed, a one-off may have fired, or its id gone to something else.
+    if (isAutomation(held) && !isEqual(await readResource(client, held), held))
+        throw new AppError('missing')
+
+    if (desired.type === 'scene')
+        await writeSceneChanges(client, held.id, desired.changes)
+    if (desired.type === 'schedule') await updateSchedule(client, held, desired)
+    if (desired.type === 'rule') await updateRule(client, held, desired)
+    return readBack(client, held)
+}
+
+export async function deleteResource(
+    client: V1Client,
+    held: BridgeResource,
+): Promise<void> {
+    // Only scenes have ids that are never reused. Any other may name something else by now.
+    const current =
+        held.type === 'scene' ? held : await readResource(client, held)
+    const isSame =
+        current?.tag === held.tag &&
+        current.name === held.name &&
+        identityOf(current) === identityOf(held)
+    if (isSame) await client.remove(pathOf(held))
+}
+
+function post(client: V1Client, desired: DesiredResource): Promise<string> {
+    switch (desired.type) {
+        case 'scene':
+            return createScene(client, desired)
+        case 'sensor':
+            return createSensor(client, desired)
+        case 'schedule':
+            return createSchedule(client, desired)
+        case 'rule':
+            return createRule(client, desired)
+    }
+}
+
+async function readBack(
+    client: V1Client,
+    ref: ResourceRef,
+): Promise<BridgeResource> {
+    const resource = await readResource(client, ref)
+    if (resource === null) throw new AppError('badReply')
+    return resource
+}
+
+function pathOf({ type, id }: ResourceRef): string {
+    return `/${type}s/${id}`
+}

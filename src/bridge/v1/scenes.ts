@@ -1,0 +1,93 @@
+import { isEmptyObject } from 'es-toolkit'
+import { AppError } from '../../domain/common/appError'
+import { canStoreScenes, hasApi } from '../../domain/connection/bridge'
+import type { LightIdMap } from '../../domain/lights/knownLights'
+import type { LightChanges } from '../../domain/lights/light'
+import type { DesiredScene, Scene } from '../../domain/sync/resource'
+import { findTag } from '../../domain/sync/tag'
+import type { V1Client } from './client'
+import { readSceneChange, writeChange } from './lightState'
+import { fieldsOf, mapResources, textOf, textsOf, type Fields } from './wire'
+
+const INLINE_STATES_SINCE = 29
+
+export function readScene(
+    id: string,
+    scene: Fields,
+    credential: string,
+    lightIds: LightIdMap,
+): Scene {
+    return {
+        type: 'scene',
+        id,
+        name: textOf(scene.name) ?? id,
+        tag: findTag(textOf(fieldsOf(scene.appdata).data)),
+        hasOurCredential: scene.owner === credential,
+        bridgeGroupId: textOf(scene.group),
+        lightIds: textsOf(scene.lights).map(lightIds.toApp),
+        revision: textOf(scene.lastupdated),
+        isLocked: scene.locked === true,
+        isRecyclable: scene.recycle === true,
+    }
+}
+
+export async function readSceneChanges(
+    client: V1Client,
+    id: string,
+): Promise<LightChanges> {
+    const scene = await client.get(`/scenes/${id}`)
+    const { toApp } = client.lightIds()
+    return Object.fromEntries(
+        mapResources(
+            fieldsOf(scene.lightstates),
+            (bridgeLightId, state) =>
+                [toApp(bridgeLightId), readSceneChange(state)] as const,
+        ),
+    )
+}
+
+export async function createScene(
+    client: V1Client,
+    { tag, changes }: DesiredScene,
+): Promise<string> {
+    if (!canStoreScenes(client.identity())) throw new AppError('bridgeTooOld')
+
+    const lightstates = lightstatesOf(changes, client.lightIds())
+    if (isEmptyObject(lightstates)) throw new AppError('noLights')
+    const scene = {
+        name: `Evenglow ${tag}`,
+        lights: Object.keys(lightstates),
+        recycle: false,
+        appdata: { version: 1, data: tag },
+    }
+    if (hasApi(client.identity(), INLINE_STATES_SINCE))
+        return client.create('/scenes', { ...scene, lightstates })
+
+    const id = await client.create('/scenes', scene)
+    await writeSceneChanges(client, id, changes)
+    return id
+}
+
+/** Light by light, which every bridge with scenes accepts. */
+export async function writeSceneChanges(
+    client: V1Client,
+    id: string,
+    changes: LightChanges,
+): Promise<void> {
+    const lightstates = lightstatesOf(changes, client.lightIds())
+    for (const [bridgeLightId, state] of Object.entries(lightstates))
+        await client.put(`/scenes/${id}/lightstates/${bridgeLightId}`, state)
+}
+
+function lightstatesOf(
+    changes: LightChanges,
+    { toBridge }: LightIdMap,
+): Record<string, object> {
+    const lightstates: Record<string, object> = {}
+    for (const [id, change] of Object.entries(changes)) {
+        const bridgeLightId = toBridge(id)
+        if (bridgeLightId !== null)
+            lightstates[bridgeLightId] = writeChange(change)
+    }
+    return lightstates
+}

@@ -1,0 +1,31 @@
+import type { BridgeSensor, DesiredSensor } from '../../domain/sync/resource'
+import { findTag } from '../../domain/sync/tag'
+import type { V1Client } from './client'
+import { textOf, type Fields } from './wire'
+
+export function readSensor(id: string, sensor: Fields): BridgeSensor {
+    return {
+        type: 'sensor',
+        id,
+        name: textOf(sensor.name) ?? `#${id}`,
+        tag: findTag(textOf(sensor.uniqueid)),
+        // A sensor belongs to no credential, so it works under any.
+        hasOurCredential: true,
+    }
+}
+
+export function createSensor(
+    client: V1Client,
+    { tag }: DesiredSensor,
+): Promise<string> {
+    return client.create('/sensors', {
+        name: `Evenglow ${tag}`,
+        type: 'CLIPGenericStatus',
+        modelid: 'Evenglow',
+        manufacturername: 'Evenglow',
+        swversion: '1',
+        // Unlike the name, no other app can change this.
+        uniqueid: tag,
+        recycle: false,
+    })
+}

@@ -1,0 +1,40 @@
+import { isPlainObject } from 'es-toolkit'
+
+// Bridges and lights of many makes and ages leave fields out or fill them with
+// nonsense, so a reply is read field by field and an odd one counts as absent.
+
+export type Fields = Record<string, unknown>
+
+export function fieldsOf(value: unknown): Fields {
+    return isPlainObject(value) ? value : {}
+}
+
+export function listOf(value: unknown): unknown[] {
+    return Array.isArray(value) ? value : []
+}
+
+export function textOf(value: unknown): string | null {
+    return typeof value === 'string' && value.trim() !== '' ? value : null
+}
+
+export function textsOf(value: unknown): string[] {
+    return listOf(value).flatMap((item) => textOf(item) ?? [])
+}
+
+export function numberOf(value: unknown): number | null {
+    return typeof value === 'number' ? value : null
+}
+
+/** The bridge writes UTC without a "Z". */
+export function instantOf(value: unknown): number | null {
+    const instant = Date.parse(`${textOf(value) ?? ''}Z`)
+    return Number.isNaN(instant) ? null : instant
+}
+
+/** Reads each resource of a reply that is keyed by id. */
+export function mapResources<T>(
+    reply: Fields,
+    read: (id: string, fields: Fields) => T,
+): T[] {
+    return Object.entries(reply).map(([id, value]) => read(id, fieldsOf(value)))
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Button, type ButtonProps } from 'react-native-paper'
+import { MAX_LABEL_SCALE, TOUCH_SIZE } from '../../context/theme'
+
+/** Paper's button, tall enough for a thumb, and not to be pressed while it is loading. */
+export function AppButton({
+    style,
+    ...props
+}: Readonly<ButtonProps>): ReactElement {
+    const isDisabled = props.disabled === true || props.loading === true
+    return (
+        <Button
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            {...props}
+            disabled={isDisabled}
+            style={[styles.button, style]}
+            contentStyle={styles.content}
+        />
+    )
+}
+
+const styles = StyleSheet.create({
+    button: { borderRadius: TOUCH_SIZE / 2, maxWidth: '100%' },
+    content: { minHeight: TOUCH_SIZE },
+})

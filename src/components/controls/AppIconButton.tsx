@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { IconButton } from 'react-native-paper'
+import { TOUCH_SIZE } from '../../context/theme'
+
+interface Props {
+    icon: string
+    name: string
+    disabled?: boolean
+    onPress: () => void
+}
+
+export function AppIconButton({
+    name,
+    ...props
+}: Readonly<Props>): ReactElement {
+    return (
+        <IconButton
+            {...props}
+            accessibilityLabel={name}
+            style={styles.button}
+        />
+    )
+}
+
+const styles = StyleSheet.create({
+    // Paper's is 40 dp wide, and clips its own hit slop.
+    button: {
+        width: TOUCH_SIZE,
+        height: TOUCH_SIZE,
+        borderRadius: TOUCH_SIZE / 2,
+        margin: 0,
+    },
+})

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useTheme } from 'react-native-paper'
+import type { AppThunk } from '../../store/types'
+import { AppButton } from './AppButton'
+import { useLeave } from '../../hooks/useLeave'
+import { useAsk, type Question } from './Questions'
+import { useBusyRun } from '../../hooks/useRun'
+
+interface Props {
+    label: string
+    question: Pick<Question, 'title' | 'text'> & Partial<Question>
+    deletion: AppThunk
+    disabled?: boolean
+}
+
+/** Asks, deletes what the screen shows, and leaves the screen. */
+export function DeleteButton({
+    label,
+    question,
+    deletion,
+    disabled,
+}: Readonly<Props>): ReactElement {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const ask = useAsk()
+    const leave = useLeave()
+    const [run, isBusy] = useBusyRun()
+
+    async function askAndDelete(): Promise<void> {
+        const isAgreed = await ask({
+            yes: t('common.delete'),
+            isDestructive: true,
+            ...question,
+        })
+        if (isAgreed && (await run(deletion))) leave()
+    }
+
+    return (
+        <AppButton
+            icon="delete-outline"
+            textColor={colors.error}
+            disabled={disabled}
+            loading={isBusy}
+            onPress={() => void askAndDelete()}
+        >
+            {label}
+        </AppButton>
+    )
+}

@@ -1,0 +1,51 @@
+import { array, mixed, number, string } from 'yup'
+import type { en } from '../../i18n/locales/en'
+import { parseAddress } from '../../domain/connection/address'
+import { MAX_NAME_LENGTH } from '../../domain/common/name'
+import type { LightAction } from '../../domain/lights/target'
+import type { Weekday } from '../../domain/time/time'
+
+/** Why an input is refused. Each has a text under `invalid`. */
+export type InputErrorCode = keyof typeof en.invalid
+
+/** Gives yup a message that the type checker knows to have a text. */
+export const errorKey = (name: InputErrorCode): string => name
+
+export const nameRule = string()
+    .trim()
+    .required(errorKey('nameMissing'))
+    .max(MAX_NAME_LENGTH, errorKey('nameTooLong'))
+
+/** A bridge may count bytes, of which an accent takes two and an emoji four. */
+export const bridgeNameRule = nameRule.test(
+    'bytes',
+    errorKey('nameTooLongForBridge'),
+    (name) => new TextEncoder().encode(name).length <= MAX_NAME_LENGTH,
+)
+
+export const weekdaysRule = array(number<Weekday>().required())
+    .required()
+    .min(1, errorKey('noWeekday'))
+
+/** Allows an empty text. */
+export const addressRule = string()
+    .defined()
+    .test('address', (text, { createError }) => {
+        const parsed = parseAddress(text)
+        return (
+            parsed.errorCode === null ||
+            text.trim() === '' ||
+            createError({ message: errorKey(parsed.errorCode) })
+        )
+    })
+
+export const actionRule = mixed<LightAction>()
+    .test(
+        'preset',
+        errorKey('noPreset'),
+        (action) => action?.kind !== 'preset' || action.presetId !== '',
+    )
+    .test('lights', errorKey('noLight'), (action) => {
+        if (action?.kind !== 'off' || action.target === 'all') return true
+        return action.target.lightIds.length + action.target.groupIds.length > 0
+    })

@@ -1,0 +1,11 @@
+import type { i18n } from 'i18next'
+import type { Services } from '../services/services'
+import type { AppStore } from '../store/store'
+
+/** The whole app, less its screens. */
+export interface Runtime {
+    store: AppStore
+    services: Services
+    i18n: i18n
+    stop: () => void
+}

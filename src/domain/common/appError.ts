@@ -1,0 +1,89 @@
+/** Why something could not be done. Each has a text in plain words. */
+export type ErrorCode =
+    | 'offline'
+    | 'noAnswer'
+    | 'tooLate'
+    | 'notPaired'
+    | 'linkButton'
+    | 'notABridge'
+    | 'notEncrypted'
+    | 'busy'
+    | 'refused'
+    | 'badReply'
+    | 'missing'
+    | 'lightOff'
+    | 'lightInRoom'
+    | 'fixedGroup'
+    | 'sceneLocked'
+    | 'sceneUnreadable'
+    | 'noTimeZone'
+    | 'noSunLocation'
+    | 'lightsFull'
+    | 'groupsFull'
+    | 'scenesFull'
+    | 'schedulesFull'
+    | 'rulesFull'
+    | 'sensorsFull'
+    | 'bridgeTooOld'
+    | 'noLights'
+    | 'notOwned'
+    | 'noStore'
+    | 'storeUnreachable'
+    | 'noMicrophone'
+    | 'microphoneBusy'
+    | 'noPosition'
+    | 'secretsLocked'
+    | 'storageFailed'
+    | 'storageFull'
+    | 'unexpected'
+
+/** A failure that the app foresees and explains to the owner. Any other error is a bug. */
+export class ExpectedError extends Error {}
+
+/** Carries a code and nothing else: a bridge's own wording can quote the credential. */
+export class AppError extends ExpectedError {
+    readonly errorCode: ErrorCode
+
+    constructor(errorCode: ErrorCode) {
+        super(errorCode)
+        this.name = 'AppError'
+        this.errorCode = errorCode
+    }
+}
+
+export function errorCodeOf(error: unknown): ErrorCode {
+    return error instanceof AppError ? error.errorCode : 'unexpected'
+}
+
+/** For `catch`: swallows the named errors, and lets every other error through. */
+export function ignoring(
+    ...errorCodes: ErrorCode[]
+): (error: unknown) => undefined {
+    return (error) => {
+        if (!errorCodes.includes(errorCodeOf(error))) throw error
+    }
+}
+
+/** For `catch` on a call to the phone, whose failure is no bug of the app's. */
+export function failWith(errorCode: ErrorCode): () => never {
+    return () => {
+        throw new AppError(errorCode)
+    }
+}
+
+/** For `catch` on work whose failure the state already shows. A bug still gets through. */
+export function ignoreAppErrors(error: unknown): void {
+    if (!(error instanceof AppError)) throw error
+}
+
+/** Whether the error may well be gone at the next try, with nobody doing anything. */
+export function isTransient(errorCode: ErrorCode): boolean {
+    return [
+        'offline',
+        'noAnswer',
+        'busy',
+        'badReply',
+        'secretsLocked',
+        'storageFailed',
+    ].includes(errorCode)
+}

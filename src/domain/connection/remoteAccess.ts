@@ -1,0 +1,32 @@
+import { isEqual } from 'es-toolkit'
+import type { Address } from './address'
+import type { Bridge, RemoteAccess, RemoteVerdict } from './bridge'
+
+/** Whether the owner has agreed, on this phone, to use plain HTTP for this address. */
+export function hasPlainConsent(
+    remote: RemoteAccess | null,
+    address: Address | null,
+): boolean {
+    return remote !== null && remote.plain && isEqual(remote.address, address)
+}
+
+/**
+ * How the bridge will be reached at an address, given the result of testing it, if
+ * any. Without a pinned certificate, HTTPS would be no safer than plain HTTP.
+ */
+export function planRemoteAccess(
+    { remote, pin }: Bridge,
+    address: Address,
+    verdict: RemoteVerdict | null,
+): { access: RemoteAccess; needsConsent: boolean } {
+    const hasConsent = hasPlainConsent(remote, address)
+    const plain =
+        verdict !== 'working' &&
+        (verdict === 'plainOnly' || pin === null || hasConsent)
+    return { access: { address, plain }, needsConsent: plain && !hasConsent }
+}
+
+/** Whether a remote address is stored but unusable, as after an import: it needs plain HTTP, and has no consent. */
+export function lacksPlainConsent({ remote, pin }: Bridge): boolean {
+    return pin === null && remote?.plain === false
+}

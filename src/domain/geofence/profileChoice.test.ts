@@ -1,0 +1,134 @@
+import fc from 'fast-check'
+import { aProfile } from '../../test/builders'
+import { pickProfile } from './profileChoice'
+import {
+    MINUTES_PER_DAY,
+    shiftWeekday,
+    timeAt,
+    WEEKDAYS,
+    type Weekday,
+} from '../time/time'
+
+const [SUNDAY, FRIDAY, SATURDAY] = [0, 5, 6] as const
+
+const at = (weekday: Weekday, time: string, isDark = false) => ({
+    weekday,
+    time,
+    isDark,
+})
+
+describe('Window over midnight', () => {
+    const fridays = aProfile({
+        weekdays: [FRIDAY],
+        startTime: '09:00',
+        endTime: '00:30',
+    })
+
+    it('matches in the small hours of the next day', () => {
+        expect(pickProfile([fridays], at(SATURDAY, '00:15'))).toBe(fridays)
+    })
+
+    it('does not match in the small hours of its own day', () => {
+        expect(pickProfile([fridays], at(FRIDAY, '00:15'))).toBeUndefined()
+    })
+
+    it('does not match at its end', () => {
+        expect(pickProfile([fridays], at(SATURDAY, '00:30'))).toBeUndefined()
+    })
+})
+
+it.each([
+    ['16:59', false],
+    ['17:00', true],
+    ['22:59', true],
+    ['23:00', false],
+])('includes the start of a window but not its end: %s', (time, matches) => {
+    const evening = aProfile({ startTime: '17:00', endTime: '23:00' })
+
+    expect(pickProfile([evening], at(FRIDAY, time)) === evening).toBe(matches)
+})
+
+it.each([
+    [SATURDAY, '00:00', true],
+    [SATURDAY, '23:59', true],
+    [SUNDAY, '07:59', false],
+])(
+    'takes equal times as the whole of the chosen day: day %i, %s',
+    (weekday, time, matches) => {
+        const allDay = aProfile({
+            weekdays: [SATURDAY],
+            startTime: '08:00',
+            endTime: '08:00',
+        })
+
+        expect(pickProfile([allDay], at(weekday, time)) === allDay).toBe(
+            matches,
+        )
+    },
+)
+
+it('prefers the higher of two that match', () => {
+    const profiles = [aProfile({ id: 'high' }), aProfile({ id: 'low' })]
+
+    expect(pickProfile(profiles, at(FRIDAY, '12:00'))?.id).toBe('high')
+})
+
+it('passes over a disabled profile', () => {
+    const profiles = [aProfile({ enabled: false }), aProfile({ id: 'low' })]
+
+    expect(pickProfile(profiles, at(FRIDAY, '12:00'))?.id).toBe('low')
+})
+
+it('passes over a profile for the dark while it is light', () => {
+    const profiles = [
+        aProfile({ onlyAfterDark: true }),
+        aProfile({ id: 'day' }),
+    ]
+
+    expect(pickProfile(profiles, at(FRIDAY, '12:00'))?.id).toBe('day')
+})
+
+it('keeps a profile for the dark within its window', () => {
+    const late = aProfile({
+        onlyAfterDark: true,
+        startTime: '22:00',
+        endTime: '23:00',
+    })
+
+    expect(pickProfile([late], at(FRIDAY, '21:00', true))).toBeUndefined()
+})
+
+it('matches any window for exactly its length from its start', () => {
+    const minute = (min: number) =>
+        fc.integer({ min, max: MINUTES_PER_DAY - 1 })
+    const sinceStart = fc.integer({
+        min: -MINUTES_PER_DAY,
+        max: 2 * MINUTES_PER_DAY,
+    })
+
+    fc.assert(
+        fc.property(
+            fc.constantFrom(...WEEKDAYS),
+            minute(0),
+            minute(1),
+            sinceStart,
+            (day, start, length, since) => {
+                const profile = aProfile({
+                    weekdays: [day],
+                    startTime: timeAt(start),
+                    endTime: timeAt(start + length),
+                })
+                const daysLater = Math.floor((start + since) / MINUTES_PER_DAY)
+                const moment = at(
+                    shiftWeekday(day, daysLater),
+                    timeAt(start + since),
+                )
+
+                expect(pickProfile([profile], moment) === profile).toBe(
+                    since >= 0 && since < length,
+                )
+            },
+        ),
+        { seed: 1, numRuns: 1000 },
+    )
+})

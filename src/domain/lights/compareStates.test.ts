@@ -1,0 +1,33 @@
+import { swatchColors } from '../../components/light/screenColor'
+import { ctToXy } from './color'
+import { looksLike } from './compareStates'
+
+it('forgives a light its rounding', () => {
+    expect(
+        looksLike(
+            { on: true, bri: 199, ct: 365 },
+            { on: true, bri: 200, ct: 366 },
+        ),
+    ).toBe(true)
+})
+
+it('knows a white that is reported as xy', () => {
+    expect(
+        looksLike({ on: true, xy: ctToXy(300) }, { on: true, ct: 300 }),
+    ).toBe(true)
+})
+
+it.each([{ bri: 150 }, { ct: 250 }, { on: false }])(
+    'sees a difference in %j',
+    (other) => {
+        const wanted = { on: true, bri: 200, ct: 366 }
+
+        expect(looksLike({ ...wanted, ...other }, wanted)).toBe(false)
+    },
+)
+
+it('puts each lit colour in a swatch once', () => {
+    const warm = { on: true, ct: 400 }
+
+    expect(swatchColors([warm, warm, { on: false, ct: 200 }])).toHaveLength(1)
+})

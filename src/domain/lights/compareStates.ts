@@ -1,0 +1,34 @@
+import { xyOf } from './color'
+import { distance, GAMUTS, nearestInGamut } from './gamut'
+import type { Gamut, LightChange, Xy } from './light'
+
+// Lights round what they are sent.
+const BRI_TOLERANCE = 3
+const XY_TOLERANCE = 0.006
+
+/** Whether a light in the `actual` state shows all that `wanted` asks for. */
+export function looksLike(
+    actual: LightChange,
+    wanted: LightChange,
+    gamut: Gamut | null = null,
+): boolean {
+    if (actual.on !== wanted.on) return false
+    if (wanted.on === false) return true
+
+    const [actualXy, wantedXy] = [xyOf(actual, gamut), xyOf(wanted, gamut)]
+    const hasBri =
+        wanted.bri === undefined ||
+        Math.abs((actual.bri ?? 0) - wanted.bri) <= BRI_TOLERANCE
+    const hasColor =
+        wantedXy === null ||
+        (actualXy !== null && distance(actualXy, wantedXy) <= XY_TOLERANCE)
+    return hasBri && hasColor
+}
+
+/** Whether a light with this gamut, or one of Hue's, shows `shown` when it is asked for `wanted`. */
+export function isBestEffort(shown: Xy, wanted: Xy, gamut: Gamut): boolean {
+    const sent = nearestInGamut(wanted, gamut)
+    return [gamut, ...Object.values(GAMUTS)].some(
+        (own) => distance(shown, nearestInGamut(sent, own)) <= XY_TOLERANCE,
+    )
+}

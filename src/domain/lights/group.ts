@@ -1,0 +1,58 @@
+import { xor } from 'es-toolkit'
+import { hasApi, type BridgeIdentity } from '../connection/bridge'
+
+/**
+ * A "fixed" group cannot be edited here: a fitting of several lights, which the
+ * bridge makes, or an entertainment area.
+ */
+export type GroupKind = 'room' | 'zone' | 'group' | 'fixed'
+
+export interface GroupDraft {
+    name: string
+    kind: GroupKind
+    /** The bridge's word for the type of room or zone, such as "Living room". */
+    roomClass: string | null
+    lightIds: string[]
+}
+
+/** A group as the bridge lists it. */
+export interface GroupReading extends Omit<GroupDraft, 'lightIds'> {
+    bridgeGroupId: string
+    bridgeLightIds: string[]
+}
+
+export interface Group extends GroupDraft {
+    /** The app's own id. Unlike the bridge's, it is never given to another group. */
+    id: string
+    bridgeGroupId: string
+}
+
+export function hasSameLights(a: string[], b: string[]): boolean {
+    return a.length === b.length && xor(a, b).length === 0
+}
+
+const API_SINCE: Record<GroupKind, number> = {
+    group: 0,
+    fixed: 0,
+    room: 11,
+    zone: 30,
+}
+
+export function canHaveGroup(bridge: BridgeIdentity, kind: GroupKind): boolean {
+    return hasApi(bridge, API_SINCE[kind])
+}
+
+/** The rooms that must give up lights if the group with this id becomes the draft. */
+export function roomsLosingLights(
+    draft: GroupDraft,
+    id: string | null,
+    groups: Group[],
+): Group[] {
+    if (draft.kind !== 'room') return []
+    return groups.filter(
+        (other) =>
+            other.kind === 'room' &&
+            other.id !== id &&
+            other.lightIds.some((lightId) => draft.lightIds.includes(lightId)),
+    )
+}

@@ -1,0 +1,111 @@
+import { difference, isEqual, mapValues } from 'es-toolkit'
+import { stillAbsent, type Absence } from './absence'
+import type { Abilities, LightIdentity, LightReading } from './light'
+
+/** A light that the bridge lists, or once listed. */
+export interface KnownLight extends LightIdentity {
+    /** Its number on the bridge. Null once another light has that number. */
+    bridgeLightId: string | null
+    /** Null until the light has been read. */
+    abilities: Abilities | null
+    absence: Absence | null
+}
+
+/** By the app's id. */
+export type KnownLights = Record<string, KnownLight>
+
+/** Translates between the app's light ids and the bridge's numbers. */
+export interface LightIdMap {
+    /** Null for a light whose number now belongs to another. */
+    toBridge: (id: string) => string | null
+    toApp: (bridgeLightId: string) => string
+}
+
+export function createLightIdMap(known: KnownLights): LightIdMap {
+    const idByNumber = new Map(
+        Object.values(known).map(({ id, bridgeLightId }) => [
+            bridgeLightId,
+            id,
+        ]),
+    )
+    return {
+        toBridge: (id) => known[id]?.bridgeLightId ?? null,
+        toApp: (bridgeLightId) =>
+            idByNumber.get(bridgeLightId) ?? unusedId(bridgeLightId, known),
+    }
+}
+
+/** The known lights after a reading. Those that it lacks are kept, as absent. */
+export function recogniseLights(
+    known: KnownLights,
+    readings: LightReading[],
+    now: number,
+): KnownLights {
+    const matches = matchReadings(Object.values(known), readings)
+    const numbersInUse = new Set<string | null>(
+        readings.map(({ bridgeLightId }) => bridgeLightId),
+    )
+    const next = mapValues(known, (light): KnownLight => ({
+        ...light,
+        bridgeLightId: numbersInUse.has(light.bridgeLightId)
+            ? null
+            : light.bridgeLightId,
+        absence: stillAbsent(light.absence, now),
+    }))
+    for (const reading of readings) {
+        const { bridgeLightId, name, abilities } = reading
+        const before = matches.get(reading)
+        const id = before?.id ?? unusedId(bridgeLightId, next)
+        const uniqueId = reading.uniqueId ?? before?.uniqueId ?? null
+        next[id] = {
+            id,
+            name,
+            uniqueId,
+            bridgeLightId,
+            abilities,
+            absence: null,
+        }
+    }
+    return isEqual(next, known) ? known : next
+}
+
+function matchReadings(
+    known: KnownLight[],
+    readings: LightReading[],
+): Map<LightReading, KnownLight> {
+    const byNumber = new Map(known.map((light) => [light.bridgeLightId, light]))
+    const matches = new Map<LightReading, KnownLight>()
+    for (const reading of readings) {
+        const light = byNumber.get(reading.bridgeLightId)
+        if (light && isSameLight(light, reading)) matches.set(reading, light)
+    }
+
+    // A light that was removed and added again has a new number, but its old radio address.
+    const unmatched = difference(known, [...matches.values()])
+    const byUniqueId = new Map(
+        unmatched.map((light) => [light.uniqueId, light]),
+    )
+    for (const reading of readings) {
+        const light = byUniqueId.get(reading.uniqueId)
+        if (!light || reading.uniqueId === null || matches.has(reading))
+            continue
+        matches.set(reading, light)
+        byUniqueId.delete(reading.uniqueId)
+    }
+    return matches
+}
+
+function isSameLight(light: KnownLight, reading: LightReading): boolean {
+    if (light.uniqueId !== null && reading.uniqueId !== null)
+        return light.uniqueId === reading.uniqueId
+    // With no radio address to go by, a number that was free in between needs the old name too.
+    return light.absence === null || light.name === reading.name
+}
+
+/** The light's number, or "5-2" for the second light to have had number 5. */
+function unusedId(bridgeLightId: string, known: KnownLights): string {
+    if (!(bridgeLightId in known)) return bridgeLightId
+    let count = 2
+    while (`${bridgeLightId}-${String(count)}` in known) count += 1
+    return `${bridgeLightId}-${String(count)}`
+}

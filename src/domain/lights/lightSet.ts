@@ -1,0 +1,55 @@
+import { isEqual, meanBy, sortBy, uniqWith } from 'es-toolkit'
+import { GAMUTS } from './gamut'
+import {
+    isLit,
+    MAX_BRI,
+    type Abilities,
+    type Light,
+    type LightState,
+} from './light'
+import { hasColor } from './lightChange'
+
+/** All that at least one of the lights can do. */
+export function combinedAbilities(lights: Light[]): Abilities {
+    const ranges = lights.flatMap(({ abilities }) => abilities.ct ?? [])
+    const widest = {
+        min: Math.min(...ranges.map(({ min }) => min)),
+        max: Math.max(...ranges.map(({ max }) => max)),
+    }
+    const gamuts = uniqWith(
+        lights.flatMap(({ abilities: { gamut } }) => (gamut ? [gamut] : [])),
+        isEqual,
+    )
+    return {
+        dims: lights.some(({ abilities }) => abilities.dims),
+        ct: ranges.length > 0 ? widest : null,
+        gamut: gamuts.length > 1 ? GAMUTS.C : (gamuts[0] ?? null),
+    }
+}
+
+/** What the switch of these lights shows. Unreachable ones count only when there are no others. */
+export function isSwitchedOn(lights: Light[]): boolean {
+    const isAnyReachable = lights.some((light) => light.reachable)
+    return lights.some((light) =>
+        isAnyReachable ? isLit(light) : light.state.on,
+    )
+}
+
+/** One state that stands for them all: the mean brightness, and the first colour, of those that are lit. */
+export function combinedState(lights: Light[]): LightState {
+    const on = isSwitchedOn(lights)
+    // Colour lights come first: a white one cannot tell which colour was chosen.
+    const dimmable = sortBy(
+        lights.filter(({ abilities }) => abilities.dims),
+        [({ abilities }) => (abilities.gamut ? 0 : 1)],
+    )
+    const states = (
+        dimmable.some(isLit) ? dimmable.filter(isLit) : dimmable
+    ).map(({ state }) => state)
+    if (states.length === 0) return { on }
+    return {
+        ...states.find(hasColor),
+        on,
+        bri: Math.round(meanBy(states, ({ bri }) => bri ?? MAX_BRI)),
+    }
+}

@@ -1,0 +1,67 @@
+import type { Group } from './group'
+import { pickLights, type Light, type LightInfo } from './light'
+
+/** The lights and groups of the paired bridge. */
+export interface Home<L extends LightInfo = Light> {
+    lights: Record<string, L>
+    groups: Group[]
+    /** Groups that the bridge no longer lists. What aims at one reaches its last members. */
+    absentGroups?: Group[]
+}
+
+/** The home, apart from how its lights shine just now. */
+export type Layout = Home<LightInfo>
+
+export interface Selection {
+    lightIds: string[]
+    groupIds: string[]
+}
+
+/** An empty selection means no light, never all of them. */
+export type Target = 'all' | Selection
+
+/** What a schedule, a geofence profile or a widget button does. */
+export type LightAction =
+    { kind: 'preset'; presetId: string } | { kind: 'off'; target: Target }
+
+export function findGroup(
+    layout: Layout,
+    id: string | null,
+): Group | undefined {
+    const hasId = (group: Group): boolean => group.id === id
+    return layout.groups.find(hasId) ?? layout.absentGroups?.find(hasId)
+}
+
+export function targetLights<L extends LightInfo>(
+    target: Target,
+    home: Home<L>,
+): L[] {
+    if (target === 'all') return Object.values(home.lights)
+
+    const members = target.groupIds.flatMap(
+        (id) => findGroup(home, id)?.lightIds ?? [],
+    )
+    return pickLights(home.lights, [
+        ...new Set([...target.lightIds, ...members]),
+    ])
+}
+
+export function lightTarget(lightId: string): Selection {
+    return { lightIds: [lightId], groupIds: [] }
+}
+
+export function groupTarget(groupId: string): Selection {
+    return { lightIds: [], groupIds: [groupId] }
+}
+
+export function lightsWithoutRoom<L extends LightInfo>({
+    lights,
+    groups,
+}: Home<L>): L[] {
+    const inRooms = new Set(
+        groups
+            .filter(({ kind }) => kind === 'room')
+            .flatMap(({ lightIds }) => lightIds),
+    )
+    return Object.values(lights).filter(({ id }) => !inRooms.has(id))
+}

@@ -1,0 +1,35 @@
+import type { LightChanges } from '../lights/light'
+import { fitEach } from '../lights/lightChange'
+import { targetLights, type Layout, type LightAction } from '../lights/target'
+import { presetChanges, type Preset } from './preset'
+
+export const ALL_OFF: LightAction = { kind: 'off', target: 'all' }
+
+export function presetOfAction(
+    action: LightAction | null,
+    presets: Preset[],
+): Preset | undefined {
+    return action?.kind === 'preset'
+        ? presets.find(({ id }) => id === action.presetId)
+        : undefined
+}
+
+/** What each light must be sent to carry out an action. */
+export function actionChanges(
+    action: LightAction,
+    presets: Preset[],
+    layout: Layout,
+): LightChanges {
+    if (action.kind === 'off')
+        return fitEach(targetLights(action.target, layout), () => ({
+            on: false,
+        }))
+
+    const preset = presetOfAction(action, presets)
+    return preset ? presetChanges(preset, layout) : {}
+}
+
+/** What a form starts with. With no preset its id is empty, which the form refuses. */
+export function firstPresetAction(presets: Preset[]): LightAction {
+    return { kind: 'preset', presetId: presets[0]?.id ?? '' }
+}

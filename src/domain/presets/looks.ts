@@ -1,0 +1,73 @@
+import { hexToXy } from '../lights/color'
+import type { Light, LightStates } from '../lights/light'
+import { fitChange, stateAfter } from '../lights/lightChange'
+
+export type LookId =
+    | 'workLight'
+    | 'reading'
+    | 'supper'
+    | 'ember'
+    | 'nightLight'
+    | 'afterglow'
+    | 'lagoon'
+    | 'orchard'
+
+/** A ready-made mood that suits any lights. */
+export interface Look {
+    id: LookId
+    bri: number
+    /** The white of lights that have no colour, and of all where `colors` is empty. */
+    ct: number
+    /** Dealt out to the colour lights in turn. */
+    colors: string[]
+}
+
+export const LOOKS: Look[] = [
+    { id: 'workLight', bri: 254, ct: 200, colors: [] },
+    { id: 'reading', bri: 235, ct: 320, colors: [] },
+    { id: 'supper', bri: 150, ct: 410, colors: [] },
+    { id: 'ember', bri: 70, ct: 480, colors: [] },
+    { id: 'nightLight', bri: 3, ct: 500, colors: ['#ff6a14'] },
+    {
+        id: 'afterglow',
+        bri: 170,
+        ct: 450,
+        colors: ['#ff9a3c', '#ff5e62', '#c05cff'],
+    },
+    {
+        id: 'lagoon',
+        bri: 160,
+        ct: 180,
+        colors: ['#2ee6d6', '#2f8bff', '#7a6cff'],
+    },
+    {
+        id: 'orchard',
+        bri: 190,
+        ct: 300,
+        colors: ['#8ee05a', '#ffd84d', '#ff9ab0'],
+    },
+]
+
+/** The look as each of these lights can show it. Plugs are left out: they may power anything. */
+export function lookStates(
+    { bri, ct, colors }: Look,
+    lights: Light[],
+): LightStates {
+    const dimmable = lights.filter(({ abilities }) => abilities.dims)
+    const colorLights = dimmable.filter(
+        ({ abilities }) => abilities.gamut !== null,
+    )
+    return Object.fromEntries(
+        dimmable.map((light) => {
+            const color = colorLights.includes(light)
+                ? colors[colorLights.indexOf(light) % colors.length]
+                : undefined
+            const change =
+                color === undefined ? { bri, ct } : { bri, xy: hexToXy(color) }
+            return [
+                light.id,
+                stateAfter({ on: true }, fitChange(change, light.abilities)),
+            ]
+        }),
+    )
+}

@@ -1,0 +1,56 @@
+import { keyBy } from 'es-toolkit'
+import { aGroup, aLight, aPreset } from '../../test/builders'
+import type { Light } from '../lights/light'
+import { isShowing, presetChanges } from './preset'
+
+const lit = { on: true, bri: 200 }
+const preset = aPreset({ states: { 1: lit, 2: lit } })
+
+function homeWith(...lights: Light[]) {
+    return { lights: keyBy(lights, ({ id }) => id), groups: [aGroup()] }
+}
+
+it('leaves out a light that the bridge no longer has', () => {
+    expect(presetChanges(preset, homeWith(aLight()))).toEqual({ 1: lit })
+})
+
+it('leaves out a light that has left the preset’s group', () => {
+    const home = homeWith(aLight(), aLight({ id: '2' }))
+
+    expect(presetChanges({ ...preset, groupId: 'group' }, home)).toEqual({
+        1: lit,
+    })
+})
+
+it('sends a light that is to be off nothing but off', () => {
+    const dark = aPreset({ states: { 1: { on: false, bri: 127, ct: 300 } } })
+
+    expect(presetChanges(dark, homeWith(aLight()))).toEqual({
+        1: { on: false },
+    })
+})
+
+it('counts as showing where a light rounded its brightness', () => {
+    const home = homeWith(aLight({ state: { on: true, bri: 199 } }))
+
+    expect(isShowing(preset, home)).toBe(true)
+})
+
+it('does not count as showing while one light differs', () => {
+    const home = homeWith(aLight({ state: lit }), aLight({ id: '2' }))
+
+    expect(isShowing(preset, home)).toBe(false)
+})
+
+it('counts as showing whatever an unreachable light reports', () => {
+    const home = homeWith(
+        aLight({ state: lit }),
+        aLight({ id: '2', reachable: false }),
+    )
+
+    expect(isShowing(preset, home)).toBe(true)
+})
+
+it('does not count as showing with no light left', () => {
+    expect(isShowing(preset, homeWith())).toBe(false)
+})

@@ -1,0 +1,63 @@
+import { anAlarm, anEvent } from '../../test/builders'
+import { nextFiring } from './firing'
+import { DAY } from '../time/time'
+
+const CALENDAR = {
+    zone: { name: 'Europe/Berlin', offsetMin: 60, isFixed: false },
+    sky: null,
+}
+
+const tuesdayAt = (time: string) => Date.parse(`2027-01-12T${time}+01:00`)
+
+it('is today while the time is still ahead', () => {
+    expect(nextFiring(anAlarm(), CALENDAR, tuesdayAt('06:59'))).toBe(
+        tuesdayAt('07:00'),
+    )
+})
+
+it('is a week away once the only weekday’s time has come', () => {
+    const alarm = anAlarm({ weekdays: [2] })
+
+    expect(nextFiring(alarm, CALENDAR, tuesdayAt('07:00'))).toBe(
+        tuesdayAt('07:00') + 7 * DAY,
+    )
+})
+
+it('is the end of a running fade that the bridge held from its start', () => {
+    const alarm = anAlarm({ fadeMin: 30 })
+
+    expect(
+        nextFiring(alarm, CALENDAR, tuesdayAt('06:45'), tuesdayAt('06:00')),
+    ).toBe(tuesdayAt('07:00'))
+})
+
+it('leaves out the Sunday on which the clocks skip its time', () => {
+    const alarm = anAlarm({
+        trigger: { kind: 'time', time: '02:30' },
+        weekdays: [0],
+    })
+
+    expect(
+        nextFiring(alarm, CALENDAR, Date.parse('2027-03-21T03:00+01:00')),
+    ).toBe(Date.parse('2027-04-04T02:30+02:00'))
+})
+
+it('leaves out nothing after the bridge’s clock was set back', () => {
+    const heldSince = tuesdayAt('06:00') + 30 * DAY
+
+    expect(nextFiring(anAlarm(), CALENDAR, tuesdayAt('06:00'), heldSince)).toBe(
+        tuesdayAt('07:00'),
+    )
+})
+
+it('is unknown for dusk until the phone knows where home is', () => {
+    const alarm = anAlarm({ trigger: { kind: 'dusk', delayMin: 0 } })
+
+    expect(nextFiring(alarm, CALENDAR, tuesdayAt('06:00'))).toBeNull()
+})
+
+it('is never for an event whose time has come', () => {
+    const event = anEvent()
+
+    expect(nextFiring(event, CALENDAR, Date.parse(event.at))).toBeNull()
+})

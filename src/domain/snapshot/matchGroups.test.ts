@@ -1,0 +1,58 @@
+import { aGroup } from '../../test/builders'
+import type { Group } from '../lights/group'
+import { matchGroup } from './matchGroups'
+
+const study = aGroup({ kind: 'room', lightIds: ['1', '2'] })
+const onBridge = (changes: Partial<Group>) => ({
+    ...study,
+    id: 'other',
+    bridgeGroupId: '9',
+    ...changes,
+})
+
+it.each<[string, Partial<Group>]>([
+    [
+        'the very same group, however it has changed',
+        { id: study.id, name: 'Den', lightIds: ['5'] },
+    ],
+    [
+        'a namesake that shares a light',
+        { name: 'STUDY ', lightIds: ['2', '3'] },
+    ],
+    [
+        'a renamed group with its number and lights',
+        { name: 'Den', bridgeGroupId: study.bridgeGroupId },
+    ],
+    ['a copy to whose name the bridge added a number', { name: 'Study 1' }],
+])('matches %s', (_, changes) => {
+    const group = onBridge(changes)
+
+    expect(matchGroup(study, [group])).toBe(group)
+})
+
+it.each<[string, Partial<Group>]>([
+    ['a namesake with other lights', { lightIds: ['3'] }],
+    ['another group of the same lights', { name: 'Upstairs' }],
+    [
+        'another group with its number',
+        { name: 'Den', bridgeGroupId: study.bridgeGroupId, lightIds: ['1'] },
+    ],
+])('does not match %s', (_, changes) => {
+    expect(matchGroup(study, [onBridge(changes)])).toBeUndefined()
+})
+
+it('prefers the room to a zone of the same name and lights', () => {
+    const room = onBridge({})
+
+    expect(matchGroup(study, [onBridge({ kind: 'zone' }), room])).toBe(room)
+})
+
+it('does not take any empty room for a group whose lights are all gone', () => {
+    const attic = onBridge({
+        name: 'Attic',
+        bridgeGroupId: study.bridgeGroupId,
+        lightIds: [],
+    })
+
+    expect(matchGroup({ ...study, lightIds: [] }, [attic])).toBeUndefined()
+})

@@ -1,0 +1,148 @@
+import { difference, isEqual, isSubset, sortBy } from 'es-toolkit'
+import { hasSameLights } from '../lights/group'
+import type { LightChanges } from '../lights/light'
+import { firesOnTime, storesChanges } from './compare'
+import { resolveTags, tagKeyOf, type IdsByTag } from './resolveTags'
+import {
+    isAutomation,
+    type BridgeResource,
+    type DesiredResource,
+} from './resource'
+
+export type Operation =
+    | { kind: 'create'; desired: DesiredResource }
+    | { kind: 'update'; desired: DesiredResource; held: BridgeResource }
+    | { kind: 'delete'; held: BridgeResource }
+
+export interface Diff {
+    operations: Operation[]
+    /** The ids of the held resources that stay. */
+    ids: IdsByTag
+}
+
+/** What the bridge holds of one item. */
+export interface Actual {
+    resources: BridgeResource[]
+    /** What its scenes store, by scene id. */
+    sceneChanges: Record<string, LightChanges>
+    /** Lights that the bridge does not list just now, and may have dropped from its scenes. */
+    missingLightIds: string[]
+    /** The bridge has no space for a scene, so an outdated one must be overwritten. */
+    isOutOfScenes: boolean
+}
+
+/**
+ * The operations that turn what the bridge holds of an item into what is desired.
+ *
+ * They make before they break: the new version is complete before anything of
+ * the old one is deleted, so the item works wherever they are cut off. Parts are
+ * written in the order of their tags and deleted in reverse. So a part may rely
+ * on those before it, as the start of a fade ("s") relies on its main part ("m").
+ */
+export function diff(desired: DesiredResource[], actual: Actual): Diff {
+    const writes: Operation[] = []
+    const kept: BridgeResource[] = []
+    const ids: IdsByTag = {}
+
+    for (const wanted of inWriteOrder(desired)) {
+        const resolved = resolveTags(wanted, ids)
+        const candidates = actual.resources.filter(
+            (held) => tagKeyOf(held) === tagKeyOf(wanted),
+        )
+        const equal = candidates.find((held) => matches(held, resolved, actual))
+        const held =
+            equal ??
+            candidates.find((each) =>
+                canUpdate(each, resolved, desired, actual),
+            )
+
+        if (!held) {
+            writes.push({ kind: 'create', desired: wanted })
+            continue
+        }
+        if (!equal) writes.push({ kind: 'update', desired: wanted, held })
+        kept.push(held)
+        ids[tagKeyOf(held)] = held.id
+    }
+
+    const deletions = inDeleteOrder(difference(actual.resources, kept)).map(
+        (held): Operation => ({ kind: 'delete', held }),
+    )
+    return { operations: [...writes, ...deletions], ids }
+}
+
+/** Deleting a scene that is no longer used changes nothing that the owner could see. */
+export function isCleanUp(operation: Operation): boolean {
+    return operation.kind === 'delete' && operation.held.type === 'scene'
+}
+
+export function inDeleteOrder(resources: BridgeResource[]): BridgeResource[] {
+    return inWriteOrder(resources).reverse()
+}
+
+// A resource is written after those that it refers to.
+function inWriteOrder<Resource extends DesiredResource | BridgeResource>(
+    resources: Resource[],
+): Resource[] {
+    return sortBy(resources, [
+        isAutomation,
+        ({ tag }) => tag,
+        ({ type }) => type === 'rule',
+    ])
+}
+
+function matches(
+    held: BridgeResource,
+    wanted: DesiredResource,
+    { sceneChanges, missingLightIds }: Actual,
+): boolean {
+    if (wanted.type === 'sensor') return true
+    if (wanted.type === 'scene') {
+        const stored = sceneChanges[held.id] ?? {}
+        return storesChanges(stored, wanted.changes, missingLightIds)
+    }
+    return (
+        isAutomation(held) &&
+        held.hasOurCredential &&
+        firesOnTime(held, wanted) &&
+        isEqual(held.actions, wanted.actions)
+    )
+}
+
+// An update needs no space, and keeps a rule's running delay. But it is safe
+// only where a mix of updated and old parts still works.
+function canUpdate(
+    held: BridgeResource,
+    wanted: DesiredResource,
+    desired: DesiredResource[],
+    actual: Actual,
+): boolean {
+    if (!isAutomation(held)) {
+        return (
+            actual.isOutOfScenes &&
+            hasSameLights(lightIdsOf([held]), lightIdsOf([wanted]))
+        )
+    }
+    if (!held.hasOurCredential || !held.enabled) return false
+    const isOnlyAutomation =
+        desired.filter(isAutomation).length === 1 &&
+        actual.resources.filter(isAutomation).length === 1
+    // A dropped light would get the old start of a fade, and then no main part.
+    const keepsAllLights = isSubset(
+        lightIdsOf(desired),
+        lightIdsOf(actual.resources),
+    )
+    return isOnlyAutomation || (firesOnTime(held, wanted) && keepsAllLights)
+}
+
+/** The lights of the scenes among these resources, once for each scene that has them. */
+export function lightIdsOf(
+    resources: (DesiredResource | BridgeResource)[],
+): string[] {
+    return resources.flatMap((resource) => {
+        if (resource.type !== 'scene') return []
+        return 'changes' in resource
+            ? Object.keys(resource.changes)
+            : resource.lightIds
+    })
+}

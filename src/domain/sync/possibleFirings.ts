@@ -1,0 +1,24 @@
+import { partition } from 'es-toolkit'
+import { firesOnTime } from './compare'
+import { resolveTags } from './resolveTags'
+import { canFire, type BridgeResource } from './resource'
+import type { SyncItem } from './syncItem'
+import type { SyncRecord } from './syncRecord'
+
+/** The times at which the bridge may fire an item whose last edit did not go through. */
+export type PossibleFirings = 'none' | 'oldTime' | 'newTime' | 'eitherTime'
+
+export function possibleFirings(
+    item: SyncItem,
+    { ids, isWriteUnconfirmed }: SyncRecord,
+    held: BridgeResource[],
+): PossibleFirings {
+    const desired = item.resources.map((resource) => resolveTags(resource, ids))
+    const [onTime, others] = partition(held.filter(canFire), (automation) =>
+        desired.some((resource) => firesOnTime(automation, resource)),
+    )
+    const mayFireAtNewTime =
+        onTime.length > 0 || (isWriteUnconfirmed && desired.length > 0)
+    if (others.length === 0) return mayFireAtNewTime ? 'newTime' : 'none'
+    return mayFireAtNewTime ? 'eitherTime' : 'oldTime'
+}

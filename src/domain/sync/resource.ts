@@ -1,0 +1,155 @@
+import type { LightChanges } from '../lights/light'
+import type { Weekday } from '../time/time'
+import type { Timing } from './timing'
+
+// In a desired resource, `sceneId`, `sensorId` and `scheduleId` hold the tag of
+// another resource of the same item, since its id is not known yet. A resource
+// that is not the app's own, such as the Daylight sensor, is named by its id.
+
+export type BridgeAction =
+    | { kind: 'recallScene'; sceneId: string }
+    | { kind: 'setStatus'; sensorId: string; status: number }
+    | { kind: 'switchSchedule'; scheduleId: string; enabled: boolean }
+
+export type Condition =
+    | {
+          kind: 'sensorEquals'
+          sensorId: string
+          attribute: string
+          value: boolean | number
+      }
+    /** True for a moment, `delaySec` after the attribute changed. */
+    | {
+          kind: 'sensorChanged'
+          sensorId: string
+          attribute: string
+          delaySec: number
+      }
+    /** At most 23 hours. A window over midnight belongs to the day on which it starts. */
+    | {
+          kind: 'timeWindow'
+          weekdays: Weekday[]
+          fromSec: number
+          toSec: number
+      }
+
+export interface DesiredScene {
+    type: 'scene'
+    tag: string
+    changes: LightChanges
+}
+
+/** A CLIP sensor: a number that the bridge keeps for schedules and rules. */
+export interface DesiredSensor {
+    type: 'sensor'
+    tag: string
+}
+
+export interface DesiredSchedule {
+    type: 'schedule'
+    tag: string
+    timing: Timing
+    actions: [BridgeAction]
+}
+
+export interface DesiredRule {
+    type: 'rule'
+    tag: string
+    conditions: Condition[]
+    actions: BridgeAction[]
+}
+
+/** Something that the bridge must hold for one of the owner's items. */
+export type DesiredResource =
+    DesiredScene | DesiredSensor | DesiredSchedule | DesiredRule
+
+export type ResourceType = DesiredResource['type']
+
+export interface ResourceRef {
+    type: ResourceType
+    id: string
+}
+
+interface Listed {
+    id: string
+    name: string
+    /** Set on what Evenglow wrote, on this phone or another. */
+    tag: string | null
+    /** A schedule or rule stops working when the credential that wrote it is revoked. */
+    hasOurCredential: boolean
+}
+
+/** A scene as the bridge lists it, without the states of its lights. */
+export interface Scene extends Listed {
+    type: 'scene'
+    bridgeGroupId: string | null
+    lightIds: string[]
+    /** Changes with each edit. */
+    revision: string | null
+    /** A schedule or rule recalls it, so it cannot be deleted. */
+    isLocked: boolean
+    /** The app that made it lets the bridge delete it when space runs out. */
+    isRecyclable: boolean
+}
+
+export interface BridgeSensor extends Listed {
+    type: 'sensor'
+}
+
+interface ListedAutomation extends Listed {
+    enabled: boolean
+    /** An instant on the bridge's clock. */
+    createdAt: number | null
+    /** Null where it does something that this app does not know. */
+    actions: BridgeAction[] | null
+}
+
+export interface BridgeSchedule extends ListedAutomation {
+    type: 'schedule'
+    /** Null for a pattern that this app does not know. */
+    timing: Timing | null
+}
+
+export interface BridgeRule extends ListedAutomation {
+    type: 'rule'
+    /** Null where it has a condition that this app does not know. */
+    conditions: Condition[] | null
+}
+
+/** A resource that makes the bridge act by itself. */
+export type Automation = BridgeSchedule | BridgeRule
+
+/** Something that the bridge holds. */
+export type BridgeResource = Scene | BridgeSensor | Automation
+
+export function isAutomation<Resource extends { type: ResourceType }>(
+    resource: Resource,
+): resource is Extract<Resource, { type: Automation['type'] }> {
+    return resource.type === 'schedule' || resource.type === 'rule'
+}
+
+/** Unique on a bridge at any one time. The bridge reuses ids. */
+export function keyOf({ type, id }: ResourceRef): string {
+    return `${type}/${id}`
+}
+
+/** Unlike the key, this tells a resource from an earlier one that had its id. */
+export function identityOf(resource: BridgeResource): string {
+    const createdAt = isAutomation(resource) ? resource.createdAt : null
+    return `${keyOf(resource)}@${String(createdAt ?? '')}`
+}
+
+export function readsSensor(
+    resource: DesiredResource | BridgeResource,
+    sensorId: string,
+): boolean {
+    const conditions = resource.type === 'rule' ? resource.conditions : null
+    return (conditions ?? []).some(
+        (condition) =>
+            'sensorId' in condition && condition.sensorId === sensorId,
+    )
+}
+
+export function canFire(resource: BridgeResource): resource is Automation {
+    return isAutomation(resource) && resource.enabled
+}

@@ -1,0 +1,29 @@
+import { isEqual } from 'es-toolkit'
+import { SECOND, type Weekday } from '../time/time'
+import { instantAt, type Zone } from '../time/wallTime'
+
+/** A timer starts when its request arrives, which can be a little late. */
+export const COUNTDOWN_TOLERANCE_MS = 30 * SECOND
+
+export type OneOffTiming =
+    /** "2027-03-01T07:30:00" in the bridge's zone. */
+    | { kind: 'once'; wallTime: string }
+    /** On the phone's clock when it is desired, and on the bridge's when it was read. */
+    | { kind: 'countdown'; endsAt: number }
+
+/** When a schedule on the bridge fires. Weekdays are in ascending order. */
+export type Timing =
+    OneOffTiming | { kind: 'weekly'; weekdays: Weekday[]; secondOfDay: number }
+
+export function isSameTiming(a: Timing | null, b: Timing | null): boolean {
+    if (a?.kind === 'countdown' && b?.kind === 'countdown')
+        return Math.abs(a.endsAt - b.endsAt) <= COUNTDOWN_TOLERANCE_MS
+    return isEqual(a, b)
+}
+
+/** The instant at which the bridge fires. Null for a time that its clocks skip. */
+export function firingInstant(timing: OneOffTiming, zone: Zone): number | null {
+    if (timing.kind === 'countdown') return timing.endsAt
+    const [date = '', time = ''] = timing.wallTime.split('T')
+    return instantAt({ date, time }, zone)
+}

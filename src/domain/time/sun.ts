@@ -1,0 +1,59 @@
+import { getTimes } from 'suncalc'
+import { offsetMinAt, type Zone } from './wallTime'
+import { MINUTE } from './time'
+
+export interface Position {
+    lat: number
+    lng: number
+}
+
+export type SunEvent = 'dusk' | 'dawn'
+
+/** How the bridge tells day from night. */
+export interface Daylight {
+    sensorId: string
+    /** The bridge takes a location, but never gives it back. */
+    hasLocation: boolean
+    /** Any app can switch the sensor off. The bridge then sees neither dusk nor dawn. */
+    isSwitchedOff: boolean
+    /** How long after sunrise the bridge calls it dawn. */
+    dawnOffsetMin: number
+    /** How long after sunset the bridge calls it dusk; usually negative. */
+    duskOffsetMin: number
+}
+
+export interface Sky {
+    position: Position
+    daylight: Daylight
+}
+
+/** When the bridge will see dusk or dawn on a date. Null in polar days and nights. */
+export function sunEventAt(
+    event: SunEvent,
+    date: string,
+    { position, daylight }: Sky,
+    zone: Zone,
+): number | null {
+    const utcNoon = Date.parse(`${date}T12:00Z`)
+    const noon = utcNoon - offsetMinAt(utcNoon, zone) * MINUTE
+    const { sunrise, sunset } = getTimes(
+        new Date(noon),
+        position.lat,
+        position.lng,
+    )
+    if (sunrise === null || sunset === null) return null
+
+    return event === 'dawn'
+        ? sunrise.getTime() + daylight.dawnOffsetMin * MINUTE
+        : sunset.getTime() + daylight.duskOffsetMin * MINUTE
+}
+
+export function isDark(instant: number, { lat, lng }: Position): boolean {
+    const { sunrise, sunset, alwaysDown } = getTimes(
+        new Date(instant),
+        lat,
+        lng,
+    )
+    if (sunrise === null || sunset === null) return alwaysDown === true
+    return instant < sunrise.getTime() || instant >= sunset.getTime()
+}

@@ -1,0 +1,84 @@
+import { tzOffset } from '@date-fns/tz/tzOffset'
+import { getDay } from 'date-fns/getDay'
+import { parseISO } from 'date-fns/parseISO'
+import { DAY, MINUTE, type Weekday } from './time'
+
+export interface Zone {
+    /** An IANA name. */
+    name: string
+    /** Its present distance from UTC. */
+    offsetMin: number
+    /** The phone has no rules for this zone, or wrong ones, so `offsetMin` holds at all times. */
+    isFixed: boolean
+}
+
+/** The bridge's clock, by which everything at home happens. */
+export interface BridgeClock {
+    zone: Zone | null
+    /** How far it is ahead of the phone's. */
+    skewMs: number
+}
+
+/** What a clock and a calendar on the wall show. */
+export interface WallTime {
+    /** "2027-03-01" */
+    date: string
+    /** "07:30" */
+    time: string
+}
+
+export function offsetMinAt(instant: number, zone: Zone): number {
+    return zone.isFixed
+        ? zone.offsetMin
+        : tzOffset(zone.name, new Date(instant))
+}
+
+/** The bridge fires by its own offset, so that wins where the phone's zone table has another. */
+export function bridgeZone(name: string, offsetMin: number, now: number): Zone {
+    const isFixed = tzOffset(name, new Date(now)) !== offsetMin
+    return { name, offsetMin, isFixed }
+}
+
+export function phoneZone(name: string, now: number): Zone {
+    return {
+        name,
+        offsetMin: -new Date(now).getTimezoneOffset(),
+        isFixed: Number.isNaN(tzOffset(name, new Date(now))),
+    }
+}
+
+/** "2027-03-01T07:30:00" */
+export function wallTextAt(instant: number, zone: Zone): string {
+    return new Date(instant + offsetMinAt(instant, zone) * MINUTE)
+        .toISOString()
+        .slice(0, 19)
+}
+
+export function splitWallText(text: string): WallTime {
+    return { date: text.slice(0, 10), time: text.slice(11, 16) }
+}
+
+export function wallTimeAt(instant: number, zone: Zone): WallTime {
+    return splitWallText(wallTextAt(instant, zone))
+}
+
+/** Null in the hour that daylight saving skips; the earlier instant in the hour that it repeats. */
+export function instantAt({ date, time }: WallTime, zone: Zone): number | null {
+    const asUtc = Date.parse(`${date}T${time}Z`)
+    const offsets = [
+        offsetMinAt(asUtc - DAY, zone),
+        offsetMinAt(asUtc + DAY, zone),
+    ]
+    const offset = offsets.find(
+        (guess) => offsetMinAt(asUtc - guess * MINUTE, zone) === guess,
+    )
+    return offset === undefined ? null : asUtc - offset * MINUTE
+}
+
+export function shiftDate(date: string, days: number): string {
+    return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10)
+}
+
+export function weekdayOf(date: string): Weekday {
+    return getDay(parseISO(date)) as Weekday
+}

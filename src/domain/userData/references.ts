@@ -1,0 +1,145 @@
+import { identity, isString, pick, uniq } from 'es-toolkit'
+import type { GeoProfile } from '../geofence/geofence'
+import type { Group } from '../lights/group'
+import type { LightStates } from '../lights/light'
+import type { LightAction, Selection } from '../lights/target'
+import { presetOfAction } from '../presets/action'
+import type { Preset } from '../presets/preset'
+import type { Schedule } from '../schedules/schedule'
+import type { WidgetSlot } from '../widget/widgetSlot'
+import type { UserData } from './userData'
+
+/** What each reference becomes. One that is left out stays as it is. */
+export interface Replacements {
+    /** Null drops the light. */
+    light?: (id: string) => string | null
+    /** With a whole group, whatever aimed at it aims at its lights instead. */
+    group?: (id: string) => string | Group
+    /** Null drops the preset. */
+    preset?: (id: string) => string | null
+}
+
+type Replace = Required<Replacements>
+
+/**
+ * The one walk over every reference to a light, a group or a preset in the user
+ * data. A new kind of reference is added here, and nowhere else.
+ */
+export function replaceReferences(
+    data: UserData,
+    replacements: Replacements,
+): UserData {
+    const replace: Replace = {
+        light: identity,
+        group: identity,
+        preset: identity,
+        ...replacements,
+    }
+    return {
+        presets: data.presets.map((preset) => inPreset(preset, replace)),
+        schedules: data.schedules.map((schedule) =>
+            inSchedule(schedule, data.presets, replace),
+        ),
+        geoHome: data.geoHome,
+        geoProfiles: data.geoProfiles.map((profile) =>
+            inProfile(profile, replace),
+        ),
+        widgetSlots: data.widgetSlots.flatMap(
+            (slot) => inSlot(slot, replace) ?? [],
+        ),
+    }
+}
+
+export function replaceLightIds(
+    ids: string[],
+    replaceLight: Replace['light'],
+): string[] {
+    return uniq(ids.flatMap((id) => replaceLight(id) ?? []))
+}
+
+function inPreset(preset: Preset, replace: Replace): Preset {
+    const group = preset.groupId === null ? null : replace.group(preset.groupId)
+    const members = group === null || isString(group) ? [] : group.lightIds
+    // A room is often emptied before it is deleted. Its presets then keep all that they had.
+    const kept = members.some((id) => id in preset.states)
+        ? pick(preset.states, members)
+        : preset.states
+
+    const states: LightStates = {}
+    for (const [id, state] of Object.entries(kept)) {
+        const newId = replace.light(id)
+        if (newId !== null) states[newId] = state
+    }
+    return { ...preset, groupId: isString(group) ? group : null, states }
+}
+
+// A schedule that loses its preset is switched off, so that a wake-up never turns into lights-off.
+function inSchedule(
+    schedule: Schedule,
+    presets: Preset[],
+    replace: Replace,
+): Schedule {
+    const action = inAction(schedule.action, replace)
+    if (action) return { ...schedule, action }
+    const states = presetOfAction(schedule.action, presets)?.states ?? {}
+    const target = { lightIds: Object.keys(states), groupIds: [] }
+    return {
+        ...schedule,
+        action: { kind: 'off', target: inSelection(target, replace) },
+        enabled: false,
+    }
+}
+
+function inProfile(profile: GeoProfile, replace: Replace): GeoProfile {
+    const { arrivePresetId, leave } = profile
+    return {
+        ...profile,
+        arrivePresetId: arrivePresetId && replace.preset(arrivePresetId),
+        leave: leave && inAction(leave, replace),
+    }
+}
+
+function inSlot(slot: WidgetSlot, replace: Replace): WidgetSlot | null {
+    switch (slot.kind) {
+        case 'allOff':
+            return slot
+        case 'preset': {
+            const presetId = replace.preset(slot.presetId)
+            return presetId === null ? null : { ...slot, presetId }
+        }
+        case 'group': {
+            const group = replace.group(slot.groupId)
+            if (isString(group)) return { ...slot, groupId: group }
+            const { name, lightIds } = group
+            return inSlot({ kind: 'lights', name, lightIds }, replace)
+        }
+        case 'lights':
+            return {
+                ...slot,
+                lightIds: replaceLightIds(slot.lightIds, replace.light),
+            }
+    }
+}
+
+function inAction(action: LightAction, replace: Replace): LightAction | null {
+    if (action.kind === 'off') {
+        if (action.target === 'all') return action
+        return { ...action, target: inSelection(action.target, replace) }
+    }
+    const presetId = replace.preset(action.presetId)
+    return presetId === null ? null : { ...action, presetId }
+}
+
+function inSelection(target: Selection, replace: Replace): Selection {
+    const groups = target.groupIds.map((id) => replace.group(id))
+    const members = groups.flatMap((group) =>
+        isString(group) ? [] : group.lightIds,
+    )
+    return {
+        lightIds: replaceLightIds(
+            [...target.lightIds, ...members],
+            replace.light,
+        ),
+        groupIds: groups.filter(isString),
+    }
+}

@@ -1,0 +1,26 @@
+import type { Group } from '../lights/group'
+import { replaceReferences } from './references'
+import type { UserData } from './userData'
+
+// What happens to the user data when the owner deletes something that it refers to.
+
+export function withoutPresets(data: UserData, ids: string[]): UserData {
+    const gone = new Set(ids)
+    const rest = replaceReferences(data, {
+        preset: (id) => (gone.has(id) ? null : id),
+    })
+    return { ...rest, presets: data.presets.filter(({ id }) => !gone.has(id)) }
+}
+
+/** Whatever aimed at the group keeps its lights instead. */
+export function withoutGroup(data: UserData, group: Group): UserData {
+    return replaceReferences(data, {
+        group: (id) => (id === group.id ? group : id),
+    })
+}
+
+export function withoutLights(data: UserData, ids: string[]): UserData {
+    return replaceReferences(data, {
+        light: (id) => (ids.includes(id) ? null : id),
+    })
+}

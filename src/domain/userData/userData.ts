@@ -1,0 +1,23 @@
+import type { GeoHome, GeoProfile } from '../geofence/geofence'
+import type { Preset } from '../presets/preset'
+import type { Schedule } from '../schedules/schedule'
+import type { WidgetSlot } from '../widget/widgetSlot'
+
+/** All that the owner has made in the app. */
+export interface UserData {
+    presets: Preset[]
+    schedules: Schedule[]
+    geoHome: GeoHome | null
+    /** In order of priority, the highest first. */
+    geoProfiles: GeoProfile[]
+    /** In the order of the widget's buttons. */
+    widgetSlots: WidgetSlot[]
+}
+
+export const EMPTY_USER_DATA: UserData = {
+    presets: [],
+    schedules: [],
+    geoHome: null,
+    geoProfiles: [],
+    widgetSlots: [],
+}

@@ -1,0 +1,59 @@
+import { mapValues, union } from 'es-toolkit'
+import type { GeoProfile } from '../geofence/geofence'
+import type { Preset } from '../presets/preset'
+import type { Schedule } from '../schedules/schedule'
+import { replaceReferences, type Replacements } from './references'
+import { EMPTY_USER_DATA, type UserData } from './userData'
+
+export type References = Record<keyof Replacements, Set<string>>
+
+/** The ids of the lights, groups and presets that this part of the user data refers to. */
+export function referencesIn(data: Partial<UserData>): References {
+    const found: References = {
+        light: new Set(),
+        group: new Set(),
+        preset: new Set(),
+    }
+    replaceReferences(
+        { ...EMPTY_USER_DATA, ...data },
+        mapValues(found, (ids) => (id: string) => {
+            ids.add(id)
+            return id
+        }),
+    )
+    return found
+}
+
+/** Like `referencesIn`, with all that the presets which it uses refer to in turn. */
+export function referencesThroughPresets(
+    data: Partial<UserData>,
+    allPresets: Preset[],
+): References {
+    const usedIds = referencesIn(data).preset
+    const presets = allPresets.filter(({ id }) => usedIds.has(id))
+    return referencesIn({
+        ...data,
+        presets: union(data.presets ?? [], presets),
+    })
+}
+
+export interface PresetUses {
+    schedules: Schedule[]
+    profiles: GeoProfile[]
+    isOnWidget: boolean
+}
+
+export function usesOfPreset(
+    { schedules, geoProfiles, widgetSlots }: UserData,
+    presetId: string,
+): PresetUses {
+    const isUsedIn = (part: Partial<UserData>): boolean =>
+        referencesIn(part).preset.has(presetId)
+    return {
+        schedules: schedules.filter((each) => isUsedIn({ schedules: [each] })),
+        profiles: geoProfiles.filter((each) =>
+            isUsedIn({ geoProfiles: [each] }),
+        ),
+        isOnWidget: isUsedIn({ widgetSlots }),
+    }
+}

@@ -1,0 +1,126 @@
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
+import { de } from 'date-fns/locale/de'
+import { enUS } from 'date-fns/locale/en-US'
+import type { TFunction } from 'i18next'
+import type { Language } from '../i18n/languages'
+import { shiftDate, type WallTime } from '../domain/time/wallTime'
+import type { AlarmTrigger } from '../domain/schedules/schedule'
+import {
+    MINUTE,
+    MINUTES_PER_DAY,
+    minutesOf,
+    shiftWeekday,
+    WEEKDAYS,
+    type Weekday,
+} from '../domain/time/time'
+
+const DATE_STYLES = {
+    en: { locale: enUS, thisYear: 'EEE, MMM d', otherYear: 'MMM d, yyyy' },
+    de: { locale: de, thisYear: 'EEE, d. MMM', otherYear: 'd. MMM yyyy' },
+}
+
+export interface ClockStyle {
+    uses24HourClock: boolean
+    firstWeekday: Weekday
+}
+
+/** Writes times and dates as the owner's language and phone do. */
+export interface Formats {
+    time: (time: string) => string
+    date: (date: string) => string
+    moment: (moment: WallTime) => string
+    trigger: (trigger: AlarmTrigger) => string
+    /** "7 h 20 min", rounded up to a minute. */
+    span: (ms: number) => string
+    /** The weekdays in the order of the owner's calendar. */
+    week: Weekday[]
+    weekday: (
+        weekday: Weekday,
+        width: 'narrow' | 'abbreviated' | 'wide',
+    ) => string
+    weekdays: (weekdays: Weekday[]) => string
+}
+
+export function createFormats(
+    t: TFunction,
+    language: Language,
+    style: ClockStyle,
+    today: string,
+): Formats {
+    const { locale, thisYear, otherYear } = DATE_STYLES[language]
+    const week = WEEKDAYS.map((offset) =>
+        shiftWeekday(style.firstWeekday, offset),
+    )
+    const weekday: Formats['weekday'] = (day, width) =>
+        locale.localize.day(day, { width })
+
+    // Any day will do on which no clocks change.
+    const time: Formats['time'] = (text) =>
+        format(
+            new Date(2001, 0, 15, 0, minutesOf(text)),
+            style.uses24HourClock ? 'HH:mm' : 'h:mm a',
+        )
+
+    function date(text: string): string {
+        if (text === today) return t('time.today')
+        if (text === shiftDate(today, 1)) return t('time.tomorrow')
+        if (text === shiftDate(today, -1)) return t('time.yesterday')
+        return format(
+            parseISO(text),
+            text.startsWith(today.slice(0, 4)) ? thisYear : otherYear,
+            { locale },
+        )
+    }
+
+    function span(ms: number): string {
+        const total = Math.ceil(ms / MINUTE)
+        if (total >= 2 * MINUTES_PER_DAY)
+            return t('time.days', { days: Math.round(total / MINUTES_PER_DAY) })
+
+        const [hours, minutes] = [Math.floor(total / 60), total % 60]
+        if (hours === 0) return t('time.minutes', { minutes })
+        return minutes === 0
+            ? t('time.hours', { hours })
+            : t('time.hoursMinutes', { hours, minutes })
+    }
+
+    function trigger(when: AlarmTrigger): string {
+        if (when.kind === 'time') return time(when.time)
+        const event = t(`time.${when.kind}`)
+        return when.delayMin > 0
+            ? `${event} + ${span(when.delayMin * MINUTE)}`
+            : event
+    }
+
+    function weekdays(days: Weekday[]): string {
+        if (days.length === WEEKDAYS.length) return t('time.everyDay')
+        return week
+            .filter((day) => days.includes(day))
+            .map((day) => weekday(day, 'abbreviated'))
+            .join(', ')
+    }
+
+    return {
+        time,
+        date,
+        trigger,
+        span,
+        week,
+        weekday,
+        weekdays,
+        moment: (moment) => `${date(moment.date)}, ${time(moment.time)}`,
+    }
+}
+
+/** "6:00" for six minutes, "1:06:00" for an hour more. */
+export function formatCountdown(seconds: number): string {
+    const pad = (part: number): string => String(part).padStart(2, '0')
+    const [hours, minutes] = [
+        Math.floor(seconds / 3600),
+        Math.floor(seconds / 60) % 60,
+    ]
+    const lead =
+        hours > 0 ? `${String(hours)}:${pad(minutes)}` : String(minutes)
+    return `${lead}:${pad(seconds % 60)}`
+}

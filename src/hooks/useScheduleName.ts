@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next'
+import { useAppSelector } from '../context/RuntimeProvider'
+import { wallTimeAt } from '../domain/time/wallTime'
+import type { Schedule } from '../domain/schedules/schedule'
+import { SECOND } from '../domain/time/time'
+import { selectZone } from '../store/core/bridgeResources/calendar'
+import { useFormats } from './useFormats'
+
+/** Names a schedule by its kind and time, such as "Alarm 07:00". */
+export function useScheduleName(): (schedule: Schedule) => string {
+    const { t } = useTranslation()
+    const formats = useFormats()
+    const zone = useAppSelector(selectZone)
+
+    function timeOf(schedule: Schedule): string {
+        if (schedule.kind === 'timer')
+            return formats.span(schedule.durationSec * SECOND)
+        if (schedule.kind === 'event')
+            return formats.moment(wallTimeAt(Date.parse(schedule.at), zone))
+        return formats.trigger(schedule.trigger)
+    }
+
+    return (schedule) =>
+        t(`schedules.${schedule.kind}.name`, { time: timeOf(schedule) })
+}

@@ -1,0 +1,73 @@
+export const errorCode = {
+    offline: 'Die Bridge ist nicht erreichbar.',
+    noAnswer: 'Die Bridge hat nicht geantwortet.',
+    tooLate: 'Die Bridge war nicht rechtzeitig erreichbar.',
+    notPaired: 'Die Bridge muss neu gekoppelt werden.',
+    linkButton: 'Link-Taste nicht gedrückt, versuche es erneut',
+    notABridge: 'Das Gerät unter dieser Adresse ist keine Hue Bridge.',
+    notEncrypted:
+        'Diese Bridge wurde verschlüsselt gekoppelt, antwortet jetzt aber nur unverschlüsselt. Starte sie neu und suche erneut.',
+    busy: 'Die Bridge ist ausgelastet. Versuche es gleich noch einmal.',
+    refused: 'Die Bridge hat die Änderung abgelehnt.',
+    badReply: 'Die Antwort der Bridge war nicht lesbar.',
+    missing: 'Das gibt es nicht mehr.',
+    lightOff: 'Die Lampe wurde ausgeschaltet.',
+    lightInRoom: 'Eine der Lampen gehört schon zu einem anderen Raum.',
+    fixedGroup: 'Die Lampen dieser Gruppe lassen sich hier nicht ändern.',
+    sceneLocked:
+        'Ein Zeitplan oder Schalter einer anderen App nutzt diese Szene.',
+    sceneUnreadable:
+        'Diese Szene ist zu alt, um sie auszulesen. Rufe sie auf und speichere dann ein neues Preset.',
+    noTimeZone: 'Die Bridge hat keine Zeitzone.',
+    noSunLocation:
+        'Die Bridge braucht den Standort deines Zuhauses, um die Dämmerung zu kennen.',
+    lightsFull: 'Die Bridge hat keinen Platz für weitere Lampen.',
+    groupsFull:
+        'Die Bridge hat keinen Platz für weitere Gruppen. Lösche zuerst eine.',
+    scenesFull:
+        'Die Bridge hat keinen Platz für weitere Szenen. Lösche einige in der App, die sie angelegt hat.',
+    schedulesFull:
+        'Die Bridge hat keinen Platz für weitere Zeitpläne. Lösche zuerst einen.',
+    sensorsFull: 'Die Bridge hat keinen Platz für weitere Sensoren.',
+    rulesFull:
+        'Die Bridge hat keinen Platz für weitere Regeln, die für die Dämmerung nötig sind.',
+    bridgeTooOld: 'Die Software der Bridge ist dafür zu alt.',
+    noLights: 'Keine der zugehörigen Lampen ist verfügbar.',
+    notOwned: 'Dieser Effekt wurde nicht gekauft.',
+    noStore: 'Käufe sind in dieser Version von Evenglow nicht verfügbar.',
+    storeUnreachable:
+        'Der Store ist nicht erreichbar. Versuche es später erneut.',
+    noMicrophone:
+        'Musik braucht das Mikrofon, um den Takt zu hören. Erlaube es in den Einstellungen des Telefons.',
+    microphoneBusy:
+        'Das Mikrofon ließ sich nicht starten. Vielleicht nutzt es eine andere App.',
+    noPosition:
+        'Das Telefon konnte seinen Standort nicht genau bestimmen. Prüfe, ob der Standort an ist und Evenglow den genauen Standort nutzen darf.',
+    secretsLocked:
+        'Der sichere Speicher ist gesperrt. Entsperre das Telefon und versuche es erneut.',
+    storageFailed:
+        'Der Speicher des Telefons meldet einen Fehler, deine letzten Änderungen sind nicht gespeichert. Schaffe Platz und versuche es erneut.',
+    storageFull:
+        'Das ist mehr, als Evenglow auf einem Telefon speichern kann. Es müssen weniger Presets sein.',
+    unexpected: 'Etwas ist schiefgelaufen. Versuche es erneut.',
+}
+
+export const invalid = {
+    nameMissing: 'Gib einen Namen ein',
+    nameTooLong: 'Verwende höchstens 32 Zeichen',
+    nameTooLongForBridge:
+        'Zu lang für die Bridge: Umlaute und Emojis zählen mehrfach',
+    noWeekday: 'Wähle mindestens einen Tag',
+    noLight: 'Wähle mindestens eine Lampe',
+    noPreset: 'Wähle ein Preset',
+    pastTime: 'Wähle einen Zeitpunkt in der Zukunft',
+    skippedTime: 'Diese Uhrzeit entfällt an dem Tag durch die Zeitumstellung',
+    badDuration: 'Gib ganze Zahlen ein, von 1 Minute bis 24 Stunden',
+    badSerial:
+        'Eine Seriennummer hat 6 Buchstaben oder Ziffern. Gib bis zu 10 ein',
+    empty: 'Gib eine Adresse ein',
+    badHost: 'Gib einen Hostnamen oder eine IPv4-Adresse ein',
+    badPort: 'Der Port muss eine Zahl von 1 bis 65535 sein',
+    noAnswer: 'Unter dieser Adresse antwortet nichts',
+    notABridge: 'Das Gerät unter dieser Adresse ist keine Hue Bridge',
+}

@@ -1,0 +1,150 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { aFakeLight } from '../../../dev/fake-bridge/homes'
+import { SCAN_MS } from '../../store/core/lights/manage'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import { presetSaved } from '../../store/core/userData/userDataSlice'
+import { aPreset } from '../../test/builders'
+import { tapLabel, tapText, typeInto } from '../../test/gestures'
+import { sentBodies } from '../../test/lights'
+import { aPairedInstall } from '../../test/wholeApp'
+
+it('renames a light', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/light?id=7')
+
+    await tapLabel('Rename')
+    await typeInto('Name', ' Larder ')
+    await tapText('Save')
+
+    expect(await screen.findByText('Larder')).toBeOnTheScreen()
+    expect(bridge.lights()[7]?.name).toBe('Larder')
+})
+
+it('blinks a light', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/light?id=7')
+
+    await tapText('Blink to identify')
+
+    await waitFor(() => {
+        expect(sentBodies(bridge)).toEqual([{ alert: 'select' }])
+    })
+})
+
+it('tells the model and firmware', async () => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp('/light?id=7')
+
+    expect(await screen.findByText(/^Hue white lamp/)).toBeOnTheScreen()
+    expect(screen.getByText('1.122.2')).toBeOnTheScreen()
+})
+
+it('sets what a light does after a power cut', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp('/light?id=7')
+
+    await tapText('After a power cut')
+    await tapText('As before, on or off')
+
+    await waitFor(() => {
+        expect(bridge.lights()[7]?.config?.startup?.mode).toBe('powerfail')
+    })
+})
+
+it('promises a plug no white after a power cut', async () => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp('/light?id=4')
+
+    expect(
+        await screen.findByRole('button', { name: /power cut\s*On$/ }),
+    ).toBeOnTheScreen()
+})
+
+it('says what an old bridge and its light cannot do', async () => {
+    const { openApp } = await aPairedInstall({ apiVersion: '1.6.0' })
+
+    await openApp('/light?id=3')
+
+    expect(
+        await screen.findByText(/too old to remove lights/),
+    ).toBeOnTheScreen()
+    expect(screen.getByText(/offers no choice/)).toBeOnTheScreen()
+})
+
+it('removes a light after a question that names its presets', async () => {
+    const { app, bridge, openApp } = await aPairedInstall()
+    const snack = aPreset({
+        id: 'snack',
+        name: 'Snack',
+        states: { 7: { on: true } },
+    })
+    await app.dispatch(saveEdit(presetSaved(aPreset())))
+    await app.dispatch(saveEdit(presetSaved(snack)))
+    await openApp('/light?id=7')
+
+    await tapText('Remove from bridge')
+    await screen.findByText(/These presets lose it: Snack\./)
+    await tapText('Remove')
+
+    expect(await screen.findByText('All off')).toBeOnTheScreen()
+    expect(bridge.lights()[7]).toBeUndefined()
+})
+
+describe('Add lights', () => {
+    async function searchFor(serials: string) {
+        const { bridge, clock, openApp } = await aPairedInstall()
+        bridge.addNewLight(aFakeLight('white', 'Second-hand'), '0A1B2C')
+        await openApp('/add-lights')
+        await typeInto('Serial numbers (optional)', serials)
+        await tapText('Search')
+
+        return async function waitOutSearch() {
+            await screen.findByText('The bridge is searching…')
+            await waitFor(() => {
+                expect(bridge.requests.map(({ path }) => path)).toContainEqual(
+                    expect.stringMatching(/lights\/new$/),
+                )
+            })
+            clock.skip(SCAN_MS)
+        }
+    }
+
+    it('finds a light by its serial', async () => {
+        const waitOutSearch = await searchFor(' 0a1b2c ')
+
+        await waitOutSearch()
+
+        expect(await screen.findByText('Second-hand')).toBeOnTheScreen()
+    })
+
+    it('says what to try when it finds none', async () => {
+        const waitOutSearch = await searchFor('')
+
+        await waitOutSearch()
+
+        expect(
+            await screen.findByText(/^No new lights found/),
+        ).toBeOnTheScreen()
+    })
+
+    it('refuses a serial that is too short', async () => {
+        await searchFor('0A1')
+
+        expect(
+            await screen.findByText(/^A serial number has 6/),
+        ).toBeOnTheScreen()
+    })
+
+    it('says when the bridge is full', async () => {
+        const { openApp } = await aPairedInstall({ limits: { lights: 12 } })
+        await openApp('/add-lights')
+
+        await tapText('Search')
+
+        expect(
+            await screen.findByText('The bridge has no space for more lights.'),
+        ).toBeOnTheScreen()
+    })
+})

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react'
+import { useRun } from '../../hooks/useRun'
+import { scanForLights } from '../../store/core/lights/manage'
+
+export interface LightScan {
+    /** Null until a search has found a light or come to its end. */
+    foundIds: string[] | null
+    isRunning: boolean
+    start: (serials: string[]) => Promise<void>
+}
+
+export function useLightScan(): LightScan {
+    const run = useRun()
+    const [foundIds, setFoundIds] = useState<string[] | null>(null)
+    const [running, setRunning] = useState<AbortController | null>(null)
+
+    useEffect(() => () => running?.abort(), [running])
+
+    async function start(serials: string[]): Promise<void> {
+        const scan = new AbortController()
+        setFoundIds(null)
+        setRunning(scan)
+        await run(scanForLights(serials, scan.signal, setFoundIds))
+        setRunning(null)
+    }
+
+    return { foundIds, isRunning: running !== null, start }
+}

@@ -1,0 +1,63 @@
+import { screen, within } from '@testing-library/react-native'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
+import { tapLabel, tapText } from '../../test/gestures'
+import { aPairedInstall } from '../../test/wholeApp'
+
+const findInPreview = async (text: string) =>
+    within(await screen.findByLabelText('Preview of the widget')).findByText(
+        text,
+    )
+
+async function openWithAllOff() {
+    const harness = await aPairedInstall()
+    await harness.app.dispatch(saveEdit(widgetSlotsSaved([{ kind: 'allOff' }])))
+    await harness.openApp('/widget-settings')
+    return harness
+}
+
+async function addButton(label: string) {
+    await tapText('Add a button')
+    await tapText(label)
+}
+
+it('shows a new button in the preview and on the widget', async () => {
+    const { phone } = await openWithAllOff()
+
+    await addButton('Kitchen')
+
+    expect(await findInPreview('Kitchen')).toBeOnTheScreen()
+    expect(phone.widget.shown()?.buttons).toMatchObject([
+        { label: 'All off' },
+        { label: 'Kitchen' },
+    ])
+})
+
+it('offers no fifth button', async () => {
+    await openWithAllOff()
+
+    for (const room of ['Kitchen', 'Bedroom', 'Hallway']) await addButton(room)
+
+    expect(await screen.findByText('Buttons (4 of 4)')).toBeOnTheScreen()
+    expect(screen.queryByText('Add a button')).not.toBeOnTheScreen()
+})
+
+it('invites set-up once the last button is removed', async () => {
+    const { phone } = await openWithAllOff()
+
+    await tapLabel('Remove All off')
+
+    expect(await findInPreview('Choose buttons in Evenglow')).toBeOnTheScreen()
+    expect(phone.widget.shown()?.buttons).toEqual([])
+})
+
+it('says in the app why a quick action failed', async () => {
+    const { phone, bridge } = await openWithAllOff()
+    bridge.switches.refusing = true
+
+    phone.quickActions.tap('allOff')
+
+    expect(
+        await screen.findByText('The bridge refused the change.'),
+    ).toBeOnTheScreen()
+})

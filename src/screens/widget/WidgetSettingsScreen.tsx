@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppButton } from '../../components/controls/AppButton'
+import { AppIconButton } from '../../components/controls/AppIconButton'
+import { ChoiceDialog } from '../../components/controls/ChoiceDialog'
+import { Heading } from '../../components/layout/Heading'
+import { Muted } from '../../components/layout/Muted'
+import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
+import { Screen } from '../../components/screen/Screen'
+import { MissingNote } from '../../components/light/MissingNote'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import {
+    MAX_WIDGET_SLOTS,
+    slotKey,
+    type WidgetSlot,
+} from '../../domain/widget/widgetSlot'
+import { useDisclosure } from '../../hooks/useDisclosure'
+import { useRun } from '../../hooks/useRun'
+import type { WidgetButton } from '../../services/widget'
+import { selectLayout } from '../../store/core/home/selectors'
+import { saveEdit } from '../../store/core/userData/saveEdit'
+import {
+    selectPresets,
+    selectWidgetSlots,
+} from '../../store/core/userData/selectors'
+import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
+import { buttonOf } from './content'
+import { ButtonBadge, WidgetPreview } from './WidgetPreview'
+
+export function WidgetSettingsScreen(): ReactElement {
+    const { t } = useTranslation()
+    const run = useRun()
+    const adding = useDisclosure()
+    const slots = useAppSelector(selectWidgetSlots)
+    const presets = useAppSelector(selectPresets)
+    const layout = useAppSelector(selectLayout)
+    const toButton = (slot: WidgetSlot): WidgetButton =>
+        buttonOf(slot, presets, layout, t)
+    const buttons = slots.map(toButton)
+
+    const possible: WidgetSlot[] = [
+        { kind: 'allOff' },
+        ...presets.map(({ id }): WidgetSlot => ({
+            kind: 'preset',
+            presetId: id,
+        })),
+        ...layout.groups.map(({ id }): WidgetSlot => ({
+            kind: 'group',
+            groupId: id,
+        })),
+    ]
+    const unused = possible.filter(
+        (slot) => !slots.map(slotKey).includes(slotKey(slot)),
+    )
+
+    function save(next: WidgetSlot[]): void {
+        void run(saveEdit(widgetSlotsSaved(next)))
+    }
+
+    return (
+        <Screen title={t('widget.title')}>
+            <WidgetPreview buttons={buttons} />
+            <Heading>
+                {t('widget.buttons', {
+                    used: slots.length,
+                    max: MAX_WIDGET_SLOTS,
+                })}
+            </Heading>
+            <Panel>
+                {buttons.map((button, index) => (
+                    <Row
+                        key={`${button.key}-${String(index)}`}
+                        title={button.label}
+                        detail={t(`widget.does.${button.kind}`)}
+                        note={
+                            <MissingNote
+                                usedBy={{
+                                    widgetSlots: slots.slice(index, index + 1),
+                                }}
+                            />
+                        }
+                        leading={<ButtonBadge button={button} />}
+                        controls={
+                            <AppIconButton
+                                icon="close"
+                                name={t('common.removeNamed', {
+                                    name: button.label,
+                                })}
+                                onPress={() => {
+                                    save(
+                                        slots.filter(
+                                            (_, other) => other !== index,
+                                        ),
+                                    )
+                                }}
+                            />
+                        }
+                    />
+                ))}
+            </Panel>
+            {slots.length < MAX_WIDGET_SLOTS && (
+                <AppButton
+                    mode="contained-tonal"
+                    icon="plus"
+                    disabled={unused.length === 0}
+                    onPress={adding.open}
+                >
+                    {t('widget.add')}
+                </AppButton>
+            )}
+            <Muted>{t('widget.howTo')}</Muted>
+            {adding.isOpen && (
+                <ChoiceDialog
+                    title={t('widget.add')}
+                    choices={unused.map(toButton).map((button) => ({
+                        value: button.key,
+                        label: button.label,
+                        detail: t(`widget.does.${button.kind}`),
+                        leading: <ButtonBadge button={button} />,
+                    }))}
+                    onChoose={(key) => {
+                        save([
+                            ...slots,
+                            ...unused.filter((slot) => slotKey(slot) === key),
+                        ])
+                    }}
+                    onDismiss={adding.close}
+                />
+            )}
+        </Screen>
+    )
+}

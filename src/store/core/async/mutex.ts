@@ -1,0 +1,66 @@
+import { Mutex } from 'es-toolkit'
+
+export interface AppMutex {
+    run: <T>(work: () => Promise<T>) => Promise<T>
+    /** Like `run`, but callers that arrive while one is still waiting share its run. */
+    coalesce: (work: () => Promise<void>) => Promise<void>
+    /** Whether such a shared run is waiting. */
+    hasWaitingRun: () => boolean
+}
+
+/**
+ * Work that holds a mutex may take only those further down this list. Taking its
+ * own, or one above, can deadlock.
+ */
+export interface Mutexes {
+    /** Taps on the widget and on quick actions. */
+    widget: AppMutex
+    /** What the phone reports of the geofence. */
+    geofenceReports: AppMutex
+    /** Telling the phone which geofence to watch. */
+    geofenceSetup: AppMutex
+    /** Starting an effect, and restoring its room. */
+    effects: AppMutex
+    /** An import, or a change of bridge. */
+    snapshot: AppMutex
+    /** Reading and writing the bridge's scenes, schedules, rules and sensors. */
+    sync: AppMutex
+    /** Reading and editing lights and groups. */
+    lightsAndGroups: AppMutex
+}
+
+export function createMutexes(): Mutexes {
+    return {
+        widget: createMutex(),
+        geofenceReports: createMutex(),
+        geofenceSetup: createMutex(),
+        effects: createMutex(),
+        snapshot: createMutex(),
+        sync: createMutex(),
+        lightsAndGroups: createMutex(),
+    }
+}
+
+function createMutex(): AppMutex {
+    const mutex = new Mutex()
+    let waitingRun: Promise<void> | null = null
+
+    async function run<T>(work: () => Promise<T>): Promise<T> {
+        await mutex.acquire()
+        try {
+            return await work()
+        } finally {
+            mutex.release()
+        }
+    }
+
+    function coalesce(work: () => Promise<void>): Promise<void> {
+        waitingRun ??= run(() => {
+            waitingRun = null
+            return work()
+        })
+        return waitingRun
+    }
+
+    return { run, coalesce, hasWaitingRun: () => waitingRun !== null }
+}

@@ -1,0 +1,32 @@
+import { compact, differenceBy, pick } from 'es-toolkit'
+import { keyOf } from '../../../domain/sync/resource'
+import type { AppThunk } from '../../types'
+import { bridgeUpdated } from '../connection/bridgeSlice'
+import { bridgeResourcesRead } from './bridgeResourcesSlice'
+import { selectResources } from './selectors'
+
+export function refreshBridgeResources(): AppThunk {
+    return (dispatch, _getState, { mutexes }) =>
+        mutexes.sync.run(() => dispatch(readBridgeResources()))
+}
+
+/** The caller must hold the `sync` mutex. */
+export function readBridgeResources(): AppThunk {
+    return async (dispatch, getState, { bridge }) => {
+        const [{ identity, clock }, lists] = await Promise.all([
+            bridge.readConfig(),
+            bridge.readResourceLists(),
+        ])
+        // A list can be incomplete, so the bridge is asked for each tagged resource that it leaves out.
+        const unlisted = differenceBy(
+            selectResources(getState()),
+            lists.resources,
+            keyOf,
+        ).filter(({ tag }) => tag !== null)
+        const found = await Promise.all(unlisted.map(bridge.readResource))
+        const resources = [...lists.resources, ...compact(found)]
+
+        dispatch(bridgeUpdated(pick(identity, ['name', 'apiVersion'])))
+        dispatch(bridgeResourcesRead({ ...lists, resources, clock }))
+    }
+}

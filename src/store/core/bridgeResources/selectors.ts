@@ -1,0 +1,31 @@
+import { createSelector } from '@reduxjs/toolkit'
+import { groupBy } from 'es-toolkit'
+import type { Capacity } from '../../../domain/sync/capacity'
+import type { BridgeResource } from '../../../domain/sync/resource'
+import { tagPrefixFor, tagPrefixOf } from '../../../domain/sync/tag'
+import type { RootState } from '../../types'
+
+const NONE: BridgeResource[] = []
+
+export const selectResources = (state: RootState): BridgeResource[] =>
+    state.cache.bridgeResources?.resources ?? NONE
+
+/** Null until the bridge has been read. */
+export const selectCapacity = (state: RootState): Capacity | null =>
+    state.cache.bridgeResources?.capacity ?? null
+
+export const selectResourcesByTagPrefix = createSelector(
+    [selectResources],
+    (resources) =>
+        groupBy(
+            resources.filter(({ tag }) => tag !== null),
+            tagPrefixOf,
+        ),
+)
+
+/** What the bridge holds of an item. It is found by tag, never by id, since the bridge reuses ids. */
+export const selectHeld = (
+    state: RootState,
+    itemId: string,
+): BridgeResource[] =>
+    selectResourcesByTagPrefix(state)[tagPrefixFor(itemId)] ?? NONE

@@ -1,0 +1,136 @@
+import fc from 'fast-check'
+import type { Fault } from '../../../../dev/fake-bridge/network'
+import type { GroupDraft } from '../../../domain/lights/group'
+import { ignoreAppErrors } from '../../../domain/common/appError'
+import { SECOND } from '../../../domain/time/time'
+import { firstIds, groupNamed } from '../../../test/presets'
+import { aPairedHarness, requestTo } from '../../../test/harness'
+import { selectGroups } from '../home/selectors'
+import { saveGroup } from './manage'
+
+const den: GroupDraft = {
+    name: 'Den',
+    kind: 'room',
+    roomClass: 'Office',
+    lightIds: ['5', '8', '9'],
+}
+
+/** The move takes light 5 from the Kitchen, group 2, to the Bedroom, group 3. */
+async function aHarnessWithMove() {
+    const harness = await aPairedHarness()
+    const bedroom = groupNamed(harness.app, 'Bedroom')
+    const draft = { ...bedroom, lightIds: ['8', '9', '5'] }
+    return {
+        ...harness,
+        move: () => harness.app.dispatch(saveGroup(draft, bedroom.id)),
+    }
+}
+
+it('takes a light out of its old room', async () => {
+    const { bridge, move } = await aHarnessWithMove()
+
+    await move()
+
+    expect(bridge.groups()).toMatchObject({
+        2: { lights: ['6', '7'] },
+        3: { lights: ['8', '9', '5'] },
+    })
+})
+
+it('never shows the light in both rooms', async () => {
+    const { app, move } = await aHarnessWithMove()
+    const counts: number[] = []
+    app.runtime.store.subscribe(() => {
+        const rooms = selectGroups(app.state()).filter(
+            ({ kind, lightIds }) => kind === 'room' && lightIds.includes('5'),
+        )
+        counts.push(rooms.length)
+    })
+
+    await move()
+
+    expect(Math.max(...counts)).toBe(1)
+})
+
+it('puts the light back when the new room refuses it', async () => {
+    const { bridge, move } = await aHarnessWithMove()
+    bridge.failNext('refusal', requestTo('PUT', '/groups/3'))
+
+    await expect(move()).rejects.toThrow('refused')
+
+    expect(bridge.groups()[2]?.lights).toContain('5')
+})
+
+it('puts the light back after the app was ended halfway', async () => {
+    const { bridge, clock, move, killApp, launch } = await aHarnessWithMove()
+    bridge.failNext('lostRequest', requestTo('PUT', '/groups/3'))
+    void move()
+    await clock.delay(SECOND)
+    killApp()
+    expect(bridge.groups()[2]?.lights).not.toContain('5')
+
+    await launch()
+    await clock.delay(SECOND)
+
+    expect(bridge.groups()[2]?.lights).toContain('5')
+})
+
+it('moves nothing where the phone cannot note the move', async () => {
+    const { bridge, phone, move } = await aHarnessWithMove()
+    phone.storage.faults.failsWrites = true
+
+    await expect(move()).rejects.toThrow('storageFailed')
+
+    expect(bridge.requests.filter(({ method }) => method === 'PUT')).toEqual([])
+})
+
+it('keeps the old rooms’ scenes when the bridge has no space for the new room', async () => {
+    const { app, bridge } = await aPairedHarness({ limits: { groups: 5 } })
+    const scenes = bridge.scenes()
+
+    await expect(app.dispatch(saveGroup(den))).rejects.toThrow('groupsFull')
+
+    expect(bridge.scenes()).toEqual(scenes)
+})
+
+it('fills the same new room on a retry', async () => {
+    const { app, bridge } = await aPairedHarness()
+    bridge.failNext('refusal', requestTo('PUT', '/groups/2'))
+    await expect(app.dispatch(saveGroup(den))).rejects.toThrow('refused')
+
+    await app.dispatch(saveGroup(den))
+
+    expect(
+        Object.values(bridge.groups()).filter(({ name }) => name === 'Den'),
+    ).toMatchObject([{ lights: den.lightIds }])
+})
+
+it('leaves every light in a room, whichever writes fail', async () => {
+    const faults = fc.array(
+        fc.constantFrom<Fault>(
+            'slowReply',
+            'refusal',
+            'lostReply',
+            'lostRequest',
+            'http503',
+        ),
+        { maxLength: 8 },
+    )
+    await fc.assert(
+        fc.asyncProperty(faults, async (planned) => {
+            const { app, bridge, clock, killApp } = await aPairedHarness()
+            for (const fault of planned)
+                bridge.failNext(fault, ({ method }) => method !== 'GET')
+
+            await app.dispatch(saveGroup(den)).catch(ignoreAppErrors)
+            await clock.delay(30 * SECOND)
+            killApp()
+
+            const housed = Object.values(bridge.groups())
+                .filter(({ type }) => type === 'Room')
+                .flatMap(({ lights }) => lights)
+            expect(new Set(housed)).toEqual(new Set(firstIds(11)))
+        }),
+        { seed: 1, numRuns: 25 },
+    )
+})

@@ -1,0 +1,61 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import type { LightChange, LightChanges } from '../../../domain/lights/light'
+
+export interface PendingChange {
+    commandId: string
+    change: LightChange
+}
+
+interface Ticketed {
+    commandId: string
+    expected: LightChanges
+}
+
+interface PendingState {
+    /** The commands under way for each light, the oldest first. */
+    byLight: Record<string, PendingChange[]>
+    /** The ticket of the last command that was given, for each light. */
+    lastIssued: Record<string, string>
+    /** The ticket of the last command that ended, for each light. */
+    lastSettled: Record<string, string>
+}
+
+const initialState: PendingState = {
+    byLight: {},
+    lastIssued: {},
+    lastSettled: {},
+}
+
+export const pendingSlice = createSlice({
+    name: 'pending',
+    initialState,
+    reducers: {
+        commandsIssued(
+            { byLight, lastIssued },
+            { payload }: PayloadAction<Ticketed[]>,
+        ) {
+            for (const { commandId, expected } of payload) {
+                for (const [id, change] of Object.entries(expected)) {
+                    byLight[id] = [
+                        ...(byLight[id] ?? []),
+                        { commandId, change },
+                    ]
+                    lastIssued[id] = commandId
+                }
+            }
+        },
+        commandSettled(
+            { byLight, lastSettled },
+            { payload }: PayloadAction<Ticketed & { succeeded: boolean }>,
+        ) {
+            for (const id of Object.keys(payload.expected)) {
+                byLight[id] = (byLight[id] ?? []).filter(
+                    ({ commandId }) => commandId !== payload.commandId,
+                )
+                lastSettled[id] = payload.commandId
+            }
+        },
+    },
+})
+
+export const { commandsIssued, commandSettled } = pendingSlice.actions

@@ -1,0 +1,70 @@
+import { recogniseGroups } from '../../../domain/lights/knownGroups'
+import {
+    createLightIdMap,
+    recogniseLights,
+} from '../../../domain/lights/knownLights'
+import { mergeReadings } from '../../../domain/lights/readings'
+import { forgetLongGone } from '../../../domain/userData/forgetLongGone'
+import type { AppThunk } from '../../types'
+import { homeRead } from './actions'
+
+/** Reads the lights and groups. It shares a mutex with edits to them, so that no old reading undoes one. */
+export function refreshHome(): AppThunk {
+    return (dispatch, _getState, { mutexes }) =>
+        mutexes.lightsAndGroups.coalesce(() => dispatch(readHome()))
+}
+
+/** The caller must hold the `lightsAndGroups` mutex. */
+export function readHome(): AppThunk {
+    return async (dispatch, getState, { bridge, services }) => {
+        const before = getState()
+        const [lightReadings, groupReadings] = await Promise.all([
+            bridge.readLights(),
+            bridge.readGroups(),
+        ])
+        const { saved, cache, pending } = getState()
+        if (saved.bridge?.id !== before.saved.bridge?.id) return
+
+        const now = services.clock.now()
+        const knownLights = recogniseLights(
+            saved.knownLights,
+            lightReadings,
+            now,
+        )
+        const { toApp } = createLightIdMap(knownLights)
+        const knownGroups = recogniseGroups(
+            saved.knownGroups,
+            groupReadings.map(({ bridgeLightIds, ...group }) => ({
+                ...group,
+                lightIds: bridgeLightIds.map(toApp),
+            })),
+            now,
+            services.newUuid,
+        )
+        const lights = mergeReadings(
+            cache.lights ?? {},
+            lightReadings.map(({ bridgeLightId, ...light }) => {
+                const id = toApp(bridgeLightId)
+                return {
+                    ...light,
+                    id,
+                    uniqueId: knownLights[id]?.uniqueId ?? null,
+                }
+            }),
+            // A command that ended meanwhile is newer than what was read of its lights.
+            (id) => pending.lastSettled[id] !== before.pending.lastSettled[id],
+        )
+
+        const hasNews =
+            lights !== cache.lights ||
+            knownLights !== saved.knownLights ||
+            knownGroups !== saved.knownGroups
+        if (!hasNews) return
+        const known = forgetLongGone(
+            { knownLights, knownGroups },
+            saved.userData,
+            now,
+        )
+        dispatch(homeRead({ lights, ...known }))
+    }
+}

@@ -1,0 +1,128 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { keyBy, mapValues } from 'es-toolkit'
+import type { Absence } from '../../../domain/lights/absence'
+import type { Group } from '../../../domain/lights/group'
+import {
+    withAbsentMembers,
+    type KnownGroup,
+} from '../../../domain/lights/knownGroups'
+import {
+    createLightIdMap,
+    type KnownLight,
+    type KnownLights,
+} from '../../../domain/lights/knownLights'
+import type { Light, Lights } from '../../../domain/lights/light'
+import { stateAfter } from '../../../domain/lights/lightChange'
+import type { Home, Layout } from '../../../domain/lights/target'
+import type { RootState } from '../../types'
+import type { PendingChange } from './pendingSlice'
+
+const NO_LIGHTS: Lights = {}
+
+const selectConfirmedLights = (state: RootState): Lights =>
+    state.cache.lights ?? NO_LIGHTS
+
+export const selectHasReadHome = (state: RootState): boolean =>
+    state.cache.lights !== null
+
+const withPending = weakMapMemoize(
+    (light: Light, pending: PendingChange[]): Light => ({
+        ...light,
+        state: pending.reduce(
+            (state, { change }) => stateAfter(state, change),
+            light.state,
+        ),
+    }),
+)
+
+/** The lights as the owner should see them: with the commands that are still under way. */
+export const selectLights = createSelector(
+    [selectConfirmedLights, (state: RootState) => state.pending.byLight],
+    (lights, byLight): Lights =>
+        mapValues(lights, (light) => {
+            const pending = byLight[light.id]
+            return pending?.length ? withPending(light, pending) : light
+        }),
+)
+
+export const selectLight = (state: RootState, id: string): Light | undefined =>
+    selectLights(state)[id]
+
+export const selectKnownLights = (state: RootState): KnownLights =>
+    state.saved.knownLights
+
+export const selectKnownGroups = (state: RootState): KnownGroup[] =>
+    state.saved.knownGroups
+
+export const selectLightIdMap = createSelector(
+    [selectKnownLights],
+    createLightIdMap,
+)
+
+/** The groups that the bridge lists. */
+export const selectGroups = createSelector(
+    [selectKnownGroups],
+    (known): Group[] =>
+        known
+            .filter(({ absence }) => absence === null)
+            .map(({ group }) => group),
+)
+
+export const selectAbsentGroups = createSelector(
+    [selectKnownGroups],
+    (known): Group[] =>
+        known
+            .filter(({ absence }) => absence !== null)
+            .map(({ group }) => group),
+)
+
+export const selectAbsentLights = createSelector(
+    [selectKnownLights],
+    (known): KnownLight[] =>
+        Object.values(known).filter(({ absence }) => absence !== null),
+)
+
+export const selectGroup = (
+    state: RootState,
+    id: string | null | undefined,
+): Group | undefined => selectGroups(state).find((group) => group.id === id)
+
+export const selectHome = createSelector(
+    [selectLights, selectGroups, selectAbsentGroups],
+    (lights, groups, absentGroups): Home => ({ lights, groups, absentGroups }),
+)
+
+/** Unlike `selectHome`, this keeps its identity while lights only change their state. */
+export const selectLayout = createSelector(
+    [selectKnownLights, selectGroups, selectAbsentGroups],
+    (known, groups, absentGroups): Layout => ({
+        lights: lightsWhere(known, (absence) => absence === null),
+        groups,
+        absentGroups,
+    }),
+)
+
+/**
+ * The layout from which scenes and schedules are made. It still has what has only
+ * just gone absent, so that one odd reply removes nothing from the bridge.
+ */
+export const selectSyncLayout = createSelector(
+    [selectKnownLights, selectKnownGroups],
+    (knownLights, knownGroups): Layout => ({
+        lights: lightsWhere(knownLights, (absence) => !absence?.isConfirmed),
+        groups: knownGroups.map(withAbsentMembers),
+    }),
+)
+
+function lightsWhere(
+    known: KnownLights,
+    isIncluded: (absence: Absence | null) => boolean,
+): Layout['lights'] {
+    const lights = Object.values(known).flatMap(
+        ({ id, name, uniqueId, abilities, absence }) =>
+            abilities && isIncluded(absence)
+                ? { id, name, uniqueId, abilities }
+                : [],
+    )
+    return keyBy(lights, ({ id }) => id)
+}

@@ -1,0 +1,21 @@
+import { ALL_LIGHTS } from '../../../bridge/commands/command'
+import type { LightSet } from '../../../bridge/commands/plans'
+import { hasSameLights } from '../../../domain/lights/group'
+import {
+    targetLights,
+    type Home,
+    type Target,
+} from '../../../domain/lights/target'
+
+/** The lights of a target, with the group by which one command reaches them all. */
+export function lightSetOf(target: Target, home: Home): LightSet {
+    const lights = targetLights(target, home)
+    if (target === 'all') return { lights, bridgeGroupId: ALL_LIGHTS }
+
+    const ids = lights.map(({ id }) => id)
+    const group = home.groups.find(
+        ({ id, lightIds }) =>
+            target.groupIds.includes(id) && hasSameLights(lightIds, ids),
+    )
+    return { lights, bridgeGroupId: group?.bridgeGroupId ?? null }
+}

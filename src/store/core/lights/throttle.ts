@@ -1,0 +1,53 @@
+import type { Clock } from '../../../services/clock'
+
+const THROTTLE_MS = 100
+
+export interface Throttle {
+    /**
+     * Runs the work now, or after the present 100 ms unless newer work for the
+     * same key comes. Work that is passed over resolves.
+     */
+    run: (key: string, work: () => Promise<void>) => Promise<void>
+    /** Runs all waiting work now, so that it cannot land after what comes next. */
+    flush: () => void
+}
+
+interface WaitingWork {
+    start: () => void
+    passOver: () => void
+}
+
+export function createThrottle(clock: Clock): Throttle {
+    const waiting = new Map<string, WaitingWork>()
+    let isPausing = false
+
+    function flush(): void {
+        const due = [...waiting.values()]
+        waiting.clear()
+        for (const { start } of due) start()
+    }
+
+    async function drain(): Promise<void> {
+        isPausing = true
+        while (waiting.size > 0) {
+            flush()
+            await clock.delay(THROTTLE_MS)
+        }
+        isPausing = false
+    }
+
+    function run(key: string, work: () => Promise<void>): Promise<void> {
+        return new Promise((resolve) => {
+            const start = (): void => {
+                resolve(work())
+            }
+            waiting.get(key)?.passOver()
+            // Deleting first moves the key to the end, which keeps the order of arrival.
+            waiting.delete(key)
+            waiting.set(key, { start, passOver: resolve })
+            if (!isPausing) void drain()
+        })
+    }
+
+    return { run, flush }
+}

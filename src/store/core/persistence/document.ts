@@ -1,0 +1,135 @@
+import { omit } from 'es-toolkit'
+import type { PersistConfig, PersistedState } from 'redux-persist'
+import type { ErrorCode } from '../../../domain/common/appError'
+import type { Storage } from '../../../services/storage'
+import type { RootState } from '../../types'
+import {
+    CACHE_VERSION,
+    LoadError,
+    parseCache,
+    parseSaved,
+    SAVED_VERSION,
+} from './savedFormat'
+
+export const SAVED_KEY = 'evenglow.saved'
+export const CACHE_KEY = 'evenglow.cache'
+
+/** Android writes a value of over 2 MB, but then cannot read it. Nearly all of ours is ASCII. */
+export const MAX_DOCUMENT_LENGTH = 1_800_000
+
+/** redux-persist waits this long for each key that has changed. */
+const WRITE_THROTTLE_MS = 250
+
+/** One JSON value in the phone's storage. */
+export interface Document<State> {
+    /** Reads and checks the value, and keeps it for redux-persist to start from. */
+    load: () => Promise<void>
+    /** Lets redux-persist start from the initial state after all. */
+    unload: () => void
+    config: PersistConfig<State>
+    /** Waits for the last write, repeats it if it failed, and gives what went wrong. */
+    settle: () => Promise<ErrorCode | null>
+}
+
+export interface Documents {
+    saved: Document<RootState['saved']>
+    cache: Document<RootState['cache']>
+}
+
+interface Format {
+    key: string
+    version: number
+    parse: (text: string) => object | Promise<object>
+    onWritten?: (errorCode: ErrorCode | null) => void
+}
+
+export function createDocuments(
+    storage: Storage,
+    onSaved: (errorCode: ErrorCode | null) => void,
+): Documents {
+    return {
+        saved: createDocument(storage, {
+            key: SAVED_KEY,
+            version: SAVED_VERSION,
+            parse: parseSaved,
+            onWritten: onSaved,
+        }),
+        cache: createDocument(storage, {
+            key: CACHE_KEY,
+            version: CACHE_VERSION,
+            parse: parseCache,
+        }),
+    }
+}
+
+function createDocument<State>(
+    storage: Storage,
+    { key, version, parse, onWritten }: Format,
+): Document<State> {
+    let loaded: object | undefined
+    let storedText: string | null = null
+    let latestText: string | null = null
+    let lastWrite = Promise.resolve<ErrorCode | null>(null)
+
+    async function load(): Promise<void> {
+        const text = await storage.getItem(key).catch(() => {
+            throw new LoadError('unreadable')
+        })
+        loaded =
+            text === null
+                ? undefined
+                : omit({ version, ...(await parse(text)) }, ['version'])
+        storedText ??= text
+    }
+
+    async function writeLatest(): Promise<ErrorCode | null> {
+        const text = latestText
+        if (text === null || text === storedText) return null
+        if (text.length > MAX_DOCUMENT_LENGTH) return 'storageFull'
+
+        try {
+            await storage.setItem(key, text)
+        } catch {
+            return 'storageFailed'
+        }
+        storedText = text
+        return null
+    }
+
+    async function settle(): Promise<ErrorCode | null> {
+        lastWrite = lastWrite.then(writeLatest)
+        const errorCode = await lastWrite
+        onWritten?.(errorCode)
+        return errorCode
+    }
+
+    function setItem(_key: string, state: object): Promise<unknown> {
+        latestText = JSON.stringify({ version, ...state, _persist: undefined })
+        return settle()
+    }
+
+    const getLoaded = (): Promise<PersistedState> =>
+        Promise.resolve(loaded as PersistedState)
+
+    return {
+        load,
+        unload() {
+            loaded = undefined
+        },
+        settle,
+        config: {
+            key,
+            version,
+            storage: {
+                setItem,
+                getItem: getLoaded,
+                removeItem: () => Promise.reject(new Error('Never purged')),
+            },
+            getStoredState: getLoaded,
+            serialize: false,
+            throttle: WRITE_THROTTLE_MS,
+            // After its timeout, redux-persist would write defaults over the data.
+            timeout: 0,
+        },
+    }
+}

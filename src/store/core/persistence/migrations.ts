@@ -1,0 +1,113 @@
+import { mapValues, omit } from 'es-toolkit'
+import type { MigrationManifest } from 'redux-persist'
+
+// A migration names the shapes of its own time, since the app's types move on.
+
+interface V1Placement {
+    digest: string
+    dueAt: number | null
+    result: { state: string; since?: number; problem?: string }
+}
+
+interface V1 {
+    knownLights: Record<string, { id: string }>
+    groups: object[]
+    library: { schedules: { id: string; enabled: boolean }[] }
+    placements: { byItem: Record<string, V1Placement>; deleting: string[] }
+    moves?: object[]
+    sceneWishes?: string[]
+    presence?: { activity: { outcome: { problem?: string } }[] }
+    luggage?: { library: object } | null
+}
+
+const V1_UNWRITTEN: V1Placement = {
+    digest: '',
+    dueAt: null,
+    result: { state: 'waiting' },
+}
+
+function fromV1(saved: V1): object {
+    const {
+        knownLights,
+        groups,
+        library,
+        placements,
+        sceneWishes,
+        presence,
+        luggage,
+        ...rest
+    } = saved
+    // A schedule could be deleted before it had a record.
+    const records: Record<string, V1Placement> = {
+        ...Object.fromEntries(
+            placements.deleting.map((id) => [id, V1_UNWRITTEN]),
+        ),
+        ...placements.byItem,
+    }
+    return {
+        moves: [],
+        ...rest,
+        knownLights: mapValues(knownLights, (light) => ({
+            ...light,
+            bridgeLightId: light.id,
+            abilities: null,
+            absence: null,
+        })),
+        knownGroups: groups.map((group) => ({
+            group,
+            absence: null,
+            absentMembers: {},
+        })),
+        userData: library,
+        syncRecords: mapValues(records, (record, id) =>
+            recordFromV1(id, record, saved),
+        ),
+        recentPresetIds: sceneWishes ?? [],
+        pendingBridgeChange: luggage
+            ? { ...omit(luggage, ['library']), userData: luggage.library }
+            : null,
+        ...(presence && {
+            presence: {
+                ...presence,
+                activity: presence.activity.map(({ outcome, ...entry }) => ({
+                    ...entry,
+                    outcome: withErrorCode(outcome),
+                })),
+            },
+        }),
+    }
+}
+
+function recordFromV1(
+    id: string,
+    { digest, dueAt, result }: V1Placement,
+    saved: V1,
+): object {
+    const schedule = saved.library.schedules.find((each) => each.id === id)
+    const { state, ...details } = result
+    const kinds: Record<string, string> = {
+        waiting: 'saving',
+        placed: schedule?.enabled ? 'active' : 'off',
+    }
+    // Version 1 emptied the digest to ask for a write.
+    const isToBeWritten = digest === '' || ['waiting', 'failed'].includes(state)
+    const wasWritten = dueAt !== null && !['waiting', 'failed'].includes(state)
+    return {
+        status: { kind: kinds[state] ?? state, ...withErrorCode(details) },
+        hash: null,
+        revisions: null,
+        ids: {},
+        isWriteRequested: schedule !== undefined && isToBeWritten,
+        isWriteUnconfirmed: false,
+        isDeleting: saved.placements.deleting.includes(id),
+        oneOff: wasWritten ? { dueAt, timing: null } : null,
+        emptySince: null,
+    }
+}
+
+function withErrorCode({ problem, ...rest }: { problem?: string }): object {
+    return problem === undefined ? rest : { ...rest, errorCode: problem }
+}
+
+/** By the version that each one leads to. redux-persist types the data as little more than `{}`. */
+export const MIGRATIONS = { 2: fromV1 } as unknown as MigrationManifest

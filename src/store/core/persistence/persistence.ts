@@ -1,0 +1,45 @@
+import type { Store } from '@reduxjs/toolkit'
+import { noop, once } from 'es-toolkit'
+import { persistStore, type Persistor } from 'redux-persist'
+import { AppError } from '../../../domain/common/appError'
+import type { Documents } from './document'
+
+export interface Persistence {
+    /** Rejects if the saved data cannot be read. */
+    load: () => Promise<void>
+    dropCache: () => void
+    /** Puts what was loaded into the store. Nothing is written before this. */
+    start: () => Promise<void>
+    /** Resolves once the state is stored, and rejects if it is not. */
+    flush: () => Promise<void>
+}
+
+export function createPersistence(
+    documents: Documents,
+    getStore: () => Store,
+): Persistence {
+    let persistor: Persistor | null = null
+
+    return {
+        async load() {
+            await Promise.all([
+                documents.saved.load(),
+                documents.cache.load().catch(noop),
+            ])
+        },
+        dropCache: documents.cache.unload,
+        start: once(
+            () =>
+                new Promise<void>((resolve) => {
+                    persistor = persistStore(getStore(), null, resolve)
+                }),
+        ),
+        async flush() {
+            if (persistor === null) throw new AppError('storageFailed')
+
+            await persistor.flush()
+            const errorCode = await documents.saved.settle()
+            if (errorCode !== null) throw new AppError(errorCode)
+        },
+    }
+}

@@ -1,0 +1,35 @@
+import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
+import type { UserData } from '../../../domain/userData/userData'
+import type { Preset } from '../../../domain/presets/preset'
+import type { Schedule } from '../../../domain/schedules/schedule'
+import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
+import type { RootState } from '../../types'
+
+export const selectUserData = (state: RootState): UserData =>
+    state.saved.userData
+
+export const selectPresets = (state: RootState): Preset[] =>
+    selectUserData(state).presets
+
+export const selectPreset = (
+    state: RootState,
+    id: string | undefined,
+): Preset | undefined => selectPresets(state).find((preset) => preset.id === id)
+
+export const selectSchedules = (state: RootState): Schedule[] =>
+    selectUserData(state).schedules
+
+export const selectSchedule = (
+    state: RootState,
+    id: string | undefined,
+): Schedule | undefined =>
+    selectSchedules(state).find((schedule) => schedule.id === id)
+
+export const selectGeoHome = (state: RootState): GeoHome | null =>
+    selectUserData(state).geoHome
+
+export const selectProfiles = (state: RootState): GeoProfile[] =>
+    selectUserData(state).geoProfiles
+
+export const selectWidgetSlots = (state: RootState): WidgetSlot[] =>
+    selectUserData(state).widgetSlots

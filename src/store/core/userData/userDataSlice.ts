@@ -1,0 +1,92 @@
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
+import { upsert } from '../../../domain/common/upsert'
+import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
+import type { Preset } from '../../../domain/presets/preset'
+import type { Schedule } from '../../../domain/schedules/schedule'
+import {
+    withoutGroup,
+    withoutLights,
+    withoutPresets,
+} from '../../../domain/userData/removals'
+import { EMPTY_USER_DATA } from '../../../domain/userData/userData'
+import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
+import {
+    bridgeLeft,
+    groupRemoved,
+    lightRemoved,
+    replacementUndone,
+    userDataReplaced,
+} from './actions'
+
+/** Only the owner changes this. No reading of the bridge does. */
+export const userDataSlice = createSlice({
+    name: 'userData',
+    initialState: EMPTY_USER_DATA,
+    reducers: {
+        presetSaved(state, { payload }: PayloadAction<Preset>) {
+            upsert(state.presets, payload)
+        },
+        presetDeleted: (state, { payload }: PayloadAction<Preset>) =>
+            withoutPresets(current(state), [payload.id]),
+        /** A deleted schedule stays in the list until the bridge is rid of it. */
+        scheduleErased(state, { payload }: PayloadAction<string>) {
+            state.schedules = state.schedules.filter(({ id }) => id !== payload)
+        },
+        scheduleSaved(state, { payload }: PayloadAction<Schedule>) {
+            upsert(state.schedules, payload)
+        },
+        geoHomeSaved(state, { payload }: PayloadAction<GeoHome>) {
+            state.geoHome = payload
+        },
+        profileSaved(state, { payload }: PayloadAction<GeoProfile>) {
+            upsert(state.geoProfiles, payload)
+        },
+        profileMoved(
+            { geoProfiles },
+            { payload }: PayloadAction<{ from: number; to: number }>,
+        ) {
+            geoProfiles.splice(
+                payload.to,
+                0,
+                ...geoProfiles.splice(payload.from, 1),
+            )
+        },
+        profileDeleted(state, { payload }: PayloadAction<string>) {
+            state.geoProfiles = state.geoProfiles.filter(
+                ({ id }) => id !== payload,
+            )
+        },
+        widgetSlotsSaved(state, { payload }: PayloadAction<WidgetSlot[]>) {
+            state.widgetSlots = payload
+        },
+    },
+    extraReducers: (builder) =>
+        builder
+            .addCase(bridgeLeft, () => EMPTY_USER_DATA)
+            .addCase(
+                userDataReplaced,
+                (_state, { payload }) => payload.userData,
+            )
+            .addCase(
+                replacementUndone,
+                (_state, { payload }) => payload.userData,
+            )
+            .addCase(groupRemoved, (state, { payload }) =>
+                withoutGroup(current(state), payload),
+            )
+            .addCase(lightRemoved, (state, { payload }) =>
+                withoutLights(current(state), [payload]),
+            ),
+})
+
+export const {
+    presetSaved,
+    presetDeleted,
+    scheduleSaved,
+    scheduleErased,
+    geoHomeSaved,
+    profileSaved,
+    profileMoved,
+    profileDeleted,
+    widgetSlotsSaved,
+} = userDataSlice.actions

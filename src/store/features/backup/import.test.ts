@@ -1,0 +1,179 @@
+import { range } from 'es-toolkit'
+import { MAX_BACKUP_BYTES } from '../../../domain/backup/parse'
+import {
+    aBackup,
+    applying,
+    exportText,
+    seed,
+    homeWithLights,
+    importText,
+    userDataIn,
+    previewOf,
+} from '../../../test/backup'
+import { anAlarm, aPreset, aProfile } from '../../../test/builders'
+import { REMOTE_ADDRESS, setUpRemote } from '../../../test/connection'
+import { patternsOn } from '../../../test/schedules'
+import { aPairedHarness } from '../../../test/harness'
+import { applyPreset } from '../presets/apply'
+import { pickBackup } from './import'
+
+const BACKUP = aBackup({ presets: [aPreset({ id: 'incoming' })] })
+
+async function aLivedInHarness() {
+    const harness = await aPairedHarness()
+    await seed(harness, { presets: [aPreset()], schedules: [anAlarm()] })
+    return { ...harness, before: userDataIn(harness) }
+}
+
+it('Renumbered lights', async () => {
+    const old = await aPairedHarness({ home: homeWithLights(['A', 'B', 'C']) })
+    const states = {
+        1: { on: true, bri: 10 },
+        2: { on: true, bri: 20 },
+        3: { on: true, bri: 30 },
+    }
+    await seed(old, { presets: [aPreset({ states })] })
+    const harness = await aPairedHarness({
+        home: homeWithLights(['B', 'A', 'D']),
+    })
+
+    const { droppedCount } = await importText(harness, await exportText(old))
+    await harness.app.dispatch(applyPreset('preset'))
+
+    expect(droppedCount).toBe(1)
+    expect(harness.bridge.lights()).toMatchObject({
+        1: { name: 'B', state: { on: true, bri: 20 } },
+        2: { name: 'A', state: { on: true, bri: 10 } },
+        3: { name: 'D', state: { on: false } },
+    })
+})
+
+it('New settings survive export and import', async () => {
+    const groups = {
+        1: { name: 'Nursery', type: 'Room', class: 'Nursery', lights: ['1'] },
+        2: {
+            name: 'Upstairs',
+            type: 'Zone',
+            class: 'Upstairs',
+            lights: ['1', '2'],
+        },
+    }
+    const old = await aPairedHarness({
+        home: homeWithLights(['A', 'B'], groups),
+    })
+    const userData = {
+        schedules: [
+            anAlarm({ id: 'dusk', trigger: { kind: 'dusk', delayMin: 15 } }),
+            anAlarm({ id: 'dawn', trigger: { kind: 'dawn', delayMin: 0 } }),
+        ],
+        geoProfiles: [aProfile({ onlyAfterDark: true })],
+    }
+    await seed(old, userData)
+    const harness = await aPairedHarness({ home: homeWithLights(['A', 'B']) })
+
+    await importText(harness, await exportText(old))
+
+    expect(userDataIn(harness)).toMatchObject(userData)
+    expect(harness.bridge.groups()).toMatchObject(groups)
+})
+
+it('gives no preview when the picker is cancelled', async () => {
+    const { app } = await aPairedHarness()
+
+    expect(await app.dispatch(pickBackup())).toBeNull()
+})
+
+it('changes nothing for a preview', async () => {
+    const harness = await aLivedInHarness()
+
+    await previewOf(harness, BACKUP)
+
+    expect(userDataIn(harness)).toBe(harness.before)
+})
+
+it('does not match lights against a bridge that is out of reach', async () => {
+    const harness = await aPairedHarness()
+    harness.bridge.switches.unreachable = true
+
+    await expect(previewOf(harness, BACKUP)).rejects.toThrow('offline')
+})
+
+it('refuses a file of over 5 MB without reading it', async () => {
+    const text = jest.fn()
+    const pick = () =>
+        Promise.resolve({ name: 'film.mp4', size: MAX_BACKUP_BYTES + 1, text })
+    const { app } = await aPairedHarness({
+        services: { files: { pick, share: jest.fn() } },
+    })
+
+    await expect(app.dispatch(pickBackup())).rejects.toThrow('tooLarge')
+    expect(text).not.toHaveBeenCalled()
+})
+
+it('refuses a file that the phone could not store, before any preview', async () => {
+    const harness = await aPairedHarness()
+    const states = Object.fromEntries(
+        range(150).map((id) => [id, { on: true, bri: 200, ct: 300 }]),
+    )
+    const presets = range(400).map((id) => aPreset({ id: String(id), states }))
+
+    await expect(previewOf(harness, aBackup({ presets }))).rejects.toThrow(
+        'storageFull',
+    )
+})
+
+it('keeps the old data, on the phone and the bridge, when the new cannot be stored', async () => {
+    const harness = await aLivedInHarness()
+    harness.phone.storage.faults.failsWrites = true
+
+    await expect(importText(harness, BACKUP)).rejects.toThrow('storageFailed')
+    harness.phone.storage.faults.failsWrites = false
+    await harness.clock.delay(5000)
+    await harness.closeApp()
+
+    expect(userDataIn({ ...harness, app: await harness.launch() })).toEqual(
+        harness.before,
+    )
+    expect(patternsOn(harness.bridge)).toHaveLength(1)
+})
+
+it('drops light ids that every object has as keys', async () => {
+    const harness = await aPairedHarness()
+    const states = {
+        1: { on: true },
+        first: { on: true },
+        second: { on: true },
+    }
+    const text = aBackup({
+        presets: [aPreset({ states })],
+        schedules: [anAlarm({ action: applying('preset') })],
+    })
+
+    await importText(
+        harness,
+        text
+            .replaceAll('first', '__proto__')
+            .replaceAll('second', 'constructor'),
+    )
+
+    expect(userDataIn(harness).presets[0]?.states).toStrictEqual({
+        1: { on: true },
+    })
+    expect({}).not.toHaveProperty('on')
+})
+
+it.each([
+    ['keeps the consent to plain HTTP for the same host', REMOTE_ADDRESS, true],
+    [
+        'gives no consent to plain HTTP for another host',
+        { host: 'other.example', port: null },
+        false,
+    ],
+])('%s', async (_, address, plain) => {
+    const harness = await aPairedHarness()
+    await setUpRemote(harness, { plain: true })
+
+    await importText(harness, aBackup({ remoteAddress: address }))
+
+    expect(harness.app.state().saved.bridge?.remote).toEqual({ address, plain })
+})

@@ -1,0 +1,194 @@
+import { isEqual, omit, pickBy } from 'es-toolkit'
+import { groupTarget } from '../../../domain/lights/target'
+import { MINUTE, SECOND } from '../../../domain/time/time'
+import { aPreset } from '../../../test/builders'
+import {
+    AFTERMATH_MS,
+    aRunningEffect,
+    EVERY_EFFECT_AND_SIZE,
+    framesOf,
+    isRecall,
+    mostCommandsInASecond,
+    whatShows,
+} from '../../../test/effects'
+import { selectGroups } from '../../core/home/selectors'
+import { presetSaved } from '../../core/userData/userDataSlice'
+import { switchLights } from '../../core/lights/commands'
+import { applyPreset } from '../presets/apply'
+import { startEffect, stopEffect } from './session'
+
+describe.each(EVERY_EFFECT_AND_SIZE)(
+    '%s on %i lights',
+    (effect, lightCount) => {
+        test('every light takes part', async () => {
+            const { bridge, before } = await aRunningEffect(effect, lightCount)
+
+            const unchanged = pickBy(whatShows(bridge), (look, id) =>
+                isEqual(look, before[id]),
+            )
+
+            expect(unchanged).toEqual({})
+        })
+
+        test('the bridge never sees more than ten commands in a second', async () => {
+            const { app, bridge, clock } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+            await clock.delay(10 * SECOND)
+
+            await app.dispatch(stopEffect())
+
+            expect(mostCommandsInASecond(bridge)).toBeLessThanOrEqual(10)
+        })
+
+        test('Stop restores the room', async () => {
+            const { app, bridge, clock, before } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+
+            await app.dispatch(stopEffect())
+            await clock.delay(AFTERMATH_MS)
+
+            expect(whatShows(bridge)).toEqual(before)
+        })
+
+        test('no frame is sent after Stop', async () => {
+            const { app, bridge, clock } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+            const sent = framesOf(bridge)
+
+            await app.dispatch(stopEffect())
+            await clock.delay(AFTERMATH_MS)
+
+            expect(framesOf(bridge)).toEqual(sent)
+        })
+
+        test('leaving the app restores the room with one request', async () => {
+            const { phone, bridge, clock, before } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+            const sentBefore = bridge.requests.length
+
+            phone.lifecycle.setForeground(false)
+            await clock.delay(AFTERMATH_MS)
+
+            const writes = bridge.requests
+                .slice(sentBefore)
+                .filter(({ method }) => method !== 'GET')
+            expect(writes.map(isRecall)).toEqual([true])
+            expect(whatShows(bridge)).toEqual(before)
+        })
+
+        test('the other effect takes over, and gives back the room from before both', async () => {
+            const { app, bridge, clock, before } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+
+            await app.dispatch(
+                startEffect(effect === 'lava' ? 'music' : 'lava'),
+            )
+            await clock.delay(6 * SECOND)
+            await app.dispatch(stopEffect())
+            await clock.delay(AFTERMATH_MS)
+
+            expect(whatShows(bridge)).toEqual(before)
+        })
+
+        test('a command to one light stands, and the others are restored', async () => {
+            const { app, bridge, clock, before } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+
+            await app.dispatch(
+                switchLights({ lightIds: ['1'], groupIds: [] }, false),
+            )
+            await clock.delay(AFTERMATH_MS)
+
+            expect(whatShows(bridge)).toEqual({ ...before, 1: { on: false } })
+        })
+
+        test('switching the group off leaves it dark', async () => {
+            const { app, bridge, clock } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+            const groupId = selectGroups(app.state())[0]?.id ?? ''
+
+            await app.dispatch(switchLights(groupTarget(groupId), false))
+            await clock.delay(AFTERMATH_MS)
+
+            expect(pickBy(whatShows(bridge), ({ on }) => on)).toEqual({})
+        })
+
+        test('a preset stands, and the lights outside it are restored', async () => {
+            const { app, bridge, clock, before } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+            const reading = { on: true, bri: 222, ct: 300 }
+            const preset = aPreset({ states: { 1: reading, 2: reading } })
+            app.dispatch(presetSaved(preset))
+
+            await app.dispatch(applyPreset(preset.id))
+            await clock.delay(AFTERMATH_MS)
+
+            expect(whatShows(bridge)).toMatchObject({
+                ...omit(before, ['1', '2']),
+                ...preset.states,
+            })
+        })
+
+        test('the room is restored when a lost connection returns', async () => {
+            const { bridge, clock, before } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+
+            bridge.switches.unreachable = true
+            await clock.delay(MINUTE)
+            bridge.switches.unreachable = false
+            await clock.delay(AFTERMATH_MS)
+
+            expect(whatShows(bridge)).toEqual(before)
+        })
+
+        test('a refund ends it within a minute, and restores the room', async () => {
+            const { phone, bridge, clock, before } = await aRunningEffect(
+                effect,
+                lightCount,
+            )
+
+            phone.billing.setOwned(effect, false)
+            await clock.delay(MINUTE)
+
+            expect(whatShows(bridge)).toEqual(before)
+        })
+
+        test.each([
+            ['has no space for a scene', { limits: { scenes: 0 } }],
+            ['stores a scene light by light', { apiVersion: '1.16.0' }],
+            ['is too old for scenes', { apiVersion: '1.10.0' }],
+        ])(
+            'leaving restores the room on a bridge that %s',
+            async (_, options) => {
+                const { phone, bridge, clock, before } = await aRunningEffect(
+                    effect,
+                    lightCount,
+                    options,
+                )
+
+                phone.lifecycle.setForeground(false)
+                await clock.delay(AFTERMATH_MS)
+
+                expect(whatShows(bridge)).toEqual(before)
+            },
+        )
+    },
+)

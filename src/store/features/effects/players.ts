@@ -1,0 +1,108 @@
+import { planEach } from '../../../bridge/commands/plans'
+import {
+    AppError,
+    failWith,
+    ignoreAppErrors,
+} from '../../../domain/common/appError'
+import {
+    createBeatDetector,
+    SAMPLE_MS,
+    type Beat,
+} from '../../../domain/effects/beats'
+import { lavaFrame, lavaStepMs } from '../../../domain/effects/lava'
+import {
+    beatLengthMs,
+    lightsPerBeat,
+    musicFrame,
+} from '../../../domain/effects/music'
+import type { Product } from '../../../domain/effects/product'
+import type { Light, LightChange } from '../../../domain/lights/light'
+import type { AppThunk } from '../../types'
+import { selectEffectSettings } from './selectors'
+
+/** Sends frames until the signal says stop. Settings are read at each step, so they apply live. */
+type Player = (lights: Light[], signal: AbortSignal) => AppThunk
+
+// Each light has its own moment in a step, and its own place in the palette, so the room flows.
+const playLava: Player =
+    (lights, signal) =>
+    async (dispatch, getState, { services }) => {
+        for (const { light, index, round } of inRotation(lights)) {
+            if (signal.aborted) return
+
+            const { palette, speed } = selectEffectSettings(getState()).lava
+            const stepMs = lavaStepMs(speed, lights.length)
+            const frame = lavaFrame(light, palette, round + index, stepMs)
+            // Running ahead of a slow bridge would drop the frames of the same lights in each round.
+            await Promise.all([
+                dispatch(sendFrame(light, frame, stepMs)),
+                services.clock.delay(stepMs / lights.length),
+            ])
+        }
+    }
+
+const playMusic: Player =
+    (lights, signal) =>
+    async (dispatch, getState, { services, meter }) => {
+        const { microphone, clock } = services
+        const listening = await microphone
+            .listen()
+            .catch(failWith('microphoneBusy'))
+        const detect = createBeatDetector()
+        const rotation = inRotation(lights)
+        const startedAt = clock.now()
+
+        function flash(beat: Beat, palette: string[]): void {
+            const count = lightsPerBeat(beat, lights.length)
+            for (let sent = 0; sent < count; sent += 1) {
+                const { light, round } = rotation.next().value
+                const frame = musicFrame(light, palette, beat, round)
+                void dispatch(sendFrame(light, frame, beatLengthMs(beat)))
+            }
+        }
+
+        try {
+            while (!signal.aborted) {
+                const { palette, sensitivity } =
+                    selectEffectSettings(getState()).music
+                const levelDb = listening.level()
+                if (levelDb === null) throw new AppError('microphoneBusy')
+
+                const beat = detect(levelDb, clock.now(), sensitivity)
+                meter.emit({ levelDb, isBeat: beat !== null })
+                if (beat) flash(beat, palette)
+                // Counted from the start, so that a late timer does not thin out the readings.
+                const lateMs = (clock.now() - startedAt) % SAMPLE_MS
+                await clock.delay(SAMPLE_MS - lateMs)
+            }
+        } finally {
+            await listening.stop()
+        }
+    }
+
+export const PLAYERS: Record<Product, Player> = {
+    lava: playLava,
+    music: playMusic,
+}
+
+// A frame that fails is simply missed. A lost connection shows in the status, which ends the session.
+function sendFrame(
+    light: Light,
+    change: LightChange,
+    lifeMs: number,
+): AppThunk {
+    return async (_dispatch, _getState, { bridge, services }) => {
+        const expiresAt = services.clock.now() + lifeMs
+        for (const command of planEach({ [light.id]: change }, 'frame'))
+            await bridge.send({ ...command, expiresAt }).catch(ignoreAppErrors)
+    }
+}
+
+function* inRotation(
+    lights: Light[],
+): Generator<{ light: Light; index: number; round: number }, never> {
+    for (let round = 0; ; round += 1) {
+        for (const [index, light] of lights.entries())
+            yield { light, index, round }
+    }
+}

@@ -1,0 +1,134 @@
+import type { RunningApp } from '../../../../dev/harness/runningApp'
+import { PRODUCTS } from '../../../domain/effects/product'
+import { MINUTE, SECOND } from '../../../domain/time/time'
+import { anOwnersHome, aRunningEffect } from '../../../test/effects'
+import { aPairedHarness, aHarness } from '../../../test/harness'
+import {
+    buyEffect,
+    loadOffers,
+    restorePurchases,
+    verifyPurchases,
+} from './purchases'
+import { selectIsOwned, selectRunningSession } from './selectors'
+import { startEffect } from './session'
+
+const owned = (app: RunningApp) =>
+    PRODUCTS.filter((product) => selectIsOwned(app.state(), product))
+
+test('a purchase unlocks that effect only', async () => {
+    const { app } = await aPairedHarness()
+
+    await app.dispatch(buyEffect('music'))
+
+    expect(owned(app)).toEqual(['music'])
+})
+
+test.each(['refuses', 'cancels'] as const)(
+    'a store that %s unlocks nothing',
+    async (mode) => {
+        const { app, phone } = await aPairedHarness()
+        phone.billing.setMode(mode)
+
+        await app.dispatch(buyEffect('lava'))
+
+        expect(owned(app)).toEqual([])
+    },
+)
+
+test('buying from an unreachable store fails with that reason', async () => {
+    const { app, phone } = await aPairedHarness()
+    phone.billing.setMode('unreachable')
+
+    await expect(app.dispatch(buyEffect('lava'))).rejects.toThrow(
+        'storeUnreachable',
+    )
+})
+
+test.each(PRODUCTS)('%s does not start unless it is owned', async (effect) => {
+    const { app } = await aPairedHarness()
+
+    await expect(app.dispatch(startEffect(effect))).rejects.toThrow('notOwned')
+})
+
+test('Restore finds what was bought on another phone', async () => {
+    const { app, phone } = await aPairedHarness()
+    phone.billing.setOwned('lava', true)
+
+    expect(await app.dispatch(restorePurchases())).toEqual(['lava'])
+})
+
+test('a launch with the store unreachable keeps what was last verified', async () => {
+    const { phone, launch } = await anOwnersHome()
+    phone.billing.setMode('unreachable')
+
+    expect(owned(await launch())).toEqual(['lava', 'music'])
+})
+
+test('a running effect goes on while the store is unreachable', async () => {
+    const { app, phone, clock } = await aRunningEffect('lava', 3)
+
+    phone.billing.setMode('unreachable')
+    await clock.delay(2 * MINUTE)
+
+    expect(selectRunningSession(app.state())?.effect).toBe('lava')
+})
+
+test('a refunded effect is locked when the owner comes back to the app', async () => {
+    const { app, phone, clock } = await anOwnersHome()
+    phone.lifecycle.setForeground(false)
+    phone.billing.setOwned('lava', false)
+
+    phone.lifecycle.setForeground(true)
+    await clock.delay(SECOND)
+
+    expect(owned(app)).toEqual(['music'])
+})
+
+test('a slow answer from before a purchase does not undo it', async () => {
+    const { app, phone, clock } = await aPairedHarness()
+    phone.billing.isOwned = () => clock.delay(SECOND).then(() => false)
+
+    await Promise.all([
+        app.dispatch(verifyPurchases()),
+        app.dispatch(buyEffect('lava')),
+    ])
+
+    expect(owned(app)).toEqual(['lava'])
+})
+
+describe('with no store connected', () => {
+    async function anAppOnAnOwnersData(where?: 'background') {
+        const { phone, killApp } = await anOwnersHome()
+        killApp()
+        const harness = aHarness({
+            services: { billing: null, storage: phone.storage },
+        })
+        const app = harness.start(where)
+        await harness.clock.delay(SECOND)
+        return app
+    }
+
+    test('stored entitlements unlock nothing', async () => {
+        expect(owned(await anAppOnAnOwnersData())).toEqual([])
+    })
+
+    test('an effect does not start even before the entitlements are checked', async () => {
+        const app = await anAppOnAnOwnersData('background')
+
+        await expect(app.dispatch(startEffect('lava'))).rejects.toThrow(
+            'notOwned',
+        )
+    })
+
+    test('there are no prices', async () => {
+        const app = await anAppOnAnOwnersData()
+
+        await expect(app.dispatch(loadOffers())).rejects.toThrow('noStore')
+    })
+
+    test('nothing can be bought', async () => {
+        const app = await anAppOnAnOwnersData()
+
+        await expect(app.dispatch(buyEffect('lava'))).rejects.toThrow('noStore')
+    })
+})

@@ -1,0 +1,85 @@
+import { presetOfAction } from '../../../domain/presets/action'
+import type { CrossingOutcome } from '../../../domain/geofence/activity'
+import { wallTimeAt, weekdayOf } from '../../../domain/time/wallTime'
+import { isTransient, errorCodeOf } from '../../../domain/common/appError'
+import {
+    actionOf,
+    pickProfile,
+    type Crossing,
+    type Moment,
+} from '../../../domain/geofence/profileChoice'
+import { isDark } from '../../../domain/time/sun'
+import type { LightAction } from '../../../domain/lights/target'
+import { byDeadline } from '../../core/async/deadline'
+import { bridgeNow, selectZone } from '../../core/bridgeResources/calendar'
+import {
+    selectGeoHome,
+    selectPresets,
+    selectProfiles,
+} from '../../core/userData/selectors'
+import { runAction } from '../presets/apply'
+import type { AppThunk, RootState } from '../../types'
+
+/** iOS gives a background event about ten seconds, with the app's start and the last save. */
+export const CROSSING_BUDGET_MS = 8000
+const RETRY_MS = 500
+
+/** Does what the matching profile says. The test buttons and the background task both end here. */
+export function actOnCrossing(
+    crossing: Crossing,
+    deadline?: number,
+): AppThunk<Promise<CrossingOutcome>> {
+    return async (dispatch, getState, { services }) => {
+        const state = getState()
+        const profile = pickProfile(
+            selectProfiles(state),
+            momentAt(state, bridgeNow(state, services.clock)),
+        )
+        if (!profile) return { kind: 'noProfile' }
+
+        const action = actionOf(profile, crossing)
+        if (!action) return { kind: 'nothingToDo', profile: profile.name }
+
+        const until = deadline ?? services.clock.now() + CROSSING_BUDGET_MS
+        try {
+            await byDeadline(
+                services.clock,
+                until,
+                dispatch(keepTrying(action, until)),
+            )
+        } catch (error) {
+            return { kind: 'failed', errorCode: errorCodeOf(error) }
+        }
+        const preset = presetOfAction(action, selectPresets(state))
+        return preset
+            ? { kind: 'applied', profile: profile.name, preset: preset.name }
+            : { kind: 'switchedOff', profile: profile.name }
+    }
+}
+
+// At the fence the phone is often between networks.
+function keepTrying(action: LightAction, deadline: number): AppThunk {
+    return async (dispatch, _getState, { services: { clock } }) => {
+        try {
+            await dispatch(runAction(action, deadline))
+        } catch (error) {
+            if (
+                !isTransient(errorCodeOf(error)) ||
+                clock.now() + RETRY_MS >= deadline
+            )
+                throw error
+            await clock.delay(RETRY_MS)
+            await dispatch(keepTrying(action, deadline))
+        }
+    }
+}
+
+function momentAt(state: RootState, now: number): Moment {
+    const { date, time } = wallTimeAt(now, selectZone(state))
+    const home = selectGeoHome(state)
+    return {
+        weekday: weekdayOf(date),
+        time,
+        isDark: home !== null && isDark(now, home),
+    }
+}

@@ -1,0 +1,81 @@
+import { omit } from 'es-toolkit'
+import { AppError, failWith } from '../../../domain/common/appError'
+import type { GeoHome } from '../../../domain/geofence/geofence'
+import type { Position } from '../../../domain/time/sun'
+import type { LocationAccess } from '../../../services/location'
+import { byDeadline } from '../../core/async/deadline'
+import { saveEdit } from '../../core/userData/saveEdit'
+import { selectGeoHome } from '../../core/userData/selectors'
+import { geoHomeSaved } from '../../core/userData/userDataSlice'
+import type { AppThunk, RootState } from '../../types'
+import { accessRead } from './accessSlice'
+import { sideForgotten } from './presenceSlice'
+
+const DEFAULT_RADIUS_M = 200
+const POSITION_BUDGET_MS = 30_000
+
+export const selectIsFenceActive = (state: RootState): boolean =>
+    selectGeoHome(state)?.enabled === true && state.locationAccess === 'granted'
+
+export function requestLocationAccess(): AppThunk<Promise<LocationAccess>> {
+    return async (dispatch, _getState, { services }) => {
+        const access = await services.location.requestAccess()
+        dispatch(accessRead(access))
+        return access
+    }
+}
+
+/** Makes the phone's present position the home. */
+export function setHomeHere(): AppThunk<Promise<GeoHome>> {
+    return async (dispatch, getState) => {
+        const { lat, lng } = await dispatch(locate())
+        const home = {
+            radiusM: DEFAULT_RADIUS_M,
+            enabled: false,
+            ...selectGeoHome(getState()),
+            lat,
+            lng,
+        }
+        await dispatch(saveEdit(geoHomeSaved(home)))
+        return home
+    }
+}
+
+function locate(): AppThunk<Promise<Position>> {
+    return async (dispatch, _getState, { services }) => {
+        const { location, clock } = services
+        const access = await location
+            .requestForegroundAccess()
+            .catch(failWith('noPosition'))
+        dispatch(accessRead(access))
+        // It can be kilometres off, and would later become the fence's centre.
+        if (access === 'approximate') throw new AppError('noPosition')
+
+        const deadline = clock.now() + POSITION_BUDGET_MS
+        return byDeadline(clock, deadline, location.position()).catch(
+            failWith('noPosition'),
+        )
+    }
+}
+
+/** Has the phone watch the fence exactly while it is enabled and allowed. A failure shows in the state. */
+export function registerFence(): AppThunk {
+    return (dispatch, getState, { mutexes, services: { location } }) =>
+        mutexes.geofenceSetup.coalesce(async () => {
+            try {
+                const access = await location.access()
+                const geoHome = selectGeoHome(getState())
+                if (geoHome?.enabled && access === 'granted') {
+                    // Also if it seems to be watched: Android drops geofences unannounced when location is switched off.
+                    await location.watch(omit(geoHome, ['enabled']))
+                } else {
+                    dispatch(sideForgotten())
+                    await location.unwatch()
+                }
+                dispatch(accessRead(access))
+            } catch {
+                dispatch(sideForgotten())
+                dispatch(accessRead('unavailable'))
+            }
+        })
+}

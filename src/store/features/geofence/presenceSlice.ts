@@ -1,0 +1,48 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
+import type { Activity } from '../../../domain/geofence/activity'
+import type { RegionSide } from '../../../services/location'
+import { userDataReplaced } from '../../core/userData/actions'
+import { geoHomeSaved } from '../../core/userData/userDataSlice'
+
+export const MAX_ACTIVITY = 50
+
+interface Presence {
+    /** While it is null, the next report only sets it. */
+    side: RegionSide | null
+    lastCrossedAt: number | null
+    /** The newest first. */
+    activity: Activity[]
+}
+
+const initialState: Presence = { side: null, lastCrossedAt: null, activity: [] }
+
+function forgetSide(state: Presence): void {
+    state.side = null
+    state.lastCrossedAt = null
+}
+
+export const presenceSlice = createSlice({
+    name: 'presence',
+    initialState,
+    reducers: {
+        sideLearnt(state, { payload }: PayloadAction<RegionSide>) {
+            state.side = payload
+        },
+        fenceCrossed(
+            state,
+            { payload }: PayloadAction<{ side: RegionSide; at: number }>,
+        ) {
+            state.side = payload.side
+            state.lastCrossedAt = payload.at
+        },
+        sideForgotten: forgetSide,
+        activityNoted(state, { payload }: PayloadAction<Activity>) {
+            state.activity = [payload, ...state.activity].slice(0, MAX_ACTIVITY)
+        },
+    },
+    extraReducers: (builder) =>
+        builder.addMatcher(isAnyOf(geoHomeSaved, userDataReplaced), forgetSide),
+})
+
+export const { sideLearnt, fenceCrossed, sideForgotten, activityNoted } =
+    presenceSlice.actions

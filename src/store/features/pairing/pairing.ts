@@ -1,0 +1,89 @@
+import { identify } from '../../../bridge/connection/identify'
+import { awaitLinkButton } from '../../../bridge/connection/linkButton'
+import {
+    searchAddresses,
+    type SearchOptions,
+} from '../../../bridge/connection/search'
+import { AppError, failWith } from '../../../domain/common/appError'
+import type { Address } from '../../../domain/connection/address'
+import type { FoundBridge } from '../../../domain/connection/bridge'
+import { bridgePaired, bridgeUpdated } from '../../core/connection/bridgeSlice'
+import { requireBridge, selectBridge } from '../../core/connection/selectors'
+import { saveEdit } from '../../core/userData/saveEdit'
+import type { AppThunk } from '../../types'
+import { changeBridge } from '../bridgeChange/changeBridge'
+
+const LOOK_UP_TIMEOUT_MS = 5000
+
+export function searchForBridges(options: SearchOptions): AppThunk {
+    return async (_dispatch, _getState, { services }) => {
+        await searchAddresses(
+            services.transport,
+            await services.discovery.candidates(),
+            options,
+        )
+    }
+}
+
+export function lookUpBridge(address: Address): AppThunk<Promise<FoundBridge>> {
+    return async (_dispatch, _getState, { services }) => {
+        const result = await identify(
+            services.transport,
+            address,
+            LOOK_UP_TIMEOUT_MS,
+        )
+        if (result.outcome === 'bridge') return result.bridge
+        throw new AppError(
+            result.outcome === 'notABridge' ? 'notABridge' : 'noAnswer',
+        )
+    }
+}
+
+/** Waits for the link button, then stores the bridge and its credential. */
+export function pairBridge(found: FoundBridge, signal: AbortSignal): AppThunk {
+    return async (dispatch, getState, { services }) => {
+        const previous = selectBridge(getState())
+        const same = previous?.id === found.id ? previous : null
+        if (same?.pin && found.pin === null) throw new AppError('notEncrypted')
+
+        const credential = await awaitLinkButton(services, found, signal)
+        if (credential === null || signal.aborted) return
+
+        await services.secrets
+            .write(found.id, credential)
+            .catch(failWith('secretsLocked'))
+        const lastSeen = new Date(services.clock.now()).toISOString()
+        const bridge = { ...found, remote: same?.remote ?? null, lastSeen }
+        await dispatch(
+            previous && !same
+                ? changeBridge(bridge)
+                : saveEdit(bridgePaired(bridge)),
+        )
+    }
+}
+
+/** Looks for the paired bridge at another address. Its id alone is not enough to follow it there. */
+export function findMyBridge(): AppThunk<
+    Promise<'found' | 'newCertificate' | 'notFound'>
+> {
+    return async (dispatch, getState) => {
+        const { id, pin } = requireBridge(getState())
+        const search = new AbortController()
+        const withOurId: FoundBridge[] = []
+        const onFound = (found: FoundBridge): void => {
+            if (found.id !== id) return
+            withOurId.push(found)
+            if (found.pin === pin) search.abort()
+        }
+        await dispatch(searchForBridges({ signal: search.signal, onFound }))
+
+        const ours = withOurId.find((found) => found.pin === pin)
+        if (ours) {
+            await dispatch(saveEdit(bridgeUpdated({ address: ours.address })))
+            return 'found'
+        }
+        return withOurId.some((found) => found.pin !== null)
+            ? 'newCertificate'
+            : 'notFound'
+    }
+}

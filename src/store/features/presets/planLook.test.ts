@@ -1,0 +1,123 @@
+import fc from 'fast-check'
+import { aFakeLight } from '../../../../dev/fake-bridge/homes'
+import type { LightKind } from '../../../../dev/fake-bridge/homes/aFakeLight'
+import { LOOKS, lookStates, type Look } from '../../../domain/presets/looks'
+import { SECOND } from '../../../domain/time/time'
+import { aPreset } from '../../../test/builders'
+import { pathsSentBy } from '../../../test/commands'
+import { aRoomOf } from '../../../test/lights'
+import { selectLights } from '../../core/home/selectors'
+import { applyLook } from './apply'
+import { selectIsShowing } from './selectors'
+
+type Light = [kind: LightKind, on: boolean]
+
+const white: Look = { id: 'ember', bri: 70, ct: 480, colors: [] }
+const several = (count: number, light: Light) =>
+    Array.from({ length: count }, () => light)
+
+async function aRoomForLooks(lights: Light[]) {
+    const harness = await aRoomOf(
+        lights.map(([kind, on], index) =>
+            aFakeLight(kind, `Light ${String(index)}`, { on }),
+        ),
+    )
+    const apply = (look: Look) =>
+        pathsSentBy(harness.bridge, () =>
+            harness.app.dispatch(applyLook(look, harness.room)),
+        )
+    return { ...harness, apply }
+}
+
+it('lights 30 mixed lights in a white look with one command', async () => {
+    const { apply } = await aRoomForLooks([
+        ...several(10, ['color', false]),
+        ...several(10, ['white', true]),
+        ...several(10, ['dimmable', false]),
+    ])
+
+    expect(await apply(white)).toEqual(['/groups/1/action'])
+})
+
+it('follows up on a light that has to mix its white', async () => {
+    const { apply } = await aRoomForLooks([
+        ['colorOnly', true],
+        ...several(5, ['white', true]),
+    ])
+
+    expect(await apply(white)).toEqual(['/groups/1/action', '/lights/1/state'])
+})
+
+it('beside a plug, lights the lights that are off one by one', async () => {
+    const { apply } = await aRoomForLooks([
+        ['plug', false],
+        ['white', false],
+        ...several(5, ['white', true]),
+    ])
+
+    expect(await apply(white)).toEqual(['/groups/1/action', '/lights/2/state'])
+})
+
+it('sends one colour to the group, and the other light by light', async () => {
+    const { apply } = await aRoomForLooks(several(12, ['color', false]))
+
+    const [first, ...rest] = await apply({
+        ...white,
+        colors: ['#ff0000', '#0000ff'],
+    })
+
+    expect(first).toBe('/groups/1/action')
+    expect(rest).toHaveLength(6)
+})
+
+it('says so when a group has only plugs', async () => {
+    const { apply } = await aRoomForLooks(several(4, ['plug', false]))
+
+    await expect(apply(white)).rejects.toThrow('noLights')
+})
+
+it('ends on the last of several quick looks in any room, with its plugs untouched', async () => {
+    const kinds = fc.constantFrom<LightKind>(
+        'color',
+        'color',
+        'white',
+        'white',
+        'colorOnly',
+        'dimmable',
+        'plug',
+    )
+    const rooms = fc.array(fc.tuple(kinds, fc.boolean()), {
+        maxLength: 16,
+        size: 'max',
+    })
+    const looks = fc.constantFrom(...LOOKS)
+    await fc.assert(
+        fc.asyncProperty(
+            rooms,
+            fc.array(looks, { maxLength: 2 }),
+            looks,
+            async (lights, earlier, last) => {
+                const { app, bridge, clock, apply, killApp } =
+                    await aRoomForLooks([...lights, ['color', false]])
+
+                await Promise.all([...earlier, last].map(apply))
+                await clock.delay(8 * SECOND)
+                killApp()
+
+                const states = lookStates(
+                    last,
+                    Object.values(selectLights(app.state())),
+                )
+                expect(selectIsShowing(app.state(), aPreset({ states }))).toBe(
+                    true,
+                )
+                expect(
+                    bridge
+                        .lightChanges()
+                        .filter(({ lightId }) => !(lightId in states)),
+                ).toEqual([])
+            },
+        ),
+        { seed: 1, numRuns: 40 },
+    )
+})

@@ -1,0 +1,34 @@
+import { isEqual, maxBy, omit } from 'es-toolkit'
+import type { Command } from '../../../bridge/commands/command'
+import {
+    planAdjust,
+    planEach,
+    type LightSet,
+} from '../../../bridge/commands/plans'
+import { hexToXy } from '../../../domain/lights/color'
+import { lookStates, type Look } from '../../../domain/presets/looks'
+import { FEW_LIGHTS } from '../../../domain/presets/preset'
+
+/** The group command that serves the most lights, then one command for each of the others. */
+export function planLook(look: Look, set: LightSet): Command[] {
+    const states = lookStates(look, set.lights)
+    const servedBy = ({ expected }: Command): string[] =>
+        Object.keys(states).filter((id) =>
+            isEqual({ on: true, ...expected[id] }, states[id]),
+        )
+    const best = maxBy(
+        groupCommands(look, set),
+        (command) => servedBy(command).length,
+    )
+    if (!best || servedBy(best).length <= FEW_LIGHTS) return planEach(states)
+    return [best, ...planEach(omit(states, servedBy(best)))]
+}
+
+function groupCommands({ bri, ct, colors }: Look, set: LightSet): Command[] {
+    // "On" to the whole group would also start its plugs.
+    const hasPlug = set.lights.some(({ abilities }) => !abilities.dims)
+    const power = hasPlug ? {} : { on: true }
+    return [{ ct }, ...colors.map((color) => ({ xy: hexToXy(color) }))]
+        .flatMap((color) => planAdjust(set, { ...power, bri, ...color }))
+        .filter(({ kind }) => kind === 'group')
+}

@@ -1,0 +1,69 @@
+import { demoHome } from '../../../../dev/fake-bridge/homes'
+import { aPreset } from '../../../test/builders'
+import { aScene, firstIds, statesOf, storePresets } from '../../../test/presets'
+import { ownSceneIds } from '../../../test/schedules'
+import { aPairedHarness } from '../../../test/harness'
+import {
+    readSceneStates,
+    recallScene,
+    selectOtherAppsScenes,
+    selectScene,
+} from './scenes'
+import { selectLight } from '../../core/home/selectors'
+
+const filmNight = aScene({ id: 'filmNight', lightIds: firstIds(4) })
+
+it('lists the owner’s scenes by name, without the app’s own', async () => {
+    const { app, bridge } = await aPairedHarness()
+
+    await storePresets(
+        app,
+        aPreset({ states: statesOf(firstIds(5), { on: true }) }),
+    )
+
+    expect(ownSceneIds(bridge)).toHaveLength(1)
+    expect(selectOtherAppsScenes(app.state()).map(({ name }) => name)).toEqual([
+        'Cooking',
+        'Film night',
+        'Relax',
+        'Relax',
+        'Welcome home',
+    ])
+})
+
+it('shows a recalled scene without waiting for the next poll', async () => {
+    const { app } = await aPairedHarness()
+
+    await app.dispatch(recallScene(filmNight))
+
+    expect(selectLight(app.state(), '1')?.state.bri).toBe(60)
+})
+
+it('drops a scene that another app has deleted, and says so', async () => {
+    const { app, bridge } = await aPairedHarness()
+    bridge.call('DELETE', '/scenes/filmNight')
+
+    await expect(app.dispatch(recallScene(filmNight))).rejects.toThrow(
+        'missing',
+    )
+
+    expect(selectScene(app.state(), 'filmNight')).toBeUndefined()
+})
+
+it('fills in what a scene leaves open from the light as it is', async () => {
+    const { app } = await aPairedHarness()
+
+    const states = await app.dispatch(readSceneStates(filmNight))
+
+    expect(states[2]).toEqual({ on: false, bri: 140, ct: 400 })
+})
+
+it('says that a scene which lives in the lights cannot be read', async () => {
+    const home = demoHome()
+    for (const scene of Object.values(home.scenes)) scene.lightstates = {}
+    const { app } = await aPairedHarness({ home })
+
+    await expect(app.dispatch(readSceneStates(filmNight))).rejects.toThrow(
+        'sceneUnreadable',
+    )
+})

@@ -1,0 +1,75 @@
+import { createSelector } from '@reduxjs/toolkit'
+import { planScene } from '../../../bridge/commands/plans'
+import {
+    AppError,
+    errorCodeOf,
+    ignoreAppErrors,
+} from '../../../domain/common/appError'
+import { sortByName } from '../../../domain/common/name'
+import { canStoreScenes } from '../../../domain/connection/bridge'
+import { pickLights, type LightStates } from '../../../domain/lights/light'
+import { fitChange, stateAfter } from '../../../domain/lights/lightChange'
+import type { Scene } from '../../../domain/sync/resource'
+import { refreshBridgeResources } from '../../core/bridgeResources/refresh'
+import { selectResources } from '../../core/bridgeResources/selectors'
+import { requireBridge } from '../../core/connection/selectors'
+import { refreshHome } from '../../core/home/refresh'
+import { selectLights } from '../../core/home/selectors'
+import { sendCommands } from '../../core/lights/commands'
+import type { AppThunk, RootState } from '../../types'
+
+export const selectScenes = createSelector(
+    [selectResources],
+    (resources): Scene[] =>
+        resources.filter((resource) => resource.type === 'scene'),
+)
+
+export const selectScene = (state: RootState, id: string): Scene | undefined =>
+    selectScenes(state).find((scene) => scene.id === id)
+
+/** The scenes that other apps made, by name. */
+export const selectOtherAppsScenes = createSelector([selectScenes], (scenes) =>
+    sortByName(scenes.filter(({ tag }) => tag === null)),
+)
+
+export function recallScene(scene: Scene): AppThunk {
+    return async (dispatch, getState) => {
+        if (scene.lightIds.length === 0) throw new AppError('noLights')
+
+        // The list of scenes does not say how they look, so the lights are read afterwards.
+        const unknown = Object.fromEntries(scene.lightIds.map((id) => [id, {}]))
+        try {
+            await dispatch(sendCommands(planScene(scene.id, unknown)))
+        } catch (error) {
+            // The bridge refuses a deleted scene like any other bad value.
+            if (errorCodeOf(error) === 'refused')
+                await dispatch(refreshBridgeResources()).catch(ignoreAppErrors)
+            if (selectScene(getState(), scene.id)) throw error
+            throw new AppError('missing')
+        }
+        await dispatch(refreshHome()).catch(ignoreAppErrors)
+    }
+}
+
+/** How a scene's lights would shine if it were recalled now. */
+export function readSceneStates(scene: Scene): AppThunk<Promise<LightStates>> {
+    return async (_dispatch, getState, { bridge }) => {
+        if (!canStoreScenes(requireBridge(getState())))
+            throw new AppError('bridgeTooOld')
+
+        const changes = await bridge.readSceneChanges(scene.id)
+        const lights = pickLights(
+            selectLights(getState()),
+            Object.keys(changes),
+        )
+        // The oldest scenes live in the lights, where the bridge cannot read them.
+        if (lights.length === 0) throw new AppError('sceneUnreadable')
+
+        return Object.fromEntries(
+            lights.map(({ id, state, abilities }) => [
+                id,
+                stateAfter(state, fitChange(changes[id] ?? {}, abilities)),
+            ]),
+        )
+    }
+}

@@ -1,0 +1,16 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { sortByName } from '../../../domain/common/name'
+import { isShowing, type Preset } from '../../../domain/presets/preset'
+import { selectHome } from '../../core/home/selectors'
+import { selectPresets } from '../../core/userData/selectors'
+import type { RootState } from '../../types'
+
+export const selectPresetsByName = createSelector([selectPresets], (presets) =>
+    sortByName(presets),
+)
+
+// Each row asks after every action, and a sync makes one for each preset.
+const rememberedIsShowing = weakMapMemoize(isShowing)
+
+export const selectIsShowing = (state: RootState, preset: Preset): boolean =>
+    rememberedIsShowing(preset, selectHome(state))

@@ -1,0 +1,62 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { union } from 'es-toolkit'
+import type { Preset } from '../../../domain/presets/preset'
+import { presetSyncItem } from '../../../domain/presets/presetSyncItem'
+import { referencesIn } from '../../../domain/userData/uses'
+import { selectLayout, selectSyncLayout } from '../../core/home/selectors'
+import {
+    selectPresets,
+    selectProfiles,
+    selectWidgetSlots,
+} from '../../core/userData/selectors'
+import type { ItemKind } from '../../sync/itemKind'
+import { selectSceneId, selectSyncStatus } from '../../sync/selectors'
+import type { RootState } from '../../types'
+
+const memoisedSyncItem = weakMapMemoize(presetSyncItem)
+
+// Those of the geofence and the widget lead: they have only seconds, too few to go light by light.
+const selectPresetsByPriority = createSelector(
+    [
+        selectPresets,
+        selectProfiles,
+        selectWidgetSlots,
+        (state: RootState) => state.saved.recentPresetIds,
+    ],
+    (presets, geoProfiles, widgetSlots, recentIds): Preset[] => {
+        const byId = new Map(presets.map((preset) => [preset.id, preset]))
+        const firstIds = [
+            ...referencesIn({ geoProfiles, widgetSlots }).preset,
+            ...recentIds,
+        ]
+        return union(
+            firstIds.flatMap((id) => byId.get(id) ?? []),
+            presets,
+        )
+    },
+)
+
+export const presetKind: ItemKind = {
+    selectItems: createSelector(
+        [selectPresetsByPriority, selectSyncLayout],
+        (presets, layout) =>
+            presets.map((preset) => memoisedSyncItem(preset, layout)),
+    ),
+}
+
+/** The scene that shows the preset on the lights that it reaches now, if the bridge holds one. */
+export function selectPresetSceneId(
+    state: RootState,
+    preset: Preset,
+): string | null {
+    return selectSceneId(state, memoisedSyncItem(preset, selectLayout(state)))
+}
+
+/** Another phone has put its own version on the bridge, so this one goes light by light. */
+export function selectIsOwnedByOtherPhone(
+    state: RootState,
+    preset: Preset,
+): boolean {
+    const item = memoisedSyncItem(preset, selectSyncLayout(state))
+    return selectSyncStatus(state, item).kind === 'otherPhone'
+}

@@ -1,0 +1,157 @@
+import { DAY } from '../../../domain/time/time'
+import { anAlarm } from '../../../test/builders'
+import {
+    aScheduleHarness,
+    atTime,
+    aWakeUp,
+    FLOOR_LAMP,
+    heldBy,
+    patternsOn,
+    PLUG,
+    saveSunrise,
+    WARDROBE,
+} from '../../../test/schedules'
+import { saveSchedule } from './manage'
+
+const WITH_PLUG = { [WARDROBE]: { on: true, bri: 254 }, [PLUG]: { on: true } }
+
+it.each([
+    { apiVersion: '1.72.0', generation: 'httpBlocked' },
+    { apiVersion: '1.16.0', generation: 'httpOnly' },
+] as const)(
+    'wakes from the minimum, not at full blast, on API $apiVersion',
+    async (options) => {
+        const { bridge, edit, closeApp, waitUntil } =
+            await aScheduleHarness(options)
+        bridge.setLight(WARDROBE, { on: false, bri: 254 })
+        await edit(saveSunrise(), saveSchedule(aWakeUp()))
+        await closeApp()
+
+        await waitUntil('2027-01-13T06:29+01:00')
+        expect(bridge.light(WARDROBE).on).toBe(false)
+        await waitUntil('2027-01-13T06:30+01:00')
+        expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 1 })
+        await waitUntil('2027-01-13T06:45+01:00')
+        expect(bridge.light(WARDROBE).bri).toBe(128)
+        await waitUntil('2027-01-13T07:00+01:00')
+        expect(bridge.light(WARDROBE).bri).toBe(254)
+    },
+)
+
+it('starts a fade over midnight on the day before', async () => {
+    const { bridge, edit, closeApp, waitUntil } = await aScheduleHarness()
+    await edit(
+        saveSunrise(),
+        saveSchedule(aWakeUp({ ...atTime('00:10'), weekdays: [0] })),
+    )
+    await closeApp()
+
+    await waitUntil('2027-01-16T23:39+01:00')
+    expect(bridge.light(WARDROBE).on).toBe(false)
+    await waitUntil('2027-01-16T23:40+01:00')
+    expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 1 })
+    await waitUntil('2027-01-17T00:10+01:00')
+    expect(bridge.light(WARDROBE).bri).toBe(254)
+})
+
+it('puts the two parts of a fade that starts at midnight on two weekdays', async () => {
+    const { bridge, edit } = await aScheduleHarness()
+
+    await edit(
+        saveSunrise(),
+        saveSchedule(aWakeUp({ ...atTime('00:30'), weekdays: [1] })),
+    )
+
+    expect(patternsOn(bridge)).toEqual(['W001/T23:59:55', 'W064/T00:00:00'])
+})
+
+it('fades out towards an alarm that switches lights off', async () => {
+    const { bridge, edit, closeApp, waitUntil } = await aScheduleHarness()
+    await edit(saveSchedule(anAlarm({ ...atTime('23:30'), fadeMin: 10 })))
+    await closeApp()
+
+    await waitUntil('2027-01-12T23:20+01:00')
+    expect(bridge.light(FLOOR_LAMP)).toMatchObject({ on: true, bri: 183 })
+    await waitUntil('2027-01-12T23:25+01:00')
+    expect(bridge.light(FLOOR_LAMP)).toMatchObject({ on: true, bri: 92 })
+    await waitUntil('2027-01-12T23:30+01:00')
+    expect(bridge.light(FLOOR_LAMP).on).toBe(false)
+})
+
+it('never lights a light that the preset leaves off', async () => {
+    const { bridge, clock, edit, closeApp } = await aScheduleHarness()
+    const states = {
+        [FLOOR_LAMP]: { on: true, bri: 254 },
+        [WARDROBE]: { on: false },
+    }
+    await edit(saveSunrise(states), saveSchedule(aWakeUp()))
+    await closeApp()
+
+    await clock.delay(DAY)
+
+    expect(bridge.lightChanges().map(({ lightId }) => lightId)).toEqual([
+        FLOOR_LAMP,
+        FLOOR_LAMP,
+    ])
+})
+
+it('switches a plug at the end of the fade', async () => {
+    const { bridge, edit, closeApp, waitUntil } = await aScheduleHarness()
+    await edit(saveSunrise(WITH_PLUG), saveSchedule(aWakeUp()))
+    await closeApp()
+
+    await waitUntil('2027-01-13T06:59+01:00')
+    expect(bridge.light(PLUG).on).toBe(false)
+    await waitUntil('2027-01-13T07:00+01:00')
+    expect(bridge.light(PLUG).on).toBe(true)
+})
+
+it('promises only tomorrow for an alarm that is saved during its fade', async () => {
+    const { edit, firesAt } = await aScheduleHarness({
+        now: '2027-01-13T06:45+01:00',
+    })
+
+    await edit(saveSunrise(), saveSchedule(aWakeUp()))
+
+    expect(firesAt()).toBe(Date.parse('2027-01-14T07:00+01:00'))
+})
+
+it('goes on promising today when the preset is edited during the fade', async () => {
+    const { edit, firesAt, waitUntil } = await aScheduleHarness({
+        now: '2027-01-13T06:29:40+01:00',
+    })
+    await edit(saveSunrise(), saveSchedule(aWakeUp()))
+    await waitUntil('2027-01-13T06:30:10+01:00')
+
+    await edit(saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }))
+
+    expect(firesAt()).toBe(Date.parse('2027-01-13T07:00+01:00'))
+})
+
+it('does not leave the lights at their minimum when the preset is edited as the fade starts', async () => {
+    const { bridge, edit, closeApp, waitUntil } = await aScheduleHarness({
+        now: '2027-01-13T06:29:40+01:00',
+    })
+    await edit(saveSunrise(), saveSchedule(aWakeUp()))
+    await waitUntil('2027-01-13T06:29:59.700+01:00')
+
+    await edit(saveSunrise({ [WARDROBE]: { on: true, bri: 254, ct: 300 } }))
+    await closeApp()
+    await waitUntil('2027-01-13T07:00+01:00')
+
+    expect(bridge.light(WARDROBE).bri).toBe(254)
+})
+
+it('follows an edit of its preset on a bridge with no scene to spare', async () => {
+    const { bridge, clock, edit, closeApp } = await aScheduleHarness({
+        limits: { scenes: 7 },
+    })
+    await edit(saveSunrise(), saveSchedule(aWakeUp()))
+
+    await edit(saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }))
+    await closeApp()
+    await clock.delay(DAY)
+
+    expect(bridge.light(WARDROBE).bri).toBe(90)
+    expect(heldBy(bridge)).toEqual({ schedules: 2, rules: 0, scenes: 2 })
+})

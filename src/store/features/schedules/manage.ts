@@ -1,0 +1,80 @@
+import { AppError } from '../../../domain/common/appError'
+import type { Schedule, Timer } from '../../../domain/schedules/schedule'
+import type { Automation } from '../../../domain/sync/resource'
+import { tagPrefixOf } from '../../../domain/sync/tag'
+import type { Position } from '../../../domain/time/sun'
+import { SECOND } from '../../../domain/time/time'
+import { selectDaylight } from '../../core/bridgeResources/calendar'
+import { selectResourcesByTagPrefix } from '../../core/bridgeResources/selectors'
+import { saveEdit } from '../../core/userData/saveEdit'
+import { scheduleSaved } from '../../core/userData/userDataSlice'
+import { deleteResources } from '../../sync/execute'
+import { rewriteItems, syncBridge } from '../../sync/syncBridge'
+import { deletionRequested, writeRequested } from '../../sync/syncRecordsSlice'
+import type { AppThunk } from '../../types'
+import { selectFailedScheduleIds } from './selectors'
+
+// An edit is stored on the phone and resolves. Writing it to the bridge follows
+// by itself, and the list shows how that went.
+
+export function saveSchedule(schedule: Schedule): AppThunk {
+    return saveEdit(scheduleSaved(schedule), writeRequested([schedule.id]))
+}
+
+export function startTimer(
+    timer: Pick<Timer, 'id' | 'action' | 'durationSec'>,
+): AppThunk {
+    return (dispatch, _getState, { services }) => {
+        const endsAt = new Date(
+            services.clock.now() + timer.durationSec * SECOND,
+        ).toISOString()
+        return dispatch(
+            saveSchedule({ ...timer, kind: 'timer', enabled: true, endsAt }),
+        )
+    }
+}
+
+export function switchSchedule(schedule: Schedule, enabled: boolean): AppThunk {
+    const switched = { ...schedule, enabled }
+    return switched.kind === 'timer' && switched.enabled
+        ? startTimer(switched)
+        : saveSchedule(switched)
+}
+
+export function deleteSchedule(id: string): AppThunk {
+    return saveEdit(deletionRequested(id))
+}
+
+export function retryFailedSchedules(): AppThunk {
+    return (dispatch, getState) =>
+        dispatch(rewriteItems(selectFailedScheduleIds(getState())))
+}
+
+/** Another Evenglow's schedule goes with all its parts: its scenes are hidden, so nobody could delete them later. */
+export function deleteForeignAutomation(automation: Automation): AppThunk {
+    return async (dispatch, getState, { mutexes }) => {
+        const parts = selectResourcesByTagPrefix(getState())[
+            tagPrefixOf(automation)
+        ] ?? [automation]
+        await mutexes.sync.run(() => dispatch(deleteResources(parts)))
+        await dispatch(syncBridge())
+    }
+}
+
+/** Gives a bridge that has no time zone that of the phone. */
+export function giveBridgeZone(): AppThunk {
+    return async (dispatch, getState, { bridge }) => {
+        await bridge.setTimeZone(getState().phone.zone.name)
+        await dispatch(retryFailedSchedules())
+    }
+}
+
+export function giveBridgeLocation(position: Position): AppThunk {
+    return async (dispatch, getState, { bridge }) => {
+        const daylight = selectDaylight(getState())
+        if (daylight === null) throw new AppError('bridgeTooOld')
+
+        await bridge.setSunLocation(daylight, position)
+        await dispatch(retryFailedSchedules())
+    }
+}

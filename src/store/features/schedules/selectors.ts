@@ -1,0 +1,110 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { sortBy, uniqBy } from 'es-toolkit'
+import {
+    scheduleView,
+    type ScheduleView,
+} from '../../../domain/schedules/scheduleView'
+import {
+    possibleFirings,
+    type PossibleFirings,
+} from '../../../domain/sync/possibleFirings'
+import {
+    isAutomation,
+    keyOf,
+    type Automation,
+} from '../../../domain/sync/resource'
+import { NEW_RECORD, statusOf } from '../../../domain/sync/syncRecord'
+import { isMainPart, tagPrefixFor, tagPrefixOf } from '../../../domain/sync/tag'
+import {
+    selectCalendar,
+    selectPlausibleSkewMs,
+} from '../../core/bridgeResources/calendar'
+import {
+    selectHeld,
+    selectResources,
+} from '../../core/bridgeResources/selectors'
+import { selectSchedules } from '../../core/userData/selectors'
+import {
+    selectItem,
+    selectSyncRecord,
+    selectSyncRecords,
+} from '../../sync/selectors'
+import type { RootState } from '../../types'
+import { scheduleKind, selectScheduleItems } from './syncItems'
+
+// The instant is no argument of this selector, whose caches would keep every second asked for.
+const selectViewsAt = createSelector(
+    [
+        selectScheduleItems,
+        selectSyncRecords,
+        selectCalendar,
+        selectPlausibleSkewMs,
+    ],
+    (entries, records, calendar, skewMs) =>
+        lruMemoize(
+            (now: number): ScheduleView[] =>
+                entries.map(({ schedule, item }) =>
+                    scheduleView(
+                        schedule,
+                        item,
+                        records[item.id] ?? NEW_RECORD,
+                        { calendar, skewMs, now },
+                    ),
+                ),
+            // Mounted screens tick apart.
+            { maxSize: 5 },
+        ),
+)
+
+/** Each schedule as the owner should see it at an instant of the bridge's clock. */
+export function selectScheduleViews(
+    state: RootState,
+    now: number,
+): ScheduleView[] {
+    return selectViewsAt(state)(now)
+}
+
+export const selectFailedScheduleIds = createSelector(
+    [scheduleKind.selectItems, selectSyncRecords],
+    (items, records): string[] =>
+        items
+            .filter(
+                (item) =>
+                    statusOf(item, records[item.id] ?? NEW_RECORD).kind ===
+                    'failed',
+            )
+            .map(({ id }) => id),
+)
+
+export function selectPossibleFirings(
+    state: RootState,
+    id: string,
+): PossibleFirings {
+    const item = selectItem(state, scheduleKind, id)
+    return item
+        ? possibleFirings(
+              item,
+              selectSyncRecord(state, id),
+              selectHeld(state, id),
+          )
+        : 'none'
+}
+
+/**
+ * What other apps, other phones or an earlier installation left on the bridge.
+ * Its main part stands for all the parts of a fade.
+ */
+export const selectForeignAutomations = createSelector(
+    [selectResources, selectSchedules],
+    (resources, schedules): Automation[] => {
+        const ours = new Set(schedules.map(({ id }) => tagPrefixFor(id)))
+        const foreign = resources
+            .filter(isAutomation)
+            .filter((each) => !ours.has(tagPrefixOf(each)))
+        const mainPartsFirst = sortBy(foreign, [(each) => !isMainPart(each)])
+        return uniqBy(
+            mainPartsFirst,
+            (each) => tagPrefixOf(each) || keyOf(each),
+        )
+    },
+)

@@ -1,0 +1,51 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import type { Schedule } from '../../../domain/schedules/schedule'
+import {
+    scheduleSyncItem,
+    type ScheduleContext,
+} from '../../../domain/schedules/scheduleSyncItem'
+import type { SyncItem } from '../../../domain/sync/syncItem'
+import {
+    selectDaylight,
+    selectLacksZone,
+    selectZone,
+} from '../../core/bridgeResources/calendar'
+import { selectSyncLayout } from '../../core/home/selectors'
+import { selectPresets, selectSchedules } from '../../core/userData/selectors'
+import { scheduleErased } from '../../core/userData/userDataSlice'
+import type { ItemKind } from '../../sync/itemKind'
+
+const selectContext = createSelector(
+    [
+        selectPresets,
+        selectSyncLayout,
+        selectZone,
+        selectLacksZone,
+        selectDaylight,
+    ],
+    (presets, layout, zone, lacksZone, daylight): ScheduleContext => ({
+        presets,
+        layout,
+        zone,
+        lacksZone,
+        daylight,
+    }),
+)
+
+const memoisedSyncItem = weakMapMemoize(scheduleSyncItem)
+
+export const selectScheduleItems = createSelector(
+    [selectSchedules, selectContext],
+    (schedules, context): { schedule: Schedule; item: SyncItem }[] =>
+        schedules.map((schedule) => ({
+            schedule,
+            item: memoisedSyncItem(schedule, context),
+        })),
+)
+
+export const scheduleKind: ItemKind = {
+    selectItems: createSelector([selectScheduleItems], (entries) =>
+        entries.map(({ item }) => item),
+    ),
+    erased: scheduleErased,
+}

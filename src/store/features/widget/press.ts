@@ -1,0 +1,84 @@
+import {
+    AppError,
+    errorCodeOf,
+    ignoreAppErrors,
+} from '../../../domain/common/appError'
+import { isSwitchedOn } from '../../../domain/lights/lightSet'
+import {
+    groupTarget,
+    targetLights,
+    type Target,
+} from '../../../domain/lights/target'
+import { ALL_OFF } from '../../../domain/presets/action'
+import { slotKey } from '../../../domain/widget/widgetSlot'
+import { byDeadline } from '../../core/async/deadline'
+import { refreshHome } from '../../core/home/refresh'
+import { selectHome } from '../../core/home/selectors'
+import { switchLights } from '../../core/lights/commands'
+import { whenLoaded } from '../../core/persistence/savedData'
+import { selectWidgetSlots } from '../../core/userData/selectors'
+import type { AppThunk } from '../../types'
+import { runAction } from '../presets/apply'
+import { widgetTapEnded } from './failureSlice'
+
+/** Android ends a widget's task after 30 seconds. */
+const TAP_BUDGET_MS = 25_000
+
+/** Carries out a tap on the widget or on a quick action. A failure shows in the state. */
+export function pressWidgetButton(key: string): AppThunk {
+    return (
+        dispatch,
+        _getState,
+        { services: { clock, lifecycle }, mutexes, bridge, persistence },
+    ) =>
+        lifecycle.finishInBackground(async () => {
+            const deadline = clock.now() + TAP_BUDGET_MS
+            const tap = mutexes.widget.run(async () => {
+                await dispatch(whenLoaded())
+                // While the app was in the background, the phone may have changed networks.
+                if (!lifecycle.isInForeground()) bridge.forgetRoute()
+                await dispatch(runButton(key, deadline))
+            })
+            const errorCode = await byDeadline(clock, deadline, tap).then(
+                () => null,
+                errorCodeOf,
+            )
+            dispatch(widgetTapEnded(errorCode))
+            await persistence.flush().catch(ignoreAppErrors)
+        })
+}
+
+function runButton(key: string, expiresAt: number): AppThunk {
+    return async (dispatch, getState) => {
+        const slot = selectWidgetSlots(getState()).find(
+            (candidate) => slotKey(candidate) === key,
+        )
+        switch (slot?.kind) {
+            case 'allOff':
+                return dispatch(runAction(ALL_OFF, expiresAt))
+            case 'preset':
+                return dispatch(runAction(slot, expiresAt))
+            case 'group':
+                return dispatch(toggle(groupTarget(slot.groupId), expiresAt))
+            case 'lights':
+                return dispatch(
+                    toggle(
+                        { lightIds: slot.lightIds, groupIds: [] },
+                        expiresAt,
+                    ),
+                )
+            case undefined:
+                throw new AppError('missing')
+        }
+    }
+}
+
+// The app may not have looked at the lights for days.
+function toggle(target: Target, expiresAt: number): AppThunk {
+    return async (dispatch, getState) => {
+        await dispatch(refreshHome())
+        const lights = targetLights(target, selectHome(getState()))
+        if (lights.length === 0) throw new AppError('noLights')
+        await dispatch(switchLights(target, !isSwitchedOn(lights), expiresAt))
+    }
+}

@@ -1,0 +1,83 @@
+import type { BridgeApi } from '../../../bridge/api'
+import { ALL_LIGHTS } from '../../../bridge/commands/command'
+import { planEach, planScene } from '../../../bridge/commands/plans'
+import { routesOf } from '../../../bridge/connection/routes'
+import { originOf } from '../../../bridge/http/exchange'
+import { presetChanges, type Preset } from '../../../domain/presets/preset'
+import { slotKey, type WidgetSlot } from '../../../domain/widget/widgetSlot'
+import type { WidgetContent, WidgetPlan } from '../../../services/widget'
+import { selectBridge } from '../../core/connection/selectors'
+import { selectGroup, selectLayout } from '../../core/home/selectors'
+import { selectPreset, selectWidgetSlots } from '../../core/userData/selectors'
+import type { RootState } from '../../types'
+import { selectPresetSceneId } from '../presets/syncItems'
+
+/** What the iOS widget needs to reach the bridge by itself. */
+export function selectWidgetRequests(
+    state: RootState,
+    bridgeApi: BridgeApi,
+): Pick<WidgetContent, 'bridgeId' | 'routes' | 'plans'> {
+    const bridge = selectBridge(state)
+    const plans = selectWidgetSlots(state).flatMap((slot) => {
+        const plan = planOf(slot, state, bridgeApi)
+        return plan ? [[slotKey(slot), plan] as const] : []
+    })
+    // Plain HTTP needs the bridge's id checked first, which only the app does.
+    const routes = (bridge ? routesOf(bridge) : []).flatMap((route) =>
+        route.pin === null
+            ? []
+            : {
+                  origin: originOf(route),
+                  pin: route.pin,
+                  timeoutMs: route.timeoutMs,
+              },
+    )
+    return {
+        bridgeId: bridge?.id ?? null,
+        routes,
+        plans: Object.fromEntries(plans),
+    }
+}
+
+/** The scene ids of the widget's presets as one text, which stays equal while other presets get theirs. */
+export function selectWidgetSceneIds(state: RootState): string {
+    return selectWidgetSlots(state)
+        .flatMap((slot) => presetOf(slot, state) ?? [])
+        .map((preset) => selectPresetSceneId(state, preset))
+        .join()
+}
+
+function presetOf(slot: WidgetSlot, state: RootState): Preset | undefined {
+    return slot.kind === 'preset'
+        ? selectPreset(state, slot.presetId)
+        : undefined
+}
+
+function planOf(
+    slot: WidgetSlot,
+    state: RootState,
+    bridge: BridgeApi,
+): WidgetPlan | null {
+    if (slot.kind === 'allOff') {
+        return bridge.planForWidget([
+            {
+                kind: 'group',
+                id: ALL_LIGHTS,
+                change: { on: false },
+                expected: {},
+                priority: 'tap',
+            },
+        ])
+    }
+    const preset = presetOf(slot, state)
+    if (preset) {
+        const changes = presetChanges(preset, selectLayout(state))
+        const sceneId = selectPresetSceneId(state, preset)
+        const commands =
+            sceneId === null ? planEach(changes) : planScene(sceneId, changes)
+        return commands.length > 0 ? bridge.planForWidget(commands) : null
+    }
+    const group =
+        slot.kind === 'group' ? selectGroup(state, slot.groupId) : undefined
+    return group ? bridge.planToggleForWidget(group.bridgeGroupId) : null
+}

@@ -1,0 +1,21 @@
+import { compact } from 'es-toolkit'
+import type { UserData } from '../domain/userData/userData'
+import { restoreSceneKind } from './features/effects/restoreScenes'
+import { presetKind } from './features/presets/syncItems'
+import { scheduleKind } from './features/schedules/syncItems'
+import type { ItemKind } from './sync/itemKind'
+
+/**
+ * What each part of the user data, and a running effect, keeps on the bridge.
+ * A new part of `UserData` does not compile until it is listed here.
+ */
+const KINDS: Record<keyof UserData | 'effectSession', ItemKind | null> = {
+    effectSession: restoreSceneKind,
+    schedules: scheduleKind,
+    presets: presetKind,
+    geoHome: null,
+    geoProfiles: null,
+    widgetSlots: null,
+}
+
+export const ITEM_KINDS: ItemKind[] = compact(Object.values(KINDS))

@@ -1,0 +1,51 @@
+import { CONFIRM_ABSENCE_MS } from '../../domain/lights/absence'
+import { isWrittenByOtherPhone } from '../../domain/sync/conflict'
+import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
+import { NEW_RECORD } from '../../domain/sync/syncRecord'
+import { selectHeld } from '../core/bridgeResources/selectors'
+import type { AppThunk } from '../types'
+import { deleteResources } from './execute'
+import { selectIsWaitingForRetry } from './failures'
+import type { ItemKind } from './itemKind'
+import { reconcile } from './reconcile'
+import { selectSyncRecord } from './selectors'
+import { recordRemoved, recordUpdated } from './syncRecordsSlice'
+
+/** Takes an item that the owner deleted off the bridge, and then out of its list. */
+export function deleteItem(item: SyncItem, kind: ItemKind): AppThunk {
+    return async (dispatch, getState) => {
+        const empty = withoutResources(item)
+        if (selectIsWaitingForRetry(getState(), empty)) return
+        dispatch(recordUpdated({ id: item.id, isWriteRequested: true }))
+        await dispatch(reconcile(empty))
+        if (kind.erased) dispatch(kind.erased(item.id))
+        dispatch(recordUpdated({ id: item.id, ...NEW_RECORD }))
+    }
+}
+
+/**
+ * Removes what the bridge holds of an item that the app no longer has. One reading
+ * can be incomplete, so the record is kept until a later one finds nothing either.
+ */
+export function clearOrphan(id: string): AppThunk {
+    return async (dispatch, getState, { services: { clock } }) => {
+        const record = selectSyncRecord(getState(), id)
+        const held = selectHeld(getState(), id)
+
+        if (isWrittenByOtherPhone(record, held) && !record.isWriteRequested) {
+            dispatch(recordRemoved(id))
+        } else if (held.length > 0) {
+            // Should the item come back, as through an import, it is written afresh.
+            dispatch(
+                recordUpdated({ id, ...NEW_RECORD, isWriteRequested: true }),
+            )
+            await dispatch(deleteResources(held))
+        } else if (record.emptySince === null) {
+            dispatch(
+                recordUpdated({ id, ...NEW_RECORD, emptySince: clock.now() }),
+            )
+        } else if (clock.now() - record.emptySince >= CONFIRM_ABSENCE_MS) {
+            dispatch(recordRemoved(id))
+        }
+    }
+}

@@ -1,0 +1,11 @@
+import type { UnknownAction } from '@reduxjs/toolkit'
+import type { SyncItem } from '../../domain/sync/syncItem'
+import type { RootState } from '../types'
+
+/** How a feature tells the reconciler about its items. Kinds are listed in store/itemKinds.ts. */
+export interface ItemKind {
+    /** A memoised selector. Optional items come in the order in which they deserve space. */
+    selectItems: (state: RootState) => SyncItem[]
+    /** For a kind whose deleted items stay listed until the bridge is rid of them. */
+    erased?: (id: string) => UnknownAction
+}

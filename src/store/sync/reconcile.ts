@@ -1,0 +1,120 @@
+import { intersectionWith } from 'es-toolkit'
+import { AppError } from '../../domain/common/appError'
+import { findConflict } from '../../domain/sync/conflict'
+import { diff, isCleanUp, type Actual } from '../../domain/sync/diff'
+import { tagKeyOf } from '../../domain/sync/resolveTags'
+import {
+    readsSensor,
+    type BridgeResource,
+    type DesiredResource,
+} from '../../domain/sync/resource'
+import type { SyncItem } from '../../domain/sync/syncItem'
+import { revisionsOf, type Conflict } from '../../domain/sync/syncRecord'
+import { selectDaylight } from '../core/bridgeResources/calendar'
+import { readBridgeResources } from '../core/bridgeResources/refresh'
+import { selectHeld } from '../core/bridgeResources/selectors'
+import { selectAbsentLights } from '../core/home/selectors'
+import type { AppThunk, RootState } from '../types'
+import { execute } from './execute'
+import { selectSyncRecord } from './selectors'
+import { recordUpdated } from './syncRecordsSlice'
+
+/**
+ * Makes the bridge hold the item's resources, unless that would undo what someone
+ * else did there. It starts from what the bridge holds, so it is safe to repeat
+ * after any failure. The caller must hold the `sync` mutex.
+ */
+export function reconcile(
+    item: SyncItem,
+    { isOutOfScenes = false } = {},
+): AppThunk<Promise<Conflict | null>> {
+    return async (dispatch, getState, { persistence }) => {
+        const { id } = item
+        const actual = { ...(await dispatch(readActual(item))), isOutOfScenes }
+        const plan = diff(item.resources, actual)
+        const record = selectSyncRecord(getState(), id)
+        const conflict = findConflict(item, record, actual, plan.operations)
+        if (conflict) return conflict
+
+        if (!plan.operations.every(isCleanUp)) {
+            if (item.errorCode && item.resources.length > 0)
+                throw new AppError(item.errorCode)
+            dispatch(
+                recordUpdated({
+                    id,
+                    isWriteRequested: true,
+                    isWriteUnconfirmed: true,
+                    emptySince: null,
+                }),
+            )
+            // Stored first: an app that is killed halfway must not go on trusting the old version.
+            if (!item.isOptional) await persistence.flush()
+            await dispatch(switchOnSensorsOf(item))
+        }
+        const ids = await dispatch(execute(plan))
+        dispatch(
+            recordUpdated({
+                id,
+                ids,
+                revisions: revisionsOf(selectHeld(getState(), id)),
+                isWriteRequested: false,
+                isWriteUnconfirmed: false,
+            }),
+        )
+        return null
+    }
+}
+
+/** What the bridge holds of an item. A rule counts as disabled while its sensor is switched off. */
+export function selectActualResources(
+    state: RootState,
+    itemId: string,
+): BridgeResource[] {
+    const daylight = selectDaylight(state)
+    return selectHeld(state, itemId).map((resource) =>
+        daylight?.isSwitchedOff && readsSensor(resource, daylight.sensorId)
+            ? { ...resource, enabled: false }
+            : resource,
+    )
+}
+
+function readActual(
+    item: SyncItem,
+): AppThunk<Promise<Omit<Actual, 'isOutOfScenes'>>> {
+    return async (_dispatch, getState, { bridge }) => {
+        const resources = selectActualResources(getState(), item.id)
+        const sceneChanges: Actual['sceneChanges'] = {}
+        for (const { type, id } of intersectionWith(
+            resources,
+            item.resources,
+            isSamePart,
+        )) {
+            if (type === 'scene')
+                sceneChanges[id] = await bridge.readSceneChanges(id)
+        }
+        const missingLightIds = selectAbsentLights(getState()).map(
+            ({ id }) => id,
+        )
+        return { resources, sceneChanges, missingLightIds }
+    }
+}
+
+function isSamePart(held: BridgeResource, desired: DesiredResource): boolean {
+    return tagKeyOf(held) === tagKeyOf(desired)
+}
+
+// The sensor goes first, or a rule could take its catching up for a dusk or dawn.
+function switchOnSensorsOf({ resources }: SyncItem): AppThunk {
+    return async (dispatch, getState, { bridge }) => {
+        const daylight = selectDaylight(getState())
+        if (!daylight?.isSwitchedOff) return
+        if (
+            !resources.some((resource) =>
+                readsSensor(resource, daylight.sensorId),
+            )
+        )
+            return
+        await bridge.switchDaylightOn(daylight)
+        await dispatch(readBridgeResources())
+    }
+}

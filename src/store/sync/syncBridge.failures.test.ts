@@ -1,0 +1,179 @@
+import { DAY, SECOND } from '../../domain/time/time'
+import { anAlarm } from '../../test/builders'
+import {
+    aScheduleHarness,
+    atTime,
+    aWakeUp,
+    heldBy,
+    NOTHING_HELD,
+    patternsOn,
+    saveSunrise,
+    SUNRISE,
+    WARDROBE,
+} from '../../test/schedules'
+import { requestTo } from '../../test/harness'
+import {
+    deleteSchedule,
+    retryFailedSchedules,
+    saveSchedule,
+    switchSchedule,
+} from '../features/schedules/manage'
+
+describe.each([
+    ['an edit', saveSchedule(anAlarm(atTime('08:00'))), ['W127/T08:00:00']],
+    ['a switch-off', switchSchedule(anAlarm(), false), []],
+    ['a deletion', deleteSchedule('alarm'), []],
+])('%s that the bridge refuses', (_, change, patterns) => {
+    async function aRefusal() {
+        const harness = await aScheduleHarness()
+        await harness.edit(saveSchedule(anAlarm()))
+        harness.bridge.switches.refusing = true
+        await harness.edit(change)
+        harness.bridge.switches.refusing = false
+        return harness
+    }
+
+    it('stays in the list as failed, across a restart', async () => {
+        const { reopen, list } = await aRefusal()
+
+        await reopen()
+
+        expect(list()).toMatchObject([
+            { status: { kind: 'failed', errorCode: 'refused' }, firesAt: null },
+        ])
+    })
+
+    it('goes through at a retry', async () => {
+        const { bridge, edit } = await aRefusal()
+
+        await edit(retryFailedSchedules())
+
+        expect(patternsOn(bridge)).toEqual(patterns)
+        expect(heldBy(bridge).scenes).toBe(patterns.length)
+    })
+})
+
+it('writes what was saved offline as soon as the bridge is back', async () => {
+    const { phone, clock, edit, status } = await aScheduleHarness()
+    phone.network.join('none')
+    await edit(saveSchedule(anAlarm()))
+    expect(status()).toEqual({ kind: 'failed', errorCode: 'offline' })
+
+    phone.network.join('wifi')
+    await clock.delay(3 * SECOND)
+
+    expect(status()?.kind).toBe('active')
+})
+
+it('goes on promising an alarm that is on the bridge while the phone is offline', async () => {
+    const { phone, edit, reopen, status } = await aScheduleHarness()
+    await edit(saveSchedule(anAlarm()))
+
+    phone.network.join('none')
+    await reopen()
+
+    expect(status()?.kind).toBe('active')
+})
+
+describe.each(['lostReply', 'lostRequest', 'truncated'] as const)(
+    'after a %s',
+    (fault) => {
+        it.each([
+            ['DELETE', 'schedules'],
+            ['DELETE', 'scenes'],
+            ['POST', 'scenes'],
+            ['POST', 'schedules'],
+        ])(
+            'at %s /%s a new time is on the bridge once, though the owner has left',
+            async (method, resource) => {
+                const { app, bridge, clock, phone, edit, status } =
+                    await aScheduleHarness()
+                await edit(saveSunrise(), saveSchedule(aWakeUp()))
+                bridge.failNext(fault, requestTo(method, resource))
+
+                await app().dispatch(saveSchedule(aWakeUp(atTime('08:00'))))
+                phone.lifecycle.setForeground(false)
+                await clock.delay(15 * SECOND)
+
+                expect(status()?.kind).toBe('active')
+                expect(patternsOn(bridge)).toEqual([
+                    'W127/T07:29:55',
+                    'W127/T07:30:00',
+                ])
+                expect(heldBy(bridge).scenes).toBe(2)
+            },
+        )
+    },
+)
+
+it.each([
+    [{ schedules: 2 }, 'schedulesFull'],
+    [{ scenes: 6 }, 'scenesFull'],
+])(
+    'says what is full at %j, and leaves no half of a fade',
+    async (limits, errorCode) => {
+        const { bridge, edit, status } = await aScheduleHarness({ limits })
+
+        await edit(saveSunrise(), saveSchedule(aWakeUp()))
+
+        expect(status()).toEqual({ kind: 'failed', errorCode })
+        expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+    },
+)
+
+it('writes the other schedules when one is refused', async () => {
+    const { bridge, edit, list } = await aScheduleHarness()
+    bridge.failNext('refusal', requestTo('POST', 'schedules'))
+
+    await edit(saveSchedule(anAlarm()), saveSchedule(anAlarm({ id: 'second' })))
+
+    expect(list().map(({ status }) => status.kind)).toEqual([
+        'failed',
+        'active',
+    ])
+})
+
+it('still wakes with the old look when the new one is refused', async () => {
+    const { bridge, clock, edit, closeApp, status } = await aScheduleHarness()
+    await edit(saveSunrise(), saveSchedule(anAlarm({ action: SUNRISE })))
+    bridge.failNext('refusal', requestTo('POST', 'scenes'))
+
+    await edit(saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }))
+    await closeApp()
+    await clock.delay(DAY)
+
+    expect(status()?.kind).toBe('failed')
+    expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 254 })
+})
+
+it('fails an alarm whose last light has left the bridge', async () => {
+    const { bridge, edit, reopen, status } = await aScheduleHarness()
+    await edit(saveSunrise(), saveSchedule(aWakeUp()))
+
+    bridge.call('DELETE', `/lights/${WARDROBE}`)
+    await reopen()
+
+    expect(status()).toEqual({ kind: 'failed', errorCode: 'noLights' })
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
+
+it('says that a bridge from before stored scenes is too old', async () => {
+    const { edit, status } = await aScheduleHarness({ apiVersion: '1.10.0' })
+
+    await edit(saveSchedule(anAlarm()))
+
+    expect(status()).toEqual({ kind: 'failed', errorCode: 'bridgeTooOld' })
+})
+
+it('gives the bridge nothing that the phone could not store', async () => {
+    const { app, bridge, clock, phone, status } = await aScheduleHarness()
+    phone.storage.faults.failsWrites = true
+
+    await expect(app().dispatch(saveSchedule(anAlarm()))).rejects.toThrow(
+        'storageFailed',
+    )
+    await clock.delay(3 * SECOND)
+
+    expect(status()).toEqual({ kind: 'failed', errorCode: 'storageFailed' })
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})

@@ -1,0 +1,191 @@
+import type { FakeBridge } from '../../../dev/fake-bridge/fakeBridge'
+import { DAY, SECOND } from '../../domain/time/time'
+import { anAlarm } from '../../test/builders'
+import { requestTo } from '../../test/harness'
+import {
+    aScheduleHarness,
+    aTimer,
+    atTime,
+    aWakeUp,
+    FLOOR_LAMP,
+    heldBy,
+    NOTHING_HELD,
+    ownPath,
+    saveSunrise,
+    settleAt,
+    SUNRISE,
+    WARDROBE,
+} from '../../test/schedules'
+import {
+    deleteSchedule,
+    retryFailedSchedules,
+    saveSchedule,
+    startTimer,
+} from '../features/schedules/manage'
+import { RECHECK_MS } from './listeners'
+import { rewriteItems } from './syncBridge'
+
+const OTHER_COMMAND = {
+    address: '/api/other/lights/12/state',
+    method: 'PUT',
+    body: { on: true },
+}
+
+describe.each([
+    ['removes its schedule', 'missing', 'DELETE', 'schedules', undefined],
+    [
+        'disables its schedule',
+        'changed',
+        'PUT',
+        'schedules',
+        { status: 'disabled' },
+    ],
+    [
+        'moves its time',
+        'changed',
+        'PUT',
+        'schedules',
+        { localtime: 'W127/T09:00:00' },
+    ],
+    [
+        'gives it another command',
+        'changed',
+        'PUT',
+        'schedules',
+        { command: OTHER_COMMAND },
+    ],
+    [
+        'takes lights from its scene',
+        'changed',
+        'PUT',
+        'scenes',
+        { lights: ['2'] },
+    ],
+    [
+        'changes its scene',
+        'changed',
+        'PUT',
+        'scenes',
+        { lightstates: { 1: { on: true } } },
+    ],
+] as const)('when another app %s', (_, kind, method, resource, body) => {
+    async function aMeddledAlarm() {
+        const harness = await aScheduleHarness()
+        await harness.edit(saveSchedule(anAlarm()))
+        harness.bridge.call(method, ownPath(harness.bridge, resource), body)
+        await harness.reopen()
+        return harness
+    }
+
+    it(`an alarm reads ${kind}, and is not put back unasked`, async () => {
+        const { edit, list } = await aMeddledAlarm()
+
+        await edit(retryFailedSchedules())
+
+        expect(list()).toMatchObject([{ status: { kind }, firesAt: null }])
+    })
+
+    it('the owner can put the alarm back', async () => {
+        const { bridge, edit, closeApp, waitUntil } = await aMeddledAlarm()
+
+        await edit(rewriteItems(['alarm']))
+        await closeApp()
+        await waitUntil('2027-01-13T07:00+01:00')
+
+        expect(bridge.light(FLOOR_LAMP).on).toBe(false)
+        expect(heldBy(bridge)).toEqual({ schedules: 1, rules: 0, scenes: 1 })
+    })
+})
+
+it('notices a removal within a minute while the app is open', async () => {
+    const { bridge, clock, edit, status } = await aScheduleHarness()
+    await edit(saveSchedule(anAlarm()))
+
+    bridge.call('DELETE', ownPath(bridge, 'schedules'))
+    await clock.delay(RECHECK_MS + SECOND)
+
+    expect(status()).toEqual({ kind: 'missing' })
+})
+
+describe('when another app’s schedule takes the id of ours in mid-round', () => {
+    function takeOverId(bridge: FakeBridge) {
+        bridge.call('DELETE', ownPath(bridge, 'schedules'))
+        bridge.call('POST', '/schedules', {
+            name: 'Porch',
+            localtime: 'W127/T07:00:00',
+            command: OTHER_COMMAND,
+        })
+    }
+
+    it.each([
+        ['a deletion', deleteSchedule('alarm')],
+        ['a new time', saveSchedule(anAlarm(atTime('08:00')))],
+        ['a new look', saveSunrise({ [WARDROBE]: { on: true, bri: 90 } })],
+    ])('%s leaves it alone', async (_, change) => {
+        const { bridge, edit, upon } = await aScheduleHarness()
+        await edit(saveSunrise(), saveSchedule(anAlarm({ action: SUNRISE })))
+        upon(requestTo('GET', 'schedules'), () => {
+            takeOverId(bridge)
+        })
+
+        await edit(change)
+
+        expect(bridge.schedules()[2]).toMatchObject({
+            name: 'Porch',
+            command: OTHER_COMMAND,
+        })
+    })
+})
+
+it('leaves the bridge as it found it after an alarm is made, edited and deleted', async () => {
+    const { bridge, edit, list } = await aScheduleHarness()
+    const before = [bridge.schedules(), bridge.scenes()]
+
+    await edit(saveSunrise(), saveSchedule(aWakeUp()))
+    await edit(saveSchedule(aWakeUp(atTime('08:00'))))
+    await edit(deleteSchedule('alarm'))
+
+    expect([bridge.schedules(), bridge.scenes()]).toEqual(before)
+    expect(list()).toEqual([])
+})
+
+it('names the cause when another app has locked the scene of a deleted alarm', async () => {
+    const { bridge, edit, status } = await aScheduleHarness()
+    await edit(saveSchedule(anAlarm()))
+    const scene = ownPath(bridge, 'scenes').replace('/scenes/', '')
+    const command = {
+        address: '/api/other/groups/0/action',
+        method: 'PUT',
+        body: { scene },
+    }
+    bridge.call('POST', '/schedules', { localtime: 'W127/T09:00:00', command })
+
+    await edit(deleteSchedule('alarm'))
+
+    expect(status()).toEqual({ kind: 'failed', errorCode: 'sceneLocked' })
+    expect(heldBy(bridge)).toEqual({ ...NOTHING_HELD, scenes: 1 })
+})
+
+it('writes nothing, and reads no scene, when all is as it should be', async () => {
+    const { bridge, clock, edit, closeApp, reopen } = await aScheduleHarness()
+    const dusk = anAlarm({ id: 'dusk', trigger: { kind: 'dusk', delayMin: 5 } })
+    await edit(
+        settleAt(),
+        saveSunrise(),
+        saveSchedule(aWakeUp()),
+        saveSchedule(dusk),
+        startTimer(aTimer({ durationSec: 86_400 })),
+    )
+    await edit()
+    await closeApp()
+    await clock.delay(DAY / 2)
+    bridge.requests.length = 0
+
+    await reopen()
+
+    expect(
+        bridge.requests.filter(
+            ({ method, path }) => method !== 'GET' || path.includes('/scenes/'),
+        ),
+    ).toEqual([])
+})

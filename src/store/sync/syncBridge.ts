@@ -1,0 +1,141 @@
+import {
+    errorCodeOf,
+    ignoring,
+    isTransient,
+} from '../../domain/common/appError'
+import type { SyncItem } from '../../domain/sync/syncItem'
+import { readBridgeResources } from '../core/bridgeResources/refresh'
+import { refreshHome } from '../core/home/refresh'
+import { saveEdit } from '../core/userData/saveEdit'
+import type { AppThunk } from '../types'
+import { clearOrphan, deleteItem } from './deletions'
+import { recordFailure, recordFailureOfAll } from './failures'
+import type { ItemKind } from './itemKind'
+import { selectOptionalWork } from './sceneSpace'
+import { selectItem, selectSyncRecord, selectSyncRecords } from './selectors'
+import { syncItem } from './syncItem'
+import { recordsAdded, recordUpdated, writeRequested } from './syncRecordsSlice'
+
+/** One round of making the bridge hold what the features want. It is safe at any time. */
+export function syncBridge(): AppThunk {
+    return (dispatch, _getState, { mutexes, services }) =>
+        services.lifecycle.finishInBackground(() =>
+            mutexes.sync.coalesce(async () => {
+                // One lost reply must not cost a wake-up, and the owner may leave before the next round.
+                const hasFailures = await dispatch(syncRequiredItems())
+                if (hasFailures) await dispatch(syncRequiredItems())
+                await dispatch(syncOptionalItems())
+            }),
+        )
+}
+
+/** Writes these items again: after a failure, or to undo what someone did on the bridge. */
+export function rewriteItems(ids: string[]): AppThunk {
+    return async (dispatch) => {
+        await dispatch(saveEdit(writeRequested(ids)))
+        await dispatch(syncBridge())
+    }
+}
+
+/** Reads the bridge first. Tells whether any item failed. */
+function syncRequiredItems(): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState, { itemKinds, services }) => {
+        try {
+            const readAt = services.clock.now()
+            await dispatch(readEverything())
+            await dispatch(clearOrphans())
+
+            const results: boolean[] = []
+            for (const kind of itemKinds) {
+                for (const { id, isOptional } of kind.selectItems(getState())) {
+                    if (!isOptional)
+                        results.push(
+                            await dispatch(syncLatest(id, kind, readAt)),
+                        )
+                }
+            }
+            return results.includes(false)
+        } catch (error) {
+            dispatch(recordFailureOfAll(errorCodeOf(error)))
+            throw error
+        }
+    }
+}
+
+// Both readings must end before the mutex is released, or a late one could overwrite newer knowledge.
+function readEverything(): AppThunk {
+    return async (dispatch) => {
+        const readings = [
+            dispatch(refreshHome()),
+            dispatch(readBridgeResources()),
+        ]
+        await Promise.allSettled(readings)
+        await Promise.all(readings)
+    }
+}
+
+function clearOrphans(): AppThunk {
+    return async (dispatch, getState, { itemKinds }) => {
+        for (const id of Object.keys(selectSyncRecords(getState()))) {
+            const isOrphan = itemKinds.every(
+                (kind) => !selectItem(getState(), kind, id),
+            )
+            if (isOrphan)
+                await dispatch(clearOrphan(id)).catch(ignoring('refused'))
+        }
+    }
+}
+
+// The item is looked up only now, since the owner goes on editing during a round.
+function syncLatest(
+    id: string,
+    kind: ItemKind,
+    readAt: number,
+): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState) => {
+        const item = selectItem(getState(), kind, id)
+        if (!item) return true
+        const { isDeleting } = selectSyncRecord(getState(), id)
+        return dispatch(
+            tryItem(
+                item,
+                isDeleting ? deleteItem(item, kind) : syncItem(item, readAt),
+            ),
+        )
+    }
+}
+
+function syncOptionalItems(): AppThunk {
+    return async (dispatch, getState, { itemKinds, mutexes, services }) => {
+        const items = selectOptionalWork(getState(), itemKinds)
+        // Stored first: the bridge must never hold a scene that the phone could forget.
+        await dispatch(saveEdit(recordsAdded(items.map(({ id }) => id))))
+
+        for (const item of items) {
+            // A new alarm does not wait for hundreds of presets. The next round goes on from here.
+            if (mutexes.sync.hasWaitingRun()) return
+            await dispatch(tryItem(item, syncItem(item, services.clock.now())))
+        }
+    }
+}
+
+/** Tells whether the work succeeded. If not, the item's status says why. */
+function tryItem(item: SyncItem, work: AppThunk): AppThunk<Promise<boolean>> {
+    return async (dispatch) => {
+        try {
+            await dispatch(work)
+            return true
+        } catch (error) {
+            const errorCode = errorCodeOf(error)
+            dispatch(recordFailure(item, errorCode))
+            // After a refusal, unlike after a lost reply, the cache shows all that the bridge holds.
+            if (!isTransient(errorCode))
+                dispatch(
+                    recordUpdated({ id: item.id, isWriteUnconfirmed: false }),
+                )
+            // With no route, each of the other items would wait for the same timeouts.
+            if (errorCode === 'offline') throw error
+            return false
+        }
+    }
+}

@@ -1,0 +1,144 @@
+import { firesOnTime } from '../../domain/sync/compare'
+import {
+    oneOffProgress,
+    oneOffTimingOf,
+} from '../../domain/sync/oneOffProgress'
+import { resolveTags } from '../../domain/sync/resolveTags'
+import {
+    canFire,
+    isAutomation,
+    type BridgeResource,
+} from '../../domain/sync/resource'
+import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
+import {
+    hasEnded,
+    isStillInSync,
+    needsAttention,
+    type SyncStatus,
+} from '../../domain/sync/syncRecord'
+import { isMainPart } from '../../domain/sync/tag'
+import {
+    bridgeNow,
+    selectSkewMs,
+    selectZone,
+} from '../core/bridgeResources/calendar'
+import { selectHeld } from '../core/bridgeResources/selectors'
+import type { AppThunk, RootState } from '../types'
+import { selectIsWaitingForRetry } from './failures'
+import { reconcile, selectActualResources } from './reconcile'
+import { reconcileMakingSpace } from './sceneSpace'
+import { selectSyncRecord } from './selectors'
+import { recordUpdated } from './syncRecordsSlice'
+
+/**
+ * Brings one item's status up to date, and the bridge too where that is called for.
+ * `readAt` is when the bridge was read. The caller must hold the `sync` mutex.
+ */
+export function syncItem(item: SyncItem, readAt: number): AppThunk {
+    return async (dispatch, getState, { services: { clock } }) => {
+        const state = getState()
+        const record = selectSyncRecord(state, item.id)
+        const held = selectActualResources(state, item.id)
+        if (hasEnded(item, record)) return dispatch(finish(item, record.status))
+
+        const progress = oneOffProgress(item, record, held, {
+            phoneNow: clock.now(),
+            skewMs: selectSkewMs(state),
+            readingAgeMs: clock.now() - readAt,
+            zone: selectZone(state),
+        })
+        if (progress === 'firing') {
+            // It fires as the bridge has it, so it is active whatever has changed since.
+            if (!needsAttention(record.status))
+                dispatch(
+                    recordUpdated({
+                        id: item.id,
+                        hash: null,
+                        status: { kind: 'active', since: 0 },
+                    }),
+                )
+        } else if (progress !== 'ahead') {
+            await dispatch(finish(item, { kind: progress }))
+        } else if (
+            !isStillInSync(item, record, held) &&
+            !selectIsWaitingForRetry(state, item)
+        ) {
+            await dispatch(write(item))
+        }
+    }
+}
+
+function write(item: SyncItem): AppThunk {
+    return async (dispatch, getState, { services: { clock } }) => {
+        const { id, hash, oneOff, errorCode } = item
+        const before = getState()
+        const conflict = await dispatch(reconcileMakingSpace(item))
+
+        if (conflict) {
+            dispatch(recordUpdated({ id, hash, status: { kind: conflict } }))
+        } else if (item.resources.length === 0) {
+            const status: SyncStatus = errorCode
+                ? { kind: 'failed', errorCode }
+                : { kind: 'off' }
+            dispatch(recordUpdated({ id, hash, status, oneOff: null }))
+        } else {
+            const held = selectHeld(getState(), id)
+            const since =
+                selectActiveSince(before, item, held) ??
+                bridgeNow(getState(), clock)
+            const timing = oneOffTimingOf(
+                held.filter(isAutomation).find(isMainPart),
+            )
+            dispatch(
+                recordUpdated({
+                    id,
+                    hash,
+                    status: { kind: 'active', since },
+                    oneOff: oneOff && { dueAt: oneOff.dueAt, timing },
+                }),
+            )
+        }
+    }
+}
+
+/** Since when the bridge has held the item's times, if it already did before this write. */
+function selectActiveSince(
+    before: RootState,
+    item: SyncItem,
+    held: BridgeResource[],
+): number | null {
+    const { status, ids } = selectSyncRecord(before, item.id)
+    const hadTimes = item.resources
+        .filter(isAutomation)
+        .every((desired) =>
+            selectHeld(before, item.id).some((old) =>
+                firesOnTime(old, resolveTags(desired, ids)),
+            ),
+        )
+    if (!hadTimes) return null
+    const creations = held
+        .filter(isAutomation)
+        .map(({ createdAt }) => createdAt ?? 0)
+    return Math.max(status.kind === 'active' ? status.since : 0, ...creations)
+}
+
+/** Records how a timer or an event ended, and gives its space back. */
+function finish(item: SyncItem, status: SyncStatus): AppThunk {
+    return async (dispatch, getState) => {
+        const { id, hash, oneOff } = item
+        const ended = recordUpdated({
+            id,
+            status,
+            oneOff: oneOff && { dueAt: oneOff.dueAt, timing: null },
+        })
+        // Deleting a fired schedule removes the proof, so the result is stored first.
+        // But the item is not over while the bridge could still fire it.
+        if (!selectHeld(getState(), id).some(canFire)) dispatch(ended)
+        const conflict = await dispatch(reconcile(withoutResources(item)))
+        dispatch(
+            conflict
+                ? recordUpdated({ id, hash, status: { kind: conflict } })
+                : ended,
+        )
+    }
+}

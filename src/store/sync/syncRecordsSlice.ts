@@ -1,0 +1,86 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { isEqual, omit } from 'es-toolkit'
+import { NEW_RECORD, type SyncRecord } from '../../domain/sync/syncRecord'
+import { bridgePaired } from '../core/connection/bridgeSlice'
+import {
+    bridgeLeft,
+    replacementUndone,
+    userDataReplaced,
+} from '../core/userData/actions'
+
+type SyncRecords = Record<string, SyncRecord>
+
+const initialState: SyncRecords = {}
+
+const WRITE_REQUEST: Partial<SyncRecord> = {
+    status: { kind: 'saving' },
+    isWriteRequested: true,
+}
+
+/** By item id. */
+export const syncRecordsSlice = createSlice({
+    name: 'syncRecords',
+    initialState,
+    reducers: {
+        recordsAdded(state, { payload: ids }: PayloadAction<string[]>) {
+            for (const id of ids) state[id] ??= NEW_RECORD
+        },
+        recordUpdated(
+            state,
+            {
+                payload: { id, ...change },
+            }: PayloadAction<{ id: string } & Partial<SyncRecord>>,
+        ) {
+            update(state, id, change)
+        },
+        recordRemoved: (state, { payload: id }: PayloadAction<string>) =>
+            omit(state, [id]),
+        /** The owner wants these items on the bridge as they are here, whatever became of them there. */
+        writeRequested(state, { payload: ids }: PayloadAction<string[]>) {
+            for (const id of ids) update(state, id, WRITE_REQUEST)
+        },
+        deletionRequested(state, { payload: id }: PayloadAction<string>) {
+            update(state, id, { ...WRITE_REQUEST, isDeleting: true })
+        },
+    },
+    extraReducers: (builder) =>
+        builder
+            // Schedules hold the credential that wrote them, so each must be compared again.
+            .addCase(bridgePaired, (state) => {
+                for (const record of Object.values(state)) record.hash = null
+            })
+            .addCase(bridgeLeft, () => initialState)
+            .addCase(userDataReplaced, (state, { payload }) => {
+                for (const [id, { status }] of Object.entries(state)) {
+                    update(state, id, { hash: null, isDeleting: false })
+                    if (status.kind === 'missing' || status.kind === 'changed')
+                        update(state, id, WRITE_REQUEST)
+                }
+                for (const { itemId, dueAt } of payload.done)
+                    update(state, itemId, {
+                        status: { kind: 'done' },
+                        oneOff: { dueAt, timing: null },
+                    })
+            })
+            .addCase(
+                replacementUndone,
+                (_state, { payload }) => payload.syncRecords,
+            ),
+})
+
+function update(
+    state: SyncRecords,
+    id: string,
+    change: Partial<SyncRecord>,
+): void {
+    const record = { ...NEW_RECORD, ...state[id], ...change }
+    if (!isEqual(state[id], record)) state[id] = record
+}
+
+export const {
+    recordsAdded,
+    recordUpdated,
+    recordRemoved,
+    writeRequested,
+    deletionRequested,
+} = syncRecordsSlice.actions
