@@ -25,11 +25,11 @@ import {
     deleteLight,
     pulseLight,
     readLights,
-    readLightScan,
-    startLightScan,
+    readLightSearch,
+    startLightSearch,
     writeLightName,
     writePowerOn,
-    type LightScan,
+    type LightSearch,
 } from './v1/lights'
 import {
     createResource,
@@ -57,8 +57,8 @@ export interface BridgeApi {
     setPowerOn: (id: string, mode: PowerOnMode) => Promise<void>
     blinkLight: (id: string) => Promise<void>
     deleteLight: (id: string) => Promise<void>
-    startLightScan: (serials: string[]) => Promise<void>
-    readLightScan: () => Promise<LightScan>
+    startLightSearch: (serials: string[]) => Promise<void>
+    readLightSearch: () => Promise<LightSearch>
 
     readGroups: () => Promise<GroupReading[]>
     /** Gives the bridge's id for the group. */
@@ -125,8 +125,8 @@ export function createBridgeApi(
         setPowerOn: (id, mode) => writePowerOn(v1, id, mode),
         blinkLight: (id) => pulseLight(v1, id),
         deleteLight: (id) => deleteLight(v1, id),
-        startLightScan: (serials) => startLightScan(v1, serials),
-        readLightScan: () => readLightScan(v1),
+        startLightSearch: (serials) => startLightSearch(v1, serials),
+        readLightSearch: () => readLightSearch(v1),
 
         readGroups: () => readGroups(v1),
         createGroup: (draft) => createGroup(v1, draft),

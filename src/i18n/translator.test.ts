@@ -30,9 +30,9 @@ it.each(['<b>Tom & Jo</b>', '$t(common.ok)', '{{name}}', '$& $1'])(
 
 it('does not take a value for the placeholder that follows it', () => {
     const text = createTranslator().t('backup.errorCode.duplicate', {
-        value: '{{place}}',
-        place: 'id',
+        value: '{{path}}',
+        path: 'id',
     })
 
-    expect(text).toBe('The value {{place}} at id is used twice.')
+    expect(text).toBe('The value {{path}} at id is used twice.')
 })

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
 import { Dialog, Portal, useTheme } from 'react-native-paper'
 import { AppButton } from '../components/controls/AppButton'
-import { useCoverScreen } from '../components/controls/BehindDialogs'
+import { useHideScreenBehind } from '../components/controls/BehindDialogs'
 import type { Picker, PickerProps } from '../services/picker'
 
 type Mode = PickerProps['mode']
@@ -82,7 +82,7 @@ function IosPicker({
     const { t, i18n } = useTranslation()
     const { colors, dark } = useTheme()
     const [chosen, setChosen] = useState(toInstant(mode, value))
-    useCoverScreen()
+    useHideScreenBehind()
     // The wheel has no 24-hour switch: it follows the region of its locale.
     const clockLocale = `${i18n.language}_${uses24HourClock ? 'GB' : 'US'}`
 

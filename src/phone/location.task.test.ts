@@ -1,8 +1,8 @@
 import { GeofencingRegionState, type LocationRegion } from 'expo-location'
 import type { Harness } from '../../dev/harness/harness'
 import { SECOND } from '../domain/time/time'
-import { setHomeHere } from '../store/features/geofence/fence'
-import { aFencedHarness, outcomesIn } from '../test/background'
+import { setGeoHomeHere } from '../store/features/geofence/setup'
+import { aGeofenceHarness, outcomesIn } from '../test/background'
 import { sentCommands } from '../test/commands'
 import { location } from './location'
 
@@ -49,7 +49,7 @@ async function runTask(
 }
 
 async function aClosedApp(state: GeofencingRegionState) {
-    const harness = await aFencedHarness({ services: { location } })
+    const harness = await aGeofenceHarness({ services: { location } })
     await harness.closeApp()
     harness.phone.network.join('other')
     await runTask(harness, state)
@@ -98,7 +98,7 @@ it('has stored the failure when the bridge cannot be reached', async () => {
 it('tells a report about the old home from one about the new', async () => {
     const harness = await aClosedApp(Outside)
     const oldWatch = mockWatch
-    await (await harness.launch()).dispatch(setHomeHere())
+    await (await harness.launch()).dispatch(setGeoHomeHere())
     await harness.clock.delay(SECOND)
     await runTask(harness, Inside)
 

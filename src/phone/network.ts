@@ -1,16 +1,20 @@
 import type { Network } from '../services/network'
-import { currentLink, type Link, watchLink } from './link'
+import {
+    readNetworkState,
+    type NetworkState,
+    onNetworkState,
+} from './networkState'
 
 export const network: Network = {
-    current: async () => (await currentLink()).kind,
+    current: async () => (await readNetworkState()).kind,
     onChange: (listener) => {
-        let last: Link | null = null
-        return watchLink((link) => {
+        let last: NetworkState | null = null
+        return onNetworkState((state) => {
             const hasMoved =
                 last !== null &&
-                (link.type !== last.type || link.address !== last.address)
-            last = link
-            if (hasMoved) listener(link.kind)
+                (state.type !== last.type || state.address !== last.address)
+            last = state
+            if (hasMoved) listener(state.kind)
         })
     },
 }

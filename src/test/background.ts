@@ -15,7 +15,7 @@ import { setUpRemote } from './connection'
 import { groupNamed } from './presets'
 import { aPairedHarness, type TestHarnessOptions } from './harness'
 
-export const FENCE = { ...BERLIN, radiusM: 200 }
+export const REGION = { ...BERLIN, radiusM: 200 }
 
 /** Lights the bedside light, which is off in the demo home. */
 export const EVENING = aPreset({
@@ -45,18 +45,18 @@ async function aHome({ hasRemote = true, ...options }: Options) {
 }
 
 /** The app is open, and the fence has just been enabled with one profile. */
-export async function aFencedHarness(options: Options = {}) {
+export async function aGeofenceHarness(options: Options = {}) {
     const harness = await aHome(options)
     harness.phone.location.setAccess('granted')
     addProfiles(harness.app, ANY_TIME)
-    harness.app.dispatch(geoHomeSaved({ ...FENCE, enabled: true }))
+    harness.app.dispatch(geoHomeSaved({ ...REGION, enabled: true }))
     await harness.clock.delay(5 * SECOND)
     return harness
 }
 
 /** The app knows on which side the phone is, and has been closed. The phone is on mobile data. */
 export async function aHarnessWithPhone(side: RegionSide, options?: Options) {
-    const harness = await aFencedHarness(options)
+    const harness = await aGeofenceHarness(options)
     await harness.phone.location.report(side)
     await harness.closeApp()
     harness.phone.network.join('other')

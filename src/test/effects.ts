@@ -18,7 +18,7 @@ export const EVERY_EFFECT_AND_SIZE = PRODUCTS.flatMap((effect) =>
 )
 
 /** Long enough for any restore, and for the clean-up after it. */
-export const AFTERMATH_MS = 30 * SECOND
+export const SETTLE_MS = 30 * SECOND
 
 // Of each three lights, the second is off and the third has no colour.
 function nthLight(number: number) {
@@ -29,18 +29,21 @@ function nthLight(number: number) {
     return aFakeLight('color', name, { on: true, bri, xy: [0.3, 0.4] })
 }
 
-export function anOwnersRoom(lightCount: number, options?: TestHarnessOptions) {
+export function aRoomWithEffects(
+    lightCount: number,
+    options?: TestHarnessOptions,
+) {
     const home = oneRoomHome(range(1, lightCount + 1).map(nthLight))
-    return anOwnersHome({ home, ...options })
+    return aHomeWithEffects({ home, ...options })
 }
 
 /** A paired home whose owner has bought both effects. */
-export async function anOwnersHome(options?: TestHarnessOptions) {
+export async function aHomeWithEffects(options?: TestHarnessOptions) {
     const harness = await aPairedHarness(options)
     harness.bridge.switches.latencyMs = 30
     for (const product of PRODUCTS)
         await harness.app.dispatch(buyEffect(product))
-    return { ...harness, before: whatShows(harness.bridge) }
+    return { ...harness, before: visibleStates(harness.bridge) }
 }
 
 /** A room in which the effect has played long enough to change every light. */
@@ -49,13 +52,13 @@ export async function aRunningEffect(
     lightCount: number,
     options?: TestHarnessOptions,
 ) {
-    const harness = await anOwnersRoom(lightCount, options)
+    const harness = await aRoomWithEffects(lightCount, options)
     await harness.app.dispatch(startEffect(effect))
     await harness.clock.delay(6050)
     return harness
 }
 
-export function whatShows(bridge: FakeBridge) {
+export function visibleStates(bridge: FakeBridge) {
     return mapValues(bridge.lights(), (_, id) => {
         const look = bridge.light(id)
         return look.on ? look : { on: false }

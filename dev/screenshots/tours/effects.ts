@@ -48,6 +48,6 @@ export const effects: Tour = async ({
     await shoot('effects-music')
 
     bridge.switches.unreachable = true
-    await see(t('effects.restoreOwed', { reason: t('errorCode.noAnswer') }))
+    await see(t('effects.restorePending', { reason: t('errorCode.noAnswer') }))
     await shoot('effects-interrupted')
 }

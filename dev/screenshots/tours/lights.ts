@@ -28,7 +28,7 @@ export const lights: Tour = async (stage) => {
 async function colorLight({ t, press, scrollTo, shoot }: Stage): Promise<void> {
     await press(t('lights.percent', { percent: 72 }))
     await shoot('light-color')
-    await press(t('look.white'))
+    await press(t('controls.white'))
     await scrollTo(t('light.remove'))
     await shoot('light-white')
 

@@ -5,7 +5,7 @@ import type { Transport } from '../../services/transport'
 import { identify } from './identify'
 
 // Android's transport has 64 threads, and some stay free for commands.
-export const PROBES_AT_ONCE = 48
+export const MAX_CONCURRENT_PROBES = 48
 const PROBE_TIMEOUT_MS = 1000
 
 export interface SearchOptions {
@@ -28,7 +28,7 @@ export async function searchAddresses(
             signal.aborted
                 ? null
                 : identify(transport, address, PROBE_TIMEOUT_MS),
-        PROBES_AT_ONCE,
+        MAX_CONCURRENT_PROBES,
     )
     await Promise.all(
         addresses.map(async (address) => {

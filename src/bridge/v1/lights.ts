@@ -65,7 +65,7 @@ export async function deleteLight(client: V1Client, id: string): Promise<void> {
     await client.remove(lightPath(id, client.lightIds()))
 }
 
-export function startLightScan(
+export function startLightSearch(
     client: V1Client,
     serials: string[],
 ): Promise<void> {
@@ -75,12 +75,12 @@ export function startLightScan(
     )
 }
 
-export interface LightScan {
+export interface LightSearch {
     isRunning: boolean
     foundBridgeLightIds: string[]
 }
 
-export async function readLightScan(client: V1Client): Promise<LightScan> {
+export async function readLightSearch(client: V1Client): Promise<LightSearch> {
     const { lastscan, ...found } = await client.get('/lights/new')
     return {
         isRunning: lastscan === 'active',

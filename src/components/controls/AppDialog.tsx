@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { Dialog, Modal, Portal, useTheme } from 'react-native-paper'
 import { MAX_HEADER_SCALE } from '../../context/theme'
 import { AppButton } from './AppButton'
-import { useCoverScreen } from './BehindDialogs'
+import { useHideScreenBehind } from './BehindDialogs'
 
 export interface DialogAction {
     label: string
@@ -31,7 +31,7 @@ export function AppDialog({
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
-    useCoverScreen()
+    useHideScreenBehind()
 
     // Not Paper's Dialog, whose backdrop has an English name in every language.
     return (

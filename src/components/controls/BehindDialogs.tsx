@@ -33,7 +33,7 @@ export function BehindDialogs({
 }
 
 /** For a dialog: takes the screen reader and the keyboard away from the screen behind it. */
-export function useCoverScreen(): void {
+export function useHideScreenBehind(): void {
     const count = use(CountContext)
     useEffect(() => {
         Keyboard.dismiss()

@@ -24,14 +24,14 @@ export interface ValueSliderProps {
     describe: (value: number) => string
     disabled?: boolean
     /** "bare" draws no track, for a slider that lies on a picture. */
-    look?: 'active' | 'idle' | 'bare'
+    variant?: 'active' | 'idle' | 'bare'
     onChange: (value: number) => void
 }
 
 export function ValueSlider({
     step = 1,
     disabled = false,
-    look = 'active',
+    variant = 'active',
     onChange,
     ...scale
 }: Readonly<ValueSliderProps>): ReactElement {
@@ -39,7 +39,8 @@ export function ValueSlider({
     // The native thumb moves only when the prop changes. Following the finger
     // makes sure that it does, also where the value ends up as it was.
     const { dragged, grab, move, release } = useDrag<number>(disabled)
-    const tint = look === 'idle' || disabled ? colors.outline : colors.primary
+    const tint =
+        variant === 'idle' || disabled ? colors.outline : colors.primary
 
     return (
         <Adjustable
@@ -58,10 +59,12 @@ export function ValueSlider({
                 step={step}
                 disabled={disabled}
                 tapToSeek
-                thumbTintColor={look === 'bare' ? BARE_THUMB : tint}
-                minimumTrackTintColor={look === 'bare' ? 'transparent' : tint}
+                thumbTintColor={variant === 'bare' ? BARE_THUMB : tint}
+                minimumTrackTintColor={
+                    variant === 'bare' ? 'transparent' : tint
+                }
                 maximumTrackTintColor={
-                    look === 'bare' ? 'transparent' : colors.outlineVariant
+                    variant === 'bare' ? 'transparent' : colors.outlineVariant
                 }
                 style={styles.slider}
                 onSlidingStart={grab}
@@ -76,7 +79,7 @@ export function ValueSlider({
 }
 
 interface AdjustableProps extends Required<
-    Omit<ValueSliderProps, 'look' | 'onChange'>
+    Omit<ValueSliderProps, 'variant' | 'onChange'>
 > {
     onValueChange: (value: number) => void
     children: ReactNode

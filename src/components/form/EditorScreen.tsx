@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next'
 import { MAX_HEADER_SCALE } from '../../context/theme'
 import { hideToast, showToast } from '../../hooks/toast'
-import { ReleaseContext, useLeave } from '../../hooks/useLeave'
+import { AllowLeavingContext, useLeave } from '../../hooks/useLeave'
 import { AppButton } from '../controls/AppButton'
 import { Screen } from '../screen/Screen'
 import { useAsk } from '../controls/Questions'
@@ -83,7 +83,9 @@ export function EditorScreen<Values extends FieldValues>({
                 </AppButton>
             }
         >
-            <ReleaseContext value={release}>{children}</ReleaseContext>
+            <AllowLeavingContext value={release}>
+                {children}
+            </AllowLeavingContext>
         </Screen>
     )
 }

@@ -96,19 +96,19 @@ export function ColorWheel({
             <View
                 accessible
                 accessibilityRole="adjustable"
-                aria-label={t('look.wheel')}
+                aria-label={t('controls.wheel')}
                 aria-disabled={disabled}
-                aria-valuetext={t('look.wheelValue', {
+                aria-valuetext={t('controls.wheelValue', {
                     hue: t(
-                        `look.hue.${HUE_NAMES[Math.round(h / HUE_STEP)] ?? 'red'}`,
+                        `controls.hue.${HUE_NAMES[Math.round(h / HUE_STEP)] ?? 'red'}`,
                     ),
                     saturation: s,
                 })}
                 accessibilityActions={[
                     { name: 'increment' },
                     { name: 'decrement' },
-                    { name: 'deeper', label: t('look.deeper') },
-                    { name: 'paler', label: t('look.paler') },
+                    { name: 'deeper', label: t('controls.deeper') },
+                    { name: 'paler', label: t('controls.paler') },
                 ]}
                 onAccessibilityAction={nudge}
                 style={[

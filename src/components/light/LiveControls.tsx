@@ -6,7 +6,7 @@ import { AppButton } from '../controls/AppButton'
 import { Panel } from '../layout/Panel'
 import { Row } from '../layout/Row'
 import { Toggle } from '../controls/Toggle'
-import { LookControls } from './LookControls'
+import { StateControls } from './StateControls'
 import { Swatch } from './Swatch'
 import { useLiveLights } from './useLiveLights'
 
@@ -48,7 +48,7 @@ export function LiveControls({
             </Panel>
             {live.abilities.dims && (
                 <Panel padded>
-                    <LookControls
+                    <StateControls
                         state={live.state}
                         abilities={live.abilities}
                         disabled={live.isReadOnly}

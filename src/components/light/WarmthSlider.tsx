@@ -40,14 +40,14 @@ export function WarmthSlider({
                 style={[styles.track, { borderColor: colors.outlineVariant }]}
             >
                 <ValueSlider
-                    name={t('look.warmth')}
-                    look="bare"
+                    name={t('controls.warmth')}
+                    variant="bare"
                     value={mirror(ct)}
                     min={min}
                     max={max}
                     disabled={disabled}
                     describe={(value) =>
-                        t('look.kelvin', {
+                        t('controls.kelvin', {
                             kelvin: Math.round(1e4 / mirror(value)) * 100,
                         })
                     }
@@ -57,8 +57,8 @@ export function WarmthSlider({
                 />
             </LinearGradient>
             <View style={styles.ends}>
-                <Muted>{t('look.warm')}</Muted>
-                <Muted>{t('look.cool')}</Muted>
+                <Muted>{t('controls.warm')}</Muted>
+                <Muted>{t('controls.cool')}</Muted>
             </View>
         </View>
     )

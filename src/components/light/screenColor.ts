@@ -1,6 +1,7 @@
+import { colord } from 'colord'
 import { uniq } from 'es-toolkit'
-import { ctToXy, xyOf, xyToHex } from '../../domain/lights/color'
-import type { Gamut, LightChange } from '../../domain/lights/light'
+import { ctToXy, xyOf } from '../../domain/lights/color'
+import type { Gamut, LightChange, Xy } from '../../domain/lights/light'
 
 /** The 2700 K of a light whose white cannot be changed. */
 const FIXED_WHITE_CT = 370
@@ -25,4 +26,26 @@ export function swatchColors(states: LightChange[]): string[] {
         .filter((state) => state.on)
         .map((state) => screenColor(state))
     return uniq(colors).slice(0, MAX_SWATCH_COLORS)
+}
+
+export function xyToHex([x, y]: Xy): string {
+    const z = 1 - x - y
+    const r = 3.2406 * x - 1.5372 * y - 0.4986 * z
+    const g = -0.9689 * x + 1.8758 * y + 0.0415 * z
+    const b = 0.0557 * x - 0.204 * y + 1.057 * z
+    const peak = Math.max(r, g, b)
+    return colord({
+        r: fromLinear(r / peak),
+        g: fromLinear(g / peak),
+        b: fromLinear(b / peak),
+    }).toHex()
+}
+
+function fromLinear(share: number): number {
+    return (
+        255 *
+        (share <= 0.0031308
+            ? 12.92 * Math.max(0, share)
+            : 1.055 * share ** (1 / 2.4) - 0.055)
+    )
 }

@@ -18,15 +18,15 @@ export type BackupErrorCode =
 export class BackupError extends ExpectedError {
     readonly errorCode: BackupErrorCode
     /** A path into the file, such as "presets[2].name". */
-    readonly place: string
+    readonly path: string
     /** What stands there, shortened. */
     readonly value: string
 
-    constructor(errorCode: BackupErrorCode, place = '', value: unknown = null) {
+    constructor(errorCode: BackupErrorCode, path = '', value: unknown = null) {
         super(errorCode)
         this.name = 'BackupError'
         this.errorCode = errorCode
-        this.place = place
+        this.path = path
         this.value = shorten(JSON.stringify(value))
     }
 }

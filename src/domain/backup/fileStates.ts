@@ -46,18 +46,18 @@ const CHECKS = Object.entries<Check>({
 
 export function assertStates(
     states: Record<string, unknown>,
-    place: string,
+    path: string,
 ): void {
     for (const [id, state] of Object.entries(states)) {
         if (!isPlainObject(state))
-            throw new BackupError('wrongType', `${place}.${id}`, state)
+            throw new BackupError('wrongType', `${path}.${id}`, state)
 
         for (const [key, check] of CHECKS) {
             const errorCode = check(state[key])
             if (errorCode !== null)
                 throw new BackupError(
                     errorCode,
-                    `${place}.${id}.${key}`,
+                    `${path}.${id}.${key}`,
                     state[key],
                 )
         }

@@ -20,8 +20,8 @@ const BACKUP = aBackup({
 })
 
 const refusalOf = (text: string) => attempt(() => parseBackup(text))[0]
-const withValue = (place: string, value: unknown) =>
-    JSON.stringify(set(JSON.parse(BACKUP) as object, place, value))
+const withValue = (path: string, value: unknown) =>
+    JSON.stringify(set(JSON.parse(BACKUP) as object, path, value))
 
 it.each([
     ['an empty file', '', 'notJson'],
@@ -83,11 +83,11 @@ it.each<[string, unknown, string]>([
     ['groups[1].id', 'group', 'duplicate'],
     ['widgetSlots[1].index', 0, 'duplicate'],
 ])(
-    'names the place %s, the value %j and the cause',
-    (place, value, errorCode) => {
-        expect(refusalOf(withValue(place, value))).toMatchObject({
+    'names the path %s, the value %j and the cause',
+    (path, value, errorCode) => {
+        expect(refusalOf(withValue(path, value))).toMatchObject({
             errorCode,
-            place,
+            path,
             value: JSON.stringify(value),
         })
     },

@@ -17,7 +17,7 @@ const ERROR_CODE_BY_TEST = new Map<unknown, BackupErrorCode>([
     ['nameLength', 'nameTooLong'],
 ])
 
-/** Throws a BackupError that names the cause and the place. */
+/** Throws a BackupError that names the cause and the path. */
 export function parseBackup(text: string): BackupFile {
     // Trimming also takes off a byte order mark.
     const [notJson, data] = attempt((): unknown => JSON.parse(text.trim()))

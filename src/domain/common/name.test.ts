@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { freeName, matchesSearch, MAX_NAME_LENGTH, sortByName } from './name'
+import { freeName, MAX_NAME_LENGTH } from './name'
 
 it('numbers a copy with the lowest number that is free', () => {
     expect(freeName('Evening', ['Evening', 'Evening 2'])).toBe('Evening 3')
@@ -25,23 +25,4 @@ it('gives any number of copies different names that fit', () => {
         }),
         { seed: 1 },
     )
-})
-
-it('sorts numbers by value, and ignores case and accents', () => {
-    const names = ['Zen', 'Scene 10', 'Éclair', 'Scene 2', 'dawn']
-
-    expect(
-        sortByName(names.map((name) => ({ name }))).map(({ name }) => name),
-    ).toEqual(['dawn', 'Éclair', 'Scene 2', 'Scene 10', 'Zen'])
-})
-
-it.each(['', ' RELAX ', 'kuche', 'küche rel', 'Ku\u0308che'])(
-    'finds Relax in the Küche by "%s"',
-    (search) => {
-        expect(matchesSearch(search, ['Relax', 'Küche'])).toBe(true)
-    },
-)
-
-it.each(['relax hall', '.*'])('does not find it by "%s"', (search) => {
-    expect(matchesSearch(search, ['Relax', 'Küche'])).toBe(false)
 })

@@ -1,5 +1,3 @@
-import { deburr } from 'es-toolkit'
-
 /** The bridge's limit, which the app's own names share. */
 export const MAX_NAME_LENGTH = 32
 
@@ -14,25 +12,4 @@ export function freeName(name: string, taken: string[]): string {
             .trimEnd()
         if (!taken.includes(stem + suffix)) return stem + suffix
     }
-}
-
-const collator = new Intl.Collator(undefined, { numeric: true })
-
-/** In the order of the alphabet, with "Light 2" before "Light 10". */
-export function sortByName<Item extends { name: string }>(
-    items: Item[],
-): Item[] {
-    return [...items].sort((a, b) => collator.compare(a.name, b.name))
-}
-
-/** Whether each word of a search is in one of the names, whatever its case and accents. */
-export function matchesSearch(search: string, names: string[]): boolean {
-    const words = plain(search).match(/\S+/g) ?? []
-    return words.every((word) =>
-        names.some((name) => plain(name).includes(word)),
-    )
-}
-
-function plain(text: string): string {
-    return deburr(text).toLowerCase()
 }

@@ -36,6 +36,6 @@ export function suggestedGroup({ lights, groups }: Home): Group | undefined {
 }
 
 /** The changes that put these lights back into the states that they have here. */
-export function asTheyWere(lights: Light[]): LightChanges {
+export function restoreChanges(lights: Light[]): LightChanges {
     return fitEach(lights, ({ state }) => state)
 }

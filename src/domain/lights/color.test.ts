@@ -1,7 +1,5 @@
-import { colord } from 'colord'
 import fc from 'fast-check'
-import { screenColor } from '../../components/light/screenColor'
-import { ctToXy, hexToXy, xyToCt, xyToHex } from './color'
+import { ctToXy, hexToXy, xyToCt } from './color'
 import { distance, GAMUTS, nearestInGamut } from './gamut'
 
 const RUNS = { seed: 2027, numRuns: 200 }
@@ -12,27 +10,6 @@ it('places the red of a screen where sRGB defines it', () => {
 
 it('places 2856 K on standard illuminant A', () => {
     expect(distance(ctToXy(1e6 / 2856), [0.4476, 0.4074])).toBeLessThan(0.001)
-})
-
-it('takes black for white, since a light cannot shine black', () => {
-    expect(xyToHex(hexToXy('#000000'))).toBe('#ffffff')
-})
-
-it('draws a warm white with less blue than a cool one', () => {
-    const blueAt = (ct: number) => colord(screenColor({ ct })).toRgb().b
-
-    expect(blueAt(450)).toBeLessThan(blueAt(200))
-})
-
-it('brings any colour of the wheel back from xy unchanged', () => {
-    fc.assert(
-        fc.property(fc.nat(359), fc.nat(100), (h, s) => {
-            const color = colord({ h, s, v: 100 }).toHex()
-
-            expect(xyToHex(hexToXy(color))).toBe(color)
-        }),
-        RUNS,
-    )
 })
 
 it('brings any white back from xy within 2%', () => {

@@ -69,29 +69,7 @@ export function hexToXy(hex: string): Xy {
     return sum > 0 ? [x / sum, y / sum] : SCREEN_WHITE
 }
 
-export function xyToHex([x, y]: Xy): string {
-    const z = 1 - x - y
-    const r = 3.2406 * x - 1.5372 * y - 0.4986 * z
-    const g = -0.9689 * x + 1.8758 * y + 0.0415 * z
-    const b = 0.0557 * x - 0.204 * y + 1.057 * z
-    const peak = Math.max(r, g, b)
-    return colord({
-        r: fromLinear(r / peak),
-        g: fromLinear(g / peak),
-        b: fromLinear(b / peak),
-    }).toHex()
-}
-
 function toLinear(channel: number): number {
     const share = channel / 255
     return share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4
-}
-
-function fromLinear(share: number): number {
-    return (
-        255 *
-        (share <= 0.0031308
-            ? 12.92 * Math.max(0, share)
-            : 1.055 * share ** (1 / 2.4) - 0.055)
-    )
 }

@@ -1,4 +1,3 @@
-import { swatchColors } from '../../components/light/screenColor'
 import { ctToXy } from './color'
 import { looksLike } from './compareStates'
 
@@ -25,9 +24,3 @@ it.each([{ bri: 150 }, { ct: 250 }, { on: false }])(
         expect(looksLike({ ...wanted, ...other }, wanted)).toBe(false)
     },
 )
-
-it('puts each lit colour in a swatch once', () => {
-    const warm = { on: true, ct: 400 }
-
-    expect(swatchColors([warm, warm, { on: false, ct: 200 }])).toHaveLength(1)
-})

@@ -26,7 +26,11 @@ export function looksLike(
 }
 
 /** Whether a light with this gamut, or one of Hue's, shows `shown` when it is asked for `wanted`. */
-export function isBestEffort(shown: Xy, wanted: Xy, gamut: Gamut): boolean {
+export function isNearestPossible(
+    shown: Xy,
+    wanted: Xy,
+    gamut: Gamut,
+): boolean {
     const sent = nearestInGamut(wanted, gamut)
     return [gamut, ...Object.values(GAMUTS)].some(
         (own) => distance(shown, nearestInGamut(sent, own)) <= XY_TOLERANCE,

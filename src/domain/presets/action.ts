@@ -28,8 +28,3 @@ export function actionChanges(
     const preset = presetOfAction(action, presets)
     return preset ? presetChanges(preset, layout) : {}
 }
-
-/** What a form starts with. With no preset its id is empty, which the form refuses. */
-export function firstPresetAction(presets: Preset[]): LightAction {
-    return { kind: 'preset', presetId: presets[0]?.id ?? '' }
-}

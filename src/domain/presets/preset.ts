@@ -55,7 +55,7 @@ export function captureStates(lights: Light[]): LightStates {
     return Object.fromEntries(lights.map(({ id, state }) => [id, state]))
 }
 
-export function isShowing(preset: Preset, home: Home): boolean {
+export function isApplied(preset: Preset, home: Home): boolean {
     const lights = presetLights(preset, home).filter((light) => light.reachable)
     const shows = ({ id, state, abilities }: Light): boolean =>
         looksLike(

@@ -27,7 +27,7 @@ export function fitToBridge(
         snapshot.bridgeId === bridgeId,
     )
     const droppedIds: string[] = []
-    const { userData, groups } = renumberLights(snapshot, (id) => {
+    const { userData, groups } = remapLights(snapshot, (id) => {
         const idNow = match(id)
         if (idNow === null) droppedIds.push(id)
         return idNow
@@ -47,7 +47,7 @@ export function fitToBridge(
 }
 
 /** Changes each reference to a light, and drops those that have no match. */
-export function renumberLights(
+export function remapLights(
     { userData, groups }: Snapshot,
     match: LightMatch,
 ): Pick<Snapshot, 'userData' | 'groups'> {

@@ -2,7 +2,7 @@ import { unionBy } from 'es-toolkit'
 import { withoutPresets } from '../userData/removals'
 import type { UserData } from '../userData/userData'
 import { MAX_WIDGET_SLOTS, slotKey } from '../widget/widgetSlot'
-import { renumberLights } from './fitToBridge'
+import { remapLights } from './fitToBridge'
 import { matchLights } from './matchLights'
 import type { Snapshot } from './snapshot'
 
@@ -33,7 +33,7 @@ export function joinSnapshots(older: Snapshot, newer: Snapshot): Snapshot {
     // A light that only the newer bridge has gets an id that no number can clash with.
     const olderId = (id: string): string =>
         match(id) ?? `${id}@${newer.bridgeId ?? ''}`
-    const { userData, groups } = renumberLights(newer, olderId)
+    const { userData, groups } = remapLights(newer, olderId)
     const lights = newer.lights.map((light) => ({
         ...light,
         id: olderId(light.id),

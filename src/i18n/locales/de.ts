@@ -4,7 +4,7 @@ import { connection, setup } from './de/connection'
 import { effects } from './de/effects'
 import { geofence } from './de/geofence'
 import { groups } from './de/groups'
-import { action, light, lights, look } from './de/lights'
+import { action, light, lights, controls } from './de/lights'
 import { presets } from './de/presets'
 import { invalid, errorCode } from './de/errors'
 import { guide, remote } from './de/remote'
@@ -25,7 +25,7 @@ export const de: typeof en = {
     invalid,
     light,
     lights,
-    look,
+    controls,
     presets,
     errorCode,
     remote,

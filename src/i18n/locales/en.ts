@@ -4,7 +4,7 @@ import { connection, setup } from './en/connection'
 import { effects } from './en/effects'
 import { geofence } from './en/geofence'
 import { groups } from './en/groups'
-import { action, light, lights, look } from './en/lights'
+import { action, light, lights, controls } from './en/lights'
 import { presets } from './en/presets'
 import { invalid, errorCode } from './en/errors'
 import { guide, remote } from './en/remote'
@@ -24,7 +24,7 @@ export const en = {
     invalid,
     light,
     lights,
-    look,
+    controls,
     presets,
     errorCode,
     remote,

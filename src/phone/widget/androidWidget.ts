@@ -7,14 +7,14 @@ import type {
     WidgetContent,
     WidgetHandlers,
 } from '../../services/widget'
-import { drawFace } from './AndroidFace'
+import { renderWidgetView } from './AndroidWidgetView'
 import identifiers from './identifiers.json'
 import { contentAfterPress } from './press'
 
 function show(content: WidgetContent): Promise<void> {
     return requestWidgetUpdate({
         widgetName: identifiers.androidWidget,
-        renderWidget: (size) => drawFace(content, size),
+        renderWidget: (size) => renderWidgetView(content, size),
     })
 }
 
@@ -27,7 +27,7 @@ function register(handlers: WidgetHandlers): void {
             task.widgetAction === 'WIDGET_CLICK' && typeof key === 'string'
                 ? await contentAfterPress(handlers, key)
                 : await handlers.content()
-        task.renderWidget(drawFace(content, task.widgetInfo))
+        task.renderWidget(renderWidgetView(content, task.widgetInfo))
     })
 }
 

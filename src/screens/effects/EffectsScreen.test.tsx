@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import type { Product } from '../../domain/effects/product'
 import { buyEffect } from '../../store/features/effects/purchases'
-import { framesOf, whatShows } from '../../test/effects'
+import { framesOf, visibleStates } from '../../test/effects'
 import { slideTo, tapLabel, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
 import { isCommand } from '../../test/harness'
@@ -39,16 +39,16 @@ test('the microphone’s explanation leads to the phone’s settings', async () 
 
 test('Stop gives the room back after Music has played', async () => {
     const { bridge } = await openAsOwnerOf('music')
-    const before = whatShows(bridge)
+    const before = visibleStates(bridge)
     await tapLabel('Start Music')
     await waitFor(() => {
-        expect(whatShows(bridge)).not.toEqual(before)
+        expect(visibleStates(bridge)).not.toEqual(before)
     })
 
     await tapLabel('Stop Music')
 
     await waitFor(() => {
-        expect(whatShows(bridge)).toEqual(before)
+        expect(visibleStates(bridge)).toEqual(before)
     })
 })
 

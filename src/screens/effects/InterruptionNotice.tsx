@@ -6,7 +6,7 @@ import { isTransient } from '../../domain/common/appError'
 import type { Product } from '../../domain/effects/product'
 import {
     selectInterruption,
-    selectIsRestoreOwed,
+    selectIsRestorePending,
 } from '../../store/features/effects/selectors'
 import { interruptionSeen } from '../../store/features/effects/sessionSlice'
 
@@ -17,19 +17,22 @@ export function InterruptionNotice({
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const interruption = useAppSelector(selectInterruption)
-    const isRestoreOwed = useAppSelector(selectIsRestoreOwed)
+    const isRestorePending = useAppSelector(selectIsRestorePending)
     if (interruption?.effect !== effect) return null
 
     const { errorCode } = interruption
-    const isWaiting = isRestoreOwed && isTransient(errorCode)
+    const isWaiting = isRestorePending && isTransient(errorCode)
     return (
         <Notice
             tone="error"
-            text={t(isWaiting ? 'effects.restoreOwed' : 'effects.interrupted', {
-                reason: t(`errorCode.${errorCode}`),
-            })}
+            text={t(
+                isWaiting ? 'effects.restorePending' : 'effects.interrupted',
+                {
+                    reason: t(`errorCode.${errorCode}`),
+                },
+            )}
             action={
-                isRestoreOwed
+                isRestorePending
                     ? undefined
                     : {
                           label: t('common.ok'),

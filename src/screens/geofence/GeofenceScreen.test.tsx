@@ -5,7 +5,7 @@ import {
     geoHomeSaved,
     presetSaved,
 } from '../../store/core/userData/userDataSlice'
-import { addProfiles, ANY_TIME, FENCE } from '../../test/background'
+import { addProfiles, ANY_TIME, REGION } from '../../test/background'
 import { aPreset, aProfile } from '../../test/builders'
 import {
     flipSwitch,
@@ -92,11 +92,11 @@ describe('with two profiles that match', () => {
 it('lists a departure that could not reach the bridge', async () => {
     const { app, phone, clock, start, openApp } = await aPairedInstall()
     addProfiles(app, ANY_TIME)
-    await app.dispatch(saveEdit(geoHomeSaved({ ...FENCE, enabled: true })))
+    await app.dispatch(saveEdit(geoHomeSaved({ ...REGION, enabled: true })))
     start('background')
-    await phone.location.report('inside', FENCE)
+    await phone.location.report('inside', REGION)
     phone.network.join('other')
-    const task = phone.location.report('outside', FENCE)
+    const task = phone.location.report('outside', REGION)
     clock.skip(8000)
     await task
 

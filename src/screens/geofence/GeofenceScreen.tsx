@@ -7,7 +7,7 @@ import { Screen } from '../../components/screen/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { requireBridge } from '../../store/core/connection/selectors'
 import { CrossingTest } from './CrossingTest'
-import { FenceSettings } from './FenceSettings'
+import { GeofenceSettings } from './GeofenceSettings'
 import { ProfileList } from './ProfileList'
 import { RecentActivity } from './RecentActivity'
 
@@ -29,7 +29,7 @@ export function GeofenceScreen(): ReactElement {
                 />
             }
         >
-            <FenceSettings />
+            <GeofenceSettings />
             {remote === null && (
                 <Notice
                     icon="earth"

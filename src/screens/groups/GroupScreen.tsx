@@ -1,24 +1,24 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppIconButton } from '../../components/controls/AppIconButton'
 import { StatusNotices } from '../../components/connection/StatusNotices'
+import { AppIconButton } from '../../components/controls/AppIconButton'
 import { DeleteButton } from '../../components/controls/DeleteButton'
-import { GoneScreen } from '../../components/screen/GoneScreen'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
-import { Screen } from '../../components/screen/Screen'
 import { groupIcon } from '../../components/light/icons'
 import { LiveControls } from '../../components/light/LiveControls'
 import { LookTiles } from '../../components/light/LookTiles'
 import { SceneRow } from '../../components/light/SceneRow'
-import { useRun } from '../../hooks/useRun'
+import { selectOtherAppsScenesByName } from '../../components/light/sortedByName'
+import { GoneScreen } from '../../components/screen/GoneScreen'
+import { Screen } from '../../components/screen/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { groupOfScene, isLeftover } from '../../domain/presets/scene'
 import { groupTarget } from '../../domain/lights/target'
+import { groupOfScene, isLeftover } from '../../domain/presets/scene'
+import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { removeGroup } from '../../store/core/groups/manage'
-import { selectOtherAppsScenes } from '../../store/features/presets/scenes'
 import { selectGroups } from '../../store/core/home/selectors'
 import { applyLook } from '../../store/features/presets/apply'
 import { Members } from './Members'
@@ -30,7 +30,7 @@ export function GroupScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>()
     const groups = useAppSelector(selectGroups)
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const scenes = useAppSelector(selectOtherAppsScenes).filter(
+    const scenes = useAppSelector(selectOtherAppsScenesByName).filter(
         (scene) => !isLeftover(scene) && groupOfScene(scene, groups)?.id === id,
     )
     const group = groups.find((candidate) => candidate.id === id)

@@ -21,8 +21,8 @@ import { pickLights } from '../../domain/lights/light'
 import { parseSerials } from '../../domain/lights/serials'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { selectLayout } from '../../store/core/home/selectors'
-import { SCAN_MS } from '../../store/core/lights/manage'
-import { useLightScan } from './useLightScan'
+import { LIGHT_SEARCH_MS } from '../../store/core/lights/manage'
+import { useLightSearch } from './useLightSearch'
 
 const schema = object({
     serials: string()
@@ -37,7 +37,7 @@ const schema = object({
 export function AddLightsScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
-    const scan = useLightScan()
+    const scan = useLightSearch()
     const form = useForm({
         resolver: yupResolver(schema),
         defaultValues: { serials: '' },
@@ -59,7 +59,7 @@ export function AddLightsScreen(): ReactElement {
                 text={t('light.addText')}
             />
             {scan.isRunning ? (
-                <ScanProgress />
+                <SearchProgress />
             ) : (
                 <>
                     {scan.foundIds?.length === 0 && (
@@ -99,14 +99,14 @@ export function AddLightsScreen(): ReactElement {
     )
 }
 
-function ScanProgress(): ReactElement {
+function SearchProgress(): ReactElement {
     const { t } = useTranslation()
     const now = useBridgeNow()
     const [startedAt] = useState(now)
     return (
         <ProgressPanel
             text={t('light.searching')}
-            progress={Math.min(1, (now - startedAt) / SCAN_MS)}
+            progress={Math.min(1, (now - startedAt) / LIGHT_SEARCH_MS)}
         />
     )
 }

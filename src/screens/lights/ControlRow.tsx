@@ -74,7 +74,7 @@ export function ControlRow({
                                 value={bri}
                                 min={MIN_BRI}
                                 max={MAX_BRI}
-                                look={
+                                variant={
                                     live.colors.length > 0 ? 'active' : 'idle'
                                 }
                                 disabled={live.isReadOnly}

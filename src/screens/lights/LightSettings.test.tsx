@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { aFakeLight } from '../../../dev/fake-bridge/homes'
-import { SCAN_MS } from '../../store/core/lights/manage'
+import { LIGHT_SEARCH_MS } from '../../store/core/lights/manage'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
 import { aPreset } from '../../test/builders'
@@ -107,7 +107,7 @@ describe('Add lights', () => {
                     expect.stringMatching(/lights\/new$/),
                 )
             })
-            clock.skip(SCAN_MS)
+            clock.skip(LIGHT_SEARCH_MS)
         }
     }
 

@@ -5,7 +5,7 @@ import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { Checklist } from '../../components/form/Checklist'
 import { Muted } from '../../components/layout/Muted'
 import { describeState } from '../../components/light/describe'
-import { LookControls } from '../../components/light/LookControls'
+import { StateControls } from '../../components/light/StateControls'
 import { swatchColors } from '../../components/light/screenColor'
 import { Swatch } from '../../components/light/Swatch'
 import { Toggle } from '../../components/controls/Toggle'
@@ -87,7 +87,7 @@ export function PresetLight({
                             }}
                         />
                     </View>
-                    <LookControls
+                    <StateControls
                         state={state}
                         abilities={abilities}
                         onChange={(change) => {

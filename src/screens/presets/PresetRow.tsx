@@ -17,7 +17,7 @@ import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { selectLayout } from '../../store/core/home/selectors'
 import { applyPreset } from '../../store/features/presets/apply'
-import { selectIsShowing } from '../../store/features/presets/selectors'
+import { selectIsApplied } from '../../store/features/presets/selectors'
 import { selectIsOwnedByOtherPhone } from '../../store/features/presets/syncItems'
 import { PresetMenu } from './PresetMenu'
 
@@ -30,7 +30,7 @@ export function PresetRow({
     const menu = useDisclosure()
     const home = useAppSelector(selectLayout)
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const isCurrent = useAppSelector((state) => selectIsShowing(state, preset))
+    const isCurrent = useAppSelector((state) => selectIsApplied(state, preset))
     const hasOtherOwner = useAppSelector((state) =>
         selectIsOwnedByOtherPhone(state, preset),
     )

@@ -10,13 +10,13 @@ import { ListCell } from '../../components/layout/ListCell'
 import { Panel } from '../../components/layout/Panel'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { Row } from '../../components/layout/Row'
+import { SceneRow } from '../../components/light/SceneRow'
+import { selectOtherAppsScenesByName } from '../../components/light/sortedByName'
 import { TabScreen } from '../../components/screen/TabScreen'
 import { useRefreshControl } from '../../components/screen/useRefreshControl'
-import { SceneRow } from '../../components/light/SceneRow'
-import { useDisclosure, type Disclosure } from '../../hooks/useDisclosure'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
-import { selectOtherAppsScenes } from '../../store/features/presets/scenes'
+import { useDisclosure, type Disclosure } from '../../hooks/useDisclosure'
 import { selectGroups } from '../../store/core/home/selectors'
 import { selectPresetsByName } from '../../store/features/presets/selectors'
 import { LeftoversRow } from './LeftoversRow'
@@ -32,7 +32,7 @@ export function PresetsScreen(): ReactElement {
     const router = useRouter()
     const refreshControl = useRefreshControl()
     const presets = useAppSelector(selectPresetsByName)
-    const scenes = useAppSelector(selectOtherAppsScenes)
+    const scenes = useAppSelector(selectOtherAppsScenesByName)
     const groups = useAppSelector(selectGroups)
     const list = useRef<FlashListRef<ListItem>>(null)
     const leftovers = useDisclosure()

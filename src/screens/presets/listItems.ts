@@ -1,9 +1,9 @@
 import { groupBy, partition } from 'es-toolkit'
-import { matchesSearch } from '../../domain/common/name'
 import type { Group } from '../../domain/lights/group'
 import type { Preset } from '../../domain/presets/preset'
 import { groupOfScene, isLeftover } from '../../domain/presets/scene'
 import type { Scene } from '../../domain/sync/resource'
+import { matchesSearch } from './search'
 
 export type ListItem = { key: string } & (
     | { type: 'preset'; preset: Preset }

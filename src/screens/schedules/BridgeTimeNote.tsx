@@ -18,6 +18,6 @@ export function BridgeTimeNote({
         .slice(zone.name.lastIndexOf('/') + 1)
         .replaceAll('_', ' ')
     return (
-        <Muted variant="bodySmall">{t('schedules.homeTime', { city })}</Muted>
+        <Muted variant="bodySmall">{t('schedules.bridgeTime', { city })}</Muted>
     )
 }

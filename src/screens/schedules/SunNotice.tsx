@@ -7,7 +7,7 @@ import { useBusyRun } from '../../hooks/useRun'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { wallTimeAt } from '../../domain/time/wallTime'
 import { sunEventAt, type Position, type SunEvent } from '../../domain/time/sun'
-import { setHomeHere } from '../../store/features/geofence/fence'
+import { setGeoHomeHere } from '../../store/features/geofence/setup'
 import {
     selectCalendar,
     selectDaylight,
@@ -49,7 +49,7 @@ export function SunNotice({
                 action={{
                     label: t('geofence.useCurrent'),
                     isBusy,
-                    onPress: () => void run(setHomeHere()),
+                    onPress: () => void run(setGeoHomeHere()),
                 }}
             />
         )

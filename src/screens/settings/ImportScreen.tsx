@@ -68,7 +68,7 @@ function FileChoice({
     function explain(error: unknown): string {
         if (error instanceof BackupError)
             return t(`backup.errorCode.${error.errorCode}`, {
-                place: error.place,
+                path: error.path,
                 value: error.value,
             })
         return error instanceof AppError

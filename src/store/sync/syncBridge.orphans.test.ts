@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '../../domain/time/time'
 import { aPreset } from '../../test/builders'
-import { anOwnersHome } from '../../test/effects'
+import { aHomeWithEffects } from '../../test/effects'
 import { firstIds, statesOf } from '../../test/presets'
 import { ownSceneIds } from '../../test/schedules'
 import { aPairedHarness, requestTo } from '../../test/harness'
@@ -21,7 +21,7 @@ it('stores no scene for a preset that the phone could not store', async () => {
 })
 
 it('removes the scene of an effect that failed to start during a round', async () => {
-    const { app, bridge, clock } = await anOwnersHome()
+    const { app, bridge, clock } = await aHomeWithEffects()
     // The round has read the scenes, and then waits out three timeouts.
     for (const fault of ['lostRequest', 'lostReply', 'lostRequest'] as const)
         bridge.failNext(fault, requestTo('GET', '/sensors'))

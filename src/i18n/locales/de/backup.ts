@@ -18,16 +18,15 @@ export const backup = {
         otherApp: 'Die Datei ist keine Evenglow-Sicherung.',
         unknownVersion:
             'Die Datei hat Version {{value}}, die dieses Evenglow nicht kennt.',
-        missing: 'Bei {{place}} fehlt ein Wert.',
-        wrongType: 'Der Wert {{value}} bei {{place}} hat den falschen Typ.',
+        missing: 'Bei {{path}} fehlt ein Wert.',
+        wrongType: 'Der Wert {{value}} bei {{path}} hat den falschen Typ.',
         wrongForm:
-            'Der Wert {{value}} bei {{place}} hat nicht die erwartete Form.',
+            'Der Wert {{value}} bei {{path}} hat nicht die erwartete Form.',
         outOfRange:
-            'Der Wert {{value}} bei {{place}} liegt außerhalb des erlaubten Bereichs.',
-        unknownValue: 'Den Wert {{value}} bei {{place}} kennt Evenglow nicht.',
-        nameTooLong:
-            'Der Name {{value}} bei {{place}} hat mehr als 32 Zeichen.',
-        duplicate: 'Der Wert {{value}} bei {{place}} kommt doppelt vor.',
+            'Der Wert {{value}} bei {{path}} liegt außerhalb des erlaubten Bereichs.',
+        unknownValue: 'Den Wert {{value}} bei {{path}} kennt Evenglow nicht.',
+        nameTooLong: 'Der Name {{value}} bei {{path}} hat mehr als 32 Zeichen.',
+        duplicate: 'Der Wert {{value}} bei {{path}} kommt doppelt vor.',
     },
     exportedAt: 'Exportiert: {{moment}}',
     part: {

@@ -33,7 +33,7 @@ export const effects = {
     stop: 'Stoppen',
     stopNamed: '{{name}} stoppen',
     interrupted: 'Der Effekt wurde beendet. {{reason}}',
-    restoreOwed:
+    restorePending:
         'Der Effekt wurde beendet. {{reason}} Ist die Bridge innerhalb von zehn Minuten zurück, wird das Licht wieder wie zuvor.',
     buy: 'Kaufen',
     buyNamed: '{{name}} kaufen',

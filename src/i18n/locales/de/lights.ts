@@ -21,7 +21,7 @@ export const lights = {
     emptyText: 'Schließe eine neue Lampe an und tippe auf +, um sie zu suchen.',
 }
 
-export const look = {
+export const controls = {
     brightness: 'Helligkeit',
     color: 'Farbe',
     white: 'Weiß',

@@ -10,7 +10,7 @@ export const schedules = {
     putBack: 'Wiederherstellen',
     noZone: 'Die Bridge hat keine Zeitzone und kann deshalb keine Zeitpläne ausführen.',
     useZone: '{{zone}} verwenden',
-    homeTime: 'Zeit zu Hause ({{city}})',
+    bridgeTime: 'Zeit der Bridge ({{city}})',
     trigger: {
         time: 'Uhrzeit',
         dawn: 'Morgens',

@@ -17,16 +17,16 @@ export const backup = {
         otherApp: 'The file is not an Evenglow backup.',
         unknownVersion:
             'The file has version {{value}}, which this Evenglow does not know.',
-        missing: 'A value is missing at {{place}}.',
-        wrongType: 'The value {{value}} at {{place}} is of the wrong type.',
+        missing: 'A value is missing at {{path}}.',
+        wrongType: 'The value {{value}} at {{path}} is of the wrong type.',
         wrongForm:
-            'The value {{value}} at {{place}} is not in the expected form.',
-        outOfRange: 'The value {{value}} at {{place}} is out of range.',
+            'The value {{value}} at {{path}} is not in the expected form.',
+        outOfRange: 'The value {{value}} at {{path}} is out of range.',
         unknownValue:
-            'The value {{value}} at {{place}} is not one that Evenglow knows.',
+            'The value {{value}} at {{path}} is not one that Evenglow knows.',
         nameTooLong:
-            'The name {{value}} at {{place}} has more than 32 characters.',
-        duplicate: 'The value {{value}} at {{place}} is used twice.',
+            'The name {{value}} at {{path}} has more than 32 characters.',
+        duplicate: 'The value {{value}} at {{path}} is used twice.',
     },
     exportedAt: 'Exported: {{moment}}',
     part: {

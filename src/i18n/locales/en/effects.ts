@@ -33,7 +33,7 @@ export const effects = {
     stop: 'Stop',
     stopNamed: 'Stop {{name}}',
     interrupted: 'The effect stopped. {{reason}}',
-    restoreOwed:
+    restorePending:
         'The effect stopped. {{reason}} If the bridge is back within ten minutes, the lights go back to how they were.',
     buy: 'Buy',
     buyNamed: 'Buy {{name}}',

@@ -21,7 +21,7 @@ export const lights = {
     emptyText: 'Give a new light power, then tap + to search for it.',
 }
 
-export const look = {
+export const controls = {
     brightness: 'Brightness',
     color: 'Colour',
     white: 'White',

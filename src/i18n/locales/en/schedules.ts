@@ -9,7 +9,7 @@ export const schedules = {
     putBack: 'Put it back',
     noZone: 'The bridge has no time zone, so it cannot keep schedules.',
     useZone: 'Use {{zone}}',
-    homeTime: 'Home time ({{city}})',
+    bridgeTime: 'Bridge time ({{city}})',
     trigger: {
         time: 'Time',
         dawn: 'Dawn',

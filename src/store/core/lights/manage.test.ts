@@ -9,14 +9,14 @@ import {
     blinkLight,
     removeLight,
     renameLight,
-    scanForLights,
+    searchForLights,
     setPowerOn,
 } from './manage'
 
 function aScan(serials: string[] = []) {
     const reports: string[][] = []
     const control = new AbortController()
-    const scan = scanForLights(serials, control.signal, (ids) =>
+    const scan = searchForLights(serials, control.signal, (ids) =>
         reports.push(ids),
     )
     return { scan, reports, control }

@@ -7,8 +7,8 @@ import { selectLightIdMap } from '../home/selectors'
 import { lightRemoved } from '../userData/actions'
 
 /** The least that a bridge takes to look for new lights. */
-export const SCAN_MS = 40_000
-const SCAN_POLL_MS = 2000
+export const LIGHT_SEARCH_MS = 40_000
+const SEARCH_POLL_MS = 2000
 const REMOVAL_SINCE = 7
 
 // Reads the light back, since the bridge may have changed what it was given.
@@ -44,21 +44,21 @@ export function removeLight(id: string): AppThunk {
 }
 
 /** Has the bridge look for new lights. It reports all found so far, and "none" only at the end. */
-export function scanForLights(
+export function searchForLights(
     serials: string[],
     signal: AbortSignal,
     onFound: (ids: string[]) => void,
 ): AppThunk {
     return async (dispatch, getState, { bridge, services }) => {
-        await bridge.startLightScan(serials)
+        await bridge.startLightSearch(serials)
         while (!signal.aborted) {
             const { isRunning, foundBridgeLightIds: found } =
-                await bridge.readLightScan()
+                await bridge.readLightSearch()
             if (found.length > 0) await dispatch(refreshHome())
             if (found.length > 0 || !isRunning)
                 onFound(found.map(selectLightIdMap(getState()).toApp))
             if (!isRunning) return
-            await services.clock.delay(SCAN_POLL_MS)
+            await services.clock.delay(SEARCH_POLL_MS)
         }
     }
 }

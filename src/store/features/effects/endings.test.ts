@@ -3,13 +3,13 @@ import { groupTarget } from '../../../domain/lights/target'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
 import {
-    AFTERMATH_MS,
+    SETTLE_MS,
     aRunningEffect,
     EVERY_EFFECT_AND_SIZE,
     framesOf,
     isRecall,
     mostCommandsInASecond,
-    whatShows,
+    visibleStates,
 } from '../../../test/effects'
 import { selectGroups } from '../../core/home/selectors'
 import { presetSaved } from '../../core/userData/userDataSlice'
@@ -23,7 +23,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
         test('every light takes part', async () => {
             const { bridge, before } = await aRunningEffect(effect, lightCount)
 
-            const unchanged = pickBy(whatShows(bridge), (look, id) =>
+            const unchanged = pickBy(visibleStates(bridge), (look, id) =>
                 isEqual(look, before[id]),
             )
 
@@ -49,9 +49,9 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             )
 
             await app.dispatch(stopEffect())
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
 
-            expect(whatShows(bridge)).toEqual(before)
+            expect(visibleStates(bridge)).toEqual(before)
         })
 
         test('no frame is sent after Stop', async () => {
@@ -62,7 +62,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             const sent = framesOf(bridge)
 
             await app.dispatch(stopEffect())
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
 
             expect(framesOf(bridge)).toEqual(sent)
         })
@@ -75,13 +75,13 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             const sentBefore = bridge.requests.length
 
             phone.lifecycle.setForeground(false)
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
 
             const writes = bridge.requests
                 .slice(sentBefore)
                 .filter(({ method }) => method !== 'GET')
             expect(writes.map(isRecall)).toEqual([true])
-            expect(whatShows(bridge)).toEqual(before)
+            expect(visibleStates(bridge)).toEqual(before)
         })
 
         test('the other effect takes over, and gives back the room from before both', async () => {
@@ -95,9 +95,9 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             )
             await clock.delay(6 * SECOND)
             await app.dispatch(stopEffect())
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
 
-            expect(whatShows(bridge)).toEqual(before)
+            expect(visibleStates(bridge)).toEqual(before)
         })
 
         test('a command to one light stands, and the others are restored', async () => {
@@ -109,9 +109,12 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             await app.dispatch(
                 switchLights({ lightIds: ['1'], groupIds: [] }, false),
             )
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
 
-            expect(whatShows(bridge)).toEqual({ ...before, 1: { on: false } })
+            expect(visibleStates(bridge)).toEqual({
+                ...before,
+                1: { on: false },
+            })
         })
 
         test('switching the group off leaves it dark', async () => {
@@ -122,9 +125,9 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             const groupId = selectGroups(app.state())[0]?.id ?? ''
 
             await app.dispatch(switchLights(groupTarget(groupId), false))
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
 
-            expect(pickBy(whatShows(bridge), ({ on }) => on)).toEqual({})
+            expect(pickBy(visibleStates(bridge), ({ on }) => on)).toEqual({})
         })
 
         test('a preset stands, and the lights outside it are restored', async () => {
@@ -137,9 +140,9 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             app.dispatch(presetSaved(preset))
 
             await app.dispatch(applyPreset(preset.id))
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
 
-            expect(whatShows(bridge)).toMatchObject({
+            expect(visibleStates(bridge)).toMatchObject({
                 ...omit(before, ['1', '2']),
                 ...preset.states,
             })
@@ -154,9 +157,9 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             bridge.switches.unreachable = true
             await clock.delay(MINUTE)
             bridge.switches.unreachable = false
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
 
-            expect(whatShows(bridge)).toEqual(before)
+            expect(visibleStates(bridge)).toEqual(before)
         })
 
         test('a refund ends it within a minute, and restores the room', async () => {
@@ -168,7 +171,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             phone.billing.setOwned(effect, false)
             await clock.delay(MINUTE)
 
-            expect(whatShows(bridge)).toEqual(before)
+            expect(visibleStates(bridge)).toEqual(before)
         })
 
         test.each([
@@ -185,9 +188,9 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
                 )
 
                 phone.lifecycle.setForeground(false)
-                await clock.delay(AFTERMATH_MS)
+                await clock.delay(SETTLE_MS)
 
-                expect(whatShows(bridge)).toEqual(before)
+                expect(visibleStates(bridge)).toEqual(before)
             },
         )
     },

@@ -13,9 +13,9 @@ import type { AppThunk, RootState, StartListening } from '../../types'
 import { PLAYERS } from './players'
 import { verifyPurchases } from './purchases'
 import {
-    selectIsOverruled,
+    selectIsOverridden,
     selectIsRefunded,
-    selectIsRestoreOwed,
+    selectIsRestorePending,
     selectLiveSession,
     selectRunningSession,
 } from './selectors'
@@ -66,14 +66,14 @@ function stopWhenInterrupted(startListening: StartListening): void {
     })
     startListening({
         predicate: whenChanged(
-            selectIsOverruled,
+            selectIsOverridden,
             selectIsRefunded,
             selectStatus,
         ),
         effect: (_action, api) => {
             const { dispatch } = api
             const state = api.getState()
-            if (selectIsOverruled(state)) dispatch(interrupt(null))
+            if (selectIsOverridden(state)) dispatch(interrupt(null))
             else if (selectIsRefunded(state)) dispatch(interrupt('notOwned'))
             else if (selectIsReadOnly(state))
                 dispatch(
@@ -87,7 +87,7 @@ function stopWhenInterrupted(startListening: StartListening): void {
 
 function cleanUpAfterwards(startListening: StartListening): void {
     const selectCanRetry = (state: RootState): boolean =>
-        selectIsRestoreOwed(state) && !selectIsReadOnly(state)
+        selectIsRestorePending(state) && !selectIsReadOnly(state)
     const selectUnfinishedId = ({
         effectSession: { current },
     }: RootState): string | undefined =>

@@ -4,8 +4,8 @@ import { MINUTE, SECOND } from '../../../domain/time/time'
 import { SILENCE_DB } from '../../../services/microphone'
 import { gapsBetween, sentCommands } from '../../../test/commands'
 import {
-    anOwnersHome,
-    anOwnersRoom,
+    aHomeWithEffects,
+    aRoomWithEffects,
     aRunningEffect,
     framesOf,
     ROOM_SIZES,
@@ -18,7 +18,7 @@ import { startEffect } from './session'
 const differentGaps = (frames: { at: number }[]) => uniq(gapsBetween(frames))
 
 async function lavaFor(ms: number, lightCount: number, speed: number) {
-    const harness = await anOwnersRoom(lightCount)
+    const harness = await aRoomWithEffects(lightCount)
     harness.app.dispatch(effectTuned({ effect: 'lava', change: { speed } }))
     await harness.app.dispatch(startEffect('lava'))
     // The first frames wait behind the scene that is stored at the start.
@@ -91,7 +91,8 @@ describe('Music', () => {
     test.each(ROOM_SIZES)(
         'gives %i lights equal turns at 174 BPM',
         async (lightCount) => {
-            const { app, phone, bridge, clock } = await anOwnersRoom(lightCount)
+            const { app, phone, bridge, clock } =
+                await aRoomWithEffects(lightCount)
             phone.microphone.play(drumAt(174))
 
             await app.dispatch(startEffect('music'))
@@ -131,7 +132,7 @@ describe('Music', () => {
     })
 
     test('lets a person’s command go ahead of waiting frames', async () => {
-        const { app, bridge, clock } = await anOwnersHome()
+        const { app, bridge, clock } = await aHomeWithEffects()
         await app.dispatch(startEffect('music'))
         await clock.delay(510)
 
@@ -157,7 +158,7 @@ describe('Music', () => {
     })
 
     test('keeps its readings out of the state that screens render', async () => {
-        const { app, phone, clock } = await anOwnersRoom(3)
+        const { app, phone, clock } = await aRoomWithEffects(3)
         phone.microphone.play((ms) => -55 + Math.sin(ms))
         await app.dispatch(startEffect('music'))
         await clock.delay(SECOND)

@@ -1,7 +1,7 @@
 import type { RunningApp } from '../../../../dev/harness/runningApp'
 import { PRODUCTS } from '../../../domain/effects/product'
 import { MINUTE, SECOND } from '../../../domain/time/time'
-import { anOwnersHome, aRunningEffect } from '../../../test/effects'
+import { aHomeWithEffects, aRunningEffect } from '../../../test/effects'
 import { aPairedHarness, aHarness } from '../../../test/harness'
 import {
     buyEffect,
@@ -58,7 +58,7 @@ test('Restore finds what was bought on another phone', async () => {
 })
 
 test('a launch with the store unreachable keeps what was last verified', async () => {
-    const { phone, launch } = await anOwnersHome()
+    const { phone, launch } = await aHomeWithEffects()
     phone.billing.setMode('unreachable')
 
     expect(owned(await launch())).toEqual(['lava', 'music'])
@@ -74,7 +74,7 @@ test('a running effect goes on while the store is unreachable', async () => {
 })
 
 test('a refunded effect is locked when the owner comes back to the app', async () => {
-    const { app, phone, clock } = await anOwnersHome()
+    const { app, phone, clock } = await aHomeWithEffects()
     phone.lifecycle.setForeground(false)
     phone.billing.setOwned('lava', false)
 
@@ -98,7 +98,7 @@ test('a slow answer from before a purchase does not undo it', async () => {
 
 describe('with no store connected', () => {
     async function anAppOnAnOwnersData(where?: 'background') {
-        const { phone, killApp } = await anOwnersHome()
+        const { phone, killApp } = await aHomeWithEffects()
         killApp()
         const harness = aHarness({
             services: { billing: null, storage: phone.storage },

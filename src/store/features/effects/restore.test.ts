@@ -7,11 +7,11 @@ import { PRODUCTS } from '../../../domain/effects/product'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { sentCommands } from '../../../test/commands'
 import {
-    AFTERMATH_MS,
+    SETTLE_MS,
     aRunningEffect,
     isRecall,
     ROOM_SIZES,
-    whatShows,
+    visibleStates,
 } from '../../../test/effects'
 import { isCommand } from '../../../test/harness'
 import { switchLights } from '../../core/lights/commands'
@@ -37,9 +37,9 @@ test.each(ROOM_SIZES)(
         )
 
         phone.microphone.fail()
-        await clock.delay(AFTERMATH_MS)
+        await clock.delay(SETTLE_MS)
 
-        expect(whatShows(bridge)).toEqual(before)
+        expect(visibleStates(bridge)).toEqual(before)
     },
 )
 
@@ -49,9 +49,9 @@ test('a command given while the room is being restored stands', async () => {
     await clock.delay(500)
 
     await app.dispatch(switchLights({ lightIds: ['1'], groupIds: [] }, false))
-    await clock.delay(AFTERMATH_MS)
+    await clock.delay(SETTLE_MS)
 
-    expect(whatShows(bridge)).toEqual({ ...before, 1: { on: false } })
+    expect(visibleStates(bridge)).toEqual({ ...before, 1: { on: false } })
 })
 
 test('a restore that a busy bridge turned down is repeated', async () => {
@@ -61,9 +61,9 @@ test('a restore that a busy bridge turned down is repeated', async () => {
     })
 
     await expect(app.dispatch(stopEffect())).rejects.toThrow('busy')
-    await clock.delay(AFTERMATH_MS)
+    await clock.delay(SETTLE_MS)
 
-    expect(whatShows(bridge)).toEqual(before)
+    expect(visibleStates(bridge)).toEqual(before)
 })
 
 test('a restore that failed on leaving is made up for on coming back', async () => {
@@ -74,9 +74,9 @@ test('a restore that failed on leaving is made up for on coming back', async () 
 
     bridge.switches.unreachable = false
     phone.lifecycle.setForeground(true)
-    await clock.delay(AFTERMATH_MS)
+    await clock.delay(SETTLE_MS)
 
-    expect(whatShows(bridge)).toEqual(before)
+    expect(visibleStates(bridge)).toEqual(before)
 })
 
 test('a bridge that is back after more than ten minutes is left as it is', async () => {
@@ -86,7 +86,7 @@ test('a bridge that is back after more than ten minutes is left as it is', async
     const sent = sentCommands(bridge)
 
     bridge.switches.unreachable = false
-    await clock.delay(AFTERMATH_MS)
+    await clock.delay(SETTLE_MS)
 
     expect(sentCommands(bridge)).toEqual(sent)
 })
@@ -126,10 +126,10 @@ test('no slow, lost or repeated frame lands after the restore', async () => {
             await clock.delay(stopAfterMs)
 
             await app.dispatch(stopEffect()).catch(ignoreAppErrors)
-            await clock.delay(AFTERMATH_MS)
+            await clock.delay(SETTLE_MS)
             killApp()
 
-            expect(whatShows(bridge)).toEqual(before)
+            expect(visibleStates(bridge)).toEqual(before)
         }),
         { seed: 1, numRuns: 20 },
     )
@@ -150,7 +150,7 @@ describe('the scene that restores the room', () => {
         await app.dispatch(startEffect('music'))
 
         await app.dispatch(stopEffect())
-        await clock.delay(AFTERMATH_MS)
+        await clock.delay(SETTLE_MS)
 
         expect(bridge.scenes()).toEqual({})
     })
@@ -195,8 +195,8 @@ describe('the scene that restores the room', () => {
             bridge.call('DELETE', `/scenes/${id}`)
 
         await app.dispatch(stopEffect())
-        await clock.delay(AFTERMATH_MS)
+        await clock.delay(SETTLE_MS)
 
-        expect(whatShows(bridge)).toEqual(before)
+        expect(visibleStates(bridge)).toEqual(before)
     })
 })

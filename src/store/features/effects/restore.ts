@@ -1,6 +1,6 @@
 import { omit, pick } from 'es-toolkit'
 import { errorCodeOf, ignoring } from '../../../domain/common/appError'
-import { asTheyWere } from '../../../domain/effects/lights'
+import { restoreChanges } from '../../../domain/effects/lights'
 import type { Light, LightChanges } from '../../../domain/lights/light'
 import { fitEach } from '../../../domain/lights/lightChange'
 import { MINUTE } from '../../../domain/time/time'
@@ -13,7 +13,7 @@ import { restoreFailed, restoreSent, sessionEnded } from './sessionSlice'
 const RESTORE_WINDOW_MS = 10 * MINUTE
 
 /** Gives a stopped session's lights back. The caller must hold the `effects` mutex. */
-export function restoreRoom(): AppThunk {
+export function restoreLights(): AppThunk {
     return async (dispatch, getState, { services }) => {
         const session = selectSession(getState())
         if (session?.phase !== 'stopped') return
@@ -24,7 +24,7 @@ export function restoreRoom(): AppThunk {
                 await dispatch(sendToUntouched(rememberedLooks, null)).catch(
                     ignoring('lightOff', 'missing', 'refused'),
                 )
-            await dispatch(sendToUntouched(asTheyWere, session.sceneId))
+            await dispatch(sendToUntouched(restoreChanges, session.sceneId))
         } catch (error) {
             dispatch(restoreFailed(errorCodeOf(error)))
             throw error

@@ -50,7 +50,7 @@ export const selectInterruption = (state: RootState): Interruption | null =>
     state.effectSession.interruption
 
 /** Whether something has gone wrong, and the lights are still to be restored. */
-export const selectIsRestoreOwed = ({ effectSession }: RootState): boolean =>
+export const selectIsRestorePending = ({ effectSession }: RootState): boolean =>
     effectSession.current?.phase === 'stopped' &&
     effectSession.interruption !== null
 
@@ -64,7 +64,7 @@ export function selectUntouchedLights(
     )
 }
 
-export function selectIsOverruled(state: RootState): boolean {
+export function selectIsOverridden(state: RootState): boolean {
     const session = selectLiveSession(state)
     return (
         session !== null &&

@@ -4,9 +4,9 @@ import type { RunningApp } from '../../../../dev/harness/runningApp'
 import { SECOND } from '../../../domain/time/time'
 import { sentCommands } from '../../../test/commands'
 import {
-    AFTERMATH_MS,
-    anOwnersHome,
-    anOwnersRoom,
+    SETTLE_MS,
+    aHomeWithEffects,
+    aRoomWithEffects,
     aRunningEffect,
     framesOf,
     ROOM_SIZES,
@@ -29,7 +29,7 @@ function chooseGroup(app: RunningApp, name: string) {
 }
 
 test('a new effect plays in the most colourful room, without its plug', async () => {
-    const { app, bridge, clock } = await anOwnersHome()
+    const { app, bridge, clock } = await aHomeWithEffects()
 
     await app.dispatch(startEffect('lava'))
     await clock.delay(6 * SECOND)
@@ -38,7 +38,7 @@ test('a new effect plays in the most colourful room, without its plug', async ()
 })
 
 test('an unreachable light of the chosen group is left out', async () => {
-    const { app, bridge, clock } = await anOwnersHome()
+    const { app, bridge, clock } = await aHomeWithEffects()
     chooseGroup(app, 'Hallway')
 
     await app.dispatch(startEffect('lava'))
@@ -48,7 +48,7 @@ test('an unreachable light of the chosen group is left out', async () => {
 })
 
 test('a home with no groups plays on all its lights', async () => {
-    const { app, bridge, clock } = await anOwnersRoom(3)
+    const { app, bridge, clock } = await aRoomWithEffects(3)
     bridge.call('DELETE', '/groups/1')
 
     await app.dispatch(startEffect('lava'))
@@ -58,7 +58,7 @@ test('a home with no groups plays on all its lights', async () => {
 })
 
 test('a group with no usable light is refused', async () => {
-    const { app, bridge } = await anOwnersHome()
+    const { app, bridge } = await aHomeWithEffects()
     chooseGroup(app, 'Hallway')
     bridge.setLight('10', { reachable: false })
 
@@ -66,7 +66,7 @@ test('a group with no usable light is refused', async () => {
 })
 
 test('a command to a light of another room does not end the effect', async () => {
-    const { app } = await anOwnersHome()
+    const { app } = await aHomeWithEffects()
     await app.dispatch(startEffect('lava'))
 
     await app.dispatch(switchLights({ lightIds: ['5'], groupIds: [] }, false))
@@ -75,7 +75,7 @@ test('a command to a light of another room does not end the effect', async () =>
 })
 
 test('the screen stays awake only while an effect runs', async () => {
-    const { app, phone } = await anOwnersRoom(3)
+    const { app, phone } = await aRoomWithEffects(3)
     const held = [phone.keepAwake.isHeld()]
 
     for (const step of [
@@ -91,7 +91,7 @@ test('the screen stays awake only while an effect runs', async () => {
 })
 
 test('a stop also ends a start that is under way', async () => {
-    const { app } = await anOwnersRoom(3)
+    const { app } = await aRoomWithEffects(3)
 
     await Promise.all([
         app.dispatch(startEffect('lava')),
@@ -106,11 +106,11 @@ describe.each([
     ['the scene is being stored', 45],
 ])('leaving the app while %s', (_, afterMs) => {
     async function anAbandonedStart(lightCount: number) {
-        const harness = await anOwnersRoom(lightCount)
+        const harness = await aRoomWithEffects(lightCount)
         void harness.app.dispatch(startEffect('lava'))
         await harness.clock.delay(afterMs)
         harness.phone.lifecycle.setForeground(false)
-        await harness.clock.delay(AFTERMATH_MS)
+        await harness.clock.delay(SETTLE_MS)
         return harness
     }
 
@@ -131,18 +131,18 @@ describe.each([
 })
 
 test('a start whose reply was lost leaves no scene', async () => {
-    const { app, bridge, clock } = await anOwnersRoom(3)
+    const { app, bridge, clock } = await aRoomWithEffects(3)
     bridge.failNext('lostReply', ({ method }) => method === 'POST')
 
     await expect(app.dispatch(startEffect('lava'))).rejects.toThrow('noAnswer')
-    await clock.delay(AFTERMATH_MS)
+    await clock.delay(SETTLE_MS)
 
     expect(bridge.scenes()).toEqual({})
 })
 
 describe('the microphone', () => {
     test('can be asked for with a prompt that hides the app', async () => {
-        const { app, phone, clock } = await anOwnersRoom(3)
+        const { app, phone, clock } = await aRoomWithEffects(3)
         phone.microphone.requestAccess = async () => {
             phone.lifecycle.setForeground(false)
             await clock.delay(3 * SECOND)
@@ -159,7 +159,7 @@ describe('the microphone', () => {
     })
 
     test('is reported if it cannot be started', async () => {
-        const { app, phone, clock } = await anOwnersRoom(3)
+        const { app, phone, clock } = await aRoomWithEffects(3)
         phone.microphone.fail()
 
         await app.dispatch(startEffect('music'))
@@ -171,7 +171,7 @@ describe('the microphone', () => {
     })
 
     test('does not end Lava by failing late', async () => {
-        const { app, phone, clock } = await anOwnersRoom(3)
+        const { app, phone, clock } = await aRoomWithEffects(3)
         phone.microphone.listen = () =>
             clock
                 .delay(5 * SECOND)
@@ -193,7 +193,7 @@ describe('the microphone', () => {
     })
 
     test('has its leftover recording deleted at launch', async () => {
-        const { phone } = await anOwnersRoom(3)
+        const { phone } = await aRoomWithEffects(3)
 
         expect(phone.microphone.cleanUps()).toBe(1)
     })

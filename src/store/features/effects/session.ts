@@ -5,7 +5,7 @@ import { refreshHome } from '../../core/home/refresh'
 import { selectLights } from '../../core/home/selectors'
 import type { AppThunk } from '../../types'
 import { effectTuned } from './effectsSlice'
-import { restoreRoom } from './restore'
+import { restoreLights } from './restore'
 import { waitForRestoreScene } from './restoreScenes'
 import { selectEffectGroup, selectIsOwned } from './selectors'
 import {
@@ -40,7 +40,7 @@ export function stopEffect(interruption: ErrorCode | null = null): AppThunk {
 
 export function retryRestore(): AppThunk {
     return (dispatch, _getState, { mutexes }) =>
-        mutexes.effects.run(() => dispatch(restoreRoom()))
+        mutexes.effects.run(() => dispatch(restoreLights()))
 }
 
 function stopFrames(errorCode: ErrorCode | null): AppThunk<void> {
@@ -53,7 +53,7 @@ function endSession(errorCode: ErrorCode | null): AppThunk {
     return (dispatch, _getState, { services }) => {
         dispatch(stopFrames(errorCode))
         return services.lifecycle.finishInBackground(() =>
-            dispatch(restoreRoom()),
+            dispatch(restoreLights()),
         )
     }
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { isTransient, type ErrorCode } from '../../../domain/common/appError'
-import { asTheyWere } from '../../../domain/effects/lights'
+import { restoreChanges } from '../../../domain/effects/lights'
 import type { Product } from '../../../domain/effects/product'
 import type { Light, LightChanges } from '../../../domain/lights/light'
 import { bridgeLeft } from '../../core/userData/actions'
@@ -69,7 +69,7 @@ export const sessionSlice = createSlice({
         ): SessionState => ({
             restoreScenes: [
                 ...restoreScenes,
-                { id: payload.id, changes: asTheyWere(payload.lights) },
+                { id: payload.id, changes: restoreChanges(payload.lights) },
             ],
             current: {
                 ...payload,

@@ -2,14 +2,14 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { LocationAccess } from '../../../services/location'
 
 /** "unavailable": the phone failed to tell its access, or to watch the fence. */
-export type FenceAccess = LocationAccess | 'unavailable'
+export type GeofenceAccess = LocationAccess | 'unavailable'
 
 /** Null until the phone has been asked. */
 export const accessSlice = createSlice({
     name: 'locationAccess',
-    initialState: null as FenceAccess | null,
+    initialState: null as GeofenceAccess | null,
     reducers: {
-        accessRead: (_state, { payload }: PayloadAction<FenceAccess>) =>
+        accessRead: (_state, { payload }: PayloadAction<GeofenceAccess>) =>
             payload,
     },
 })

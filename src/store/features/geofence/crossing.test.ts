@@ -1,5 +1,9 @@
 import { lightTarget } from '../../../domain/lights/target'
-import { addProfiles, aFencedHarness, ANY_TIME } from '../../../test/background'
+import {
+    addProfiles,
+    aGeofenceHarness,
+    ANY_TIME,
+} from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
 import { aPairedHarness } from '../../../test/harness'
 import { phoneSettingsRead } from '../../core/preferences/phoneSlice'
@@ -57,7 +61,7 @@ it('can apply a preset on leaving', async () => {
 })
 
 it('does not repeat what the bridge refused', async () => {
-    const harness = await aFencedHarness()
+    const harness = await aGeofenceHarness()
     harness.bridge.switches.refusing = true
 
     expect(await harness.app.dispatch(actOnCrossing('leave'))).toEqual({
@@ -94,7 +98,7 @@ it.each([
 ])(
     'with "only after dark", arriving in Berlin at %s ends in "%s"',
     async (_when, kind, now) => {
-        const { app } = await aFencedHarness({ now })
+        const { app } = await aGeofenceHarness({ now })
         addProfiles(app, { ...ANY_TIME, onlyAfterDark: true })
 
         expect((await app.dispatch(actOnCrossing('arrive'))).kind).toBe(kind)
@@ -103,7 +107,7 @@ it.each([
 
 describe('a simulated crossing', () => {
     it('acts on home Wi-Fi, and straight after another', async () => {
-        const { app, bridge } = await aFencedHarness()
+        const { app, bridge } = await aGeofenceHarness()
         await app.dispatch(actOnCrossing('arrive'))
 
         await app.dispatch(actOnCrossing('leave'))
@@ -112,7 +116,7 @@ describe('a simulated crossing', () => {
     })
 
     it('leaves the stored presence alone', async () => {
-        const { app, phone } = await aFencedHarness()
+        const { app, phone } = await aGeofenceHarness()
         await phone.location.report('inside')
 
         await app.dispatch(actOnCrossing('leave'))

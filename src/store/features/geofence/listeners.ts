@@ -8,7 +8,7 @@ import { selectIsLoaded, whenLoaded } from '../../core/persistence/savedData'
 import { selectGeoHome } from '../../core/userData/selectors'
 import type { AppThunk, StartListening } from '../../types'
 import { CROSSING_BUDGET_MS } from './crossing'
-import { registerFence } from './fence'
+import { registerGeofence } from './setup'
 import { handleReport } from './report'
 
 const LAST_SAVE_MS = 1000
@@ -34,7 +34,7 @@ export function addGeofenceListeners(startListening: StartListening): void {
                 api.extra.services.lifecycle.isInForeground() &&
                 selectIsLoaded(api.getState())
             )
-                await api.dispatch(registerFence())
+                await api.dispatch(registerGeofence())
         },
     })
     // Also in the background, which is where a permission prompt puts the app on Android.
@@ -44,7 +44,7 @@ export function addGeofenceListeners(startListening: StartListening): void {
             if (!selectIsLoaded(api.getState())) return
             api.cancelActiveListeners()
             await sleep(api, DEBOUNCE_MS)
-            await api.dispatch(registerFence())
+            await api.dispatch(registerGeofence())
         },
     })
 }

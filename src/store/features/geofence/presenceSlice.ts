@@ -28,7 +28,7 @@ export const presenceSlice = createSlice({
         sideLearnt(state, { payload }: PayloadAction<RegionSide>) {
             state.side = payload
         },
-        fenceCrossed(
+        geofenceCrossed(
             state,
             { payload }: PayloadAction<{ side: RegionSide; at: number }>,
         ) {
@@ -44,5 +44,5 @@ export const presenceSlice = createSlice({
         builder.addMatcher(isAnyOf(geoHomeSaved, userDataReplaced), forgetSide),
 })
 
-export const { sideLearnt, fenceCrossed, sideForgotten, activityNoted } =
+export const { sideLearnt, geofenceCrossed, sideForgotten, activityNoted } =
     presenceSlice.actions

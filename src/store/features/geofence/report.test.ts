@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import {
-    aFencedHarness,
+    aGeofenceHarness,
     aHarnessWithPhone,
     outcomesIn,
 } from '../../../test/background'
@@ -56,7 +56,7 @@ it('Geofence fires on launch: a report of the same side switches nothing', async
 it.each(['inside', 'outside'] as const)(
     'switches nothing on a first report of "%s"',
     async (side) => {
-        const harness = await aFencedHarness()
+        const harness = await aGeofenceHarness()
         harness.phone.network.join('other')
 
         await harness.phone.location.report(side)

@@ -13,10 +13,10 @@ import { selectBridge } from '../../core/connection/selectors'
 import { selectGeoHome } from '../../core/userData/selectors'
 import type { AppThunk } from '../../types'
 import { actOnCrossing } from './crossing'
-import { registerFence } from './fence'
+import { registerGeofence } from './setup'
 import {
     activityNoted,
-    fenceCrossed,
+    geofenceCrossed,
     sideForgotten,
     sideLearnt,
 } from './presenceSlice'
@@ -38,7 +38,7 @@ export function handleReport(
         const home = selectGeoHome(getState())
         // The phone is, or just was, watching a fence that the app no longer has.
         if (!home?.enabled || regionId !== regionIdOf(home))
-            return dispatch(registerFence())
+            return dispatch(registerGeofence())
 
         const before = getState().saved.presence.side
         if (before === null) {
@@ -67,7 +67,7 @@ function handleCrossing(
         }
 
         const { lastCrossedAt } = getState().saved.presence
-        dispatch(fenceCrossed({ side, at }))
+        dispatch(geofenceCrossed({ side, at }))
         // Stored before acting: if the app is ended now, its next start must not act late.
         await persistence.flush().catch(ignoreAppErrors)
         if (

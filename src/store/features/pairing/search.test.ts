@@ -2,7 +2,7 @@ import { noop, range } from 'es-toolkit'
 import { inProcessDevice } from '../../../../dev/harness/devices'
 import { BRIDGE_HOST, type Harness } from '../../../../dev/harness/harness'
 import {
-    PROBES_AT_ONCE,
+    MAX_CONCURRENT_PROBES,
     type SearchOptions,
 } from '../../../bridge/connection/search'
 import { MINUTE, SECOND } from '../../../domain/time/time'
@@ -57,7 +57,7 @@ describe('the search', () => {
         void search()
         await clock.delay(100)
 
-        expect(probed).toHaveLength(PROBES_AT_ONCE)
+        expect(probed).toHaveLength(MAX_CONCURRENT_PROBES)
     })
 
     it('ends at full progress, having tried each address once', async () => {
@@ -78,7 +78,7 @@ describe('the search', () => {
         controller.abort()
         await searching
 
-        expect(probed).toHaveLength(PROBES_AT_ONCE)
+        expect(probed).toHaveLength(MAX_CONCURRENT_PROBES)
     })
 
     it('sends nothing when it is cancelled before its first probe', async () => {

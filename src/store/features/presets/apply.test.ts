@@ -8,7 +8,7 @@ import { aPairedHarness, type TestHarnessOptions } from '../../../test/harness'
 import { refreshHome } from '../../core/home/refresh'
 import { presetSaved } from '../../core/userData/userDataSlice'
 import { applyPreset, runAction } from './apply'
-import { selectIsShowing } from './selectors'
+import { selectIsApplied } from './selectors'
 
 const presetOf = (lightCount: number, bri = 99) =>
     aPreset({
@@ -107,13 +107,13 @@ it.each([1, 8])('takes the transition time over %i lights', async (count) => {
 it('counts as showing once lights of every type have obeyed', async () => {
     const preset = presetOf(40)
     const { app, clock, apply } = await aHarnessWith(preset)
-    expect(selectIsShowing(app.state(), preset)).toBe(false)
+    expect(selectIsApplied(app.state(), preset)).toBe(false)
 
     await apply()
     await clock.delay(5 * SECOND)
     await app.dispatch(refreshHome())
 
-    expect(selectIsShowing(app.state(), preset)).toBe(true)
+    expect(selectIsApplied(app.state(), preset)).toBe(true)
 })
 
 it('says so when a preset has no light left', async () => {

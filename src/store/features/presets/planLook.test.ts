@@ -8,7 +8,7 @@ import { pathsSentBy } from '../../../test/commands'
 import { aRoomOf } from '../../../test/lights'
 import { selectLights } from '../../core/home/selectors'
 import { applyLook } from './apply'
-import { selectIsShowing } from './selectors'
+import { selectIsApplied } from './selectors'
 
 type Light = [kind: LightKind, on: boolean]
 
@@ -108,7 +108,7 @@ it('ends on the last of several quick looks in any room, with its plugs untouche
                     last,
                     Object.values(selectLights(app.state())),
                 )
-                expect(selectIsShowing(app.state(), aPreset({ states }))).toBe(
+                expect(selectIsApplied(app.state(), aPreset({ states }))).toBe(
                     true,
                 )
                 expect(

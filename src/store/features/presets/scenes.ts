@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { planScene } from '../../../bridge/commands/plans'
+import { sortByName } from '../../../components/light/sortedByName'
 import {
     AppError,
     errorCodeOf,
     ignoreAppErrors,
 } from '../../../domain/common/appError'
-import { sortByName } from '../../../domain/common/name'
 import { canStoreScenes } from '../../../domain/connection/bridge'
 import { pickLights, type LightStates } from '../../../domain/lights/light'
 import { fitChange, stateAfter } from '../../../domain/lights/lightChange'

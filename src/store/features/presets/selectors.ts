@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
-import { sortByName } from '../../../domain/common/name'
-import { isShowing, type Preset } from '../../../domain/presets/preset'
+import { sortByName } from '../../../components/light/sortedByName'
+import { isApplied, type Preset } from '../../../domain/presets/preset'
 import { selectHome } from '../../core/home/selectors'
 import { selectPresets } from '../../core/userData/selectors'
 import type { RootState } from '../../types'
@@ -10,7 +10,7 @@ export const selectPresetsByName = createSelector([selectPresets], (presets) =>
 )
 
 // Each row asks after every action, and a sync makes one for each preset.
-const rememberedIsShowing = weakMapMemoize(isShowing)
+const memoisedIsApplied = weakMapMemoize(isApplied)
 
-export const selectIsShowing = (state: RootState, preset: Preset): boolean =>
-    rememberedIsShowing(preset, selectHome(state))
+export const selectIsApplied = (state: RootState, preset: Preset): boolean =>
+    memoisedIsApplied(preset, selectHome(state))

@@ -32,7 +32,7 @@ const GAP = MEASURES.gap
 const FAILURE_HEIGHT = 18
 const MIN_HEIGHT_FOR_TWO_ROWS = 140
 
-export function drawFace(
+export function renderWidgetView(
     content: WidgetContent,
     size: Size,
 ): WidgetRepresentation {

@@ -7,7 +7,7 @@ import type { NetworkKind } from '../services/network'
 import type { Unsubscribe } from '../services/subscription'
 
 /** How the phone is connected. */
-export interface Link {
+export interface NetworkState {
     kind: NetworkKind
     type: NetInfoStateType
     address: string | null
@@ -18,18 +18,20 @@ export interface Link {
 NetInfo.configure({ reachabilityShouldRun: () => false })
 
 // Not `fetch`, which answers from a cache that is stale in an app just woken.
-export async function currentLink(): Promise<Link> {
-    return linkOf(await NetInfo.refresh())
+export async function readNetworkState(): Promise<NetworkState> {
+    return fromNetInfo(await NetInfo.refresh())
 }
 
-/** Reports the present link first, and may repeat itself. */
-export function watchLink(listener: (link: Link) => void): Unsubscribe {
+/** Calls the listener with the current state first. It may report the same state twice. */
+export function onNetworkState(
+    listener: (state: NetworkState) => void,
+): Unsubscribe {
     return NetInfo.addEventListener((state) => {
-        listener(linkOf(state))
+        listener(fromNetInfo(state))
     })
 }
 
-function linkOf({ type, details }: NetInfoState): Link {
+function fromNetInfo({ type, details }: NetInfoState): NetworkState {
     if (type === NetInfoStateType.wifi || type === NetInfoStateType.ethernet) {
         // Android leaves out what it does not know.
         return {

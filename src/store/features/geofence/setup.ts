@@ -14,7 +14,7 @@ import { sideForgotten } from './presenceSlice'
 const DEFAULT_RADIUS_M = 200
 const POSITION_BUDGET_MS = 30_000
 
-export const selectIsFenceActive = (state: RootState): boolean =>
+export const selectIsGeofenceActive = (state: RootState): boolean =>
     selectGeoHome(state)?.enabled === true && state.locationAccess === 'granted'
 
 export function requestLocationAccess(): AppThunk<Promise<LocationAccess>> {
@@ -26,7 +26,7 @@ export function requestLocationAccess(): AppThunk<Promise<LocationAccess>> {
 }
 
 /** Makes the phone's present position the home. */
-export function setHomeHere(): AppThunk<Promise<GeoHome>> {
+export function setGeoHomeHere(): AppThunk<Promise<GeoHome>> {
     return async (dispatch, getState) => {
         const { lat, lng } = await dispatch(locate())
         const home = {
@@ -59,7 +59,7 @@ function locate(): AppThunk<Promise<Position>> {
 }
 
 /** Has the phone watch the fence exactly while it is enabled and allowed. A failure shows in the state. */
-export function registerFence(): AppThunk {
+export function registerGeofence(): AppThunk {
     return (dispatch, getState, { mutexes, services: { location } }) =>
         mutexes.geofenceSetup.coalesce(async () => {
             try {

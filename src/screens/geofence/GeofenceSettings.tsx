@@ -18,18 +18,18 @@ import { useBusyRun, useRun } from '../../hooks/useRun'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { selectGeoHome } from '../../store/core/userData/selectors'
 import { geoHomeSaved } from '../../store/core/userData/userDataSlice'
-import type { FenceAccess } from '../../store/features/geofence/accessSlice'
+import type { GeofenceAccess } from '../../store/features/geofence/accessSlice'
 import {
     requestLocationAccess,
-    selectIsFenceActive,
-    setHomeHere,
-} from '../../store/features/geofence/fence'
+    selectIsGeofenceActive,
+    setGeoHomeHere,
+} from '../../store/features/geofence/setup'
 
 /** These also stand in the way of setting the home. Any other lack matters only once the owner wants the fence. */
-const REFUSALS: FenceAccess[] = ['denied', 'approximate', 'switchedOff']
+const REFUSALS: GeofenceAccess[] = ['denied', 'approximate', 'switchedOff']
 
 /** The enable switch, the home's position and the radius. */
-export function FenceSettings(): ReactElement {
+export function GeofenceSettings(): ReactElement {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const ask = useAsk()
@@ -42,7 +42,8 @@ export function FenceSettings(): ReactElement {
             text: t('geofence.moveText'),
             yes: t('geofence.moveYes'),
         }
-        if (home === null || (await ask(question))) await locate(setHomeHere())
+        if (home === null || (await ask(question)))
+            await locate(setGeoHomeHere())
     }
 
     return (
@@ -90,7 +91,7 @@ function EnableSwitch(): ReactElement {
     const ask = useAsk()
     const home = useAppSelector(selectGeoHome)
     const access = useAppSelector((state) => state.locationAccess)
-    const isActive = useAppSelector(selectIsFenceActive)
+    const isActive = useAppSelector(selectIsGeofenceActive)
     const [hasAsked, setHasAsked] = useState(false)
 
     async function obtainAccess(): Promise<boolean> {

@@ -1,15 +1,15 @@
 import { noop } from 'es-toolkit'
 import { HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import {
-    aFencedHarness,
+    aGeofenceHarness,
     aHarnessWithPhone,
-    FENCE,
+    REGION,
 } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
 import { aPairedHarness } from '../../../test/harness'
 import { geoHomeSaved } from '../../core/userData/userDataSlice'
 import { selectGeoHome } from '../../core/userData/selectors'
-import { selectIsFenceActive, setHomeHere } from './fence'
+import { selectIsGeofenceActive, setGeoHomeHere } from './setup'
 
 const MUNICH = { lat: 48.137, lng: 11.575 }
 
@@ -18,7 +18,7 @@ describe('setting the home', () => {
         const { app, phone } = await aPairedHarness()
         phone.location.setPosition(MUNICH)
 
-        await app.dispatch(setHomeHere())
+        await app.dispatch(setGeoHomeHere())
 
         expect(selectGeoHome(app.state())).toEqual({
             ...MUNICH,
@@ -31,13 +31,13 @@ describe('setting the home', () => {
     it.each(['denied', 'approximate', 'switchedOff'] as const)(
         'keeps the old home where access is %s',
         async (access) => {
-            const { app, phone } = await aFencedHarness()
+            const { app, phone } = await aGeofenceHarness()
             phone.location.setAccess(access)
 
-            await expect(app.dispatch(setHomeHere())).rejects.toThrow(
+            await expect(app.dispatch(setGeoHomeHere())).rejects.toThrow(
                 'noPosition',
             )
-            expect(selectGeoHome(app.state())).toMatchObject(FENCE)
+            expect(selectGeoHome(app.state())).toMatchObject(REGION)
         },
     )
 
@@ -46,7 +46,9 @@ describe('setting the home', () => {
         phone.location.position = () => new Promise(noop)
         const began = clock.now()
 
-        await expect(app.dispatch(setHomeHere())).rejects.toThrow('noPosition')
+        await expect(app.dispatch(setGeoHomeHere())).rejects.toThrow(
+            'noPosition',
+        )
         expect(clock.now() - began).toBe(30 * SECOND)
     })
 
@@ -57,17 +59,17 @@ describe('setting the home', () => {
             clock.delay(MINUTE).then(answer)
         phone.location.position = () => clock.delay(SECOND).then(() => MUNICH)
 
-        expect(await app.dispatch(setHomeHere())).toMatchObject(MUNICH)
+        expect(await app.dispatch(setGeoHomeHere())).toMatchObject(MUNICH)
     })
 })
 
 describe('after the home has moved', () => {
     async function aMovedHome() {
-        const harness = await aFencedHarness()
+        const harness = await aGeofenceHarness()
         harness.phone.network.join('other')
         await harness.phone.location.report('outside')
         harness.phone.location.setPosition(MUNICH)
-        await harness.app.dispatch(setHomeHere())
+        await harness.app.dispatch(setGeoHomeHere())
         return harness
     }
 
@@ -85,9 +87,9 @@ describe('after the home has moved', () => {
         const harness = await aMovedHome()
         await harness.clock.delay(SECOND)
 
-        await harness.phone.location.report('outside', FENCE)
+        await harness.phone.location.report('outside', REGION)
         await harness.phone.location.report('inside')
-        await harness.phone.location.report('outside', FENCE)
+        await harness.phone.location.report('outside', REGION)
 
         expect(sentCommands(harness.bridge)).toEqual([])
     })
@@ -96,23 +98,23 @@ describe('after the home has moved', () => {
         const { phone, start } = await aMovedHome()
         start('background')
 
-        await phone.location.report('inside', FENCE)
+        await phone.location.report('inside', REGION)
 
         expect(phone.location.watched()).toMatchObject(MUNICH)
     })
 })
 
 it('registers a dragged radius once, where it comes to rest', async () => {
-    const { app, phone, clock } = await aFencedHarness()
+    const { app, phone, clock } = await aGeofenceHarness()
     const watch = jest.spyOn(phone.location, 'watch')
 
     for (const radiusM of [250, 300, 350, 400, 450, 500, 550]) {
-        app.dispatch(geoHomeSaved({ ...FENCE, enabled: true, radiusM }))
+        app.dispatch(geoHomeSaved({ ...REGION, enabled: true, radiusM }))
         await clock.delay(150)
     }
     await clock.delay(SECOND)
 
-    expect(watch.mock.calls).toEqual([[{ ...FENCE, radiusM: 550 }]])
+    expect(watch.mock.calls).toEqual([[{ ...REGION, radiusM: 550 }]])
 })
 
 it('registers a fence that is enabled while a prompt has the app in the background', async () => {
@@ -120,16 +122,16 @@ it('registers a fence that is enabled while a prompt has the app in the backgrou
     phone.lifecycle.setForeground(false)
     phone.location.setAccess('granted')
 
-    app.dispatch(geoHomeSaved({ ...FENCE, enabled: true }))
+    app.dispatch(geoHomeSaved({ ...REGION, enabled: true }))
     await clock.delay(SECOND)
 
-    expect(phone.location.watched()).toEqual(FENCE)
+    expect(phone.location.watched()).toEqual(REGION)
 })
 
 it('stops watching when the fence is switched off', async () => {
-    const { app, phone, clock } = await aFencedHarness()
+    const { app, phone, clock } = await aGeofenceHarness()
 
-    app.dispatch(geoHomeSaved({ ...FENCE, enabled: false }))
+    app.dispatch(geoHomeSaved({ ...REGION, enabled: false }))
     await clock.delay(SECOND)
 
     expect(phone.location.watched()).toBeNull()
@@ -141,7 +143,7 @@ it('registers a fence that the phone has dropped when the app is opened', async 
 
     await launch()
 
-    expect(phone.location.watched()).toEqual(FENCE)
+    expect(phone.location.watched()).toEqual(REGION)
 })
 
 it.each(['foregroundOnly', 'denied', 'approximate', 'switchedOff'] as const)(
@@ -152,7 +154,7 @@ it.each(['foregroundOnly', 'denied', 'approximate', 'switchedOff'] as const)(
 
         const app = await launch()
 
-        expect(selectIsFenceActive(app.state())).toBe(false)
+        expect(selectIsGeofenceActive(app.state())).toBe(false)
         expect(phone.location.watched()).toBeNull()
     },
 )
@@ -194,7 +196,7 @@ describe.each(['access', 'watch'] as const)(
             phone.lifecycle.setForeground(true)
             await clock.delay(0)
 
-            expect(selectIsFenceActive(app.state())).toBe(true)
+            expect(selectIsGeofenceActive(app.state())).toBe(true)
         })
     },
 )

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { languageChosen } from '../../store/core/preferences/preferencesSlice'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { geoHomeSaved } from '../../store/core/userData/userDataSlice'
-import { FENCE } from '../../test/background'
+import { REGION } from '../../test/background'
 import { flipSwitch, isSwitchOn, slideTo, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -11,7 +11,7 @@ const SWITCH = 'Follow me home'
 async function openWithHome(enabled: boolean) {
     const harness = await aPairedInstall()
     harness.phone.location.setAccess(enabled ? 'granted' : 'foregroundOnly')
-    await harness.app.dispatch(saveEdit(geoHomeSaved({ ...FENCE, enabled })))
+    await harness.app.dispatch(saveEdit(geoHomeSaved({ ...REGION, enabled })))
     await harness.openApp('/geofence')
     return harness
 }
@@ -31,7 +31,7 @@ it('sets the home on a phone that has never been asked for access', async () => 
 it('gives the home’s position in the chosen language', async () => {
     const { app, openApp } = await aPairedInstall()
     app.dispatch(languageChosen('de'))
-    await app.dispatch(saveEdit(geoHomeSaved({ ...FENCE, enabled: false })))
+    await app.dispatch(saveEdit(geoHomeSaved({ ...REGION, enabled: false })))
 
     await openApp('/geofence')
 
@@ -74,7 +74,7 @@ it('explains, asks, and then watches the fence at the chosen radius', async () =
     await tapText('Continue')
 
     await waitFor(() => {
-        expect(phone.location.watched()).toEqual({ ...FENCE, radiusM: 450 })
+        expect(phone.location.watched()).toEqual({ ...REGION, radiusM: 450 })
     })
     expect(isSwitchOn(SWITCH)).toBe(true)
 })

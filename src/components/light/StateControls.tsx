@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { hexToXy, xyToCt } from '../../domain/lights/color'
-import { isBestEffort } from '../../domain/lights/compareStates'
+import { isNearestPossible } from '../../domain/lights/compareStates'
 import {
     MAX_BRI,
     MIN_BRI,
@@ -31,7 +31,7 @@ interface Props {
 }
 
 /** Brightness, colour and white, as far as the lights have them. */
-export function LookControls({
+export function StateControls({
     state,
     abilities: { dims, ct, gamut },
     disabled,
@@ -49,7 +49,7 @@ export function LookControls({
         picked &&
         gamut &&
         state.xy &&
-        isBestEffort(state.xy, hexToXy(picked), gamut)
+        isNearestPossible(state.xy, hexToXy(picked), gamut)
             ? picked
             : screenColor(state, gamut)
 
@@ -57,11 +57,11 @@ export function LookControls({
         <>
             {dims && (
                 <LabelledSlider
-                    name={t('look.brightness')}
+                    name={t('controls.brightness')}
                     value={state.bri ?? MAX_BRI}
                     min={MIN_BRI}
                     max={MAX_BRI}
-                    look={state.on ? 'active' : 'idle'}
+                    variant={state.on ? 'active' : 'idle'}
                     disabled={disabled}
                     describe={(bri) => describeBri(bri, t)}
                     onChange={(bri) => {
@@ -73,7 +73,7 @@ export function LookControls({
                 <Segments
                     values={MODES}
                     value={mode}
-                    labelOf={(each) => t(`look.${each}`)}
+                    labelOf={(each) => t(`controls.${each}`)}
                     onChange={setMode}
                 />
             )}

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react'
 import { useRun } from '../../hooks/useRun'
-import { scanForLights } from '../../store/core/lights/manage'
+import { searchForLights } from '../../store/core/lights/manage'
 
-export interface LightScan {
+export interface LightSearch {
     /** Null until a search has found a light or come to its end. */
     foundIds: string[] | null
     isRunning: boolean
     start: (serials: string[]) => Promise<void>
 }
 
-export function useLightScan(): LightScan {
+export function useLightSearch(): LightSearch {
     const run = useRun()
     const [foundIds, setFoundIds] = useState<string[] | null>(null)
     const [running, setRunning] = useState<AbortController | null>(null)
@@ -20,7 +20,7 @@ export function useLightScan(): LightScan {
         const scan = new AbortController()
         setFoundIds(null)
         setRunning(scan)
-        await run(scanForLights(serials, scan.signal, setFoundIds))
+        await run(searchForLights(serials, scan.signal, setFoundIds))
         setRunning(null)
     }
 
