@@ -3,16 +3,16 @@ import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi'
 
 registerDynamicLanguage({ swift })
 
-// The parser stands an empty leaf in for a token that is missing.
-function faultsUnder(node: SgNode): SgNode[] {
-    const isFault =
+// The parser inserts an empty leaf where a token is missing.
+function errorsUnder(node: SgNode): SgNode[] {
+    const isError =
         node.kind() === 'ERROR' || (node.isLeaf() && node.text() === '')
-    return isFault ? [node] : node.children().flatMap(faultsUnder)
+    return isError ? [node] : node.children().flatMap(errorsUnder)
 }
 
 /** Finds bad syntax only. A wrong name or type takes Xcode. */
 export function linesWithBadSyntax(source: string): number[] {
-    return faultsUnder(parse('swift', source).root()).map(
-        (fault) => fault.range().start.line + 1,
+    return errorsUnder(parse('swift', source).root()).map(
+        (error) => error.range().start.line + 1,
     )
 }

@@ -1,20 +1,20 @@
 import assert from 'node:assert/strict'
 import type { Socket } from 'node:net'
 import { check } from '../check'
-import { aDevice, aHome } from './home'
+import { aDevice, aBridge } from './servers'
 
 const OK = 'HTTP/1.0 200 OK\r\n\r\n'
 const TLS_HANDSHAKE_FAILURE = Buffer.from('15030300020228', 'hex')
 
 check('a closed port is refused', async () => {
-    const { https, server } = await aHome()
+    const { https, server } = await aBridge()
     await server.close()
 
     assert.deepEqual(await https('/api/config'), { outcome: 'refused' })
 })
 
 check('a port that answers the handshake in HTTP is notTls', async () => {
-    const { https, bridge } = await aHome()
+    const { https, bridge } = await aBridge()
     bridge.switches.generation = 'httpOnly'
 
     assert.deepEqual(await https('/api/config'), { outcome: 'notTls' })
@@ -26,16 +26,19 @@ const BROKEN_HANDSHAKES: Record<string, (socket: Socket) => void> = {
     'ends in a TLS alert': (socket) => socket.end(TLS_HANDSHAKE_FAILURE),
 }
 
-for (const [fate, respond] of Object.entries(BROKEN_HANDSHAKES)) {
-    check(`a handshake that ${fate} is no reason for plain HTTP`, async () => {
-        const { https } = await aDevice(respond)
+for (const [failure, respond] of Object.entries(BROKEN_HANDSHAKES)) {
+    check(
+        `a handshake that ${failure} is no reason for plain HTTP`,
+        async () => {
+            const { https } = await aDevice(respond)
 
-        assert.deepEqual(await https('/api/config'), { outcome: 'failed' })
-    })
+            assert.deepEqual(await https('/api/config'), { outcome: 'failed' })
+        },
+    )
 }
 
 check('a handshake that gets no answer is a timeout', async () => {
-    const { https, bridge } = await aHome()
+    const { https, bridge } = await aBridge()
     bridge.switches.unreachable = true
 
     assert.deepEqual(await https('/api/config', { timeoutMs: 300 }), {
@@ -66,7 +69,7 @@ check('a reply of 5 MB fails', async () => {
 })
 
 check('a POST is not sent again after a reset', async () => {
-    const { https, api, bridge } = await aHome()
+    const { https, api, bridge } = await aBridge()
     await https('/api/config')
     bridge.failNext('reset')
 
@@ -83,7 +86,7 @@ check('a POST is not sent again after a reset', async () => {
 })
 
 check('a malformed URL fails', async () => {
-    const { https } = await aHome()
+    const { https } = await aBridge()
 
     assert.deepEqual(await https('/not a path'), { outcome: 'failed' })
 })

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict'
 import type { Socket } from 'node:net'
 import { check } from '../check'
-import { aDevice, aHome } from './home'
+import { aDevice, aBridge } from './servers'
 
 check('a request without a pin learns the certificate', async () => {
-    const { https, server } = await aHome()
+    const { https, server } = await aBridge()
 
     const reply = await https('/api/config', { pin: null })
 
@@ -13,7 +13,7 @@ check('a request without a pin learns the certificate', async () => {
 })
 
 check('the pinned certificate is accepted', async () => {
-    const { https, api, bridge } = await aHome()
+    const { https, api, bridge } = await aBridge()
 
     const reply = await https(`${api}/lights`)
 
@@ -22,7 +22,7 @@ check('the pinned certificate is accepted', async () => {
 })
 
 check('a server with another certificate is sent nothing', async () => {
-    const { https, api, bridge, server } = await aHome()
+    const { https, api, bridge, server } = await aBridge()
     await server.replaceCertificate()
 
     assert.deepEqual(await https(`${api}/lights`), {
@@ -32,7 +32,7 @@ check('a server with another certificate is sent nothing', async () => {
 })
 
 check('a pinned request does not reuse an unpinned connection', async () => {
-    const { https, api, bridge, server } = await aHome()
+    const { https, api, bridge, server } = await aBridge()
     await server.replaceCertificate()
     await https('/api/config', { pin: null })
 
@@ -45,7 +45,7 @@ check('a pinned request does not reuse an unpinned connection', async () => {
 })
 
 check('a pinned request never travels over plain HTTP', async () => {
-    const { http, api, bridge, server } = await aHome()
+    const { http, api, bridge, server } = await aBridge()
 
     await http(`${api}/lights`, { pin: server.fingerprint() })
 
@@ -53,14 +53,14 @@ check('a pinned request never travels over plain HTTP', async () => {
 })
 
 check('a reply over plain HTTP has no fingerprint', async () => {
-    const reply = await (await aHome()).http('/api/config')
+    const reply = await (await aBridge()).http('/api/config')
 
     assert.equal(reply.outcome, 'answered')
     assert.equal(reply.fingerprint, null)
 })
 
 check('accents and emoji survive a PUT and its reply', async () => {
-    const { https, api, bridge } = await aHome()
+    const { https, api, bridge } = await aBridge()
 
     const reply = await https(`${api}/lights/1`, {
         method: 'PUT',
@@ -73,7 +73,7 @@ check('accents and emoji survive a PUT and its reply', async () => {
 })
 
 check('a POST creates a group', async () => {
-    const { https, api, bridge } = await aHome()
+    const { https, api, bridge } = await aBridge()
 
     await https(`${api}/groups`, {
         method: 'POST',
@@ -86,7 +86,7 @@ check('a POST creates a group', async () => {
 })
 
 check('a DELETE removes a group', async () => {
-    const { https, api, bridge } = await aHome()
+    const { https, api, bridge } = await aBridge()
     assert.ok('1' in bridge.groups())
 
     await https(`${api}/groups/1`, { method: 'DELETE' })
@@ -95,7 +95,7 @@ check('a DELETE removes a group', async () => {
 })
 
 check('an error status is an answer, with its body', async () => {
-    const { https, bridge } = await aHome()
+    const { https, bridge } = await aBridge()
     bridge.failNext('http503')
 
     const reply = await https('/api/config')
@@ -106,7 +106,7 @@ check('an error status is an answer, with its body', async () => {
 })
 
 check('a redirect is reported and not followed', async () => {
-    const { https, bridge } = await aHome()
+    const { https, bridge } = await aBridge()
     bridge.failNext('redirect')
 
     const reply = await https('/api/config')

@@ -32,8 +32,8 @@ const TOLERANCE_MS = 70
 
 const linear = (db: number): number => 10 ** (db / 20)
 
-/** Gives a seeded number within so much of zero. */
-function scatterFrom(seed: number): (spread: number) => number {
+/** Returns a seeded generator of random numbers between -spread and +spread. */
+function createJitter(seed: number): (spread: number) => number {
     const draws = fc.sample(fc.noBias(fc.integer({ min: -1000, max: 1000 })), {
         seed,
         numRuns: 4000,
@@ -49,27 +49,27 @@ export function songTrace({ bpm, meter, hiHatDb, seed }: Song): {
     readings: Reading[]
     beats: number[]
 } {
-    const scatter = scatterFrom(seed)
+    const jitter = createJitter(seed)
     const beatMs = MINUTE / bpm
-    const leadMs = scatter(SAMPLE_MS / 2)
+    const leadMs = jitter(SAMPLE_MS / 2)
     const hitsOf = (offset: number, db: number, decayMs: number): Hit[] =>
         range(1, bpm).map((count) => ({
-            at: leadMs + (count + offset) * beatMs + scatter(10),
-            level: linear(db + scatter(2)),
+            at: leadMs + (count + offset) * beatMs + jitter(10),
+            level: linear(db + jitter(2)),
             decayMs,
         }))
     const kicks = hitsOf(0, KICK_DB, 100)
     const hits = [...kicks, ...hitsOf(0.5, KICK_DB + hiHatDb, 35)]
 
     const instants = range(SAMPLE_MS, MINUTE, SAMPLE_MS).map(
-        (due) => due + Math.round(6 + scatter(6)),
+        (due) => due + Math.round(6 + jitter(6)),
     )
     const readings = instants.map((at, index) => {
         const from = instants[index - 1] ?? 0
         const ringing = hits.filter((hit) => hit.at < at && hit.at > at - 600)
         const powers = range(from, at).map((ms) => powerAt(ms, ringing))
         const power = meter === 'peak' ? Math.max(...powers) : mean(powers)
-        return { at, levelDb: 10 * Math.log10(power) + scatter(1.5) }
+        return { at, levelDb: 10 * Math.log10(power) + jitter(1.5) }
     })
     return { readings, beats: kicks.map(({ at }) => at) }
 }
@@ -84,10 +84,10 @@ function powerAt(ms: number, hits: Hit[]): number {
 
 /** A minute of rustling between -62 and -46 dB. */
 export function quietRoomTrace(seed: number): Reading[] {
-    const scatter = scatterFrom(seed)
+    const jitter = createJitter(seed)
     return range(0, MINUTE, SAMPLE_MS).map((at) => ({
         at,
-        levelDb: -54 + scatter(8),
+        levelDb: -54 + jitter(8),
     }))
 }
 

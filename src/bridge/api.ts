@@ -14,7 +14,10 @@ import type { Daylight, Position } from '../domain/time/sun'
 import type { Services } from '../services/services'
 import type { WidgetPlan } from '../services/widget'
 import type { Command } from './commands/command'
-import { createConnection, type ConnectionOwner } from './connection/connection'
+import {
+    createConnection,
+    type ConnectionContext,
+} from './connection/connection'
 import { createQueue } from './queue/queue'
 import { createV1Client } from './v1/client'
 import { requestOf, widgetPlanOf, widgetTogglePlanOf } from './v1/commands'
@@ -44,12 +47,13 @@ import { readSceneChanges } from './v1/scenes'
 export type { ResourceLists }
 
 /**
- * All that the store can ask of the paired bridge. Paths and wire shapes stay
- * behind it, and light ids are the app's unless their name says otherwise.
+ * The operations that the store can run on the paired bridge. Paths and wire shapes stay
+ * behind this interface. Light ids are the app's own, unless they are named
+ * `bridgeLightId`.
  */
 export interface BridgeApi {
     send: (command: Command) => Promise<void>
-    /** Makes the next request choose between the local and the remote route afresh. */
+    /** Makes the next request choose again between the local and the remote route. */
     forgetRoute: () => void
 
     readLights: () => Promise<LightReading[]>
@@ -61,7 +65,7 @@ export interface BridgeApi {
     readLightSearch: () => Promise<LightSearch>
 
     readGroups: () => Promise<GroupReading[]>
-    /** Gives the bridge's id for the group. */
+    /** Resolves to the bridge's id for the new group. */
     createGroup: (draft: GroupDraft) => Promise<string>
     updateGroup: (
         bridgeGroupId: string,
@@ -70,17 +74,17 @@ export interface BridgeApi {
     deleteGroup: (bridgeGroupId: string) => Promise<void>
 
     readResourceLists: () => Promise<ResourceLists>
-    /** Null where the bridge says that there is none. */
+    /** Null if the bridge says that the resource does not exist. */
     readResource: (ref: ResourceRef) => Promise<BridgeResource | null>
     readSceneChanges: (sceneId: string) => Promise<LightChanges>
-    /** Gives the resource as the bridge now holds it. */
+    /** Resolves to the new resource, as read back from the bridge. */
     createResource: (desired: DesiredResource) => Promise<BridgeResource>
     /** Fails as "missing" if the resource has changed since it was read. */
     updateResource: (
         held: BridgeResource,
         desired: DesiredResource,
     ) => Promise<BridgeResource>
-    /** Spares a newer resource that has taken the same id. */
+    /** Does nothing if the bridge has since given the id to another resource. */
     deleteResource: (held: BridgeResource) => Promise<void>
 
     readConfig: () => Promise<BridgeConfig>
@@ -93,24 +97,24 @@ export interface BridgeApi {
     planToggleForWidget: (bridgeGroupId: string) => WidgetPlan
 }
 
-export interface BridgeOwner extends ConnectionOwner {
+export interface BridgeContext extends ConnectionContext {
     lightIds: () => LightIdMap
 }
 
 export function createBridgeApi(
     services: Services,
-    owner: BridgeOwner,
+    context: BridgeContext,
 ): BridgeApi {
     const { clock } = services
-    const connection = createConnection(services, owner)
+    const connection = createConnection(services, context)
     const enqueue = createQueue(clock, connection, (command) =>
-        requestOf(command, owner.lightIds()),
+        requestOf(command, context.lightIds()),
     )
     const v1 = createV1Client({
         call: (request) => enqueue({ kind: 'call', request }),
         credential: connection.credential,
-        identity: owner.bridge,
-        lightIds: owner.lightIds,
+        identity: context.bridge,
+        lightIds: context.lightIds,
         clock,
     })
 
@@ -146,7 +150,7 @@ export function createBridgeApi(
             writeSunLocation(v1, daylight, position),
         switchDaylightOn: (daylight) => switchDaylightOn(v1, daylight),
 
-        planForWidget: (commands) => widgetPlanOf(commands, owner.lightIds()),
+        planForWidget: (commands) => widgetPlanOf(commands, context.lightIds()),
         planToggleForWidget: widgetTogglePlanOf,
     }
 }

@@ -2,7 +2,7 @@ import type { i18n } from 'i18next'
 import type { Services } from '../services/services'
 import type { AppStore } from '../store/store'
 
-/** The whole app, less its screens. */
+/** Everything that runs without a screen. */
 export interface Runtime {
     store: AppStore
     services: Services

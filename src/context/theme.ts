@@ -5,7 +5,7 @@ type Colors = Partial<MD3Theme['colors']>
 export const GUTTER = 16
 export const GAP = 12
 export const CORNER = 20
-/** The least size of anything that can be tapped. */
+/** The minimum size of anything that can be tapped. */
 export const TOUCH_SIZE = 48
 /** Text that cannot wrap follows the phone's text size only this far, so that it is not cut off. */
 export const MAX_LABEL_SCALE = 1.5
@@ -93,7 +93,7 @@ const AMBER_DARK: Colors = {
     },
 }
 
-/** Evenglow's amber, unless the phone has colours of its own. */
+/** Evenglow's amber theme, with the phone's Material You colours if it has any. */
 export function buildTheme(
     scheme: 'light' | 'dark',
     systemColors: Colors | null,

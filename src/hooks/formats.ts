@@ -55,7 +55,7 @@ export function createFormats(
     const weekday: Formats['weekday'] = (day, width) =>
         locale.localize.day(day, { width })
 
-    // Any day will do on which no clocks change.
+    // The date is arbitrary, but must have no daylight-saving change.
     const time: Formats['time'] = (text) =>
         format(
             new Date(2001, 0, 15, 0, minutesOf(text)),

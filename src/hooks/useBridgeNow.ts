@@ -4,7 +4,10 @@ import { useAppSelector, useServices } from '../context/RuntimeProvider'
 import { SECOND } from '../domain/time/time'
 import { selectPlausibleSkewMs } from '../store/core/bridgeResources/calendar'
 
-/** The present instant on the bridge's clock, in whole steps. It ticks while the screen is in front. */
+/**
+ * The time on the bridge's clock, rounded down to `stepMs`. It updates while the screen
+ * is focused.
+ */
 export function useBridgeNow(stepMs: number = SECOND): number {
     const { clock } = useServices()
     const skewMs = useAppSelector(selectPlausibleSkewMs)

@@ -12,7 +12,7 @@ export interface Drag<T> {
     release: () => void
 }
 
-/** Follows a finger, and lingers after it lifts, so that a thumb does not jump back to an earlier value. */
+/** Tracks a drag, and keeps its value briefly after release, so that the thumb does not jump back. */
 export function useDrag<T>(disabled: boolean): Drag<T> {
     const [dragged, setDragged] = useState<T | null>(null)
     const [isHeld, setIsHeld] = useState(false)

@@ -1,15 +1,15 @@
 import { useRouter } from 'expo-router'
 import { createContext, use } from 'react'
 
-/** Inside an editor, what turns off its question about unsaved edits. */
+/** An editor provides this, so that `useLeave` skips its "Discard changes?" dialog. */
 export const AllowLeavingContext = createContext<(() => void) | null>(null)
 
-/** Goes back, or to Lights from a screen that a link opened. */
+/** Goes back, or to Lights if a deep link left no history. */
 export function useLeave(): () => void {
     const router = useRouter()
-    const release = use(AllowLeavingContext)
+    const allowLeaving = use(AllowLeavingContext)
     return () => {
-        release?.()
+        allowLeaving?.()
         if (router.canGoBack()) router.back()
         else router.replace('/')
     }

@@ -5,7 +5,7 @@ import { errorCodeOf } from '../domain/common/appError'
 import type { AppThunk } from '../store/types'
 import { showToast } from './toast'
 
-/** Gives the thunk's result, or null after telling the owner why it failed. */
+/** Dispatches a thunk. Resolves to its result, or to null after showing an error toast. */
 export type Run = <T>(
     thunk: AppThunk<Promise<T>>,
 ) => Promise<{ value: T } | null>
@@ -24,7 +24,7 @@ export function useRun(): Run {
     }
 }
 
-/** For work that takes long enough for its button to show it. */
+/** Like `useRun`, with a flag for a loading indicator. */
 export function useBusyRun(): [run: Run, isBusy: boolean] {
     const run = useRun()
     const [isBusy, setIsBusy] = useState(false)

@@ -3,7 +3,7 @@ export type Language = (typeof LANGUAGES)[number]
 
 export type LanguageChoice = Language | 'system'
 
-/** The chosen language, or the first of the phone's that the app speaks. */
+/** The chosen language, or the first of the phone's that the app supports. */
 export function resolveLanguage(
     choice: LanguageChoice,
     phoneLanguages: string[],

@@ -12,7 +12,7 @@ import type { Picker, PickerProps } from '../services/picker'
 
 type Mode = PickerProps['mode']
 
-// The pickers deal in instants. In UTC, no wall-clock time is skipped or doubled.
+// The pickers take a Date. UTC is used because it never skips or repeats a time of day.
 const ZONE = 'UTC'
 
 export const SystemPicker: Picker = (props: PickerProps) => {

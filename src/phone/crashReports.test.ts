@@ -134,7 +134,7 @@ test.each([
     expect(await uploads()).toEqual([expect.not.stringMatching(PRIVATE)])
 })
 
-test('nothing that was told to Sentry beside the error leaves', async () => {
+test('breadcrumbs, users, tags and extras are not sent', async () => {
     start()
 
     Sentry.withScope((scope) => {

@@ -95,7 +95,7 @@ it('has stored the failure when the bridge cannot be reached', async () => {
     ])
 })
 
-it('tells a report about the old home from one about the new', async () => {
+it('ignores a report about the geofence’s previous location', async () => {
     const harness = await aClosedApp(Outside)
     const oldWatch = mockWatch
     await (await harness.launch()).dispatch(setGeoHomeHere())

@@ -4,7 +4,7 @@ import * as TaskManager from 'expo-task-manager'
 import { regionIdOf } from '../domain/geofence/geofence'
 import type { Location, LocationAccess } from '../services/location'
 
-/** Phones store this name: changing it ends the watch of every installed app. */
+/** The OS stores this name. Changing it would end the geofence of every existing installation. */
 const TASK = 'evenglow-home-boundary'
 
 export const location: Location = {
@@ -36,7 +36,7 @@ export const location: Location = {
         try {
             await TaskManager.unregisterTaskAsync(TASK)
         } catch (error) {
-            // It also throws where there was no watch to end.
+            // It also throws if no geofence was registered.
             if (await TaskManager.isTaskRegisteredAsync(TASK)) throw error
         }
     },

@@ -107,7 +107,7 @@ test('the level after stopping is silence', async () => {
     expect(listening.level()).toBe(SILENCE_DB)
 })
 
-test('the recording starts afresh every ten minutes', async () => {
+test('the recording restarts every ten minutes', async () => {
     const listening = await microphone.listen()
 
     await jest.advanceTimersByTimeAsync(25 * MINUTE)

@@ -1,4 +1,4 @@
-import { clamp, noop, once } from 'es-toolkit'
+import { clamp, Mutex, noop, once } from 'es-toolkit'
 import {
     AudioModule,
     type AudioRecorder,
@@ -17,7 +17,7 @@ import {
 } from '../services/microphone'
 
 // Only a recorder reports a level, and it always writes a file. At this bit
-// rate, starting afresh every ten minutes keeps the file under 2 MB.
+// rate, restarting every ten minutes keeps the file under 2 MB.
 const RESTART_MS = 10 * MINUTE
 const RECORDING = {
     ...RecordingPresets.HIGH_QUALITY[Platform.OS === 'ios' ? 'ios' : 'android'],
@@ -34,17 +34,20 @@ const FOLDER = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'
 export const microphone: Microphone = {
     requestAccess: async () =>
         (await requestRecordingPermissionsAsync()).granted,
-    listen: () => inTurn(listen),
-    deleteLeftovers: () => inTurn(deleteRecording),
+    listen: () => withMutex(listen),
+    deleteLeftovers: () => withMutex(deleteRecording),
 }
 
-let lastStep: Promise<unknown> = Promise.resolve()
+const mutex = new Mutex()
 
 // All recorders share one file and one audio mode, so steps must not overlap.
-function inTurn<T>(step: () => T | Promise<T>): Promise<T> {
-    const result = lastStep.then(step)
-    lastStep = result.catch(noop)
-    return result
+async function withMutex<T>(step: () => T | Promise<T>): Promise<T> {
+    await mutex.acquire()
+    try {
+        return await step()
+    } finally {
+        mutex.release()
+    }
 }
 
 async function listen(): Promise<Listening> {
@@ -80,7 +83,7 @@ async function listen(): Promise<Listening> {
 
     let hasFailed = false
     const restarts = setInterval(() => {
-        inTurn(record).catch(() => {
+        withMutex(record).catch(() => {
             hasFailed = true
         })
     }, RESTART_MS)
@@ -93,7 +96,7 @@ async function listen(): Promise<Listening> {
         },
         stop: once(() => {
             clearInterval(restarts)
-            return inTurn(finish)
+            return withMutex(finish)
         }),
     }
 }

@@ -14,7 +14,7 @@ export const systemPalette: SystemPalette = (scheme) => {
     const colors = mapValues(getMaterialColors({ scheme }), (color) =>
         colord(color).toHex(),
     )
-    // Paper has roles that Android lacks. Left out, they would keep another hue.
+    // Paper has colour roles that Android lacks. Unless they are set here, they stay amber.
     return {
         ...colors,
         surfaceDisabled: colord(colors.onSurface).alpha(0.12).toRgbString(),

@@ -9,11 +9,11 @@ import type { WidgetButton } from '../services/widget'
 
 const BUTTONS_KEY = 'quickActions.buttons'
 
-// Each action carries a token that is good for one press. Android hands over
-// an old launch again when it restores the app, and lets any app make one up.
+// Each action carries a single-use token, because Android replays an old launch intent
+// when it restores the app, and lets any app forge one.
 const TOKEN_KEY = 'quickActions.token'
 
-// app.config.ts makes Android's.
+// Android's icons are declared in app.config.ts.
 const ICONS: Record<WidgetButton['kind'], string> =
     Platform.OS === 'ios'
         ? {
@@ -29,7 +29,7 @@ const ICONS: Record<WidgetButton['kind'], string> =
 
 const mutex = new Mutex()
 
-async function inTurn(work: () => Promise<void>): Promise<void> {
+async function withMutex(work: () => Promise<void>): Promise<void> {
     await mutex.acquire()
     try {
         await work()
@@ -39,7 +39,7 @@ async function inTurn(work: () => Promise<void>): Promise<void> {
 }
 
 async function publish(): Promise<void> {
-    // Android needs a window for this. It is done again when one opens.
+    // Android needs an activity for this, so it runs again whenever the app becomes active.
     if (AppState.currentState !== 'active') return
     const saved = await AsyncStorage.getItem(BUTTONS_KEY)
     if (saved === null) return
@@ -57,7 +57,7 @@ async function publish(): Promise<void> {
     )
 }
 
-async function spendToken(action: PressedAction): Promise<boolean> {
+async function consumeToken(action: PressedAction): Promise<boolean> {
     const token = await AsyncStorage.getItem(TOKEN_KEY)
     if (token === null || action.params?.token !== token) return false
     await AsyncStorage.removeItem(TOKEN_KEY)
@@ -66,7 +66,7 @@ async function spendToken(action: PressedAction): Promise<boolean> {
 
 export const quickActions: QuickActions = {
     show: (buttons) =>
-        inTurn(async () => {
+        withMutex(async () => {
             await AsyncStorage.setItem(BUTTONS_KEY, JSON.stringify(buttons))
             await publish()
         }),
@@ -75,9 +75,9 @@ export const quickActions: QuickActions = {
         const deliver = (pressed?: PressedAction): void => {
             // After a failure the app is open all the same, and its next
             // opening publishes the actions again.
-            inTurn(async () => {
+            withMutex(async () => {
                 const action = pressed ?? (await LaunchAction.read())
-                if (action && (await spendToken(action))) listener(action.id)
+                if (action && (await consumeToken(action))) listener(action.id)
                 await publish()
             }).catch(noop)
         }

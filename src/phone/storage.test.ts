@@ -9,9 +9,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 )
 
 test('a saved value is read back', async () => {
-    await storage.setItem('library', '{"name":"Küche"}')
+    await storage.setItem('saved', '{"name":"Küche"}')
 
-    expect(await storage.getItem('library')).toBe('{"name":"Küche"}')
+    expect(await storage.getItem('saved')).toBe('{"name":"Küche"}')
 })
 
 test('a value never saved is null', async () => {
@@ -21,5 +21,5 @@ test('a value never saved is null', async () => {
 test('a failed read rejects, and is not taken for a missing value', async () => {
     jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Locked'))
 
-    await expect(storage.getItem('library')).rejects.toThrow('Locked')
+    await expect(storage.getItem('saved')).rejects.toThrow('Locked')
 })

@@ -16,7 +16,7 @@ export type LocationAccess =
 
 export type RegionSide = 'inside' | 'outside'
 
-/** The id is `regionIdOf` the region reported on, which may have been replaced since. */
+/** `regionId` comes from `regionIdOf`. It may name a region that has been replaced since. */
 export type ReportHandler = (
     side: RegionSide,
     regionId: string,

@@ -4,6 +4,6 @@ import type { WidgetButton } from './widget'
 /** The menu under a long press on the app's icon. */
 export interface QuickActions {
     show: (buttons: WidgetButton[]) => Promise<void>
-    /** Gives a button's key; also, once, that of the one that launched the app. */
+    /** Emits the pressed button's key, including once for the button that launched the app. */
     onPress: Subscribe<string>
 }

@@ -1,5 +1,5 @@
 export interface WidgetButton {
-    /** Names the action to `press`, so it must outlive a restart of the app. */
+    /** Passed to `press`. It must stay the same across restarts of the app. */
     key: string
     kind: 'preset' | 'allOff' | 'toggle'
     label: string

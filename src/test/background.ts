@@ -17,7 +17,7 @@ import { aPairedHarness, type TestHarnessOptions } from './harness'
 
 export const REGION = { ...BERLIN, radiusM: 200 }
 
-/** Lights the bedside light, which is off in the demo home. */
+/** Switches on the bedside light, which is off in the demo home. */
 export const EVENING = aPreset({
     id: 'evening',
     states: { 8: { on: true, bri: 200, ct: 400 } },
@@ -44,7 +44,7 @@ async function aHome({ hasRemote = true, ...options }: Options) {
     return harness
 }
 
-/** The app is open, and the fence has just been enabled with one profile. */
+/** The app is open, and the geofence has just been enabled with one profile. */
 export async function aGeofenceHarness(options: Options = {}) {
     const harness = await aHome(options)
     harness.phone.location.setAccess('granted')

@@ -13,9 +13,9 @@ export const REMOTE_HOST = 'home.example'
 export const REMOTE_ADDRESS = { host: REMOTE_HOST, port: null }
 export const STRANGER_ID = '020000FFFE999999'
 
-type Surroundings = Pick<Harness, 'bridge' | 'clock' | 'net' | 'phone'>
+type HarnessParts = Pick<Harness, 'bridge' | 'clock' | 'net' | 'phone'>
 
-export function credentialOf({ phone, bridge }: Surroundings) {
+export function credentialOf({ phone, bridge }: HarnessParts) {
     const credential = phone.secrets.items.get(bridge.id)
     if (credential === undefined) throw new Error('The app is not paired.')
     return credential
@@ -28,7 +28,7 @@ export function requestsSeenBy({ requests }: FakeBridge) {
 
 /** Puts someone else's bridge at a host on the Wi-Fi, or behind the remote host. */
 export function aStrangerAt(
-    { net, clock }: Surroundings,
+    { net, clock }: HarnessParts,
     host: string,
     options: FakeBridgeOptions = {},
 ) {
@@ -44,19 +44,19 @@ export function aStrangerAt(
     return stranger
 }
 
-export function forwardPorts({ net, bridge, clock }: Surroundings) {
+export function forwardPorts({ net, bridge, clock }: HarnessParts) {
     net.internet.set(REMOTE_HOST, inProcessDevice(bridge, clock))
 }
 
 export async function setUpRemote(
-    harness: Surroundings & { app: RunningApp },
+    harness: HarnessParts & { app: RunningApp },
     { plain = false } = {},
 ) {
     forwardPorts(harness)
     await harness.app.dispatch(saveRemote({ address: REMOTE_ADDRESS, plain }))
 }
 
-export function pairAgain({ app, bridge }: Surroundings & { app: RunningApp }) {
+export function pairAgain({ app, bridge }: HarnessParts & { app: RunningApp }) {
     return pairAt(BRIDGE_HOST, app, bridge)
 }
 

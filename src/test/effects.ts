@@ -69,7 +69,7 @@ export function isRecall(request: LoggedRequest) {
     return isCommand(request) && request.path.endsWith('/groups/0/action')
 }
 
-/** Only an effect's commands both light a light and name a transition. */
+/** Only an effect's commands have both `on: true` and a transition. */
 export function framesOf(bridge: FakeBridge, lightId?: string) {
     return sentCommands(bridge)
         .map(({ at, path, body }) => ({

@@ -5,7 +5,7 @@ import { PICKER_PATTERNS } from '../../dev/stand-ins/TypedPicker'
 
 type Name = string | RegExp
 
-/** Of several with that text, the last is the one in a dialog. */
+/** If several elements have the text, taps the last, which is the one in a dialog. */
 export async function tapText(text: Name) {
     const matches = await screen.findAllByText(text)
     await userEvent.press(matches.at(-1) ?? screen.getByText(text))

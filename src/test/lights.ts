@@ -43,6 +43,6 @@ export async function aRoomOf(lights: WireLight[]) {
         ids,
         room: groupTarget(selectGroups(harness.app.state())[0]?.id ?? ''),
         /** What the lights physically show. */
-        looks: () => ids.map((id) => harness.bridge.light(id)),
+        lightStates: () => ids.map((id) => harness.bridge.light(id)),
     }
 }

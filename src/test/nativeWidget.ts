@@ -1,6 +1,6 @@
 import { AppRegistry, NativeModules, Platform } from 'react-native'
 
-// What lies beneath react-native-android-widget: one widget on a home screen.
+// Stands in for the native half of react-native-android-widget, with one widget placed.
 
 interface View {
     props: Record<string, unknown>
@@ -9,18 +9,19 @@ interface View {
 
 const PLACED = { widgetName: 'Lights', widgetId: 1, width: 320, height: 100 }
 
-export const faces: { light: View; dark: View }[] = []
+export const drawings: { light: View; dark: View }[] = []
 
 const registerTask = jest
     .spyOn(AppRegistry, 'registerHeadlessTask')
     .mockReturnValue()
 
-/** For `jest.mock`: the real library, which takes up its native module on Android only. */
+/** For `jest.mock`: the real library, which loads its native module on Android only. */
 export function libraryOnAndroid() {
     Platform.OS = 'android'
     NativeModules.AndroidWidget = {
         getWidgetInfo: () => Promise.resolve([PLACED]),
-        drawWidgetById: (face: { light: View; dark: View }) => faces.push(face),
+        drawWidgetById: (drawing: { light: View; dark: View }) =>
+            drawings.push(drawing),
     }
     return jest.requireActual<object>('react-native-android-widget')
 }
@@ -32,7 +33,7 @@ const flatten = (view: View): View[] => [
 
 /** The values of one prop, over all views of the last drawing. */
 export const drawn = (prop: string) =>
-    faces
+    drawings
         .slice(-1)
         .flatMap(({ light }) => flatten(light))
         .flatMap(({ props }) => props[prop] ?? [])

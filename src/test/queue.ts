@@ -8,7 +8,7 @@ import { requestOf } from '../bridge/v1/commands'
 import { AppError, type ErrorCode } from '../domain/common/appError'
 import type { LightChange } from '../domain/lights/light'
 
-/** A queue alone, from time 0. Its first requests meet the given errors, one each. */
+/** A queue with no bridge, starting at time 0. Its first requests fail with the given error codes. */
 export function aQueue({ latencyMs = 0, errorCodes = [] as ErrorCode[] } = {}) {
     const clock = createVirtualClock(0)
     const sent: (BridgeRequest & { at: number })[] = []

@@ -12,8 +12,8 @@ import { TEST_START, type TestHarnessOptions } from './harness'
 
 const cleanUps: (() => Promise<void>)[] = []
 
-// The app answers sockets and timers of its own accord, as on a phone, so React
-// must not expect every update to come from a test's own step.
+// Sockets and timers update the app at any time, as on a phone, so React must not expect
+// `act` around updates.
 beforeEach(() => {
     Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
 })

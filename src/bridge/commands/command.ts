@@ -3,11 +3,14 @@ import type { LightChange, LightChanges } from '../../domain/lights/light'
 /** The bridge's own group of every light. */
 export const ALL_LIGHTS = '0'
 
-/** In the order in which they are served. A frame is one step of an effect. */
+/**
+ * Highest first. "bulk" is one of many commands from a single tap, and "frame" is one
+ * step of an effect.
+ */
 export type Priority = 'tap' | 'bulk' | 'frame'
 
 interface CommandBase {
-    /** What each light that the command reaches will do. */
+    /** The change that each affected light is expected to make. */
     expected: LightChanges
     priority: Priority
     /** If it is still waiting at this instant, it is dropped as too late. */

@@ -44,22 +44,23 @@ export function planSwitch(set: LightSet, on: boolean): Command[] {
     )
 }
 
-// After a fade to off, a bare "on" lights a light at its minimum. So each light's
-// brightness goes with it or, where a group's lights differ, follows it.
+// After a fade to off, a plain "on" brings a light back at minimum brightness, so the
+// brightness is sent too. If a group's lights differ in brightness, each gets its own
+// command after the group's.
 function planOn(set: LightSet): Command[] {
     const levels = uniq(set.lights.flatMap(({ state }) => state.bri ?? []))
-    const together = planForGroup(
+    const groupCommands = planForGroup(
         set,
         levels.length === 1 ? { on: true, bri: levels[0] } : { on: true },
     )
-    if (together === null)
+    if (groupCommands === null)
         return planEach(
             fitEach(set.lights, ({ state }) => ({ on: true, bri: state.bri })),
         )
-    if (levels.length <= 1) return together
+    if (levels.length <= 1) return groupCommands
 
     return [
-        ...together,
+        ...groupCommands,
         ...planEach(
             fitEach(set.lights, ({ state }) => ({ bri: state.bri })),
             'bulk',
@@ -67,36 +68,43 @@ function planOn(set: LightSet): Command[] {
     ]
 }
 
-/** Dims or colours the lights that are on. If none is, it lights all that can show the change. */
+/**
+ * Dims or colours the lights that are on. If none is on, it switches on all that support
+ * the change.
+ */
 export function planAdjust(set: LightSet, change: LightChange): Command[] {
-    const able = set.lights.filter(
+    const capable = set.lights.filter(
         (light) => !isEmpty(fitChange(change, light.abilities)),
     )
-    const isAnyLit = able.some(isLit)
-    const touched = isAnyLit ? able.filter((light) => light.state.on) : able
-    const oneByOne = planEach(fitEach(touched, () => ({ ...change, on: true })))
-    // "On" to the whole group would also start its plugs.
-    if (!isAnyLit && able.length < set.lights.length) return oneByOne
+    const isAnyLit = capable.some(isLit)
+    const affected = isAnyLit
+        ? capable.filter((light) => light.state.on)
+        : capable
+    const lightCommands = planEach(
+        fitEach(affected, () => ({ ...change, on: true })),
+    )
+    // Sending "on" to the whole group would also switch its plugs on.
+    if (!isAnyLit && capable.length < set.lights.length) return lightCommands
 
-    const together = planForGroup(
+    const groupCommands = planForGroup(
         set,
         isAnyLit ? change : { ...change, on: true },
     )
-    if (together === null) return oneByOne
+    if (groupCommands === null) return lightCommands
 
-    const deaf = touched.filter((light) =>
-        isEmpty(fitChange(heardBy(light, change), light.abilities)),
+    const ignoringGroup = affected.filter((light) =>
+        isEmpty(fitChange(supportedPart(light, change), light.abilities)),
     )
     return [
-        ...together,
+        ...groupCommands,
         ...planEach(
-            fitEach(deaf, () => change),
+            fitEach(ignoringGroup, () => change),
             'bulk',
         ),
     ]
 }
 
-/** Null where light by light is the only way, or the quicker one. */
+/** Null if the lights form no bridge group, or are so few that single commands are quicker. */
 function planForGroup(
     { lights, bridgeGroupId }: LightSet,
     change: LightChange,
@@ -111,7 +119,7 @@ function planForGroup(
             change: fitChange(change, combinedAbilities(lights)),
             expected: fitEach(lights, (light) =>
                 light.state.on || reachesLightsThatAreOff
-                    ? heardBy(light, change)
+                    ? supportedPart(light, change)
                     : {},
             ),
             priority: 'tap',
@@ -119,8 +127,8 @@ function planForGroup(
     ]
 }
 
-// In a group, a light ignores a form of colour that it does not have.
-function heardBy({ abilities }: Light, change: LightChange): LightChange {
+// A light ignores a group command's colour if it lacks that colour mode.
+function supportedPart({ abilities }: Light, change: LightChange): LightChange {
     return {
         ...change,
         xy: abilities.gamut === null ? undefined : change.xy,

@@ -13,30 +13,30 @@ import {
 
 /** Plain HTTP has no certificate to prove who answers, so the bridge's id is checked this often. */
 const PLAIN_TRUST_MS = 2000
-/** Longer than all timeouts together, so only an app that was suspended takes this long to find a route. */
+/** Longer than all timeouts together. If finding a route took this long, the app was suspended. */
 const SUSPENDED_AFTER_MS = 30_000
 const LOCAL_RETRY_MS = 10_000
-/** A bridge that is known to be there may take this long over a large reply. */
+/** Longer than a probe's timeout, since a large reply takes the bridge a while. */
 const MIN_REQUEST_TIMEOUT_MS = 5000
 
 /** Sends a request whose path follows `/api/<credential>`. */
 export type Send = (request: BridgeRequest) => Promise<unknown>
 
 export interface Connection {
-    /** Finds a route to the bridge, or keeps the one in use. One call at a time. */
+    /** Finds a route to the bridge, or keeps the one in use. Calls must not overlap. */
     open: () => Promise<Send>
-    /** Makes the next request choose its route afresh. */
+    /** Makes the next request choose its route again. */
     forget: () => void
     credential: () => Promise<string>
 }
 
-export interface ConnectionOwner {
+export interface ConnectionContext {
     /** Throws while no bridge is paired. */
     bridge: () => Bridge
     onStatus: (status: ConnectionStatus) => void
 }
 
-interface Link {
+interface ActiveRoute {
     bridge: Bridge
     credential: string
     route: Route
@@ -51,38 +51,38 @@ type ConnectionServices = Pick<
 
 export function createConnection(
     services: ConnectionServices,
-    owner: ConnectionOwner,
+    context: ConnectionContext,
 ): Connection {
     const { transport, secrets, clock } = services
-    let current: Link | null = null
-    let timesForgotten = 0
+    let current: ActiveRoute | null = null
+    let generation = 0
 
     function forget(): void {
         current = null
-        timesForgotten += 1
+        generation += 1
     }
 
     async function readCredential(bridge: Bridge): Promise<string> {
         const credential = await secrets.read(bridge.id).catch(() => {
-            owner.onStatus('offline')
+            context.onStatus('offline')
             throw new AppError('secretsLocked')
         })
         if (credential !== null) return credential
 
-        owner.onStatus('revoked')
+        context.onStatus('revoked')
         throw new AppError('notPaired')
     }
 
-    async function connect(): Promise<Link> {
-        const startedAfter = timesForgotten
-        const bridge = owner.bridge()
+    async function connect(): Promise<ActiveRoute> {
+        const startGeneration = generation
+        const bridge = context.bridge()
         const credential = await readCredential(bridge)
         const route = await chooseRoute(services, bridge)
-        // What was learnt on another network, or of another address, no longer holds.
-        if (timesForgotten !== startedAfter) return connect()
+        // `forget` was called meanwhile, so this route may belong to an old network or address.
+        if (generation !== startGeneration) return connect()
 
         if (!isRoute(route)) {
-            owner.onStatus(route)
+            context.onStatus(route)
             throw new AppError(route === 'offline' ? 'offline' : 'notPaired')
         }
         current = {
@@ -100,36 +100,46 @@ export function createConnection(
         return Math.abs(clock.now() - since) >= ms
     }
 
-    async function isStillGood(link: Link): Promise<boolean> {
-        if (link.route.secure || !hasPassed(PLAIN_TRUST_MS, link.confirmedAt))
+    async function isStillValid(active: ActiveRoute): Promise<boolean> {
+        if (
+            active.route.secure ||
+            !hasPassed(PLAIN_TRUST_MS, active.confirmedAt)
+        )
             return true
 
-        const route = await confirmRoute(transport, link.route, link.bridge.id)
-        link.confirmedAt = clock.now()
-        return isRoute(route) && link === current
+        const route = await confirmRoute(
+            transport,
+            active.route,
+            active.bridge.id,
+        )
+        active.confirmedAt = clock.now()
+        return isRoute(route) && active === current
     }
 
-    async function moveHomeIfPossible(link: Link): Promise<void> {
+    async function switchToLocalIfPossible(active: ActiveRoute): Promise<void> {
         if (
-            link.route.kind === 'local' ||
-            !hasPassed(LOCAL_RETRY_MS, link.localTriedAt)
+            active.route.kind === 'local' ||
+            !hasPassed(LOCAL_RETRY_MS, active.localTriedAt)
         )
             return
 
-        link.localTriedAt = clock.now()
+        active.localTriedAt = clock.now()
         const route = await confirmRoute(
             transport,
-            localRoute(link.bridge),
-            link.bridge.id,
+            localRoute(active.bridge),
+            active.bridge.id,
         )
-        if (isRoute(route) && link === current) {
-            current = { ...link, route, confirmedAt: clock.now() }
-            owner.onStatus('local')
+        if (isRoute(route) && active === current) {
+            current = { ...active, route, confirmedAt: clock.now() }
+            context.onStatus('local')
         }
     }
 
-    async function send(link: Link, request: BridgeRequest): Promise<unknown> {
-        const { route, credential } = link
+    async function send(
+        active: ActiveRoute,
+        request: BridgeRequest,
+    ): Promise<unknown> {
+        const { route, credential } = active
         const result = await exchange(
             transport,
             {
@@ -139,42 +149,44 @@ export function createConnection(
             { ...request, path: `/api/${credential}${request.path}` },
         )
         if (result.outcome !== 'answered') {
-            if (link === current) current = null
+            if (active === current) current = null
             throw new AppError('noAnswer')
         }
 
         try {
             const reply = readReply(result)
-            if (link === current && needsCredential(request))
-                owner.onStatus(route.kind)
+            if (active === current && needsCredential(request))
+                context.onStatus(route.kind)
             return reply
         } catch (error) {
-            // A write earns the same error where a good credential lacks one right.
+            // Only a read proves revocation: a write gets the same error if a valid
+            // credential lacks a permission.
             const isRevoked =
                 errorCodeOf(error) === 'notPaired' && request.method === 'GET'
-            if (link === current && isRevoked) owner.onStatus('revoked')
+            if (active === current && isRevoked) context.onStatus('revoked')
             throw error
         }
     }
 
     async function open(): Promise<Send> {
         const startedAt = clock.now()
-        if (current && !(await isStillGood(current))) current = null
-        const link = current ?? (await connect())
-        // The bridge may then have answered on a network that the phone has since left.
+        if (current && !(await isStillValid(current))) current = null
+        const active = current ?? (await connect())
+        // While the app was suspended, the phone may have left the network on which the
+        // bridge answered.
         if (hasPassed(SUSPENDED_AFTER_MS, startedAt)) {
             forget()
             return open()
         }
-        void moveHomeIfPossible(link)
-        return (request) => send(link, request)
+        void switchToLocalIfPossible(active)
+        return (request) => send(active, request)
     }
 
     return {
         open,
         forget,
         credential: async () =>
-            current?.credential ?? readCredential(owner.bridge()),
+            current?.credential ?? readCredential(context.bridge()),
     }
 }
 

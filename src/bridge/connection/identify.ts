@@ -13,7 +13,7 @@ export async function identify(
     { host, port }: Address,
     timeoutMs: number,
 ): Promise<Probe> {
-    // Port 80 never has TLS, so naming it would give up the bridge's port 443.
+    // A typed port 80 is ignored. It never has TLS, so the bridge's port 443 would go untried.
     const address = { host, port: port === HTTP_PORT ? null : port }
     const endpoint = { address, pin: null, timeoutMs }
     const secure = await probe(transport, { ...endpoint, secure: true })

@@ -42,7 +42,7 @@ export function remoteRoute(
     }
 }
 
-/** The ways on which the credential may travel, in the order in which they are tried. */
+/** The routes that may carry the credential, in the order in which they are tried. */
 export function routesOf(bridge: Bridge): Route[] {
     const { remote } = bridge
     const hasRemote = remote !== null && !lacksPlainConsent(bridge)
@@ -56,7 +56,7 @@ export async function chooseRoute(
     bridge: Bridge,
 ): Promise<Route | NoRoute> {
     const routes = routesOf(bridge)
-    // Off Wi-Fi only a VPN reaches the local address, so it is not worth waiting for.
+    // Off Wi-Fi, only a VPN reaches the local address, so both routes are tried at once.
     const rounds =
         (await network.current()) === 'wifi'
             ? routes.map((route) => [route])

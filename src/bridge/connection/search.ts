@@ -4,7 +4,7 @@ import type { FoundBridge } from '../../domain/connection/bridge'
 import type { Transport } from '../../services/transport'
 import { identify } from './identify'
 
-// Android's transport has 64 threads, and some stay free for commands.
+// Android's transport uses one thread for each request in flight.
 export const MAX_CONCURRENT_PROBES = 48
 const PROBE_TIMEOUT_MS = 1000
 

@@ -5,7 +5,7 @@ import type { BridgeRequest } from '../http/exchange'
 
 const MAX_IN_FLIGHT = 3
 
-/** A read, or a write to what the bridge stores. */
+/** A request that needs no radio: a read, or a write to what the bridge stores. */
 export interface Call {
     kind: 'call'
     request: BridgeRequest
@@ -13,7 +13,7 @@ export interface Call {
 
 export type Task = Command | Call
 
-export type Gate = keyof typeof GAP_MS
+export type RateLimit = keyof typeof GAP_MS
 
 export interface Caller {
     resolve: (reply: unknown) => void
@@ -22,27 +22,27 @@ export interface Caller {
 
 export interface Job {
     task: Task
-    /** Its own caller, after those of the jobs that it replaced. */
+    /** All who wait for this job, including the callers of the jobs that it replaced. */
     callers: Caller[]
     attempts: number
     /** True during the pause before a retry. */
-    resting: boolean
+    isBackingOff: boolean
 }
 
-const SERVING_ORDER = ['tap', 'bulk', 'call', 'frame']
+const PRIORITY_ORDER = ['tap', 'bulk', 'call', 'frame']
 
-export function gatesOf(task: Task): Gate[] {
+export function rateLimitsOf(task: Task): RateLimit[] {
     if (task.kind === 'call')
         return task.request.method === 'GET' ? [] : ['write']
     return task.kind === 'light' ? ['write'] : ['write', 'broadcast']
 }
 
-/** The waiting jobs with a new one among them, less those that it makes pointless. */
-export function admit(waiting: Job[], job: Job): Job[] {
+/** Adds a job to the waiting ones. It merges with, or replaces, those that it makes obsolete. */
+export function addJob(waiting: Job[], job: Job): Job[] {
     const latest = waiting.findLast(({ task }) => shareLights(task, job.task))
     const merged = latest && merge(latest.task, job.task)
     if (latest && merged) {
-        // It keeps its place in the line, so that a drag starves no light.
+        // The merged job keeps its position in the queue, so that a drag starves no light.
         latest.task = merged
         latest.attempts = job.attempts
         latest.callers.push(...job.callers)
@@ -60,12 +60,12 @@ export function admit(waiting: Job[], job: Job): Job[] {
 export function nextJob(
     waiting: Job[],
     inFlight: Job[],
-    closedGates: Set<Gate>,
+    activeLimits: Set<RateLimit>,
 ): Job | undefined {
     if (inFlight.length >= MAX_IN_FLIGHT) return undefined
 
-    // One place stays free, so that a tap never waits for slow reads.
-    const hasRoomForCall =
+    // One slot stays free, so that a tap never waits for slow reads.
+    const hasSlotForCall =
         inFlight.filter(({ task }) => task.kind === 'call').length <
         MAX_IN_FLIGHT - 1
     const claimedLights = new Set(
@@ -74,16 +74,16 @@ export function nextJob(
     const ready: Job[] = []
     for (const job of waiting) {
         const lights = lightsOf(job.task)
-        const isHeldUp =
-            job.resting ||
-            (job.task.kind === 'call' && !hasRoomForCall) ||
-            gatesOf(job.task).some((gate) => closedGates.has(gate)) ||
+        const isBlocked =
+            job.isBackingOff ||
+            (job.task.kind === 'call' && !hasSlotForCall) ||
+            rateLimitsOf(job.task).some((limit) => activeLimits.has(limit)) ||
             lights.some((id) => claimedLights.has(id))
-        if (!isHeldUp) ready.push(job)
+        if (!isBlocked) ready.push(job)
         for (const id of lights) claimedLights.add(id)
     }
     return minBy(ready, ({ task }) =>
-        SERVING_ORDER.indexOf(task.kind === 'call' ? 'call' : task.priority),
+        PRIORITY_ORDER.indexOf(task.kind === 'call' ? 'call' : task.priority),
     )
 }
 

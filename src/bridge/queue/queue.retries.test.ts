@@ -65,7 +65,7 @@ it('gives a newer value retries of its own', async () => {
     expect(sent[4]?.body).toEqual({ bri: 20 })
 })
 
-it('lands a retry before a newer command for one of its lights', async () => {
+it('sends a retry before a newer command for one of its lights', async () => {
     const { send, sent, clock } = aQueue({
         errorCodes: ['busy'],
         latencyMs: 50,

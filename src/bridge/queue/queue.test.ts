@@ -32,7 +32,7 @@ describe('pace', () => {
         expect(gapsBetween(sent)).toEqual([1000, 1000])
     })
 
-    it('lets a light go while a group of other lights waits its second', async () => {
+    it('sends a light command while a scene for other lights waits out the rate limit', async () => {
         const { send, sent } = aQueue()
 
         await send(toScene(['1']), toScene(['2']), toLight('3', { on: false }))
@@ -50,7 +50,7 @@ describe('pace', () => {
         expect(sent.map(({ at }) => at)).toEqual([0, 100, 200, 2000])
     })
 
-    it('keeps a place for a tap beside slow reads', async () => {
+    it('keeps a slot free for a tap during slow reads', async () => {
         const { send, sent, clock } = aQueue({ latencyMs: 2000 })
         const reads = send(READ, READ, READ)
         await clock.delay(10)
@@ -60,7 +60,7 @@ describe('pace', () => {
         expect(sent[2]).toMatchObject({ at: 10, method: 'PUT' })
     })
 
-    it('serves a tap before a long run of other lights', async () => {
+    it('sends a tap before waiting bulk commands', async () => {
         const { send, sent } = aQueue()
         const run = range(10).map((id) =>
             toLight(String(id), { bri: 9 }, 'bulk'),
@@ -88,19 +88,19 @@ describe('a newer command', () => {
         ).toEqual([{ bri: 20 }])
     })
 
-    it('takes along a waiting colour that it does not set', async () => {
+    it('keeps a waiting colour if it sets none itself', async () => {
         expect(
             await bodiesOf(toLight('1', RED), toLight('1', { bri: 20 })),
         ).toEqual([{ ...RED, bri: 20 }])
     })
 
-    it('drops a waiting colour that would outrank its white', async () => {
+    it('drops a waiting colour if it sets a white', async () => {
         expect(
             await bodiesOf(toLight('1', RED), toLight('1', { ct: 300 })),
         ).toEqual([{ ct: 300 }])
     })
 
-    it('switches a group off without first serving its lights', async () => {
+    it('drops the waiting commands for a group that it switches off', async () => {
         expect(
             await bodiesOf(
                 toLight('1', { on: true }),
@@ -120,7 +120,7 @@ describe('a newer command', () => {
         ).toEqual([{ scene: '9' }, { on: true }, { on: false }])
     })
 
-    it('takes nothing over from a waiting frame of an effect', async () => {
+    it('replaces a waiting effect frame without merging with it', async () => {
         expect(
             await bodiesOf(
                 toLight('1', RED, 'frame'),

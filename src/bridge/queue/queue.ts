@@ -4,7 +4,14 @@ import type { Clock } from '../../services/clock'
 import { GAP_MS, type Command } from '../commands/command'
 import type { Connection, Send } from '../connection/connection'
 import type { BridgeRequest } from '../http/exchange'
-import { admit, gatesOf, nextJob, type Gate, type Job, type Task } from './jobs'
+import {
+    addJob,
+    rateLimitsOf,
+    nextJob,
+    type RateLimit,
+    type Job,
+    type Task,
+} from './jobs'
 
 export const MAX_ATTEMPTS = 4
 const FIRST_RETRY_MS = 200
@@ -23,21 +30,21 @@ export function createQueue(
 ): Enqueue {
     let waiting: Job[] = []
     const inFlight: Job[] = []
-    const closedGates = new Set<Gate>()
+    const activeLimits = new Set<RateLimit>()
     let isOpening = false
 
     async function advance(): Promise<void> {
-        if (isOpening || !nextJob(waiting, inFlight, closedGates)) return
+        if (isOpening || !nextJob(waiting, inFlight, activeLimits)) return
 
         isOpening = true
         try {
             const send = await connection.open()
-            // Finding a route takes time, in which jobs come, go and grow stale.
+            // Finding a route takes time, so the next job is picked only now.
             dropLateJobs()
-            const job = nextJob(waiting, inFlight, closedGates)
+            const job = nextJob(waiting, inFlight, activeLimits)
             if (job) void run(job, send)
         } catch (error) {
-            // Without a route all of them fail now: none may land minutes later.
+            // Without a route, every waiting job fails now, so that none is sent minutes later.
             for (const job of waiting.splice(0)) fail(job, error)
         }
         isOpening = false
@@ -49,7 +56,7 @@ export function createQueue(
         pull(waiting, [job])
         inFlight.push(job)
         job.attempts += 1
-        for (const gate of gatesOf(job.task)) void closeGate(gate)
+        for (const limit of rateLimitsOf(job.task)) void waitOutLimit(limit)
 
         try {
             const reply = await send(
@@ -57,7 +64,7 @@ export function createQueue(
             )
             for (const caller of job.callers) caller.resolve(reply)
         } catch (error) {
-            if (job.attempts < MAX_ATTEMPTS && isWorthRepeating(task, error))
+            if (job.attempts < MAX_ATTEMPTS && isRetryable(task, error))
                 void retry(job)
             else fail(job, error)
         }
@@ -65,21 +72,21 @@ export function createQueue(
         void advance()
     }
 
-    async function closeGate(gate: Gate): Promise<void> {
-        closedGates.add(gate)
-        await clock.delay(GAP_MS[gate])
-        closedGates.delete(gate)
+    async function waitOutLimit(limit: RateLimit): Promise<void> {
+        activeLimits.add(limit)
+        await clock.delay(GAP_MS[limit])
+        activeLimits.delete(limit)
         void advance()
     }
 
-    // It goes back to the head of the line, where newer commands for its lights
-    // replace it or else wait for it.
+    // The job returns to the front of the queue. Newer commands for its lights either
+    // replace it or wait behind it.
     async function retry(job: Job): Promise<void> {
         const pauseMs = FIRST_RETRY_MS * 2 ** (job.attempts - 1)
-        job.resting = true
-        waiting = waiting.reduce((line, newer) => admit(line, newer), [job])
+        job.isBackingOff = true
+        waiting = waiting.reduce((jobs, newer) => addJob(jobs, newer), [job])
         await clock.delay(pauseMs)
-        job.resting = false
+        job.isBackingOff = false
         void advance()
     }
 
@@ -95,11 +102,11 @@ export function createQueue(
 
     return (task) =>
         new Promise((resolve, reject) => {
-            waiting = admit(waiting, {
+            waiting = addJob(waiting, {
                 task,
                 callers: [{ resolve, reject }],
                 attempts: 0,
-                resting: false,
+                isBackingOff: false,
             })
             void advance()
         })
@@ -111,13 +118,12 @@ function fail(job: Job, error: unknown): void {
 
 // When only the reply was lost, a second POST would make a second copy, and a
 // second DELETE could hit whatever has taken the freed id.
-function isWorthRepeating(task: Task, error: unknown): boolean {
+function isRetryable(task: Task, error: unknown): boolean {
     const errorCode = errorCodeOf(error)
-    const isHarmlessTwice =
+    const isIdempotent =
         task.kind !== 'call' || ['GET', 'PUT'].includes(task.request.method)
     return (
         errorCode === 'busy' ||
-        (isHarmlessTwice &&
-            (errorCode === 'noAnswer' || errorCode === 'badReply'))
+        (isIdempotent && (errorCode === 'noAnswer' || errorCode === 'badReply'))
     )
 }

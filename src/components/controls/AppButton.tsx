@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { Button, type ButtonProps } from 'react-native-paper'
 import { MAX_LABEL_SCALE, TOUCH_SIZE } from '../../context/theme'
 
-/** Paper's button, tall enough for a thumb, and not to be pressed while it is loading. */
+/** Paper's button, with a full-size touch target, and disabled while it is loading. */
 export function AppButton({
     style,
     ...props

@@ -15,13 +15,13 @@ export interface DialogAction {
 interface Props {
     title: string
     onDismiss: () => void
-    /** Left out, it is "Cancel". */
+    /** Defaults to "Cancel". */
     dismissLabel?: string
     confirm?: DialogAction
     children: ReactNode
 }
 
-/** A dialog that is open while it is mounted, and scrolls where it must. */
+/** A dialog that is open while it is mounted, and scrolls if its content is long. */
 export function AppDialog({
     title,
     onDismiss,

@@ -11,7 +11,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 
 const CountContext = createContext<(change: number) => void>(noop)
 
-/** Hides what is inside from screen readers while a dialog is open. Paper leaves it in their reach. */
+/** Hides its children from screen readers while a dialog is open, which Paper does not do. */
 export function BehindDialogs({
     children,
 }: Readonly<{ children: ReactNode }>): ReactElement {
@@ -32,7 +32,10 @@ export function BehindDialogs({
     )
 }
 
-/** For a dialog: takes the screen reader and the keyboard away from the screen behind it. */
+/**
+ * While the calling dialog is mounted, hides the screen from screen readers. Also
+ * dismisses the keyboard.
+ */
 export function useHideScreenBehind(): void {
     const count = use(CountContext)
     useEffect(() => {

@@ -20,7 +20,7 @@ interface Props<Value> {
     onDismiss: () => void
 }
 
-/** Closes itself, by `onDismiss`, also when a choice is made. */
+/** Calls `onDismiss` after a choice too. */
 export function ChoiceDialog<Value extends string | null>({
     title,
     choices,

@@ -13,8 +13,8 @@ interface Props {
     children: ReactNode
 }
 
-// Left to play, the circle would sum frame times and fall behind in the
-// background. So it stands still, and is drawn anew from the clock.
+// The circle's own animation adds up frame times, so it falls behind while the app is in
+// the background. It stays paused, and is remounted for each second instead.
 export function CountdownRing({
     totalSec,
     leftSec,

@@ -14,7 +14,7 @@ interface Props {
     disabled?: boolean
 }
 
-/** Asks, deletes what the screen shows, and leaves the screen. */
+/** Asks for confirmation, runs the deletion, and leaves the screen. */
 export function DeleteButton({
     label,
     question,

@@ -20,7 +20,7 @@ interface Props {
     secondAction?: NoticeAction
 }
 
-/** A banner that says how things stand, and what can be done about it. */
+/** A banner with a message and up to two actions. */
 export function Notice({
     tone = 'info',
     icon,
@@ -29,7 +29,7 @@ export function Notice({
     secondAction,
 }: Readonly<Props>): ReactElement {
     const { colors } = useTheme()
-    const [backgroundColor, color, usualIcon] =
+    const [backgroundColor, color, defaultIcon] =
         tone === 'error'
             ? [
                   colors.errorContainer,
@@ -45,7 +45,7 @@ export function Notice({
     return (
         <Panel style={{ backgroundColor }}>
             <View style={styles.message} aria-live="polite">
-                <Icon source={icon ?? usualIcon} size={22} color={color} />
+                <Icon source={icon ?? defaultIcon} size={22} color={color} />
                 <Text variant="bodyMedium" style={[styles.text, { color }]}>
                     {text}
                 </Text>

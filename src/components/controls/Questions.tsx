@@ -11,7 +11,7 @@ import { AppDialog } from './AppDialog'
 export interface Question {
     title: string
     text: string
-    /** The label of the button that agrees. */
+    /** The label of the confirm button. */
     yes: string
     isDestructive?: boolean
 }
@@ -30,7 +30,7 @@ export function useAsk(): Ask {
     return ask
 }
 
-/** Lets whatever is inside it ask a yes-or-no question in a dialog. */
+/** Provides `useAsk`, which shows a confirmation dialog. */
 export function Questions({
     children,
 }: Readonly<{ children: ReactNode }>): ReactElement {

@@ -10,7 +10,7 @@ interface Props {
     onChange: (value: boolean) => void
 }
 
-/** A switch that also answers a tap just beside it. */
+/** A switch with an enlarged touch target. */
 export function Toggle({
     name,
     value,

@@ -36,8 +36,8 @@ export function ValueSlider({
     ...scale
 }: Readonly<ValueSliderProps>): ReactElement {
     const { colors } = useTheme()
-    // The native thumb moves only when the prop changes. Following the finger
-    // makes sure that it does, also where the value ends up as it was.
+    // The native thumb is reset only when `value` changes. Passing the dragged value
+    // makes it change, so the thumb jumps back after a drag that the bridge refused.
     const { dragged, grab, move, release } = useDrag<number>(disabled)
     const tint =
         variant === 'idle' || disabled ? colors.outline : colors.primary
@@ -50,7 +50,8 @@ export function ValueSlider({
             onValueChange={onChange}
         >
             <Slider
-                // Disabled mid-drag, a native slider would go on ignoring its value.
+                // Remounts it: a native slider that is disabled mid-drag ignores `value`
+                // from then on.
                 key={String(disabled)}
                 importantForAccessibility="no"
                 value={dragged ?? scale.value}
@@ -85,7 +86,10 @@ interface AdjustableProps extends Required<
     children: ReactNode
 }
 
-/** Stands in for the slider with screen readers, since the library passes none of VoiceOver's swipes on. */
+/**
+ * The element that screen readers adjust, since the slider library does not report
+ * VoiceOver's swipes.
+ */
 function Adjustable({
     name,
     value,
@@ -98,10 +102,10 @@ function Adjustable({
     children,
 }: Readonly<AdjustableProps>): ReactElement {
     function swipe({ nativeEvent }: AccessibilityActionEvent): void {
-        const stride =
+        const increment =
             step * Math.max(1, Math.floor((max - min) / step / SWIPES))
         const sign = nativeEvent.actionName === 'increment' ? 1 : -1
-        if (!disabled) onValueChange(clamp(value + sign * stride, min, max))
+        if (!disabled) onValueChange(clamp(value + sign * increment, min, max))
     }
 
     return (
@@ -122,13 +126,14 @@ function Adjustable({
     )
 }
 
-/** Dark in both themes, since it lies on a light's whites. */
+/** Dark in both themes, since it is drawn on the warm-to-cool gradient. */
 const BARE_THUMB = '#3C332C'
 
 const styles = StyleSheet.create({
     slider: {
         height: TOUCH_SIZE,
-        // The style reaches only a wrapper. In a row, Android's thin bar stretches to fill it.
+        // The library applies this style to a wrapper view. As a row, that stretches
+        // Android's thin slider to the full height.
         flexDirection: Platform.OS === 'android' ? 'row' : 'column',
     },
 })

@@ -17,7 +17,7 @@ interface Props {
     value: LightAction | null
     errorCode?: InputErrorCode
     onChange: (action: LightAction) => void
-    /** With this, "Nothing" is offered too. */
+    /** If set, "Nothing" is offered as a third choice. */
     onClear?: () => void
 }
 

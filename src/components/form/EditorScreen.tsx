@@ -16,7 +16,7 @@ import { useAsk } from '../controls/Questions'
 interface Props<Values extends FieldValues> {
     title: string
     form: UseFormReturn<Values>
-    /** The editor closes unless this gives null. */
+    /** The editor closes unless this resolves to null. */
     onSave: (values: Values) => Promise<object | null>
     children: ReactNode
 }
@@ -32,39 +32,39 @@ export function EditorScreen<Values extends FieldValues>({
     const leave = useLeave()
     const ask = useAsk()
     const { isDirty, isSubmitting } = useFormState({ control: form.control })
-    const [isReleased, setIsReleased] = useState(false)
+    const [canLeave, setCanLeave] = useState(false)
 
-    async function askToDiscard(goOn: () => void): Promise<void> {
+    async function askToDiscard(proceed: () => void): Promise<void> {
         const question = {
             title: t('common.discardTitle'),
             text: t('common.discardText'),
             yes: t('common.discard'),
         }
         if (!(await ask({ ...question, isDestructive: true }))) return
-        setIsReleased(true)
-        goOn()
+        setCanLeave(true)
+        proceed()
     }
 
     const stopPreventing = usePreventRemove(
-        isDirty && !isReleased,
+        isDirty && !canLeave,
         ({ repeat }) => void askToDiscard(repeat),
     )
 
-    function release(): void {
-        setIsReleased(true)
+    function allowLeaving(): void {
+        setCanLeave(true)
         stopPreventing()
     }
 
     async function save(values: Values): Promise<void> {
-        // An earlier try may still be saying "Not saved".
+        // The "Not saved" toast of an earlier attempt may still be visible.
         hideToast()
         if ((await onSave(values)) === null) return
-        release()
+        allowLeaving()
         leave()
     }
 
-    // The field at errorCode may be out of sight.
-    function pointOutFault(): void {
+    // The invalid field may be scrolled out of view.
+    function showInvalidToast(): void {
         showToast('error', t('common.checkFields'))
     }
 
@@ -76,14 +76,14 @@ export function EditorScreen<Values extends FieldValues>({
                     loading={isSubmitting}
                     maxFontSizeMultiplier={MAX_HEADER_SCALE}
                     onPress={() =>
-                        void form.handleSubmit(save, pointOutFault)()
+                        void form.handleSubmit(save, showInvalidToast)()
                     }
                 >
                     {t('common.save')}
                 </AppButton>
             }
         >
-            <AllowLeavingContext value={release}>
+            <AllowLeavingContext value={allowLeaving}>
                 {children}
             </AllowLeavingContext>
         </Screen>

@@ -24,14 +24,14 @@ export function TargetField({
 }: Readonly<Field<Target>>): ReactElement {
     const { t } = useTranslation()
     const dialog = useDisclosure()
-    const home = useAppSelector(selectLayout)
+    const layout = useAppSelector(selectLayout)
     const selection = value === 'all' ? NOTHING : value
 
     return (
         <>
             <ButtonField
                 label={t('lights.title')}
-                text={describeTarget(value, home, t)}
+                text={describeTarget(value, layout, t)}
                 errorCode={errorCode}
                 onPress={dialog.open}
             />
@@ -51,7 +51,7 @@ export function TargetField({
                         />
                         <Divider />
                         <Checklist
-                            items={home.groups}
+                            items={layout.groups}
                             value={selection.groupIds}
                             onChange={(groupIds) => {
                                 onChange({ ...selection, groupIds })
@@ -59,7 +59,7 @@ export function TargetField({
                         />
                         <Divider />
                         <Checklist
-                            items={lightItems(home)}
+                            items={lightItems(layout)}
                             value={selection.lightIds}
                             onChange={(lightIds) => {
                                 onChange({ ...selection, lightIds })

@@ -8,7 +8,7 @@ import type { Weekday } from '../../domain/time/time'
 /** Why an input is refused. Each has a text under `invalid`. */
 export type InputErrorCode = keyof typeof en.invalid
 
-/** Gives yup a message that the type checker knows to have a text. */
+/** Types a yup message, so that a key without a translation fails the type check. */
 export const errorKey = (name: InputErrorCode): string => name
 
 export const nameRule = string()

@@ -24,7 +24,8 @@ export function useField<
     const { field, fieldState } = useController({ control: form.control, name })
     return {
         value: field.value,
-        // Given a value that has a `target` of its own, the library would take it for an event.
+        // Wrapped as an event, or react-hook-form would mistake a value with a `target`
+        // field for one.
         onChange: (value) => {
             field.onChange({ target: { value } })
         },

@@ -12,7 +12,7 @@ interface Props {
     children?: ReactNode
 }
 
-/** Stands where a list has nothing to show. */
+/** An empty state: an icon, a title, and what to do next. */
 export function Placeholder({
     icon,
     title,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-/** Buttons or chips in a row that breaks where the screen ends. */
+/** A row of buttons or chips that wraps. */
 export function Wrap({
     children,
 }: Readonly<{ children: ReactNode }>): ReactElement {

@@ -16,14 +16,14 @@ export function ActionLine({
 }: Readonly<{ action: LightAction }>): ReactElement {
     const { t } = useTranslation()
     const presets = useAppSelector(selectPresets)
-    const home = useAppSelector(selectLayout)
+    const layout = useAppSelector(selectLayout)
     const states = Object.values(presetOfAction(action, presets)?.states ?? {})
 
     return (
         <View style={styles.line}>
             <Swatch colors={swatchColors(states)} size={24} />
             <Text variant="bodyLarge" style={styles.text}>
-                {describeAction(action, presets, home, t)}
+                {describeAction(action, presets, layout, t)}
             </Text>
         </View>
     )

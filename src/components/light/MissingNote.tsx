@@ -11,7 +11,7 @@ import {
 import { selectPresets } from '../../store/core/userData/selectors'
 import { listNames } from './describe'
 
-/** Names the lights and groups that a part of the user data uses, but the bridge does not list. */
+/** Names the lights and groups that `usedBy` refers to, but the bridge no longer lists. */
 export function MissingNote({
     usedBy,
 }: Readonly<{ usedBy: Partial<UserData> }>): ReactElement | null {

@@ -22,10 +22,10 @@ export function SceneRow({ scene }: Readonly<{ scene: Scene }>): ReactElement {
     const router = useRouter()
     const run = useRun()
     const menu = useDisclosure()
-    const home = useAppSelector(selectLayout)
+    const layout = useAppSelector(selectLayout)
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const { lightIds } = scene
-    const group = groupOfScene(scene, home.groups)
+    const group = groupOfScene(scene, layout.groups)
     const fillsGroup = group && hasSameLights(group.lightIds, lightIds)
 
     return (
@@ -35,7 +35,7 @@ export function SceneRow({ scene }: Readonly<{ scene: Scene }>): ReactElement {
                 detail={
                     fillsGroup
                         ? undefined
-                        : describeTarget({ lightIds, groupIds: [] }, home, t)
+                        : describeTarget({ lightIds, groupIds: [] }, layout, t)
                 }
                 leading={<Swatch colors={[]} icon="image-outline" />}
                 disabled={isReadOnly}

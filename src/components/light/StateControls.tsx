@@ -30,7 +30,7 @@ interface Props {
     onChange: (change: LightChange) => void
 }
 
-/** Brightness, colour and white, as far as the lights have them. */
+/** Controls for brightness, colour and white, each shown only if the lights support it. */
 export function StateControls({
     state,
     abilities: { dims, ct, gamut },
@@ -43,8 +43,8 @@ export function StateControls({
         state.ct === undefined ? 'color' : 'white',
     )
     const [picked, setPicked] = useState<string | null>(null)
-    // The thumb stays on a colour that the light can only come near. Otherwise a
-    // screen reader could never step past the hues that the light lacks.
+    // The thumb stays on the picked colour even if the light can only approximate it.
+    // Otherwise a screen reader could never step past the hues that the light lacks.
     const color =
         picked &&
         gamut &&

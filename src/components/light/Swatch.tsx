@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { Icon, useTheme } from 'react-native-paper'
 
 interface Props {
-    /** The colours of the lights that are on. With none, the swatch is dull. */
+    /** The colours of the lights that are on. With none, the swatch is grey. */
     colors: string[]
     icon?: string
     size?: number

@@ -4,7 +4,7 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { CORNER, GAP } from '../../context/theme'
 import { Swatch } from './Swatch'
 
-const LEAST_WIDTH = 138
+const MIN_WIDTH = 138
 
 interface Props {
     name: string
@@ -30,7 +30,7 @@ export function SwatchTile({
             style={[
                 styles.tile,
                 {
-                    flexBasis: LEAST_WIDTH * fontScale,
+                    flexBasis: MIN_WIDTH * fontScale,
                     backgroundColor: theme.colors.elevation.level1,
                 },
             ]}

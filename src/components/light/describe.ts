@@ -44,15 +44,16 @@ export function describeBri(bri: number, t: TFunction): string {
 
 export function describeTarget(
     target: Target,
-    home: Layout,
+    layout: Layout,
     t: TFunction,
 ): string {
     if (target === 'all') return t('action.allLights')
 
-    const groups = target.groupIds.flatMap((id) => findGroup(home, id) ?? [])
-    const names = [...groups, ...pickLights(home.lights, target.lightIds)].map(
-        ({ name }) => name,
-    )
+    const groups = target.groupIds.flatMap((id) => findGroup(layout, id) ?? [])
+    const names = [
+        ...groups,
+        ...pickLights(layout.lights, target.lightIds),
+    ].map(({ name }) => name)
     return names.length === 0 ? t('action.noLights') : listNames(names, t)
 }
 
@@ -69,13 +70,13 @@ export function listNames(names: string[], t: TFunction): string {
 export function describeAction(
     action: LightAction | null,
     presets: Preset[],
-    home: Layout,
+    layout: Layout,
     t: TFunction,
 ): string {
     if (action?.kind !== 'off')
         return presetOfAction(action, presets)?.name ?? t('action.kind.none')
     if (action.target === 'all') return t('action.allOff')
     return t('action.someOff', {
-        target: describeTarget(action.target, home, t),
+        target: describeTarget(action.target, layout, t),
     })
 }

@@ -1,7 +1,10 @@
 import type { GroupDraft } from '../../domain/lights/group'
 import type { Light } from '../../domain/lights/light'
 
-/** By the bridge's own words, which are case-sensitive. Every bridge that has rooms knows these. */
+/**
+ * Keyed by the bridge's room classes, which are case-sensitive. Every bridge with rooms
+ * accepts these.
+ */
 export const ROOM_ICONS = {
     'Living room': 'sofa-outline',
     Kitchen: 'stove',
@@ -24,7 +27,7 @@ export const ROOM_ICONS = {
     Other: 'floor-plan',
 }
 
-/** These came with zones. */
+/** Room classes that only a bridge with zones accepts. */
 export const NEWER_ROOM_ICONS = {
     Home: 'home-outline',
     Downstairs: 'stairs-down',

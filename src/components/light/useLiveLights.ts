@@ -28,7 +28,10 @@ export interface LiveLights {
     adjust: (change: LightChange) => void
 }
 
-/** A light or a group as one thing to look at and control. It renders only when its own lights change. */
+/**
+ * The combined state and controls of a light or a group. It re-renders only when its own
+ * lights change.
+ */
 export function useLiveLights(target: Target): LiveLights {
     const { t } = useTranslation()
     const run = useRun()

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Placeholder } from '../layout/Placeholder'
 import { Screen } from './Screen'
 
-/** Stands for the screen of something that has been deleted. */
+/** Shown in place of a detail screen whose light or group no longer exists. */
 export function GoneScreen(): ReactElement {
     const { t } = useTranslation()
     return (

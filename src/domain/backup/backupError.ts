@@ -19,7 +19,7 @@ export class BackupError extends ExpectedError {
     readonly errorCode: BackupErrorCode
     /** A path into the file, such as "presets[2].name". */
     readonly path: string
-    /** What stands there, shortened. */
+    /** The value at that path, as shortened JSON. */
     readonly value: string
 
     constructor(errorCode: BackupErrorCode, path = '', value: unknown = null) {

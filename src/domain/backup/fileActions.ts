@@ -2,7 +2,7 @@ import type { Schedule } from '../schedules/schedule'
 import type { LightAction, Target } from '../lights/target'
 import type { FileTarget } from './fileSchema'
 
-/** Gives back an id that the file defines, or else null. */
+/** Returns the id if the file defines it, or else null. */
 export type Resolve = (
     list: 'presets' | 'groups',
     id: string | null | undefined,
@@ -30,7 +30,7 @@ export function offAction(
     return { kind: 'off', target: { lightIds: target.lightIds, groupIds } }
 }
 
-/** A schedule that has lost its preset is kept, but switched off and aimed at no light. */
+/** A schedule that has lost its preset is kept, but disabled and with no target lights. */
 export function orDisabled(
     action: LightAction | null,
     enabled: boolean,

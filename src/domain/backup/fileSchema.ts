@@ -25,16 +25,16 @@ import type { FileLightStates } from './fileStates'
 
 export const BACKUP_VERSION = 1
 
-/** Without outer spaces, and with each accent joined to its letter. */
-export function tidyName(name: string): string {
-    // A few Indic and Hebrew letters come apart instead, which could make a name too long.
+/** Trims a name, and normalises it to Unicode NFC. */
+export function normalizeName(name: string): string {
+    // NFC decomposes a few Indic and Hebrew letters, which could make a name too long.
     const joined = name.normalize()
     return (joined.length < name.length ? joined : name).trim()
 }
 
-const whole = (min: number, max: number): NumberSchema =>
+const integer = (min: number, max: number): NumberSchema =>
     number().integer().min(min).max(max)
-// Ids become keys of records, where "constructor" or "__proto__" would find what every object has.
+// Ids become object keys, so "constructor" or "__proto__" would hit Object.prototype.
 const id = string()
     .required()
     .test('matches', (text) => !(text in Object.prototype))
@@ -48,7 +48,8 @@ const name = string()
     .test({
         name: 'nameLength',
         skipAbsent: true,
-        test: (text) => Array.from(tidyName(text)).length <= MAX_NAME_LENGTH,
+        test: (text) =>
+            Array.from(normalizeName(text)).length <= MAX_NAME_LENGTH,
     })
 const timeOfDay = string().matches(/^([01]\d|2[0-3]):[0-5]\d$/)
 const weekdays = array(number<Weekday>().oneOf(WEEKDAYS).required())
@@ -94,7 +95,7 @@ const preset = object({
     states: mixed((states): states is FileLightStates =>
         isPlainObject(states),
     ).required(),
-    transitionSec: whole(0, MAX_TRANSITION_SEC).required(),
+    transitionSec: integer(0, MAX_TRANSITION_SEC).required(),
     createdAt: instant,
 })
 
@@ -103,12 +104,12 @@ const alarm = object({
     time: timeOfDay.required(),
     weekdays,
     presetId: string().nullable(),
-    fadeMin: whole(0, MAX_FADE_MIN).required(),
+    fadeMin: integer(0, MAX_FADE_MIN).required(),
     enabled: boolean().required(),
     target,
     sun: object({
         event: string().oneOf(['dusk', 'dawn']).required(),
-        delayMin: whole(0, MAX_SUN_DELAY_MIN).required(),
+        delayMin: integer(0, MAX_SUN_DELAY_MIN).required(),
     }).optional(),
 })
 
@@ -126,7 +127,7 @@ const event = object({
 const geoHome = object({
     lat: number().min(-90).max(90).required(),
     lng: number().min(-180).max(180).required(),
-    radiusM: whole(MIN_RADIUS_M, MAX_RADIUS_M).required(),
+    radiusM: integer(MIN_RADIUS_M, MAX_RADIUS_M).required(),
     enabled: boolean().required(),
 })
 
@@ -146,7 +147,7 @@ const geoProfile = object({
 })
 
 const widgetSlot = object({
-    index: whole(0, MAX_WIDGET_SLOTS - 1).required(),
+    index: integer(0, MAX_WIDGET_SLOTS - 1).required(),
     kind: string().oneOf(['preset', 'allOff', 'group']).required(),
     refId: string().nullable(),
     lights: object({

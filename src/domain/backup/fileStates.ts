@@ -11,8 +11,8 @@ import {
 } from '../lights/light'
 import { BackupError, type BackupErrorCode } from './backupError'
 
-// A large home has tens of thousands of light states, over which yup takes
-// seconds. So they alone are checked by hand.
+// A large home has tens of thousands of light states, which yup takes seconds to
+// validate. So these are checked without it.
 
 export interface FileLightState {
     on: boolean
@@ -65,32 +65,38 @@ export function assertStates(
 }
 
 /**
- * The states with only the known fields, one form of colour, and each value in
- * its range. Lights and scenes report values outside it, which a preset may hold.
+ * Keeps only the known fields and one colour mode, and clamps each value. A preset can
+ * hold values out of range, because lights and scenes report them.
  */
-export function tidyStates(states: FileLightStates): LightStates {
+export function normalizeStates(states: FileLightStates): LightStates {
     return Object.fromEntries(
-        Object.entries(states).map(([id, state]) => [id, tidyState(state)]),
+        Object.entries(states).map(([id, state]) => [
+            id,
+            normalizeState(state),
+        ]),
     )
 }
 
-function tidyState(state: FileLightState): LightState {
+function normalizeState(state: FileLightState): LightState {
     return {
         on: state.on,
-        ...(isNotNil(state.bri) ? { bri: fitLevel('bri', state.bri) } : {}),
-        ...tidyColor(state),
+        ...(isNotNil(state.bri) ? { bri: clampLevel('bri', state.bri) } : {}),
+        ...normalizeColor(state),
     }
 }
 
-// Of several forms of colour, a bridge too takes the first of these.
-function tidyColor({ xy, ct, hue, sat }: FileLightState): LightChange {
+// The bridge uses the same precedence: xy, then ct, then hue and saturation.
+function normalizeColor({ xy, ct, hue, sat }: FileLightState): LightChange {
     if (isNotNil(xy)) return { xy: [clamp(xy[0], 0, 1), clamp(xy[1], 0, 1)] }
-    if (isNotNil(ct)) return { ct: fitLevel('ct', ct) }
+    if (isNotNil(ct)) return { ct: clampLevel('ct', ct) }
     if (isNil(hue)) return {}
-    return { hue: fitLevel('hue', hue), sat: fitLevel('sat', sat ?? MAX_SAT) }
+    return {
+        hue: clampLevel('hue', hue),
+        sat: clampLevel('sat', sat ?? MAX_SAT),
+    }
 }
 
-function fitLevel(level: Level, value: number): number {
+function clampLevel(level: Level, value: number): number {
     return clamp(Math.round(value), RANGES[level].min, RANGES[level].max)
 }
 
@@ -104,7 +110,7 @@ function checkLevel(level: Level): Check {
         if (isNil(value)) return null
         if (typeof value !== 'number') return 'wrongType'
         if (!Number.isInteger(value)) return 'wrongForm'
-        return fitLevel(level, value) === value ? null : 'outOfRange'
+        return clampLevel(level, value) === value ? null : 'outOfRange'
     }
 }
 

@@ -48,7 +48,7 @@ describe('a file as other programs save it', () => {
         ['escaped accents', clean.replace('é', '\\u00e9')],
         ['accents apart from their letters', clean.normalize('NFD')],
         ['spaces around a name', clean.replace('Café 💡', ' Café 💡 ')],
-    ])('reads alike with %s', (_, text) => {
+    ])('reads the same with %s', (_, text) => {
         expect(read(text)).toStrictEqual(read(clean))
     })
 })
@@ -69,7 +69,7 @@ describe('a file with only the required fields', () => {
         leaveAction: 'off',
     }
 
-    it('aims an event at the lights that it lists', () => {
+    it('targets the lights that an event lists', () => {
         expect(
             readWith({ events: [{ ...event, targetIds: ['2'] }] }).schedules,
         ).toMatchObject([
@@ -77,7 +77,7 @@ describe('a file with only the required fields', () => {
         ])
     })
 
-    it('aims an event that lists none at all lights', () => {
+    it('targets all lights with an event that lists none', () => {
         expect(
             readWith({ events: [{ ...event, targetIds: [] }] }).schedules,
         ).toMatchObject([{ action: { target: 'all' } }])
@@ -115,7 +115,7 @@ describe('references to what is not in the file', () => {
         expect(danglingCount).toBe(5)
     })
 
-    it('become none', () => {
+    it('are dropped', () => {
         expect(snapshot.userData).toMatchObject({
             presets: [{ groupId: null }],
             geoProfiles: [{ arrivePresetId: null, leave: switchingOff([]) }],
@@ -123,7 +123,7 @@ describe('references to what is not in the file', () => {
         })
     })
 
-    it('leave an alarm switched off and aimed at no light', () => {
+    it('leave an alarm switched off, with no target lights', () => {
         expect(snapshot.userData.schedules).toEqual([
             anAlarm({ enabled: false, action: switchingOff([]) }),
         ])

@@ -14,7 +14,7 @@ import {
     type Resolve,
 } from './fileActions'
 import {
-    tidyName,
+    normalizeName,
     type BackupFile,
     type FileAlarm,
     type FileEvent,
@@ -22,13 +22,13 @@ import {
     type FileProfile,
     type FileSlot,
 } from './fileSchema'
-import { tidyStates } from './fileStates'
+import { normalizeStates } from './fileStates'
 
 // Each field is picked by name, so that no unknown key of the file gets into the app's data.
 
 export interface ReadBackup {
     snapshot: Snapshot
-    /** How many references to presets and groups that are not in the file became none. */
+    /** How many references were dropped because their preset or group is not in the file. */
     danglingCount: number
 }
 
@@ -58,7 +58,7 @@ export function fromFile(file: BackupFile): ReadBackup {
             }) => ({
                 id,
                 bridgeGroupId: bridgeGroupId ?? '',
-                name: tidyName(name),
+                name: normalizeName(name),
                 lightIds: uniq(lightIds),
                 kind,
                 roomClass,
@@ -91,12 +91,12 @@ export function fromFile(file: BackupFile): ReadBackup {
 function readPreset(preset: FilePreset, resolve: Resolve): Preset {
     return {
         ...pick(preset, ['id', 'transitionSec']),
-        name: tidyName(preset.name),
+        name: normalizeName(preset.name),
         groupId:
             preset.targetType === 'group'
                 ? resolve('groups', preset.targetIds[0])
                 : null,
-        states: tidyStates(preset.states),
+        states: normalizeStates(preset.states),
         createdAt: parseISO(preset.createdAt).toISOString(),
     }
 }
@@ -138,7 +138,7 @@ function readEvent(event: FileEvent, resolve: Resolve): OneOffEvent {
 function readProfile(profile: FileProfile, resolve: Resolve): GeoProfile {
     return {
         ...pick(profile, ['id', 'startTime', 'endTime']),
-        name: tidyName(profile.name),
+        name: normalizeName(profile.name),
         weekdays: uniq(profile.weekdays),
         enabled: profile.enabled ?? true,
         onlyAfterDark: profile.onlyAfterDark ?? false,

@@ -41,7 +41,7 @@ export function parseBackup(text: string): BackupFile {
     } = file
     for (const [index, { states }] of presets.entries())
         assertStates(states, `presets[${String(index)}].states`)
-    // These three share their ids' marks on the bridge.
+    // Tags on the bridge are made from these ids, so they must be unique across all three lists.
     assertUnique('id', { presets, alarms, events })
     assertUnique('id', { groups })
     assertUnique('id', { geoProfiles })

@@ -39,7 +39,7 @@ it('keeps a preset that has lost all its lights', () => {
     )
 })
 
-it('writes odd readings of lights as the nearest values that import', () => {
+it('clamps out-of-range light states, so that the file imports', () => {
     const states = {
         1: { on: true, bri: 0, ct: 65535 },
         2: { on: true, bri: 255, ct: 50 },

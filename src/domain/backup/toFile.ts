@@ -20,7 +20,7 @@ import {
     type FileSlot,
     type FileTarget,
 } from './fileSchema'
-import { tidyStates } from './fileStates'
+import { normalizeStates } from './fileStates'
 
 export function toFile(snapshot: Snapshot, now: number): BackupFile {
     const { userData, bridgeId, lights, groups, remoteAddress } = snapshot
@@ -56,7 +56,7 @@ function writePreset({ groupId, states, ...preset }: Preset): FilePreset {
         ...preset,
         targetType: groupId === null ? 'lights' : 'group',
         targetIds: groupId === null ? Object.keys(states) : [groupId],
-        states: tidyStates(states),
+        states: normalizeStates(states),
     }
 }
 

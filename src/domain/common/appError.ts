@@ -1,4 +1,4 @@
-/** Why something could not be done. Each has a text in plain words. */
+/** Why something could not be done. Each code has a translation under `errorCode`. */
 export type ErrorCode =
     | 'offline'
     | 'noAnswer'
@@ -64,7 +64,10 @@ export function ignoring(
     }
 }
 
-/** For `catch` on a call to the phone, whose failure is no bug of the app's. */
+/**
+ * For `catch` on a phone service: turns its failure into an AppError, so that it is not
+ * reported as a bug.
+ */
 export function failWith(errorCode: ErrorCode): () => never {
     return () => {
         throw new AppError(errorCode)
@@ -76,7 +79,7 @@ export function ignoreAppErrors(error: unknown): void {
     if (!(error instanceof AppError)) throw error
 }
 
-/** Whether the error may well be gone at the next try, with nobody doing anything. */
+/** Whether a retry may succeed without the owner doing anything. */
 export function isTransient(errorCode: ErrorCode): boolean {
     return [
         'offline',

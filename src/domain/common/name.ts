@@ -1,7 +1,7 @@
 /** The bridge's limit, which the app's own names share. */
 export const MAX_NAME_LENGTH = 32
 
-/** The name with the lowest number after it that makes it unlike those taken. */
+/** Appends the lowest number, from 2, that makes the name unique. */
 export function freeName(name: string, taken: string[]): string {
     for (let number = 2; ; number += 1) {
         const suffix = ` ${String(number)}`

@@ -1,4 +1,4 @@
-/** Replaces the item with the same id where it stands, or adds it at the end. */
+/** Replaces the item with the same id in place, or adds it at the end. */
 export function upsert<Item extends { id: string }>(
     items: Item[],
     item: Item,

@@ -1,6 +1,6 @@
 import type { Address } from './address'
 
-/** What a bridge tells anyone who asks. */
+/** What a bridge reports without a credential. */
 export interface BridgeIdentity {
     /** 16 upper-case hex digits. */
     id: string

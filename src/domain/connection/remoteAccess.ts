@@ -26,7 +26,10 @@ export function planRemoteAccess(
     return { access: { address, plain }, needsConsent: plain && !hasConsent }
 }
 
-/** Whether a remote address is stored but unusable, as after an import: it needs plain HTTP, and has no consent. */
+/**
+ * Whether the stored remote address needs plain HTTP but lacks the owner's consent, as
+ * after an import.
+ */
 export function lacksPlainConsent({ remote, pin }: Bridge): boolean {
     return pin === null && remote?.plain === false
 }

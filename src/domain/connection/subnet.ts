@@ -2,18 +2,18 @@ import { partition, range } from 'es-toolkit'
 
 import { isIpv4 } from './address'
 
-/** A run of IPv4 addresses, as numbers. */
+/** A range of IPv4 addresses, as numbers. */
 interface Block {
     first: number
     last: number
 }
 
 const OCTET_WEIGHTS = [2 ** 24, 2 ** 16, 2 ** 8, 1]
-const USUAL_PREFIX = 24
+const DEFAULT_PREFIX = 24
 /** A wider network would take minutes to search. */
 const WIDEST_PREFIX = 22
 
-const LOCAL_BLOCKS = [
+const PRIVATE_BLOCKS = [
     blockAround(toNumber([10, 0, 0, 0]), 8),
     blockAround(toNumber([172, 16, 0, 0]), 12),
     blockAround(toNumber([192, 168, 0, 0]), 16),
@@ -21,8 +21,8 @@ const LOCAL_BLOCKS = [
 ]
 
 /**
- * The other hosts of the phone's network, those of its own /24 first, and at
- * most those of its /22. A public address has none: they would be strangers.
+ * The other hosts in the phone's subnet: its own /24 first, and no more than its /22.
+ * Empty for a public address, so that the app never probes the internet.
  */
 export function neighboursOf(
     address: string | null,
@@ -30,15 +30,15 @@ export function neighboursOf(
 ): string[] {
     const phone = parse(address)
     if (phone === null) return []
-    if (!LOCAL_BLOCKS.some((block) => holds(block, phone))) return []
+    if (!PRIVATE_BLOCKS.some((block) => contains(block, phone))) return []
 
     const subnet = blockAround(phone, prefixOf(mask))
     const widest = blockAround(phone, WIDEST_PREFIX)
-    const nearest = blockAround(phone, USUAL_PREFIX)
+    const nearest = blockAround(phone, DEFAULT_PREFIX)
     const hosts = range(widest.first, widest.last + 1).filter(
         (host) => host > subnet.first && host < subnet.last && host !== phone,
     )
-    return partition(hosts, (host) => holds(nearest, host))
+    return partition(hosts, (host) => contains(nearest, host))
         .flat()
         .map(format)
 }
@@ -49,7 +49,7 @@ function prefixOf(mask: string | null): number {
     const prefix = range(1, 33).find(
         (length) => bits === sizeOf(0) - sizeOf(length),
     )
-    return prefix ?? USUAL_PREFIX
+    return prefix ?? DEFAULT_PREFIX
 }
 
 function sizeOf(prefix: number): number {
@@ -61,7 +61,7 @@ function blockAround(host: number, prefix: number): Block {
     return { first, last: first + sizeOf(prefix) - 1 }
 }
 
-function holds({ first, last }: Block, host: number): boolean {
+function contains({ first, last }: Block, host: number): boolean {
     return host >= first && host <= last
 }
 

@@ -43,7 +43,7 @@ test('a light that went off at its dimmest is lit well enough to be seen', () =>
     })
 })
 
-test('a light without colour ebbs and flows in brightness', () => {
+test('a light without colour rises and falls in brightness', () => {
     const light = aLight({
         state: { on: true, bri: 100 },
         abilities: { dims: true, ct: null, gamut: null },

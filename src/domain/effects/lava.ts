@@ -6,10 +6,13 @@ import { FRAME_MS } from './settings'
 
 /** For a light that was off. One that was on keeps its level. */
 const START_BRI = 200
-/** The share of its level to which a light without colour sinks. */
-const EBB = 0.3
+/** A light without colour dims to this fraction of its brightness instead. */
+const LOWEST_FRACTION = 0.3
 
-/** The time between two colours of one light. It grows where the bridge could not serve all the lights. */
+/**
+ * The time between two colours of one light. It grows with the number of lights, to stay
+ * within the bridge's rate limit.
+ */
 export function lavaStepMs(speed: number, lightCount: number): number {
     return Math.max((6 - speed) * SECOND, lightCount * FRAME_MS)
 }
@@ -31,7 +34,13 @@ export function lavaFrame(
     const bri = state.on ? (state.bri ?? START_BRI) : START_BRI
     const look =
         abilities.gamut === null
-            ? { bri: bri * (1 - ((1 - EBB) * index) / (palette.length - 1)) }
+            ? {
+                  bri:
+                      bri *
+                      (1 -
+                          ((1 - LOWEST_FRACTION) * index) /
+                              (palette.length - 1)),
+              }
             : { bri, xy: hexToXy(palette[index] ?? '') }
     return fitChange({ on: true, ...look, transitionMs: stepMs }, abilities)
 }

@@ -19,7 +19,7 @@ export function effectLights(
     )
 }
 
-/** Where an effect plays until the owner chooses. A room goes first, since a zone can be a whole house. */
+/** The default group for an effect. Rooms are preferred, since a zone can be a whole house. */
 export function suggestedGroup({ lights, groups }: Home): Group | undefined {
     const lightsOf = (group: Group): Light[] => effectLights(lights, group)
     return orderBy(
@@ -35,7 +35,7 @@ export function suggestedGroup({ lights, groups }: Home): Group | undefined {
     )[0]
 }
 
-/** The changes that put these lights back into the states that they have here. */
+/** The changes that return these lights to their `state`. */
 export function restoreChanges(lights: Light[]): LightChanges {
     return fitEach(lights, ({ state }) => state)
 }

@@ -17,8 +17,8 @@ test('a beat sets a brightness by its strength, with no transition', () => {
 })
 
 test('a light goes round the palette', () => {
-    const isRed = range(4).map((turn) => {
-        const [x = 0] = musicFrame(aLight(), RED_AND_BLUE, beat, turn).xy ?? []
+    const isRed = range(4).map((round) => {
+        const [x = 0] = musicFrame(aLight(), RED_AND_BLUE, beat, round).xy ?? []
         return x > 0.6
     })
 
@@ -29,7 +29,7 @@ test('a light without colour pulses under an even beat', () => {
     const light = aLight({ abilities: { dims: true, ct: null, gamut: null } })
 
     const levels = range(4).map(
-        (turn) => musicFrame(light, RED_AND_BLUE, beat, turn).bri,
+        (round) => musicFrame(light, RED_AND_BLUE, beat, round).bri,
     )
 
     expect(levels).toEqual([254, 76, 254, 76])

@@ -7,7 +7,7 @@ import { FRAME_MS } from './settings'
 
 /** A light that changes later than this no longer seems to belong to the beat. */
 const LONGEST_BEAT_MS = 500
-/** The share of the beat's brightness that a light without colour shows on every other turn. */
+/** On every other frame, a light without colour gets this fraction of the beat's brightness. */
 const OFF_BEAT = 0.3
 
 /** How long the frames of a beat stay worth sending. */
@@ -21,19 +21,19 @@ export function lightsPerBeat(beat: Beat, lightCount: number): number {
 }
 
 /**
- * `turn` counts how often this light has been changed. Counting beats instead
- * could hand a light that takes turns the same colour each time.
+ * `round` counts this light's own frames. Beats are not counted, because a light that
+ * changes only on every nth beat could then get the same colour each time.
  */
 export function musicFrame(
     { abilities }: Light,
     palette: string[],
     beat: Beat,
-    turn: number,
+    round: number,
 ): LightChange {
-    const color = palette[turn % palette.length] ?? ''
+    const color = palette[round % palette.length] ?? ''
     const bri = MAX_BRI * beat.strength
-    // Under an even beat, a light without colour would otherwise stand still.
-    const pulse = turn % 2 === 0 ? bri : bri * OFF_BEAT
+    // If all beats were equally loud, a light without colour would otherwise never change.
+    const pulse = round % 2 === 0 ? bri : bri * OFF_BEAT
     const look =
         abilities.gamut === null ? { bri: pulse } : { bri, xy: hexToXy(color) }
     return fitChange({ on: true, ...look, transitionMs: 0 }, abilities)

@@ -3,7 +3,10 @@ export const MAX_PALETTE_SIZE = 5
 export const MAX_SPEED = 5
 export const MAX_SENSITIVITY = 10
 
-/** A frame sets three attributes, of which a bridge's radio manages about 25 a second. */
+/**
+ * The time that the bridge needs for one frame: its radio sends about 25 attributes a
+ * second, and a frame has three.
+ */
 export const FRAME_MS = 125
 
 export const PALETTES = {

@@ -1,7 +1,10 @@
 import type { ErrorCode } from '../common/appError'
 import type { Crossing } from './profileChoice'
 
-/** What came of a crossing of the geofence. Names are as they were at the time. */
+/**
+ * The result of an arrival or a departure. It holds names, not ids, so later edits do
+ * not change it.
+ */
 export type CrossingOutcome =
     | { kind: 'applied'; profile: string; preset: string }
     | { kind: 'switchedOff' | 'nothingToDo'; profile: string }

@@ -73,13 +73,13 @@ it('prefers the higher of two that match', () => {
     expect(pickProfile(profiles, at(FRIDAY, '12:00'))?.id).toBe('high')
 })
 
-it('passes over a disabled profile', () => {
+it('skips a disabled profile', () => {
     const profiles = [aProfile({ enabled: false }), aProfile({ id: 'low' })]
 
     expect(pickProfile(profiles, at(FRIDAY, '12:00'))?.id).toBe('low')
 })
 
-it('passes over a profile for the dark while it is light', () => {
+it('skips an after-dark profile in daylight', () => {
     const profiles = [
         aProfile({ onlyAfterDark: true }),
         aProfile({ id: 'day' }),
@@ -88,7 +88,7 @@ it('passes over a profile for the dark while it is light', () => {
     expect(pickProfile(profiles, at(FRIDAY, '12:00'))?.id).toBe('day')
 })
 
-it('keeps a profile for the dark within its window', () => {
+it('does not match an after-dark profile outside its window', () => {
     const late = aProfile({
         onlyAfterDark: true,
         startTime: '22:00',

@@ -12,7 +12,7 @@ const BLUE_HUE = 46920
 const LIGHT_WHITE: Xy = [0.3804, 0.3768]
 const SCREEN_WHITE: Xy = [0.3127, 0.329]
 
-/** The colour that a state or change names, in whichever form; null if it names none. */
+/** The colour of a state or change as xy, whatever its colour mode. Null if it has no colour. */
 export function xyOf(
     { xy, ct, hue, sat }: LightChange,
     gamut: Gamut | null,
@@ -53,7 +53,7 @@ export function ctToXy(ct: number): Xy {
 
 /** The white that comes closest to a colour, by McCamy's approximation. */
 export function xyToCt([x, y]: Xy): number {
-    // The formula holds near white only, so deep colours are drawn in first.
+    // The formula holds near white only, so saturated colours are clamped first.
     const n = clamp((x - 0.332) / (0.1858 - Math.max(y, 0.3)), -1, 0.2)
     const kelvin = 449 * n ** 3 + 3525 * n ** 2 + 6823.3 * n + 5520.33
     return clamp(Math.round(1e6 / kelvin), FULL_CT_RANGE.min, FULL_CT_RANGE.max)

@@ -1,7 +1,7 @@
 import { ctToXy } from './color'
 import { looksLike } from './compareStates'
 
-it('forgives a light its rounding', () => {
+it('tolerates a light’s rounding', () => {
     expect(
         looksLike(
             { on: true, bri: 199, ct: 365 },
@@ -10,7 +10,7 @@ it('forgives a light its rounding', () => {
     ).toBe(true)
 })
 
-it('knows a white that is reported as xy', () => {
+it('recognises a white that is reported as xy', () => {
     expect(
         looksLike({ on: true, xy: ctToXy(300) }, { on: true, ct: 300 }),
     ).toBe(true)

@@ -25,7 +25,10 @@ export function looksLike(
     return hasBri && hasColor
 }
 
-/** Whether a light with this gamut, or one of Hue's, shows `shown` when it is asked for `wanted`. */
+/**
+ * Whether `shown` is as near to `wanted` as the light can get. Hue's standard gamuts are
+ * tried too, in case the light's real gamut is not the one that it reports.
+ */
 export function isNearestPossible(
     shown: Xy,
     wanted: Xy,

@@ -23,9 +23,9 @@ export const GAMUTS = {
 /** The colour itself where the light can show it, or else the nearest that it can. */
 export function nearestInGamut(xy: Xy, [red, green, blue]: Gamut): Xy {
     const inside =
-        turn(red, green, xy) >= 0 &&
-        turn(green, blue, xy) >= 0 &&
-        turn(blue, red, xy) >= 0
+        crossProduct(red, green, xy) >= 0 &&
+        crossProduct(green, blue, xy) >= 0 &&
+        crossProduct(blue, red, xy) >= 0
     if (inside) return xy
 
     const onEdges = [
@@ -42,7 +42,7 @@ export function nearestInGamut(xy: Xy, [red, green, blue]: Gamut): Xy {
 
 /** Some lights report three points that enclose nothing. */
 export function enclosesColors([red, green, blue]: Gamut): boolean {
-    return turn(red, green, blue) > 0.01
+    return crossProduct(red, green, blue) > 0.01
 }
 
 export function distance(a: Xy, b: Xy): number {
@@ -58,7 +58,7 @@ export function between(from: Xy, to: Xy, share: number): Xy {
 }
 
 /** Positive where the point lies to the left of the line from `a` to `b`. */
-function turn(a: Xy, b: Xy, point: Xy): number {
+function crossProduct(a: Xy, b: Xy, point: Xy): number {
     return (b[0] - a[0]) * (point[1] - a[1]) - (b[1] - a[1]) * (point[0] - a[0])
 }
 

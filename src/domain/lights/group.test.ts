@@ -11,11 +11,11 @@ function idAfter(change: Partial<Group>) {
         ?.group.id
 }
 
-it('knows a group again under another name', () => {
+it('recognises a group under another name', () => {
     expect(idAfter({ name: 'Office', lightIds: ['2', '1'] })).toBe('study')
 })
 
-it('knows a group again with other lights', () => {
+it('recognises a group with other lights', () => {
     expect(idAfter({ lightIds: ['3'] })).toBe('study')
 })
 

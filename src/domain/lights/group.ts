@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit'
+import { isSubset, xor } from 'es-toolkit'
 import { hasApi, type BridgeIdentity } from '../connection/bridge'
 
 /**
@@ -55,4 +55,19 @@ export function roomsLosingLights(
             other.id !== id &&
             other.lightIds.some((lightId) => draft.lightIds.includes(lightId)),
     )
+}
+
+/** The rooms that would lose their last light. The bridge deletes their scenes. */
+export function roomsLeftEmpty(
+    draft: GroupDraft,
+    id: string | null,
+    groups: Group[],
+): Group[] {
+    return roomsLosingLights(draft, id, groups).filter((room) =>
+        isSubset(draft.lightIds, room.lightIds),
+    )
+}
+
+export function hasRoomClass(kind: GroupKind): boolean {
+    return kind === 'room' || kind === 'zone'
 }

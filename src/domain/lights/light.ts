@@ -29,7 +29,7 @@ export interface LightState {
 export type LightStates = Record<string, LightState>
 
 export interface LightChange extends Partial<LightState> {
-    /** Left out, the bridge takes 400 ms. */
+    /** The bridge's default is 400 ms. */
     transitionMs?: number
 }
 
@@ -60,7 +60,7 @@ export interface LightIdentity {
     uniqueId: string | null
 }
 
-/** A light, apart from how it shines just now. */
+/** A light without its current state. */
 export interface LightInfo extends LightIdentity {
     abilities: Abilities
 }
@@ -91,4 +91,11 @@ export function isLit(light: Light): boolean {
 /** The lights with these ids, leaving out those that the bridge no longer has. */
 export function pickLights<L>(lights: Record<string, L>, ids: string[]): L[] {
     return ids.flatMap((id) => lights[id] ?? [])
+}
+
+/** The modes that the app can set. "custom" needs the official app. */
+export function settablePowerOnModes({ abilities }: LightInfo): PowerOnMode[] {
+    return abilities.dims
+        ? ['safety', 'powerfail', 'lastonstate']
+        : ['safety', 'powerfail']
 }

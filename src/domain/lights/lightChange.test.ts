@@ -10,13 +10,13 @@ const COLOR = { ...WHITE, gamut: GAMUTS.B }
 const ORANGE: LightChange = { on: true, bri: 90, xy: [0.56, 0.4] }
 
 describe('a fitted change', () => {
-    it('tells a plug only on or off', () => {
+    it('sends a plug only on or off', () => {
         expect(fitChange({ ...ORANGE, transitionMs: 900 }, PLUG)).toEqual({
             on: true,
         })
     })
 
-    it('tells a plain light no colour', () => {
+    it('sends a dimmable light no colour', () => {
         expect(fitChange(ORANGE, DIMMABLE)).toEqual({ on: true, bri: 90 })
     })
 
@@ -47,7 +47,7 @@ describe('a fitted change', () => {
     })
 })
 
-describe('two changes to a lit light', () => {
+describe('two changes to a light that is on', () => {
     const LIT = { on: true, bri: 7, ct: 222 }
     const RUNS = { seed: 2027, numRuns: 300 }
     const anyChange = fc
@@ -83,6 +83,6 @@ describe('two changes to a lit light', () => {
     })
 })
 
-it('does not lose an off to a later brightness', () => {
+it('keeps "off" when a brightness change follows it', () => {
     expect(mergeChanges({ on: false }, { bri: 20 })).toEqual({ on: false })
 })

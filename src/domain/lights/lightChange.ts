@@ -71,13 +71,13 @@ export function hasColor(change: LightChange): boolean {
     return COLOR_KEYS.some((key) => change[key] !== undefined)
 }
 
-/** The state of a light after it obeyed a change. */
+/** The state of a light after a change. */
 export function stateAfter(state: LightState, change: LightChange): LightState {
     const kept = hasColor(change) ? omit(state, COLOR_KEYS) : state
     return { ...kept, ...omit(change, ['transitionMs']) }
 }
 
-/** One change that does the work of two in a row. */
+/** Merges two consecutive changes into one with the same result. */
 export function mergeChanges(
     older: LightChange,
     newer: LightChange,

@@ -9,7 +9,7 @@ import {
 } from './light'
 import { hasColor } from './lightChange'
 
-/** All that at least one of the lights can do. */
+/** The union of the lights' abilities. */
 export function combinedAbilities(lights: Light[]): Abilities {
     const ranges = lights.flatMap(({ abilities }) => abilities.ct ?? [])
     const widest = {
@@ -35,7 +35,10 @@ export function isSwitchedOn(lights: Light[]): boolean {
     )
 }
 
-/** One state that stands for them all: the mean brightness, and the first colour, of those that are lit. */
+/**
+ * One state for a group's controls: the mean brightness and the first colour of the
+ * lights that are on.
+ */
 export function combinedState(lights: Light[]): LightState {
     const on = isSwitchedOn(lights)
     // Colour lights come first: a white one cannot tell which colour was chosen.

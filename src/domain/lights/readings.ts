@@ -2,16 +2,17 @@ import { isEqual } from 'es-toolkit'
 import { MIN_BRI, type Light, type Lights, type LightState } from './light'
 
 /**
- * The known lights brought up to date. What has not changed keeps its identity,
- * so that nothing is drawn or stored again.
+ * Updates the cached lights from a reading. Unchanged objects are reused, so that
+ * nothing is rendered or stored again. A light whose reading `isOutdated` keeps its
+ * state.
  */
 export function mergeReadings(
-    known: Lights,
+    cached: Lights,
     readings: Light[],
     isOutdated: (id: string) => boolean,
 ): Lights {
     const lights = readings.map((reading) => {
-        const before = known[reading.id]
+        const before = cached[reading.id]
         if (!before) return reading
 
         const state = isOutdated(reading.id)
@@ -21,10 +22,10 @@ export function mergeReadings(
         return isEqual(before, light) ? before : light
     })
     const isUnchanged =
-        lights.length === Object.keys(known).length &&
-        lights.every((light) => known[light.id] === light)
+        lights.length === Object.keys(cached).length &&
+        lights.every((light) => cached[light.id] === light)
     return isUnchanged
-        ? known
+        ? cached
         : Object.fromEntries(lights.map((light) => [light.id, light]))
 }
 

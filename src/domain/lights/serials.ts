@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit'
 
-/** A bridge takes no more in one search. */
+/** The most that a bridge accepts in one search. */
 const MAX_SERIALS = 10
 
 /** Reads the six-character codes printed on lights. Null if the text holds anything else. */

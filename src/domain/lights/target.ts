@@ -5,11 +5,11 @@ import { pickLights, type Light, type LightInfo } from './light'
 export interface Home<L extends LightInfo = Light> {
     lights: Record<string, L>
     groups: Group[]
-    /** Groups that the bridge no longer lists. What aims at one reaches its last members. */
+    /** Groups that the bridge no longer lists. Targeting one reaches its last known lights. */
     absentGroups?: Group[]
 }
 
-/** The home, apart from how its lights shine just now. */
+/** The lights and groups, without the lights' current states. */
 export type Layout = Home<LightInfo>
 
 export interface Selection {

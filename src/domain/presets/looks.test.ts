@@ -36,7 +36,7 @@ it('mixes a warm white on a light that has only colours', () => {
     ])
 })
 
-it('deals its colours out to the colour lights in turn', () => {
+it('assigns its colours to the colour lights round-robin', () => {
     const states = lookStates(
         colorful,
         ['1', '2', '3'].map((id) => aLight({ id })),

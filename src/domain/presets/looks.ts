@@ -16,9 +16,9 @@ export type LookId =
 export interface Look {
     id: LookId
     bri: number
-    /** The white of lights that have no colour, and of all where `colors` is empty. */
+    /** The white for lights without colour. All lights get it if `colors` is empty. */
     ct: number
-    /** Dealt out to the colour lights in turn. */
+    /** Assigned to the colour lights round-robin. */
     colors: string[]
 }
 

@@ -30,19 +30,19 @@ it('sends a light that is to be off nothing but off', () => {
     })
 })
 
-it('counts as showing where a light rounded its brightness', () => {
+it('counts as applied where a light rounded its brightness', () => {
     const home = homeWith(aLight({ state: { on: true, bri: 199 } }))
 
     expect(isApplied(preset, home)).toBe(true)
 })
 
-it('does not count as showing while one light differs', () => {
+it('does not count as applied while one light differs', () => {
     const home = homeWith(aLight({ state: lit }), aLight({ id: '2' }))
 
     expect(isApplied(preset, home)).toBe(false)
 })
 
-it('counts as showing whatever an unreachable light reports', () => {
+it('counts as applied whatever an unreachable light reports', () => {
     const home = homeWith(
         aLight({ state: lit }),
         aLight({ id: '2', reachable: false }),
@@ -51,6 +51,6 @@ it('counts as showing whatever an unreachable light reports', () => {
     expect(isApplied(preset, home)).toBe(true)
 })
 
-it('does not count as showing with no light left', () => {
+it('does not count as applied with no light left', () => {
     expect(isApplied(preset, homeWith())).toBe(false)
 })

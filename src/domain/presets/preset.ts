@@ -12,13 +12,13 @@ import { SECOND } from '../time/time'
 
 export const MAX_TRANSITION_SEC = 60
 
-/** Up to this many lights answer sooner one by one than as a group or a scene. */
+/** Up to this many lights change sooner with single commands than with a group or scene command. */
 export const FEW_LIGHTS = 3
 
 export interface Preset {
     id: string
     name: string
-    /** With a group, only those of `states` that are still in it are touched. */
+    /** If set, the preset changes only those lights of `states` that are still in this group. */
     groupId: string | null
     states: LightStates
     transitionSec: number
@@ -39,7 +39,7 @@ export function presetLights<L extends LightInfo>(
 
 /** What each light must be sent to show the preset. */
 export function presetChanges(preset: Preset, layout: Layout): LightChanges {
-    // With no transition of its own, a preset keeps the bridge's short, soft one.
+    // At 0, no transition is sent, so the bridge uses its default of 400 ms.
     const transition =
         preset.transitionSec > 0
             ? { transitionMs: preset.transitionSec * SECOND }
@@ -50,18 +50,18 @@ export function presetChanges(preset: Preset, layout: Layout): LightChanges {
     }))
 }
 
-/** What a preset keeps of these lights as they are now. */
+/** The current states of these lights, for a preset. */
 export function captureStates(lights: Light[]): LightStates {
     return Object.fromEntries(lights.map(({ id, state }) => [id, state]))
 }
 
 export function isApplied(preset: Preset, home: Home): boolean {
     const lights = presetLights(preset, home).filter((light) => light.reachable)
-    const shows = ({ id, state, abilities }: Light): boolean =>
+    const matchesPreset = ({ id, state, abilities }: Light): boolean =>
         looksLike(
             state,
             fitChange(preset.states[id] ?? {}, abilities),
             abilities.gamut,
         )
-    return lights.length > 0 && lights.every(shows)
+    return lights.length > 0 && lights.every(matchesPreset)
 }

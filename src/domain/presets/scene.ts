@@ -22,7 +22,7 @@ export function groupOfScene(
     )
 }
 
-/** Apps leave such scenes behind their switches and routines, under names that nobody chose. */
+/** Whether another app generated the scene for a switch or a routine, or it has no lights. */
 export function isLeftover(scene: Scene): boolean {
     return (
         scene.lightIds.length === 0 ||

@@ -5,7 +5,7 @@ import { fitToBridge } from './fitToBridge'
 const DESK = { id: '1', name: 'Desk', uniqueId: 'a' }
 const PORCH = { id: '2', name: 'Porch', uniqueId: 'b' }
 
-/** The desk lamp is now number 7, and the porch light is gone. */
+/** The desk light is now number 7, and the porch light is gone. */
 const fit = (contents: Parameters<typeof aSnapshot>[0]) =>
     fitToBridge(aSnapshot({ ...contents, lights: [DESK, PORCH] }), 'NEW', {
         7: aLight({ ...DESK, id: '7' }),
@@ -25,7 +25,7 @@ const usingLights = (lightIds: string[]) => ({
     widgetSlots: [{ kind: 'lights' as const, name: 'Study', lightIds }],
 })
 
-it('renumbers a light wherever it is referred to', () => {
+it('remaps a light wherever it is referred to', () => {
     const { userData, groups } = fit(usingLights(['1', '2'])).snapshot
 
     expect({ ...userData, groups }).toEqual({
@@ -41,7 +41,7 @@ it('counts each reference to a missing light, and names the light once', () => {
     })
 })
 
-it('does not miss a light that nothing refers to', () => {
+it('does not report a missing light that nothing refers to', () => {
     expect(fit(usingLights(['1']))).toMatchObject({
         droppedCount: 0,
         missingLights: [],

@@ -11,11 +11,11 @@ export interface Fitted {
     snapshot: Snapshot
     /** How many references to lights that the bridge does not have were dropped. */
     droppedCount: number
-    /** The lights of those references, as far as the snapshot describe them. */
+    /** The lights that those references meant, as far as the snapshot describes them. */
     missingLights: LightIdentity[]
 }
 
-/** The snapshot with the light ids of the paired bridge. */
+/** Rewrites a snapshot to use the light ids of the paired bridge. */
 export function fitToBridge(
     snapshot: Snapshot,
     bridgeId: string,
@@ -41,7 +41,7 @@ export function fitToBridge(
             bridgeId,
             lights: Object.values(lights),
             groups,
-            userData: disableAimless(userData, { lights, groups }),
+            userData: disableItemsWithoutLights(userData, { lights, groups }),
         },
     }
 }
@@ -60,20 +60,20 @@ export function remapLights(
     }
 }
 
-function disableAimless(userData: UserData, home: Home): UserData {
-    const isAimless = (action: LightAction): boolean =>
+function disableItemsWithoutLights(userData: UserData, home: Home): UserData {
+    const hasNoLights = (action: LightAction): boolean =>
         Object.keys(actionChanges(action, userData.presets, home)).length === 0
     return {
         ...userData,
         schedules: userData.schedules.map((schedule) =>
-            isAimless(schedule.action)
+            hasNoLights(schedule.action)
                 ? { ...schedule, enabled: false }
                 : schedule,
         ),
         geoProfiles: userData.geoProfiles.map((profile) => {
             // A profile that does nothing on purpose keeps those below it quiet.
             const actions = actionsOf(profile)
-            return actions.length > 0 && actions.every(isAimless)
+            return actions.length > 0 && actions.every(hasNoLights)
                 ? { ...profile, enabled: false }
                 : profile
         }),

@@ -16,7 +16,7 @@ it.each<[string, Partial<Group>]>([
         { id: study.id, name: 'Den', lightIds: ['5'] },
     ],
     [
-        'a namesake that shares a light',
+        'a group of the same name that shares a light',
         { name: 'STUDY ', lightIds: ['2', '3'] },
     ],
     [
@@ -31,7 +31,7 @@ it.each<[string, Partial<Group>]>([
 })
 
 it.each<[string, Partial<Group>]>([
-    ['a namesake with other lights', { lightIds: ['3'] }],
+    ['a group of the same name with other lights', { lightIds: ['3'] }],
     ['another group of the same lights', { name: 'Upstairs' }],
     [
         'another group with its number',

@@ -2,37 +2,43 @@ import { sortBy } from 'es-toolkit'
 import { hasSameLights, type Group } from '../lights/group'
 import { replaceReferences } from '../userData/references'
 import type { UserData } from '../userData/userData'
-import { plainName } from './matchLights'
+import { comparableName } from './matchLights'
 
-type Likeness = (wanted: Group, held: Group) => boolean
+type Matcher = (wanted: Group, existing: Group) => boolean
 
-const isTwin: Likeness = (wanted, held) =>
-    hasSameLights(wanted.lightIds, held.lightIds)
-const isNamesake: Likeness = (wanted, held) =>
-    plainName(wanted) === plainName(held)
-const sharesLight: Likeness = (wanted, held) =>
-    held.lightIds.some((id) => wanted.lightIds.includes(id))
+const hasSameMembers: Matcher = (wanted, existing) =>
+    hasSameLights(wanted.lightIds, existing.lightIds)
+const hasSameName: Matcher = (wanted, existing) =>
+    comparableName(wanted) === comparableName(existing)
+const sharesLight: Matcher = (wanted, existing) =>
+    existing.lightIds.some((id) => wanted.lightIds.includes(id))
 // Given a name that is taken, the bridge adds a number, and cuts the name to fit.
-const isNumberedCopy: Likeness = (wanted, held) => {
-    const stem = plainName(held).replace(/ \d{1,2}$/, '')
-    return stem !== plainName(held) && plainName(wanted).startsWith(stem)
+const isNumberedCopy: Matcher = (wanted, existing) => {
+    const stem = comparableName(existing).replace(/ \d{1,2}$/, '')
+    return (
+        stem !== comparableName(existing) &&
+        comparableName(wanted).startsWith(stem)
+    )
 }
-const isRenamed: Likeness = (wanted, held) =>
-    wanted.bridgeGroupId === held.bridgeGroupId || isNumberedCopy(wanted, held)
+const isRenamed: Matcher = (wanted, existing) =>
+    wanted.bridgeGroupId === existing.bridgeGroupId ||
+    isNumberedCopy(wanted, existing)
 
-/** The surest first. All of a row must hold. */
-const WAYS_TO_MATCH: Likeness[][] = [
-    [(wanted, held) => wanted.id === held.id],
-    [isTwin, isNamesake],
-    [isTwin, sharesLight, isRenamed],
-    [sharesLight, isNamesake],
+/** The most certain rule first. A rule applies if all its matchers do. */
+const MATCH_RULES: Matcher[][] = [
+    [(wanted, existing) => wanted.id === existing.id],
+    [hasSameMembers, hasSameName],
+    [hasSameMembers, sharesLight, isRenamed],
+    [sharesLight, hasSameName],
 ]
 
-/** The bridge's group that stands for one of the backup. */
+/** Finds the bridge's group that corresponds to a group of the snapshot. */
 export function matchGroup(group: Group, groups: Group[]): Group | undefined {
     const ownKindFirst = sortBy(groups, [({ kind }) => kind !== group.kind])
-    return WAYS_TO_MATCH.flatMap((way) =>
-        ownKindFirst.filter((held) => way.every((holds) => holds(group, held))),
+    return MATCH_RULES.flatMap((rule) =>
+        ownKindFirst.filter((existing) =>
+            rule.every((matches) => matches(group, existing)),
+        ),
     )[0]
 }
 
@@ -40,7 +46,10 @@ export function canBeCreated({ kind, lightIds }: Group): boolean {
     return kind !== 'fixed' && lightIds.length > 0
 }
 
-/** Points what aimed at a group of the backup at the bridge's group, or with none at its lights. */
+/**
+ * Redirects references from a snapshot's group to the bridge's group, or to its lights
+ * if there is none.
+ */
 export function repointGroup(
     userData: UserData,
     from: Group,

@@ -13,7 +13,7 @@ it('follows a light’s radio address before its name', () => {
     expect(matchLights([light('1', 'Desk', 'a')], now, false)('1')).toBe('2')
 })
 
-it('takes a new bulb of the same name for the old one', () => {
+it('takes a new light of the same name for the old one', () => {
     const now = [light('7', ' KÜCHE'.normalize('NFD'), 'b')]
 
     expect(matchLights([light('1', 'Küche', 'a')], now, true)('1')).toBe('7')
@@ -66,8 +66,8 @@ it('matches by number where the file describes no lights', () => {
 })
 
 it('finds each remaining light, and no other, however they are renumbered', () => {
-    const radios = fc.shuffledSubarray(['a', 'b', 'c', 'd', 'e', 'f'])
-    const numbered = radios.map((list) =>
+    const uniqueIds = fc.shuffledSubarray(['a', 'b', 'c', 'd', 'e', 'f'])
+    const numbered = uniqueIds.map((list) =>
         list.map((radio, index) => light(String(index), radio, radio)),
     )
 

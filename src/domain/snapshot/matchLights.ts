@@ -1,33 +1,36 @@
 import type { LightIdentity } from '../lights/light'
 
-type Likeness = (a: LightIdentity, b: LightIdentity) => boolean
+type Matcher = (a: LightIdentity, b: LightIdentity) => boolean
 
-/** Gives for the id that a light had the id that it has now, or null if it is gone. */
+/** Maps a light's old id to its current one, or to null if the light is gone. */
 export type LightMatch = (id: string) => string | null
 
 /** Ignores letter case, outer spaces, and how an accent is encoded. */
-export function plainName({ name }: { name: string }): string {
+export function comparableName({ name }: { name: string }): string {
     return name.normalize().trim().toLowerCase()
 }
 
-const isSameRadio: Likeness = (a, b) =>
+const isSameUniqueId: Matcher = (a, b) =>
     a.uniqueId !== null && a.uniqueId === b.uniqueId
-const isSameName: Likeness = (a, b) => a.name === b.name
-const isSameNumber: Likeness = (a, b) =>
+const isSameName: Matcher = (a, b) => a.name === b.name
+const isSameId: Matcher = (a, b) =>
     a.id === b.id &&
-    (a.uniqueId === null || b.uniqueId === null || isSameRadio(a, b))
+    (a.uniqueId === null || b.uniqueId === null || isSameUniqueId(a, b))
 
-/** A light that `before` does not describe is matched by its number. */
+/**
+ * Matches by unique id, then by id on the same bridge, then by name. An id that `before`
+ * does not list maps to itself.
+ */
 export function matchLights(
     before: LightIdentity[],
     now: LightIdentity[],
     isSameBridge: boolean,
 ): LightMatch {
-    // A light that was deleted and added again is described under both its numbers.
+    // Two old ids can map to one light, if it was deleted and added again.
     const matches = new Map(
         before.map((light) => [
             light.id,
-            onlyAlike(light, now, isSameRadio)?.id ?? null,
+            uniqueMatch(light, now, isSameUniqueId)?.id ?? null,
         ]),
     )
     const freeLights = (): LightIdentity[] => {
@@ -35,15 +38,15 @@ export function matchLights(
         return now.filter(({ id }) => !taken.has(id))
     }
 
-    const hints = isSameBridge ? [isSameNumber, isSameName] : [isSameName]
-    for (const isAlike of hints) {
-        const free = freeLights().map(withPlainName)
+    const fallbacks = isSameBridge ? [isSameId, isSameName] : [isSameName]
+    for (const isMatch of fallbacks) {
+        const free = freeLights().map(withComparableName)
         const unmatched = before
             .filter(({ id }) => matches.get(id) === null)
-            .map(withPlainName)
+            .map(withComparableName)
         for (const light of unmatched) {
-            const match = onlyAlike(light, free, isAlike)
-            if (match && onlyAlike(match, unmatched, isAlike))
+            const match = uniqueMatch(light, free, isMatch)
+            if (match && uniqueMatch(match, unmatched, isMatch))
                 matches.set(light.id, match.id)
         }
     }
@@ -52,16 +55,16 @@ export function matchLights(
     return (id) => matches.get(id) ?? null
 }
 
-// A guess between two alike lights could light the wrong room.
-function onlyAlike(
+// Guessing between two candidates could switch the wrong light.
+function uniqueMatch(
     light: LightIdentity,
     others: LightIdentity[],
-    isAlike: Likeness,
+    isMatch: Matcher,
 ): LightIdentity | undefined {
-    const alike = others.filter((other) => isAlike(light, other))
-    return alike.length === 1 ? alike[0] : undefined
+    const found = others.filter((other) => isMatch(light, other))
+    return found.length === 1 ? found[0] : undefined
 }
 
-function withPlainName(light: LightIdentity): LightIdentity {
-    return { ...light, name: plainName(light) }
+function withComparableName(light: LightIdentity): LightIdentity {
+    return { ...light, name: comparableName(light) }
 }

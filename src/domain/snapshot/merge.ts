@@ -8,7 +8,7 @@ import type { Snapshot } from './snapshot'
 
 const idOf = ({ id }: { id: string }): string => id
 
-/** Of two libraries that use the same light ids. The newer one's home and widget buttons go first. */
+/** Both must use the same light ids. The newer one's `geoHome` and widget buttons take precedence. */
 export function joinUserData(older: UserData, newer: UserData): UserData {
     return {
         presets: unionBy(older.presets, newer.presets, idOf),
@@ -23,14 +23,15 @@ export function joinUserData(older: UserData, newer: UserData): UserData {
     }
 }
 
-/** What was made on two bridges, in the light ids of the older. */
+/** Merges snapshots from two bridges into one that uses the older one's light ids. */
 export function joinSnapshots(older: Snapshot, newer: Snapshot): Snapshot {
     const match = matchLights(
         newer.lights,
         older.lights,
         newer.bridgeId === older.bridgeId,
     )
-    // A light that only the newer bridge has gets an id that no number can clash with.
+    // A light that only the newer bridge has gets a suffix, so that its id clashes with
+    // no older one.
     const olderId = (id: string): string =>
         match(id) ?? `${id}@${newer.bridgeId ?? ''}`
     const { userData, groups } = remapLights(newer, olderId)

@@ -6,7 +6,7 @@ import type { LightIdentity } from '../lights/light'
 /** User data with all that is needed to set it up on another phone or another bridge. */
 export interface Snapshot {
     userData: UserData
-    /** The bridge whose light ids the user data and the groups use. */
+    /** The bridge to which the light ids in `userData` and `groups` belong. */
     bridgeId: string | null
     lights: LightIdentity[]
     groups: Group[]

@@ -12,7 +12,7 @@ export type SunEvent = 'dusk' | 'dawn'
 /** How the bridge tells day from night. */
 export interface Daylight {
     sensorId: string
-    /** The bridge takes a location, but never gives it back. */
+    /** A location can be written to the bridge, but not read back. */
     hasLocation: boolean
     /** Any app can switch the sensor off. The bridge then sees neither dusk nor dawn. */
     isSwitchedOff: boolean

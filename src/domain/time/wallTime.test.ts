@@ -40,7 +40,7 @@ it('reads the wall clock as the system does', () => {
     )
 })
 
-it('finds the way back from the wall clock to an instant', () => {
+it('converts a wall time back to its instant', () => {
     fc.assert(
         fc.property(anyZone, anyInstant, (zone, instant) => {
             const wallTime = wallTimeAt(instant, zone)

@@ -6,20 +6,20 @@ import { DAY, MINUTE, type Weekday } from './time'
 export interface Zone {
     /** An IANA name. */
     name: string
-    /** Its present distance from UTC. */
+    /** Its current UTC offset. */
     offsetMin: number
     /** The phone has no rules for this zone, or wrong ones, so `offsetMin` holds at all times. */
     isFixed: boolean
 }
 
-/** The bridge's clock, by which everything at home happens. */
+/** The bridge's clock, which all schedules follow. */
 export interface BridgeClock {
     zone: Zone | null
     /** How far it is ahead of the phone's. */
     skewMs: number
 }
 
-/** What a clock and a calendar on the wall show. */
+/** A local date and time, without a zone. */
 export interface WallTime {
     /** "2027-03-01" */
     date: string

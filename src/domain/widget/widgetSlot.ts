@@ -1,3 +1,7 @@
+import { differenceBy } from 'es-toolkit'
+import type { Group } from '../lights/group'
+import type { Preset } from '../presets/preset'
+
 export const MAX_WIDGET_SLOTS = 4
 
 export type WidgetSlot =
@@ -7,7 +11,10 @@ export type WidgetSlot =
     /** What a group's toggle becomes when the group goes. */
     | { kind: 'lights'; name: string; lightIds: string[] }
 
-/** Names what a button does, so that a widget drawn before an edit never does something else. */
+/**
+ * Identifies a button by its action, not its position, so that an outdated widget never
+ * runs the wrong one.
+ */
 export function slotKey(slot: WidgetSlot): string {
     switch (slot.kind) {
         case 'allOff':
@@ -19,4 +26,21 @@ export function slotKey(slot: WidgetSlot): string {
         case 'lights':
             return `lights:${slot.lightIds.join()}`
     }
+}
+
+/** The buttons that can still be added to the widget. */
+export function availableSlots(
+    used: WidgetSlot[],
+    presets: Preset[],
+    groups: Group[],
+): WidgetSlot[] {
+    const all: WidgetSlot[] = [
+        { kind: 'allOff' },
+        ...presets.map(({ id }): WidgetSlot => ({
+            kind: 'preset',
+            presetId: id,
+        })),
+        ...groups.map(({ id }): WidgetSlot => ({ kind: 'group', groupId: id })),
+    ]
+    return differenceBy(all, used, slotKey)
 }

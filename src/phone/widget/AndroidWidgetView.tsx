@@ -1,5 +1,5 @@
-// The library calls these components as plain functions, which React
-// Compiler's output does not survive.
+// react-native-android-widget calls these components as plain functions, so they cannot
+// use the hooks that React Compiler adds.
 'use no memo'
 
 import { chunk } from 'es-toolkit'
@@ -19,7 +19,7 @@ import {
 } from '../../screens/widget/artwork'
 import { AndroidTile, type Size } from './AndroidTile'
 
-interface FaceProps {
+interface Props {
     content: WidgetContent
     size: Size
     palette: Palette
@@ -37,14 +37,14 @@ export function renderWidgetView(
     size: Size,
 ): WidgetRepresentation {
     return {
-        light: <Face content={content} size={size} palette={LIGHT} />,
-        dark: <Face content={content} size={size} palette={DARK} />,
+        light: <WidgetView content={content} size={size} palette={LIGHT} />,
+        dark: <WidgetView content={content} size={size} palette={DARK} />,
     }
 }
 
-function Face({ content, size, palette }: Readonly<FaceProps>): JSX.Element {
+function WidgetView({ content, size, palette }: Readonly<Props>): JSX.Element {
     const { buttons, failure, texts } = content
-    const style = { ...styles.face, backgroundColor: palette.background }
+    const style = { ...styles.widget, backgroundColor: palette.background }
 
     if (buttons.length === 0) {
         return (
@@ -109,9 +109,9 @@ function Face({ content, size, palette }: Readonly<FaceProps>): JSX.Element {
     )
 }
 
-// A length of 0 with `flex` shares the room evenly, whatever the labels say.
+// A length of 0 with `flex` shares the space evenly, whatever the labels say.
 const styles = {
-    face: {
+    widget: {
         width: 'match_parent',
         height: 'match_parent',
         alignItems: 'center',

@@ -1,5 +1,5 @@
 import { aWidgetHarness } from '../../test/background'
-import { drawn, faces, runTask, tapTile } from '../../test/nativeWidget'
+import { drawn, drawings, runTask, tapTile } from '../../test/nativeWidget'
 import { androidWidget } from './androidWidget'
 
 jest.mock('react-native-android-widget', () =>
@@ -55,7 +55,7 @@ it.each(LABELS)('shows that "%s" could not reach the bridge', async (label) => {
 
 it('draws a newly placed widget from stored data', async () => {
     const { start } = await aClosedApp()
-    faces.length = 0
+    drawings.length = 0
 
     start('background')
     await runTask({ widgetAction: 'WIDGET_ADDED' })

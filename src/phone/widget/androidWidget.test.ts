@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit'
 import type { WidgetButton, WidgetContent } from '../../services/widget'
-import { drawn, faces, runTask } from '../../test/nativeWidget'
+import { drawn, drawings, runTask } from '../../test/nativeWidget'
 import { androidWidget } from './androidWidget'
 
 jest.mock('react-native-android-widget', () =>
@@ -36,7 +36,7 @@ const press = jest.fn()
 let content: WidgetContent
 
 beforeEach(() => {
-    faces.length = 0
+    drawings.length = 0
     press.mockReset()
     content = {
         buttons: BUTTONS,
@@ -80,10 +80,10 @@ it('paints a preset in its colours', async () => {
     expect(drawn('svgString')[0]).toMatch(/#ff8800.*#aa00ff/)
 })
 
-it('has a light and a dark face', async () => {
+it('has a light and a dark version', async () => {
     await runTask({ widgetAction: 'WIDGET_ADDED' })
 
-    expect(faces[0]).toMatchObject({
+    expect(drawings[0]).toMatchObject({
         light: { props: { backgroundColor: '#FFF8F4' } },
         dark: { props: { backgroundColor: '#19120C' } },
     })
@@ -96,7 +96,7 @@ it.each([
     await runTask({ widgetAction: 'WIDGET_RESIZED', height })
 
     expect(
-        faces[0]?.light.children?.map((row) => row.children?.length),
+        drawings[0]?.light.children?.map((row) => row.children?.length),
     ).toEqual(rows)
 })
 

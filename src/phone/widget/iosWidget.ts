@@ -10,7 +10,7 @@ import { appGroup } from './identifiers.json'
 import { contentAfterPress } from './press'
 
 // iOS may run the widget's intent a moment after the app has become active.
-const LOOK_AGAIN_AFTER_MS = [250, 1000, 3000]
+const RECHECK_AFTER_MS = [250, 1000, 3000]
 
 // A tap that the app missed must not switch lights at some later opening.
 const MAX_PRESS_AGE_MS = 30_000
@@ -34,20 +34,20 @@ function takePressedKey(): string | null {
 }
 
 function register(handlers: WidgetHandlers): void {
-    const look = (): void => {
+    const check = (): void => {
         const key = takePressedKey()
         // Without content, the widget keeps what it shows.
         if (key !== null) contentAfterPress(handlers, key).then(show, noop)
     }
-    const lookForAWhile = (): void => {
-        look()
-        for (const ms of LOOK_AGAIN_AFTER_MS) setTimeout(look, ms)
+    const checkRepeatedly = (): void => {
+        check()
+        for (const ms of RECHECK_AFTER_MS) setTimeout(check, ms)
     }
 
     AppState.addEventListener('change', (state) => {
-        if (state === 'active') lookForAWhile()
+        if (state === 'active') checkRepeatedly()
     })
-    if (AppState.currentState === 'active') lookForAWhile()
+    if (AppState.currentState === 'active') checkRepeatedly()
 }
 
 export const iosWidget: Widget = { show, register }

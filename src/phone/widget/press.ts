@@ -1,6 +1,6 @@
 import type { WidgetContent, WidgetHandlers } from '../../services/widget'
 
-/** Carries out a tap, and gives what the widget then shows. */
+/** Handles a tap, and resolves to the widget's content afterwards. */
 export async function contentAfterPress(
     handlers: WidgetHandlers,
     key: string,

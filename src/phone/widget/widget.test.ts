@@ -80,7 +80,7 @@ describe('the iOS widget', () => {
         expect(mockShared.get('failure')).toBeUndefined()
     })
 
-    it('has a tap carried out once, however often the app becomes active', async () => {
+    it('runs a tap once, however often the app becomes active', async () => {
         leavePress('allOff')
 
         becomeActive()
@@ -90,7 +90,7 @@ describe('the iOS widget', () => {
         expect(handlers.press.mock.calls).toEqual([['allOff']])
     })
 
-    it('has the tap carried out that launched the app', async () => {
+    it('runs the tap that launched the app', async () => {
         leavePress('allOff')
         AppState.currentState = 'active'
 
@@ -100,7 +100,7 @@ describe('the iOS widget', () => {
         expect(handlers.press.mock.calls).toEqual([['allOff']])
     })
 
-    it('has a tap carried out that lands just after the app became active', async () => {
+    it('runs a tap that arrives just after the app became active', async () => {
         becomeActive()
         await jest.advanceTimersByTimeAsync(400)
 

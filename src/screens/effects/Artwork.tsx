@@ -6,7 +6,7 @@ import { Icon, Text } from 'react-native-paper'
 import { CORNER, GAP } from '../../context/theme'
 import { ARTWORK_HEIGHT } from './waxShape'
 
-/** A dark room in both themes: the lights' colours need one. */
+/** Dark in both themes, so that the palette's colours stand out. */
 const NIGHT = '#140B14'
 const ON_NIGHT = '#FFFFFF'
 const BADGE_ICONS = { locked: 'lock-outline', playing: 'play' }
@@ -25,7 +25,7 @@ export function Artwork({
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     return (
-        <View style={styles.room}>
+        <View style={styles.artwork}>
             <LinearGradient
                 colors={[NIGHT, palette[0] ?? NIGHT]}
                 style={styles.haze}
@@ -48,7 +48,7 @@ export function Artwork({
 }
 
 const styles = StyleSheet.create({
-    room: {
+    artwork: {
         height: ARTWORK_HEIGHT,
         overflow: 'hidden',
         backgroundColor: NIGHT,

@@ -47,16 +47,16 @@ export function EffectCard({
     const { palette } = useAppSelector(selectEffectSettings)[effect]
     const isOwned = useAppSelector((state) => selectIsOwned(state, effect))
     const isRunning = useAppSelector((state) => selectIsRunning(state, effect))
-    const ownersBadge = isRunning ? 'playing' : null
+    const ownedBadge = isRunning ? 'playing' : null
     const allLights = { value: '', label: t('effects.allLights') }
 
-    function tune(change: Partial<EffectSettings[Product]>): void {
+    function changeSettings(change: Partial<EffectSettings[Product]>): void {
         dispatch(effectTuned({ effect, change }))
     }
 
     return (
         <Panel>
-            <Artwork palette={palette} badge={isOwned ? ownersBadge : 'locked'}>
+            <Artwork palette={palette} badge={isOwned ? ownedBadge : 'locked'}>
                 {artwork}
             </Artwork>
             <View style={styles.body}>
@@ -76,13 +76,13 @@ export function EffectCard({
                             value={group?.id ?? allLights.value}
                             disabled={isRunning || !group}
                             onChange={(groupId) => {
-                                tune({ groupId })
+                                changeSettings({ groupId })
                             }}
                         />
                         <PaletteField
                             value={palette}
                             onChange={(colors) => {
-                                tune({ palette: colors })
+                                changeSettings({ palette: colors })
                             }}
                         />
                         {children}

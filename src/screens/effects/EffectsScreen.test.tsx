@@ -37,7 +37,7 @@ test('the microphone’s explanation leads to the phone’s settings', async () 
     expect(phone.lifecycle.settingsVisits()).toBe(1)
 })
 
-test('Stop gives the room back after Music has played', async () => {
+test('Stop restores the lights after Music has played', async () => {
     const { bridge } = await openAsOwnerOf('music')
     const before = visibleStates(bridge)
     await tapLabel('Start Music')

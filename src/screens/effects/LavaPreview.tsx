@@ -35,7 +35,7 @@ const DROPS = PLUMES.flatMap((plume) =>
     plume.drops.map((drop) => ({ plume, drop })),
 )
 
-interface Light {
+interface WaxProps {
     palette: string[]
     width: number
     cycle: SharedValue<number>
@@ -52,7 +52,7 @@ export function LavaPreview({
     const [width, setWidth] = useState(0)
     const cycle = useSharedValue(0)
     const isMoving = isFocused && !isMotionReduced && width > 0
-    const light = { palette, width, cycle }
+    const wax = { palette, width, cycle }
 
     useEffect(() => {
         if (!isMoving) return
@@ -77,17 +77,17 @@ export function LavaPreview({
             }}
         >
             {DROPS.map((place, index) => (
-                <DropLight key={index} part="halo" {...light} {...place} />
+                <DropGlow key={index} part="halo" {...wax} {...place} />
             ))}
-            <Wax {...light} />
+            <Wax {...wax} />
             {DROPS.map((place, index) => (
-                <DropLight key={index} part="core" {...light} {...place} />
+                <DropGlow key={index} part="core" {...wax} {...place} />
             ))}
         </View>
     )
 }
 
-function Wax({ palette, width, cycle }: Readonly<Light>): ReactElement {
+function Wax({ palette, width, cycle }: Readonly<WaxProps>): ReactElement {
     const id = useId()
     const shape = useAnimatedProps(() => ({ d: waxPath(width, cycle.get()) }))
     return (
@@ -115,22 +115,22 @@ function Wax({ palette, width, cycle }: Readonly<Light>): ReactElement {
     )
 }
 
-interface DropLightProps extends Light {
+interface DropGlowProps extends WaxProps {
     plume: Plume
     drop: Drop
-    /** The light that a drop casts around it, or the heat within. */
+    /** The halo around a drop, or its bright core. */
     part: 'halo' | 'core'
 }
 
 // A view of its own, so that its gradient is moved and not drawn again.
-function DropLight({
+function DropGlow({
     palette,
     width,
     cycle,
     plume,
     drop,
     part,
-}: Readonly<DropLightProps>): ReactElement {
+}: Readonly<DropGlowProps>): ReactElement {
     const isHalo = part === 'halo'
     const size = drop.radius * (isHalo ? 5.6 : 2.2)
     const motion = useAnimatedStyle(() => {
@@ -147,7 +147,7 @@ function DropLight({
     })
     return (
         <Animated.View
-            style={[styles.light, { width: size, height: size }, motion]}
+            style={[styles.glow, { width: size, height: size }, motion]}
         >
             <Glow
                 color={isHalo ? colorAlong(palette, Math.round(plume.x)) : HEAT}
@@ -157,5 +157,5 @@ function DropLight({
 }
 
 const styles = StyleSheet.create({
-    light: { position: 'absolute' },
+    glow: { position: 'absolute' },
 })

@@ -38,7 +38,7 @@ const RESTING_BARS: Bar[] = range(BAR_COUNT).map((index) => {
     }
 })
 
-/** The last second and a half of sound, with the beats lit. A reading renders nothing. */
+/** The last second and a half of sound, with the beats lit. Readings cause no React render. */
 export function LevelMeter({
     palette,
 }: Readonly<{ palette: string[] }>): ReactElement {
@@ -106,8 +106,8 @@ function MeterBar({ index, bars, color }: Readonly<BarProps>): ReactElement {
             ],
         }
     })
-    const light = { backgroundColor: color, boxShadow: `0 0 12px ${color}` }
-    return <Animated.View style={[styles.bar, light, level]} />
+    const tint = { backgroundColor: color, boxShadow: `0 0 12px ${color}` }
+    return <Animated.View style={[styles.bar, tint, level]} />
 }
 
 const styles = StyleSheet.create({

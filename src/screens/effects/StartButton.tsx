@@ -16,7 +16,7 @@ import type { Product } from '../../domain/effects/product'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { startEffect, stopEffect } from '../../store/features/effects/session'
 
-/** Start or Stop, and whatever stands in the way of a start. */
+/** The Start or Stop button, with the reason if a start fails. */
 export function StartButton({
     effect,
     isRunning,

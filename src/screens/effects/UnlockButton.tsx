@@ -10,7 +10,7 @@ import type { Product } from '../../domain/effects/product'
 import { Purchase } from './Purchase'
 import type { Offers } from './useOffers'
 
-/** The Start of a locked effect, which opens the buy sheet. */
+/** The Start button of a locked effect, which opens the buy sheet. */
 export function UnlockButton({
     effect,
     offers,

@@ -1,6 +1,6 @@
 import { interpolateColor } from 'react-native-reanimated'
 
-/** The blend of a palette's colours at a share of its length. */
+/** Interpolates a palette at `share`, from 0 to 1. */
 export function colorAlong(palette: string[], share: number): string {
     return interpolateColor(
         share * (palette.length - 1),

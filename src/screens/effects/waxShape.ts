@@ -59,7 +59,7 @@ export const PLUMES: Plume[] = [
     },
 ]
 
-const TURN = 2 * Math.PI
+const FULL_CIRCLE = 2 * Math.PI
 const POOL_TOP = ARTWORK_HEIGHT - 26
 const FLOOR = ARTWORK_HEIGHT + 4
 /** The larger, the further two drops reach for each other. */
@@ -68,18 +68,18 @@ const SCAN_STEP = 3
 
 export function heightOf({ peak, laps, phase }: Drop, cycle: number): number {
     'worklet'
-    const risen = (1 - Math.cos((cycle * laps + phase) * TURN)) / 2
+    const risen = (1 - Math.cos((cycle * laps + phase) * FULL_CIRCLE)) / 2
     return FLOOR + (peak - FLOOR) * risen
 }
 
 /** How far the current pushes a plume aside at this height. */
 export function swayOf({ x }: Plume, y: number, cycle: number): number {
     'worklet'
-    return 7 * Math.sin(y / 42 + (cycle + 1.7 * x) * TURN)
+    return 7 * Math.sin(y / 42 + (cycle + 1.7 * x) * FULL_CIRCLE)
 }
 
 /** The square of a plume's half-width at this height, which is negative between its drops. */
-function bulkAt(balls: Ball[], y: number): number {
+function halfWidthSquaredAt(balls: Ball[], y: number): number {
     'worklet'
     const depth = y - POOL_TOP
     const pool = Math.min(70 * depth + 150 * Math.exp(depth / 3.5), 1e5)
@@ -97,7 +97,7 @@ function spansOf(balls: Ball[]): Span[] {
     let top = 0
     let above = -1
     for (let y = -30; y < FLOOR; y += SCAN_STEP) {
-        const bulk = bulkAt(balls, y)
+        const bulk = halfWidthSquaredAt(balls, y)
         const edge = y - (SCAN_STEP * bulk) / (bulk - above)
         if (above < 0 && bulk >= 0) top = edge
         if (above >= 0 && bulk < 0) spans.push([top, edge])
@@ -119,7 +119,7 @@ function outlineOf(
         // The rows crowd at both ends, where the outline turns fastest.
         const share = (1 - Math.cos(((row + 0.5) / rows) * Math.PI)) / 2
         const y = top + (bottom - top) * share
-        const reach = Math.sqrt(Math.max(0, bulkAt(balls, y)))
+        const reach = Math.sqrt(Math.max(0, halfWidthSquaredAt(balls, y)))
         const axis = swayOf(plume, y, cycle)
         outline.push([axis + reach, y])
         outline.unshift([axis - reach, y])
@@ -152,7 +152,10 @@ export function waxPath(width: number, cycle: number): string {
             // Long while it travels, and squat where it turns.
             stretch:
                 1.03 -
-                0.1 * Math.cos(2 * (cycle * drop.laps + drop.phase) * TURN),
+                0.1 *
+                    Math.cos(
+                        2 * (cycle * drop.laps + drop.phase) * FULL_CIRCLE,
+                    ),
         }))
         for (const span of spansOf(balls))
             path += smoothLoop(

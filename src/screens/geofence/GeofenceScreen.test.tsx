@@ -77,7 +77,7 @@ describe('with two profiles that match', () => {
         ).toBeOnTheScreen()
     })
 
-    it('passes over the one that was switched off', async () => {
+    it('skips the one that was switched off', async () => {
         await openWithTwoProfiles()
 
         await flipSwitch('Any time')

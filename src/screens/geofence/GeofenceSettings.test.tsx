@@ -8,7 +8,7 @@ import { aPairedInstall } from '../../test/wholeApp'
 
 const SWITCH = 'Follow me home'
 
-async function openWithHome(enabled: boolean) {
+async function openWithGeoHome(enabled: boolean) {
     const harness = await aPairedInstall()
     harness.phone.location.setAccess(enabled ? 'granted' : 'foregroundOnly')
     await harness.app.dispatch(saveEdit(geoHomeSaved({ ...REGION, enabled })))
@@ -16,7 +16,7 @@ async function openWithHome(enabled: boolean) {
     return harness
 }
 
-it('sets the home on a phone that has never been asked for access', async () => {
+it('sets the home location on a phone that has never been asked for access', async () => {
     const { openApp, phone } = await aPairedInstall()
     phone.location.setPosition({ lat: 48.1371, lng: 11.5754 })
     await openApp('/geofence')
@@ -52,8 +52,8 @@ it('offers the phone’s settings when the position is refused', async () => {
     expect(phone.lifecycle.settingsVisits()).toBe(1)
 })
 
-it('asks before it replaces the home', async () => {
-    const { phone } = await openWithHome(false)
+it('asks before it replaces the home location', async () => {
+    const { phone } = await openWithGeoHome(false)
     phone.location.setPosition({ lat: 48.1371, lng: 11.5754 })
 
     await tapText('Use current location')
@@ -64,8 +64,8 @@ it('asks before it replaces the home', async () => {
     ).toBeOnTheScreen()
 })
 
-it('explains, asks, and then watches the fence at the chosen radius', async () => {
-    const { phone } = await openWithHome(false)
+it('explains, asks, and then watches the geofence at the chosen radius', async () => {
+    const { phone } = await openWithGeoHome(false)
     await slideTo('Radius', 450)
 
     await flipSwitch(SWITCH)
@@ -80,7 +80,7 @@ it('explains, asks, and then watches the fence at the chosen radius', async () =
 })
 
 it('stays off, and says why, when "always" is refused', async () => {
-    const { phone } = await openWithHome(false)
+    const { phone } = await openWithGeoHome(false)
     phone.location.setAnswer('foregroundOnly')
 
     await flipSwitch(SWITCH)
@@ -93,7 +93,7 @@ it('stays off, and says why, when "always" is refused', async () => {
 })
 
 it('goes off, and says why, when precise location is revoked', async () => {
-    const { phone } = await openWithHome(true)
+    const { phone } = await openWithGeoHome(true)
 
     phone.location.setAccess('approximate')
     phone.lifecycle.setForeground(true)
@@ -104,8 +104,8 @@ it('goes off, and says why, when precise location is revoked', async () => {
     expect(isSwitchOn(SWITCH)).toBe(false)
 })
 
-it('goes off, and says why, when the phone cannot watch the fence', async () => {
-    const { phone } = await openWithHome(true)
+it('goes off, and says why, when the phone cannot watch the geofence', async () => {
+    const { phone } = await openWithGeoHome(true)
     phone.location.watch = () => Promise.reject(new Error('Not available'))
 
     await slideTo('Radius', 450)

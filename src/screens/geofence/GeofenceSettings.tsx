@@ -25,24 +25,31 @@ import {
     setGeoHomeHere,
 } from '../../store/features/geofence/setup'
 
-/** These also stand in the way of setting the home. Any other lack matters only once the owner wants the fence. */
-const REFUSALS: GeofenceAccess[] = ['denied', 'approximate', 'switchedOff']
+/**
+ * These also block "Use current location", so they are always explained. Any other
+ * missing access is explained only once the owner enables the geofence.
+ */
+const BLOCKS_POSITION: GeofenceAccess[] = [
+    'denied',
+    'approximate',
+    'switchedOff',
+]
 
-/** The enable switch, the home's position and the radius. */
+/** The geofence's switch, centre and radius. */
 export function GeofenceSettings(): ReactElement {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const ask = useAsk()
     const [locate, isLocating] = useBusyRun()
-    const home = useAppSelector(selectGeoHome)
+    const geoHome = useAppSelector(selectGeoHome)
 
-    async function moveHome(): Promise<void> {
+    async function moveGeoHome(): Promise<void> {
         const question = {
             title: t('geofence.moveTitle'),
             text: t('geofence.moveText'),
             yes: t('geofence.moveYes'),
         }
-        if (home === null || (await ask(question)))
+        if (geoHome === null || (await ask(question)))
             await locate(setGeoHomeHere())
     }
 
@@ -51,31 +58,31 @@ export function GeofenceSettings(): ReactElement {
             <EnableSwitch />
             <Panel padded>
                 <Muted>
-                    {home
+                    {geoHome
                         ? t('geofence.homeAt', {
-                              latitude: home.lat.toFixed(4),
-                              longitude: home.lng.toFixed(4),
+                              latitude: geoHome.lat.toFixed(4),
+                              longitude: geoHome.lng.toFixed(4),
                           })
                         : t('geofence.noHome')}
                 </Muted>
                 <AppButton
-                    mode={home ? 'contained-tonal' : 'contained'}
+                    mode={geoHome ? 'contained-tonal' : 'contained'}
                     icon="crosshairs-gps"
                     loading={isLocating}
-                    onPress={() => void moveHome()}
+                    onPress={() => void moveGeoHome()}
                 >
                     {t('geofence.useCurrent')}
                 </AppButton>
-                {home && (
+                {geoHome && (
                     <LabelledSlider
                         name={t('geofence.radius')}
-                        value={home.radiusM}
+                        value={geoHome.radiusM}
                         min={MIN_RADIUS_M}
                         max={MAX_RADIUS_M}
                         step={50}
                         describe={(metres) => t('geofence.metres', { metres })}
                         onChange={(radiusM) =>
-                            dispatch(geoHomeSaved({ ...home, radiusM }))
+                            dispatch(geoHomeSaved({ ...geoHome, radiusM }))
                         }
                     />
                 )}
@@ -89,7 +96,7 @@ function EnableSwitch(): ReactElement {
     const { lifecycle } = useServices()
     const run = useRun()
     const ask = useAsk()
-    const home = useAppSelector(selectGeoHome)
+    const geoHome = useAppSelector(selectGeoHome)
     const access = useAppSelector((state) => state.locationAccess)
     const isActive = useAppSelector(selectIsGeofenceActive)
     const [hasAsked, setHasAsked] = useState(false)
@@ -109,15 +116,15 @@ function EnableSwitch(): ReactElement {
     }
 
     async function switchTo(enabled: boolean): Promise<void> {
-        if (home && (!enabled || (await obtainAccess())))
-            await run(saveEdit(geoHomeSaved({ ...home, enabled })))
+        if (geoHome && (!enabled || (await obtainAccess())))
+            await run(saveEdit(geoHomeSaved({ ...geoHome, enabled })))
     }
 
-    const isWanted = hasAsked || home?.enabled === true
-    const isLacking =
+    const isWanted = hasAsked || geoHome?.enabled === true
+    const lacksAccess =
         access !== null &&
         access !== 'granted' &&
-        (isWanted || REFUSALS.includes(access))
+        (isWanted || BLOCKS_POSITION.includes(access))
 
     return (
         <>
@@ -129,13 +136,13 @@ function EnableSwitch(): ReactElement {
                         <Toggle
                             name={t('geofence.enable')}
                             value={isActive}
-                            disabled={home === null}
+                            disabled={geoHome === null}
                             onChange={(enabled) => void switchTo(enabled)}
                         />
                     }
                 />
             </Panel>
-            {isLacking && (
+            {lacksAccess && (
                 <Notice
                     tone="error"
                     icon="map-marker-off-outline"

@@ -56,7 +56,7 @@ function ProfileCard({
     const run = useRun()
     const formats = useFormats()
     const presets = useAppSelector(selectPresets)
-    const home = useAppSelector(selectLayout)
+    const layout = useAppSelector(selectLayout)
     const { id, name, startTime, endTime } = profile
 
     const hours =
@@ -71,7 +71,7 @@ function ProfileCard({
                 action: describeAction(
                     actionOf(profile, crossing),
                     presets,
-                    home,
+                    layout,
                     t,
                 ),
             }),

@@ -11,11 +11,15 @@ import { FieldError } from '../../components/form/FieldError'
 import { bridgeNameRule, errorKey } from '../../components/form/inputRules'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
-import { GoneScreen } from '../../components/screen/GoneScreen'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
+import { GoneScreen } from '../../components/screen/GoneScreen'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { GroupDraft, GroupKind } from '../../domain/lights/group'
+import {
+    hasRoomClass,
+    type GroupDraft,
+    type GroupKind,
+} from '../../domain/lights/group'
 import { useRun } from '../../hooks/useRun'
 import { saveGroup } from '../../store/core/groups/manage'
 import { selectGroup, selectLayout } from '../../store/core/home/selectors'
@@ -50,7 +54,7 @@ export function GroupEditorScreen(): ReactElement {
     const askAboutMembers = useAskAboutMembers()
     const { id = null } = useLocalSearchParams<{ id?: string }>()
     const group = useAppSelector((state) => selectGroup(state, id))
-    const home = useAppSelector(selectLayout)
+    const layout = useAppSelector(selectLayout)
     const form = useForm<GroupDraft>({
         resolver: yupResolver(
             group?.lightIds.length === 0 ? emptyRoomSchema : schema,
@@ -61,7 +65,7 @@ export function GroupEditorScreen(): ReactElement {
     const kind = useField(form, 'kind')
     const roomClass = useField(form, 'roomClass')
     const lightIds = useField(form, 'lightIds')
-    const hasClass = kind.value === 'room' || kind.value === 'zone'
+    const hasClass = hasRoomClass(kind.value)
 
     async function save(values: GroupDraft): Promise<object | null> {
         const draft = hasClass ? values : { ...values, roomClass: null }
@@ -87,7 +91,7 @@ export function GroupEditorScreen(): ReactElement {
                     <FieldError errorCode={lightIds.errorCode} />
                     <Panel>
                         <Checklist
-                            items={lightItems(home)}
+                            items={lightItems(layout)}
                             value={lightIds.value}
                             onChange={lightIds.onChange}
                         />

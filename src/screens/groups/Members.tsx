@@ -23,11 +23,12 @@ export function Members({
     const [run, isSaving] = useBusyRun()
     const askAboutMembers = useAskAboutMembers()
     const isFixed = group.kind === 'fixed'
-    // The members lead as they were on opening, so that no row moves under the finger.
-    const [firstIds] = useState(group.lightIds)
+    // The initial members are listed first, and stay there, so that no row moves when it
+    // is ticked.
+    const [initialIds] = useState(group.lightIds)
     const [members, others] = partition(
         lightItems(useAppSelector(selectLayout)),
-        ({ id }) => firstIds.includes(id),
+        ({ id }) => initialIds.includes(id),
     )
 
     async function change(lightIds: string[]): Promise<void> {

@@ -1,8 +1,9 @@
-import { difference, isSubset } from 'es-toolkit'
+import { difference } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
 import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
+    roomsLeftEmpty,
     roomsLosingLights,
     type Group,
     type GroupDraft,
@@ -12,8 +13,8 @@ import { selectLayout } from '../../store/core/home/selectors'
 import { selectScenes } from '../../store/features/presets/scenes'
 
 /**
- * Asks before lights leave another room, or the scenes of this group. Where the
- * draft does neither, the answer is yes.
+ * Asks for confirmation if saving the draft would take lights out of another room, or
+ * out of this group's scenes. Otherwise it resolves to true at once.
  */
 export function useAskAboutMembers(): (
     draft: GroupDraft,
@@ -32,9 +33,7 @@ export function useAskAboutMembers(): (
         if (rooms.length === 0) return true
 
         const lines = [t('groups.moveText', { rooms: namesOf(rooms) })]
-        const emptied = rooms.filter((room) =>
-            isSubset(draft.lightIds, room.lightIds),
-        )
+        const emptied = roomsLeftEmpty(draft, id, groups)
         if (emptied.length > 0)
             lines.push(t('groups.emptiedText', { rooms: namesOf(emptied) }))
         return ask({

@@ -37,7 +37,7 @@ const schema = object({
 export function AddLightsScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
-    const scan = useLightSearch()
+    const search = useLightSearch()
     const form = useForm({
         resolver: yupResolver(schema),
         defaultValues: { serials: '' },
@@ -45,10 +45,10 @@ export function AddLightsScreen(): ReactElement {
     const serials = useField(form, 'serials')
     const found = pickLights(
         useAppSelector(selectLayout).lights,
-        scan.foundIds ?? [],
+        search.foundIds ?? [],
     )
-    const search = form.handleSubmit((values) =>
-        scan.start(parseSerials(values.serials) ?? []),
+    const submit = form.handleSubmit((values) =>
+        search.start(parseSerials(values.serials) ?? []),
     )
 
     return (
@@ -58,11 +58,11 @@ export function AddLightsScreen(): ReactElement {
                 title={t('light.addTitle')}
                 text={t('light.addText')}
             />
-            {scan.isRunning ? (
+            {search.isRunning ? (
                 <SearchProgress />
             ) : (
                 <>
-                    {scan.foundIds?.length === 0 && (
+                    {search.foundIds?.length === 0 && (
                         <Notice text={t('light.noneFound')} />
                     )}
                     <TextField
@@ -75,7 +75,7 @@ export function AddLightsScreen(): ReactElement {
                     <AppButton
                         mode="contained"
                         icon="magnify"
-                        onPress={() => void search()}
+                        onPress={() => void submit()}
                     >
                         {t('light.search')}
                     </AppButton>

@@ -17,7 +17,7 @@ interface Props extends Edges {
     icon: string
     live: LiveLights
     isGroup?: boolean
-    /** Stands before the slider. */
+    /** Shown to the left of the slider. */
     expander?: ReactNode
     onOpen: () => void
 }

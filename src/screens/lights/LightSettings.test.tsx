@@ -52,7 +52,7 @@ it('sets what a light does after a power cut', async () => {
     })
 })
 
-it('promises a plug no white after a power cut', async () => {
+it('describes a plug’s power-on mode without a colour', async () => {
     const { openApp } = await aPairedInstall()
 
     await openApp('/light?id=4')

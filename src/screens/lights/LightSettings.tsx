@@ -6,21 +6,21 @@ import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import {
+    settablePowerOnModes,
+    type Light,
+    type PowerOnMode,
+} from '../../domain/lights/light'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useRun } from '../../hooks/useRun'
-import { useAppSelector } from '../../context/RuntimeProvider'
-import type { Light, PowerOnMode } from '../../domain/lights/light'
-import { selectPresets } from '../../store/core/userData/selectors'
 import {
     blinkLight,
     removeLight,
     selectCanRemoveLights,
     setPowerOn,
 } from '../../store/core/lights/manage'
-
-/** A custom look after a power cut is set in the official app. */
-const LIGHT_MODES: PowerOnMode[] = ['safety', 'powerfail', 'lastonstate']
-const PLUG_MODES: PowerOnMode[] = ['safety', 'powerfail']
+import { selectPresets } from '../../store/core/userData/selectors'
 
 export function LightSettings({
     light,
@@ -90,12 +90,10 @@ export function LightSettings({
             {powerOnDialog.isOpen && (
                 <ChoiceDialog
                     title={t('light.powerOn')}
-                    choices={(isPlug ? PLUG_MODES : LIGHT_MODES).map(
-                        (mode) => ({
-                            value: mode,
-                            label: labelOf(mode),
-                        }),
-                    )}
+                    choices={settablePowerOnModes(light).map((mode) => ({
+                        value: mode,
+                        label: labelOf(mode),
+                    }))}
                     selected={powerOn ?? undefined}
                     onChoose={(mode) => void run(setPowerOn(id, mode))}
                     onDismiss={powerOnDialog.close}

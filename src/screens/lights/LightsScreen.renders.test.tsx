@@ -5,7 +5,7 @@ import { refreshHome } from '../../store/core/home/refresh'
 import { isSwitchOn } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
 
-/** Gives the sliders that have since been drawn again, which hands them new props. */
+/** Returns a function that lists the sliders that have re-rendered since, which shows in new props. */
 async function watchRows() {
     await screen.findByText('Local')
     const sliders = () =>

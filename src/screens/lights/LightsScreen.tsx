@@ -27,12 +27,12 @@ export function LightsScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     const refreshControl = useRefreshControl()
-    const home = useAppSelector(selectLayout)
+    const layout = useAppSelector(selectLayout)
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const collapsedIds = useAppSelector(
         (state) => state.saved.preferences.collapsedRoomIds,
     )
-    const hasLights = Object.keys(home.lights).length > 0
+    const hasLights = Object.keys(layout.lights).length > 0
 
     return (
         <TabScreen
@@ -46,7 +46,7 @@ export function LightsScreen(): ReactElement {
             }}
         >
             <FlashList
-                data={hasLights ? listItems(home, collapsedIds) : []}
+                data={hasLights ? listItems(layout, collapsedIds) : []}
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
                 CellRendererComponent={ListCell}

@@ -16,8 +16,8 @@ import { selectLayout } from '../../store/core/home/selectors'
 import { selectPresets } from '../../store/core/userData/selectors'
 import { selectScheduleViews } from '../../store/features/schedules/selectors'
 
-/** With less room than this beside it, the button goes below the text. */
-const LEAST_TEXT_WIDTH = 130
+/** If the text would get less width than this, the button moves below it. */
+const MIN_TEXT_WIDTH = 130
 
 export function SummaryCard(): ReactElement {
     const { t } = useTranslation()
@@ -34,7 +34,7 @@ export function SummaryCard(): ReactElement {
             <View
                 style={[
                     styles.texts,
-                    { flexBasis: LEAST_TEXT_WIDTH * fontScale },
+                    { flexBasis: MIN_TEXT_WIDTH * fontScale },
                 ]}
             >
                 <Text
@@ -66,7 +66,7 @@ function NextUp(): ReactElement | null {
     const { colors } = useTheme()
     const formats = useFormats()
     const now = useBridgeNow()
-    const home = useAppSelector(selectLayout)
+    const layout = useAppSelector(selectLayout)
     const presets = useAppSelector(selectPresets)
     const views = useAppSelector((state) => selectScheduleViews(state, now))
     const next = minBy(views, ({ firesAt }) => firesAt ?? Infinity)
@@ -75,7 +75,12 @@ function NextUp(): ReactElement | null {
     return (
         <Text variant="bodyMedium" style={{ color: colors.onPrimaryContainer }}>
             {t('lights.next', {
-                action: describeAction(next.schedule.action, presets, home, t),
+                action: describeAction(
+                    next.schedule.action,
+                    presets,
+                    layout,
+                    t,
+                ),
                 span: formats.span(next.firesAt - now),
             })}
         </Text>

@@ -15,14 +15,14 @@ export type ListItem = { key: string } & (
 )
 
 /** Each room with its lights under it, then the lights without a room, then the other groups. */
-export function listItems(home: Layout, collapsedIds: string[]): ListItem[] {
-    const rooms = home.groups.filter(({ kind }) => kind === 'room')
-    const others = home.groups.filter(({ kind }) => kind !== 'room')
-    const roomless = lightsWithoutRoom(home).map(({ id }) => id)
+export function listItems(layout: Layout, collapsedIds: string[]): ListItem[] {
+    const rooms = layout.groups.filter(({ kind }) => kind === 'room')
+    const others = layout.groups.filter(({ kind }) => kind !== 'room')
+    const roomless = lightsWithoutRoom(layout).map(({ id }) => id)
 
     return [
         ...rooms.flatMap((room) =>
-            roomItems(room, home, collapsedIds.includes(room.id)),
+            roomItems(room, layout, collapsedIds.includes(room.id)),
         ),
         ...(rooms.length > 0 && roomless.length > 0 ? [heading('noRoom')] : []),
         ...lightItems(roomless, null),
@@ -33,10 +33,10 @@ export function listItems(home: Layout, collapsedIds: string[]): ListItem[] {
 
 function roomItems(
     room: Group,
-    home: Layout,
+    layout: Layout,
     isCollapsed: boolean,
 ): ListItem[] {
-    const ids = pickLights(home.lights, room.lightIds).map(({ id }) => id)
+    const ids = pickLights(layout.lights, room.lightIds).map(({ id }) => id)
     if (ids.length === 0) return [groupItem(room, null, true)]
     if (isCollapsed) return [groupItem(room, true, true)]
     return [groupItem(room, false, false), ...lightItems(ids, room)]

@@ -17,10 +17,10 @@ export function useLightSearch(): LightSearch {
     useEffect(() => () => running?.abort(), [running])
 
     async function start(serials: string[]): Promise<void> {
-        const scan = new AbortController()
+        const controller = new AbortController()
         setFoundIds(null)
-        setRunning(scan)
-        await run(searchForLights(serials, scan.signal, setFoundIds))
+        setRunning(controller)
+        await run(searchForLights(serials, controller.signal, setFoundIds))
         setRunning(null)
     }
 

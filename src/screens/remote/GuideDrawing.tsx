@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { G } from 'react-native-svg'
 import { BridgeShape } from '../../components/controls/BridgeDrawing'
-import { Arrow, Globe, Phone, Router, Tag } from './shapes'
+import { Arrow, Globe, Phone, Router, Label } from './shapes'
 
 export const GUIDE_STEPS = [
     'findBridge',
@@ -25,13 +25,13 @@ export function GuideDrawing({
     host,
     port,
 }: Readonly<Props>): ReactElement {
-    const scenes = {
+    const drawings = {
         findBridge: (
             <>
                 <G transform="translate(24 14) scale(0.72)">
                     <BridgeShape />
                 </G>
-                <Tag x={190} y={50} text={host} />
+                <Label x={190} y={50} text={host} />
             </>
         ),
         forward: (
@@ -43,7 +43,7 @@ export function GuideDrawing({
                 <G transform="translate(224 24) scale(0.52)">
                     <BridgeShape />
                 </G>
-                <Tag x={138} y={87} text={`TCP ${String(port)}`} />
+                <Label x={138} y={87} text={`TCP ${String(port)}`} />
             </>
         ),
         findPublic: (
@@ -51,12 +51,12 @@ export function GuideDrawing({
                 <Router x={40} />
                 <Arrow from={78} to={104} />
                 <Globe x={134} />
-                <Tag x={222} y={50} text={EXAMPLE_ADDRESS} />
+                <Label x={222} y={50} text={EXAMPLE_ADDRESS} />
             </>
         ),
         enter: (
             <>
-                <Tag x={74} y={50} text={EXAMPLE_ADDRESS} />
+                <Label x={74} y={50} text={EXAMPLE_ADDRESS} />
                 <Arrow from={140} to={186} />
                 <Phone x={220} />
             </>
@@ -67,7 +67,7 @@ export function GuideDrawing({
     return (
         <View aria-hidden>
             <Svg width="100%" height={110} viewBox="0 0 280 100">
-                {scenes[step]}
+                {drawings[step]}
             </Svg>
         </View>
     )

@@ -111,7 +111,7 @@ export function Arrow({
     )
 }
 
-export function Tag({
+export function Label({
     x,
     y,
     text,

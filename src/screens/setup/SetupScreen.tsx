@@ -21,7 +21,7 @@ export function SetupScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     const ask = useAsk()
-    // As it was when the screen opened.
+    // The bridge that was paired when the screen opened.
     const [previous] = useState(useAppSelector(selectBridge))
     const [chosen, setChosen] = useState<FoundBridge | null>(null)
 

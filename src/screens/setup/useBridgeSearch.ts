@@ -28,7 +28,7 @@ export function useBridgeSearch(): BridgeSearch {
 
         const controller = new AbortController()
         const { signal } = controller
-        // At the end, so that no row moves under a finger.
+        // New bridges are appended, so that no row moves under a finger.
         const onFound = (bridge: FoundBridge): void => {
             setBridges((found) => uniqBy([...found, bridge], ({ id }) => id))
         }

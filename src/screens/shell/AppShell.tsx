@@ -6,7 +6,7 @@ import { Questions } from '../../components/controls/Questions'
 import { Toasts } from '../../components/controls/Toasts'
 import { AppearanceProvider } from '../../context/AppearanceProvider'
 
-/** What every screen stands in: gestures, the theme, questions and toasts. */
+/** The providers around every screen: gestures, theme, confirmation dialogs and toasts. */
 export function AppShell({
     children,
 }: Readonly<{ children: ReactNode }>): ReactElement {

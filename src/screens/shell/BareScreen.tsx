@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { GUTTER } from '../../context/theme'
 
-/** A screen for when there is no navigation to be had. */
+/** A screen that works outside the navigator, for loading and crashes. */
 export function BareScreen({
     children,
 }: Readonly<{ children: ReactNode }>): ReactElement {

@@ -9,7 +9,7 @@ import { AppButton } from '../../components/controls/AppButton'
 import { AppIcon } from '../../components/controls/AppIcon'
 import { GAP } from '../../context/theme'
 
-const PLACES = [
+const MENU_ITEMS = [
     { href: '/groups', icon: 'lightbulb-group-outline', title: 'groups.title' },
     {
         href: '/geofence',
@@ -20,7 +20,7 @@ const PLACES = [
     { href: '/settings', icon: 'cog-outline', title: 'settings.title' },
 ] as const
 
-const FINE_PRINT = [
+const FOOTER_LINKS = [
     { href: '/licenses', title: 'about.licenses' },
     { href: '/privacy', title: 'about.privacy' },
 ] as const
@@ -69,7 +69,7 @@ function Menu({ onLeave }: Readonly<{ onLeave: () => void }>): ReactElement {
                     </Text>
                 </View>
                 <Divider style={styles.divider} />
-                {PLACES.map(({ href, icon, title }) => (
+                {MENU_ITEMS.map(({ href, icon, title }) => (
                     <Drawer.Item
                         key={href}
                         icon={icon}
@@ -78,8 +78,8 @@ function Menu({ onLeave }: Readonly<{ onLeave: () => void }>): ReactElement {
                     />
                 ))}
             </ScrollView>
-            <View style={styles.finePrint}>
-                {FINE_PRINT.map(({ href, title }) => (
+            <View style={styles.footer}>
+                {FOOTER_LINKS.map(({ href, title }) => (
                     <AppButton
                         key={href}
                         textColor={colors.onSurfaceVariant}
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
         paddingVertical: 24,
     },
     divider: { marginHorizontal: 24, marginBottom: GAP },
-    finePrint: {
+    footer: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'center',

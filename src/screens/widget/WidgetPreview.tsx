@@ -15,13 +15,13 @@ export function WidgetPreview({
     const { t } = useTranslation()
     const { colors } = useTheme()
     const palette = usePalette()
-    const invitation: WidgetButton = {
+    const setUpButton: WidgetButton = {
         key: 'setUp',
         kind: 'toggle',
         label: t('widget.setUp'),
         colors: [],
     }
-    const tiles = buttons.length > 0 ? buttons : [invitation]
+    const tiles = buttons.length > 0 ? buttons : [setUpButton]
 
     return (
         <LinearGradient
@@ -32,7 +32,7 @@ export function WidgetPreview({
             style={styles.wallpaper}
         >
             <View
-                style={[styles.face, { backgroundColor: palette.background }]}
+                style={[styles.widget, { backgroundColor: palette.background }]}
             >
                 {tiles.map((button, index) => (
                     <View
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: 10,
         paddingVertical: 32,
     },
-    face: {
+    widget: {
         flexDirection: 'row',
         gap: MEASURES.gap,
         minHeight: 100,

@@ -7,10 +7,11 @@ import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { Screen } from '../../components/screen/Screen'
 import { MissingNote } from '../../components/light/MissingNote'
+import { Screen } from '../../components/screen/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
+    availableSlots,
     MAX_WIDGET_SLOTS,
     slotKey,
     type WidgetSlot,
@@ -39,20 +40,7 @@ export function WidgetSettingsScreen(): ReactElement {
         buttonOf(slot, presets, layout, t)
     const buttons = slots.map(toButton)
 
-    const possible: WidgetSlot[] = [
-        { kind: 'allOff' },
-        ...presets.map(({ id }): WidgetSlot => ({
-            kind: 'preset',
-            presetId: id,
-        })),
-        ...layout.groups.map(({ id }): WidgetSlot => ({
-            kind: 'group',
-            groupId: id,
-        })),
-    ]
-    const unused = possible.filter(
-        (slot) => !slots.map(slotKey).includes(slotKey(slot)),
-    )
+    const unused = availableSlots(slots, presets, layout.groups)
 
     function save(next: WidgetSlot[]): void {
         void run(saveEdit(widgetSlotsSaved(next)))

@@ -1,7 +1,7 @@
 import { colord } from 'colord'
 import type { WidgetButton } from '../../services/widget'
 
-// The look that Android's widget and the preview in Settings share.
+// The colours, sizes and icons that Android's widget and the preview in Settings share.
 
 export type Palette = Record<
     'background' | 'tile' | 'badge' | 'glyph' | 'text' | 'error',

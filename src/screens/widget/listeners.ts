@@ -41,7 +41,7 @@ export function startWidget(
     return (dispatch, getState, { services: { widget, quickActions } }) => {
         let shown: WidgetContent | null = null
 
-        /** Makes the next redraw hand everything over again. */
+        /** Makes the next redraw send the content even if it has not changed. */
         function forgetShown(): void {
             shown = null
         }
@@ -57,8 +57,8 @@ export function startWidget(
         }
 
         startListening({ predicate: whenContentChanged, effect: redraw })
-        // Whoever has been in the app has seen how things stand, so a visit
-        // clears the failure: the app's, and one that iOS's widget noted itself.
+        // A visit to the app clears the last failure: both the one in the store, and one
+        // that the iOS widget recorded by itself.
         startListening({
             actionCreator: foregroundChanged,
             effect: ({ payload: isInForeground }) => {

@@ -17,7 +17,7 @@ export const errorCode = {
     sceneLocked:
         'Ein Zeitplan oder Schalter einer anderen App nutzt diese Szene.',
     sceneUnreadable:
-        'Diese Szene ist zu alt, um sie auszulesen. Rufe sie auf und speichere dann ein neues Preset.',
+        'Diese Szene ist zu alt, um sie auszulesen. Wende sie an und speichere dann ein neues Preset.',
     noTimeZone: 'Die Bridge hat keine Zeitzone.',
     noSunLocation:
         'Die Bridge braucht den Standort deines Zuhauses, um die Dämmerung zu kennen.',

@@ -24,10 +24,10 @@ export const geofence = {
         switchedOff:
             'Der Geofence ist aus: Der Standort ist auf diesem Telefon ausgeschaltet.',
         unavailable:
-            'Der Geofence ist aus: Das Telefon konnte die Grenze nicht überwachen. Prüfe die Standorteinstellungen und schalte ihn wieder ein.',
+            'Der Geofence ist aus: Das Telefon konnte ihn nicht überwachen. Prüfe die Standorteinstellungen und schalte ihn wieder ein.',
     },
     needsRemote:
-        'Die Grenze liegt meist außerhalb deines WLANs. Dort erreicht nur der Fernzugriff die Bridge.',
+        'Der Geofence reicht meist über dein WLAN hinaus. Dort erreicht nur der Fernzugriff die Bridge.',
     setUpRemote: 'Fernzugriff einrichten',
     profiles: 'Profile',
     noProfiles:

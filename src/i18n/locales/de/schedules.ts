@@ -3,7 +3,7 @@ export const schedules = {
     date: 'Datum',
     time: 'Uhrzeit',
     action: 'Was passiert',
-    deleteText: 'Der Eintrag wird auch von der Bridge entfernt.',
+    deleteText: 'Der Zeitplan wird auch von der Bridge entfernt.',
     failed_one: '{{count}} Zeitplan ließ sich nicht auf die Bridge schreiben.',
     failed_other:
         '{{count}} Zeitpläne ließen sich nicht auf die Bridge schreiben.',
@@ -100,7 +100,7 @@ export const schedules = {
         give: 'Der Bridge mitteilen',
         giveTitle: 'Standort an die Bridge senden?',
         giveText:
-            'Die Bridge speichert die Position deines Zuhauses und berechnet daraus Sonnenaufgang und Sonnenuntergang, für alle Apps.',
+            'Die Bridge speichert den Standort deines Zuhauses und berechnet daraus Sonnenaufgang und Sonnenuntergang, für alle Apps.',
         giveYes: 'Standort senden',
     },
     foreign: {

@@ -55,7 +55,7 @@ export const widget = {
     },
     howTo: 'Halte den Startbildschirm gedrückt und wähle Evenglow, um das Widget zu platzieren. Dieselben Tasten erscheinen, wenn du das App-Symbol gedrückt hältst.',
     setUp: 'Tasten in Evenglow wählen',
-    failed: 'Die Bridge hat nicht reagiert',
+    failed: 'Die Bridge hat nicht geantwortet',
 }
 
 export const about = {
@@ -72,7 +72,7 @@ export const about = {
         },
         location: {
             title: 'Standort',
-            text: 'Evenglow speichert die Position deines Zuhauses und die letzten 50 Geofence-Ereignisse auf diesem Telefon. Deine Bridge erhält die Position nur mit deiner Zustimmung, für die Dämmerung.',
+            text: 'Evenglow speichert den Standort deines Zuhauses und die letzten 50 Geofence-Ereignisse auf diesem Telefon. Deine Bridge erhält den Standort nur mit deiner Zustimmung, für die Dämmerung.',
         },
         microphone: {
             title: 'Mikrofon',
@@ -80,7 +80,7 @@ export const about = {
         },
         backups: {
             title: 'Sicherungen',
-            text: 'Ein Export enthält die Position deines Zuhauses und deinen Fernzugriff-Host, aber nie den Schlüssel zur Bridge. Du bestimmst, wohin er geht.',
+            text: 'Ein Export enthält den Standort deines Zuhauses und deinen Host für den Fernzugriff, aber nie den Schlüssel zur Bridge. Du bestimmst, wohin er geht.',
         },
         crashes: {
             title: 'Absturzberichte',

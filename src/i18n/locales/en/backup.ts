@@ -56,7 +56,7 @@ export const backup = {
     doneText: 'Your presets, schedules and profiles are back.',
     move: {
         waiting:
-            'Your presets and schedules come over as soon as this bridge has all their lights. Until then, they do not run.',
+            'Your presets and schedules move to this bridge as soon as it has all their lights. Until then, they do not run.',
         finish: 'Move without them',
         title: 'Move without the missing lights?',
     },

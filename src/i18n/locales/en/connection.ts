@@ -19,7 +19,7 @@ export const connection = {
             'Your bridge shows a new certificate, as it may after an update. Pair again when you are at home: everything is kept.',
     },
     offline:
-        'The bridge is out of reach. You are seeing the lights as they last were.',
+        'The bridge cannot be reached. You are seeing the lights as they last were.',
     find: 'Find my bridge',
     notFound:
         'Your bridge was not found. Check that it has power, and that this phone is on your home Wi-Fi.',

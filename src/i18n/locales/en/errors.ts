@@ -16,7 +16,7 @@ export const errorCode = {
     fixedGroup: 'The lights of this group cannot be changed here.',
     sceneLocked: 'Another app’s schedule or switch uses this scene.',
     sceneUnreadable:
-        'This scene is too old to be read. Recall it, then save a new preset.',
+        'This scene is too old to be read. Apply it, then save a new preset.',
     noTimeZone: 'The bridge has no time zone.',
     noSunLocation:
         'The bridge needs your home’s location to know dusk and dawn.',
@@ -45,7 +45,7 @@ export const errorCode = {
     storageFailed:
         'The phone’s storage failed, so your last changes are not saved. Free some space and retry.',
     storageFull:
-        'That is more than Evenglow can store on a phone. It needs fewer presets.',
+        'That is more than Evenglow can store on a phone. Keep fewer presets.',
     unexpected: 'Something went wrong. Try again.',
 }
 

@@ -24,10 +24,10 @@ export const geofence = {
         switchedOff:
             'The geofence is off: location is switched off on this phone.',
         unavailable:
-            'The geofence is off: the phone could not start watching the boundary. Check its location settings, then switch the geofence on again.',
+            'The geofence is off: the phone could not start watching it. Check its location settings, then switch the geofence on again.',
     },
     needsRemote:
-        'The boundary usually lies beyond your Wi-Fi, where only remote access reaches the bridge.',
+        'The geofence usually reaches beyond your Wi-Fi, where only remote access reaches the bridge.',
     setUpRemote: 'Set up remote access',
     profiles: 'Profiles',
     noProfiles:
@@ -57,7 +57,7 @@ export const geofence = {
         switchedOff: 'Lights switched off ({{profile}})',
         nothingToDo: 'Nothing to do ({{profile}})',
         noProfile: 'No profile matched',
-        tooSoon: 'Ignored: within 2 minutes of the last event',
+        tooSoon: 'Ignored: within 2 minutes of the last arrival or departure',
         drift: 'Ignored: still on home Wi-Fi',
         unreachable: 'Bridge not reachable',
     },

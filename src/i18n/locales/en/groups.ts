@@ -4,7 +4,7 @@ export const groups = {
     edit: 'Edit group',
     delete: 'Delete group',
     deleteText:
-        'It goes from every app in your home, with its scenes. Its lights stay, and presets and schedules keep them.',
+        'It is removed from every app in your home, with its scenes. Its lights stay, and presets and schedules keep them.',
     emptyTitle: 'No groups yet',
     emptyText: 'Tap + to control several lights as one.',
     kind: {

@@ -96,7 +96,7 @@ export const schedules = {
         give: 'Tell the bridge',
         giveTitle: 'Give the bridge your location?',
         giveText:
-            'The bridge keeps your home’s position to work out sunrise and sunset, for every app that uses it.',
+            'The bridge keeps your home’s location to work out sunrise and sunset, for every app that uses it.',
         giveYes: 'Give location',
     },
     foreign: {

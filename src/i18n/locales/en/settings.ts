@@ -2,7 +2,7 @@ export const settings = {
     space: {
         title: 'Space on the bridge',
         full: '{{percent}}% full',
-        intro: 'All apps share the bridge’s memory. Alarms and larger presets each take some of it.',
+        intro: 'All apps share the space on the bridge. Alarms and larger presets each take some of it.',
         unread: 'The figures appear once the bridge has answered.',
         of: {
             scenes: 'Scenes',
@@ -55,7 +55,7 @@ export const widget = {
     },
     howTo: 'To place the widget, press and hold your home screen and pick Evenglow. The same buttons appear when you press and hold the app’s icon.',
     setUp: 'Choose buttons in Evenglow',
-    failed: 'The bridge did not respond',
+    failed: 'The bridge did not answer',
 }
 
 export const about = {
@@ -72,7 +72,7 @@ export const about = {
         },
         location: {
             title: 'Location',
-            text: 'Evenglow keeps your home’s position and your last 50 arrivals and departures, on this phone. It gives the position to your bridge only if you agree, for dusk and dawn.',
+            text: 'Evenglow keeps your home’s location and your last 50 arrivals and departures, on this phone. It gives the location to your bridge only if you agree, for dusk and dawn.',
         },
         microphone: {
             title: 'Microphone',
@@ -80,7 +80,7 @@ export const about = {
         },
         backups: {
             title: 'Backups',
-            text: 'An export holds your home’s position and remote host, but never the key to the bridge. You choose where it goes.',
+            text: 'An export holds your home’s location and remote host, but never the key to the bridge. You choose where it goes.',
         },
         crashes: {
             title: 'Crash reports',

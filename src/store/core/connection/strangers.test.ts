@@ -10,7 +10,7 @@ import {
 import { aPairedHarness } from '../../../test/harness'
 import { switchLights } from '../lights/commands'
 
-const WHO_ARE_YOU = ['GET /api/config']
+const PROBE_ONLY = ['GET /api/config']
 const allOff = () => switchLights('all', false)
 
 describe.each([
@@ -24,7 +24,7 @@ describe.each([
         harness.phone.network.join('wifi')
 
         await expect(harness.app.dispatch(allOff())).rejects.toThrow('offline')
-        expect(requestsSeenBy(stranger)).toEqual(WHO_ARE_YOU)
+        expect(requestsSeenBy(stranger)).toEqual(PROBE_ONLY)
     })
 
     it('on a Wi-Fi that was joined unnoticed in the background is only asked who it is', async () => {
@@ -35,7 +35,7 @@ describe.each([
         const stranger = aStrangerAt(harness, BRIDGE_HOST)
 
         await expect(harness.app.dispatch(allOff())).rejects.toThrow('offline')
-        expect(requestsSeenBy(stranger)).toEqual(WHO_ARE_YOU)
+        expect(requestsSeenBy(stranger)).toEqual(PROBE_ONLY)
     })
 
     it('behind a stale host name is only asked who it is', async () => {
@@ -48,7 +48,7 @@ describe.each([
         const stranger = aStrangerAt(harness, REMOTE_HOST)
         await harness.clock.delay(30 * SECOND)
 
-        expect(requestsSeenBy(stranger)).toEqual(WHO_ARE_YOU)
+        expect(requestsSeenBy(stranger)).toEqual(PROBE_ONLY)
     })
 
     it('gains nothing from an answer that our bridge gave on the network before', async () => {
@@ -61,7 +61,7 @@ describe.each([
         harness.phone.network.join('wifi')
         await harness.clock.delay(10 * SECOND)
 
-        expect(requestsSeenBy(stranger)).toEqual(WHO_ARE_YOU)
+        expect(requestsSeenBy(stranger)).toEqual(PROBE_ONLY)
     })
 
     it('gains nothing from an answer that waited while the app was suspended', async () => {
@@ -82,7 +82,7 @@ describe.each([
         await tap
 
         await expect(app.dispatch(allOff())).rejects.toThrow('offline')
-        expect(requestsSeenBy(stranger)).toEqual(WHO_ARE_YOU)
+        expect(requestsSeenBy(stranger)).toEqual(PROBE_ONLY)
     })
 })
 
@@ -94,7 +94,7 @@ it('asks an impostor that knows our bridge id only who it is', async () => {
     })
     await harness.clock.delay(30 * SECOND)
 
-    expect(requestsSeenBy(impostor)).toEqual(WHO_ARE_YOU)
+    expect(requestsSeenBy(impostor)).toEqual(PROBE_ONLY)
 })
 
 it.each([BRIDGE_HOST, REMOTE_HOST])(

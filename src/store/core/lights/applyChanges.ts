@@ -5,7 +5,10 @@ import { ignoring } from '../../../domain/common/appError'
 import type { AppThunk } from '../../types'
 import { sendCommands } from './commands'
 
-/** Makes the changes by recalling a scene that holds them, or light by light if there is none or it is gone. */
+/**
+ * Applies the changes by recalling their scene, or light by light if there is no scene
+ * or it is gone.
+ */
 export function applyChanges(
     changes: LightChanges,
     sceneId: string | null,
@@ -25,7 +28,7 @@ export function applyChanges(
         )
         if (wasRecalled) return
 
-        // A light that has had a newer command meanwhile is left to that.
+        // Skip the lights that have had a newer command meanwhile.
         const ids = Object.keys(changes).filter(
             (id) => getState().pending.lastIssued[id] === lastIssued[id],
         )

@@ -32,7 +32,7 @@ const anyStep = fc.record({
     ),
 })
 
-const anyEvening = fc.record({
+const anyScenario = fc.record({
     steps: fc.array(anyStep, { minLength: 8, maxLength: 30 }),
     // A fourth in a row would make the queue give up.
     faults: fc.array(
@@ -69,7 +69,7 @@ function perform({
 }
 
 /** Plays the steps in the demo home, and notes the newest command for each light. */
-async function play({ steps, faults }: ValueOf<typeof anyEvening>) {
+async function play({ steps, faults }: ValueOf<typeof anyScenario>) {
     const harness = await aPairedHarness()
     const { app, bridge, clock } = harness
     const newest: LightChanges = {}
@@ -97,18 +97,18 @@ async function play({ steps, faults }: ValueOf<typeof anyEvening>) {
     return { ...harness, newest, outcomes }
 }
 
-function afterAnyEvening(
+function afterAnyScenario(
     check: (played: Awaited<ReturnType<typeof play>>) => void,
 ) {
     return fc.assert(
-        fc.asyncProperty(anyEvening, (evening) => play(evening).then(check)),
+        fc.asyncProperty(anyScenario, (scenario) => play(scenario).then(check)),
         RUNS,
     )
 }
 
 describe('whatever the mix of commands, latencies and busy replies', () => {
     it('keeps within the limits of the bridge', () =>
-        afterAnyEvening(({ bridge }) => {
+        afterAnyScenario(({ bridge }) => {
             const commands = sentCommands(bridge)
             const broadcasts = commands.filter(({ path }) =>
                 path.startsWith('/groups'),
@@ -124,21 +124,21 @@ describe('whatever the mix of commands, latencies and busy replies', () => {
         }))
 
     it('leaves each light as its newest command says', () =>
-        afterAnyEvening(({ bridge, newest }) => {
+        afterAnyScenario(({ bridge, newest }) => {
             expect(
                 mapValues(bridge.lights(), ({ state }) => state),
             ).toMatchObject(newest)
         }))
 
     it('shows the same lights on as the bridge does', () =>
-        afterAnyEvening(({ app, bridge }) => {
+        afterAnyScenario(({ app, bridge }) => {
             expect(
                 mapValues(lights, (_, id) => shownState(app, id)?.on),
             ).toEqual(mapValues(bridge.lights(), ({ state }) => state.on))
         }))
 
-    it('earns no refusal', () =>
-        afterAnyEvening(({ outcomes }) => {
+    it('has no command refused', () =>
+        afterAnyScenario(({ outcomes }) => {
             expect(
                 outcomes.filter(({ status }) => status === 'rejected'),
             ).toEqual([])

@@ -21,7 +21,7 @@ describe('Dimming a light that is off', () => {
         expect(sentBodies(bridge)).toEqual([{ on: true, bri: 127 }])
     })
 
-    it('sends the off light of a preset nothing but off', async () => {
+    it('sends only "off" to a light that a preset switches off', async () => {
         const { app, bridge } = await aRoomOf(litLights(1))
         const preset = aPreset({
             states: { 1: { on: false, bri: 127, ct: 300 } },
@@ -57,7 +57,7 @@ describe('Back on at 1%', () => {
 
     it('returns each light of a room to its own brightness', async () => {
         const levels = [254, 200, 120, 40]
-        const { app, bridge, clock, room, looks } = await aRoomOf(
+        const { app, bridge, clock, room, lightStates } = await aRoomOf(
             levels.map((bri) =>
                 aFakeLight('white', String(bri), { on: true, bri }),
             ),
@@ -67,13 +67,15 @@ describe('Back on at 1%', () => {
 
         await app.dispatch(switchLights(room, true))
 
-        expect(looks()).toMatchObject(levels.map((bri) => ({ on: true, bri })))
+        expect(lightStates()).toMatchObject(
+            levels.map((bri) => ({ on: true, bri })),
+        )
     })
 })
 
 describe('Lights skipped under load', () => {
     it('brings all of 40 lights to the target through a 503, a 429 and a 901', async () => {
-        const { app, bridge, ids, looks } = await aRoomOf(litLights(40))
+        const { app, bridge, ids, lightStates } = await aRoomOf(litLights(40))
         bridge.failNext('http503', ({ path }) => path.endsWith('/7/state'))
         bridge.failNext('http429', ({ path }) => path.endsWith('/21/state'))
         bridge.failNext('error901', ({ path }) => path.endsWith('/40/state'))
@@ -85,7 +87,7 @@ describe('Lights skipped under load', () => {
             ),
         )
 
-        expect(looks().filter(({ bri }) => bri === 33)).toHaveLength(40)
+        expect(lightStates().filter(({ bri }) => bri === 33)).toHaveLength(40)
         expect(sentCommands(bridge)).toHaveLength(43)
     })
 })
@@ -114,7 +116,7 @@ describe('a group', () => {
     })
 
     it.each([2, 5])(
-        'leaves its dark light off when %i lit ones are dimmed',
+        'leaves a light off when the %i that are on are dimmed',
         async (count) => {
             const { app, bridge, room } = await aRoomOf([
                 aFakeLight('color', 'Dark'),
@@ -127,18 +129,18 @@ describe('a group', () => {
         },
     )
 
-    it('lights its lights but starts no plug when it is dimmed from off', async () => {
+    it('switches its lights on, but no plug, when it is dimmed from off', async () => {
         const lights = ['A', 'B', 'C', 'D'].map((name) =>
             aFakeLight('dimmable', name),
         )
-        const { app, room, looks } = await aRoomOf([
+        const { app, room, lightStates } = await aRoomOf([
             aFakeLight('plug', 'Heater'),
             ...lights,
         ])
 
         await app.dispatch(adjustLights(room, { bri: 50 }))
 
-        expect(looks().map(({ on }) => on)).toEqual([
+        expect(lightStates().map(({ on }) => on)).toEqual([
             false,
             true,
             true,
@@ -148,7 +150,7 @@ describe('a group', () => {
     })
 
     it.each([2, 5])(
-        'turns a light that has only colour white along with %i others',
+        'sends a white as xy to a colour-only light among %i others',
         async (count) => {
             const purple = aFakeLight('colorOnly', 'Shelf', {
                 on: true,
@@ -180,18 +182,18 @@ it('switches a whole home off with one request', async () => {
 })
 
 it('keeps two lights with one name apart', async () => {
-    const { app, looks } = await aRoomOf([
+    const { app, lightStates } = await aRoomOf([
         aFakeLight('white', 'Spot'),
         aFakeLight('white', 'Spot'),
     ])
 
     await app.dispatch(switchLights(FIRST, true))
 
-    expect(looks()).toMatchObject([{ on: true }, { on: false }])
+    expect(lightStates()).toMatchObject([{ on: true }, { on: false }])
 })
 
 it('leaves a light to a newer tap when a scene turns out to be gone', async () => {
-    const { app, looks } = await aRoomOf(litLights(2))
+    const { app, lightStates } = await aRoomOf(litLights(2))
     const dim = { on: true, bri: 9 }
 
     await Promise.all([
@@ -199,5 +201,5 @@ it('leaves a light to a newer tap when a scene turns out to be gone', async () =
         app.dispatch(switchLights(FIRST, false)),
     ])
 
-    expect(looks()).toMatchObject([{ on: false }, dim])
+    expect(lightStates()).toMatchObject([{ on: false }, dim])
 })

@@ -8,7 +8,7 @@ import type { AppThunk } from '../../types'
 import { lightSetOf } from './lightSet'
 import { commandSettled, commandsIssued } from '../home/pendingSlice'
 
-/** Shows what the commands will do at once, and takes back each one that fails. */
+/** Sends commands with an optimistic update, which is rolled back for each one that fails. */
 export function sendCommands(
     commands: Command[],
     expiresAt?: number,

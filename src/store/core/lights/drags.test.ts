@@ -46,9 +46,9 @@ it.each([
         await drag(harness)
         await harness.clock.delay(ms)
 
-        expect(harness.looks().filter(({ bri }) => bri === 200)).toHaveLength(
-            count,
-        )
+        expect(
+            harness.lightStates().filter(({ bri }) => bri === 200),
+        ).toHaveLength(count)
     },
 )
 
@@ -84,12 +84,12 @@ it.each([1, 3, 8])(
         await harness.app.dispatch(switchLights(harness.room, false))
         await harness.clock.delay(3000)
 
-        expect(harness.looks().filter(({ on }) => on)).toEqual([])
+        expect(harness.lightStates().filter(({ on }) => on)).toEqual([])
     },
 )
 
 it('keeps the values of two sliders apart', async () => {
-    const { app, looks } = await aRoomOf(litLights(2))
+    const { app, lightStates } = await aRoomOf(litLights(2))
 
     await Promise.all([
         app.dispatch(adjustLights(lightTarget('1'), { bri: 5 })),
@@ -97,5 +97,5 @@ it('keeps the values of two sliders apart', async () => {
         app.dispatch(adjustLights(lightTarget('2'), { bri: 20 })),
     ])
 
-    expect(looks()).toMatchObject([{ bri: 10 }, { bri: 20 }])
+    expect(lightStates()).toMatchObject([{ bri: 10 }, { bri: 20 }])
 })

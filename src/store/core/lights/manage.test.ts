@@ -13,22 +13,22 @@ import {
     setPowerOn,
 } from './manage'
 
-function aScan(serials: string[] = []) {
+function aSearch(serials: string[] = []) {
     const reports: string[][] = []
     const control = new AbortController()
-    const scan = searchForLights(serials, control.signal, (ids) =>
+    const search = searchForLights(serials, control.signal, (ids) =>
         reports.push(ids),
     )
-    return { scan, reports, control }
+    return { search, reports, control }
 }
 
 describe('a search for lights', () => {
     it('lists a light as soon as it is found', async () => {
         const { app, bridge, clock } = await aPairedHarness()
-        const { scan, reports } = aScan()
+        const { search, reports } = aSearch()
         bridge.addNewLight(aFakeLight('white', 'New'))
 
-        void app.dispatch(scan)
+        void app.dispatch(search)
         await clock.delay(13_000)
 
         expect(reports.at(-1)).toEqual(['13'])
@@ -38,36 +38,38 @@ describe('a search for lights', () => {
         const { app, bridge } = await aPairedHarness()
         bridge.addNewLight(aFakeLight('white', 'Second-hand'), '0A1B2C')
 
-        await app.dispatch(aScan(['0A1B2C']).scan)
+        await app.dispatch(aSearch(['0A1B2C']).search)
 
         expect(selectLight(app.state(), '13')?.name).toBe('Second-hand')
     })
 
     it('reports that it found none only at its end', async () => {
         const { app } = await aPairedHarness()
-        const { scan, reports } = aScan()
+        const { search, reports } = aSearch()
 
-        await app.dispatch(scan)
+        await app.dispatch(search)
 
         expect(reports).toEqual([[]])
     })
 
-    it('reports no failure once it is left', async () => {
+    it('reports no failure after it is cancelled', async () => {
         const { app, bridge, clock } = await aPairedHarness()
-        const { scan, control } = aScan()
-        const search = app.dispatch(scan)
+        const { search, control } = aSearch()
+        const searching = app.dispatch(search)
         await clock.delay(3000)
 
         control.abort()
         bridge.switches.unreachable = true
 
-        await expect(search).resolves.toBeUndefined()
+        await expect(searching).resolves.toBeUndefined()
     })
 
     it('says when the bridge is full', async () => {
         const { app } = await aPairedHarness({ limits: { lights: 12 } })
 
-        await expect(app.dispatch(aScan().scan)).rejects.toThrow('lightsFull')
+        await expect(app.dispatch(aSearch().search)).rejects.toThrow(
+            'lightsFull',
+        )
     })
 })
 

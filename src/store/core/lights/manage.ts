@@ -6,7 +6,7 @@ import { readHome, refreshHome } from '../home/refresh'
 import { selectLightIdMap } from '../home/selectors'
 import { lightRemoved } from '../userData/actions'
 
-/** The least that a bridge takes to look for new lights. */
+/** The minimum time that a bridge searches for new lights. */
 export const LIGHT_SEARCH_MS = 40_000
 const SEARCH_POLL_MS = 2000
 const REMOVAL_SINCE = 7
@@ -43,7 +43,10 @@ export function removeLight(id: string): AppThunk {
         })
 }
 
-/** Has the bridge look for new lights. It reports all found so far, and "none" only at the end. */
+/**
+ * Makes the bridge search for new lights. `onFound` gets all found so far, and an empty
+ * list only at the end.
+ */
 export function searchForLights(
     serials: string[],
     signal: AbortSignal,

@@ -4,8 +4,8 @@ const THROTTLE_MS = 100
 
 export interface Throttle {
     /**
-     * Runs the work now, or after the present 100 ms unless newer work for the
-     * same key comes. Work that is passed over resolves.
+     * Runs the work now, or at the end of the current 100 ms. Newer work for the same
+     * key replaces it, and the skipped work's promise resolves.
      */
     run: (key: string, work: () => Promise<void>) => Promise<void>
     /** Runs all waiting work now, so that it cannot land after what comes next. */
@@ -14,7 +14,7 @@ export interface Throttle {
 
 interface WaitingWork {
     start: () => void
-    passOver: () => void
+    skip: () => void
 }
 
 export function createThrottle(clock: Clock): Throttle {
@@ -41,10 +41,10 @@ export function createThrottle(clock: Clock): Throttle {
             const start = (): void => {
                 resolve(work())
             }
-            waiting.get(key)?.passOver()
+            waiting.get(key)?.skip()
             // Deleting first moves the key to the end, which keeps the order of arrival.
             waiting.delete(key)
-            waiting.set(key, { start, passOver: resolve })
+            waiting.set(key, { start, skip: resolve })
             if (!isPausing) void drain()
         })
     }

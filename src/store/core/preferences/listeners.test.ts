@@ -26,7 +26,7 @@ it('keeps a chosen language over a restart, whatever the phone speaks', async ()
     expect(titleIn(await launch())).toBe('Einstellungen')
 })
 
-it('follows a language that the phone was given while the app was away', async () => {
+it('follows a language that the phone was given while the app was in the background', async () => {
     const { phone, launch } = aHarness()
     const app = await launch()
 

@@ -4,7 +4,7 @@ import type { StartListening } from '../../types'
 import { appActivated, appStarted } from '../async/phoneEvents'
 import { phoneSettingsRead } from './phoneSlice'
 
-/** Follows the phone's language, zone and clock style, which can change while the app is away. */
+/** Follows the phone's language, zone and clock style, which can change while the app is in the background. */
 export function addPreferenceListeners(startListening: StartListening): void {
     startListening({
         matcher: isAnyOf(appStarted, appActivated),

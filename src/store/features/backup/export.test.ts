@@ -49,7 +49,7 @@ it('describes the bridge and each of its lights', async () => {
     })
 })
 
-it('leaves out an alarm that was deleted while the bridge was out of reach', async () => {
+it('leaves out an alarm that was deleted while the bridge was unreachable', async () => {
     const harness = await aPairedHarness()
     await seed(harness, { schedules: [anAlarm()] })
     harness.bridge.switches.unreachable = true

@@ -7,7 +7,7 @@ export function exportBackup(): AppThunk {
     return (_dispatch, getState, { services: { files, clock } }) => {
         const file = toFile(selectSnapshot(getState()), clock.now())
         const { date } = wallTimeAt(clock.now(), getState().phone.zone)
-        // Not indented: a full user data would then be over the size that an import accepts.
+        // Not indented, or the largest possible export would exceed the import's size limit.
         return files.share(`evenglow-${date}.json`, JSON.stringify(file))
     }
 }

@@ -18,23 +18,23 @@ const aHarnessWithKitchen = (limits = {}) =>
         limits,
     })
 
-const aimedAt = (groupId: string) => ({
+const targeting = (groupId: string) => ({
     presets: [aPreset({ groupId })],
     schedules: [anAlarm({ action: switchingOff([], [groupId]) })],
     widgetSlots: [{ kind: 'group' as const, groupId }],
 })
 
 const backupWith = (group: Partial<Group>) =>
-    aBackup({ groups: [aGroup(group)], ...aimedAt('group') })
+    aBackup({ groups: [aGroup(group)], ...targeting('group') })
 
-it('aims at the bridge’s own group of that name, and leaves it as it is', async () => {
+it('targets the bridge’s own group of that name, and leaves it as it is', async () => {
     const harness = await aHarnessWithKitchen()
 
     await importText(harness, backupWith({ name: 'Kitchen', lightIds: ['1'] }))
 
     expect(Object.values(harness.bridge.groups())).toMatchObject([KITCHEN])
     expect(userDataIn(harness)).toMatchObject(
-        aimedAt(selectGroups(harness.app.state())[0]?.id ?? ''),
+        targeting(selectGroups(harness.app.state())[0]?.id ?? ''),
     )
 })
 
@@ -48,7 +48,7 @@ it('creates a group that the bridge lacks, and deletes none', async () => {
         { name: 'Study', lights: ['1'] },
     ])
     expect(userDataIn(harness)).toMatchObject(
-        aimedAt(selectGroups(harness.app.state())[1]?.id ?? ''),
+        targeting(selectGroups(harness.app.state())[1]?.id ?? ''),
     )
 })
 
@@ -87,7 +87,7 @@ it('creates no group whose lights are all gone', async () => {
     expect(Object.values(harness.bridge.groups())).toMatchObject([KITCHEN])
 })
 
-it('aims at the lights of a group for which the bridge has no space', async () => {
+it('targets the lights of a group for which the bridge has no space', async () => {
     const harness = await aHarnessWithKitchen({ groups: 1 })
 
     await importText(harness, backupWith({ lightIds: ['1', '3'] }))

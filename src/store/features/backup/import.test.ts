@@ -19,7 +19,7 @@ import { pickBackup } from './import'
 
 const BACKUP = aBackup({ presets: [aPreset({ id: 'incoming' })] })
 
-async function aLivedInHarness() {
+async function aSeededHarness() {
     const harness = await aPairedHarness()
     await seed(harness, { presets: [aPreset()], schedules: [anAlarm()] })
     return { ...harness, before: userDataIn(harness) }
@@ -84,14 +84,14 @@ it('gives no preview when the picker is cancelled', async () => {
 })
 
 it('changes nothing for a preview', async () => {
-    const harness = await aLivedInHarness()
+    const harness = await aSeededHarness()
 
     await previewOf(harness, BACKUP)
 
     expect(userDataIn(harness)).toBe(harness.before)
 })
 
-it('does not match lights against a bridge that is out of reach', async () => {
+it('does not match lights against a bridge that is unreachable', async () => {
     const harness = await aPairedHarness()
     harness.bridge.switches.unreachable = true
 
@@ -123,7 +123,7 @@ it('refuses a file that the phone could not store, before any preview', async ()
 })
 
 it('keeps the old data, on the phone and the bridge, when the new cannot be stored', async () => {
-    const harness = await aLivedInHarness()
+    const harness = await aSeededHarness()
     harness.phone.storage.faults.failsWrites = true
 
     await expect(importText(harness, BACKUP)).rejects.toThrow('storageFailed')
@@ -137,7 +137,7 @@ it('keeps the old data, on the phone and the bridge, when the new cannot be stor
     expect(patternsOn(harness.bridge)).toHaveLength(1)
 })
 
-it('drops light ids that every object has as keys', async () => {
+it('drops the light ids "__proto__" and "constructor"', async () => {
     const harness = await aPairedHarness()
     const states = {
         1: { on: true },

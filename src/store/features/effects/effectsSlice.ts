@@ -13,11 +13,11 @@ export interface Entitlement {
 
 interface EffectsState {
     settings: EffectSettings
-    /** The store's last answers. They are never exported. */
+    /** The app store's last answers. They are never exported. */
     entitlements: Partial<Record<Product, Entitlement>>
 }
 
-interface Tuning {
+interface SettingsChange {
     effect: Product
     change: Partial<EffectSettings[Product]>
 }
@@ -31,7 +31,7 @@ export const effectsSlice = createSlice({
     name: 'effects',
     initialState,
     reducers: {
-        effectTuned({ settings }, { payload }: PayloadAction<Tuning>) {
+        effectTuned({ settings }, { payload }: PayloadAction<SettingsChange>) {
             Object.assign(settings[payload.effect], payload.change)
         },
         ownershipVerified(

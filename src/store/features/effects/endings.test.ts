@@ -84,7 +84,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(visibleStates(bridge)).toEqual(before)
         })
 
-        test('the other effect takes over, and gives back the room from before both', async () => {
+        test('the other effect takes over, and restores the lights as they were before both', async () => {
             const { app, bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,

@@ -24,7 +24,10 @@ import { restoreSceneReleased } from './sessionSlice'
 
 const RESTORE_RETRY_MS = 3 * SECOND
 const OWNERSHIP_CHECK_MS = MINUTE
-/** A busy bridge answers a recall at once, and gets round to the scene seconds later. */
+/**
+ * How long a restore scene is kept: a busy bridge confirms a recall at once, but runs it
+ * seconds later.
+ */
 const SCENE_GRACE_MS = 12 * SECOND
 
 export function addEffectListeners(startListening: StartListening): void {

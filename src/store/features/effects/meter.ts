@@ -7,7 +7,7 @@ export interface MeterReading {
     isBeat: boolean
 }
 
-/** Carries twenty readings a second to the screen, past the store, so that nothing renders for them. */
+/** Sends twenty readings a second to the screen. It bypasses Redux, so that they cause no renders. */
 export type Meter = Emitter<MeterReading>
 
 export function followMeter(

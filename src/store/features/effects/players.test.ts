@@ -51,9 +51,12 @@ describe('Lava', () => {
     test('slows down evenly for forty lights', async () => {
         const { bridge } = await lavaFor(20 * SECOND, 40, 5)
 
-        const turns = countBy(framesOf(bridge), ({ lightId }) => lightId ?? '')
+        const frameCounts = countBy(
+            framesOf(bridge),
+            ({ lightId }) => lightId ?? '',
+        )
 
-        expect(Object.values(turns)).toEqual(Array(40).fill(4))
+        expect(Object.values(frameCounts)).toEqual(Array(40).fill(4))
     })
 
     test('starves no light on a bridge that cannot keep up', async () => {
@@ -89,7 +92,7 @@ describe('Music', () => {
     })
 
     test.each(ROOM_SIZES)(
-        'gives %i lights equal turns at 174 BPM',
+        'changes %i lights equally often at 174 BPM',
         async (lightCount) => {
             const { app, phone, bridge, clock } =
                 await aRoomWithEffects(lightCount)
@@ -98,16 +101,16 @@ describe('Music', () => {
             await app.dispatch(startEffect('music'))
             await clock.delay(20 * SECOND)
 
-            const turns = Object.keys(bridge.lights()).map(
+            const frameCounts = Object.keys(bridge.lights()).map(
                 (id) => framesOf(bridge, id).length,
             )
-            expect(Math.min(...turns)).toBeGreaterThanOrEqual(
-                Math.max(2, Math.max(...turns) - 1),
+            expect(Math.min(...frameCounts)).toBeGreaterThanOrEqual(
+                Math.max(2, Math.max(...frameCounts) - 1),
             )
         },
     )
 
-    test('gives a light another colour on each of its turns', async () => {
+    test('gives a light another colour in each of its frames', async () => {
         const { bridge, clock } = await aRunningEffect('music', 40)
         await clock.delay(10 * SECOND)
 
@@ -149,12 +152,12 @@ describe('Music', () => {
 
     test('reports twenty readings a second to the meter, with the beats marked', async () => {
         const { app, clock } = await aRunningEffect('music', 3)
-        const marks: boolean[] = []
+        const beatFlags: boolean[] = []
 
-        app.dispatch(followMeter(({ isBeat }) => marks.push(isBeat)))
+        app.dispatch(followMeter(({ isBeat }) => beatFlags.push(isBeat)))
         await clock.delay(SECOND)
 
-        expect(countBy(marks, String)).toEqual({ true: 2, false: 18 })
+        expect(countBy(beatFlags, String)).toEqual({ true: 2, false: 18 })
     })
 
     test('keeps its readings out of the state that screens render', async () => {

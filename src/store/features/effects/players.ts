@@ -20,10 +20,10 @@ import type { Light, LightChange } from '../../../domain/lights/light'
 import type { AppThunk } from '../../types'
 import { selectEffectSettings } from './selectors'
 
-/** Sends frames until the signal says stop. Settings are read at each step, so they apply live. */
+/** Sends frames until the signal aborts. Settings are read at each step, so they apply live. */
 type Player = (lights: Light[], signal: AbortSignal) => AppThunk
 
-// Each light has its own moment in a step, and its own place in the palette, so the room flows.
+// The lights are staggered in time and across the palette, so the colours seem to flow.
 const playLava: Player =
     (lights, signal) =>
     async (dispatch, getState, { services }) => {
@@ -33,7 +33,8 @@ const playLava: Player =
             const { palette, speed } = selectEffectSettings(getState()).lava
             const stepMs = lavaStepMs(speed, lights.length)
             const frame = lavaFrame(light, palette, round + index, stepMs)
-            // Running ahead of a slow bridge would drop the frames of the same lights in each round.
+            // Wait for the bridge too. Otherwise a slow one would drop the same lights'
+            // frames in every round.
             await Promise.all([
                 dispatch(sendFrame(light, frame, stepMs)),
                 services.clock.delay(stepMs / lights.length),
@@ -89,10 +90,10 @@ export const PLAYERS: Record<Product, Player> = {
 function sendFrame(
     light: Light,
     change: LightChange,
-    lifeMs: number,
+    expiresInMs: number,
 ): AppThunk {
     return async (_dispatch, _getState, { bridge, services }) => {
-        const expiresAt = services.clock.now() + lifeMs
+        const expiresAt = services.clock.now() + expiresInMs
         for (const command of planEach({ [light.id]: change }, 'frame'))
             await bridge.send({ ...command, expiresAt }).catch(ignoreAppErrors)
     }

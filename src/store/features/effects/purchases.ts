@@ -7,7 +7,7 @@ import { entitlementsDropped, ownershipVerified } from './effectsSlice'
 import { selectEntitlement, selectIsOwned } from './selectors'
 
 export function loadOffers(): AppThunk<Promise<Offer[]>> {
-    return askStore((billing) => billing.getProducts())
+    return callBilling((billing) => billing.getProducts())
 }
 
 export function buyEffect(
@@ -15,9 +15,9 @@ export function buyEffect(
 ): AppThunk<Promise<PurchaseOutcome>> {
     return async (dispatch) => {
         const outcome = await dispatch(
-            askStore((billing) => billing.buy(product)),
+            callBilling((billing) => billing.buy(product)),
         )
-        if (outcome === 'bought') await dispatch(noteOwnership(product, true))
+        if (outcome === 'bought') await dispatch(saveOwnership(product, true))
         return outcome
     }
 }
@@ -25,13 +25,13 @@ export function buyEffect(
 /** Gives the effects that are owned afterwards. */
 export function restorePurchases(): AppThunk<Promise<Product[]>> {
     return async (dispatch, getState) => {
-        await dispatch(askStore((billing) => billing.restore()))
+        await dispatch(callBilling((billing) => billing.restore()))
         await dispatch(verifyPurchases())
         return selectOwned(getState())
     }
 }
 
-/** Takes the store's word for each effect. If the store is unreachable, its last word stands. */
+/** Asks the app store which effects are owned. If it is unreachable, the stored entitlements stay. */
 export function verifyPurchases(): AppThunk {
     return async (dispatch, getState, { services }) => {
         // Stored data can come from another build, or have been edited.
@@ -41,11 +41,11 @@ export function verifyPurchases(): AppThunk {
         for (const product of PRODUCTS) {
             const before = selectEntitlement(getState(), product)
             const isOwned = await dispatch(
-                askStore((billing) => billing.isOwned(product)),
+                callBilling((billing) => billing.isOwned(product)),
             )
-            // A purchase that ended meanwhile is newer than a "no".
+            // A stale "not owned" must not undo a purchase that finished meanwhile.
             if (isOwned || selectEntitlement(getState(), product) === before)
-                await dispatch(noteOwnership(product, isOwned))
+                await dispatch(saveOwnership(product, isOwned))
         }
     }
 }
@@ -54,7 +54,7 @@ function selectOwned(state: RootState): Product[] {
     return PRODUCTS.filter((product) => selectIsOwned(state, product))
 }
 
-function noteOwnership(product: Product, owned: boolean): AppThunk {
+function saveOwnership(product: Product, owned: boolean): AppThunk {
     return (dispatch, _getState, { services }) => {
         const verifiedAt = new Date(services.clock.now()).toISOString()
         return dispatch(
@@ -63,7 +63,7 @@ function noteOwnership(product: Product, owned: boolean): AppThunk {
     }
 }
 
-function askStore<T>(
+function callBilling<T>(
     ask: (billing: Billing) => Promise<T>,
 ): AppThunk<Promise<T>> {
     return async (_dispatch, _getState, { services: { billing } }) => {

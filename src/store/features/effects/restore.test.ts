@@ -18,7 +18,7 @@ import { switchLights } from '../../core/lights/commands'
 import { selectInterruption } from './selectors'
 import { startEffect, stopEffect } from './session'
 
-test('a light that was off comes on in its own look after Stop', async () => {
+test('a light that was off comes on in its earlier colour after Stop', async () => {
     const { app, bridge, clock } = await aRunningEffect('lava', 3)
     await app.dispatch(stopEffect())
 
@@ -66,7 +66,7 @@ test('a restore that a busy bridge turned down is repeated', async () => {
     expect(visibleStates(bridge)).toEqual(before)
 })
 
-test('a restore that failed on leaving is made up for on coming back', async () => {
+test('a restore that failed on leaving is retried on coming back', async () => {
     const { phone, bridge, clock, before } = await aRunningEffect('lava', 3)
     bridge.switches.unreachable = true
     phone.lifecycle.setForeground(false)

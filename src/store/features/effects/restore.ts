@@ -9,19 +9,19 @@ import type { AppThunk } from '../../types'
 import { selectSession, selectUntouchedLights } from './selectors'
 import { restoreFailed, restoreSent, sessionEnded } from './sessionSlice'
 
-/** After this, the room has moved on, and restoring it would be a surprise. */
+/** After this long, restoring the lights would only surprise the owner. */
 const RESTORE_WINDOW_MS = 10 * MINUTE
 
-/** Gives a stopped session's lights back. The caller must hold the `effects` mutex. */
+/** Restores a stopped session's lights. The caller must hold the `effects` mutex. */
 export function restoreLights(): AppThunk {
     return async (dispatch, getState, { services }) => {
         const session = selectSession(getState())
         if (session?.phase !== 'stopped') return
 
         try {
-            // An app that has been left can count on one request only.
+            // In the background, there may be time for only one request, so this step is skipped.
             if (services.lifecycle.isInForeground())
-                await dispatch(sendToUntouched(rememberedLooks, null)).catch(
+                await dispatch(sendToUntouched(colorsOfOffLights, null)).catch(
                     ignoring('lightOff', 'missing', 'refused'),
                 )
             await dispatch(sendToUntouched(restoreChanges, session.sceneId))
@@ -33,9 +33,9 @@ export function restoreLights(): AppThunk {
     }
 }
 
-// A light takes a look only while it is on. Without this, one that was off would
-// next come on in the effect's colour.
-function rememberedLooks(lights: Light[]): LightChanges {
+// A light accepts colour and brightness only while it is on. So one that was off gets
+// them back before it is switched off, or it would next come on in the effect's colour.
+function colorsOfOffLights(lights: Light[]): LightChanges {
     return fitEach(
         lights.filter(({ state }) => !state.on),
         ({ state }) => ({ ...omit(state, ['on']), transitionMs: 0 }),
@@ -44,7 +44,7 @@ function rememberedLooks(lights: Light[]): LightChanges {
 
 function sendToUntouched(
     changesFor: (lights: Light[]) => LightChanges,
-    sceneOfAll: string | null,
+    sceneId: string | null,
 ): AppThunk {
     return async (dispatch, getState) => {
         const session = selectSession(getState())
@@ -55,11 +55,12 @@ function sendToUntouched(
         const sending = dispatch(
             applyChanges(
                 changes,
-                lights.length === session.lights.length ? sceneOfAll : null,
+                lights.length === session.lights.length ? sceneId : null,
                 session.stoppedAt + RESTORE_WINDOW_MS,
             ),
         )
-        // The next step, or a second try, must not take these commands for a person's.
+        // Record these commands, so that the next step or a retry does not mistake them
+        // for the owner's.
         const { lastIssued } = getState().pending
         dispatch(restoreSent(pick(lastIssued, Object.keys(changes))))
         await sending

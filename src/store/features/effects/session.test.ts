@@ -184,7 +184,7 @@ describe('the microphone', () => {
         expect(running(app)).toBe('lava')
     })
 
-    test('is let go when Lava takes over', async () => {
+    test('is released when Lava takes over', async () => {
         const { app, phone } = await aRunningEffect('music', 3)
 
         await app.dispatch(startEffect('lava'))

@@ -30,7 +30,7 @@ export function startEffect(effect: Product): AppThunk {
     }
 }
 
-/** Stops the frames at once, then gives the room back as it was. */
+/** Stops the frames at once, then restores the lights. */
 export function stopEffect(interruption: ErrorCode | null = null): AppThunk {
     return (dispatch, _getState, { mutexes }) => {
         dispatch(stopFrames(interruption))
@@ -66,7 +66,7 @@ function beginSession(effect: Product): AppThunk {
         const lights = effectLights(selectLights(state), group)
         if (lights.length === 0) throw new AppError('noLights')
 
-        // A suggestion can change while the effect plays, so it now becomes the choice.
+        // The default group can change while the effect plays, so it is saved as the chosen one.
         if (group)
             dispatch(effectTuned({ effect, change: { groupId: group.id } }))
         const id = services.newUuid()

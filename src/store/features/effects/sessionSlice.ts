@@ -11,16 +11,19 @@ export interface EffectSession {
     effect: Product
     /** It is "stopped" until the lights are restored, and then "over". */
     phase: 'starting' | 'running' | 'stopped' | 'over'
-    /** As they were before it began. */
+    /** The lights, with their states from before the session. */
     lights: Light[]
     /** The scene that restores them in one request, if the bridge had space for it. */
     sceneId: string | null
-    /** The last command for each light that the session knows of. Any other is a person's. */
+    /**
+     * The id of each light's last command that the session knows of. Any other id is the
+     * owner's command.
+     */
     lastIssued: Record<string, string>
     stoppedAt: number | null
 }
 
-/** What ended a session against the owner's will, or kept its lights from being restored. */
+/** The error that ended a session, or kept its lights from being restored. */
 export interface Interruption {
     effect: Product
     errorCode: ErrorCode
@@ -93,7 +96,7 @@ export const sessionSlice = createSlice({
         ) {
             const { current } = state
             if (!current || !isLive(current)) return
-            // One that never ran has changed no light.
+            // A session that never ran has no lights to restore.
             current.phase = current.phase === 'running' ? 'stopped' : 'over'
             current.stoppedAt = at
             state.interruption = errorCode && {

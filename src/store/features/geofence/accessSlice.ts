@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { LocationAccess } from '../../../services/location'
 
-/** "unavailable": the phone failed to tell its access, or to watch the fence. */
+/** "unavailable" means that reading the permission or registering the geofence failed. */
 export type GeofenceAccess = LocationAccess | 'unavailable'
 
 /** Null until the phone has been asked. */

@@ -71,7 +71,7 @@ it('does not repeat what the bridge refused', async () => {
     expect(sentCommands(harness.bridge)).toHaveLength(1)
 })
 
-it('goes by the time at home, whatever the phone’s zone', async () => {
+it('uses the bridge’s clock, whatever the phone’s zone', async () => {
     const { app } = await aPairedHarness()
     addProfiles(app, {
         ...ANY_TIME,

@@ -20,11 +20,14 @@ import {
 import { runAction } from '../presets/apply'
 import type { AppThunk, RootState } from '../../types'
 
-/** iOS gives a background event about ten seconds, with the app's start and the last save. */
+/**
+ * iOS allows a background event about ten seconds, which must also cover start-up and
+ * the final save.
+ */
 export const CROSSING_BUDGET_MS = 8000
 const RETRY_MS = 500
 
-/** Does what the matching profile says. The test buttons and the background task both end here. */
+/** Runs the matching profile's action, for both the background task and the test buttons. */
 export function actOnCrossing(
     crossing: Crossing,
     deadline?: number,
@@ -45,7 +48,7 @@ export function actOnCrossing(
             await byDeadline(
                 services.clock,
                 until,
-                dispatch(keepTrying(action, until)),
+                dispatch(retryUntilDeadline(action, until)),
             )
         } catch (error) {
             return { kind: 'failed', errorCode: errorCodeOf(error) }
@@ -57,8 +60,8 @@ export function actOnCrossing(
     }
 }
 
-// At the fence the phone is often between networks.
-function keepTrying(action: LightAction, deadline: number): AppThunk {
+// At the geofence's edge, the phone is often switching between Wi-Fi and mobile data.
+function retryUntilDeadline(action: LightAction, deadline: number): AppThunk {
     return async (dispatch, _getState, { services: { clock } }) => {
         try {
             await dispatch(runAction(action, deadline))
@@ -69,17 +72,17 @@ function keepTrying(action: LightAction, deadline: number): AppThunk {
             )
                 throw error
             await clock.delay(RETRY_MS)
-            await dispatch(keepTrying(action, deadline))
+            await dispatch(retryUntilDeadline(action, deadline))
         }
     }
 }
 
 function momentAt(state: RootState, now: number): Moment {
     const { date, time } = wallTimeAt(now, selectZone(state))
-    const home = selectGeoHome(state)
+    const geoHome = selectGeoHome(state)
     return {
         weekday: weekdayOf(date),
         time,
-        isDark: home !== null && isDark(now, home),
+        isDark: geoHome !== null && isDark(now, geoHome),
     }
 }

@@ -91,7 +91,7 @@ it('ends in the time that iOS gives when the storage is slow', async () => {
     expect(clock.now() - began).toBeLessThan(IOS_BUDGET_MS)
 })
 
-it('keeps the fence and the data when the storage cannot be read', async () => {
+it('keeps the geofence and the data when the storage cannot be read', async () => {
     const { wakeWith, phone } = await aHarnessWithPhone('inside')
     const stored = new Map(phone.storage.items)
     phone.storage.faults.failsReads = true

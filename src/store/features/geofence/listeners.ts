@@ -37,7 +37,7 @@ export function addGeofenceListeners(startListening: StartListening): void {
                 await api.dispatch(registerGeofence())
         },
     })
-    // Also in the background, which is where a permission prompt puts the app on Android.
+    // This one runs in the background too, where Android puts the app during a permission prompt.
     startListening({
         predicate: whenChanged(selectGeoHome),
         effect: async (_action, api) => {
@@ -56,7 +56,8 @@ function handleReportInTime(side: RegionSide, regionId: string): AppThunk {
         { services: { clock, lifecycle }, mutexes },
     ) => {
         const deadline = clock.now() + CROSSING_BUDGET_MS
-        // Even past the deadline the side is stored, or the next start would act on it.
+        // This goes on past the deadline, so that the side is stored. Otherwise the next
+        // start would see a crossing.
         const handling = mutexes.geofenceReports.run(async () => {
             await dispatch(whenLoaded())
             await dispatch(handleReport(side, regionId, deadline))

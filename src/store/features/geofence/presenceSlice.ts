@@ -7,7 +7,10 @@ import { geoHomeSaved } from '../../core/userData/userDataSlice'
 export const MAX_ACTIVITY = 50
 
 interface Presence {
-    /** While it is null, the next report only sets it. */
+    /**
+     * Which side of the geofence the phone is on. While it is null, a report sets it and
+     * triggers nothing.
+     */
     side: RegionSide | null
     lastCrossedAt: number | null
     /** The newest first. */
@@ -25,7 +28,7 @@ export const presenceSlice = createSlice({
     name: 'presence',
     initialState,
     reducers: {
-        sideLearnt(state, { payload }: PayloadAction<RegionSide>) {
+        sideSet(state, { payload }: PayloadAction<RegionSide>) {
             state.side = payload
         },
         geofenceCrossed(
@@ -36,7 +39,7 @@ export const presenceSlice = createSlice({
             state.lastCrossedAt = payload.at
         },
         sideForgotten: forgetSide,
-        activityNoted(state, { payload }: PayloadAction<Activity>) {
+        activityLogged(state, { payload }: PayloadAction<Activity>) {
             state.activity = [payload, ...state.activity].slice(0, MAX_ACTIVITY)
         },
     },
@@ -44,5 +47,5 @@ export const presenceSlice = createSlice({
         builder.addMatcher(isAnyOf(geoHomeSaved, userDataReplaced), forgetSide),
 })
 
-export const { sideLearnt, geofenceCrossed, sideForgotten, activityNoted } =
+export const { sideSet, geofenceCrossed, sideForgotten, activityLogged } =
     presenceSlice.actions

@@ -15,10 +15,10 @@ import type { AppThunk } from '../../types'
 import { actOnCrossing } from './crossing'
 import { registerGeofence } from './setup'
 import {
-    activityNoted,
+    activityLogged,
     geofenceCrossed,
     sideForgotten,
-    sideLearnt,
+    sideSet,
 } from './presenceSlice'
 
 const MIN_CROSSING_GAP_MS = 2 * MINUTE
@@ -28,26 +28,29 @@ const CROSSING_TO: Record<RegionSide, Crossing> = {
     outside: 'leave',
 }
 
-/** Handles what the phone reports. It does so at each start too, so only a change of side is an event. */
+/**
+ * Handles a geofence report. The OS also sends one at each app start, so only a change
+ * of side counts as a crossing.
+ */
 export function handleReport(
     side: RegionSide,
     regionId: string,
     deadline: number,
 ): AppThunk {
     return async (dispatch, getState, { services, persistence }) => {
-        const home = selectGeoHome(getState())
-        // The phone is, or just was, watching a fence that the app no longer has.
-        if (!home?.enabled || regionId !== regionIdOf(home))
+        const geoHome = selectGeoHome(getState())
+        // The report is about an outdated geofence, so the registration is brought up to date.
+        if (!geoHome?.enabled || regionId !== regionIdOf(geoHome))
             return dispatch(registerGeofence())
 
         const before = getState().saved.presence.side
         if (before === null) {
-            dispatch(sideLearnt(side))
+            dispatch(sideSet(side))
         } else if (before !== side) {
             const at = new Date(services.clock.now()).toISOString()
             const outcome = await dispatch(handleCrossing(side, deadline))
             dispatch(
-                activityNoted({ at, crossing: CROSSING_TO[side], outcome }),
+                activityLogged({ at, crossing: CROSSING_TO[side], outcome }),
             )
         }
         await persistence.flush()
@@ -61,14 +64,16 @@ function handleCrossing(
     return async (dispatch, getState, { services, persistence, bridge }) => {
         const at = services.clock.now()
         if (side === 'outside' && (await dispatch(isOnHomeWifi()))) {
-            // The next report ends the drift, or repeats it at some later start. Neither is an event.
+            // The position has drifted. Whichever side is reported next must not count
+            // as a crossing.
             dispatch(sideForgotten())
             return { kind: 'drift' }
         }
 
         const { lastCrossedAt } = getState().saved.presence
         dispatch(geofenceCrossed({ side, at }))
-        // Stored before acting: if the app is ended now, its next start must not act late.
+        // Store the side first. If the app is killed now, its next start must not run
+        // the action late.
         await persistence.flush().catch(ignoreAppErrors)
         if (
             lastCrossedAt !== null &&

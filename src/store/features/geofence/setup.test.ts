@@ -13,7 +13,7 @@ import { selectIsGeofenceActive, setGeoHomeHere } from './setup'
 
 const MUNICH = { lat: 48.137, lng: 11.575 }
 
-describe('setting the home', () => {
+describe('setting the home location', () => {
     it('asks for access while the app is open, and for no more', async () => {
         const { app, phone } = await aPairedHarness()
         phone.location.setPosition(MUNICH)
@@ -29,7 +29,7 @@ describe('setting the home', () => {
     })
 
     it.each(['denied', 'approximate', 'switchedOff'] as const)(
-        'keeps the old home where access is %s',
+        'keeps the old location where access is %s',
         async (access) => {
             const { app, phone } = await aGeofenceHarness()
             phone.location.setAccess(access)
@@ -63,8 +63,8 @@ describe('setting the home', () => {
     })
 })
 
-describe('after the home has moved', () => {
-    async function aMovedHome() {
+describe('after the home location has changed', () => {
+    async function aMovedGeoHome() {
         const harness = await aGeofenceHarness()
         harness.phone.network.join('other')
         await harness.phone.location.report('outside')
@@ -73,8 +73,8 @@ describe('after the home has moved', () => {
         return harness
     }
 
-    it('takes being inside the new fence as no arrival', async () => {
-        const harness = await aMovedHome()
+    it('takes being inside the new geofence as no arrival', async () => {
+        const harness = await aMovedGeoHome()
         await harness.clock.delay(SECOND)
 
         await harness.phone.location.report('inside')
@@ -83,8 +83,8 @@ describe('after the home has moved', () => {
         expect(sentCommands(harness.bridge)).toEqual([])
     })
 
-    it('does not count late reports about the old fence', async () => {
-        const harness = await aMovedHome()
+    it('does not count late reports about the old geofence', async () => {
+        const harness = await aMovedGeoHome()
         await harness.clock.delay(SECOND)
 
         await harness.phone.location.report('outside', REGION)
@@ -94,8 +94,8 @@ describe('after the home has moved', () => {
         expect(sentCommands(harness.bridge)).toEqual([])
     })
 
-    it('replaces the old fence at its next report, if the app was ended first', async () => {
-        const { phone, start } = await aMovedHome()
+    it('replaces the old geofence at its next report, if the app was ended first', async () => {
+        const { phone, start } = await aMovedGeoHome()
         start('background')
 
         await phone.location.report('inside', REGION)
@@ -117,7 +117,7 @@ it('registers a dragged radius once, where it comes to rest', async () => {
     expect(watch.mock.calls).toEqual([[{ ...REGION, radiusM: 550 }]])
 })
 
-it('registers a fence that is enabled while a prompt has the app in the background', async () => {
+it('registers a geofence that is enabled while a prompt has the app in the background', async () => {
     const { app, phone, clock } = await aPairedHarness()
     phone.lifecycle.setForeground(false)
     phone.location.setAccess('granted')
@@ -128,7 +128,7 @@ it('registers a fence that is enabled while a prompt has the app in the backgrou
     expect(phone.location.watched()).toEqual(REGION)
 })
 
-it('stops watching when the fence is switched off', async () => {
+it('stops watching when the geofence is switched off', async () => {
     const { app, phone, clock } = await aGeofenceHarness()
 
     app.dispatch(geoHomeSaved({ ...REGION, enabled: false }))
@@ -137,7 +137,7 @@ it('stops watching when the fence is switched off', async () => {
     expect(phone.location.watched()).toBeNull()
 })
 
-it('registers a fence that the phone has dropped when the app is opened', async () => {
+it('registers a geofence that the phone has dropped when the app is opened', async () => {
     const { phone, launch } = await aHarnessWithPhone('inside')
     await phone.location.unwatch()
 

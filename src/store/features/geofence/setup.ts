@@ -25,19 +25,19 @@ export function requestLocationAccess(): AppThunk<Promise<LocationAccess>> {
     }
 }
 
-/** Makes the phone's present position the home. */
+/** Makes the phone's current position the centre of the geofence. */
 export function setGeoHomeHere(): AppThunk<Promise<GeoHome>> {
     return async (dispatch, getState) => {
         const { lat, lng } = await dispatch(locate())
-        const home = {
+        const geoHome = {
             radiusM: DEFAULT_RADIUS_M,
             enabled: false,
             ...selectGeoHome(getState()),
             lat,
             lng,
         }
-        await dispatch(saveEdit(geoHomeSaved(home)))
-        return home
+        await dispatch(saveEdit(geoHomeSaved(geoHome)))
+        return geoHome
     }
 }
 
@@ -48,7 +48,7 @@ function locate(): AppThunk<Promise<Position>> {
             .requestForegroundAccess()
             .catch(failWith('noPosition'))
         dispatch(accessRead(access))
-        // It can be kilometres off, and would later become the fence's centre.
+        // An approximate position can be kilometres off, too far for the geofence's centre.
         if (access === 'approximate') throw new AppError('noPosition')
 
         const deadline = clock.now() + POSITION_BUDGET_MS
@@ -58,7 +58,10 @@ function locate(): AppThunk<Promise<Position>> {
     }
 }
 
-/** Has the phone watch the fence exactly while it is enabled and allowed. A failure shows in the state. */
+/**
+ * Registers the geofence with the OS if it is enabled and permitted, and unregisters it
+ * otherwise. A failure is stored in `locationAccess`.
+ */
 export function registerGeofence(): AppThunk {
     return (dispatch, getState, { mutexes, services: { location } }) =>
         mutexes.geofenceSetup.coalesce(async () => {
@@ -66,7 +69,8 @@ export function registerGeofence(): AppThunk {
                 const access = await location.access()
                 const geoHome = selectGeoHome(getState())
                 if (geoHome?.enabled && access === 'granted') {
-                    // Also if it seems to be watched: Android drops geofences unannounced when location is switched off.
+                    // Always register again: Android silently drops geofences when
+                    // location is switched off.
                     await location.watch(omit(geoHome, ['enabled']))
                 } else {
                     dispatch(sideForgotten())

@@ -20,7 +20,7 @@ async function aWaitForTheButton(options?: TestHarnessOptions) {
 }
 
 describe('the link button', () => {
-    it('is asked about every 2 seconds for 30 seconds', async () => {
+    it('is polled every 2 seconds for 30 seconds', async () => {
         const { bridge, clock, pairing } = await aWaitForTheButton()
         const start = clock.now()
 
@@ -56,7 +56,7 @@ describe('the link button', () => {
         },
     )
 
-    it('is no longer asked about after a cancel', async () => {
+    it('is no longer polled after a cancel', async () => {
         const { bridge, clock, step } = await aWaitForTheButton()
         await clock.delay(SECOND)
         const asked = bridge.requests.length

@@ -62,7 +62,10 @@ export function pairBridge(found: FoundBridge, signal: AbortSignal): AppThunk {
     }
 }
 
-/** Looks for the paired bridge at another address. Its id alone is not enough to follow it there. */
+/**
+ * Searches for the paired bridge at another address. Its certificate must match too, not
+ * only its id.
+ */
 export function findMyBridge(): AppThunk<
     Promise<'found' | 'newCertificate' | 'notFound'>
 > {

@@ -120,7 +120,7 @@ describe('"Find my bridge"', () => {
         expect(requireBridge(app.state()).address.host).toBe(hostAt(37))
     })
 
-    it('passes over a quicker impostor that knows our bridge id', async () => {
+    it('ignores a quicker impostor that knows our bridge id', async () => {
         const harness = await aPairedHarness()
         aStrangerAt(harness, hostAt(21), { bridgeId: harness.bridge.id })
         moveBridge(harness)
@@ -130,7 +130,7 @@ describe('"Find my bridge"', () => {
         expect(requireBridge(harness.app.state()).address.host).toBe(hostAt(37))
     })
 
-    it('tells of our id under a new certificate, and does not follow it', async () => {
+    it('reports our id under a new certificate, and does not follow it', async () => {
         const harness = await aPairedHarness()
         moveBridge(harness, 'renewed')
 

@@ -104,7 +104,7 @@ it.each([1, 8])('takes the transition time over %i lights', async (count) => {
     expect(bridge.light('1').bri).toBe(154)
 })
 
-it('counts as showing once lights of every type have obeyed', async () => {
+it('counts as applied once lights of every type have changed', async () => {
     const preset = presetOf(40)
     const { app, clock, apply } = await aHarnessWith(preset)
     expect(selectIsApplied(app.state(), preset)).toBe(false)

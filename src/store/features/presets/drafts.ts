@@ -25,7 +25,10 @@ import { presetSaved } from '../../core/userData/userDataSlice'
 import type { AppThunk } from '../../types'
 import { readSceneStates, selectScene } from './scenes'
 
-/** What the preset editor starts from: a preset, a scene, or a light or group as it is or in a ready-made look. */
+/**
+ * The source of a draft: a preset, a scene, or a light or group. With `lookId`, the
+ * lights get that ready-made look instead of their current state.
+ */
 export type DraftSource = Partial<
     Record<'id' | 'sceneId' | 'lookId' | 'groupId' | 'lightId', string>
 >

@@ -29,7 +29,7 @@ async function aRoomForLooks(lights: Light[]) {
     return { ...harness, apply }
 }
 
-it('lights 30 mixed lights in a white look with one command', async () => {
+it('applies a white look to 30 mixed lights with one command', async () => {
     const { apply } = await aRoomForLooks([
         ...several(10, ['color', false]),
         ...several(10, ['white', true]),
@@ -39,7 +39,7 @@ it('lights 30 mixed lights in a white look with one command', async () => {
     expect(await apply(white)).toEqual(['/groups/1/action'])
 })
 
-it('follows up on a light that has to mix its white', async () => {
+it('sends a separate command to a colour-only light', async () => {
     const { apply } = await aRoomForLooks([
         ['colorOnly', true],
         ...several(5, ['white', true]),
@@ -48,7 +48,7 @@ it('follows up on a light that has to mix its white', async () => {
     expect(await apply(white)).toEqual(['/groups/1/action', '/lights/1/state'])
 })
 
-it('beside a plug, lights the lights that are off one by one', async () => {
+it('switches lights on one by one in a group that has a plug', async () => {
     const { apply } = await aRoomForLooks([
         ['plug', false],
         ['white', false],

@@ -9,7 +9,10 @@ import { hexToXy } from '../../../domain/lights/color'
 import { lookStates, type Look } from '../../../domain/presets/looks'
 import { FEW_LIGHTS } from '../../../domain/presets/preset'
 
-/** The group command that serves the most lights, then one command for each of the others. */
+/**
+ * Plans the group command that gets the most lights right, then one command for each
+ * remaining light.
+ */
 export function planLook(look: Look, set: LightSet): Command[] {
     const states = lookStates(look, set.lights)
     const servedBy = ({ expected }: Command): string[] =>
@@ -25,7 +28,7 @@ export function planLook(look: Look, set: LightSet): Command[] {
 }
 
 function groupCommands({ bri, ct, colors }: Look, set: LightSet): Command[] {
-    // "On" to the whole group would also start its plugs.
+    // Sending "on" to the whole group would also switch its plugs on.
     const hasPlug = set.lights.some(({ abilities }) => !abilities.dims)
     const power = hasPlug ? {} : { on: true }
     return [{ ct }, ...colors.map((color) => ({ xy: hexToXy(color) }))]

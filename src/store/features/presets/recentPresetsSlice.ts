@@ -1,12 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { union } from 'es-toolkit'
 
-/** No bridge holds more scenes. */
+/** The number of scenes that a bridge can hold. */
 const MAX_RECENT = 200
 
 const initialState: string[] = []
 
-/** The presets that had to go light by light, the latest first. Where space is short, they get scenes first. */
+/**
+ * The presets that were applied without a scene, the latest first. They get scenes first
+ * when space is short.
+ */
 export const recentPresetsSlice = createSlice({
     name: 'recentPresetIds',
     initialState,

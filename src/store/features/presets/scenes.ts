@@ -27,7 +27,7 @@ export const selectScenes = createSelector(
 export const selectScene = (state: RootState, id: string): Scene | undefined =>
     selectScenes(state).find((scene) => scene.id === id)
 
-/** The scenes that other apps made, by name. */
+/** The scenes that other apps made. */
 export const selectOtherAppsScenes = createSelector([selectScenes], (scenes) =>
     sortByName(scenes.filter(({ tag }) => tag === null)),
 )
@@ -51,7 +51,7 @@ export function recallScene(scene: Scene): AppThunk {
     }
 }
 
-/** How a scene's lights would shine if it were recalled now. */
+/** The states that a scene's lights would have if it were recalled now. */
 export function readSceneStates(scene: Scene): AppThunk<Promise<LightStates>> {
     return async (_dispatch, getState, { bridge }) => {
         if (!canStoreScenes(requireBridge(getState())))

@@ -9,7 +9,8 @@ export const selectPresetsByName = createSelector([selectPresets], (presets) =>
     sortByName(presets),
 )
 
-// Each row asks after every action, and a sync makes one for each preset.
+// Every preset row runs this selector after every action, and a sync dispatches one
+// action for each preset.
 const memoisedIsApplied = weakMapMemoize(isApplied)
 
 export const selectIsApplied = (state: RootState, preset: Preset): boolean =>

@@ -30,7 +30,7 @@ describe('the test of a remote host', () => {
         expect(await harness.app.dispatch(verdict())).toBe('working')
     })
 
-    it('tells when nothing answers', async () => {
+    it('reports when nothing answers', async () => {
         const { app } = await aPairedHarness()
 
         expect(await app.dispatch(verdict())).toBe('noAnswer')
@@ -68,14 +68,14 @@ describe('the test of a remote host', () => {
         expect(await harness.app.dispatch(verdict())).toBe('otherBridge')
     })
 
-    it('tells when only port 80 leads to our bridge', async () => {
+    it('reports when only port 80 leads to our bridge', async () => {
         const harness = await aPairedHarness({ generation: 'both' })
         forwardOnlyPort80(harness)
 
         expect(await harness.app.dispatch(verdict())).toBe('plainOnly')
     })
 
-    it('tells when HTTPS answers for a bridge that has no pin yet', async () => {
+    it('reports when HTTPS answers for a bridge that has no pin yet', async () => {
         const harness = await aPairedHarness({ generation: 'httpOnly' })
         forwardPorts(harness)
         harness.bridge.switches.generation = 'httpBlocked'

@@ -108,7 +108,7 @@ describe('a failure', () => {
         )
     })
 
-    it('goes with the next tap that works', async () => {
+    it('is cleared by the next tap that works', async () => {
         const { phone, keys } = await aFailedTap()
 
         await phone.widget.tap(keys.allOff)
@@ -116,7 +116,7 @@ describe('a failure', () => {
         expect(phone.widget.shown()?.failure).toBeNull()
     })
 
-    it('goes after a visit to the app', async () => {
+    it('is cleared by a visit to the app', async () => {
         const { phone } = await aFailedTap()
 
         phone.lifecycle.setForeground(true)

@@ -73,7 +73,7 @@ function runButton(key: string, expiresAt: number): AppThunk {
     }
 }
 
-// The app may not have looked at the lights for days.
+// Reads the lights first, since the cache may be days old.
 function toggle(target: Target, expiresAt: number): AppThunk {
     return async (dispatch, getState) => {
         await dispatch(refreshHome())

@@ -39,7 +39,7 @@ export function selectWidgetRequests(
     }
 }
 
-/** The scene ids of the widget's presets as one text, which stays equal while other presets get theirs. */
+/** The scene ids of the widget's presets, joined into a string so that they compare by value. */
 export function selectWidgetSceneIds(state: RootState): string {
     return selectWidgetSlots(state)
         .flatMap((slot) => presetOf(slot, state) ?? [])

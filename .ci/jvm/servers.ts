@@ -25,7 +25,7 @@ interface Senders {
     http: Send
 }
 
-interface Home extends Senders {
+interface ServedBridge extends Senders {
     bridge: FakeBridge
     server: FakeBridgeServer
     /** `/api/<credential>` */
@@ -56,7 +56,7 @@ function sendersFor(port: number, pin: string | null): Senders {
 }
 
 /** A new fake bridge that speaks both schemes. `https` pins its first certificate. */
-export async function aHome(): Promise<Home> {
+export async function aBridge(): Promise<ServedBridge> {
     const bridge = createFakeBridge({ generation: 'both' })
     const server = await serveFakeBridge(bridge)
     servers.push(server)
