@@ -11,14 +11,16 @@ import { Panel } from '../../components/layout/Panel'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { Row } from '../../components/layout/Row'
 import { SceneRow } from '../../components/light/SceneRow'
-import { selectOtherAppsScenesByName } from '../../components/light/sortedByName'
+import {
+    selectOtherAppsScenesByName,
+    selectPresetsByName,
+} from '../../components/light/sortedByName'
 import { TabScreen } from '../../components/screen/TabScreen'
 import { useRefreshControl } from '../../components/screen/useRefreshControl'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
 import { useDisclosure, type Disclosure } from '../../hooks/useDisclosure'
 import { selectGroups } from '../../store/core/home/selectors'
-import { selectPresetsByName } from '../../store/features/presets/selectors'
 import { LeftoversRow } from './LeftoversRow'
 import { listItems, type ListItem } from './listItems'
 import { PresetRow } from './PresetRow'

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { planScene } from '../../../bridge/commands/plans'
-import { sortByName } from '../../../components/light/sortedByName'
 import {
     AppError,
     errorCodeOf,
@@ -29,7 +28,7 @@ export const selectScene = (state: RootState, id: string): Scene | undefined =>
 
 /** The scenes that other apps made. */
 export const selectOtherAppsScenes = createSelector([selectScenes], (scenes) =>
-    sortByName(scenes.filter(({ tag }) => tag === null)),
+    scenes.filter(({ tag }) => tag === null),
 )
 
 export function recallScene(scene: Scene): AppThunk {
