@@ -38,6 +38,8 @@ export interface Harness<C extends Clock = Clock> {
     /** The owner leaves the app, and later the system ends it. */
     closeApp: () => Promise<void>
     killApp: () => void
+    /** Another phone in the same home, with the app not yet started. */
+    addPhone: () => Harness<C>
 }
 
 export function createHarness<C extends Clock>(
@@ -45,18 +47,26 @@ export function createHarness<C extends Clock>(
     options: HarnessOptions = {},
 ): Harness<C> {
     const bridge = createFakeBridge({ ...options, clock })
-    const phone = createFakePhone(clock)
-    const net = createFakeNet(phone.network, clock)
-    net.wifi.set(BRIDGE_HOST, inProcessDevice(bridge, clock))
-
     let uuidCount = 0
-    let app: RunningApp | null = null
 
     // Counted, so that a seeded run is the same each time.
     function newUuid(): string {
         uuidCount += 1
         return `00000000-0000-4000-8000-${String(uuidCount).padStart(12, '0')}`
     }
+
+    return addPhone(clock, bridge, { newUuid, ...options.services })
+}
+
+function addPhone<C extends Clock>(
+    clock: C,
+    bridge: FakeBridge,
+    services: Partial<Services> & Pick<Services, 'newUuid'>,
+): Harness<C> {
+    const phone = createFakePhone(clock)
+    const net = createFakeNet(phone.network, clock)
+    net.wifi.set(BRIDGE_HOST, inProcessDevice(bridge, clock))
+    let app: RunningApp | null = null
 
     function killApp(): void {
         app?.kill()
@@ -71,9 +81,8 @@ export function createHarness<C extends Clock>(
             ...phone,
             transport,
             discovery,
-            newUuid,
             Picker: () => null,
-            ...options.services,
+            ...services,
         })
         return app
     }
@@ -98,7 +107,18 @@ export function createHarness<C extends Clock>(
         killApp()
     }
 
-    return { clock, bridge, phone, net, start, launch, pair, closeApp, killApp }
+    return {
+        clock,
+        bridge,
+        phone,
+        net,
+        start,
+        launch,
+        pair,
+        closeApp,
+        killApp,
+        addPhone: () => addPhone(clock, bridge, services),
+    }
 }
 
 /** Goes through pairing, with the link button of the bridge that is at this host. */

@@ -26,6 +26,7 @@ import { switchDaylightOn, writeSunLocation } from './v1/daylight'
 import { createGroup, deleteGroup, readGroups, updateGroup } from './v1/groups'
 import {
     deleteLight,
+    hasLight,
     pulseLight,
     readLights,
     readLightSearch,
@@ -57,6 +58,8 @@ export interface BridgeApi {
     forgetRoute: () => void
 
     readLights: () => Promise<LightReading[]>
+    /** False only where the bridge says that there is no such light. */
+    hasLight: (id: string) => Promise<boolean>
     renameLight: (id: string, name: string) => Promise<void>
     setPowerOn: (id: string, mode: PowerOnMode) => Promise<void>
     blinkLight: (id: string) => Promise<void>
@@ -125,6 +128,7 @@ export function createBridgeApi(
         forgetRoute: connection.forget,
 
         readLights: () => readLights(v1),
+        hasLight: (id) => hasLight(v1, id),
         renameLight: (id, name) => writeLightName(v1, id, name),
         setPowerOn: (id, mode) => writePowerOn(v1, id, mode),
         blinkLight: (id) => pulseLight(v1, id),

@@ -1,6 +1,6 @@
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
 import type { LoggedRequest } from '../../dev/fake-bridge/network'
-import { BRIDGE_HOST } from '../../dev/harness/harness'
+import { BRIDGE_HOST, type Harness } from '../../dev/harness/harness'
 import type { RunningApp } from '../../dev/harness/runningApp'
 import { ignoreAppErrors } from '../domain/common/appError'
 import type { LightAction } from '../domain/lights/target'
@@ -104,9 +104,49 @@ export function ownPath(
     return `/${resource}/${ownIds(bridge[resource]())[0] ?? 'none'}`
 }
 
+/** When the bridge sent a light a command by itself, as by a schedule or a rule. */
+export function firingsOf(bridge: FakeBridge, lightId = WARDROBE) {
+    return bridge
+        .deliveries()
+        .filter((each) => each.lightId === lightId)
+        .filter(({ source }) => source === 'schedule' || source === 'rule')
+        .map(({ at }) => at)
+}
+
+/** The writes that the bridge gets during some work. */
+export async function writesDuring(
+    bridge: FakeBridge,
+    work: () => Promise<unknown>,
+) {
+    const before = bridge.requests.length
+    await work()
+    return bridge.requests
+        .slice(before)
+        .filter(({ method }) => method !== 'GET')
+}
+
+const addedPhones: Harness[] = []
+
+afterEach(() => {
+    for (const harness of addedPhones.splice(0)) harness.killApp()
+})
+
 /** A paired harness whose helpers follow the app through its restarts. */
 export async function aScheduleHarness(options?: TestHarnessOptions) {
-    const { app: firstRun, ...harness } = await aPairedHarness(options)
+    const { app, ...harness } = await aPairedHarness(options)
+    return withScheduleHelpers(harness, app)
+}
+
+/** Another phone that is paired with the same bridge. */
+export async function aSecondPhone(first: Pick<Harness, 'addPhone'>) {
+    const harness = first.addPhone()
+    addedPhones.push(harness)
+    return withScheduleHelpers(harness, await harness.pair())
+}
+
+export type ScheduleHarness = ReturnType<typeof withScheduleHelpers>
+
+function withScheduleHelpers(harness: Harness, firstRun: RunningApp) {
     const { clock, net } = harness
     let app = firstRun
     const list = () =>

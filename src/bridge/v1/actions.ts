@@ -21,10 +21,6 @@ export function writeAction(action: BridgeAction): WireAction {
             return put(`/sensors/${action.sensorId}/state`, {
                 status: action.status,
             })
-        case 'switchSchedule':
-            return put(`/schedules/${action.scheduleId}`, {
-                status: action.enabled ? 'enabled' : 'disabled',
-            })
     }
 }
 
@@ -42,11 +38,5 @@ export function readAction(action: Fields): BridgeAction | null {
         return { kind: 'recallScene', sceneId: scene }
     if (collection === 'sensors' && typeof status === 'number')
         return { kind: 'setStatus', sensorId: id, status }
-    if (collection === 'schedules' && isString(status))
-        return {
-            kind: 'switchSchedule',
-            scheduleId: id,
-            enabled: status === 'enabled',
-        }
     return null
 }

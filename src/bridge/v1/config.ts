@@ -1,13 +1,18 @@
 import { AppError } from '../../domain/common/appError'
 import type { BridgeIdentity } from '../../domain/connection/bridge'
-import { MINUTE } from '../../domain/time/time'
-import { bridgeZone, type BridgeClock } from '../../domain/time/wallTime'
+import { HOUR, MINUTE } from '../../domain/time/time'
+import {
+    bridgeZone,
+    type BridgeClock,
+    type Zone,
+} from '../../domain/time/wallTime'
 import type { Clock } from '../../services/clock'
 import type { V1Client } from './client'
 import { readIdentity } from './probe'
-import { instantOf, textOf } from './wire'
+import { instantOf, textOf, type Fields } from './wire'
 
 const FRESH_TIME_MS = 2000
+const MAX_OFFSET_MS = 14 * HOUR
 
 export interface BridgeConfig {
     identity: BridgeIdentity
@@ -28,13 +33,19 @@ export async function readConfig(
 
     const phoneNow = phoneClock.now()
     const utc = instantOf(config.UTC) ?? phoneNow
-    const local = instantOf(config.localtime) ?? utc
-    const name = textOf(config.timezone)
-    const zone =
-        name === null || name === 'none'
-            ? null
-            : bridgeZone(name, Math.round((local - utc) / MINUTE), utc)
-    return { identity, clock: { zone, skewMs: utc - phoneNow } }
+    return {
+        identity,
+        clock: { zone: readZone(config), skewMs: utc - phoneNow },
+    }
+}
+
+/** Null also where the two times do not fit together: a wrong offset would move each event. */
+function readZone(config: Fields): Zone | null {
+    const name = textOf(config.timezone) ?? 'none'
+    const [utc, local] = [instantOf(config.UTC), instantOf(config.localtime)]
+    if (name === 'none' || utc === null || local === null) return null
+    if (Math.abs(local - utc) > MAX_OFFSET_MS) return null
+    return bridgeZone(name, Math.round((local - utc) / MINUTE), utc)
 }
 
 export function writeTimeZone(

@@ -1,4 +1,4 @@
-import { AppError } from '../../domain/common/appError'
+import { AppError, ignoring } from '../../domain/common/appError'
 import type { LightIdMap } from '../../domain/lights/knownLights'
 import {
     POWER_ON_MODES,
@@ -59,6 +59,15 @@ export async function pulseLight(client: V1Client, id: string): Promise<void> {
     await client.put(`${lightPath(id, client.lightIds())}/state`, {
         alert: 'select',
     })
+}
+
+export async function hasLight(client: V1Client, id: string): Promise<boolean> {
+    const bridgeLightId = client.lightIds().toBridge(id)
+    if (bridgeLightId === null) return false
+    const light = await client
+        .get(`/lights/${bridgeLightId}`)
+        .catch(ignoring('missing'))
+    return light !== undefined
 }
 
 export async function deleteLight(client: V1Client, id: string): Promise<void> {

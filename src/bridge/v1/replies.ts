@@ -38,6 +38,8 @@ export function readReply({ status, body }: TransportReply): unknown {
             ERROR_CODE_BY_TYPE.get(fieldsOf(refusal.error).type) ?? 'refused',
         )
     }
+    // After a server error, nobody knows whether the request was carried out.
+    if (status >= 500) throw new AppError('badReply')
     if (status !== 200) throw new AppError('refused')
     if (unreadable) throw new AppError('badReply')
     return json

@@ -1,15 +1,16 @@
 import { isEmptyObject, isEqual, mapValues } from 'es-toolkit'
 import { AppError, ignoring } from '../../domain/common/appError'
 import type { Capacity } from '../../domain/sync/capacity'
-import { lightIdsOf } from '../../domain/sync/diff'
 import {
     identityOf,
     isAutomation,
+    lightIdsOf,
     type BridgeResource,
     type DesiredResource,
     type ResourceRef,
     type ResourceType,
 } from '../../domain/sync/resource'
+import { hasTag } from '../../domain/sync/tag'
 import type { Daylight } from '../../domain/time/sun'
 import { readCapacity } from './capabilities'
 import type { V1Client } from './client'
@@ -49,7 +50,7 @@ export async function readResourceLists(
             READERS[type](id, fields, credential, client.lightIds()),
         )
     const tagged = [...read('rule', rules), ...read('sensor', sensors)].filter(
-        ({ tag }) => tag !== null,
+        hasTag,
     )
     const resources = [
         ...read('scene', scenes),
@@ -135,12 +136,13 @@ function post(client: V1Client, desired: DesiredResource): Promise<string> {
     }
 }
 
+// The write went through, so no failure here may pass for a refusal of it.
 async function readBack(
     client: V1Client,
     ref: ResourceRef,
 ): Promise<BridgeResource> {
-    const resource = await readResource(client, ref)
-    if (resource === null) throw new AppError('badReply')
+    const resource = await readResource(client, ref).catch(ignoring('refused'))
+    if (!resource) throw new AppError('badReply')
     return resource
 }
 

@@ -9,6 +9,7 @@ import { findTag } from '../../domain/sync/tag'
 import { readAction, writeAction } from './actions'
 import type { V1Client } from './client'
 import { readCondition, writeCondition } from './conditions'
+import { isOwnedBy, nameFor } from './owner'
 import { fieldsOf, instantOf, listOf, textOf, type Fields } from './wire'
 
 export function readRule(
@@ -21,7 +22,7 @@ export function readRule(
         id,
         name: textOf(rule.name) ?? `#${id}`,
         tag: findTag(textOf(rule.name)),
-        hasOurCredential: rule.owner === credential,
+        hasOurCredential: isOwnedBy(rule, credential),
         enabled: rule.status === 'enabled',
         createdAt: instantOf(rule.created),
         conditions: readAll(rule.conditions, readCondition),
@@ -29,12 +30,12 @@ export function readRule(
     }
 }
 
-export function createRule(
+export async function createRule(
     client: V1Client,
     { tag, conditions, actions }: DesiredRule,
 ): Promise<string> {
     return client.create('/rules', {
-        name: `Evenglow ${tag}`,
+        name: nameFor(tag, await client.credential()),
         status: 'enabled',
         conditions: conditions.map(writeCondition),
         actions: actions.map(writeAction),

@@ -7,6 +7,7 @@ import type { DesiredScene, Scene } from '../../domain/sync/resource'
 import { findTag } from '../../domain/sync/tag'
 import type { V1Client } from './client'
 import { readSceneChange, writeChange } from './lightState'
+import { isOwnedBy, nameFor } from './owner'
 import { fieldsOf, mapResources, textOf, textsOf, type Fields } from './wire'
 
 const INLINE_STATES_SINCE = 29
@@ -22,7 +23,7 @@ export function readScene(
         id,
         name: textOf(scene.name) ?? id,
         tag: findTag(textOf(fieldsOf(scene.appdata).data)),
-        hasOurCredential: scene.owner === credential,
+        hasOurCredential: isOwnedBy(scene, credential),
         bridgeGroupId: textOf(scene.group),
         lightIds: textsOf(scene.lights).map(lightIds.toApp),
         revision: textOf(scene.lastupdated),
@@ -55,7 +56,7 @@ export async function createScene(
     const lightstates = lightstatesOf(changes, client.lightIds())
     if (isEmptyObject(lightstates)) throw new AppError('noLights')
     const scene = {
-        name: `Evenglow ${tag}`,
+        name: nameFor(tag, await client.credential()),
         lights: Object.keys(lightstates),
         recycle: false,
         appdata: { version: 1, data: tag },

@@ -1,6 +1,9 @@
 import { countBy, mapValues } from 'es-toolkit'
-import { lightIdsOf } from './diff'
-import type { BridgeResource, DesiredResource } from './resource'
+import {
+    lightIdsOf,
+    type BridgeResource,
+    type DesiredResource,
+} from './resource'
 
 export const CAPACITY_KEYS = [
     'scenes',

@@ -1,10 +1,16 @@
-import { isEqual, omitBy } from 'es-toolkit'
+import { difference } from 'es-toolkit'
 import { diff, isCleanUp, type Actual, type Operation } from './diff'
-import { identityOf, isAutomation, type BridgeResource } from './resource'
+import { tagKeyOf } from './resolveTags'
+import {
+    identityOf,
+    isAutomation,
+    recalledSceneIds,
+    type BridgeResource,
+} from './resource'
 import type { SyncItem } from './syncItem'
 import {
     isConflict,
-    revisionsOf,
+    revisionOf,
     type Conflict,
     type SyncRecord,
 } from './syncRecord'
@@ -32,7 +38,7 @@ export function findConflict(
     const isSceneOnly =
         automations.length === 0 && !item.resources.some(isAutomation)
     if (isSceneOnly || operations.every(isCleanUp)) return null
-    if (!isChangedByOthers(item, record, actual)) return null
+    if (!isChangedByOthers(item, record, actual.resources)) return null
     return automations.length > 0 ? 'changed' : 'missing'
 }
 
@@ -59,17 +65,29 @@ function isEqualButForCredential(item: SyncItem, actual: Actual): boolean {
 
 function isChangedByOthers(
     item: SyncItem,
-    { revisions, status, hash }: SyncRecord,
-    { resources }: Actual,
+    record: SyncRecord,
+    held: BridgeResource[],
 ): boolean {
-    if (revisions === null) return isConflict(status)
-    const current = revisionsOf(resources)
-    if (hash === item.hash) return !isEqual(revisions, current)
-    // The item has changed too. Scenes prove nothing then, because the bridge
-    // itself edits them when a light is removed.
-    return !isEqual(withoutScenes(revisions), withoutScenes(current))
-}
+    const { revisions, ids } = record
+    if (revisions === null) return isConflict(record.status)
 
-function withoutScenes(revisions: Record<string, string>): object {
-    return omitBy(revisions, (_, identity) => identity.startsWith('scene/'))
+    // Nobody can delete a scene that is in use. The bridge itself does, with its
+    // last light, and then also disables the rules that recall it.
+    const removed = difference(Object.keys(revisions), held.map(identityOf))
+    if (removed.some((identity) => !identity.startsWith('scene/'))) return true
+    const goneIds = difference(
+        Object.values(ids),
+        held.map(({ id }) => id),
+    )
+
+    return held.some((resource) => {
+        const recorded = revisions[identityOf(resource)]
+        if (recorded === revisionOf(resource)) return false
+        // A second copy of a part is left over from a write whose reply was lost.
+        if (recorded === undefined)
+            return isAutomation(resource) && !(tagKeyOf(resource) in ids)
+        // A bridge may count the removal of a light as an edit. Then the item has changed too.
+        if (resource.type === 'scene') return record.hash === item.hash
+        return !recalledSceneIds(resource).some((id) => goneIds.includes(id))
+    })
 }

@@ -2,9 +2,11 @@ import { difference, isEqual, isSubset, sortBy } from 'es-toolkit'
 import { hasSameLights } from '../lights/group'
 import type { LightChanges } from '../lights/light'
 import { firesOnTime, storesChanges } from './compare'
+import { waitingForLights, withoutGoneLights } from './goneLights'
 import { resolveTags, tagKeyOf, type IdsByTag } from './resolveTags'
 import {
     isAutomation,
+    lightIdsOf,
     type BridgeResource,
     type DesiredResource,
 } from './resource'
@@ -25,8 +27,10 @@ export interface Actual {
     resources: BridgeResource[]
     /** What its scenes store, by scene id. */
     sceneChanges: Record<string, LightChanges>
-    /** Lights that the bridge does not list just now, and may have dropped from its scenes. */
-    missingLightIds: string[]
+    /** Desired lights that the bridge says it does not have. */
+    goneLightIds: string[]
+    /** How far the bridge's clock is ahead of the phone's. */
+    skewMs: number
     /** The bridge has no space for a scene, so an outdated one must be overwritten. */
     isOutOfScenes: boolean
 }
@@ -39,14 +43,16 @@ export interface Actual {
  * written in the order of their tags and deleted in reverse. So a part may rely
  * on those before it, as the start of a fade ("s") relies on its main part ("m").
  */
-export function diff(desired: DesiredResource[], actual: Actual): Diff {
+export function diff(allDesired: DesiredResource[], actual: Actual): Diff {
+    const { resources, goneLightIds } = actual
+    const desired = withoutGoneLights(allDesired, goneLightIds)
+    const kept = waitingForLights(allDesired, resources, goneLightIds)
     const writes: Operation[] = []
-    const kept: BridgeResource[] = []
     const ids: IdsByTag = {}
 
     for (const wanted of inWriteOrder(desired)) {
         const resolved = resolveTags(wanted, ids)
-        const candidates = actual.resources.filter(
+        const candidates = resources.filter(
             (held) => tagKeyOf(held) === tagKeyOf(wanted),
         )
         const equal = candidates.find((held) => matches(held, resolved, actual))
@@ -65,7 +71,7 @@ export function diff(desired: DesiredResource[], actual: Actual): Diff {
         ids[tagKeyOf(held)] = held.id
     }
 
-    const deletions = inDeleteOrder(difference(actual.resources, kept)).map(
+    const deletions = inDeleteOrder(difference(resources, kept)).map(
         (held): Operation => ({ kind: 'delete', held }),
     )
     return { operations: [...writes, ...deletions], ids }
@@ -80,7 +86,7 @@ export function inDeleteOrder(resources: BridgeResource[]): BridgeResource[] {
     return inWriteOrder(resources).reverse()
 }
 
-// A resource is written after those that it refers to.
+// Scenes and sensors come first, since schedules and rules refer to them.
 function inWriteOrder<Resource extends DesiredResource | BridgeResource>(
     resources: Resource[],
 ): Resource[] {
@@ -94,17 +100,17 @@ function inWriteOrder<Resource extends DesiredResource | BridgeResource>(
 function matches(
     held: BridgeResource,
     wanted: DesiredResource,
-    { sceneChanges, missingLightIds }: Actual,
+    { sceneChanges, goneLightIds, skewMs }: Actual,
 ): boolean {
     if (wanted.type === 'sensor') return true
     if (wanted.type === 'scene') {
         const stored = sceneChanges[held.id] ?? {}
-        return storesChanges(stored, wanted.changes, missingLightIds)
+        return storesChanges(stored, wanted.changes, goneLightIds)
     }
     return (
         isAutomation(held) &&
         held.hasOurCredential &&
-        firesOnTime(held, wanted) &&
+        firesOnTime(held, wanted, skewMs) &&
         isEqual(held.actions, wanted.actions)
     )
 }
@@ -133,16 +139,4 @@ function canUpdate(
         lightIdsOf(actual.resources),
     )
     return isOnlyAutomation || (firesOnTime(held, wanted) && keepsAllLights)
-}
-
-/** The lights of the scenes among these resources, once for each scene that has them. */
-export function lightIdsOf(
-    resources: (DesiredResource | BridgeResource)[],
-): string[] {
-    return resources.flatMap((resource) => {
-        if (resource.type !== 'scene') return []
-        return 'changes' in resource
-            ? Object.keys(resource.changes)
-            : resource.lightIds
-    })
 }

@@ -8,6 +8,7 @@ import {
     COUNTDOWN_TOLERANCE_MS,
     firingInstant,
     isSameTiming,
+    onBridgeClock,
     type OneOffTiming,
 } from './timing'
 
@@ -51,13 +52,18 @@ export function oneOffProgress(
     if (!schedule)
         return isOver ? endingWithoutSchedule(oneOff, record) : 'ahead'
     if (!schedule.enabled) {
-        const isDue = leftOnBridge <= COUNTDOWN_TOLERANCE_MS
+        const isDue =
+            Math.min(leftOnBridge, leftOnPhone) <= COUNTDOWN_TOLERANCE_MS
         return isDue ? endingOfDisabled(schedule, record) : 'ahead'
     }
-    const wasOverdue = leftOnBridge + readingAgeMs < -COUNTDOWN_TOLERANCE_MS
+    const wasOverdue = (leftMs: number): boolean =>
+        leftMs + readingAgeMs < -COUNTDOWN_TOLERANCE_MS
     // The bridge was without power, or is of a kind that leaves a fired one-off enabled.
-    if (isOver && wasOverdue) return 'past'
-    const isNear = Math.min(leftOnBridge, leftOnPhone) <= LAST_MOMENT_MS
+    if (wasOverdue(leftOnBridge) && wasOverdue(leftOnPhone)) return 'past'
+    // A new zone or a wrong clock can pass over its time, and then it must be written again.
+    const isNearOnBridge =
+        leftOnBridge <= LAST_MOMENT_MS && !wasOverdue(leftOnBridge)
+    const isNear = isNearOnBridge || leftOnPhone <= LAST_MOMENT_MS
     return isNear && item.resources.length > 0 ? 'firing' : 'ahead'
 }
 
@@ -80,14 +86,10 @@ function scheduleOf(
     return held
         .filter((resource) => resource.type === 'schedule')
         .find(({ timing }) =>
-            timings.some((each) => isSameTiming(each, timing)),
+            timings.some((each) =>
+                isSameTiming(each, timing, COUNTDOWN_TOLERANCE_MS),
+            ),
         )
-}
-
-function onBridgeClock(timing: OneOffTiming, skewMs: number): OneOffTiming {
-    return timing.kind === 'countdown'
-        ? { ...timing, endsAt: timing.endsAt + skewMs }
-        : timing
 }
 
 function wasWritten({ dueAt }: OneOff, record: SyncRecord): boolean {
@@ -97,9 +99,11 @@ function wasWritten({ dueAt }: OneOff, record: SyncRecord): boolean {
 // The bridge disables a one-off when it fires. So can another app, beforehand.
 function endingOfDisabled(
     schedule: BridgeSchedule,
-    { status }: SyncRecord,
+    record: SyncRecord,
 ): Ending {
-    if (status.kind === 'changed') return 'missed'
+    const { status } = record
+    if (status.kind === 'changed')
+        return wasSeenStopped(record) ? 'missed' : 'past'
     if (schedule.hasOurCredential) return 'done'
     // Under a revoked credential a schedule runs out as usual, but switches nothing.
     const wasRevoked =
@@ -108,9 +112,16 @@ function endingOfDisabled(
 }
 
 function endingWithoutSchedule(oneOff: OneOff, record: SyncRecord): Ending {
-    const { status, isWriteRequested, isWriteUnconfirmed } = record
-    const wasSeenGone = status.kind === 'missing' || status.kind === 'changed'
+    const { isWriteRequested, isWriteUnconfirmed } = record
     const wasNeverWritten =
         isWriteRequested && !isWriteUnconfirmed && !wasWritten(oneOff, record)
-    return wasSeenGone || wasNeverWritten ? 'missed' : 'past'
+    return wasSeenStopped(record) || wasNeverWritten ? 'missed' : 'past'
+}
+
+/** Before its time, someone was seen to have removed or disabled it. */
+function wasSeenStopped({ status, oneOff }: SyncRecord): boolean {
+    return (
+        status.kind === 'missing' ||
+        (status.kind === 'changed' && oneOff === null)
+    )
 }

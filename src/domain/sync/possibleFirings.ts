@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit'
 import { firesOnTime } from './compare'
 import { resolveTags } from './resolveTags'
-import { canFire, type BridgeResource } from './resource'
+import { canFire, lightIdsOf, type BridgeResource } from './resource'
 import type { SyncItem } from './syncItem'
 import type { SyncRecord } from './syncRecord'
 
@@ -14,7 +14,8 @@ export function possibleFirings(
     held: BridgeResource[],
 ): PossibleFirings {
     const desired = item.resources.map((resource) => resolveTags(resource, ids))
-    const [onTime, others] = partition(held.filter(canFire), (automation) =>
+    const firing = lightIdsOf(held).length > 0 ? held.filter(canFire) : []
+    const [onTime, others] = partition(firing, (automation) =>
         desired.some((resource) => firesOnTime(automation, resource)),
     )
     const mayFireAtNewTime =

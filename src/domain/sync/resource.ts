@@ -2,14 +2,13 @@ import type { LightChanges } from '../lights/light'
 import type { Weekday } from '../time/time'
 import type { Timing } from './timing'
 
-// In a desired resource, `sceneId`, `sensorId` and `scheduleId` hold the tag of
-// another resource of the same item, since its id is not known yet. A resource
-// that is not the app's own, such as the Daylight sensor, is named by its id.
+// In a desired resource, `sceneId` and `sensorId` hold the tag of another
+// resource of the same item, since its id is not known yet. A resource that is
+// not the app's own, such as the Daylight sensor, is named by its id.
 
 export type BridgeAction =
     | { kind: 'recallScene'; sceneId: string }
     | { kind: 'setStatus'; sensorId: string; status: number }
-    | { kind: 'switchSchedule'; scheduleId: string; enabled: boolean }
 
 export type Condition =
     | {
@@ -152,4 +151,25 @@ export function readsSensor(
 
 export function canFire(resource: BridgeResource): resource is Automation {
     return isAutomation(resource) && resource.enabled
+}
+
+/** The lights of the scenes among these resources, once for each scene that has them. */
+export function lightIdsOf(
+    resources: (DesiredResource | BridgeResource)[],
+): string[] {
+    return resources.flatMap((resource) => {
+        if (resource.type !== 'scene') return []
+        return 'changes' in resource
+            ? Object.keys(resource.changes)
+            : resource.lightIds
+    })
+}
+
+export function recalledSceneIds(
+    resource: DesiredResource | BridgeResource,
+): string[] {
+    const actions = isAutomation(resource) ? resource.actions : null
+    return (actions ?? []).flatMap((action) =>
+        action.kind === 'recallScene' ? action.sceneId : [],
+    )
 }

@@ -1,9 +1,13 @@
 import hash from '@emotion/hash'
 import { isEqual } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
-import { lightIdsOf } from './diff'
 import type { IdsByTag } from './resolveTags'
-import { identityOf, type BridgeResource } from './resource'
+import {
+    identityOf,
+    isAutomation,
+    lightIdsOf,
+    type BridgeResource,
+} from './resource'
 import type { SyncItem } from './syncItem'
 import type { OneOffTiming } from './timing'
 
@@ -42,7 +46,10 @@ export interface SyncRecord {
     isWriteUnconfirmed: boolean
     /** The owner deleted the item. It stays listed until the bridge is rid of it. */
     isDeleting: boolean
-    /** For a timer or an event: the one that the bridge was given, with its timing there. */
+    /**
+     * For a timer or an event: the one that the bridge was given, with its timing
+     * there. Null again once it is switched off, here or on the bridge.
+     */
     oneOff: { dueAt: number; timing: OneOffTiming | null } | null
     /** For an item that is gone: when the bridge was first seen to hold nothing of it. */
     emptySince: number | null
@@ -60,11 +67,17 @@ export const NEW_RECORD: SyncRecord = {
     emptySince: null,
 }
 
-// These can change without changing what a resource does.
+// These change without anyone editing what a resource does. The bridge itself
+// takes a removed light out of its scenes.
 const NOT_PART_OF_REVISION = {
     name: null,
     hasOurCredential: null,
     isLocked: null,
+    lightIds: null,
+}
+
+export function revisionOf(resource: BridgeResource): string {
+    return hash(JSON.stringify({ ...resource, ...NOT_PART_OF_REVISION }))
 }
 
 export function revisionsOf(
@@ -73,7 +86,7 @@ export function revisionsOf(
     return Object.fromEntries(
         resources.map((resource) => [
             identityOf(resource),
-            hash(JSON.stringify({ ...resource, ...NOT_PART_OF_REVISION })),
+            revisionOf(resource),
         ]),
     )
 }
@@ -87,7 +100,8 @@ export function isStillInSync(
     return (
         record.hash === item.hash &&
         ['active', 'off'].includes(statusOf(item, record).kind) &&
-        // Neither is a locked scene waiting to be deleted, nor a light to be added again.
+        held.filter(isAutomation).every((each) => each.hasOurCredential) &&
+        // No locked scene is waiting to be deleted, and no light to be added again.
         held.length === item.resources.length &&
         lightIdsOf(held).length === lightIdsOf(item.resources).length &&
         isEqual(record.revisions, revisionsOf(held))

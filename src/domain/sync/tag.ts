@@ -22,6 +22,10 @@ export function tagFor(itemId: string, part: string = MAIN_PART): string {
     return `${tagPrefixFor(itemId)}:${part}`
 }
 
+export function hasTag({ tag }: Tagged): boolean {
+    return tag !== null
+}
+
 /** Empty for a resource that has no tag. */
 export function tagPrefixOf({ tag }: Tagged): string {
     return tag?.slice(0, tag.lastIndexOf(':')) ?? ''

@@ -15,10 +15,22 @@ export type OneOffTiming =
 export type Timing =
     OneOffTiming | { kind: 'weekly'; weekdays: Weekday[]; secondOfDay: number }
 
-export function isSameTiming(a: Timing | null, b: Timing | null): boolean {
+/** Two countdowns are the same if they end within `toleranceMs` of each other. */
+export function isSameTiming(
+    a: Timing | null,
+    b: Timing | null,
+    toleranceMs: number,
+): boolean {
     if (a?.kind === 'countdown' && b?.kind === 'countdown')
-        return Math.abs(a.endsAt - b.endsAt) <= COUNTDOWN_TOLERANCE_MS
+        return Math.abs(a.endsAt - b.endsAt) <= toleranceMs
     return isEqual(a, b)
+}
+
+/** A desired timing as it reads on a bridge whose clock is `skewMs` ahead. */
+export function onBridgeClock<T extends Timing>(timing: T, skewMs: number): T {
+    return timing.kind === 'countdown'
+        ? { ...timing, endsAt: timing.endsAt + skewMs }
+        : timing
 }
 
 /** The instant at which the bridge fires. Null for a time that its clocks skip. */

@@ -1,7 +1,7 @@
 import { CONFIRM_ABSENCE_MS } from '../../domain/lights/absence'
 import { isWrittenByOtherPhone } from '../../domain/sync/conflict'
 import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
-import { NEW_RECORD } from '../../domain/sync/syncRecord'
+import { NEW_RECORD, revisionsOf } from '../../domain/sync/syncRecord'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk } from '../types'
 import { deleteResources } from './execute'
@@ -19,7 +19,8 @@ export function deleteItem(item: SyncItem, kind: ItemKind): AppThunk {
         dispatch(recordUpdated({ id: item.id, isWriteRequested: true }))
         await dispatch(reconcile(empty))
         if (kind.erased) dispatch(kind.erased(item.id))
-        dispatch(recordUpdated({ id: item.id, ...NEW_RECORD }))
+        const revisions = revisionsOf(selectHeld(getState(), item.id))
+        dispatch(recordUpdated({ id: item.id, ...NEW_RECORD, revisions }))
     }
 }
 
@@ -32,12 +33,17 @@ export function clearOrphan(id: string): AppThunk {
         const record = selectSyncRecord(getState(), id)
         const held = selectHeld(getState(), id)
 
-        if (isWrittenByOtherPhone(record, held) && !record.isWriteRequested) {
+        if (isWrittenByOtherPhone(record, held)) {
             dispatch(recordRemoved(id))
         } else if (held.length > 0) {
             // Should the item come back, as through an import, it is written afresh.
             dispatch(
-                recordUpdated({ id, ...NEW_RECORD, isWriteRequested: true }),
+                recordUpdated({
+                    id,
+                    ...NEW_RECORD,
+                    revisions: revisionsOf(held),
+                    isWriteRequested: true,
+                }),
             )
             await dispatch(deleteResources(held))
         } else if (record.emptySince === null) {

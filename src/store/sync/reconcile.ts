@@ -1,16 +1,16 @@
-import { intersectionWith } from 'es-toolkit'
+import { filterAsync, intersection, intersectionBy } from 'es-toolkit'
 import { AppError } from '../../domain/common/appError'
 import { findConflict } from '../../domain/sync/conflict'
 import { diff, isCleanUp, type Actual } from '../../domain/sync/diff'
 import { tagKeyOf } from '../../domain/sync/resolveTags'
 import {
+    lightIdsOf,
     readsSensor,
     type BridgeResource,
-    type DesiredResource,
 } from '../../domain/sync/resource'
 import type { SyncItem } from '../../domain/sync/syncItem'
 import { revisionsOf, type Conflict } from '../../domain/sync/syncRecord'
-import { selectDaylight } from '../core/bridgeResources/calendar'
+import { selectDaylight, selectSkewMs } from '../core/bridgeResources/calendar'
 import { readBridgeResources } from '../core/bridgeResources/refresh'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import { selectAbsentLights } from '../core/home/selectors'
@@ -81,26 +81,32 @@ export function selectActualResources(
 function readActual(
     item: SyncItem,
 ): AppThunk<Promise<Omit<Actual, 'isOutOfScenes'>>> {
-    return async (_dispatch, getState, { bridge }) => {
+    return async (dispatch, getState, { bridge }) => {
         const resources = selectActualResources(getState(), item.id)
         const sceneChanges: Actual['sceneChanges'] = {}
-        for (const { type, id } of intersectionWith(
+        for (const { type, id } of intersectionBy(
             resources,
             item.resources,
-            isSamePart,
+            tagKeyOf,
         )) {
             if (type === 'scene')
                 sceneChanges[id] = await bridge.readSceneChanges(id)
         }
-        const missingLightIds = selectAbsentLights(getState()).map(
-            ({ id }) => id,
-        )
-        return { resources, sceneChanges, missingLightIds }
+        const goneLightIds = await dispatch(readGoneLights(item))
+        const skewMs = selectSkewMs(getState())
+        return { resources, sceneChanges, goneLightIds, skewMs }
     }
 }
 
-function isSamePart(held: BridgeResource, desired: DesiredResource): boolean {
-    return tagKeyOf(held) === tagKeyOf(desired)
+// A list can be incomplete, so the bridge is asked for each light that it leaves out.
+function readGoneLights({ resources }: SyncItem): AppThunk<Promise<string[]>> {
+    return (_dispatch, getState, { bridge }) => {
+        const absentIds = selectAbsentLights(getState()).map(({ id }) => id)
+        return filterAsync(
+            intersection(absentIds, lightIdsOf(resources)),
+            async (id) => !(await bridge.hasLight(id)),
+        )
+    }
 }
 
 // The sensor goes first, or a rule could take its catching up for a dusk or dawn.

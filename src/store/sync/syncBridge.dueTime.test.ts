@@ -171,3 +171,34 @@ it('an event whose move to an earlier time failed does not fire at the old one o
     expect(status()).toEqual({ kind: 'missed' })
     expect(heldBy(bridge)).toEqual(NOTHING_HELD)
 })
+
+it('an event whose look another app changed reads past once it has fired', async () => {
+    const { bridge, clock, edit, closeApp, reopen, status } =
+        await aScheduleHarness()
+    await edit(saveSchedule(anEvent({ at: IN_A_MINUTE })))
+    bridge.call('PUT', ownPath(bridge, 'scenes'), { lights: [FLOOR_LAMP] })
+    await reopen()
+    await closeApp()
+
+    await clock.delay(HOUR)
+    await reopen()
+
+    expect(bridge.light(FLOOR_LAMP).on).toBe(false)
+    expect(status()).toEqual({ kind: 'past' })
+})
+
+it('a timer that is started again just as it is cleared away does not read done', async () => {
+    const { app, clock, phone, edit, upon, status } = await aScheduleHarness()
+    const start = startTimer(aTimer({ durationSec: 60 }))
+    await edit(start)
+    await clock.delay(55 * SECOND)
+    await edit()
+
+    upon(requestTo('DELETE', 'scenes'), async () => {
+        await app().dispatch(start)
+        phone.network.join('none')
+    })
+    await clock.delay(15 * SECOND)
+
+    expect(status()).toEqual({ kind: 'failed', errorCode: 'offline' })
+})

@@ -7,10 +7,12 @@ import {
     aTimer,
     atTime,
     aWakeUp,
+    firingsOf,
     FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     ownPath,
+    ownSceneIds,
     saveSunrise,
     settleAt,
     SUNRISE,
@@ -149,21 +151,85 @@ it('leaves the bridge as it found it after an alarm is made, edited and deleted'
     expect(list()).toEqual([])
 })
 
-it('names the cause when another app has locked the scene of a deleted alarm', async () => {
+describe('when another app’s rule uses the scene of an alarm', () => {
+    async function aLockedScene() {
+        const harness = await aScheduleHarness()
+        await harness.edit(
+            saveSunrise(),
+            saveSchedule(anAlarm({ action: SUNRISE })),
+        )
+        const [scene] = ownSceneIds(harness.bridge)
+        harness.bridge.call('POST', '/rules', {
+            conditions: [
+                { address: '/sensors/1/state/daylight', operator: 'dx' },
+            ],
+            actions: [
+                { address: '/groups/0/action', method: 'PUT', body: { scene } },
+            ],
+        })
+        return harness
+    }
+
+    it('the alarm still gets a new look', async () => {
+        const { bridge, clock, edit, closeApp, status } = await aLockedScene()
+
+        await edit(saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }))
+        await closeApp()
+        await clock.delay(DAY)
+
+        expect(status()?.kind).toBe('active')
+        expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 90 })
+    })
+
+    it('the deleted alarm leaves the list, and never fires', async () => {
+        const { bridge, clock, edit, closeApp, list } = await aLockedScene()
+
+        await edit(deleteSchedule('alarm'))
+        await closeApp()
+        await clock.delay(DAY)
+
+        expect(list()).toEqual([])
+        expect(firingsOf(bridge)).toEqual([])
+    })
+
+    it('the scene of the deleted alarm goes once it is unlocked', async () => {
+        const { bridge, clock, edit, closeApp, reopen, pairAgain } =
+            await aLockedScene()
+        await edit(deleteSchedule('alarm'))
+        await closeApp()
+        await clock.delay(DAY)
+        await pairAgain()
+        expect(heldBy(bridge)).toEqual({ ...NOTHING_HELD, scenes: 1 })
+
+        bridge.call('DELETE', '/rules/1')
+        await reopen()
+
+        expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+    })
+})
+
+it('keeps a timer active when another app only renames its scene', async () => {
+    const { bridge, edit, status } = await aScheduleHarness({
+        clockSkewMs: 90_500,
+    })
+    await edit(startTimer(aTimer()))
+
+    bridge.call('PUT', ownPath(bridge, 'scenes'), { name: 'Renamed' })
+    await edit()
+
+    expect(status()?.kind).toBe('active')
+})
+
+it('removes a second copy of an alarm that a late request made', async () => {
     const { bridge, edit, status } = await aScheduleHarness()
     await edit(saveSchedule(anAlarm()))
-    const scene = ownPath(bridge, 'scenes').replace('/scenes/', '')
-    const command = {
-        address: '/api/other/groups/0/action',
-        method: 'PUT',
-        body: { scene },
-    }
-    bridge.call('POST', '/schedules', { localtime: 'W127/T09:00:00', command })
+    const sent = bridge.requests.find(requestTo('POST', '/schedules'))
 
-    await edit(deleteSchedule('alarm'))
+    bridge.call('POST', '/schedules', sent?.body)
+    await edit()
 
-    expect(status()).toEqual({ kind: 'failed', errorCode: 'sceneLocked' })
-    expect(heldBy(bridge)).toEqual({ ...NOTHING_HELD, scenes: 1 })
+    expect(status()?.kind).toBe('active')
+    expect(heldBy(bridge).schedules).toBe(1)
 })
 
 it('writes nothing, and reads no scene, when all is as it should be', async () => {

@@ -1,8 +1,4 @@
-import {
-    errorCodeOf,
-    ignoring,
-    isTransient,
-} from '../../domain/common/appError'
+import { errorCodeOf, isTransient } from '../../domain/common/appError'
 import type { SyncItem } from '../../domain/sync/syncItem'
 import { readBridgeResources } from '../core/bridgeResources/refresh'
 import { refreshHome } from '../core/home/refresh'
@@ -43,9 +39,8 @@ function syncRequiredItems(): AppThunk<Promise<boolean>> {
         try {
             const readAt = services.clock.now()
             await dispatch(readEverything())
-            await dispatch(clearOrphans())
 
-            const results: boolean[] = []
+            const results = await dispatch(clearOrphans())
             for (const kind of itemKinds) {
                 for (const { id, isOptional } of kind.selectItems(getState())) {
                     if (!isOptional)
@@ -74,15 +69,17 @@ function readEverything(): AppThunk {
     }
 }
 
-function clearOrphans(): AppThunk {
+/** Tells for each item that the app no longer has whether it was cleared. */
+function clearOrphans(): AppThunk<Promise<boolean[]>> {
     return async (dispatch, getState, { itemKinds }) => {
+        const results: boolean[] = []
         for (const id of Object.keys(selectSyncRecords(getState()))) {
             const isOrphan = itemKinds.every(
                 (kind) => !selectItem(getState(), kind, id),
             )
-            if (isOrphan)
-                await dispatch(clearOrphan(id)).catch(ignoring('refused'))
+            if (isOrphan) results.push(await dispatch(attempt(clearOrphan(id))))
         }
+        return results
     }
 }
 
@@ -121,10 +118,9 @@ function syncOptionalItems(): AppThunk {
 
 /** Tells whether the work succeeded. If not, the item's status says why. */
 function tryItem(item: SyncItem, work: AppThunk): AppThunk<Promise<boolean>> {
-    return async (dispatch) => {
+    return attempt(async (dispatch) => {
         try {
             await dispatch(work)
-            return true
         } catch (error) {
             const errorCode = errorCodeOf(error)
             dispatch(recordFailure(item, errorCode))
@@ -133,8 +129,20 @@ function tryItem(item: SyncItem, work: AppThunk): AppThunk<Promise<boolean>> {
                 dispatch(
                     recordUpdated({ id: item.id, isWriteUnconfirmed: false }),
                 )
+            throw error
+        }
+    })
+}
+
+/** Tells whether the work succeeded, so that the round can go on with the next item. */
+function attempt(work: AppThunk): AppThunk<Promise<boolean>> {
+    return async (dispatch) => {
+        try {
+            await dispatch(work)
+            return true
+        } catch (error) {
             // With no route, each of the other items would wait for the same timeouts.
-            if (errorCode === 'offline') throw error
+            if (errorCodeOf(error) === 'offline') throw error
             return false
         }
     }

@@ -7,6 +7,7 @@ import { resolveTags } from '../../domain/sync/resolveTags'
 import {
     canFire,
     isAutomation,
+    lightIdsOf,
     type BridgeResource,
 } from '../../domain/sync/resource'
 import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
@@ -70,19 +71,25 @@ export function syncItem(item: SyncItem, readAt: number): AppThunk {
 
 function write(item: SyncItem): AppThunk {
     return async (dispatch, getState, { services: { clock } }) => {
-        const { id, hash, oneOff, errorCode } = item
+        const { id, hash, oneOff } = item
         const before = getState()
         const conflict = await dispatch(reconcileMakingSpace(item))
+        const held = selectHeld(getState(), id)
+        const hasLostItsLights =
+            lightIdsOf(item.resources).length > 0 &&
+            lightIdsOf(held).length === 0
 
         if (conflict) {
             dispatch(recordUpdated({ id, hash, status: { kind: conflict } }))
-        } else if (item.resources.length === 0) {
+            if (!held.some(canFire))
+                dispatch(recordUpdated({ id, oneOff: null }))
+        } else if (item.resources.length === 0 || hasLostItsLights) {
+            const errorCode = hasLostItsLights ? 'noLights' : item.errorCode
             const status: SyncStatus = errorCode
                 ? { kind: 'failed', errorCode }
                 : { kind: 'off' }
             dispatch(recordUpdated({ id, hash, status, oneOff: null }))
         } else {
-            const held = selectHeld(getState(), id)
             const since =
                 selectActiveSince(before, item, held) ??
                 bridgeNow(getState(), clock)
@@ -128,6 +135,7 @@ function finish(item: SyncItem, status: SyncStatus): AppThunk {
         const { id, hash, oneOff } = item
         const ended = recordUpdated({
             id,
+            hash,
             status,
             oneOff: oneOff && { dueAt: oneOff.dueAt, timing: null },
         })

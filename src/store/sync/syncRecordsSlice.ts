@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { isEqual, omit } from 'es-toolkit'
 import { NEW_RECORD, type SyncRecord } from '../../domain/sync/syncRecord'
-import { bridgePaired } from '../core/connection/bridgeSlice'
 import {
     bridgeLeft,
     replacementUndone,
@@ -45,14 +44,12 @@ export const syncRecordsSlice = createSlice({
     },
     extraReducers: (builder) =>
         builder
-            // Schedules hold the credential that wrote them, so each must be compared again.
-            .addCase(bridgePaired, (state) => {
-                for (const record of Object.values(state)) record.hash = null
-            })
             .addCase(bridgeLeft, () => initialState)
             .addCase(userDataReplaced, (state, { payload }) => {
                 for (const [id, { status }] of Object.entries(state)) {
-                    update(state, id, { hash: null, isDeleting: false })
+                    update(state, id, { isDeleting: false })
+                    if (status.kind === 'failed')
+                        update(state, id, { status: { kind: 'saving' } })
                     if (status.kind === 'missing' || status.kind === 'changed')
                         update(state, id, WRITE_REQUEST)
                 }

@@ -1,5 +1,6 @@
-import { compact, differenceBy, pick } from 'es-toolkit'
+import { compact, differenceBy, pick, unionBy } from 'es-toolkit'
 import { keyOf } from '../../../domain/sync/resource'
+import { hasTag } from '../../../domain/sync/tag'
 import type { AppThunk } from '../../types'
 import { bridgeUpdated } from '../connection/bridgeSlice'
 import { bridgeResourcesRead } from './bridgeResourcesSlice'
@@ -19,12 +20,12 @@ export function readBridgeResources(): AppThunk {
         ])
         // A list can be incomplete, so the bridge is asked for each tagged resource that it leaves out.
         const unlisted = differenceBy(
-            selectResources(getState()),
-            lists.resources,
+            selectResources(getState()).filter(hasTag),
+            lists.resources.filter(hasTag),
             keyOf,
-        ).filter(({ tag }) => tag !== null)
+        )
         const found = await Promise.all(unlisted.map(bridge.readResource))
-        const resources = [...lists.resources, ...compact(found)]
+        const resources = unionBy(compact(found), lists.resources, keyOf)
 
         dispatch(bridgeUpdated(pick(identity, ['name', 'apiVersion'])))
         dispatch(bridgeResourcesRead({ ...lists, resources, clock }))

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { groupBy } from 'es-toolkit'
 import type { Capacity } from '../../../domain/sync/capacity'
 import type { BridgeResource } from '../../../domain/sync/resource'
-import { tagPrefixFor, tagPrefixOf } from '../../../domain/sync/tag'
+import { hasTag, tagPrefixFor, tagPrefixOf } from '../../../domain/sync/tag'
 import type { RootState } from '../../types'
 
 const NONE: BridgeResource[] = []
@@ -16,11 +16,7 @@ export const selectCapacity = (state: RootState): Capacity | null =>
 
 export const selectResourcesByTagPrefix = createSelector(
     [selectResources],
-    (resources) =>
-        groupBy(
-            resources.filter(({ tag }) => tag !== null),
-            tagPrefixOf,
-        ),
+    (resources) => groupBy(resources.filter(hasTag), tagPrefixOf),
 )
 
 /** What the bridge holds of an item. It is found by tag, never by id, since the bridge reuses ids. */
