@@ -4,13 +4,14 @@ import { AppError } from '../../src/domain/common/appError'
 import { selectGroups, selectLights } from '../../src/store/core/home/selectors'
 import { selectScheduleViews } from '../../src/store/features/schedules/selectors'
 import type { LoggedRequest } from '../fake-bridge/network'
-import type { Trial } from './trial'
+import type { FaultRun } from './run'
+import { noTagIsDoubled, noTagIsOrphaned } from './tagChecks'
 
-/** Gives a line for each breach. It is asked once all faults have passed. */
-type Check = (trial: Trial) => string[]
+/** Gives a line for each failure. It is run once all faults have passed. */
+type Check = (run: FaultRun) => string[]
 
 const sorted = (texts: string[]): string[] =>
-    texts.toSorted((a, b) => a.localeCompare(b))
+    [...texts].sort((a, b) => a.localeCompare(b))
 
 function compare(what: string, actual: string[], expected: string[]): string[] {
     if (isEqual(sorted(actual), sorted(expected))) return []
@@ -19,14 +20,16 @@ function compare(what: string, actual: string[], expected: string[]): string[] {
     ]
 }
 
-const nothingSavedIsLost: Check = ({ app, ledger }) =>
-    ledger.audit(app.state().saved.userData)
+const onlyTheOwnerEditsUserData: Check = ({ app, editLog }) =>
+    editLog.compareWith(app.state().saved.userData)
 
 const everyScheduleIsSettled: Check = ({ app, clock }) =>
     selectScheduleViews(app.state(), clock.now())
         .filter(
             ({ status }) =>
-                !['active', 'off', 'done', 'missed'].includes(status.kind),
+                !['active', 'off', 'done', 'missed', 'past'].includes(
+                    status.kind,
+                ),
         )
         .filter(
             ({ status }) =>
@@ -111,19 +114,26 @@ const credentialStaysSecret: Check = ({ app, phone, errors }) => {
         .map(([place]) => `The credential is in the ${place}`)
 }
 
-const everyErrorHasAName: Check = ({ errors }) =>
+const everyErrorHasACode: Check = ({ errors }) =>
     errors
         .splice(0)
         .filter((error) => !(error instanceof AppError))
         .map((error) => inspect(error))
 
-export const CHECKS = [
-    nothingSavedIsLost,
-    everyScheduleIsSettled,
+const nothingIsReportedAsACrash: Check = ({ phone }) =>
+    phone.crashReports.reported.map(
+        (error) => `Reported as a crash: ${inspect(error)}`,
+    )
 
+export const CHECKS: Check[] = [
+    onlyTheOwnerEditsUserData,
+    everyScheduleIsSettled,
+    noTagIsDoubled,
+    noTagIsOrphaned,
     foreignSchedulesAreUnchanged,
     screenEqualsBridge,
     rateLimitHolds,
     credentialStaysSecret,
-    everyErrorHasAName,
+    everyErrorHasACode,
+    nothingIsReportedAsACrash,
 ]

@@ -1,23 +1,23 @@
+import { range } from 'es-toolkit'
 import { parseArgs } from 'node:util'
-import { runTrial } from './runTrial'
+import { runFaults } from './runFaults'
 
-// npm run faults -- [--seed N] [--steps N]
-// Node itself ends the run at a rejection that nothing handles.
+// npm run faults -- [--seed FIRST] [--seeds COUNT] [--rounds PER_SCENARIO]
+// Node itself ends the run at a failed check, as at any rejection that nothing handles.
 
 async function main(): Promise<void> {
     const { values } = parseArgs({
         options: {
             seed: { type: 'string', default: '1' },
-            steps: { type: 'string', default: '10000' },
+            seeds: { type: 'string', default: '3' },
+            rounds: { type: 'string', default: '3' },
         },
     })
-    const breaches = await runTrial(Number(values.seed), Number(values.steps))
-
-    console.log(
-        `Seed ${values.seed}, ${values.steps} steps: ${breaches.length > 0 ? 'failed' : 'no breach'}`,
-    )
-    for (const breach of breaches) console.log(breach)
-    process.exit(breaches.length > 0 ? 1 : 0)
+    const first = Number(values.seed)
+    for (const seed of range(first, first + Number(values.seeds))) {
+        process.stdout.write(`Seed ${String(seed)}: `)
+        console.log('passed', await runFaults(seed, Number(values.rounds)))
+    }
 }
 
 void main()

@@ -1,7 +1,9 @@
+import { DAY, MINUTE } from '../../src/domain/time/time'
 import type { Fault } from '../fake-bridge/network'
 import { OTHER_APP } from '../fake-bridge/simulation/model'
-import { lightIdsOf } from './lightSteps'
-import type { Step, Trial } from './trial'
+import { allLightIds } from './lightSteps'
+import { ODD_REPLIES, startOddReply } from './oddReplies'
+import type { Step, FaultRun } from './run'
 
 const FAULTS: Fault[] = [
     'http503',
@@ -17,17 +19,28 @@ const FAULTS: Fault[] = [
 ]
 const METHODS = ['GET', 'PUT', 'POST', 'POST', 'DELETE']
 const MAX_FOREIGN_SCHEDULES = 8
+/** The large ones lead to about 2000 and 2036, as after a lost or a wrong time signal. */
+export const CLOCK_JUMPS_MS = [
+    -25 * MINUTE,
+    25 * MINUTE,
+    -27 * 365 * DAY,
+    9 * 365 * DAY,
+]
+
+function waitAWhile({ clock, random }: FaultRun): Promise<void> {
+    return clock.delay(random.between(100, 12_000))
+}
 
 async function forAWhile(
-    { clock, random }: Trial,
+    run: FaultRun,
     set: (isBroken: boolean) => unknown,
 ): Promise<void> {
     set(true)
-    await clock.delay(random.between(100, 12_000))
+    await waitAWhile(run)
     set(false)
 }
 
-function spoilReply({ bridge, random }: Trial): void {
+function failReply({ bridge, random }: FaultRun): void {
     const method = random.pick(METHODS)
     bridge.failNext(
         random.pick(FAULTS) ?? 'reset',
@@ -37,39 +50,51 @@ function spoilReply({ bridge, random }: Trial): void {
 
 /** All that goes wrong, and all that others do in the home. */
 export const FAULT_STEPS: Record<string, Step> = {
-    spoilReply,
-    spoilSeveralReplies(trial) {
-        for (let count = trial.random.between(2, 6); count > 0; count -= 1)
-            spoilReply(trial)
+    failReply,
+    failSeveralReplies(run) {
+        for (let count = run.random.between(2, 6); count > 0; count -= 1)
+            failReply(run)
     },
-    upsetBridge(trial) {
-        const name = trial.random.flip() ? 'slow' : 'refusing'
+    slowOrRefuse(run) {
+        const name = run.random.flip() ? 'slow' : 'refusing'
         return forAWhile(
-            trial,
-            (isBroken) => (trial.bridge.switches[name] = isBroken),
+            run,
+            (isBroken) => (run.bridge.switches[name] = isBroken),
         )
     },
-    restartBridge(trial) {
-        trial.bridge.restart()
-        return forAWhile(
-            trial,
-            (isBroken) => (trial.bridge.switches.unreachable = isBroken),
-        )
+    async giveOddReplies(run) {
+        const oddReply = run.random.pick(ODD_REPLIES)
+        const stop = oddReply && startOddReply(run.bridge, oddReply)
+        await waitAWhile(run)
+        stop?.()
     },
-    leaveWifi(trial) {
-        const other = trial.random.between(0, 3) > 0 ? 'other' : 'none'
-        return forAWhile(trial, (isAway) => {
-            trial.phone.network.join(isAway ? other : 'wifi')
+    jumpClock(run) {
+        const ms = run.random.pick(CLOCK_JUMPS_MS) ?? 0
+        return forAWhile(run, (isWrong) => {
+            run.bridge.jumpClock(isWrong ? ms : -ms)
         })
     },
-    failStorage: (trial) =>
+    restartBridge(run) {
+        run.bridge.restart()
+        return forAWhile(
+            run,
+            (isBroken) => (run.bridge.switches.unreachable = isBroken),
+        )
+    },
+    leaveWifi(run) {
+        const other = run.random.between(0, 3) > 0 ? 'other' : 'none'
+        return forAWhile(run, (isAway) => {
+            run.phone.network.join(isAway ? other : 'wifi')
+        })
+    },
+    failStorage: (run) =>
         forAWhile(
-            trial,
-            (isBroken) => (trial.phone.storage.faults.failsWrites = isBroken),
+            run,
+            (isBroken) => (run.phone.storage.faults.failsWrites = isBroken),
         ),
-    pressWallSwitch(trial) {
-        trial.bridge.setLight(trial.random.pick(lightIdsOf(trial)) ?? '1', {
-            on: trial.random.flip(),
+    pressWallSwitch(run) {
+        run.bridge.setLight(run.random.pick(allLightIds(run)) ?? '1', {
+            on: run.random.flip(),
         })
     },
     // A new one takes the lowest free id, which the app may just have given back.
@@ -84,9 +109,9 @@ export const FAULT_STEPS: Record<string, Step> = {
         }
         const name = `Other ${String(random.between(1, 1e6))}`
         const command = {
-            address: `/api/${OTHER_APP}/lights/1/state`,
+            address: `/api/${OTHER_APP}/sensors/1`,
             method: 'PUT',
-            body: { alert: 'none' },
+            body: { name: 'Daylight' },
         }
         bridge.call('POST', '/schedules', {
             name,

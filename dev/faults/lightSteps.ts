@@ -21,57 +21,57 @@ import {
     switchLights,
 } from '../../src/store/core/lights/commands'
 import { applyLook, applyPreset } from '../../src/store/features/presets/apply'
-import type { Step, Trial } from './trial'
+import type { Step, FaultRun } from './run'
 
-export const lightIdsOf = ({ bridge }: Trial): string[] =>
+export const allLightIds = ({ bridge }: FaultRun): string[] =>
     Object.keys(bridge.lights())
 
-export function anyTarget(trial: Trial): Target {
-    const groups = selectGroups(trial.app.state()).map(({ id }) =>
+export function anyTarget(run: FaultRun): Target {
+    const groups = selectGroups(run.app.state()).map(({ id }) =>
         groupTarget(id),
     )
     return (
-        trial.random.pick<Target>([
+        run.random.pick<Target>([
             'all',
             ...groups,
-            ...lightIdsOf(trial).map(lightTarget),
+            ...allLightIds(run).map(lightTarget),
         ]) ?? 'all'
     )
 }
 
 /** What an owner does to lights and groups, by every way in. */
 export const LIGHT_STEPS: Record<string, Step> = {
-    switchLights: (trial) =>
-        trial.app.dispatch(switchLights(anyTarget(trial), trial.random.flip())),
-    dim: (trial) =>
-        trial.app.dispatch(
-            adjustLights(anyTarget(trial), {
-                bri: trial.random.between(1, 254),
+    switchLights: (run) =>
+        run.app.dispatch(switchLights(anyTarget(run), run.random.flip())),
+    dim: (run) =>
+        run.app.dispatch(
+            adjustLights(anyTarget(run), {
+                bri: run.random.between(1, 254),
             }),
         ),
-    warm: (trial) =>
-        trial.app.dispatch(
-            adjustLights(anyTarget(trial), {
-                ct: trial.random.between(153, 500),
+    warm: (run) =>
+        run.app.dispatch(
+            adjustLights(anyTarget(run), {
+                ct: run.random.between(153, 500),
             }),
         ),
     applyPreset({ app, random }) {
         const preset = random.pick(selectPresets(app.state()))
         return preset && app.dispatch(applyPreset(preset.id))
     },
-    applyLook(trial) {
-        const look = trial.random.pick(LOOKS)
-        return look && trial.app.dispatch(applyLook(look, anyTarget(trial)))
+    applyLook(run) {
+        const look = run.random.pick(LOOKS)
+        return look && run.app.dispatch(applyLook(look, anyTarget(run)))
     },
     recallScene({ app, random }) {
         const scene = random.pick(selectOtherAppsScenes(app.state()))
         return scene && app.dispatch(recallScene(scene))
     },
-    addGroup(trial) {
-        const { app, random } = trial
+    addGroup(run) {
+        const { app, random } = run
         const draft = {
             name: `Group ${String(random.between(1, 9999))}`,
-            lightIds: random.some(lightIdsOf(trial)),
+            lightIds: random.some(allLightIds(run)),
         }
         return app.dispatch(
             saveGroup(
@@ -81,24 +81,26 @@ export const LIGHT_STEPS: Record<string, Step> = {
             ),
         )
     },
-    changeMembers(trial) {
-        const group = trial.random.pick(selectGroups(trial.app.state()))
+    changeMembers(run) {
+        const group = run.random.pick(selectGroups(run.app.state()))
         return (
             group &&
-            trial.app.dispatch(
+            run.app.dispatch(
                 saveGroup(
                     {
                         ...group,
-                        lightIds: trial.random.some(lightIdsOf(trial)),
+                        lightIds: run.random.some(allLightIds(run)),
                     },
                     group.id,
                 ),
             )
         )
     },
-    removeGroup({ app, random }) {
+    async removeGroup({ app, random, editLog }) {
         const group = random.pick(selectGroups(app.state()).slice(2))
-        return group && app.dispatch(removeGroup(group.id))
+        if (!group) return
+        editLog.allowChangesAround(group.id)
+        await app.dispatch(removeGroup(group.id))
     },
     startEffect({ app, random }) {
         const effect = random.flip() ? 'lava' : 'music'

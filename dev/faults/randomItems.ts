@@ -1,0 +1,126 @@
+import type { LightAction } from '../../src/domain/lights/target'
+import type { Preset } from '../../src/domain/presets/preset'
+import type {
+    Alarm,
+    AlarmTrigger,
+    OneOffEvent,
+    Timer,
+} from '../../src/domain/schedules/schedule'
+import {
+    MINUTE,
+    MINUTES_PER_DAY,
+    timeAt,
+    WEEKDAYS,
+} from '../../src/domain/time/time'
+import { selectGroups } from '../../src/store/core/home/selectors'
+import { selectPresets } from '../../src/store/core/userData/selectors'
+import { allLightIds, anyTarget } from './lightSteps'
+import type { FaultRun } from './run'
+
+/** Ids come from a small pool, so that a save is as often an edit as something new. */
+export const anyId = ({ random }: FaultRun, kind: string): string =>
+    `${kind}-${String(random.between(1, 5))}`
+
+export const anyName = ({ random }: FaultRun): string =>
+    `Name ${String(random.between(1, 1e6))}`
+
+function anyPresetAction({ app, random }: FaultRun): LightAction | undefined {
+    const preset = random.pick(selectPresets(app.state()))
+    return preset && { kind: 'preset', presetId: preset.id }
+}
+
+export function anyAction(run: FaultRun): LightAction {
+    const action = anyPresetAction(run)
+    return action && run.random.flip()
+        ? action
+        : { kind: 'off', target: anyTarget(run) }
+}
+
+function anyTrigger({ random }: FaultRun): AlarmTrigger {
+    if (random.between(0, 3) > 0)
+        return {
+            kind: 'time',
+            time: timeAt(random.between(0, MINUTES_PER_DAY)),
+        }
+    return {
+        kind: random.flip() ? 'dusk' : 'dawn',
+        delayMin: random.between(0, 60),
+    }
+}
+
+/** Soon, so that it fires amid the faults, or else with the app closed. */
+function anyMinutesAhead({ random }: FaultRun): number {
+    return random.between(1, random.flip() ? 10 : MINUTES_PER_DAY)
+}
+
+export function anyPreset(run: FaultRun): Preset {
+    const { app, random, clock } = run
+    const states = random.some(allLightIds(run)).map(
+        (id) =>
+            [
+                id,
+                {
+                    on: random.flip(),
+                    bri: random.between(1, 254),
+                    ct: random.between(153, 500),
+                },
+            ] as const,
+    )
+    const group =
+        random.between(0, 3) === 0
+            ? random.pick(selectGroups(app.state()))
+            : null
+    return {
+        id: anyId(run, 'preset'),
+        name: anyName(run),
+        groupId: group?.id ?? null,
+        states: Object.fromEntries(states),
+        transitionSec: random.between(0, 2),
+        createdAt: new Date(clock.now()).toISOString(),
+    }
+}
+
+export function anyAlarm(run: FaultRun): Alarm {
+    const { random } = run
+    return {
+        kind: 'alarm',
+        id: anyId(run, 'alarm'),
+        enabled: true,
+        action: anyAction(run),
+        trigger: anyTrigger(run),
+        weekdays: random.some(WEEKDAYS),
+        fadeMin: random.flip() ? 0 : random.between(1, 30),
+    }
+}
+
+/** An alarm that fades to a preset, which takes the most requests to write. */
+export function anyWakeUp(run: FaultRun): Alarm {
+    return {
+        ...anyAlarm(run),
+        action: anyPresetAction(run) ?? anyAction(run),
+        fadeMin: run.random.between(1, 30),
+    }
+}
+
+export function anyEvent(run: FaultRun): OneOffEvent {
+    const minute = Math.floor(run.clock.now() / MINUTE) + anyMinutesAhead(run)
+    return {
+        kind: 'event',
+        id: anyId(run, 'event'),
+        enabled: true,
+        action: anyAction(run),
+        at: new Date(minute * MINUTE).toISOString(),
+    }
+}
+
+export function anyTimer(run: FaultRun): Timer {
+    const minutes = anyMinutesAhead(run)
+    return {
+        kind: 'timer',
+        id: anyId(run, 'timer'),
+        enabled: true,
+        action: anyAction(run),
+        durationSec: minutes * 60,
+        endsAt: new Date(run.clock.now() + minutes * MINUTE).toISOString(),
+    }
+}
