@@ -1,3 +1,4 @@
+import { isEmptyObject, pickBy } from 'es-toolkit'
 import { AppError, ignoring } from '../../domain/common/appError'
 import type { LightIdMap } from '../../domain/lights/knownLights'
 import {
@@ -11,7 +12,13 @@ import { readState } from './lightState'
 import { fieldsOf, mapResources, textOf, type Fields } from './wire'
 
 export async function readLights(client: V1Client): Promise<LightReading[]> {
-    return mapResources(await client.get('/lights'), readLight)
+    // The state tells what a light can do. Without one, it would pass for a plug.
+    const hasState = (light: unknown): boolean =>
+        !isEmptyObject(fieldsOf(fieldsOf(light).state))
+    return mapResources(
+        pickBy(await client.get('/lights'), hasState),
+        readLight,
+    )
 }
 
 export function readLight(id: string, light: Fields): LightReading {

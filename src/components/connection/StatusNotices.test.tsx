@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { loopbackDevice } from '../../../dev/harness/devices'
 import { BRIDGE_HOST } from '../../../dev/harness/harness'
+import { MINUTE } from '../../domain/time/time'
 import { SAVED_KEY } from '../../store/core/persistence/document'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
 import { aPreset } from '../../test/builders'
 import { aStrangerAt } from '../../test/connection'
 import { tapLabel, tapText } from '../../test/gestures'
+import { hideAll } from '../../test/oddReplies'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function aBridgeThatMoved() {
@@ -62,4 +64,23 @@ it('offers to retry a write that failed', async () => {
     await waitFor(() => {
         expect(phone.storage.items.get(SAVED_KEY)).toContain('Late supper')
     })
+})
+
+it('says how far the bridge’s clock is behind', async () => {
+    const { openApp } = await aPairedInstall({ clockSkewMs: -25 * MINUTE })
+
+    await openApp('/groups')
+
+    expect(await screen.findByText(/clock is 25 min behind/)).toBeOnTheScreen()
+})
+
+it('starts a change of bridge once the owner confirms a reset', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    hideAll(bridge, 'lights')
+    await openApp('/groups')
+
+    await tapText('Set up again')
+    await tapText('Set up')
+
+    expect(await screen.findByText(/move to this bridge/)).toBeOnTheScreen()
 })

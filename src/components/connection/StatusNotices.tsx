@@ -14,7 +14,7 @@ import { Notice } from '../controls/Notice'
 import { ClockNotice } from './ClockNotice'
 import { ResetNotice } from './ResetNotice'
 
-/** The banners of a bridge that cannot be used and of data that could not be stored. */
+/** The banners about the bridge, and about data that could not be stored. */
 export function StatusNotices(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
@@ -23,7 +23,7 @@ export function StatusNotices(): ReactElement {
     const saveErrorCode = useAppSelector((state) => state.storage.saveErrorCode)
     const isClockWrong = useAppSelector(selectIsClockWrong)
     const isResetSuspected = useAppSelector(selectIsResetSuspected)
-    const isMovingIn = useAppSelector(
+    const isChangingBridge = useAppSelector(
         (state) => state.saved.pendingBridgeChange !== null,
     )
 
@@ -45,7 +45,7 @@ export function StatusNotices(): ReactElement {
             )}
             {isClockWrong && <ClockNotice />}
             {isResetSuspected && <ResetNotice />}
-            {isMovingIn && (
+            {isChangingBridge && (
                 <Notice
                     text={t('backup.move.waiting')}
                     action={{

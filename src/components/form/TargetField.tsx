@@ -5,7 +5,11 @@ import { Divider } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
 import type { Selection, Target } from '../../domain/lights/target'
-import { selectLayout } from '../../store/core/home/selectors'
+import {
+    selectAbsentGroups,
+    selectAbsentLights,
+    selectLayout,
+} from '../../store/core/home/selectors'
 import { AppDialog } from '../controls/AppDialog'
 import { describeTarget } from '../light/describe'
 import { useDisclosure } from '../../hooks/useDisclosure'
@@ -13,6 +17,7 @@ import { ButtonField } from './ButtonField'
 import { Checklist } from './Checklist'
 import { lightItems } from './choices'
 import type { Field } from './useField'
+import { useMissingItems } from './useMissingItems'
 
 const NOTHING: Selection = { lightIds: [], groupIds: [] }
 
@@ -26,6 +31,14 @@ export function TargetField({
     const dialog = useDisclosure()
     const layout = useAppSelector(selectLayout)
     const selection = value === 'all' ? NOTHING : value
+    const missingGroups = useMissingItems(
+        selectAbsentGroups,
+        selection.groupIds,
+    )
+    const missingLights = useMissingItems(
+        selectAbsentLights,
+        selection.lightIds,
+    )
 
     return (
         <>
@@ -51,7 +64,7 @@ export function TargetField({
                         />
                         <Divider />
                         <Checklist
-                            items={layout.groups}
+                            items={[...missingGroups, ...layout.groups]}
                             value={selection.groupIds}
                             onChange={(groupIds) => {
                                 onChange({ ...selection, groupIds })
@@ -59,7 +72,7 @@ export function TargetField({
                         />
                         <Divider />
                         <Checklist
-                            items={lightItems(layout)}
+                            items={[...missingLights, ...lightItems(layout)]}
                             value={selection.lightIds}
                             onChange={(lightIds) => {
                                 onChange({ ...selection, lightIds })

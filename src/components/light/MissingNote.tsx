@@ -31,10 +31,7 @@ export function MissingNote({
 
     return (
         <Text variant="bodyMedium" style={{ color: colors.error }}>
-            {t('action.missing', {
-                names: listNames(names, t),
-                count: names.length,
-            })}
+            {t('action.missing', { names: listNames(names, t) })}
         </Text>
     )
 }

@@ -25,3 +25,13 @@ export function isLongGone(
 ): boolean {
     return absence !== null && now - absence.since >= LONG_GONE_MS
 }
+
+/** When the last of these went absent. Null if there are none, or one is still listed. */
+export function allAbsentSince(
+    known: { absence: Absence | null }[],
+): number | null {
+    const instants = known.flatMap(({ absence }) => absence?.since ?? [])
+    return known.length > 0 && instants.length === known.length
+        ? Math.max(...instants)
+        : null
+}

@@ -31,6 +31,10 @@ export function hasSameLights(a: string[], b: string[]): boolean {
     return a.length === b.length && xor(a, b).length === 0
 }
 
+export function hasSameNameAndKind(a: GroupDraft, b: GroupDraft): boolean {
+    return a.name === b.name && a.kind === b.kind
+}
+
 const API_SINCE: Record<GroupKind, number> = {
     group: 0,
     fixed: 0,

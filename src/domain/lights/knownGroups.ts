@@ -1,13 +1,14 @@
-import { difference, differenceBy, isEqual, union } from 'es-toolkit'
+import { difference, differenceBy, isEqual, sortBy, union } from 'es-toolkit'
 import { stillAbsent, type Absence } from './absence'
-import { hasSameLights, type Group } from './group'
+import { hasSameLights, hasSameNameAndKind, type Group } from './group'
+import { matchReadings, type MatchRule } from './matchReadings'
 
 /** A group that the bridge lists, or once listed. */
 export interface KnownGroup {
     /** As it was last listed. */
     group: Group
     absence: Absence | null
-    /** The lights that have left it less than ten minutes ago, by id. */
+    /** The lights that it no longer lists, by id, until their absence is confirmed. */
     absentMembers: Record<string, Absence>
 }
 
@@ -15,15 +16,35 @@ export function presentGroup(group: Group): KnownGroup {
     return { group, absence: null, absentMembers: {} }
 }
 
+type ListedGroup = Omit<Group, 'id'>
+
+// The bridge reuses its ids, so the id alone is never enough: whatever aims at a
+// deleted group must not reach the group that got its id.
+const MATCH_RULES: MatchRule<KnownGroup, ListedGroup>[] = [
+    ({ group }, reading) =>
+        group.bridgeGroupId === reading.bridgeGroupId &&
+        hasSameNameAndKind(group, reading),
+    // It was renamed.
+    ({ group }, reading) =>
+        group.bridgeGroupId === reading.bridgeGroupId &&
+        group.kind === reading.kind &&
+        group.lightIds.length > 0 &&
+        hasSameLights(group.lightIds, reading.lightIds),
+    // It was deleted and made again.
+    ({ group }, reading) => hasSameNameAndKind(group, reading),
+]
+
 /** The known groups after a reading. Those that it lacks are kept, as absent. */
 export function recogniseGroups(
     known: KnownGroup[],
-    readings: Omit<Group, 'id'>[],
+    readings: ListedGroup[],
     now: number,
     newId: () => string,
 ): KnownGroup[] {
+    const presentFirst = sortBy(known, [({ absence }) => absence !== null])
+    const matches = matchReadings(presentFirst, readings, MATCH_RULES)
     const listed = readings.map((reading): KnownGroup => {
-        const before = known.find(({ group }) => isSameGroup(group, reading))
+        const before = matches.get(reading)
         if (!before) return presentGroup({ ...reading, id: newId() })
         return {
             ...presentGroup({ ...reading, id: before.group.id }),
@@ -31,7 +52,12 @@ export function recogniseGroups(
         }
     })
     const absent = differenceBy(known, listed, ({ group }) => group.id).map(
-        (before) => ({ ...before, absence: stillAbsent(before.absence, now) }),
+        (before) => ({
+            ...before,
+            // A room is often emptied just before it is deleted.
+            group: withAbsentMembers(before),
+            absence: stillAbsent(before.absence, now),
+        }),
     )
     const next = [...listed, ...absent]
     return isEqual(next, known) ? known : next
@@ -45,30 +71,18 @@ export function withAbsentMembers({ group, absentMembers }: KnownGroup): Group {
     }
 }
 
-// The bridge reuses ids. A group that has both another name and other lights
-// is taken for a new one, so that nothing aimed at the old one hits it.
-function isSameGroup(group: Group, reading: Omit<Group, 'id'>): boolean {
-    return (
-        group.bridgeGroupId === reading.bridgeGroupId &&
-        group.kind === reading.kind &&
-        (group.name === reading.name ||
-            hasSameLights(group.lightIds, reading.lightIds))
-    )
-}
-
 function absentMembers(
     before: KnownGroup,
     listedIds: string[],
     now: number,
 ): KnownGroup['absentMembers'] {
-    const absences = difference(withAbsentMembers(before).lightIds, listedIds)
-        .map(
-            (id) =>
-                [
-                    id,
-                    stillAbsent(before.absentMembers[id] ?? null, now),
-                ] as const,
-        )
-        .filter(([, absence]) => !absence.isConfirmed)
-    return Object.fromEntries(absences)
+    const absences: KnownGroup['absentMembers'] = {}
+    for (const id of difference(
+        withAbsentMembers(before).lightIds,
+        listedIds,
+    )) {
+        const absence = stillAbsent(before.absentMembers[id] ?? null, now)
+        if (!absence.isConfirmed) absences[id] = absence
+    }
+    return absences
 }

@@ -1,12 +1,13 @@
-import { difference, isEqual, mapValues } from 'es-toolkit'
+import { isEqual, mapValues } from 'es-toolkit'
 import { stillAbsent, type Absence } from './absence'
 import type { Abilities, LightIdentity, LightReading } from './light'
+import { matchReadings, type MatchRule } from './matchReadings'
 
 /** A light that the bridge lists, or once listed. */
 export interface KnownLight extends LightIdentity {
     /** Its number on the bridge. Null once another light has that number. */
     bridgeLightId: string | null
-    /** Null until the light has been read. */
+    /** Null in data from version 1, until the light has been read. */
     abilities: Abilities | null
     absence: Absence | null
 }
@@ -35,13 +36,33 @@ export function createLightIdMap(known: KnownLights): LightIdMap {
     }
 }
 
+type LightRule = MatchRule<KnownLight, LightReading>
+
+const hasSameNumber: LightRule = (light, reading) =>
+    light.bridgeLightId === reading.bridgeLightId
+
+const hasSameUniqueId: LightRule = (light, reading) =>
+    light.uniqueId !== null && light.uniqueId === reading.uniqueId
+
+const MATCH_RULES: LightRule[] = [
+    (light, reading) =>
+        hasSameUniqueId(light, reading) && hasSameNumber(light, reading),
+    // A light that was removed and added again has a new number.
+    hasSameUniqueId,
+    // With no unique id to compare, a number that was free in between needs the old name too.
+    (light, reading) =>
+        (light.uniqueId === null || reading.uniqueId === null) &&
+        hasSameNumber(light, reading) &&
+        (light.absence === null || light.name === reading.name),
+]
+
 /** The known lights after a reading. Those that it lacks are kept, as absent. */
 export function recogniseLights(
     known: KnownLights,
     readings: LightReading[],
     now: number,
 ): KnownLights {
-    const matches = matchReadings(Object.values(known), readings)
+    const matches = matchReadings(Object.values(known), readings, MATCH_RULES)
     const numbersInUse = new Set<string | null>(
         readings.map(({ bridgeLightId }) => bridgeLightId),
     )
@@ -67,39 +88,6 @@ export function recogniseLights(
         }
     }
     return isEqual(next, known) ? known : next
-}
-
-function matchReadings(
-    known: KnownLight[],
-    readings: LightReading[],
-): Map<LightReading, KnownLight> {
-    const byNumber = new Map(known.map((light) => [light.bridgeLightId, light]))
-    const matches = new Map<LightReading, KnownLight>()
-    for (const reading of readings) {
-        const light = byNumber.get(reading.bridgeLightId)
-        if (light && isSameLight(light, reading)) matches.set(reading, light)
-    }
-
-    // A light that was removed and added again has a new number, but its old radio address.
-    const unmatched = difference(known, [...matches.values()])
-    const byUniqueId = new Map(
-        unmatched.map((light) => [light.uniqueId, light]),
-    )
-    for (const reading of readings) {
-        const light = byUniqueId.get(reading.uniqueId)
-        if (!light || reading.uniqueId === null || matches.has(reading))
-            continue
-        matches.set(reading, light)
-        byUniqueId.delete(reading.uniqueId)
-    }
-    return matches
-}
-
-function isSameLight(light: KnownLight, reading: LightReading): boolean {
-    if (light.uniqueId !== null && reading.uniqueId !== null)
-        return light.uniqueId === reading.uniqueId
-    // With no radio address to go by, a number that was free in between needs the old name too.
-    return light.absence === null || light.name === reading.name
 }
 
 /** The light's number, or "5-2" for the second light to have had number 5. */

@@ -1,6 +1,6 @@
 import { actionsOf } from '../geofence/profileChoice'
-import type { LightIdentity, Lights } from '../lights/light'
-import type { Home, LightAction } from '../lights/target'
+import type { LightIdentity } from '../lights/light'
+import type { Layout, LightAction } from '../lights/target'
 import { actionChanges } from '../presets/action'
 import { replaceLightIds, replaceReferences } from '../userData/references'
 import type { UserData } from '../userData/userData'
@@ -19,7 +19,7 @@ export interface Fitted {
 export function fitToBridge(
     snapshot: Snapshot,
     bridgeId: string,
-    lights: Lights,
+    lights: Layout['lights'],
 ): Fitted {
     const match = matchLights(
         snapshot.lights,
@@ -60,9 +60,13 @@ export function remapLights(
     }
 }
 
-function disableItemsWithoutLights(userData: UserData, home: Home): UserData {
+function disableItemsWithoutLights(
+    userData: UserData,
+    layout: Layout,
+): UserData {
     const hasNoLights = (action: LightAction): boolean =>
-        Object.keys(actionChanges(action, userData.presets, home)).length === 0
+        Object.keys(actionChanges(action, userData.presets, layout)).length ===
+        0
     return {
         ...userData,
         schedules: userData.schedules.map((schedule) =>

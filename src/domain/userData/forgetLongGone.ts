@@ -2,24 +2,19 @@ import { keyBy } from 'es-toolkit'
 import { isLongGone } from '../lights/absence'
 import type { KnownGroup } from '../lights/knownGroups'
 import type { KnownLights } from '../lights/knownLights'
-import type { UserData } from './userData'
-import { referencesIn } from './uses'
+import type { References } from './uses'
 
-export interface Known {
+interface KnownLightsAndGroups {
     knownLights: KnownLights
     knownGroups: KnownGroup[]
 }
 
 /** Drops the lights and groups that are long gone, and that nothing refers to. */
 export function forgetLongGone(
-    known: Known,
-    userData: UserData,
+    known: KnownLightsAndGroups,
+    used: References,
     now: number,
-): Known {
-    const all = [...Object.values(known.knownLights), ...known.knownGroups]
-    if (!all.some((each) => isLongGone(each, now))) return known
-
-    const used = referencesIn(userData)
+): KnownLightsAndGroups {
     const knownGroups = known.knownGroups.filter(
         (each) => !isLongGone(each, now) || used.group.has(each.group.id),
     )
@@ -30,7 +25,10 @@ export function forgetLongGone(
             used.light.has(light.id) ||
             members.has(light.id),
     )
-    return lights.length + knownGroups.length === all.length
+    const isUnchanged =
+        knownGroups.length === known.knownGroups.length &&
+        lights.length === Object.keys(known.knownLights).length
+    return isUnchanged
         ? known
         : { knownLights: keyBy(lights, ({ id }) => id), knownGroups }
 }

@@ -13,7 +13,7 @@ import type { UserData } from './userData'
 export interface Replacements {
     /** Null drops the light. */
     light?: (id: string) => string | null
-    /** With a whole group, whatever aimed at it aims at its lights instead. */
+    /** An id replaces the id. A `Group` replaces the reference with that group's lights. */
     group?: (id: string) => string | Group
     /** Null drops the preset. */
     preset?: (id: string) => string | null

@@ -24,7 +24,7 @@ export function referencesIn(data: Partial<UserData>): References {
     return found
 }
 
-/** Like `referencesIn`, with all that the presets which it uses refer to in turn. */
+/** Like `referencesIn`, but it follows each preset to that preset's lights and group. */
 export function referencesThroughPresets(
     data: Partial<UserData>,
     allPresets: Preset[],

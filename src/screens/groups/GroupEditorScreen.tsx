@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import { useLocalSearchParams } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { array, object, string, type ObjectSchema } from 'yup'
@@ -55,6 +55,7 @@ export function GroupEditorScreen(): ReactElement {
     const { id = null } = useLocalSearchParams<{ id?: string }>()
     const group = useAppSelector((state) => selectGroup(state, id))
     const layout = useAppSelector(selectLayout)
+    const [shownLightIds] = useState(group?.lightIds)
     const form = useForm<GroupDraft>({
         resolver: yupResolver(
             group?.lightIds.length === 0 ? emptyRoomSchema : schema,
@@ -70,7 +71,7 @@ export function GroupEditorScreen(): ReactElement {
     async function save(values: GroupDraft): Promise<object | null> {
         const draft = hasClass ? values : { ...values, roomClass: null }
         return (await askAboutMembers(draft, group))
-            ? run(saveGroup(draft, id))
+            ? run(saveGroup(draft, id, shownLightIds))
             : null
     }
 

@@ -36,7 +36,7 @@ export function Members({
         // The bridge deletes the scenes of a group that is emptied.
         if (lightIds.length === 0) showToast('error', t('groups.lastLight'))
         else if (await askAboutMembers(draft, group))
-            await run(saveGroup(draft, group.id))
+            await run(saveGroup(draft, group.id, group.lightIds))
     }
 
     return (

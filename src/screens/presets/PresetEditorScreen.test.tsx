@@ -116,3 +116,32 @@ describe('going back with unsaved edits', () => {
         expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen()
     })
 })
+
+describe('a missing light', () => {
+    async function statesAfterTapOn(label: string) {
+        const harness = await aPairedInstall()
+        await storePresets(
+            harness.app,
+            aPreset({ states: { 1: { on: true }, 2: { on: true } } }),
+        )
+        harness.bridge.call('DELETE', '/lights/2')
+        const app = await harness.openApp('/presets')
+        await screen.findByText('Missing from the bridge: Sofa')
+        await tapLabel('More for Evening')
+        await tapText('Edit')
+
+        await tapLabel(label)
+        await tapText('Save')
+
+        await screen.findByLabelText('More for Evening')
+        return selectPresets(app.state())[0]?.states
+    }
+
+    it('leaves the preset when it is unticked', async () => {
+        expect(await statesAfterTapOn('Sofa')).toEqual({ 1: { on: true } })
+    })
+
+    it('stays in the preset when all lights are selected', async () => {
+        expect(await statesAfterTapOn('Select all')).toHaveProperty('2')
+    })
+})

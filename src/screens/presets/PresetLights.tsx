@@ -1,13 +1,15 @@
-import { isSubset, xor } from 'es-toolkit'
+import { isSubset, union, xor } from 'es-toolkit'
 import { Fragment, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../components/controls/AppButton'
 import { Checklist } from '../../components/form/Checklist'
+import { useMissingItems } from '../../components/form/useMissingItems'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import type { Group } from '../../domain/lights/group'
 import type { Light, LightState } from '../../domain/lights/light'
 import type { Home } from '../../domain/lights/target'
+import { selectAbsentLights } from '../../store/core/home/selectors'
 import { chooseLights, lightsByRoom, type LightEntry } from './lightEntries'
 import { PresetLight } from './PresetLight'
 
@@ -33,6 +35,7 @@ export function PresetLights({
     )
     const ids = entries.map(({ id }) => id)
     const hasAll = ids.length > 0 && isSubset(ids, offeredIds)
+    const missing = useMissingItems(selectAbsentLights, ids)
 
     function choose(chosenIds: string[]): void {
         onChange(chooseLights(chosenIds, entries, home.lights))
@@ -80,10 +83,15 @@ export function PresetLights({
                     items={[{ id: 'all', name: t('presets.selectAll') }]}
                     value={hasAll ? ['all'] : []}
                     onChange={() => {
-                        choose(hasAll ? [] : offeredIds)
+                        choose(hasAll ? [] : union(ids, offeredIds))
                     }}
                 />
             </Panel>
+            {missing.length > 0 && (
+                <Panel>
+                    <Checklist items={missing} value={ids} onChange={choose} />
+                </Panel>
+            )}
             {sections.map(({ room, lights }) => (
                 <Fragment key={room?.id ?? 'no-room'}>
                     {sections.length > 1 && (

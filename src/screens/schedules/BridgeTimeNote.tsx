@@ -5,7 +5,7 @@ import { useAppSelector } from '../../context/RuntimeProvider'
 import { offsetMinAt } from '../../domain/time/wallTime'
 import { selectZone } from '../../store/core/bridgeResources/calendar'
 
-/** Says that a time is the home's, where the phone's clock would show another at that instant. */
+/** Says that a time is in the bridge's zone, where that differs from the phone's. */
 export function BridgeTimeNote({
     at,
 }: Readonly<{ at: number }>): ReactElement | null {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { tagFor } from '../../domain/sync/tag'
 import {
     deleteSchedule,
     saveSchedule,
@@ -153,4 +154,24 @@ it('deletes another app’s schedule only after a question', async () => {
         expect(screen.queryByText('Made by others')).not.toBeOnTheScreen()
     })
     expect(bridge.schedules()).toEqual({})
+})
+
+it('takes an alarm back from another phone', async () => {
+    const { bridge, openApp } = await anInstallWithAlarm()
+    bridge.call('POST', '/schedules', {
+        name: 'Evenglow',
+        description: tagFor('alarm'),
+        localtime: 'W127/T08:00:00',
+        command: {
+            address: `/api/${bridge.addUser()}/groups/0/action`,
+            method: 'PUT',
+            body: { on: false },
+        },
+    })
+    await openApp('/schedules')
+
+    await tapText('Take it back')
+
+    await screen.findByText(UNTIL_MORNING)
+    expect(patternsOn(bridge)).toEqual(['W127/T07:00:00'])
 })

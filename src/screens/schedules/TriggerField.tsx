@@ -27,7 +27,7 @@ export function TriggerField({
     const { t } = useTranslation()
     const now = useBridgeNow()
     const canFollowSun = useAppSelector(selectDaylight) !== null
-    // A look at dusk or dawn does not cost the time that was picked.
+    // Keeps the picked time while dusk or dawn is selected, in case the owner switches back.
     const [timeOfDay, setTimeOfDay] = useState(MORNING)
 
     function changeKind(kind: AlarmTrigger['kind']): void {

@@ -14,7 +14,7 @@ import { selectCapacity } from '../../store/core/bridgeResources/selectors'
 import { exportBackup } from '../../store/features/backup/export'
 import { BridgeInfo } from './BridgeInfo'
 import { LanguageRow } from './LanguageRow'
-import { MoveNotice } from './MoveNotice'
+import { BridgeChangeNotice } from './BridgeChangeNotice'
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation()
@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactElement {
 
     return (
         <Screen title={t('settings.title')}>
-            <MoveNotice />
+            <BridgeChangeNotice />
             <Heading>{t('settings.bridge')}</Heading>
             <Panel>
                 <BridgeInfo />

@@ -3,10 +3,15 @@ import { roomsLosingLights, type Group } from '../../../domain/lights/group'
 import { lightsWithoutRoom } from '../../../domain/lights/target'
 import type { AppThunk } from '../../types'
 import { readHome } from '../home/refresh'
-import { selectGroup, selectGroups, selectHome } from '../home/selectors'
+import {
+    selectGroup,
+    selectGroups,
+    selectHome,
+    selectKnownGroup,
+} from '../home/selectors'
 import { saveEdit } from '../userData/saveEdit'
 import { movesBegun, movesEnded } from './movesSlice'
-import { writeGroup } from './writeGroup'
+import { writeMembers } from './writeGroup'
 
 // The bridge lets a light into a room only once it has left its old one. Each
 // such move is noted first, so that a failure halfway can be mended, even after
@@ -26,7 +31,7 @@ export function leaveOtherRooms(group: Group): AppThunk {
         await dispatch(saveEdit(movesBegun(moves)))
         for (const room of rooms) {
             const staying = difference(room.lightIds, lightIds)
-            await dispatch(writeGroup(room, { lightIds: staying }))
+            await dispatch(writeMembers(room, staying))
         }
     }
 }
@@ -39,6 +44,13 @@ export function returnStrandedLights(): AppThunk {
             if (moves.length === 0) return
 
             await dispatch(readHome())
+            const mayRoomReturn = moves.some(
+                ({ fromGroupId }) =>
+                    selectKnownGroup(getState(), fromGroupId)?.absence
+                        ?.isConfirmed === false,
+            )
+            if (mayRoomReturn) return
+
             for (const move of moves) {
                 const room = selectGroup(getState(), move.fromGroupId)
                 const roomless = lightsWithoutRoom(selectHome(getState())).map(
@@ -48,7 +60,7 @@ export function returnStrandedLights(): AppThunk {
                 if (!room || stranded.length === 0) continue
 
                 const lightIds = [...room.lightIds, ...stranded]
-                await dispatch(writeGroup(room, { lightIds }))
+                await dispatch(writeMembers(room, lightIds))
             }
             dispatch(movesEnded())
         })

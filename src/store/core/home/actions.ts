@@ -9,8 +9,8 @@ interface HomeRead {
     knownGroups: KnownGroup[]
 }
 
-/** A reading of the lights and groups brought news. */
+/** A reading of the lights and groups found a change. */
 export const homeRead = createAction<HomeRead>('home/read')
 
-/** The bridge answered a poll, with or without news. */
+/** The bridge answered a poll, whether or not anything had changed. */
 export const pollSucceeded = createAction('home/pollSucceeded')

@@ -17,7 +17,7 @@ export const knownGroupsSlice = createSlice({
     reducers: {
         groupWritten(state, { payload }: PayloadAction<Group>) {
             const known = state.find(({ group }) => group.id === payload.id)
-            if (known) known.group = payload
+            if (known) Object.assign(known, { group: payload, absence: null })
             else state.push(presentGroup(payload))
         },
     },

@@ -12,7 +12,7 @@ import { refreshHome } from './refresh'
 export const POLL_MS = 2000
 
 // Pairing always brings a new address object, also for the same bridge.
-const whenWayToBridgeChanged = whenAny(
+const whenRoutesChanged = whenAny(
     networkChanged.match,
     whenChanged(
         selectIsPaired,
@@ -21,7 +21,7 @@ const whenWayToBridgeChanged = whenAny(
     ),
 )
 
-const whenLeft = (action: UnknownAction): boolean =>
+const isMoveToBackground = (action: UnknownAction): boolean =>
     foregroundChanged.match(action) && !action.payload
 
 export function addHomeListeners(startListening: StartListening): void {
@@ -35,11 +35,11 @@ export function addHomeListeners(startListening: StartListening): void {
 
     // Polls while the app is in front, so that wall switches show and Offline ends by itself.
     startListening({
-        predicate: whenAny(foregroundChanged.match, whenWayToBridgeChanged),
+        predicate: whenAny(foregroundChanged.match, whenRoutesChanged),
         effect: async (action, api) => {
             const { bridge, services } = api.extra
             api.cancelActiveListeners()
-            if (!whenLeft(action)) bridge.forgetRoute()
+            if (!isMoveToBackground(action)) bridge.forgetRoute()
             if (
                 services.lifecycle.isInForeground() &&
                 selectIsPaired(api.getState())
@@ -48,10 +48,10 @@ export function addHomeListeners(startListening: StartListening): void {
         },
     })
 
-    // Not at each poll, which would write to storage every two seconds.
+    // Stores when the bridge was last seen. Doing so at each poll would write every two seconds.
     startListening({
         predicate: (action, state, before) =>
-            whenLeft(action) ||
+            isMoveToBackground(action) ||
             (isOnline(before.status) && !isOnline(state.status)),
         effect: (_action, { dispatch }) => {
             if (lastSeen !== null) dispatch(bridgeUpdated({ lastSeen }))

@@ -6,7 +6,7 @@ export interface PendingChange {
     change: LightChange
 }
 
-interface Ticketed {
+interface IssuedCommand {
     commandId: string
     expected: LightChanges
 }
@@ -14,9 +14,9 @@ interface Ticketed {
 interface PendingState {
     /** The commands under way for each light, the oldest first. */
     byLight: Record<string, PendingChange[]>
-    /** The ticket of the last command that was given, for each light. */
+    /** The id of the last command that was issued, for each light. */
     lastIssued: Record<string, string>
-    /** The ticket of the last command that ended, for each light. */
+    /** The id of the last command that ended, for each light. */
     lastSettled: Record<string, string>
 }
 
@@ -32,7 +32,7 @@ export const pendingSlice = createSlice({
     reducers: {
         commandsIssued(
             { byLight, lastIssued },
-            { payload }: PayloadAction<Ticketed[]>,
+            { payload }: PayloadAction<IssuedCommand[]>,
         ) {
             for (const { commandId, expected } of payload) {
                 for (const [id, change] of Object.entries(expected)) {
@@ -46,7 +46,7 @@ export const pendingSlice = createSlice({
         },
         commandSettled(
             { byLight, lastSettled },
-            { payload }: PayloadAction<Ticketed & { succeeded: boolean }>,
+            { payload }: PayloadAction<IssuedCommand & { succeeded: boolean }>,
         ) {
             for (const id of Object.keys(payload.expected)) {
                 byLight[id] = (byLight[id] ?? []).filter(

@@ -6,6 +6,7 @@ import {
 import { mergeReadings } from '../../../domain/lights/readings'
 import { forgetLongGone } from '../../../domain/userData/forgetLongGone'
 import type { AppThunk } from '../../types'
+import { selectReferences } from '../userData/selectors'
 import { homeRead } from './actions'
 
 /** Reads the lights and groups. It shares a mutex with edits to them, so that no old reading undoes one. */
@@ -55,16 +56,15 @@ export function readHome(): AppThunk {
             (id) => pending.lastSettled[id] !== before.pending.lastSettled[id],
         )
 
-        const hasNews =
-            lights !== cache.lights ||
-            knownLights !== saved.knownLights ||
-            knownGroups !== saved.knownGroups
-        if (!hasNews) return
-        const known = forgetLongGone(
+        const kept = forgetLongGone(
             { knownLights, knownGroups },
-            saved.userData,
+            selectReferences(getState()),
             now,
         )
-        dispatch(homeRead({ lights, ...known }))
+        const hasChanged =
+            lights !== cache.lights ||
+            kept.knownLights !== saved.knownLights ||
+            kept.knownGroups !== saved.knownGroups
+        if (hasChanged) dispatch(homeRead({ lights, ...kept }))
     }
 }

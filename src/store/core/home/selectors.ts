@@ -54,6 +54,12 @@ export const selectKnownLights = (state: RootState): KnownLights =>
 export const selectKnownGroups = (state: RootState): KnownGroup[] =>
     state.saved.knownGroups
 
+export const selectKnownGroup = (
+    state: RootState,
+    id: string,
+): KnownGroup | undefined =>
+    selectKnownGroups(state).find(({ group }) => group.id === id)
+
 export const selectLightIdMap = createSelector(
     [selectKnownLights],
     createLightIdMap,

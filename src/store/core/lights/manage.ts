@@ -38,6 +38,8 @@ export const selectCanRemoveLights = ({ saved }: RootState): boolean =>
 export function removeLight(id: string): AppThunk {
     return (dispatch, _getState, { bridge, mutexes }) =>
         mutexes.lightsAndGroups.run(async () => {
+            // Since the last poll, its number may have gone to another light.
+            await dispatch(readHome())
             await bridge.deleteLight(id)
             dispatch(lightRemoved(id))
         })

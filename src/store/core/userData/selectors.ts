@@ -1,5 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit'
 import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
 import type { UserData } from '../../../domain/userData/userData'
+import { referencesIn } from '../../../domain/userData/uses'
 import type { Preset } from '../../../domain/presets/preset'
 import type { Schedule } from '../../../domain/schedules/schedule'
 import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
@@ -33,3 +35,5 @@ export const selectProfiles = (state: RootState): GeoProfile[] =>
 
 export const selectWidgetSlots = (state: RootState): WidgetSlot[] =>
     selectUserData(state).widgetSlots
+
+export const selectReferences = createSelector([selectUserData], referencesIn)

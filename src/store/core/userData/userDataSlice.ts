@@ -28,7 +28,7 @@ export const userDataSlice = createSlice({
         },
         presetDeleted: (state, { payload }: PayloadAction<Preset>) =>
             withoutPresets(current(state), [payload.id]),
-        /** A deleted schedule stays in the list until the bridge is rid of it. */
+        /** The last step of a deletion, once the schedule is gone from the bridge. */
         scheduleErased(state, { payload }: PayloadAction<string>) {
             state.schedules = state.schedules.filter(({ id }) => id !== payload)
         },

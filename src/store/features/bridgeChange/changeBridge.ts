@@ -61,13 +61,9 @@ function installPending(): AppThunk {
         if (fitted === null) return
 
         await dispatch(
-            installSnapshot(fitted.snapshot, (pendingBridgeChange, made) => ({
-                userData: joinUserData(
-                    pendingBridgeChange.userData,
-                    made.userData,
-                ),
-                remoteAddress:
-                    made.remoteAddress ?? pendingBridgeChange.remoteAddress,
+            installSnapshot(fitted.snapshot, (pending, current) => ({
+                userData: joinUserData(pending.userData, current.userData),
+                remoteAddress: current.remoteAddress ?? pending.remoteAddress,
             })),
         )
     }

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { unionBy } from 'es-toolkit'
+import { allAbsentSince } from '../../../domain/lights/absence'
+import type { Snapshot } from '../../../domain/snapshot/snapshot'
 import { selectKnownGroups, selectKnownLights } from '../../core/home/selectors'
 import { resetDismissed } from '../../core/preferences/preferencesSlice'
 import { bridgeLeft } from '../../core/userData/actions'
@@ -16,11 +18,7 @@ export const selectIsResetSuspected = createSelector(
     ],
     (knownLights, knownGroups, dismissedAt = 0): boolean =>
         [Object.values(knownLights), knownGroups].some(
-            (known) =>
-                known.every(({ absence }) => absence !== null) &&
-                known.some(
-                    ({ absence }) => (absence?.since ?? 0) > dismissedAt,
-                ),
+            (known) => (allAbsentSince(known) ?? 0) > dismissedAt,
         ),
 )
 
@@ -29,18 +27,29 @@ export function dismissReset(): AppThunk {
         dispatch(saveEdit(resetDismissed(services.clock.now())))
 }
 
-/** The owner confirms a reset, so the user data moves in again as it would with another bridge. */
+/** The owner confirms a reset, which starts a change of bridge to the same bridge. */
 export function setUpAfterReset(): AppThunk {
     return async (dispatch, getState, { mutexes }) => {
-        const leave = (): Promise<void> => {
-            const state = getState()
-            const snapshot = selectSnapshot(state)
-            const lostGroups = selectKnownGroups(state).map(
-                ({ group }) => group,
+        const leave = (): Promise<void> =>
+            dispatch(
+                saveEdit(bridgeLeft(selectSnapshotBeforeReset(getState()))),
             )
-            const groups = unionBy(snapshot.groups, lostGroups, ({ id }) => id)
-            return dispatch(saveEdit(bridgeLeft({ ...snapshot, groups })))
-        }
         await mutexes.snapshot.run(() => mutexes.sync.run(leave))
+    }
+}
+
+// It has every group that the reset took, however long the owner has waited to confirm.
+function selectSnapshotBeforeReset(state: RootState): Snapshot {
+    const snapshot = selectSnapshot(state)
+    const knownGroups = selectKnownGroups(state)
+    const resetAt = allAbsentSince(knownGroups)
+    if (resetAt === null) return snapshot
+
+    const lostGroups = knownGroups
+        .filter(({ absence }) => absence?.since === resetAt)
+        .map(({ group }) => group)
+    return {
+        ...snapshot,
+        groups: unionBy(snapshot.groups, lostGroups, ({ id }) => id),
     }
 }

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { fitToBridge, type Fitted } from '../../../domain/snapshot/fitToBridge'
+import { selectHasReadHome, selectSyncLayout } from '../../core/home/selectors'
 import type { RootState } from '../../types'
 
 /** What would come over from the previous bridge now. Null until this one has been read. */
@@ -7,10 +8,11 @@ export const selectFittedBridgeChange = createSelector(
     [
         (state: RootState) => state.saved.pendingBridgeChange,
         (state: RootState) => state.saved.bridge?.id,
-        (state: RootState) => state.cache.lights,
+        selectHasReadHome,
+        selectSyncLayout,
     ],
-    (snapshot, bridgeId, lights): Fitted | null =>
-        snapshot && lights && bridgeId !== undefined
+    (snapshot, bridgeId, hasReadHome, { lights }): Fitted | null =>
+        snapshot && hasReadHome && bridgeId !== undefined
             ? fitToBridge(snapshot, bridgeId, lights)
             : null,
 )

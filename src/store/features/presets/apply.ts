@@ -1,3 +1,4 @@
+import { isEmptyObject } from 'es-toolkit'
 import { AppError } from '../../../domain/common/appError'
 import {
     targetLights,
@@ -8,9 +9,9 @@ import type { Look } from '../../../domain/presets/looks'
 import { FEW_LIGHTS, presetChanges } from '../../../domain/presets/preset'
 import { refreshHome } from '../../core/home/refresh'
 import {
-    selectHasReadHome,
     selectHome,
     selectLayout,
+    selectLights,
 } from '../../core/home/selectors'
 import { applyChanges } from '../../core/lights/applyChanges'
 import { sendCommands, switchLights } from '../../core/lights/commands'
@@ -48,9 +49,16 @@ export function applyLook(look: Look, target: Target): AppThunk {
     }
 }
 
+/**
+ * For the widget and the geofence. The app may not have read the lights for days,
+ * in which their numbers can change, so it reads them first where that matters.
+ */
 export function runAction(action: LightAction, expiresAt?: number): AppThunk {
     return async (dispatch, getState) => {
-        if (!selectHasReadHome(getState())) await dispatch(refreshHome())
+        const isForAllLights = action.kind === 'off' && action.target === 'all'
+        if (!isForAllLights || isEmptyObject(selectLights(getState())))
+            await dispatch(refreshHome())
+
         if (action.kind === 'preset')
             return dispatch(applyPreset(action.presetId, expiresAt))
 

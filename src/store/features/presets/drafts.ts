@@ -18,6 +18,7 @@ import {
     selectAbsentLights,
     selectGroups,
     selectHome,
+    selectSyncLayout,
 } from '../../core/home/selectors'
 import { saveEdit } from '../../core/userData/saveEdit'
 import { selectPreset, selectPresets } from '../../core/userData/selectors'
@@ -66,7 +67,7 @@ function draftOfPreset(presetId: string): AppThunk<Preset> {
     return (_dispatch, getState) => {
         const preset = selectPreset(getState(), presetId)
         if (!preset) throw new AppError('missing')
-        const lights = presetLights(preset, selectHome(getState()))
+        const lights = presetLights(preset, selectSyncLayout(getState()))
         const ids = [...lights, ...selectAbsentLights(getState())].map(
             ({ id }) => id,
         )

@@ -25,10 +25,13 @@ import { saveEdit } from '../../core/userData/saveEdit'
 import type { AppThunk, RootState } from '../../types'
 import { selectKeptUserData } from './selectors'
 
-type OwnData = Pick<Snapshot, 'userData' | 'remoteAddress'>
+type SnapshotContent = Pick<Snapshot, 'userData' | 'remoteAddress'>
 
-/** Decides what the phone holds afterwards. */
-export type Combine = (incoming: OwnData, current: OwnData) => OwnData
+/** Makes the data to store from the snapshot's data and the phone's. */
+export type Combine = (
+    incoming: SnapshotContent,
+    current: SnapshotContent,
+) => SnapshotContent
 
 /**
  * The caller must hold the `snapshot` mutex. Finds or makes the groups, then

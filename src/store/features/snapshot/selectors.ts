@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { pick } from 'es-toolkit'
+import { withAbsentMembers } from '../../../domain/lights/knownGroups'
 import { joinSnapshots } from '../../../domain/snapshot/merge'
 import type { Snapshot } from '../../../domain/snapshot/snapshot'
 import type { UserData } from '../../../domain/userData/userData'
@@ -8,7 +9,7 @@ import { selectUserData } from '../../core/userData/selectors'
 import { selectSyncRecords } from '../../sync/selectors'
 import type { RootState } from '../../types'
 
-/** The user data without the deleted schedules that the bridge is not yet rid of. */
+/** The user data without the schedules that are still being deleted from the bridge. */
 export const selectKeptUserData = createSelector(
     [selectUserData, selectSyncRecords],
     (userData, records): UserData => ({
@@ -43,7 +44,7 @@ export const selectSnapshot = createSelector(
                     ({ group, absence }) =>
                         !absence?.isConfirmed || used.group.has(group.id),
                 )
-                .map(({ group }) => group),
+                .map(withAbsentMembers),
             doneIds: userData.schedules
                 .map(({ id }) => id)
                 .filter((id) => syncRecords[id]?.status.kind === 'done'),

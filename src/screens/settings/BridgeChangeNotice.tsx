@@ -9,7 +9,7 @@ import { selectFittedBridgeChange } from '../../store/features/bridgeChange/sele
 import { listMissing } from './listMissing'
 
 /** Names the lights that a change of bridge waits for, and offers to go on without them. */
-export function MoveNotice(): ReactElement | null {
+export function BridgeChangeNotice(): ReactElement | null {
     const { t } = useTranslation()
     const ask = useAsk()
     const [run, isBusy] = useBusyRun()
