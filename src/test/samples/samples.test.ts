@@ -1,12 +1,14 @@
-import { omit } from 'es-toolkit'
+import { omit, pick } from 'es-toolkit'
 import { SAVED_KEY } from '../../store/core/persistence/document'
 import { exportText, importText, statusesIn } from '../backup'
 import { aPairedHarness, aHarness } from '../harness'
+import { anInstallation } from '../installations'
 import exportV1 from './export-v1.json'
+import installationV2 from './installation-v2.json'
 import savedV1 from './saved-v1.json'
 
-// Version 1.0.0 wrote these samples, and owners hold files like them. A later
-// format gets a sample of its own: these are never edited.
+// Version 1.0.0 wrote the samples of version 1, and owners hold files like them.
+// A released format's sample is never edited: a later format gets its own.
 
 describe('the export of version 1', () => {
     it('imports with no reference dropped', async () => {
@@ -41,7 +43,19 @@ describe('the stored data of version 1', () => {
         const app = harness.start('background')
         await harness.clock.delay(0)
 
-        expect(app.state().saved).toMatchObject(omit(savedV1, ['version']))
+        expect(app.state().saved).toMatchObject({
+            ...pick(savedV1, [
+                'bridge',
+                'knownLights',
+                'moves',
+                'preferences',
+                'presence',
+                'effects',
+            ]),
+            userData: savedV1.library,
+            knownGroups: savedV1.groups.map((group) => ({ group })),
+            pendingBridgeChange: null,
+        })
     })
 
     it('puts its schedules on the bridge', async () => {
@@ -61,6 +75,20 @@ describe('the stored data of version 1', () => {
             'active',
             'active',
         ])
+    })
+})
+
+describe('the stored data of version 2', () => {
+    it('opens whole, with its cache', async () => {
+        const harness = await anInstallation(installationV2)
+
+        const app = harness.start('background')
+        await harness.clock.delay(0)
+
+        expect(app.state()).toMatchObject({
+            saved: omit(installationV2.saved, ['version']),
+            cache: omit(installationV2.cache, ['version']),
+        })
     })
 })
 

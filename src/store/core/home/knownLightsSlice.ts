@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { omit } from 'es-toolkit'
 import type { KnownLights } from '../../../domain/lights/knownLights'
+import { cachedLightsLoaded } from '../persistence/actions'
 import { bridgeLeft, lightRemoved } from '../userData/actions'
 import { homeRead } from './actions'
 
@@ -17,5 +18,10 @@ export const knownLightsSlice = createSlice({
             .addCase(lightRemoved, (state, { payload: id }) =>
                 omit(state, [id]),
             )
-            .addCase(homeRead, (_state, { payload }) => payload.knownLights),
+            .addCase(homeRead, (_state, { payload }) => payload.knownLights)
+            // Version 1 kept the abilities only in the cache.
+            .addCase(cachedLightsLoaded, (state, { payload: cached }) => {
+                for (const light of Object.values(state))
+                    light.abilities ??= cached[light.id]?.abilities ?? null
+            }),
 })

@@ -24,7 +24,7 @@ const WRITE_THROTTLE_MS = 250
 export interface Document<State> {
     /** Reads and checks the value, and keeps it for redux-persist to start from. */
     load: () => Promise<void>
-    /** Lets redux-persist start from the initial state after all. */
+    /** Discards what was loaded, so that redux-persist starts from the initial state. */
     unload: () => void
     config: PersistConfig<State>
     /** Waits for the last write, repeats it if it failed, and gives what went wrong. */
@@ -39,7 +39,7 @@ export interface Documents {
 interface Format {
     key: string
     version: number
-    parse: (text: string) => object | Promise<object>
+    parse: (text: string) => Promise<object>
     onWritten?: (errorCode: ErrorCode | null) => void
 }
 

@@ -8,7 +8,7 @@ export function addPersistenceListeners(startListening: StartListening): void {
         actionCreator: appStarted,
         effect: (_action, { dispatch }) => dispatch(loadSavedData()),
     })
-    // An app that has been left may be ended without another word, so it stores at once.
+    // The system may end an app in the background without warning, so it stores at once.
     startListening({
         actionCreator: foregroundChanged,
         effect: async ({ payload: isInForeground }, { extra }) => {

@@ -1,7 +1,8 @@
 import { mapValues, omit } from 'es-toolkit'
 import type { MigrationManifest } from 'redux-persist'
 
-// A migration names the shapes of its own time, since the app's types move on.
+// A migration declares the old shapes itself, with their old field names, since
+// the app's own types keep changing.
 
 interface V1Placement {
     digest: string
@@ -26,7 +27,7 @@ const V1_UNWRITTEN: V1Placement = {
     result: { state: 'waiting' },
 }
 
-function fromV1(saved: V1): object {
+function savedFromV1(saved: V1): object {
     const {
         knownLights,
         groups,
@@ -109,5 +110,15 @@ function withErrorCode({ problem, ...rest }: { problem?: string }): object {
     return problem === undefined ? rest : { ...rest, errorCode: problem }
 }
 
-/** By the version that each one leads to. redux-persist types the data as little more than `{}`. */
-export const MIGRATIONS = { 2: fromV1 } as unknown as MigrationManifest
+// The lights are kept, so that an app that is offline after the update still shows them.
+function cacheFromV1({ lights }: { lights: unknown }): object {
+    return { lights, bridgeResources: null }
+}
+
+// By the version that each one leads to. redux-persist types the data as little more than `{}`.
+export const SAVED_MIGRATIONS = {
+    2: savedFromV1,
+} as unknown as MigrationManifest
+export const CACHE_MIGRATIONS = {
+    2: cacheFromV1,
+} as unknown as MigrationManifest

@@ -2,6 +2,7 @@ import { AppError, failWith } from '../../../domain/common/appError'
 import type { Services } from '../../../services/services'
 import type { AppThunk, RootState } from '../../types'
 import { waitForState } from '../async/predicates'
+import { cachedLightsLoaded } from './actions'
 import { SAVED_KEY } from './document'
 import { LoadError } from './savedFormat'
 import { loadProgressed } from './storageSlice'
@@ -32,6 +33,7 @@ export function loadSavedData(): AppThunk {
             return
         }
         await persistence.start()
+        dispatch(cachedLightsLoaded(getState().cache.lights ?? {}))
         dispatch(loadProgressed('loaded'))
     }
 }

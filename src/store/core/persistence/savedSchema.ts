@@ -1,15 +1,28 @@
-import { array, mixed, object } from 'yup'
+import { isString } from 'es-toolkit'
+import { array, object, type ObjectShape } from 'yup'
+import { MAX_SENSITIVITY, MAX_SPEED } from '../../../domain/effects/settings'
+import type { CrossingOutcome } from '../../../domain/geofence/activity'
+import type { SyncRecord, SyncStatus } from '../../../domain/sync/syncRecord'
+import type { OneOffTiming } from '../../../domain/sync/timing'
+import { LANGUAGES } from '../../../i18n/languages'
+import type { RootState } from '../../types'
 import {
+    abilities,
     amount,
+    between,
     byKind,
     flag,
+    id,
+    ids,
     instant,
-    isLightState,
+    lightIdentity,
     listOfShape,
+    milliseconds,
+    ONE_OFF_TIMINGS,
     orNull,
+    recordOf,
     recordOfShape,
     text,
-    texts,
 } from './schemaParts'
 import { userDataSchema } from './userDataSchema'
 
@@ -19,8 +32,9 @@ import { userDataSchema } from './userDataSchema'
 const address = object({ host: text, port: amount.nullable() }).defined()
 
 const bridge = object({
-    id: text,
+    id,
     name: text,
+    modelId: text,
     apiVersion: text,
     lastSeen: instant,
     address,
@@ -28,39 +42,72 @@ const bridge = object({
     remote: object({ address, plain: flag }).nullable().defined(),
 })
 
-const absenceShape = { since: amount, isConfirmed: flag }
+const absenceShape = { since: milliseconds, isConfirmed: flag }
 const absence = object(absenceShape).nullable().defined()
-const lightIdentity = { id: text, name: text, uniqueId: text.nullable() }
 const group = {
-    id: text,
+    id,
     bridgeGroupId: text,
     name: text,
-    kind: text,
-    lightIds: texts,
+    kind: text.oneOf(['room', 'zone', 'group', 'fixed']),
+    roomClass: text.nullable(),
+    lightIds: ids,
 }
-const abilities = object({
-    dims: flag,
-    ct: object({ min: amount, max: amount }).nullable().defined(),
-    gamut: array(array().length(2).required()).length(3).nullable().defined(),
-}).defined()
 
 const syncRecord = {
-    status: object({ kind: text }).required(),
-    revisions: object().nullable().defined(),
-    ids: object().required(),
+    status: byKind<SyncStatus['kind']>({
+        active: { since: milliseconds },
+        failed: { errorCode: text },
+        saving: {},
+        deleting: {},
+        off: {},
+        missing: {},
+        changed: {},
+        otherPhone: {},
+        done: {},
+        missed: {},
+        past: {},
+    }),
+    hash: text.nullable(),
+    revisions: orNull(recordOf(isString)),
+    ids: recordOf(isString),
+    isWriteRequested: flag,
+    isWriteUnconfirmed: flag,
+    isDeleting: flag,
     oneOff: object({
-        dueAt: amount,
-        timing: orNull(
-            byKind({ once: { wallTime: text }, countdown: { endsAt: amount } }),
-        ),
+        dueAt: milliseconds,
+        timing: orNull(byKind<OneOffTiming['kind']>(ONE_OFF_TIMINGS)),
     })
         .nullable()
         .defined(),
+    emptySince: milliseconds.nullable(),
+} satisfies Record<keyof SyncRecord, ObjectShape[string]>
+
+const presence = object({
+    side: text.oneOf(['inside', 'outside']).nullable(),
+    lastCrossedAt: milliseconds.nullable(),
+    activity: listOfShape({
+        at: instant,
+        crossing: text.oneOf(['arrive', 'leave']),
+        outcome: byKind<CrossingOutcome['kind']>({
+            applied: { profile: text, preset: text },
+            switchedOff: { profile: text },
+            nothingToDo: { profile: text },
+            failed: { errorCode: text },
+            noProfile: {},
+            tooSoon: {},
+            drift: {},
+        }),
+    }),
+})
+
+const effectSettings = {
+    groupId: text.nullable(),
+    palette: array(text.matches(/^#[\da-f]{6}$/i))
+        .min(1)
+        .required(),
 }
 
-const effectSettings = { groupId: text.nullable(), palette: texts }
-
-export const savedSchema = object({
+const slices = {
     bridge: bridge.nullable().defined(),
     knownLights: recordOfShape({
         ...lightIdentity,
@@ -73,58 +120,42 @@ export const savedSchema = object({
         absence,
         absentMembers: recordOfShape(absenceShape),
     }),
-    moves: listOfShape({ fromGroupId: text, lightIds: texts }),
+    moves: listOfShape({ fromGroupId: text, lightIds: ids }),
     userData: userDataSchema,
     syncRecords: recordOfShape(syncRecord),
-    recentPresetIds: texts,
-    preferences: object({ language: text, collapsedRoomIds: texts }),
-    presence: object({
-        activity: listOfShape({
-            at: instant,
-            outcome: object({ kind: text }).required(),
-        }),
+    recentPresetIds: ids,
+    preferences: object({
+        language: text.oneOf(['system', ...LANGUAGES]),
+        collapsedRoomIds: ids,
+        resetDismissedAt: milliseconds.optional(),
     }),
+    presence,
     effects: object({
         settings: object({
-            lava: object({ ...effectSettings, speed: amount }).required(),
+            lava: object({
+                ...effectSettings,
+                speed: between(1, MAX_SPEED),
+            }).required(),
             music: object({
                 ...effectSettings,
-                sensitivity: amount,
+                sensitivity: between(1, MAX_SENSITIVITY),
             }).required(),
         }).required(),
         entitlements: recordOfShape({ owned: flag }),
     }),
     pendingBridgeChange: object({
         userData: userDataSchema,
+        bridgeId: text.nullable(),
         lights: listOfShape(lightIdentity),
         groups: listOfShape(group),
-        doneIds: texts,
+        doneIds: ids,
         remoteAddress: address.nullable(),
     }).nullable(),
-})
+} satisfies Record<keyof RootState['saved'], ObjectShape[string]>
 
-export const cacheSchema = object({
-    lights: orNull(
-        recordOfShape({
-            ...lightIdentity,
-            abilities,
-            state: mixed().test(isLightState),
-        }),
-    ),
-    bridgeResources: object({
-        clock: object({ skewMs: amount }).required(),
-        capacity: recordOfShape({ used: amount, total: amount }),
-        resources: listOfShape({
-            type: text,
-            id: text,
-            name: text,
-            tag: text.nullable(),
-            lightIds: texts.when('type', {
-                is: 'scene',
-                otherwise: (ids) => ids.optional(),
-            }),
-        }),
-    })
-        .nullable()
-        .defined(),
-})
+// A damaged key must not pass for a slice that was never stored.
+export const savedSchema = object({
+    ...slices,
+    version: amount,
+    _persist: object(),
+}).noUnknown()

@@ -11,16 +11,33 @@ import {
     string,
     type AnySchema,
     type Lazy,
+    type NumberSchema,
     type ObjectShape,
 } from 'yup'
+import { WEEKDAYS } from '../../../domain/time/time'
+
+/** About 3,000 years. With much more, making a date of it would throw. */
+const MAX_MILLISECONDS = 1e14
 
 export const text = string().defined()
-export const texts = mixed(
-    (list): list is string[] => Array.isArray(list) && list.every(isString),
+export const id = text.test({ skipAbsent: true, test: isId })
+export const ids = mixed(
+    (list): list is string[] => Array.isArray(list) && list.every(isId),
 ).required()
 export const amount = number().required()
 export const flag = boolean().required()
 export const instant = text.test((value) => isValid(parseISO(value)))
+export const milliseconds = between(-MAX_MILLISECONDS, MAX_MILLISECONDS)
+export const weekdays = array(number().oneOf(WEEKDAYS).required()).required()
+
+// Ids become keys of records, where "constructor" would find what every object has.
+function isId(value: unknown): boolean {
+    return isString(value) && !(value in Object.prototype)
+}
+
+export function between(min: number, max: number): NumberSchema<number> {
+    return amount.min(min).max(max)
+}
 
 export function listOfShape(shape: ObjectShape): AnySchema {
     return array(object(shape).required()).required()
@@ -41,20 +58,47 @@ export function recordOfShape(shape: ObjectShape): AnySchema {
     return recordOf((value) => schema.isValidSync(value, { strict: true }))
 }
 
-/** A union of objects that are told apart by `kind`. */
-export function byKind(shapes: Record<string, ObjectShape>): Lazy<unknown> {
+/** A union of objects that are told apart by one field. */
+export function unionOn(
+    field: string,
+    shapes: Record<string, ObjectShape>,
+): Lazy<unknown> {
     const schemas = new Map<unknown, AnySchema>(
-        Object.entries(shapes).map(([kind, shape]) => [kind, object(shape)]),
+        Object.entries(shapes).map(([name, shape]) => [name, object(shape)]),
     )
-    const unknownKind = mixed().test(() => false)
+    const never = mixed().test(() => false)
     return lazy(
         (value: unknown) =>
-            schemas.get(isPlainObject(value) && value.kind) ?? unknownKind,
+            schemas.get(isPlainObject(value) && value[field]) ?? never,
     )
+}
+
+/** A new kind in the union does not compile until it has a shape here. */
+export function byKind<Kind extends string>(
+    shapes: Record<Kind, ObjectShape>,
+): Lazy<unknown> {
+    return unionOn('kind', shapes)
 }
 
 export function orNull(schema: Lazy<unknown> | AnySchema): Lazy<unknown> {
     return lazy((value) => (value === null ? mixed().nullable() : schema))
+}
+
+export const lightIdentity = { id, name: text, uniqueId: text.nullable() }
+
+export const abilities = object({
+    dims: flag,
+    ct: object({ min: amount, max: amount }).nullable().defined(),
+    gamut: array(mixed().test(isXy)).length(3).nullable().defined(),
+}).defined()
+
+export const ONE_OFF_TIMINGS = {
+    once: { wallTime: instant },
+    countdown: { endsAt: milliseconds },
+}
+
+function isXy(xy: unknown): boolean {
+    return Array.isArray(xy) && xy.length === 2 && xy.every(Number.isFinite)
 }
 
 // A large home has tens of thousands of these, over which yup would take seconds.
@@ -73,8 +117,6 @@ export function isLightState(state: unknown): boolean {
         [bri, ct, hue, sat].every(
             (level) => level === undefined || Number.isFinite(level),
         ) &&
-        Array.isArray(xy) &&
-        xy.length === 2 &&
-        xy.every(Number.isFinite)
+        isXy(xy)
     )
 }

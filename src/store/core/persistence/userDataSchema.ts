@@ -1,72 +1,90 @@
-import { array, lazy, number, object, string, type ObjectShape } from 'yup'
-import { WEEKDAYS } from '../../../domain/time/time'
-import type { UserData } from '../../../domain/userData/userData'
+import { array, lazy, object, string, type ObjectShape } from 'yup'
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../../domain/geofence/geofence'
+import type { LightAction } from '../../../domain/lights/target'
+import { MAX_TRANSITION_SEC } from '../../../domain/presets/preset'
 import {
-    amount,
+    MAX_FADE_MIN,
+    MAX_SUN_DELAY_MIN,
+    MAX_TIMER_SEC,
+    type AlarmTrigger,
+    type Schedule,
+} from '../../../domain/schedules/schedule'
+import type { UserData } from '../../../domain/userData/userData'
+import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
+import {
+    between,
     byKind,
     flag,
+    id,
+    ids,
     instant,
     isLightState,
     listOfShape,
     orNull,
     recordOf,
     text,
-    texts,
+    weekdays,
 } from './schemaParts'
 
-const timeOfDay = text.matches(/^\d\d:\d\d$/)
-const weekdays = array(number().oneOf(WEEKDAYS).required()).required()
+const timeOfDay = text.matches(/^([01]\d|2[0-3]):[0-5]\d$/)
 
 const target = lazy((value) =>
     value === 'all'
         ? string()
-        : object({ lightIds: texts, groupIds: texts }).required(),
+        : object({ lightIds: ids, groupIds: ids }).required(),
 )
-const action = byKind({ preset: { presetId: text }, off: { target } })
+const action = byKind<LightAction['kind']>({
+    preset: { presetId: text },
+    off: { target },
+})
 
-const anySchedule = { id: text, enabled: flag, action }
-const schedule = byKind({
+const anySchedule = { id, enabled: flag, action }
+const schedule = byKind<Schedule['kind']>({
     alarm: {
         ...anySchedule,
-        trigger: byKind({
+        trigger: byKind<AlarmTrigger['kind']>({
             time: { time: timeOfDay },
-            dusk: { delayMin: amount },
-            dawn: { delayMin: amount },
+            dusk: { delayMin: between(0, MAX_SUN_DELAY_MIN) },
+            dawn: { delayMin: between(0, MAX_SUN_DELAY_MIN) },
         }),
         weekdays,
-        fadeMin: amount,
+        fadeMin: between(0, MAX_FADE_MIN),
     },
-    timer: { ...anySchedule, durationSec: amount, endsAt: instant },
+    timer: {
+        ...anySchedule,
+        durationSec: between(1, MAX_TIMER_SEC),
+        endsAt: instant,
+    },
     event: { ...anySchedule, at: instant },
 })
 
-const widgetSlot = byKind({
+const widgetSlot = byKind<WidgetSlot['kind']>({
     allOff: {},
     preset: { presetId: text },
     group: { groupId: text },
-    lights: { name: text, lightIds: texts },
+    lights: { name: text, lightIds: ids },
 })
 
 export const userDataSchema = object({
     presets: listOfShape({
-        id: text,
+        id,
         name: text,
         groupId: text.nullable(),
         states: recordOf(isLightState),
-        transitionSec: amount,
+        transitionSec: between(0, MAX_TRANSITION_SEC),
         createdAt: instant,
     }),
     schedules: array(schedule).required(),
     geoHome: object({
-        lat: amount,
-        lng: amount,
-        radiusM: amount,
+        lat: between(-90, 90),
+        lng: between(-180, 180),
+        radiusM: between(MIN_RADIUS_M, MAX_RADIUS_M),
         enabled: flag,
     })
         .nullable()
         .defined(),
     geoProfiles: listOfShape({
-        id: text,
+        id,
         name: text,
         enabled: flag,
         weekdays,

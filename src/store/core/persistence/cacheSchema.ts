@@ -1,0 +1,119 @@
+import { array, mixed, object, type ObjectShape } from 'yup'
+import { POWER_ON_MODES } from '../../../domain/lights/light'
+import { CAPACITY_KEYS } from '../../../domain/sync/capacity'
+import type {
+    BridgeAction,
+    Condition,
+    ResourceType,
+} from '../../../domain/sync/resource'
+import type { Timing } from '../../../domain/sync/timing'
+import { DAY, MINUTES_PER_DAY, SECOND } from '../../../domain/time/time'
+import { offsetMinAt } from '../../../domain/time/wallTime'
+import {
+    abilities,
+    amount,
+    between,
+    byKind,
+    flag,
+    id,
+    ids,
+    isLightState,
+    lightIdentity,
+    milliseconds,
+    ONE_OFF_TIMINGS,
+    orNull,
+    recordOfShape,
+    text,
+    unionOn,
+    weekdays,
+} from './schemaParts'
+
+const offsetMin = between(-MINUTES_PER_DAY, MINUTES_PER_DAY)
+const secondOfDay = between(0, DAY / SECOND)
+
+const light = {
+    ...lightIdentity,
+    abilities,
+    reachable: flag,
+    state: mixed().test(isLightState),
+    maker: text.nullable(),
+    model: text.nullable(),
+    firmware: text.nullable(),
+    powerOn: text.oneOf(POWER_ON_MODES).nullable(),
+}
+
+const zone = object({ name: text, offsetMin, isFixed: flag })
+    .required()
+    .test({
+        skipAbsent: true,
+        test: (value) => Number.isFinite(offsetMinAt(0, value)),
+    })
+
+const daylight = object({
+    sensorId: text,
+    hasLocation: flag,
+    isSwitchedOff: flag,
+    dawnOffsetMin: offsetMin,
+    duskOffsetMin: offsetMin,
+}).required()
+
+const usage = object({ used: amount, total: amount }).required()
+
+const action = byKind<BridgeAction['kind']>({
+    recallScene: { sceneId: text },
+    setStatus: { sensorId: text, status: amount },
+    switchSchedule: { scheduleId: text, enabled: flag },
+})
+
+const condition = byKind<Condition['kind']>({
+    sensorEquals: { sensorId: text, attribute: text },
+    sensorChanged: { sensorId: text, attribute: text, delaySec: amount },
+    timeWindow: { weekdays, fromSec: secondOfDay, toSec: secondOfDay },
+})
+
+const timing = byKind<Timing['kind']>({
+    ...ONE_OFF_TIMINGS,
+    weekly: { weekdays, secondOfDay },
+})
+
+const anyResource = {
+    id,
+    name: text,
+    tag: text.nullable(),
+    hasOurCredential: flag,
+}
+
+const automation = {
+    ...anyResource,
+    enabled: flag,
+    createdAt: milliseconds.nullable(),
+    actions: orNull(array(action).required()),
+}
+
+const resource = unionOn('type', {
+    scene: {
+        ...anyResource,
+        bridgeGroupId: text.nullable(),
+        lightIds: ids,
+        revision: text.nullable(),
+        isLocked: flag,
+        isRecyclable: flag,
+    },
+    sensor: anyResource,
+    schedule: { ...automation, timing: orNull(timing) },
+    rule: { ...automation, conditions: orNull(array(condition).required()) },
+} satisfies Record<ResourceType, ObjectShape>)
+
+export const cacheSchema = object({
+    lights: orNull(recordOfShape(light)),
+    bridgeResources: object({
+        clock: object({ zone: orNull(zone), skewMs: milliseconds }).required(),
+        daylight: orNull(daylight),
+        capacity: object(
+            Object.fromEntries(CAPACITY_KEYS.map((key) => [key, usage])),
+        ).required(),
+        resources: array(resource).required(),
+    })
+        .nullable()
+        .defined(),
+})

@@ -1,0 +1,190 @@
+import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
+import { MINUTE } from '../../../domain/time/time'
+import { outcomesIn } from '../../../test/background'
+import { aBackup, importText, statusesIn } from '../../../test/backup'
+import { anInstallation, SAMPLE_HOME } from '../../../test/installations'
+import { hideAll } from '../../../test/oddReplies'
+import bridgeChangeV1 from '../../../test/samples/installation-v1-bridge-change.json'
+import unfinishedV1 from '../../../test/samples/installation-v1-unfinished.json'
+import installationV1 from '../../../test/samples/installation-v1.json'
+import {
+    editAndSync,
+    heldBy,
+    NOTHING_HELD,
+    patternsOn,
+} from '../../../test/schedules'
+import { litNames } from '../../../test/study'
+import { deleteSchedule } from '../../features/schedules/manage'
+import { selectLights } from '../home/selectors'
+
+const STATUSES = {
+    'wake-up': 'active',
+    dusk: 'active',
+    'lights-off': 'active',
+    'switched-off': 'off',
+    timer: 'active',
+    coming: 'active',
+    done: 'done',
+}
+
+const EVENING_LIGHTS = ['Bedside', 'Shelf', 'Sofa']
+
+const writesTo = ({ requests }: FakeBridge) =>
+    requests.filter(({ method }) => method !== 'GET')
+
+describe('an update from version 1', () => {
+    it('shows each schedule as it was', async () => {
+        const { open } = await anInstallation(installationV1)
+
+        expect(statusesIn(await open())).toEqual(STATUSES)
+    })
+
+    it('knows its schedules also on a bridge that hides who owns them', async () => {
+        const { open } = await anInstallation(installationV1, {
+            quirks: { opaqueOwners: true },
+        })
+
+        expect(statusesIn(await open())).toEqual(STATUSES)
+    })
+
+    it('writes nothing to the bridge', async () => {
+        const { bridge, open } = await anInstallation(installationV1)
+
+        await open()
+
+        expect(writesTo(bridge)).toEqual([])
+    })
+
+    it('writes nothing though its first replies list no lights', async () => {
+        const { bridge, open } = await anInstallation(installationV1)
+        hideAll(bridge, 'lights')
+
+        await open()
+
+        expect(writesTo(bridge)).toEqual([])
+    })
+
+    it('shows its schedules and its lights while offline', async () => {
+        const { phone, open } = await anInstallation(installationV1)
+        phone.network.join('none')
+
+        const harness = await open()
+
+        expect(statusesIn(harness)).toEqual(STATUSES)
+        expect(selectLights(harness.app.state())).toEqual(
+            installationV1.cache.lights,
+        )
+    })
+
+    it('writes nothing when it was offline at first', async () => {
+        const { bridge, phone, open, closeApp } =
+            await anInstallation(installationV1)
+        phone.network.join('none')
+        await open()
+        await closeApp()
+
+        phone.network.join('wifi')
+
+        expect(statusesIn(await open())).toEqual(STATUSES)
+        expect(writesTo(bridge)).toEqual([])
+    })
+
+    it('can remove all that version 1 put on the bridge', async () => {
+        const harness = await (await anInstallation(installationV1)).open()
+
+        await editAndSync(harness.app, deleteSchedule('timer'))
+        await importText(harness, aBackup())
+
+        expect(heldBy(harness.bridge)).toEqual(NOTHING_HELD)
+    })
+})
+
+describe('before the app is opened after the update', () => {
+    it('carries out a tap on the widget', async () => {
+        const { bridge, clock, phone, start } =
+            await anInstallation(installationV1)
+        start('background')
+
+        await phone.widget.tap('preset:evening')
+        await clock.delay(MINUTE)
+
+        expect(litNames(bridge)).toEqual(EVENING_LIGHTS)
+    })
+
+    it('acts on arriving home', async () => {
+        const { bridge, clock, phone, start } =
+            await anInstallation(installationV1)
+        start('background')
+
+        await phone.location.report('inside')
+        await clock.delay(MINUTE)
+
+        expect(litNames(bridge)).toEqual(EVENING_LIGHTS)
+    })
+
+    it('leaves the iOS widget a way to apply its preset', async () => {
+        const { clock, phone, start } = await anInstallation(installationV1)
+
+        start('background')
+        await clock.delay(MINUTE)
+
+        expect(phone.widget.shown()?.plans).toHaveProperty(['preset:evening'])
+    })
+})
+
+describe('what version 1 left unfinished', () => {
+    it('is finished: a moved alarm, a refused one and a deletion', async () => {
+        const { bridge, open } = await anInstallation(unfinishedV1)
+
+        expect(statusesIn(await open())).toEqual({
+            'wake-up': 'active',
+            refused: 'active',
+        })
+        expect(patternsOn(bridge)).toEqual([
+            'W127/T06:44:55',
+            'W127/T06:45:00',
+            'W127/T07:15:00',
+            'W127/T22:00:00',
+        ])
+        expect(heldBy(bridge).scenes).toBe(5)
+    })
+
+    it('shows as failed while offline', async () => {
+        const { phone, open } = await anInstallation(unfinishedV1)
+        phone.network.join('none')
+
+        expect(statusesIn(await open())).toEqual({
+            'wake-up': 'failed',
+            refused: 'failed',
+            deleted: 'failed',
+        })
+    })
+
+    it('keeps the reason why a geofence event failed', async () => {
+        const { open } = await anInstallation(unfinishedV1)
+
+        expect(outcomesIn((await open()).app)).toEqual([
+            { kind: 'failed', errorCode: 'tooLate' },
+        ])
+    })
+
+    it('ends a change of bridge once the lights have joined', async () => {
+        const { 3: sofa, ...others } = SAMPLE_HOME.lights
+        const { bridge, clock, open } = await anInstallation(bridgeChangeV1, {
+            parts: { lights: { 1: sofa } },
+        })
+        await open()
+
+        for (const light of Object.values(others)) bridge.joinLight(light)
+        await clock.delay(MINUTE)
+
+        expect(Object.values(bridge.groups())).toMatchObject([
+            { name: 'Bedroom', lights: ['2', '3'] },
+        ])
+        expect(patternsOn(bridge)).toEqual([
+            'W127/T06:29:55',
+            'W127/T06:30:00',
+            'W127/T07:00:00',
+        ])
+    })
+})
