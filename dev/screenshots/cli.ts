@@ -12,6 +12,7 @@ import { away } from './tours/away'
 import { effects } from './tours/effects'
 import { groups } from './tours/groups'
 import { lights } from './tours/lights'
+import { outsideChanges } from './tours/outsideChanges'
 import { presets } from './tours/presets'
 import { remote } from './tours/remote'
 import { schedules } from './tours/schedules'
@@ -30,6 +31,7 @@ const TOURS = {
     remote,
     effects,
     settings,
+    outsideChanges,
 }
 
 const LOOKS = [
@@ -71,8 +73,8 @@ async function freePort(): Promise<number> {
 
 const urlOf = (port: number): string => `http://localhost:${String(port)}`
 
-/** Gives what went wrong on the way. */
-async function walk(
+/** Gives the errors of the tour and of the page. */
+async function runTour(
     browser: Browser,
     ports: Ports,
     tour: Tour,
@@ -140,7 +142,7 @@ async function main(): Promise<void> {
             for (const look of LOOKS.filter((each) =>
                 isWanted(each.name, values.looks),
             )) {
-                const errors = await walk(browser, ports, tour, look)
+                const errors = await runTour(browser, ports, tour, look)
                 console.log(
                     [
                         `${name}, ${look.name}: ${errors.length > 0 ? 'failed' : 'ok'}`,

@@ -19,7 +19,7 @@ function preset(
     }
 }
 
-/** A lived-in user data for the demo home. */
+/** A backup for the demo home, with some of each kind of item. */
 export function demoBackup(): BackupFile {
     const inTwoDays = Math.floor(Date.now() / DAY + 2) * DAY + 19 * HOUR
     return {

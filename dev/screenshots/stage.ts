@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next'
 import type { Locator, Page } from 'playwright-core'
+import type { BackupFile } from '../../src/domain/backup/fileSchema'
 import type { FakeBridge } from '../fake-bridge/fakeBridge'
 import { demoBackup } from './demoBackup'
 
 /** Some screens never come to rest. */
-const MAX_GLANCES = 8
+const MAX_FRAMES = 8
 
 /** The preview in a browser, with a fake bridge of its own. */
 export interface Stage {
@@ -20,8 +21,8 @@ export interface Stage {
     openTab: (title: string) => Promise<void>
     pair: () => Promise<void>
     chooseFile: (text: string) => Promise<void>
-    /** Pairs, imports the demo user data, and ends on Lights. */
-    moveIn: () => Promise<void>
+    /** Pairs, imports a backup (by default the demo one), and ends on Lights. */
+    pairAndImport: (backup?: BackupFile) => Promise<void>
     shoot: (name: string) => Promise<void>
 }
 
@@ -54,7 +55,7 @@ export function createStage(
                 element.scrollIntoView()
             }),
         async openMenu(entry) {
-            await page.getByRole('button', { name: t('shell.menu') }).click()
+            await stage.press(t('shell.menu'))
             await stage.press(entry)
         },
         openTab: (name) => page.getByRole('tab', { name }).click(),
@@ -74,11 +75,11 @@ export function createStage(
                 buffer: Buffer.from(text),
             })
         },
-        async moveIn() {
+        async pairAndImport(backup = demoBackup()) {
             await stage.pair()
             await stage.openMenu(t('settings.title'))
             await stage.press(t('backup.import'))
-            await stage.chooseFile(JSON.stringify(demoBackup()))
+            await stage.chooseFile(JSON.stringify(backup))
             await stage.press(t('backup.confirm'))
             await stage.press(t('common.done'))
         },
@@ -92,12 +93,12 @@ export function createStage(
 }
 
 async function untilStill(page: Page): Promise<void> {
-    const glances: string[] = []
-    while (glances.length < MAX_GLANCES) {
-        const glance = (await page.screenshot({ scale: 'css' })).toString(
+    const frames: string[] = []
+    while (frames.length < MAX_FRAMES) {
+        const frame = (await page.screenshot({ scale: 'css' })).toString(
             'base64',
         )
-        if (glance === glances.at(-1) && glance === glances.at(-2)) return
-        glances.push(glance)
+        if (frame === frames.at(-1) && frame === frames.at(-2)) return
+        frames.push(frame)
     }
 }

@@ -6,10 +6,10 @@ export const away: Tour = async ({
     see,
     scrollTo,
     openMenu,
-    moveIn,
+    pairAndImport,
     shoot,
 }) => {
-    await moveIn()
+    await pairAndImport()
     await openMenu(t('geofence.title'))
     await press(t('geofence.enable'))
     await shoot('geofence-permission')

@@ -1,8 +1,8 @@
 import type { Stage, Tour } from '../stage'
 
 export const lights: Tour = async (stage) => {
-    const { t, bridge, page, see, moveIn, shoot } = stage
-    await moveIn()
+    const { t, bridge, page, see, pairAndImport, shoot } = stage
+    await pairAndImport()
     await shoot('lights')
 
     await colorLight(stage)

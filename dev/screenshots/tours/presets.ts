@@ -2,8 +2,8 @@ import { range } from 'es-toolkit'
 import type { Stage, Tour } from '../stage'
 
 export const presets: Tour = async (stage) => {
-    const { t, page, press, scrollTo, openTab, moveIn, shoot } = stage
-    await moveIn()
+    const { t, page, press, scrollTo, openTab, pairAndImport, shoot } = stage
+    await pairAndImport()
     await openTab(t('presets.title'))
     await press('Evening')
     await shoot('presets')

@@ -2,13 +2,13 @@ import { findKey } from 'es-toolkit'
 import type { Tour } from '../stage'
 
 export const schedules: Tour = async (stage) => {
-    await stage.moveIn()
+    await stage.pairAndImport()
     await stage.openTab(stage.t('schedules.title'))
     await stage.shoot('alarms')
 
     await dawnAlarm(stage)
     await timerAndEvent(stage)
-    await troubles(stage)
+    await failures(stage)
 }
 
 const dawnAlarm: Tour = async ({ t, page, press, see, scrollTo, shoot }) => {
@@ -43,7 +43,7 @@ const timerAndEvent: Tour = async ({ t, page, press, shoot }) => {
     await press(t('common.back'))
 }
 
-const troubles: Tour = async ({ t, bridge, press, see, shoot }) => {
+const failures: Tour = async ({ t, bridge, press, see, shoot }) => {
     const wakeUp = findKey(bridge.schedules(), ({ localtime }) =>
         localtime.startsWith('W124'),
     )

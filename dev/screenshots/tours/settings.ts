@@ -6,7 +6,6 @@ const SHED = { id: '12', name: 'Shed' }
 
 export const settings: Tour = async ({
     t,
-    bridge,
     press,
     see,
     scrollTo,
@@ -44,14 +43,4 @@ export const settings: Tour = async ({
     await shoot('licenses')
     await press('@date-fns/tz')
     await shoot('license')
-    await press(t('common.done'))
-    await press(t('common.back'))
-
-    // As after a factory reset.
-    for (const id of Object.keys(bridge.lights()))
-        bridge.call('DELETE', `/lights/${id}`)
-    await press(t('backup.move.finish'))
-    await shoot('move-question')
-    await press(t('common.cancel'))
-    await shoot('move-waiting')
 }
