@@ -62,7 +62,6 @@ const usage = object({ used: amount, total: amount }).required()
 const action = byKind<BridgeAction['kind']>({
     recallScene: { sceneId: text },
     setStatus: { sensorId: text, status: amount },
-    switchSchedule: { scheduleId: text, enabled: flag },
 })
 
 const condition = byKind<Condition['kind']>({
