@@ -8,7 +8,8 @@ import {
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { aStrangerAt, requestsSeenBy } from '../../../test/connection'
 import { aPairedHarness, aHarness } from '../../../test/harness'
-import { findMyBridge, searchForBridges } from './pairing'
+import { findMyBridge } from './findMyBridge'
+import { searchForBridges } from './pairing'
 import { requireBridge } from '../../core/connection/selectors'
 
 const hostAt = (last: number) => `192.0.2.${String(last)}`
