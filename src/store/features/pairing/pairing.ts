@@ -7,8 +7,8 @@ import {
 import { AppError, failWith } from '../../../domain/common/appError'
 import type { Address } from '../../../domain/connection/address'
 import type { FoundBridge } from '../../../domain/connection/bridge'
-import { bridgePaired, bridgeUpdated } from '../../core/connection/bridgeSlice'
-import { requireBridge, selectBridge } from '../../core/connection/selectors'
+import { bridgePaired } from '../../core/connection/bridgeSlice'
+import { selectBridge } from '../../core/connection/selectors'
 import { saveEdit } from '../../core/userData/saveEdit'
 import type { AppThunk } from '../../types'
 import { changeBridge } from '../bridgeChange/changeBridge'
@@ -59,34 +59,5 @@ export function pairBridge(found: FoundBridge, signal: AbortSignal): AppThunk {
                 ? changeBridge(bridge)
                 : saveEdit(bridgePaired(bridge)),
         )
-    }
-}
-
-/**
- * Searches for the paired bridge at another address. Its certificate must match too, not
- * only its id.
- */
-export function findMyBridge(): AppThunk<
-    Promise<'found' | 'newCertificate' | 'notFound'>
-> {
-    return async (dispatch, getState) => {
-        const { id, pin } = requireBridge(getState())
-        const search = new AbortController()
-        const withOurId: FoundBridge[] = []
-        const onFound = (found: FoundBridge): void => {
-            if (found.id !== id) return
-            withOurId.push(found)
-            if (found.pin === pin) search.abort()
-        }
-        await dispatch(searchForBridges({ signal: search.signal, onFound }))
-
-        const ours = withOurId.find((found) => found.pin === pin)
-        if (ours) {
-            await dispatch(saveEdit(bridgeUpdated({ address: ours.address })))
-            return 'found'
-        }
-        return withOurId.some((found) => found.pin !== null)
-            ? 'newCertificate'
-            : 'notFound'
     }
 }
