@@ -36,6 +36,7 @@ export function createFakeMicrophone(
     let cleanUps = 0
 
     return {
+        hasAccess: () => Promise.resolve(isGranted),
         requestAccess: () => Promise.resolve(isGranted),
         listen: () => {
             if (!isGranted || hasFailed) {

@@ -54,6 +54,8 @@ export type { ResourceLists }
  */
 export interface BridgeApi {
     send: (command: Command) => Promise<void>
+    /** How many commands have left the phone, answered or not. */
+    sentCount: () => number
     /** Makes the next request choose again between the local and the remote route. */
     forgetRoute: () => void
 
@@ -110,9 +112,11 @@ export function createBridgeApi(
 ): BridgeApi {
     const { clock } = services
     const connection = createConnection(services, context)
-    const enqueue = createQueue(clock, connection, (command) =>
-        requestOf(command, context.lightIds()),
-    )
+    let sentCount = 0
+    const enqueue = createQueue(clock, connection, (command) => {
+        sentCount += 1
+        return requestOf(command, context.lightIds())
+    })
     const v1 = createV1Client({
         call: (request) => enqueue({ kind: 'call', request }),
         credential: connection.credential,
@@ -125,6 +129,7 @@ export function createBridgeApi(
         async send(command) {
             await enqueue(command)
         },
+        sentCount: () => sentCount,
         forgetRoute: connection.forget,
 
         readLights: () => readLights(v1),

@@ -2,6 +2,7 @@ import { clamp, Mutex, noop, once } from 'es-toolkit'
 import {
     AudioModule,
     type AudioRecorder,
+    getRecordingPermissionsAsync,
     RecordingPresets,
     requestRecordingPermissionsAsync,
     setAudioModeAsync,
@@ -32,6 +33,7 @@ const RECORDING = {
 const FOLDER = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'
 
 export const microphone: Microphone = {
+    hasAccess: async () => (await getRecordingPermissionsAsync()).granted,
     requestAccess: async () =>
         (await requestRecordingPermissionsAsync()).granted,
     listen: () => withMutex(listen),

@@ -11,6 +11,8 @@ export interface Listening {
 }
 
 export interface Microphone {
+    /** Shows no prompt. */
+    hasAccess: () => Promise<boolean>
     requestAccess: () => Promise<boolean>
     /** Music that plays on the phone keeps playing. */
     listen: () => Promise<Listening>

@@ -15,6 +15,8 @@ interface CommandBase {
     priority: Priority
     /** If it is still waiting at this instant, it is dropped as too late. */
     expiresAt?: number
+    /** It is dropped in the same way once this aborts. */
+    signal?: AbortSignal
 }
 
 interface ChangeCommand extends CommandBase {

@@ -94,7 +94,8 @@ export function createQueue(
         const late = waiting.filter(
             ({ task }) =>
                 task.kind !== 'call' &&
-                clock.now() > (task.expiresAt ?? Infinity),
+                (task.signal?.aborted === true ||
+                    clock.now() > (task.expiresAt ?? Infinity)),
         )
         pull(waiting, late)
         for (const job of late) fail(job, new AppError('tooLate'))

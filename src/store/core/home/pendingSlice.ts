@@ -1,6 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { LightChange, LightChanges } from '../../../domain/lights/light'
 
+/**
+ * Says that the owner only switched or dimmed. A command alone cannot tell: "on" carries
+ * a brightness too, and dimming leaves out the lights that are off.
+ */
+export type Intent =
+    { kind: 'switch' } | { kind: 'dim'; lightIds: string[]; bri: number }
+
 export interface PendingChange {
     commandId: string
     change: LightChange
@@ -9,6 +16,7 @@ export interface PendingChange {
 interface IssuedCommand {
     commandId: string
     expected: LightChanges
+    intent?: Intent
 }
 
 interface PendingState {

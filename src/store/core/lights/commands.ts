@@ -2,22 +2,29 @@ import { nanoid } from '@reduxjs/toolkit'
 import type { Command } from '../../../bridge/commands/command'
 import { planAdjust, planSwitch } from '../../../bridge/commands/plans'
 import type { LightChange } from '../../../domain/lights/light'
+import { hasColor } from '../../../domain/lights/lightChange'
 import type { Target } from '../../../domain/lights/target'
 import { selectHome } from '../home/selectors'
 import type { AppThunk } from '../../types'
 import { lightSetOf } from './lightSet'
-import { commandSettled, commandsIssued } from '../home/pendingSlice'
+import {
+    commandSettled,
+    commandsIssued,
+    type Intent,
+} from '../home/pendingSlice'
 
 /** Sends commands with an optimistic update, which is rolled back for each one that fails. */
 export function sendCommands(
     commands: Command[],
     expiresAt?: number,
+    intent?: Intent,
 ): AppThunk {
     return async (dispatch, _getState, { bridge, dragThrottle }) => {
         dragThrottle.flush()
         const issued = commands.map((command) => ({
             ...command,
             expiresAt,
+            intent,
             commandId: nanoid(),
         }))
         dispatch(commandsIssued(issued))
@@ -48,6 +55,7 @@ export function switchLights(
             sendCommands(
                 planSwitch(lightSetOf(target, selectHome(getState())), on),
                 expiresAt,
+                { kind: 'switch' },
             ),
         )
 }
@@ -55,14 +63,14 @@ export function switchLights(
 /** Sets brightness or colour. It may be called for each step of a drag. */
 export function adjustLights(target: Target, change: LightChange): AppThunk {
     return (dispatch, getState, { dragThrottle }) =>
-        dragThrottle.run(JSON.stringify([target, Object.keys(change)]), () =>
-            dispatch(
-                sendCommands(
-                    planAdjust(
-                        lightSetOf(target, selectHome(getState())),
-                        change,
-                    ),
-                ),
-            ),
-        )
+        dragThrottle.run(JSON.stringify([target, Object.keys(change)]), () => {
+            const set = lightSetOf(target, selectHome(getState()))
+            const commands = planAdjust(set, change)
+            if (change.bri === undefined || hasColor(change))
+                return dispatch(sendCommands(commands))
+
+            const lightIds = set.lights.map(({ id }) => id)
+            const intent: Intent = { kind: 'dim', lightIds, bri: change.bri }
+            return dispatch(sendCommands(commands, undefined, intent))
+        })
 }
