@@ -1,5 +1,7 @@
 import { regionIdOf, type Region } from '../../src/domain/geofence/geofence'
 import type { Position } from '../../src/domain/time/sun'
+import { DAY, SECOND } from '../../src/domain/time/time'
+import type { Clock } from '../../src/services/clock'
 import type {
     Location,
     LocationAccess,
@@ -16,6 +18,10 @@ export interface FakeLocation extends Location {
     setPosition: (position: Position | null) => void
     /** Runs the background task, by default for the watched region if there is one, and resolves when it ends. */
     report: (side: RegionSide, region?: Region | null) => Promise<void>
+    /** The phone is switched off and on, and reports nothing until `report` is called. */
+    restart: () => void
+    /** Holds back the report that follows a `watch`, until `report` is called. */
+    loseSignal: () => void
     watched: () => Region | null
 }
 
@@ -27,12 +33,25 @@ const GIVES_POSITION: LocationAccess[] = [
     'approximate',
 ]
 
-export function createFakeLocation(): FakeLocation {
+/** After a `watch`, the last side is reported again this much later, unless `report` comes first. */
+const FIRST_REPORT_MS = 20 * SECOND
+
+export function createFakeLocation(clock: Clock): FakeLocation {
     let access: LocationAccess = 'undecided'
     let answer: LocationAccess = 'granted'
     let position: Position | null = BERLIN
     let watched: Region | null = null
     let handler: ReportHandler | null = null
+    let lastReport: { side: RegionSide; regionId: string } | null = null
+    let bootedAt = clock.now() - DAY
+
+    async function repeatLastReport(region: Region): Promise<void> {
+        const report = lastReport
+        if (report?.regionId !== regionIdOf(region)) return
+        await clock.delay(FIRST_REPORT_MS)
+        if (report === lastReport && region === watched)
+            await handler?.(report.side, report.regionId)
+    }
 
     return {
         access: () => Promise.resolve(access),
@@ -54,10 +73,13 @@ export function createFakeLocation(): FakeLocation {
                 return Promise.reject(new Error('Watching needs full access.'))
             }
             watched = region
+            void repeatLastReport(region)
             return Promise.resolve()
         },
+        uptimeMs: () => Promise.resolve(clock.now() - bootedAt),
         unwatch: () => {
             watched = null
+            lastReport = null
             return Promise.resolve()
         },
         onReport: (next) => {
@@ -74,7 +96,16 @@ export function createFakeLocation(): FakeLocation {
         },
         report: async (side, region = watched) => {
             if (!handler) throw new Error('The task was never defined.')
-            if (region) await handler(side, regionIdOf(region))
+            if (!region) return
+            lastReport = { side, regionId: regionIdOf(region) }
+            await handler(side, lastReport.regionId)
+        },
+        restart: () => {
+            bootedAt = clock.now()
+            lastReport = null
+        },
+        loseSignal: () => {
+            lastReport = null
         },
         watched: () => watched,
     }

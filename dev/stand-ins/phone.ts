@@ -42,7 +42,7 @@ export function createFakePhone(clock: Clock): FakePhone {
         storage: createFakeStorage(clock),
         lifecycle: createFakeLifecycle(),
         locale: createFakeLocale(),
-        location: createFakeLocation(),
+        location: createFakeLocation(clock),
         microphone: createFakeMicrophone(clock),
         keepAwake: createFakeKeepAwake(),
         billing: createFakeBilling(),

@@ -1,6 +1,7 @@
 import { GeofencingRegionState, type LocationRegion } from 'expo-location'
+import { Platform } from 'react-native'
 import type { Harness } from '../../dev/harness/harness'
-import { SECOND } from '../domain/time/time'
+import { DAY, SECOND } from '../domain/time/time'
 import { setGeoHomeHere } from '../store/features/geofence/setup'
 import { aGeofenceHarness, outcomesIn } from '../test/background'
 import { sentCommands } from '../test/commands'
@@ -11,6 +12,7 @@ type Task = (body: object) => Promise<void>
 const { Inside, Outside, Unknown } = GeofencingRegionState
 
 const mockTasks = new Map<string, Task>()
+let mockUptimeMs = 0
 let mockWatch: { name: string; region?: LocationRegion } = { name: '' }
 
 jest.mock('expo-location', () => {
@@ -29,10 +31,17 @@ jest.mock('expo-location', () => {
         },
     }
 })
+jest.mock('expo-device', () => ({
+    getUptimeAsync: () => Promise.resolve(mockUptimeMs),
+}))
 jest.mock('expo-task-manager', () => ({
     defineTask: (name: string, task: Task) => mockTasks.set(name, task),
     unregisterTaskAsync: () => Promise.resolve(),
 }))
+
+beforeEach(() => {
+    mockUptimeMs = DAY
+})
 
 /** The system starts a new process, runs the task at once, and ends the process with it. */
 async function runTask(
@@ -105,4 +114,13 @@ it('ignores a report about the geofence’s previous location', async () => {
     await runTask(harness, Outside, oldWatch)
 
     expect(sentCommands(harness.bridge)).toEqual([])
+})
+
+it('takes the first report after a restart as a crossing only on iOS', async () => {
+    const harness = await aClosedApp(Outside)
+    mockUptimeMs = SECOND
+
+    await runTask(harness, Inside)
+
+    expect(harness.bridge.lights()[8]?.state.on).toBe(Platform.OS === 'ios')
 })

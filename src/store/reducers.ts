@@ -22,6 +22,8 @@ import { effectsSlice } from './features/effects/effectsSlice'
 import { sessionSlice } from './features/effects/sessionSlice'
 import { accessSlice } from './features/geofence/accessSlice'
 import { presenceSlice } from './features/geofence/presenceSlice'
+import { registrationSlice } from './features/geofence/registrationSlice'
+import { sunLocationSlice } from './features/geofence/sunLocationSlice'
 import { recentPresetsSlice } from './features/presets/recentPresetsSlice'
 import { widgetFailureSlice } from './features/widget/failureSlice'
 import { syncRecordsSlice } from './sync/syncRecordsSlice'
@@ -37,6 +39,8 @@ const savedReducer = combineReducers({
     recentPresetIds: recentPresetsSlice.reducer,
     preferences: preferencesSlice.reducer,
     presence: presenceSlice.reducer,
+    geofenceRegistration: registrationSlice.reducer,
+    pendingSunLocation: sunLocationSlice.reducer,
     effects: effectsSlice.reducer,
     pendingBridgeChange: pendingBridgeChangeSlice.reducer,
 })

@@ -8,7 +8,11 @@ import type { Crossing } from './profileChoice'
 export type CrossingOutcome =
     | { kind: 'applied'; profile: string; preset: string }
     | { kind: 'switchedOff' | 'nothingToDo'; profile: string }
+    /** The action was sent, but the bridge's reply did not come in time. */
+    | { kind: 'unconfirmed'; profile: string }
     | { kind: 'noProfile' | 'tooSoon' | 'drift' }
+    /** The phone reported the crossing only when the geofence was registered again. */
+    | { kind: 'missed' }
     | { kind: 'failed'; errorCode: ErrorCode }
 
 export interface Activity {

@@ -24,6 +24,7 @@ import {
     selectIsGeofenceActive,
     setGeoHomeHere,
 } from '../../store/features/geofence/setup'
+import { selectPendingSunLocation } from '../../store/features/geofence/sunLocation'
 
 /**
  * These also block "Use current location", so they are always explained. Any other
@@ -42,6 +43,7 @@ export function GeofenceSettings(): ReactElement {
     const ask = useAsk()
     const [locate, isLocating] = useBusyRun()
     const geoHome = useAppSelector(selectGeoHome)
+    const pendingSunLocation = useAppSelector(selectPendingSunLocation)
 
     async function moveGeoHome(): Promise<void> {
         const question = {
@@ -65,6 +67,9 @@ export function GeofenceSettings(): ReactElement {
                           })
                         : t('geofence.noHome')}
                 </Muted>
+                {pendingSunLocation && (
+<Muted>{t('geofence.sunLocationPending')}</Muted>
+)}
                 <AppButton
                     mode={geoHome ? 'contained-tonal' : 'contained'}
                     icon="crosshairs-gps"

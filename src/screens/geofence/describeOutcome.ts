@@ -13,6 +13,7 @@ export function describeOutcome(
             })
         case 'switchedOff':
         case 'nothingToDo':
+        case 'unconfirmed':
             return t(`geofence.outcome.${outcome.kind}`, {
                 profile: outcome.profile,
             })

@@ -130,6 +130,11 @@ const slices = {
         resetDismissedAt: milliseconds.optional(),
     }),
     presence,
+    geofenceRegistration: object({
+        openedAt: amount.nullable(),
+        uptimeMs: amount.nullable(),
+    }),
+    pendingSunLocation: object({ lat: amount, lng: amount }).nullable(),
     effects: object({
         settings: object({
             lava: object({

@@ -1,7 +1,7 @@
 import { presetOfAction } from '../../../domain/presets/action'
 import type { CrossingOutcome } from '../../../domain/geofence/activity'
 import { wallTimeAt, weekdayOf } from '../../../domain/time/wallTime'
-import { isTransient, errorCodeOf } from '../../../domain/common/appError'
+import { isTransient, errorCodeOf, type ErrorCode } from '../../../domain/common/appError'
 import {
     actionOf,
     pickProfile,
@@ -26,13 +26,15 @@ import type { AppThunk, RootState } from '../../types'
  */
 export const CROSSING_BUDGET_MS = 8000
 const RETRY_MS = 500
+/** After these, a command that was sent may well have been carried out. */
+const UNANSWERED: ErrorCode[] = ['offline', 'noAnswer', 'tooLate', 'badReply']
 
 /** Runs the matching profile's action, for both the background task and the test buttons. */
 export function actOnCrossing(
     crossing: Crossing,
     deadline?: number,
 ): AppThunk<Promise<CrossingOutcome>> {
-    return async (dispatch, getState, { services }) => {
+    return async (dispatch, getState, { services, bridge }) => {
         const state = getState()
         const profile = pickProfile(
             selectProfiles(state),
@@ -44,6 +46,7 @@ export function actOnCrossing(
         if (!action) return { kind: 'nothingToDo', profile: profile.name }
 
         const until = deadline ?? services.clock.now() + CROSSING_BUDGET_MS
+        const sentBefore = bridge.sentCount()
         try {
             await byDeadline(
                 services.clock,
@@ -51,7 +54,11 @@ export function actOnCrossing(
                 dispatch(retryUntilDeadline(action, until)),
             )
         } catch (error) {
-            return { kind: 'failed', errorCode: errorCodeOf(error) }
+            const errorCode = errorCodeOf(error)
+            const wasSent = bridge.sentCount() > sentBefore
+            return wasSent && UNANSWERED.includes(errorCode)
+                ? { kind: 'unconfirmed', profile: profile.name }
+                : { kind: 'failed', errorCode }
         }
         const preset = presetOfAction(action, selectPresets(state))
         return preset

@@ -81,6 +81,18 @@ it('ends in the time that iOS gives when the bridge is silent', async () => {
     expect(outcomesIn(await launch())).toMatchObject([{ kind: 'failed' }])
 })
 
+it('logs an action whose reply comes too late as not confirmed', async () => {
+    const { wakeWith, bridge, launch } = await aHarnessWithPhone('inside')
+    bridge.switches.latencyMs = 4200
+
+    await wakeWith('outside')
+
+    expect(bridge.lights()[1]?.state.on).toBe(false)
+    expect(outcomesIn(await launch())).toEqual([
+        { kind: 'unconfirmed', profile: 'Any time' },
+    ])
+})
+
 it('ends in the time that iOS gives when the storage is slow', async () => {
     const { wakeWith, clock, phone } = await aHarnessWithPhone('inside')
     phone.storage.faults.readMs = MINUTE

@@ -6,12 +6,16 @@ import { geoHomeSaved } from '../../core/userData/userDataSlice'
 
 export const MAX_ACTIVITY = 50
 
+/** "drift" is outside the geofence by the phone's position, but still on the home Wi-Fi. */
+export type Side = RegionSide | 'drift'
+
 interface Presence {
     /**
      * Which side of the geofence the phone is on. While it is null, a report sets it and
      * triggers nothing.
      */
-    side: RegionSide | null
+    side: Side | null
+    /** The time of the last crossing that was not ignored. */
     lastCrossedAt: number | null
     /** The newest first. */
     activity: Activity[]
@@ -28,15 +32,11 @@ export const presenceSlice = createSlice({
     name: 'presence',
     initialState,
     reducers: {
-        sideSet(state, { payload }: PayloadAction<RegionSide>) {
+        sideSet(state, { payload }: PayloadAction<Side>) {
             state.side = payload
         },
-        geofenceCrossed(
-            state,
-            { payload }: PayloadAction<{ side: RegionSide; at: number }>,
-        ) {
-            state.side = payload.side
-            state.lastCrossedAt = payload.at
+        geofenceCrossed(state, { payload: at }: PayloadAction<number>) {
+            state.lastCrossedAt = at
         },
         sideForgotten: forgetSide,
         activityLogged(state, { payload }: PayloadAction<Activity>) {

@@ -20,6 +20,10 @@ import {
     sideForgotten,
     sideSet,
 } from './presenceSlice'
+import {
+    isFirstReportAfterRegistering,
+    reportReceived,
+} from './registrationSlice'
 
 const MIN_CROSSING_GAP_MS = 2 * MINUTE
 
@@ -43,46 +47,72 @@ export function handleReport(
         if (!geoHome?.enabled || regionId !== regionIdOf(geoHome))
             return dispatch(registerGeofence())
 
-        const before = getState().saved.presence.side
-        if (before === null) {
+        const now = services.clock.now()
+        const uptimeMs = await services.location.uptimeMs()
+        const { presence, geofenceRegistration } = getState().saved
+        const isLate = isFirstReportAfterRegistering(
+            geofenceRegistration,
+            now,
+            uptimeMs,
+        )
+        dispatch(reportReceived(uptimeMs))
+
+        if (presence.side === null) {
             dispatch(sideSet(side))
-        } else if (before !== side) {
-            const at = new Date(services.clock.now()).toISOString()
-            const outcome = await dispatch(handleCrossing(side, deadline))
-            dispatch(
-                activityLogged({ at, crossing: CROSSING_TO[side], outcome }),
-            )
+        } else if (presence.side !== side) {
+            const at = new Date(now).toISOString()
+            const outcome = await dispatch(changeSide(side, isLate, deadline))
+            if (outcome)
+                dispatch(
+                    activityLogged({ at, crossing: CROSSING_TO[side], outcome }),
+                )
         }
         await persistence.flush()
     }
 }
 
-function handleCrossing(
+/** Null if the phone is still drifting, so that nothing has changed. */
+function changeSide(
     side: RegionSide,
+    isLate: boolean,
+    deadline: number,
+): AppThunk<Promise<CrossingOutcome | null>> {
+    return async (dispatch, getState) => {
+        const wasDrifting = getState().saved.presence.side === 'drift'
+        const isLeaving = side === 'outside'
+        const hasStayedOnWifi =
+            (isLeaving || wasDrifting) && (await dispatch(isOnHomeWifi()))
+        if (hasStayedOnWifi) {
+            dispatch(sideSet(isLeaving ? 'drift' : 'inside'))
+            return isLeaving && wasDrifting ? null : { kind: 'drift' }
+        }
+
+        dispatch(sideSet(side))
+        // A phone that was already outside left the Wi-Fi at some unknown time.
+        if (isLate || (isLeaving && wasDrifting)) return { kind: 'missed' }
+        return dispatch(handleCrossing(CROSSING_TO[side], deadline))
+    }
+}
+
+function handleCrossing(
+    crossing: Crossing,
     deadline: number,
 ): AppThunk<Promise<CrossingOutcome>> {
     return async (dispatch, getState, { services, persistence, bridge }) => {
         const at = services.clock.now()
-        if (side === 'outside' && (await dispatch(isOnHomeWifi()))) {
-            // The position has drifted. Whichever side is reported next must not count
-            // as a crossing.
-            dispatch(sideForgotten())
-            return { kind: 'drift' }
-        }
-
         const { lastCrossedAt } = getState().saved.presence
-        dispatch(geofenceCrossed({ side, at }))
-        // Store the side first. If the app is killed now, its next start must not run
-        // the action late.
-        await persistence.flush().catch(ignoreAppErrors)
         if (
             lastCrossedAt !== null &&
             Math.abs(at - lastCrossedAt) < MIN_CROSSING_GAP_MS
         )
             return { kind: 'tooSoon' }
 
+        dispatch(geofenceCrossed(at))
+        // Store the side first. If the app is killed now, its next start must not run
+        // the action late.
+        await persistence.flush().catch(ignoreAppErrors)
         bridge.forgetRoute()
-        return dispatch(actOnCrossing(CROSSING_TO[side], deadline))
+        return dispatch(actOnCrossing(crossing, deadline))
     }
 }
 

@@ -4,12 +4,14 @@ import type { GeoHome } from '../../../domain/geofence/geofence'
 import type { Position } from '../../../domain/time/sun'
 import type { LocationAccess } from '../../../services/location'
 import { byDeadline } from '../../core/async/deadline'
+import { selectDaylight } from '../../core/bridgeResources/calendar'
 import { saveEdit } from '../../core/userData/saveEdit'
 import { selectGeoHome } from '../../core/userData/selectors'
 import { geoHomeSaved } from '../../core/userData/userDataSlice'
 import type { AppThunk, RootState } from '../../types'
 import { accessRead } from './accessSlice'
 import { sideForgotten } from './presenceSlice'
+import { geoHomeMoved } from './sunLocationSlice'
 
 const DEFAULT_RADIUS_M = 200
 const POSITION_BUDGET_MS = 30_000
@@ -29,13 +31,16 @@ export function requestLocationAccess(): AppThunk<Promise<LocationAccess>> {
 export function setGeoHomeHere(): AppThunk<Promise<GeoHome>> {
     return async (dispatch, getState) => {
         const { lat, lng } = await dispatch(locate())
+        const before = selectGeoHome(getState())
         const geoHome = {
             radiusM: DEFAULT_RADIUS_M,
             enabled: false,
-            ...selectGeoHome(getState()),
+            ...before,
             lat,
             lng,
         }
+        if (before && selectDaylight(getState())?.hasLocation !== false)
+            dispatch(geoHomeMoved({ lat, lng }))
         await dispatch(saveEdit(geoHomeSaved(geoHome)))
         return geoHome
     }
