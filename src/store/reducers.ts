@@ -19,6 +19,7 @@ import { preferencesSlice } from './core/preferences/preferencesSlice'
 import { userDataSlice } from './core/userData/userDataSlice'
 import { pendingBridgeChangeSlice } from './features/bridgeChange/pendingBridgeChangeSlice'
 import { effectsSlice } from './features/effects/effectsSlice'
+import { pendingRestoresSlice } from './features/effects/pendingRestoresSlice'
 import { sessionSlice } from './features/effects/sessionSlice'
 import { accessSlice } from './features/geofence/accessSlice'
 import { presenceSlice } from './features/geofence/presenceSlice'
@@ -42,6 +43,7 @@ const savedReducer = combineReducers({
     geofenceRegistration: registrationSlice.reducer,
     pendingSunLocation: sunLocationSlice.reducer,
     effects: effectsSlice.reducer,
+    pendingRestores: pendingRestoresSlice.reducer,
     pendingBridgeChange: pendingBridgeChangeSlice.reducer,
 })
 

@@ -69,7 +69,7 @@ export function isRecall(request: LoggedRequest) {
     return isCommand(request) && request.path.endsWith('/groups/0/action')
 }
 
-/** Only an effect's commands have both `on: true` and a transition. */
+/** Frames have a transition. So does the white that a light gets back before it goes off. */
 export function framesOf(bridge: FakeBridge, lightId?: string) {
     return sentCommands(bridge)
         .map(({ at, path, body }) => ({
@@ -77,7 +77,7 @@ export function framesOf(bridge: FakeBridge, lightId?: string) {
             at,
             lightId: path.split('/').at(-2),
         }))
-        .filter(({ on, transitiontime }) => on && transitiontime !== undefined)
+        .filter(({ ct, transitiontime }) => !ct && transitiontime !== undefined)
         .filter((frame) => lightId === undefined || frame.lightId === lightId)
 }
 

@@ -38,6 +38,9 @@ export const effects: Tour = async ({
 
     await buyAndStart(lava)
     await shoot('effects-lava')
+    await openTab(t('lights.title'))
+    await shoot('effects-on-lights')
+    await openTab(t('effects.title'))
     await press(t('effects.palettes.aurora'))
     await press(t('effects.color', { number: 2 }))
     await shoot('effects-color')

@@ -2,6 +2,7 @@ import { hexToXy } from '../lights/color'
 import type { Light, LightChange } from '../lights/light'
 import { fitChange } from '../lights/lightChange'
 import { SECOND } from '../time/time'
+import { outputOf, type EffectOutput } from './output'
 import { FRAME_MS } from './settings'
 
 /** For a light that was off. One that was on keeps its level. */
@@ -29,9 +30,11 @@ export function lavaFrame(
     palette: string[],
     step: number,
     stepMs: number,
+    dimmedTo?: number,
 ): LightChange {
     const index = paletteIndexAt(step, palette.length)
-    const bri = state.on ? (state.bri ?? START_BRI) : START_BRI
+    const ownBri = state.on ? state.bri : undefined
+    const bri = dimmedTo ?? ownBri ?? START_BRI
     const look =
         abilities.gamut === null
             ? {
@@ -43,4 +46,17 @@ export function lavaFrame(
               }
             : { bri, xy: hexToXy(palette[index] ?? '') }
     return fitChange({ on: true, ...look, transitionMs: stepMs }, abilities)
+}
+
+export function lavaOutput(
+    light: Light,
+    palette: string[],
+    dimmedTo?: number,
+): EffectOutput {
+    return outputOf(
+        light,
+        palette.map((_, step) =>
+            lavaFrame(light, palette, step, SECOND, dimmedTo),
+        ),
+    )
 }

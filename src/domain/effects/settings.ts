@@ -5,7 +5,7 @@ export const MAX_SENSITIVITY = 10
 
 /**
  * The time that the bridge needs for one frame: its radio sends about 25 attributes a
- * second, and a frame has three.
+ * second, and a frame has up to three.
  */
 export const FRAME_MS = 125
 

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import type { Product } from '../../domain/effects/product'
 import { buyEffect } from '../../store/features/effects/purchases'
+import { startEffect } from '../../store/features/effects/session'
 import { framesOf, visibleStates } from '../../test/effects'
 import { slideTo, tapLabel, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
@@ -47,6 +48,23 @@ test('Stop restores the lights after Music has played', async () => {
 
     await tapLabel('Stop Music')
 
+    await waitFor(() => {
+        expect(visibleStates(bridge)).toEqual(before)
+    })
+})
+
+test('Lights says that an effect is playing, and stops it', async () => {
+    const { app, bridge, openApp } = await aPairedInstall()
+    const before = visibleStates(bridge)
+    await app.dispatch(buyEffect('lava'))
+    const { runtime } = await openApp()
+    await screen.findByText('Local')
+    await act(() => runtime.store.dispatch(startEffect('lava')))
+    await screen.findByText('Lava lamp is playing in Living room.')
+
+    await tapText('Stop')
+
+    expect(screen.queryByText(/is playing/)).not.toBeOnTheScreen()
     await waitFor(() => {
         expect(visibleStates(bridge)).toEqual(before)
     })

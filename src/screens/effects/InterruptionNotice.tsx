@@ -2,11 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/controls/Notice'
 import { useAppDispatch, useAppSelector } from '../../context/RuntimeProvider'
-import { isTransient } from '../../domain/common/appError'
 import type { Product } from '../../domain/effects/product'
 import {
+    selectDueRestoreCount,
     selectInterruption,
-    selectIsRestorePending,
 } from '../../store/features/effects/selectors'
 import { interruptionSeen } from '../../store/features/effects/sessionSlice'
 
@@ -17,11 +16,10 @@ export function InterruptionNotice({
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const interruption = useAppSelector(selectInterruption)
-    const isRestorePending = useAppSelector(selectIsRestorePending)
+    const isWaiting = useAppSelector(selectDueRestoreCount) > 0
     if (interruption?.effect !== effect) return null
 
     const { errorCode } = interruption
-    const isWaiting = isRestorePending && isTransient(errorCode)
     return (
         <Notice
             tone="error"
@@ -31,14 +29,10 @@ export function InterruptionNotice({
                     reason: t(`errorCode.${errorCode}`),
                 },
             )}
-            action={
-                isRestorePending
-                    ? undefined
-                    : {
-                          label: t('common.ok'),
-                          onPress: () => dispatch(interruptionSeen()),
-                      }
-            }
+            action={{
+                label: t('common.ok'),
+                onPress: () => dispatch(interruptionSeen()),
+            }}
         />
     )
 }

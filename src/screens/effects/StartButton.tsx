@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../components/controls/AppButton'
@@ -7,14 +8,11 @@ import {
     useAppSelector,
     useServices,
 } from '../../context/RuntimeProvider'
-import {
-    ignoreAppErrors,
-    errorCodeOf,
-    type ErrorCode,
-} from '../../domain/common/appError'
 import type { Product } from '../../domain/effects/product'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { selectStartError } from '../../store/features/effects/selectors'
 import { startEffect, stopEffect } from '../../store/features/effects/session'
+import { startErrorCleared } from '../../store/features/effects/sessionSlice'
 
 /** The Start or Stop button, with the reason if a start fails. */
 export function StartButton({
@@ -26,23 +24,27 @@ export function StartButton({
     const dispatch = useAppDispatch()
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const [busyWith, setBusyWith] = useState<'start' | 'stop' | null>(null)
-    const [errorCode, setErrorCode] = useState<ErrorCode | null>(null)
+    const error = useAppSelector(selectStartError)
+    const errorCode = error?.effect === effect ? error.errorCode : null
     const name = t(`effects.${effect}.title`)
     const verb = busyWith ?? (isRunning ? 'stop' : 'start')
 
     async function startOrStop(): Promise<void> {
         setBusyWith(verb)
-        // A stop that fails is shown as an interruption.
-        const work = isRunning
-            ? dispatch(stopEffect()).catch(ignoreAppErrors)
-            : dispatch(startEffect(effect))
-        setErrorCode(await work.then(() => null, errorCodeOf))
+        // A failure of either shows in the state.
+        await dispatch(isRunning ? stopEffect() : startEffect(effect)).catch(
+            noop,
+        )
         setBusyWith(null)
     }
 
     const openSettings = {
         label: t('common.openSettings'),
         onPress: () => void lifecycle.openSystemSettings(),
+    }
+    const dismiss = {
+        label: t('common.ok'),
+        onPress: () => dispatch(startErrorCleared()),
     }
     return (
         <>
@@ -51,7 +53,7 @@ export function StartButton({
                     tone="error"
                     text={t(`errorCode.${errorCode}`)}
                     action={
-                        errorCode === 'noMicrophone' ? openSettings : undefined
+                        errorCode === 'noMicrophone' ? openSettings : dismiss
                     }
                 />
             )}

@@ -68,8 +68,8 @@ export function GeofenceSettings(): ReactElement {
                         : t('geofence.noHome')}
                 </Muted>
                 {pendingSunLocation && (
-<Muted>{t('geofence.sunLocationPending')}</Muted>
-)}
+                    <Muted>{t('geofence.sunLocationPending')}</Muted>
+                )}
                 <AppButton
                     mode={geoHome ? 'contained-tonal' : 'contained'}
                     icon="crosshairs-gps"

@@ -8,6 +8,7 @@ import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
 import { ListCell } from '../../components/layout/ListCell'
 import { Placeholder } from '../../components/layout/Placeholder'
+import { PlayingEffectNotice } from '../../components/light/PlayingEffectNotice'
 import { TabScreen } from '../../components/screen/TabScreen'
 import { useRefreshControl } from '../../components/screen/useRefreshControl'
 import { RetryNotice } from '../../components/connection/RetryNotice'
@@ -59,6 +60,7 @@ export function LightsScreen(): ReactElement {
                     <View style={styles.header}>
                         <StatusNotices />
                         <RetryNotice />
+                        <PlayingEffectNotice />
                         {hasLights ? <SummaryCard /> : <NoLights />}
                     </View>
                 }

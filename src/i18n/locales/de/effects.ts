@@ -3,11 +3,15 @@ export const effects = {
     lava: {
         title: 'Lavalampe',
         text: 'Farben fließen langsam von Lampe zu Lampe, solange Evenglow geöffnet ist.',
+        playing: 'Die Lavalampe läuft.',
+        playingIn: 'Die Lavalampe läuft in „{{group}}“.',
         preview: 'Vorschau der Lavalampe',
     },
     music: {
         title: 'Musik',
         text: 'Das Licht folgt dem Takt, den dein Telefon hört. Es blitzt: Vorsicht, wenn jemand darauf empfindlich reagiert.',
+        playing: 'Das Licht folgt der Musik.',
+        playingIn: 'Das Licht in „{{group}}“ folgt der Musik.',
         meter: 'Lautstärkepegel',
     },
     group: 'Gruppe',
@@ -34,7 +38,7 @@ export const effects = {
     stopNamed: '{{name}} stoppen',
     interrupted: 'Der Effekt wurde beendet. {{reason}}',
     restorePending:
-        'Der Effekt wurde beendet. {{reason}} Ist die Bridge innerhalb von zehn Minuten zurück, wird das Licht wieder wie zuvor.',
+        'Der Effekt wurde beendet. {{reason}} Sobald die Bridge es zulässt, wird das Licht wieder wie zuvor.',
     buy: 'Kaufen',
     buyNamed: '{{name}} kaufen',
     restore: 'Wiederherstellen',

@@ -6,9 +6,11 @@ export const geofence = {
     homeAt: 'Dein Zuhause liegt bei {{latitude}}, {{longitude}}',
     useCurrent: 'Standort verwenden',
     moveTitle: 'Zuhause hierher verlegen?',
-    moveText: 'Dein jetziger Standort ersetzt den gespeicherten. Hat die Bridge einen Standort für die Dämmerung, bekommt auch sie den neuen.',
+    moveText:
+        'Dein jetziger Standort ersetzt den gespeicherten. Hat die Bridge einen Standort für die Dämmerung, bekommt auch sie den neuen.',
     moveYes: 'Verlegen',
-    sunLocationPending: 'Die Dämmerung richtet sich nach dem alten Standort, bis die Bridge diesen erhalten hat.',
+    sunLocationPending:
+        'Die Dämmerung richtet sich nach dem alten Standort, bis die Bridge diesen erhalten hat.',
     radius: 'Radius',
     metres: '{{metres}} m',
     askTitle: 'Standort immer erlauben',
@@ -61,7 +63,8 @@ export const geofence = {
         tooSoon: 'Ignoriert: keine 2 Minuten nach dem letzten Ereignis',
         drift: 'Ignoriert: noch im WLAN zu Hause',
         missed: 'Ignoriert: vom Telefon zu spät bemerkt',
-        unconfirmed: 'Gesendet, aber von der Bridge nicht bestätigt ({{profile}})',
+        unconfirmed:
+            'Gesendet, aber von der Bridge nicht bestätigt ({{profile}})',
         unreachable: 'Bridge nicht erreichbar',
     },
     profile: {

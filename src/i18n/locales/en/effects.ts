@@ -3,11 +3,15 @@ export const effects = {
     lava: {
         title: 'Lava lamp',
         text: 'Slow colours drift from light to light while Evenglow is open.',
+        playing: 'Lava lamp is playing.',
+        playingIn: 'Lava lamp is playing in {{group}}.',
         preview: 'Preview of the lava lamp',
     },
     music: {
         title: 'Music',
         text: 'The lights follow the beat that your phone hears. They flash: take care if anyone is sensitive to that.',
+        playing: 'The lights are following the music.',
+        playingIn: 'The lights in {{group}} are following the music.',
         meter: 'Sound level',
     },
     group: 'Group',
@@ -34,7 +38,7 @@ export const effects = {
     stopNamed: 'Stop {{name}}',
     interrupted: 'The effect stopped. {{reason}}',
     restorePending:
-        'The effect stopped. {{reason}} If the bridge is back within ten minutes, the lights go back to how they were.',
+        'The effect stopped. {{reason}} The lights go back to how they were as soon as the bridge allows it.',
     buy: 'Buy',
     buyNamed: 'Buy {{name}}',
     restore: 'Restore',

@@ -6,9 +6,11 @@ export const geofence = {
     homeAt: 'Home is at {{latitude}}, {{longitude}}',
     useCurrent: 'Use current location',
     moveTitle: 'Move home here?',
-    moveText: 'The place where you are now replaces the saved one. If the bridge has a location for dusk and dawn, it gets the new one too.',
+    moveText:
+        'The place where you are now replaces the saved one. If the bridge has a location for dusk and dawn, it gets the new one too.',
     moveYes: 'Move home',
-    sunLocationPending: 'Dusk and dawn follow the old location until the bridge has received this one.',
+    sunLocationPending:
+        'Dusk and dawn follow the old location until the bridge has received this one.',
     radius: 'Radius',
     metres: '{{metres}} m',
     askTitle: 'Allow location all the time',

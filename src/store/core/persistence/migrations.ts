@@ -47,6 +47,7 @@ function savedFromV1(saved: V1): object {
     }
     return {
         moves: [],
+        pendingRestores: {},
         ...rest,
         knownLights: mapValues(knownLights, (light) => ({
             ...light,

@@ -15,6 +15,7 @@ import {
     id,
     ids,
     instant,
+    isLightState,
     lightIdentity,
     listOfShape,
     milliseconds,
@@ -83,7 +84,7 @@ const syncRecord = {
 } satisfies Record<keyof SyncRecord, ObjectShape[string]>
 
 const presence = object({
-    side: text.oneOf(['inside', 'outside']).nullable(),
+    side: text.oneOf(['inside', 'outside', 'drift']).nullable(),
     lastCrossedAt: milliseconds.nullable(),
     activity: listOfShape({
         at: instant,
@@ -92,10 +93,12 @@ const presence = object({
             applied: { profile: text, preset: text },
             switchedOff: { profile: text },
             nothingToDo: { profile: text },
+            unconfirmed: { profile: text },
             failed: { errorCode: text },
             noProfile: {},
             tooSoon: {},
             drift: {},
+            missed: {},
         }),
     }),
 })
@@ -105,6 +108,17 @@ const effectSettings = {
     palette: array(text.matches(/^#[\da-f]{6}$/i))
         .min(1)
         .required(),
+}
+
+const pendingRestore = {
+    change: object()
+        .required()
+        .test((change) => isLightState({ on: false, ...change })),
+    output: object({
+        levels: array(amount).required(),
+        colors: array(array(amount).length(2).required()).required(),
+        fades: flag,
+    }).required(),
 }
 
 const slices = {
@@ -131,10 +145,13 @@ const slices = {
     }),
     presence,
     geofenceRegistration: object({
-        openedAt: amount.nullable(),
+        openedAt: milliseconds.nullable(),
         uptimeMs: amount.nullable(),
     }),
-    pendingSunLocation: object({ lat: amount, lng: amount }).nullable(),
+    pendingSunLocation: object({
+        lat: between(-90, 90),
+        lng: between(-180, 180),
+    }).nullable(),
     effects: object({
         settings: object({
             lava: object({
@@ -148,6 +165,7 @@ const slices = {
         }).required(),
         entitlements: recordOfShape({ owned: flag }),
     }),
+    pendingRestores: recordOfShape(pendingRestore),
     pendingBridgeChange: object({
         userData: userDataSchema,
         bridgeId: text.nullable(),

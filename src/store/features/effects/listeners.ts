@@ -1,28 +1,28 @@
-import {
-    errorCodeOf,
-    ignoreAppErrors,
-    type ErrorCode,
-} from '../../../domain/common/appError'
+import { errorCodeOf, ignoreAppErrors } from '../../../domain/common/appError'
+import { isOnline } from '../../../domain/connection/bridge'
 import { MINUTE, SECOND } from '../../../domain/time/time'
-import { appStarted, foregroundChanged } from '../../core/async/phoneEvents'
+import {
+    appActivated,
+    appStarted,
+    foregroundChanged,
+} from '../../core/async/phoneEvents'
 import { whenAny, whenChanged } from '../../core/async/predicates'
 import { repeat, sleep } from '../../core/async/repeat'
 import { selectIsReadOnly, selectStatus } from '../../core/connection/selectors'
 import { selectIsLoaded } from '../../core/persistence/savedData'
 import type { AppThunk, RootState, StartListening } from '../../types'
+import { addLightListeners } from './lightListeners'
 import { PLAYERS } from './players'
 import { verifyPurchases } from './purchases'
 import {
-    selectIsOverridden,
+    selectEffectLights,
     selectIsRefunded,
-    selectIsRestorePending,
-    selectLiveSession,
     selectRunningSession,
+    selectStartError,
 } from './selectors'
-import { retryRestore, stopEffect } from './session'
-import { restoreSceneReleased } from './sessionSlice'
+import { interruptEffect } from './session'
+import { restoreSceneReleased, startErrorCleared } from './sessionSlice'
 
-const RESTORE_RETRY_MS = 3 * SECOND
 const OWNERSHIP_CHECK_MS = MINUTE
 /**
  * How long a restore scene is kept: a busy bridge confirms a recall at once, but runs it
@@ -33,6 +33,8 @@ const SCENE_GRACE_MS = 12 * SECOND
 export function addEffectListeners(startListening: StartListening): void {
     playWhileRunning(startListening)
     stopWhenInterrupted(startListening)
+    addLightListeners(startListening)
+    clearStartErrors(startListening)
     cleanUpAfterwards(startListening)
     checkOwnership(startListening)
 }
@@ -54,7 +56,7 @@ function playWhileRunning(startListening: StartListening): void {
             } catch (error) {
                 // A player that fails while winding down must not end the next session.
                 if (!api.signal.aborted)
-                    api.dispatch(interrupt(errorCodeOf(error)))
+                    api.dispatch(interruptEffect(errorCodeOf(error)))
             }
         },
     })
@@ -64,23 +66,18 @@ function stopWhenInterrupted(startListening: StartListening): void {
     startListening({
         actionCreator: foregroundChanged,
         effect: ({ payload: isInForeground }, { dispatch }) => {
-            if (!isInForeground) dispatch(interrupt(null))
+            if (!isInForeground) dispatch(interruptEffect(null))
         },
     })
     startListening({
-        predicate: whenChanged(
-            selectIsOverridden,
-            selectIsRefunded,
-            selectStatus,
-        ),
+        predicate: whenChanged(selectIsRefunded, selectStatus),
         effect: (_action, api) => {
             const { dispatch } = api
             const state = api.getState()
-            if (selectIsOverridden(state)) dispatch(interrupt(null))
-            else if (selectIsRefunded(state)) dispatch(interrupt('notOwned'))
+            if (selectIsRefunded(state)) dispatch(interruptEffect('notOwned'))
             else if (selectIsReadOnly(state))
                 dispatch(
-                    interrupt(
+                    interruptEffect(
                         state.status === 'offline' ? 'noAnswer' : 'notPaired',
                     ),
                 )
@@ -88,9 +85,34 @@ function stopWhenInterrupted(startListening: StartListening): void {
     })
 }
 
+/** The reason why an effect did not start goes when its cause does. */
+function clearStartErrors(startListening: StartListening): void {
+    startListening({
+        actionCreator: appActivated,
+        effect: async (_action, api) => {
+            if (
+                selectStartError(api.getState())?.errorCode ===
+                    'noMicrophone' &&
+                (await api.extra.services.microphone.hasAccess())
+            )
+                api.dispatch(startErrorCleared())
+        },
+    })
+    startListening({
+        predicate: (_action, state, before) => {
+            const error = selectStartError(state)
+            if (!error || error.errorCode === 'noMicrophone') return false
+            return error.errorCode === 'noLights'
+                ? selectEffectLights(state, error.effect).length > 0
+                : isOnline(state.status) && !isOnline(before.status)
+        },
+        effect: (_action, { dispatch }) => {
+            dispatch(startErrorCleared())
+        },
+    })
+}
+
 function cleanUpAfterwards(startListening: StartListening): void {
-    const selectCanRetry = (state: RootState): boolean =>
-        selectIsRestorePending(state) && !selectIsReadOnly(state)
     const selectUnfinishedId = ({
         effectSession: { current },
     }: RootState): string | undefined =>
@@ -100,20 +122,6 @@ function cleanUpAfterwards(startListening: StartListening): void {
         actionCreator: appStarted,
         effect: (_action, { extra }) =>
             extra.services.microphone.deleteLeftovers(),
-    })
-    startListening({
-        predicate: whenAny(
-            foregroundChanged.match,
-            whenChanged(selectCanRetry),
-        ),
-        effect: async (_action, api) => {
-            api.cancelActiveListeners()
-            if (
-                api.extra.services.lifecycle.isInForeground() &&
-                selectCanRetry(api.getState())
-            )
-                await repeat(api, retryRestore(), () => RESTORE_RETRY_MS)
-        },
     })
     startListening({
         predicate: whenChanged(selectUnfinishedId),
@@ -148,12 +156,4 @@ function checkOwnership(startListening: StartListening): void {
                 await repeat(api, verify, () => OWNERSHIP_CHECK_MS)
         },
     })
-}
-
-// A restore that fails shows in the state.
-function interrupt(errorCode: ErrorCode | null): AppThunk<void> {
-    return (dispatch, getState) => {
-        if (selectLiveSession(getState()))
-            void dispatch(stopEffect(errorCode)).catch(ignoreAppErrors)
-    }
 }

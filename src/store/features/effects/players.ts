@@ -1,9 +1,4 @@
-import { planEach } from '../../../bridge/commands/plans'
-import {
-    AppError,
-    failWith,
-    ignoreAppErrors,
-} from '../../../domain/common/appError'
+import { AppError, failWith } from '../../../domain/common/appError'
 import {
     createBeatDetector,
     SAMPLE_MS,
@@ -16,9 +11,10 @@ import {
     musicFrame,
 } from '../../../domain/effects/music'
 import type { Product } from '../../../domain/effects/product'
-import type { Light, LightChange } from '../../../domain/lights/light'
+import type { Light } from '../../../domain/lights/light'
 import type { AppThunk } from '../../types'
-import { selectEffectSettings } from './selectors'
+import { createFrameSender } from './frames'
+import { selectDimmedTo, selectEffectSettings } from './selectors'
 
 /** Sends frames until the signal aborts. Settings are read at each step, so they apply live. */
 type Player = (lights: Light[], signal: AbortSignal) => AppThunk
@@ -27,12 +23,14 @@ type Player = (lights: Light[], signal: AbortSignal) => AppThunk
 const playLava: Player =
     (lights, signal) =>
     async (dispatch, getState, { services }) => {
+        const sendFrame = createFrameSender(lights, signal)
         for (const { light, index, round } of inRotation(lights)) {
             if (signal.aborted) return
 
             const { palette, speed } = selectEffectSettings(getState()).lava
             const stepMs = lavaStepMs(speed, lights.length)
-            const frame = lavaFrame(light, palette, round + index, stepMs)
+            const bri = selectDimmedTo(getState())[light.id]
+            const frame = lavaFrame(light, palette, round + index, stepMs, bri)
             // Wait for the bridge too. Otherwise a slow one would drop the same lights'
             // frames in every round.
             await Promise.all([
@@ -49,6 +47,7 @@ const playMusic: Player =
         const listening = await microphone
             .listen()
             .catch(failWith('microphoneBusy'))
+        const sendFrame = createFrameSender(lights, signal)
         const detect = createBeatDetector()
         const rotation = inRotation(lights)
         const startedAt = clock.now()
@@ -57,7 +56,8 @@ const playMusic: Player =
             const count = lightsPerBeat(beat, lights.length)
             for (let sent = 0; sent < count; sent += 1) {
                 const { light, round } = rotation.next().value
-                const frame = musicFrame(light, palette, beat, round)
+                const bri = selectDimmedTo(getState())[light.id]
+                const frame = musicFrame(light, palette, beat, round, bri)
                 void dispatch(sendFrame(light, frame, beatLengthMs(beat)))
             }
         }
@@ -84,19 +84,6 @@ const playMusic: Player =
 export const PLAYERS: Record<Product, Player> = {
     lava: playLava,
     music: playMusic,
-}
-
-// A frame that fails is simply missed. A lost connection shows in the status, which ends the session.
-function sendFrame(
-    light: Light,
-    change: LightChange,
-    expiresInMs: number,
-): AppThunk {
-    return async (_dispatch, _getState, { bridge, services }) => {
-        const expiresAt = services.clock.now() + expiresInMs
-        for (const command of planEach({ [light.id]: change }, 'frame'))
-            await bridge.send({ ...command, expiresAt }).catch(ignoreAppErrors)
-    }
 }
 
 function* inRotation(

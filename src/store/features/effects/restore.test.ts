@@ -5,7 +5,6 @@ import { MAX_ATTEMPTS } from '../../../bridge/queue/queue'
 import { ignoreAppErrors } from '../../../domain/common/appError'
 import { PRODUCTS } from '../../../domain/effects/product'
 import { MINUTE, SECOND } from '../../../domain/time/time'
-import { sentCommands } from '../../../test/commands'
 import {
     SETTLE_MS,
     aRunningEffect,
@@ -79,16 +78,15 @@ test('a restore that failed on leaving is retried on coming back', async () => {
     expect(visibleStates(bridge)).toEqual(before)
 })
 
-test('a bridge that is back after more than ten minutes is left as it is', async () => {
-    const { bridge, clock } = await aRunningEffect('lava', 3)
+test('the room is restored however long the bridge was away', async () => {
+    const { bridge, clock, before } = await aRunningEffect('lava', 3)
     bridge.switches.unreachable = true
     await clock.delay(11 * MINUTE)
-    const sent = sentCommands(bridge)
 
     bridge.switches.unreachable = false
     await clock.delay(SETTLE_MS)
 
-    expect(sentCommands(bridge)).toEqual(sent)
+    expect(visibleStates(bridge)).toEqual(before)
 })
 
 test('a restore that the bridge refuses is reported', async () => {

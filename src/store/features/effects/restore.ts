@@ -1,68 +1,132 @@
-import { omit, pick } from 'es-toolkit'
-import { errorCodeOf, ignoring } from '../../../domain/common/appError'
-import { restoreChanges } from '../../../domain/effects/lights'
-import type { Light, LightChanges } from '../../../domain/lights/light'
-import { fitEach } from '../../../domain/lights/lightChange'
-import { MINUTE } from '../../../domain/time/time'
+import { isEqual, mapValues, omit, pick } from 'es-toolkit'
+import {
+    errorCodeOf,
+    ignoreAppErrors,
+    ignoring,
+} from '../../../domain/common/appError'
+import { outputOf } from '../../../domain/effects/output'
+import { fullRestore } from '../../../domain/effects/pendingRestore'
+import {
+    isLit,
+    pickLights,
+    type Light,
+    type LightChanges,
+} from '../../../domain/lights/light'
+import { SECOND } from '../../../domain/time/time'
+import { waitForState } from '../../core/async/predicates'
+import { refreshHome } from '../../core/home/refresh'
+import { selectLights } from '../../core/home/selectors'
 import { applyChanges } from '../../core/lights/applyChanges'
-import type { AppThunk } from '../../types'
-import { selectSession, selectUntouchedLights } from './selectors'
-import { restoreFailed, restoreSent, sessionEnded } from './sessionSlice'
+import type { AppThunk, RootState } from '../../types'
+import { reviewRestores } from './pendingRestores'
+import { restoresUpdated } from './pendingRestoresSlice'
+import {
+    selectAreCommandsSettled,
+    selectDueRestoreCount,
+    selectIdleRestoreIds,
+    selectPendingRestores,
+    selectSession,
+} from './selectors'
+import { restoreFailed, sessionEnded, type EffectSession } from './sessionSlice'
 
-/** After this long, restoring the lights would only surprise the owner. */
-const RESTORE_WINDOW_MS = 10 * MINUTE
+/** A restore rests on a reading of the lights. An app that was suspended must not send it later. */
+const READING_VALID_MS = 30 * SECOND
 
-/** Restores a stopped session's lights. The caller must hold the `effects` mutex. */
+/** Puts back all that can be put back now. The caller must hold the `effects` mutex. */
 export function restoreLights(): AppThunk {
-    return async (dispatch, getState, { services }) => {
-        const session = selectSession(getState())
-        if (session?.phase !== 'stopped') return
+    return async (dispatch, getState, { services, persistence }) => {
+        const current = selectSession(getState())
+        const stopped = current?.phase === 'stopped' ? current : null
+        if (!stopped && selectDueRestoreCount(getState()) === 0) return
 
-        try {
-            // In the background, there may be time for only one request, so this step is skipped.
-            if (services.lifecycle.isInForeground())
-                await dispatch(sendToUntouched(colorsOfOffLights, null)).catch(
-                    ignoring('lightOff', 'missing', 'refused'),
-                )
-            await dispatch(sendToUntouched(restoreChanges, session.sceneId))
-        } catch (error) {
-            dispatch(restoreFailed(errorCodeOf(error)))
-            throw error
-        }
-        dispatch(sessionEnded())
+        await services.lifecycle.finishInBackground(async () => {
+            try {
+                await dispatch(readAndRestore(stopped))
+            } catch (error) {
+                dispatch(restoreFailed(errorCodeOf(error)))
+                throw error
+            } finally {
+                if (stopped) dispatch(sessionEnded())
+                await persistence.flush().catch(ignoreAppErrors)
+            }
+        })
     }
+}
+
+function readAndRestore(stopped: EffectSession | null): AppThunk {
+    return async (dispatch, getState, { services }) => {
+        await dispatch(waitForState(selectAreCommandsSettled))
+        const { lastIssued } = getState().pending
+        await dispatch(refreshHome())
+        const expiresAt = services.clock.now() + READING_VALID_MS
+
+        // The reading is out of date for a light that got a command meanwhile.
+        const lights = pickLights(
+            selectLights(getState()),
+            selectIdleRestoreIds(getState()),
+        ).filter(
+            ({ id }) => getState().pending.lastIssued[id] === lastIssued[id],
+        )
+        dispatch(reviewRestores(lights, stopped?.lights ?? []))
+
+        const lit = lights.filter(isLit)
+        await Promise.all(
+            lit.map((light) =>
+                dispatch(prepareToSwitchOff(light, expiresAt)).catch(
+                    ignoring('lightOff', 'missing', 'refused'),
+                ),
+            ),
+        )
+        const changes = selectChangesFor(getState(), lit)
+        await dispatch(
+            applyChanges(changes, sceneIdFor(changes, stopped), expiresAt),
+        ).catch(ignoring('lightOff'))
+    }
+}
+
+/** Leaves out the lights to which the owner has a command under way. */
+function selectChangesFor(state: RootState, lights: Light[]): LightChanges {
+    const ids = lights
+        .map(({ id }) => id)
+        .filter((id) => !state.pending.byLight[id]?.length)
+    return mapValues(
+        pick(selectPendingRestores(state), ids),
+        ({ change }) => change,
+    )
 }
 
 // A light accepts colour and brightness only while it is on. So one that was off gets
 // them back before it is switched off, or it would next come on in the effect's colour.
-function colorsOfOffLights(lights: Light[]): LightChanges {
-    return fitEach(
-        lights.filter(({ state }) => !state.on),
-        ({ state }) => ({ ...omit(state, ['on']), transitionMs: 0 }),
-    )
+function prepareToSwitchOff(light: Light, expiresAt: number): AppThunk {
+    return async (dispatch, getState) => {
+        const change = selectPendingRestores(getState())[light.id]?.change
+        if (change?.on !== false || change.bri === undefined) return
+
+        const own = { ...omit(change, ['on']), transitionMs: 0 }
+        const sending = dispatch(
+            applyChanges({ [light.id]: own }, null, expiresAt),
+        )
+        const commandId = getState().pending.lastIssued[light.id]
+        await sending
+        if (getState().pending.lastIssued[light.id] !== commandId) return
+
+        const switchOff = {
+            change: { on: false },
+            output: outputOf(light, [own]),
+        }
+        dispatch(restoresUpdated({ [light.id]: switchOff }))
+    }
 }
 
-function sendToUntouched(
-    changesFor: (lights: Light[]) => LightChanges,
-    sceneId: string | null,
-): AppThunk {
-    return async (dispatch, getState) => {
-        const session = selectSession(getState())
-        if (!session?.stoppedAt) return
-
-        const lights = selectUntouchedLights(getState(), session)
-        const changes = changesFor(lights)
-        const sending = dispatch(
-            applyChanges(
-                changes,
-                lights.length === session.lights.length ? sceneId : null,
-                session.stoppedAt + RESTORE_WINDOW_MS,
-            ),
-        )
-        // Record these commands, so that the next step or a retry does not mistake them
-        // for the owner's.
-        const { lastIssued } = getState().pending
-        dispatch(restoreSent(pick(lastIssued, Object.keys(changes))))
-        await sending
-    }
+/** The session's scene also switches lights on, so it is used only if all are as the effect left them. */
+function sceneIdFor(
+    changes: LightChanges,
+    session: EffectSession | null,
+): string | null {
+    const isWholeRoom = session?.lights.every((light) =>
+        light.state.on
+            ? isEqual(changes[light.id], fullRestore(light))
+            : changes[light.id]?.on === false,
+    )
+    return session && isWholeRoom ? session.sceneId : null
 }

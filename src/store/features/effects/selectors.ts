@@ -1,13 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { suggestedGroup } from '../../../domain/effects/lights'
+import { difference } from 'es-toolkit'
+import { effectLights, suggestedGroup } from '../../../domain/effects/lights'
+import type { PendingRestores } from '../../../domain/effects/pendingRestore'
 import type { EffectSettings } from '../../../domain/effects/settings'
 import type { Group } from '../../../domain/lights/group'
-import type { Light } from '../../../domain/lights/light'
+import { isLit, pickLights, type Light } from '../../../domain/lights/light'
 import type { Product } from '../../../domain/effects/product'
-import { selectGroup, selectHome } from '../../core/home/selectors'
+import {
+    selectGroup,
+    selectHome,
+    selectLights,
+} from '../../core/home/selectors'
 import type { RootState } from '../../types'
 import type { Entitlement } from './effectsSlice'
-import { isLive, type Interruption, type EffectSession } from './sessionSlice'
+import { isLive, type EffectError, type EffectSession } from './sessionSlice'
 
 export const selectEffectSettings = (state: RootState): EffectSettings =>
     state.saved.effects.settings
@@ -21,6 +27,12 @@ export const selectEffectGroup = (
 ): Group | undefined =>
     selectGroup(state, selectEffectSettings(state)[effect].groupId) ??
     selectSuggestedGroup(state)
+
+export const selectEffectLights = (
+    state: RootState,
+    effect: Product,
+): Light[] =>
+    effectLights(selectLights(state), selectEffectGroup(state, effect))
 
 export const selectEntitlement = (
     state: RootState,
@@ -46,31 +58,40 @@ export const selectRunningSession = ({
 export const selectIsRunning = (state: RootState, effect: Product): boolean =>
     selectRunningSession(state)?.effect === effect
 
-export const selectInterruption = (state: RootState): Interruption | null =>
+export const selectInterruption = (state: RootState): EffectError | null =>
     state.effectSession.interruption
 
-/** Whether something has gone wrong, and the lights are still to be restored. */
-export const selectIsRestorePending = ({ effectSession }: RootState): boolean =>
-    effectSession.current?.phase === 'stopped' &&
-    effectSession.interruption !== null
+export const selectStartError = (state: RootState): EffectError | null =>
+    state.effectSession.startError
 
-/** The lights of the session to which nobody has given a command since it began. */
-export function selectUntouchedLights(
-    state: RootState,
-    session: EffectSession,
-): Light[] {
-    return session.lights.filter(
-        ({ id }) => state.pending.lastIssued[id] === session.lastIssued[id],
+export const selectDimmedTo = (state: RootState): Record<string, number> =>
+    state.effectSession.dimmedTo
+
+export const selectLiveLightIds = (state: RootState): string[] =>
+    selectLiveSession(state)?.lights.map(({ id }) => id) ?? []
+
+export const selectPendingRestores = (state: RootState): PendingRestores =>
+    state.saved.pendingRestores
+
+/** The lights that have a pending restore, and on which no effect plays. */
+export const selectIdleRestoreIds = (state: RootState): string[] =>
+    difference(
+        Object.keys(selectPendingRestores(state)),
+        selectLiveLightIds(state),
     )
+
+/** How many restores can go ahead. The others wait for their light to be switched on. */
+export function selectDueRestoreCount(state: RootState): number {
+    const restores = selectPendingRestores(state)
+    return pickLights(
+        state.cache.lights ?? {},
+        selectIdleRestoreIds(state),
+    ).filter((light) => isLit(light) || restores[light.id]?.change.on === false)
+        .length
 }
 
-export function selectIsOverridden(state: RootState): boolean {
-    const session = selectLiveSession(state)
-    return (
-        session !== null &&
-        selectUntouchedLights(state, session).length < session.lights.length
-    )
-}
+export const selectAreCommandsSettled = (state: RootState): boolean =>
+    Object.values(state.pending.byLight).every(({ length }) => length === 0)
 
 export function selectIsRefunded(state: RootState): boolean {
     const session = selectLiveSession(state)

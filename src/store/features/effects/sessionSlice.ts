@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
-import { isTransient, type ErrorCode } from '../../../domain/common/appError'
+import type { ErrorCode } from '../../../domain/common/appError'
 import { restoreChanges } from '../../../domain/effects/lights'
 import type { Product } from '../../../domain/effects/product'
 import type { Light, LightChanges } from '../../../domain/lights/light'
@@ -9,22 +9,15 @@ import { bridgeLeft } from '../../core/userData/actions'
 export interface EffectSession {
     id: string
     effect: Product
-    /** It is "stopped" until the lights are restored, and then "over". */
+    /** It is "stopped" until the first attempt to restore the lights has ended, and then "over". */
     phase: 'starting' | 'running' | 'stopped' | 'over'
     /** The lights, with their states from before the session. */
     lights: Light[]
     /** The scene that restores them in one request, if the bridge had space for it. */
     sceneId: string | null
-    /**
-     * The id of each light's last command that the session knows of. Any other id is the
-     * owner's command.
-     */
-    lastIssued: Record<string, string>
-    stoppedAt: number | null
 }
 
-/** The error that ended a session, or kept its lights from being restored. */
-export interface Interruption {
+export interface EffectError {
     effect: Product
     errorCode: ErrorCode
 }
@@ -39,23 +32,21 @@ interface SessionState {
     /** These stay on the bridge for a while after their session. */
     restoreScenes: RestoreScene[]
     current: EffectSession | null
-    interruption: Interruption | null
+    /** The brightness that the owner has given lights of the current session, by light id. */
+    dimmedTo: Record<string, number>
+    /** What ended a session, or kept its lights from being restored. */
+    interruption: EffectError | null
+    startError: EffectError | null
 }
 
-type Preparation = Pick<
-    EffectSession,
-    'id' | 'effect' | 'lights' | 'lastIssued'
->
-
-interface Stop {
-    at: number
-    errorCode: ErrorCode | null
-}
+type Preparation = Pick<EffectSession, 'id' | 'effect' | 'lights'>
 
 const initialState: SessionState = {
     restoreScenes: [],
     current: null,
+    dimmedTo: {},
     interruption: null,
+    startError: null,
 }
 
 export function isLive(session: EffectSession | null): boolean {
@@ -70,17 +61,12 @@ export const sessionSlice = createSlice({
             { restoreScenes },
             { payload }: PayloadAction<Preparation>,
         ): SessionState => ({
+            ...initialState,
             restoreScenes: [
                 ...restoreScenes,
                 { id: payload.id, changes: restoreChanges(payload.lights) },
             ],
-            current: {
-                ...payload,
-                phase: 'starting',
-                sceneId: null,
-                stoppedAt: null,
-            },
-            interruption: null,
+            current: { ...payload, phase: 'starting', sceneId: null },
         }),
         sessionStarted(
             { current },
@@ -92,29 +78,27 @@ export const sessionSlice = createSlice({
         },
         sessionStopped(
             state,
-            { payload: { at, errorCode } }: PayloadAction<Stop>,
+            { payload: errorCode }: PayloadAction<ErrorCode | null>,
         ) {
             const { current } = state
             if (!current || !isLive(current)) return
             // A session that never ran has no lights to restore.
             current.phase = current.phase === 'running' ? 'stopped' : 'over'
-            current.stoppedAt = at
             state.interruption = errorCode && {
                 effect: current.effect,
                 errorCode,
             }
         },
-        restoreSent(
-            { current },
-            { payload: commandIds }: PayloadAction<EffectSession['lastIssued']>,
+        sessionDimmed(
+            { dimmedTo },
+            { payload }: PayloadAction<{ lightIds: string[]; bri: number }>,
         ) {
-            if (current) Object.assign(current.lastIssued, commandIds)
+            for (const id of payload.lightIds) dimmedTo[id] = payload.bri
         },
         restoreFailed(state, { payload: errorCode }: PayloadAction<ErrorCode>) {
             const { current } = state
-            if (!current) return
+            if (current?.phase !== 'stopped') return
             state.interruption ??= { effect: current.effect, errorCode }
-            if (!isTransient(errorCode)) current.phase = 'over'
         },
         sessionEnded({ current }) {
             if (current) current.phase = 'over'
@@ -128,6 +112,12 @@ export const sessionSlice = createSlice({
         interruptionSeen(state) {
             state.interruption = null
         },
+        startFailed(state, { payload }: PayloadAction<EffectError>) {
+            state.startError = payload
+        },
+        startErrorCleared(state) {
+            state.startError = null
+        },
     },
     // On another bridge, the same ids are other lights.
     extraReducers: (builder) => builder.addCase(bridgeLeft, () => initialState),
@@ -137,9 +127,11 @@ export const {
     sessionPrepared,
     sessionStarted,
     sessionStopped,
-    restoreSent,
+    sessionDimmed,
     restoreFailed,
     sessionEnded,
     restoreSceneReleased,
     interruptionSeen,
+    startFailed,
+    startErrorCleared,
 } = sessionSlice.actions

@@ -1,7 +1,11 @@
 import { presetOfAction } from '../../../domain/presets/action'
 import type { CrossingOutcome } from '../../../domain/geofence/activity'
 import { wallTimeAt, weekdayOf } from '../../../domain/time/wallTime'
-import { isTransient, errorCodeOf, type ErrorCode } from '../../../domain/common/appError'
+import {
+    isTransient,
+    errorCodeOf,
+    type ErrorCode,
+} from '../../../domain/common/appError'
 import {
     actionOf,
     pickProfile,

@@ -2,7 +2,11 @@ import { ignoreAppErrors } from '../../../domain/common/appError'
 import { MINUTE } from '../../../domain/time/time'
 import type { RegionSide } from '../../../services/location'
 import { byDeadline } from '../../core/async/deadline'
-import { appActivated, appStarted, foregroundChanged } from '../../core/async/phoneEvents'
+import {
+    appActivated,
+    appStarted,
+    foregroundChanged,
+} from '../../core/async/phoneEvents'
 import { whenAny, whenChanged } from '../../core/async/predicates'
 import { repeat, sleep } from '../../core/async/repeat'
 import { selectIsReadOnly } from '../../core/connection/selectors'

@@ -150,7 +150,10 @@ describe('an exit on home Wi-Fi', () => {
         await harness.wakeWith('inside')
 
         expect(sentCommands(harness.bridge)).toEqual([])
-        expect(outcomesIn(await harness.launch())).toEqual([{ kind: 'drift' }, { kind: 'drift' }])
+        expect(outcomesIn(await harness.launch())).toEqual([
+            { kind: 'drift' },
+            { kind: 'drift' },
+        ])
     })
 
     it('takes a return while off the home Wi-Fi as an arrival', async () => {

@@ -64,7 +64,11 @@ export function handleReport(
             const outcome = await dispatch(changeSide(side, isLate, deadline))
             if (outcome)
                 dispatch(
-                    activityLogged({ at, crossing: CROSSING_TO[side], outcome }),
+                    activityLogged({
+                        at,
+                        crossing: CROSSING_TO[side],
+                        outcome,
+                    }),
                 )
         }
         await persistence.flush()

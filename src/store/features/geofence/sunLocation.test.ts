@@ -24,9 +24,9 @@ async function aDuskAlarmInBerlin() {
 }
 
 it('fires a dusk alarm when its card says, after the home has moved', async () => {
-    const { edit, clock, nextDusk } = await aDuskAlarmInBerlin()
+    const { app, clock, nextDusk } = await aDuskAlarmInBerlin()
 
-    await edit(setGeoHomeHere())
+    await app().dispatch(setGeoHomeHere())
     await clock.delay(SECOND)
 
     const { shown, fired } = await nextDusk()
@@ -34,10 +34,10 @@ it('fires a dusk alarm when its card says, after the home has moved', async () =
 })
 
 it('tells the bridge at the next launch of a move made offline', async () => {
-    const { edit, phone, clock, killApp, reopen, nextDusk } =
+    const { app, phone, clock, killApp, reopen, nextDusk } =
         await aDuskAlarmInBerlin()
     phone.network.join('none')
-    await edit(setGeoHomeHere())
+    await app().dispatch(setGeoHomeHere())
     killApp()
 
     phone.network.join('wifi')
@@ -49,10 +49,10 @@ it('tells the bridge at the next launch of a move made offline', async () => {
 })
 
 it('sends a refused location again', async () => {
-    const { edit, bridge, clock, nextDusk } = await aDuskAlarmInBerlin()
+    const { app, bridge, clock, nextDusk } = await aDuskAlarmInBerlin()
     bridge.failNext('refusal', isLocationWrite)
 
-    await edit(setGeoHomeHere())
+    await app().dispatch(setGeoHomeHere())
     await clock.delay(2 * MINUTE)
 
     const { shown, fired } = await nextDusk()

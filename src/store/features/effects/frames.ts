@@ -1,0 +1,86 @@
+import { omit } from 'es-toolkit'
+import { planEach } from '../../../bridge/commands/plans'
+import { errorCodeOf, type ErrorCode } from '../../../domain/common/appError'
+import type { Light, LightChange } from '../../../domain/lights/light'
+import { SECOND } from '../../../domain/time/time'
+import type { AppThunk } from '../../types'
+import { interruptEffect } from './session'
+
+// A busy bridge's frames are retried until they expire or are replaced, so they never
+// fail as "busy". The effect ends once both of these pass with no frame accepted.
+const MAX_UNACCEPTED_FRAMES = 8
+const MAX_UNACCEPTED_MS = 8 * SECOND
+
+export type SendFrame = (
+    light: Light,
+    frame: LightChange,
+    expiresInMs: number,
+) => AppThunk
+
+/** Sends one session's frames. It ends the session if a light was switched off, or no frame gets through. */
+export function createFrameSender(
+    lights: Light[],
+    signal: AbortSignal,
+): SendFrame {
+    // Only these get "on". Any other light refuses its frame once someone has switched it off.
+    const unlitIds = new Set(
+        lights.filter(({ state }) => !state.on).map(({ id }) => id),
+    )
+    // Both are counted since the last frame that the bridge accepted.
+    const failedIds = new Set<string>()
+    let sendTimes: number[] = []
+
+    function isStalled(now: number): boolean {
+        const [first = now] = sendTimes
+        return (
+            sendTimes.length > MAX_UNACCEPTED_FRAMES &&
+            now - first > MAX_UNACCEPTED_MS
+        )
+    }
+
+    function handleFailure(id: string, errorCode: ErrorCode): AppThunk<void> {
+        return (dispatch) => {
+            if (signal.aborted || errorCode === 'tooLate') return
+            failedIds.add(id)
+            if (errorCode === 'lightOff') dispatch(interruptEffect(null))
+            else if (failedIds.size === lights.length)
+                dispatch(interruptEffect(errorCode))
+        }
+    }
+
+    return ({ id }, frame, expiresInMs) =>
+        async (dispatch, getState, { services }) => {
+            const now = services.clock.now()
+            if (isStalled(now)) {
+                dispatch(interruptEffect('busy'))
+                return
+            }
+            sendTimes.push(now)
+
+            const change = unlitIds.has(id) ? frame : omit(frame, ['on'])
+            const commandId = getState().pending.lastIssued[id]
+            try {
+                await dispatch(send(id, change, now + expiresInMs, signal))
+            } catch (error) {
+                dispatch(handleFailure(id, errorCodeOf(error)))
+                return
+            }
+            failedIds.clear()
+            sendTimes = []
+            // A command issued meanwhile may have replaced the frame in the queue.
+            if (getState().pending.lastIssued[id] === commandId)
+                unlitIds.delete(id)
+        }
+}
+
+function send(
+    id: string,
+    change: LightChange,
+    expiresAt: number,
+    signal: AbortSignal,
+): AppThunk {
+    return async (_dispatch, _getState, { bridge }) => {
+        for (const command of planEach({ [id]: change }, 'frame'))
+            await bridge.send({ ...command, expiresAt, signal })
+    }
+}
