@@ -14,12 +14,7 @@ import { selectGeoHome } from '../../core/userData/selectors'
 import type { AppThunk } from '../../types'
 import { actOnCrossing } from './crossing'
 import { registerGeofence } from './setup'
-import {
-    activityLogged,
-    geofenceCrossed,
-    sideForgotten,
-    sideSet,
-} from './presenceSlice'
+import { activityLogged, geofenceCrossed, sideSet } from './presenceSlice'
 import {
     isFirstReportAfterRegistering,
     reportReceived,
