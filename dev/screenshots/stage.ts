@@ -1,6 +1,8 @@
+import { delay } from 'es-toolkit'
 import type { TFunction } from 'i18next'
 import type { Locator, Page } from 'playwright-core'
 import type { BackupFile } from '../../src/domain/backup/fileSchema'
+import { isDoubleTap, type Tap } from '../../src/hooks/singleTap'
 import type { FakeBridge } from '../fake-bridge/fakeBridge'
 import { demoBackup } from './demoBackup'
 
@@ -42,11 +44,26 @@ export function createStage(
             .filter({ visible: true })
             .last()
 
+    let lastTap: Tap | null = null
+
+    // The app would take a quick second press on the same spot for a double tap.
+    async function press(name: string): Promise<void> {
+        const box = await find(name).boundingBox()
+        const centre = box && {
+            x: box.x + box.width / 2,
+            y: box.y + box.height / 2,
+        }
+        while (centre && isDoubleTap(lastTap, { ...centre, at: Date.now() }))
+            await delay(50)
+        await find(name).click()
+        lastTap = centre && { ...centre, at: Date.now() }
+    }
+
     const stage: Stage = {
         page,
         bridge,
         t,
-        press: (name) => find(name).click(),
+        press,
         fill: (label, text) =>
             page.getByRole('textbox', { name: label }).fill(text),
         see: (text) => find(text).waitFor(),

@@ -9,6 +9,7 @@ import type {
     BridgeResource,
     DesiredResource,
     ResourceRef,
+    Scene,
 } from '../domain/sync/resource'
 import type { Daylight, Position } from '../domain/time/sun'
 import type { Services } from '../services/services'
@@ -23,7 +24,13 @@ import { createV1Client } from './v1/client'
 import { requestOf, widgetPlanOf, widgetTogglePlanOf } from './v1/commands'
 import { readConfig, writeTimeZone, type BridgeConfig } from './v1/config'
 import { switchDaylightOn, writeSunLocation } from './v1/daylight'
-import { createGroup, deleteGroup, readGroups, updateGroup } from './v1/groups'
+import {
+    createGroup,
+    createGroupScene,
+    deleteGroup,
+    readGroups,
+    updateGroup,
+} from './v1/groups'
 import {
     deleteLight,
     hasLight,
@@ -43,7 +50,7 @@ import {
     updateResource,
     type ResourceLists,
 } from './v1/resources'
-import { readSceneChanges } from './v1/scenes'
+import { readSceneChanges, readScenes, writeSceneChanges } from './v1/scenes'
 
 export type { ResourceLists }
 
@@ -81,7 +88,11 @@ export interface BridgeApi {
     readResourceLists: () => Promise<ResourceLists>
     /** Null if the bridge says that the resource does not exist. */
     readResource: (ref: ResourceRef) => Promise<BridgeResource | null>
+    readScenes: () => Promise<Scene[]>
     readSceneChanges: (sceneId: string) => Promise<LightChanges>
+    writeSceneChanges: (sceneId: string, changes: LightChanges) => Promise<void>
+    /** Creates an untagged scene that every app lists under the group. Resolves to its id. */
+    createGroupScene: (bridgeGroupId: string, name: string) => Promise<string>
     /** Resolves to the new resource, as read back from the bridge. */
     createResource: (desired: DesiredResource) => Promise<BridgeResource>
     /** Fails as "missing" if the resource has changed since it was read. */
@@ -148,7 +159,10 @@ export function createBridgeApi(
 
         readResourceLists: () => readResourceLists(v1),
         readResource: (ref) => readResource(v1, ref),
+        readScenes: () => readScenes(v1),
         readSceneChanges: (id) => readSceneChanges(v1, id),
+        writeSceneChanges: (id, changes) => writeSceneChanges(v1, id, changes),
+        createGroupScene: (id, name) => createGroupScene(v1, id, name),
         createResource: (desired) => createResource(v1, desired),
         updateResource: (held, desired) => updateResource(v1, held, desired),
         deleteResource: (held) => deleteResource(v1, held),

@@ -8,6 +8,7 @@ import { bridgeResourcesSlice } from './core/bridgeResources/bridgeResourcesSlic
 import { bridgeSlice } from './core/connection/bridgeSlice'
 import { statusSlice } from './core/connection/statusSlice'
 import { movesSlice } from './core/groups/movesSlice'
+import { isOutdatedSlice } from './core/home/isOutdatedSlice'
 import { knownGroupsSlice } from './core/home/knownGroupsSlice'
 import { knownLightsSlice } from './core/home/knownLightsSlice'
 import { lightsSlice } from './core/home/lightsSlice'
@@ -56,6 +57,7 @@ const cacheReducer = combineReducers({
 const unsavedReducers = {
     storage: storageSlice.reducer,
     status: statusSlice.reducer,
+    isOutdated: isOutdatedSlice.reducer,
     pending: pendingSlice.reducer,
     phone: phoneSlice.reducer,
     locationAccess: accessSlice.reducer,

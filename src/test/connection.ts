@@ -4,9 +4,10 @@ import {
     type FakeBridgeOptions,
 } from '../../dev/fake-bridge/fakeBridge'
 import { inProcessDevice } from '../../dev/harness/devices'
-import type { RunningApp } from '../../dev/harness/runningApp'
 import { BRIDGE_HOST, pairAt, type Harness } from '../../dev/harness/harness'
+import type { RunningApp } from '../../dev/harness/runningApp'
 import { saveRemote } from '../store/features/remoteAccess/remote'
+import { requestTo } from './harness'
 
 export const HOME_ADDRESS = { host: BRIDGE_HOST, port: null }
 export const REMOTE_HOST = 'home.example'
@@ -67,4 +68,34 @@ export function recordStatuses({ runtime, state }: RunningApp) {
         if (state().status !== statuses.at(-1)) statuses.push(state().status)
     })
     return statuses
+}
+
+/** Answers the next such request with HTTP 502, whether or not the bridge has carried it out. */
+export function badGatewayAtNext(
+    { net }: HarnessParts,
+    matches: ReturnType<typeof requestTo>,
+    { isCarriedOut = false } = {},
+) {
+    const device = net.wifi.get(BRIDGE_HOST)
+    if (!device) throw new Error('The bridge is not on the network.')
+    net.wifi.set(BRIDGE_HOST, async (request) => {
+        if (!matches({ method: request.method, path: request.url }))
+            return device(request)
+        net.wifi.set(BRIDGE_HOST, device)
+        if (isCarriedOut) await device(request)
+        return {
+            outcome: 'answered',
+            status: 502,
+            body: '<h1>Bad Gateway</h1>',
+            fingerprint: request.pin,
+        }
+    })
+}
+
+/** Fails every such request, until `bridge.clearFaults()`. */
+export function keepFailing(
+    bridge: FakeBridge,
+    ...fault: Parameters<FakeBridge['failNext']>
+) {
+    for (let count = 0; count < 500; count += 1) bridge.failNext(...fault)
 }

@@ -4,6 +4,7 @@ import { PICKER_PATTERNS } from '../../dev/stand-ins/TypedPicker'
 // What a person does to the app. Each waits for its control to appear.
 
 type Name = string | RegExp
+type Target = ReturnType<typeof screen.getByText>
 
 /** If several elements have the text, taps the last, which is the one in a dialog. */
 export async function tapText(text: Name) {
@@ -13,6 +14,19 @@ export async function tapText(text: Name) {
 
 export async function tapLabel(label: Name) {
     await userEvent.press(await screen.findByLabelText(label))
+}
+
+/** Two quick taps on one spot. `findNext` waits for what the first puts under the finger. */
+export async function doubleTap(
+    target: Target,
+    findNext: () => Promise<Target>,
+) {
+    const start = Date.now()
+    const touchAt = (timestamp: number) => ({
+        nativeEvent: { pageX: 300, pageY: 80, timestamp },
+    })
+    await fireEvent(target, 'press', touchAt(start))
+    await fireEvent(await findNext(), 'press', touchAt(start + 150))
 }
 
 export async function typeInto(label: Name, text: string) {

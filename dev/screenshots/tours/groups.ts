@@ -3,6 +3,7 @@ import type { Tour } from '../stage'
 export const groups: Tour = async ({
     t,
     press,
+    see,
     scrollTo,
     openMenu,
     pair,
@@ -17,6 +18,7 @@ export const groups: Tour = async ({
     await scrollTo(t('presets.scenes'))
     await shoot('group-scenes')
     await press('Counter')
+    await see(t('groups.move'))
     await shoot('group-move')
     await press(t('common.cancel'))
     await press(t('groups.delete'))

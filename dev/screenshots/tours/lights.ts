@@ -14,6 +14,7 @@ export const lights: Tour = async (stage) => {
     await page.mouse.move(10, 300)
     await page.mouse.wheel(0, -2000)
     await shoot('lights-offline')
+    await typedAddress(stage)
 
     bridge.switches.unreachable = false
     for (const id of Object.keys(bridge.lights()))
@@ -25,7 +26,13 @@ export const lights: Tour = async (stage) => {
     await shoot('drawer')
 }
 
-async function colorLight({ t, press, scrollTo, shoot }: Stage): Promise<void> {
+async function colorLight({
+    t,
+    press,
+    see,
+    scrollTo,
+    shoot,
+}: Stage): Promise<void> {
     await press(t('lights.percent', { percent: 72 }))
     await shoot('light-color')
     await press(t('controls.white'))
@@ -36,12 +43,20 @@ async function colorLight({ t, press, scrollTo, shoot }: Stage): Promise<void> {
     await shoot('light-power-on')
     await press(t('common.cancel'))
     await press(t('light.remove'))
+    await see(t('common.remove'))
     await shoot('light-remove')
     await press(t('common.cancel'))
 
     await press(t('common.rename'))
     await shoot('light-rename')
     await press(t('common.back'))
+    await press(t('common.back'))
+}
+
+async function typedAddress({ t, press, shoot }: Stage): Promise<void> {
+    await press(t('connection.enterAddress'))
+    await press(t('setup.connect'))
+    await shoot('find-bridge')
     await press(t('common.back'))
 }
 

@@ -9,9 +9,11 @@ export const remote: Tour = async (stage) => {
 
     await fill(t('remote.host'), bridgeAddress)
     await press(t('remote.test'))
-    await see(t('remote.verdict.plainOnly'))
+    await see(t('remote.verdict.privateAddress'))
     await shoot('remote-tested')
     await press(t('common.save'))
+    await shoot('remote-save-anyway')
+    await press(t('remote.failedYes'))
     await shoot('remote-consent')
     await press(t('common.cancel'))
 

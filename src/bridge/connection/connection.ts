@@ -81,6 +81,7 @@ export function createConnection(
         // `forget` was called meanwhile, so this route may belong to an old network or address.
         if (generation !== startGeneration) return connect()
 
+        if (route === 'busy') throw new AppError('busy')
         if (!isRoute(route)) {
             context.onStatus(route)
             throw new AppError(route === 'offline' ? 'offline' : 'notPaired')
@@ -108,7 +109,7 @@ export function createConnection(
             return true
 
         const route = await confirmRoute(
-            transport,
+            services,
             active.route,
             active.bridge.id,
         )
@@ -125,7 +126,7 @@ export function createConnection(
 
         active.localTriedAt = clock.now()
         const route = await confirmRoute(
-            transport,
+            services,
             localRoute(active.bridge),
             active.bridge.id,
         )

@@ -6,9 +6,8 @@ import type {
 } from '../../domain/connection/bridge'
 import { lacksPlainConsent } from '../../domain/connection/remoteAccess'
 import type { Services } from '../../services/services'
-import type { Transport } from '../../services/transport'
 import type { Endpoint } from '../http/exchange'
-import { isBridge, probe } from '../v1/probe'
+import { isBridge, probe, type ProbeServices } from '../v1/probe'
 
 const LOCAL_TIMEOUT_MS = 2000
 const REMOTE_TIMEOUT_MS = 8000
@@ -17,7 +16,10 @@ export interface Route extends Endpoint {
     kind: RouteKind
 }
 
-export type NoRoute = 'offline' | 'newCertificate'
+/** Why a route cannot be used. Those that tell the owner more come first. */
+const NO_ROUTES = ['newCertificate', 'busy', 'offline'] as const
+
+export type NoRoute = (typeof NO_ROUTES)[number]
 
 export function localRoute({ address, pin }: FoundBridge): Route {
     return {
@@ -52,35 +54,36 @@ export function routesOf(bridge: Bridge): Route[] {
 }
 
 export async function chooseRoute(
-    { transport, network }: Pick<Services, 'transport' | 'network'>,
+    services: ProbeServices & Pick<Services, 'network'>,
     bridge: Bridge,
 ): Promise<Route | NoRoute> {
     const routes = routesOf(bridge)
     // Off Wi-Fi, only a VPN reaches the local address, so both routes are tried at once.
     const rounds =
-        (await network.current()) === 'wifi'
+        (await services.network.current()) === 'wifi'
             ? routes.map((route) => [route])
             : [routes]
 
-    let failure: NoRoute = 'offline'
+    const failures: NoRoute[] = []
     for (const round of rounds) {
         const result = await firstRoute(
-            round.map((route) => confirmRoute(transport, route, bridge.id)),
+            round.map((route) => confirmRoute(services, route, bridge.id)),
         )
         if (isRoute(result)) return result
-        if (result === 'newCertificate') failure = result
+        failures.push(result)
     }
-    return failure
+    return mainFailure(failures)
 }
 
 /** The route itself if our bridge answers on it. No credential is sent. */
 export async function confirmRoute(
-    transport: Transport,
+    services: ProbeServices,
     route: Route,
     bridgeId: string,
 ): Promise<Route | NoRoute> {
-    const answer = await probe(transport, route)
+    const answer = await probe(services, route)
     if (isBridge(answer, bridgeId)) return route
+    if (answer.outcome === 'busy') return 'busy'
 
     // An update can give a bridge its first certificate, and block its HTTP.
     const mayBlockHttp =
@@ -89,7 +92,7 @@ export async function confirmRoute(
         answer.outcome === 'notABridge'
     if (answer.outcome !== 'wrongCertificate' && !mayBlockHttp) return 'offline'
 
-    const unpinned = await probe(transport, {
+    const unpinned = await probe(services, {
         ...route,
         secure: true,
         pin: null,
@@ -99,6 +102,10 @@ export async function confirmRoute(
 
 export function isRoute(result: Route | NoRoute): result is Route {
     return typeof result === 'object'
+}
+
+function mainFailure(results: (Route | NoRoute)[]): NoRoute {
+    return NO_ROUTES.find((failure) => results.includes(failure)) ?? 'offline'
 }
 
 function firstRoute(
@@ -111,11 +118,7 @@ function firstRoute(
             })
         }
         void Promise.all(attempts).then((results) => {
-            resolve(
-                results.includes('newCertificate')
-                    ? 'newCertificate'
-                    : 'offline',
-            )
+            resolve(mainFailure(results))
         })
     })
 }

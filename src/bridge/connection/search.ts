@@ -1,7 +1,7 @@
 import { limitAsync } from 'es-toolkit'
 import type { Address } from '../../domain/connection/address'
 import type { FoundBridge } from '../../domain/connection/bridge'
-import type { Transport } from '../../services/transport'
+import type { ProbeServices } from '../v1/probe'
 import { identify } from './identify'
 
 // Android's transport uses one thread for each request in flight.
@@ -16,7 +16,7 @@ export interface SearchOptions {
 }
 
 export async function searchAddresses(
-    transport: Transport,
+    services: ProbeServices,
     addresses: Address[],
     options: SearchOptions,
 ): Promise<void> {
@@ -27,7 +27,7 @@ export async function searchAddresses(
         async (address: Address) =>
             signal.aborted
                 ? null
-                : identify(transport, address, PROBE_TIMEOUT_MS),
+                : identify(services, address, PROBE_TIMEOUT_MS),
         MAX_CONCURRENT_PROBES,
     )
     await Promise.all(

@@ -3,18 +3,19 @@ import { AppError, errorCodeOf } from '../../domain/common/appError'
 import type { Clock } from '../../services/clock'
 import { GAP_MS, type Command } from '../commands/command'
 import type { Connection, Send } from '../connection/connection'
+import { backOffMs, MAX_ATTEMPTS } from '../http/backOff'
 import type { BridgeRequest } from '../http/exchange'
+import { BadGatewayError } from '../v1/replies'
 import {
     addJob,
-    rateLimitsOf,
     nextJob,
-    type RateLimit,
+    rateLimitsOf,
     type Job,
+    type RateLimit,
     type Task,
 } from './jobs'
 
-export const MAX_ATTEMPTS = 4
-const FIRST_RETRY_MS = 200
+export { MAX_ATTEMPTS }
 
 export type Enqueue = (task: Task) => Promise<unknown>
 
@@ -82,7 +83,7 @@ export function createQueue(
     // The job returns to the front of the queue. Newer commands for its lights either
     // replace it or wait behind it.
     async function retry(job: Job): Promise<void> {
-        const pauseMs = FIRST_RETRY_MS * 2 ** (job.attempts - 1)
+        const pauseMs = backOffMs(job.attempts)
         job.isBackingOff = true
         waiting = waiting.reduce((jobs, newer) => addJob(jobs, newer), [job])
         await clock.delay(pauseMs)
@@ -123,8 +124,9 @@ function isRetryable(task: Task, error: unknown): boolean {
     const errorCode = errorCodeOf(error)
     const isIdempotent =
         task.kind !== 'call' || ['GET', 'PUT'].includes(task.request.method)
-    return (
-        errorCode === 'busy' ||
-        (isIdempotent && (errorCode === 'noAnswer' || errorCode === 'badReply'))
-    )
+    const mayHaveWorked =
+        errorCode === 'noAnswer' ||
+        errorCode === 'badReply' ||
+        error instanceof BadGatewayError
+    return mayHaveWorked ? isIdempotent : errorCode === 'busy'
 }

@@ -69,6 +69,19 @@ export function deleteGroup(
     return client.remove(`/groups/${bridgeGroupId}`)
 }
 
+export function createGroupScene(
+    client: V1Client,
+    bridgeGroupId: string,
+    name: string,
+): Promise<string> {
+    return client.create('/scenes', {
+        name,
+        type: 'GroupScene',
+        group: bridgeGroupId,
+        recycle: false,
+    })
+}
+
 function groupFields(
     { name, lightIds, roomClass }: Partial<GroupDraft>,
     { toBridge }: LightIdMap,

@@ -1,19 +1,36 @@
 import { attempt } from 'es-toolkit'
+import { errorCodeOf } from '../../domain/common/appError'
 import type {
     BridgeIdentity,
     FoundBridge,
 } from '../../domain/connection/bridge'
+import type { Services } from '../../services/services'
 import type { Transport, TransportFailure } from '../../services/transport'
+import { backOffMs, MAX_ATTEMPTS } from '../http/backOff'
 import { exchange, type Endpoint } from '../http/exchange'
 import { readReply } from './replies'
 import { fieldsOf, textOf, type Fields } from './wire'
 
 export type Probe =
     | { outcome: 'bridge'; bridge: FoundBridge }
-    | { outcome: 'notABridge' | TransportFailure }
+    | { outcome: 'notABridge' | 'busy' | TransportFailure }
 
-/** Asks what is at an endpoint. No credential is sent. */
+export type ProbeServices = Pick<Services, 'transport' | 'clock'>
+
+/** Asks what is at an endpoint, and again while it is busy. No credential is sent. */
 export async function probe(
+    { transport, clock }: ProbeServices,
+    endpoint: Endpoint,
+): Promise<Probe> {
+    for (let attempts = 1; ; attempts += 1) {
+        const result = await probeOnce(transport, endpoint)
+        if (result.outcome !== 'busy' || attempts === MAX_ATTEMPTS)
+            return result
+        await clock.delay(backOffMs(attempts))
+    }
+}
+
+async function probeOnce(
     transport: Transport,
     endpoint: Endpoint,
 ): Promise<Probe> {
@@ -23,7 +40,8 @@ export async function probe(
     })
     if (result.outcome !== 'answered') return result
 
-    const [, config] = attempt(() => readReply(result))
+    const [error, config] = attempt(() => readReply(result))
+    if (errorCodeOf(error) === 'busy') return { outcome: 'busy' }
     const identity = readIdentity(fieldsOf(config))
     if (identity === null) return { outcome: 'notABridge' }
     return {

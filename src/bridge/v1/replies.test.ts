@@ -41,7 +41,8 @@ it.each([
     [301, 'refused'],
     [403, 'refused'],
     [429, 'busy'],
-    [502, 'badReply'],
+    [500, 'badReply'],
+    [502, 'busy'],
     [503, 'busy'],
 ])('takes an HTML page with status %i as %s', (status, errorCode) => {
     expect(reading('<h1>Hello</h1>', status)).toThrow(errorCode)

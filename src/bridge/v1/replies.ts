@@ -4,6 +4,14 @@ import type { TransportReply } from '../../services/transport'
 import { fieldsOf, listOf, textOf } from './wire'
 
 const BUSY_STATUSES = [429, 503]
+const BAD_GATEWAY = 502
+
+/** The bridge is busy, but unlike with other busy replies, it may have carried the request out. */
+export class BadGatewayError extends AppError {
+    constructor() {
+        super('busy')
+    }
+}
 
 const ERROR_CODE_BY_TYPE = new Map<unknown, ErrorCode>([
     [1, 'notPaired'],
@@ -28,6 +36,7 @@ const ERROR_CODE_BY_TYPE = new Map<unknown, ErrorCode>([
 /** The JSON of a reply. Errors come with HTTP 200 too, even among successes. */
 export function readReply({ status, body }: TransportReply): unknown {
     if (BUSY_STATUSES.includes(status)) throw new AppError('busy')
+    if (status === BAD_GATEWAY) throw new BadGatewayError()
 
     const [unreadable, json] = attempt((): unknown => JSON.parse(body))
     const refusal = listOf(json)

@@ -32,6 +32,14 @@ export function readScene(
     }
 }
 
+export async function readScenes(client: V1Client): Promise<Scene[]> {
+    const scenes = await client.get('/scenes')
+    const credential = await client.credential()
+    return mapResources(scenes, (id, scene) =>
+        readScene(id, scene, credential, client.lightIds()),
+    )
+}
+
 export async function readSceneChanges(
     client: V1Client,
     id: string,

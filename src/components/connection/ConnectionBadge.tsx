@@ -4,14 +4,16 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { MAX_HEADER_SCALE, TOUCH_SIZE } from '../../context/theme'
-import { selectStatus } from '../../store/core/connection/selectors'
-import { AppDialog } from '../controls/AppDialog'
 import { useDisclosure } from '../../hooks/useDisclosure'
+import { selectStatus } from '../../store/core/connection/selectors'
+import { selectIsOutdated } from '../../store/core/home/selectors'
+import { AppDialog } from '../controls/AppDialog'
 
 const ICONS = {
     connecting: 'dots-horizontal',
     local: 'wifi',
     remote: 'earth',
+    outdated: 'sync-alert',
     offline: 'wifi-off',
 }
 
@@ -19,12 +21,14 @@ export function ConnectionBadge(): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const explanation = useDisclosure()
-    const status = useAppSelector(selectStatus)
+    const status = useAppSelector((state) =>
+        selectIsOutdated(state) ? 'outdated' : selectStatus(state),
+    )
     const badge =
         status === 'revoked' || status === 'newCertificate' ? 'offline' : status
     const label = t(`connection.badge.${badge}`)
     const [backgroundColor, color] =
-        badge === 'offline'
+        badge === 'offline' || badge === 'outdated'
             ? [colors.errorContainer, colors.onErrorContainer]
             : [colors.secondaryContainer, colors.onSecondaryContainer]
 

@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { loopbackDevice } from '../../../dev/harness/devices'
 import { BRIDGE_HOST } from '../../../dev/harness/harness'
-import { MINUTE } from '../../domain/time/time'
+import { MINUTE, SECOND } from '../../domain/time/time'
 import { SAVED_KEY } from '../../store/core/persistence/document'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
 import { aPreset } from '../../test/builders'
-import { aStrangerAt } from '../../test/connection'
-import { tapLabel, tapText } from '../../test/gestures'
+import { aStrangerAt, keepFailing } from '../../test/connection'
+import { tapLabel, tapText, typeInto } from '../../test/gestures'
+import { requestTo } from '../../test/harness'
 import { hideAll } from '../../test/oddReplies'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -83,4 +84,27 @@ it('starts a change of bridge once the owner confirms a reset', async () => {
     await tapText('Set up')
 
     expect(await screen.findByText(/move to this bridge/)).toBeOnTheScreen()
+})
+
+it('follows the bridge to a typed address', async () => {
+    const { openApp } = await aBridgeThatMoved()
+    await openApp()
+
+    await tapText('Enter address')
+    await typeInto('Bridge address', '192.0.2.37')
+    await tapText('Connect')
+
+    expect(await screen.findByText('Local')).toBeOnTheScreen()
+})
+
+it('stops saying Local when the lights cannot be read', async () => {
+    const { bridge, clock, openApp } = await aPairedInstall()
+    keepFailing(bridge, 'http503', requestTo('GET', '/lights'))
+    await openApp()
+    await screen.findByText('Local')
+
+    clock.skip(25 * SECOND)
+
+    expect(await screen.findByText('Outdated')).toBeOnTheScreen()
+    expect(screen.getByText(/not reporting its lights/)).toBeOnTheScreen()
 })

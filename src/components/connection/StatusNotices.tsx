@@ -7,6 +7,7 @@ import { showToast } from '../../hooks/toast'
 import { useBusyRun, useRun } from '../../hooks/useRun'
 import { selectIsClockWrong } from '../../store/core/bridgeResources/calendar'
 import { selectStatus } from '../../store/core/connection/selectors'
+import { selectIsOutdated } from '../../store/core/home/selectors'
 import { saveNow } from '../../store/core/persistence/savedData'
 import { selectIsResetSuspected } from '../../store/features/bridgeChange/reset'
 import { findMyBridge } from '../../store/features/pairing/findMyBridge'
@@ -20,6 +21,7 @@ export function StatusNotices(): ReactElement {
     const router = useRouter()
     const run = useRun()
     const status = useAppSelector(selectStatus)
+    const isOutdated = useAppSelector(selectIsOutdated)
     const saveErrorCode = useAppSelector((state) => state.storage.saveErrorCode)
     const isClockWrong = useAppSelector(selectIsClockWrong)
     const isResetSuspected = useAppSelector(selectIsResetSuspected)
@@ -30,6 +32,13 @@ export function StatusNotices(): ReactElement {
     return (
         <>
             {status === 'offline' && <OfflineNotice />}
+            {isOutdated && (
+                <Notice
+                    tone="error"
+                    icon="sync-alert"
+                    text={t('connection.about.outdated')}
+                />
+            )}
             {needsPairing(status) && (
                 <PairAgainNotice text={t(`connection.about.${status}`)} />
             )}
@@ -60,7 +69,9 @@ export function StatusNotices(): ReactElement {
     )
 }
 
-function PairAgainNotice({ text }: Readonly<{ text: string }>): ReactElement {
+export function PairAgainNotice({
+    text,
+}: Readonly<{ text: string }>): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     return (
@@ -80,6 +91,7 @@ function PairAgainNotice({ text }: Readonly<{ text: string }>): ReactElement {
 
 function OfflineNotice(): ReactElement {
     const { t } = useTranslation()
+    const router = useRouter()
     const [run, isBusy] = useBusyRun()
     const [hasNewCertificate, setHasNewCertificate] = useState(false)
 
@@ -98,6 +110,12 @@ function OfflineNotice(): ReactElement {
             tone="error"
             icon="wifi-off"
             text={t('connection.offline')}
+            secondAction={{
+                label: t('connection.enterAddress'),
+                onPress: () => {
+                    router.push('/find-bridge')
+                },
+            }}
             action={{
                 label: t('connection.find'),
                 isBusy,

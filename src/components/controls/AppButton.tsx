@@ -2,12 +2,18 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, type ButtonProps } from 'react-native-paper'
 import { MAX_LABEL_SCALE, TOUCH_SIZE } from '../../context/theme'
+import { singleTap } from '../../hooks/singleTap'
+
+interface Props extends Omit<ButtonProps, 'onPress'> {
+    onPress: () => void
+}
 
 /** Paper's button, with a full-size touch target, and disabled while it is loading. */
 export function AppButton({
     style,
+    onPress,
     ...props
-}: Readonly<ButtonProps>): ReactElement {
+}: Readonly<Props>): ReactElement {
     const isDisabled = props.disabled === true || props.loading === true
     return (
         <Button
@@ -16,6 +22,7 @@ export function AppButton({
             disabled={isDisabled}
             style={[styles.button, style]}
             contentStyle={styles.content}
+            onPress={singleTap(onPress)}
         />
     )
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { IconButton } from 'react-native-paper'
 import { TOUCH_SIZE } from '../../context/theme'
+import { singleTap } from '../../hooks/singleTap'
 
 interface Props {
     icon: string
@@ -12,6 +13,7 @@ interface Props {
 
 export function AppIconButton({
     name,
+    onPress,
     ...props
 }: Readonly<Props>): ReactElement {
     return (
@@ -19,6 +21,7 @@ export function AppIconButton({
             {...props}
             accessibilityLabel={name}
             style={styles.button}
+            onPress={singleTap(onPress)}
         />
     )
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Icon, useTheme } from 'react-native-paper'
-import { AppDialog } from './AppDialog'
+import { singleTap } from '../../hooks/singleTap'
 import { Row } from '../layout/Row'
+import { AppDialog } from './AppDialog'
 
 export interface Choice<Value> {
     value: Value
@@ -48,10 +49,10 @@ export function ChoiceDialog<Value extends string | null>({
                         )
                     }
                     style={styles.row}
-                    onPress={() => {
+                    onPress={singleTap(() => {
                         onDismiss()
                         onChoose(value)
-                    }}
+                    })}
                 />
             ))}
         </AppDialog>

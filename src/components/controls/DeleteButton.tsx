@@ -7,9 +7,13 @@ import { useLeave } from '../../hooks/useLeave'
 import { useAsk, type Question } from './Questions'
 import { useBusyRun } from '../../hooks/useRun'
 
+export type DeleteQuestion = Pick<Question, 'title' | 'text'> &
+    Partial<Question>
+
 interface Props {
     label: string
-    question: Pick<Question, 'title' | 'text'> & Partial<Question>
+    /** A thunk, where the question depends on a fresh reading of the bridge. */
+    question: DeleteQuestion | AppThunk<Promise<DeleteQuestion>>
     deletion: AppThunk
     disabled?: boolean
 }
@@ -28,10 +32,16 @@ export function DeleteButton({
     const [run, isBusy] = useBusyRun()
 
     async function askAndDelete(): Promise<void> {
+        const wording =
+            typeof question === 'function'
+                ? (await run(question))?.value
+                : question
+        if (!wording) return
+
         const isAgreed = await ask({
             yes: t('common.delete'),
             isDestructive: true,
-            ...question,
+            ...wording,
         })
         if (isAgreed && (await run(deletion))) leave()
     }

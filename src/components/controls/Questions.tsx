@@ -30,20 +30,21 @@ export function useAsk(): Ask {
     return ask
 }
 
-/** Provides `useAsk`, which shows a confirmation dialog. */
+/** Provides `useAsk`, which shows confirmation dialogs, one after the other. */
 export function Questions({
     children,
 }: Readonly<{ children: ReactNode }>): ReactElement {
-    const [open, setOpen] = useState<OpenQuestion | null>(null)
+    const [waiting, setWaiting] = useState<OpenQuestion[]>([])
+    const [open] = waiting
 
     const ask: Ask = (question) =>
         new Promise((resolve) => {
-            setOpen({ ...question, resolve })
+            setWaiting((others) => [...others, { ...question, resolve }])
         })
 
     const answer = (isAgreed: boolean) => () => {
         open?.resolve(isAgreed)
-        setOpen(null)
+        setWaiting((all) => all.filter((question) => question !== open))
     }
 
     return (

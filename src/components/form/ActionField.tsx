@@ -10,6 +10,7 @@ import { firstPresetAction, presetChoices } from './choices'
 import type { InputErrorCode } from './inputRules'
 import { SelectField } from './SelectField'
 import { TargetField } from './TargetField'
+import { useLastValue } from './useLastValue'
 
 type Kind = LightAction['kind'] | 'none'
 
@@ -33,11 +34,13 @@ export function ActionField({
     const kinds: Kind[] = onClear
         ? ['preset', 'off', 'none']
         : ['preset', 'off']
+    const lastPreset = useLastValue(value?.kind === 'preset' ? value : null)
+    const lastOff = useLastValue(value?.kind === 'off' ? value : null)
 
     function changeKind(kind: Kind): void {
         if (kind === 'none') onClear?.()
-        else if (kind !== value?.kind)
-            onChange(kind === 'off' ? ALL_OFF : firstPresetAction(presets))
+        else if (kind === 'off') onChange(lastOff ?? ALL_OFF)
+        else onChange(lastPreset ?? firstPresetAction(presets))
     }
 
     return (

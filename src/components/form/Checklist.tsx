@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { GUTTER, TOUCH_SIZE } from '../../context/theme'
+import { singleTap } from '../../hooks/singleTap'
 import { Muted } from '../layout/Muted'
 
 export interface ChecklistItem {
@@ -37,9 +38,9 @@ export function Checklist({
                         accessibilityHint={detail}
                         aria-checked={isChecked}
                         disabled={disabled}
-                        onPress={() => {
+                        onPress={singleTap(() => {
                             onChange(xor(value, [id]))
-                        }}
+                        })}
                     >
                         <View style={styles.item}>
                             <Icon

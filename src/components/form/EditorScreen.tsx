@@ -6,12 +6,13 @@ import {
     type UseFormReturn,
 } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { MAX_HEADER_SCALE } from '../../context/theme'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { GAP, MAX_HEADER_SCALE } from '../../context/theme'
 import { hideToast, showToast } from '../../hooks/toast'
 import { AllowLeavingContext, useLeave } from '../../hooks/useLeave'
 import { AppButton } from '../controls/AppButton'
-import { Screen } from '../screen/Screen'
 import { useAsk } from '../controls/Questions'
+import { Screen } from '../screen/Screen'
 
 interface Props<Values extends FieldValues> {
     title: string
@@ -21,7 +22,10 @@ interface Props<Values extends FieldValues> {
     children: ReactNode
 }
 
-/** A form with Save in its header, which asks before unsaved edits are dropped. */
+/**
+ * A form with Save in its header, which asks before unsaved edits are dropped. During a
+ * save it takes no edits and stays open, so that a failure loses nothing.
+ */
 export function EditorScreen<Values extends FieldValues>({
     title,
     form,
@@ -46,8 +50,11 @@ export function EditorScreen<Values extends FieldValues>({
     }
 
     const stopPreventing = usePreventRemove(
-        isDirty && !canLeave,
-        ({ repeat }) => void askToDiscard(repeat),
+        (isDirty || isSubmitting) && !canLeave,
+        ({ repeat }) => {
+            if (isSubmitting) showToast('error', t('common.stillSaving'))
+            else void askToDiscard(repeat)
+        },
     )
 
     function allowLeaving(): void {
@@ -58,7 +65,10 @@ export function EditorScreen<Values extends FieldValues>({
     async function save(values: Values): Promise<void> {
         // The "Not saved" toast of an earlier attempt may still be visible.
         hideToast()
+        Keyboard.dismiss()
         if ((await onSave(values)) === null) return
+        // So may the "Still saving" toast by now.
+        hideToast()
         allowLeaving()
         leave()
     }
@@ -84,8 +94,17 @@ export function EditorScreen<Values extends FieldValues>({
             }
         >
             <AllowLeavingContext value={allowLeaving}>
-                {children}
+                <View
+                    pointerEvents={isSubmitting ? 'none' : 'auto'}
+                    style={styles.fields}
+                >
+                    {children}
+                </View>
             </AllowLeavingContext>
         </Screen>
     )
 }
+
+const styles = StyleSheet.create({
+    fields: { gap: GAP },
+})

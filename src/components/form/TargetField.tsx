@@ -5,6 +5,7 @@ import { Divider } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
 import type { Selection, Target } from '../../domain/lights/target'
+import { useDisclosure } from '../../hooks/useDisclosure'
 import {
     selectAbsentGroups,
     selectAbsentLights,
@@ -12,11 +13,11 @@ import {
 } from '../../store/core/home/selectors'
 import { AppDialog } from '../controls/AppDialog'
 import { describeTarget } from '../light/describe'
-import { useDisclosure } from '../../hooks/useDisclosure'
 import { ButtonField } from './ButtonField'
 import { Checklist } from './Checklist'
 import { lightItems } from './choices'
 import type { Field } from './useField'
+import { useLastValue } from './useLastValue'
 import { useMissingItems } from './useMissingItems'
 
 const NOTHING: Selection = { lightIds: [], groupIds: [] }
@@ -31,6 +32,8 @@ export function TargetField({
     const dialog = useDisclosure()
     const layout = useAppSelector(selectLayout)
     const selection = value === 'all' ? NOTHING : value
+    const lastSelection =
+        useLastValue(value === 'all' ? null : value) ?? NOTHING
     const missingGroups = useMissingItems(
         selectAbsentGroups,
         selection.groupIds,
@@ -59,7 +62,9 @@ export function TargetField({
                             items={[{ id: 'all', name: t('action.allLights') }]}
                             value={value === 'all' ? ['all'] : []}
                             onChange={() => {
-                                onChange(value === 'all' ? NOTHING : 'all')
+                                onChange(
+                                    value === 'all' ? lastSelection : 'all',
+                                )
                             }}
                         />
                         <Divider />

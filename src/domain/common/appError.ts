@@ -13,6 +13,7 @@ export type ErrorCode =
     | 'missing'
     | 'lightOff'
     | 'lightInRoom'
+    | 'lastLight'
     | 'fixedGroup'
     | 'sceneLocked'
     | 'sceneUnreadable'

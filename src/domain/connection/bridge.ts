@@ -35,8 +35,12 @@ export type RemoteVerdict =
     | 'plainOnly'
     /** Our bridge answers only over HTTPS, but was paired before it had a certificate. */
     | 'needsPin'
+    /** The address leads to the bridge only from inside the home. */
+    | 'privateAddress'
+    | 'newCertificate'
     | 'otherBridge'
     | 'notABridge'
+    | 'busy'
     | 'noAnswer'
 
 export type RouteKind = 'local' | 'remote'
@@ -49,6 +53,19 @@ export type ConnectionStatus =
     | 'revoked'
     /** Something with our bridge's id shows another certificate. */
     | 'newCertificate'
+
+export type BridgeMatch =
+    'same' | 'newCertificate' | 'notEncrypted' | 'otherBridge'
+
+/** Anyone can claim an id, so a bridge is the paired one only if its certificate matches too. */
+export function matchBridge(
+    paired: FoundBridge,
+    found: FoundBridge,
+): BridgeMatch {
+    if (found.id !== paired.id) return 'otherBridge'
+    if (found.pin === paired.pin) return 'same'
+    return found.pin === null ? 'notEncrypted' : 'newCertificate'
+}
 
 export function isOnline(status: ConnectionStatus): boolean {
     return status === 'local' || status === 'remote'

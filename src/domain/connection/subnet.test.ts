@@ -1,7 +1,6 @@
 import fc from 'fast-check'
 import { BlockList } from 'node:net'
-
-import { neighboursOf } from './subnet'
+import { isPrivateIpv4, neighboursOf } from './subnet'
 
 const RUNS = { seed: 1, numRuns: 60 }
 
@@ -125,4 +124,14 @@ test('in a wide network, the /24 of the phone comes first', () => {
         ),
         RUNS,
     )
+})
+
+it.each([
+    [[10, 1, 2, 3], true],
+    [[172, 31, 0, 9], true],
+    [[172, 32, 0, 9], false],
+    [[192, 168, 1, 20], true],
+    [[203, 0, 113, 7], false],
+])('tells whether %j is private', (octets, isPrivate) => {
+    expect(isPrivateIpv4(octets.join('.'))).toBe(isPrivate)
 })

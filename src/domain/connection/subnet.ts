@@ -13,6 +13,8 @@ const DEFAULT_PREFIX = 24
 /** A wider network would take minutes to search. */
 const WIDEST_PREFIX = 22
 
+const LOOPBACK = blockAround(toNumber([127, 0, 0, 0]), 8)
+
 const PRIVATE_BLOCKS = [
     blockAround(toNumber([10, 0, 0, 0]), 8),
     blockAround(toNumber([172, 16, 0, 0]), 12),
@@ -41,6 +43,15 @@ export function neighboursOf(
     return partition(hosts, (host) => contains(nearest, host))
         .flat()
         .map(format)
+}
+
+/** Whether the host is an IPv4 address that the internet does not route. */
+export function isPrivateIpv4(host: string): boolean {
+    const address = parse(host)
+    return (
+        address !== null &&
+        [...PRIVATE_BLOCKS, LOOPBACK].some((block) => contains(block, address))
+    )
 }
 
 // Phones report an unknown mask as null or as 0.0.0.0.

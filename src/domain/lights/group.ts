@@ -1,4 +1,4 @@
-import { isSubset, xor } from 'es-toolkit'
+import { difference, union, xor } from 'es-toolkit'
 import { hasApi, type BridgeIdentity } from '../connection/bridge'
 
 /**
@@ -61,15 +61,31 @@ export function roomsLosingLights(
     )
 }
 
-/** The rooms that would lose their last light. The bridge deletes their scenes. */
-export function roomsLeftEmpty(
-    draft: GroupDraft,
-    id: string | null,
-    groups: Group[],
-): Group[] {
-    return roomsLosingLights(draft, id, groups).filter((room) =>
-        isSubset(draft.lightIds, room.lightIds),
-    )
+/**
+ * Applies to `current` only what the owner changed between `shown` and `edited`, so that
+ * what another app changed meanwhile stays.
+ */
+export function mergeDrafts(
+    shown: GroupDraft,
+    edited: GroupDraft,
+    current: GroupDraft,
+): GroupDraft {
+    const added = difference(edited.lightIds, shown.lightIds)
+    const removed = difference(shown.lightIds, edited.lightIds)
+    return {
+        kind: current.kind,
+        name: edited.name === shown.name ? current.name : edited.name,
+        roomClass:
+            edited.roomClass === shown.roomClass
+                ? current.roomClass
+                : edited.roomClass,
+        lightIds: union(difference(current.lightIds, removed), added),
+    }
+}
+
+/** The official app shows zones, but no plain groups. */
+export function defaultGroupKind(bridge: BridgeIdentity): GroupKind {
+    return canHaveGroup(bridge, 'zone') ? 'zone' : 'group'
 }
 
 export function hasRoomClass(kind: GroupKind): boolean {

@@ -1,5 +1,6 @@
 import { looksLike } from '../lights/compareStates'
 import {
+    isLit,
     pickLights,
     type Light,
     type LightChanges,
@@ -50,9 +51,11 @@ export function presetChanges(preset: Preset, layout: Layout): LightChanges {
     }))
 }
 
-/** The current states of these lights, for a preset. */
+/** The current states of these lights, for a preset. An unreachable light counts as off. */
 export function captureStates(lights: Light[]): LightStates {
-    return Object.fromEntries(lights.map(({ id, state }) => [id, state]))
+    return Object.fromEntries(
+        lights.map((light) => [light.id, { ...light.state, on: isLit(light) }]),
+    )
 }
 
 export function isApplied(preset: Preset, home: Home): boolean {

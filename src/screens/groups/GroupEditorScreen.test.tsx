@@ -63,3 +63,19 @@ it.each([
     expect(await screen.findByText(text)).toBeOnTheScreen()
     expect(screen.queryByText('Zone')).not.toBeOnTheScreen()
 })
+
+it.each([
+    ['1.30.0', 'Zone'],
+    ['1.29.0', 'LightGroup'],
+])('by default gives a bridge of version %s a %s', async (apiVersion, type) => {
+    const { bridge, openApp } = await aPairedInstall({ apiVersion })
+    await openApp('/groups')
+    await tapLabel('New group')
+
+    await typeInto('Name', 'Corner')
+    await tapLabel('Balcony')
+    await tapText('Save')
+
+    await screen.findByText('Rooms')
+    expect(bridge.groups()[6]).toMatchObject({ name: 'Corner', type })
+})

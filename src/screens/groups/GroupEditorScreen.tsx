@@ -16,20 +16,19 @@ import { Panel } from '../../components/layout/Panel'
 import { GoneScreen } from '../../components/screen/GoneScreen'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
+    defaultGroupKind,
     hasRoomClass,
     type GroupDraft,
     type GroupKind,
 } from '../../domain/lights/group'
-import { useRun } from '../../hooks/useRun'
-import { saveGroup } from '../../store/core/groups/manage'
+import { requireBridge } from '../../store/core/connection/selectors'
 import { selectGroup, selectLayout } from '../../store/core/home/selectors'
 import { KindField } from './KindField'
 import { RoomClassField } from './RoomClassField'
-import { useAskAboutMembers } from './useAskAboutMembers'
+import { useSaveGroup } from './useSaveGroup'
 
-const NEW_GROUP: GroupDraft = {
+const NEW_GROUP: Omit<GroupDraft, 'kind'> = {
     name: '',
-    kind: 'group',
     roomClass: 'Other',
     lightIds: [],
 }
@@ -50,17 +49,20 @@ const emptyRoomSchema: ObjectSchema<GroupDraft> = schema.shape({
 
 export function GroupEditorScreen(): ReactElement {
     const { t } = useTranslation()
-    const run = useRun()
-    const askAboutMembers = useAskAboutMembers()
+    const saveGroup = useSaveGroup()
     const { id = null } = useLocalSearchParams<{ id?: string }>()
     const group = useAppSelector((state) => selectGroup(state, id))
     const layout = useAppSelector(selectLayout)
-    const [shownLightIds] = useState(group?.lightIds)
+    const bridge = useAppSelector(requireBridge)
+    const [shown] = useState(group)
     const form = useForm<GroupDraft>({
         resolver: yupResolver(
-            group?.lightIds.length === 0 ? emptyRoomSchema : schema,
+            shown?.lightIds.length === 0 ? emptyRoomSchema : schema,
         ),
-        defaultValues: group ?? NEW_GROUP,
+        defaultValues: shown ?? {
+            ...NEW_GROUP,
+            kind: defaultGroupKind(bridge),
+        },
     })
     const name = useField(form, 'name')
     const kind = useField(form, 'kind')
@@ -68,14 +70,12 @@ export function GroupEditorScreen(): ReactElement {
     const lightIds = useField(form, 'lightIds')
     const hasClass = hasRoomClass(kind.value)
 
-    async function save(values: GroupDraft): Promise<object | null> {
+    function save(values: GroupDraft): Promise<object | null> {
         const draft = hasClass ? values : { ...values, roomClass: null }
-        return (await askAboutMembers(draft, group))
-            ? run(saveGroup(draft, id, shownLightIds))
-            : null
+        return saveGroup(draft, shown)
     }
 
-    if (id !== null && !group) return <GoneScreen />
+    if (id !== null && !(group && shown)) return <GoneScreen />
 
     return (
         <EditorScreen

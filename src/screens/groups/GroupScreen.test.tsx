@@ -50,9 +50,9 @@ it('asks before a light leaves the room’s scenes', async () => {
     await tapText('Take out')
 
     await waitFor(() => {
-        expect(screen.getByLabelText('Wardrobe')).not.toBeChecked()
+        expect(bridge.groups()[3]?.lights).toEqual(['8'])
     })
-    expect(bridge.groups()[3]?.lights).toEqual(['8'])
+    expect(screen.getByLabelText('Wardrobe')).not.toBeChecked()
 })
 
 it('renames a room that has no lights', async () => {
@@ -81,4 +81,18 @@ it('warns that a room goes from every app before it deletes it', async () => {
     await screen.findByText('Rooms')
     expect(screen.queryByText('Bedroom')).not.toBeOnTheScreen()
     expect(bridge.groups()[3]).toBeUndefined()
+})
+
+it('shows and saves every tick while the bridge is slow', async () => {
+    const { app, bridge, openApp } = await aPairedInstall()
+    await openApp(`/group?id=${groupNamed(app, 'Downstairs').id}`)
+    bridge.failNext('slowReply', requestTo('PUT', '/groups/5'))
+
+    for (const name of ['Bedside', 'Wardrobe', 'Entrance', 'Stairs', 'Balcony'])
+        await tapLabel(name)
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(12)
+    await waitFor(() => {
+        expect(bridge.groups()[5]?.lights).toHaveLength(12)
+    })
 })

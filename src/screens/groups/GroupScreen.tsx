@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { AppIconButton } from '../../components/controls/AppIconButton'
 import { DeleteButton } from '../../components/controls/DeleteButton'
@@ -51,6 +52,7 @@ export function GroupScreen(): ReactElement {
             }
         >
             <StatusNotices />
+            <RetryNotice />
             <LiveControls
                 name={group.name}
                 icon={groupIcon(group)}

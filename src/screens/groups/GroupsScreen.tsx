@@ -1,16 +1,17 @@
 import { useRouter } from 'expo-router'
 import { Fragment, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppIconButton } from '../../components/controls/AppIconButton'
+import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
+import { AppIconButton } from '../../components/controls/AppIconButton'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { Row } from '../../components/layout/Row'
-import { Screen } from '../../components/screen/Screen'
 import { groupIcon } from '../../components/light/icons'
 import { Swatch } from '../../components/light/Swatch'
 import { useLiveLights } from '../../components/light/useLiveLights'
+import { Screen } from '../../components/screen/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import type { Group, GroupKind } from '../../domain/lights/group'
 import { groupTarget } from '../../domain/lights/target'
@@ -43,6 +44,7 @@ export function GroupsScreen(): ReactElement {
             }
         >
             <StatusNotices />
+            <RetryNotice />
             {groups.length === 0 && (
                 <Placeholder
                     icon="lightbulb-group-outline"

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit'
+import { partition, without } from 'es-toolkit'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Checklist } from '../../components/form/Checklist'
@@ -7,21 +7,31 @@ import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { Group } from '../../domain/lights/group'
-import { showToast } from '../../hooks/toast'
-import { useBusyRun } from '../../hooks/useRun'
-import { saveGroup } from '../../store/core/groups/manage'
+import {
+    mergeDrafts,
+    type Group,
+    type GroupDraft,
+} from '../../domain/lights/group'
 import { selectLayout } from '../../store/core/home/selectors'
-import { useAskAboutMembers } from './useAskAboutMembers'
+import { useSaveGroup } from './useSaveGroup'
 
-/** The group's lights, to tick. Each tick goes to the bridge at once. */
+interface Tick {
+    shown: Group
+    edited: GroupDraft
+}
+
+/** The group's lights, to tick. A tick shows at once, and goes back if it is not saved. */
 export function Members({
     group,
     disabled,
 }: Readonly<{ group: Group; disabled: boolean }>): ReactElement {
     const { t } = useTranslation()
-    const [run, isSaving] = useBusyRun()
-    const askAboutMembers = useAskAboutMembers()
+    const save = useSaveGroup()
+    const [pending, setPending] = useState<Tick[]>([])
+    const { lightIds: tickedIds } = pending.reduce<GroupDraft>(
+        (current, { shown, edited }) => mergeDrafts(shown, edited, current),
+        group,
+    )
     const isFixed = group.kind === 'fixed'
     // The initial members are listed first, and stay there, so that no row moves when it
     // is ticked.
@@ -32,11 +42,13 @@ export function Members({
     )
 
     async function change(lightIds: string[]): Promise<void> {
-        const draft = { ...group, lightIds }
-        // The bridge deletes the scenes of a group that is emptied.
-        if (lightIds.length === 0) showToast('error', t('groups.lastLight'))
-        else if (await askAboutMembers(draft, group))
-            await run(saveGroup(draft, group.id, group.lightIds))
+        const tick = {
+            shown: { ...group, lightIds: tickedIds },
+            edited: { ...group, lightIds },
+        }
+        setPending((ticks) => [...ticks, tick])
+        await save(tick.edited, tick.shown)
+        setPending((ticks) => without(ticks, tick))
     }
 
     return (
@@ -46,8 +58,8 @@ export function Members({
             <Panel>
                 <Checklist
                     items={isFixed ? members : [...members, ...others]}
-                    value={group.lightIds}
-                    disabled={disabled || isSaving || isFixed}
+                    value={tickedIds}
+                    disabled={disabled || isFixed}
                     onChange={(lightIds) => void change(lightIds)}
                 />
             </Panel>

@@ -4,24 +4,25 @@ import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { object, string } from 'yup'
+import { StatusNotices } from '../../components/connection/StatusNotices'
 import { AppButton } from '../../components/controls/AppButton'
+import { Notice } from '../../components/controls/Notice'
+import { ProgressPanel } from '../../components/controls/ProgressPanel'
 import { errorKey } from '../../components/form/inputRules'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
-import { Notice } from '../../components/controls/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { Row } from '../../components/layout/Row'
 import { Screen } from '../../components/screen/Screen'
-import { ProgressPanel } from '../../components/controls/ProgressPanel'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { pickLights } from '../../domain/lights/light'
 import { parseSerials } from '../../domain/lights/serials'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { selectLayout } from '../../store/core/home/selectors'
-import { LIGHT_SEARCH_MS } from '../../store/core/lights/manage'
+import { LIGHT_SEARCH_MS } from '../../store/core/lights/search'
 import { useLightSearch } from './useLightSearch'
 
 const schema = object({
@@ -45,7 +46,7 @@ export function AddLightsScreen(): ReactElement {
     const serials = useField(form, 'serials')
     const found = pickLights(
         useAppSelector(selectLayout).lights,
-        search.foundIds ?? [],
+        search.foundIds,
     )
     const submit = form.handleSubmit((values) =>
         search.start(parseSerials(values.serials) ?? []),
@@ -53,6 +54,7 @@ export function AddLightsScreen(): ReactElement {
 
     return (
         <Screen title={t('light.add')}>
+            <StatusNotices />
             <Placeholder
                 icon="lightbulb-on-outline"
                 title={t('light.addTitle')}
@@ -62,8 +64,14 @@ export function AddLightsScreen(): ReactElement {
                 <SearchProgress />
             ) : (
                 <>
-                    {search.foundIds?.length === 0 && (
-                        <Notice text={t('light.noneFound')} />
+                    {search.hasEnded && (
+                        <Notice
+                            text={t(
+                                found.length === 0
+                                    ? 'light.noneFound'
+                                    : 'light.searchEnded',
+                            )}
+                        />
                     )}
                     <TextField
                         {...serials}

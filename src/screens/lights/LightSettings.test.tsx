@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { aFakeLight } from '../../../dev/fake-bridge/homes'
-import { LIGHT_SEARCH_MS } from '../../store/core/lights/manage'
+import { LIGHT_SEARCH_MS } from '../../store/core/lights/search'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
+import { saveSchedule } from '../../store/features/schedules/manage'
 import { aPreset } from '../../test/builders'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { sentBodies } from '../../test/lights'
+import { aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('renames a light', async () => {
@@ -92,6 +94,21 @@ it('removes a light after a question that names its presets', async () => {
     expect(bridge.lights()[7]).toBeUndefined()
 })
 
+it('names the scene and the alarm that go with a room’s last light', async () => {
+    const { app, bridge, openApp } = await aPairedInstall()
+    await editAndSync(app, saveSunrise(), saveSchedule(aWakeUp()))
+    await openApp('/light?id=9')
+    bridge.call('PUT', '/groups/3', { lights: ['9'] })
+
+    await tapText('Remove from bridge')
+
+    expect(
+        await screen.findByText(
+            /scenes are deleted: Relax\.\s+These schedules stop.*: Alarm 07:00\./,
+        ),
+    ).toBeOnTheScreen()
+})
+
 describe('Add lights', () => {
     async function searchFor(serials: string) {
         const { bridge, clock, openApp } = await aPairedInstall()
@@ -103,9 +120,9 @@ describe('Add lights', () => {
         return async function waitOutSearch() {
             await screen.findByText('The bridge is searching…')
             await waitFor(() => {
-                expect(bridge.requests.map(({ path }) => path)).toContainEqual(
-                    expect.stringMatching(/lights\/new$/),
-                )
+                expect(bridge.call('GET', '/lights/new')).toEqual({
+                    lastscan: 'active',
+                })
             })
             clock.skip(LIGHT_SEARCH_MS)
         }
@@ -127,6 +144,18 @@ describe('Add lights', () => {
         expect(
             await screen.findByText(/^No new lights found/),
         ).toBeOnTheScreen()
+    })
+
+    it('picks up a search that was interrupted', async () => {
+        const { bridge, clock, openApp } = await aPairedInstall()
+        bridge.addNewLight(aFakeLight('white', 'Porch'))
+        bridge.call('POST', '/lights', {})
+        clock.skip(LIGHT_SEARCH_MS / 4)
+
+        await openApp('/add-lights')
+
+        expect(await screen.findByText('Porch')).toBeOnTheScreen()
+        expect(screen.getByText('The bridge is searching…')).toBeOnTheScreen()
     })
 
     it('refuses a serial that is too short', async () => {

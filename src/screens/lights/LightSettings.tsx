@@ -1,7 +1,11 @@
+import { compact } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ChoiceDialog } from '../../components/controls/ChoiceDialog'
-import { DeleteButton } from '../../components/controls/DeleteButton'
+import {
+    DeleteButton,
+    type DeleteQuestion,
+} from '../../components/controls/DeleteButton'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
@@ -12,15 +16,20 @@ import {
     type Light,
     type PowerOnMode,
 } from '../../domain/lights/light'
+import {
+    namesOf,
+    useDescribeConsequences,
+} from '../../hooks/useDescribeConsequences'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useRun } from '../../hooks/useRun'
 import {
     blinkLight,
+    previewLightRemoval,
     removeLight,
     selectCanRemoveLights,
     setPowerOn,
 } from '../../store/core/lights/manage'
-import { selectPresets } from '../../store/core/userData/selectors'
+import type { AppThunk } from '../../store/types'
 
 export function LightSettings({
     light,
@@ -31,18 +40,30 @@ export function LightSettings({
     const powerOnDialog = useDisclosure()
     const { id, name, powerOn, maker, model, firmware } = light
     const canRemove = useAppSelector(selectCanRemoveLights)
-    const affected = useAppSelector(selectPresets)
-        .filter(({ states }) => id in states)
-        .map((preset) => preset.name)
-    const warning =
-        affected.length > 0
-            ? ` ${t('light.removePresets', { names: affected.join(', ') })}`
-            : ''
+    const describe = useDescribeConsequences()
     const isPlug = !light.abilities.dims
     const labelOf = (mode: PowerOnMode | null): string =>
         isPlug && (mode === 'safety' || mode === 'lastonstate')
             ? t('lights.on')
             : t(`light.powerOnMode.${mode ?? 'unsupported'}`)
+
+    const removalQuestion: AppThunk<Promise<DeleteQuestion>> = async (
+        dispatch,
+    ) => {
+        const consequences = await dispatch(previewLightRemoval(id))
+        const { presetsLosingLight: presets } = consequences
+        const paragraphs = compact([
+            t('light.removeText'),
+            ...describe(consequences),
+            presets.length > 0 &&
+                t('light.removePresets', { names: namesOf(presets) }),
+        ])
+        return {
+            title: t('light.removeTitle', { name }),
+            text: paragraphs.join('\n\n'),
+            yes: t('common.remove'),
+        }
+    }
 
     return (
         <>
@@ -78,11 +99,7 @@ export function LightSettings({
             </Panel>
             <DeleteButton
                 label={t('light.remove')}
-                question={{
-                    title: t('light.removeTitle', { name }),
-                    text: t('light.removeText') + warning,
-                    yes: t('common.remove'),
-                }}
+                question={removalQuestion}
                 deletion={removeLight(id)}
                 disabled={disabled || !canRemove}
             />

@@ -1,28 +1,60 @@
-import { useEffect, useState } from 'react'
+import { noop } from 'es-toolkit'
+import { useEffect, useRef, useState } from 'react'
+import { useAppDispatch } from '../../context/RuntimeProvider'
 import { useRun } from '../../hooks/useRun'
-import { searchForLights } from '../../store/core/lights/manage'
+import {
+    followLightSearch,
+    searchForLights,
+    type LightSearchProgress,
+} from '../../store/core/lights/search'
 
-export interface LightSearch {
-    /** Null until a search has found a light or come to its end. */
-    foundIds: string[] | null
-    isRunning: boolean
+export interface LightSearch extends LightSearchProgress {
+    /** A search that this screen showed as running has come to its end. */
+    hasEnded: boolean
     start: (serials: string[]) => Promise<void>
 }
 
-export function useLightSearch(): LightSearch {
-    const run = useRun()
-    const [foundIds, setFoundIds] = useState<string[] | null>(null)
-    const [running, setRunning] = useState<AbortController | null>(null)
+type SearchState = Omit<LightSearch, 'start'>
 
-    useEffect(() => () => running?.abort(), [running])
+const IDLE: SearchState = { isRunning: false, hasEnded: false, foundIds: [] }
+
+function withProgress(
+    progress: LightSearchProgress,
+): (state: SearchState) => SearchState {
+    return (state) => ({
+        ...progress,
+        hasEnded: state.isRunning && !progress.isRunning,
+    })
+}
+
+/** Picks up the bridge's running or last search, and starts new ones. */
+export function useLightSearch(): LightSearch {
+    const dispatch = useAppDispatch()
+    const run = useRun()
+    const [state, setState] = useState(IDLE)
+    const following = useRef<AbortController>(null)
+
+    useEffect(() => {
+        following.current = new AbortController()
+        dispatch(
+            followLightSearch(following.current.signal, (progress) => {
+                setState(withProgress(progress))
+            }),
+        ).catch(noop)
+        return () => following.current?.abort()
+    }, [dispatch])
 
     async function start(serials: string[]): Promise<void> {
-        const controller = new AbortController()
-        setFoundIds(null)
-        setRunning(controller)
-        await run(searchForLights(serials, controller.signal, setFoundIds))
-        setRunning(null)
+        following.current?.abort()
+        following.current = new AbortController()
+        setState((before) => ({ ...before, isRunning: true, hasEnded: false }))
+        await run(
+            searchForLights(serials, following.current.signal, (progress) => {
+                setState(withProgress(progress))
+            }),
+        )
+        setState((before) => ({ ...before, isRunning: false }))
     }
 
-    return { foundIds, isRunning: running !== null, start }
+    return { ...state, start }
 }

@@ -51,6 +51,15 @@ it('saves the edited name, group, transition and lights in place', async () => {
     ])
 })
 
+it('marks an unreachable light, and captures it as off', async () => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp('/preset?lightId=11')
+
+    expect(await screen.findByLabelText('Adjust Stairs, Off')).toBeOnTheScreen()
+    expect(screen.getByText('Unreachable')).toBeOnTheScreen()
+})
+
 it('saves a scene as a preset', async () => {
     const { openApp } = await aPairedInstall()
     const app = await openApp('/presets')

@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import { compact, union } from 'es-toolkit'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { array, mixed, number, object, string, type ObjectSchema } from 'yup'
+import { LabelledSlider } from '../../components/controls/LabelledSlider'
 import { groupChoices } from '../../components/form/choices'
 import { EditorScreen } from '../../components/form/EditorScreen'
 import { FieldError } from '../../components/form/FieldError'
@@ -11,19 +12,30 @@ import { errorKey, nameRule } from '../../components/form/inputRules'
 import { SelectField } from '../../components/form/SelectField'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
-import { LabelledSlider } from '../../components/controls/LabelledSlider'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import type { Group } from '../../domain/lights/group'
+import type { LightState, LightStates } from '../../domain/lights/light'
 import { findGroup } from '../../domain/lights/target'
 import { MAX_TRANSITION_SEC, type Preset } from '../../domain/presets/preset'
+import {
+    chooseGroup,
+    chosenStates,
+    startPresetEdit,
+    type PresetEdit,
+} from '../../domain/presets/presetEdit'
 import { useRun } from '../../hooks/useRun'
 import { selectHome } from '../../store/core/home/selectors'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
-import { chooseLights, type LightEntry } from './lightEntries'
 import { PresetLights } from './PresetLights'
+
+/** A list suits the form better than a record: it would read numeric keys as array indices. */
+interface LightEntry {
+    id: string
+    state: LightState
+}
 
 interface Values extends Pick<Preset, 'name' | 'groupId' | 'transitionSec'> {
     lights: LightEntry[]
@@ -38,6 +50,10 @@ const schema: ObjectSchema<Values> = object({
         .min(1, errorKey('noLight')),
 })
 
+function entriesOf(states: LightStates): LightEntry[] {
+    return Object.entries(states).map(([id, state]) => ({ id, state }))
+}
+
 export function PresetForm({
     title,
     draft,
@@ -45,16 +61,14 @@ export function PresetForm({
     const { t } = useTranslation()
     const run = useRun()
     const home = useAppSelector(selectHome)
+    const [edit, setEdit] = useState(startPresetEdit(draft))
     const form = useForm<Values>({
         resolver: yupResolver(schema),
         defaultValues: {
             name: draft.name,
             groupId: draft.groupId,
             transitionSec: draft.transitionSec,
-            lights: Object.entries(draft.states).map(([id, state]) => ({
-                id,
-                state,
-            })),
+            lights: entriesOf(draft.states),
         },
     })
     const name = useField(form, 'name')
@@ -64,13 +78,10 @@ export function PresetForm({
     const groupOf = (id: string | null): Group | undefined =>
         findGroup(home, id)
 
-    function chooseGroup(id: string | null): void {
-        const group = groupOf(id)
-        groupId.onChange(id)
-        if (group)
-            lights.onChange(
-                chooseLights(group.lightIds, lights.value, home.lights),
-            )
+    function change(next: PresetEdit): void {
+        setEdit(next)
+        groupId.onChange(next.groupId)
+        lights.onChange(entriesOf(chosenStates(next)))
     }
 
     function save({
@@ -109,7 +120,9 @@ export function PresetForm({
                     ),
                 ]}
                 value={groupId.value}
-                onChange={chooseGroup}
+                onChange={(id) => {
+                    change(chooseGroup(edit, id, home))
+                }}
             />
             <Panel padded>
                 <LabelledSlider
@@ -123,12 +136,7 @@ export function PresetForm({
             </Panel>
             <Heading>{t('lights.title')}</Heading>
             <FieldError errorCode={lights.errorCode} />
-            <PresetLights
-                home={home}
-                group={groupOf(groupId.value)}
-                entries={lights.value}
-                onChange={lights.onChange}
-            />
+            <PresetLights home={home} edit={edit} onChange={change} />
         </EditorScreen>
     )
 }

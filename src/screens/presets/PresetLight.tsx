@@ -35,13 +35,14 @@ export function PresetLight({
     const { t } = useTranslation()
     const { colors } = useTheme()
     const { id, name, abilities } = light
+    const detail = light.reachable ? undefined : t('lights.unreachable')
 
     return (
         <View>
             <View style={styles.line}>
                 <View style={styles.fill}>
                     <Checklist
-                        items={[{ id, name }]}
+                        items={[{ id, name, detail }]}
                         value={state ? [id] : []}
                         onChange={onToggleChosen}
                     />

@@ -6,54 +6,43 @@ import { Checklist } from '../../components/form/Checklist'
 import { useMissingItems } from '../../components/form/useMissingItems'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
-import type { Group } from '../../domain/lights/group'
-import type { Light, LightState } from '../../domain/lights/light'
-import type { Home } from '../../domain/lights/target'
+import type { Light } from '../../domain/lights/light'
+import { findGroup, type Home } from '../../domain/lights/target'
+import {
+    captureLook,
+    changeState,
+    chooseLights,
+    chosenStates,
+    type PresetEdit,
+} from '../../domain/presets/presetEdit'
 import { selectAbsentLights } from '../../store/core/home/selectors'
-import { chooseLights, lightsByRoom, type LightEntry } from './lightEntries'
+import { lightsByRoom } from './lightsByRoom'
 import { PresetLight } from './PresetLight'
 
 interface Props {
     home: Home
-    /** With a group, only its lights are offered. */
-    group?: Group
-    entries: LightEntry[]
-    onChange: (entries: LightEntry[]) => void
+    edit: PresetEdit
+    onChange: (edit: PresetEdit) => void
 }
 
 export function PresetLights({
     home,
-    group,
-    entries,
+    edit,
     onChange,
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const [openId, setOpenId] = useState<string | null>(null)
-    const sections = lightsByRoom(home, group)
+    const sections = lightsByRoom(home, findGroup(home, edit.groupId))
     const offeredIds = sections.flatMap(({ lights }) =>
         lights.map(({ id }) => id),
     )
-    const ids = entries.map(({ id }) => id)
+    const ids = edit.lightIds
+    const states = chosenStates(edit)
     const hasAll = ids.length > 0 && isSubset(ids, offeredIds)
     const missing = useMissingItems(selectAbsentLights, ids)
 
     function choose(chosenIds: string[]): void {
-        onChange(chooseLights(chosenIds, entries, home.lights))
-    }
-
-    function changeState(id: string, state: LightState): void {
-        onChange(
-            entries.map((entry) => (entry.id === id ? { id, state } : entry)),
-        )
-    }
-
-    function captureAll(): void {
-        onChange(
-            entries.map(({ id, state }) => ({
-                id,
-                state: home.lights[id]?.state ?? state,
-            })),
-        )
+        onChange(chooseLights(edit, chosenIds, home))
     }
 
     function rowOf(light: Light): ReactElement {
@@ -61,7 +50,7 @@ export function PresetLights({
             <PresetLight
                 key={light.id}
                 light={light}
-                state={entries.find(({ id }) => id === light.id)?.state}
+                state={states[light.id]}
                 isOpen={openId === light.id}
                 onToggleChosen={() => {
                     choose(xor(ids, [light.id]))
@@ -70,7 +59,7 @@ export function PresetLights({
                     setOpenId(openId === light.id ? null : light.id)
                 }}
                 onChange={(state) => {
-                    changeState(light.id, state)
+                    onChange(changeState(edit, light.id, state))
                 }}
             />
         )
@@ -102,8 +91,10 @@ export function PresetLights({
             ))}
             <AppButton
                 icon="camera-iris"
-                disabled={entries.length === 0}
-                onPress={captureAll}
+                disabled={ids.length === 0}
+                onPress={() => {
+                    onChange(captureLook(edit, home))
+                }}
             >
                 {t('presets.capture')}
             </AppButton>

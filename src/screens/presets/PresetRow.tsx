@@ -7,6 +7,7 @@ import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { describeTarget } from '../../components/light/describe'
 import { MissingNote } from '../../components/light/MissingNote'
+import { PresetFailureNote } from '../../components/light/PresetFailureNote'
 import { swatchColors } from '../../components/light/screenColor'
 import { Swatch } from '../../components/light/Swatch'
 import { useAppSelector } from '../../context/RuntimeProvider'
@@ -50,6 +51,7 @@ export function PresetRow({
                 note={
                     <>
                         <MissingNote usedBy={{ presets: [preset] }} />
+                        <PresetFailureNote presetId={id} />
                         {hasOtherOwner && (
                             <Muted>{t('presets.otherPhone')}</Muted>
                         )}

@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Searchbar } from 'react-native-paper'
+import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
 import { ListCell } from '../../components/layout/ListCell'
@@ -94,6 +95,7 @@ export function PresetsScreen(): ReactElement {
                 ListHeaderComponent={
                     <View style={styles.item}>
                         <StatusNotices />
+                        <RetryNotice />
                     </View>
                 }
                 ListEmptyComponent={

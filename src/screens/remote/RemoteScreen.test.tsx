@@ -42,6 +42,22 @@ it('shows a test’s result only for the address that was tested', async () => {
     expect(screen.queryByText(/^Working/)).not.toBeOnTheScreen()
 })
 
+it('asks before it saves a host whose test has just failed', async () => {
+    const { phone, openApp } = await aForwardedHome()
+    phone.network.join('none')
+    const app = await openApp('/remote')
+    await typeInto(HOST_FIELD, REMOTE_HOST)
+    await tapText('Test')
+    await screen.findByText(/^No answer/)
+
+    await tapText('Save')
+
+    expect(
+        await screen.findByText('Save this address anyway?'),
+    ).toBeOnTheScreen()
+    expect(requireBridge(app.state()).remote).toBeNull()
+})
+
 it('refuses port 70000', async () => {
     const { openApp } = await aForwardedHome()
     await openApp('/remote')

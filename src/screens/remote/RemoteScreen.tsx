@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next'
 import { Icon } from 'react-native-paper'
 import { object } from 'yup'
 import { AppButton } from '../../components/controls/AppButton'
+import { Notice } from '../../components/controls/Notice'
+import { useAsk } from '../../components/controls/Questions'
 import { EditorScreen } from '../../components/form/EditorScreen'
 import { addressRule } from '../../components/form/inputRules'
 import { ADDRESS_INPUT, TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Muted } from '../../components/layout/Muted'
-import { Notice } from '../../components/controls/Notice'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
     formatAddress,
@@ -25,8 +25,10 @@ import {
 import type { RemoteVerdict } from '../../domain/connection/bridge'
 import {
     hasPlainConsent,
+    knownFailure,
     lacksPlainConsent,
     planRemoteAccess,
+    reachesBridge,
 } from '../../domain/connection/remoteAccess'
 import { useBusyRun, useRun } from '../../hooks/useRun'
 import { requireBridge } from '../../store/core/connection/selectors'
@@ -66,8 +68,19 @@ export function RemoteScreen(): ReactElement {
         setTested(result && { address, verdict: result.value })
     }
 
+    function askToSaveAnyway(failure: RemoteVerdict): Promise<boolean> {
+        return ask({
+            title: t('remote.failedTitle'),
+            text: t(`remote.verdict.${failure}`),
+            yes: t('remote.failedYes'),
+        })
+    }
+
     async function save(): Promise<object | null> {
         if (address === null) return run(saveRemote(null))
+
+        const failure = knownFailure(bridge, address, verdict)
+        if (failure && !(await askToSaveAnyway(failure))) return null
 
         const { access, needsConsent } = planRemoteAccess(
             bridge,
@@ -105,11 +118,7 @@ export function RemoteScreen(): ReactElement {
             </AppButton>
             {verdict && (
                 <Notice
-                    tone={
-                        verdict === 'working' || verdict === 'plainOnly'
-                            ? 'info'
-                            : 'error'
-                    }
+                    tone={reachesBridge(verdict) ? 'info' : 'error'}
                     text={t(`remote.verdict.${verdict}`)}
                 />
             )}

@@ -3,6 +3,7 @@ import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm } from '../../test/builders'
 import { pick, slideTo, tapLabel, tapText } from '../../test/gestures'
 import {
+    aDuskAlarm,
     editAndSync,
     heldBy,
     NOTHING_HELD,
@@ -94,6 +95,16 @@ it('keeps the picked time after a look at dusk', async () => {
     await tapText('Time')
 
     expect(await screen.findByLabelText('Time: 06:10')).toBeOnTheScreen()
+})
+
+it('keeps the delay after a look at dawn and at a time', async () => {
+    const { app, openApp } = await aPairedInstall()
+    await editAndSync(app, saveSunrise(), saveSchedule(aDuskAlarm(45)))
+    await openApp('/alarm?id=alarm')
+
+    for (const kind of ['Dawn', 'Time', 'Dusk']) await tapText(kind)
+
+    expect(screen.getByText('45 min')).toBeOnTheScreen()
 })
 
 it('deletes an alarm from the list and the bridge, after a question', async () => {

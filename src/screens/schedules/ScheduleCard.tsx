@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 import { AppButton } from '../../components/controls/AppButton'
+import { Toggle } from '../../components/controls/Toggle'
 import { Panel } from '../../components/layout/Panel'
 import { ActionLine } from '../../components/light/ActionLine'
 import { MissingNote } from '../../components/light/MissingNote'
-import { Toggle } from '../../components/controls/Toggle'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
 import type { ScheduleView } from '../../domain/schedules/scheduleView'
 import { isConflict } from '../../domain/sync/syncRecord'
+import { singleTap } from '../../hooks/singleTap'
 import { showToast } from '../../hooks/toast'
 import { useBusyRun, useRun } from '../../hooks/useRun'
 import { useScheduleName } from '../../hooks/useScheduleName'
@@ -55,7 +56,7 @@ export function ScheduleCard({
             <TouchableRipple
                 role="button"
                 disabled={isBeingDeleted}
-                onPress={edit}
+                onPress={singleTap(edit)}
             >
                 <View style={styles.body}>
                     <View style={styles.time}>

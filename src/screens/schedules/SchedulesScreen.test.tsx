@@ -175,3 +175,12 @@ it('takes an alarm back from another phone', async () => {
     await screen.findByText(UNTIL_MORNING)
     expect(patternsOn(bridge)).toEqual(['W127/T07:00:00'])
 })
+
+it('says that a bridge is too old before an editor can open', async () => {
+    const { openApp } = await aPairedInstall({ apiVersion: '1.10.0' })
+
+    await openApp('/schedules')
+
+    expect(await screen.findByText(/too old for alarms/)).toBeOnTheScreen()
+    expect(screen.getByLabelText('New alarm')).toBeDisabled()
+})

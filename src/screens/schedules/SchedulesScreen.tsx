@@ -2,15 +2,17 @@ import { sortBy } from 'es-toolkit'
 import { useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
+import { Notice } from '../../components/controls/Notice'
+import { Segments } from '../../components/controls/Segments'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { TabBody } from '../../components/screen/TabBody'
 import { TabScreen } from '../../components/screen/TabScreen'
-import { RetryNotice } from '../../components/connection/RetryNotice'
-import { Segments } from '../../components/controls/Segments'
-import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { listOrder, type Schedule } from '../../domain/schedules/schedule'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
+import { selectCanSchedule } from '../../store/core/connection/selectors'
 import { selectScheduleViews } from '../../store/features/schedules/selectors'
 import { ForeignSchedules } from './ForeignSchedules'
 import { ScheduleCard } from './ScheduleCard'
@@ -23,6 +25,7 @@ export function SchedulesScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     const now = useBridgeNow()
+    const canSchedule = useAppSelector(selectCanSchedule)
     const [kind, setKind] = useState<Schedule['kind']>('alarm')
     const views = useAppSelector((state) => selectScheduleViews(state, now))
     const shown = sortBy(
@@ -35,6 +38,7 @@ export function SchedulesScreen(): ReactElement {
             title={t('schedules.title')}
             add={{
                 label: t(`schedules.${kind}.new`),
+                disabled: !canSchedule,
                 onPress: () => {
                     router.push(`/${kind}`)
                 },
@@ -48,9 +52,13 @@ export function SchedulesScreen(): ReactElement {
                     onChange={setKind}
                 />
                 <StatusNotices />
-                <ZoneNotice />
+                {canSchedule ? (
+                    <ZoneNotice />
+                ) : (
+                    <Notice text={t('schedules.tooOld')} />
+                )}
                 <RetryNotice />
-                {shown.length === 0 && (
+                {canSchedule && shown.length === 0 && (
                     <Placeholder
                         icon={ICONS[kind]}
                         title={t(`schedules.${kind}.emptyTitle`)}

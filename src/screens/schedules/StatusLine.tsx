@@ -10,6 +10,7 @@ import { useFormats } from '../../hooks/useFormats'
 import { selectZone } from '../../store/core/bridgeResources/calendar'
 import { selectStatus } from '../../store/core/connection/selectors'
 import { selectPossibleFirings } from '../../store/features/schedules/selectors'
+import { selectSyncRecord } from '../../store/sync/selectors'
 
 /** When a schedule next fires, or why it will not. */
 export function StatusLine({
@@ -25,6 +26,9 @@ export function StatusLine({
         status.kind === 'failed'
             ? selectPossibleFirings(state, schedule.id)
             : 'none',
+    )
+    const isUnconfirmed = useAppSelector(
+        (state) => selectSyncRecord(state, schedule.id).isWriteUnconfirmed,
     )
     const isRevoked = useAppSelector(selectStatus) === 'revoked'
 
@@ -56,6 +60,11 @@ export function StatusLine({
             return t('schedules.status.deleteFailed', { reason })
         if (!schedule.enabled)
             return t('schedules.status.offFailed', { reason })
+        if (
+            isUnconfirmed &&
+            (possible === 'newTime' || possible === 'eitherTime')
+        )
+            return t(`schedules.status.unconfirmed.${possible}`, { reason })
         return t(`schedules.status.failed.${possible}`, { reason })
     }
 

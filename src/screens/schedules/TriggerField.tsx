@@ -1,16 +1,17 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { LabelledSlider } from '../../components/controls/LabelledSlider'
+import { Segments } from '../../components/controls/Segments'
 import { PickerField } from '../../components/form/PickerField'
 import type { Field } from '../../components/form/useField'
-import { LabelledSlider } from '../../components/controls/LabelledSlider'
+import { useLastValue } from '../../components/form/useLastValue'
 import { Panel } from '../../components/layout/Panel'
-import { Segments } from '../../components/controls/Segments'
-import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
     MAX_SUN_DELAY_MIN,
     type AlarmTrigger,
 } from '../../domain/schedules/schedule'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { selectDaylight } from '../../store/core/bridgeResources/calendar'
 import { BridgeTimeNote } from './BridgeTimeNote'
 import { SunNotice } from './SunNotice'
@@ -27,13 +28,13 @@ export function TriggerField({
     const { t } = useTranslation()
     const now = useBridgeNow()
     const canFollowSun = useAppSelector(selectDaylight) !== null
-    // Keeps the picked time while dusk or dawn is selected, in case the owner switches back.
-    const [timeOfDay, setTimeOfDay] = useState(MORNING)
+    const timeOfDay =
+        useLastValue(value.kind === 'time' ? value : null) ?? MORNING
+    const lastDelayMin =
+        useLastValue(value.kind === 'time' ? null : value.delayMin) ?? 0
 
     function changeKind(kind: AlarmTrigger['kind']): void {
-        if (kind === value.kind) return
-        if (value.kind === 'time') setTimeOfDay(value)
-        onChange(kind === 'time' ? timeOfDay : { kind, delayMin: 0 })
+        onChange(kind === 'time' ? timeOfDay : { kind, delayMin: lastDelayMin })
     }
 
     return (

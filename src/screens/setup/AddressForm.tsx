@@ -4,7 +4,11 @@ import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { object } from 'yup'
 import { AppButton } from '../../components/controls/AppButton'
-import { addressRule, errorKey } from '../../components/form/inputRules'
+import {
+    addressRule,
+    errorKey,
+    type InputErrorCode,
+} from '../../components/form/inputRules'
 import { ADDRESS_INPUT, TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { useAppDispatch } from '../../context/RuntimeProvider'
@@ -17,9 +21,22 @@ const schema = object({
     address: addressRule.trim().required(errorKey('empty')),
 })
 
+interface Props {
+    onFound: (bridge: FoundBridge) => void
+    onEdit?: () => void
+}
+
+function inputErrorOf(error: unknown): InputErrorCode {
+    const errorCode = errorCodeOf(error)
+    return errorCode === 'notABridge' || errorCode === 'busy'
+        ? errorCode
+        : 'noAnswer'
+}
+
 export function AddressForm({
     onFound,
-}: Readonly<{ onFound: (bridge: FoundBridge) => void }>): ReactElement {
+    onEdit,
+}: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const form = useForm({
@@ -36,11 +53,7 @@ export function AddressForm({
             onFound,
             (error: unknown) => {
                 form.setError('address', {
-                    message: errorKey(
-                        errorCodeOf(error) === 'notABridge'
-                            ? 'notABridge'
-                            : 'noAnswer',
-                    ),
+                    message: errorKey(inputErrorOf(error)),
                 })
             },
         )
@@ -52,6 +65,10 @@ export function AddressForm({
                 {...field}
                 {...ADDRESS_INPUT}
                 label={t('setup.address')}
+                onChange={(text) => {
+                    field.onChange(text)
+                    onEdit?.()
+                }}
                 onSubmitEditing={() => void connect()}
             />
             <AppButton

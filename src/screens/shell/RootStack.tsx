@@ -26,6 +26,7 @@ const PAIRED_ROUTES = [
     'bridge-space',
     'import',
     'pair',
+    'find-bridge',
     'licenses',
     'privacy',
 ]

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
-import { tapLabel, tapText } from '../../test/gestures'
+import { doubleTap, tapLabel, tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
 
 const findInPreview = async (text: string) =>
@@ -60,4 +60,15 @@ it('says in the app why a quick action failed', async () => {
     expect(
         await screen.findByText('The bridge refused the change.'),
     ).toBeOnTheScreen()
+})
+
+it('removes one button after a double tap on its ×', async () => {
+    const { phone } = await openWithAllOff()
+    await addButton('Kitchen')
+
+    await doubleTap(await screen.findByLabelText('Remove All off'), () =>
+        screen.findByLabelText('Remove Kitchen'),
+    )
+
+    expect(phone.widget.shown()?.buttons).toMatchObject([{ label: 'Kitchen' }])
 })

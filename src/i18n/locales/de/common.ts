@@ -23,6 +23,7 @@ export const common = {
     moreFor: 'Mehr zu {{name}}',
     openSettings: 'Einstellungen öffnen',
     checkFields: 'Nicht gespeichert. Prüfe die markierten Felder.',
+    stillSaving: 'Es wird noch gespeichert. Danach schließt sich diese Seite.',
     discard: 'Verwerfen',
     discardTitle: 'Änderungen verwerfen?',
     discardText: 'Deine Änderungen sind noch nicht gespeichert.',

@@ -3,6 +3,7 @@ export const connection = {
         connecting: 'Verbinde',
         local: 'Lokal',
         remote: 'Extern',
+        outdated: 'Veraltet',
         offline: 'Offline',
     },
     badgeName: 'Verbindung: {{state}}',
@@ -13,6 +14,8 @@ export const connection = {
         remote: 'Du bist über das Internet und deinen Router verbunden. Zu Hause wechselt Evenglow von selbst zurück.',
         offline:
             'Die Bridge antwortet weder zu Hause noch per Fernzugriff. Verbinde dich mit deinem WLAN oder richte den Fernzugriff ein. Zeitpläne laufen auf der Bridge weiter.',
+        outdated:
+            'Die Bridge meldet ihre Lampen nicht. Du siehst deshalb den letzten bekannten Stand. Evenglow versucht es weiter. Bleibt es dabei, starte die Bridge neu.',
         revoked:
             'Die Bridge kennt dieses Telefon nicht mehr. Kopple neu: Presets und Zeitpläne bleiben erhalten.',
         newCertificate:
@@ -21,6 +24,9 @@ export const connection = {
     offline:
         'Die Bridge ist nicht erreichbar. Du siehst den letzten bekannten Stand.',
     find: 'Meine Bridge suchen',
+    enterAddress: 'Adresse eingeben',
+    addressHelp:
+        'Deine Bridge hatte zuletzt die Adresse {{address}}. Die jetzige steht in der Geräteliste deines Routers. Du musst nicht neu koppeln.',
     notFound:
         'Deine Bridge wurde nicht gefunden. Prüfe, ob sie Strom hat und dieses Telefon in deinem WLAN ist.',
     clock: {

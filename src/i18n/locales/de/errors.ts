@@ -13,6 +13,8 @@ export const errorCode = {
     missing: 'Das gibt es nicht mehr.',
     lightOff: 'Die Lampe wurde ausgeschaltet.',
     lightInRoom: 'Eine der Lampen gehört schon zu einem anderen Raum.',
+    lastLight:
+        'Eine Gruppe braucht mindestens eine Lampe. Du kannst stattdessen die Gruppe löschen.',
     fixedGroup: 'Die Lampen dieser Gruppe lassen sich hier nicht ändern.',
     sceneLocked:
         'Ein Zeitplan oder Schalter einer anderen App nutzt diese Szene.',
@@ -68,6 +70,9 @@ export const invalid = {
     empty: 'Gib eine Adresse ein',
     badHost: 'Gib einen Hostnamen oder eine IPv4-Adresse ein',
     badPort: 'Der Port muss eine Zahl von 1 bis 65535 sein',
-    noAnswer: 'Unter dieser Adresse antwortet nichts',
-    notABridge: 'Das Gerät unter dieser Adresse ist keine Hue Bridge',
+    noAnswer:
+        'Unter dieser Adresse antwortet nichts. Prüfe sie in der Geräteliste deines Routers und ob dieses Telefon im selben Netzwerk ist',
+    notABridge:
+        'Das Gerät unter dieser Adresse ist keine Hue Bridge. Suche die Bridge in der Geräteliste deines Routers',
+    busy: 'Das Gerät unter dieser Adresse ist ausgelastet. Versuche es gleich noch einmal',
 }

@@ -24,14 +24,15 @@ export const groups = {
         'Eine Lampe kann in vielen Gruppen und Zonen sein und bleibt in ihrem Raum.',
     tooOldForRooms: 'Diese Bridge ist zu alt für Räume und Zonen.',
     tooOldForZones: 'Diese Bridge ist zu alt für Zonen.',
-    lastLight:
-        'Eine Gruppe braucht mindestens eine Lampe. Du kannst stattdessen die Gruppe löschen.',
     move: 'Verschieben',
     moveTitle: 'Nach „{{name}}“ verschieben?',
     moveText:
         'Eine Lampe gehört zu nur einem Raum. Diese Räume und ihre Szenen verlieren deshalb Lampen: {{rooms}}.',
     emptiedText:
-        'Die Bridge löscht alle Szenen eines Raums, der keine Lampe mehr hat: {{rooms}}.',
+        'Die Bridge löscht alle Szenen von Räumen und Gruppen, die keine Lampe mehr haben: {{rooms}}.',
+    scenesDeleted: 'Diese Szenen werden gelöscht: {{names}}.',
+    schedulesStop:
+        'Diese Zeitpläne lösen nicht mehr aus, weil ihnen keine Lampe bleibt: {{names}}.',
     takeOut: 'Herausnehmen',
     takeOutTitle: 'Aus „{{name}}“ nehmen?',
     takeOutText:

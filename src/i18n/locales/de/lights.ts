@@ -80,7 +80,9 @@ export const light = {
     searching: 'Die Bridge sucht …',
     noneFound:
         'Keine neuen Lampen gefunden. Bring sie näher zur Bridge oder gib ihre Seriennummern ein.',
-    found: 'Gefunden',
+    searchEnded:
+        'Die Suche ist beendet. Fehlt noch eine Lampe, bring sie näher zur Bridge oder gib ihre Seriennummer ein.',
+    found: 'Zuletzt gefunden',
     foundHint: 'Tippen, um sie zu testen und zu benennen',
 }
 

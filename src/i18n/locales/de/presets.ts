@@ -4,6 +4,8 @@ export const presets = {
     edit: 'Preset ändern',
     otherPhone:
         'Ein anderes Telefon hat seine eigene Fassung auf der Bridge. Diese hier wird deshalb langsamer angewendet.',
+    writeFailed:
+        '{{reason}} Bis die Bridge dieses Preset gespeichert hat, wird es langsamer angewendet.',
     duplicate: 'Duplizieren',
     saveAs: 'Als Preset speichern',
     emptyTitle: 'Noch keine Presets',

@@ -12,12 +12,19 @@ export const remote = {
             'Deine Bridge antwortet, aber nur unverschlüsselt. Leite möglichst Port 443 weiter oder speichere, um sie so zu nutzen.',
         needsPin:
             'Deine Bridge antwortet, wurde aber unverschlüsselt gekoppelt. Kopple sie zuerst zu Hause neu.',
+        privateAddress:
+            'Diese Adresse funktioniert nur in deinem Heimnetz. Gib die öffentliche Adresse deines Routers oder seinen Namen im dynamischen DNS ein.',
+        newCertificate:
+            'Was dort antwortet, hat die Kennung deiner Bridge, aber ein neues Zertifikat, etwa nach einem Update. Kopple zu Hause neu und teste dann noch einmal.',
+        busy: 'Dort antwortet etwas, ist aber gerade ausgelastet. Teste gleich noch einmal.',
         otherBridge:
             'Dort antwortet eine andere Bridge, nicht deine. Prüfe die Adresse.',
         notABridge:
             'Dort antwortet etwas, aber nicht als Bridge: vielleicht dein Router oder eine Bridge, die Port 80 ablehnt. Prüfe die Weiterleitung.',
         noAnswer: 'Keine Antwort. Prüfe die Adresse und die Weiterleitung.',
     },
+    failedTitle: 'Adresse trotzdem speichern?',
+    failedYes: 'Trotzdem speichern',
     plainTitle: 'Unverschlüsselt verwenden?',
     plainText:
         'Über Port 80 wird der Schlüssel zu deiner Bridge im Klartext übertragen. Wer mitliest, etwa in einem öffentlichen WLAN, kann deine Lampen steuern.',

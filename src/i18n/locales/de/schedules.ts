@@ -7,6 +7,9 @@ export const schedules = {
     failed_one: '{{count}} Zeitplan ließ sich nicht auf die Bridge schreiben.',
     failed_other:
         '{{count}} Zeitpläne ließen sich nicht auf die Bridge schreiben.',
+    unconfirmed_one: 'Die Bridge hat {{count}} Zeitplan nicht bestätigt.',
+    unconfirmed_other: 'Die Bridge hat {{count}} Zeitpläne nicht bestätigt.',
+    tooOld: 'Die Software dieser Bridge ist zu alt für Wecker, Timer und Termine. Aktualisiere sie mit der offiziellen App.',
     putBack: 'Wiederherstellen',
     noZone: 'Die Bridge hat keine Zeitzone und kann deshalb keine Zeitpläne ausführen.',
     useZone: '{{zone}} verwenden',
@@ -83,6 +86,12 @@ export const schedules = {
                 'Fehlgeschlagen, löst aber vielleicht zur gezeigten Zeit aus: {{reason}}',
             eitherTime:
                 'Fehlgeschlagen, löst also zur alten Zeit, zur neuen oder zu beiden aus: {{reason}}',
+        },
+        unconfirmed: {
+            newTime:
+                'Nicht bestätigt, löst aber vielleicht zur gezeigten Zeit aus: {{reason}}',
+            eitherTime:
+                'Nicht bestätigt, löst also zur alten Zeit, zur neuen oder zu beiden aus: {{reason}}',
         },
         offFailed: 'Nicht ausgeschaltet, löst vielleicht noch aus: {{reason}}',
         deleteFailed: 'Nicht gelöscht, löst vielleicht noch aus: {{reason}}',

@@ -23,6 +23,7 @@ export const common = {
     moreFor: 'More for {{name}}',
     openSettings: 'Open settings',
     checkFields: 'Not saved. Check the marked fields.',
+    stillSaving: 'Still saving. This screen closes when that is done.',
     discard: 'Discard',
     discardTitle: 'Discard changes?',
     discardText: 'Your changes have not been saved.',

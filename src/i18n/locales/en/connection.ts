@@ -3,6 +3,7 @@ export const connection = {
         connecting: 'Connecting',
         local: 'Local',
         remote: 'Remote',
+        outdated: 'Outdated',
         offline: 'Offline',
     },
     badgeName: 'Connection: {{state}}',
@@ -13,6 +14,8 @@ export const connection = {
         remote: 'You are connected through your router, over the internet. At home, Evenglow goes back to Local by itself.',
         offline:
             'The bridge answers neither at home nor by remote access. Join your home Wi-Fi, or set up remote access. Schedules still run on the bridge.',
+        outdated:
+            'The bridge is not reporting its lights, so you are seeing them as they last were. Evenglow keeps trying. If this lasts, restart the bridge.',
         revoked:
             'The bridge no longer knows this phone. Pair again: your presets and schedules are kept.',
         newCertificate:
@@ -21,6 +24,9 @@ export const connection = {
     offline:
         'The bridge cannot be reached. You are seeing the lights as they last were.',
     find: 'Find my bridge',
+    enterAddress: 'Enter address',
+    addressHelp:
+        'Your bridge was last at {{address}}. Your router’s list of devices shows its address now. You need not pair again.',
     notFound:
         'Your bridge was not found. Check that it has power, and that this phone is on your home Wi-Fi.',
     clock: {

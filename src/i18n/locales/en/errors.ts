@@ -13,6 +13,8 @@ export const errorCode = {
     missing: 'That no longer exists.',
     lightOff: 'The light has been switched off.',
     lightInRoom: 'One of the lights is already in another room.',
+    lastLight:
+        'A group needs at least one light. You can delete the group instead.',
     fixedGroup: 'The lights of this group cannot be changed here.',
     sceneLocked: 'Another app’s schedule or switch uses this scene.',
     sceneUnreadable:
@@ -64,6 +66,9 @@ export const invalid = {
     empty: 'Enter an address',
     badHost: 'Enter a host name or an IPv4 address',
     badPort: 'The port must be a number from 1 to 65535',
-    noAnswer: 'Nothing answered at that address',
-    notABridge: 'The device at that address is not a Hue bridge',
+    noAnswer:
+        'Nothing answered at that address. Check it in your router’s list of devices, and that this phone is on the same network',
+    notABridge:
+        'The device at that address is not a Hue bridge. Look up the bridge in your router’s list of devices',
+    busy: 'The device at that address is too busy. Try again in a moment',
 }

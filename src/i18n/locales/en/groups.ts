@@ -24,14 +24,15 @@ export const groups = {
         'A light can be in many groups and zones, and stays in its room.',
     tooOldForRooms: 'This bridge is too old for rooms and zones.',
     tooOldForZones: 'This bridge is too old for zones.',
-    lastLight:
-        'A group needs at least one light. You can delete the group instead.',
     move: 'Move',
     moveTitle: 'Move to “{{name}}”?',
     moveText:
         'A light is in one room only, so this takes lights out of these rooms and their scenes: {{rooms}}.',
     emptiedText:
-        'The bridge deletes all scenes of a room that has no light left: {{rooms}}.',
+        'The bridge deletes all scenes of a room or group that has no light left: {{rooms}}.',
+    scenesDeleted: 'These scenes are deleted: {{names}}.',
+    schedulesStop:
+        'These schedules stop, since they have no light left: {{names}}.',
     takeOut: 'Take out',
     takeOutTitle: 'Take out of “{{name}}”?',
     takeOutText:

@@ -79,7 +79,9 @@ export const light = {
     searching: 'The bridge is searching…',
     noneFound:
         'No new lights found. Move them closer to the bridge, or enter their serial numbers.',
-    found: 'Found',
+    searchEnded:
+        'The search is over. If a light is still missing, move it closer to the bridge, or enter its serial number.',
+    found: 'Last found',
     foundHint: 'Tap to try it and give it a name',
 }
 

@@ -4,6 +4,8 @@ export const presets = {
     edit: 'Edit preset',
     otherPhone:
         'Another phone has its own version on the bridge, so this one is applied more slowly.',
+    writeFailed:
+        '{{reason}} Until the bridge has stored this preset, it is applied more slowly.',
     duplicate: 'Duplicate',
     saveAs: 'Save as preset',
     emptyTitle: 'No presets yet',

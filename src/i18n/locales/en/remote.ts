@@ -11,12 +11,19 @@ export const remote = {
             'Your bridge answers, but only without encryption. Forward port 443 if you can, or save to use it as it is.',
         needsPin:
             'Your bridge answers, but was paired without encryption. Pair it again at home first.',
+        privateAddress:
+            'This address works only inside your home network. Enter your router’s public address, or its dynamic DNS name.',
+        newCertificate:
+            'What answers has your bridge’s ID, but a new certificate, as it may after an update. Pair again when you are at home, then test once more.',
+        busy: 'Something answers there, but is too busy to say what it is. Test again in a moment.',
         otherBridge:
             'Another bridge answers there, not yours. Check the address.',
         notABridge:
             'Something answers there, but not as a bridge. It may be your router, or a bridge that refuses port 80. Check the forwarding.',
         noAnswer: 'No answer. Check the address and the forwarding.',
     },
+    failedTitle: 'Save this address anyway?',
+    failedYes: 'Save anyway',
     plainTitle: 'Use it without encryption?',
     plainText:
         'Over port 80, the key to your bridge travels in clear. Anyone on the way, such as on public Wi-Fi, could read it and control your lights.',

@@ -6,6 +6,9 @@ export const schedules = {
     deleteText: 'It is also removed from the bridge.',
     failed_one: '{{count}} schedule could not be written to the bridge.',
     failed_other: '{{count}} schedules could not be written to the bridge.',
+    unconfirmed_one: 'The bridge has not confirmed {{count}} schedule.',
+    unconfirmed_other: 'The bridge has not confirmed {{count}} schedules.',
+    tooOld: 'This bridge’s software is too old for alarms, timers and events. Update it with the official app.',
     putBack: 'Put it back',
     noZone: 'The bridge has no time zone, so it cannot keep schedules.',
     useZone: 'Use {{zone}}',
@@ -79,6 +82,12 @@ export const schedules = {
             newTime: 'Failed, but it may fire at the time shown: {{reason}}',
             eitherTime:
                 'Failed, so it fires at its old time, its new time or both: {{reason}}',
+        },
+        unconfirmed: {
+            newTime:
+                'Not confirmed, but it may fire at the time shown: {{reason}}',
+            eitherTime:
+                'Not confirmed, so it fires at its old time, its new time or both: {{reason}}',
         },
         offFailed: 'Not switched off, so it may still fire: {{reason}}',
         deleteFailed: 'Not deleted, so it may still fire: {{reason}}',

@@ -25,6 +25,8 @@ export interface Mutexes {
     snapshot: AppMutex
     /** Reading and writing the bridge's scenes, schedules, rules and sensors. */
     sync: AppMutex
+    /** The owner's edits to groups, each with its question. */
+    groupEdits: AppMutex
     /** Reading and editing lights and groups. */
     lightsAndGroups: AppMutex
 }
@@ -37,6 +39,7 @@ export function createMutexes(): Mutexes {
         effects: createMutex(),
         snapshot: createMutex(),
         sync: createMutex(),
+        groupEdits: createMutex(),
         lightsAndGroups: createMutex(),
     }
 }

@@ -1,9 +1,10 @@
+import { AppError } from '../../../domain/common/appError'
 import {
+    canStoreScenes,
     isOnline,
     type Bridge,
     type ConnectionStatus,
 } from '../../../domain/connection/bridge'
-import { AppError } from '../../../domain/common/appError'
 import type { RootState } from '../../types'
 
 export const selectBridge = (state: RootState): Bridge | null =>
@@ -22,3 +23,7 @@ export function requireBridge(state: RootState): Bridge {
     if (state.saved.bridge === null) throw new AppError('notPaired')
     return state.saved.bridge
 }
+
+/** Each alarm, timer and event needs a scene on the bridge. */
+export const selectCanSchedule = ({ saved }: RootState): boolean =>
+    saved.bridge !== null && canStoreScenes(saved.bridge)

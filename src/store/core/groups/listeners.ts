@@ -1,13 +1,13 @@
 import { ignoreAppErrors } from '../../../domain/common/appError'
 import type { StartListening } from '../../types'
 import { pollSucceeded } from '../home/actions'
-import { returnStrandedLights } from './moves'
+import { undoFailedMoves } from './moves'
 
 /** Mends a move between rooms that was cut off, as soon as the bridge answers. */
 export function addGroupListeners(startListening: StartListening): void {
     startListening({
         actionCreator: pollSucceeded,
         effect: (_action, { dispatch }) =>
-            dispatch(returnStrandedLights()).catch(ignoreAppErrors),
+            dispatch(undoFailedMoves()).catch(ignoreAppErrors),
     })
 }

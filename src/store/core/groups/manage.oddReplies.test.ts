@@ -21,7 +21,7 @@ describe('a member that the replies leave out', () => {
         const { app, bridge, shown } = await withDeskLeftOut()
         const draft = { ...shown, lightIds: [...shown.lightIds, '5'] }
 
-        await app().dispatch(saveGroup(draft, shown.id, shown.lightIds))
+        await app().dispatch(saveGroup(draft, shown.id, shown))
 
         expect(membersOfStudy(bridge)).toEqual(new Set(firstIds(5)))
     })
@@ -31,7 +31,7 @@ describe('a member that the replies leave out', () => {
         bridge.clearFaults()
 
         await app().dispatch(
-            saveGroup({ ...shown, name: 'Office' }, shown.id, shown.lightIds),
+            saveGroup({ ...shown, name: 'Office' }, shown.id, shown),
         )
 
         expect(membersOfStudy(bridge)).toEqual(new Set(firstIds(4)))
@@ -69,7 +69,18 @@ it('returns a stranded light to a room that was left out of some replies', async
     const { app, bridge, study, waitForPolls } = await aStudy()
     bridge.call('PUT', '/groups/1', { lights: firstIds(3) })
     hideAll(bridge, 'groups')
-    app().dispatch(movesBegun([{ fromGroupId: study.id, lightIds: ['4'] }]))
+    app().dispatch(
+        movesBegun([
+            {
+                id: 'move',
+                scenes: [],
+                newRoomName: null,
+                undoAttempts: 0,
+                fromGroupId: study.id,
+                lightIds: ['4'],
+            },
+        ]),
+    )
     await waitForPolls()
 
     bridge.clearFaults()

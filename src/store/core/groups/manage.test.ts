@@ -1,13 +1,22 @@
+import { xor } from 'es-toolkit'
 import { aFakeLight, homeOf } from '../../../../dev/fake-bridge/homes'
 import type { WireGroup } from '../../../../dev/fake-bridge/wire'
 import type { GroupDraft } from '../../../domain/lights/group'
-import { aPreset } from '../../../test/builders'
-import { groupNamed, statesOf, storePresets } from '../../../test/presets'
+import { SECOND } from '../../../domain/time/time'
+import type { GroupConsequences } from '../../../domain/userData/consequences'
+import { seed, switchingOff } from '../../../test/backup'
+import { anAlarm, aPreset } from '../../../test/builders'
 import { aPairedHarness, requestTo } from '../../../test/harness'
+import {
+    firstIds,
+    groupNamed,
+    statesOf,
+    storePresets,
+} from '../../../test/presets'
+import { applyPreset } from '../../features/presets/apply'
 import { refreshHome } from '../home/refresh'
 import { selectGroups } from '../home/selectors'
-import { applyPreset } from '../../features/presets/apply'
-import { removeGroup, saveGroup } from './manage'
+import { confirmAndSaveGroup, removeGroup, saveGroup } from './manage'
 
 const corner: GroupDraft = {
     name: 'Corner',
@@ -152,5 +161,96 @@ describe('after another app gave a group’s id to a new one', () => {
             '8',
             '9',
         ])
+    })
+})
+
+describe('while a group is edited', () => {
+    it.each([
+        ['added', ['8', '9', '12']],
+        ['removed', ['8']],
+    ])('a new name keeps what another app %s', async (_, lights) => {
+        const { app, bridge } = await aPairedHarness()
+        const shown = groupNamed(app, 'Bedroom')
+        bridge.call('PUT', '/groups/3', { lights })
+
+        await app.dispatch(
+            saveGroup({ ...shown, name: 'Den' }, shown.id, shown),
+        )
+
+        expect(bridge.groups()[3]).toMatchObject({ name: 'Den', lights })
+    })
+
+    it('a tick keeps the name and kind that another app gave it', async () => {
+        const { app, bridge } = await aPairedHarness()
+        const shown = groupNamed(app, 'Bedroom')
+        bridge.call('PUT', '/groups/3', { name: 'Den', class: 'Office' })
+
+        await app.dispatch(
+            saveGroup({ ...shown, lightIds: ['8'] }, shown.id, shown),
+        )
+
+        expect(bridge.groups()[3]).toMatchObject({
+            name: 'Den',
+            class: 'Office',
+            lights: ['8'],
+        })
+    })
+})
+
+describe('ticking lights', () => {
+    async function aGroupToTick(name: string) {
+        const harness = await aPairedHarness()
+        const shown = groupNamed(harness.app, name)
+        const questions: GroupConsequences[] = []
+        const tick = (id: string) =>
+            harness.app.dispatch(
+                confirmAndSaveGroup(
+                    { ...shown, lightIds: xor(shown.lightIds, [id]) },
+                    shown,
+                    (consequences) => {
+                        questions.push(consequences)
+                        return Promise.resolve(true)
+                    },
+                ),
+            )
+        return { ...harness, questions, tick }
+    }
+
+    it('delivers five ticks 0.4 s apart to a slow bridge', async () => {
+        const { bridge, clock, tick } = await aGroupToTick('Downstairs')
+        bridge.switches.latencyMs = 500
+
+        for (const id of ['8', '9', '10', '11', '12']) {
+            void tick(id)
+            await clock.delay(400)
+        }
+        await clock.delay(20 * SECOND)
+
+        expect(bridge.groups()[5]?.lights).toEqual(firstIds(12))
+    })
+
+    it('names the scenes and the alarm of a room that the second of two quick ticks empties', async () => {
+        const { app, questions, tick } = await aGroupToTick('Kitchen')
+        const action = switchingOff([], [groupNamed(app, 'Bedroom').id])
+        await seed({ app }, { schedules: [anAlarm({ action })] })
+
+        await Promise.all([tick('8'), tick('9')])
+
+        expect(questions).toMatchObject([
+            { deletedScenes: [], stoppedSchedules: [] },
+            {
+                deletedScenes: [{ id: 'relaxBedroom' }],
+                stoppedSchedules: [{ id: 'alarm' }],
+            },
+        ])
+    })
+
+    it('keeps a light that another app has just made the last', async () => {
+        const { bridge, tick } = await aGroupToTick('Bedroom')
+        bridge.call('PUT', '/groups/3', { lights: ['8'] })
+
+        await expect(tick('8')).rejects.toThrow('lastLight')
+
+        expect(bridge.groups()[3]?.lights).toEqual(['8'])
     })
 })

@@ -1,11 +1,15 @@
+import { sortBy } from 'es-toolkit'
 import fc from 'fast-check'
+import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import type { Fault } from '../../../../dev/fake-bridge/network'
-import type { GroupDraft } from '../../../domain/lights/group'
 import { ignoreAppErrors } from '../../../domain/common/appError'
-import { SECOND } from '../../../domain/time/time'
-import { firstIds, groupNamed } from '../../../test/presets'
+import type { GroupDraft } from '../../../domain/lights/group'
+import { MINUTE, SECOND } from '../../../domain/time/time'
+import { keepFailing } from '../../../test/connection'
 import { aPairedHarness, requestTo } from '../../../test/harness'
-import { selectGroups } from '../home/selectors'
+import { firstIds, groupNamed } from '../../../test/presets'
+import { writesDuring } from '../../../test/schedules'
+import { selectGroups, selectKnownGroups } from '../home/selectors'
 import { saveGroup } from './manage'
 
 const den: GroupDraft = {
@@ -25,6 +29,17 @@ async function aHarnessWithMove() {
         move: () => harness.app.dispatch(saveGroup(draft, bedroom.id)),
     }
 }
+
+/** The scenes as other apps show them. One that was made again has a new id. */
+function scenesOn(bridge: FakeBridge) {
+    const scenes = Object.values(bridge.scenes()).map(
+        ({ name, group, lightstates }) => ({ name, group, lightstates }),
+    )
+    return sortBy(scenes, ['name', 'group'])
+}
+
+const densOn = (bridge: FakeBridge) =>
+    Object.values(bridge.groups()).filter(({ name }) => name === 'Den')
 
 it('takes a light out of its old room', async () => {
     const { bridge, move } = await aHarnessWithMove()
@@ -93,19 +108,70 @@ it('keeps the old rooms’ scenes when the bridge has no space for the new room'
     expect(bridge.scenes()).toEqual(scenes)
 })
 
-it('fills the same new room on a retry', async () => {
+describe('a failed move to a new room', () => {
+    async function aFailingMove() {
+        const harness = await aPairedHarness()
+        harness.bridge.failNext('refusal', requestTo('PUT', '/groups/6'))
+        return {
+            ...harness,
+            scenes: scenesOn(harness.bridge),
+            move: () =>
+                harness.app.dispatch(saveGroup(den)).catch(ignoreAppErrors),
+        }
+    }
+
+    it('restores the scenes of the old rooms, also of one that it emptied', async () => {
+        const { bridge, scenes, move } = await aFailingMove()
+
+        await move()
+
+        expect(scenesOn(bridge)).toEqual(scenes)
+    })
+
+    it('leaves no empty room', async () => {
+        const { app, bridge, move } = await aFailingMove()
+
+        await move()
+
+        expect(densOn(bridge)).toEqual([])
+        expect(selectKnownGroups(app.state())).toHaveLength(5)
+    })
+
+    it('restores each scene once when the app is ended while it does so', async () => {
+        const { bridge, clock, scenes, move, launch } = await aFailingMove()
+        bridge.failNext('lostReply', requestTo('POST', '/scenes'))
+        void move()
+        await clock.delay(3 * SECOND)
+
+        await launch()
+        await clock.delay(3 * SECOND)
+
+        expect(scenesOn(bridge)).toEqual(scenes)
+    })
+
+    it('stops asking for a scene that the bridge keeps refusing', async () => {
+        const { bridge, clock, move } = await aFailingMove()
+        keepFailing(bridge, 'refusal', requestTo('POST', '/scenes'))
+        await move()
+        await clock.delay(2 * MINUTE)
+
+        expect(await writesDuring(bridge, () => clock.delay(MINUTE))).toEqual(
+            [],
+        )
+    })
+})
+
+it('makes the new room once on a retry', async () => {
     const { app, bridge } = await aPairedHarness()
     bridge.failNext('refusal', requestTo('PUT', '/groups/2'))
     await expect(app.dispatch(saveGroup(den))).rejects.toThrow('refused')
 
     await app.dispatch(saveGroup(den))
 
-    expect(
-        Object.values(bridge.groups()).filter(({ name }) => name === 'Den'),
-    ).toMatchObject([{ lights: den.lightIds }])
+    expect(densOn(bridge)).toMatchObject([{ lights: den.lightIds }])
 })
 
-it('leaves every light in a room, whichever writes fail', async () => {
+it('completes or undoes a move, whichever writes fail', async () => {
     const faults = fc.array(
         fc.constantFrom<Fault>(
             'slowReply',
@@ -119,6 +185,7 @@ it('leaves every light in a room, whichever writes fail', async () => {
     await fc.assert(
         fc.asyncProperty(faults, async (planned) => {
             const { app, bridge, clock, killApp } = await aPairedHarness()
+            const scenes = scenesOn(bridge)
             for (const fault of planned)
                 bridge.failNext(fault, ({ method }) => method !== 'GET')
 
@@ -130,6 +197,10 @@ it('leaves every light in a room, whichever writes fail', async () => {
                 .filter(({ type }) => type === 'Room')
                 .flatMap(({ lights }) => lights)
             expect(new Set(housed)).toEqual(new Set(firstIds(11)))
+            const isDone = densOn(bridge).length > 0
+            expect(isDone ? densOn(bridge) : scenesOn(bridge)).toMatchObject(
+                isDone ? [{ lights: den.lightIds }] : scenes,
+            )
         }),
         { seed: 1, numRuns: 25 },
     )

@@ -1,15 +1,18 @@
 import type { UnknownAction } from '@reduxjs/toolkit'
 import { isOnline } from '../../../domain/connection/bridge'
-import type { AppThunk, StartListening } from '../../types'
+import type { AppThunk, ListenerApi, StartListening } from '../../types'
 import { foregroundChanged, networkChanged } from '../async/phoneEvents'
 import { whenAny, whenChanged } from '../async/predicates'
-import { repeat } from '../async/repeat'
+import { repeat, sleep } from '../async/repeat'
 import { bridgeUpdated } from '../connection/bridgeSlice'
-import { selectIsPaired } from '../connection/selectors'
+import { selectIsPaired, selectStatus } from '../connection/selectors'
 import { pollSucceeded } from './actions'
+import { readingExpired } from './isOutdatedSlice'
 import { refreshHome } from './refresh'
 
 export const POLL_MS = 2000
+/** Longer than one lost reply and its retry take, also on the remote route. */
+const OUTDATED_AFTER_MS = 15_000
 
 // Pairing always brings a new address object, also for the same bridge.
 const whenRoutesChanged = whenAny(
@@ -24,6 +27,10 @@ const whenRoutesChanged = whenAny(
 const isMoveToBackground = (action: UnknownAction): boolean =>
     foregroundChanged.match(action) && !action.payload
 
+const isPolling = (api: ListenerApi): boolean =>
+    api.extra.services.lifecycle.isInForeground() &&
+    selectIsPaired(api.getState())
+
 export function addHomeListeners(startListening: StartListening): void {
     let lastSeen: string | null = null
 
@@ -37,14 +44,25 @@ export function addHomeListeners(startListening: StartListening): void {
     startListening({
         predicate: whenAny(foregroundChanged.match, whenRoutesChanged),
         effect: async (action, api) => {
-            const { bridge, services } = api.extra
             api.cancelActiveListeners()
-            if (!isMoveToBackground(action)) bridge.forgetRoute()
-            if (
-                services.lifecycle.isInForeground() &&
-                selectIsPaired(api.getState())
-            )
-                await repeat(api, poll, () => POLL_MS)
+            if (!isMoveToBackground(action)) api.extra.bridge.forgetRoute()
+            if (isPolling(api)) await repeat(api, poll, () => POLL_MS)
+        },
+    })
+
+    // A bridge can answer some requests and fail others, so the status alone does not
+    // tell whether the lights on screen are current.
+    startListening({
+        predicate: whenAny(
+            pollSucceeded.match,
+            foregroundChanged.match,
+            whenChanged(selectIsPaired, selectStatus),
+        ),
+        effect: async (_action, api) => {
+            api.cancelActiveListeners()
+            if (!isPolling(api)) return
+            await sleep(api, OUTDATED_AFTER_MS)
+            api.dispatch(readingExpired())
         },
     })
 

@@ -6,6 +6,7 @@ import {
 import { mergeReadings } from '../../../domain/lights/readings'
 import { forgetLongGone } from '../../../domain/userData/forgetLongGone'
 import type { AppThunk } from '../../types'
+import { retryIfBusy } from '../connection/retryIfBusy'
 import { selectReferences } from '../userData/selectors'
 import { homeRead } from './actions'
 
@@ -13,6 +14,20 @@ import { homeRead } from './actions'
 export function refreshHome(): AppThunk {
     return (dispatch, _getState, { mutexes }) =>
         mutexes.lightsAndGroups.coalesce(() => dispatch(readHome()))
+}
+
+/**
+ * Runs an edit to lights or groups on a fresh reading: since the last poll, another app
+ * may have deleted one, and the bridge given its number to a new one.
+ */
+export function editHome<T>(edit: AppThunk<Promise<T>>): AppThunk<Promise<T>> {
+    return (dispatch, _getState, { mutexes }) =>
+        mutexes.lightsAndGroups.run(() =>
+            retryIfBusy(async () => {
+                await dispatch(readHome())
+                return dispatch(edit)
+            }),
+        )
 }
 
 /** The caller must hold the `lightsAndGroups` mutex. */

@@ -15,6 +15,7 @@ import type { Light, Lights } from '../../../domain/lights/light'
 import { stateAfter } from '../../../domain/lights/lightChange'
 import type { Home, Layout } from '../../../domain/lights/target'
 import type { RootState } from '../../types'
+import { selectIsReadOnly } from '../connection/selectors'
 import type { PendingChange } from './pendingSlice'
 
 const NO_LIGHTS: Lights = {}
@@ -24,6 +25,10 @@ const selectConfirmedLights = (state: RootState): Lights =>
 
 export const selectHasReadHome = (state: RootState): boolean =>
     state.cache.lights !== null
+
+/** The bridge answers, but not with its lights. Offline has a notice of its own. */
+export const selectIsOutdated = (state: RootState): boolean =>
+    state.isOutdated && !selectIsReadOnly(state)
 
 const withPending = weakMapMemoize(
     (light: Light, pending: PendingChange[]): Light => ({

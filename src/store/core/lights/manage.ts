@@ -1,14 +1,16 @@
 import type { BridgeApi } from '../../../bridge/api'
+import { ignoreAppErrors } from '../../../domain/common/appError'
 import { hasApi } from '../../../domain/connection/bridge'
 import type { PowerOnMode } from '../../../domain/lights/light'
+import {
+    consequencesOfRemoval,
+    type RemovalConsequences,
+} from '../../../domain/userData/consequences'
 import type { AppThunk, RootState } from '../../types'
-import { readHome, refreshHome } from '../home/refresh'
-import { selectLightIdMap } from '../home/selectors'
+import { readBeforeChange } from '../home/readBeforeChange'
+import { editHome, readHome } from '../home/refresh'
 import { lightRemoved } from '../userData/actions'
 
-/** The minimum time that a bridge searches for new lights. */
-export const LIGHT_SEARCH_MS = 40_000
-const SEARCH_POLL_MS = 2000
 const REMOVAL_SINCE = 7
 
 // Reads the light back, since the bridge may have changed what it was given.
@@ -16,7 +18,8 @@ function editLight(write: (bridge: BridgeApi) => Promise<void>): AppThunk {
     return (dispatch, _getState, { bridge, mutexes }) =>
         mutexes.lightsAndGroups.run(async () => {
             await write(bridge)
-            await dispatch(readHome())
+            // The write has worked, and the next poll shows it if this reading fails.
+            await dispatch(readHome()).catch(ignoreAppErrors)
         })
 }
 
@@ -35,35 +38,16 @@ export function blinkLight(id: string): AppThunk {
 export const selectCanRemoveLights = ({ saved }: RootState): boolean =>
     saved.bridge !== null && hasApi(saved.bridge, REMOVAL_SINCE)
 
-export function removeLight(id: string): AppThunk {
-    return (dispatch, _getState, { bridge, mutexes }) =>
-        mutexes.lightsAndGroups.run(async () => {
-            // Since the last poll, its number may have gone to another light.
-            await dispatch(readHome())
-            await bridge.deleteLight(id)
-            dispatch(lightRemoved(id))
-        })
+export function previewLightRemoval(
+    id: string,
+): AppThunk<Promise<RemovalConsequences>> {
+    return async (dispatch) =>
+        consequencesOfRemoval(id, await dispatch(readBeforeChange()))
 }
 
-/**
- * Makes the bridge search for new lights. `onFound` gets all found so far, and an empty
- * list only at the end.
- */
-export function searchForLights(
-    serials: string[],
-    signal: AbortSignal,
-    onFound: (ids: string[]) => void,
-): AppThunk {
-    return async (dispatch, getState, { bridge, services }) => {
-        await bridge.startLightSearch(serials)
-        while (!signal.aborted) {
-            const { isRunning, foundBridgeLightIds: found } =
-                await bridge.readLightSearch()
-            if (found.length > 0) await dispatch(refreshHome())
-            if (found.length > 0 || !isRunning)
-                onFound(found.map(selectLightIdMap(getState()).toApp))
-            if (!isRunning) return
-            await services.clock.delay(SEARCH_POLL_MS)
-        }
-    }
+export function removeLight(id: string): AppThunk {
+    return editHome(async (dispatch, _getState, { bridge }) => {
+        await bridge.deleteLight(id)
+        dispatch(lightRemoved(id))
+    })
 }

@@ -36,6 +36,7 @@ function savedFromV1(saved: V1): object {
         sceneWishes,
         presence,
         luggage,
+        moves = [],
         ...rest
     } = saved
     // A schedule could be deleted before it had a record.
@@ -46,9 +47,15 @@ function savedFromV1(saved: V1): object {
         ...placements.byItem,
     }
     return {
-        moves: [],
         pendingRestores: {},
         ...rest,
+        moves: moves.map((move, index) => ({
+            ...move,
+            id: String(index),
+            scenes: [],
+            newRoomName: null,
+            undoAttempts: 0,
+        })),
         knownLights: mapValues(knownLights, (light) => ({
             ...light,
             bridgeLightId: light.id,

@@ -1,4 +1,4 @@
-import { isString } from 'es-toolkit'
+import { isPlainObject, isString } from 'es-toolkit'
 import { array, object, type ObjectShape } from 'yup'
 import { MAX_SENSITIVITY, MAX_SPEED } from '../../../domain/effects/settings'
 import type { CrossingOutcome } from '../../../domain/geofence/activity'
@@ -52,6 +52,22 @@ const group = {
     kind: text.oneOf(['room', 'zone', 'group', 'fixed']),
     roomClass: text.nullable(),
     lightIds: ids,
+}
+
+const move = {
+    id,
+    fromGroupId: text,
+    lightIds: ids,
+    scenes: listOfShape({
+        id,
+        name: text,
+        changes: recordOf(
+            (change) =>
+                isPlainObject(change) && isLightState({ on: true, ...change }),
+        ),
+    }),
+    newRoomName: text.nullable(),
+    undoAttempts: amount,
 }
 
 const syncRecord = {
@@ -134,7 +150,7 @@ const slices = {
         absence,
         absentMembers: recordOfShape(absenceShape),
     }),
-    moves: listOfShape({ fromGroupId: text, lightIds: ids }),
+    moves: listOfShape(move),
     userData: userDataSchema,
     syncRecords: recordOfShape(syncRecord),
     recentPresetIds: ids,

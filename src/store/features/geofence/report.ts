@@ -121,11 +121,7 @@ function isOnHomeWifi(): AppThunk<Promise<boolean>> {
         if (bridge === null || (await services.network.current()) !== 'wifi')
             return false
         return isRoute(
-            await confirmRoute(
-                services.transport,
-                localRoute(bridge),
-                bridge.id,
-            ),
+            await confirmRoute(services, localRoute(bridge), bridge.id),
         )
     }
 }

@@ -18,7 +18,7 @@ const LOOK_UP_TIMEOUT_MS = 5000
 export function searchForBridges(options: SearchOptions): AppThunk {
     return async (_dispatch, _getState, { services }) => {
         await searchAddresses(
-            services.transport,
+            services,
             await services.discovery.candidates(),
             options,
         )
@@ -27,12 +27,9 @@ export function searchForBridges(options: SearchOptions): AppThunk {
 
 export function lookUpBridge(address: Address): AppThunk<Promise<FoundBridge>> {
     return async (_dispatch, _getState, { services }) => {
-        const result = await identify(
-            services.transport,
-            address,
-            LOOK_UP_TIMEOUT_MS,
-        )
+        const result = await identify(services, address, LOOK_UP_TIMEOUT_MS)
         if (result.outcome === 'bridge') return result.bridge
+        if (result.outcome === 'busy') throw new AppError('busy')
         throw new AppError(
             result.outcome === 'notABridge' ? 'notABridge' : 'noAnswer',
         )

@@ -1,9 +1,10 @@
 import { inProcessDevice } from '../../../../dev/harness/devices'
-import type { Harness } from '../../../../dev/harness/harness'
+import { BRIDGE_HOST, type Harness } from '../../../../dev/harness/harness'
 import { SECOND } from '../../../domain/time/time'
 import {
     aStrangerAt,
     forwardPorts,
+    keepFailing,
     REMOTE_ADDRESS,
     REMOTE_HOST,
     requestsSeenBy,
@@ -61,11 +62,34 @@ describe('the test of a remote host', () => {
         },
     )
 
-    it('does not take our id under another certificate for our bridge', async () => {
+    it('reports our id under another certificate as a new certificate', async () => {
         const harness = await aPairedHarness()
         aStrangerAt(harness, REMOTE_HOST, { bridgeId: harness.bridge.id })
 
-        expect(await harness.app.dispatch(verdict())).toBe('otherBridge')
+        expect(await harness.app.dispatch(verdict())).toBe('newCertificate')
+    })
+
+    it.each([
+        BRIDGE_HOST,
+        '127.0.0.1',
+        'philips-hue',
+        'hue.local',
+        'hue.fritz.box.',
+    ])('says that %s works only at home', async (host) => {
+        const { app, net, bridge, clock } = await aPairedHarness()
+        net.wifi.set(host, inProcessDevice(bridge, clock))
+
+        expect(await app.dispatch(testRemote({ host, port: null }))).toBe(
+            'privateAddress',
+        )
+    })
+
+    it('does not offer port 80 because port 443 is busy', async () => {
+        const harness = await aPairedHarness({ generation: 'both' })
+        forwardPorts(harness)
+        keepFailing(harness.bridge, 'http429', ({ secure }) => secure)
+
+        expect(await harness.app.dispatch(verdict())).toBe('busy')
     })
 
     it('reports when only port 80 leads to our bridge', async () => {

@@ -11,11 +11,7 @@ import type { AppThunk } from '../../types'
 
 export function testRemote(address: Address): AppThunk<Promise<RemoteVerdict>> {
     return (_dispatch, getState, { services }) =>
-        testRemoteAddress(
-            services.transport,
-            requireBridge(getState()),
-            address,
-        )
+        testRemoteAddress(services, requireBridge(getState()), address)
 }
 
 export function saveRemote(remote: RemoteAccess | null): AppThunk {

@@ -1,4 +1,4 @@
-import { AppError } from '../../../domain/common/appError'
+import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import type { Schedule, Timer } from '../../../domain/schedules/schedule'
 import type { Automation } from '../../../domain/sync/resource'
 import { tagPrefixOf } from '../../../domain/sync/tag'
@@ -57,7 +57,7 @@ export function deleteForeignAutomation(automation: Automation): AppThunk {
             tagPrefixOf(automation)
         ] ?? [automation]
         await mutexes.sync.run(() => dispatch(deleteResources(parts)))
-        await dispatch(syncBridge())
+        await dispatch(syncBridge()).catch(ignoreAppErrors)
     }
 }
 
@@ -65,7 +65,7 @@ export function deleteForeignAutomation(automation: Automation): AppThunk {
 export function giveBridgeZone(): AppThunk {
     return async (dispatch, getState, { bridge }) => {
         await bridge.setTimeZone(getState().phone.zone.name)
-        await dispatch(retryFailedSchedules())
+        await dispatch(retryFailedSchedules()).catch(ignoreAppErrors)
     }
 }
 
@@ -75,6 +75,6 @@ export function giveBridgeLocation(position: Position): AppThunk {
         if (daylight === null) throw new AppError('bridgeTooOld')
 
         await bridge.setSunLocation(daylight, position)
-        await dispatch(retryFailedSchedules())
+        await dispatch(retryFailedSchedules()).catch(ignoreAppErrors)
     }
 }

@@ -1,30 +1,6 @@
 import type { Group } from '../../domain/lights/group'
-import {
-    pickLights,
-    type Light,
-    type Lights,
-    type LightState,
-} from '../../domain/lights/light'
+import { pickLights, type Light } from '../../domain/lights/light'
 import { lightsWithoutRoom, type Home } from '../../domain/lights/target'
-
-/** A list suits the form better than a record: it would read numeric keys as array indices. */
-export interface LightEntry {
-    id: string
-    state: LightState
-}
-
-/** The entries of these lights. One that is new to the preset starts as it shines now. */
-export function chooseLights(
-    ids: string[],
-    entries: LightEntry[],
-    lights: Lights,
-): LightEntry[] {
-    return ids.flatMap((id) => {
-        const state =
-            entries.find((entry) => entry.id === id)?.state ?? lights[id]?.state
-        return state ? [{ id, state }] : []
-    })
-}
 
 interface LightSection {
     /** Absent for the lights that are in no room. */

@@ -1,0 +1,1 @@
+export { FindBridgeScreen as default } from '../screens/setup/FindBridgeScreen'

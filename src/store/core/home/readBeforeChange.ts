@@ -1,0 +1,19 @@
+import type { BeforeChange } from '../../../domain/userData/consequences'
+import type { AppThunk } from '../../types'
+import { selectUserData } from '../userData/selectors'
+import { refreshHome } from './refresh'
+import { selectLayout } from './selectors'
+
+/** Reads the bridge afresh, so that a question names what a change would really do. */
+export function readBeforeChange(): AppThunk<Promise<BeforeChange>> {
+    return async (dispatch, getState, { bridge, services }) => {
+        await dispatch(refreshHome())
+        const scenes = await bridge.readScenes()
+        return {
+            scenes,
+            layout: selectLayout(getState()),
+            userData: selectUserData(getState()),
+            now: services.clock.now(),
+        }
+    }
+}
