@@ -31,6 +31,22 @@ const NO_MANUAL_MEMO = {
     message: 'React Compiler does this.',
 }
 
+const HERMES_LACKS = 'Node has this, but Hermes on the phone does not.'
+const LAX_DATES = 'Hermes accepts dates such as month 99. Use parseInstant.'
+const MISSING_FROM_HERMES = [
+    { property: 'toSorted' },
+    { object: 'Array', property: 'fromAsync' },
+    { object: 'RegExp', property: 'escape' },
+    { object: 'Symbol', property: 'dispose' },
+    { object: 'Symbol', property: 'asyncDispose' },
+    { object: 'Intl', property: 'ListFormat' },
+    { object: 'Intl', property: 'Locale' },
+    { object: 'Intl', property: 'PluralRules' },
+    { object: 'Intl', property: 'RelativeTimeFormat' },
+    { object: 'Intl', property: 'Segmenter' },
+    { object: 'Intl', property: 'supportedValuesOf' },
+].map((api) => ({ ...api, message: HERMES_LACKS }))
+
 const EXTENSIONS = ['.ts', '.tsx', '.json']
 
 function restrictImports(files, patterns) {
@@ -85,10 +101,22 @@ export default defineConfig(
         },
     },
     {
-        // A logged request would hold the bridge credential.
         files: ['src/**', 'modules/**', 'index.ts'],
         ignores: TEST_CODE,
-        rules: { 'no-console': 'error' },
+        rules: {
+            // A logged request would hold the bridge credential.
+            'no-console': 'error',
+            'no-restricted-properties': [
+                'error',
+                ...MISSING_FROM_HERMES,
+                { object: 'Date', property: 'parse', message: LAX_DATES },
+            ],
+            'no-restricted-syntax': [
+                'error',
+                { selector: 'VariableDeclaration[kind=/using/]', message: HERMES_LACKS },
+                { selector: 'NewExpression[callee.name="Date"] > TemplateLiteral', message: LAX_DATES },
+            ],
+        },
     },
     restrictImports(['src/**/*.{ts,tsx}'], [NO_DEV]),
     restrictImports(

@@ -1,3 +1,4 @@
 // Runs Android's transport on a desktop JVM, against servers on loopback.
 import './jvm/requests'
 import './jvm/failures'
+import './jvm/networks'

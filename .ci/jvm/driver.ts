@@ -15,11 +15,14 @@ const MODULE =
 const SOURCES = [
     `${MODULE}/BridgeClient.kt`,
     `${MODULE}/Exchange.kt`,
+    `${MODULE}/NetworkChoice.kt`,
     `${MODULE}/Pinning.kt`,
     '.ci/jvm/Driver.kt',
 ]
 
 export interface JvmTransport extends Pick<Transport, 'request'> {
+    /** Opens no connection. */
+    isLocalHost: (host: string) => Promise<boolean>
     stop: () => void
 }
 
@@ -73,16 +76,19 @@ export function startJvmTransport(): JvmTransport {
     })
 
     let sent = 0
+    async function ask(...fields: (string | number | null)[]): Promise<string[]> {
+        sent += 1
+        const id = String(sent)
+        jvm.stdin.write([id, ...fields].join('\t') + '\n')
+        return (await once(results, id)) as string[]
+    }
+
     return {
         request: async ({ url, method, body, timeoutMs, pin }) => {
-            sent += 1
-            const id = String(sent)
             const encoded = Buffer.from(body ?? '').toString('base64')
-            jvm.stdin.write(
-                [id, url, method, encoded, timeoutMs, pin].join('\t') + '\n',
-            )
-            return toResult((await once(results, id)) as string[])
+            return toResult(await ask(url, method, encoded, timeoutMs, pin))
         },
+        isLocalHost: async (host) => (await ask(host))[0] === 'true',
         stop: () => jvm.stdin.end(),
     }
 }

@@ -32,7 +32,7 @@ interface ServedBridge extends Senders {
     api: string
 }
 
-const jvm = startJvmTransport()
+export const jvm = startJvmTransport()
 const servers: { close: () => unknown }[] = []
 
 after(() => {

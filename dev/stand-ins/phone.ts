@@ -1,5 +1,6 @@
 import type { Clock } from '../../src/services/clock'
 import type { Services } from '../../src/services/services'
+import { createFakeBattery, type FakeBattery } from './battery'
 import { createFakeBilling, type FakeBilling } from './billing'
 import { createFakeCrashReports, type FakeCrashReports } from './crashReports'
 import { createFakeFiles, type FakeFiles } from './files'
@@ -23,6 +24,7 @@ export interface FakePhone extends Omit<
     secrets: FakeSecrets
     storage: FakeStorage
     lifecycle: FakeLifecycle
+    battery: FakeBattery
     locale: FakeLocale
     location: FakeLocation
     microphone: FakeMicrophone
@@ -41,6 +43,7 @@ export function createFakePhone(clock: Clock): FakePhone {
         secrets: createFakeSecrets(),
         storage: createFakeStorage(clock),
         lifecycle: createFakeLifecycle(),
+        battery: createFakeBattery(),
         locale: createFakeLocale(),
         location: createFakeLocation(clock),
         microphone: createFakeMicrophone(clock),

@@ -1,7 +1,9 @@
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, Keyboard } from 'react-native'
 import Toast from 'react-native-toast-message'
 
 export function showToast(type: 'success' | 'error', text: string): void {
+    // On Android, the keyboard would cover the toast.
+    Keyboard.dismiss()
     Toast.show({
         type,
         text1: text,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../context/RuntimeProvider'
-import { wallTimeAt } from '../domain/time/wallTime'
 import type { Schedule } from '../domain/schedules/schedule'
-import { SECOND } from '../domain/time/time'
+import { parseInstant, SECOND } from '../domain/time/time'
+import { wallTimeAt } from '../domain/time/wallTime'
 import { selectZone } from '../store/core/bridgeResources/calendar'
 import { useFormats } from './useFormats'
 
@@ -16,7 +16,7 @@ export function useScheduleName(): (schedule: Schedule) => string {
         if (schedule.kind === 'timer')
             return formats.span(schedule.durationSec * SECOND)
         if (schedule.kind === 'event')
-            return formats.moment(wallTimeAt(Date.parse(schedule.at), zone))
+            return formats.moment(wallTimeAt(parseInstant(schedule.at), zone))
         return formats.trigger(schedule.trigger)
     }
 

@@ -1,4 +1,4 @@
-import { connect, connectUnnoticed, homeAddress } from '../test/nativeNetInfo'
+import { connect, connectUnnoticed, connectWithoutInternet, homeAddress } from '../test/nativeNetInfo'
 import { network } from './network'
 
 const HOME = { ipAddress: homeAddress(20) }
@@ -67,4 +67,10 @@ test('no server is asked whether the internet is reachable', async () => {
     await network.current()
 
     expect(fetched).not.toHaveBeenCalled()
+})
+
+it('counts a Wi-Fi without internet as Wi-Fi', async () => {
+    connectWithoutInternet(homeAddress(21))
+
+    expect(await network.current()).toBe('wifi')
 })

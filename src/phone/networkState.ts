@@ -2,7 +2,9 @@ import NetInfo, {
     type NetInfoState,
     NetInfoStateType,
 } from '@react-native-community/netinfo'
-
+import { Platform } from 'react-native'
+import { BridgeTransport } from '../../modules/bridge-transport'
+import { maskOf } from '../domain/connection/subnet'
 import type { NetworkKind } from '../services/network'
 import type { Unsubscribe } from '../services/subscription'
 
@@ -19,7 +21,22 @@ NetInfo.configure({ reachabilityShouldRun: () => false })
 
 // Not `fetch`, which answers from a cache that is stale in an app just woken.
 export async function readNetworkState(): Promise<NetworkState> {
-    return fromNetInfo(await NetInfo.refresh())
+    const state = fromNetInfo(await NetInfo.refresh())
+    return (await readBypassedWifi()) ?? state
+}
+
+// NetInfo knows only Android's default network, which is mobile data while the Wi-Fi has no internet.
+async function readBypassedWifi(): Promise<NetworkState | null> {
+    if (Platform.OS !== 'android') return null
+    const wifi = await BridgeTransport.bypassedWifi()
+    return (
+        wifi && {
+            kind: 'wifi',
+            type: NetInfoStateType.wifi,
+            address: wifi.address,
+            mask: maskOf(wifi.prefixLength),
+        }
+    )
 }
 
 /** Calls the listener with the current state first. It may report the same state twice. */

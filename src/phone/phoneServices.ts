@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import type { Services } from '../services/services'
+import { battery } from './battery'
 import { clock } from './clock'
 import { crashReports } from './crashReports'
 import { discovery } from './discovery'
@@ -25,6 +26,7 @@ export const phoneServices: Services = {
     secrets,
     storage,
     lifecycle,
+    battery,
     clock,
     locale,
     location,

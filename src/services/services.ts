@@ -1,3 +1,4 @@
+import type { Battery } from './battery'
 import type { Billing } from './billing'
 import type { Clock } from './clock'
 import type { CrashReports } from './crashReports'
@@ -25,6 +26,7 @@ export interface Services {
     secrets: Secrets
     storage: Storage
     lifecycle: Lifecycle
+    battery: Battery
     clock: Clock
     locale: Locale
     location: Location

@@ -1,6 +1,6 @@
 import { clamp, sumBy } from 'es-toolkit'
 import type { Timing } from '../../domain/sync/timing'
-import { DAY, SECOND, WEEKDAYS, type Weekday } from '../../domain/time/time'
+import { DAY, parseInstant, SECOND, WEEKDAYS, type Weekday } from '../../domain/time/time'
 
 /** Bridges are not known to accept PT24:00:00. */
 const LONGEST_TIMER_SEC = DAY / SECOND - 1
@@ -55,7 +55,7 @@ export function writeSeconds(seconds: number): string {
 
 /** The seconds of a pattern that ends like "07:30:00". */
 export function readSeconds(pattern: string): number {
-    return Date.parse(`1970-01-01T${pattern.slice(-8)}Z`) / SECOND
+    return parseInstant(`1970-01-01T${pattern.slice(-8)}Z`) / SECOND
 }
 
 // Monday is 64, and so on down to Sunday, 1.

@@ -1,4 +1,5 @@
 import { isPlainObject } from 'es-toolkit'
+import { parseInstant } from '../../domain/time/time'
 
 // Bridges and lights of many makes and ages leave fields out or fill them with
 // nonsense, so a reply is read field by field and an odd one counts as absent.
@@ -27,7 +28,7 @@ export function numberOf(value: unknown): number | null {
 
 /** The bridge writes UTC without a "Z". */
 export function instantOf(value: unknown): number | null {
-    const instant = Date.parse(`${textOf(value) ?? ''}Z`)
+    const instant = parseInstant(`${textOf(value) ?? ''}Z`)
     return Number.isNaN(instant) ? null : instant
 }
 

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { Dialog, Modal, Portal, useTheme } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MAX_HEADER_SCALE } from '../../context/theme'
 import { AppButton } from './AppButton'
 import { useHideScreenBehind } from './BehindDialogs'
+
+const MAX_SHARE_OF_HEIGHT = 0.86
 
 export interface DialogAction {
     label: string
@@ -31,6 +34,11 @@ export function AppDialog({
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
+    const { height } = useWindowDimensions()
+    const { top, bottom } = useSafeAreaInsets()
+    // On iOS, Paper's Surface is two nested views. A percentage would limit the inner
+    // one to a share of the outer one, and cut off the end of the content.
+    const maxHeight = (height - top - bottom) * MAX_SHARE_OF_HEIGHT
     useHideScreenBehind()
 
     // Not Paper's Dialog, whose backdrop has an English name in every language.
@@ -41,7 +49,7 @@ export function AppDialog({
                 overlayAccessibilityLabel={t('common.close')}
                 contentContainerStyle={[
                     styles.dialog,
-                    { backgroundColor: colors.elevation.level3 },
+                    { maxHeight, backgroundColor: colors.elevation.level3 },
                 ]}
                 onDismiss={onDismiss}
             >
@@ -76,7 +84,6 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
     dialog: {
-        maxHeight: '86%',
         marginHorizontal: 24,
         paddingTop: 8,
         borderRadius: 28,

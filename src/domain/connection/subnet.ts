@@ -54,12 +54,14 @@ export function isPrivateIpv4(host: string): boolean {
     )
 }
 
+/** "255.255.255.0" for a prefix of 24 bits. */
+export function maskOf(prefix: number): string {
+    return format(sizeOf(0) - sizeOf(prefix))
+}
+
 // Phones report an unknown mask as null or as 0.0.0.0.
 function prefixOf(mask: string | null): number {
-    const bits = parse(mask)
-    const prefix = range(1, 33).find(
-        (length) => bits === sizeOf(0) - sizeOf(length),
-    )
+    const prefix = range(1, 33).find((length) => maskOf(length) === mask)
     return prefix ?? DEFAULT_PREFIX
 }
 

@@ -1,5 +1,5 @@
 import type { LightAction } from '../lights/target'
-import { minutesOf, type Weekday } from '../time/time'
+import { minutesOf, parseInstant, type Weekday } from '../time/time'
 
 export const MAX_FADE_MIN = 30
 export const MAX_SUN_DELAY_MIN = 120
@@ -46,7 +46,7 @@ export type Schedule = Alarm | Timer | OneOffEvent
 /** The instant for which a timer or an event is set. An alarm is never over, so its is infinite. */
 export function dueAt(schedule: Schedule): number {
     if (schedule.kind === 'alarm') return Infinity
-    return Date.parse(schedule.kind === 'timer' ? schedule.endsAt : schedule.at)
+    return parseInstant(schedule.kind === 'timer' ? schedule.endsAt : schedule.at)
 }
 
 /** Stands in for the time of an alarm that follows the sun. */
@@ -62,5 +62,5 @@ export function listOrder(schedule: Schedule): number {
         return minutesOf(nominalTime(schedule.trigger))
     return schedule.kind === 'timer'
         ? schedule.durationSec
-        : Date.parse(schedule.at)
+        : parseInstant(schedule.at)
 }

@@ -3,15 +3,7 @@ import { MIN_BRI, type LightChanges } from '../lights/light'
 import type { Layout } from '../lights/target'
 import { MAIN_PART } from '../sync/tag'
 import type { OneOffTiming, Timing } from '../sync/timing'
-import {
-    DAY,
-    minutesOf,
-    SECOND,
-    shiftWeekday,
-    timeAt,
-    WEEKDAYS,
-    type Weekday,
-} from '../time/time'
+import { DAY, minutesOf, parseInstant, SECOND, shiftWeekday, timeAt, WEEKDAYS, type Weekday } from '../time/time'
 import { wallTextAt, type Zone } from '../time/wallTime'
 import type { Alarm, OneOffEvent, Schedule, Timer } from './schedule'
 import type { SunTiming } from './sunRule'
@@ -63,11 +55,11 @@ export function oneOffTiming(
         case 'event':
             return {
                 kind: 'once',
-                wallTime: wallTextAt(Date.parse(schedule.at), zone),
+                wallTime: wallTextAt(parseInstant(schedule.at), zone),
             }
         case 'timer':
             // Unlike a time of day, a countdown is not upset by daylight saving.
-            return { kind: 'countdown', endsAt: Date.parse(schedule.endsAt) }
+            return { kind: 'countdown', endsAt: parseInstant(schedule.endsAt) }
     }
 }
 

@@ -1,6 +1,6 @@
 import { getTimes } from 'suncalc'
+import { MINUTE, parseInstant } from './time'
 import { offsetMinAt, type Zone } from './wallTime'
-import { MINUTE } from './time'
 
 export interface Position {
     lat: number
@@ -34,7 +34,7 @@ export function sunEventAt(
     { position, daylight }: Sky,
     zone: Zone,
 ): number | null {
-    const utcNoon = Date.parse(`${date}T12:00Z`)
+    const utcNoon = parseInstant(`${date}T12:00Z`)
     const noon = utcNoon - offsetMinAt(utcNoon, zone) * MINUTE
     const { sunrise, sunset } = getTimes(
         new Date(noon),

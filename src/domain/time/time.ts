@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO'
+
 export const SECOND = 1000
 export const MINUTE = 60 * SECOND
 export const HOUR = 60 * MINUTE
@@ -11,6 +13,11 @@ export type Weekday = (typeof WEEKDAYS)[number]
 
 export function shiftWeekday(weekday: Weekday, days: number): Weekday {
     return wrap(weekday + days, WEEKDAYS.length) as Weekday
+}
+
+/** The instant of an ISO date and time, or NaN if there is no such date. */
+export function parseInstant(text: string): number {
+    return parseISO(text).getTime()
 }
 
 /** Minutes since midnight of an "HH:MM" time. */

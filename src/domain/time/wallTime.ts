@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz/tzOffset'
 import { getDay } from 'date-fns/getDay'
 import { parseISO } from 'date-fns/parseISO'
-import { DAY, MINUTE, type Weekday } from './time'
+import { DAY, MINUTE, parseInstant, type Weekday } from './time'
 
 export interface Zone {
     /** An IANA name. */
@@ -64,7 +64,7 @@ export function wallTimeAt(instant: number, zone: Zone): WallTime {
 
 /** Null in the hour that daylight saving skips; the earlier instant in the hour that it repeats. */
 export function instantAt({ date, time }: WallTime, zone: Zone): number | null {
-    const asUtc = Date.parse(`${date}T${time}Z`)
+    const asUtc = parseInstant(`${date}T${time}Z`)
     const offsets = [
         offsetMinAt(asUtc - DAY, zone),
         offsetMinAt(asUtc + DAY, zone),
@@ -76,7 +76,7 @@ export function instantAt({ date, time }: WallTime, zone: Zone): number | null {
 }
 
 export function shiftDate(date: string, days: number): string {
-    return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10)
+    return new Date(parseInstant(`${date}T00:00Z`) + days * DAY).toISOString().slice(0, 10)
 }
 
 export function weekdayOf(date: string): Weekday {

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { BatterySaverNotice } from '../../components/connection/BatterySaverNotice'
 import { AppIconButton } from '../../components/controls/AppIconButton'
 import { Notice } from '../../components/controls/Notice'
 import { Screen } from '../../components/screen/Screen'
@@ -30,6 +31,7 @@ export function GeofenceScreen(): ReactElement {
             }
         >
             <GeofenceSettings />
+            <BatterySaverNotice />
             {remote === null && (
                 <Notice
                     icon="earth"

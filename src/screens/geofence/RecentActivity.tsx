@@ -4,9 +4,10 @@ import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { useFormats } from '../../hooks/useFormats'
 import { useAppSelector } from '../../context/RuntimeProvider'
+import { parseInstant } from '../../domain/time/time'
 import { wallTimeAt } from '../../domain/time/wallTime'
+import { useFormats } from '../../hooks/useFormats'
 import { selectZone } from '../../store/core/bridgeResources/calendar'
 import { CROSSING_ICONS, describeOutcome } from './describeOutcome'
 
@@ -29,7 +30,7 @@ export function RecentActivity(): ReactElement {
                         title={describeOutcome(outcome, t)}
                         detail={t(`geofence.crossed.${crossing}`, {
                             moment: formats.moment(
-                                wallTimeAt(Date.parse(at), zone),
+                                wallTimeAt(parseInstant(at), zone),
                             ),
                         })}
                         leading={

@@ -37,6 +37,9 @@ export function ControlRow({
     const { elevation } = useTheme().colors
     const { on, bri } = live.state
     const backgroundColor = isGroup ? elevation.level4 : elevation.level1
+    // The list recycles rows. Without a key, a drag would carry over to other lights,
+    // and on iOS the switch would animate to their state.
+    const lightsKey = live.lights.map(({ id }) => id).join()
 
     return (
         <View
@@ -54,6 +57,7 @@ export function ControlRow({
                 leading={<Swatch colors={live.colors} icon={icon} />}
                 controls={
                     <Toggle
+key={lightsKey}
                         name={name}
                         value={on}
                         disabled={live.isReadOnly}
@@ -68,8 +72,7 @@ export function ControlRow({
                     <View style={styles.slider}>
                         {bri !== undefined && (
                             <ValueSlider
-                                // The list recycles rows, and a drag must not carry over to other lights.
-                                key={live.lights.map(({ id }) => id).join()}
+key={lightsKey}
                                 name={t('lights.brightnessOf', { name })}
                                 value={bri}
                                 min={MIN_BRI}

@@ -56,21 +56,20 @@ export function DurationField({
             <FieldError errorCode={errorCode} />
             <Wrap>
                 {QUICK_MINUTES.map((minutes) => (
-                    <AppButton
-                        key={minutes}
+                    // On iOS, a percentage on the button itself would not be one of the row.
+<View key={minutes} style={styles.quick}><AppButton
                         compact
                         mode={
                             secondsOf(value) === minutes * 60
                                 ? 'contained'
                                 : 'contained-tonal'
                         }
-                        style={styles.quick}
                         onPress={() => {
                             onChange(typedDuration(minutes * 60))
                         }}
                     >
                         {formats.span(minutes * MINUTE)}
-                    </AppButton>
+                    </AppButton></View>
                 ))}
             </Wrap>
         </>

@@ -12,19 +12,11 @@ import { Heading } from '../../components/layout/Heading'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
 import type { LightAction } from '../../domain/lights/target'
 import { ALL_OFF } from '../../domain/presets/action'
-import { HOUR, MINUTE } from '../../domain/time/time'
-import {
-    instantAt,
-    wallTimeAt,
-    type WallTime,
-    type Zone,
-} from '../../domain/time/wallTime'
+import { HOUR, MINUTE, parseInstant } from '../../domain/time/time'
+import { instantAt, wallTimeAt, type WallTime, type Zone } from '../../domain/time/wallTime'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useRun } from '../../hooks/useRun'
-import {
-    selectSkewMs,
-    selectZone,
-} from '../../store/core/bridgeResources/calendar'
+import { selectSkewMs, selectZone } from '../../store/core/bridgeResources/calendar'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { BridgeTimeNote } from './BridgeTimeNote'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
@@ -63,7 +55,7 @@ export function EventEditorScreen(): ReactElement {
     const zone = useAppSelector(selectZone)
     const { id, existing } = useEditedSchedule('event')
     const startAt = existing
-        ? Date.parse(existing.at)
+        ? parseInstant(existing.at)
         : Math.round(now / HOUR + 1) * HOUR
     const form = useForm<Values>({
         resolver: yupResolver(schemaOf(() => clock.now() + skewMs, zone)),

@@ -7,7 +7,7 @@ import { Muted } from '../../components/layout/Muted'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP } from '../../context/theme'
 import type { ScheduleView } from '../../domain/schedules/scheduleView'
-import { SECOND, type Weekday } from '../../domain/time/time'
+import { parseInstant, SECOND, type Weekday } from '../../domain/time/time'
 import { wallTimeAt } from '../../domain/time/wallTime'
 import { formatCountdown } from '../../hooks/formats'
 import { useFormats } from '../../hooks/useFormats'
@@ -48,7 +48,7 @@ export function ScheduleTime({
                 </>
             )
         case 'event': {
-            const at = Date.parse(schedule.at)
+            const at = parseInstant(schedule.at)
             const { date, time } = wallTimeAt(at, zone)
             return (
                 <>

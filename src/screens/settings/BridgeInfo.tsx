@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Row } from '../../components/layout/Row'
-import { useFormats } from '../../hooks/useFormats'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { formatAddress } from '../../domain/connection/address'
 import { isOnline } from '../../domain/connection/bridge'
+import { parseInstant } from '../../domain/time/time'
 import { wallTimeAt } from '../../domain/time/wallTime'
-import {
-    requireBridge,
-    selectStatus,
-} from '../../store/core/connection/selectors'
+import { useFormats } from '../../hooks/useFormats'
+import { requireBridge, selectStatus } from '../../store/core/connection/selectors'
 
 export function BridgeInfo(): ReactElement {
     const { t } = useTranslation()
@@ -18,7 +16,7 @@ export function BridgeInfo(): ReactElement {
         useAppSelector(requireBridge)
     const status = useAppSelector(selectStatus)
     const zone = useAppSelector((state) => state.phone.zone)
-    const moment = formats.moment(wallTimeAt(Date.parse(lastSeen), zone))
+    const moment = formats.moment(wallTimeAt(parseInstant(lastSeen), zone))
 
     const lines = [
         `${formatAddress(address)} · ${t(pin === null ? 'settings.notEncrypted' : 'settings.encrypted')}`,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { BatterySaverNotice } from '../../components/connection/BatterySaverNotice'
 import { AppButton } from '../../components/controls/AppButton'
 import { AppIconButton } from '../../components/controls/AppIconButton'
 import { ChoiceDialog } from '../../components/controls/ChoiceDialog'
@@ -49,6 +50,7 @@ export function WidgetSettingsScreen(): ReactElement {
     return (
         <Screen title={t('widget.title')}>
             <WidgetPreview buttons={buttons} />
+            <BatterySaverNotice />
             <Heading>
                 {t('widget.buttons', {
                     used: slots.length,

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native'
+import { Dimensions, Keyboard, StyleSheet, type ViewStyle } from 'react-native'
+import { aFakeLight } from '../../dev/fake-bridge/homes'
+import { refreshHome } from '../store/core/home/refresh'
+import { tapText, typeInto } from '../test/gestures'
+import { percentagesInsideSurfaces } from '../test/surfaces'
+import { aPairedInstall } from '../test/wholeApp'
+
+// What goes wrong on a phone, but not in the browser preview.
+
+it('limits a dialog by the screen’s height, not by a share of its own', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/settings')
+
+    await tapText('Language')
+
+    const { props } = await screen.findByTestId('modal-surface')
+    const { maxHeight } = StyleSheet.flatten(props.style as ViewStyle)
+    expect(maxHeight).toBeCloseTo(0.86 * Dimensions.get('window').height)
+    expect(percentagesInsideSurfaces()).toEqual([])
+})
+
+it('sizes a timer’s quick durations by their row', async () => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp('/timer')
+
+    await screen.findByText('45 min')
+    expect(percentagesInsideSurfaces()).toEqual([])
+})
+
+it('closes the keyboard, which would cover a toast', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/rename-light?id=1')
+    await typeInto('Name', ' ')
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear()
+
+    await tapText('Save')
+
+    await screen.findByText('Not saved. Check the marked fields.')
+    expect(dismiss).toHaveBeenCalled()
+})
+
+it('hands no switch on to other lights when rows are recycled', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    const app = await openApp()
+    await screen.findByText('Local')
+    const namesBySwitch = () =>
+        new Map(
+            screen.getAllByRole('switch').map((each) => [each, String(each.props.accessibilityLabel)]),
+        )
+    const before = namesBySwitch()
+
+    bridge.call('DELETE', '/lights/2')
+    bridge.joinLight(aFakeLight('color', 'Newcomer'))
+    await app.dispatch(refreshHome())
+    await screen.findByText('Newcomer')
+
+    const handedOn = [...namesBySwitch()].filter(
+        ([each, name]) => before.has(each) && before.get(each) !== name,
+    )
+    expect(handedOn.map(([, name]) => name)).toEqual([])
+})
