@@ -11,11 +11,11 @@ export interface Look {
     hue?: number
     sat?: number
     colormode?: 'xy' | 'ct' | 'hs'
+    effect?: string
 }
 
 export interface WireLightState extends Look {
     alert?: string
-    effect?: string
     mode?: string
     reachable?: boolean
 }
@@ -23,7 +23,6 @@ export interface WireLightState extends Look {
 /** The body of a light command, and a scene's lightstate. */
 export interface StateChange extends Partial<Omit<Look, 'colormode'>> {
     alert?: string
-    effect?: string
     transitiontime?: number
     /** Not allowed in a lightstate. */
     bri_inc?: number

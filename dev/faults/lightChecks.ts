@@ -30,7 +30,7 @@ export function didOldOrNew(
     next: ExpectedDelivery[],
 ): string[] {
     const missingLooks = (expected: ExpectedDelivery[]): ExpectedDelivery[] =>
-        match(week, expected).missing.filter((each) => !isStartOfFade(each))
+        match(week, expected).missing.filter((each) => !isStartOfFade(each) && !each.isRepeat)
     const idsWithoutOld = uniq(missingLooks(old).map(({ lightId }) => lightId))
     return [
         ...missingLooks(next)
@@ -58,8 +58,8 @@ function noFadeStalled({ deliveries, isChecked }: Week): string[] {
         .map((start) => `A fade went no further than ${describe(start)}`)
 }
 
-function isStartOfFade({ transitionMs }: { transitionMs: number }): boolean {
-    return transitionMs === 0
+function isStartOfFade({ transitionMs, state }: ExpectedDelivery | LoggedLightChange): boolean {
+    return transitionMs === 0 && state.bri === 1
 }
 
 /** Pairs each expected delivery with a real one, and gives what is left of both. */
@@ -69,7 +69,7 @@ function match(
 ): { missing: ExpectedDelivery[]; unexpected: LoggedLightChange[] } {
     const unexpected = [...deliveries]
     const missing: ExpectedDelivery[] = []
-    for (const each of sortBy(expected, ['toleranceMs', 'at'])) {
+    for (const each of sortBy(expected, [({ isRepeat = false }) => isRepeat, 'toleranceMs', 'at'])) {
         const delivery = unexpected.find((real) => fulfils(real, each))
         if (delivery) pull(unexpected, [delivery])
         else missing.push(each)

@@ -61,7 +61,8 @@ export function anyPreset(run: FaultRun): Preset {
                 id,
                 {
                     on: random.flip(),
-                    bri: random.between(1, 254),
+                    // The checks take 1 for the start of a fade.
+bri: random.between(2, 254),
                     ct: random.between(153, 500),
                 },
             ] as const,

@@ -15,7 +15,7 @@ it('limits a dialog by the screen’s height, not by a share of its own', async 
     await tapText('Language')
 
     const { props } = await screen.findByTestId('modal-surface')
-    const { maxHeight } = StyleSheet.flatten(props.style as ViewStyle)
+    const maxHeight = StyleSheet.flatten(props.style as ViewStyle)?.maxHeight
     expect(maxHeight).toBeCloseTo(0.86 * Dimensions.get('window').height)
     expect(percentagesInsideSurfaces()).toEqual([])
 })

@@ -2,7 +2,7 @@ import { ALL_OFF } from '../domain/presets/action'
 import { GAMUTS } from '../domain/lights/gamut'
 import type { GeoProfile } from '../domain/geofence/geofence'
 import type { Group } from '../domain/lights/group'
-import { FULL_CT_RANGE, type Light } from '../domain/lights/light'
+import { USUAL_CT_RANGE, type Light } from '../domain/lights/light'
 import type { Preset } from '../domain/presets/preset'
 import type { Alarm, OneOffEvent } from '../domain/schedules/schedule'
 import { WEEKDAYS } from '../domain/time/time'
@@ -19,7 +19,7 @@ export const aLight = builder<Light>({
     uniqueId: null,
     reachable: true,
     state: { on: true, bri: 254, ct: 366 },
-    abilities: { dims: true, ct: FULL_CT_RANGE, gamut: GAMUTS.C },
+    abilities: { dims: true, ct: USUAL_CT_RANGE, gamut: GAMUTS.C },
     maker: null,
     model: null,
     firmware: null,

@@ -7,7 +7,8 @@ import { countLightstates } from './scenes'
 
 /** Applies to ZLL and to ZGP sensors separately. */
 const MOST_RADIO_SENSORS = 64
-const TIME_ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])]
+/** The only names that the bridge accepts. */
+export const TIME_ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])]
 
 interface Space {
     available: number

@@ -29,7 +29,7 @@ export const STATE_CHECKS: Checks<StateChange> = {
     hue: integer(0, 65535),
     sat: integer(0, 254),
     xy: must(isXy),
-    ct: integer(151, 666),
+    ct: integer(50, 1000),
     alert: oneOf('none', 'select', 'lselect'),
     effect: oneOf('none', 'colorloop'),
     transitiontime: integer(0, 65535),

@@ -1,8 +1,9 @@
-import type { WireConfig } from '../wire'
-import { bridgeTime, type Model } from '../simulation/model'
 import { moveToZone } from '../simulation/clockChanges'
-import { isTimeZone, stamp, wallTimeAt } from '../simulation/wallClock'
-import { must, readEdit, readOnly, text } from './checks'
+import { bridgeTime, type Model } from '../simulation/model'
+import { stamp, wallTimeAt } from '../simulation/wallClock'
+import type { WireConfig } from '../wire'
+import { TIME_ZONES } from './capabilities'
+import { oneOf, readEdit, readOnly, text } from './checks'
 import type { Entry } from './replies'
 import type { Call, Routes } from './route'
 
@@ -24,7 +25,7 @@ export function viewConfig(model: Model): WireConfig {
 function edit(call: Call): Entry[] {
     const { accepted, reply } = readEdit<WireConfig>(call, {
         name: text(4, 16),
-        timezone: must(isTimeZone),
+        timezone: oneOf(...TIME_ZONES),
         bridgeid: readOnly,
         localtime: readOnly,
         linkbutton: readOnly,

@@ -124,7 +124,7 @@ function recall(
     lightIds: string[],
     override: StateChange,
 ): LightCommand[] {
-    return intersection(lightIds, scene.lights).map((id) => [
+    return intersection(lightIds, scene.lights).filter((id) => scene.lightstates[id]?.on !== undefined).map((id) => [
         id,
         { ...scene.lightstates[id], ...override },
     ])

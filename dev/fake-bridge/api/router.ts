@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit'
+import { attempt, isString, mapValues } from 'es-toolkit'
 import type { Body } from '../wire'
 import type { ApiRequest, Model } from '../simulation/model'
 import { capabilityRoutes } from './capabilities'
@@ -71,6 +71,10 @@ function findHandler(method: string, segments: string[]): Routes[string] {
     throw new Refusal(exists ? 4 : 3, address)
 }
 
+function withoutPercentSigns(body: Body): Body {
+    return mapValues(body, (value) => isString(value) ? value.replaceAll('%', '') : value)
+}
+
 function route(model: Model, request: ApiRequest): unknown {
     const { method, path, source } = request
     const body = request.body ?? {}
@@ -88,7 +92,7 @@ function route(model: Model, request: ApiRequest): unknown {
     }
     const [, id = '', , innerId = ''] = segments
     const handler = findHandler(method, segments)
-    return handler({ model, username, source, address, id, innerId, body })
+    return handler({ model, username, source, address, id, innerId, body: withoutPercentSigns(body) })
 }
 
 /** Carries out a request under `/api`, and gives the JSON of its reply. */

@@ -2,7 +2,7 @@ import { cloneDeep } from 'es-toolkit'
 import type { WireLight, WireLightState } from '../wire'
 import { patched } from '../simulation/lightState'
 
-export type LightKind = 'color' | 'colorOnly' | 'white' | 'dimmable' | 'plug'
+export type LightKind = 'color' | 'colorOnly' | 'white' | 'ikeaWhite' | 'wideWhite' | 'dimmable' | 'plug'
 
 const SWITCHED = {
     on: false,
@@ -60,6 +60,19 @@ const MODELS: Record<LightKind, Omit<WireLight, 'name'>> = {
         productname: 'Hue ambiance lamp',
         state: { ...DIMMED, ct: 366, colormode: 'ct' },
         capabilities: { control: { ct: { min: 153, max: 454 } } },
+    },
+    ikeaWhite: {
+        type: 'Color temperature light',
+        manufacturername: 'IKEA of Sweden',
+        modelid: 'TRADFRI bulb E27 WS opal 980lm',
+        state: { ...DIMMED, ct: 366, colormode: 'ct' },
+        capabilities: { control: { ct: { min: 250, max: 454 } } },
+    },
+    wideWhite: {
+        ...HUE,
+        type: 'Color temperature light',
+        state: { ...DIMMED, ct: 366, colormode: 'ct' },
+        capabilities: { control: { ct: { min: 50, max: 1000 } } },
     },
     dimmable: {
         ...HUE,

@@ -1,12 +1,7 @@
-import { omit, round } from 'es-toolkit'
+import { round } from 'es-toolkit'
 import type { Look, StateChange, WireLight, WireLightState } from '../wire'
-import {
-    afterChange,
-    lookOf,
-    patched,
-    usablePart,
-    type StoredState,
-} from './lightState'
+import { obeyedPart } from './lightQuirks'
+import { afterChange, lookOf, patched, type StoredState } from './lightState'
 
 /** A transition up to this long is simulated as taking no time. */
 const LONGEST_INSTANT_MS = 1000
@@ -70,12 +65,6 @@ export function shownAt(light: SimulatedLight, now: number): Look {
     }
 }
 
-function obeyedPart(light: SimulatedLight, change: StateChange): StateChange {
-    const usable = usablePart(light.info, light.actual.state.on, change)
-    const ignoresHue = light.info.manufacturername?.startsWith('IKEA')
-    return ignoresHue ? omit(usable, ['hue', 'sat']) : usable
-}
-
 function fadeFor(
     light: SimulatedLight,
     change: StateChange,
@@ -103,7 +92,7 @@ export function receive(
     sent: StateChange,
     now: number,
 ): void {
-    const change = obeyedPart(light, sent)
+    const change = obeyedPart(light.info, light.actual, sent)
     if ('bri_inc' in change && !('bri' in change)) stopFades(light, now)
     const fade = fadeFor(light, change, now)
     const switches =

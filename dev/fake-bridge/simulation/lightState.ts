@@ -40,7 +40,8 @@ export function ctRange(light: WireLight): { min: number; max: number } {
 
 export function lookOf(state: WireLightState): Look {
     const color = state.colormode ? COLOR_FIELDS[state.colormode] : []
-    return pick(state, ['on', 'bri', 'colormode', ...color])
+    const loop = state.effect === 'colorloop' ? (['effect'] as const) : []
+    return pick(state, ['on', 'bri', 'colormode', ...color, ...loop])
 }
 
 /** The lightstate that a scene captures from a light. */

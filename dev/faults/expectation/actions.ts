@@ -34,6 +34,15 @@ export function isPlug(lightId: string, { lights }: Setup): boolean {
     return lights[lightId]?.state.bri === undefined
 }
 
+/** It takes the brightness and the white of the run's presets only without a transition. */
+export function isIkea(lightId: string, { lights }: Setup): boolean {
+    return lights[lightId]?.manufacturername === 'IKEA of Sweden'
+}
+
+export function canLoop(lightId: string, { lights }: Setup): boolean {
+    return lights[lightId]?.state.effect !== undefined
+}
+
 function lightIdsIn(target: Target, { lights, groupMembers }: Setup): string[] {
     if (target === 'all') return Object.keys(lights)
     return uniq([
@@ -51,12 +60,13 @@ function commandFor(
     if (isPlug(lightId, setup))
         return { lightId, state: { on }, transitionMs: DEFAULT_TRANSITION_MS }
 
+    const isAtOnce = on && isIkea(lightId, setup)
     const range = setup.lights[lightId]?.capabilities?.control?.ct
     return {
         lightId,
         state: on
             ? { on, bri, ct: ct && range && clamp(ct, range.min, range.max) }
             : { on },
-        transitionMs: transitionSec * 1000 || DEFAULT_TRANSITION_MS,
+        transitionMs: isAtOnce ? 0 : transitionSec * 1000 || DEFAULT_TRANSITION_MS,
     }
 }

@@ -24,6 +24,8 @@ export interface ExpectedDelivery {
     /** What is left out is not checked. */
     state: Pick<Look, 'on' | 'bri' | 'ct'>
     transitionMs: number
+    /** The same command again, in case the first only ended a colour loop. */
+    isRepeat?: boolean
 }
 
 /** What one feature makes the lights do on these days, each given by its noon. */

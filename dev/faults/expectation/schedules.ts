@@ -3,7 +3,7 @@ import { set } from 'date-fns/set'
 import { getTimes } from 'suncalc'
 import type { Alarm, Schedule } from '../../../src/domain/schedules/schedule'
 import { MINUTE_MS } from '../../fake-bridge/simulation/wallClock'
-import { commandsOf, isPlug, type Command } from './actions'
+import { canLoop, commandsOf, isIkea, isPlug, type Command } from './actions'
 import { POSITION, type Expectation, type Setup } from './expectation'
 
 /** A timer starts when its request gets through, which can take several tries. */
@@ -11,13 +11,13 @@ const TOLERANCE_MS = { alarm: 10_000, event: 10_000, timer: MINUTE_MS }
 /** By default, the bridge's dawn is this long after sunrise, and its dusk before sunset. */
 const SUN_OFFSET_MS = 30 * MINUTE_MS
 
-type TimedCommand = Command & { at: number }
+type TimedCommand = Command & { at: number; isRepeat?: boolean }
 
 export const expectSchedules: Expectation = (setup, days) =>
     setup.userData.schedules
         .filter(({ enabled }) => enabled)
         .flatMap((schedule) =>
-            timedCommandsOf(schedule, setup, days).map((command) => ({
+            withRepeats(timedCommandsOf(schedule, setup, days), schedule, setup).map((command) => ({
                 ...command,
                 itemId: schedule.id,
                 toleranceMs: TOLERANCE_MS[schedule.kind],
@@ -45,6 +45,17 @@ function timedCommandsOf(
         .flatMap((command) =>
             withFade(command, schedule.fadeMin * MINUTE_MS, setup),
         )
+}
+
+/** A fade sends each colour twice anyway, except that IKEA's lights get theirs only at its start. */
+function withRepeats(commands: TimedCommand[], schedule: Schedule, setup: Setup): TimedCommand[] {
+    const fades = schedule.kind === 'alarm' && schedule.fadeMin > 0
+    const first = commands.filter(({ transitionMs }) => !fades || transitionMs === 0)
+    const isRepeated = first.some(
+        ({ lightId, state }) => state.on && canLoop(lightId, setup) && (!fades || isIkea(lightId, setup)),
+    )
+    const repeats = first.map((command) => ({ ...command, isRepeat: true }))
+    return isRepeated ? [...commands, ...repeats] : commands
 }
 
 function withFade(

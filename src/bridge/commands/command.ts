@@ -23,6 +23,8 @@ interface ChangeCommand extends CommandBase {
     kind: 'light' | 'group'
     id: string
     change: LightChange
+    /** One of its lights cannot fade brightness and colour together. */
+    fadesOneAtATime?: boolean
 }
 
 interface SceneCommand extends CommandBase {

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit'
+import { isEmptyObject, uniq } from 'es-toolkit'
 import { combinedAbilities } from '../../domain/lights/lightSet'
 import {
     isLit,
@@ -34,6 +34,12 @@ export function planEach(
 
 export function planScene(sceneId: string, expected: LightChanges): Command[] {
     return [{ kind: 'scene', id: sceneId, expected, priority: 'tap' }]
+}
+
+/** By the scene that stores the changes, or else light by light. */
+export function planChanges(changes: LightChanges, sceneId: string | null): Command[] {
+    if (isEmptyObject(changes)) return []
+    return sceneId === null ? planEach(changes) : planScene(sceneId, changes)
 }
 
 export function planSwitch(set: LightSet, on: boolean): Command[] {

@@ -1,5 +1,5 @@
 import { minBy, partition } from 'es-toolkit'
-import { mergeChanges, overrides } from '../../domain/lights/lightChange'
+import { mergeChanges, overrides, withoutDoubleFade } from '../../domain/lights/lightChange'
 import type { Command, GAP_MS } from '../commands/command'
 import type { BridgeRequest } from '../http/exchange'
 
@@ -92,7 +92,11 @@ function merge(older: Task, newer: Task): Command | null {
     if (older.kind !== newer.kind || older.id !== newer.id) return null
     if (older.priority === 'frame') return newer
     if (newer.priority === 'frame') return null
-    return { ...newer, change: mergeChanges(older.change, newer.change) }
+    // A colour must follow the end of a colour loop, not come with it.
+    if (older.change.endsLoop) return null
+
+    const change = mergeChanges(older.change, newer.change)
+    return { ...newer, change: newer.fadesOneAtATime ? withoutDoubleFade(change) : change }
 }
 
 function replaces(newer: Task, older: Task): boolean {
@@ -100,7 +104,11 @@ function replaces(newer: Task, older: Task): boolean {
     if (!lightsOf(older).every((id) => id in newer.expected)) return false
     if (older.priority === 'frame') return true
     if (newer.priority === 'frame') return false
-    if (newer.kind === 'scene') return true
+    // A scene need not set everything, or anything, for each of its lights.
+    if (newer.kind === 'scene')
+        return Object.entries(older.expected).every(([id, change]) =>
+            overrides(newer.expected[id] ?? {}, change),
+        )
     return older.kind === 'scene'
         ? newer.change.on === false
         : overrides(newer.change, older.change)

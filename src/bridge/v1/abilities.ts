@@ -1,6 +1,7 @@
 import { enclosesColors, GAMUTS } from '../../domain/lights/gamut'
 import {
-    FULL_CT_RANGE,
+    USUAL_CT_RANGE,
+    WIDEST_CT_RANGE,
     type Abilities,
     type CtRange,
     type Gamut,
@@ -18,17 +19,24 @@ export function readAbilities(light: Fields): Abilities {
 
     const state = fieldsOf(light.state)
     const control = fieldsOf(fieldsOf(light.capabilities).control)
+    const isByIkea = /^ikea/i.test(textOf(light.manufacturername) ?? '')
     return {
         dims: 'bri' in state,
         ct: 'ct' in state ? readCtRange(fieldsOf(control.ct)) : null,
         gamut: 'xy' in state || 'hue' in state ? readGamut(control) : null,
+        ...(isByIkea && { fadesOneAtATime: true }),
     }
 }
 
 function readCtRange(range: Fields): CtRange {
-    const min = Math.max(numberOf(range.min) ?? 0, FULL_CT_RANGE.min)
-    const max = Math.min(numberOf(range.max) ?? 0, FULL_CT_RANGE.max)
-    return min < max ? { min, max } : FULL_CT_RANGE
+    const min = readCtLimit(range.min) ?? USUAL_CT_RANGE.min
+    const max = readCtLimit(range.max) ?? USUAL_CT_RANGE.max
+    return min < max ? { min, max } : USUAL_CT_RANGE
+}
+
+function readCtLimit(value: unknown): number | null {
+    const ct = numberOf(value) ?? 0
+    return ct >= WIDEST_CT_RANGE.min && ct <= WIDEST_CT_RANGE.max ? ct : null
 }
 
 function readGamut(control: Fields): Gamut {

@@ -3,7 +3,7 @@ import { ignoring } from '../../domain/common/appError'
 import { hasApi } from '../../domain/connection/bridge'
 import type { Capacity, CapacityKey } from '../../domain/sync/capacity'
 import type { V1Client } from './client'
-import { fieldsOf, numberOf, type Fields } from './wire'
+import { fieldsOf, numberOf, textsOf, type Fields } from './wire'
 
 type Limits = Record<CapacityKey, number>
 
@@ -23,11 +23,7 @@ export async function readCapacity(
     client: V1Client,
     counted: Limits,
 ): Promise<Capacity> {
-    const reply = hasApi(client.identity(), CAPABILITIES_SINCE)
-        ? await client
-              .get('/capabilities')
-              .catch(ignoring('missing', 'refused'))
-        : undefined
+    const reply = await readCapabilities(client)
     const told: Fields = {
         ...reply,
         lightStates: fieldsOf(reply?.scenes).lightstates,
@@ -40,4 +36,15 @@ export async function readCapacity(
             return { used: counted[key], total: counted[key] + available }
         return { used: total - available, total }
     })
+}
+
+/** The only names that the bridge accepts. Empty where it does not tell them. */
+export async function readTimeZoneNames(client: V1Client): Promise<string[]> {
+    const reply = await readCapabilities(client)
+    return textsOf(fieldsOf(reply?.timezones).values)
+}
+
+async function readCapabilities(client: V1Client): Promise<Fields | undefined> {
+    if (!hasApi(client.identity(), CAPABILITIES_SINCE)) return undefined
+    return client.get('/capabilities').catch(ignoring('missing', 'refused'))
 }

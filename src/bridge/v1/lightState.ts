@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit'
+import { clamp, omit } from 'es-toolkit'
 import { MAX_HUE, MAX_SAT } from '../../domain/lights/color'
 import {
     MAX_BRI,
@@ -12,11 +12,13 @@ import { listOf, numberOf, type Fields } from './wire'
 
 const TRANSITION_UNIT_MS = 100
 
-export function writeChange({ transitionMs, ...state }: LightChange): object {
-    if (transitionMs === undefined) return state
+export function writeChange({ transitionMs, endsLoop, ...state }: LightChange): object {
     return {
-        ...state,
-        transitiontime: Math.round(transitionMs / TRANSITION_UNIT_MS),
+        ...omit(state, ['isLooping']),
+        ...(endsLoop && { effect: 'none' }),
+        ...(transitionMs !== undefined && {
+            transitiontime: Math.round(transitionMs / TRANSITION_UNIT_MS),
+        }),
     }
 }
 
@@ -29,14 +31,16 @@ export function readState(state: Fields, abilities: Abilities): LightState {
         bri: MAX_BRI,
         ...readBri(state),
         ...readColor(state, abilities),
+        ...(state.effect === 'colorloop' && { isLooping: true }),
     }
 }
 
-/** What a scene stores for one light. */
+/** What a scene stores for one light. Without `on`, it leaves the light alone. */
 export function readSceneChange(state: Fields): LightChange {
     const transition = numberOf(state.transitiontime)
     return {
-        on: state.on !== false,
+        ...(typeof state.on === 'boolean' && { on: state.on }),
+        ...(state.effect === 'none' && { endsLoop: true }),
         ...readBri(state),
         ...(readXyColor(state) ?? readWhite(state) ?? readHueSat(state)),
         ...(transition === null

@@ -2,7 +2,7 @@ import { isEmptyObject } from 'es-toolkit'
 import { AppError } from '../../domain/common/appError'
 import { canStoreScenes, hasApi } from '../../domain/connection/bridge'
 import type { LightIdMap } from '../../domain/lights/knownLights'
-import type { LightChanges } from '../../domain/lights/light'
+import { DEFAULT_TRANSITION_MS, type LightChanges } from '../../domain/lights/light'
 import type { DesiredScene, Scene } from '../../domain/sync/resource'
 import { findTag } from '../../domain/sync/tag'
 import type { V1Client } from './client'
@@ -11,6 +11,8 @@ import { isOwnedBy, nameFor } from './owner'
 import { fieldsOf, mapResources, textOf, textsOf, type Fields } from './wire'
 
 const INLINE_STATES_SINCE = 29
+/** In the appdata of the app's own scenes. */
+const SCENE_VERSION = 2
 
 export function readScene(
     id: string,
@@ -46,11 +48,15 @@ export async function readSceneChanges(
 ): Promise<LightChanges> {
     const scene = await client.get(`/scenes/${id}`)
     const { toApp } = client.lightIds()
+    // A missing transition can be a 0 that the bridge left out. But version 1 gave
+    // IKEA's lights no 0, so such a scene must not pass for one that has it.
+    const isVersion1 = fieldsOf(scene.appdata).version === 1
+    const defaults = isVersion1 ? { transitionMs: DEFAULT_TRANSITION_MS } : {}
     return Object.fromEntries(
         mapResources(
             fieldsOf(scene.lightstates),
             (bridgeLightId, state) =>
-                [toApp(bridgeLightId), readSceneChange(state)] as const,
+                [toApp(bridgeLightId), { ...defaults, ...readSceneChange(state) }] as const,
         ),
     )
 }
@@ -67,7 +73,7 @@ export async function createScene(
         name: nameFor(tag, await client.credential()),
         lights: Object.keys(lightstates),
         recycle: false,
-        appdata: { version: 1, data: tag },
+        appdata: { version: SCENE_VERSION, data: tag },
     }
     if (hasApi(client.identity(), INLINE_STATES_SINCE))
         return client.create('/scenes', { ...scene, lightstates })

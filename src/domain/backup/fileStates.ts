@@ -1,7 +1,7 @@
 import { clamp, isNil, isNotNil, isPlainObject } from 'es-toolkit'
 import { MAX_HUE, MAX_SAT } from '../lights/color'
 import {
-    FULL_CT_RANGE,
+    WIDEST_CT_RANGE,
     MAX_BRI,
     MIN_BRI,
     type LightChange,
@@ -29,7 +29,7 @@ const RANGES = {
     bri: { min: MIN_BRI, max: MAX_BRI },
     hue: { min: 0, max: MAX_HUE },
     sat: { min: 0, max: MAX_SAT },
-    ct: FULL_CT_RANGE,
+    ct: WIDEST_CT_RANGE,
 }
 
 type Level = keyof typeof RANGES

@@ -18,6 +18,7 @@ export type ErrorCode =
     | 'sceneLocked'
     | 'sceneUnreadable'
     | 'noTimeZone'
+    | 'unknownTimeZone'
     | 'noSunLocation'
     | 'lightsFull'
     | 'groupsFull'

@@ -1,7 +1,7 @@
 import { colord } from 'colord'
 import { clamp } from 'es-toolkit'
 import { between, GAMUTS } from './gamut'
-import { FULL_CT_RANGE, type Gamut, type LightChange, type Xy } from './light'
+import { USUAL_CT_RANGE, type Gamut, type LightChange, type Xy } from './light'
 
 export const MAX_HUE = 65535
 export const MAX_SAT = 254
@@ -56,7 +56,7 @@ export function xyToCt([x, y]: Xy): number {
     // The formula holds near white only, so saturated colours are clamped first.
     const n = clamp((x - 0.332) / (0.1858 - Math.max(y, 0.3)), -1, 0.2)
     const kelvin = 449 * n ** 3 + 3525 * n ** 2 + 6823.3 * n + 5520.33
-    return clamp(Math.round(1e6 / kelvin), FULL_CT_RANGE.min, FULL_CT_RANGE.max)
+    return clamp(Math.round(1e6 / kelvin), USUAL_CT_RANGE.min, USUAL_CT_RANGE.max)
 }
 
 export function hexToXy(hex: string): Xy {

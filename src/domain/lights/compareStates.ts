@@ -21,7 +21,7 @@ export function looksLike(
         Math.abs((actual.bri ?? 0) - wanted.bri) <= BRI_TOLERANCE
     const hasColor =
         wantedXy === null ||
-        (actualXy !== null && distance(actualXy, wantedXy) <= XY_TOLERANCE)
+        (!actual.isLooping && actualXy !== null && distance(actualXy, wantedXy) <= XY_TOLERANCE)
     return hasBri && hasColor
 }
 

@@ -1,6 +1,9 @@
 export const MIN_BRI = 1
 export const MAX_BRI = 254
 
+/** What the bridge takes where a command names no transition. */
+export const DEFAULT_TRANSITION_MS = 400
+
 /** A point in the CIE 1931 colour space. */
 export type Xy = [x: number, y: number]
 
@@ -13,7 +16,9 @@ export interface CtRange {
     max: number
 }
 
-export const FULL_CT_RANGE: CtRange = { min: 153, max: 500 }
+export const USUAL_CT_RANGE: CtRange = { min: 153, max: 500 }
+/** 20,000 K to 1,000 K. A light that claims more reports nonsense. */
+export const WIDEST_CT_RANGE: CtRange = { min: 50, max: 1000 }
 
 /** Holds at most one colour: `xy`, `ct`, or `hue` with `sat`. */
 export interface LightState {
@@ -23,14 +28,17 @@ export interface LightState {
     ct?: number
     hue?: number
     sat?: number
+    /** Another app has started the colour loop, which hides any colour. */
+    isLooping?: boolean
 }
 
 /** By light id. */
 export type LightStates = Record<string, LightState>
 
 export interface LightChange extends Partial<LightState> {
-    /** The bridge's default is 400 ms. */
     transitionMs?: number
+    /** Ends the colour loop. If one runs, the colour of this same change can be lost. */
+    endsLoop?: boolean
 }
 
 /** By light id. */
@@ -42,6 +50,8 @@ export interface Abilities {
     ct: CtRange | null
     /** Null where the light has no colour. */
     gamut: Gamut | null
+    /** Told to fade brightness and colour together, it drops one of them. */
+    fadesOneAtATime?: boolean
 }
 
 export const POWER_ON_MODES = [

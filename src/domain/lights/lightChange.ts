@@ -33,12 +33,20 @@ export function fitChange(
         bri === undefined
             ? {}
             : { bri: clamp(Math.round(bri), MIN_BRI, MAX_BRI) }
-    return {
+    const fitted = {
         ...power,
         ...brightness,
         ...fitColor(change, abilities),
         ...transition,
     }
+    return abilities.fadesOneAtATime ? withoutDoubleFade(fitted) : fitted
+}
+
+/** A change of both brightness and colour loses its transition. */
+export function withoutDoubleFade(change: LightChange): LightChange {
+    return change.bri !== undefined && hasColor(change)
+        ? { ...change, transitionMs: 0 }
+        : change
 }
 
 export function fitEach<L extends LightInfo>(
@@ -71,10 +79,15 @@ export function hasColor(change: LightChange): boolean {
     return COLOR_KEYS.some((key) => change[key] !== undefined)
 }
 
+export function withoutColor(change: LightChange): LightChange {
+    return omit(change, COLOR_KEYS)
+}
+
 /** The state of a light after a change. */
 export function stateAfter(state: LightState, change: LightChange): LightState {
     const kept = hasColor(change) ? omit(state, COLOR_KEYS) : state
-    return { ...kept, ...omit(change, ['transitionMs']) }
+    const after = { ...kept, ...omit(change, ['transitionMs', 'endsLoop']) }
+    return change.endsLoop ? omit(after, ['isLooping']) : after
 }
 
 /** Merges two consecutive changes into one with the same result. */
@@ -85,7 +98,7 @@ export function mergeChanges(
     if (newer.on === false) return newer
     if (older.on === false) return newer.on ? newer : older
 
-    const kept = hasColor(newer) ? omit(older, COLOR_KEYS) : older
+    const kept = hasColor(newer) ? withoutColor(older) : older
     return { ...omit(kept, ['transitionMs']), ...newer }
 }
 
@@ -95,6 +108,7 @@ export function overrides(newer: LightChange, older: LightChange): boolean {
     return (
         (older.on === undefined || newer.on !== undefined) &&
         (older.bri === undefined || newer.bri !== undefined) &&
+        (!older.endsLoop || newer.endsLoop === true) &&
         (!hasColor(older) || hasColor(newer))
     )
 }

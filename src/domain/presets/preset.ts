@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit'
+import { canLoop, loopEndings } from '../lights/colorLoop'
 import { looksLike } from '../lights/compareStates'
 import {
     isLit,
@@ -51,10 +53,23 @@ export function presetChanges(preset: Preset, layout: Layout): LightChanges {
     }))
 }
 
+/** What must go before the preset where it is not known which lights are looping. */
+export function presetLoopEndings(
+    preset: Preset,
+    layout: Layout,
+): LightChanges {
+    return loopEndings(presetChanges(preset, layout), (id) =>
+        canLoop(layout, id),
+    )
+}
+
 /** The current states of these lights, for a preset. An unreachable light counts as off. */
 export function captureStates(lights: Light[]): LightStates {
     return Object.fromEntries(
-        lights.map((light) => [light.id, { ...light.state, on: isLit(light) }]),
+        lights.map((light) => [
+            light.id,
+            { ...omit(light.state, ['isLooping']), on: isLit(light) },
+        ]),
     )
 }
 

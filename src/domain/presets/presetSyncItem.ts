@@ -1,3 +1,4 @@
+import { withLoopsEnded } from '../lights/colorLoop'
 import type { Layout } from '../lights/target'
 import type { DesiredScene } from '../sync/resource'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
@@ -10,7 +11,7 @@ export function presetSyncItem(preset: Preset, layout: Layout): SyncItem {
     const scene: DesiredScene = {
         type: 'scene',
         tag: tagFor(preset.id),
-        changes,
+        changes: withLoopsEnded(changes, layout),
     }
     return createSyncItem({
         id: preset.id,

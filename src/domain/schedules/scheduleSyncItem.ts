@@ -1,14 +1,12 @@
 import type { ErrorCode } from '../common/appError'
+import { withLoopsEnded } from '../lights/colorLoop'
+import { hasColor } from '../lights/lightChange'
 import type { Layout } from '../lights/target'
 import { actionChanges } from '../presets/action'
 import type { Preset } from '../presets/preset'
-import type {
-    BridgeAction,
-    DesiredResource,
-    DesiredScene,
-} from '../sync/resource'
+import type { BridgeAction, DesiredResource } from '../sync/resource'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
-import { tagFor } from '../sync/tag'
+import { REPEAT_PART, tagFor } from '../sync/tag'
 import type { Daylight } from '../time/sun'
 import type { Zone } from '../time/wallTime'
 import { dueAt, type Schedule } from './schedule'
@@ -38,29 +36,44 @@ export function scheduleSyncItem(
             : { dueAt: dueAt(schedule), timing: oneOffTiming(schedule, zone) }
     if (!schedule.enabled) return createSyncItem({ id, oneOff, resources: [] })
 
-    const changes = actionChanges(schedule.action, presets, layout)
+    const changes = withLoopsEnded(actionChanges(schedule.action, presets, layout), layout)
     const steps = stepsOf(schedule, changes, layout.lights, zone)
     return createSyncItem({
         id,
         oneOff,
-        resources: steps.flatMap((step) => resourcesOf(step, id, daylight)),
+        resources: resourcesOf(steps, id, daylight),
         errorCode: obstacleTo(steps, context),
     })
 }
 
 // A schedule or rule makes one short request, so the changes go into a scene.
-function resourcesOf(
-    { part, changes, timing }: Step,
-    itemId: string,
-    daylight: Daylight | null,
-): DesiredResource[] {
-    const tag = tagFor(itemId, part)
-    const actions: [BridgeAction] = [{ kind: 'recallScene', sceneId: tag }]
-    const scene: DesiredScene = { type: 'scene', tag, changes }
-    if (!isSunTiming(timing))
-        return [scene, { type: 'schedule', tag, timing, actions }]
+function resourcesOf(steps: Step[], itemId: string, daylight: Daylight | null): DesiredResource[] {
+    return steps.flatMap((step, index): DesiredResource[] => {
+        const { part, changes, timing } = step
+        const sceneTag = tagFor(itemId, part)
+        const tags = needsRepeat(step, steps.slice(index + 1))
+            ? [sceneTag, tagFor(itemId, REPEAT_PART)]
+            : [sceneTag]
+        return [
+            { type: 'scene', tag: sceneTag, changes },
+            ...tags.map((tag) => automationOf(tag, sceneTag, timing, daylight)),
+        ]
+    })
+}
+
+// The colour that comes with the end of a colour loop can be lost, so it must be sent once more.
+function needsRepeat({ changes }: Step, laterSteps: Step[]): boolean {
+    return Object.entries(changes).some(
+        ([id, { endsLoop }]) =>
+            endsLoop && !laterSteps.some((later) => hasColor(later.changes[id] ?? {})),
+    )
+}
+
+function automationOf(tag: string, sceneTag: string, timing: Step['timing'], daylight: Daylight | null): DesiredResource {
+    const actions: [BridgeAction] = [{ kind: 'recallScene', sceneId: sceneTag }]
+    if (!isSunTiming(timing)) return { type: 'schedule', tag, timing, actions }
     const conditions = sunConditions(timing, daylight?.sensorId ?? '')
-    return [scene, { type: 'rule', tag, conditions, actions }]
+    return { type: 'rule', tag, conditions, actions }
 }
 
 function obstacleTo(

@@ -1,4 +1,4 @@
-import { mapValues, omitBy, pickBy } from 'es-toolkit'
+import { mapValues, omitBy, pick, pickBy } from 'es-toolkit'
 import { MIN_BRI, type LightChanges } from '../lights/light'
 import type { Layout } from '../lights/target'
 import { MAIN_PART } from '../sync/tag'
@@ -103,8 +103,9 @@ function alarmSteps(
         },
         {
             part: MAIN_PART,
-            changes: mapValues(fading, (change) => ({
-                ...change,
+            changes: mapValues(fading, (change, id) => ({
+                // The start has already set the colour.
+                ...(lights[id]?.abilities.fadesOneAtATime ? pick(change, ['on', 'bri']) : change),
                 transitionMs: fadeSec * SECOND,
             })),
             timing: alarmTiming(alarm, startSec + FADE_LEAD_SEC),

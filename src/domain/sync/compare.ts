@@ -1,35 +1,47 @@
 import { difference, isEqual, union } from 'es-toolkit'
 import { looksLike } from '../lights/compareStates'
-import type { LightChange, LightChanges } from '../lights/light'
+import { DEFAULT_TRANSITION_MS, type LightChange, type LightChanges } from '../lights/light'
+import { hasColor } from '../lights/lightChange'
 import type { BridgeResource, DesiredResource } from './resource'
 import { isSameTiming, onBridgeClock } from './timing'
 
-/** What the bridge takes where a command names no transition. */
-const DEFAULT_TRANSITION_MS = 400
 /** The bridge counts whole seconds, so a timer never ends exactly when it should. */
 const ON_TIME_MS = 3000
+
+export type ChangeComparison = (stored: LightChange, wanted: LightChange) => boolean
 
 /** Whether a scene stores these changes. The lights in `ignoredIds` do not count. */
 export function storesChanges(
     stored: LightChanges,
     wanted: LightChanges,
     ignoredIds: string[],
+    isSame: ChangeComparison,
 ): boolean {
     const ids = union(Object.keys(stored), Object.keys(wanted))
     return difference(ids, ignoredIds).every((id) => {
         const [actual, change] = [stored[id], wanted[id]]
-        return (
-            actual !== undefined &&
-            change !== undefined &&
-            looksLike(actual, change) &&
-            transitionOf(actual) === transitionOf(change)
-        )
+        return actual !== undefined && change !== undefined && isSame(actual, change)
     })
 }
 
-// Some bridges leave a default or zero transition out of a scene, and others add one.
-function transitionOf({ transitionMs = 0 }: LightChange): number {
-    return Math.max(transitionMs, DEFAULT_TRANSITION_MS)
+export const isSameChange: ChangeComparison = (stored, wanted) =>
+    looksLike(stored, wanted) &&
+    hasTransition(stored, wanted) &&
+    (!wanted.on || hasColor(stored) === hasColor(wanted)) &&
+    (!wanted.endsLoop || stored.endsLoop === true)
+
+/** Compares only what the owner chose, not what the app adds for a light's quirks. */
+export const isSameLook: ChangeComparison = (stored, wanted) =>
+    looksLike(stored, wanted) && (wanted.transitionMs === 0 || hasTransition(stored, wanted))
+
+// Some bridges leave a default or zero transition out of a scene, and others add the default.
+function hasTransition(
+    stored: LightChange,
+    { transitionMs = DEFAULT_TRANSITION_MS }: LightChange,
+): boolean {
+    return stored.transitionMs === undefined
+        ? transitionMs <= DEFAULT_TRANSITION_MS
+        : stored.transitionMs === transitionMs
 }
 
 /**

@@ -1,19 +1,11 @@
 import { difference } from 'es-toolkit'
+import { isSameLook } from './compare'
 import { diff, isCleanUp, type Actual, type Operation } from './diff'
 import { tagKeyOf } from './resolveTags'
-import {
-    identityOf,
-    isAutomation,
-    recalledSceneIds,
-    type BridgeResource,
-} from './resource'
+import { identityOf, isAutomation, recalledSceneIds, type BridgeResource } from './resource'
 import type { SyncItem } from './syncItem'
-import {
-    isConflict,
-    revisionOf,
-    type Conflict,
-    type SyncRecord,
-} from './syncRecord'
+import { isConflict, revisionOf, type Conflict, type SyncRecord } from './syncRecord'
+import { withoutRepeat } from './tag'
 
 /** What someone else did to an item on the bridge, such that these operations would undo it. */
 export function findConflict(
@@ -30,7 +22,7 @@ export function findConflict(
     if (isWrittenByOtherPhone(record, actual.resources)) {
         // After a reinstall, an equal item is taken over, since that loses nothing.
         const isFirstSync = record.revisions === null
-        return isFirstSync && isEqualButForCredential(item, actual)
+        return isFirstSync && isSameToOwner(item, actual)
             ? null
             : 'otherPhone'
     }
@@ -54,12 +46,13 @@ export function isWrittenByOtherPhone(
     )
 }
 
-function isEqualButForCredential(item: SyncItem, actual: Actual): boolean {
-    const resources = actual.resources.map((resource) => ({
+/** Ignores the credential, and what one release adds for the lights' quirks and another does not. */
+function isSameToOwner(item: SyncItem, actual: Actual): boolean {
+    const resources = withoutRepeat(actual.resources).map((resource) => ({
         ...resource,
         hasOurCredential: true,
     }))
-    const { operations } = diff(item.resources, { ...actual, resources })
+    const { operations } = diff(withoutRepeat(item.resources), { ...actual, resources }, isSameLook)
     return operations.every(isCleanUp)
 }
 

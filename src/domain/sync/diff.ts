@@ -1,15 +1,10 @@
-import { difference, isEqual, isSubset, sortBy } from 'es-toolkit'
+import { difference, isEqual, isSubset, sortBy, uniqWith } from 'es-toolkit'
 import { hasSameLights } from '../lights/group'
 import type { LightChanges } from '../lights/light'
-import { firesOnTime, storesChanges } from './compare'
+import { firesOnTime, isSameChange, storesChanges, type ChangeComparison } from './compare'
 import { waitingForLights, withoutGoneLights } from './goneLights'
 import { resolveTags, tagKeyOf, type IdsByTag } from './resolveTags'
-import {
-    isAutomation,
-    lightIdsOf,
-    type BridgeResource,
-    type DesiredResource,
-} from './resource'
+import { isAutomation, lightIdsOf, type BridgeResource, type DesiredResource } from './resource'
 
 export type Operation =
     | { kind: 'create'; desired: DesiredResource }
@@ -43,7 +38,7 @@ export interface Actual {
  * written in the order of their tags and deleted in reverse. So a part may rely
  * on those before it, as the start of a fade ("s") relies on its main part ("m").
  */
-export function diff(allDesired: DesiredResource[], actual: Actual): Diff {
+export function diff(allDesired: DesiredResource[], actual: Actual, isSame: ChangeComparison = isSameChange): Diff {
     const { resources, goneLightIds } = actual
     const desired = withoutGoneLights(allDesired, goneLightIds)
     const kept = waitingForLights(allDesired, resources, goneLightIds)
@@ -55,7 +50,7 @@ export function diff(allDesired: DesiredResource[], actual: Actual): Diff {
         const candidates = resources.filter(
             (held) => tagKeyOf(held) === tagKeyOf(wanted),
         )
-        const equal = candidates.find((held) => matches(held, resolved, actual))
+        const equal = candidates.find((held) => matches(held, resolved, actual, isSame))
         const held =
             equal ??
             candidates.find((each) =>
@@ -101,11 +96,12 @@ function matches(
     held: BridgeResource,
     wanted: DesiredResource,
     { sceneChanges, goneLightIds, skewMs }: Actual,
+    isSame: ChangeComparison,
 ): boolean {
     if (wanted.type === 'sensor') return true
     if (wanted.type === 'scene') {
         const stored = sceneChanges[held.id] ?? {}
-        return storesChanges(stored, wanted.changes, goneLightIds)
+        return storesChanges(stored, wanted.changes, goneLightIds, isSame)
     }
     return (
         isAutomation(held) &&
@@ -130,13 +126,17 @@ function canUpdate(
         )
     }
     if (!held.hasOurCredential || !held.enabled) return false
-    const isOnlyAutomation =
-        desired.filter(isAutomation).length === 1 &&
-        actual.resources.filter(isAutomation).length === 1
+    const isOnlyAction = hasOneAction(desired) && hasOneAction(actual.resources)
     // A dropped light would get the old start of a fade, and then no main part.
     const keepsAllLights = isSubset(
         lightIdsOf(desired),
         lightIdsOf(actual.resources),
     )
-    return isOnlyAutomation || (firesOnTime(held, wanted) && keepsAllLights)
+    return isOnlyAction || (firesOnTime(held, wanted) && keepsAllLights)
+}
+
+/** Whether all the schedules and rules do the same, so that each works without the others. */
+function hasOneAction(resources: (DesiredResource | BridgeResource)[]): boolean {
+    const actions = resources.filter(isAutomation).map((each) => each.actions)
+    return uniqWith(actions, isEqual).length === 1
 }

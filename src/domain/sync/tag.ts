@@ -8,6 +8,8 @@ const TAG = /\beg:[a-z\d]{7}:[a-z]\b/
 
 /** The letter of an item's only part, or of its most important one. */
 export const MAIN_PART = 'm'
+/** The letter of a schedule or rule that recalls another part's scene a second time. */
+export const REPEAT_PART = 'r'
 
 interface Tagged {
     tag: string | null
@@ -33,6 +35,10 @@ export function tagPrefixOf({ tag }: Tagged): string {
 
 export function isMainPart({ tag }: Tagged): boolean {
     return tag?.endsWith(`:${MAIN_PART}`) ?? false
+}
+
+export function withoutRepeat<Part extends Tagged>(parts: Part[]): Part[] {
+    return parts.filter(({ tag }) => !tag?.endsWith(`:${REPEAT_PART}`))
 }
 
 export function findTag(text: string | null): string | null {

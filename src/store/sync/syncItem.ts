@@ -1,28 +1,11 @@
 import { firesOnTime } from '../../domain/sync/compare'
-import {
-    oneOffProgress,
-    oneOffTimingOf,
-} from '../../domain/sync/oneOffProgress'
+import { oneOffProgress, oneOffTimingOf } from '../../domain/sync/oneOffProgress'
 import { resolveTags } from '../../domain/sync/resolveTags'
-import {
-    canFire,
-    isAutomation,
-    lightIdsOf,
-    type BridgeResource,
-} from '../../domain/sync/resource'
+import { canFire, isAutomation, lightIdsOf, type BridgeResource } from '../../domain/sync/resource'
 import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
-import {
-    hasEnded,
-    isStillInSync,
-    needsAttention,
-    type SyncStatus,
-} from '../../domain/sync/syncRecord'
-import { isMainPart } from '../../domain/sync/tag'
-import {
-    bridgeNow,
-    selectSkewMs,
-    selectZone,
-} from '../core/bridgeResources/calendar'
+import { hasEnded, isStillInSync, needsAttention, type SyncStatus } from '../../domain/sync/syncRecord'
+import { isMainPart, withoutRepeat } from '../../domain/sync/tag'
+import { bridgeNow, selectSkewMs, selectZone } from '../core/bridgeResources/calendar'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
 import { selectIsWaitingForRetry } from './failures'
@@ -115,7 +98,7 @@ function selectActiveSince(
     held: BridgeResource[],
 ): number | null {
     const { status, ids } = selectSyncRecord(before, item.id)
-    const hadTimes = item.resources
+    const hadTimes = withoutRepeat(item.resources)
         .filter(isAutomation)
         .every((desired) =>
             selectHeld(before, item.id).some((old) =>

@@ -21,6 +21,7 @@ export const errorCode = {
     sceneUnreadable:
         'Diese Szene ist zu alt, um sie auszulesen. Wende sie an und speichere dann ein neues Preset.',
     noTimeZone: 'Die Bridge hat keine Zeitzone.',
+    unknownTimeZone: 'Die Bridge kennt diese Zeitzone nicht. Wähle eine in der offiziellen App.',
     noSunLocation:
         'Die Bridge braucht den Standort deines Zuhauses, um die Dämmerung zu kennen.',
     lightsFull: 'Die Bridge hat keinen Platz für weitere Lampen.',
@@ -59,6 +60,7 @@ export const invalid = {
     nameTooLong: 'Verwende höchstens 32 Zeichen',
     nameTooLongForBridge:
         'Zu lang für die Bridge: Umlaute und Emojis zählen mehrfach',
+    nameHasPercent: 'Die Bridge kann kein % in Namen speichern',
     noWeekday: 'Wähle mindestens einen Tag',
     noLight: 'Wähle mindestens eine Lampe',
     noPreset: 'Wähle ein Preset',

@@ -20,6 +20,7 @@ export const errorCode = {
     sceneUnreadable:
         'This scene is too old to be read. Apply it, then save a new preset.',
     noTimeZone: 'The bridge has no time zone.',
+    unknownTimeZone: 'The bridge does not know this time zone. Choose one for it in the official app.',
     noSunLocation:
         'The bridge needs your home’s location to know dusk and dawn.',
     lightsFull: 'The bridge has no space for more lights.',
@@ -56,6 +57,7 @@ export const invalid = {
     nameTooLong: 'Use at most 32 characters',
     nameTooLongForBridge:
         'Too long for the bridge: accents and emoji count extra',
+    nameHasPercent: 'The bridge cannot store % in a name',
     noWeekday: 'Pick at least one day',
     noLight: 'Pick at least one light',
     noPreset: 'Pick a preset',

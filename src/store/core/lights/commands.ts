@@ -1,17 +1,14 @@
 import { nanoid } from '@reduxjs/toolkit'
 import type { Command } from '../../../bridge/commands/command'
 import { planAdjust, planSwitch } from '../../../bridge/commands/plans'
+import { adaptToLights } from '../../../bridge/commands/quirks'
 import type { LightChange } from '../../../domain/lights/light'
 import { hasColor } from '../../../domain/lights/lightChange'
 import type { Target } from '../../../domain/lights/target'
-import { selectHome } from '../home/selectors'
 import type { AppThunk } from '../../types'
+import { commandSettled, commandsIssued, type Intent } from '../home/pendingSlice'
+import { selectHome, selectLights } from '../home/selectors'
 import { lightSetOf } from './lightSet'
-import {
-    commandSettled,
-    commandsIssued,
-    type Intent,
-} from '../home/pendingSlice'
 
 /** Sends commands with an optimistic update, which is rolled back for each one that fails. */
 export function sendCommands(
@@ -19,9 +16,10 @@ export function sendCommands(
     expiresAt?: number,
     intent?: Intent,
 ): AppThunk {
-    return async (dispatch, _getState, { bridge, dragThrottle }) => {
+    return async (dispatch, getState, { bridge, dragThrottle }) => {
         dragThrottle.flush()
-        const issued = commands.map((command) => ({
+        const adapted = adaptToLights(commands, selectLights(getState()))
+        const issued = adapted.map((command) => ({
             ...command,
             expiresAt,
             intent,

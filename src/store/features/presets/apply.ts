@@ -1,18 +1,11 @@
 import { isEmptyObject } from 'es-toolkit'
-import { AppError } from '../../../domain/common/appError'
-import {
-    targetLights,
-    type LightAction,
-    type Target,
-} from '../../../domain/lights/target'
+import { planChanges } from '../../../bridge/commands/plans'
+import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
+import { targetLights, type LightAction, type Target } from '../../../domain/lights/target'
 import type { Look } from '../../../domain/presets/looks'
-import { FEW_LIGHTS, presetChanges } from '../../../domain/presets/preset'
+import { FEW_LIGHTS, presetChanges, presetLoopEndings } from '../../../domain/presets/preset'
 import { refreshHome } from '../../core/home/refresh'
-import {
-    selectHome,
-    selectLayout,
-    selectLights,
-} from '../../core/home/selectors'
+import { selectHome, selectLayout, selectLights } from '../../core/home/selectors'
 import { applyChanges } from '../../core/lights/applyChanges'
 import { sendCommands, switchLights } from '../../core/lights/commands'
 import { lightSetOf } from '../../core/lights/lightSet'
@@ -59,11 +52,31 @@ export function runAction(action: LightAction, expiresAt?: number): AppThunk {
         if (!isForAllLights || isEmptyObject(selectLights(getState())))
             await dispatch(refreshHome())
 
-        if (action.kind === 'preset')
-            return dispatch(applyPreset(action.presetId, expiresAt))
+        if (action.kind === 'preset') {
+            // The queue keeps the two in order.
+            await Promise.all([
+                dispatch(endPossibleLoops(action.presetId, expiresAt)),
+                dispatch(applyPreset(action.presetId, expiresAt)),
+            ])
+            return
+        }
 
         if (targetLights(action.target, selectLayout(getState())).length === 0)
             throw new AppError('noLights')
         return dispatch(switchLights(action.target, false, expiresAt))
+    }
+}
+
+// For the widget and the geofence, the last reading may be days old, and there is no time for another.
+function endPossibleLoops(presetId: string, expiresAt?: number): AppThunk {
+    return async (dispatch, getState) => {
+        const preset = selectPreset(getState(), presetId)
+        if (!preset) return
+
+        const commands = planChanges(
+            presetLoopEndings(preset, selectLayout(getState())),
+            selectPresetSceneId(getState(), preset),
+        )
+        await dispatch(sendCommands(commands, expiresAt)).catch(ignoreAppErrors)
     }
 }

@@ -1,11 +1,8 @@
 import { isEqual, maxBy, omit } from 'es-toolkit'
 import type { Command } from '../../../bridge/commands/command'
-import {
-    planAdjust,
-    planEach,
-    type LightSet,
-} from '../../../bridge/commands/plans'
+import { planAdjust, planEach, type LightSet } from '../../../bridge/commands/plans'
 import { hexToXy } from '../../../domain/lights/color'
+import { fitEach, stateAfter } from '../../../domain/lights/lightChange'
 import { lookStates, type Look } from '../../../domain/presets/looks'
 import { FEW_LIGHTS } from '../../../domain/presets/preset'
 
@@ -15,16 +12,17 @@ import { FEW_LIGHTS } from '../../../domain/presets/preset'
  */
 export function planLook(look: Look, set: LightSet): Command[] {
     const states = lookStates(look, set.lights)
+    const changes = fitEach(set.lights, ({ id }) => states[id] ?? {})
     const servedBy = ({ expected }: Command): string[] =>
         Object.keys(states).filter((id) =>
-            isEqual({ on: true, ...expected[id] }, states[id]),
+            isEqual(stateAfter({ on: true }, expected[id] ?? {}), states[id]),
         )
     const best = maxBy(
         groupCommands(look, set),
         (command) => servedBy(command).length,
     )
-    if (!best || servedBy(best).length <= FEW_LIGHTS) return planEach(states)
-    return [best, ...planEach(omit(states, servedBy(best)))]
+    if (!best || servedBy(best).length <= FEW_LIGHTS) return planEach(changes)
+    return [best, ...planEach(omit(changes, servedBy(best)))]
 }
 
 function groupCommands({ bri, ct, colors }: Look, set: LightSet): Command[] {

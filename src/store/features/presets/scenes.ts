@@ -1,10 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
+import { omit } from 'es-toolkit'
 import { planScene } from '../../../bridge/commands/plans'
-import {
-    AppError,
-    errorCodeOf,
-    ignoreAppErrors,
-} from '../../../domain/common/appError'
+import { AppError, errorCodeOf, ignoreAppErrors, ignoring } from '../../../domain/common/appError'
 import { canStoreScenes } from '../../../domain/connection/bridge'
 import { pickLights, type LightStates } from '../../../domain/lights/light'
 import { fitChange, stateAfter } from '../../../domain/lights/lightChange'
@@ -37,8 +34,13 @@ export function recallScene(scene: Scene): AppThunk {
 
         // The list of scenes does not say how they look, so the lights are read afterwards.
         const unknown = Object.fromEntries(scene.lightIds.map((id) => [id, {}]))
+        // But a colour loop must end before, and only on the lights that the scene colours.
+        const lights = pickLights(selectLights(getState()), scene.lightIds)
+        const known = lights.some(({ state }) => state.isLooping)
+            ? await dispatch(readSceneStates(scene)).catch(ignoring('bridgeTooOld', 'sceneUnreadable', 'missing'))
+            : {}
         try {
-            await dispatch(sendCommands(planScene(scene.id, unknown)))
+            await dispatch(sendCommands(planScene(scene.id, { ...unknown, ...known })))
         } catch (error) {
             // The bridge refuses a deleted scene like any other bad value.
             if (errorCodeOf(error) === 'refused')
@@ -50,7 +52,7 @@ export function recallScene(scene: Scene): AppThunk {
     }
 }
 
-/** The states that a scene's lights would have if it were recalled now. */
+/** The states that a scene would give its lights now. Those that it leaves alone are left out. */
 export function readSceneStates(scene: Scene): AppThunk<Promise<LightStates>> {
     return async (_dispatch, getState, { bridge }) => {
         if (!canStoreScenes(requireBridge(getState())))
@@ -59,7 +61,7 @@ export function readSceneStates(scene: Scene): AppThunk<Promise<LightStates>> {
         const changes = await bridge.readSceneChanges(scene.id)
         const lights = pickLights(
             selectLights(getState()),
-            Object.keys(changes),
+            Object.keys(changes).filter((id) => changes[id]?.on !== undefined),
         )
         // The oldest scenes live in the lights, where the bridge cannot read them.
         if (lights.length === 0) throw new AppError('sceneUnreadable')
@@ -67,7 +69,7 @@ export function readSceneStates(scene: Scene): AppThunk<Promise<LightStates>> {
         return Object.fromEntries(
             lights.map(({ id, state, abilities }) => [
                 id,
-                stateAfter(state, fitChange(changes[id] ?? {}, abilities)),
+                stateAfter(omit(state, ['isLooping']), fitChange(changes[id] ?? {}, abilities)),
             ]),
         )
     }

@@ -99,6 +99,16 @@ describe('on a bridge with no time zone', () => {
         expect(status()).toEqual({ kind: 'failed', errorCode: 'noTimeZone' })
     })
 
+    it('a zone that it does not list is given as one with the same clocks', async () => {
+        const { bridge, phone, edit, reopen } = await aScheduleHarness({ timeZone: 'none' })
+        phone.locale.set({ timeZone: 'Asia/Istanbul' })
+        await reopen()
+
+        await edit(giveBridgeZone())
+
+        expect(bridge.call('GET', '/config')).toHaveProperty('localtime', expect.stringContaining('T21:00'))
+    })
+
     it('giving it the phone’s zone also writes what had failed', async () => {
         const { bridge, edit } = await aScheduleHarness({ timeZone: 'none' })
         await edit(saveSchedule(anEvent()))

@@ -1,9 +1,9 @@
 import type { BridgeApi } from '../../../bridge/api'
 import { ALL_LIGHTS } from '../../../bridge/commands/command'
-import { planEach, planScene } from '../../../bridge/commands/plans'
+import { planChanges } from '../../../bridge/commands/plans'
 import { routesOf } from '../../../bridge/connection/routes'
 import { originOf } from '../../../bridge/http/exchange'
-import { presetChanges, type Preset } from '../../../domain/presets/preset'
+import { presetChanges, presetLoopEndings, type Preset } from '../../../domain/presets/preset'
 import { slotKey, type WidgetSlot } from '../../../domain/widget/widgetSlot'
 import type { WidgetContent, WidgetPlan } from '../../../services/widget'
 import { selectBridge } from '../../core/connection/selectors'
@@ -71,10 +71,10 @@ function planOf(
     }
     const preset = presetOf(slot, state)
     if (preset) {
-        const changes = presetChanges(preset, selectLayout(state))
+        const layout = selectLayout(state)
         const sceneId = selectPresetSceneId(state, preset)
         const commands =
-            sceneId === null ? planEach(changes) : planScene(sceneId, changes)
+            [...planChanges(presetLoopEndings(preset, layout), sceneId), ...planChanges(presetChanges(preset, layout), sceneId)]
         return commands.length > 0 ? bridge.planForWidget(commands) : null
     }
     const group =

@@ -1,0 +1,20 @@
+import { loopEndings } from '../../domain/lights/colorLoop'
+import { pickLights, type Lights } from '../../domain/lights/light'
+import type { Command } from './command'
+import { planEach } from './plans'
+
+/** Ends the colour loops that would hide a command, and tells the queue how it may be merged. */
+export function adaptToLights(commands: Command[], lights: Lights): Command[] {
+    const isLooping = (id: string): boolean => lights[id]?.state.isLooping === true
+
+    return commands.flatMap((command): Command[] => {
+        const { expected, priority } = command
+        const fadesOneAtATime = pickLights(lights, Object.keys(expected)).some(
+            ({ abilities }) => abilities.fadesOneAtATime,
+        )
+        return [
+            ...planEach(loopEndings(expected, isLooping), priority),
+            command.kind === 'scene' ? command : { ...command, fadesOneAtATime },
+        ]
+    })
+}
