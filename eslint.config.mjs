@@ -113,8 +113,15 @@ export default defineConfig(
             ],
             'no-restricted-syntax': [
                 'error',
-                { selector: 'VariableDeclaration[kind=/using/]', message: HERMES_LACKS },
-                { selector: 'NewExpression[callee.name="Date"] > TemplateLiteral', message: LAX_DATES },
+                {
+                    selector: 'VariableDeclaration[kind=/using/]',
+                    message: HERMES_LACKS,
+                },
+                {
+                    selector:
+                        'NewExpression[callee.name="Date"] > TemplateLiteral',
+                    message: LAX_DATES,
+                },
             ],
         },
     },

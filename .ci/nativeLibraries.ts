@@ -19,9 +19,14 @@ check("each button of Android's widget keeps its own PendingIntent", () => {
 })
 
 check('React Native listens for the colour scheme that iOS posts', () => {
-    const swift = readFileSync('modules/color-scheme/ios/ColorSchemeSubscriber.swift', 'utf8')
+    const swift = readFileSync(
+        'modules/color-scheme/ios/ColorSchemeSubscriber.swift',
+        'utf8',
+    )
     const constants = readLibrary('react-native/React/Base/RCTConstants.m')
-    const appearance = readLibrary('react-native/React/CoreModules/RCTAppearance.mm')
+    const appearance = readLibrary(
+        'react-native/React/CoreModules/RCTAppearance.mm',
+    )
 
     for (const name of [
         'RCTUserInterfaceStyleDidChangeNotification',

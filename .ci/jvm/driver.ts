@@ -76,7 +76,9 @@ export function startJvmTransport(): JvmTransport {
     })
 
     let sent = 0
-    async function ask(...fields: (string | number | null)[]): Promise<string[]> {
+    async function ask(
+        ...fields: (string | number | null)[]
+    ): Promise<string[]> {
         sent += 1
         const id = String(sent)
         jvm.stdin.write([id, ...fields].join('\t') + '\n')

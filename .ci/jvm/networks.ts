@@ -57,5 +57,6 @@ check('private addresses and local names count as local', async () => {
 })
 
 check('public addresses and names do not count as local', async () => {
-    for (const host of PUBLIC_HOSTS) assert.ok(!(await jvm.isLocalHost(host)), host)
+    for (const host of PUBLIC_HOSTS)
+        assert.ok(!(await jvm.isLocalHost(host)), host)
 })

@@ -30,7 +30,9 @@ export function didOldOrNew(
     next: ExpectedDelivery[],
 ): string[] {
     const missingLooks = (expected: ExpectedDelivery[]): ExpectedDelivery[] =>
-        match(week, expected).missing.filter((each) => !isStartOfFade(each) && !each.isRepeat)
+        match(week, expected).missing.filter(
+            (each) => !isStartOfFade(each) && !each.isRepeat,
+        )
     const idsWithoutOld = uniq(missingLooks(old).map(({ lightId }) => lightId))
     return [
         ...missingLooks(next)
@@ -58,7 +60,10 @@ function noFadeStalled({ deliveries, isChecked }: Week): string[] {
         .map((start) => `A fade went no further than ${describe(start)}`)
 }
 
-function isStartOfFade({ transitionMs, state }: ExpectedDelivery | LoggedLightChange): boolean {
+function isStartOfFade({
+    transitionMs,
+    state,
+}: ExpectedDelivery | LoggedLightChange): boolean {
     return transitionMs === 0 && state.bri === 1
 }
 
@@ -69,7 +74,11 @@ function match(
 ): { missing: ExpectedDelivery[]; unexpected: LoggedLightChange[] } {
     const unexpected = [...deliveries]
     const missing: ExpectedDelivery[] = []
-    for (const each of sortBy(expected, [({ isRepeat = false }) => isRepeat, 'toleranceMs', 'at'])) {
+    for (const each of sortBy(expected, [
+        ({ isRepeat = false }) => isRepeat,
+        'toleranceMs',
+        'at',
+    ])) {
         const delivery = unexpected.find((real) => fulfils(real, each))
         if (delivery) pull(unexpected, [delivery])
         else missing.push(each)

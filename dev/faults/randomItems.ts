@@ -62,7 +62,7 @@ export function anyPreset(run: FaultRun): Preset {
                 {
                     on: random.flip(),
                     // The checks take 1 for the start of a fade.
-bri: random.between(2, 254),
+                    bri: random.between(2, 254),
                     ct: random.between(153, 500),
                 },
             ] as const,

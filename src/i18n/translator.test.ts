@@ -6,6 +6,30 @@ import { createTranslator } from './translator'
 const textsOf = (locale: object) =>
     flattenObject(locale) as Record<string, string>
 
+it.each([
+    [1, 'one'],
+    [2, 'other'],
+])(
+    'finds the plural for %i without Intl.PluralRules, which Hermes lacks',
+    (count, form) => {
+        const missing = jest
+            .spyOn(Intl, 'PluralRules')
+            .mockImplementation(() => {
+                throw new TypeError('undefined cannot be used as a constructor')
+            })
+        const translator = createTranslator('de')
+        translator.addResources('de', 'translation', {
+            'common.close_one': 'one',
+            'common.close_other': 'other',
+        })
+
+        const text = translator.t('common.close', { count })
+        missing.mockRestore()
+
+        expect(text).toBe(form)
+    },
+)
+
 it('has the same keys in German and English', () => {
     const keysOf = (locale: object) => new Set(Object.keys(textsOf(locale)))
 

@@ -1,4 +1,8 @@
-import { connect, connectWithoutInternet, homeAddress } from '../test/nativeNetInfo'
+import {
+    connect,
+    connectWithoutInternet,
+    homeAddress,
+} from '../test/nativeNetInfo'
 import { discovery } from './discovery'
 
 test('the candidates are the other hosts on the Wi-Fi, at the usual ports', async () => {
@@ -31,5 +35,7 @@ test('mobile data gives no candidates', async () => {
 it('searches the subnet of a Wi-Fi without internet', async () => {
     connectWithoutInternet(homeAddress(21))
 
-    expect(await discovery.candidates()).toEqual([{ host: homeAddress(22), port: null }])
+    expect(await discovery.candidates()).toEqual([
+        { host: homeAddress(22), port: null },
+    ])
 })

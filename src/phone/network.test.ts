@@ -1,4 +1,9 @@
-import { connect, connectUnnoticed, connectWithoutInternet, homeAddress } from '../test/nativeNetInfo'
+import {
+    connect,
+    connectUnnoticed,
+    connectWithoutInternet,
+    homeAddress,
+} from '../test/nativeNetInfo'
 import { network } from './network'
 
 const HOME = { ipAddress: homeAddress(20) }

@@ -47,7 +47,9 @@ it('hands no switch on to other lights when rows are recycled', async () => {
     await screen.findByText('Local')
     const namesBySwitch = () =>
         new Map(
-            screen.getAllByRole('switch').map((each) => [each, String(each.props.accessibilityLabel)]),
+            screen
+                .getAllByRole('switch')
+                .map((each) => [each, String(each.props.accessibilityLabel)]),
         )
     const before = namesBySwitch()
 

@@ -36,11 +36,17 @@ export function connect(type: string, details: object = {}) {
 /** Joins a /30. Android then makes mobile data its default network. iOS still reports the Wi-Fi. */
 export function connectWithoutInternet(address: string) {
     if (Platform.OS === 'ios') {
-        connect('wifi', { ipAddress: address, subnet: [255, 255, 255, 252].join('.') })
+        connect('wifi', {
+            ipAddress: address,
+            subnet: [255, 255, 255, 252].join('.'),
+        })
         return
     }
     connect('cellular')
-    jest.mocked(BridgeTransport.bypassedWifi).mockResolvedValue({ address, prefixLength: 30 })
+    jest.mocked(BridgeTransport.bypassedWifi).mockResolvedValue({
+        address,
+        prefixLength: 30,
+    })
 }
 
 export function homeAddress(host: number) {

@@ -7,7 +7,11 @@ import { StyleSheet, type ViewStyle } from 'react-native'
  */
 export function percentagesInsideSurfaces() {
     return screen.container
-        .queryAll(({ parent }) => String(parent?.props.testID).endsWith('-outer-layer'))
-        .flatMap(({ props }) => Object.entries(StyleSheet.flatten(props.style as ViewStyle) ?? {}))
+        .queryAll(({ parent }) =>
+            String(parent?.props.testID).endsWith('-outer-layer'),
+        )
+        .flatMap(({ props }) =>
+            Object.entries(StyleSheet.flatten(props.style as ViewStyle) ?? {}),
+        )
         .filter(([, value]) => /^\d\d?(\.\d+)?%$/.test(String(value)))
 }

@@ -8,7 +8,9 @@ import { countLightstates } from './scenes'
 /** Applies to ZLL and to ZGP sensors separately. */
 const MOST_RADIO_SENSORS = 64
 /** The only names that the bridge accepts. */
-export const TIME_ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])]
+export const TIME_ZONES = [
+    ...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC']),
+]
 
 interface Space {
     available: number

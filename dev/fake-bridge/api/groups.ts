@@ -124,10 +124,9 @@ function recall(
     lightIds: string[],
     override: StateChange,
 ): LightCommand[] {
-    return intersection(lightIds, scene.lights).filter((id) => scene.lightstates[id]?.on !== undefined).map((id) => [
-        id,
-        { ...scene.lightstates[id], ...override },
-    ])
+    return intersection(lightIds, scene.lights)
+        .filter((id) => scene.lightstates[id]?.on !== undefined)
+        .map((id) => [id, { ...scene.lightstates[id], ...override }])
 }
 
 function setAction(call: Call): Entry[] {

@@ -72,7 +72,9 @@ function findHandler(method: string, segments: string[]): Routes[string] {
 }
 
 function withoutPercentSigns(body: Body): Body {
-    return mapValues(body, (value) => isString(value) ? value.replaceAll('%', '') : value)
+    return mapValues(body, (value) =>
+        isString(value) ? value.replaceAll('%', '') : value,
+    )
 }
 
 function route(model: Model, request: ApiRequest): unknown {
@@ -92,7 +94,15 @@ function route(model: Model, request: ApiRequest): unknown {
     }
     const [, id = '', , innerId = ''] = segments
     const handler = findHandler(method, segments)
-    return handler({ model, username, source, address, id, innerId, body: withoutPercentSigns(body) })
+    return handler({
+        model,
+        username,
+        source,
+        address,
+        id,
+        innerId,
+        body: withoutPercentSigns(body),
+    })
 }
 
 /** Carries out a request under `/api`, and gives the JSON of its reply. */

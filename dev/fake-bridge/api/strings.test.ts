@@ -9,5 +9,9 @@ it('strips % from a name', () => {
 })
 
 it('refuses a real time zone that its capabilities do not list', () => {
-    expect(createFakeBridge().call('PUT', '/config', { timezone: 'Asia/Istanbul' })).toMatchObject([{ error: { type: 7 } }])
+    expect(
+        createFakeBridge().call('PUT', '/config', {
+            timezone: 'Asia/Istanbul',
+        }),
+    ).toMatchObject([{ error: { type: 7 } }])
 })

@@ -2,7 +2,14 @@ import { cloneDeep } from 'es-toolkit'
 import type { WireLight, WireLightState } from '../wire'
 import { patched } from '../simulation/lightState'
 
-export type LightKind = 'color' | 'colorOnly' | 'white' | 'ikeaWhite' | 'wideWhite' | 'dimmable' | 'plug'
+export type LightKind =
+    | 'color'
+    | 'colorOnly'
+    | 'white'
+    | 'ikeaWhite'
+    | 'wideWhite'
+    | 'dimmable'
+    | 'plug'
 
 const SWITCHED = {
     on: false,

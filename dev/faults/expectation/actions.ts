@@ -67,6 +67,8 @@ function commandFor(
         state: on
             ? { on, bri, ct: ct && range && clamp(ct, range.min, range.max) }
             : { on },
-        transitionMs: isAtOnce ? 0 : transitionSec * 1000 || DEFAULT_TRANSITION_MS,
+        transitionMs: isAtOnce
+            ? 0
+            : transitionSec * 1000 || DEFAULT_TRANSITION_MS,
     }
 }

@@ -17,7 +17,11 @@ export const expectSchedules: Expectation = (setup, days) =>
     setup.userData.schedules
         .filter(({ enabled }) => enabled)
         .flatMap((schedule) =>
-            withRepeats(timedCommandsOf(schedule, setup, days), schedule, setup).map((command) => ({
+            withRepeats(
+                timedCommandsOf(schedule, setup, days),
+                schedule,
+                setup,
+            ).map((command) => ({
                 ...command,
                 itemId: schedule.id,
                 toleranceMs: TOLERANCE_MS[schedule.kind],
@@ -48,11 +52,20 @@ function timedCommandsOf(
 }
 
 /** A fade sends each colour twice anyway, except that IKEA's lights get theirs only at its start. */
-function withRepeats(commands: TimedCommand[], schedule: Schedule, setup: Setup): TimedCommand[] {
+function withRepeats(
+    commands: TimedCommand[],
+    schedule: Schedule,
+    setup: Setup,
+): TimedCommand[] {
     const fades = schedule.kind === 'alarm' && schedule.fadeMin > 0
-    const first = commands.filter(({ transitionMs }) => !fades || transitionMs === 0)
+    const first = commands.filter(
+        ({ transitionMs }) => !fades || transitionMs === 0,
+    )
     const isRepeated = first.some(
-        ({ lightId, state }) => state.on && canLoop(lightId, setup) && (!fades || isIkea(lightId, setup)),
+        ({ lightId, state }) =>
+            state.on &&
+            canLoop(lightId, setup) &&
+            (!fades || isIkea(lightId, setup)),
     )
     const repeats = first.map((command) => ({ ...command, isRepeat: true }))
     return isRepeated ? [...commands, ...repeats] : commands

@@ -37,7 +37,10 @@ export function planScene(sceneId: string, expected: LightChanges): Command[] {
 }
 
 /** By the scene that stores the changes, or else light by light. */
-export function planChanges(changes: LightChanges, sceneId: string | null): Command[] {
+export function planChanges(
+    changes: LightChanges,
+    sceneId: string | null,
+): Command[] {
     if (isEmptyObject(changes)) return []
     return sceneId === null ? planEach(changes) : planScene(sceneId, changes)
 }

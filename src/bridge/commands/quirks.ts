@@ -5,7 +5,8 @@ import { planEach } from './plans'
 
 /** Ends the colour loops that would hide a command, and tells the queue how it may be merged. */
 export function adaptToLights(commands: Command[], lights: Lights): Command[] {
-    const isLooping = (id: string): boolean => lights[id]?.state.isLooping === true
+    const isLooping = (id: string): boolean =>
+        lights[id]?.state.isLooping === true
 
     return commands.flatMap((command): Command[] => {
         const { expected, priority } = command
@@ -14,7 +15,9 @@ export function adaptToLights(commands: Command[], lights: Lights): Command[] {
         )
         return [
             ...planEach(loopEndings(expected, isLooping), priority),
-            command.kind === 'scene' ? command : { ...command, fadesOneAtATime },
+            command.kind === 'scene'
+                ? command
+                : { ...command, fadesOneAtATime },
         ]
     })
 }

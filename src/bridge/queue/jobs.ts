@@ -1,5 +1,9 @@
 import { minBy, partition } from 'es-toolkit'
-import { mergeChanges, overrides, withoutDoubleFade } from '../../domain/lights/lightChange'
+import {
+    mergeChanges,
+    overrides,
+    withoutDoubleFade,
+} from '../../domain/lights/lightChange'
 import type { Command, GAP_MS } from '../commands/command'
 import type { BridgeRequest } from '../http/exchange'
 
@@ -96,7 +100,10 @@ function merge(older: Task, newer: Task): Command | null {
     if (older.change.endsLoop) return null
 
     const change = mergeChanges(older.change, newer.change)
-    return { ...newer, change: newer.fadesOneAtATime ? withoutDoubleFade(change) : change }
+    return {
+        ...newer,
+        change: newer.fadesOneAtATime ? withoutDoubleFade(change) : change,
+    }
 }
 
 function replaces(newer: Task, older: Task): boolean {

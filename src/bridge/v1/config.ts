@@ -2,7 +2,11 @@ import { AppError } from '../../domain/common/appError'
 import type { BridgeIdentity } from '../../domain/connection/bridge'
 import { equivalentZone } from '../../domain/time/equivalentZone'
 import { HOUR, MINUTE } from '../../domain/time/time'
-import { bridgeZone, type BridgeClock, type Zone } from '../../domain/time/wallTime'
+import {
+    bridgeZone,
+    type BridgeClock,
+    type Zone,
+} from '../../domain/time/wallTime'
 import type { Clock } from '../../services/clock'
 import { readTimeZoneNames } from './capabilities'
 import type { V1Client } from './client'
@@ -46,9 +50,15 @@ function readZone(config: Fields): Zone | null {
     return bridgeZone(name, Math.round((local - utc) / MINUTE), utc)
 }
 
-export async function writeTimeZone(client: V1Client, name: string): Promise<void> {
+export async function writeTimeZone(
+    client: V1Client,
+    name: string,
+): Promise<void> {
     const accepted = await readTimeZoneNames(client)
-    const timezone = accepted.length > 0 ? equivalentZone(name, accepted, client.clock.now()) : name
+    const timezone =
+        accepted.length > 0
+            ? equivalentZone(name, accepted, client.clock.now())
+            : name
     if (timezone === undefined) throw new AppError('unknownTimeZone')
     await client.put('/config', { timezone })
 }

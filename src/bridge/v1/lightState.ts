@@ -12,7 +12,11 @@ import { listOf, numberOf, type Fields } from './wire'
 
 const TRANSITION_UNIT_MS = 100
 
-export function writeChange({ transitionMs, endsLoop, ...state }: LightChange): object {
+export function writeChange({
+    transitionMs,
+    endsLoop,
+    ...state
+}: LightChange): object {
     return {
         ...omit(state, ['isLooping']),
         ...(endsLoop && { effect: 'none' }),

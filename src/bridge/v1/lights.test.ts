@@ -86,7 +86,7 @@ describe('abilities', () => {
         ],
         [
             { min: 160, max: 600 },
-            { min: 160, max: 500 },
+            { min: 160, max: 600 },
         ],
         [
             { min: 0, max: 0 },

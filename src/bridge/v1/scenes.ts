@@ -2,7 +2,10 @@ import { isEmptyObject } from 'es-toolkit'
 import { AppError } from '../../domain/common/appError'
 import { canStoreScenes, hasApi } from '../../domain/connection/bridge'
 import type { LightIdMap } from '../../domain/lights/knownLights'
-import { DEFAULT_TRANSITION_MS, type LightChanges } from '../../domain/lights/light'
+import {
+    DEFAULT_TRANSITION_MS,
+    type LightChanges,
+} from '../../domain/lights/light'
 import type { DesiredScene, Scene } from '../../domain/sync/resource'
 import { findTag } from '../../domain/sync/tag'
 import type { V1Client } from './client'
@@ -50,13 +53,17 @@ export async function readSceneChanges(
     const { toApp } = client.lightIds()
     // A missing transition can be a 0 that the bridge left out. But version 1 gave
     // IKEA's lights no 0, so such a scene must not pass for one that has it.
-    const isVersion1 = fieldsOf(scene.appdata).version === 1
+    const { version, data } = fieldsOf(scene.appdata)
+    const isVersion1 = version === 1 && findTag(textOf(data)) !== null
     const defaults = isVersion1 ? { transitionMs: DEFAULT_TRANSITION_MS } : {}
     return Object.fromEntries(
         mapResources(
             fieldsOf(scene.lightstates),
             (bridgeLightId, state) =>
-                [toApp(bridgeLightId), { ...defaults, ...readSceneChange(state) }] as const,
+                [
+                    toApp(bridgeLightId),
+                    { ...defaults, ...readSceneChange(state) },
+                ] as const,
         ),
     )
 }

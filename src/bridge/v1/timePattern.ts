@@ -1,6 +1,12 @@
 import { clamp, sumBy } from 'es-toolkit'
 import type { Timing } from '../../domain/sync/timing'
-import { DAY, parseInstant, SECOND, WEEKDAYS, type Weekday } from '../../domain/time/time'
+import {
+    DAY,
+    parseInstant,
+    SECOND,
+    WEEKDAYS,
+    type Weekday,
+} from '../../domain/time/time'
 
 /** Bridges are not known to accept PT24:00:00. */
 const LONGEST_TIMER_SEC = DAY / SECOND - 1

@@ -17,11 +17,13 @@ export const nameRule = string()
     .max(MAX_NAME_LENGTH, errorKey('nameTooLong'))
 
 /** A bridge may count bytes, of which an accent takes two and an emoji four. It drops each "%". */
-export const bridgeNameRule = nameRule.test(
-    'bytes',
-    errorKey('nameTooLongForBridge'),
-    (name) => new TextEncoder().encode(name).length <= MAX_NAME_LENGTH,
-).matches(/^[^%]*$/, errorKey('nameHasPercent'))
+export const bridgeNameRule = nameRule
+    .test(
+        'bytes',
+        errorKey('nameTooLongForBridge'),
+        (name) => new TextEncoder().encode(name).length <= MAX_NAME_LENGTH,
+    )
+    .matches(/^[^%]*$/, errorKey('nameHasPercent'))
 
 export const weekdaysRule = array(number<Weekday>().required())
     .required()

@@ -51,7 +51,7 @@ it.each<[string, unknown, string]>([
     ['presets[1].states.1.bri', 0, 'outOfRange'],
     ['presets[1].states.1.bri', 1.5, 'wrongForm'],
     ['presets[1].states.1.bri', '200', 'wrongType'],
-    ['presets[1].states.1.ct', 152, 'outOfRange'],
+    ['presets[1].states.1.ct', 49, 'outOfRange'],
     ['presets[1].states.1.hue', 65536, 'outOfRange'],
     ['presets[1].states.1.sat', -1, 'outOfRange'],
     ['presets[1].states.1.xy', [0.3, 1.1], 'outOfRange'],

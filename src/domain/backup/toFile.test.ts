@@ -42,13 +42,13 @@ it('keeps a preset that has lost all its lights', () => {
 it('clamps out-of-range light states, so that the file imports', () => {
     const states = {
         1: { on: true, bri: 0, ct: 65535 },
-        2: { on: true, bri: 255, ct: 50 },
+        2: { on: true, bri: 255, ct: 10 },
         3: { on: true, bri: 99.6, hue: 100.4, sat: 255 },
     }
 
     expect(presetAfterRoundTrip({ states })?.states).toEqual({
-        1: { on: true, bri: 1, ct: 500 },
-        2: { on: true, bri: 254, ct: 153 },
+        1: { on: true, bri: 1, ct: 1000 },
+        2: { on: true, bri: 254, ct: 50 },
         3: { on: true, bri: 100, hue: 100, sat: 254 },
     })
 })

@@ -45,7 +45,11 @@ export function lavaFrame(
                               (palette.length - 1)),
               }
             : { bri, xy: hexToXy(palette[index] ?? '') }
-    return fitChange({ on: true, ...look, transitionMs: stepMs }, abilities)
+    // The brightness rarely changes, so the colours flow also on a light that fades one thing at a time.
+    return {
+        ...fitChange({ on: true, ...look }, abilities),
+        transitionMs: stepMs,
+    }
 }
 
 export function lavaOutput(

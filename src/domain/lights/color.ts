@@ -56,7 +56,11 @@ export function xyToCt([x, y]: Xy): number {
     // The formula holds near white only, so saturated colours are clamped first.
     const n = clamp((x - 0.332) / (0.1858 - Math.max(y, 0.3)), -1, 0.2)
     const kelvin = 449 * n ** 3 + 3525 * n ** 2 + 6823.3 * n + 5520.33
-    return clamp(Math.round(1e6 / kelvin), USUAL_CT_RANGE.min, USUAL_CT_RANGE.max)
+    return clamp(
+        Math.round(1e6 / kelvin),
+        USUAL_CT_RANGE.min,
+        USUAL_CT_RANGE.max,
+    )
 }
 
 export function hexToXy(hex: string): Xy {

@@ -7,18 +7,29 @@ import type { Layout } from './target'
 // with the end of the loop. So the end must arrive first.
 
 /** For each light that is to get a colour and may be looping, the change that must go before. */
-export function loopEndings(changes: LightChanges, mayLoop: (id: string) => boolean): LightChanges {
+export function loopEndings(
+    changes: LightChanges,
+    mayLoop: (id: string) => boolean,
+): LightChanges {
     return Object.fromEntries(
         Object.entries(changes)
             .filter(([id, change]) => hasColor(change) && mayLoop(id))
-            .map(([id, change]) => [id, { ...withoutColor(change), endsLoop: true }]),
+            .map(([id, change]) => [
+                id,
+                { ...withoutColor(change), endsLoop: true },
+            ]),
     )
 }
 
 /** The changes as a scene stores them. Its first recall ends any loop, and a second shows the colours. */
-export function withLoopsEnded(changes: LightChanges, layout: Layout): LightChanges {
+export function withLoopsEnded(
+    changes: LightChanges,
+    layout: Layout,
+): LightChanges {
     return mapValues(changes, (change, id): LightChange =>
-        hasColor(change) && canLoop(layout, id) ? { ...change, endsLoop: true } : change,
+        hasColor(change) && canLoop(layout, id)
+            ? { ...change, endsLoop: true }
+            : change,
     )
 }
 

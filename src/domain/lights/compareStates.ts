@@ -21,7 +21,9 @@ export function looksLike(
         Math.abs((actual.bri ?? 0) - wanted.bri) <= BRI_TOLERANCE
     const hasColor =
         wantedXy === null ||
-        (!actual.isLooping && actualXy !== null && distance(actualXy, wantedXy) <= XY_TOLERANCE)
+        (!actual.isLooping &&
+            actualXy !== null &&
+            distance(actualXy, wantedXy) <= XY_TOLERANCE)
     return hasBri && hasColor
 }
 

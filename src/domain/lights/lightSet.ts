@@ -24,7 +24,9 @@ export function combinedAbilities(lights: Light[]): Abilities {
         dims: lights.some(({ abilities }) => abilities.dims),
         ct: ranges.length > 0 ? widest : null,
         gamut: gamuts.length > 1 ? GAMUTS.C : (gamuts[0] ?? null),
-        ...(lights.some(({ abilities }) => abilities.fadesOneAtATime) && { fadesOneAtATime: true }),
+        ...(lights.some(({ abilities }) => abilities.fadesOneAtATime) && {
+            fadesOneAtATime: true,
+        }),
     }
 }
 

@@ -46,7 +46,9 @@ export type Schedule = Alarm | Timer | OneOffEvent
 /** The instant for which a timer or an event is set. An alarm is never over, so its is infinite. */
 export function dueAt(schedule: Schedule): number {
     if (schedule.kind === 'alarm') return Infinity
-    return parseInstant(schedule.kind === 'timer' ? schedule.endsAt : schedule.at)
+    return parseInstant(
+        schedule.kind === 'timer' ? schedule.endsAt : schedule.at,
+    )
 }
 
 /** Stands in for the time of an alarm that follows the sun. */

@@ -36,7 +36,10 @@ export function scheduleSyncItem(
             : { dueAt: dueAt(schedule), timing: oneOffTiming(schedule, zone) }
     if (!schedule.enabled) return createSyncItem({ id, oneOff, resources: [] })
 
-    const changes = withLoopsEnded(actionChanges(schedule.action, presets, layout), layout)
+    const changes = withLoopsEnded(
+        actionChanges(schedule.action, presets, layout),
+        layout,
+    )
     const steps = stepsOf(schedule, changes, layout.lights, zone)
     return createSyncItem({
         id,
@@ -47,11 +50,15 @@ export function scheduleSyncItem(
 }
 
 // A schedule or rule makes one short request, so the changes go into a scene.
-function resourcesOf(steps: Step[], itemId: string, daylight: Daylight | null): DesiredResource[] {
-    return steps.flatMap((step, index): DesiredResource[] => {
+function resourcesOf(
+    steps: Step[],
+    itemId: string,
+    daylight: Daylight | null,
+): DesiredResource[] {
+    return steps.flatMap((step): DesiredResource[] => {
         const { part, changes, timing } = step
         const sceneTag = tagFor(itemId, part)
-        const tags = needsRepeat(step, steps.slice(index + 1))
+        const tags = needsRepeat(step, steps)
             ? [sceneTag, tagFor(itemId, REPEAT_PART)]
             : [sceneTag]
         return [
@@ -61,15 +68,23 @@ function resourcesOf(steps: Step[], itemId: string, daylight: Daylight | null): 
     })
 }
 
-// The colour that comes with the end of a colour loop can be lost, so it must be sent once more.
-function needsRepeat({ changes }: Step, laterSteps: Step[]): boolean {
-    return Object.entries(changes).some(
+// The colour that comes with the end of a colour loop can be lost, so it must be sent
+// twice. The start and the main part of a fade usually do that between them.
+function needsRepeat(step: Step, steps: Step[]): boolean {
+    const others = steps.filter((other) => other !== step)
+    return Object.entries(step.changes).some(
         ([id, { endsLoop }]) =>
-            endsLoop && !laterSteps.some((later) => hasColor(later.changes[id] ?? {})),
+            endsLoop &&
+            !others.some((other) => hasColor(other.changes[id] ?? {})),
     )
 }
 
-function automationOf(tag: string, sceneTag: string, timing: Step['timing'], daylight: Daylight | null): DesiredResource {
+function automationOf(
+    tag: string,
+    sceneTag: string,
+    timing: Step['timing'],
+    daylight: Daylight | null,
+): DesiredResource {
     const actions: [BridgeAction] = [{ kind: 'recallScene', sceneId: sceneTag }]
     if (!isSunTiming(timing)) return { type: 'schedule', tag, timing, actions }
     const conditions = sunConditions(timing, daylight?.sensorId ?? '')

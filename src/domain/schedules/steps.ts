@@ -3,7 +3,16 @@ import { MIN_BRI, type LightChanges } from '../lights/light'
 import type { Layout } from '../lights/target'
 import { MAIN_PART } from '../sync/tag'
 import type { OneOffTiming, Timing } from '../sync/timing'
-import { DAY, minutesOf, parseInstant, SECOND, shiftWeekday, timeAt, WEEKDAYS, type Weekday } from '../time/time'
+import {
+    DAY,
+    minutesOf,
+    parseInstant,
+    SECOND,
+    shiftWeekday,
+    timeAt,
+    WEEKDAYS,
+    type Weekday,
+} from '../time/time'
 import { wallTextAt, type Zone } from '../time/wallTime'
 import type { Alarm, OneOffEvent, Schedule, Timer } from './schedule'
 import type { SunTiming } from './sunRule'
@@ -105,7 +114,9 @@ function alarmSteps(
             part: MAIN_PART,
             changes: mapValues(fading, (change, id) => ({
                 // The start has already set the colour.
-                ...(lights[id]?.abilities.fadesOneAtATime ? pick(change, ['on', 'bri']) : change),
+                ...(lights[id]?.abilities.fadesOneAtATime
+                    ? pick(change, ['on', 'bri'])
+                    : change),
                 transitionMs: fadeSec * SECOND,
             })),
             timing: alarmTiming(alarm, startSec + FADE_LEAD_SEC),

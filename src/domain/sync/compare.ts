@@ -1,6 +1,10 @@
 import { difference, isEqual, union } from 'es-toolkit'
 import { looksLike } from '../lights/compareStates'
-import { DEFAULT_TRANSITION_MS, type LightChange, type LightChanges } from '../lights/light'
+import {
+    DEFAULT_TRANSITION_MS,
+    type LightChange,
+    type LightChanges,
+} from '../lights/light'
 import { hasColor } from '../lights/lightChange'
 import type { BridgeResource, DesiredResource } from './resource'
 import { isSameTiming, onBridgeClock } from './timing'
@@ -8,7 +12,10 @@ import { isSameTiming, onBridgeClock } from './timing'
 /** The bridge counts whole seconds, so a timer never ends exactly when it should. */
 const ON_TIME_MS = 3000
 
-export type ChangeComparison = (stored: LightChange, wanted: LightChange) => boolean
+export type ChangeComparison = (
+    stored: LightChange,
+    wanted: LightChange,
+) => boolean
 
 /** Whether a scene stores these changes. The lights in `ignoredIds` do not count. */
 export function storesChanges(
@@ -20,7 +27,11 @@ export function storesChanges(
     const ids = union(Object.keys(stored), Object.keys(wanted))
     return difference(ids, ignoredIds).every((id) => {
         const [actual, change] = [stored[id], wanted[id]]
-        return actual !== undefined && change !== undefined && isSame(actual, change)
+        return (
+            actual !== undefined &&
+            change !== undefined &&
+            isSame(actual, change)
+        )
     })
 }
 
@@ -32,7 +43,8 @@ export const isSameChange: ChangeComparison = (stored, wanted) =>
 
 /** Compares only what the owner chose, not what the app adds for a light's quirks. */
 export const isSameLook: ChangeComparison = (stored, wanted) =>
-    looksLike(stored, wanted) && (wanted.transitionMs === 0 || hasTransition(stored, wanted))
+    looksLike(stored, wanted) &&
+    (wanted.transitionMs === 0 || hasTransition(stored, wanted))
 
 // Some bridges leave a default or zero transition out of a scene, and others add the default.
 function hasTransition(

@@ -2,9 +2,19 @@ import { difference } from 'es-toolkit'
 import { isSameLook } from './compare'
 import { diff, isCleanUp, type Actual, type Operation } from './diff'
 import { tagKeyOf } from './resolveTags'
-import { identityOf, isAutomation, recalledSceneIds, type BridgeResource } from './resource'
+import {
+    identityOf,
+    isAutomation,
+    recalledSceneIds,
+    type BridgeResource,
+} from './resource'
 import type { SyncItem } from './syncItem'
-import { isConflict, revisionOf, type Conflict, type SyncRecord } from './syncRecord'
+import {
+    isConflict,
+    revisionOf,
+    type Conflict,
+    type SyncRecord,
+} from './syncRecord'
 import { withoutRepeat } from './tag'
 
 /** What someone else did to an item on the bridge, such that these operations would undo it. */
@@ -22,9 +32,7 @@ export function findConflict(
     if (isWrittenByOtherPhone(record, actual.resources)) {
         // After a reinstall, an equal item is taken over, since that loses nothing.
         const isFirstSync = record.revisions === null
-        return isFirstSync && isSameToOwner(item, actual)
-            ? null
-            : 'otherPhone'
+        return isFirstSync && isSameToOwner(item, actual) ? null : 'otherPhone'
     }
     // A scene that only the app recalls is simply mended.
     const isSceneOnly =
@@ -52,7 +60,11 @@ function isSameToOwner(item: SyncItem, actual: Actual): boolean {
         ...resource,
         hasOurCredential: true,
     }))
-    const { operations } = diff(withoutRepeat(item.resources), { ...actual, resources }, isSameLook)
+    const { operations } = diff(
+        withoutRepeat(item.resources),
+        { ...actual, resources },
+        isSameLook,
+    )
     return operations.every(isCleanUp)
 }
 

@@ -1,10 +1,20 @@
 import { difference, isEqual, isSubset, sortBy, uniqWith } from 'es-toolkit'
 import { hasSameLights } from '../lights/group'
 import type { LightChanges } from '../lights/light'
-import { firesOnTime, isSameChange, storesChanges, type ChangeComparison } from './compare'
+import {
+    firesOnTime,
+    isSameChange,
+    storesChanges,
+    type ChangeComparison,
+} from './compare'
 import { waitingForLights, withoutGoneLights } from './goneLights'
 import { resolveTags, tagKeyOf, type IdsByTag } from './resolveTags'
-import { isAutomation, lightIdsOf, type BridgeResource, type DesiredResource } from './resource'
+import {
+    isAutomation,
+    lightIdsOf,
+    type BridgeResource,
+    type DesiredResource,
+} from './resource'
 
 export type Operation =
     | { kind: 'create'; desired: DesiredResource }
@@ -38,7 +48,11 @@ export interface Actual {
  * written in the order of their tags and deleted in reverse. So a part may rely
  * on those before it, as the start of a fade ("s") relies on its main part ("m").
  */
-export function diff(allDesired: DesiredResource[], actual: Actual, isSame: ChangeComparison = isSameChange): Diff {
+export function diff(
+    allDesired: DesiredResource[],
+    actual: Actual,
+    isSame: ChangeComparison = isSameChange,
+): Diff {
     const { resources, goneLightIds } = actual
     const desired = withoutGoneLights(allDesired, goneLightIds)
     const kept = waitingForLights(allDesired, resources, goneLightIds)
@@ -50,7 +64,9 @@ export function diff(allDesired: DesiredResource[], actual: Actual, isSame: Chan
         const candidates = resources.filter(
             (held) => tagKeyOf(held) === tagKeyOf(wanted),
         )
-        const equal = candidates.find((held) => matches(held, resolved, actual, isSame))
+        const equal = candidates.find((held) =>
+            matches(held, resolved, actual, isSame),
+        )
         const held =
             equal ??
             candidates.find((each) =>
@@ -136,7 +152,9 @@ function canUpdate(
 }
 
 /** Whether all the schedules and rules do the same, so that each works without the others. */
-function hasOneAction(resources: (DesiredResource | BridgeResource)[]): boolean {
+function hasOneAction(
+    resources: (DesiredResource | BridgeResource)[],
+): boolean {
     const actions = resources.filter(isAutomation).map((each) => each.actions)
     return uniqWith(actions, isEqual).length === 1
 }

@@ -1,7 +1,15 @@
 import { equivalentZone } from './equivalentZone'
 
 const JANUARY = Date.parse('2027-01-12T18:00:00Z')
-const LISTED = ['Africa/Lagos', 'America/Denver', 'Asia/Calcutta', 'Europe/Athens', 'Europe/Berlin', 'Europe/Kaliningrad', 'Europe/Kiev']
+const LISTED = [
+    'Africa/Lagos',
+    'America/Denver',
+    'Asia/Calcutta',
+    'Europe/Athens',
+    'Europe/Berlin',
+    'Europe/Kaliningrad',
+    'Europe/Kiev',
+]
 
 it.each([
     ['Europe/Berlin', 'Europe/Berlin'],

@@ -76,7 +76,9 @@ export function instantAt({ date, time }: WallTime, zone: Zone): number | null {
 }
 
 export function shiftDate(date: string, days: number): string {
-    return new Date(parseInstant(`${date}T00:00Z`) + days * DAY).toISOString().slice(0, 10)
+    return new Date(parseInstant(`${date}T00:00Z`) + days * DAY)
+        .toISOString()
+        .slice(0, 10)
 }
 
 export function weekdayOf(date: string): Weekday {

@@ -57,7 +57,7 @@ export function ControlRow({
                 leading={<Swatch colors={live.colors} icon={icon} />}
                 controls={
                     <Toggle
-key={lightsKey}
+                        key={lightsKey}
                         name={name}
                         value={on}
                         disabled={live.isReadOnly}
@@ -72,7 +72,7 @@ key={lightsKey}
                     <View style={styles.slider}>
                         {bri !== undefined && (
                             <ValueSlider
-key={lightsKey}
+                                key={lightsKey}
                                 name={t('lights.brightnessOf', { name })}
                                 value={bri}
                                 min={MIN_BRI}

@@ -57,19 +57,21 @@ export function DurationField({
             <Wrap>
                 {QUICK_MINUTES.map((minutes) => (
                     // On iOS, a percentage on the button itself would not be one of the row.
-<View key={minutes} style={styles.quick}><AppButton
-                        compact
-                        mode={
-                            secondsOf(value) === minutes * 60
-                                ? 'contained'
-                                : 'contained-tonal'
-                        }
-                        onPress={() => {
-                            onChange(typedDuration(minutes * 60))
-                        }}
-                    >
-                        {formats.span(minutes * MINUTE)}
-                    </AppButton></View>
+                    <View key={minutes} style={styles.quick}>
+                        <AppButton
+                            compact
+                            mode={
+                                secondsOf(value) === minutes * 60
+                                    ? 'contained'
+                                    : 'contained-tonal'
+                            }
+                            onPress={() => {
+                                onChange(typedDuration(minutes * 60))
+                            }}
+                        >
+                            {formats.span(minutes * MINUTE)}
+                        </AppButton>
+                    </View>
                 ))}
             </Wrap>
         </>

@@ -13,10 +13,18 @@ import { useAppSelector, useServices } from '../../context/RuntimeProvider'
 import type { LightAction } from '../../domain/lights/target'
 import { ALL_OFF } from '../../domain/presets/action'
 import { HOUR, MINUTE, parseInstant } from '../../domain/time/time'
-import { instantAt, wallTimeAt, type WallTime, type Zone } from '../../domain/time/wallTime'
+import {
+    instantAt,
+    wallTimeAt,
+    type WallTime,
+    type Zone,
+} from '../../domain/time/wallTime'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useRun } from '../../hooks/useRun'
-import { selectSkewMs, selectZone } from '../../store/core/bridgeResources/calendar'
+import {
+    selectSkewMs,
+    selectZone,
+} from '../../store/core/bridgeResources/calendar'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { BridgeTimeNote } from './BridgeTimeNote'
 import { DeleteScheduleButton } from './DeleteScheduleButton'

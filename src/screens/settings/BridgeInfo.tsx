@@ -7,7 +7,10 @@ import { isOnline } from '../../domain/connection/bridge'
 import { parseInstant } from '../../domain/time/time'
 import { wallTimeAt } from '../../domain/time/wallTime'
 import { useFormats } from '../../hooks/useFormats'
-import { requireBridge, selectStatus } from '../../store/core/connection/selectors'
+import {
+    requireBridge,
+    selectStatus,
+} from '../../store/core/connection/selectors'
 
 export function BridgeInfo(): ReactElement {
     const { t } = useTranslation()

@@ -1,11 +1,28 @@
 import { firesOnTime } from '../../domain/sync/compare'
-import { oneOffProgress, oneOffTimingOf } from '../../domain/sync/oneOffProgress'
+import {
+    oneOffProgress,
+    oneOffTimingOf,
+} from '../../domain/sync/oneOffProgress'
 import { resolveTags } from '../../domain/sync/resolveTags'
-import { canFire, isAutomation, lightIdsOf, type BridgeResource } from '../../domain/sync/resource'
+import {
+    canFire,
+    isAutomation,
+    lightIdsOf,
+    type BridgeResource,
+} from '../../domain/sync/resource'
 import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
-import { hasEnded, isStillInSync, needsAttention, type SyncStatus } from '../../domain/sync/syncRecord'
+import {
+    hasEnded,
+    isStillInSync,
+    needsAttention,
+    type SyncStatus,
+} from '../../domain/sync/syncRecord'
 import { isMainPart, withoutRepeat } from '../../domain/sync/tag'
-import { bridgeNow, selectSkewMs, selectZone } from '../core/bridgeResources/calendar'
+import {
+    bridgeNow,
+    selectSkewMs,
+    selectZone,
+} from '../core/bridgeResources/calendar'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
 import { selectIsWaitingForRetry } from './failures'

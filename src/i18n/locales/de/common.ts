@@ -22,7 +22,8 @@ export const common = {
     loading: 'Wird geladen',
     moreFor: 'Mehr zu {{name}}',
     openSettings: 'Einstellungen öffnen',
-    batterySaver: 'Im Energiesparmodus erreichen Widget und Geofence die Bridge nicht. Stelle in den App-Einstellungen von Evenglow die Akkunutzung auf „Uneingeschränkt“.',
+    batterySaver:
+        'Im Energiesparmodus erreichen Widget und Geofence die Bridge nicht. Stelle in den App-Einstellungen von Evenglow die Akkunutzung auf „Uneingeschränkt“.',
     checkFields: 'Nicht gespeichert. Prüfe die markierten Felder.',
     stillSaving: 'Es wird noch gespeichert. Danach schließt sich diese Seite.',
     discard: 'Verwerfen',

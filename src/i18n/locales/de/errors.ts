@@ -21,7 +21,8 @@ export const errorCode = {
     sceneUnreadable:
         'Diese Szene ist zu alt, um sie auszulesen. Wende sie an und speichere dann ein neues Preset.',
     noTimeZone: 'Die Bridge hat keine Zeitzone.',
-    unknownTimeZone: 'Die Bridge kennt diese Zeitzone nicht. Wähle eine in der offiziellen App.',
+    unknownTimeZone:
+        'Die Bridge kennt diese Zeitzone nicht. Wähle eine in der offiziellen App.',
     noSunLocation:
         'Die Bridge braucht den Standort deines Zuhauses, um die Dämmerung zu kennen.',
     lightsFull: 'Die Bridge hat keinen Platz für weitere Lampen.',

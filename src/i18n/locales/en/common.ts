@@ -22,7 +22,8 @@ export const common = {
     loading: 'Loading',
     moreFor: 'More for {{name}}',
     openSettings: 'Open settings',
-    batterySaver: 'Battery Saver cuts the widget and the geofence off from the bridge. In Evenglow’s app settings, set Battery to “Unrestricted”.',
+    batterySaver:
+        'Battery Saver cuts the widget and the geofence off from the bridge. In Evenglow’s app settings, set Battery to “Unrestricted”.',
     checkFields: 'Not saved. Check the marked fields.',
     stillSaving: 'Still saving. This screen closes when that is done.',
     discard: 'Discard',

@@ -20,7 +20,8 @@ export const errorCode = {
     sceneUnreadable:
         'This scene is too old to be read. Apply it, then save a new preset.',
     noTimeZone: 'The bridge has no time zone.',
-    unknownTimeZone: 'The bridge does not know this time zone. Choose one for it in the official app.',
+    unknownTimeZone:
+        'The bridge does not know this time zone. Choose one for it in the official app.',
     noSunLocation:
         'The bridge needs your home’s location to know dusk and dawn.',
     lightsFull: 'The bridge has no space for more lights.',

@@ -19,11 +19,20 @@ const SUPPER = { id: 'supper' as const, bri: 150, ct: 410, colors: [] }
 /** It sets light 1, and has no `on` for light 2. */
 const SCENE = aScene({ lightIds: ['1', '2'] })
 
-async function aHomeWith(count: number, kind: LightKind, state: Partial<WireLightState> = {}) {
+async function aHomeWith(
+    count: number,
+    kind: LightKind,
+    state: Partial<WireLightState> = {},
+) {
     const lights = Object.fromEntries(
-        firstIds(count).map((id) => [id, aFakeLight(kind, `Light ${id}`, { on: true, ...state })]),
+        firstIds(count).map((id) => [
+            id,
+            aFakeLight(kind, `Light ${id}`, { on: true, ...state }),
+        ]),
     )
-    const scenes = { scene: { lightstates: { 1: { on: true, ct: 300 }, 2: { ct: 300 } } } }
+    const scenes = {
+        scene: { lightstates: { 1: { on: true, ct: 300 }, 2: { ct: 300 } } },
+    }
     const harness = await aPairedHarness({ home: homeOf({ lights, scenes }) })
     async function shown(id = String(count)) {
         await harness.clock.delay(5 * SECOND)
@@ -32,7 +41,12 @@ async function aHomeWith(count: number, kind: LightKind, state: Partial<WireLigh
     return { ...harness, shown }
 }
 
-const white = (bri: number, ct: number) => ({ on: true, bri, ct, colormode: 'ct' })
+const white = (bri: number, ct: number) => ({
+    on: true,
+    bri,
+    ct,
+    colormode: 'ct',
+})
 
 // Five lights get a group command, and two do not.
 describe.each([2, 5])('with %i lights', (count) => {
@@ -55,20 +69,25 @@ describe.each([2, 5])('with %i lights', (count) => {
     it.each([
         ['looping', 'color', LOOP],
         ['IKEA', 'ikeaWhite', {}],
-    ] as const)('a ready-made look shows on %s lights', async (_, kind, state) => {
-        const { app, shown } = await aHomeWith(count, kind, state)
+    ] as const)(
+        'a ready-made look shows on %s lights',
+        async (_, kind, state) => {
+            const { app, shown } = await aHomeWith(count, kind, state)
 
-        await app.dispatch(applyLook(SUPPER, 'all'))
+            await app.dispatch(applyLook(SUPPER, 'all'))
 
-        expect(await shown()).toEqual(white(150, 410))
-    })
+            expect(await shown()).toEqual(white(150, 410))
+        },
+    )
 
     it('IKEA lights get a brightness and a white that waited in the queue together', async () => {
         const { app, bridge, shown } = await aHomeWith(count, 'ikeaWhite')
         bridge.switches.latencyMs = 500
 
         await Promise.all(
-            [{ bri: 200 }, { bri: 40 }, { ct: 300 }].map((change) => app.dispatch(adjustLights('all', change))),
+            [{ bri: 200 }, { bri: 40 }, { ct: 300 }].map((change) =>
+                app.dispatch(adjustLights('all', change)),
+            ),
         )
 
         expect(await shown()).toEqual(white(40, 300))
@@ -86,7 +105,8 @@ describe.each([2, 5])('with %i lights', (count) => {
 it('ends a colour loop only once in a drag', async () => {
     const { app, bridge } = await aHomeWith(2, 'color', LOOP)
 
-    for (const ct of [200, 210]) await app.dispatch(adjustLights(lightTarget('1'), { ct }))
+    for (const ct of [200, 210])
+        await app.dispatch(adjustLights(lightTarget('1'), { ct }))
 
     expect(sentCommands(bridge).map(({ body }) => body)).toEqual([
         { on: true, effect: 'none' },
@@ -130,7 +150,9 @@ describe('another app’s scene', () => {
     it('is copied without a light that it leaves alone', async () => {
         const { app } = await aHomeWith(2, 'color', { on: false })
 
-        expect(await app.dispatch(readSceneStates(SCENE))).toEqual({ 1: { on: true, bri: 254, ct: 300 } })
+        expect(await app.dispatch(readSceneStates(SCENE))).toEqual({
+            1: { on: true, bri: 254, ct: 300 },
+        })
     })
 
     it('does not swallow a waiting command for a light that it leaves alone', async () => {

@@ -6,7 +6,11 @@ import type { LightChange } from '../../../domain/lights/light'
 import { hasColor } from '../../../domain/lights/lightChange'
 import type { Target } from '../../../domain/lights/target'
 import type { AppThunk } from '../../types'
-import { commandSettled, commandsIssued, type Intent } from '../home/pendingSlice'
+import {
+    commandSettled,
+    commandsIssued,
+    type Intent,
+} from '../home/pendingSlice'
 import { selectHome, selectLights } from '../home/selectors'
 import { lightSetOf } from './lightSet'
 

@@ -1,4 +1,5 @@
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
+import { tagPrefixFor } from '../../../domain/sync/tag'
 import { MINUTE } from '../../../domain/time/time'
 import { outcomesIn } from '../../../test/background'
 import { aBackup, importText, statusesIn } from '../../../test/backup'
@@ -29,8 +30,21 @@ const STATUSES = {
 
 const EVENING_LIGHTS = ['Bedside', 'Shelf', 'Sofa']
 
-const writesTo = ({ requests }: FakeBridge) =>
-    requests.filter(({ method }) => method !== 'GET')
+/** They colour the bedside light, so their scenes must now end a colour loop too. */
+const COLORING_IDS = ['wake-up', 'coming', 'evening']
+
+/** Returns a function that lists the items whose scenes, schedules or rules have changed since. */
+function watchItems(bridge: FakeBridge) {
+    const ids = [...Object.keys(STATUSES), 'evening']
+    const heldOf = (id: string) =>
+        [bridge.scenes(), bridge.schedules(), bridge.rules()]
+            .flatMap((list) => Object.entries<object>(list))
+            .map((entry) => JSON.stringify(entry))
+            .filter((json) => json.includes(tagPrefixFor(id)))
+            .join()
+    const before = ids.map(heldOf)
+    return () => ids.filter((id, index) => heldOf(id) !== before[index])
+}
 
 describe('an update from version 1', () => {
     it('shows each schedule as it was', async () => {
@@ -47,21 +61,23 @@ describe('an update from version 1', () => {
         expect(statusesIn(await open())).toEqual(STATUSES)
     })
 
-    it('writes nothing to the bridge', async () => {
+    it('rewrites only the items that colour a light', async () => {
         const { bridge, open } = await anInstallation(installationV1)
+        const rewrittenIds = watchItems(bridge)
 
         await open()
 
-        expect(writesTo(bridge)).toEqual([])
+        expect(rewrittenIds()).toEqual(COLORING_IDS)
     })
 
-    it('writes nothing though its first replies list no lights', async () => {
+    it('rewrites no more though its first replies list no lights', async () => {
         const { bridge, open } = await anInstallation(installationV1)
+        const rewrittenIds = watchItems(bridge)
         hideAll(bridge, 'lights')
 
         await open()
 
-        expect(writesTo(bridge)).toEqual([])
+        expect(rewrittenIds()).toEqual(COLORING_IDS)
     })
 
     it('shows its schedules and its lights while offline', async () => {
@@ -76,9 +92,10 @@ describe('an update from version 1', () => {
         )
     })
 
-    it('writes nothing when it was offline at first', async () => {
+    it('rewrites no more when it was offline at first', async () => {
         const { bridge, phone, open, closeApp } =
             await anInstallation(installationV1)
+        const rewrittenIds = watchItems(bridge)
         phone.network.join('none')
         await open()
         await closeApp()
@@ -86,7 +103,7 @@ describe('an update from version 1', () => {
         phone.network.join('wifi')
 
         expect(statusesIn(await open())).toEqual(STATUSES)
-        expect(writesTo(bridge)).toEqual([])
+        expect(rewrittenIds()).toEqual(COLORING_IDS)
     })
 
     it('can remove all that version 1 put on the bridge', async () => {

@@ -1,11 +1,23 @@
 import { isEmptyObject } from 'es-toolkit'
 import { planChanges } from '../../../bridge/commands/plans'
 import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
-import { targetLights, type LightAction, type Target } from '../../../domain/lights/target'
+import {
+    targetLights,
+    type LightAction,
+    type Target,
+} from '../../../domain/lights/target'
 import type { Look } from '../../../domain/presets/looks'
-import { FEW_LIGHTS, presetChanges, presetLoopEndings } from '../../../domain/presets/preset'
+import {
+    FEW_LIGHTS,
+    presetChanges,
+    presetLoopEndings,
+} from '../../../domain/presets/preset'
 import { refreshHome } from '../../core/home/refresh'
-import { selectHome, selectLayout, selectLights } from '../../core/home/selectors'
+import {
+    selectHome,
+    selectLayout,
+    selectLights,
+} from '../../core/home/selectors'
 import { applyChanges } from '../../core/lights/applyChanges'
 import { sendCommands, switchLights } from '../../core/lights/commands'
 import { lightSetOf } from '../../core/lights/lightSet'

@@ -1,6 +1,10 @@
 import { isEqual, maxBy, omit } from 'es-toolkit'
 import type { Command } from '../../../bridge/commands/command'
-import { planAdjust, planEach, type LightSet } from '../../../bridge/commands/plans'
+import {
+    planAdjust,
+    planEach,
+    type LightSet,
+} from '../../../bridge/commands/plans'
 import { hexToXy } from '../../../domain/lights/color'
 import { fitEach, stateAfter } from '../../../domain/lights/lightChange'
 import { lookStates, type Look } from '../../../domain/presets/looks'

@@ -1,7 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { omit } from 'es-toolkit'
 import { planScene } from '../../../bridge/commands/plans'
-import { AppError, errorCodeOf, ignoreAppErrors, ignoring } from '../../../domain/common/appError'
+import {
+    AppError,
+    errorCodeOf,
+    ignoreAppErrors,
+    ignoring,
+} from '../../../domain/common/appError'
 import { canStoreScenes } from '../../../domain/connection/bridge'
 import { pickLights, type LightStates } from '../../../domain/lights/light'
 import { fitChange, stateAfter } from '../../../domain/lights/lightChange'
@@ -37,10 +42,14 @@ export function recallScene(scene: Scene): AppThunk {
         // But a colour loop must end before, and only on the lights that the scene colours.
         const lights = pickLights(selectLights(getState()), scene.lightIds)
         const known = lights.some(({ state }) => state.isLooping)
-            ? await dispatch(readSceneStates(scene)).catch(ignoring('bridgeTooOld', 'sceneUnreadable', 'missing'))
+            ? await dispatch(readSceneStates(scene)).catch(
+                  ignoring('bridgeTooOld', 'sceneUnreadable', 'missing'),
+              )
             : {}
         try {
-            await dispatch(sendCommands(planScene(scene.id, { ...unknown, ...known })))
+            await dispatch(
+                sendCommands(planScene(scene.id, { ...unknown, ...known })),
+            )
         } catch (error) {
             // The bridge refuses a deleted scene like any other bad value.
             if (errorCodeOf(error) === 'refused')
@@ -69,7 +78,10 @@ export function readSceneStates(scene: Scene): AppThunk<Promise<LightStates>> {
         return Object.fromEntries(
             lights.map(({ id, state, abilities }) => [
                 id,
-                stateAfter(omit(state, ['isLooping']), fitChange(changes[id] ?? {}, abilities)),
+                stateAfter(
+                    omit(state, ['isLooping']),
+                    fitChange(changes[id] ?? {}, abilities),
+                ),
             ]),
         )
     }

@@ -100,13 +100,18 @@ describe('on a bridge with no time zone', () => {
     })
 
     it('a zone that it does not list is given as one with the same clocks', async () => {
-        const { bridge, phone, edit, reopen } = await aScheduleHarness({ timeZone: 'none' })
+        const { bridge, phone, edit, reopen } = await aScheduleHarness({
+            timeZone: 'none',
+        })
         phone.locale.set({ timeZone: 'Asia/Istanbul' })
         await reopen()
 
         await edit(giveBridgeZone())
 
-        expect(bridge.call('GET', '/config')).toHaveProperty('localtime', expect.stringContaining('T21:00'))
+        expect(bridge.call('GET', '/config')).toHaveProperty(
+            'localtime',
+            expect.stringContaining('T21:00'),
+        )
     })
 
     it('giving it the phone’s zone also writes what had failed', async () => {

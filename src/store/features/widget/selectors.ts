@@ -3,7 +3,11 @@ import { ALL_LIGHTS } from '../../../bridge/commands/command'
 import { planChanges } from '../../../bridge/commands/plans'
 import { routesOf } from '../../../bridge/connection/routes'
 import { originOf } from '../../../bridge/http/exchange'
-import { presetChanges, presetLoopEndings, type Preset } from '../../../domain/presets/preset'
+import {
+    presetChanges,
+    presetLoopEndings,
+    type Preset,
+} from '../../../domain/presets/preset'
 import { slotKey, type WidgetSlot } from '../../../domain/widget/widgetSlot'
 import type { WidgetContent, WidgetPlan } from '../../../services/widget'
 import { selectBridge } from '../../core/connection/selectors'
@@ -73,8 +77,10 @@ function planOf(
     if (preset) {
         const layout = selectLayout(state)
         const sceneId = selectPresetSceneId(state, preset)
-        const commands =
-            [...planChanges(presetLoopEndings(preset, layout), sceneId), ...planChanges(presetChanges(preset, layout), sceneId)]
+        const commands = [
+            ...planChanges(presetLoopEndings(preset, layout), sceneId),
+            ...planChanges(presetChanges(preset, layout), sceneId),
+        ]
         return commands.length > 0 ? bridge.planForWidget(commands) : null
     }
     const group =
