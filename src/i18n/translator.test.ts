@@ -7,8 +7,8 @@ const textsOf = (locale: object) =>
     flattenObject(locale) as Record<string, string>
 
 it.each([
-    [1, 'one'],
-    [2, 'other'],
+    [1, '1 Lampe'],
+    [2, '2 Lampen'],
 ])(
     'finds the plural for %i without Intl.PluralRules, which Hermes lacks',
     (count, form) => {
@@ -18,12 +18,8 @@ it.each([
                 throw new TypeError('undefined cannot be used as a constructor')
             })
         const translator = createTranslator('de')
-        translator.addResources('de', 'translation', {
-            'common.close_one': 'one',
-            'common.close_other': 'other',
-        })
 
-        const text = translator.t('common.close', { count })
+        const text = translator.t('lights.count', { count })
         missing.mockRestore()
 
         expect(text).toBe(form)

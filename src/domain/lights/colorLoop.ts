@@ -6,7 +6,12 @@ import type { Layout } from './target'
 // A light in the colour loop shows no colour that it is sent, not even one that comes
 // with the end of the loop. So the end must arrive first.
 
-/** For each light that is to get a colour and may be looping, the change that must go before. */
+/** The change that must go before this one. */
+export function loopEnding(change: LightChange): LightChange {
+    return { ...withoutColor(change), endsLoop: true }
+}
+
+/** One for each light that is to get a colour and may be looping. */
 export function loopEndings(
     changes: LightChanges,
     mayLoop: (id: string) => boolean,
@@ -16,7 +21,7 @@ export function loopEndings(
             .filter(([id, change]) => hasColor(change) && mayLoop(id))
             .map(([id, change]) => [
                 id,
-                { ...withoutColor(change), endsLoop: true },
+                loopEnding(change),
             ]),
     )
 }

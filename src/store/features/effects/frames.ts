@@ -1,7 +1,9 @@
 import { omit } from 'es-toolkit'
 import { planEach } from '../../../bridge/commands/plans'
 import { errorCodeOf, type ErrorCode } from '../../../domain/common/appError'
-import type { Light, LightChange } from '../../../domain/lights/light'
+import { loopEnding } from '../../../domain/lights/colorLoop'
+import type { Light, LightChange, LightStates } from '../../../domain/lights/light'
+import { stateAfter, withoutDoubleFade } from '../../../domain/lights/lightChange'
 import { SECOND } from '../../../domain/time/time'
 import type { AppThunk } from '../../types'
 import { interruptEffect } from './session'
@@ -26,6 +28,8 @@ export function createFrameSender(
     const unlitIds = new Set(
         lights.filter(({ state }) => !state.on).map(({ id }) => id),
     )
+    // The states in which the frames so far have left the lights.
+    const states: LightStates = {}
     // Both are counted since the last frame that the bridge accepted.
     const failedIds = new Set<string>()
     let sendTimes: number[] = []
@@ -48,7 +52,7 @@ export function createFrameSender(
         }
     }
 
-    return ({ id }, frame, expiresInMs) =>
+    return (light, frame, expiresInMs) =>
         async (dispatch, getState, { services }) => {
             const now = services.clock.now()
             if (isStalled(now)) {
@@ -57,10 +61,12 @@ export function createFrameSender(
             }
             sendTimes.push(now)
 
-            const change = unlitIds.has(id) ? frame : omit(frame, ['on'])
+            const { id } = light
+            const state = states[id] ?? light.state
+            const changes = changesFor({ ...light, state }, unlitIds.has(id) ? frame : omit(frame, ['on']))
             const commandId = getState().pending.lastIssued[id]
             try {
-                await dispatch(send(id, change, now + expiresInMs, signal))
+                for (const change of changes) await dispatch(send(id, change, now + expiresInMs, signal))
             } catch (error) {
                 dispatch(handleFailure(id, errorCodeOf(error)))
                 return
@@ -68,9 +74,16 @@ export function createFrameSender(
             failedIds.clear()
             sendTimes = []
             // A command issued meanwhile may have replaced the frame in the queue.
-            if (getState().pending.lastIssued[id] === commandId)
-                unlitIds.delete(id)
+            if (getState().pending.lastIssued[id] !== commandId) return
+            unlitIds.delete(id)
+            states[id] = changes.reduce(stateAfter, state)
         }
+}
+
+/** What must be sent, in order, for the light to show the whole frame. */
+function changesFor({ state, abilities }: Light, frame: LightChange): LightChange[] {
+    const change = abilities.fadesOneAtATime && frame.bri !== state.bri ? withoutDoubleFade(frame) : frame
+    return state.isLooping ? [loopEnding(change), change] : [change]
 }
 
 function send(
