@@ -47,8 +47,8 @@ it('hands no switch on to other lights when rows are recycled', async () => {
     await screen.findByText('Local')
     const namesBySwitch = () =>
         new Map(
-            screen
-                .getAllByRole('switch')
+            screen.container
+                .queryAll(({ type }) => type.endsWith('Switch'))
                 .map((each) => [each, String(each.props.accessibilityLabel)]),
         )
     const before = namesBySwitch()
@@ -61,5 +61,6 @@ it('hands no switch on to other lights when rows are recycled', async () => {
     const handedOn = [...namesBySwitch()].filter(
         ([each, name]) => before.has(each) && before.get(each) !== name,
     )
+    expect([...before.values()]).toContain('Sofa')
     expect(handedOn.map(([, name]) => name)).toEqual([])
 })

@@ -19,10 +19,7 @@ export function loopEndings(
     return Object.fromEntries(
         Object.entries(changes)
             .filter(([id, change]) => hasColor(change) && mayLoop(id))
-            .map(([id, change]) => [
-                id,
-                loopEnding(change),
-            ]),
+            .map(([id, change]) => [id, loopEnding(change)]),
     )
 }
 

@@ -15,7 +15,9 @@ async function lavaOn(light: WireLight) {
 }
 
 it('ends a colour loop, which would hide the effect', async () => {
-    const { bridge } = await lavaOn(aFakeLight('color', 'Desk', { on: true, effect: 'colorloop' }))
+    const { bridge } = await lavaOn(
+        aFakeLight('color', 'Desk', { on: true, effect: 'colorloop' }),
+    )
 
     expect(bridge.light('1')).not.toHaveProperty('effect')
     expect(bridge.light('1').colormode).toBe('xy')

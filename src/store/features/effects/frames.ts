@@ -2,8 +2,15 @@ import { omit } from 'es-toolkit'
 import { planEach } from '../../../bridge/commands/plans'
 import { errorCodeOf, type ErrorCode } from '../../../domain/common/appError'
 import { loopEnding } from '../../../domain/lights/colorLoop'
-import type { Light, LightChange, LightStates } from '../../../domain/lights/light'
-import { stateAfter, withoutDoubleFade } from '../../../domain/lights/lightChange'
+import type {
+    Light,
+    LightChange,
+    LightStates,
+} from '../../../domain/lights/light'
+import {
+    stateAfter,
+    withoutDoubleFade,
+} from '../../../domain/lights/lightChange'
 import { SECOND } from '../../../domain/time/time'
 import type { AppThunk } from '../../types'
 import { interruptEffect } from './session'
@@ -63,10 +70,14 @@ export function createFrameSender(
 
             const { id } = light
             const state = states[id] ?? light.state
-            const changes = changesFor({ ...light, state }, unlitIds.has(id) ? frame : omit(frame, ['on']))
+            const changes = changesFor(
+                { ...light, state },
+                unlitIds.has(id) ? frame : omit(frame, ['on']),
+            )
             const commandId = getState().pending.lastIssued[id]
             try {
-                for (const change of changes) await dispatch(send(id, change, now + expiresInMs, signal))
+                for (const change of changes)
+                    await dispatch(send(id, change, now + expiresInMs, signal))
             } catch (error) {
                 dispatch(handleFailure(id, errorCodeOf(error)))
                 return
@@ -81,8 +92,14 @@ export function createFrameSender(
 }
 
 /** What must be sent, in order, for the light to show the whole frame. */
-function changesFor({ state, abilities }: Light, frame: LightChange): LightChange[] {
-    const change = abilities.fadesOneAtATime && frame.bri !== state.bri ? withoutDoubleFade(frame) : frame
+function changesFor(
+    { state, abilities }: Light,
+    frame: LightChange,
+): LightChange[] {
+    const change =
+        abilities.fadesOneAtATime && frame.bri !== state.bri
+            ? withoutDoubleFade(frame)
+            : frame
     return state.isLooping ? [loopEnding(change), change] : [change]
 }
 
