@@ -4,6 +4,8 @@ const MAX_SHOWN_LENGTH = 48
 
 export type BackupErrorCode =
     | 'tooLarge'
+    | 'tooMany'
+    | 'tooDeep'
     | 'notJson'
     | 'otherApp'
     | 'unknownVersion'
@@ -19,7 +21,7 @@ export class BackupError extends ExpectedError {
     readonly errorCode: BackupErrorCode
     /** A path into the file, such as "presets[2].name". */
     readonly path: string
-    /** The value at that path, as shortened JSON. */
+    /** The value at that path, as shortened JSON. For "tooMany", the limit. */
     readonly value: string
 
     constructor(errorCode: BackupErrorCode, path = '', value: unknown = null) {

@@ -98,3 +98,35 @@ it('shortens a long value without cutting an emoji in half', () => {
         refusalOf(withValue('presets[0].name', '💡'.repeat(99))),
     ).toMatchObject({ value: `"${'💡'.repeat(23)}…` })
 })
+
+it.each([
+    ['alarms', 1000],
+    ['presets', 2000],
+    ['groups', 250],
+    ['alarms[0].weekdays', 14],
+    ['groups[1].lightIds', 1000],
+])('counts the entries of %s before it looks at any', (path, limit) => {
+    const withZeros = (count: number) =>
+        refusalOf(withValue(path, Array<number>(count).fill(0)))
+
+    expect(withZeros(limit + 1)).toMatchObject({
+        errorCode: 'tooMany',
+        path,
+        value: String(limit),
+    })
+    expect(withZeros(limit) ?? {}).not.toMatchObject({ errorCode: 'tooMany' })
+})
+
+it('says that a file is nested too deeply', () => {
+    const nest = '['.repeat(100_000) + ']'.repeat(100_000)
+
+    expect(
+        refusalOf(withValue('alarms', 'nest').replace('"nest"', nest)),
+    ).toMatchObject({ errorCode: 'tooDeep' })
+})
+
+it('does not take brackets in a name for nesting', () => {
+    const name = `\\"${'['.repeat(30)}`
+
+    expect(refusalOf(withValue('presets[0].name', name))).toBeNull()
+})

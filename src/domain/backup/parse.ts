@@ -3,6 +3,7 @@ import { ValidationError } from 'yup'
 import { BackupError, type BackupErrorCode } from './backupError'
 import { BACKUP_VERSION, fileSchema, type BackupFile } from './fileSchema'
 import { assertStates } from './fileStates'
+import { assertFewEntries, assertShallow } from './limits'
 
 export const MAX_BACKUP_BYTES = 5 * 1024 * 1024
 
@@ -20,7 +21,9 @@ const ERROR_CODE_BY_TEST = new Map<unknown, BackupErrorCode>([
 /** Throws a BackupError that names the cause and the path. */
 export function parseBackup(text: string): BackupFile {
     // Trimming also takes off a byte order mark.
-    const [notJson, data] = attempt((): unknown => JSON.parse(text.trim()))
+    const json = text.trim()
+    assertShallow(json)
+    const [notJson, data] = attempt((): unknown => JSON.parse(json))
     if (notJson) throw new BackupError('notJson')
     if (!isPlainObject(data) || !('version' in data && 'exportedAt' in data))
         throw new BackupError('otherApp')
@@ -29,6 +32,7 @@ export function parseBackup(text: string): BackupFile {
     if (!('presets' in data || 'alarms' in data))
         throw new BackupError('otherApp')
 
+    assertFewEntries(data)
     const file = validate(data)
     const {
         presets,

@@ -8,8 +8,16 @@ import { deleteResources } from './execute'
 import { selectIsWaitingForRetry } from './failures'
 import type { ItemKind } from './itemKind'
 import { reconcile } from './reconcile'
-import { selectSyncRecord } from './selectors'
-import { recordRemoved, recordUpdated } from './syncRecordsSlice'
+import {
+    selectIsOrphan,
+    selectSyncRecord,
+    selectSyncRecords,
+} from './selectors'
+import {
+    recordsRemoved,
+    recordsUpdated,
+    recordUpdated,
+} from './syncRecordsSlice'
 
 /** Takes an item that the owner deleted off the bridge, and then out of its list. */
 export function deleteItem(item: SyncItem, kind: ItemKind): AppThunk {
@@ -24,17 +32,13 @@ export function deleteItem(item: SyncItem, kind: ItemKind): AppThunk {
     }
 }
 
-/**
- * Removes what the bridge holds of an item that the app no longer has. One reading
- * can be incomplete, so the record is kept until a later one finds nothing either.
- */
+/** Removes what the bridge holds of an item that the app no longer has. */
 export function clearOrphan(id: string): AppThunk {
-    return async (dispatch, getState, { services: { clock } }) => {
-        const record = selectSyncRecord(getState(), id)
+    return async (dispatch, getState) => {
         const held = selectHeld(getState(), id)
 
-        if (isWrittenByOtherPhone(record, held)) {
-            dispatch(recordRemoved(id))
+        if (isWrittenByOtherPhone(selectSyncRecord(getState(), id), held)) {
+            dispatch(recordsRemoved([id]))
         } else if (held.length > 0) {
             // Should the item come back, as through an import, it is written afresh.
             dispatch(
@@ -46,12 +50,33 @@ export function clearOrphan(id: string): AppThunk {
                 }),
             )
             await dispatch(deleteResources(held))
-        } else if (record.emptySince === null) {
-            dispatch(
-                recordUpdated({ id, ...NEW_RECORD, emptySince: clock.now() }),
-            )
-        } else if (clock.now() - record.emptySince >= CONFIRM_ABSENCE_MS) {
-            dispatch(recordRemoved(id))
         }
+    }
+}
+
+/**
+ * Drops the records of such items once the bridge holds nothing of them. One reading
+ * can be incomplete, so a record is kept until a later one finds nothing either.
+ */
+export function forgetClearedOrphans(): AppThunk<void> {
+    return (dispatch, getState, { itemKinds, services: { clock } }) => {
+        const state = getState()
+        const now = clock.now()
+        const cleared = Object.entries(selectSyncRecords(state)).filter(
+            ([id]) =>
+                selectIsOrphan(state, itemKinds, id) &&
+                selectHeld(state, id).length === 0,
+        )
+        const newlyCleared = cleared
+            .filter(([, { emptySince }]) => emptySince === null)
+            .map(([id]) => ({ id, ...NEW_RECORD, emptySince: now }))
+        const confirmedIds = cleared
+            .filter(
+                ([, { emptySince }]) =>
+                    now - (emptySince ?? now) >= CONFIRM_ABSENCE_MS,
+            )
+            .map(([id]) => id)
+        dispatch(recordsUpdated(newlyCleared))
+        dispatch(recordsRemoved(confirmedIds))
     }
 }

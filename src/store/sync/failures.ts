@@ -1,10 +1,16 @@
 import { isTransient, type ErrorCode } from '../../domain/common/appError'
 import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
+import type { SyncStatus } from '../../domain/sync/syncRecord'
+import { selectHeld } from '../core/bridgeResources/selectors'
 import { selectStatus } from '../core/connection/selectors'
 import type { AppThunk, RootState } from '../types'
 import { selectHasSpaceFor } from './sceneSpace'
-import { selectSyncRecord, selectSyncStatus } from './selectors'
-import { recordUpdated } from './syncRecordsSlice'
+import {
+    selectRequiredItems,
+    selectSyncRecord,
+    selectSyncStatus,
+} from './selectors'
+import { recordsUpdated } from './syncRecordsSlice'
 
 /** These end by themselves or with a step that the owner takes elsewhere, so each round tries again. */
 const RETRIED_UNASKED: ErrorCode[] = [
@@ -40,41 +46,67 @@ export function selectIsWaitingForRetry(
  * fires all the same, unless the credential that it acts under is revoked.
  */
 export function recordFailure(
-    listed: SyncItem,
+    items: SyncItem[],
     errorCode: ErrorCode,
 ): AppThunk<void> {
     return (dispatch, getState, { services: { clock } }) => {
         const state = getState()
-        const item = selectSyncRecord(state, listed.id).isDeleting
-            ? withoutResources(listed)
-            : listed
-        const { kind } = selectSyncStatus(state, item)
-        const isToBeWritten =
-            ['saving', 'deleting', 'failed'].includes(kind) &&
-            !selectIsWaitingForRetry(state, item)
-        const isRevoked =
-            errorCode === 'notPaired' &&
-            selectStatus(state) === 'revoked' &&
-            kind === 'active' &&
-            (item.oneOff?.dueAt ?? Infinity) > clock.now()
+        function isFailed(item: SyncItem): boolean {
+            const { kind } = selectSyncStatus(state, item)
+            const isToBeWritten =
+                ['saving', 'deleting', 'failed'].includes(kind) &&
+                !selectIsWaitingForRetry(state, item)
+            const isRevoked =
+                errorCode === 'notPaired' &&
+                selectStatus(state) === 'revoked' &&
+                kind === 'active' &&
+                (item.oneOff?.dueAt ?? Infinity) > clock.now()
+            return isToBeWritten || isRevoked
+        }
 
-        if (isToBeWritten || isRevoked)
-            dispatch(
-                recordUpdated({
-                    id: item.id,
-                    hash: item.hash,
-                    status: { kind: 'failed', errorCode },
-                }),
+        const status: SyncStatus = { kind: 'failed', errorCode }
+        const changes = items
+            .map((item) =>
+                selectSyncRecord(state, item.id).isDeleting
+                    ? withoutResources(item)
+                    : item,
             )
+            .filter(isFailed)
+            .map(({ id, hash }) => ({ id, hash, status }))
+        dispatch(recordsUpdated(changes))
     }
 }
 
 export function recordFailureOfAll(errorCode: ErrorCode): AppThunk<void> {
     return (dispatch, getState, { itemKinds }) => {
-        for (const item of itemKinds.flatMap((kind) =>
-            kind.selectItems(getState()),
-        )) {
-            if (!item.isOptional) dispatch(recordFailure(item, errorCode))
-        }
+        dispatch(
+            recordFailure(
+                selectRequiredItems(getState(), itemKinds),
+                errorCode,
+            ),
+        )
+    }
+}
+
+/** Once the bridge says that a table is full, the new items that need it are not tried one by one. */
+export function failItemsWithoutSpace(errorCode: ErrorCode): AppThunk<void> {
+    return (dispatch, getState, { itemKinds }) => {
+        if (!FULL.includes(errorCode)) return
+
+        const state = getState()
+        const items = selectRequiredItems(state, itemKinds).filter(
+            ({ id, resources }) => {
+                const inFullTable = resources.filter(
+                    ({ type }) => `${type}sFull` === errorCode,
+                )
+                return (
+                    inFullTable.length > 0 &&
+                    !selectHasSpaceFor(state, inFullTable) &&
+                    selectHeld(state, id).length === 0 &&
+                    !selectSyncRecord(state, id).isDeleting
+                )
+            },
+        )
+        dispatch(recordFailure(items, errorCode))
     }
 }

@@ -9,7 +9,11 @@ import {
     type BridgeResource,
 } from '../../domain/sync/resource'
 import type { SyncItem } from '../../domain/sync/syncItem'
-import { revisionsOf, type Conflict } from '../../domain/sync/syncRecord'
+import {
+    revisionsOf,
+    type Conflict,
+    type SyncRecord,
+} from '../../domain/sync/syncRecord'
 import { selectDaylight, selectSkewMs } from '../core/bridgeResources/calendar'
 import { readBridgeResources } from '../core/bridgeResources/refresh'
 import { selectHeld } from '../core/bridgeResources/selectors'
@@ -53,15 +57,22 @@ export function reconcile(
         }
         const ids = await dispatch(execute(plan))
         dispatch(
-            recordUpdated({
-                id,
-                ids,
-                revisions: revisionsOf(selectHeld(getState(), id)),
-                isWriteRequested: false,
-                isWriteUnconfirmed: false,
-            }),
+            recordUpdated({ id, ...inSync(ids, selectHeld(getState(), id)) }),
         )
         return null
+    }
+}
+
+/** What the record says once the bridge holds exactly the item's resources. */
+export function inSync(
+    ids: SyncRecord['ids'],
+    held: BridgeResource[],
+): Partial<SyncRecord> {
+    return {
+        ids,
+        revisions: revisionsOf(held),
+        isWriteRequested: false,
+        isWriteUnconfirmed: false,
     }
 }
 

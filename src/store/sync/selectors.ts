@@ -44,3 +44,21 @@ export function selectItem(
 ): SyncItem | undefined {
     return byId(kind.selectItems(state)).get(id)
 }
+
+export function selectRequiredItems(
+    state: RootState,
+    kinds: ItemKind[],
+): SyncItem[] {
+    return kinds
+        .flatMap((kind) => kind.selectItems(state))
+        .filter(({ isOptional }) => !isOptional)
+}
+
+/** Whether the app no longer has this item. */
+export function selectIsOrphan(
+    state: RootState,
+    kinds: ItemKind[],
+    id: string,
+): boolean {
+    return kinds.every((kind) => !selectItem(state, kind, id))
+}

@@ -4,11 +4,21 @@ import { readBridgeResources } from '../core/bridgeResources/refresh'
 import { refreshHome } from '../core/home/refresh'
 import { saveEdit } from '../core/userData/saveEdit'
 import type { AppThunk } from '../types'
-import { clearOrphan, deleteItem } from './deletions'
-import { recordFailure, recordFailureOfAll } from './failures'
+import { clearOrphan, deleteItem, forgetClearedOrphans } from './deletions'
+import {
+    failItemsWithoutSpace,
+    recordFailure,
+    recordFailureOfAll,
+} from './failures'
 import type { ItemKind } from './itemKind'
 import { selectOptionalWork } from './sceneSpace'
-import { selectItem, selectSyncRecord, selectSyncRecords } from './selectors'
+import {
+    selectIsOrphan,
+    selectItem,
+    selectSyncRecord,
+    selectSyncRecords,
+} from './selectors'
+import { settleIdleItems } from './settle'
 import { syncItem } from './syncItem'
 import { recordsAdded, recordUpdated, writeRequested } from './syncRecordsSlice'
 
@@ -40,6 +50,8 @@ function syncRequiredItems(): AppThunk<Promise<boolean>> {
             const readAt = services.clock.now()
             await dispatch(readEverything())
 
+            dispatch(forgetClearedOrphans())
+            dispatch(settleIdleItems(readAt))
             const results = await dispatch(clearOrphans())
             for (const kind of itemKinds) {
                 for (const { id, isOptional } of kind.selectItems(getState())) {
@@ -74,10 +86,8 @@ function clearOrphans(): AppThunk<Promise<boolean[]>> {
     return async (dispatch, getState, { itemKinds }) => {
         const results: boolean[] = []
         for (const id of Object.keys(selectSyncRecords(getState()))) {
-            const isOrphan = itemKinds.every(
-                (kind) => !selectItem(getState(), kind, id),
-            )
-            if (isOrphan) results.push(await dispatch(attempt(clearOrphan(id))))
+            if (selectIsOrphan(getState(), itemKinds, id))
+                results.push(await dispatch(attempt(clearOrphan(id))))
         }
         return results
     }
@@ -123,7 +133,8 @@ function tryItem(item: SyncItem, work: AppThunk): AppThunk<Promise<boolean>> {
             await dispatch(work)
         } catch (error) {
             const errorCode = errorCodeOf(error)
-            dispatch(recordFailure(item, errorCode))
+            dispatch(recordFailure([item], errorCode))
+            if (!item.isOptional) dispatch(failItemsWithoutSpace(errorCode))
             // After a refusal, unlike after a lost reply, the cache shows all that the bridge holds.
             if (!isTransient(errorCode))
                 dispatch(

@@ -1,8 +1,5 @@
 import { firesOnTime } from '../../domain/sync/compare'
-import {
-    oneOffProgress,
-    oneOffTimingOf,
-} from '../../domain/sync/oneOffProgress'
+import { oneOffTimingOf } from '../../domain/sync/oneOffProgress'
 import { resolveTags } from '../../domain/sync/resolveTags'
 import {
     canFire,
@@ -18,17 +15,14 @@ import {
     type SyncStatus,
 } from '../../domain/sync/syncRecord'
 import { isMainPart, withoutRepeat } from '../../domain/sync/tag'
-import {
-    bridgeNow,
-    selectSkewMs,
-    selectZone,
-} from '../core/bridgeResources/calendar'
+import { bridgeNow } from '../core/bridgeResources/calendar'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
 import { selectIsWaitingForRetry } from './failures'
 import { reconcile, selectActualResources } from './reconcile'
 import { reconcileMakingSpace } from './sceneSpace'
 import { selectSyncRecord } from './selectors'
+import { ended, idle, selectProgress } from './settle'
 import { recordUpdated } from './syncRecordsSlice'
 
 /**
@@ -42,12 +36,7 @@ export function syncItem(item: SyncItem, readAt: number): AppThunk {
         const held = selectActualResources(state, item.id)
         if (hasEnded(item, record)) return dispatch(finish(item, record.status))
 
-        const progress = oneOffProgress(item, record, held, {
-            phoneNow: clock.now(),
-            skewMs: selectSkewMs(state),
-            readingAgeMs: clock.now() - readAt,
-            zone: selectZone(state),
-        })
+        const progress = selectProgress(state, item, readAt, clock)
         if (progress === 'firing') {
             // It fires as the bridge has it, so it is active whatever has changed since.
             if (!needsAttention(record.status))
@@ -85,10 +74,7 @@ function write(item: SyncItem): AppThunk {
                 dispatch(recordUpdated({ id, oneOff: null }))
         } else if (item.resources.length === 0 || hasLostItsLights) {
             const errorCode = hasLostItsLights ? 'noLights' : item.errorCode
-            const status: SyncStatus = errorCode
-                ? { kind: 'failed', errorCode }
-                : { kind: 'off' }
-            dispatch(recordUpdated({ id, hash, status, oneOff: null }))
+            dispatch(recordUpdated(idle({ ...item, errorCode })))
         } else {
             const since =
                 selectActiveSince(before, item, held) ??
@@ -132,21 +118,16 @@ function selectActiveSince(
 /** Records how a timer or an event ended, and gives its space back. */
 function finish(item: SyncItem, status: SyncStatus): AppThunk {
     return async (dispatch, getState) => {
-        const { id, hash, oneOff } = item
-        const ended = recordUpdated({
-            id,
-            hash,
-            status,
-            oneOff: oneOff && { dueAt: oneOff.dueAt, timing: null },
-        })
+        const { id, hash } = item
+        const result = recordUpdated(ended(item, status))
         // Deleting a fired schedule removes the proof, so the result is stored first.
         // But the item is not over while the bridge could still fire it.
-        if (!selectHeld(getState(), id).some(canFire)) dispatch(ended)
+        if (!selectHeld(getState(), id).some(canFire)) dispatch(result)
         const conflict = await dispatch(reconcile(withoutResources(item)))
         dispatch(
             conflict
                 ? recordUpdated({ id, hash, status: { kind: conflict } })
-                : ended,
+                : result,
         )
     }
 }

@@ -9,6 +9,8 @@ import {
 
 type SyncRecords = Record<string, SyncRecord>
 
+export type RecordChange = { id: string } & Partial<SyncRecord>
+
 const initialState: SyncRecords = {}
 
 const WRITE_REQUEST: Partial<SyncRecord> = {
@@ -26,14 +28,15 @@ export const syncRecordsSlice = createSlice({
         },
         recordUpdated(
             state,
-            {
-                payload: { id, ...change },
-            }: PayloadAction<{ id: string } & Partial<SyncRecord>>,
+            { payload: { id, ...change } }: PayloadAction<RecordChange>,
         ) {
             update(state, id, change)
         },
-        recordRemoved: (state, { payload: id }: PayloadAction<string>) =>
-            omit(state, [id]),
+        recordsUpdated(state, { payload }: PayloadAction<RecordChange[]>) {
+            for (const { id, ...change } of payload) update(state, id, change)
+        },
+        recordsRemoved: (state, { payload: ids }: PayloadAction<string[]>) =>
+            ids.length > 0 ? omit(state, ids) : state,
         /** The owner wants these items on the bridge as they are here, whatever became of them there. */
         writeRequested(state, { payload: ids }: PayloadAction<string[]>) {
             for (const id of ids) update(state, id, WRITE_REQUEST)
@@ -77,7 +80,8 @@ function update(
 export const {
     recordsAdded,
     recordUpdated,
-    recordRemoved,
+    recordsUpdated,
+    recordsRemoved,
     writeRequested,
     deletionRequested,
 } = syncRecordsSlice.actions

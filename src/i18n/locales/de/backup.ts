@@ -13,6 +13,9 @@ export const backup = {
     unreadable: 'Die Datei ließ sich nicht als Text lesen.',
     errorCode: {
         tooLarge: 'Die Datei ist mit über 5 MB zu groß für eine Sicherung.',
+        tooMany:
+            'Die Datei hat bei {{path}} mehr als {{value}} Einträge. Mehr importiert Evenglow nicht.',
+        tooDeep: 'Die Datei ist viel tiefer verschachtelt als jede Sicherung.',
         notJson:
             'Die Datei ist beschädigt oder keine Sicherung: Sie ist kein gültiges JSON in UTF-8.',
         otherApp: 'Die Datei ist keine Evenglow-Sicherung.',

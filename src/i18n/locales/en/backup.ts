@@ -12,6 +12,9 @@ export const backup = {
     unreadable: 'The file could not be read as text.',
     errorCode: {
         tooLarge: 'The file is over 5 MB, too large to be a backup.',
+        tooMany:
+            'The file has more than {{value}} entries at {{path}}, which is the most that Evenglow imports.',
+        tooDeep: 'The file is nested far more deeply than any backup.',
         notJson:
             'The file is damaged or not a backup: it is not valid JSON in UTF-8.',
         otherApp: 'The file is not an Evenglow backup.',
