@@ -12,10 +12,7 @@ import {
     widgetSlotsSaved,
 } from '../../src/store/core/userData/userDataSlice'
 import { exportBackup } from '../../src/store/features/backup/export'
-import {
-    importSnapshot,
-    pickBackup,
-} from '../../src/store/features/backup/import'
+import { pickBackup } from '../../src/store/features/backup/import'
 import {
     deleteSchedule,
     retryFailedSchedules,
@@ -24,6 +21,7 @@ import {
     switchSchedule,
 } from '../../src/store/features/schedules/manage'
 import { selectScheduleViews } from '../../src/store/features/schedules/selectors'
+import { installSnapshot } from '../../src/store/features/snapshot/install'
 import {
     anyAction,
     anyAlarm,
@@ -33,7 +31,7 @@ import {
     anyPreset,
     anyTimer,
 } from './randomItems'
-import type { Step, FaultRun } from './run'
+import type { FaultRun, Step } from './run'
 
 // The list lets nobody touch a schedule that is being deleted.
 function isLocked({ app, clock }: FaultRun, id: string): boolean {
@@ -65,7 +63,7 @@ export async function importFile(
 ): Promise<void> {
     phone.files.offer('backup.json', text)
     const preview = await app.dispatch(pickBackup())
-    if (preview) await app.dispatch(importSnapshot(preview.snapshot))
+    if (preview) await app.dispatch(installSnapshot(preview))
 }
 
 /** What an owner does to presets, schedules, profiles and backups. */

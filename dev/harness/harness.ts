@@ -1,6 +1,7 @@
 import type { Clock } from '../../src/services/clock'
 import type { Services } from '../../src/services/services'
 import { saveNow } from '../../src/store/core/persistence/savedData'
+import { changeBridge } from '../../src/store/features/bridgeChange/changeBridge'
 import {
     lookUpBridge,
     pairBridge,
@@ -129,5 +130,8 @@ export async function pairAt(
 ): Promise<void> {
     const found = await app.dispatch(lookUpBridge({ host, port: null }))
     bridge.pressLinkButton()
-    await app.dispatch(pairBridge(found, new AbortController().signal))
+    const preview = await app.dispatch(
+        pairBridge(found, new AbortController().signal),
+    )
+    if (preview) await app.dispatch(changeBridge(preview))
 }

@@ -9,6 +9,7 @@ import { startExpo } from '../scripts/expo'
 import { launchChromium } from './chromium'
 import { createStage, type Tour } from './stage'
 import { away } from './tours/away'
+import { bridgeChange } from './tours/bridgeChange'
 import { effects } from './tours/effects'
 import { groups } from './tours/groups'
 import { lights } from './tours/lights'
@@ -32,6 +33,7 @@ const TOURS = {
     effects,
     settings,
     outsideChanges,
+    bridgeChange,
 }
 
 const LOOKS = [

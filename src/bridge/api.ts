@@ -20,6 +20,7 @@ import {
     type ConnectionContext,
 } from './connection/connection'
 import { createQueue } from './queue/queue'
+import { readFreeGroupSlots } from './v1/capabilities'
 import { createV1Client } from './v1/client'
 import { requestOf, widgetPlanOf, widgetTogglePlanOf } from './v1/commands'
 import { readConfig, writeTimeZone, type BridgeConfig } from './v1/config'
@@ -84,6 +85,8 @@ export interface BridgeApi {
         change: Partial<GroupDraft>,
     ) => Promise<void>
     deleteGroup: (bridgeGroupId: string) => Promise<void>
+    /** How many more groups the bridge can hold, besides those that it lists. */
+    readFreeGroupSlots: (listedCount: number) => Promise<number>
 
     readResourceLists: () => Promise<ResourceLists>
     /** Null if the bridge says that the resource does not exist. */
@@ -156,6 +159,7 @@ export function createBridgeApi(
         createGroup: (draft) => createGroup(v1, draft),
         updateGroup: (id, change) => updateGroup(v1, id, change),
         deleteGroup: (id) => deleteGroup(v1, id),
+        readFreeGroupSlots: (count) => readFreeGroupSlots(v1, count),
 
         readResourceLists: () => readResourceLists(v1),
         readResource: (ref) => readResource(v1, ref),

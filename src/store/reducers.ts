@@ -18,7 +18,6 @@ import { storageSlice } from './core/persistence/storageSlice'
 import { phoneSlice } from './core/preferences/phoneSlice'
 import { preferencesSlice } from './core/preferences/preferencesSlice'
 import { userDataSlice } from './core/userData/userDataSlice'
-import { pendingBridgeChangeSlice } from './features/bridgeChange/pendingBridgeChangeSlice'
 import { effectsSlice } from './features/effects/effectsSlice'
 import { pendingRestoresSlice } from './features/effects/pendingRestoresSlice'
 import { sessionSlice } from './features/effects/sessionSlice'
@@ -27,6 +26,7 @@ import { presenceSlice } from './features/geofence/presenceSlice'
 import { registrationSlice } from './features/geofence/registrationSlice'
 import { sunLocationSlice } from './features/geofence/sunLocationSlice'
 import { recentPresetsSlice } from './features/presets/recentPresetsSlice'
+import { groupFailuresSlice } from './features/snapshot/groupFailuresSlice'
 import { widgetFailureSlice } from './features/widget/failureSlice'
 import { syncRecordsSlice } from './sync/syncRecordsSlice'
 
@@ -45,7 +45,6 @@ const savedReducer = combineReducers({
     pendingSunLocation: sunLocationSlice.reducer,
     effects: effectsSlice.reducer,
     pendingRestores: pendingRestoresSlice.reducer,
-    pendingBridgeChange: pendingBridgeChangeSlice.reducer,
 })
 
 /** What the bridge said last, kept so that the app has something to draw at once. */
@@ -63,6 +62,7 @@ const unsavedReducers = {
     locationAccess: accessSlice.reducer,
     effectSession: sessionSlice.reducer,
     widgetFailure: widgetFailureSlice.reducer,
+    groupFailures: groupFailuresSlice.reducer,
 }
 
 export type SavedState = ReturnType<typeof savedReducer>

@@ -19,7 +19,6 @@ import { addPersistenceListeners } from './core/persistence/listeners'
 import { createPersistence } from './core/persistence/persistence'
 import { saveEnded } from './core/persistence/storageSlice'
 import { addPreferenceListeners } from './core/preferences/listeners'
-import { addBridgeChangeListeners } from './features/bridgeChange/listeners'
 import { addCrashReportListeners } from './features/crashReports/listeners'
 import {
     createBugReporter,
@@ -27,6 +26,7 @@ import {
 } from './features/crashReports/reportBugs'
 import { addEffectListeners } from './features/effects/listeners'
 import { addGeofenceListeners } from './features/geofence/listeners'
+import { addSnapshotListeners } from './features/snapshot/listeners'
 import { ITEM_KINDS } from './itemKinds'
 import { createRootReducer } from './reducers'
 import { addSyncListeners } from './sync/listeners'
@@ -91,7 +91,7 @@ export function startStore(services: Services): RunningStore {
     addSyncListeners(startListening, ITEM_KINDS)
     addEffectListeners(startListening)
     addGeofenceListeners(startListening)
-    addBridgeChangeListeners(startListening)
+    addSnapshotListeners(startListening)
     addCrashReportListeners(startListening)
 
     const stopForwarding = store.dispatch(forwardPhoneEvents())

@@ -8,6 +8,8 @@ import { pairAt, type Harness } from '../../dev/harness/harness'
 import type { RunningApp } from '../../dev/harness/runningApp'
 import { toFile } from '../domain/backup/toFile'
 import type { LightAction } from '../domain/lights/target'
+import { planInstall } from '../domain/snapshot/planInstall'
+import { NO_CHOICES, type Choices } from '../domain/snapshot/preview'
 import type { Snapshot } from '../domain/snapshot/snapshot'
 import { EMPTY_USER_DATA, type UserData } from '../domain/userData/userData'
 import { saveNow } from '../store/core/persistence/savedData'
@@ -19,8 +21,11 @@ import {
     widgetSlotsSaved,
 } from '../store/core/userData/userDataSlice'
 import { exportBackup } from '../store/features/backup/export'
-import { importSnapshot, pickBackup } from '../store/features/backup/import'
+import { pickBackup } from '../store/features/backup/import'
+import { previewSetUpAgain } from '../store/features/bridgeChange/reset'
+import { lookUpBridge, pairBridge } from '../store/features/pairing/pairing'
 import { selectScheduleViews } from '../store/features/schedules/selectors'
+import { installSnapshot } from '../store/features/snapshot/install'
 import { syncBridge } from '../store/sync/syncBridge'
 import { aStrangerAt } from './connection'
 import { numbered } from './lights'
@@ -107,11 +112,17 @@ export async function previewOf({ app, phone }: Phone, text: string) {
     return preview
 }
 
-export async function importText(harness: Phone, text: string) {
+/** Gives what the preview showed. */
+export async function importText(
+    harness: Phone,
+    text: string,
+    answers: Partial<Choices> = {},
+) {
     const preview = await previewOf(harness, text)
-    await harness.app.dispatch(importSnapshot(preview.snapshot))
+    const choices = { ...NO_CHOICES, ...answers }
+    await harness.app.dispatch(installSnapshot(preview, choices))
     await harness.app.dispatch(syncBridge())
-    return preview
+    return { ...preview, ...planInstall(preview, choices) }
 }
 
 export function uninstall({ phone, killApp }: Harness) {
@@ -128,6 +139,30 @@ export function pairWith({ app }: Phone, bridge: FakeBridge, host = NEW_HOST) {
     return pairAt(host, app, bridge)
 }
 
+/** Presses the link button of the bridge from `aNewBridge`, and goes no further than the preview. */
+export async function previewMoveTo(
+    { app }: Phone,
+    bridge: FakeBridge,
+    signal = new AbortController().signal,
+) {
+    const found = await app.dispatch(
+        lookUpBridge({ host: NEW_HOST, port: null }),
+    )
+    bridge.pressLinkButton()
+    const preview = await app.dispatch(pairBridge(found, signal))
+    if (preview === null) throw new Error('The pairing was cancelled.')
+    return preview
+}
+
+export async function setUpAgain(
+    app: RunningApp,
+    answers: Partial<Choices> = {},
+) {
+    const preview = await app.dispatch(previewSetUpAgain())
+    await app.dispatch(installSnapshot(preview, { ...NO_CHOICES, ...answers }))
+    await app.dispatch(syncBridge())
+}
+
 /** By schedule id. */
 export function statusesIn({ app, clock }: Phone) {
     return Object.fromEntries(
@@ -138,3 +173,17 @@ export function statusesIn({ app, clock }: Phone) {
 }
 
 export const userDataIn = ({ app }: Phone) => app.state().saved.userData
+
+/** Closes the app with every light on, and names the lights that are off after this time. */
+export async function switchedOffWithin(
+    { bridge, clock, closeApp }: Pick<Harness, 'bridge' | 'clock' | 'closeApp'>,
+    ms: number,
+) {
+    await closeApp()
+    const lights = Object.entries(bridge.lights())
+    for (const [id] of lights) bridge.setLight(id, { on: true })
+    await clock.delay(ms)
+    return lights
+        .filter(([id]) => !bridge.light(id).on)
+        .map(([, { name }]) => name)
+}

@@ -101,14 +101,13 @@ const reset: Tour = async ({ t, bridge, press, see, scrollTo, shoot }) => {
     await scrollTo(t('connection.clock.wrongDate'))
     await shoot('reset-suspected')
     await press(t('connection.reset.setUp'))
-    await shoot('reset-question')
-    await press(t('connection.reset.yes'))
-
-    await press(t('common.openSettings'))
-    await see(t('backup.move.finish'))
-    await shoot('bridge-change-waiting')
-    await press(t('backup.move.finish'))
-    await shoot('bridge-change-question')
+    await see(t('backup.lights.title'))
+    await shoot('reset-preview')
+    await scrollTo(t('backup.lights.drop'))
+    await shoot('reset-preview-end')
+    await press(t('backup.again.confirm'))
+    await see(t('backup.again.doneTitle'))
+    await shoot('reset-done')
 }
 
 /** Puts another phone's version of the preset Evening and of the night alarm on the bridge. */

@@ -18,6 +18,8 @@ const EARLY_LIMITS: Limits = {
     sensors: 64,
 }
 
+const EARLY_GROUP_LIMIT = 64
+
 /** `counted` is what the bridge's lists show, and stands in where it does not tell its free space. */
 export async function readCapacity(
     client: V1Client,
@@ -44,7 +46,20 @@ export async function readTimeZoneNames(client: V1Client): Promise<string[]> {
     return textsOf(fieldsOf(reply?.timezones).values)
 }
 
+/** `counted` is how many groups the bridge lists. */
+export async function readFreeGroupSlots(
+    client: V1Client,
+    counted: number,
+): Promise<number> {
+    const reply = await readCapabilities(client)
+    return (
+        numberOf(fieldsOf(reply?.groups).available) ??
+        Math.max(0, EARLY_GROUP_LIMIT - counted)
+    )
+}
+
 async function readCapabilities(client: V1Client): Promise<Fields | undefined> {
-    if (!hasApi(client.identity(), CAPABILITIES_SINCE)) return undefined
-    return client.get('/capabilities').catch(ignoring('missing', 'refused'))
+    return hasApi(client.identity(), CAPABILITIES_SINCE)
+        ? client.get('/capabilities').catch(ignoring('missing', 'refused'))
+        : undefined
 }

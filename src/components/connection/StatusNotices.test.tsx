@@ -83,7 +83,9 @@ it('starts a change of bridge once the owner confirms a reset', async () => {
     await tapText('Set up again')
     await tapText('Set up')
 
-    expect(await screen.findByText(/move to this bridge/)).toBeOnTheScreen()
+    expect(
+        await screen.findByText(/have not joined this bridge/),
+    ).toBeOnTheScreen()
 })
 
 it('follows the bridge to a typed address', async () => {

@@ -13,21 +13,18 @@ import { selectIsResetSuspected } from '../../store/features/bridgeChange/reset'
 import { findMyBridge } from '../../store/features/pairing/findMyBridge'
 import { Notice } from '../controls/Notice'
 import { ClockNotice } from './ClockNotice'
+import { AwaitedLightsNotice, FailedGroupsNotice } from './PendingNotices'
 import { ResetNotice } from './ResetNotice'
 
 /** The banners about the bridge, and about data that could not be stored. */
 export function StatusNotices(): ReactElement {
     const { t } = useTranslation()
-    const router = useRouter()
     const run = useRun()
     const status = useAppSelector(selectStatus)
     const isOutdated = useAppSelector(selectIsOutdated)
     const saveErrorCode = useAppSelector((state) => state.storage.saveErrorCode)
     const isClockWrong = useAppSelector(selectIsClockWrong)
     const isResetSuspected = useAppSelector(selectIsResetSuspected)
-    const isChangingBridge = useAppSelector(
-        (state) => state.saved.pendingBridgeChange !== null,
-    )
 
     return (
         <>
@@ -54,17 +51,8 @@ export function StatusNotices(): ReactElement {
             )}
             {isClockWrong && <ClockNotice />}
             {isResetSuspected && <ResetNotice />}
-            {isChangingBridge && (
-                <Notice
-                    text={t('backup.move.waiting')}
-                    action={{
-                        label: t('common.openSettings'),
-                        onPress: () => {
-                            router.push('/settings')
-                        },
-                    }}
-                />
-            )}
+            <AwaitedLightsNotice />
+            <FailedGroupsNotice />
         </>
     )
 }

@@ -1,12 +1,13 @@
 import { parseISO } from 'date-fns/parseISO'
-import { isNotNil, orderBy, pick, sortBy, uniq } from 'es-toolkit'
+import { isNil, orderBy, pick, sortBy, uniq } from 'es-toolkit'
 import { parseAddress } from '../connection/address'
 import type { GeoProfile } from '../geofence/geofence'
+import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
+import type { LightAction, Target } from '../lights/target'
 import type { Preset } from '../presets/preset'
 import type { Alarm, OneOffEvent } from '../schedules/schedule'
-import type { LightAction, Target } from '../lights/target'
-import type { WidgetSlot } from '../widget/widgetSlot'
 import type { Snapshot } from '../snapshot/snapshot'
+import type { WidgetSlot } from '../widget/widgetSlot'
 import {
     offAction,
     orDisabled,
@@ -34,10 +35,15 @@ export interface ReadBackup {
 
 export function fromFile(file: BackupFile): ReadBackup {
     let danglingCount = 0
+    const idsIn = {
+        presets: new Set(file.presets.map(({ id }) => id)),
+        groups: new Set(file.groups.map(({ id }) => id)),
+    }
     const resolve: Resolve = (list, id) => {
-        const item = file[list].find((candidate) => candidate.id === id)
-        if (!item && isNotNil(id)) danglingCount += 1
-        return item?.id ?? null
+        if (isNil(id)) return null
+        if (idsIn[list].has(id)) return id
+        danglingCount += 1
+        return null
     }
 
     const snapshot: Snapshot = {
@@ -57,7 +63,7 @@ export function fromFile(file: BackupFile): ReadBackup {
                 roomClass = null,
             }) => ({
                 id,
-                bridgeGroupId: bridgeGroupId ?? '',
+                bridgeGroupId: bridgeGroupId ?? NO_BRIDGE_GROUP_ID,
                 name: normalizeName(name),
                 lightIds: uniq(lightIds),
                 kind,

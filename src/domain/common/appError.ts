@@ -34,6 +34,7 @@ export type ErrorCode =
     | 'noMicrophone'
     | 'microphoneBusy'
     | 'noPosition'
+    | 'previewOutdated'
     | 'secretsLocked'
     | 'storageFailed'
     | 'storageFull'

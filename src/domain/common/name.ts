@@ -13,3 +13,8 @@ export function freeName(name: string, taken: string[]): string {
         if (!taken.includes(stem + suffix)) return stem + suffix
     }
 }
+
+/** Ignores letter case, outer spaces, and how an accent is encoded. */
+export function comparableName({ name }: { name: string }): string {
+    return name.normalize().trim().toLowerCase()
+}

@@ -2,6 +2,7 @@ import { difference, differenceBy, isEqual, sortBy, union } from 'es-toolkit'
 import { stillAbsent, type Absence } from './absence'
 import { hasSameLights, hasSameNameAndKind, type Group } from './group'
 import { matchReadings, type MatchRule } from './matchReadings'
+import { isCreatedFrom, isNumberedCopy, isPendingGroup } from './pending'
 
 /** A group that the bridge lists, or once listed. */
 export interface KnownGroup {
@@ -28,10 +29,13 @@ const MATCH_RULES: MatchRule<KnownGroup, ListedGroup>[] = [
     ({ group }, reading) =>
         group.bridgeGroupId === reading.bridgeGroupId &&
         group.kind === reading.kind &&
-        group.lightIds.length > 0 &&
+        (group.lightIds.length > 0 || isNumberedCopy(group, reading)) &&
         hasSameLights(group.lightIds, reading.lightIds),
+    ({ group }, reading) =>
+        isPendingGroup(group) && isCreatedFrom(group, reading),
     // It was deleted and made again.
-    ({ group }, reading) => hasSameNameAndKind(group, reading),
+    ({ group }, reading) =>
+        !isPendingGroup(group) && hasSameNameAndKind(group, reading),
 ]
 
 /** The known groups after a reading. Those that it lacks are kept, as absent. */

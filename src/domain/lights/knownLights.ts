@@ -5,11 +5,13 @@ import { matchReadings, type MatchRule } from './matchReadings'
 
 /** A light that the bridge lists, or once listed. */
 export interface KnownLight extends LightIdentity {
-    /** Its number on the bridge. Null once another light has that number. */
+    /** Its number on the bridge. Null while it is pending, or once another light has that number. */
     bridgeLightId: string | null
-    /** Null in data from version 1, until the light has been read. */
+    /** Null until the light has been read, if it is pending or was stored by version 1. */
     abilities: Abilities | null
     absence: Absence | null
+    /** It came from another bridge, and this one has yet to list it. */
+    isPending?: boolean
 }
 
 /** By the app's id. */
@@ -91,7 +93,7 @@ export function recogniseLights(
 }
 
 /** The light's number, or "5-2" for the second light to have had number 5. */
-function unusedId(bridgeLightId: string, known: KnownLights): string {
+export function unusedId(bridgeLightId: string, known: KnownLights): string {
     if (!(bridgeLightId in known)) return bridgeLightId
     let count = 2
     while (`${bridgeLightId}-${String(count)}` in known) count += 1

@@ -1,6 +1,9 @@
 import { aGroup } from '../../test/builders'
 import type { Group } from '../lights/group'
-import { matchGroup } from './matchGroups'
+import { matchGroups } from './matchGroups'
+
+const matchGroup = (group: Group, existing: Group[]) =>
+    matchGroups([group], existing).get(group)
 
 const study = aGroup({ kind: 'room', lightIds: ['1', '2'] })
 const onBridge = (changes: Partial<Group>) => ({
@@ -32,6 +35,11 @@ it.each<[string, Partial<Group>]>([
 
 it.each<[string, Partial<Group>]>([
     ['a group of the same name with other lights', { lightIds: ['3'] }],
+    [
+        'a light group of the same name that shares a light',
+        { kind: 'group', lightIds: ['2', '3'] },
+    ],
+    ['an entertainment area of the same name and lights', { kind: 'fixed' }],
     ['another group of the same lights', { name: 'Upstairs' }],
     [
         'another group with its number',
@@ -55,4 +63,11 @@ it('does not take any empty room for a group whose lights are all gone', () => {
     })
 
     expect(matchGroup({ ...study, lightIds: [] }, [attic])).toBeUndefined()
+})
+
+it('never gives two groups the same one', () => {
+    const twin = { ...study, id: 'twin', kind: 'group' as const }
+    const room = onBridge({})
+
+    expect(matchGroups([twin, study], [room])).toEqual(new Map([[study, room]]))
 })

@@ -1,61 +1,73 @@
-import { sortBy } from 'es-toolkit'
-import { hasSameLights, type Group } from '../lights/group'
-import { replaceReferences } from '../userData/references'
-import type { UserData } from '../userData/userData'
-import { comparableName } from './matchLights'
+import { comparableName } from '../common/name'
+import type { BridgeIdentity } from '../connection/bridge'
+import {
+    canHaveGroup,
+    hasRoomClass,
+    hasSameLights,
+    roomsLosingLights,
+    type Group,
+} from '../lights/group'
+import { matchReadings } from '../lights/matchReadings'
+import { isNumberedCopy } from '../lights/pending'
 
 type Matcher = (wanted: Group, existing: Group) => boolean
 
-const hasSameMembers: Matcher = (wanted, existing) =>
-    hasSameLights(wanted.lightIds, existing.lightIds)
+const hasSameId: Matcher = (wanted, existing) => wanted.id === existing.id
+const hasSameNumber: Matcher = (wanted, existing) =>
+    wanted.bridgeGroupId === existing.bridgeGroupId
 const hasSameName: Matcher = (wanted, existing) =>
     comparableName(wanted) === comparableName(existing)
+const hasSameKind: Matcher = (wanted, existing) => wanted.kind === existing.kind
+const hasSameMembers: Matcher = (wanted, existing) =>
+    hasSameLights(wanted.lightIds, existing.lightIds)
 const sharesLight: Matcher = (wanted, existing) =>
     existing.lightIds.some((id) => wanted.lightIds.includes(id))
-// Given a name that is taken, the bridge adds a number, and cuts the name to fit.
-const isNumberedCopy: Matcher = (wanted, existing) => {
-    const stem = comparableName(existing).replace(/ \d{1,2}$/, '')
-    return (
-        stem !== comparableName(existing) &&
-        comparableName(wanted).startsWith(stem)
-    )
-}
-const isRenamed: Matcher = (wanted, existing) =>
-    wanted.bridgeGroupId === existing.bridgeGroupId ||
-    isNumberedCopy(wanted, existing)
+const isEitherEmpty: Matcher = (...groups) =>
+    groups.some(({ lightIds }) => lightIds.length === 0)
+// A file need not name kinds, and a room can come back as a plain group.
+const isEitherPlain: Matcher = (...groups) =>
+    groups.some(({ kind }) => kind === 'group')
 
 /** The most certain rule first. A rule applies if all its matchers do. */
 const MATCH_RULES: Matcher[][] = [
-    [(wanted, existing) => wanted.id === existing.id],
-    [hasSameMembers, hasSameName],
-    [hasSameMembers, sharesLight, isRenamed],
-    [sharesLight, hasSameName],
+    [hasSameId],
+    [hasSameKind, hasSameName, hasSameMembers],
+    [hasSameKind, hasSameName, sharesLight],
+    [isEitherPlain, hasSameName, hasSameMembers],
+    [hasSameKind, hasSameNumber, hasSameMembers, sharesLight],
+    [isNumberedCopy, hasSameMembers, sharesLight],
+    [hasSameKind, hasSameName, isEitherEmpty],
 ]
 
-/** Finds the bridge's group that corresponds to a group of the snapshot. */
-export function matchGroup(group: Group, groups: Group[]): Group | undefined {
-    const ownKindFirst = sortBy(groups, [({ kind }) => kind !== group.kind])
-    return MATCH_RULES.flatMap((rule) =>
-        ownKindFirst.filter((existing) =>
-            rule.every((matches) => matches(group, existing)),
+/** Finds the bridge's group for each group of a snapshot. No two get the same one. */
+export function matchGroups(
+    wanted: Group[],
+    existing: Group[],
+): Map<Group, Group> {
+    return matchReadings(
+        existing,
+        wanted,
+        MATCH_RULES.map(
+            (rule) => (onBridge: Group, group: Group) =>
+                rule.every((matches) => matches(group, onBridge)),
         ),
-    )[0]
+    )
 }
 
-export function canBeCreated({ kind, lightIds }: Group): boolean {
-    return kind !== 'fixed' && lightIds.length > 0
-}
+/** The group as this bridge can create it without taking a light out of a room. Null if it cannot. */
+export function asCreatable(
+    group: Group,
+    bridge: BridgeIdentity,
+    existing: Group[],
+): Group | null {
+    if (group.kind === 'fixed') return null
 
-/**
- * Redirects references from a snapshot's group to the bridge's group, or to its lights
- * if there is none.
- */
-export function repointGroup(
-    userData: UserData,
-    from: Group,
-    to: Group | undefined,
-): UserData {
-    return replaceReferences(userData, {
-        group: (id) => (id === from.id ? (to?.id ?? from) : id),
-    })
+    const keepsKind =
+        canHaveGroup(bridge, group.kind) &&
+        roomsLosingLights(group, null, existing).length === 0
+    const draft: Group = keepsKind
+        ? group
+        : { ...group, kind: 'group', roomClass: null }
+    // Only a room or a zone may be empty.
+    return draft.lightIds.length > 0 || hasRoomClass(draft.kind) ? draft : null
 }

@@ -1,50 +1,60 @@
 import fc from 'fast-check'
-import { matchLights } from './matchLights'
+import { matchLights, suggestByName } from './matchLights'
 
 const light = (id: string, name: string, uniqueId: string | null = null) => ({
     id,
     name,
     uniqueId,
+    bridgeLightId: id,
 })
+
+const matcher =
+    (...args: Parameters<typeof matchLights>) =>
+    (id: string) =>
+        matchLights(...args).get(id) ?? null
 
 it('follows a light’s radio address before its name', () => {
     const now = [light('1', 'Desk', 'b'), light('2', 'Renamed', 'a')]
 
-    expect(matchLights([light('1', 'Desk', 'a')], now, false)('1')).toBe('2')
+    expect(matcher([light('1', 'Desk', 'a')], now, false)('1')).toBe('2')
 })
 
-it('takes a new light of the same name for the old one', () => {
+it('only suggests a new light of the same name for the old one', () => {
+    const before = [light('1', 'Küche', 'a')]
     const now = [light('7', ' KÜCHE'.normalize('NFD'), 'b')]
 
-    expect(matchLights([light('1', 'Küche', 'a')], now, true)('1')).toBe('7')
+    expect(matcher(before, now, true)('1')).toBeNull()
+    expect(suggestByName(before, now).get('1')).toBe(now[0])
 })
 
 it('does not guess between two lights that have the name now', () => {
     const now = [light('1', 'Spot'), light('2', 'Spot')]
 
-    expect(matchLights([light('1', 'Spot')], now, false)('1')).toBeNull()
+    expect(suggestByName([light('1', 'Spot')], now).size).toBe(0)
 })
 
 it('does not guess between two lights that had the name', () => {
-    const match = matchLights(
-        [light('1', 'Spot'), light('2', 'Spot')],
-        [light('1', 'Spot')],
-        false,
-    )
+    const before = [light('1', 'Spot'), light('2', 'Spot')]
 
-    expect(['1', '2'].map(match)).toEqual([null, null])
+    expect(suggestByName(before, [light('1', 'Spot')]).size).toBe(0)
+})
+
+it('takes an id that is not described for a number, not for one of the app’s ids', () => {
+    const now = [{ ...light('1', 'Desk', 'a'), bridgeLightId: '7' }]
+
+    expect(['1', '7'].map(matcher([], now, false))).toEqual([null, '1'])
 })
 
 it('trusts the number of a light with no radio address only on the same bridge', () => {
     const [before, now] = [[light('1', 'Desk')], [light('1', 'Renamed')]]
 
-    expect(matchLights(before, now, true)('1')).toBe('1')
-    expect(matchLights(before, now, false)('1')).toBeNull()
+    expect(matcher(before, now, true)('1')).toBe('1')
+    expect(matcher(before, now, false)('1')).toBeNull()
 })
 
 it('does not trust a number that the same bridge has given to another light', () => {
     expect(
-        matchLights(
+        matcher(
             [light('1', 'Desk', 'a')],
             [light('1', 'Porch', 'b')],
             true,
@@ -54,13 +64,13 @@ it('does not trust a number that the same bridge has given to another light', ()
 
 it('finds a light that was deleted and added again under both its numbers', () => {
     const before = [light('3', 'Desk', 'a'), light('13', 'Desk', 'a')]
-    const match = matchLights(before, [light('1', 'Desk', 'a')], false)
+    const match = matcher(before, [light('1', 'Desk', 'a')], false)
 
     expect(['3', '13'].map(match)).toEqual(['1', '1'])
 })
 
 it('matches by number where the file describes no lights', () => {
-    const match = matchLights([], [light('1', 'Desk', 'a')], false)
+    const match = matcher([], [light('1', 'Desk', 'a')], false)
 
     expect(['1', '2', 'constructor'].map(match)).toEqual(['1', null, null])
 })
@@ -77,7 +87,7 @@ it('finds each remaining light, and no other, however they are renumbered', () =
             numbered,
             fc.boolean(),
             (before, now, isSameBridge) => {
-                const match = matchLights(before, now, isSameBridge)
+                const match = matcher(before, now, isSameBridge)
                 const idsNow = new Map(
                     now.map(({ uniqueId, id }) => [uniqueId, id]),
                 )

@@ -1,70 +1,72 @@
+import { comparableName } from '../common/name'
+import type { KnownLight } from '../lights/knownLights'
 import type { LightIdentity } from '../lights/light'
 
-type Matcher = (a: LightIdentity, b: LightIdentity) => boolean
-
-/** Maps a light's old id to its current one, or to null if the light is gone. */
-export type LightMatch = (id: string) => string | null
-
-/** Ignores letter case, outer spaces, and how an accent is encoded. */
-export function comparableName({ name }: { name: string }): string {
-    return name.normalize().trim().toLowerCase()
-}
-
-const isSameUniqueId: Matcher = (a, b) =>
-    a.uniqueId !== null && a.uniqueId === b.uniqueId
-const isSameName: Matcher = (a, b) => a.name === b.name
-const isSameId: Matcher = (a, b) =>
-    a.id === b.id &&
-    (a.uniqueId === null || b.uniqueId === null || isSameUniqueId(a, b))
+type ListedLight = LightIdentity & Pick<KnownLight, 'bridgeLightId'>
 
 /**
- * Matches by unique id, then by id on the same bridge, then by name. An id that `before`
- * does not list maps to itself.
+ * Maps old ids to current ones, for the lights that are certainly the same. An id that
+ * `before` does not describe is a number on the bridge.
  */
 export function matchLights(
     before: LightIdentity[],
-    now: LightIdentity[],
+    now: ListedLight[],
     isSameBridge: boolean,
-): LightMatch {
+): Map<string, string> {
+    const matches = new Map<string, string>()
     // Two old ids can map to one light, if it was deleted and added again.
-    const matches = new Map(
-        before.map((light) => [
-            light.id,
-            uniqueMatch(light, now, isSameUniqueId)?.id ?? null,
-        ]),
-    )
-    const freeLights = (): LightIdentity[] => {
-        const taken = new Set(matches.values())
-        return now.filter(({ id }) => !taken.has(id))
+    for (const { id, uniqueId } of before) {
+        const match = onlyOne(
+            now.filter(
+                (light) => uniqueId !== null && light.uniqueId === uniqueId,
+            ),
+        )
+        if (match) matches.set(id, match.id)
     }
 
-    const fallbacks = isSameBridge ? [isSameId, isSameName] : [isSameName]
-    for (const isMatch of fallbacks) {
-        const free = freeLights().map(withComparableName)
-        const unmatched = before
-            .filter(({ id }) => matches.get(id) === null)
-            .map(withComparableName)
-        for (const light of unmatched) {
-            const match = uniqueMatch(light, free, isMatch)
-            if (match && uniqueMatch(match, unmatched, isMatch))
-                matches.set(light.id, match.id)
-        }
+    const taken = new Set(matches.values())
+    const described = new Map(before.map((light) => [light.id, light]))
+    for (const { id, uniqueId, bridgeLightId } of now.filter(
+        (light) => !taken.has(light.id),
+    )) {
+        const old = described.get(id)
+        const lacksUniqueId =
+            old !== undefined && (old.uniqueId === null || uniqueId === null)
+        if (isSameBridge && lacksUniqueId && !matches.has(id))
+            matches.set(id, id)
+        else if (bridgeLightId !== null && !described.has(bridgeLightId))
+            matches.set(bridgeLightId, id)
     }
-    for (const { id } of freeLights()) if (!matches.has(id)) matches.set(id, id)
+    return matches
+}
 
-    return (id) => matches.get(id) ?? null
+/** Pairs the lights whose name occurs once on each side. Only the owner can say if they are the same. */
+export function suggestByName(
+    unmatched: LightIdentity[],
+    free: LightIdentity[],
+): Map<string, LightIdentity> {
+    const candidates = byUniqueName(free)
+    const suggestions = new Map<string, LightIdentity>()
+    for (const [name, light] of byUniqueName(unmatched)) {
+        const candidate = candidates.get(name)
+        if (light && candidate) suggestions.set(light.id, candidate)
+    }
+    return suggestions
+}
+
+/** Null for a name that several lights have. */
+function byUniqueName(
+    lights: LightIdentity[],
+): Map<string, LightIdentity | null> {
+    const byName = new Map<string, LightIdentity | null>()
+    for (const light of lights) {
+        const name = comparableName(light)
+        byName.set(name, byName.has(name) ? null : light)
+    }
+    return byName
 }
 
 // Guessing between two candidates could switch the wrong light.
-function uniqueMatch(
-    light: LightIdentity,
-    others: LightIdentity[],
-    isMatch: Matcher,
-): LightIdentity | undefined {
-    const found = others.filter((other) => isMatch(light, other))
-    return found.length === 1 ? found[0] : undefined
-}
-
-function withComparableName(light: LightIdentity): LightIdentity {
-    return { ...light, name: comparableName(light) }
+function onlyOne<Item>(candidates: Item[]): Item | undefined {
+    return candidates.length === 1 ? candidates[0] : undefined
 }

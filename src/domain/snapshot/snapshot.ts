@@ -1,5 +1,6 @@
 import type { Address } from '../connection/address'
 import type { Group } from '../lights/group'
+import { dueAt } from '../schedules/schedule'
 import type { UserData } from '../userData/userData'
 import type { LightIdentity } from '../lights/light'
 
@@ -13,4 +14,20 @@ export interface Snapshot {
     /** The events that have fired. */
     doneIds: string[]
     remoteAddress: Address | null
+}
+
+export interface FiredEvent {
+    itemId: string
+    dueAt: number
+}
+
+/** One that a file calls done before its time is still to fire. */
+export function firedEvents(
+    { userData, doneIds }: Snapshot,
+    now: number,
+): FiredEvent[] {
+    const done = new Set(doneIds)
+    return userData.schedules
+        .filter((schedule) => done.has(schedule.id) && dueAt(schedule) <= now)
+        .map((schedule) => ({ itemId: schedule.id, dueAt: dueAt(schedule) }))
 }

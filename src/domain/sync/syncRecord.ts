@@ -67,6 +67,11 @@ export const NEW_RECORD: SyncRecord = {
     emptySince: null,
 }
 
+/** What the record says of an event that fired at this instant, on another bridge or for another phone. */
+export function doneAt(dueAt: number): Partial<SyncRecord> {
+    return { status: { kind: 'done' }, oneOff: { dueAt, timing: null } }
+}
+
 // These change without anyone editing what a resource does. The bridge itself
 // takes a removed light out of its scenes.
 const NOT_PART_OF_REVISION = {

@@ -2,6 +2,7 @@ import { keyBy } from 'es-toolkit'
 import { isLongGone } from '../lights/absence'
 import type { KnownGroup } from '../lights/knownGroups'
 import type { KnownLights } from '../lights/knownLights'
+import { isPendingGroup } from '../lights/pending'
 import type { References } from './uses'
 
 interface KnownLightsAndGroups {
@@ -9,14 +10,17 @@ interface KnownLightsAndGroups {
     knownGroups: KnownGroup[]
 }
 
-/** Drops the lights and groups that are long gone, and that nothing refers to. */
+/** Drops the lights and groups that are long gone, and that nothing refers to. A pending group stays. */
 export function forgetLongGone(
     known: KnownLightsAndGroups,
     used: References,
     now: number,
 ): KnownLightsAndGroups {
     const knownGroups = known.knownGroups.filter(
-        (each) => !isLongGone(each, now) || used.group.has(each.group.id),
+        (each) =>
+            !isLongGone(each, now) ||
+            used.group.has(each.group.id) ||
+            isPendingGroup(each.group),
     )
     const members = new Set(knownGroups.flatMap(({ group }) => group.lightIds))
     const lights = Object.values(known.knownLights).filter(

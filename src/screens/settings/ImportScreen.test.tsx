@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { range } from 'es-toolkit'
 import { aBackup, applying, seed, uninstall } from '../../test/backup'
 import { aGroup, anAlarm, aPreset } from '../../test/builders'
 import { openMenuEntry, openTab, tapText } from '../../test/gestures'
+import { requestTo } from '../../test/harness'
 import { patternsOn } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -54,7 +56,10 @@ it('shows what comes in and what it replaces', async () => {
     await choose(
         aBackup({
             presets: [aPreset({ id: 'one' }), aPreset({ id: 'two' })],
-            groups: [aGroup(), aGroup({ id: 'known', name: 'Living room' })],
+            groups: [
+                aGroup(),
+                aGroup({ id: 'known', name: 'Living room', kind: 'room' }),
+            ],
             remoteAddress: { host: 'home.example', port: null },
         }),
     )
@@ -63,8 +68,11 @@ it('shows what comes in and what it replaces', async () => {
     expect(
         screen.getByText('In the file: home.example · now: none'),
     ).toBeOnTheScreen()
+    expect(screen.getByText('It will be created.')).toBeOnTheScreen()
     expect(
-        screen.getByText('1 to create on the bridge, none deleted'),
+        screen.getByText(
+            /^On the bridge, it also has .* keeps its own lights\.$/,
+        ),
     ).toBeOnTheScreen()
 })
 
@@ -81,9 +89,8 @@ it('counts the references that would be dropped, and names the missing lights', 
         }),
     )
 
-    expect(
-        await screen.findByText(/^2 references to lights .* Missing: Shed$/),
-    ).toBeOnTheScreen()
+    expect(await screen.findByText(/^2 references to lights/)).toBeOnTheScreen()
+    expect(screen.getByText('Shed')).toBeOnTheScreen()
     expect(
         screen.getByText(/^1 reference to a preset or group/),
     ).toBeOnTheScreen()
@@ -151,5 +158,34 @@ it('offers to retry a schedule that the bridge refused', async () => {
 
     await waitFor(() => {
         expect(patternsOn(bridge)).toHaveLength(1)
+    })
+})
+
+it('warns when the groups would fill the bridge', async () => {
+    const { choose } = await openImport()
+    const groups = range(60)
+        .map(String)
+        .map((id) => aGroup({ id, name: `Group ${id}` }))
+
+    await choose(aBackup({ groups }))
+
+    expect(
+        await screen.findByText(/space for \d+ more groups.* needs 60/),
+    ).toBeOnTheScreen()
+})
+
+it('offers to retry a group that the bridge refused', async () => {
+    const { bridge, choose } = await openImport()
+    bridge.failNext('refusal', requestTo('POST', '/groups'))
+    await choose(aBackup({ groups: [aGroup({ name: 'Nook' })] }))
+    await tapText('Replace my data')
+    await screen.findByText(/^The group Nook could not be created/)
+
+    await tapText('Retry')
+
+    await waitFor(() => {
+        expect(
+            Object.values(bridge.groups()).map(({ name }) => name),
+        ).toContain('Nook')
     })
 })

@@ -4,53 +4,46 @@ import { AppButton } from '../../components/controls/AppButton'
 import { Notice } from '../../components/controls/Notice'
 import { Placeholder } from '../../components/layout/Placeholder'
 import { Screen } from '../../components/screen/Screen'
+import { InstallPreview } from '../../components/snapshot/InstallPreview'
+import { InstallProgress } from '../../components/snapshot/InstallProgress'
 import { useAppDispatch } from '../../context/RuntimeProvider'
 import { BackupError } from '../../domain/backup/backupError'
 import { AppError } from '../../domain/common/appError'
-import { useBusyRun } from '../../hooks/useRun'
 import {
-    importSnapshot,
     pickBackup,
     type ImportPreview,
 } from '../../store/features/backup/import'
-import { ImportProgress } from './ImportProgress'
-import { ImportSummary } from './ImportSummary'
+import { installSnapshot } from '../../store/features/snapshot/install'
+import { ImportedFile, ImportSummary } from './ImportSummary'
 
 /** Picks a file, shows what it would change, and imports it once the owner agrees. */
 export function ImportScreen(): ReactElement {
     const { t } = useTranslation()
-    const [install, isInstalling] = useBusyRun()
     const [preview, setPreview] = useState<ImportPreview | null>(null)
     const [isImported, setIsImported] = useState(false)
 
-    async function confirm({ snapshot }: ImportPreview): Promise<void> {
-        setIsImported((await install(importSnapshot(snapshot))) !== null)
-    }
-
     return (
         <Screen title={t('backup.import')}>
-            {preview === null && <FileChoice onPicked={setPreview} />}
+            {preview === null && !isImported && (
+                <FileChoice onPicked={setPreview} />
+            )}
             {preview !== null && !isImported && (
                 <>
-                    <ImportSummary preview={preview} />
-                    <AppButton
-                        mode="contained"
-                        loading={isInstalling}
-                        onPress={() => void confirm(preview)}
-                    >
-                        {t('backup.confirm')}
-                    </AppButton>
-                    <AppButton
-                        disabled={isInstalling}
-                        onPress={() => {
+                    <ImportedFile preview={preview} />
+                    <InstallPreview
+                        preview={preview}
+                        confirmLabel={t('backup.confirm')}
+                        install={installSnapshot}
+                        onInstalled={setIsImported}
+                        onCancel={() => {
                             setPreview(null)
                         }}
                     >
-                        {t('common.cancel')}
-                    </AppButton>
+                        <ImportSummary preview={preview} />
+                    </InstallPreview>
                 </>
             )}
-            {isImported && <ImportProgress />}
+            {isImported && <InstallProgress title={t('backup.doneTitle')} />}
         </Screen>
     )
 }

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/controls/Notice'
+import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { formatAddress, type Address } from '../../domain/connection/address'
-import { canBeCreated, matchGroup } from '../../domain/snapshot/matchGroups'
 import { wallTimeAt } from '../../domain/time/wallTime'
 import type { UserData } from '../../domain/userData/userData'
 import { useFormats } from '../../hooks/useFormats'
-import { selectGroups } from '../../store/core/home/selectors'
 import type { ImportPreview } from '../../store/features/backup/import'
-import { selectSnapshot } from '../../store/features/snapshot/selectors'
-import { listMissing } from './listMissing'
 
 const PARTS = [
     {
@@ -44,19 +41,44 @@ const PARTS = [
     },
 ] as const
 
-/** What comes in, what it replaces, and what is dropped. */
-export function ImportSummary({
+export function ImportedFile({
     preview,
 }: Readonly<{ preview: ImportPreview }>): ReactElement {
     const { t } = useTranslation()
     const formats = useFormats()
-    const { userData, remoteAddress } = useAppSelector(selectSnapshot)
-    const groups = useAppSelector(selectGroups)
     const zone = useAppSelector((state) => state.phone.zone)
-    const { snapshot, droppedCount, missingLights, danglingCount } = preview
-    const newGroups = snapshot.groups.filter(
-        (group) => canBeCreated(group) && !matchGroup(group, groups),
+    const { fileName, exportedAt, danglingCount, snapshot } = preview
+
+    return (
+        <>
+            <Panel>
+                <Row
+                    title={fileName}
+                    detail={t('backup.exportedAt', {
+                        moment: formats.moment(wallTimeAt(exportedAt, zone)),
+                    })}
+                    leading="file-outline"
+                />
+            </Panel>
+            {danglingCount > 0 && (
+                <Notice
+                    tone="error"
+                    text={t('backup.dangling', { count: danglingCount })}
+                />
+            )}
+            {snapshot.lights.length === 0 && (
+                <Notice text={t('backup.lights.byNumber')} />
+            )}
+        </>
     )
+}
+
+/** What comes in, and what it replaces. */
+export function ImportSummary({
+    preview,
+}: Readonly<{ preview: ImportPreview }>): ReactElement {
+    const { t } = useTranslation()
+    const { snapshot, current, destination } = preview
     const hostOf = (address?: Address | null): string =>
         address ? formatAddress(address) : t('backup.none')
     const homeOf = ({ geoHome }: UserData): string =>
@@ -64,29 +86,7 @@ export function ImportSummary({
 
     return (
         <>
-            <Panel>
-                <Row
-                    title={preview.fileName}
-                    detail={t('backup.exportedAt', {
-                        moment: formats.moment(
-                            wallTimeAt(preview.exportedAt, zone),
-                        ),
-                    })}
-                    leading="file-outline"
-                />
-            </Panel>
-            {droppedCount > 0 && (
-                <Notice
-                    tone="error"
-                    text={`${t('backup.dropped', { count: droppedCount })}${listMissing(t, missingLights)}`}
-                />
-            )}
-            {danglingCount > 0 && (
-                <Notice
-                    tone="error"
-                    text={t('backup.dangling', { count: danglingCount })}
-                />
-            )}
+            <Heading>{t('backup.contents')}</Heading>
             <Panel>
                 {PARTS.map(({ name, icon, count }) => (
                     <Row
@@ -94,7 +94,7 @@ export function ImportSummary({
                         title={t(`backup.part.${name}`)}
                         detail={t('backup.replaces', {
                             incoming: count(snapshot.userData),
-                            current: count(userData),
+                            current: count(current),
                         })}
                         leading={icon}
                     />
@@ -103,7 +103,7 @@ export function ImportSummary({
                     title={t('backup.part.home')}
                     detail={t('backup.replaces', {
                         incoming: homeOf(snapshot.userData),
-                        current: homeOf(userData),
+                        current: homeOf(current),
                     })}
                     leading="home-map-marker"
                 />
@@ -111,14 +111,9 @@ export function ImportSummary({
                     title={t('remote.title')}
                     detail={t('backup.replaces', {
                         incoming: hostOf(snapshot.remoteAddress),
-                        current: hostOf(remoteAddress),
+                        current: hostOf(destination.bridge.remote?.address),
                     })}
                     leading="earth"
-                />
-                <Row
-                    title={t('groups.title')}
-                    detail={t('backup.newGroups', { number: newGroups.length })}
-                    leading="lightbulb-group-outline"
                 />
             </Panel>
         </>

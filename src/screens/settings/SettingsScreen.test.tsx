@@ -108,11 +108,61 @@ describe('another bridge', () => {
     it('gets the alarms once the owner agrees', async () => {
         const { next } = await chooseAnother()
 
-        await tapText('Change bridge')
+        await tapText('Continue')
+        await tapText('Move to this bridge')
 
         await waitFor(() => {
             expect(patternsOn(next)).toHaveLength(1)
         })
+    })
+
+    it('is forgotten when its preview is cancelled', async () => {
+        const { app, bridge, phone } = await chooseAnother()
+        await tapText('Continue')
+        await screen.findByText('Move to this bridge')
+
+        await tapText('Cancel')
+
+        await waitFor(() => {
+            expect([...phone.secrets.items.keys()]).toEqual([bridge.id])
+        })
+        expect(app.state().saved.bridge?.id).toBe(bridge.id)
+    })
+
+    it('is followed by the names of the alarms that stayed on the old one', async () => {
+        const { bridge } = await chooseAnother()
+        bridge.switches.refusing = true
+
+        await tapText('Continue')
+        await tapText('Move to this bridge')
+
+        expect(
+            await screen.findByText(/^Alarm 07:00 stayed on the old bridge/),
+        ).toBeOnTheScreen()
+    })
+
+    it('that has its own light of a familiar name asks about it', async () => {
+        const harness = await aPairedInstall({ home: homeWithLights(['Desk']) })
+        await seed(harness, { presets: [aPreset()] })
+        const next = aNewBridge(harness, {
+            home: homeWithLights(['Porch', 'Other'], {
+                1: { name: 'Hall', lights: ['2'] },
+            }),
+        })
+        next.call('PUT', '/lights/2', { name: 'Desk' })
+        next.pressLinkButton()
+        const app = await harness.openApp('/pair')
+        await tapText('New bridge')
+        await tapText('Continue')
+        await screen.findByText(/a light in Hall that is also named Desk/)
+
+        await tapText('Use it')
+        await tapText('Move to this bridge')
+
+        await screen.findByText('Bridge changed')
+        expect(app.state().saved.userData.presets).toEqual([
+            aPreset({ states: { 2: { on: true, bri: 200 } } }),
+        ])
     })
 
     it('that lacks a light names it, and gets the rest after a question', async () => {
@@ -129,10 +179,11 @@ describe('another bridge', () => {
             aNewBridge(harness, { home: homeWithLights(['Desk']) }),
         )
         const app = await harness.openApp('/settings')
-        await screen.findByText(/Missing: Shed$/)
+        await screen.findByText(/^Shed has not joined/)
 
-        await tapText('Move without them')
-        await tapText('Continue')
+        await tapText('Review')
+        await tapText('Go on without')
+        await tapText('Set up')
 
         await waitFor(() => {
             expect(app.state().saved.userData.presets).toEqual([

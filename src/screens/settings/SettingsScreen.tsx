@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { version } from '../../../package.json'
+import { AwaitedLightsNotice } from '../../components/connection/PendingNotices'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
@@ -14,7 +15,6 @@ import { selectCapacity } from '../../store/core/bridgeResources/selectors'
 import { exportBackup } from '../../store/features/backup/export'
 import { BridgeInfo } from './BridgeInfo'
 import { LanguageRow } from './LanguageRow'
-import { BridgeChangeNotice } from './BridgeChangeNotice'
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation()
@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactElement {
 
     return (
         <Screen title={t('settings.title')}>
-            <BridgeChangeNotice />
+            <AwaitedLightsNotice />
             <Heading>{t('settings.bridge')}</Heading>
             <Panel>
                 <BridgeInfo />

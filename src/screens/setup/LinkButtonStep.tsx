@@ -6,12 +6,13 @@ import { PAIRING_WINDOW_MS } from '../../bridge/connection/linkButton'
 import { AppButton } from '../../components/controls/AppButton'
 import { BridgeDrawing } from '../../components/controls/BridgeDrawing'
 import { CountdownRing } from '../../components/controls/CountdownRing'
-import { Muted } from '../../components/layout/Muted'
 import { Notice } from '../../components/controls/Notice'
+import { Muted } from '../../components/layout/Muted'
 import { useAppDispatch } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
 import { errorCodeOf, type ErrorCode } from '../../domain/common/appError'
 import type { FoundBridge } from '../../domain/connection/bridge'
+import type { Preview } from '../../domain/snapshot/preview'
 import { SECOND } from '../../domain/time/time'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { pairBridge } from '../../store/features/pairing/pairing'
@@ -19,7 +20,8 @@ import { useBackButton } from './useBackButton'
 
 interface Props {
     bridge: FoundBridge
-    onPaired: () => void
+    /** With a preview if this is another bridge than the paired one. */
+    onPaired: (preview: Preview | null) => void
     onCancel: () => void
 }
 
@@ -39,8 +41,8 @@ export function LinkButtonStep({
 
         const pairing = new AbortController()
         dispatch(pairBridge(bridge, pairing.signal)).then(
-            () => {
-                if (!pairing.signal.aborted) finish()
+            (preview) => {
+                if (!pairing.signal.aborted) finish(preview)
             },
             (error: unknown) => {
                 setErrorCode(errorCodeOf(error))

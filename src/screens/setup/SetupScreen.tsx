@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { AppIcon } from '../../components/controls/AppIcon'
+import { useAsk } from '../../components/controls/Questions'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Screen } from '../../components/screen/Screen'
-import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP } from '../../context/theme'
 import type { FoundBridge } from '../../domain/connection/bridge'
+import type { Preview } from '../../domain/snapshot/preview'
 import { selectBridge } from '../../store/core/connection/selectors'
+import type { LeftBehind } from '../../store/features/bridgeChange/changeBridge'
 import { AddressForm } from './AddressForm'
+import { BridgeChangePreview, BridgeChangeResult } from './BridgeChangeSteps'
 import { BridgeList } from './BridgeList'
 import { LinkButtonStep } from './LinkButtonStep'
 
@@ -24,21 +27,46 @@ export function SetupScreen(): ReactElement {
     // The bridge that was paired when the screen opened.
     const [previous] = useState(useAppSelector(selectBridge))
     const [chosen, setChosen] = useState<FoundBridge | null>(null)
+    const [preview, setPreview] = useState<Preview | null>(null)
+    const [leftBehind, setLeftBehind] = useState<LeftBehind | null>(null)
 
     async function choose(bridge: FoundBridge): Promise<void> {
         const isAnother = previous !== null && previous.id !== bridge.id
         const question = {
             title: t('setup.anotherTitle'),
             text: t('setup.anotherText'),
-            yes: t('setup.anotherYes'),
+            yes: t('common.continue'),
         }
         if (!isAnother || (await ask(question))) setChosen(bridge)
     }
 
     // After the first pairing, the stack moves to Lights by itself.
-    function finish(): void {
-        if (previous) router.dismissTo('/')
+    function finish(bridgeChange: Preview | null): void {
+        if (bridgeChange) setPreview(bridgeChange)
+        else if (previous) router.dismissTo('/')
     }
+
+    function cancel(): void {
+        setChosen(null)
+        setPreview(null)
+    }
+
+    if (leftBehind)
+        return (
+            <Screen key="result" title={t('backup.move.title')}>
+                <BridgeChangeResult leftBehind={leftBehind} />
+            </Screen>
+        )
+    if (preview)
+        return (
+            <Screen key="preview" title={t('backup.move.title')}>
+                <BridgeChangePreview
+                    preview={preview}
+                    onChanged={setLeftBehind}
+                    onCancel={cancel}
+                />
+            </Screen>
+        )
 
     return (
         <Screen
@@ -51,9 +79,7 @@ export function SetupScreen(): ReactElement {
                 <LinkButtonStep
                     bridge={chosen}
                     onPaired={finish}
-                    onCancel={() => {
-                        setChosen(null)
-                    }}
+                    onCancel={cancel}
                 />
             ) : (
                 <>

@@ -25,6 +25,7 @@ const PAIRED_ROUTES = [
     'widget-settings',
     'bridge-space',
     'import',
+    'set-up-again',
     'pair',
     'find-bridge',
     'licenses',

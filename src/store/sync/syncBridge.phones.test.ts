@@ -20,8 +20,8 @@ import {
     type ScheduleHarness,
 } from '../../test/schedules'
 import { saveNow } from '../core/persistence/savedData'
-import { importSnapshot } from '../features/backup/import'
 import { deleteSchedule, saveSchedule } from '../features/schedules/manage'
+import { installSnapshot } from '../features/snapshot/install'
 import { rewriteItems } from './syncBridge'
 
 const ALARM = anAlarm({ action: SUNRISE })
@@ -152,10 +152,10 @@ it('does not call an imported alarm active while the bridge has its old time', a
     const harness = await aScheduleHarness()
     await harness.edit(saveSchedule(anAlarm()))
     const backup = aBackup({ schedules: [anAlarm(atTime('08:00'))] })
-    const { snapshot } = await previewOf(withApp(harness), backup)
+    const preview = await previewOf(withApp(harness), backup)
 
     harness.phone.network.join('none')
-    await harness.edit(importSnapshot(snapshot))
+    await harness.edit(installSnapshot(preview))
 
     expect(harness.status()).toEqual({ kind: 'failed', errorCode: 'offline' })
 })

@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { isEqual, omit } from 'es-toolkit'
-import { NEW_RECORD, type SyncRecord } from '../../domain/sync/syncRecord'
+import {
+    doneAt,
+    NEW_RECORD,
+    type SyncRecord,
+} from '../../domain/sync/syncRecord'
 import {
     bridgeLeft,
     replacementUndone,
@@ -57,10 +61,7 @@ export const syncRecordsSlice = createSlice({
                         update(state, id, WRITE_REQUEST)
                 }
                 for (const { itemId, dueAt } of payload.done)
-                    update(state, itemId, {
-                        status: { kind: 'done' },
-                        oneOff: { dueAt, timing: null },
-                    })
+                    update(state, itemId, doneAt(dueAt))
             })
             .addCase(
                 replacementUndone,

@@ -54,7 +54,6 @@ describe('the stored data of version 1', () => {
             ]),
             userData: savedV1.library,
             knownGroups: savedV1.groups.map((group) => ({ group })),
-            pendingBridgeChange: null,
         })
     })
 

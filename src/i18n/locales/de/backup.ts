@@ -32,6 +32,7 @@ export const backup = {
         duplicate: 'Der Wert {{value}} bei {{path}} kommt doppelt vor.',
     },
     exportedAt: 'Exportiert: {{moment}}',
+    contents: 'Was ersetzt wird',
     part: {
         presets: 'Presets',
         alarms: 'Wecker',
@@ -43,12 +44,10 @@ export const backup = {
     replaces: 'In der Datei: {{incoming}} · bisher:\u00a0{{current}}',
     set: 'festgelegt',
     none: 'keiner',
-    newGroups: '{{number}} auf der Bridge anzulegen, keine wird gelöscht',
     dropped_one:
-        '{{count}} Verweis auf eine Lampe, die dieser Bridge fehlt, entfällt. Zeitpläne und Profile, denen keine Lampe bleibt, werden ausgeschaltet.',
+        '{{count}} Verweis auf eine Lampe, die dieser Bridge fehlt, entfällt.',
     dropped_other:
-        '{{count}} Verweise auf Lampen, die dieser Bridge fehlen, entfallen. Zeitpläne und Profile, denen keine Lampe bleibt, werden ausgeschaltet.',
-    missing: 'Nicht gefunden: {{names}}',
+        '{{count}} Verweise auf Lampen, die dieser Bridge fehlen, entfallen.',
     dangling_one:
         '{{count}} Verweis auf ein Preset oder eine Gruppe außerhalb der Datei entfällt.',
     dangling_other:
@@ -57,11 +56,98 @@ export const backup = {
     writing:
         'Zeitpläne werden auf die Bridge geschrieben: {{written}} von {{total}}',
     doneTitle: 'Sicherung importiert',
-    doneText: 'Deine Presets, Zeitpläne und Profile sind wieder da.',
+    doneText: 'Deine Presets, Zeitpläne und Profile sind übernommen.',
+    lights: {
+        title: 'Lampen, die dieser Bridge fehlen',
+        byNumber:
+            'Die Datei beschreibt ihre Lampen nicht. Sie werden deshalb nach ihren Nummern auf der Bridge zugeordnet.',
+        sameName:
+            'Auf dieser Bridge heißt eine Lampe ebenfalls {{name}}, aber es kann eine andere sein. Soll sie an ihre Stelle treten?',
+        sameNameIn:
+            'Auf dieser Bridge heißt eine Lampe im Raum {{room}} ebenfalls {{name}}, aber es kann eine andere sein. Soll sie an ihre Stelle treten?',
+        yes: 'Verwenden',
+        no: 'Nein',
+        choose: 'Welche Lampe ersetzt {{name}}?',
+        replacedBy: 'Ersetzt durch {{name}}',
+        noReplacement: 'Kein Ersatz',
+        kept_one:
+            'Die fehlende Lampe bleibt in deinen Presets, Zeitplänen und Gruppen. Sie macht mit, sobald du sie dieser Bridge hinzufügst.',
+        kept_other:
+            'Die {{count}} fehlenden Lampen bleiben in deinen Presets, Zeitplänen und Gruppen. Jede macht mit, sobald du sie dieser Bridge hinzufügst.',
+        drop: 'Ohne sie fortfahren',
+        wait: 'Lieber warten',
+        awaited_one:
+            '{{name}} ist noch nicht auf dieser Bridge. Alles läuft mit den übrigen Lampen.',
+        awaited_other:
+            '{{count}} deiner Lampen sind noch nicht auf dieser Bridge. Alles läuft mit denen, die schon da sind.',
+        review: 'Ansehen',
+    },
+    groups: {
+        create: '{{name}} anlegen',
+        use: '{{name}} so verwenden wie auf der Bridge',
+        created: 'Die Gruppe wird angelegt.',
+        createdLater:
+            'Die Gruppe wird angelegt, sobald alle ihre Lampen da sind.',
+        plain: 'Sie wird eine einfache Gruppe, weil ihre Lampen in einem anderen Raum sind oder die Bridge zu alt ist.',
+        notCreated: 'Die Gruppe wird nicht angelegt.',
+        notCreatable: 'Evenglow kann die Gruppe nicht anlegen.',
+        lacks: 'Auf der Bridge ist sie ohne {{names}}.',
+        alsoHas: 'Auf der Bridge enthält sie auch {{names}}.',
+        used: 'Was sie verwendet, folgt der Gruppe der Bridge.',
+        keepsLights: 'Was sie verwendet, behält seine Lampen.',
+        space_one:
+            'Die Bridge hat für alle Apps zusammen noch Platz für {{count}} Gruppe, und hierfür braucht es {{needed}}.',
+        space_other:
+            'Die Bridge hat für alle Apps zusammen noch Platz für {{count}} Gruppen, und hierfür braucht es {{needed}}.',
+        creating: 'Gruppen werden auf der Bridge angelegt …',
+        failed_one:
+            'Die Gruppe {{name}} ließ sich nicht anlegen. Was sie verwendet, erreicht ihre Lampen trotzdem.\n{{reason}}',
+        failed_other:
+            '{{count}} Gruppen ließen sich nicht anlegen, darunter {{name}}. Was sie verwendet, erreicht ihre Lampen trotzdem.\n{{reason}}',
+        skip: 'Auslassen',
+    },
+    schedules: {
+        switchedOff_one:
+            '{{names}} hat keine Lampe mehr und wird ausgeschaltet.',
+        switchedOff_other:
+            'Diese haben keine Lampe mehr und werden ausgeschaltet: {{names}}.',
+        ending_one: '{{names}} läuft gerade und endet, ohne zu schalten.',
+        ending_other:
+            'Diese Timer laufen gerade und enden, ohne zu schalten: {{names}}.',
+        waiting_one:
+            '{{names}} läuft erst, wenn eine der zugehörigen Lampen da ist.',
+        waiting_other:
+            'Diese laufen erst, wenn eine ihrer Lampen da ist: {{names}}.',
+        giveLocation: 'Der Bridge den Standort deines Zuhauses mitteilen',
+        needLocation:
+            'Wecker zur Dämmerung laufen erst, wenn die Bridge einen Standort hat.',
+        conflicts_one:
+            'Bei {{count}} Zeitplan hat die Bridge nicht deine Fassung. Auf seiner Karte unter „Zeitpläne“ kannst du das ändern.',
+        conflicts_other:
+            'Bei {{count}} Zeitplänen hat die Bridge nicht deine Fassung. Auf ihren Karten unter „Zeitpläne“ kannst du das ändern.',
+    },
     move: {
-        waiting:
-            'Deine Presets und Zeitpläne ziehen um, sobald diese Bridge alle ihre Lampen hat. Bis dahin laufen sie nicht.',
-        finish: 'Ohne sie umziehen',
-        title: 'Ohne die fehlenden Lampen umziehen?',
+        title: 'Bridge wechseln',
+        text: 'Deine Räume, Presets, Zeitpläne, Profile und Widget-Tasten ziehen auf diese Bridge um.',
+        willClear:
+            'Evenglows Zeitpläne und Szenen werden von der alten Bridge entfernt.',
+        willStay:
+            'Die alte Bridge ist nicht erreichbar. Evenglows Zeitpläne und Szenen bleiben deshalb auf ihr.',
+        confirm: 'Jetzt umziehen',
+        doneTitle: 'Bridge gewechselt',
+        cleared:
+            'Evenglow hat nichts auf der alten Bridge zurückgelassen. Ihre Lampen, ihre Räume und alles von anderen Apps sind noch dort.',
+        scenesStayed:
+            'Einige verborgene Szenen von Evenglow sind auf der alten Bridge geblieben, ebenso ihre Lampen und Räume.',
+        stayed_one:
+            '{{names}} ist auf der alten Bridge geblieben und kann dort weiter Lampen schalten. Lass diese Bridge ausgesteckt oder setze sie zurück.',
+        stayed_other:
+            'Diese sind auf der alten Bridge geblieben und können dort weiter Lampen schalten: {{names}}. Lass diese Bridge ausgesteckt oder setze sie zurück.',
+    },
+    again: {
+        reading: 'Bridge wird gelesen',
+        text: 'Evenglow richtet deine Räume, Presets und Zeitpläne mit den Lampen ein, die die Bridge jetzt hat. Zeitpläne, die dort fehlen oder geändert sind, werden neu geschrieben.',
+        confirm: 'Einrichten',
+        doneTitle: 'Bridge eingerichtet',
     },
 }

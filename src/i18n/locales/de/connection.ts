@@ -40,9 +40,6 @@ export const connection = {
             'Auf der Bridge fehlen alle deine Lampen oder alle deine Räume. Wurde sie zurückgesetzt?',
         no: 'Nein',
         setUp: 'Neu einrichten',
-        title: 'Alles neu einrichten?',
-        text: 'Evenglow behandelt die Bridge wie eine neue. Sobald du deine Lampen hinzugefügt hast, kommen deine Räume, Presets und Zeitpläne zurück.',
-        yes: 'Einrichten',
     },
     pairAgain: 'Neu koppeln',
 }
@@ -65,6 +62,5 @@ export const setup = {
     secondsLeft: 'Noch {{seconds}} s',
     anotherTitle: 'Zu einer anderen Bridge wechseln?',
     anotherText:
-        'Deine Presets und Zeitpläne ziehen um, sobald die neue Bridge ihre Lampen hat oder du ohne diese fortfährst. Ist die alte Bridge erreichbar, werden Evenglows Zeitpläne dort gelöscht.',
-    anotherYes: 'Bridge wechseln',
+        'Nachdem du ihre Link-Taste gedrückt hast, siehst du, was dorthin umziehen würde. Bis du das bestätigst, ändert sich nichts.',
 }

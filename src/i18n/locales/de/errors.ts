@@ -47,6 +47,8 @@ export const errorCode = {
         'Das Mikrofon ließ sich nicht starten. Vielleicht nutzt es eine andere App.',
     noPosition:
         'Das Telefon konnte seinen Standort nicht genau bestimmen. Prüfe, ob der Standort an ist und Evenglow den genauen Standort nutzen darf.',
+    previewOutdated:
+        'Die Lampen oder Gruppen der Bridge haben sich seit der Vorschau geändert. Prüfe sie noch einmal.',
     secretsLocked:
         'Der sichere Speicher ist gesperrt. Entsperre das Telefon und versuche es erneut.',
     storageFailed:

@@ -32,6 +32,7 @@ export const backup = {
         duplicate: 'The value {{value}} at {{path}} is used twice.',
     },
     exportedAt: 'Exported: {{moment}}',
+    contents: 'What is replaced',
     part: {
         presets: 'Presets',
         alarms: 'Alarms',
@@ -43,12 +44,10 @@ export const backup = {
     replaces: 'In the file: {{incoming}} · now: {{current}}',
     set: 'set',
     none: 'none',
-    newGroups: '{{number}} to create on the bridge, none deleted',
     dropped_one:
-        '{{count}} reference to a light that this bridge lacks is dropped. A schedule or profile that is left with no light is switched off.',
+        '{{count}} reference to a light that this bridge lacks is dropped.',
     dropped_other:
-        '{{count}} references to lights that this bridge lacks are dropped. A schedule or profile that is left with no light is switched off.',
-    missing: 'Missing: {{names}}',
+        '{{count}} references to lights that this bridge lacks are dropped.',
     dangling_one:
         '{{count}} reference to a preset or group that is not in the file is dropped.',
     dangling_other:
@@ -56,11 +55,97 @@ export const backup = {
     confirm: 'Replace my data',
     writing: 'Writing schedules to the bridge: {{written}} of {{total}}',
     doneTitle: 'Backup imported',
-    doneText: 'Your presets, schedules and profiles are back.',
+    doneText: 'Your presets, schedules and profiles are in place.',
+    lights: {
+        title: 'Lights that this bridge lacks',
+        byNumber:
+            'The file does not describe its lights, so they are matched by their numbers on the bridge.',
+        sameName:
+            'This bridge has a light that is also named {{name}}, but it may be a different one. Use it in its place?',
+        sameNameIn:
+            'This bridge has a light in {{room}} that is also named {{name}}, but it may be a different one. Use it in its place?',
+        yes: 'Use it',
+        no: 'No',
+        choose: 'Which light replaces {{name}}?',
+        replacedBy: 'Replaced by {{name}}',
+        noReplacement: 'No replacement',
+        kept_one:
+            'The missing light stays in your presets, schedules and groups, and takes part as soon as you add it to this bridge.',
+        kept_other:
+            'The {{count}} missing lights stay in your presets, schedules and groups. Each takes part as soon as you add it to this bridge.',
+        drop: 'Go on without',
+        wait: 'Wait instead',
+        awaited_one:
+            '{{name}} has not joined this bridge yet. Everything runs with the other lights.',
+        awaited_other:
+            '{{count}} of your lights have not joined this bridge yet. Everything runs with those that have.',
+        review: 'Review',
+    },
+    groups: {
+        create: 'Create {{name}}',
+        use: 'Use {{name}} as it is on the bridge',
+        created: 'It will be created.',
+        createdLater: 'It will be created once all its lights have joined.',
+        plain: 'It becomes a plain group, since its lights are in another room or the bridge is too old.',
+        notCreated: 'It will not be created.',
+        notCreatable: 'Evenglow cannot create it.',
+        lacks: 'On the bridge, it lacks {{names}}.',
+        alsoHas: 'On the bridge, it also has {{names}}.',
+        used: 'Whatever uses it will follow the bridge’s group.',
+        keepsLights: 'Whatever uses it keeps its own lights.',
+        space_one:
+            'The bridge has space for {{count}} more group, for all apps together, and this needs {{needed}}.',
+        space_other:
+            'The bridge has space for {{count}} more groups, for all apps together, and this needs {{needed}}.',
+        creating: 'Creating groups on the bridge…',
+        failed_one:
+            'The group {{name}} could not be created. Whatever uses it still reaches its lights.\n{{reason}}',
+        failed_other:
+            '{{count}} groups could not be created, among them {{name}}. Whatever uses them still reaches their lights.\n{{reason}}',
+        skip: 'Skip',
+    },
+    schedules: {
+        switchedOff_one:
+            '{{names}} is left with no light, and will be switched off.',
+        switchedOff_other:
+            'These are left with no light, and will be switched off: {{names}}.',
+        ending_one: '{{names}} is running, and will end without firing.',
+        ending_other:
+            'These timers are running, and will end without firing: {{names}}.',
+        waiting_one:
+            '{{names}} does not run until one of its lights has joined.',
+        waiting_other:
+            'These do not run until one of their lights has joined: {{names}}.',
+        giveLocation: 'Give the bridge your home’s location',
+        needLocation:
+            'Dusk and dawn alarms do not run until the bridge has a location.',
+        conflicts_one:
+            'The bridge does not hold your version of {{count}} schedule. Its card on Schedules lets you put that right.',
+        conflicts_other:
+            'The bridge does not hold your version of {{count}} schedules. Their cards on Schedules let you put that right.',
+    },
     move: {
-        waiting:
-            'Your presets and schedules move to this bridge as soon as it has all their lights. Until then, they do not run.',
-        finish: 'Move without them',
-        title: 'Move without the missing lights?',
+        title: 'Change bridge',
+        text: 'Your rooms, presets, schedules, profiles and widget buttons move to this bridge.',
+        willClear:
+            'Evenglow’s schedules and scenes will be removed from the old bridge.',
+        willStay:
+            'The old bridge cannot be reached, so Evenglow’s schedules and scenes will stay on it.',
+        confirm: 'Move to this bridge',
+        doneTitle: 'Bridge changed',
+        cleared:
+            'Evenglow left nothing on the old bridge. Its lights, its rooms and all that other apps made are still there.',
+        scenesStayed:
+            'Some of Evenglow’s hidden scenes stayed on the old bridge, along with its lights and rooms.',
+        stayed_one:
+            '{{names}} stayed on the old bridge, and can still switch the lights there. Leave that bridge unplugged, or reset it.',
+        stayed_other:
+            'These stayed on the old bridge, and can still switch the lights there: {{names}}. Leave that bridge unplugged, or reset it.',
+    },
+    again: {
+        reading: 'Reading the bridge',
+        text: 'Evenglow sets up your rooms, presets and schedules with the lights that the bridge has now. Schedules that are missing or changed there are written again.',
+        confirm: 'Set up',
+        doneTitle: 'Bridge set up',
     },
 }

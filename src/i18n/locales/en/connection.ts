@@ -40,9 +40,6 @@ export const connection = {
             'All your lights or all your rooms are missing from the bridge. Was it reset?',
         no: 'No',
         setUp: 'Set up again',
-        title: 'Set everything up again?',
-        text: 'Evenglow treats the bridge as a new one. Once you have added your lights to it, your rooms, presets and schedules come back.',
-        yes: 'Set up',
     },
     pairAgain: 'Pair again',
 }
@@ -65,6 +62,5 @@ export const setup = {
     secondsLeft: '{{seconds}} s left',
     anotherTitle: 'Change to another bridge?',
     anotherText:
-        'Your presets and schedules move to the new bridge once it has their lights, or when you choose to go on without those. If the old bridge is reachable, Evenglow’s schedules are removed from it.',
-    anotherYes: 'Change bridge',
+        'After you press its link button, you see what would move there. Nothing changes until you confirm that.',
 }

@@ -44,6 +44,8 @@ export const errorCode = {
         'The microphone could not be started. Another app may be using it.',
     noPosition:
         'The phone could not tell exactly where it is. Check that location is on, and that Evenglow may use precise location.',
+    previewOutdated:
+        'The bridge’s lights or groups have changed since the preview. Check it again.',
     secretsLocked:
         'The phone’s secure storage is locked. Unlock the phone and try again.',
     storageFailed:

@@ -5,7 +5,13 @@ import {
     presentGroup,
     type KnownGroup,
 } from '../../../domain/lights/knownGroups'
-import { bridgeLeft, groupRemoved, lightRemoved } from '../userData/actions'
+import {
+    bridgeLeft,
+    groupRemoved,
+    lightRemoved,
+    replacementUndone,
+    userDataReplaced,
+} from '../userData/actions'
 import { homeRead } from './actions'
 
 const initialState: KnownGroup[] = []
@@ -24,6 +30,14 @@ export const knownGroupsSlice = createSlice({
     extraReducers: (builder) =>
         builder
             .addCase(bridgeLeft, () => initialState)
+            .addCase(
+                userDataReplaced,
+                (_state, { payload }) => payload.knownGroups,
+            )
+            .addCase(
+                replacementUndone,
+                (_state, { payload }) => payload.knownGroups,
+            )
             .addCase(homeRead, (_state, { payload }) => payload.knownGroups)
             .addCase(groupRemoved, (state, { payload }) =>
                 state.filter(({ group }) => group.id !== payload.id),

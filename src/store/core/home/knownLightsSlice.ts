@@ -2,7 +2,12 @@ import { createSlice } from '@reduxjs/toolkit'
 import { omit } from 'es-toolkit'
 import type { KnownLights } from '../../../domain/lights/knownLights'
 import { cachedLightsLoaded } from '../persistence/actions'
-import { bridgeLeft, lightRemoved } from '../userData/actions'
+import {
+    bridgeLeft,
+    lightRemoved,
+    replacementUndone,
+    userDataReplaced,
+} from '../userData/actions'
 import { homeRead } from './actions'
 
 const initialState: KnownLights = {}
@@ -15,6 +20,14 @@ export const knownLightsSlice = createSlice({
     extraReducers: (builder) =>
         builder
             .addCase(bridgeLeft, () => initialState)
+            .addCase(
+                userDataReplaced,
+                (_state, { payload }) => payload.knownLights,
+            )
+            .addCase(
+                replacementUndone,
+                (_state, { payload }) => payload.knownLights,
+            )
             .addCase(lightRemoved, (state, { payload: id }) =>
                 omit(state, [id]),
             )

@@ -3,6 +3,7 @@ import { tagPrefixFor } from '../../../domain/sync/tag'
 import { MINUTE } from '../../../domain/time/time'
 import { outcomesIn } from '../../../test/background'
 import { aBackup, importText, statusesIn } from '../../../test/backup'
+import { anAlarm } from '../../../test/builders'
 import { anInstallation, SAMPLE_HOME } from '../../../test/installations'
 import { hideAll } from '../../../test/oddReplies'
 import bridgeChangeV1 from '../../../test/samples/installation-v1-bridge-change.json'
@@ -15,6 +16,7 @@ import {
     patternsOn,
 } from '../../../test/schedules'
 import { litNames } from '../../../test/study'
+import { applyPreset } from '../../features/presets/apply'
 import { deleteSchedule } from '../../features/schedules/manage'
 import { selectLights } from '../home/selectors'
 
@@ -183,6 +185,24 @@ describe('what version 1 left unfinished', () => {
         expect(outcomesIn((await open()).app)).toEqual([
             { kind: 'failed', errorCode: 'tooLate' },
         ])
+    })
+
+    it('runs what it can of a change of bridge, beside what was made meanwhile', async () => {
+        const { saved } = bridgeChangeV1
+        const library = { ...saved.library, schedules: [anAlarm()] }
+        const sample = { ...bridgeChangeV1, saved: { ...saved, library } }
+        const { bridge, open } = await anInstallation(sample, {
+            parts: { lights: { 1: SAMPLE_HOME.lights[3] } },
+        })
+
+        const harness = await open()
+        await harness.app.dispatch(applyPreset('evening'))
+
+        expect(litNames(bridge)).toEqual(['Sofa'])
+        expect(statusesIn(harness)).toEqual({
+            'wake-up': 'failed',
+            alarm: 'active',
+        })
     })
 
     it('ends a change of bridge once the lights have joined', async () => {

@@ -2,6 +2,10 @@ import { createMigrate, type MigrationManifest } from 'redux-persist'
 import { number, object } from 'yup'
 import { cacheSchema } from './cacheSchema'
 import { CACHE_MIGRATIONS, SAVED_MIGRATIONS } from './migrations'
+import {
+    finishPendingBridgeChange,
+    type StoredState,
+} from './pendingBridgeChange'
 import { savedSchema } from './savedSchema'
 
 /**
@@ -32,7 +36,8 @@ const versioned = object({ version: number().integer().positive().required() })
 
 export async function parseSaved(text: string): Promise<object> {
     const data = await migrate(text, SAVED_MIGRATIONS, SAVED_VERSION)
-    return savedSchema.validateSync(data, STRICT)
+    savedSchema.validateSync(data, STRICT)
+    return finishPendingBridgeChange(data as StoredState)
 }
 
 export async function parseCache(text: string): Promise<object> {

@@ -144,6 +144,7 @@ const slices = {
         bridgeLightId: text.nullable(),
         abilities: abilities.nullable(),
         absence,
+        isPending: flag.optional(),
     }),
     knownGroups: listOfShape({
         group: object(group).required(),
@@ -182,6 +183,12 @@ const slices = {
         entitlements: recordOfShape({ owned: flag }),
     }),
     pendingRestores: recordOfShape(pendingRestore),
+} satisfies Record<keyof RootState['saved'], ObjectShape[string]>
+
+// A damaged key must not pass for a slice that was never stored.
+export const savedSchema = object({
+    ...slices,
+    // Only in data from version 1.
     pendingBridgeChange: object({
         userData: userDataSchema,
         bridgeId: text.nullable(),
@@ -190,11 +197,6 @@ const slices = {
         doneIds: ids,
         remoteAddress: address.nullable(),
     }).nullable(),
-} satisfies Record<keyof RootState['saved'], ObjectShape[string]>
-
-// A damaged key must not pass for a slice that was never stored.
-export const savedSchema = object({
-    ...slices,
     version: amount,
     _persist: object(),
 }).noUnknown()

@@ -1,15 +1,18 @@
 import { createAction } from '@reduxjs/toolkit'
 import type { RemoteAccess } from '../../../domain/connection/bridge'
 import type { Group } from '../../../domain/lights/group'
-import type { Snapshot } from '../../../domain/snapshot/snapshot'
+import type { KnownGroup } from '../../../domain/lights/knownGroups'
+import type { KnownLights } from '../../../domain/lights/knownLights'
+import type { FiredEvent } from '../../../domain/snapshot/snapshot'
 import type { UserData } from '../../../domain/userData/userData'
 import type { RootState } from '../../types'
 
 interface Replacement {
     userData: UserData
+    knownLights: KnownLights
+    knownGroups: KnownGroup[]
     remote: RemoteAccess | null
-    /** The events that have already fired, each with its instant. */
-    done: { itemId: string; dueAt: number }[]
+    done: FiredEvent[]
 }
 
 export const userDataReplaced = createAction<Replacement>(
@@ -21,8 +24,8 @@ export const replacementUndone = createAction<RootState['saved']>(
     'userData/replacementUndone',
 )
 
-/** The app moves to another bridge, or a reset one, on which none of the old ids means anything. */
-export const bridgeLeft = createAction<Snapshot>('userData/bridgeLeft')
+/** The app moves to another bridge, on which none of the old ids means anything. */
+export const bridgeLeft = createAction('userData/bridgeLeft')
 
 /** The owner removed a light from the bridge. */
 export const lightRemoved = createAction<string>('userData/lightRemoved')

@@ -11,7 +11,6 @@ import {
 import { EMPTY_USER_DATA } from '../../../domain/userData/userData'
 import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
 import {
-    bridgeLeft,
     groupRemoved,
     lightRemoved,
     replacementUndone,
@@ -62,7 +61,6 @@ export const userDataSlice = createSlice({
     },
     extraReducers: (builder) =>
         builder
-            .addCase(bridgeLeft, () => EMPTY_USER_DATA)
             .addCase(
                 userDataReplaced,
                 (_state, { payload }) => payload.userData,

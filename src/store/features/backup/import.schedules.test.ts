@@ -3,6 +3,7 @@ import {
     aBackup,
     applying,
     exportText,
+    homeWithLights,
     importText,
     previewOf,
     seed,
@@ -11,7 +12,7 @@ import {
     uninstall,
     userDataIn,
 } from '../../../test/backup'
-import { anAlarm, anEvent, aPreset } from '../../../test/builders'
+import { anAlarm, anEvent, aPreset, BERLIN } from '../../../test/builders'
 import { credentialOf } from '../../../test/connection'
 import { aPairedHarness } from '../../../test/harness'
 import { aTimer, patternsOn } from '../../../test/schedules'
@@ -21,7 +22,7 @@ import {
     retryFailedSchedules,
     startTimer,
 } from '../schedules/manage'
-import { importSnapshot } from './import'
+import { installSnapshot } from '../snapshot/install'
 
 const WITH_ALARM = aBackup({ schedules: [anAlarm()] })
 const ALARM_TIME = 'W127/T07:00:00'
@@ -65,8 +66,8 @@ it('takes the alarms that it replaces off the bridge, and no other app’s', asy
 
 it('writes the alarms at the next start if the app ends right after the import', async () => {
     const harness = await aPairedHarness()
-    const { snapshot } = await previewOf(harness, WITH_ALARM)
-    await harness.app.dispatch(importSnapshot(snapshot))
+    const preview = await previewOf(harness, WITH_ALARM)
+    await harness.app.dispatch(installSnapshot(preview))
 
     await harness.launch()
     await harness.clock.delay(5000)
@@ -157,3 +158,38 @@ it('does not bring back a deleted timer that the bridge still held', async () =>
     expect(statusesIn(harness)).toEqual({})
     expect(patternsOn(bridge)).toEqual([])
 })
+
+it('shows the timers that will end, and no other', async () => {
+    const harness = await aPairedHarness()
+    await seed(harness, { presets: [aPreset()] })
+    await harness.app.dispatch(startTimer(aTimer({ id: 'goes on' })))
+    await harness.app.dispatch(
+        startTimer(aTimer({ id: 'ends', action: applying('preset') })),
+    )
+
+    const { endingTimers } = await importText(harness, aBackup())
+
+    expect(endingTimers).toMatchObject([{ id: 'ends' }])
+    expect(statusesIn(harness)).toEqual({ 'goes on': 'active', ends: 'off' })
+})
+
+it.each([
+    [true, 'active'],
+    [false, 'failed'],
+])(
+    'offers the home’s location for a dusk alarm: answered %s, the alarm is %s',
+    async (givesLocation, status) => {
+        const harness = await aPairedHarness({ home: homeWithLights(['A']) })
+        const backup = aBackup({
+            schedules: [anAlarm({ trigger: { kind: 'dusk', delayMin: 0 } })],
+            geoHome: { ...BERLIN, radiusM: 200, enabled: false },
+        })
+
+        const { lacksLocation } = await importText(harness, backup, {
+            givesLocation,
+        })
+
+        expect(lacksLocation).toBe(true)
+        expect(statusesIn(harness)).toEqual({ alarm: status })
+    },
+)

@@ -1,20 +1,22 @@
 import { range } from 'es-toolkit'
 import { MAX_BACKUP_BYTES } from '../../../domain/backup/parse'
+import { NO_CHOICES } from '../../../domain/snapshot/preview'
 import {
     aBackup,
     applying,
     exportText,
-    seed,
     homeWithLights,
     importText,
-    userDataIn,
     previewOf,
+    seed,
+    userDataIn,
 } from '../../../test/backup'
 import { anAlarm, aPreset, aProfile } from '../../../test/builders'
 import { REMOTE_ADDRESS, setUpRemote } from '../../../test/connection'
-import { patternsOn } from '../../../test/schedules'
 import { aPairedHarness } from '../../../test/harness'
+import { patternsOn } from '../../../test/schedules'
 import { applyPreset } from '../presets/apply'
+import { installSnapshot } from '../snapshot/install'
 import { pickBackup } from './import'
 
 const BACKUP = aBackup({ presets: [aPreset({ id: 'incoming' })] })
@@ -176,4 +178,32 @@ it.each([
     await importText(harness, aBackup({ remoteAddress: address }))
 
     expect(harness.app.state().saved.bridge?.remote).toEqual({ address, plain })
+})
+
+it('changes nothing when it is cancelled while the bridge is slow', async () => {
+    const harness = await aSeededHarness()
+    const preview = await previewOf(harness, BACKUP)
+    const cancel = new AbortController()
+    harness.bridge.switches.latencyMs = 1000
+
+    const importing = harness.app.dispatch(
+        installSnapshot(preview, NO_CHOICES, cancel.signal),
+    )
+    await harness.clock.delay(500)
+    cancel.abort()
+
+    expect(await importing).toBe(false)
+    expect(userDataIn(harness)).toBe(harness.before)
+})
+
+it('changes nothing if a light has gone since the preview', async () => {
+    const harness = await aSeededHarness()
+    const preview = await previewOf(harness, BACKUP)
+    harness.bridge.call('DELETE', '/lights/1')
+
+    await expect(
+        harness.app.dispatch(installSnapshot(preview)),
+    ).rejects.toThrow('previewOutdated')
+
+    expect(userDataIn(harness)).toBe(harness.before)
 })

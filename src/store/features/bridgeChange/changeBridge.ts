@@ -1,102 +1,168 @@
 import { noop } from 'es-toolkit'
 import { ignoreAppErrors, ignoring } from '../../../domain/common/appError'
 import type { Bridge } from '../../../domain/connection/bridge'
-import { joinUserData } from '../../../domain/snapshot/merge'
+import { dueAt, type Schedule } from '../../../domain/schedules/schedule'
+import {
+    NO_CHOICES,
+    type Choices,
+    type Preview,
+} from '../../../domain/snapshot/preview'
+import { canFire } from '../../../domain/sync/resource'
 import { isEnding } from '../../../domain/sync/syncRecord'
 import { readBridgeResources } from '../../core/bridgeResources/refresh'
 import { selectHeld } from '../../core/bridgeResources/selectors'
 import { bridgePaired } from '../../core/connection/bridgeSlice'
 import {
     requireBridge,
+    selectBridge,
     selectIsReadOnly,
 } from '../../core/connection/selectors'
-import { refreshHome } from '../../core/home/refresh'
 import { bridgeLeft } from '../../core/userData/actions'
 import { saveEdit } from '../../core/userData/saveEdit'
+import { selectSchedules } from '../../core/userData/selectors'
 import { deleteResources } from '../../sync/execute'
-import { selectSyncRecords } from '../../sync/selectors'
+import { selectSyncRecord, selectSyncRecords } from '../../sync/selectors'
 import { writeRequested } from '../../sync/syncRecordsSlice'
-import type { AppThunk } from '../../types'
+import type { AppThunk, RootState } from '../../types'
 import { stopEffect } from '../effects/session'
-import { installSnapshot } from '../snapshot/install'
-import { selectSnapshot } from '../snapshot/selectors'
-import { selectFittedBridgeChange } from './selectors'
+import { replaceUserData } from '../snapshot/install'
+import {
+    assertStillTrue,
+    readPreview,
+    readPreviewAgain,
+} from '../snapshot/preview'
 
-/** Puts the user data aside and moves to another bridge. `finishBridgeChange` sets it up there. */
-export function changeBridge(next: Bridge): AppThunk {
+/** What of the app's own stayed on the old bridge. */
+export interface LeftBehind {
+    /** These can still switch its lights. */
+    schedules: Schedule[]
+    /** False if any scene, schedule or rule may be left, whether or not it can fire. */
+    isCleared: boolean
+}
+
+/** Reads a bridge whose credential has just been stored. Null if that was cancelled. */
+export function previewBridgeChange(
+    next: Bridge,
+    signal: AbortSignal,
+): AppThunk<Promise<Preview | null>> {
+    return async (dispatch) => {
+        const forget = (): Promise<void> =>
+            dispatch(forgetUnlessPaired(next.id))
+        const preview = await dispatch(readPreview(next)).catch(
+            async (error: unknown) => {
+                await forget()
+                throw error
+            },
+        )
+        if (!signal.aborted) return preview
+        await forget()
+        return null
+    }
+}
+
+/** Moves the user data to the bridge of the preview. Resolves to null if it was cancelled in time. */
+export function changeBridge(
+    shown: Preview,
+    choices: Choices = NO_CHOICES,
+    signal?: AbortSignal,
+): AppThunk<Promise<LeftBehind | null>> {
     return async (dispatch, getState, { services, mutexes }) => {
+        async function move(): Promise<LeftBehind | null> {
+            const preview = await dispatch(readPreviewAgain(shown))
+            assertStillTrue(shown, preview)
+
+            const wasRead = await dispatch(clearOldBridge(signal))
+            const leftBehind = selectLeftBehind(
+                getState(),
+                wasRead,
+                services.clock.now(),
+            )
+            const switchBridge = [
+                bridgeLeft(),
+                bridgePaired(preview.destination.bridge),
+            ]
+            const isMoved = await dispatch(
+                replaceUserData(preview, choices, signal, switchBridge),
+            )
+            return isMoved ? leftBehind : null
+        }
+
         const previous = requireBridge(getState())
         await dispatch(stopEffect()).catch(ignoreAppErrors)
-        const move = (): Promise<void> => dispatch(moveTo(next))
-        await mutexes.snapshot.run(() => mutexes.sync.run(move))
-        await services.secrets.remove(previous.id).catch(noop)
-    }
-}
-
-/**
- * Finishes a change of bridge once nothing would be lost. Lights join a new
- * bridge one by one, so a missing one may well be on its way.
- */
-export function finishBridgeChange(): AppThunk {
-    return (dispatch, getState, { mutexes }) =>
-        mutexes.snapshot.coalesce(async () => {
-            const fitted = selectFittedBridgeChange(getState())
-            if (fitted?.droppedCount === 0 && fitted.snapshot.lights.length > 0)
-                await dispatch(installPending())
-        })
-}
-
-/** Finishes a change of bridge without the lights that are still missing. */
-export function finishBridgeChangeNow(): AppThunk {
-    return (dispatch, _getState, { mutexes }) =>
-        mutexes.snapshot.run(async () => {
-            await dispatch(refreshHome())
-            await dispatch(installPending())
-        })
-}
-
-function installPending(): AppThunk {
-    return async (dispatch, getState) => {
-        const fitted = selectFittedBridgeChange(getState())
-        if (fitted === null) return
-
-        await dispatch(
-            installSnapshot(fitted.snapshot, (pending, current) => ({
-                userData: joinUserData(pending.userData, current.userData),
-                remoteAddress: current.remoteAddress ?? pending.remoteAddress,
-            })),
+        const leftBehind = await mutexes.snapshot.run(() =>
+            mutexes.sync.run(move),
         )
+        await dispatch(forgetUnlessPaired(previous.id))
+        return leftBehind
     }
 }
 
-function moveTo(next: Bridge): AppThunk {
-    return async (dispatch, getState) => {
-        if (!selectIsReadOnly(getState())) await dispatch(clearOldBridge())
-
-        dispatch(bridgeLeft(selectSnapshot(getState())))
-        await dispatch(saveEdit(bridgePaired(next)))
-    }
+/** Removes the credential of a bridge that the app has left, or did not move to after all. */
+export function forgetUnlessPaired(bridgeId: string): AppThunk {
+    return (_dispatch, getState, { services, mutexes }) =>
+        mutexes.snapshot.run(async () => {
+            if (selectBridge(getState())?.id !== bridgeId)
+                await services.secrets.remove(bridgeId).catch(noop)
+        })
 }
 
-// Its alarms would otherwise keep firing where this app no longer shows them.
-function clearOldBridge(): AppThunk {
+/** Its alarms would otherwise keep firing where this app no longer shows them. Tells whether it answered. */
+function clearOldBridge(signal?: AbortSignal): AppThunk<Promise<boolean>> {
     return async (dispatch, getState) => {
-        const itemIds = Object.entries(selectSyncRecords(getState()))
-            .filter(
-                ([, { status }]) =>
-                    status.kind !== 'otherPhone' && !isEnding(status),
-            )
-            .map(([id]) => id)
-        // If the app ends halfway, it starts on the old bridge and writes them again.
-        await dispatch(saveEdit(writeRequested(itemIds)))
-        try {
-            await dispatch(readBridgeResources())
-            for (const id of itemIds)
+        if (selectIsReadOnly(getState())) return false
+        const wasRead = await dispatch(readBridgeResources()).then(
+            () => true,
+            ignoreAppErrors,
+        )
+        if (wasRead !== true) return false
+
+        for (const id of selectOwnItemIds(getState())) {
+            if (signal?.aborted) break
+            // If the move is cancelled, or the app ends halfway, the item is written again.
+            await dispatch(saveEdit(writeRequested([id])))
+            try {
                 await dispatch(
                     deleteResources(selectHeld(getState(), id)),
                 ).catch(ignoring('refused'))
-        } catch (error) {
-            ignoreAppErrors(error)
+            } catch (error) {
+                ignoreAppErrors(error)
+                break
+            }
         }
+        return true
+    }
+}
+
+/** The items that this phone has put on the bridge, and that are not over. */
+function selectOwnItemIds(state: RootState): string[] {
+    return Object.entries(selectSyncRecords(state))
+        .filter(
+            ([, { status }]) =>
+                status.kind !== 'otherPhone' && !isEnding(status),
+        )
+        .map(([id]) => id)
+        .filter((id) => selectHeld(state, id).length > 0)
+}
+
+function selectLeftBehind(
+    state: RootState,
+    wasRead: boolean,
+    now: number,
+): LeftBehind {
+    // With no reading, the records tell what the bridge may hold.
+    function mayBeThere(id: string): boolean {
+        const { status, isWriteUnconfirmed } = selectSyncRecord(state, id)
+        return !wasRead && (status.kind === 'active' || isWriteUnconfirmed)
+    }
+    return {
+        schedules: selectSchedules(state)
+            .filter((schedule) => dueAt(schedule) > now)
+            .filter(
+                ({ id }) =>
+                    mayBeThere(id) || selectHeld(state, id).some(canFire),
+            ),
+        isCleared: Object.keys(selectSyncRecords(state)).every(
+            (id) => !mayBeThere(id) && selectHeld(state, id).length === 0,
+        ),
     }
 }

@@ -1,10 +1,16 @@
 import { aFakeLight } from '../../../../dev/fake-bridge/homes'
+import { NO_CHOICES } from '../../../domain/snapshot/preview'
 import { MINUTE } from '../../../domain/time/time'
+import { setUpAgain } from '../../../test/backup'
 import { hideAll } from '../../../test/oddReplies'
 import { heldBy, patternsOn } from '../../../test/schedules'
 import { aStudy, DESK, STUDY_LIGHTS, type Study } from '../../../test/study'
-import { finishBridgeChangeNow } from './changeBridge'
-import { dismissReset, selectIsResetSuspected, setUpAfterReset } from './reset'
+import { installSnapshot } from '../snapshot/install'
+import {
+    dismissReset,
+    previewSetUpAgain,
+    selectIsResetSuspected,
+} from './reset'
 
 const isOffered = ({ app }: Study) => selectIsResetSuspected(app().state())
 
@@ -80,6 +86,14 @@ describe('the offer to set up again', () => {
         expect(isOffered(harness)).toBe(false)
     })
 
+    it('ends once it is taken, though no light is back yet', async () => {
+        const harness = await afterReset(await aStudy())
+
+        await setUpAgain(harness.app())
+
+        expect(isOffered(harness)).toBe(false)
+    })
+
     it('is made for a reset that follows a declined offer', async () => {
         const harness = await aStudy()
         await harness.edit(dismissReset())
@@ -94,7 +108,7 @@ describe('setting up again', () => {
         const harness = await afterReset(await aStudy())
         await addLights(harness, IN_ANOTHER_ORDER)
 
-        await harness.edit(setUpAfterReset())
+        await setUpAgain(harness.app())
         await harness.waitForPolls()
 
         expect(patternsOn(harness.bridge)).toEqual(['W127/T07:00:00'])
@@ -104,7 +118,7 @@ describe('setting up again', () => {
     it('waits for lights that are added later', async () => {
         const harness = await afterReset(await aStudy())
 
-        await harness.edit(setUpAfterReset())
+        await setUpAgain(harness.app())
         await addLights(harness, IN_ANOTHER_ORDER)
 
         expect(await harness.litInTheMorning()).toEqual(STUDY_LIGHTS)
@@ -121,7 +135,7 @@ describe('setting up again', () => {
         await addLights(await afterReset(harness), IN_ANOTHER_ORDER)
         await clock.delay(11 * MINUTE)
 
-        await harness.edit(setUpAfterReset())
+        await setUpAgain(harness.app())
         await waitForPolls()
 
         expect(Object.values(bridge.groups())).toMatchObject([
@@ -136,7 +150,7 @@ describe('setting up again', () => {
         hideAll(harness.bridge, 'lights')
         await harness.waitForPolls()
 
-        await harness.edit(setUpAfterReset())
+        await setUpAgain(harness.app())
         harness.bridge.clearFaults()
         await harness.waitForPolls()
 
@@ -146,11 +160,20 @@ describe('setting up again', () => {
 
     it('drops no light that one reply leaves out when the owner finishes early', async () => {
         const harness = await afterReset(await aStudy())
-        await harness.edit(setUpAfterReset())
+        await setUpAgain(harness.app())
         await addLights(harness, ['Desk'])
 
+        const preview = await harness.app().dispatch(previewSetUpAgain())
+
         hideAll(harness.bridge, 'lights')
-        await harness.edit(finishBridgeChangeNow())
+        await expect(
+            harness.edit(
+                installSnapshot(preview, {
+                    ...NO_CHOICES,
+                    dropsMissingLights: true,
+                }),
+            ),
+        ).rejects.toThrow('previewOutdated')
 
         expect(await harness.litInTheMorning()).toEqual(['Desk'])
     })

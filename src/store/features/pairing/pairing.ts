@@ -7,11 +7,12 @@ import {
 import { AppError, failWith } from '../../../domain/common/appError'
 import type { Address } from '../../../domain/connection/address'
 import type { FoundBridge } from '../../../domain/connection/bridge'
+import type { Preview } from '../../../domain/snapshot/preview'
 import { bridgePaired } from '../../core/connection/bridgeSlice'
 import { selectBridge } from '../../core/connection/selectors'
 import { saveEdit } from '../../core/userData/saveEdit'
 import type { AppThunk } from '../../types'
-import { changeBridge } from '../bridgeChange/changeBridge'
+import { previewBridgeChange } from '../bridgeChange/changeBridge'
 
 const LOOK_UP_TIMEOUT_MS = 5000
 
@@ -36,25 +37,31 @@ export function lookUpBridge(address: Address): AppThunk<Promise<FoundBridge>> {
     }
 }
 
-/** Waits for the link button, then stores the bridge and its credential. */
-export function pairBridge(found: FoundBridge, signal: AbortSignal): AppThunk {
+/**
+ * Waits for the link button, then stores the bridge and its credential. For another
+ * bridge than the paired one, it resolves to a preview, and `changeBridge` does the rest.
+ */
+export function pairBridge(
+    found: FoundBridge,
+    signal: AbortSignal,
+): AppThunk<Promise<Preview | null>> {
     return async (dispatch, getState, { services }) => {
         const previous = selectBridge(getState())
         const same = previous?.id === found.id ? previous : null
         if (same?.pin && found.pin === null) throw new AppError('notEncrypted')
 
         const credential = await awaitLinkButton(services, found, signal)
-        if (credential === null || signal.aborted) return
+        if (credential === null || signal.aborted) return null
 
         await services.secrets
             .write(found.id, credential)
             .catch(failWith('secretsLocked'))
         const lastSeen = new Date(services.clock.now()).toISOString()
         const bridge = { ...found, remote: same?.remote ?? null, lastSeen }
-        await dispatch(
-            previous && !same
-                ? changeBridge(bridge)
-                : saveEdit(bridgePaired(bridge)),
-        )
+        if (previous && !same)
+            return dispatch(previewBridgeChange(bridge, signal))
+
+        await dispatch(saveEdit(bridgePaired(bridge)))
+        return null
     }
 }

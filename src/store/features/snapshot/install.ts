@@ -1,116 +1,103 @@
-import { ignoring } from '../../../domain/common/appError'
+import type { UnknownAction } from '@reduxjs/toolkit'
+import { ignoreAppErrors } from '../../../domain/common/appError'
 import { hasPlainConsent } from '../../../domain/connection/remoteAccess'
+import { planInstall } from '../../../domain/snapshot/planInstall'
 import {
-    canHaveGroup,
-    type Group,
-    type GroupDraft,
-} from '../../../domain/lights/group'
-import { lightsWithoutRoom } from '../../../domain/lights/target'
-import { dueAt } from '../../../domain/schedules/schedule'
-import {
-    canBeCreated,
-    matchGroup,
-    repointGroup,
-} from '../../../domain/snapshot/matchGroups'
-import type { Snapshot } from '../../../domain/snapshot/snapshot'
+    NO_CHOICES,
+    type Choices,
+    type Preview,
+} from '../../../domain/snapshot/preview'
+import { firedEvents } from '../../../domain/snapshot/snapshot'
 import { bridgeNow } from '../../core/bridgeResources/calendar'
-import { requireBridge } from '../../core/connection/selectors'
-import { saveGroup } from '../../core/groups/manage'
-import { selectGroups, selectHome } from '../../core/home/selectors'
+import { refreshHome } from '../../core/home/refresh'
 import {
     replacementUndone,
     userDataReplaced,
 } from '../../core/userData/actions'
 import { saveEdit } from '../../core/userData/saveEdit'
-import type { AppThunk, RootState } from '../../types'
-import { selectKeptUserData } from './selectors'
+import type { AppThunk } from '../../types'
+import { assertStillTrue, updatePreview } from './preview'
 
-type SnapshotContent = Pick<Snapshot, 'userData' | 'remoteAddress'>
-
-/** Makes the data to store from the snapshot's data and the phone's. */
-export type Combine = (
-    incoming: SnapshotContent,
-    current: SnapshotContent,
-) => SnapshotContent
+/** Carries out a preview on the paired bridge. Resolves to false if it was cancelled in time. */
+export function installSnapshot(
+    preview: Preview,
+    choices: Choices = NO_CHOICES,
+    signal?: AbortSignal,
+): AppThunk<Promise<boolean>> {
+    return (dispatch, _getState, { mutexes }) =>
+        mutexes.snapshot.run(async () => {
+            await dispatch(refreshHome()).catch(ignoreAppErrors)
+            return mutexes.sync.run(() =>
+                dispatch(replaceUserData(preview, choices, signal)),
+            )
+        })
+}
 
 /**
- * The caller must hold the `snapshot` mutex. Finds or makes the groups, then
- * stores the user data. Its schedules reach the bridge like any other edit.
+ * Stores the plan, after `firstActions`, whole or not at all. Its groups and schedules
+ * then reach the bridge by themselves. The caller must hold the `sync` mutex, so that
+ * no sync acts on the new data before it is stored.
  */
-export function installSnapshot(
-    snapshot: Snapshot,
-    combine: Combine,
-): AppThunk {
-    return async (dispatch, _getState, { mutexes }) => {
-        let { userData } = snapshot
-        for (const group of snapshot.groups) {
-            userData = repointGroup(
-                userData,
-                group,
-                await dispatch(matchOrCreate(group)),
-            )
-        }
-        // No sync may act on the new user data before it is safely stored.
-        await mutexes.sync.run(() =>
-            dispatch(replaceUserData({ ...snapshot, userData }, combine)),
-        )
-    }
-}
+export function replaceUserData(
+    shown: Preview,
+    choices: Choices,
+    signal?: AbortSignal,
+    firstActions: UnknownAction[] = [],
+): AppThunk<Promise<boolean>> {
+    return (dispatch, getState, { mutexes }) =>
+        mutexes.lightsAndGroups.run(async () => {
+            if (signal?.aborted) return false
+            const preview = dispatch(updatePreview(shown))
+            assertStillTrue(shown, preview)
 
-function matchOrCreate(group: Group): AppThunk<Promise<Group | undefined>> {
-    return async (dispatch, getState) => {
-        const match = matchGroup(group, selectGroups(getState()))
-        if (match !== undefined || !canBeCreated(group)) return match
-        return dispatch(saveGroup(draftOf(group, getState()))).catch(
-            ignoring('groupsFull', 'refused'),
-        )
-    }
-}
-
-// An import takes no light out of a room. Such a room comes back as a plain group.
-function draftOf(
-    { name, kind, roomClass, lightIds }: Group,
-    state: RootState,
-): GroupDraft {
-    const roomless = lightsWithoutRoom(selectHome(state)).map(({ id }) => id)
-    const wouldMoveLights =
-        kind === 'room' && lightIds.some((id) => !roomless.includes(id))
-    return wouldMoveLights || !canHaveGroup(requireBridge(state), kind)
-        ? { name, lightIds, kind: 'group', roomClass: null }
-        : { name, lightIds, kind, roomClass }
-}
-
-function replaceUserData(incoming: Snapshot, combine: Combine): AppThunk {
-    return async (dispatch, getState, { services }) => {
-        const before = getState().saved
-        const known = before.bridge?.remote ?? null
-        const { userData, remoteAddress: address } = combine(incoming, {
-            userData: selectKeptUserData(getState()),
-            remoteAddress: known?.address ?? null,
+            const before = getState().saved
+            const replacement = dispatch(replacementFor(preview, choices))
+            try {
+                await dispatch(saveEdit(...firstActions, replacement))
+            } catch (error) {
+                dispatch(replacementUndone(before))
+                throw error
+            }
+            if (choices.givesLocation) await dispatch(giveLocation(preview))
+            return true
         })
-        const now = bridgeNow(getState(), services.clock)
-        const done = incoming.userData.schedules
-            .map((schedule) => ({
-                itemId: schedule.id,
-                dueAt: dueAt(schedule),
-            }))
-            .filter(
-                (item) =>
-                    incoming.doneIds.includes(item.itemId) && item.dueAt <= now,
-            )
-        // Consent to plain HTTP was given on this phone for one address, and no file can give it.
-        const remote = address && {
-            address,
-            plain: hasPlainConsent(known, address),
-        }
+}
 
-        try {
-            await dispatch(
-                saveEdit(userDataReplaced({ userData, remote, done })),
-            )
-        } catch (error) {
-            dispatch(replacementUndone(before))
-            throw error
-        }
+function replacementFor(
+    preview: Preview,
+    choices: Choices,
+): AppThunk<UnknownAction> {
+    return (_dispatch, getState, { services }) => {
+        const { snapshot, destination } = preview
+        const { userData, knownLights, knownGroups } = planInstall(
+            preview,
+            choices,
+        )
+        const address = snapshot.remoteAddress
+        return userDataReplaced({
+            userData,
+            knownLights,
+            knownGroups,
+            // Consent to plain HTTP was given on this phone for one address, and no file can give it.
+            remote: address && {
+                address,
+                plain: hasPlainConsent(destination.bridge.remote, address),
+            },
+            done: firedEvents(snapshot, bridgeNow(getState(), services.clock)),
+        })
+    }
+}
+
+// If this fails, each dusk or dawn alarm says that the bridge has no location.
+function giveLocation({
+    snapshot,
+    destination: { daylight },
+}: Preview): AppThunk {
+    return async (_dispatch, _getState, { bridge }) => {
+        const { geoHome } = snapshot.userData
+        if (daylight && geoHome)
+            await bridge
+                .setSunLocation(daylight, geoHome)
+                .catch(ignoreAppErrors)
     }
 }

@@ -1,10 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { pick } from 'es-toolkit'
-import { withAbsentMembers } from '../../../domain/lights/knownGroups'
-import { joinSnapshots } from '../../../domain/snapshot/merge'
+import { pick, unionBy } from 'es-toolkit'
+import { allAbsentSince } from '../../../domain/lights/absence'
+import {
+    withAbsentMembers,
+    type KnownGroup,
+} from '../../../domain/lights/knownGroups'
+import { isPendingGroup } from '../../../domain/lights/pending'
 import type { Snapshot } from '../../../domain/snapshot/snapshot'
 import type { UserData } from '../../../domain/userData/userData'
 import { referencesIn } from '../../../domain/userData/uses'
+import { selectKnownGroups } from '../../core/home/selectors'
 import { selectUserData } from '../../core/userData/selectors'
 import { selectSyncRecords } from '../../sync/selectors'
 import type { RootState } from '../../types'
@@ -20,19 +25,13 @@ export const selectKeptUserData = createSelector(
     }),
 )
 
-/** All that the owner has, with what still waits to come over from another bridge. */
+/** All that the owner has, with the lights and groups that are absent or pending. */
 export const selectSnapshot = createSelector(
     [(state: RootState) => state.saved, selectKeptUserData],
     (saved, userData): Snapshot => {
-        const {
-            pendingBridgeChange,
-            bridge,
-            knownLights,
-            knownGroups,
-            syncRecords,
-        } = saved
+        const { bridge, knownLights, knownGroups, syncRecords } = saved
         const used = referencesIn(userData)
-        const current: Snapshot = {
+        return {
             userData,
             bridgeId: bridge?.id ?? null,
             lights: Object.values(knownLights).map((light) =>
@@ -42,7 +41,9 @@ export const selectSnapshot = createSelector(
             groups: knownGroups
                 .filter(
                     ({ group, absence }) =>
-                        !absence?.isConfirmed || used.group.has(group.id),
+                        !absence?.isConfirmed ||
+                        used.group.has(group.id) ||
+                        isPendingGroup(group),
                 )
                 .map(withAbsentMembers),
             doneIds: userData.schedules
@@ -50,8 +51,28 @@ export const selectSnapshot = createSelector(
                 .filter((id) => syncRecords[id]?.status.kind === 'done'),
             remoteAddress: bridge?.remote?.address ?? null,
         }
-        return pendingBridgeChange
-            ? joinSnapshots(pendingBridgeChange, current)
-            : current
     },
 )
+
+/** The known groups that this bridge has listed at some time. */
+export const selectEverListedGroups = createSelector(
+    [selectKnownGroups],
+    (known): KnownGroup[] =>
+        known.filter(({ group }) => !isPendingGroup(group)),
+)
+
+/** The snapshot with every group that a reset took, however long ago that was. */
+export function selectSnapshotBeforeReset(state: RootState): Snapshot {
+    const snapshot = selectSnapshot(state)
+    const knownGroups = selectEverListedGroups(state)
+    const resetAt = allAbsentSince(knownGroups)
+    if (resetAt === null) return snapshot
+
+    const lostGroups = knownGroups
+        .filter(({ absence }) => absence?.since === resetAt)
+        .map(({ group }) => group)
+    return {
+        ...snapshot,
+        groups: unionBy(snapshot.groups, lostGroups, ({ id }) => id),
+    }
+}

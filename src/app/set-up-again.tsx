@@ -1,0 +1,1 @@
+export { SetUpAgainScreen as default } from '../screens/settings/SetUpAgainScreen'

@@ -1,0 +1,119 @@
+import { differenceBy } from 'es-toolkit'
+import type { Group } from '../lights/group'
+import type { KnownGroup } from '../lights/knownGroups'
+import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
+import { dueAt, type Schedule } from '../schedules/schedule'
+import { withoutGroup } from '../userData/removals'
+import type { UserData } from '../userData/userData'
+import {
+    itemsWithoutLights,
+    switchOff,
+    type SwitchableItems,
+} from './itemsWithoutLights'
+import { keepTimers } from './keepTimers'
+import {
+    groupsToCreate,
+    planGroups,
+    repointGroups,
+    type GroupPlan,
+} from './planGroups'
+import { planLights, type LightsPlan } from './planLights'
+import { listedLights, NO_CHOICES, type Choices, type Preview } from './preview'
+
+export interface InstallPlan extends Omit<LightsPlan, 'groups'> {
+    knownGroups: KnownGroup[]
+    groups: GroupPlan[]
+    /** These are left with no light. */
+    switchedOff: SwitchableItems
+    /** These are running now, and will not fire. */
+    endingTimers: Schedule[]
+    /** These have only pending lights, and start once one of them joins the bridge. */
+    waiting: SwitchableItems
+    /** A dusk or dawn alarm cannot run until the bridge has a location. */
+    lacksLocation: boolean
+}
+
+const idOf = ({ id }: { id: string }): string => id
+
+/**
+ * The whole result of an import or a change of bridge. The preview shows this very
+ * plan, and the install stores it, so the two cannot differ.
+ */
+export function planInstall(
+    preview: Preview,
+    choices: Choices = NO_CHOICES,
+): InstallPlan {
+    const { destination, current, now } = preview
+    const lights = planLights(preview, choices)
+    const groups = planGroups(lights.groups, destination, choices)
+    const knownGroups = [
+        ...destination.knownGroups.filter(({ absence }) => absence === null),
+        ...groupsToCreate(groups).map((group) => pendingGroup(group, now)),
+    ]
+    const allGroups = knownGroups.map(({ group }) => group)
+
+    const fitted = withTimers(repointGroups(lights.userData, groups), preview)
+    const withoutLights = itemsWithoutLights(
+        fitted,
+        allGroups,
+        Object.keys(lights.knownLights),
+    )
+    const userData = switchOff(fitted, withoutLights)
+    const waiting = itemsWithoutLights(
+        userData,
+        allGroups,
+        listedLights(destination).map(idOf),
+    )
+
+    const upcoming = ({ schedules }: SwitchableItems): Schedule[] =>
+        schedules.filter(
+            (schedule) => schedule.enabled && dueAt(schedule) > now,
+        )
+    return {
+        ...lights,
+        userData,
+        knownGroups,
+        groups,
+        switchedOff: {
+            ...withoutLights,
+            schedules: upcoming(withoutLights).filter((each) => !isTimer(each)),
+        },
+        endingTimers: differenceBy(
+            upcoming(current).filter(isTimer),
+            upcoming(userData).filter(isTimer),
+            idOf,
+        ),
+        waiting: { ...waiting, schedules: upcoming(waiting) },
+        lacksLocation:
+            destination.daylight?.hasLocation === false &&
+            upcoming(userData).some(followsSun),
+    }
+}
+
+// The absent groups are forgotten, so a timer that aims at one gets its lights.
+function withTimers(
+    incoming: UserData,
+    { kind, current, destination }: Preview,
+): UserData {
+    if (kind !== 'import') return incoming
+    const kept = destination.knownGroups
+        .filter(({ absence }) => absence !== null)
+        .reduce((data, { group }) => withoutGroup(data, group), current)
+    return keepTimers(incoming, kept)
+}
+
+function pendingGroup(group: Group, now: number): KnownGroup {
+    return {
+        group: { ...group, bridgeGroupId: NO_BRIDGE_GROUP_ID },
+        absence: { since: now, isConfirmed: true },
+        absentMembers: {},
+    }
+}
+
+function isTimer({ kind }: Schedule): boolean {
+    return kind === 'timer'
+}
+
+function followsSun(schedule: Schedule): boolean {
+    return schedule.kind === 'alarm' && schedule.trigger.kind !== 'time'
+}
