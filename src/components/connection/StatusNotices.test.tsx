@@ -84,7 +84,7 @@ it('starts a change of bridge once the owner confirms a reset', async () => {
     await tapText('Set up')
 
     expect(
-        await screen.findByText(/have not joined this bridge/),
+        await screen.findByText('Bridge set up'),
     ).toBeOnTheScreen()
 })
 

@@ -111,5 +111,6 @@ function describe(
             ),
         isCreated && onBridge.kind !== group.kind && t('backup.groups.plain'),
         !isUsed && t('backup.groups.keepsLights'),
+        kind === 'differs' && !isUsed && t('backup.groups.canFollow'),
     ]).join(' ')
 }

@@ -71,7 +71,7 @@ it('shows what comes in and what it replaces', async () => {
     expect(screen.getByText('It will be created.')).toBeOnTheScreen()
     expect(
         screen.getByText(
-            /^On the bridge, it also has .* keeps its own lights\.$/,
+            /^On the bridge, it also has .* keeps its own lights/,
         ),
     ).toBeOnTheScreen()
 })

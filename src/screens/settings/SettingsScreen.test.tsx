@@ -146,7 +146,7 @@ describe('another bridge', () => {
         await seed(harness, { presets: [aPreset()] })
         const next = aNewBridge(harness, {
             home: homeWithLights(['Porch', 'Other'], {
-                1: { name: 'Hall', lights: ['2'] },
+                1: { name: 'Hall', class: 'Hallway', lights: ['2'] },
             }),
         })
         next.call('PUT', '/lights/2', { name: 'Desk' })

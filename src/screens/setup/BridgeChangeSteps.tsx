@@ -78,7 +78,7 @@ export function BridgeChangeResult({
                     tone="error"
                     text={t('backup.move.stayed', {
                         count: schedules.length,
-                        names: schedules.map(scheduleName).join(', '),
+                        names: schedules.map(scheduleName).join('\n'),
                     })}
                 />
             ) : (

@@ -95,6 +95,7 @@ export const backup = {
         alsoHas: 'Auf der Bridge enthält sie auch {{names}}.',
         used: 'Was sie verwendet, folgt der Gruppe der Bridge.',
         keepsLights: 'Was sie verwendet, behält seine Lampen.',
+        canFollow: 'Schalte dies ein, um stattdessen der Gruppe der Bridge zu folgen.',
         space_one:
             'Die Bridge hat für alle Apps zusammen noch Platz für {{count}} Gruppe, und hierfür braucht es {{needed}}.',
         space_other:
@@ -130,7 +131,7 @@ export const backup = {
         title: 'Bridge wechseln',
         text: 'Deine Räume, Presets, Zeitpläne, Profile und Widget-Tasten ziehen auf diese Bridge um.',
         willClear:
-            'Evenglows Zeitpläne und Szenen werden von der alten Bridge entfernt.',
+            'Wenn die alte Bridge antwortet, werden Evenglows Zeitpläne und Szenen von ihr entfernt.',
         willStay:
             'Die alte Bridge ist nicht erreichbar. Evenglows Zeitpläne und Szenen bleiben deshalb auf ihr.',
         confirm: 'Jetzt umziehen',
@@ -142,7 +143,7 @@ export const backup = {
         stayed_one:
             '{{names}} ist auf der alten Bridge geblieben und kann dort weiter Lampen schalten. Lass diese Bridge ausgesteckt oder setze sie zurück.',
         stayed_other:
-            'Diese sind auf der alten Bridge geblieben und können dort weiter Lampen schalten: {{names}}. Lass diese Bridge ausgesteckt oder setze sie zurück.',
+            'Diese sind auf der alten Bridge geblieben und können dort weiter Lampen schalten. Lass diese Bridge ausgesteckt oder setze sie zurück.\n{{names}}',
     },
     again: {
         reading: 'Bridge wird gelesen',

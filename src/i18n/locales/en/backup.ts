@@ -93,6 +93,7 @@ export const backup = {
         alsoHas: 'On the bridge, it also has {{names}}.',
         used: 'Whatever uses it will follow the bridge’s group.',
         keepsLights: 'Whatever uses it keeps its own lights.',
+        canFollow: 'Switch this on to follow the bridge’s group instead.',
         space_one:
             'The bridge has space for {{count}} more group, for all apps together, and this needs {{needed}}.',
         space_other:
@@ -128,7 +129,7 @@ export const backup = {
         title: 'Change bridge',
         text: 'Your rooms, presets, schedules, profiles and widget buttons move to this bridge.',
         willClear:
-            'Evenglow’s schedules and scenes will be removed from the old bridge.',
+            'If the old bridge answers, Evenglow’s schedules and scenes will be removed from it.',
         willStay:
             'The old bridge cannot be reached, so Evenglow’s schedules and scenes will stay on it.',
         confirm: 'Move to this bridge',
@@ -140,7 +141,7 @@ export const backup = {
         stayed_one:
             '{{names}} stayed on the old bridge, and can still switch the lights there. Leave that bridge unplugged, or reset it.',
         stayed_other:
-            'These stayed on the old bridge, and can still switch the lights there: {{names}}. Leave that bridge unplugged, or reset it.',
+            'These stayed on the old bridge, and can still switch the lights there. Leave that bridge unplugged, or reset it.\n{{names}}',
     },
     again: {
         reading: 'Reading the bridge',
