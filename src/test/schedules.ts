@@ -59,7 +59,10 @@ export function settleAt(position = BERLIN): AppThunk {
 }
 
 /** Makes the edits, and waits until they have reached the bridge or failed to. */
-export async function editAndSync(app: RunningApp, ...edits: AppThunk<Promise<unknown>>[]) {
+export async function editAndSync(
+    app: RunningApp,
+    ...edits: AppThunk<Promise<unknown>>[]
+) {
     for (const edit of edits) await app.dispatch(edit)
     await app.dispatch(syncBridge()).catch(ignoreAppErrors)
     await app.dispatch(saveNow())
@@ -155,7 +158,8 @@ function withScheduleHelpers(harness: Harness, firstRun: RunningApp) {
     return {
         ...harness,
         app: () => app,
-        edit: (...edits: AppThunk<Promise<unknown>>[]) => editAndSync(app, ...edits),
+        edit: (...edits: AppThunk<Promise<unknown>>[]) =>
+            editAndSync(app, ...edits),
         list,
         /** Of the first schedule in the list. */
         status: () => list()[0]?.status,

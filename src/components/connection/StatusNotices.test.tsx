@@ -83,9 +83,7 @@ it('starts a change of bridge once the owner confirms a reset', async () => {
     await tapText('Set up again')
     await tapText('Set up')
 
-    expect(
-        await screen.findByText('Bridge set up'),
-    ).toBeOnTheScreen()
+    expect(await screen.findByText('Bridge set up')).toBeOnTheScreen()
 })
 
 it('follows the bridge to a typed address', async () => {

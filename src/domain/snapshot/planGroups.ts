@@ -73,10 +73,14 @@ export function repointGroups(
             ? { ...preset, states: pick(preset.states, plan.group.lightIds) }
             : preset
     })
-    function group(id: string): string | Group {
-        const plan = byId.get(id)
-        if (!plan) return id
-        return plan.isUsed ? plan.onBridge.id : plan.group
-    }
-    return replaceReferences({ ...userData, presets }, { group })
+    const targets = new Map(
+        plans.map(({ group, onBridge, isUsed }) => [
+            group.id,
+            isUsed ? onBridge.id : group,
+        ]),
+    )
+    return replaceReferences(
+        { ...userData, presets },
+        { group: (id) => targets.get(id) ?? id },
+    )
 }

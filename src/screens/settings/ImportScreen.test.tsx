@@ -70,9 +70,7 @@ it('shows what comes in and what it replaces', async () => {
     ).toBeOnTheScreen()
     expect(screen.getByText('It will be created.')).toBeOnTheScreen()
     expect(
-        screen.getByText(
-            /^On the bridge, it also has .* keeps its own lights/,
-        ),
+        screen.getByText(/^On the bridge, it also has .* keeps its own lights/),
     ).toBeOnTheScreen()
 })
 

@@ -25,8 +25,9 @@ export function settleIdleItems(readAt: number): AppThunk<void> {
 
                 const progress = selectProgress(state, item, readAt, clock)
                 if (progress === 'firing') return []
-                if (progress !== 'ahead') return ended(item, { kind: progress })
-                return item.resources.length === 0 ? idle(item) : []
+                if (progress !== 'ahead')
+                    return [ended(item, { kind: progress })]
+                return item.resources.length === 0 ? [idle(item)] : []
             })
         dispatch(
             recordsUpdated(

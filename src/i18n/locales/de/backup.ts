@@ -95,7 +95,8 @@ export const backup = {
         alsoHas: 'Auf der Bridge enthält sie auch {{names}}.',
         used: 'Was sie verwendet, folgt der Gruppe der Bridge.',
         keepsLights: 'Was sie verwendet, behält seine Lampen.',
-        canFollow: 'Schalte dies ein, um stattdessen der Gruppe der Bridge zu folgen.',
+        canFollow:
+            'Schalte dies ein, um stattdessen der Gruppe der Bridge zu folgen.',
         space_one:
             'Die Bridge hat für alle Apps zusammen noch Platz für {{count}} Gruppe, und hierfür braucht es {{needed}}.',
         space_other:

@@ -1,8 +1,5 @@
-import type { Group } from '../../../domain/lights/group'
 import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
-import { slotKey } from '../../../domain/widget/widgetSlot'
 import {
-    aBackup,
     exportText,
     homeWithLights,
     importText,
@@ -12,33 +9,16 @@ import {
     switchingOff,
     userDataIn,
 } from '../../../test/backup'
-import { aGroup, anAlarm, aPreset } from '../../../test/builders'
+import {
+    aHarnessWithKitchen,
+    backupWith,
+    KITCHEN,
+    targeting,
+} from '../../../test/backupGroups'
+import { anAlarm } from '../../../test/builders'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { atTime } from '../../../test/schedules'
-import { litNames } from '../../../test/study'
 import { selectGroups } from '../../core/home/selectors'
-import {
-    retryFailedGroups,
-    selectDueGroups,
-    skipFailedGroups,
-} from '../snapshot/pending'
-
-const KITCHEN = { name: 'Kitchen', class: 'Kitchen', lights: ['1', '2'] }
-
-const aHarnessWithKitchen = (limits = {}) =>
-    aPairedHarness({
-        home: homeWithLights(['A', 'B', 'C'], { 1: KITCHEN }),
-        limits,
-    })
-
-const targeting = (groupId: string) => ({
-    presets: [aPreset({ groupId })],
-    schedules: [anAlarm({ action: switchingOff([], [groupId]) })],
-    widgetSlots: [{ kind: 'group' as const, groupId }],
-})
-
-const backupWith = (group: Partial<Group>) =>
-    aBackup({ groups: [aGroup(group)], ...targeting('group') })
 
 it('targets the bridge’s own group of that name and those lights, and leaves it as it is', async () => {
     const harness = await aHarnessWithKitchen()
@@ -200,67 +180,4 @@ it('creates a group once though the reply is lost', async () => {
         { name: 'Kitchen' },
         { id: 'group' },
     ])
-})
-
-describe('a group for which the bridge has no space', () => {
-    async function afterRefusal() {
-        const harness = await aHarnessWithKitchen({ groups: 1 })
-        await importText(harness, backupWith({ lightIds: ['1', '3'] }))
-        return harness
-    }
-
-    it('is reported, also after a restart', async () => {
-        const harness = await afterRefusal()
-
-        const app = await harness.launch()
-        await harness.clock.delay(MINUTE)
-
-        expect(selectDueGroups(app.state())).toMatchObject([
-            { group: { name: 'Study' }, errorCode: 'groupsFull' },
-        ])
-    })
-
-    it('still means its lights to an alarm', async () => {
-        expect(await switchedOffWithin(await afterRefusal(), DAY)).toEqual([
-            'A',
-            'C',
-        ])
-    })
-
-    it('still means its lights to the widget', async () => {
-        const { bridge, clock, phone } = await afterRefusal()
-
-        await phone.widget.tap(slotKey({ kind: 'group', groupId: 'group' }))
-        await clock.delay(MINUTE)
-
-        expect(litNames(bridge)).toEqual(['A', 'C'])
-    })
-
-    it('is created at a retry', async () => {
-        const harness = await afterRefusal()
-        harness.bridge.call('DELETE', '/groups/1')
-
-        await harness.app.dispatch(retryFailedGroups())
-
-        expect(Object.values(harness.bridge.groups())).toMatchObject([
-            { name: 'Study', lights: ['1', '3'] },
-        ])
-        expect(userDataIn(harness)).toMatchObject(
-            targeting(selectGroups(harness.app.state())[0]?.id ?? ''),
-        )
-    })
-
-    it('gives way to its lights when the owner skips it', async () => {
-        const harness = await afterRefusal()
-
-        await harness.app.dispatch(skipFailedGroups())
-
-        expect(userDataIn(harness)).toMatchObject({
-            presets: [{ groupId: null }],
-            schedules: [{ enabled: true, action: switchingOff(['1', '3']) }],
-            widgetSlots: [
-                { kind: 'lights', name: 'Study', lightIds: ['1', '3'] },
-            ],
-        })
-    })
 })
