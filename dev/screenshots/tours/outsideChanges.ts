@@ -116,7 +116,7 @@ async function writeAsOtherPhone(bridge: FakeBridge): Promise<void> {
     const sceneId = await retry(
         () => {
             const id = findKey(bridge.scenes(), ({ name }) =>
-                name.endsWith(tagFor('evening')),
+                name.includes(tagFor('evening')),
             )
             return id === undefined
                 ? Promise.reject(new Error('The preset Evening has no scene.'))
