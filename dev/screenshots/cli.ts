@@ -1,10 +1,14 @@
 import { once } from 'node:events'
+import { readFileSync } from 'node:fs'
 import { createServer, type AddressInfo } from 'node:net'
+import path from 'node:path'
 import { parseArgs } from 'node:util'
 import { retry } from 'es-toolkit'
 import type { Browser } from 'playwright-core'
 import { createTranslator } from '../../src/i18n/translator'
+import { familyHome, parseHome } from '../fake-bridge/homes'
 import { startFakeBridge } from '../fake-bridge/start'
+import type { FakeHome } from '../fake-bridge/wire'
 import { startExpo } from '../scripts/expo'
 import { launchChromium } from './chromium'
 import { createStage, type Tour } from './stage'
@@ -21,6 +25,7 @@ import { settings } from './tours/settings'
 import { setup } from './tours/setup'
 
 // npm run screenshots -- [--tours lights,presets] [--looks light,dark,narrow]
+//                        [--homes demo,family,capture.json]
 
 const TOURS = {
     setup,
@@ -65,6 +70,22 @@ interface Ports {
     bridge: number
 }
 
+interface NamedHome {
+    /** Goes into the names of its screenshots. */
+    suffix: string
+    home?: FakeHome
+}
+
+function loadHome(nameOrFile: string): NamedHome {
+    if (nameOrFile === 'demo') return { suffix: '' }
+    if (nameOrFile === 'family')
+        return { suffix: '-family', home: familyHome() }
+    return {
+        suffix: `-${path.parse(nameOrFile).name}`,
+        home: parseHome(readFileSync(nameOrFile, 'utf8')),
+    }
+}
+
 async function freePort(): Promise<number> {
     const server = createServer().listen(0, '127.0.0.1')
     await once(server, 'listening')
@@ -81,8 +102,12 @@ async function runTour(
     ports: Ports,
     tour: Tour,
     look: (typeof LOOKS)[number],
+    { home, suffix }: NamedHome,
 ): Promise<string[]> {
-    const { bridge, server } = await startFakeBridge({ port: ports.bridge })
+    const { bridge, server } = await startFakeBridge({
+        port: ports.bridge,
+        home,
+    })
     const { colorScheme, language, width, height } = look
     const page = await browser.newPage({
         colorScheme,
@@ -94,7 +119,7 @@ async function runTour(
         page,
         bridge,
         createTranslator().getFixedT(language),
-        (name) => `screenshots/${name}-${look.name}.png`,
+        (name) => `screenshots/${name}${suffix}-${look.name}.png`,
     )
     const errors: string[] = []
     page.setDefaultTimeout(20_000)
@@ -119,10 +144,20 @@ async function runTour(
 
 async function main(): Promise<void> {
     const { values } = parseArgs({
-        options: { tours: { type: 'string' }, looks: { type: 'string' } },
+        options: {
+            tours: { type: 'string' },
+            looks: { type: 'string' },
+            homes: { type: 'string', default: 'demo' },
+        },
     })
     const isWanted = (name: string, list?: string): boolean =>
         list?.split(',').includes(name) ?? true
+    const looks = LOOKS.filter(({ name }) => isWanted(name, values.looks))
+    const runs = values.homes
+        .split(',')
+        .flatMap((name) =>
+            looks.map((look) => ({ look, home: loadHome(name) })),
+        )
     const ports = { app: await freePort(), bridge: await freePort() }
     const browser = await launchChromium()
     // With this, Expo does not reload the page when a file changes.
@@ -141,13 +176,11 @@ async function main(): Promise<void> {
         for (const [name, tour] of Object.entries(TOURS).filter(([key]) =>
             isWanted(key, values.tours),
         )) {
-            for (const look of LOOKS.filter((each) =>
-                isWanted(each.name, values.looks),
-            )) {
-                const errors = await runTour(browser, ports, tour, look)
+            for (const { look, home } of runs) {
+                const errors = await runTour(browser, ports, tour, look, home)
                 console.log(
                     [
-                        `${name}, ${look.name}: ${errors.length > 0 ? 'failed' : 'ok'}`,
+                        `${name}${home.suffix}, ${look.name}: ${errors.length > 0 ? 'failed' : 'ok'}`,
                         ...new Set(errors),
                     ].join('\n  '),
                 )

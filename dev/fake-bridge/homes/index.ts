@@ -1,5 +1,6 @@
 export { aFakeLight } from './aFakeLight'
 export { demoHome } from './demoHome'
+export { familyHome } from './familyHome'
 export { homeOf } from './homeOf'
 export { largeHome } from './largeHome'
 export { parseHome } from './parseHome'
