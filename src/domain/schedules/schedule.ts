@@ -29,6 +29,8 @@ export interface Timer {
     durationSec: number
     /** ISO instant, on the phone's clock. */
     endsAt: string
+    /** Started from a room or a light, and forgotten once it is over. */
+    isSleepTimer?: boolean
 }
 
 export interface OneOffEvent {

@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit'
 import type { SyncItem } from '../../domain/sync/syncItem'
-import type { RootState } from '../types'
+import type { AppThunk, RootState } from '../types'
 
 /** How a feature tells the reconciler about its items. Kinds are listed in store/itemKinds.ts. */
 export interface ItemKind {
@@ -8,4 +8,6 @@ export interface ItemKind {
     selectItems: (state: RootState) => SyncItem[]
     /** For a kind whose deleted items stay listed until the bridge is rid of them. */
     erased?: (id: string) => UnknownAction
+    /** Runs in each round before a required item is looked at, and may change or remove it. */
+    beforeSync?: (id: string) => AppThunk
 }

@@ -100,6 +100,7 @@ function syncLatest(
     readAt: number,
 ): AppThunk<Promise<boolean>> {
     return async (dispatch, getState) => {
+        if (kind.beforeSync) await dispatch(kind.beforeSync(id))
         const item = selectItem(getState(), kind, id)
         if (!item) return true
         const { isDeleting } = selectSyncRecord(getState(), id)

@@ -59,6 +59,14 @@ export const schedules = {
         emptyText:
             'Tippe auf +, um das Licht einmalig zu einem Zeitpunkt deiner Wahl zu ändern.',
     },
+    sleep: {
+        titleFor: 'Sleep-Timer für {{name}}',
+        offIn: 'Aus in {{minutes}} Minuten',
+        left: 'Geht in {{time}} aus',
+        extend: '+{{minutes}} Min.',
+        notSet: 'Der Sleep-Timer ist vielleicht nicht gestellt: {{reason}}',
+        notCancelled: 'Der Sleep-Timer läuft vielleicht noch: {{reason}}',
+    },
     status: {
         in: 'in {{span}}',
         ends: 'Endet: {{moment}}',

@@ -58,6 +58,14 @@ export const schedules = {
         emptyText:
             'Tap + to change the lights once, at a date and time of your choice.',
     },
+    sleep: {
+        titleFor: 'Sleep timer for {{name}}',
+        offIn: 'Off in {{minutes}} minutes',
+        left: 'Turns off in {{time}}',
+        extend: '+{{minutes}} min',
+        notSet: 'The sleep timer may not be set: {{reason}}',
+        notCancelled: 'The sleep timer may still run: {{reason}}',
+    },
     status: {
         in: 'in {{span}}',
         ends: 'Ends: {{moment}}',

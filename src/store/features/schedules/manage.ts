@@ -1,5 +1,6 @@
 import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import type { Schedule, Timer } from '../../../domain/schedules/schedule'
+import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
 import type { Automation } from '../../../domain/sync/resource'
 import { tagPrefixOf } from '../../../domain/sync/tag'
 import type { Position } from '../../../domain/time/sun'
@@ -22,7 +23,7 @@ export function saveSchedule(schedule: Schedule): AppThunk {
 }
 
 export function startTimer(
-    timer: Pick<Timer, 'id' | 'action' | 'durationSec'>,
+    timer: Omit<Timer, 'kind' | 'enabled' | 'endsAt'>,
 ): AppThunk {
     return (dispatch, _getState, { services }) => {
         const endsAt = new Date(
@@ -35,6 +36,7 @@ export function startTimer(
 }
 
 export function switchSchedule(schedule: Schedule, enabled: boolean): AppThunk {
+    if (isSleepTimer(schedule) && !enabled) return deleteSchedule(schedule.id)
     const switched = { ...schedule, enabled }
     return switched.kind === 'timer' && switched.enabled
         ? startTimer(switched)

@@ -4,6 +4,7 @@ import {
     scheduleView,
     type ScheduleView,
 } from '../../../domain/schedules/scheduleView'
+import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
 import {
     possibleFirings,
     type PossibleFirings,
@@ -43,14 +44,19 @@ const selectViewsAt = createSelector(
     (entries, records, calendar, skewMs) =>
         lruMemoize(
             (now: number): ScheduleView[] =>
-                entries.map(({ schedule, item }) =>
-                    scheduleView(
-                        schedule,
-                        item,
-                        records[item.id] ?? NEW_RECORD,
-                        { calendar, skewMs, now },
+                entries
+                    .map(({ schedule, item }) =>
+                        scheduleView(
+                            schedule,
+                            item,
+                            records[item.id] ?? NEW_RECORD,
+                            { calendar, skewMs, now },
+                        ),
+                    )
+                    .filter(
+                        ({ schedule, isPast }) =>
+                            !(isSleepTimer(schedule) && isPast),
                     ),
-                ),
             // Mounted screens tick apart.
             { maxSize: 5 },
         ),

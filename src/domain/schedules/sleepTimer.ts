@@ -1,0 +1,30 @@
+import { isEqual } from 'es-toolkit'
+import type { Target } from '../lights/target'
+import { SECOND } from '../time/time'
+import { dueAt, MAX_TIMER_SEC, type Schedule, type Timer } from './schedule'
+
+export const SLEEP_MINUTES = [5, 10, 20, 30, 60]
+export const EXTENSION_MIN = 10
+
+export function isSleepTimer(schedule: Schedule): boolean {
+    return schedule.kind === 'timer' && schedule.isSleepTimer === true
+}
+
+export function sleepTimersOf(target: Target, schedules: Schedule[]): Timer[] {
+    return schedules
+        .filter((schedule) => schedule.kind === 'timer')
+        .filter(isSleepTimer)
+        .filter(({ action }) => isEqual(action, { kind: 'off', target }))
+}
+
+export function extended(timer: Timer): Timer {
+    const addedSec = Math.min(
+        EXTENSION_MIN * 60,
+        MAX_TIMER_SEC - timer.durationSec,
+    )
+    return {
+        ...timer,
+        durationSec: timer.durationSec + addedSec,
+        endsAt: new Date(dueAt(timer) + addedSec * SECOND).toISOString(),
+    }
+}

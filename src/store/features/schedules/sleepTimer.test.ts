@@ -1,0 +1,96 @@
+import { lightTarget } from '../../../domain/lights/target'
+import { HOUR, MINUTE } from '../../../domain/time/time'
+import {
+    aScheduleHarness,
+    firingsOf,
+    FLOOR_LAMP,
+    heldBy,
+    NOTHING_HELD,
+} from '../../../test/schedules'
+import { selectSchedules } from '../../core/userData/selectors'
+import { deleteSchedule, switchSchedule } from './manage'
+import {
+    extendSleepTimer,
+    selectSleepTimer,
+    startSleepTimer,
+} from './sleepTimer'
+
+const TARGET = lightTarget(FLOOR_LAMP)
+
+async function aSleepTimer() {
+    const harness = await aScheduleHarness()
+    const startedAt = harness.clock.now()
+    await harness.edit(startSleepTimer(TARGET, 10))
+    const timer = selectSleepTimer(harness.app().state(), TARGET)
+    if (!timer) throw new Error('No sleep timer runs.')
+
+    /** Closes the app, and gives the minutes from the start to each command that the light gets. */
+    async function runOut() {
+        await harness.closeApp()
+        await harness.clock.delay(2 * HOUR)
+        return firingsOf(harness.bridge, FLOOR_LAMP).map((at) =>
+            Math.round((at - startedAt) / MINUTE),
+        )
+    }
+    return { ...harness, timer, runOut }
+}
+
+it('switches its lights off with the app closed', async () => {
+    const { bridge, runOut } = await aSleepTimer()
+
+    expect(await runOut()).toEqual([10])
+    expect(bridge.light(FLOOR_LAMP).on).toBe(false)
+})
+
+it('runs ten minutes longer when it is extended', async () => {
+    const { edit, timer, runOut } = await aSleepTimer()
+
+    await edit(extendSleepTimer(timer))
+
+    expect(await runOut()).toEqual([20])
+})
+
+it('is replaced by a new one for the same lights', async () => {
+    const { edit, runOut } = await aSleepTimer()
+
+    await edit(startSleepTimer(TARGET, 30))
+
+    expect(await runOut()).toEqual([30])
+})
+
+it('can be started again while it is being cancelled', async () => {
+    const { edit, timer, runOut } = await aSleepTimer()
+
+    await edit(deleteSchedule(timer.id), startSleepTimer(TARGET, 30))
+
+    expect(await runOut()).toEqual([30])
+})
+
+it('leaves the list when it is switched off', async () => {
+    const { edit, timer, list } = await aSleepTimer()
+
+    await edit(switchSchedule(timer, false))
+
+    expect(list()).toEqual([])
+})
+
+it('leaves the list once it is over, also while offline', async () => {
+    const { phone, runOut, reopen, list } = await aSleepTimer()
+
+    await runOut()
+    phone.network.join('none')
+    await reopen()
+
+    expect(list()).toEqual([])
+})
+
+it('leaves nothing on the phone or the bridge', async () => {
+    const { app, bridge, runOut, reopen, edit } = await aSleepTimer()
+
+    await runOut()
+    await reopen()
+    await edit()
+
+    expect(selectSchedules(app().state())).toEqual([])
+    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
