@@ -4,6 +4,7 @@ import { createFakeBattery, type FakeBattery } from './battery'
 import { createFakeBilling, type FakeBilling } from './billing'
 import { createFakeCrashReports, type FakeCrashReports } from './crashReports'
 import { createFakeFiles, type FakeFiles } from './files'
+import { createFakeHaptics, type FakeHaptics } from './haptics'
 import { createFakeKeepAwake, type FakeKeepAwake } from './keepAwake'
 import { createFakeLifecycle, type FakeLifecycle } from './lifecycle'
 import { createFakeLocale, type FakeLocale } from './locale'
@@ -29,6 +30,7 @@ export interface FakePhone extends Omit<
     location: FakeLocation
     microphone: FakeMicrophone
     keepAwake: FakeKeepAwake
+    haptics: FakeHaptics
     billing: FakeBilling
     files: FakeFiles
     widget: FakeWidget
@@ -48,6 +50,7 @@ export function createFakePhone(clock: Clock): FakePhone {
         location: createFakeLocation(clock),
         microphone: createFakeMicrophone(clock),
         keepAwake: createFakeKeepAwake(),
+        haptics: createFakeHaptics(),
         billing: createFakeBilling(),
         files: createFakeFiles(),
         widget: createFakeWidget(),

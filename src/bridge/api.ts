@@ -51,7 +51,12 @@ import {
     updateResource,
     type ResourceLists,
 } from './v1/resources'
-import { readSceneChanges, readScenes, writeSceneChanges } from './v1/scenes'
+import {
+    readSceneChanges,
+    readScenes,
+    writeSceneChanges,
+    writeSceneName,
+} from './v1/scenes'
 
 export type { ResourceLists }
 
@@ -92,6 +97,7 @@ export interface BridgeApi {
     /** Null if the bridge says that the resource does not exist. */
     readResource: (ref: ResourceRef) => Promise<BridgeResource | null>
     readScenes: () => Promise<Scene[]>
+    renameScene: (sceneId: string, name: string) => Promise<void>
     readSceneChanges: (sceneId: string) => Promise<LightChanges>
     writeSceneChanges: (sceneId: string, changes: LightChanges) => Promise<void>
     /** Creates an untagged scene that every app lists under the group. Resolves to its id. */
@@ -164,6 +170,7 @@ export function createBridgeApi(
         readResourceLists: () => readResourceLists(v1),
         readResource: (ref) => readResource(v1, ref),
         readScenes: () => readScenes(v1),
+        renameScene: (id, name) => writeSceneName(v1, id, name),
         readSceneChanges: (id) => readSceneChanges(v1, id),
         writeSceneChanges: (id, changes) => writeSceneChanges(v1, id, changes),
         createGroupScene: (id, name) => createGroupScene(v1, id, name),

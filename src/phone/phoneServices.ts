@@ -5,6 +5,7 @@ import { clock } from './clock'
 import { crashReports } from './crashReports'
 import { discovery } from './discovery'
 import { files } from './files'
+import { haptics } from './haptics'
 import { keepAwake } from './keepAwake'
 import { lifecycle } from './lifecycle'
 import { locale } from './locale'
@@ -32,6 +33,7 @@ export const phoneServices: Services = {
     location,
     microphone,
     keepAwake,
+    haptics,
     // A publisher hands in a store here: see docs/effects.md.
     billing: null,
     files,

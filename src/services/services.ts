@@ -4,6 +4,7 @@ import type { Clock } from './clock'
 import type { CrashReports } from './crashReports'
 import type { Discovery } from './discovery'
 import type { Files } from './files'
+import type { Haptics } from './haptics'
 import type { KeepAwake } from './keepAwake'
 import type { Lifecycle } from './lifecycle'
 import type { Locale } from './locale'
@@ -32,6 +33,7 @@ export interface Services {
     location: Location
     microphone: Microphone
     keepAwake: KeepAwake
+    haptics: Haptics
     /** Null where the publisher has connected no store. */
     billing: Billing | null
     files: Files

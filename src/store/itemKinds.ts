@@ -13,6 +13,8 @@ const KINDS: Record<keyof UserData | 'effectSession', ItemKind | null> = {
     effectSession: restoreSceneKind,
     schedules: scheduleKind,
     presets: presetKind,
+    pinnedTiles: null,
+    hiddenTiles: null,
     geoHome: null,
     geoProfiles: null,
     widgetSlots: null,

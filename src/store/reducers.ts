@@ -26,6 +26,7 @@ import { presenceSlice } from './features/geofence/presenceSlice'
 import { registrationSlice } from './features/geofence/registrationSlice'
 import { sunLocationSlice } from './features/geofence/sunLocationSlice'
 import { recentPresetsSlice } from './features/presets/recentPresetsSlice'
+import { sceneStatesSlice } from './features/presets/sceneStatesSlice'
 import { groupFailuresSlice } from './features/snapshot/groupFailuresSlice'
 import { widgetFailureSlice } from './features/widget/failureSlice'
 import { syncRecordsSlice } from './sync/syncRecordsSlice'
@@ -51,6 +52,7 @@ const savedReducer = combineReducers({
 const cacheReducer = combineReducers({
     lights: lightsSlice.reducer,
     bridgeResources: bridgeResourcesSlice.reducer,
+    sceneStates: sceneStatesSlice.reducer,
 })
 
 const unsavedReducers = {

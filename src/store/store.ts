@@ -26,6 +26,7 @@ import {
 } from './features/crashReports/reportBugs'
 import { addEffectListeners } from './features/effects/listeners'
 import { addGeofenceListeners } from './features/geofence/listeners'
+import { addPresetListeners } from './features/presets/listeners'
 import { addSnapshotListeners } from './features/snapshot/listeners'
 import { ITEM_KINDS } from './itemKinds'
 import { createRootReducer } from './reducers'
@@ -89,6 +90,7 @@ export function startStore(services: Services): RunningStore {
     addHomeListeners(startListening)
     addGroupListeners(startListening)
     addSyncListeners(startListening, ITEM_KINDS)
+    addPresetListeners(startListening)
     addEffectListeners(startListening)
     addGeofenceListeners(startListening)
     addSnapshotListeners(startListening)

@@ -1,11 +1,12 @@
 import fc from 'fast-check'
 import type { Address } from '../domain/connection/address'
-import type { Snapshot } from '../domain/snapshot/snapshot'
-import type { UserData } from '../domain/userData/userData'
 import type { LightState } from '../domain/lights/light'
-import type { AlarmTrigger } from '../domain/schedules/schedule'
 import type { LightAction } from '../domain/lights/target'
+import { tileKey, type TileRef } from '../domain/presets/tileRef'
+import type { AlarmTrigger } from '../domain/schedules/schedule'
+import type { Snapshot } from '../domain/snapshot/snapshot'
 import { MINUTES_PER_DAY, timeAt, WEEKDAYS } from '../domain/time/time'
+import type { UserData } from '../domain/userData/userData'
 import type { WidgetSlot } from '../domain/widget/widgetSlot'
 
 const LIGHT_IDS = ['1', '2', '3', '17']
@@ -77,7 +78,21 @@ const slot = fc.oneof<fc.Arbitrary<WidgetSlot>[]>(
     record({ kind: fc.constant('lights'), name, lightIds }),
 )
 
+const tiles = fc.uniqueArray(
+    fc.oneof<fc.Arbitrary<TileRef>[]>(
+        record({ kind: fc.constant('preset'), presetId }),
+        record({ kind: fc.constant('scene'), sceneId: name }),
+        record({
+            kind: fc.constant('look'),
+            lookId: fc.constantFrom('ember', 'lagoon'),
+            groupId: fc.constantFrom(null, ...GROUP_IDS),
+        }),
+    ),
+    { selector: tileKey, maxLength: 3 },
+)
+
 const preset = record({
+    isImplicit: fc.boolean(),
     name,
     groupId: fc.option(groupId),
     states: fc.dictionary(fc.constantFrom(...LIGHT_IDS), state),
@@ -118,6 +133,8 @@ const group = record({
 
 const userData = record<UserData>({
     presets: listOf('preset', preset, PRESET_IDS.length),
+    pinnedTiles: tiles,
+    hiddenTiles: tiles,
     schedules: fc
         .tuple(listOf('alarm', alarm), listOf('event', event, 1))
         .map((lists) => lists.flat()),

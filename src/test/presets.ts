@@ -2,8 +2,11 @@ import { range } from 'es-toolkit'
 import type { RunningApp } from '../../dev/harness/runningApp'
 import type { LightState } from '../domain/lights/light'
 import type { Preset } from '../domain/presets/preset'
+import { presetTile } from '../domain/presets/tile'
 import type { Scene } from '../domain/sync/resource'
-import { selectGroups } from '../store/core/home/selectors'
+import { selectGroups, selectLayout } from '../store/core/home/selectors'
+import { selectScene } from '../store/features/presets/scenes'
+import { selectIsTileApplied } from '../store/features/presets/tiles'
 import { seed } from './backup'
 
 export const aScene = (changes: Partial<Scene> = {}): Scene => ({
@@ -36,4 +39,16 @@ export function groupNamed(app: RunningApp, name: string) {
 /** Saves the presets, and waits until the bridge has their scenes. */
 export function storePresets(app: RunningApp, ...presets: Preset[]) {
     return seed({ app }, { presets })
+}
+
+/** Whether the preset's tile is marked as the one that the lights show. */
+export function isMarked(app: RunningApp, preset: Preset) {
+    const state = app.state()
+    return selectIsTileApplied(state, presetTile(preset, selectLayout(state)))
+}
+
+export function sceneWithId(app: RunningApp, id: string) {
+    const scene = selectScene(app.state(), id)
+    if (!scene) throw new Error(`The app knows no scene "${id}".`)
+    return scene
 }

@@ -15,7 +15,7 @@ export const groups: Tour = async ({
 
     await press('Living room')
     await shoot('group')
-    await scrollTo(t('presets.scenes'))
+    await scrollTo(t('presets.title'))
     await shoot('group-scenes')
     await press('Counter')
     await see(t('groups.move'))

@@ -90,6 +90,14 @@ export async function createScene(
     return id
 }
 
+export function writeSceneName(
+    client: V1Client,
+    id: string,
+    name: string,
+): Promise<void> {
+    return client.put(`/scenes/${id}`, { name })
+}
+
 /** Light by light, which every bridge with scenes accepts. */
 export async function writeSceneChanges(
     client: V1Client,

@@ -7,6 +7,7 @@ import { singleTap } from '../../hooks/singleTap'
 interface Props {
     icon: string
     name: string
+    iconColor?: string
     disabled?: boolean
     onPress: () => void
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Switch } from 'react-native-paper'
+import { useServices } from '../../context/RuntimeProvider'
 import { TOUCH_SIZE } from '../../context/theme'
 
 interface Props {
@@ -17,6 +18,13 @@ export function Toggle({
     disabled,
     onChange,
 }: Readonly<Props>): ReactElement {
+    const { haptics } = useServices()
+
+    function change(next: boolean): void {
+        haptics.tap()
+        onChange(next)
+    }
+
     return (
         <View style={[styles.area, disabled && styles.disabled]}>
             <Pressable
@@ -25,14 +33,14 @@ export function Toggle({
                 disabled={disabled}
                 style={StyleSheet.absoluteFill}
                 onPress={() => {
-                    onChange(!value)
+                    change(!value)
                 }}
             />
             <Switch
                 accessibilityLabel={name}
                 value={value}
                 disabled={disabled}
-                onValueChange={onChange}
+                onValueChange={change}
             />
         </View>
     )

@@ -1,43 +1,88 @@
 import { screen } from '@testing-library/react-native'
 import type { LightAction } from '../../domain/lights/target'
 import { applying, seed, switchingOff } from '../../test/backup'
-import { anAlarm, aPreset } from '../../test/builders'
+import { aPreset, aProfile } from '../../test/builders'
 import { tapLabel, tapText } from '../../test/gestures'
+import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
-async function editAlarmWith(action: LightAction) {
+const FIELD = 'On leaving'
+
+async function editProfileWith(leave: LightAction | null) {
     const harness = await aPairedInstall()
     await seed(harness, {
-        presets: [aPreset(), aPreset({ id: 'newer', name: 'Sunrise' })],
-        schedules: [anAlarm({ action })],
+        presets: [aPreset()],
+        geoProfiles: [aProfile({ leave })],
     })
-    await harness.openApp('/alarm?id=alarm')
+    return { ...harness, app: await harness.openApp('/profile?id=profile') }
 }
 
-it('keeps the preset after a look at Lights off', async () => {
-    await editAlarmWith(applying('newer'))
+const findChoice = (text: string) => screen.findByLabelText(`${FIELD}: ${text}`)
 
-    await tapText('Lights off')
-    await tapText('Preset')
+it('takes a room’s scene in two taps, and changes no light', async () => {
+    const { bridge } = await editProfileWith(null)
 
-    expect(screen.getByLabelText('Preset: Sunrise')).toBeOnTheScreen()
+    await chooseLight('Film night, Living room', FIELD)
+
+    expect(await findChoice('Film night, Living room')).toBeOnTheScreen()
+    expect(bridge.lightChanges()).toEqual([])
 })
 
-it('keeps the chosen lights after a look at Preset', async () => {
-    await editAlarmWith(switchingOff(['2']))
+it('takes a single light’s look in three taps', async () => {
+    await editProfileWith(null)
 
-    await tapText('Preset')
-    await tapText('Lights off')
+    await chooseLight('Only Sofa', FIELD)
+    await tapLabel('Ember, Sofa')
 
-    expect(screen.getByLabelText('Lights: Sofa')).toBeOnTheScreen()
+    expect(await findChoice('Ember, Sofa')).toBeOnTheScreen()
+})
+
+it('marks the chosen look, and does not double its tile', async () => {
+    await editProfileWith(null)
+    await chooseLight('Ember, Kitchen', FIELD)
+
+    await tapLabel(`${FIELD}: Ember, Kitchen`)
+
+    expect(await screen.findByLabelText('Ember, Kitchen')).toBeSelected()
+})
+
+it('keeps the choice when the chooser is cancelled', async () => {
+    await editProfileWith(applying('preset'))
+    await chooseLight('Only Sofa', FIELD)
+
+    await tapLabel('Cancel')
+
+    expect(await findChoice('Evening, Floor lamp')).toBeOnTheScreen()
+})
+
+it('adds a light to those that go off', async () => {
+    await editProfileWith(switchingOff(['2']))
+    await chooseLight('Pick lights', FIELD)
+
+    await tapLabel('Lights: Sofa')
+    await tapLabel('Pantry')
+    await tapText('Done')
+    await tapLabel('Off, Sofa, Pantry')
+
+    expect(await findChoice('Off, Sofa, Pantry')).toBeOnTheScreen()
 })
 
 it('keeps the chosen lights when All lights is ticked and unticked', async () => {
-    await editAlarmWith(switchingOff(['2']))
+    await editProfileWith(switchingOff(['2']))
+    await chooseLight('Pick lights', FIELD)
     await tapLabel('Lights: Sofa')
 
     await tapLabel('All lights')
     await tapLabel('All lights')
 
     expect(screen.getByLabelText('Sofa')).toBeChecked()
+})
+
+it('offers no Off on arriving', async () => {
+    await editProfileWith(null)
+
+    await tapLabel('On arriving: Nothing')
+
+    await screen.findByLabelText('Ember, Kitchen')
+    expect(screen.queryAllByLabelText(/^Off, /)).toEqual([])
 })

@@ -3,19 +3,7 @@ import type { Layout, LightAction } from '../../domain/lights/target'
 import type { Preset } from '../../domain/presets/preset'
 import type { Choice } from '../controls/ChoiceDialog'
 import { groupIcon } from '../light/icons'
-import { swatchColors } from '../light/screenColor'
-import { Swatch } from '../light/Swatch'
 import type { ChecklistItem } from './Checklist'
-
-export function presetChoices(presets: Preset[]): Choice<string>[] {
-    return presets.map(({ id, name, states }) => ({
-        value: id,
-        label: name,
-        leading: (
-            <Swatch colors={swatchColors(Object.values(states))} size={24} />
-        ),
-    }))
-}
 
 export function groupChoices(groups: Group[]): Choice<string>[] {
     return groups.map((group) => ({

@@ -44,10 +44,16 @@ export const addressRule = string()
 export const actionRule = mixed<LightAction>()
     .test(
         'preset',
-        errorKey('noPreset'),
+        errorKey('noAction'),
         (action) => action?.kind !== 'preset' || action.presetId !== '',
     )
     .test('lights', errorKey('noLight'), (action) => {
         if (action?.kind !== 'off' || action.target === 'all') return true
         return action.target.lightIds.length + action.target.groupIds.length > 0
     })
+
+/** For an `ActionField` that starts empty, and must not stay so. */
+export const requiredActionRule = actionRule
+    .nullable()
+    .defined()
+    .test('chosen', errorKey('noAction'), (action) => action !== null)

@@ -12,11 +12,8 @@ import { selectPresets } from '../../store/core/userData/selectors'
 import { listNames } from './describe'
 
 /** Names the lights and groups that `usedBy` refers to, but the bridge no longer lists. */
-export function MissingNote({
-    usedBy,
-}: Readonly<{ usedBy: Partial<UserData> }>): ReactElement | null {
+export function useMissingText(usedBy: Partial<UserData>): string | null {
     const { t } = useTranslation()
-    const { colors } = useTheme()
     const lights = useAppSelector(selectAbsentLights)
     const groups = useAppSelector(selectAbsentGroups)
     const presets = useAppSelector(selectPresets)
@@ -29,9 +26,19 @@ export function MissingNote({
     ].map(({ name }) => name)
     if (names.length === 0) return null
 
+    return t('action.missing', { names: listNames(names, t) })
+}
+
+export function MissingNote({
+    usedBy,
+}: Readonly<{ usedBy: Partial<UserData> }>): ReactElement | null {
+    const { colors } = useTheme()
+    const text = useMissingText(usedBy)
+    if (text === null) return null
+
     return (
         <Text variant="bodyMedium" style={{ color: colors.error }}>
-            {t('action.missing', { names: listNames(names, t) })}
+            {text}
         </Text>
     )
 }

@@ -1,8 +1,9 @@
+import { selectOtherAppsScenes } from '../../store/features/presets/scenes'
 import { aPreset } from '../../test/builders'
 import { aPairedHarness } from '../../test/harness'
 import { firstIds, statesOf, storePresets } from '../../test/presets'
 import { ownSceneIds } from '../../test/schedules'
-import { selectOtherAppsScenesByName, sortByName } from './sortedByName'
+import { sortByName } from './sortedByName'
 
 it('sorts numbers by value, and ignores case and accents', () => {
     const names = ['Zen', 'Scene 10', 'Éclair', 'Scene 2', 'dawn']
@@ -22,6 +23,6 @@ it('lists the owner’s scenes by name, without the app’s own', async () => {
 
     expect(ownSceneIds(bridge)).toHaveLength(1)
     expect(
-        selectOtherAppsScenesByName(app.state()).map(({ name }) => name),
+        sortByName(selectOtherAppsScenes(app.state())).map(({ name }) => name),
     ).toEqual(['Cooking', 'Film night', 'Relax', 'Relax', 'Welcome home'])
 })

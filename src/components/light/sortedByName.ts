@@ -1,7 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit'
-import { selectPresets } from '../../store/core/userData/selectors'
-import { selectOtherAppsScenes } from '../../store/features/presets/scenes'
-
 const collator = new Intl.Collator(undefined, { numeric: true })
 
 /** Sorts alphabetically, with "Light 2" before "Light 10". */
@@ -10,12 +6,3 @@ export function sortByName<Item extends { name: string }>(
 ): Item[] {
     return [...items].sort((a, b) => collator.compare(a.name, b.name))
 }
-
-export const selectPresetsByName = createSelector([selectPresets], (presets) =>
-    sortByName(presets),
-)
-
-export const selectOtherAppsScenesByName = createSelector(
-    [selectOtherAppsScenes],
-    (scenes) => sortByName(scenes),
-)

@@ -11,15 +11,16 @@ import {
     type InferType,
     type NumberSchema,
 } from 'yup'
+import { MAX_NAME_LENGTH } from '../common/name'
 import { parseAddress } from '../connection/address'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../geofence/geofence'
 import type { GroupKind } from '../lights/group'
-import { MAX_NAME_LENGTH } from '../common/name'
 import { MAX_TRANSITION_SEC } from '../presets/preset'
 import { MAX_FADE_MIN, MAX_SUN_DELAY_MIN } from '../schedules/schedule'
 import { WEEKDAYS, type Weekday } from '../time/time'
 import { MAX_WIDGET_SLOTS } from '../widget/widgetSlot'
 import type { FileLightStates } from './fileStates'
+import { fileTile } from './fileTiles'
 
 // The format is described in docs/backup-format.md.
 
@@ -97,6 +98,7 @@ const preset = object({
     ).required(),
     transitionSec: integer(0, MAX_TRANSITION_SEC).required(),
     createdAt: instant,
+    isImplicit: boolean(),
 })
 
 const alarm = object({
@@ -163,6 +165,8 @@ export const fileSchema = object({
     lights: array(light.required()),
     groups: array(group.required()).required(),
     presets: array(preset.required()).required(),
+    pinnedTiles: array(fileTile.required()),
+    hiddenTiles: array(fileTile.required()),
     alarms: array(alarm.required()).required(),
     events: array(event.required()).required(),
     geoHome: geoHome.nullable().optional(),

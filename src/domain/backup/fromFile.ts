@@ -24,6 +24,7 @@ import {
     type FileSlot,
 } from './fileSchema'
 import { normalizeStates } from './fileStates'
+import { readTiles } from './fileTiles'
 
 // Each field is picked by name, so that no unknown key of the file gets into the app's data.
 
@@ -76,6 +77,8 @@ export function fromFile(file: BackupFile): ReadBackup {
         remoteAddress: parseAddress(file.remoteHost ?? '').address,
         userData: {
             presets: file.presets.map((preset) => readPreset(preset, resolve)),
+            pinnedTiles: readTiles(file.pinnedTiles, idsIn),
+            hiddenTiles: readTiles(file.hiddenTiles, idsIn),
             schedules: [
                 ...file.alarms.map((alarm) => readAlarm(alarm, resolve)),
                 ...file.events.map((event) => readEvent(event, resolve)),
@@ -96,7 +99,7 @@ export function fromFile(file: BackupFile): ReadBackup {
 
 function readPreset(preset: FilePreset, resolve: Resolve): Preset {
     return {
-        ...pick(preset, ['id', 'transitionSec']),
+        ...pick(preset, ['id', 'transitionSec', 'isImplicit']),
         name: normalizeName(preset.name),
         groupId:
             preset.targetType === 'group'

@@ -1,15 +1,15 @@
 import { union } from 'es-toolkit'
 import { formatAddress } from '../connection/address'
 import type { GeoProfile } from '../geofence/geofence'
+import type { LightAction } from '../lights/target'
 import type { Preset } from '../presets/preset'
 import {
     nominalTime,
     type Alarm,
     type OneOffEvent,
 } from '../schedules/schedule'
-import type { LightAction } from '../lights/target'
-import type { WidgetSlot } from '../widget/widgetSlot'
 import type { Snapshot } from '../snapshot/snapshot'
+import type { WidgetSlot } from '../widget/widgetSlot'
 import {
     BACKUP_VERSION,
     type BackupFile,
@@ -21,6 +21,7 @@ import {
     type FileTarget,
 } from './fileSchema'
 import { normalizeStates } from './fileStates'
+import { writeTile } from './fileTiles'
 
 export function toFile(snapshot: Snapshot, now: number): BackupFile {
     const { userData, bridgeId, lights, groups, remoteAddress } = snapshot
@@ -36,6 +37,8 @@ export function toFile(snapshot: Snapshot, now: number): BackupFile {
         })),
         groups,
         presets: userData.presets.map(writePreset),
+        pinnedTiles: userData.pinnedTiles.map(writeTile),
+        hiddenTiles: userData.hiddenTiles.map(writeTile),
         alarms: schedules
             .filter((item) => item.kind === 'alarm')
             .map(writeAlarm),

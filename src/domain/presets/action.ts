@@ -1,7 +1,12 @@
 import type { LightChanges } from '../lights/light'
 import { fitEach } from '../lights/lightChange'
-import { targetLights, type Layout, type LightAction } from '../lights/target'
-import { presetChanges, type Preset } from './preset'
+import {
+    targetLights,
+    type Layout,
+    type LightAction,
+    type Target,
+} from '../lights/target'
+import { presetChanges, presetTarget, type Preset } from './preset'
 
 export const ALL_OFF: LightAction = { kind: 'off', target: 'all' }
 
@@ -27,4 +32,15 @@ export function actionChanges(
 
     const preset = presetOfAction(action, presets)
     return preset ? presetChanges(preset, layout) : {}
+}
+
+/** The group or the lights that an action is for. */
+export function targetOfAction(
+    action: LightAction | null,
+    presets: Preset[],
+): Target | undefined {
+    const preset = presetOfAction(action, presets)
+    return action?.kind === 'off'
+        ? action.target
+        : preset && presetTarget(preset)
 }

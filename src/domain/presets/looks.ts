@@ -1,5 +1,5 @@
 import { hexToXy } from '../lights/color'
-import type { Light, LightStates } from '../lights/light'
+import type { LightInfo, LightStates } from '../lights/light'
 import { fitChange, stateAfter } from '../lights/lightChange'
 
 export type LookId =
@@ -11,6 +11,7 @@ export type LookId =
     | 'afterglow'
     | 'lagoon'
     | 'orchard'
+    | 'on'
 
 /** A ready-made mood that suits any lights. */
 export interface Look {
@@ -20,6 +21,8 @@ export interface Look {
     ct: number
     /** Assigned to the colour lights round-robin. */
     colors: string[]
+    /** Without this, plugs are left out: they may power anything. */
+    switchesPlugs?: boolean
 }
 
 export const LOOKS: Look[] = [
@@ -48,17 +51,36 @@ export const LOOKS: Look[] = [
     },
 ]
 
-/** The look as each of these lights can show it. Plugs are left out: they may power anything. */
+/** Offered only where an action is chosen, since no other look switches a plug on. */
+export const ON_LOOK: Look = {
+    id: 'on',
+    bri: 254,
+    ct: 366,
+    colors: [],
+    switchesPlugs: true,
+}
+
+/** Whether the lights can show what sets the look apart from the others. */
+export function suitsLights(look: Look, lights: LightInfo[]): boolean {
+    return lights.some(({ abilities: { dims, gamut } }) => {
+        if (look.switchesPlugs) return !dims
+        return look.colors.length > 1 ? gamut !== null : dims
+    })
+}
+
+/** The look as each of these lights can show it. */
 export function lookStates(
-    { bri, ct, colors }: Look,
-    lights: Light[],
+    { bri, ct, colors, switchesPlugs = false }: Look,
+    lights: LightInfo[],
 ): LightStates {
-    const dimmable = lights.filter(({ abilities }) => abilities.dims)
-    const colorLights = dimmable.filter(
+    const reached = lights.filter(
+        ({ abilities }) => abilities.dims || switchesPlugs,
+    )
+    const colorLights = reached.filter(
         ({ abilities }) => abilities.gamut !== null,
     )
     return Object.fromEntries(
-        dimmable.map((light) => {
+        reached.map((light) => {
             const color = colorLights.includes(light)
                 ? colors[colorLights.indexOf(light) % colors.length]
                 : undefined

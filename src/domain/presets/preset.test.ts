@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit'
 import { aGroup, aLight, aPreset } from '../../test/builders'
 import type { Light } from '../lights/light'
-import { isApplied, presetChanges } from './preset'
+import { presetChanges, showsStates } from './preset'
 
 const lit = { on: true, bri: 200 }
 const preset = aPreset({ states: { 1: lit, 2: lit } })
@@ -33,13 +33,13 @@ it('sends a light that is to be off nothing but off', () => {
 it('counts as applied where a light rounded its brightness', () => {
     const home = homeWith(aLight({ state: { on: true, bri: 199 } }))
 
-    expect(isApplied(preset, home)).toBe(true)
+    expect(showsStates(preset.states, home)).toBe(true)
 })
 
 it('does not count as applied while one light differs', () => {
     const home = homeWith(aLight({ state: lit }), aLight({ id: '2' }))
 
-    expect(isApplied(preset, home)).toBe(false)
+    expect(showsStates(preset.states, home)).toBe(false)
 })
 
 it('counts as applied whatever an unreachable light reports', () => {
@@ -48,9 +48,9 @@ it('counts as applied whatever an unreachable light reports', () => {
         aLight({ id: '2', reachable: false }),
     )
 
-    expect(isApplied(preset, home)).toBe(true)
+    expect(showsStates(preset.states, home)).toBe(true)
 })
 
 it('does not count as applied with no light left', () => {
-    expect(isApplied(preset, homeWith())).toBe(false)
+    expect(showsStates(preset.states, homeWith())).toBe(false)
 })

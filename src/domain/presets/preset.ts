@@ -10,7 +10,13 @@ import {
     type LightStates,
 } from '../lights/light'
 import { fitChange, fitEach } from '../lights/lightChange'
-import { findGroup, type Home, type Layout } from '../lights/target'
+import {
+    findGroup,
+    groupTarget,
+    type Home,
+    type Layout,
+    type Selection,
+} from '../lights/target'
 import { SECOND } from '../time/time'
 
 export const MAX_TRANSITION_SEC = 60
@@ -27,6 +33,22 @@ export interface Preset {
     transitionSec: number
     /** ISO instant. */
     createdAt: string
+    /**
+     * A copy of a scene or look that was chosen for a schedule, a profile or the widget.
+     * It has no tile of its own, and is dropped once nothing uses it.
+     */
+    isImplicit?: boolean
+}
+
+/** The presets that the owner saved as such. */
+export function explicitPresets(presets: Preset[]): Preset[] {
+    return presets.filter(({ isImplicit }) => !isImplicit)
+}
+
+export function presetTarget({ groupId, states }: Preset): Selection {
+    return groupId === null
+        ? { lightIds: Object.keys(states), groupIds: [] }
+        : groupTarget(groupId)
 }
 
 export function presetLights<L extends LightInfo>(
@@ -73,13 +95,16 @@ export function captureStates(lights: Light[]): LightStates {
     )
 }
 
-export function isApplied(preset: Preset, home: Home): boolean {
-    const lights = presetLights(preset, home).filter((light) => light.reachable)
-    const matchesPreset = ({ id, state, abilities }: Light): boolean =>
+/** Whether each reachable light among these is in its state now. */
+export function showsStates(states: LightStates, home: Home): boolean {
+    const lights = pickLights(home.lights, Object.keys(states)).filter(
+        (light) => light.reachable,
+    )
+    const isInState = ({ id, state, abilities }: Light): boolean =>
         looksLike(
             state,
-            fitChange(preset.states[id] ?? {}, abilities),
+            fitChange(states[id] ?? {}, abilities),
             abilities.gamut,
         )
-    return lights.length > 0 && lights.every(matchesPreset)
+    return lights.length > 0 && lights.every(isInState)
 }

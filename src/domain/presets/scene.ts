@@ -2,16 +2,21 @@ import { isSubset } from 'es-toolkit'
 import { hasSameLights, type Group } from '../lights/group'
 import type { Scene } from '../sync/resource'
 
-/**
- * Older scenes name no group. They belong to the room that holds all their
- * lights, or else to a group of just these.
- */
+/** Older scenes name no group, and go by their lights. */
 export function groupOfScene(
     { bridgeGroupId, lightIds }: Scene,
     groups: Group[],
 ): Group | undefined {
-    if (bridgeGroupId !== null)
-        return groups.find((group) => group.bridgeGroupId === bridgeGroupId)
+    return bridgeGroupId === null
+        ? groupOfLights(lightIds, groups)
+        : groups.find((group) => group.bridgeGroupId === bridgeGroupId)
+}
+
+/** The room that holds all these lights, or else a group of just these. */
+export function groupOfLights(
+    lightIds: string[],
+    groups: Group[],
+): Group | undefined {
     if (lightIds.length === 0) return undefined
 
     const room = groups.find(

@@ -3,7 +3,7 @@ import { roomsLosingLights, type Group, type GroupDraft } from '../lights/group'
 import { pickLights, type LightInfo } from '../lights/light'
 import { groupTarget, targetLights, type Layout } from '../lights/target'
 import { actionChanges } from '../presets/action'
-import type { Preset } from '../presets/preset'
+import { explicitPresets, type Preset } from '../presets/preset'
 import { dueAt, type Schedule } from '../schedules/schedule'
 import type { Scene } from '../sync/resource'
 import type { UserData } from './userData'
@@ -45,7 +45,7 @@ export function consequencesOfRemoval(
     }
     return {
         ...consequencesOf(before, after),
-        presetsLosingLight: userData.presets.filter(
+        presetsLosingLight: explicitPresets(userData.presets).filter(
             ({ states }) => lightId in states,
         ),
     }

@@ -1,10 +1,11 @@
-import { identity, isString, pick, uniq } from 'es-toolkit'
+import { identity, isString, pick, uniq, uniqBy } from 'es-toolkit'
 import type { GeoProfile } from '../geofence/geofence'
 import type { Group } from '../lights/group'
 import type { LightStates } from '../lights/light'
 import type { LightAction, Selection } from '../lights/target'
 import { presetOfAction } from '../presets/action'
 import type { Preset } from '../presets/preset'
+import { tileKey, type TileRef } from '../presets/tileRef'
 import type { Schedule } from '../schedules/schedule'
 import type { WidgetSlot } from '../widget/widgetSlot'
 import type { UserData } from './userData'
@@ -37,6 +38,8 @@ export function replaceReferences(
     }
     return {
         presets: data.presets.map((preset) => inPreset(preset, replace)),
+        pinnedTiles: inTiles(data.pinnedTiles, replace),
+        hiddenTiles: inTiles(data.hiddenTiles, replace),
         schedules: data.schedules.map((schedule) =>
             inSchedule(schedule, data.presets, replace),
         ),
@@ -88,6 +91,23 @@ function inSchedule(
         action: { kind: 'off', target: inSelection(target, replace) },
         enabled: false,
     }
+}
+
+function inTiles(refs: TileRef[], replace: Replace): TileRef[] {
+    return uniqBy(
+        refs.flatMap((ref) => inTile(ref, replace) ?? []),
+        tileKey,
+    )
+}
+
+function inTile(ref: TileRef, replace: Replace): TileRef | null {
+    if (ref.kind === 'preset') {
+        const presetId = replace.preset(ref.presetId)
+        return presetId === null ? null : { ...ref, presetId }
+    }
+    if (ref.kind === 'scene' || ref.groupId === null) return ref
+    const group = replace.group(ref.groupId)
+    return isString(group) ? { ...ref, groupId: group } : null
 }
 
 function inProfile(profile: GeoProfile, replace: Replace): GeoProfile {

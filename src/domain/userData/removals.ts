@@ -1,6 +1,7 @@
 import type { Group } from '../lights/group'
 import { replaceReferences } from './references'
 import type { UserData } from './userData'
+import { referencesIn } from './uses'
 
 // What happens to the user data when the owner deletes something that it refers to.
 
@@ -23,4 +24,13 @@ export function withoutLights(data: UserData, ids: string[]): UserData {
     return replaceReferences(data, {
         light: (id) => (ids.includes(id) ? null : id),
     })
+}
+
+/** Drops the implicit presets that nothing refers to, such as one from a cancelled editor. */
+export function withoutUnusedPresets(data: UserData): UserData {
+    const usedIds = referencesIn(data).preset
+    const presets = data.presets.filter(
+        ({ id, isImplicit }) => !isImplicit || usedIds.has(id),
+    )
+    return presets.length < data.presets.length ? { ...data, presets } : data
 }

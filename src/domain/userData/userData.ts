@@ -1,11 +1,15 @@
 import type { GeoHome, GeoProfile } from '../geofence/geofence'
 import type { Preset } from '../presets/preset'
+import type { TileRef } from '../presets/tileRef'
 import type { Schedule } from '../schedules/schedule'
 import type { WidgetSlot } from '../widget/widgetSlot'
 
 /** All that the owner has made in the app. */
 export interface UserData {
     presets: Preset[]
+    /** In the order in which they were pinned. */
+    pinnedTiles: TileRef[]
+    hiddenTiles: TileRef[]
     schedules: Schedule[]
     geoHome: GeoHome | null
     /** In order of priority, the highest first. */
@@ -16,6 +20,8 @@ export interface UserData {
 
 export const EMPTY_USER_DATA: UserData = {
     presets: [],
+    pinnedTiles: [],
+    hiddenTiles: [],
     schedules: [],
     geoHome: null,
     geoProfiles: [],

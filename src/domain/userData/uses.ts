@@ -15,7 +15,8 @@ export function referencesIn(data: Partial<UserData>): References {
         preset: new Set(),
     }
     replaceReferences(
-        { ...EMPTY_USER_DATA, ...data },
+        // Pinning or hiding a group's tile is no reason to remember the group, or to make it again.
+        { ...EMPTY_USER_DATA, ...data, pinnedTiles: [], hiddenTiles: [] },
         mapValues(found, (ids) => (id: string) => {
             ids.add(id)
             return id

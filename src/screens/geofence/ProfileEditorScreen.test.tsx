@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { selectProfiles } from '../../store/core/userData/selectors'
 import { saveNow } from '../../store/core/persistence/savedData'
+import { selectProfiles } from '../../store/core/userData/selectors'
 import { addProfiles, ANY_TIME } from '../../test/background'
 import {
     flipSwitch,
@@ -9,6 +9,7 @@ import {
     tapText,
     typeInto,
 } from '../../test/gestures'
+import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openGeofence() {
@@ -27,8 +28,9 @@ it('adds a new profile below the others', async () => {
     await pick('From', '22:00')
     await pick('Until', '02:00')
     await flipSwitch('Only after dark')
-    await tapLabel(/^Arrive preset: /)
+    await tapLabel(/^On arriving: /)
     await tapText('Evening')
+    await chooseLight('Off, All lights', 'On leaving')
     await tapText('Save')
 
     await screen.findByLabelText('Move Late up')
@@ -57,7 +59,7 @@ it('shows an edit in the list', async () => {
     await openGeofence()
     await tapText('Any time')
 
-    await tapText('Nothing')
+    await chooseLight('Nothing', 'On leaving')
     await tapText('Save')
 
     expect(await screen.findByText(/Leave: Nothing/)).toBeOnTheScreen()

@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { boolean, object, string, type ObjectSchema } from 'yup'
 import { DeleteButton } from '../../components/controls/DeleteButton'
+import { Toggle } from '../../components/controls/Toggle'
 import { ActionField } from '../../components/form/ActionField'
-import { presetChoices } from '../../components/form/choices'
 import { EditorScreen } from '../../components/form/EditorScreen'
 import {
     actionRule,
@@ -14,7 +14,6 @@ import {
     weekdaysRule,
 } from '../../components/form/inputRules'
 import { PickerField } from '../../components/form/PickerField'
-import { SelectField } from '../../components/form/SelectField'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { WeekdaysField } from '../../components/form/WeekdaysField'
@@ -22,17 +21,12 @@ import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { Toggle } from '../../components/controls/Toggle'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
 import type { GeoProfile } from '../../domain/geofence/geofence'
-import { ALL_OFF } from '../../domain/presets/action'
 import { WEEKDAYS } from '../../domain/time/time'
 import { useRun } from '../../hooks/useRun'
 import { saveEdit } from '../../store/core/userData/saveEdit'
-import {
-    selectPresets,
-    selectProfiles,
-} from '../../store/core/userData/selectors'
+import { selectProfiles } from '../../store/core/userData/selectors'
 import {
     profileDeleted,
     profileSaved,
@@ -46,7 +40,7 @@ const NEW_PROFILE: Omit<GeoProfile, 'id'> = {
     endTime: '00:00',
     onlyAfterDark: false,
     arrivePresetId: null,
-    leave: ALL_OFF,
+    leave: null,
 }
 
 const schema: ObjectSchema<GeoProfile> = object({
@@ -66,7 +60,6 @@ export function ProfileEditorScreen(): ReactElement {
     const run = useRun()
     const params = useLocalSearchParams<{ id?: string }>()
     const [newId] = useState(useServices().newUuid)
-    const presets = useAppSelector(selectPresets)
     const existing = useAppSelector(selectProfiles).find(
         ({ id }) => id === params.id,
     )
@@ -123,22 +116,26 @@ export function ProfileEditorScreen(): ReactElement {
                     }
                 />
             </Panel>
-            <Heading>{t('geofence.profile.onArrive')}</Heading>
-            <SelectField
-                {...arrive}
-                label={t('geofence.profile.arrivePreset')}
-                choices={[
-                    {
-                        value: null,
-                        label: t('action.kind.none'),
-                        leading: 'cancel',
-                    },
-                    ...presetChoices(presets),
-                ]}
+            <Heading>{t('lights.title')}</Heading>
+            <ActionField
+                withoutOff
+                label={t('geofence.profile.onArrive')}
+                value={
+                    arrive.value === null
+                        ? null
+                        : { kind: 'preset', presetId: arrive.value }
+                }
+                onChange={(action) => {
+                    if (action.kind === 'preset')
+                        arrive.onChange(action.presetId)
+                }}
+                onClear={() => {
+                    arrive.onChange(null)
+                }}
             />
-            <Heading>{t('geofence.profile.onLeave')}</Heading>
             <ActionField
                 {...leave}
+                label={t('geofence.profile.onLeave')}
                 onClear={() => {
                     leave.onChange(null)
                 }}

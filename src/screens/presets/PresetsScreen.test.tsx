@@ -1,14 +1,14 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { saveNow } from '../../store/core/persistence/savedData'
+import {
+    selectPresets,
+    selectUserData,
+} from '../../store/core/userData/selectors'
 import {
     presetSaved,
     profileSaved,
     widgetSlotsSaved,
 } from '../../store/core/userData/userDataSlice'
-import {
-    selectUserData,
-    selectPresets,
-} from '../../store/core/userData/selectors'
-import { saveNow } from '../../store/core/persistence/savedData'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm, aPreset, aProfile } from '../../test/builders'
 import {
@@ -19,7 +19,15 @@ import {
     typeInto,
 } from '../../test/gestures'
 import { firstIds, groupNamed, storePresets } from '../../test/presets'
+import { chooseFromMenu } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
+
+async function searchFor(text: string) {
+    await userEvent.paste(
+        await screen.findByPlaceholderText('Search by name or room'),
+        text,
+    )
+}
 
 it('Apply a preset', async () => {
     const { bridge, openApp } = await aPairedInstall()
@@ -77,7 +85,9 @@ it('names what uses a preset before it deletes it', async () => {
     ).toBeOnTheScreen()
     expect(selectPresets(state())).toHaveLength(1)
     await tapText('Delete')
-    await screen.findByText('No presets yet')
+    await waitFor(() => {
+        expect(selectPresets(state())).toEqual([])
+    })
     expect(selectUserData(state()).schedules).toMatchObject([
         { enabled: false },
     ])
@@ -90,10 +100,7 @@ it('finds one of 300 presets by its name', async () => {
     await app.dispatch(saveNow())
     await openApp('/presets')
 
-    await userEvent.paste(
-        await screen.findByPlaceholderText('Search by name or room'),
-        'mood 299',
-    )
+    await searchFor('mood 299')
 
     expect(await screen.findByText('Mood 299')).toBeOnTheScreen()
     expect(screen.queryByText('Mood 1')).not.toBeOnTheScreen()
@@ -105,18 +112,18 @@ it('Same scene name', async () => {
     await screen.findByText('Welcome home')
 
     const texts = screen.getAllByText(
-        /^(Scenes · .*|Other scenes|Relax|Welcome home)$/,
+        /^(Around the home|Living room|Kitchen|Bedroom|Relax|Welcome home)$/,
     )
     await tapText('Relax')
 
     expect(texts.flatMap(({ children }) => children)).toEqual([
-        'Scenes · Living room',
-        'Relax',
-        'Scenes · Kitchen',
-        'Scenes · Bedroom',
-        'Relax',
-        'Other scenes',
+        'Around the home',
         'Welcome home',
+        'Living room',
+        'Relax',
+        'Kitchen',
+        'Bedroom',
+        'Relax',
     ])
     await waitFor(() => {
         expect(bridge.lightChanges().map(({ lightId }) => lightId)).toEqual([
@@ -134,6 +141,7 @@ it('folds away the scenes that other apps left behind', async () => {
         recycle: true,
     })
     await openApp('/presets')
+    await searchFor('off')
     await screen.findByText('Left by other apps')
     expect(screen.queryByText('Off fon 0')).not.toBeOnTheScreen()
 
@@ -154,13 +162,12 @@ it('says so when the bridge refuses a scene', async () => {
     ).toBeOnTheScreen()
 })
 
-it('offers a ready-made look while empty, and keeps it as a preset', async () => {
+it('keeps a room’s ready-made look as a preset, in the look’s place', async () => {
     const { bridge, openApp } = await aPairedInstall()
     const app = await openApp('/presets')
 
-    await tapText('Ember')
-    await tapText('Bedroom')
-    await tapText('Save as preset')
+    await tapLabel('Ember, Bedroom')
+    await chooseFromMenu('Ember, Bedroom', 'Save as preset')
     await tapText('Save')
 
     expect(
@@ -172,14 +179,13 @@ it('offers a ready-made look while empty, and keeps it as a preset', async () =>
     ])
 })
 
-it('does not offer to keep a look that the bridge refused', async () => {
+it('does not mark a look that the bridge refused', async () => {
     const { bridge, openApp } = await aPairedInstall()
     bridge.switches.refusing = true
     await openApp('/presets')
 
-    await tapText('Ember')
-    await tapText('Bedroom')
+    await tapLabel('Ember, Bedroom')
 
     await screen.findByText('The bridge refused the change.')
-    expect(screen.queryByText('Save as preset')).not.toBeOnTheScreen()
+    expect(screen.getByLabelText('Ember, Bedroom')).not.toBeSelected()
 })

@@ -11,6 +11,7 @@ import {
     patternsOn,
     saveSunrise,
 } from '../../test/schedules'
+import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('writes a wake-up with its time, weekdays and fade to the bridge', async () => {
@@ -35,10 +36,8 @@ it('writes an alarm that fades chosen lights out', async () => {
     await openApp('/schedules')
 
     await tapLabel('New alarm')
-    await tapText('Lights off')
-    await tapLabel('Lights: All lights')
-    await tapText('Floor lamp')
-    await tapText('Done')
+    await chooseLight('Only Floor lamp')
+    await tapLabel('Off, Floor lamp')
     await slideTo('Fade out', 10)
     await tapText('Save')
 
@@ -58,7 +57,7 @@ it('needs a weekday and a preset', async () => {
     await tapText('Save')
 
     expect(await screen.findByText('Pick at least one day')).toBeOnTheScreen()
-    expect(screen.getByText(/^You have no presets yet/)).toBeOnTheScreen()
+    expect(screen.getByText('Choose what the lights do')).toBeOnTheScreen()
 })
 
 it('starts the week as the phone does', async () => {

@@ -6,6 +6,7 @@ import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { formatAddress, type Address } from '../../domain/connection/address'
+import { explicitPresets } from '../../domain/presets/preset'
 import { wallTimeAt } from '../../domain/time/wallTime'
 import type { UserData } from '../../domain/userData/userData'
 import { useFormats } from '../../hooks/useFormats'
@@ -15,7 +16,7 @@ const PARTS = [
     {
         name: 'presets',
         icon: 'palette-outline',
-        count: (userData: UserData) => userData.presets.length,
+        count: (userData: UserData) => explicitPresets(userData.presets).length,
     },
     {
         name: 'alarms',

@@ -14,6 +14,7 @@ const PAIRED_ROUTES = [
     'group',
     'edit-group',
     'preset',
+    'rename-scene',
     'alarm',
     'timer',
     'event',

@@ -66,7 +66,7 @@ export const invalid = {
     nameHasPercent: 'Die Bridge kann kein % in Namen speichern',
     noWeekday: 'Wähle mindestens einen Tag',
     noLight: 'Wähle mindestens eine Lampe',
-    noPreset: 'Wähle ein Preset',
+    noAction: 'Wähle, was die Lampen tun',
     pastTime: 'Wähle einen Zeitpunkt in der Zukunft',
     skippedTime: 'Diese Uhrzeit entfällt an dem Tag durch die Zeitumstellung',
     badDuration: 'Gib ganze Zahlen ein, von 1 Minute bis 24 Stunden',

@@ -79,7 +79,6 @@ export const geofence = {
         afterDark: 'Nur bei Dunkelheit',
         afterDarkHint: 'Von Sonnenuntergang bis Sonnenaufgang bei dir zu Hause',
         onArrive: 'Beim Ankommen',
-        arrivePreset: 'Preset beim Ankommen',
         onLeave: 'Beim Weggehen',
     },
 }

@@ -63,7 +63,7 @@ export const invalid = {
     nameHasPercent: 'The bridge cannot store % in a name',
     noWeekday: 'Pick at least one day',
     noLight: 'Pick at least one light',
-    noPreset: 'Pick a preset',
+    noAction: 'Choose what the lights do',
     pastTime: 'Pick a future time',
     skippedTime: 'The clocks skip this time on that day. Pick another',
     badDuration: 'Enter whole numbers, from 1 minute to 24 hours',

@@ -78,7 +78,6 @@ export const geofence = {
         afterDark: 'Only after dark',
         afterDarkHint: 'From sunset to sunrise at your home’s location',
         onArrive: 'On arriving',
-        arrivePreset: 'Arrive preset',
         onLeave: 'On leaving',
     },
 }

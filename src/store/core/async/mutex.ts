@@ -29,6 +29,8 @@ export interface Mutexes {
     groupEdits: AppMutex
     /** Reading and editing lights and groups. */
     lightsAndGroups: AppMutex
+    /** Reading the colours of other apps' scenes for their tiles. */
+    sceneStates: AppMutex
 }
 
 export function createMutexes(): Mutexes {
@@ -41,6 +43,7 @@ export function createMutexes(): Mutexes {
         sync: createMutex(),
         groupEdits: createMutex(),
         lightsAndGroups: createMutex(),
+        sceneStates: createMutex(),
     }
 }
 

@@ -7,11 +7,10 @@ import { exportText, importText, uninstall } from '../../../test/backup'
 import { aPreset } from '../../../test/builders'
 import { sentCommands } from '../../../test/commands'
 import { aPairedHarness } from '../../../test/harness'
-import { aScene, firstIds, storePresets } from '../../../test/presets'
+import { aScene, firstIds, isMarked, storePresets } from '../../../test/presets'
 import { applyLook, applyPreset } from '../../features/presets/apply'
 import { draftPreset } from '../../features/presets/drafts'
 import { readSceneStates, recallScene } from '../../features/presets/scenes'
-import { selectIsApplied } from '../../features/presets/selectors'
 import { adjustLights, switchLights } from './commands'
 
 const LOOP = { effect: 'colorloop' }
@@ -119,7 +118,7 @@ it('does not mark a preset as showing while the colour loop hides it', async () 
     const { app } = await aHomeWith(2, 'color', LOOP)
     const preset = aPreset({ states: { 1: { on: true, bri: 254, ct: 366 } } })
 
-    expect(selectIsApplied(app.state(), preset)).toBe(false)
+    expect(isMarked(app, preset)).toBe(false)
 })
 
 it('keeps a captured white of 800 through export and import', async () => {

@@ -1,4 +1,4 @@
-import { array, mixed, object, type ObjectShape } from 'yup'
+import { array, lazy, mixed, object, type ObjectShape } from 'yup'
 import { POWER_ON_MODES } from '../../../domain/lights/light'
 import { CAPACITY_KEYS } from '../../../domain/sync/capacity'
 import type {
@@ -22,6 +22,7 @@ import {
     milliseconds,
     ONE_OFF_TIMINGS,
     orNull,
+    recordOf,
     recordOfShape,
     text,
     unionOn,
@@ -105,6 +106,15 @@ const resource = unionOn('type', {
 
 export const cacheSchema = object({
     lights: orNull(recordOfShape(light)),
+    sceneStates: lazy((value) =>
+        value === undefined
+            ? mixed()
+            : recordOfShape({
+                  revision: text.nullable(),
+                  lightIds: ids,
+                  states: recordOf(isLightState),
+              }),
+    ),
     bridgeResources: object({
         clock: object({ zone: orNull(zone), skewMs: milliseconds }).required(),
         daylight: orNull(daylight),

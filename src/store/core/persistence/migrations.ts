@@ -67,13 +67,16 @@ function savedFromV1(saved: V1): object {
             absence: null,
             absentMembers: {},
         })),
-        userData: library,
+        userData: userDataFromV1(library),
         syncRecords: mapValues(records, (record, id) =>
             recordFromV1(id, record, saved),
         ),
         recentPresetIds: sceneWishes ?? [],
         pendingBridgeChange: luggage
-            ? { ...omit(luggage, ['library']), userData: luggage.library }
+            ? {
+                  ...omit(luggage, ['library']),
+                  userData: userDataFromV1(luggage.library),
+              }
             : null,
         ...(presence && {
             presence: {
@@ -85,6 +88,10 @@ function savedFromV1(saved: V1): object {
             },
         }),
     }
+}
+
+function userDataFromV1(library: object): object {
+    return { pinnedTiles: [], hiddenTiles: [], ...library }
 }
 
 function recordFromV1(

@@ -2,6 +2,7 @@ import { array, lazy, object, string, type ObjectShape } from 'yup'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../../domain/geofence/geofence'
 import type { LightAction } from '../../../domain/lights/target'
 import { MAX_TRANSITION_SEC } from '../../../domain/presets/preset'
+import type { TileRef } from '../../../domain/presets/tileRef'
 import {
     MAX_FADE_MIN,
     MAX_SUN_DELAY_MIN,
@@ -65,6 +66,12 @@ const widgetSlot = byKind<WidgetSlot['kind']>({
     lights: { name: text, lightIds: ids },
 })
 
+const tile = byKind<TileRef['kind']>({
+    preset: { presetId: text },
+    scene: { sceneId: text },
+    look: { lookId: text, groupId: text.nullable() },
+})
+
 export const userDataSchema = object({
     presets: listOfShape({
         id,
@@ -73,7 +80,10 @@ export const userDataSchema = object({
         states: recordOf(isLightState),
         transitionSec: between(0, MAX_TRANSITION_SEC),
         createdAt: instant,
+        isImplicit: flag.optional(),
     }),
+    pinnedTiles: array(tile).required(),
+    hiddenTiles: array(tile).required(),
     schedules: array(schedule).required(),
     geoHome: object({
         lat: between(-90, 90),

@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit'
 import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
+import type { Preset } from '../../../domain/presets/preset'
+import type { TileRef } from '../../../domain/presets/tileRef'
+import type { Schedule } from '../../../domain/schedules/schedule'
 import type { UserData } from '../../../domain/userData/userData'
 import { referencesIn } from '../../../domain/userData/uses'
-import type { Preset } from '../../../domain/presets/preset'
-import type { Schedule } from '../../../domain/schedules/schedule'
 import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
 import type { RootState } from '../../types'
 
@@ -17,6 +18,12 @@ export const selectPreset = (
     state: RootState,
     id: string | undefined,
 ): Preset | undefined => selectPresets(state).find((preset) => preset.id === id)
+
+export const selectPinnedTiles = (state: RootState): TileRef[] =>
+    selectUserData(state).pinnedTiles
+
+export const selectHiddenTiles = (state: RootState): TileRef[] =>
+    selectUserData(state).hiddenTiles
 
 export const selectSchedules = (state: RootState): Schedule[] =>
     selectUserData(state).schedules

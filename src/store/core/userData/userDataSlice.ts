@@ -1,14 +1,20 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
+import { differenceBy } from 'es-toolkit'
 import { upsert } from '../../../domain/common/upsert'
 import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
 import type { Preset } from '../../../domain/presets/preset'
+import { tileKey, type TileRef } from '../../../domain/presets/tileRef'
 import type { Schedule } from '../../../domain/schedules/schedule'
 import {
     withoutGroup,
     withoutLights,
     withoutPresets,
+    withoutUnusedPresets,
 } from '../../../domain/userData/removals'
-import { EMPTY_USER_DATA } from '../../../domain/userData/userData'
+import {
+    EMPTY_USER_DATA,
+    type UserData,
+} from '../../../domain/userData/userData'
 import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
 import {
     groupRemoved,
@@ -27,6 +33,19 @@ export const userDataSlice = createSlice({
         },
         presetDeleted: (state, { payload }: PayloadAction<Preset>) =>
             withoutPresets(current(state), [payload.id]),
+        unusedPresetsDropped: (state) => withoutUnusedPresets(current(state)),
+        tilePinned(state, { payload }: PayloadAction<TileRef>) {
+            resetTile(state, payload)
+            state.pinnedTiles.push(payload)
+        },
+        tileHidden(state, { payload }: PayloadAction<TileRef>) {
+            resetTile(state, payload)
+            state.hiddenTiles.push(payload)
+        },
+        /** The tile is neither pinned nor hidden any more. */
+        tileReset(state, { payload }: PayloadAction<TileRef>) {
+            resetTile(state, payload)
+        },
         /** The last step of a deletion, once the schedule is gone from the bridge. */
         scheduleErased(state, { payload }: PayloadAction<string>) {
             state.schedules = state.schedules.filter(({ id }) => id !== payload)
@@ -77,9 +96,18 @@ export const userDataSlice = createSlice({
             ),
 })
 
+function resetTile(state: UserData, ref: TileRef): void {
+    state.pinnedTiles = differenceBy(state.pinnedTiles, [ref], tileKey)
+    state.hiddenTiles = differenceBy(state.hiddenTiles, [ref], tileKey)
+}
+
 export const {
     presetSaved,
     presetDeleted,
+    unusedPresetsDropped,
+    tilePinned,
+    tileHidden,
+    tileReset,
     scheduleSaved,
     scheduleErased,
     geoHomeSaved,

@@ -2,13 +2,17 @@ import { largeHome } from '../../../../dev/fake-bridge/homes'
 import { SECOND } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
 import { pathsSentBy } from '../../../test/commands'
-import { firstIds, statesOf, storePresets } from '../../../test/presets'
-import { ownSceneIds } from '../../../test/schedules'
 import { aPairedHarness, type TestHarnessOptions } from '../../../test/harness'
+import {
+    firstIds,
+    isMarked,
+    statesOf,
+    storePresets,
+} from '../../../test/presets'
+import { ownSceneIds } from '../../../test/schedules'
 import { refreshHome } from '../../core/home/refresh'
 import { presetSaved } from '../../core/userData/userDataSlice'
 import { applyPreset, runAction } from './apply'
-import { selectIsApplied } from './selectors'
 
 const presetOf = (lightCount: number, bri = 99) =>
     aPreset({
@@ -107,13 +111,13 @@ it.each([1, 8])('takes the transition time over %i lights', async (count) => {
 it('counts as applied once lights of every type have changed', async () => {
     const preset = presetOf(40)
     const { app, clock, apply } = await aHarnessWith(preset)
-    expect(selectIsApplied(app.state(), preset)).toBe(false)
+    expect(isMarked(app, preset)).toBe(false)
 
     await apply()
     await clock.delay(5 * SECOND)
     await app.dispatch(refreshHome())
 
-    expect(selectIsApplied(app.state(), preset)).toBe(true)
+    expect(isMarked(app, preset)).toBe(true)
 })
 
 it('says so when a preset has no light left', async () => {

@@ -106,7 +106,7 @@ function contentOfLights(source: DraftSource): AppThunk<Content> {
     }
 }
 
-function newIdentity(): AppThunk<Pick<Preset, 'id' | 'createdAt'>> {
+export function newIdentity(): AppThunk<Pick<Preset, 'id' | 'createdAt'>> {
     return (_dispatch, _getState, { services }) => ({
         id: services.newUuid(),
         createdAt: new Date(services.clock.now()).toISOString(),

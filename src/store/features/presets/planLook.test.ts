@@ -6,9 +6,9 @@ import { SECOND } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
 import { pathsSentBy } from '../../../test/commands'
 import { aRoomOf } from '../../../test/lights'
+import { isMarked } from '../../../test/presets'
 import { selectLights } from '../../core/home/selectors'
 import { applyLook } from './apply'
-import { selectIsApplied } from './selectors'
 
 type Light = [kind: LightKind, on: boolean]
 
@@ -108,9 +108,7 @@ it('ends on the last of several quick looks in any room, with its plugs untouche
                     last,
                     Object.values(selectLights(app.state())),
                 )
-                expect(selectIsApplied(app.state(), aPreset({ states }))).toBe(
-                    true,
-                )
+                expect(isMarked(app, aPreset({ states }))).toBe(true)
                 expect(
                     bridge
                         .lightChanges()

@@ -9,15 +9,20 @@ import {
 } from '../../../domain/common/appError'
 import { canStoreScenes } from '../../../domain/connection/bridge'
 import { pickLights, type LightStates } from '../../../domain/lights/light'
-import { fitChange, stateAfter } from '../../../domain/lights/lightChange'
+import {
+    fitChange,
+    fitEach,
+    stateAfter,
+} from '../../../domain/lights/lightChange'
 import type { Scene } from '../../../domain/sync/resource'
 import { refreshBridgeResources } from '../../core/bridgeResources/refresh'
 import { selectResources } from '../../core/bridgeResources/selectors'
-import { requireBridge } from '../../core/connection/selectors'
+import { selectBridge, selectIsReadOnly } from '../../core/connection/selectors'
 import { refreshHome } from '../../core/home/refresh'
 import { selectLights } from '../../core/home/selectors'
 import { sendCommands } from '../../core/lights/commands'
 import type { AppThunk, RootState } from '../../types'
+import { fetchSceneStates, selectSceneStates } from './sceneStates'
 
 export const selectScenes = createSelector(
     [selectResources],
@@ -33,19 +38,26 @@ export const selectOtherAppsScenes = createSelector([selectScenes], (scenes) =>
     scenes.filter(({ tag }) => tag === null),
 )
 
+/** A bridge that cannot store scenes cannot rename or delete them either. */
+export function selectCanEditScenes(state: RootState): boolean {
+    const bridge = selectBridge(state)
+    return bridge !== null && canStoreScenes(bridge) && !selectIsReadOnly(state)
+}
+
 export function recallScene(scene: Scene): AppThunk {
     return async (dispatch, getState) => {
         if (scene.lightIds.length === 0) throw new AppError('noLights')
 
-        // The list of scenes does not say how they look, so the lights are read afterwards.
         const unknown = Object.fromEntries(scene.lightIds.map((id) => [id, {}]))
-        // But a colour loop must end before, and only on the lights that the scene colours.
         const lights = pickLights(selectLights(getState()), scene.lightIds)
-        const known = lights.some(({ state }) => state.isLooping)
-            ? await dispatch(readSceneStates(scene)).catch(
-                  ignoring('bridgeTooOld', 'sceneUnreadable', 'missing'),
+        // Only a colour loop makes a tap wait for the scene to be read: the loop must end
+        // first, and only on the lights that the scene colours.
+        const states = lights.some(({ state }) => state.isLooping)
+            ? await dispatch(fetchSceneStates(scene)).catch(
+                  ignoring('bridgeTooOld', 'missing'),
               )
-            : {}
+            : selectSceneStates(getState(), scene)
+        const known = fitEach(lights, ({ id }) => states?.[id] ?? {})
         try {
             await dispatch(
                 sendCommands(planScene(scene.id, { ...unknown, ...known })),
@@ -58,20 +70,15 @@ export function recallScene(scene: Scene): AppThunk {
             throw new AppError('missing')
         }
         await dispatch(refreshHome()).catch(ignoreAppErrors)
+        await dispatch(fetchSceneStates(scene)).catch(ignoreAppErrors)
     }
 }
 
 /** The states that a scene would give its lights now. Those that it leaves alone are left out. */
 export function readSceneStates(scene: Scene): AppThunk<Promise<LightStates>> {
-    return async (_dispatch, getState, { bridge }) => {
-        if (!canStoreScenes(requireBridge(getState())))
-            throw new AppError('bridgeTooOld')
-
-        const changes = await bridge.readSceneChanges(scene.id)
-        const lights = pickLights(
-            selectLights(getState()),
-            Object.keys(changes).filter((id) => changes[id]?.on !== undefined),
-        )
+    return async (dispatch, getState) => {
+        const stored = await dispatch(fetchSceneStates(scene))
+        const lights = pickLights(selectLights(getState()), Object.keys(stored))
         // The oldest scenes live in the lights, where the bridge cannot read them.
         if (lights.length === 0) throw new AppError('sceneUnreadable')
 
@@ -80,7 +87,7 @@ export function readSceneStates(scene: Scene): AppThunk<Promise<LightStates>> {
                 id,
                 stateAfter(
                     omit(state, ['isLooping']),
-                    fitChange(changes[id] ?? {}, abilities),
+                    fitChange(stored[id] ?? {}, abilities),
                 ),
             ]),
         )

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { union } from 'es-toolkit'
-import type { Preset } from '../../../domain/presets/preset'
+import { explicitPresets, type Preset } from '../../../domain/presets/preset'
 import { presetSyncItem } from '../../../domain/presets/presetSyncItem'
 import { referencesIn } from '../../../domain/userData/uses'
 import { selectLayout, selectSyncLayout } from '../../core/home/selectors'
@@ -31,7 +31,8 @@ const selectPresetsByPriority = createSelector(
         ]
         return union(
             firstIds.flatMap((id) => byId.get(id) ?? []),
-            presets,
+            // No tile applies an implicit preset, and a schedule has scenes of its own.
+            explicitPresets(presets),
         )
     },
 )

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/lights/knownGroups'
 import { isPendingGroup } from '../../../domain/lights/pending'
 import type { Snapshot } from '../../../domain/snapshot/snapshot'
+import { withoutUnusedPresets } from '../../../domain/userData/removals'
 import type { UserData } from '../../../domain/userData/userData'
 import { referencesIn } from '../../../domain/userData/uses'
 import { selectKnownGroups } from '../../core/home/selectors'
@@ -28,8 +29,9 @@ export const selectKeptUserData = createSelector(
 /** All that the owner has, with the lights and groups that are absent or pending. */
 export const selectSnapshot = createSelector(
     [(state: RootState) => state.saved, selectKeptUserData],
-    (saved, userData): Snapshot => {
+    (saved, keptUserData): Snapshot => {
         const { bridge, knownLights, knownGroups, syncRecords } = saved
+        const userData = withoutUnusedPresets(keptUserData)
         const used = referencesIn(userData)
         return {
             userData,

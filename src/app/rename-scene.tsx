@@ -1,0 +1,1 @@
+export { RenameSceneScreen as default } from '../screens/presets/RenameSceneScreen'
