@@ -30,7 +30,7 @@ export function singleTap(
     return (event) => {
         const tap = event ? tapOf(event) : null
         if (tap && isDoubleTap(lastTap, tap)) return
-        lastTap = tap
+        lastTap = tap ?? lastTap
         onPress()
     }
 }

@@ -16,12 +16,16 @@ export async function tapLabel(label: Name) {
     await userEvent.press(await screen.findByLabelText(label))
 }
 
+let doubleTapCount = 0
+
 /** Two quick taps on one spot. `findNext` waits for what the first puts under the finger. */
 export async function doubleTap(
     target: Target,
     findNext: () => Promise<Target>,
 ) {
-    const start = Date.now()
+    doubleTapCount += 1
+    // Far apart, so that one test's taps never count towards the next one's.
+    const start = doubleTapCount * 10_000
     const touchAt = (timestamp: number) => ({
         nativeEvent: { pageX: 300, pageY: 80, timestamp },
     })

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Icon, useTheme } from 'react-native-paper'
-import { singleTap } from '../../hooks/singleTap'
 import { Row } from '../layout/Row'
 import { AppDialog } from './AppDialog'
 
@@ -49,10 +48,10 @@ export function ChoiceDialog<Value extends string | null>({
                         )
                     }
                     style={styles.row}
-                    onPress={singleTap(() => {
+                    onPress={() => {
                         onDismiss()
                         onChoose(value)
-                    })}
+                    }}
                 />
             ))}
         </AppDialog>

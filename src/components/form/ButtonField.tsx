@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { GAP, GUTTER } from '../../context/theme'
+import { singleTap } from '../../hooks/singleTap'
 import type { InputErrorCode } from './inputRules'
 import { Muted } from '../layout/Muted'
 import { FieldError } from './FieldError'
@@ -37,11 +38,11 @@ export function ButtonField({
                     { borderColor: errorCode ? colors.error : colors.outline },
                     disabled && styles.disabled,
                 ]}
-                onPress={() => {
+                onPress={singleTap(() => {
                     // The phone's pickers do not move out of the keyboard's way.
                     Keyboard.dismiss()
                     onPress()
-                }}
+                })}
             >
                 <View style={styles.content}>
                     <View style={styles.texts}>

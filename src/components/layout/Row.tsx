@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { GUTTER } from '../../context/theme'
+import { singleTap } from '../../hooks/singleTap'
 import { Muted } from './Muted'
 
 interface Props {
@@ -74,7 +75,7 @@ export function Row({
                     aria-selected={isSelected}
                     disabled={disabled}
                     style={styles.fill}
-                    onPress={onPress}
+                    onPress={singleTap(onPress)}
                     onLongPress={onLongPress}
                 >
                     {content}
