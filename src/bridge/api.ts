@@ -29,6 +29,7 @@ import {
     createGroup,
     createGroupScene,
     deleteGroup,
+    readGroupMembers,
     readGroups,
     updateGroup,
 } from './v1/groups'
@@ -83,6 +84,7 @@ export interface BridgeApi {
     readLightSearch: () => Promise<LightSearch>
 
     readGroups: () => Promise<GroupReading[]>
+    readGroupMembers: (bridgeGroupId: string) => Promise<string[]>
     /** Resolves to the bridge's id for the new group. */
     createGroup: (draft: GroupDraft) => Promise<string>
     updateGroup: (
@@ -162,6 +164,7 @@ export function createBridgeApi(
         readLightSearch: () => readLightSearch(v1),
 
         readGroups: () => readGroups(v1),
+        readGroupMembers: (id) => readGroupMembers(v1, id),
         createGroup: (draft) => createGroup(v1, draft),
         updateGroup: (id, change) => updateGroup(v1, id, change),
         deleteGroup: (id) => deleteGroup(v1, id),

@@ -41,6 +41,14 @@ export async function readGroups(client: V1Client): Promise<GroupReading[]> {
     ).flat()
 }
 
+export async function readGroupMembers(
+    client: V1Client,
+    bridgeGroupId: string,
+): Promise<string[]> {
+    const { lights } = await client.get(`/groups/${bridgeGroupId}`)
+    return textsOf(lights).map(client.lightIds().toApp)
+}
+
 export function createGroup(
     client: V1Client,
     draft: GroupDraft,

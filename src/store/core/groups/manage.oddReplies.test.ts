@@ -56,6 +56,18 @@ describe('a member that the replies leave out', () => {
     })
 })
 
+it('does not put back a light that another app has just taken out', async () => {
+    const { app, bridge, waitForPolls } = await aStudy()
+    bridge.call('PUT', '/groups/1', { lights: firstIds(3) })
+    await waitForPolls()
+    const shown = groupNamed(app(), 'Study')
+    const draft = { ...shown, lightIds: [...shown.lightIds, '5'] }
+
+    await app().dispatch(saveGroup(draft, shown.id, shown))
+
+    expect(membersOfStudy(bridge)).toEqual(new Set(['1', '2', '3', '5']))
+})
+
 it('edits a group whose member has just been removed from the bridge', async () => {
     const { app, bridge, study } = await aStudy()
     bridge.call('DELETE', `/lights/${DESK}`)

@@ -8,6 +8,7 @@ import {
     type GroupDraft,
 } from '../../../domain/lights/group'
 import { withAbsentMembers } from '../../../domain/lights/knownGroups'
+import { isCreatedFrom, isPendingGroup } from '../../../domain/lights/pending'
 import {
     consequencesOfDraft,
     type GroupConsequences,
@@ -130,7 +131,9 @@ function addGroup(draft: GroupDraft): AppThunk<Promise<Group>> {
         const first = takesLights ? { ...draft, lightIds: [] } : draft
         // A missing group that is made again keeps its id, so its presets and alarms find it.
         const missing = selectAbsentGroups(getState()).find((group) =>
-            hasSameNameAndKind(group, draft),
+            isPendingGroup(group)
+                ? isCreatedFrom(group, draft)
+                : hasSameNameAndKind(group, draft),
         )
         const group = {
             ...first,
