@@ -15,6 +15,8 @@ const KINDS: Record<keyof UserData | 'effectSession', ItemKind | null> = {
     presets: presetKind,
     pinnedTiles: null,
     hiddenTiles: null,
+    roomOrder: null,
+    exemptLightIds: null,
     geoHome: null,
     geoProfiles: null,
     widgetSlots: null,

@@ -132,6 +132,8 @@ const group = record({
 })
 
 const userData = record<UserData>({
+    roomOrder: fc.shuffledSubarray(GROUP_IDS),
+    exemptLightIds: fc.subarray(LIGHT_IDS),
     presets: listOf('preset', preset, PRESET_IDS.length),
     pinnedTiles: tiles,
     hiddenTiles: tiles,

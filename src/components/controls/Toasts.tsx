@@ -3,19 +3,36 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Surface, Text, useTheme } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import Toast, { type ToastConfig } from 'react-native-toast-message'
+import Toast, {
+    type ToastConfig,
+    type ToastConfigParams,
+} from 'react-native-toast-message'
 import { GAP, GUTTER } from '../../context/theme'
+import { hideToast, type ToastAction } from '../../hooks/toast'
+import { AppButton } from './AppButton'
 
 const TAB_BAR_HEIGHT = 80
 const AT_ONCE = { type: 'timing', duration: 0 } as const
 
+interface Content {
+    text?: string
+    action?: ToastAction
+}
+
+type Params = ToastConfigParams<Pick<Content, 'action'>>
+
 const config: ToastConfig = {
-    success: ({ text1 }) => (
-        <ToastCard icon="check-circle-outline" text={text1} />
+    success: (params: Params) => (
+        <ToastCard icon="check-circle-outline" {...contentOf(params)} />
     ),
-    error: ({ text1 }) => (
-        <ToastCard icon="alert-circle-outline" text={text1} />
+    error: (params: Params) => (
+        <ToastCard icon="alert-circle-outline" {...contentOf(params)} />
     ),
+}
+
+// A hidden toast stays mounted, where a screen reader could still reach its button.
+function contentOf({ text1, props, isVisible }: Params): Content {
+    return { text: text1, action: isVisible ? props.action : undefined }
 }
 
 export function Toasts(): ReactElement {
@@ -36,7 +53,8 @@ export function Toasts(): ReactElement {
 function ToastCard({
     icon,
     text,
-}: Readonly<{ icon: string; text?: string }>): ReactElement {
+    action,
+}: Readonly<{ icon: string } & Content>): ReactElement {
     const { colors } = useTheme()
     return (
         <Surface
@@ -49,6 +67,18 @@ function ToastCard({
             >
                 {text}
             </Text>
+            {action && (
+                <AppButton
+                    textColor={colors.inversePrimary}
+                    style={styles.action}
+                    onPress={() => {
+                        hideToast()
+                        action.onPress()
+                    }}
+                >
+                    {action.label}
+                </AppButton>
+            )}
         </Surface>
     )
 }
@@ -65,4 +95,5 @@ const styles = StyleSheet.create({
         borderRadius: 12,
     },
     text: { flex: 1 },
+    action: { marginVertical: -GAP, marginRight: -8 },
 })

@@ -6,9 +6,15 @@ import { ButtonField } from './ButtonField'
 
 it('takes a double tap as one press', async () => {
     const onPress = jest.fn()
-    await render(<I18nextProvider i18n={createTranslator()}><ButtonField label="Room" text="Kitchen" onPress={onPress} /></I18nextProvider>)
+    await render(
+        <I18nextProvider i18n={createTranslator()}>
+            <ButtonField label="Room" text="Kitchen" onPress={onPress} />
+        </I18nextProvider>,
+    )
 
-    await doubleTap(screen.getByRole('button'), () => screen.findByRole('button'))
+    await doubleTap(screen.getByRole('button'), () =>
+        screen.findByRole('button'),
+    )
 
     expect(onPress).toHaveBeenCalledTimes(1)
 })

@@ -6,7 +6,9 @@ it('takes a double tap as one press', async () => {
     const onPress = jest.fn()
     await render(<Row title="Kitchen" onPress={onPress} />)
 
-    await doubleTap(screen.getByRole('button'), () => screen.findByRole('button'))
+    await doubleTap(screen.getByRole('button'), () =>
+        screen.findByRole('button'),
+    )
 
     expect(onPress).toHaveBeenCalledTimes(1)
 })

@@ -164,6 +164,8 @@ export const fileSchema = object({
     bridgeId: string().nullable(),
     lights: array(light.required()),
     groups: array(group.required()).required(),
+    roomOrder: ids,
+    exemptLightIds: ids,
     presets: array(preset.required()).required(),
     pinnedTiles: array(fileTile.required()),
     hiddenTiles: array(fileTile.required()),

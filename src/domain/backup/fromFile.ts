@@ -76,6 +76,10 @@ export function fromFile(file: BackupFile): ReadBackup {
             .map(({ id }) => id),
         remoteAddress: parseAddress(file.remoteHost ?? '').address,
         userData: {
+            roomOrder: uniq(file.roomOrder ?? []).filter((id) =>
+                idsIn.groups.has(id),
+            ),
+            exemptLightIds: uniq(file.exemptLightIds ?? []),
             presets: file.presets.map((preset) => readPreset(preset, resolve)),
             pinnedTiles: readTiles(file.pinnedTiles, idsIn),
             hiddenTiles: readTiles(file.hiddenTiles, idsIn),

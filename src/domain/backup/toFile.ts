@@ -36,6 +36,8 @@ export function toFile(snapshot: Snapshot, now: number): BackupFile {
             uniqueid: uniqueId,
         })),
         groups,
+        roomOrder: userData.roomOrder,
+        exemptLightIds: userData.exemptLightIds,
         presets: userData.presets.map(writePreset),
         pinnedTiles: userData.pinnedTiles.map(writeTile),
         hiddenTiles: userData.hiddenTiles.map(writeTile),

@@ -1,4 +1,4 @@
-import { difference, union, xor } from 'es-toolkit'
+import { difference, sortBy, union, xor } from 'es-toolkit'
 import { hasApi, type BridgeIdentity } from '../connection/bridge'
 
 /**
@@ -90,4 +90,12 @@ export function defaultGroupKind(bridge: BridgeIdentity): GroupKind {
 
 export function hasRoomClass(kind: GroupKind): boolean {
     return kind === 'room' || kind === 'zone'
+}
+
+/** The groups that the order does not name come last, as they were. */
+export function inRoomOrder(groups: Group[], roomOrder: string[]): Group[] {
+    return sortBy(groups, [
+        ({ id }) =>
+            roomOrder.includes(id) ? roomOrder.indexOf(id) : roomOrder.length,
+    ])
 }

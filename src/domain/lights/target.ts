@@ -7,6 +7,8 @@ export interface Home<L extends LightInfo = Light> {
     groups: Group[]
     /** Groups that the bridge no longer lists. Targeting one reaches its last known lights. */
     absentGroups?: Group[]
+    /** The lights that the target "all" leaves out. */
+    exemptLightIds?: string[]
 }
 
 /** The lights and groups, without the lights' current states. */
@@ -36,7 +38,10 @@ export function targetLights<L extends LightInfo>(
     target: Target,
     home: Home<L>,
 ): L[] {
-    if (target === 'all') return Object.values(home.lights)
+    if (target === 'all')
+        return Object.values(home.lights).filter(
+            ({ id }) => !home.exemptLightIds?.includes(id),
+        )
 
     const members = target.groupIds.flatMap(
         (id) => findGroup(home, id)?.lightIds ?? [],
@@ -46,12 +51,29 @@ export function targetLights<L extends LightInfo>(
     ])
 }
 
+/** Whether the target means every light on the bridge, even one that the app has not read. */
+export function isEveryLight(
+    target: Target,
+    { exemptLightIds = [] }: Layout,
+): boolean {
+    return target === 'all' && exemptLightIds.length === 0
+}
+
 export function lightTarget(lightId: string): Selection {
     return { lightIds: [lightId], groupIds: [] }
 }
 
 export function groupTarget(groupId: string): Selection {
     return { lightIds: [], groupIds: [groupId] }
+}
+
+export function roomOfLight(
+    { groups }: Layout,
+    lightId: string,
+): Group | undefined {
+    return groups.find(
+        ({ kind, lightIds }) => kind === 'room' && lightIds.includes(lightId),
+    )
 }
 
 export function lightsWithoutRoom<L extends LightInfo>({

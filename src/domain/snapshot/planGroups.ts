@@ -79,8 +79,13 @@ export function repointGroups(
             isUsed ? onBridge.id : group,
         ]),
     )
-    return replaceReferences(
+    // A room keeps its place even if its lights differ.
+    const roomOrder = userData.roomOrder.flatMap(
+        (id) => byId.get(id)?.onBridge.id ?? [],
+    )
+    const repointed = replaceReferences(
         { ...userData, presets },
         { group: (id) => targets.get(id) ?? id },
     )
+    return { ...repointed, roomOrder }
 }

@@ -61,8 +61,8 @@ it('remaps a light wherever it is referred to', () => {
     const { userData, groups } = fit(usingLights(['1', '2']))
 
     expect({ ...userData, groups: groups.map(({ group }) => group) }).toEqual({
+        ...EMPTY_USER_DATA,
         ...usingLights(['7']),
-        geoHome: null,
     })
 })
 

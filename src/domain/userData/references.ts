@@ -37,6 +37,10 @@ export function replaceReferences(
         ...replacements,
     }
     return {
+        roomOrder: data.roomOrder
+            .map((id) => replace.group(id))
+            .filter(isString),
+        exemptLightIds: replaceLightIds(data.exemptLightIds, replace.light),
         presets: data.presets.map((preset) => inPreset(preset, replace)),
         pinnedTiles: inTiles(data.pinnedTiles, replace),
         hiddenTiles: inTiles(data.hiddenTiles, replace),

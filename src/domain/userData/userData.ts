@@ -6,6 +6,10 @@ import type { WidgetSlot } from '../widget/widgetSlot'
 
 /** All that the owner has made in the app. */
 export interface UserData {
+    /** Group ids. A room that is not among them comes last. */
+    roomOrder: string[]
+    /** No action for all lights reaches these. */
+    exemptLightIds: string[]
     presets: Preset[]
     /** In the order in which they were pinned. */
     pinnedTiles: TileRef[]
@@ -19,6 +23,8 @@ export interface UserData {
 }
 
 export const EMPTY_USER_DATA: UserData = {
+    roomOrder: [],
+    exemptLightIds: [],
     presets: [],
     pinnedTiles: [],
     hiddenTiles: [],

@@ -15,8 +15,14 @@ export function referencesIn(data: Partial<UserData>): References {
         preset: new Set(),
     }
     replaceReferences(
-        // Pinning or hiding a group's tile is no reason to remember the group, or to make it again.
-        { ...EMPTY_USER_DATA, ...data, pinnedTiles: [], hiddenTiles: [] },
+        // How a group or its tiles are arranged is no reason to remember it, or to make it again.
+        {
+            ...EMPTY_USER_DATA,
+            ...data,
+            roomOrder: [],
+            pinnedTiles: [],
+            hiddenTiles: [],
+        },
         mapValues(found, (ids) => (id: string) => {
             ids.add(id)
             return id

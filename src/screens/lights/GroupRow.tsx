@@ -7,7 +7,7 @@ import { useLiveLights } from '../../components/light/useLiveLights'
 import { useAppDispatch } from '../../context/RuntimeProvider'
 import type { Group } from '../../domain/lights/group'
 import { groupTarget } from '../../domain/lights/target'
-import { roomToggled } from '../../store/core/preferences/preferencesSlice'
+import { roomFolded } from '../../store/core/preferences/preferencesSlice'
 import { ControlRow } from './ControlRow'
 import type { Edges } from './listItems'
 
@@ -37,7 +37,9 @@ export function GroupRow({
                     name,
                 })}
 
-                onPress={() => dispatch(roomToggled(id))}
+                onPress={() =>
+                    dispatch(roomFolded({ id, isCollapsed: !isCollapsed }))
+                }
             />
         )
 

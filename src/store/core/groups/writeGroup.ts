@@ -50,6 +50,8 @@ function findUnlistedMembers(group: Group): AppThunk<Promise<string[]>> {
 
         const memberIds = await bridge.readGroupMembers(group.bridgeGroupId)
         const { lights } = selectLayout(getState())
-        return absentIds.filter((id) => memberIds.includes(id) || !(id in lights))
+        return absentIds.filter(
+            (id) => memberIds.includes(id) || !(id in lights),
+        )
     }
 }

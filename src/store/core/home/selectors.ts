@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { keyBy, mapValues } from 'es-toolkit'
 import type { Absence } from '../../../domain/lights/absence'
-import type { Group } from '../../../domain/lights/group'
+import { inRoomOrder, type Group } from '../../../domain/lights/group'
 import {
     withAbsentMembers,
     type KnownGroup,
@@ -16,6 +16,7 @@ import { stateAfter } from '../../../domain/lights/lightChange'
 import type { Home, Layout } from '../../../domain/lights/target'
 import type { RootState } from '../../types'
 import { selectIsReadOnly } from '../connection/selectors'
+import { selectExemptLightIds, selectRoomOrder } from '../userData/selectors'
 import type { PendingChange } from './pendingSlice'
 
 const NO_LIGHTS: Lights = {}
@@ -70,13 +71,16 @@ export const selectLightIdMap = createSelector(
     createLightIdMap,
 )
 
-/** The groups that the bridge lists. */
+/** The groups that the bridge lists, with the rooms in the owner's order. */
 export const selectGroups = createSelector(
-    [selectKnownGroups],
-    (known): Group[] =>
-        known
-            .filter(({ absence }) => absence === null)
-            .map(({ group }) => group),
+    [selectKnownGroups, selectRoomOrder],
+    (known, roomOrder): Group[] =>
+        inRoomOrder(
+            known
+                .filter(({ absence }) => absence === null)
+                .map(({ group }) => group),
+            roomOrder,
+        ),
 )
 
 export const selectAbsentGroups = createSelector(
@@ -99,17 +103,23 @@ export const selectGroup = (
 ): Group | undefined => selectGroups(state).find((group) => group.id === id)
 
 export const selectHome = createSelector(
-    [selectLights, selectGroups, selectAbsentGroups],
-    (lights, groups, absentGroups): Home => ({ lights, groups, absentGroups }),
+    [selectLights, selectGroups, selectAbsentGroups, selectExemptLightIds],
+    (lights, groups, absentGroups, exemptLightIds): Home => ({
+        lights,
+        groups,
+        absentGroups,
+        exemptLightIds,
+    }),
 )
 
 /** Unlike `selectHome`, this keeps its identity while lights only change their state. */
 export const selectLayout = createSelector(
-    [selectKnownLights, selectGroups, selectAbsentGroups],
-    (known, groups, absentGroups): Layout => ({
+    [selectKnownLights, selectGroups, selectAbsentGroups, selectExemptLightIds],
+    (known, groups, absentGroups, exemptLightIds): Layout => ({
         lights: lightsWhere(known, (absence) => absence === null),
         groups,
         absentGroups,
+        exemptLightIds,
     }),
 )
 
@@ -118,10 +128,11 @@ export const selectLayout = createSelector(
  * just gone absent, so that one odd reply removes nothing from the bridge.
  */
 export const selectSyncLayout = createSelector(
-    [selectKnownLights, selectKnownGroups],
-    (knownLights, knownGroups): Layout => ({
+    [selectKnownLights, selectKnownGroups, selectExemptLightIds],
+    (knownLights, knownGroups, exemptLightIds): Layout => ({
         lights: lightsWhere(knownLights, (absence) => !absence?.isConfirmed),
         groups: knownGroups.map(withAbsentMembers),
+        exemptLightIds,
     }),
 )
 

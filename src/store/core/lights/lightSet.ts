@@ -1,7 +1,10 @@
+import { partition } from 'es-toolkit'
 import { ALL_LIGHTS } from '../../../bridge/commands/command'
 import type { LightSet } from '../../../bridge/commands/plans'
 import { hasSameLights } from '../../../domain/lights/group'
+import { isLit } from '../../../domain/lights/light'
 import {
+    isEveryLight,
     targetLights,
     type Home,
     type Target,
@@ -10,7 +13,10 @@ import {
 /** The lights of a target, with the group by which one command reaches them all. */
 export function lightSetOf(target: Target, home: Home): LightSet {
     const lights = targetLights(target, home)
-    if (target === 'all') return { lights, bridgeGroupId: ALL_LIGHTS }
+    if (isEveryLight(target, home)) return { lights, bridgeGroupId: ALL_LIGHTS }
+    // Light by light takes seconds in a large home, so those that are lit go first.
+    if (target === 'all')
+        return { lights: partition(lights, isLit).flat(), bridgeGroupId: null }
 
     const ids = lights.map(({ id }) => id)
     const group = home.groups.find(

@@ -91,7 +91,13 @@ function savedFromV1(saved: V1): object {
 }
 
 function userDataFromV1(library: object): object {
-    return { pinnedTiles: [], hiddenTiles: [], ...library }
+    return {
+        roomOrder: [],
+        exemptLightIds: [],
+        pinnedTiles: [],
+        hiddenTiles: [],
+        ...library,
+    }
 }
 
 function recordFromV1(

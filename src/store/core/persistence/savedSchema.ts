@@ -158,6 +158,8 @@ const slices = {
     preferences: object({
         language: text.oneOf(['system', ...LANGUAGES]),
         collapsedRoomIds: ids,
+        expandedRoomIds: ids.optional(),
+        isWakeUpCardDismissed: flag.optional(),
         resetDismissedAt: milliseconds.optional(),
     }),
     presence,

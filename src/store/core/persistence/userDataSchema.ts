@@ -73,6 +73,8 @@ const tile = byKind<TileRef['kind']>({
 })
 
 export const userDataSchema = object({
+    roomOrder: ids,
+    exemptLightIds: ids,
     presets: listOfShape({
         id,
         name: text,

@@ -11,6 +11,12 @@ import type { RootState } from '../../types'
 export const selectUserData = (state: RootState): UserData =>
     state.saved.userData
 
+export const selectRoomOrder = (state: RootState): string[] =>
+    selectUserData(state).roomOrder
+
+export const selectExemptLightIds = (state: RootState): string[] =>
+    selectUserData(state).exemptLightIds
+
 export const selectPresets = (state: RootState): Preset[] =>
     selectUserData(state).presets
 

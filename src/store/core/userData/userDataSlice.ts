@@ -1,5 +1,5 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
-import { differenceBy } from 'es-toolkit'
+import { differenceBy, without } from 'es-toolkit'
 import { upsert } from '../../../domain/common/upsert'
 import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
 import type { Preset } from '../../../domain/presets/preset'
@@ -28,6 +28,18 @@ export const userDataSlice = createSlice({
     name: 'userData',
     initialState: EMPTY_USER_DATA,
     reducers: {
+        roomsOrdered(state, { payload }: PayloadAction<string[]>) {
+            state.roomOrder = payload
+        },
+        exemptionChanged(
+            state,
+            { payload }: PayloadAction<{ lightId: string; isExempt: boolean }>,
+        ) {
+            const others = without(state.exemptLightIds, payload.lightId)
+            state.exemptLightIds = payload.isExempt
+                ? [...others, payload.lightId]
+                : others
+        },
         presetSaved(state, { payload }: PayloadAction<Preset>) {
             upsert(state.presets, payload)
         },
@@ -102,6 +114,8 @@ function resetTile(state: UserData, ref: TileRef): void {
 }
 
 export const {
+    roomsOrdered,
+    exemptionChanged,
     presetSaved,
     presetDeleted,
     unusedPresetsDropped,

@@ -2,6 +2,7 @@ import { isEmptyObject } from 'es-toolkit'
 import { planChanges } from '../../../bridge/commands/plans'
 import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import {
+    isEveryLight,
     targetLights,
     type LightAction,
     type Target,
@@ -60,7 +61,9 @@ export function applyLook(look: Look, target: Target): AppThunk {
  */
 export function runAction(action: LightAction, expiresAt?: number): AppThunk {
     return async (dispatch, getState) => {
-        const isForAllLights = action.kind === 'off' && action.target === 'all'
+        const isForAllLights =
+            action.kind === 'off' &&
+            isEveryLight(action.target, selectLayout(getState()))
         if (!isForAllLights || isEmptyObject(selectLights(getState())))
             await dispatch(refreshHome())
 

@@ -1,8 +1,10 @@
 import type { BridgeApi } from '../../../bridge/api'
 import { ALL_LIGHTS } from '../../../bridge/commands/command'
-import { planChanges } from '../../../bridge/commands/plans'
+import { planChanges, planEach } from '../../../bridge/commands/plans'
 import { routesOf } from '../../../bridge/connection/routes'
 import { originOf } from '../../../bridge/http/exchange'
+import { isEveryLight } from '../../../domain/lights/target'
+import { actionChanges, ALL_OFF } from '../../../domain/presets/action'
 import {
     presetChanges,
     presetLoopEndings,
@@ -62,7 +64,12 @@ function planOf(
     state: RootState,
     bridge: BridgeApi,
 ): WidgetPlan | null {
+    const layout = selectLayout(state)
     if (slot.kind === 'allOff') {
+        if (!isEveryLight('all', layout))
+            return bridge.planForWidget(
+                planEach(actionChanges(ALL_OFF, [], layout)),
+            )
         return bridge.planForWidget([
             {
                 kind: 'group',
@@ -75,7 +82,6 @@ function planOf(
     }
     const preset = presetOf(slot, state)
     if (preset) {
-        const layout = selectLayout(state)
         const sceneId = selectPresetSceneId(state, preset)
         const commands = [
             ...planChanges(presetLoopEndings(preset, layout), sceneId),
