@@ -20,11 +20,13 @@ const ICONS: Record<WidgetButton['kind'], string> =
               preset: 'symbol:sun.max',
               allOff: 'symbol:power',
               toggle: 'symbol:lightbulb',
+              sleepTimer: 'symbol:timer',
           }
         : {
               preset: 'action_preset',
               allOff: 'action_all_off',
               toggle: 'action_toggle',
+              sleepTimer: 'action_all_off',
           }
 
 const mutex = new Mutex()

@@ -1,7 +1,7 @@
 export interface WidgetButton {
     /** Passed to `press`. It must stay the same across restarts of the app. */
     key: string
-    kind: 'preset' | 'allOff' | 'toggle'
+    kind: 'preset' | 'allOff' | 'toggle' | 'sleepTimer'
     label: string
     /** A preset's colours, as hex. */
     colors: string[]

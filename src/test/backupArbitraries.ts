@@ -3,7 +3,8 @@ import type { Address } from '../domain/connection/address'
 import type { LightState } from '../domain/lights/light'
 import type { LightAction } from '../domain/lights/target'
 import { tileKey, type TileRef } from '../domain/presets/tileRef'
-import type { AlarmTrigger } from '../domain/schedules/schedule'
+import { hasUsableEnd } from '../domain/schedules/end'
+import type { AlarmEnd, AlarmTrigger } from '../domain/schedules/schedule'
 import type { Snapshot } from '../domain/snapshot/snapshot'
 import { MINUTES_PER_DAY, timeAt, WEEKDAYS } from '../domain/time/time'
 import type { UserData } from '../domain/userData/userData'
@@ -73,6 +74,12 @@ const trigger = fc.oneof<fc.Arbitrary<AlarmTrigger>[]>(
 
 const slot = fc.oneof<fc.Arbitrary<WidgetSlot>[]>(
     fc.constant({ kind: 'allOff' }),
+    record({
+        kind: fc.constant('sleepTimer'),
+        target: record({ lightIds, groupIds: fc.subarray(GROUP_IDS) }),
+        minutes: fc.constantFrom(5, 60),
+        fades: fc.boolean(),
+    }),
     record({ kind: fc.constant('preset'), presetId }),
     record({ kind: fc.constant('group'), groupId }),
     record({ kind: fc.constant('lights'), name, lightIds }),
@@ -99,6 +106,13 @@ const preset = record({
     transitionSec: whole(0, 60),
     createdAt: instant,
 })
+const date = instant.map((text) => text.slice(0, 10))
+const end = fc.oneof<fc.Arbitrary<AlarmEnd>[]>(
+    record({ kind: fc.constant('after'), minutes: whole(1, 720) }),
+    record({ kind: fc.constant('time'), time }),
+    record({ kind: fc.constantFrom('dusk', 'dawn') }),
+)
+
 const alarm = record({
     kind: fc.constant('alarm' as const),
     enabled,
@@ -106,12 +120,27 @@ const alarm = record({
     trigger,
     weekdays,
     fadeMin: whole(0, 30),
-})
+    name,
+    isSunrise: fc.boolean(),
+    end,
+    onlyWhenDark: fc.boolean(),
+    exceptions: fc.uniqueArray(
+        record({ date, movedTo: fc.option(record({ date, time })) }),
+        {
+            maxLength: 2,
+            selector: (exception) => exception.date,
+        },
+    ),
+    pauses: fc.array(record({ from: date, until: date }), { maxLength: 2 }),
+}).filter(hasUsableEnd)
 const event = record({
     kind: fc.constant('event' as const),
     enabled,
     action,
     at: instant,
+    name,
+    fadeMin: whole(0, 30),
+    isSunrise: fc.boolean(),
 })
 const profile = record({
     name,

@@ -21,13 +21,22 @@ export function offAction(
     otherwise: Target,
     resolve: Resolve,
 ): LightAction {
-    if (!target) return { kind: 'off', target: otherwise }
-    if (target.all) return { kind: 'off', target: 'all' }
+    return {
+        kind: 'off',
+        target: target ? readTarget(target, resolve) : otherwise,
+    }
+}
+
+export function readTarget(
+    target: NonNullable<FileTarget>,
+    resolve: Resolve,
+): Target {
+    if (target.all) return 'all'
 
     const groupIds = target.groupIds.flatMap(
         (id) => resolve('groups', id) ?? [],
     )
-    return { kind: 'off', target: { lightIds: target.lightIds, groupIds } }
+    return { lightIds: target.lightIds, groupIds }
 }
 
 /** A schedule that has lost its preset is kept, but disabled and with no target lights. */

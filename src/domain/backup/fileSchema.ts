@@ -16,7 +16,12 @@ import { parseAddress } from '../connection/address'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../geofence/geofence'
 import type { GroupKind } from '../lights/group'
 import { MAX_TRANSITION_SEC } from '../presets/preset'
-import { MAX_FADE_MIN, MAX_SUN_DELAY_MIN } from '../schedules/schedule'
+import {
+    MAX_END_AFTER_MIN,
+    MAX_FADE_MIN,
+    MAX_SUN_DELAY_MIN,
+} from '../schedules/schedule'
+import { SLEEP_MINUTES } from '../schedules/sleepTimer'
 import { WEEKDAYS, type Weekday } from '../time/time'
 import { MAX_WIDGET_SLOTS } from '../widget/widgetSlot'
 import type { FileLightStates } from './fileStates'
@@ -24,7 +29,9 @@ import { fileTile } from './fileTiles'
 
 // The format is described in docs/backup-format.md.
 
-export const BACKUP_VERSION = 1
+export const BACKUP_VERSION = 2
+/** Version 2 only adds fields that may be left out, so one schema reads both. */
+export const KNOWN_VERSIONS = [1, BACKUP_VERSION]
 
 /** Trims a name, and normalises it to Unicode NFC. */
 export function normalizeName(name: string): string {
@@ -66,6 +73,15 @@ const instant = string()
         test: (text) => isValid(parseISO(text)),
     })
 
+const date = string()
+    .required()
+    .matches(/^[12]\d{3}-\d\d-\d\d$/)
+    .test({
+        name: 'matches',
+        skipAbsent: true,
+        test: (text) => isValid(parseISO(text)),
+    })
+
 const target = object({
     all: boolean().required(),
     lightIds: ids.required(),
@@ -101,8 +117,29 @@ const preset = object({
     isImplicit: boolean(),
 })
 
+const end = object({
+    kind: string().oneOf(['after', 'time', 'dusk', 'dawn']).required(),
+    minutes: integer(1, MAX_END_AFTER_MIN).when('kind', ([kind], schema) =>
+        kind === 'after' ? schema.required() : schema,
+    ),
+    time: timeOfDay.when('kind', ([kind], schema) =>
+        kind === 'time' ? schema.required() : schema,
+    ),
+})
+
+const exception = object({
+    date,
+    movedTo: object({ date, time: timeOfDay.required() }).nullable().optional(),
+})
+
 const alarm = object({
     id,
+    name: name.optional(),
+    isSunrise: boolean(),
+    end: end.optional(),
+    onlyWhenDark: boolean(),
+    exceptions: array(exception.required()),
+    pauses: array(object({ from: date, until: date }).required()),
     time: timeOfDay.required(),
     weekdays,
     presetId: string().nullable(),
@@ -117,6 +154,9 @@ const alarm = object({
 
 const event = object({
     id,
+    name: name.optional(),
+    fadeMin: integer(0, MAX_FADE_MIN),
+    isSunrise: boolean(),
     at: instant,
     action: string().oneOf(['preset', 'off']).required(),
     presetId: string().nullable(),
@@ -150,8 +190,19 @@ const geoProfile = object({
 
 const widgetSlot = object({
     index: integer(0, MAX_WIDGET_SLOTS - 1).required(),
-    kind: string().oneOf(['preset', 'allOff', 'group']).required(),
+    kind: string()
+        .oneOf(['preset', 'allOff', 'group', 'sleepTimer'])
+        .required(),
     refId: string().nullable(),
+    sleepTimer: object({
+        target: target.required(),
+        minutes: number().oneOf(SLEEP_MINUTES).required(),
+        fades: boolean().required(),
+    })
+        .optional()
+        .when('kind', ([kind], schema) =>
+            kind === 'sleepTimer' ? schema.required() : schema,
+        ),
     lights: object({
         name: string().required(),
         lightIds: ids.required(),

@@ -12,8 +12,14 @@ import {
     offAction,
     orDisabled,
     presetAction,
+    readTarget,
     type Resolve,
 } from './fileActions'
+import {
+    readAlarmOptions,
+    readScheduleOptions,
+    readTrigger,
+} from './fileScheduleOptions'
 import {
     normalizeName,
     type BackupFile,
@@ -115,18 +121,18 @@ function readPreset(preset: FilePreset, resolve: Resolve): Preset {
 }
 
 function readAlarm(alarm: FileAlarm, resolve: Resolve): Alarm {
-    const { id, time, sun, fadeMin, target, presetId } = alarm
+    const { id, fadeMin, target, presetId } = alarm
     const action = target
         ? offAction(target, 'all', resolve)
         : presetAction(presetId, resolve)
     return {
         kind: 'alarm',
         id,
-        trigger: sun
-            ? { kind: sun.event, delayMin: sun.delayMin }
-            : { kind: 'time', time },
+        trigger: readTrigger(alarm),
         weekdays: uniq(alarm.weekdays),
         fadeMin,
+        ...readScheduleOptions(alarm),
+        ...readAlarmOptions(alarm),
         ...orDisabled(action, alarm.enabled),
     }
 }
@@ -144,6 +150,7 @@ function readEvent(event: FileEvent, resolve: Resolve): OneOffEvent {
         kind: 'event',
         id: event.id,
         at: parseISO(event.at).toISOString(),
+        ...readScheduleOptions(event),
         ...orDisabled(action, event.enabled),
     }
 }
@@ -171,10 +178,15 @@ function readLeave(
 }
 
 function readSlot(
-    { kind, refId, lights }: FileSlot,
+    { kind, refId, lights, sleepTimer }: FileSlot,
     resolve: Resolve,
 ): WidgetSlot | null {
     if (kind === 'allOff') return { kind }
+    if (kind === 'sleepTimer') {
+        if (!sleepTimer) return null
+        const { target, minutes, fades } = sleepTimer
+        return { kind, target: readTarget(target, resolve), minutes, fades }
+    }
     if (lights)
         return { kind: 'lights', name: lights.name, lightIds: lights.lightIds }
 

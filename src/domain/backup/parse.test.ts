@@ -40,9 +40,9 @@ it.each([
 })
 
 it('names an unknown version, whatever else that file holds', () => {
-    expect(refusalOf('{"version":2,"exportedAt":0}')).toMatchObject({
+    expect(refusalOf('{"version":3,"exportedAt":0}')).toMatchObject({
         errorCode: 'unknownVersion',
-        value: '2',
+        value: '3',
     })
 })
 

@@ -1,7 +1,8 @@
 import { attempt, isPlainObject } from 'es-toolkit'
 import { ValidationError } from 'yup'
 import { BackupError, type BackupErrorCode } from './backupError'
-import { BACKUP_VERSION, fileSchema, type BackupFile } from './fileSchema'
+import { assertUsableEnds } from './fileScheduleOptions'
+import { fileSchema, KNOWN_VERSIONS, type BackupFile } from './fileSchema'
 import { assertStates } from './fileStates'
 import { assertFewEntries, assertShallow } from './limits'
 
@@ -27,7 +28,10 @@ export function parseBackup(text: string): BackupFile {
     if (notJson) throw new BackupError('notJson')
     if (!isPlainObject(data) || !('version' in data && 'exportedAt' in data))
         throw new BackupError('otherApp')
-    if (typeof data.version === 'number' && data.version !== BACKUP_VERSION)
+    if (
+        typeof data.version === 'number' &&
+        !KNOWN_VERSIONS.includes(data.version)
+    )
         throw new BackupError('unknownVersion', 'version', data.version)
     if (!('presets' in data || 'alarms' in data))
         throw new BackupError('otherApp')
@@ -45,6 +49,7 @@ export function parseBackup(text: string): BackupFile {
     } = file
     for (const [index, { states }] of presets.entries())
         assertStates(states, `presets[${String(index)}].states`)
+    assertUsableEnds(alarms)
     // Tags on the bridge are made from these ids, so they must be unique across all three lists.
     assertUnique('id', { presets, alarms, events })
     assertUnique('id', { groups })

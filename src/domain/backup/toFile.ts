@@ -1,7 +1,7 @@
-import { union } from 'es-toolkit'
+import { pick, union } from 'es-toolkit'
 import { formatAddress } from '../connection/address'
 import type { GeoProfile } from '../geofence/geofence'
-import type { LightAction } from '../lights/target'
+import type { LightAction, Target } from '../lights/target'
 import type { Preset } from '../presets/preset'
 import {
     nominalTime,
@@ -10,6 +10,7 @@ import {
 } from '../schedules/schedule'
 import type { Snapshot } from '../snapshot/snapshot'
 import type { WidgetSlot } from '../widget/widgetSlot'
+import { ALARM_OPTIONS, SCHEDULE_OPTIONS } from './fileScheduleOptions'
 import {
     BACKUP_VERSION,
     type BackupFile,
@@ -65,14 +66,8 @@ function writePreset({ groupId, states, ...preset }: Preset): FilePreset {
     }
 }
 
-function writeAlarm({
-    id,
-    trigger,
-    weekdays,
-    fadeMin,
-    enabled,
-    action,
-}: Alarm): FileAlarm {
+function writeAlarm(alarm: Alarm): FileAlarm {
+    const { id, trigger, weekdays, enabled, action } = alarm
     const sun =
         trigger.kind === 'time'
             ? undefined
@@ -82,7 +77,7 @@ function writeAlarm({
         time: nominalTime(trigger),
         sun,
         weekdays,
-        fadeMin,
+        ...pick(alarm, [...SCHEDULE_OPTIONS, ...ALARM_OPTIONS]),
         enabled,
         presetId: presetIdOf(action),
         target: targetOf(action),
@@ -90,9 +85,10 @@ function writeAlarm({
 }
 
 function writeEvent(
-    { id, at, enabled, action }: OneOffEvent,
+    event: OneOffEvent,
     { doneIds, groups }: Snapshot,
 ): FileEvent {
+    const { id, at, enabled, action } = event
     const target = targetOf(action)
     const members = groups
         .filter((group) => target?.groupIds.includes(group.id))
@@ -101,6 +97,7 @@ function writeEvent(
         id,
         at,
         enabled,
+        ...pick(event, SCHEDULE_OPTIONS),
         action: action.kind,
         presetId: presetIdOf(action),
         targetIds: union(target?.lightIds ?? [], members),
@@ -126,6 +123,11 @@ function writeSlot(slot: WidgetSlot, index: number): FileSlot {
     switch (slot.kind) {
         case 'allOff':
             return { index, kind: 'allOff', refId: null }
+        case 'sleepTimer': {
+            const { kind, target, minutes, fades } = slot
+            const sleepTimer = { target: writeTarget(target), minutes, fades }
+            return { index, kind, refId: null, sleepTimer }
+        }
         case 'preset':
             return { index, kind: 'preset', refId: slot.presetId }
         case 'group':
@@ -145,8 +147,11 @@ function presetIdOf(action: LightAction | null): string | null {
 }
 
 function targetOf(action: LightAction | null): FileTarget {
-    if (action?.kind !== 'off') return undefined
-    return action.target === 'all'
+    return action?.kind === 'off' ? writeTarget(action.target) : undefined
+}
+
+function writeTarget(target: Target): NonNullable<FileTarget> {
+    return target === 'all'
         ? { all: true, lightIds: [], groupIds: [] }
-        : { all: false, ...action.target }
+        : { all: false, ...target }
 }

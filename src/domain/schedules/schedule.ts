@@ -1,8 +1,10 @@
 import type { LightAction } from '../lights/target'
 import { minutesOf, parseInstant, type Weekday } from '../time/time'
+import type { WallTime } from '../time/wallTime'
 
 export const MAX_FADE_MIN = 30
 export const MAX_SUN_DELAY_MIN = 120
+export const MAX_END_AFTER_MIN = 12 * 60
 export const MIN_TIMER_SEC = 60
 export const MAX_TIMER_SEC = 24 * 60 * 60
 
@@ -10,22 +12,50 @@ export type AlarmTrigger =
     /** "HH:MM" on the bridge's clock. */
     { kind: 'time'; time: string } | { kind: 'dusk' | 'dawn'; delayMin: number }
 
-export interface Alarm {
-    kind: 'alarm'
+/** When the lights that an alarm lit go off again. `minutes` count from the end of its fade. */
+export type AlarmEnd =
+    | { kind: 'after'; minutes: number }
+    | { kind: 'time'; time: string }
+    | { kind: 'dusk' | 'dawn' }
+
+/** One day on which an alarm is skipped, or fires at another time. */
+export interface AlarmException {
+    /** "2027-03-01" on the bridge's clock. */
+    date: string
+    /** Null for a skip. */
+    movedTo: WallTime | null
+}
+
+/** The days on which an alarm does not fire: from one date up to, but without, another. */
+export interface Pause {
+    from: string
+    until: string
+}
+
+interface ScheduleBase {
     id: string
+    /** For a timer, false once it is cancelled. */
     enabled: boolean
     action: LightAction
+    name?: string
+    fadeMin?: number
+    /** The fade passes from deep red through amber. */
+    isSunrise?: boolean
+}
+
+export interface Alarm extends ScheduleBase {
+    kind: 'alarm'
     trigger: AlarmTrigger
     weekdays: Weekday[]
     fadeMin: number
+    end?: AlarmEnd
+    onlyWhenDark?: boolean
+    exceptions?: AlarmException[]
+    pauses?: Pause[]
 }
 
-export interface Timer {
+export interface Timer extends ScheduleBase {
     kind: 'timer'
-    id: string
-    /** False once cancelled. */
-    enabled: boolean
-    action: LightAction
     durationSec: number
     /** ISO instant, on the phone's clock. */
     endsAt: string
@@ -33,11 +63,8 @@ export interface Timer {
     isSleepTimer?: boolean
 }
 
-export interface OneOffEvent {
+export interface OneOffEvent extends ScheduleBase {
     kind: 'event'
-    id: string
-    enabled: boolean
-    action: LightAction
     /** ISO instant. */
     at: string
 }

@@ -127,6 +127,10 @@ function inSlot(slot: WidgetSlot, replace: Replace): WidgetSlot | null {
     switch (slot.kind) {
         case 'allOff':
             return slot
+        case 'sleepTimer':
+            return slot.target === 'all'
+                ? slot
+                : { ...slot, target: inSelection(slot.target, replace) }
         case 'preset': {
             const presetId = replace.preset(slot.presetId)
             return presetId === null ? null : { ...slot, presetId }

@@ -1,12 +1,15 @@
 import { differenceBy } from 'es-toolkit'
 import type { Group } from '../lights/group'
+import type { Target } from '../lights/target'
 import type { Preset } from '../presets/preset'
+import type { SleepTimerLength } from '../schedules/sleepTimer'
 
 export const MAX_WIDGET_SLOTS = 4
 
 export type WidgetSlot =
     | { kind: 'preset'; presetId: string }
     | { kind: 'allOff' }
+    | ({ kind: 'sleepTimer'; target: Target } & SleepTimerLength)
     | { kind: 'group'; groupId: string }
     /** What a group's toggle becomes when the group goes. */
     | { kind: 'lights'; name: string; lightIds: string[] }
@@ -19,6 +22,14 @@ export function slotKey(slot: WidgetSlot): string {
     switch (slot.kind) {
         case 'allOff':
             return slot.kind
+        case 'sleepTimer': {
+            const { kind, target, minutes, fades } = slot
+            const ids =
+                target === 'all'
+                    ? [target]
+                    : [...target.groupIds, ...target.lightIds]
+            return [kind, minutes, fades, ...ids].join(':')
+        }
         case 'preset':
             return `preset:${slot.presetId}`
         case 'group':

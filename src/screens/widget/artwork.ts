@@ -30,11 +30,13 @@ export const DARK: Palette = {
 /** In dp. */
 export const MEASURES = { gap: 6, corner: 24, tileCorner: 18, badge: 36 }
 
-// A sun, a power sign and a bulb, as strokes on a grid of 24.
+// A sun, a power sign, a bulb and a stopwatch, as strokes on a grid of 24.
 const GLYPHS: Record<WidgetButton['kind'], string> = {
     preset: 'M8 12a4 4 0 1 0 8 0a4 4 0 1 0 -8 0M12 3v2M12 19v2M3 12h2M19 12h2M5.6 5.6L7 7M17 17l1.4 1.4M5.6 18.4L7 17M17 7l1.4 -1.4',
     allOff: 'M12 3.5v8M7 7a7.5 7.5 0 1 0 10 0',
     toggle: 'M9 17v-2.3a6.2 6.2 0 1 1 6 0V17zM10 20.5h4',
+    sleepTimer:
+        'M4.5 13.5a7.5 7.5 0 1 0 15 0a7.5 7.5 0 1 0 -15 0M12 9.5v4M9.5 2.5h5',
 }
 
 /** A round SVG picture: a preset's colours, or else the sign of the button's kind. */

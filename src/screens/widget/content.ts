@@ -1,4 +1,5 @@
 import type { i18n, TFunction } from 'i18next'
+import { describeTarget } from '../../components/light/describe'
 import { swatchColors } from '../../components/light/screenColor'
 import { findGroup, type Layout } from '../../domain/lights/target'
 import type { Preset } from '../../domain/presets/preset'
@@ -42,6 +43,19 @@ export function buttonOf(
                 key,
                 kind: 'allOff',
                 label: t('lights.allOff'),
+                colors: [],
+            }
+        case 'sleepTimer':
+            return {
+                key,
+                kind: 'sleepTimer',
+                label: t(
+                    `schedules.sleep.button.${slot.fades ? 'fade' : 'off'}`,
+                    {
+                        name: describeTarget(slot.target, layout, t),
+                        minutes: slot.minutes,
+                    },
+                ),
                 colors: [],
             }
         case 'preset': {

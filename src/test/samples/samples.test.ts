@@ -4,6 +4,7 @@ import { exportText, importText, statusesIn } from '../backup'
 import { aPairedHarness, aHarness } from '../harness'
 import { anInstallation } from '../installations'
 import exportV1 from './export-v1.json'
+import exportV2 from './export-v2.json'
 import installationV2 from './installation-v2.json'
 import savedV1 from './saved-v1.json'
 
@@ -24,8 +25,49 @@ describe('the export of version 1', () => {
         await importText(harness, JSON.stringify(exportV1))
 
         expect(withGroupsByName(await exportText(harness))).toMatchObject(
-            omit(withGroupsByName(JSON.stringify(exportV1)), ['exportedAt']),
+            omit(withGroupsByName(JSON.stringify(exportV1)), [
+                'exportedAt',
+                'version',
+            ]),
         )
+    })
+})
+
+describe('the export of version 2', () => {
+    it('comes out again whole, under the phone’s own group ids', async () => {
+        const harness = await aPairedHarness()
+
+        await importText(harness, JSON.stringify(exportV2))
+
+        expect(withGroupsByName(await exportText(harness))).toMatchObject(
+            omit(withGroupsByName(JSON.stringify(exportV2)), ['exportedAt']),
+        )
+    })
+
+    it.each([
+        ['alarms[0].end.minutes', { end: { kind: 'after' } }],
+        [
+            'alarms[0].end',
+            {
+                time: '07:00',
+                fadeMin: 30,
+                end: { kind: 'time', time: '06:45' },
+            },
+        ],
+        [
+            'alarms[0].exceptions[0].date',
+            { exceptions: [{ date: '2027-02-30' }] },
+        ],
+        ['alarms[0].pauses[0].until', { pauses: [{ from: '2027-02-01' }] }],
+    ])('is refused for a wrong %s', async (path, damage) => {
+        const alarms = [{ ...exportV2.alarms[0], ...damage }]
+
+        await expect(
+            importText(
+                await aPairedHarness(),
+                JSON.stringify({ ...exportV2, alarms }),
+            ),
+        ).rejects.toMatchObject({ path })
     })
 })
 

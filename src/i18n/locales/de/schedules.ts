@@ -61,7 +61,17 @@ export const schedules = {
     },
     sleep: {
         titleFor: 'Sleep-Timer für {{name}}',
-        offIn: 'Aus in {{minutes}} Minuten',
+        title: 'Sleep-Timer',
+        add: 'Sleep-Timer hinzufügen',
+        heading: { off: 'Ausschalten in', fade: 'Sanft ausblenden in' },
+        choice: {
+            off: 'Aus in {{minutes}} Minuten',
+            fade: 'Ausblenden in {{minutes}} Minuten',
+        },
+        button: {
+            off: '{{name}} in {{minutes}} Min. aus',
+            fade: '{{name}} in {{minutes}} Min. sanft aus',
+        },
         left: 'Geht in {{time}} aus',
         extend: '+{{minutes}} Min.',
         notSet: 'Der Sleep-Timer ist vielleicht nicht gestellt: {{reason}}',

@@ -49,6 +49,7 @@ export const widget = {
     buttons: 'Tasten ({{used}} von {{max}})',
     add: 'Taste hinzufügen',
     does: {
+        sleepTimer: 'Startet einen Sleep-Timer',
         preset: 'Wendet das Preset an',
         allOff: 'Schaltet alle Lampen aus',
         toggle: 'Schaltet diese Lampen an oder aus',

@@ -60,7 +60,17 @@ export const schedules = {
     },
     sleep: {
         titleFor: 'Sleep timer for {{name}}',
-        offIn: 'Off in {{minutes}} minutes',
+        title: 'Sleep timer',
+        add: 'Add a sleep timer',
+        heading: { off: 'Turn off in', fade: 'Fade out, and be off in' },
+        choice: {
+            off: 'Off in {{minutes}} minutes',
+            fade: 'Fade out in {{minutes}} minutes',
+        },
+        button: {
+            off: '{{name}} off in {{minutes}} min',
+            fade: '{{name}} fades out in {{minutes}} min',
+        },
         left: 'Turns off in {{time}}',
         extend: '+{{minutes}} min',
         notSet: 'The sleep timer may not be set: {{reason}}',

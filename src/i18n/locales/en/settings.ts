@@ -49,6 +49,7 @@ export const widget = {
     buttons: 'Buttons ({{used}} of {{max}})',
     add: 'Add a button',
     does: {
+        sleepTimer: 'Starts a sleep timer',
         preset: 'Applies the preset',
         allOff: 'Switches every light off',
         toggle: 'Switches these lights on or off',

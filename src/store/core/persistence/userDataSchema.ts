@@ -1,12 +1,14 @@
-import { array, lazy, object, string, type ObjectShape } from 'yup'
+import { array, lazy, mixed, object, string, type ObjectShape } from 'yup'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../../domain/geofence/geofence'
 import type { LightAction } from '../../../domain/lights/target'
 import { MAX_TRANSITION_SEC } from '../../../domain/presets/preset'
 import type { TileRef } from '../../../domain/presets/tileRef'
 import {
+    MAX_END_AFTER_MIN,
     MAX_FADE_MIN,
     MAX_SUN_DELAY_MIN,
     MAX_TIMER_SEC,
+    type AlarmEnd,
     type AlarmTrigger,
     type Schedule,
 } from '../../../domain/schedules/schedule'
@@ -39,7 +41,26 @@ const action = byKind<LightAction['kind']>({
     off: { target },
 })
 
-const anySchedule = { id, enabled: flag, action }
+const date = instant.matches(/^\d{4}-\d\d-\d\d$/)
+const end = byKind<AlarmEnd['kind']>({
+    after: { minutes: between(1, MAX_END_AFTER_MIN) },
+    time: { time: timeOfDay },
+    dusk: {},
+    dawn: {},
+})
+const exception = object({
+    date,
+    movedTo: object({ date, time: timeOfDay }).nullable().defined(),
+})
+
+const anySchedule = {
+    id,
+    enabled: flag,
+    action,
+    name: text.optional(),
+    fadeMin: between(0, MAX_FADE_MIN).optional(),
+    isSunrise: flag.optional(),
+}
 const schedule = byKind<Schedule['kind']>({
     alarm: {
         ...anySchedule,
@@ -50,17 +71,27 @@ const schedule = byKind<Schedule['kind']>({
         }),
         weekdays,
         fadeMin: between(0, MAX_FADE_MIN),
+        end: lazy((value) => (value === undefined ? mixed() : end)),
+        onlyWhenDark: flag.optional(),
+        exceptions: array(exception.required()),
+        pauses: array(object({ from: date, until: date }).required()),
     },
     timer: {
         ...anySchedule,
         durationSec: between(1, MAX_TIMER_SEC),
         endsAt: instant,
+        isSleepTimer: flag.optional(),
     },
     event: { ...anySchedule, at: instant },
 })
 
 const widgetSlot = byKind<WidgetSlot['kind']>({
     allOff: {},
+    sleepTimer: {
+        target,
+        minutes: between(1, MAX_TIMER_SEC / 60),
+        fades: flag,
+    },
     preset: { presetId: text },
     group: { groupId: text },
     lights: { name: text, lightIds: ids },

@@ -20,7 +20,7 @@ const TARGET = lightTarget(FLOOR_LAMP)
 async function aSleepTimer() {
     const harness = await aScheduleHarness()
     const startedAt = harness.clock.now()
-    await harness.edit(startSleepTimer(TARGET, 10))
+    await harness.edit(startSleepTimer(TARGET, { minutes: 10, fades: false }))
     const timer = selectSleepTimer(harness.app().state(), TARGET)
     if (!timer) throw new Error('No sleep timer runs.')
 
@@ -53,7 +53,7 @@ it('runs ten minutes longer when it is extended', async () => {
 it('is replaced by a new one for the same lights', async () => {
     const { edit, runOut } = await aSleepTimer()
 
-    await edit(startSleepTimer(TARGET, 30))
+    await edit(startSleepTimer(TARGET, { minutes: 30, fades: false }))
 
     expect(await runOut()).toEqual([30])
 })
@@ -61,7 +61,10 @@ it('is replaced by a new one for the same lights', async () => {
 it('can be started again while it is being cancelled', async () => {
     const { edit, timer, runOut } = await aSleepTimer()
 
-    await edit(deleteSchedule(timer.id), startSleepTimer(TARGET, 30))
+    await edit(
+        deleteSchedule(timer.id),
+        startSleepTimer(TARGET, { minutes: 30, fades: false }),
+    )
 
     expect(await runOut()).toEqual([30])
 })

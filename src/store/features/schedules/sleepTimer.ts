@@ -1,8 +1,15 @@
+import { AppError } from '../../../domain/common/appError'
 import type { Target } from '../../../domain/lights/target'
 import type { Timer } from '../../../domain/schedules/schedule'
-import { extended, sleepTimersOf } from '../../../domain/schedules/sleepTimer'
+import {
+    extended,
+    sleepFadeMin,
+    sleepTimersOf,
+    type SleepTimerLength,
+} from '../../../domain/schedules/sleepTimer'
 import { selectSchedules } from '../../core/userData/selectors'
 import { selectSyncRecord } from '../../sync/selectors'
+import { syncBridge } from '../../sync/syncBridge'
 import type { AppThunk, RootState } from '../../types'
 import { saveSchedule, startTimer } from './manage'
 
@@ -14,7 +21,10 @@ export function selectSleepTimer(
 }
 
 /** Replaces the sleep timer that runs for the same lights. */
-export function startSleepTimer(target: Target, minutes: number): AppThunk {
+export function startSleepTimer(
+    target: Target,
+    length: SleepTimerLength,
+): AppThunk {
     return (dispatch, getState, { services }) => {
         const running = selectSleepTimer(getState(), target)
         const isReplaced =
@@ -23,10 +33,25 @@ export function startSleepTimer(target: Target, minutes: number): AppThunk {
             startTimer({
                 id: isReplaced ? running.id : services.newUuid(),
                 action: { kind: 'off', target },
-                durationSec: minutes * 60,
+                durationSec: length.minutes * 60,
+                fadeMin: sleepFadeMin(length),
                 isSleepTimer: true,
             }),
         )
+    }
+}
+
+/** For the widget: with no screen nothing syncs by itself, and a failure must show at once. */
+export function setSleepTimerOnBridge(
+    target: Target,
+    length: SleepTimerLength,
+): AppThunk {
+    return async (dispatch, getState) => {
+        await dispatch(startSleepTimer(target, length))
+        await dispatch(syncBridge())
+        const timer = selectSleepTimer(getState(), target)
+        const status = timer && selectSyncRecord(getState(), timer.id).status
+        if (status?.kind === 'failed') throw new AppError(status.errorCode)
     }
 }
 

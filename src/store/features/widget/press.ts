@@ -19,6 +19,7 @@ import { whenLoaded } from '../../core/persistence/savedData'
 import { selectWidgetSlots } from '../../core/userData/selectors'
 import type { AppThunk } from '../../types'
 import { runAction } from '../presets/apply'
+import { setSleepTimerOnBridge } from '../schedules/sleepTimer'
 import { widgetTapEnded } from './failureSlice'
 
 /** Android ends a widget's task after 30 seconds. */
@@ -56,6 +57,8 @@ function runButton(key: string, expiresAt: number): AppThunk {
         switch (slot?.kind) {
             case 'allOff':
                 return dispatch(runAction(ALL_OFF, expiresAt))
+            case 'sleepTimer':
+                return dispatch(setSleepTimerOnBridge(slot.target, slot))
             case 'preset':
                 return dispatch(runAction(slot, expiresAt))
             case 'group':

@@ -1,0 +1,47 @@
+import { minutesOf, timeAt } from '../time/time'
+import type { Alarm, AlarmEnd, AlarmTrigger, Schedule } from './schedule'
+
+const NOON = '12:00'
+/** After dusk or dawn, an end before this time of day means the next day's. */
+const NEXT_DAY_BEFORE = { dusk: NOON, dawn: '03:00' }
+
+/** Only an alarm that lights something has an end. */
+export function endOf(schedule: Schedule): AlarmEnd | undefined {
+    return schedule.kind === 'alarm' && schedule.action.kind === 'preset'
+        ? schedule.end
+        : undefined
+}
+
+export function endsNextDay(trigger: AlarmTrigger, endTime: string): boolean {
+    return trigger.kind === 'time'
+        ? endTime <= trigger.time
+        : endTime < NEXT_DAY_BEFORE[trigger.kind]
+}
+
+/** False for an end that would always fall on the alarm's start, or into its fade. */
+export function hasUsableEnd({
+    trigger,
+    end,
+    fadeMin,
+}: Pick<Alarm, 'trigger' | 'end' | 'fadeMin'>): boolean {
+    if (end?.kind !== 'time' || trigger.kind !== 'time')
+        return end?.kind !== trigger.kind
+    const gap = timeAt(minutesOf(trigger.time) - minutesOf(end.time))
+    return minutesOf(gap) > fadeMin
+}
+
+/**
+ * Whether it must be dark (false) or light (true) for an alarm at a time of day to
+ * start. "06:00 to dawn" needs the dark, since it would otherwise start after its end.
+ */
+export function requiredDaylight(alarm: Alarm): boolean[] {
+    const { trigger, onlyWhenDark = false } = alarm
+    if (trigger.kind !== 'time') return []
+
+    const endKind = endOf(alarm)?.kind
+    const isMorning = trigger.time < NOON
+    return [
+        ...(onlyWhenDark || (endKind === 'dawn' && isMorning) ? [false] : []),
+        ...(endKind === 'dusk' && !isMorning ? [true] : []),
+    ]
+}
