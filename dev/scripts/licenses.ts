@@ -6,6 +6,7 @@ import { dependencies } from '../../package.json'
 interface Manifest {
     version: string
     license?: string
+    author?: string | { name: string }
 }
 
 interface Entry {
@@ -13,8 +14,7 @@ interface Entry {
     version: string
     /** Null where the package names none. */
     license: string | null
-    /** Null where the package ships no licence file. */
-    text: string | null
+    text: string
 }
 
 const ROOT = path.join(__dirname, '../..')
@@ -25,16 +25,30 @@ function entryOf(name: string): Entry {
     const read = (file: string): string =>
         readFileSync(path.join(folder, file), 'utf8')
 
-    const { version, license } = JSON.parse(read('package.json')) as Manifest
+    const manifest = JSON.parse(read('package.json')) as Manifest
     const textFile = readdirSync(folder).find((file) =>
         /^licen[cs]e(\.md|\.txt)?$/i.test(file),
     )
+    const text = textFile ? read(textFile) : standardText(name, manifest)
     return {
         name,
-        version,
-        license: license ?? null,
-        text: textFile ? read(textFile).replaceAll('\r\n', '\n').trim() : null,
+        version: manifest.version,
+        license: manifest.license ?? null,
+        text: text.replaceAll('\r\n', '\n').trim(),
     }
+}
+
+/** For a package that names its licence, but ships no file with it. */
+function standardText(name: string, { license, author }: Manifest): string {
+    if (license !== 'MIT' || author === undefined)
+        throw new Error(
+            `${name} ships no licence text, and none is known for it.`,
+        )
+    const holder = typeof author === 'string' ? author : author.name
+    return readFileSync(path.join(__dirname, 'mit.txt'), 'utf8').replace(
+        '<copyright holders>',
+        holder,
+    )
 }
 
 const entries = Object.keys(dependencies).map(entryOf)

@@ -53,9 +53,12 @@ const alarms: Tour = async ({ t, page, press, openTab, shoot }) => {
     await openTab(t('schedules.title'))
     await shoot('alarms-missing')
     await press(t('action.missing', { names: 'Living room, Wardrobe' }))
+    await page.getByLabel(`${t('presets.chooser.label')}: `).click()
+    await press(t('presets.chooser.someLights'))
     await page.getByLabel(`${t('lights.title')}: `).click()
     await shoot('alarm-lights-missing')
     await press(t('common.done'))
+    await press(t('common.cancel'))
     await press(t('common.back'))
 
     await page.getByText(t('common.takeBack')).scrollIntoViewIfNeeded()

@@ -8,6 +8,7 @@ interface Props {
     icon: string
     name: string
     iconColor?: string
+    size?: number
     disabled?: boolean
     onPress: () => void
 }

@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Modal, Portal, Text, useTheme } from 'react-native-paper'
-import {
-    useSafeAreaFrame,
-    useSafeAreaInsets,
-} from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GAP, GUTTER, MAX_HEADER_SCALE } from '../../context/theme'
 import { AppIconButton } from './AppIconButton'
 import { BehindDialogs, useHideScreenBehind } from './BehindDialogs'
@@ -29,7 +26,7 @@ export function Sheet({
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
-    const { height } = useSafeAreaFrame()
+    const { height } = useWindowDimensions()
     const { top, bottom } = useSafeAreaInsets()
     useHideScreenBehind()
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { demoHome } from '../../../dev/fake-bridge/homes/demoHome'
 import type { LightAction } from '../../domain/lights/target'
 import { applying, seed, switchingOff } from '../../test/backup'
 import { aPreset, aProfile } from '../../test/builders'
@@ -85,4 +86,16 @@ it('offers no Off on arriving', async () => {
 
     await screen.findByLabelText('Ember, Kitchen')
     expect(screen.queryAllByLabelText(/^Off, /)).toEqual([])
+})
+
+it('stays open and says why, if a scene cannot be read', async () => {
+    const home = demoHome()
+    for (const scene of Object.values(home.scenes)) scene.lightstates = {}
+    const { openApp } = await aPairedInstall({ home })
+    await openApp('/profile')
+
+    await chooseLight('Cooking, Kitchen', FIELD)
+
+    await screen.findByText(/^This scene is too old/)
+    expect(screen.getByLabelText('Ember, Kitchen')).toBeOnTheScreen()
 })

@@ -49,7 +49,7 @@ export function ChoiceTiles({
                 name={tile.name}
                 place={tile.place}
                 caption={tile.place}
-                icons={[tile.icon]}
+                icons={tile.isSelected ? [] : [tile.icon]}
                 isSelected={tile.isSelected}
                 onPress={tile.onPress}
             />

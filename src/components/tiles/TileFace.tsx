@@ -13,6 +13,7 @@ import { TILE_RIM, useTileSurface } from './useTileSurface'
 
 const TILE_CORNER = 16
 const RING_OFFSET = 4
+const ICON_SIZE = 20
 
 interface Props {
     name: string
@@ -72,7 +73,7 @@ export function TileFace({
                                 <Icon
                                     key={icon}
                                     source={icon}
-                                    size={20}
+                                    size={ICON_SIZE}
                                     color={color}
                                 />
                             ))}
@@ -102,6 +103,7 @@ export function TileFace({
                             icon="dots-horizontal"
                             name={t('common.moreFor', { name })}
                             iconColor={color}
+                            size={ICON_SIZE}
                             onPress={onOpenMenu}
                         />
                     </View>
@@ -129,6 +131,12 @@ const styles = StyleSheet.create({
     },
     content: { flexGrow: 1, minHeight: 88, padding: 10 },
     disabled: { opacity: 0.55 },
-    icons: { flexGrow: 1, flexDirection: 'row', gap: 2, minHeight: 28 },
+    icons: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        gap: 2,
+        minHeight: 28,
+        paddingTop: 4,
+    },
     menu: { position: 'absolute', top: 0, right: 0 },
 })

@@ -32,6 +32,16 @@ it('hides a look in one room, and brings it back', async () => {
     expect(screen.queryByText(/hidden tile/)).not.toBeOnTheScreen()
 })
 
+it('opens a new alarm with the scene chosen', async () => {
+    await openPresets()
+
+    await chooseFromMenu('Cooking, Kitchen', 'Schedule')
+
+    expect(
+        await screen.findByLabelText(/: Cooking, Kitchen$/),
+    ).toBeOnTheScreen()
+})
+
 it('renames another app’s scene after a question', async () => {
     const { bridge } = await openPresets()
     await chooseFromMenu('Cooking, Kitchen', 'Rename')

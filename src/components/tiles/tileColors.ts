@@ -7,8 +7,9 @@ import { screenColor } from '../light/screenColor'
 const MAX_STOPS = 3
 /** How much of its colour a light keeps on screen at its lowest brightness. */
 const DIMMEST = 0.26
+const DEEPENING = 0.8
 /** A tile is brighter at its top left, as if lit from there. Both are shares of full brightness. */
-const HIGHLIGHT = 0.22
+const HIGHLIGHT = 0.14
 const SHADOW = -0.08
 
 /** A gradient in the colours and the brightness of the lights that are on. Empty if none is. */
@@ -37,8 +38,9 @@ export function tileColors(states: LightState[]): string[] {
 
 // A dim colour also gets deeper. Only darkened, a warm white would turn grey.
 function dimmed(color: string, level: number): string {
-    const gain = DIMMEST + (1 - DIMMEST) * Math.sqrt(level)
-    const exponent = 2 - level
+    // To the eye, a light at half its brightness is still bright.
+    const gain = 1 - (1 - DIMMEST) * (1 - level) ** 2.4
+    const exponent = 1 + DEEPENING * (1 - level)
     const channel = (value: number): number =>
         255 * gain * (value / 255) ** exponent
     const { r, g, b } = colord(color).toRgb()

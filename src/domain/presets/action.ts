@@ -1,6 +1,9 @@
+import { isEqual } from 'es-toolkit'
+import type { Group } from '../lights/group'
 import type { LightChanges } from '../lights/light'
 import { fitEach } from '../lights/lightChange'
 import {
+    groupTarget,
     targetLights,
     type Layout,
     type LightAction,
@@ -43,4 +46,12 @@ export function targetOfAction(
     return action?.kind === 'off'
         ? action.target
         : preset && presetTarget(preset)
+}
+
+/** The group, if the target is that and nothing else. */
+export function groupOfTarget(
+    target: Target,
+    groups: Group[],
+): Group | undefined {
+    return groups.find(({ id }) => isEqual(target, groupTarget(id)))
 }

@@ -1,13 +1,9 @@
 import { isEqual, pick } from 'es-toolkit'
 import type { Group } from '../lights/group'
 import { pickLights, type LightInfo, type LightStates } from '../lights/light'
-import {
-    groupTarget,
-    targetLights,
-    type Layout,
-    type Target,
-} from '../lights/target'
+import { targetLights, type Layout, type Target } from '../lights/target'
 import type { Scene } from '../sync/resource'
+import { groupOfTarget } from './action'
 import { lookStates, suitsLights, type Look, type LookId } from './looks'
 import { presetLights, type Preset } from './preset'
 import { groupOfLights, groupOfScene } from './scene'
@@ -56,9 +52,7 @@ export function lookTiles(
     nameOf: (id: LookId) => string,
 ): Tile[] {
     const lights = targetLights(target, layout)
-    const group = layout.groups.find(({ id }) =>
-        isEqual(target, groupTarget(id)),
-    )
+    const group = groupOfTarget(target, layout.groups)
     return looks
         .filter((look) => suitsLights(look, lights))
         .map((look) => ({

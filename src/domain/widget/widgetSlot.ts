@@ -1,7 +1,5 @@
-import { differenceBy } from 'es-toolkit'
-import type { Group } from '../lights/group'
-import type { Target } from '../lights/target'
-import type { Preset } from '../presets/preset'
+import { targetLights, type Layout, type Target } from '../lights/target'
+import { groupOfTarget } from '../presets/action'
 import type { SleepTimerLength } from '../schedules/sleepTimer'
 
 export const MAX_WIDGET_SLOTS = 4
@@ -11,7 +9,7 @@ export type WidgetSlot =
     | { kind: 'allOff' }
     | ({ kind: 'sleepTimer'; target: Target } & SleepTimerLength)
     | { kind: 'group'; groupId: string }
-    /** What a group's toggle becomes when the group goes. */
+    /** A toggle for chosen lights, and what a group's toggle becomes when the group goes. */
     | { kind: 'lights'; name: string; lightIds: string[] }
 
 /**
@@ -39,19 +37,15 @@ export function slotKey(slot: WidgetSlot): string {
     }
 }
 
-/** The buttons that can still be added to the widget. */
-export function availableSlots(
-    used: WidgetSlot[],
-    presets: Preset[],
-    groups: Group[],
-): WidgetSlot[] {
-    const all: WidgetSlot[] = [
-        { kind: 'allOff' },
-        ...presets.map(({ id }): WidgetSlot => ({
-            kind: 'preset',
-            presetId: id,
-        })),
-        ...groups.map(({ id }): WidgetSlot => ({ kind: 'group', groupId: id })),
-    ]
-    return differenceBy(all, used, slotKey)
+/** The button that switches a target: all lights off, or some lights on and off. */
+export function switchSlot(
+    target: Target,
+    name: string,
+    layout: Layout,
+): WidgetSlot {
+    if (target === 'all') return { kind: 'allOff' }
+    const group = groupOfTarget(target, layout.groups)
+    if (group) return { kind: 'group', groupId: group.id }
+    const lightIds = targetLights(target, layout).map(({ id }) => id)
+    return { kind: 'lights', name, lightIds }
 }

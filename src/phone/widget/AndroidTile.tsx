@@ -1,6 +1,7 @@
 'use no memo'
 
 import type { JSX } from 'react'
+import { PixelRatio } from 'react-native'
 import {
     FlexWidget,
     SvgWidget,
@@ -8,8 +9,9 @@ import {
     type FlexWidgetStyle,
     type WidgetInfo,
 } from 'react-native-android-widget'
-import type { WidgetButton } from '../../services/widget'
 import { badgeSvg, MEASURES, type Palette } from '../../screens/widget/artwork'
+import { fitLabel } from '../../screens/widget/fitLabel'
+import type { WidgetButton } from '../../services/widget'
 
 /** In dp. */
 export type Size = Pick<WidgetInfo, 'width' | 'height'>
@@ -34,6 +36,16 @@ export function AndroidTile({
     const isRoomy = size.height >= MIN_ROOMY_TILE_HEIGHT
     const isWide = size.width >= 2 * size.height
     const badge = isRoomy ? MEASURES.badge : 26
+    const spacing = isWide ? 8 : 4
+    const labelWidth = size.width - 2 * spacing - (isWide ? badge + spacing : 0)
+    const { fontSize, maxLines } = fitLabel(
+        button.label,
+        labelWidth / PixelRatio.getFontScale(),
+        {
+            fontSize: size.width >= MIN_WIDTH_FOR_LARGE_TEXT ? 14 : 12,
+            maxLines: isRoomy || isWide ? 2 : 1,
+        },
+    )
     return (
         <FlexWidget
             {...click}
@@ -41,8 +53,8 @@ export function AndroidTile({
             style={{
                 ...styles.tile,
                 flexDirection: isWide ? 'row' : 'column',
-                flexGap: isWide ? 8 : 4,
-                paddingHorizontal: isWide ? 8 : 4,
+                flexGap: spacing,
+                paddingHorizontal: spacing,
                 backgroundColor: palette.tile,
             }}
         >
@@ -52,11 +64,11 @@ export function AndroidTile({
             />
             <TextWidget
                 text={button.label}
-                maxLines={isRoomy || isWide ? 2 : 1}
+                maxLines={maxLines}
                 truncate="END"
                 style={{
                     color: palette.text,
-                    fontSize: size.width >= MIN_WIDTH_FOR_LARGE_TEXT ? 14 : 12,
+                    fontSize,
                     fontWeight: '500',
                     textAlign: isWide ? 'left' : 'center',
                 }}

@@ -40,10 +40,18 @@ export function CreditsScreen(): ReactElement {
                     }}
                 >
                     <Muted variant="bodySmall" selectable>
-                        {open.text ?? open.license}
+                        {unwrap(open.text)}
                     </Muted>
                 </AppDialog>
             )}
         </Screen>
     )
+}
+
+// Licence files break their lines at 80 columns, which leaves ragged lines on a phone.
+function unwrap(text: string): string {
+    return text
+        .split(/\n[ \t]*\n/)
+        .map((paragraph) => paragraph.trim().replaceAll(/\s+/g, ' '))
+        .join('\n\n')
 }

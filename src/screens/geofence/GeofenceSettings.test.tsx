@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { languageChosen } from '../../store/core/preferences/preferencesSlice'
 import { saveEdit } from '../../store/core/userData/saveEdit'
+import { selectGeoHome } from '../../store/core/userData/selectors'
 import { geoHomeSaved } from '../../store/core/userData/userDataSlice'
 import { REGION } from '../../test/background'
 import { flipSwitch, isSwitchOn, slideTo, tapText } from '../../test/gestures'
@@ -12,32 +12,29 @@ async function openWithGeoHome(enabled: boolean) {
     const harness = await aPairedInstall()
     harness.phone.location.setAccess(enabled ? 'granted' : 'foregroundOnly')
     await harness.app.dispatch(saveEdit(geoHomeSaved({ ...REGION, enabled })))
-    await harness.openApp('/geofence')
-    return harness
+    return { ...harness, app: await harness.openApp('/geofence') }
 }
 
 it('sets the home location on a phone that has never been asked for access', async () => {
     const { openApp, phone } = await aPairedInstall()
     phone.location.setPosition({ lat: 48.1371, lng: 11.5754 })
-    await openApp('/geofence')
+    const app = await openApp('/geofence')
 
     await tapText('Use current location')
 
-    expect(
-        await screen.findByText('Home is at 48.1371, 11.5754'),
-    ).toBeOnTheScreen()
+    await screen.findByText('Home is now where you are.')
+    expect(selectGeoHome(app.state())).toMatchObject({
+        lat: 48.1371,
+        lng: 11.5754,
+    })
 })
 
-it('gives the home’s position in the chosen language', async () => {
-    const { app, openApp } = await aPairedInstall()
-    app.dispatch(languageChosen('de'))
-    await app.dispatch(saveEdit(geoHomeSaved({ ...REGION, enabled: false })))
+it('says that home is set, without its coordinates', async () => {
+    await openWithGeoHome(false)
 
-    await openApp('/geofence')
+    await screen.findByText('Your home is set')
 
-    expect(
-        await screen.findByText('Dein Zuhause liegt bei 52.5200, 13.4050'),
-    ).toBeOnTheScreen()
+    expect(screen.queryByText(/52[.,]5|13[.,]4/)).not.toBeOnTheScreen()
 })
 
 it('offers the phone’s settings when the position is refused', async () => {
@@ -53,15 +50,17 @@ it('offers the phone’s settings when the position is refused', async () => {
 })
 
 it('asks before it replaces the home location', async () => {
-    const { phone } = await openWithGeoHome(false)
+    const { app, phone } = await openWithGeoHome(false)
     phone.location.setPosition({ lat: 48.1371, lng: 11.5754 })
 
     await tapText('Use current location')
     await tapText('Move home')
 
-    expect(
-        await screen.findByText('Home is at 48.1371, 11.5754'),
-    ).toBeOnTheScreen()
+    await screen.findByText('Home is now where you are.')
+    expect(selectGeoHome(app.state())).toMatchObject({
+        lat: 48.1371,
+        lng: 11.5754,
+    })
 })
 
 it('explains, asks, and then watches the geofence at the chosen radius', async () => {

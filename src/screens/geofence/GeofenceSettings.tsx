@@ -1,19 +1,22 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { AppButton } from '../../components/controls/AppButton'
 import { LabelledSlider } from '../../components/controls/LabelledSlider'
-import { Muted } from '../../components/layout/Muted'
 import { Notice } from '../../components/controls/Notice'
-import { Panel } from '../../components/layout/Panel'
-import { Row } from '../../components/layout/Row'
 import { useAsk } from '../../components/controls/Questions'
 import { Toggle } from '../../components/controls/Toggle'
+import { Muted } from '../../components/layout/Muted'
+import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
 import {
     useAppDispatch,
     useAppSelector,
     useServices,
 } from '../../context/RuntimeProvider'
+import { GUTTER } from '../../context/theme'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../domain/geofence/geofence'
+import { showToast } from '../../hooks/toast'
 import { useBusyRun, useRun } from '../../hooks/useRun'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { selectGeoHome } from '../../store/core/userData/selectors'
@@ -25,6 +28,7 @@ import {
     setGeoHomeHere,
 } from '../../store/features/geofence/setup'
 import { selectPendingSunLocation } from '../../store/features/geofence/sunLocation'
+import { GeofenceDrawing } from './GeofenceDrawing'
 
 /**
  * These also block "Use current location", so they are always explained. Any other
@@ -51,22 +55,28 @@ export function GeofenceSettings(): ReactElement {
             text: t('geofence.moveText'),
             yes: t('geofence.moveYes'),
         }
-        if (geoHome === null || (await ask(question)))
-            await locate(setGeoHomeHere())
+        if (geoHome !== null && !(await ask(question))) return
+        if (await locate(setGeoHomeHere()))
+            showToast('success', t('geofence.homeIsHere'))
     }
 
     return (
         <>
             <EnableSwitch />
             <Panel padded>
-                <Muted>
-                    {geoHome
-                        ? t('geofence.homeAt', {
-                              latitude: geoHome.lat.toFixed(4),
-                              longitude: geoHome.lng.toFixed(4),
-                          })
-                        : t('geofence.noHome')}
-                </Muted>
+                {geoHome ? (
+                    <Row
+                        isProminent
+                        title={t('geofence.homeSet')}
+                        detail={t('geofence.homeSetHint', {
+                            metres: geoHome.radiusM,
+                        })}
+                        leading={<GeofenceDrawing radiusM={geoHome.radiusM} />}
+                        style={styles.home}
+                    />
+                ) : (
+                    <Muted>{t('geofence.noHome')}</Muted>
+                )}
                 {pendingSunLocation && (
                     <Muted>{t('geofence.sunLocationPending')}</Muted>
                 )}
@@ -161,3 +171,7 @@ function EnableSwitch(): ReactElement {
         </>
     )
 }
+
+const styles = StyleSheet.create({
+    home: { marginHorizontal: -GUTTER, marginVertical: -8 },
+})

@@ -189,3 +189,15 @@ it('does not mark a look that the bridge refused', async () => {
     await screen.findByText('The bridge refused the change.')
     expect(screen.getByLabelText('Ember, Bedroom')).not.toBeSelected()
 })
+
+it('names a preset’s missing light under its tile', async () => {
+    const { app, bridge, openApp } = await aPairedInstall()
+    await storePresets(app, aPreset())
+    bridge.call('DELETE', '/lights/1')
+
+    await openApp('/presets')
+
+    expect(
+        await screen.findByText('Missing from the bridge: Floor lamp'),
+    ).toBeOnTheScreen()
+})

@@ -1,12 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import { SvgXml } from 'react-native-svg'
-import { CORNER } from '../../context/theme'
+import { CORNER, GUTTER } from '../../context/theme'
 import type { WidgetButton } from '../../services/widget'
 import { badgeSvg, DARK, LIGHT, MEASURES, type Palette } from './artwork'
+import { fitLabel } from './fitLabel'
+
+const WALLPAPER_PADDING = 8
+const TILE_PADDING = 2
 
 /** The widget as it will look on a home screen. */
 export function WidgetPreview({
@@ -22,6 +26,10 @@ export function WidgetPreview({
         colors: [],
     }
     const tiles = buttons.length > 0 ? buttons : [setUpButton]
+    const { width, fontScale } = useWindowDimensions()
+    const widgetWidth = width - 2 * (GUTTER + WALLPAPER_PADDING)
+    const tileWidth = (widgetWidth - MEASURES.gap) / tiles.length - MEASURES.gap
+    const labelWidth = (tileWidth - 2 * TILE_PADDING) / fontScale
 
     return (
         <LinearGradient
@@ -40,17 +48,31 @@ export function WidgetPreview({
                         style={[styles.tile, { backgroundColor: palette.tile }]}
                     >
                         <ButtonBadge button={button} />
-                        <Text
-                            variant="labelMedium"
-                            numberOfLines={2}
-                            style={[styles.label, { color: palette.text }]}
-                        >
-                            {button.label}
-                        </Text>
+                        <Label text={button.label} width={labelWidth} />
                     </View>
                 ))}
             </View>
         </LinearGradient>
+    )
+}
+
+function Label({
+    text,
+    width,
+}: Readonly<{ text: string; width: number }>): ReactElement {
+    const palette = usePalette()
+    const { fontSize, maxLines } = fitLabel(text, width, {
+        fontSize: 12,
+        maxLines: 2,
+    })
+    return (
+        <Text
+            variant="labelMedium"
+            numberOfLines={maxLines}
+            style={[styles.label, { fontSize, color: palette.text }]}
+        >
+            {text}
+        </Text>
     )
 }
 
@@ -75,7 +97,7 @@ function usePalette(): Palette {
 const styles = StyleSheet.create({
     wallpaper: {
         borderRadius: CORNER,
-        paddingHorizontal: 10,
+        paddingHorizontal: WALLPAPER_PADDING,
         paddingVertical: 32,
     },
     widget: {
@@ -90,7 +112,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 4,
-        padding: 4,
+        padding: TILE_PADDING,
         borderRadius: MEASURES.tileCorner,
     },
     label: { maxWidth: '100%', textAlign: 'center', letterSpacing: 0 },

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native'
+import { screen, waitFor, within } from '@testing-library/react-native'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
 import { doubleTap, tapLabel, tapText } from '../../test/gestures'
@@ -16,9 +16,9 @@ async function openWithAllOff() {
     return harness
 }
 
-async function addButton(label: string) {
+async function addButton(room: string, tile = 'On or off') {
     await tapText('Add a button')
-    await tapText(label)
+    await tapLabel(`${tile}, ${room}`)
 }
 
 it('shows a new button in the preview and on the widget', async () => {
@@ -31,6 +31,27 @@ it('shows a new button in the preview and on the widget', async () => {
         { label: 'All off' },
         { label: 'Kitchen' },
     ])
+})
+
+it('makes a button of another app’s scene', async () => {
+    const { phone, bridge } = await openWithAllOff()
+    await addButton('Living room', 'Film night')
+    await findInPreview('Film night')
+
+    phone.quickActions.tap(phone.widget.shown()?.buttons[1]?.key ?? '')
+
+    await waitFor(() => {
+        expect(bridge.light('1').bri).toBe(60)
+    })
+})
+
+it('adds no button twice', async () => {
+    await openWithAllOff()
+
+    await addButton('All lights', 'Off')
+
+    await screen.findByText('The widget already has that button.')
+    expect(screen.getByText('Buttons (1 of 4)')).toBeOnTheScreen()
 })
 
 it('offers no fifth button', async () => {

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next'
 import { BatterySaverNotice } from '../../components/connection/BatterySaverNotice'
 import { AppButton } from '../../components/controls/AppButton'
 import { AppIconButton } from '../../components/controls/AppIconButton'
-import { ChoiceDialog } from '../../components/controls/ChoiceDialog'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
+import { describeTarget } from '../../components/light/describe'
 import { MissingNote } from '../../components/light/MissingNote'
 import { Screen } from '../../components/screen/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
+import { targetOfAction } from '../../domain/presets/action'
 import {
-    availableSlots,
     MAX_WIDGET_SLOTS,
-    slotKey,
     type WidgetSlot,
 } from '../../domain/widget/widgetSlot'
 import { useDisclosure } from '../../hooks/useDisclosure'
@@ -27,6 +26,7 @@ import {
     selectWidgetSlots,
 } from '../../store/core/userData/selectors'
 import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
+import { ButtonChooser } from './ButtonChooser'
 import { buttonOf } from './content'
 import { ButtonBadge, WidgetPreview } from './WidgetPreview'
 
@@ -41,7 +41,15 @@ export function WidgetSettingsScreen(): ReactElement {
         buttonOf(slot, presets, layout, t)
     const buttons = slots.map(toButton)
 
-    const unused = availableSlots(slots, presets, layout.groups)
+    // Each room has looks of the same names, so a preset's button says where it acts.
+    function describe(button: WidgetButton, slot?: WidgetSlot): string {
+        const target = slot?.kind === 'preset' && targetOfAction(slot, presets)
+        return target
+            ? t('widget.appliesTo', {
+                  target: describeTarget(target, layout, t),
+              })
+            : t(`widget.does.${button.kind}`)
+    }
 
     function save(next: WidgetSlot[]): void {
         void run(saveEdit(widgetSlotsSaved(next)))
@@ -62,7 +70,7 @@ export function WidgetSettingsScreen(): ReactElement {
                     <Row
                         key={`${button.key}-${String(index)}`}
                         title={button.label}
-                        detail={t(`widget.does.${button.kind}`)}
+                        detail={describe(button, slots[index])}
                         note={
                             <MissingNote
                                 usedBy={{
@@ -93,7 +101,6 @@ export function WidgetSettingsScreen(): ReactElement {
                 <AppButton
                     mode="contained-tonal"
                     icon="plus"
-                    disabled={unused.length === 0}
                     onPress={adding.open}
                 >
                     {t('widget.add')}
@@ -101,19 +108,10 @@ export function WidgetSettingsScreen(): ReactElement {
             )}
             <Muted>{t('widget.howTo')}</Muted>
             {adding.isOpen && (
-                <ChoiceDialog
-                    title={t('widget.add')}
-                    choices={unused.map(toButton).map((button) => ({
-                        value: button.key,
-                        label: button.label,
-                        detail: t(`widget.does.${button.kind}`),
-                        leading: <ButtonBadge button={button} />,
-                    }))}
-                    onChoose={(key) => {
-                        save([
-                            ...slots,
-                            ...unused.filter((slot) => slotKey(slot) === key),
-                        ])
+                <ButtonChooser
+                    slots={slots}
+                    onChoose={(slot) => {
+                        save([...slots, slot])
                     }}
                     onDismiss={adding.close}
                 />

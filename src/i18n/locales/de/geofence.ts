@@ -3,7 +3,9 @@ export const geofence = {
     enable: 'Kommen und Gehen',
     enableHint: 'Das Licht folgt dir beim Ankommen und Weggehen',
     noHome: 'Beginne zu Hause und zeige Evenglow, wo das ist.',
-    homeAt: 'Dein Zuhause liegt bei {{latitude}}, {{longitude}}',
+    homeSet: 'Dein Zuhause ist festgelegt',
+    homeSetHint: 'Im Umkreis von {{metres}} m giltst du als zu Hause.',
+    homeIsHere: 'Dein Zuhause ist jetzt hier.',
     useCurrent: 'Standort verwenden',
     moveTitle: 'Zuhause hierher verlegen?',
     moveText:

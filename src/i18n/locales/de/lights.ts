@@ -99,6 +99,4 @@ export const action = {
     andMore: '{{names}} und {{more}} weitere',
     allOff: 'Alle Lampen aus',
     someOff: 'Aus: {{target}}',
-    noPresets:
-        'Du hast noch keine Presets. Speichere zuerst eines unter Presets.',
 }

@@ -62,7 +62,7 @@ export const presets = {
         on: 'An',
         workLight: 'Arbeitslicht',
         reading: 'Lesen',
-        supper: 'Abendbrot',
+        supper: 'Abendessen',
         ember: 'Glut',
         nightLight: 'Nachtlicht',
         afterglow: 'Abendrot',

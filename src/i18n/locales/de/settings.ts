@@ -48,6 +48,8 @@ export const widget = {
     preview: 'Vorschau des Widgets',
     buttons: 'Tasten ({{used}} von {{max}})',
     add: 'Taste hinzufügen',
+    alreadyThere: 'Das Widget hat diese Taste schon.',
+    appliesTo: 'Gilt für {{target}}',
     does: {
         sleepTimer: 'Startet einen Sleep-Timer',
         preset: 'Wendet das Preset an',

@@ -27,7 +27,7 @@ export const errorCode = {
     lightsFull: 'The bridge has no space for more lights.',
     groupsFull: 'The bridge has no space for more groups. Delete one first.',
     scenesFull:
-        'The bridge has no space for more scenes. Delete some in the app that made them.',
+        'The bridge has no space for more scenes. Delete some under Presets.',
     schedulesFull:
         'The bridge has no space for more schedules. Delete one first.',
     sensorsFull: 'The bridge has no space for more sensors.',

@@ -3,7 +3,9 @@ export const geofence = {
     enable: 'Follow me home',
     enableHint: 'Lights change as you arrive and leave',
     noHome: 'Start at home, and tell Evenglow where that is.',
-    homeAt: 'Home is at {{latitude}}, {{longitude}}',
+    homeSet: 'Your home is set',
+    homeSetHint: 'You count as at home within {{metres}} m of it.',
+    homeIsHere: 'Home is now where you are.',
     useCurrent: 'Use current location',
     moveTitle: 'Move home here?',
     moveText:

@@ -98,5 +98,4 @@ export const action = {
     andMore: '{{names}} and {{more}} more',
     allOff: 'All lights off',
     someOff: 'Off: {{target}}',
-    noPresets: 'You have no presets yet. Save one under Presets first.',
 }

@@ -48,6 +48,8 @@ export const widget = {
     preview: 'Preview of the widget',
     buttons: 'Buttons ({{used}} of {{max}})',
     add: 'Add a button',
+    alreadyThere: 'The widget already has that button.',
+    appliesTo: 'Applies to {{target}}',
     does: {
         sleepTimer: 'Starts a sleep timer',
         preset: 'Applies the preset',
