@@ -12,3 +12,10 @@ export async function chooseFromMenu(tile: string, entry: string) {
     await userEvent.longPress(await screen.findByLabelText(tile))
     await tapText(entry)
 }
+
+export async function searchFor(text: string) {
+    await userEvent.paste(
+        await screen.findByPlaceholderText('Search by name or room'),
+        text,
+    )
+}

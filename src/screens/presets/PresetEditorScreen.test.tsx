@@ -9,6 +9,7 @@ import {
     typeInto,
 } from '../../test/gestures'
 import { firstIds, groupNamed, storePresets } from '../../test/presets'
+import { chooseFromMenu, searchFor } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('asks for a name and a light', async () => {
@@ -78,12 +79,11 @@ it('saves a look on all lights as a preset of every light but the plug', async (
     const { openApp } = await aPairedInstall()
     const app = await openApp('/presets')
 
-    await tapText('Reading')
-    await tapText('All lights')
-    await tapText('Save as preset')
+    await searchFor('reading')
+    await chooseFromMenu('Reading, All lights', 'Save as preset')
     await tapText('Save')
 
-    await screen.findByLabelText('More for Reading')
+    await screen.findByText('11 lights')
     const lightIds = selectPresets(app.state()).flatMap(({ states }) =>
         Object.keys(states),
     )
@@ -121,7 +121,7 @@ describe('going back with unsaved edits', () => {
 
         await tapText('Discard')
 
-        expect(await screen.findByText('No presets yet')).toBeOnTheScreen()
+        expect(await screen.findByText('Film night')).toBeOnTheScreen()
         expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen()
     })
 })

@@ -19,15 +19,8 @@ import {
     typeInto,
 } from '../../test/gestures'
 import { firstIds, groupNamed, storePresets } from '../../test/presets'
-import { chooseFromMenu } from '../../test/tiles'
+import { chooseFromMenu, searchFor } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
-
-async function searchFor(text: string) {
-    await userEvent.paste(
-        await screen.findByPlaceholderText('Search by name or room'),
-        text,
-    )
-}
 
 it('Apply a preset', async () => {
     const { bridge, openApp } = await aPairedInstall()
