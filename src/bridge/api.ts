@@ -113,6 +113,8 @@ export interface BridgeApi {
     ) => Promise<BridgeResource>
     /** Does nothing if the bridge has since given the id to another resource. */
     deleteResource: (held: BridgeResource) => Promise<void>
+    /** Does now what a schedule or a rule would do. */
+    perform: (action: BridgeAction) => Promise<void>
 
     readConfig: () => Promise<BridgeConfig>
     setTimeZone: (name: string) => Promise<void>
@@ -180,6 +182,7 @@ export function createBridgeApi(
         createResource: (desired) => createResource(v1, desired),
         updateResource: (held, desired) => updateResource(v1, held, desired),
         deleteResource: (held) => deleteResource(v1, held),
+        perform: (action) => performAction(v1, action),
 
         readConfig: () => readConfig(v1, clock),
         setTimeZone: (name) => writeTimeZone(v1, name),

@@ -29,8 +29,11 @@ export interface ClockStyle {
 export interface Formats {
     time: (time: string) => string
     date: (date: string) => string
+    /** A date inside a sentence: "tomorrow", "on Mon, Jan 18". */
+    day: (date: string) => string
     moment: (moment: WallTime) => string
-    trigger: (trigger: AlarmTrigger) => string
+    /** "07:00", or with an end "Dusk to 23:00". */
+    trigger: (trigger: AlarmTrigger, end?: AlarmEnd) => string
     /** "7 h 20 min", rounded up to a minute. */
     span: (ms: number) => string
     /** The weekdays in the order of the owner's calendar. */
@@ -73,6 +76,12 @@ export function createFormats(
         )
     }
 
+    function day(text: string): string {
+        if (text === today) return t('schedules.day.today')
+        if (text === shiftDate(today, 1)) return t('schedules.day.tomorrow')
+        return t('schedules.day.other', { date: date(text) })
+    }
+
     function span(ms: number): string {
         const total = Math.ceil(ms / MINUTE)
         if (total >= 2 * MINUTES_PER_DAY)
@@ -85,7 +94,15 @@ export function createFormats(
             : t('time.hoursMinutes', { hours, minutes })
     }
 
-    function trigger(when: AlarmTrigger): string {
+    function trigger(when: AlarmTrigger, end?: AlarmEnd): string {
+        const start = startOf(when)
+        if (!end) return start
+        if (end.kind === 'time') return t('schedules.range.time', { start, time: time(end.time) })
+        if (end.kind !== 'after') return t(`schedules.range.${end.kind}`, { start })
+        return t('schedules.range.after', { start, span: span(end.minutes * MINUTE) })
+    }
+
+    function startOf(when: AlarmTrigger): string {
         if (when.kind === 'time') return time(when.time)
         const event = t(`time.${when.kind}`)
         return when.delayMin > 0
@@ -104,6 +121,7 @@ export function createFormats(
     return {
         time,
         date,
+        day,
         trigger,
         span,
         week,

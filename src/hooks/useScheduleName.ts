@@ -6,7 +6,7 @@ import { wallTimeAt } from '../domain/time/wallTime'
 import { selectZone } from '../store/core/bridgeResources/calendar'
 import { useFormats } from './useFormats'
 
-/** Names a schedule by its kind and time, such as "Alarm 07:00". */
+/** A schedule's own name, or else its kind and time, such as "Alarm 07:00". */
 export function useScheduleName(): (schedule: Schedule) => string {
     const { t } = useTranslation()
     const formats = useFormats()
@@ -21,5 +21,5 @@ export function useScheduleName(): (schedule: Schedule) => string {
     }
 
     return (schedule) =>
-        t(`schedules.${schedule.kind}.name`, { time: timeOf(schedule) })
+        schedule.name ?? t(`schedules.${schedule.kind}.name`, { time: timeOf(schedule) })
 }

@@ -39,6 +39,7 @@ const savedReducer = combineReducers({
     moves: movesSlice.reducer,
     userData: userDataSlice.reducer,
     syncRecords: syncRecordsSlice.reducer,
+    scheduleRuns: scheduleRunsSlice.reducer,
     recentPresetIds: recentPresetsSlice.reducer,
     preferences: preferencesSlice.reducer,
     presence: presenceSlice.reducer,

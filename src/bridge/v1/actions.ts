@@ -1,7 +1,12 @@
 import { isString } from 'es-toolkit'
+import type { LightIdMap } from '../../domain/lights/knownLights'
 import type { BridgeAction } from '../../domain/sync/resource'
 import { ALL_LIGHTS } from '../commands/command'
+import type { V1Client } from './client'
 import { recallRequest } from './commands'
+import { lightPath } from './lights'
+import { readSceneChange, writeChange } from './lightState'
+import { readSeconds, writeSeconds } from './timePattern'
 import { fieldsOf, textOf, type Fields } from './wire'
 
 /** A schedule's command, or one of a rule's actions. The address follows `/api/<credential>`. */
@@ -11,16 +16,35 @@ export interface WireAction {
     body: object
 }
 
-export function writeAction(action: BridgeAction): WireAction {
+export async function performAction(client: V1Client, action: BridgeAction): Promise<void> {
+    const { address, body } = writeAction(action, client.lightIds())
+    await client.put(address, body)
+}
+
+export function writeAction(action: BridgeAction, lightIds: LightIdMap): WireAction {
     switch (action.kind) {
         case 'recallScene': {
             const { path, body } = recallRequest(action.sceneId)
             return put(path, body)
         }
+        case 'storeScene':
+            return put(`/scenes/${action.sceneId}`, { storelightstate: true })
         case 'setStatus':
-            return put(`/sensors/${action.sensorId}/state`, {
-                status: action.status,
+            return put(`/sensors/${action.sensorId}/state`, { status: action.status })
+        case 'setLight':
+            return put(`${lightPath(action.lightId, lightIds)}/state`, writeChange(action.change))
+        case 'stopFade':
+            return put(`${lightPath(action.lightId, lightIds)}/state`, {
+                ...(action.keepsOn && { on: true }),
+                bri_inc: 0,
             })
+        case 'startTimer':
+            return put(`/schedules/${action.scheduleId}`, {
+                localtime: `PT${writeSeconds(action.delaySec)}`,
+                status: 'enabled',
+            })
+        case 'stopTimer':
+            return put(`/schedules/${action.scheduleId}`, { status: 'disabled' })
     }
 }
 
@@ -29,14 +53,33 @@ function put(address: string, body: object): WireAction {
 }
 
 /** Null for an action that this app never writes. */
-export function readAction(action: Fields): BridgeAction | null {
+export function readAction(action: Fields, lightIds: LightIdMap): BridgeAction | null {
     const address = (textOf(action.address) ?? '').replace(/^\/api\/[^/]+/, '')
     const [, collection, id = ''] = address.split('/')
-    const { scene, status } = fieldsOf(action.body)
+    const body = fieldsOf(action.body)
+    const { scene, status } = body
 
     if (collection === 'groups' && id === ALL_LIGHTS && isString(scene))
         return { kind: 'recallScene', sceneId: scene }
+    if (collection === 'scenes' && body.storelightstate === true)
+        return { kind: 'storeScene', sceneId: id }
     if (collection === 'sensors' && typeof status === 'number')
         return { kind: 'setStatus', sensorId: id, status }
-    return null
+    if (collection === 'lights') return readLightAction(lightIds.toApp(id), body)
+    return collection === 'schedules' ? readTimerAction(id, body) : null
+}
+
+function readLightAction(lightId: string, body: Fields): BridgeAction {
+    return body.bri_inc === 0
+        ? { kind: 'stopFade', lightId, keepsOn: body.on === true }
+        : { kind: 'setLight', lightId, change: readSceneChange(body) }
+}
+
+function readTimerAction(scheduleId: string, body: Fields): BridgeAction | null {
+    if (body.status === 'disabled') return { kind: 'stopTimer', scheduleId }
+    const pattern = textOf(body.localtime) ?? ''
+    const delaySec = readSeconds(pattern)
+    return body.status === 'enabled' && pattern.startsWith('PT') && delaySec > 0
+        ? { kind: 'startTimer', scheduleId, delaySec }
+        : null
 }

@@ -15,6 +15,8 @@ const EARLY_LIMITS: Limits = {
     lightStates: 2048,
     schedules: 100,
     rules: 200,
+    conditions: 400,
+    actions: 400,
     sensors: 64,
 }
 
@@ -29,6 +31,8 @@ export async function readCapacity(
     const told: Fields = {
         ...reply,
         lightStates: fieldsOf(reply?.scenes).lightstates,
+        conditions: fieldsOf(reply?.rules).conditions,
+        actions: fieldsOf(reply?.rules).actions,
     }
 
     return mapValues(EARLY_LIMITS, (limit, key) => {

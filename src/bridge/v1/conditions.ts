@@ -9,7 +9,14 @@ import { textOf, type Fields } from './wire'
 
 const CLOCK_ADDRESS = '/config/localtime'
 
-export function writeCondition(condition: Condition): object {
+export function writeCondition(condition: Condition, lightIds: LightIdMap): object {
+    if (condition.kind === 'lightIsOn') {
+        return {
+            address: `${lightPath(condition.lightId, lightIds)}/state/on`,
+            operator: 'eq',
+            value: String(condition.value),
+        }
+    }
     if (condition.kind === 'timeWindow') {
         const { weekdays, fromSec, toSec } = condition
         return {
@@ -31,11 +38,15 @@ export function writeCondition(condition: Condition): object {
 }
 
 /** Null for a condition that this app never writes. */
-export function readCondition(condition: Fields): Condition | null {
+export function readCondition(condition: Fields, lightIds: LightIdMap): Condition | null {
     const address = textOf(condition.address) ?? ''
     const value = textOf(condition.value) ?? ''
     if (address === CLOCK_ADDRESS && condition.operator === 'in')
         return readTimeWindow(value)
+
+    const [, bridgeLightId] = /^\/lights\/(\w+)\/state\/on$/.exec(address) ?? []
+    if (bridgeLightId !== undefined && condition.operator === 'eq')
+        return { kind: 'lightIsOn', lightId: lightIds.toApp(bridgeLightId), value: value === 'true' }
 
     const [, sensorId, attribute] =
         /^\/sensors\/(\w+)\/state\/(\w+)$/.exec(address) ?? []

@@ -57,12 +57,16 @@ export async function readResourceLists(
         ...read('schedule', schedules),
         ...tagged,
     ]
+    const countInRules = (list: string): number =>
+        sum(mapResources(rules, (_id, rule) => listOf(rule[list]).length))
     const capacity = await readCapacity(client, {
         ...mapValues(
             { scenes, schedules, rules, sensors },
             (list) => Object.keys(list).length,
         ),
         lightStates: lightIdsOf(resources).length,
+        conditions: countInRules('conditions'),
+        actions: countInRules('actions'),
     })
     return { resources, capacity, daylight: findDaylight(sensors) }
 }

@@ -16,6 +16,7 @@ export function readRule(
     id: string,
     rule: Fields,
     credential: string,
+    lightIds: LightIdMap,
 ): BridgeRule {
     return {
         type: 'rule',
@@ -25,35 +26,49 @@ export function readRule(
         hasOurCredential: isOwnedBy(rule, credential),
         enabled: rule.status === 'enabled',
         createdAt: instantOf(rule.created),
-        conditions: readAll(rule.conditions, readCondition),
-        actions: readAll(rule.actions, readAction),
+        conditions: readAll(rule.conditions, (each) => readCondition(each, lightIds)),
+        actions: readAll(rule.actions, (each) => readAction(each, lightIds)),
     }
 }
 
-export async function createRule(
-    client: V1Client,
-    { tag, conditions, actions }: DesiredRule,
-): Promise<string> {
-    return client.create('/rules', {
-        name: nameFor(tag, await client.credential()),
-        status: 'enabled',
-        conditions: conditions.map(writeCondition),
-        actions: actions.map(writeAction),
-    })
+export async function createRule(client: V1Client, desired: DesiredRule): Promise<string> {
+    return client
+        .create('/rules', {
+            name: nameFor(desired.tag, await client.credential()),
+            status: 'enabled',
+            ...writeRule(desired, client.lightIds()),
+        })
+        .catch(asRuleRefusal)
 }
 
-export function updateRule(
+export async function updateRule(
     client: V1Client,
     held: BridgeResource,
     desired: DesiredRule,
 ): Promise<void> {
-    return client.put(`/rules/${held.id}`, {
-        // Writing the conditions, even unchanged, may end a delay that is running.
-        conditions: firesOnTime(held, desired)
-            ? undefined
-            : desired.conditions.map(writeCondition),
-        actions: desired.actions.map(writeAction),
-    })
+    const { conditions, actions } = writeRule(desired, client.lightIds())
+    await client
+        .put(`/rules/${held.id}`, {
+            // Writing the conditions, even unchanged, may end a delay that is running.
+            conditions: firesOnTime(held, desired) ? undefined : conditions,
+            actions,
+        })
+        .catch(asRuleRefusal)
+}
+
+/** For `catch`: a bridge that refuses a rule, or a sensor for one, may still take something simpler. */
+export function asRuleRefusal(error: unknown): never {
+    throw errorCodeOf(error) === 'refused' ? new AppError('ruleRefused') : error
+}
+
+function writeRule(
+    { conditions, actions }: DesiredRule,
+    lightIds: LightIdMap,
+): { conditions: object[]; actions: object[] } {
+    return {
+        conditions: conditions.map((each) => writeCondition(each, lightIds)),
+        actions: actions.map((each) => writeAction(each, lightIds)),
+    }
 }
 
 /** Null unless every entry of the list can be read. */

@@ -16,19 +16,22 @@ export function readSchedule(
     id: string,
     schedule: Fields,
     credential: string,
+    lightIds: LightIdMap,
 ): BridgeSchedule {
     const command = fieldsOf(schedule.command)
-    const action = readAction(command)
+    const action = readAction(command, lightIds)
+    const tag = findTag(textOf(schedule.description))
     return {
         type: 'schedule',
         id,
         name: textOf(schedule.name) ?? `#${id}`,
-        tag: findTag(textOf(schedule.description)),
+        tag,
         hasOurCredential:
             textOf(command.address)?.startsWith(`/api/${credential}/`) ?? false,
-        enabled: schedule.status !== 'disabled',
+        // The bridge itself starts and ends a supporting schedule, which is no change to it.
+        enabled: schedule.status !== 'disabled' || isSupportingPart({ tag }),
         createdAt: instantOf(schedule.created),
-        timing: readPattern(
+        timing: letterOf({ tag }) === TIMER_PART ? { kind: 'byRule' } : readPattern(
             textOf(schedule.localtime) ?? '',
             instantOf(schedule.starttime),
         ),
@@ -72,14 +75,14 @@ function timeFields(timing: Timing, now: number): object {
     if (timing.kind === 'countdown' && timing.endsAt <= now)
         throw new AppError('tooLate')
     // Without the status, diyHue leaves a schedule disabled.
-    return { localtime: writePattern(timing, now), status: 'enabled' }
+    return { localtime: writePattern(timing, now), status: timing.kind === 'byRule' ? 'disabled' : 'enabled' }
 }
 
 async function commandOf(
     client: V1Client,
     { actions }: DesiredSchedule,
 ): Promise<WireAction> {
-    const action = writeAction(actions[0])
+    const action = writeAction(actions[0], client.lightIds())
     return {
         ...action,
         address: `/api/${await client.credential()}${action.address}`,

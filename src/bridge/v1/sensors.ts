@@ -4,11 +4,15 @@ import type { V1Client } from './client'
 import { textOf, type Fields } from './wire'
 
 export function readSensor(id: string, sensor: Fields): BridgeSensor {
+    const uniqueId = textOf(sensor.uniqueid) ?? ''
+    const [, version = ''] = uniqueId.split('-')
     return {
         type: 'sensor',
         id,
         name: textOf(sensor.name) ?? `#${id}`,
-        tag: findTag(textOf(sensor.uniqueid)),
+        tag: findTag(uniqueId),
+        version,
+        enabled: fieldsOf(sensor.config).on !== false,
         // A sensor belongs to no credential, so it works under any.
         hasOurCredential: true,
     }
@@ -16,7 +20,7 @@ export function readSensor(id: string, sensor: Fields): BridgeSensor {
 
 export function createSensor(
     client: V1Client,
-    { tag }: DesiredSensor,
+    { tag, version, status = 0 }: DesiredSensor,
 ): Promise<string> {
     return client.create('/sensors', {
         name: `Evenglow ${tag}`,
@@ -25,7 +29,8 @@ export function createSensor(
         manufacturername: 'Evenglow',
         swversion: '1',
         // Unlike the name, no other app can change this.
-        uniqueid: tag,
+        uniqueid: version ? `${tag}-${version}` : tag,
+        state: { status },
         recycle: false,
-    })
+    }).catch(asRuleRefusal)
 }

@@ -17,6 +17,9 @@ export function writePattern(timing: Timing, now: number): string {
             return timing.wallTime
         case 'weekly':
             return `${writeWeekdays(timing.weekdays)}/T${writeSeconds(timing.secondOfDay)}`
+        case 'byRule':
+            // The rule that starts it gives it its real length.
+            return 'PT00:01:00'
         case 'countdown':
             return `PT${writeSeconds(clamp(Math.round((timing.endsAt - now) / SECOND), 1, LONGEST_TIMER_SEC))}`
     }

@@ -37,11 +37,7 @@ function Countdown({ timer }: Readonly<{ timer: Timer }>): ReactElement | null {
     const run = useRun()
     const now = useBridgeNow()
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const view = useAppSelector((state) =>
-        selectScheduleViews(state, now).find(
-            ({ schedule }) => schedule.id === timer.id,
-        ),
-    )
+    const view = useAppSelector((state) => selectScheduleView(state, timer.id, now))
     if (!view) return null
 
     function describe({

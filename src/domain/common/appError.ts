@@ -9,6 +9,7 @@ export type ErrorCode =
     | 'notEncrypted'
     | 'busy'
     | 'refused'
+    | 'ruleRefused'
     | 'badReply'
     | 'missing'
     | 'lightOff'

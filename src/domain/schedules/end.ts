@@ -45,3 +45,13 @@ export function requiredDaylight(alarm: Alarm): boolean[] {
         ...(endKind === 'dusk' && !isMorning ? [true] : []),
     ]
 }
+
+/** Which of dawn and dusk an alarm depends on. */
+export function sunEventsOf({
+    trigger,
+    end,
+    onlyWhenDark = false,
+}: Pick<Alarm, 'trigger' | 'end' | 'onlyWhenDark'>): SunEvent[] {
+    const events: SunEvent[] = ['dawn', 'dusk']
+    return events.filter((event) => onlyWhenDark || trigger.kind === event || end?.kind === event)
+}

@@ -9,8 +9,10 @@ const CALENDAR = {
 
 const tuesdayAt = (time: string) => Date.parse(`2027-01-12T${time}+01:00`)
 
+const nextTime = (...args: Parameters<typeof nextFiring>) => nextFiring(...args)?.at ?? null
+
 it('is today while the time is still ahead', () => {
-    expect(nextFiring(anAlarm(), CALENDAR, tuesdayAt('06:59'))).toBe(
+    expect(nextTime(anAlarm(), CALENDAR, tuesdayAt('06:59'))).toBe(
         tuesdayAt('07:00'),
     )
 })
@@ -18,7 +20,7 @@ it('is today while the time is still ahead', () => {
 it('is a week away once the only weekday’s time has come', () => {
     const alarm = anAlarm({ weekdays: [2] })
 
-    expect(nextFiring(alarm, CALENDAR, tuesdayAt('07:00'))).toBe(
+    expect(nextTime(alarm, CALENDAR, tuesdayAt('07:00'))).toBe(
         tuesdayAt('07:00') + 7 * DAY,
     )
 })
@@ -27,7 +29,7 @@ it('is the end of a running fade that the bridge held from its start', () => {
     const alarm = anAlarm({ fadeMin: 30 })
 
     expect(
-        nextFiring(alarm, CALENDAR, tuesdayAt('06:45'), tuesdayAt('06:00')),
+        nextTime(alarm, CALENDAR, tuesdayAt('06:45'), tuesdayAt('06:00')),
     ).toBe(tuesdayAt('07:00'))
 })
 
@@ -38,14 +40,14 @@ it('leaves out the Sunday on which the clocks skip its time', () => {
     })
 
     expect(
-        nextFiring(alarm, CALENDAR, Date.parse('2027-03-21T03:00+01:00')),
+        nextTime(alarm, CALENDAR, Date.parse('2027-03-21T03:00+01:00')),
     ).toBe(Date.parse('2027-04-04T02:30+02:00'))
 })
 
 it('leaves out nothing after the bridge’s clock was set back', () => {
     const heldSince = tuesdayAt('06:00') + 30 * DAY
 
-    expect(nextFiring(anAlarm(), CALENDAR, tuesdayAt('06:00'), heldSince)).toBe(
+    expect(nextTime(anAlarm(), CALENDAR, tuesdayAt('06:00'), heldSince)).toBe(
         tuesdayAt('07:00'),
     )
 })
@@ -53,11 +55,11 @@ it('leaves out nothing after the bridge’s clock was set back', () => {
 it('is unknown for dusk until the phone knows where home is', () => {
     const alarm = anAlarm({ trigger: { kind: 'dusk', delayMin: 0 } })
 
-    expect(nextFiring(alarm, CALENDAR, tuesdayAt('06:00'))).toBeNull()
+    expect(nextTime(alarm, CALENDAR, tuesdayAt('06:00'))).toBeNull()
 })
 
 it('is never for an event whose time has come', () => {
     const event = anEvent()
 
-    expect(nextFiring(event, CALENDAR, Date.parse(event.at))).toBeNull()
+    expect(nextTime(event, CALENDAR, Date.parse(event.at))).toBeNull()
 })

@@ -1,24 +1,21 @@
-import { range } from 'es-toolkit'
-import { sunEventAt, type Sky } from '../time/sun'
-import {
-    MINUTE,
-    MINUTES_PER_DAY,
-    minutesOf,
-    SECOND,
-    timeAt,
-} from '../time/time'
+import { compact, range } from 'es-toolkit'
+import { isDaylightAt, sunEventAt, type Sky } from '../time/sun'
+import { DAY, MINUTE } from '../time/time'
 import {
     instantAt,
+    instantAtOrAfter,
     shiftDate,
+    shiftWallTime,
     wallTimeAt,
     weekdayOf,
+    type WallTime,
     type Zone,
 } from '../time/wallTime'
-import { dueAt, type Alarm, type Schedule } from './schedule'
-import { leadSec } from './steps'
+import { endOf, endsNextDay, requiredDaylight } from './end'
+import { dueAt, type Alarm, type AlarmException, type Pause, type Schedule } from './schedule'
 
 /** Two weeks, since daylight saving can skip a weekly alarm once. */
-const DAYS_AHEAD = 15
+const DAYS_AHEAD = 16
 
 export interface Calendar {
     zone: Zone
@@ -26,61 +23,151 @@ export interface Calendar {
     sky: Sky | null
 }
 
+/** One run of a schedule. A timer's instants are on the phone's clock, all others on the bridge's. */
+export interface Firing {
+    /** The day that it belongs to, also where it reaches over midnight. */
+    date: string
+    /** Its dusk or dawn, before any delay. For any other firing, its start. */
+    triggeredAt: number
+    /** When the lights first change. */
+    startsAt: number
+    /** The time that the owner set: the end of the fade, or after dusk or dawn its start. */
+    at: number
+    fadeEndsAt: number
+    /** When the lights go off again. Null if they stay on, or the time is not known. */
+    endsAt: number | null
+}
+
+/** The firings of which any part lies at or after `from`, and before `until`. */
+export function firingsBetween(
+    schedule: Schedule,
+    calendar: Calendar,
+    from: number,
+    until: number,
+): Firing[] {
+    if (!schedule.enabled) return []
+
+    const firstDate = wallTimeAt(from, calendar.zone).date
+    const firings =
+        schedule.kind === 'alarm'
+            ? range(-2, Math.ceil((until - from) / DAY) + 2).map((days) =>
+                  firingOn(shiftDate(firstDate, days), schedule, calendar),
+              )
+            : [oneOffFiring(schedule, calendar.zone)]
+    return compact(firings).filter(
+        ({ startsAt, fadeEndsAt, endsAt }) => startsAt < until && (endsAt ?? fadeEndsAt) >= from,
+    )
+}
+
 /**
- * When a schedule next fires, if the bridge has held it since `heldSince`. Null
- * if it never will, or if the time of dusk or dawn is not known.
+ * A schedule's next firing, if the bridge has held it since `heldSince`. Null if none
+ * is in sight, or if the time of dusk or dawn is not known.
  */
 export function nextFiring(
     schedule: Schedule,
     calendar: Calendar,
     now: number,
     heldSince: number = now,
-): number | null {
-    if (schedule.kind !== 'alarm') {
-        const due = dueAt(schedule)
-        return due > now ? due : null
-    }
+): Firing | null {
+    if (schedule.kind !== 'alarm')
+        return dueAt(schedule) > now ? oneOffFiring(schedule, calendar.zone) : null
 
-    const today = wallTimeAt(now, calendar.zone).date
     // The bridge's clock may have been set back since.
-    const earliest = Math.min(heldSince, now) + runUpMs(schedule)
-    for (const days of range(-1, DAYS_AHEAD)) {
-        const firing = firingOn(shiftDate(today, days), schedule, calendar)
-        if (firing !== null && firing > Math.max(now, earliest)) return firing
+    const since = Math.min(heldSince, now)
+    let date = shiftDate(wallTimeAt(now, calendar.zone).date, -1)
+    let daysLeft = DAYS_AHEAD + 7 * (schedule.exceptions?.length ?? 0)
+    for (; daysLeft > 0; daysLeft -= 1) {
+        const firing = firingOn(date, schedule, calendar)
+        if (firing && firing.at > now && !isLost(firing, since)) return firing
+        date = pauseOn(date, schedule)?.until ?? shiftDate(date, 1)
     }
     return null
 }
 
-/** How long before it fires the bridge must hold an alarm: from the start of its fade, or of its delay. */
-function runUpMs(alarm: Alarm): number {
-    return alarm.trigger.kind === 'time'
-        ? leadSec(alarm) * SECOND
-        : alarm.trigger.delayMin * MINUTE
+/** A rule that is written during its delay has not seen its dusk or dawn. */
+export function isLost({ triggeredAt, startsAt }: Firing, heldSince: number): boolean {
+    return triggeredAt <= heldSince && heldSince < startsAt
 }
 
-function firingOn(
-    date: string,
-    { trigger, weekdays, fadeMin }: Alarm,
+export function oneOffFiring(schedule: Schedule, zone: Zone, at: number = dueAt(schedule)): Firing {
+    const startsAt = at - (schedule.fadeMin ?? 0) * MINUTE
+    const { date } = wallTimeAt(at, zone)
+    return { date, triggeredAt: startsAt, startsAt, at, fadeEndsAt: at, endsAt: null }
+}
+
+/** Null if the alarm does not fire on that day. Where the sky is not known, it counts as dark enough. */
+export function firingOn(date: string, alarm: Alarm, calendar: Calendar): Firing | null {
+    const times = timesOn(date, alarm, calendar)
+    if (times === null) return null
+
+    const { sky, zone } = calendar
+    const isSkyWrong = requiredDaylight(alarm).some(
+        (daylight) => sky !== null && isDaylightAt(times.startsAt, sky, zone) !== daylight,
+    )
+    const endsAt = endAfter(times, alarm, calendar)
+    return isSkyWrong || (endsAt ?? Infinity) <= times.startsAt ? null : { ...times, endsAt }
+}
+
+export function pauseOn(date: string, { pauses }: Alarm): Pause | undefined {
+    return pauses?.find(({ from, until }) => from <= date && date < until)
+}
+
+export function exceptionOn(date: string, { exceptions }: Alarm): AlarmException | undefined {
+    return exceptions?.find((exception) => exception.date === date)
+}
+
+export function movedStarts(alarm: Alarm, zone: Zone): number[] {
+    return (alarm.exceptions ?? []).flatMap(
+        ({ date }) => firingOn(date, alarm, { zone, sky: null })?.startsAt ?? [],
+    )
+}
+
+/**
+ * The bridge knows only when a fade starts. On a night when the clocks change, that
+ * time can be skipped, or lie on the other side of the change.
+ */
+export function startBefore(time: WallTime, fadeMin: number, zone: Zone): number | null {
+    return instantAt(shiftWallTime(time, -fadeMin), zone)
+}
+
+type Times = Omit<Firing, 'endsAt'>
+
+function timesOn(date: string, alarm: Alarm, { zone, sky }: Calendar): Times | null {
+    const { trigger, weekdays, fadeMin } = alarm
+    if (!weekdays.includes(weekdayOf(date)) || pauseOn(date, alarm)) return null
+
+    function fadingUntil(time: WallTime | null): Times | null {
+        const startsAt = time && startBefore(time, fadeMin, zone)
+        if (startsAt === null) return null
+        const at = startsAt + fadeMin * MINUTE
+        return { date, triggeredAt: startsAt, startsAt, at, fadeEndsAt: at }
+    }
+
+    const exception = exceptionOn(date, alarm)
+    if (exception) return fadingUntil(exception.movedTo)
+    if (trigger.kind === 'time') return fadingUntil({ date, time: trigger.time })
+
+    const triggeredAt = sky && sunEventAt(trigger.kind, date, sky, zone)
+    if (triggeredAt === null) return null
+    const at = triggeredAt + trigger.delayMin * MINUTE
+    return { date, triggeredAt, startsAt: at, at, fadeEndsAt: at + fadeMin * MINUTE }
+}
+
+/** An end at a time of day is that day's own, so it can lie before the start. */
+function endAfter(
+    { date, startsAt, fadeEndsAt }: Times,
+    alarm: Alarm,
     { zone, sky }: Calendar,
 ): number | null {
-    if (!weekdays.includes(weekdayOf(date))) return null
-    if (trigger.kind === 'time')
-        return clockFiringOn(date, trigger.time, fadeMin, zone)
-
-    const event = sky && sunEventAt(trigger.kind, date, sky, zone)
-    return event === null ? null : event + trigger.delayMin * MINUTE
-}
-
-// The bridge knows only when the fade starts. On a night when the clocks
-// change, that time can be skipped, or lie on the other side of the change.
-function clockFiringOn(
-    date: string,
-    time: string,
-    fadeMin: number,
-    zone: Zone,
-): number | null {
-    const startMin = minutesOf(time) - fadeMin
-    const startDate = shiftDate(date, Math.floor(startMin / MINUTES_PER_DAY))
-    const start = instantAt({ date: startDate, time: timeAt(startMin) }, zone)
-    return start === null ? null : start + fadeMin * MINUTE
+    const end = endOf(alarm)
+    if (!end) return null
+    if (end.kind === 'after') return fadeEndsAt + end.minutes * MINUTE
+    if (end.kind === 'time') {
+        const endDate = shiftDate(date, endsNextDay(alarm.trigger, end.time) ? 1 : 0)
+        return instantAtOrAfter({ date: endDate, time: end.time }, zone)
+    }
+    const events = range(3).map(
+        (days) => sky && sunEventAt(end.kind, shiftDate(date, days), sky, zone),
+    )
+    return compact(events).find((event) => event > startsAt) ?? null
 }

@@ -80,6 +80,13 @@ export function dueAt(schedule: Schedule): number {
     )
 }
 
+export type TimerSettings = Omit<Timer, 'kind' | 'enabled' | 'endsAt'>
+
+export function startedAt(settings: TimerSettings, instant: number): Timer {
+    const endsAt = new Date(instant + settings.durationSec * SECOND).toISOString()
+    return { ...settings, kind: 'timer', enabled: true, endsAt }
+}
+
 /** Stands in for the time of an alarm that follows the sun. */
 const NOMINAL_TIMES = { dawn: '06:00', dusk: '18:00' }
 

@@ -1,17 +1,16 @@
+import { isEmptyObject } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
 import { withLoopsEnded } from '../lights/colorLoop'
-import { hasColor } from '../lights/lightChange'
 import type { Layout } from '../lights/target'
 import { actionChanges } from '../presets/action'
 import type { Preset } from '../presets/preset'
-import type { BridgeAction, DesiredResource } from '../sync/resource'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
-import { REPEAT_PART, tagFor } from '../sync/tag'
+import type { SyncRecord } from '../sync/syncRecord'
 import type { Daylight } from '../time/sun'
 import type { Zone } from '../time/wallTime'
 import { dueAt, type Schedule } from './schedule'
-import { oneOffTiming, stepsOf, type Step } from './steps'
-import { isSunTiming, sunConditions } from './sunRule'
+import { oneOffTiming } from './timings'
+import { versionsOf, type Version } from './versions'
 
 export interface ScheduleContext {
     presets: Preset[]
@@ -19,85 +18,66 @@ export interface ScheduleContext {
     zone: Zone
     /** The bridge has no zone, and `zone` is the phone's. */
     lacksZone: boolean
+    /** The bridge's rules know delays and time windows. */
+    canUseRules: boolean
     /** Null where the bridge cannot follow the sun. */
     daylight: Daylight | null
 }
 
-/** What the bridge must hold for an alarm, a timer or an event. */
+export interface ScheduleItem extends SyncItem {
+    /** What its resources, and then each of its fallbacks, make the lights do. */
+    versions: Version[]
+    /** Why even the first version has limitations, if it has any. */
+    limitReason: ErrorCode
+}
+
+/** What the bridge must hold for an alarm, a timer or an event, from `plannedAt` onwards. */
 export function scheduleSyncItem(
     schedule: Schedule,
     context: ScheduleContext,
-): SyncItem {
-    const { presets, layout, zone, daylight } = context
-    const { id } = schedule
-    const oneOff =
-        schedule.kind === 'alarm'
-            ? null
-            : { dueAt: dueAt(schedule), timing: oneOffTiming(schedule, zone) }
-    if (!schedule.enabled) return createSyncItem({ id, oneOff, resources: [] })
-
-    const changes = withLoopsEnded(
-        actionChanges(schedule.action, presets, layout),
-        layout,
-    )
-    const steps = stepsOf(schedule, changes, layout.lights, zone)
-    return createSyncItem({
+    plannedAt: number,
+): ScheduleItem {
+    const { presets, layout, zone, daylight, canUseRules } = context
+    const { id, enabled, action } = schedule
+    const changes = enabled ? withLoopsEnded(actionChanges(action, presets, layout), layout) : {}
+    const versions = isEmptyObject(changes)
+        ? []
+        : versionsOf(schedule, {
+              changes,
+              lights: layout.lights,
+              zone,
+              plannedAt,
+              canUseRules,
+              daylightId: daylight?.sensorId ?? '',
+              knowsDaylight: daylight?.hasLocation ?? false,
+          })
+    const [resources = [], ...fallbacks] = versions.map((version) => version.resources)
+    const item = createSyncItem({
         id,
-        oneOff,
-        resources: resourcesOf(steps, id, daylight),
-        errorCode: obstacleTo(steps, context),
+        resources,
+        fallbacks,
+        oneOff:
+            schedule.kind === 'alarm'
+                ? null
+                : { dueAt: dueAt(schedule), timing: oneOffTiming(schedule, zone) },
+        errorCode: enabled ? obstacleTo(schedule, versions, context) : null,
     })
+    return { ...item, versions, limitReason: daylight ? 'noSunLocation' : 'bridgeTooOld' }
 }
 
-// A schedule or rule makes one short request, so the changes go into a scene.
-function resourcesOf(
-    steps: Step[],
-    itemId: string,
-    daylight: Daylight | null,
-): DesiredResource[] {
-    return steps.flatMap((step): DesiredResource[] => {
-        const { part, changes, timing } = step
-        const sceneTag = tagFor(itemId, part)
-        const tags = needsRepeat(step, steps)
-            ? [sceneTag, tagFor(itemId, REPEAT_PART)]
-            : [sceneTag]
-        return [
-            { type: 'scene', tag: sceneTag, changes },
-            ...tags.map((tag) => automationOf(tag, sceneTag, timing, daylight)),
-        ]
-    })
-}
-
-// The colour that comes with the end of a colour loop can be lost, so it must be sent
-// twice. The start and the main part of a fade usually do that between them.
-function needsRepeat(step: Step, steps: Step[]): boolean {
-    const others = steps.filter((other) => other !== step)
-    return Object.entries(step.changes).some(
-        ([id, { endsLoop }]) =>
-            endsLoop &&
-            !others.some((other) => hasColor(other.changes[id] ?? {})),
-    )
-}
-
-function automationOf(
-    tag: string,
-    sceneTag: string,
-    timing: Step['timing'],
-    daylight: Daylight | null,
-): DesiredResource {
-    const actions: [BridgeAction] = [{ kind: 'recallScene', sceneId: sceneTag }]
-    if (!isSunTiming(timing)) return { type: 'schedule', tag, timing, actions }
-    const conditions = sunConditions(timing, daylight?.sensorId ?? '')
-    return { type: 'rule', tag, conditions, actions }
+/** The version that the bridge was last given. */
+export function heldVersion({ versions }: ScheduleItem, { fallback }: SyncRecord): Version | undefined {
+    return versions[fallback?.level ?? 0]
 }
 
 function obstacleTo(
-    steps: Step[],
+    schedule: Schedule,
+    versions: Version[],
     { lacksZone, daylight }: ScheduleContext,
 ): ErrorCode | null {
-    if (steps.length === 0) return 'noLights'
+    if (versions.length === 0) return 'noLights'
     if (lacksZone) return 'noTimeZone'
-    if (!steps.some(({ timing }) => isSunTiming(timing))) return null
+    if (schedule.kind !== 'alarm' || schedule.trigger.kind === 'time') return null
     if (daylight === null) return 'bridgeTooOld'
     return daylight.hasLocation ? null : 'noSunLocation'
 }

@@ -12,6 +12,15 @@ export interface ScheduleView {
     isPast: boolean
     /** On the bridge's clock. Null unless the bridge holds it and the time is known. */
     firesAt: number | null
+    /** The firing that `firesAt` is the time of. */
+    next: Firing | null
+    /** The firing whose fade is running. */
+    fading: Firing | null
+    /** When the lights of a firing that has started go off again. */
+    endsAt: number | null
+    /** What the version on the bridge cannot do, and why. */
+    limitations: Limitation[]
+    limitReason: ErrorCode
 }
 
 interface Moment {
@@ -25,7 +34,7 @@ interface Moment {
 /** How a schedule stands at a moment. */
 export function scheduleView(
     schedule: Schedule,
-    item: SyncItem,
+    item: ScheduleItem,
     record: SyncRecord,
     moment: Moment,
 ): ScheduleView {
@@ -37,18 +46,41 @@ export function scheduleView(
     )
     const isPast = due <= moment.now
     const status = statusAsShown(schedule, recorded, isPast)
-    const view = { schedule, status, isPast, isBeingDeleted: record.isDeleting }
+    const held = status.kind === 'active' ? heldVersion(item, record) : undefined
+    const { next, current } =
+        status.kind === 'active'
+            ? firingsAround(held?.schedule ?? schedule, due, status.since, moment)
+            : { next: null, current: null }
 
-    if (status.kind !== 'active') return { ...view, firesAt: null }
-    if (schedule.kind !== 'alarm') return { ...view, firesAt: due }
     return {
-        ...view,
-        firesAt: nextFiring(
-            schedule,
-            moment.calendar,
-            moment.now,
-            status.since,
-        ),
+        schedule,
+        status,
+        isPast,
+        isBeingDeleted: record.isDeleting,
+        firesAt: next?.at ?? null,
+        next,
+        fading: current && current.fadeEndsAt > moment.now ? current : null,
+        endsAt: current?.endsAt ?? null,
+        limitations: held?.limitations ?? [],
+        limitReason: record.fallback?.errorCode ?? item.limitReason,
+    }
+}
+
+function firingsAround(
+    schedule: Schedule,
+    due: number,
+    heldSince: number,
+    { calendar, now }: Moment,
+): { next: Firing | null; current: Firing | null } {
+    if (schedule.kind !== 'alarm') {
+        const next = oneOffFiring(schedule, calendar.zone, due)
+        return { next, current: next.startsAt <= now ? next : null }
+    }
+    const takesTime = schedule.fadeMin > 0 || schedule.end !== undefined
+    const current = takesTime ? firingsBetween(schedule, calendar, now, now + 1).at(-1) : undefined
+    return {
+        next: nextFiring(schedule, calendar, now, heldSince),
+        current: current && !isLost(current, heldSince) ? current : null,
     }
 }
 

@@ -1,8 +1,9 @@
-import { countBy, mapValues } from 'es-toolkit'
+import { mapValues, sumBy } from 'es-toolkit'
 import {
     lightIdsOf,
     type BridgeResource,
     type DesiredResource,
+    type ResourceType,
 } from './resource'
 
 export const CAPACITY_KEYS = [
@@ -10,43 +11,64 @@ export const CAPACITY_KEYS = [
     'lightStates',
     'schedules',
     'rules',
+    'conditions',
+    'actions',
     'sensors',
 ] as const
 
 export type CapacityKey = (typeof CAPACITY_KEYS)[number]
 
-/** How many of each thing the bridge can hold. A light state is one light in one scene. */
+/**
+ * How many of each thing the bridge can hold. A light state is one light in one scene.
+ * Conditions and actions are those of all rules together.
+ */
 export type Capacity = Record<CapacityKey, { used: number; total: number }>
 
 export function freeSpace(capacity: Capacity, key: CapacityKey): number {
     return capacity[key].total - capacity[key].used
 }
 
-export function hasSpaceFor(
+export function spaceTakenBy(
+    resources: (DesiredResource | BridgeResource)[],
+): Record<CapacityKey, number> {
+    const count = (type: ResourceType): number =>
+        resources.filter((resource) => resource.type === type).length
+    const rules = resources.filter((resource) => resource.type === 'rule')
+    return {
+        scenes: count('scene'),
+        lightStates: lightIdsOf(resources).length,
+        schedules: count('schedule'),
+        rules: rules.length,
+        conditions: sumBy(rules, ({ conditions }) => conditions?.length ?? 0),
+        actions: sumBy(rules, ({ actions }) => actions?.length ?? 0),
+        sensors: count('sensor'),
+    }
+}
+
+/** The first of the bridge's tables that these resources would overfill. */
+export function shortageFor(
     resources: DesiredResource[],
     capacity: Capacity,
-): boolean {
-    const counts = countBy(resources, ({ type }) => type)
-    return (
-        lightIdsOf(resources).length <= freeSpace(capacity, 'lightStates') &&
-        resources.every(
-            ({ type }) => counts[type] <= freeSpace(capacity, `${type}s`),
-        )
+): CapacityKey | undefined {
+    const needed = spaceTakenBy(resources)
+    return CAPACITY_KEYS.find(
+        (key) => needed[key] > Math.max(0, freeSpace(capacity, key)),
     )
 }
 
-/** The capacity after a resource was created (1) or deleted (-1). */
+export function hasSpaceFor(resources: DesiredResource[], capacity: Capacity): boolean {
+    return shortageFor(resources, capacity) === undefined
+}
+
+/** The capacity after these resources were created (1) or deleted (-1). */
 export function capacityAfter(
     capacity: Capacity,
-    resource: BridgeResource,
+    resources: BridgeResource[],
     sign: 1 | -1,
 ): Capacity {
-    const sizes: Partial<Record<CapacityKey, number>> = {
-        [`${resource.type}s`]: 1,
-        lightStates: lightIdsOf([resource]).length,
-    }
+    const sizes = spaceTakenBy(resources)
     return mapValues(capacity, ({ used, total }, key) => ({
-        used: used + sign * (sizes[key] ?? 0),
+        used: used + sign * sizes[key],
         total,
     }))
 }

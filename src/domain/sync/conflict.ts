@@ -27,7 +27,7 @@ export function findConflict(
     if (record.isWriteRequested || operations.length === 0) return null
     const automations = actual.resources.filter(isAutomation)
     const cannotFire =
-        automations.length > 0 && automations.every(({ enabled }) => !enabled)
+        automations.length > 0 && !automations.some(canFire)
     if (item.resources.length === 0 && cannotFire) return null
     if (isWrittenByOtherPhone(record, actual.resources)) {
         // After a reinstall, an equal item is taken over, since that loses nothing.
@@ -60,12 +60,9 @@ function isSameToOwner(item: SyncItem, actual: Actual): boolean {
         ...resource,
         hasOurCredential: true,
     }))
-    const { operations } = diff(
-        withoutRepeat(item.resources),
-        { ...actual, resources },
-        isSameLook,
+    return alternativesOf(item).some((desired) =>
+        diff(withoutRepeat(desired), { ...actual, resources }, isSameLook).operations.every(isCleanUp),
     )
-    return operations.every(isCleanUp)
 }
 
 function isChangedByOthers(
@@ -77,7 +74,7 @@ function isChangedByOthers(
     if (revisions === null) return isConflict(record.status)
 
     // Nobody can delete a scene that is in use. The bridge itself does, with its
-    // last light, and then also disables the rules that recall it.
+    // last light, and then also disables the rules that recall it or name that light.
     const removed = difference(Object.keys(revisions), held.map(identityOf))
     if (removed.some((identity) => !identity.startsWith('scene/'))) return true
     const goneIds = difference(
@@ -93,6 +90,9 @@ function isChangedByOthers(
             return isAutomation(resource) && !(tagKeyOf(resource) in ids)
         // A bridge may count the removal of a light as an edit. Then the item has changed too.
         if (resource.type === 'scene') return record.hash === item.hash
-        return !recalledSceneIds(resource).some((id) => goneIds.includes(id))
+        return (
+            !recalledSceneIds(resource).some((id) => goneIds.includes(id)) &&
+            isSubset(lightIdsOf(held), lightIdsInRule(resource))
+        )
     })
 }

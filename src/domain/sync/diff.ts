@@ -97,12 +97,13 @@ export function inDeleteOrder(resources: BridgeResource[]): BridgeResource[] {
     return inWriteOrder(resources).reverse()
 }
 
-// Scenes and sensors come first, since schedules and rules refer to them.
+// Scenes and sensors come first, since schedules and rules refer to them. So do rules to timers.
 function inWriteOrder<Resource extends DesiredResource | BridgeResource>(
     resources: Resource[],
 ): Resource[] {
     return sortBy(resources, [
         isAutomation,
+        (resource) => letterOf(resource) !== TIMER_PART,
         ({ tag }) => tag,
         ({ type }) => type === 'rule',
     ])
@@ -114,10 +115,12 @@ function matches(
     { sceneChanges, goneLightIds, skewMs }: Actual,
     isSame: ChangeComparison,
 ): boolean {
-    if (wanted.type === 'sensor') return true
+    if (wanted.type === 'sensor')
+        return held.type === 'sensor' && held.enabled && held.version === (wanted.version ?? '')
     if (wanted.type === 'scene') {
         const stored = sceneChanges[held.id] ?? {}
-        return storesChanges(stored, wanted.changes, goneLightIds, isSame)
+        const isAlike = isStoredPart(wanted) ? (): boolean => true : isSame
+        return storesChanges(stored, wanted.changes, goneLightIds, isAlike)
     }
     return (
         isAutomation(held) &&
@@ -137,11 +140,17 @@ function canUpdate(
 ): boolean {
     if (!isAutomation(held)) {
         return (
+            held.type === 'scene' &&
             actual.isOutOfScenes &&
             hasSameLights(lightIdsOf([held]), lightIdsOf([wanted]))
         )
     }
     if (!held.hasOurCredential || !held.enabled) return false
+    if (held.type === 'schedule') {
+        // Old rules still need their own timers. The trigger changes over to the new rules in one step.
+        if (isSupportingPart(held)) return false
+        if (letterOf(held) === TRIGGER_PART) return true
+    }
     const isOnlyAction = hasOneAction(desired) && hasOneAction(actual.resources)
     // A dropped light would get the old start of a fade, and then no main part.
     const keepsAllLights = isSubset(

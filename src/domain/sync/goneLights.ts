@@ -1,34 +1,57 @@
 import { differenceBy, isSubset, omit } from 'es-toolkit'
 import { tagKeyOf } from './resolveTags'
 import {
+    lightIdsInRule,
     lightIdsOf,
     recalledSceneIds,
+    type BridgeAction,
     type BridgeResource,
+    type Condition,
     type DesiredResource,
 } from './resource'
 
 // A light that has left the bridge stays desired until its absence is confirmed.
-// Meanwhile the bridge refuses it in a new scene, and has deleted each scene that
-// had no other light.
+// Meanwhile the bridge refuses it in a new scene or rule, and has deleted each scene
+// that had no other light.
 
-/** Also leaves out the scenes that are then empty, and the schedules and rules that recall them. */
+/** Also leaves out the scenes that are then empty, and whatever is left with nothing to do. */
 export function withoutGoneLights(
     desired: DesiredResource[],
     goneIds: string[],
 ): DesiredResource[] {
+    if (goneIds.length === 0) return desired
+    if (isSubset(goneIds, lightIdsOf(desired))) return []
+
     const emptiedTags = desired
-        .filter(
-            (each) => each.type === 'scene' && !hasLightsLeft(each, goneIds),
-        )
+        .filter((each) => each.type === 'scene' && !hasLightsLeft(each, goneIds))
+        .map(({ tag }) => tag)
+    const idleTags = desired
+        .filter((each) => recalledSceneIds(each).some((tag) => emptiedTags.includes(tag)))
         .map(({ tag }) => tag)
 
+    function isUsable(part: BridgeAction | Condition): boolean {
+        if ('lightId' in part) return !goneIds.includes(part.lightId)
+        if ('sceneId' in part) return !emptiedTags.includes(part.sceneId)
+        return !('scheduleId' in part && idleTags.includes(part.scheduleId))
+    }
+
     return desired.flatMap((resource): DesiredResource[] => {
-        if (recalledSceneIds(resource).some((tag) => emptiedTags.includes(tag)))
-            return []
-        if (resource.type !== 'scene') return [resource]
-        return hasLightsLeft(resource, goneIds)
-            ? [{ ...resource, changes: omit(resource.changes, goneIds) }]
-            : []
+        switch (resource.type) {
+            case 'sensor':
+                return [resource]
+            case 'scene':
+                return hasLightsLeft(resource, goneIds)
+                    ? [{ ...resource, changes: omit(resource.changes, goneIds) }]
+                    : []
+            case 'schedule':
+                return resource.actions.every(isUsable) ? [resource] : []
+            case 'rule': {
+                const actions = resource.actions.filter(isUsable)
+                return actions.length > 0 && resource.conditions.every(isUsable)
+                    ? [{ ...resource, actions }]
+                    : []
+            }
+        }
     })
 }
 
@@ -44,7 +67,7 @@ export function waitingForLights(
         tagKeyOf,
     ).map(tagKeyOf)
     const workingSceneIds = held
-        .filter((resource) => hasLightsLeft(resource, goneIds))
+        .filter((each) => each.type === 'scene' && hasLightsLeft(each, goneIds))
         .map(({ id }) => id)
 
     return held.filter(
@@ -61,5 +84,5 @@ function hasLightsLeft(
     resource: DesiredResource | BridgeResource,
     goneIds: string[],
 ): boolean {
-    return !isSubset(goneIds, lightIdsOf([resource]))
+    return !isSubset(goneIds, [...lightIdsOf([resource]), ...lightIdsInRule(resource)])
 }

@@ -71,7 +71,7 @@ export function oneOffTimingOf(
     resource: BridgeResource | undefined,
 ): OneOffTiming | null {
     const timing = resource?.type === 'schedule' ? resource.timing : null
-    return timing?.kind === 'weekly' ? null : timing
+    return timing?.kind === 'once' || timing?.kind === 'countdown' ? timing : null
 }
 
 // The recorded timing finds the schedule also after the bridge's zone or clock has changed.
@@ -85,6 +85,7 @@ function scheduleOf(
     const timings = compact([onBridgeClock(oneOff.timing, skewMs), written])
     return held
         .filter((resource) => resource.type === 'schedule')
+        .filter((schedule) => !isSupportingPart(schedule))
         .find(({ timing }) =>
             timings.some((each) =>
                 isSameTiming(each, timing, COUNTDOWN_TOLERANCE_MS),

@@ -2,15 +2,23 @@ import type { LightChanges } from '../lights/light'
 import type { Weekday } from '../time/time'
 import type { Timing } from './timing'
 
-// In a desired resource, `sceneId` and `sensorId` hold the tag of another
+// In a desired resource, `sceneId`, `sensorId` and `scheduleId` hold the tag of another
 // resource of the same item, since its id is not known yet. A resource that is
 // not the app's own, such as the Daylight sensor, is named by its id.
 
 export type BridgeAction =
     | { kind: 'recallScene'; sceneId: string }
+    /** Overwrites a scene with the present states of its lights. */
+    | { kind: 'storeScene'; sceneId: string }
     | { kind: 'setStatus'; sensorId: string; status: number }
+    | { kind: 'setLight'; lightId: string; change: LightChange }
+    /** A light that is fading out counts as off, so only `keepsOn` reaches it. */
+    | { kind: 'stopFade'; lightId: string; keepsOn: boolean }
+    | { kind: 'startTimer'; scheduleId: string; delaySec: number }
+    | { kind: 'stopTimer'; scheduleId: string }
 
 export type Condition =
+    | { kind: 'lightIsOn'; lightId: string; value: boolean }
     | {
           kind: 'sensorEquals'
           sensorId: string
@@ -42,6 +50,10 @@ export interface DesiredScene {
 export interface DesiredSensor {
     type: 'sensor'
     tag: string
+    /** A sensor of another version is replaced. Up to 7 letters and digits. */
+    version?: string
+    /** The number that it starts with. It is 0 by default, and never compared. */
+    status?: number
 }
 
 export interface DesiredSchedule {
@@ -93,6 +105,9 @@ export interface Scene extends Listed {
 
 export interface BridgeSensor extends Listed {
     type: 'sensor'
+    version: string
+    /** Any app can switch a sensor off, which freezes it. */
+    enabled: boolean
 }
 
 interface ListedAutomation extends Listed {
@@ -149,8 +164,16 @@ export function readsSensor(
     )
 }
 
-export function canFire(resource: BridgeResource): resource is Automation {
-    return isAutomation(resource) && resource.enabled
+export function canFire(resource: BridgeResource): boolean {
+    return isAutomation(resource) && resource.enabled && !isSupportingPart(resource)
+}
+
+/** The lights that a rule names itself, and not through a scene. */
+export function lightIdsInRule(resource: DesiredResource | BridgeResource): string[] {
+    if (resource.type !== 'rule') return []
+    return [...(resource.conditions ?? []), ...(resource.actions ?? [])].flatMap((part) =>
+        'lightId' in part ? part.lightId : [],
+    )
 }
 
 /** The lights of the scenes among these resources, once for each scene that has them. */

@@ -15,6 +15,8 @@ export interface SyncItem {
     id: string
     /** All that the bridge must hold for it. Empty while it is switched off. */
     resources: DesiredResource[]
+    /** Simpler sets of resources, best first, for a bridge that is full or refuses a rule. */
+    fallbacks: DesiredResource[][]
     /** Also set while it is switched off. */
     oneOff: OneOff | null
     /** Why it cannot be put on the bridge. With no resources, its old version is still removed. */
@@ -28,6 +30,7 @@ export interface SyncItem {
 export function createSyncItem({
     id,
     resources,
+    fallbacks = [],
     oneOff = null,
     errorCode = null,
     isOptional = false,
@@ -37,11 +40,21 @@ export function createSyncItem({
     return {
         id,
         resources,
+        fallbacks,
         oneOff,
         errorCode,
         isOptional,
         hash: hash(JSON.stringify(state)),
     }
+}
+
+export function alternativesOf({ resources, fallbacks }: SyncItem): DesiredResource[][] {
+    return [resources, ...fallbacks]
+}
+
+/** The item with its nth fallback as its resources. At 0, it keeps its own. */
+export function atLevel(item: SyncItem, level = 0): SyncItem {
+    return { ...item, resources: alternativesOf(item)[level] ?? item.resources }
 }
 
 /** The version of an item of which the bridge must hold nothing. */

@@ -25,6 +25,12 @@ export type SyncStatus =
     | { kind: 'active'; since: number }
     | { kind: 'failed'; errorCode: ErrorCode }
 
+/** Which of an item's fallbacks the bridge holds, counted from 1, and why it took no better one. */
+export interface Fallback {
+    level: number
+    errorCode: ErrorCode
+}
+
 /**
  * What the phone knows about an item on the bridge. It is stored before anything
  * is written, and outlives the item, so that nothing is left behind on the bridge.
@@ -40,6 +46,7 @@ export interface SyncRecord {
     revisions: Record<string, string> | null
     /** The ids of its resources at that time. */
     ids: IdsByTag
+    fallback: Fallback | null
     /** The owner asked for a write, or one has begun. It goes ahead whatever others did. */
     isWriteRequested: boolean
     /** A write is under way or was cut off, so the bridge may hold either version. */
@@ -60,6 +67,7 @@ export const NEW_RECORD: SyncRecord = {
     hash: null,
     revisions: null,
     ids: {},
+    fallback: null,
     isWriteRequested: false,
     isWriteUnconfirmed: false,
     isDeleting: false,
@@ -82,7 +90,8 @@ const NOT_PART_OF_REVISION = {
 }
 
 export function revisionOf(resource: BridgeResource): string {
-    return hash(JSON.stringify({ ...resource, ...NOT_PART_OF_REVISION }))
+    const ownEdits = isStoredPart(resource) && { revision: null }
+    return hash(JSON.stringify({ ...resource, ...NOT_PART_OF_REVISION, ...ownEdits }))
 }
 
 export function revisionsOf(

@@ -1,15 +1,21 @@
 import hash from '@emotion/hash'
 
 // Each resource that the app writes to the bridge carries a tag: "eg:", a short
-// form of its item's uuid, and a letter for the part of that item. A tag fits
-// the 16 characters of a scene's appdata. Bridges hold tags from earlier
-// releases, so this form must never change.
-const TAG = /\beg:[a-z\d]{7}:[a-z]\b/
+// form of its item's uuid, and a letter for the part of that item, perhaps with a
+// number. A tag fits the 16 characters of a scene's appdata. Bridges hold tags
+// from earlier releases, so these must always be read.
+const TAG = /\beg:[a-z\d]{7}:[a-z]\d{0,4}\b/
 
 /** The letter of an item's only part, or of its most important one. */
 export const MAIN_PART = 'm'
 /** The letter of a schedule or rule that recalls another part's scene a second time. */
 export const REPEAT_PART = 'r'
+/** The letter of a schedule that only sets the sensor on which the item's rules act. */
+export const TRIGGER_PART = 't'
+/** The letter of a timer that waits until a rule starts it. */
+export const TIMER_PART = 'd'
+/** The letter of a scene in which the bridge itself stores the states of the lights. */
+export const STORED_PART = 'b'
 
 interface Tagged {
     tag: string | null
@@ -35,6 +41,22 @@ export function tagPrefixOf({ tag }: Tagged): string {
 
 export function isMainPart({ tag }: Tagged): boolean {
     return tag?.endsWith(`:${MAIN_PART}`) ?? false
+}
+
+export function letterOf({ tag }: Tagged): string {
+    return tag?.charAt(tag.lastIndexOf(':') + 1) ?? ''
+}
+
+/**
+ * A part with a number only serves the others, so it does not tell when the item fires.
+ * The bridge itself starts such a schedule, or lets it run out.
+ */
+export function isSupportingPart({ tag }: Tagged): boolean {
+    return /\d$/.test(tag ?? '')
+}
+
+export function isStoredPart(part: Tagged): boolean {
+    return letterOf(part) === STORED_PART
 }
 
 export function withoutRepeat<Part extends Tagged>(parts: Part[]): Part[] {

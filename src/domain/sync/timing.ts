@@ -13,7 +13,10 @@ export type OneOffTiming =
 
 /** When a schedule on the bridge fires. Weekdays are in ascending order. */
 export type Timing =
-    OneOffTiming | { kind: 'weekly'; weekdays: Weekday[]; secondOfDay: number }
+    | OneOffTiming
+    | { kind: 'weekly'; weekdays: Weekday[]; secondOfDay: number }
+    /** A timer that a rule starts, and gives its length. */
+    | { kind: 'byRule' }
 
 /** Two countdowns are the same if they end within `toleranceMs` of each other. */
 export function isSameTiming(

@@ -48,6 +48,20 @@ export function sunEventAt(
         : sunset.getTime() + daylight.duskOffsetMin * MINUTE
 }
 
+/** Whether the bridge calls it day at an instant. Unlike `isDark`, this goes by its offsets. */
+export function isDaylightAt(instant: number, sky: Sky, zone: Zone): boolean {
+    const { date } = wallTimeAt(instant, zone)
+    const last = (event: SunEvent): number =>
+        Math.max(
+            ...[shiftDate(date, -1), date]
+                .flatMap((each) => sunEventAt(event, each, sky, zone) ?? [])
+                .filter((at) => at <= instant),
+        )
+    const [dawn, dusk] = [last('dawn'), last('dusk')]
+    // In polar days and nights there is neither.
+    return dawn === dusk ? !isDark(instant, sky.position) : dawn > dusk
+}
+
 export function isDark(instant: number, { lat, lng }: Position): boolean {
     const { sunrise, sunset, alwaysDown } = getTimes(
         new Date(instant),

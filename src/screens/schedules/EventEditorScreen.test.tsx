@@ -100,7 +100,7 @@ it('takes a picked time as the home’s, and says so to a phone in another zone'
     await tapLabel('New event')
 
     await pick('Time', '21:06')
-    expect(screen.getByText('Bridge time (Berlin)')).toBeOnTheScreen()
+    expect(screen.getByText('Home time (Berlin)')).toBeOnTheScreen()
     await tapText('Save')
 
     await screen.findByText(/^in 2 h \d min$/)

@@ -26,14 +26,13 @@ import {
     selectZone,
 } from '../../store/core/bridgeResources/calendar'
 import { saveSchedule } from '../../store/features/schedules/manage'
-import { BridgeTimeNote } from './BridgeTimeNote'
+import { HomeTimeNote } from './HomeTimeNote'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
 import { useEditedSchedule } from './useEditedSchedule'
 import { ZoneNotice } from './ZoneNotice'
 
-interface Values {
+interface Values extends SharedValues {
     when: WallTime
-    action: LightAction
 }
 
 function schemaOf(now: () => number, zone: Zone): ObjectSchema<Values> {
@@ -50,7 +49,7 @@ function schemaOf(now: () => number, zone: Zone): ObjectSchema<Values> {
                 errorKey('pastTime'),
                 (when) => (instantAt(when, zone) ?? Infinity) > now(),
             ),
-        action: actionRule.required(),
+        ...SHARED_RULES,
     })
 }
 
@@ -69,31 +68,23 @@ export function EventEditorScreen(): ReactElement {
         resolver: yupResolver(schemaOf(() => clock.now() + skewMs, zone)),
         defaultValues: {
             when: wallTimeAt(startAt, zone),
-            action: existing?.action ?? ALL_OFF,
+            ...sharedValuesOf(existing),
         },
     })
     const when = useField(form, 'when')
     const action = useField(form, 'action')
+    const fadeMin = useField(form, 'fadeMin')
+    const isSunrise = useField(form, 'isSunrise')
+    const name = useField(form, 'name')
+    const shared = sharedFieldsOf(id, useValues(form))
     const instant = instantAt(when.value, zone) ?? now
-
-    function save(values: Values): Promise<object | null> {
-        const at = new Date(instant).toISOString()
-        return run(
-            saveSchedule({
-                kind: 'event',
-                id,
-                enabled: true,
-                at,
-                action: values.action,
-            }),
-        )
-    }
+    const event: OneOffEvent | null = shared && { kind: 'event', ...shared, at: new Date(instant).toISOString() }
 
     return (
         <EditorScreen
             title={t(existing ? 'schedules.event.edit' : 'schedules.event.new')}
             form={form}
-            onSave={save}
+            onSave={async () => event && run(saveSchedule(event))}
         >
             <ZoneNotice />
             <PickerField
@@ -104,18 +95,18 @@ export function EventEditorScreen(): ReactElement {
                     when.onChange({ ...when.value, date })
                 }}
             />
-            <PickerField
-                mode="time"
-                label={t('schedules.time')}
+            <LargeTimeField
                 value={when.value.time}
                 errorCode={when.errorCode}
                 onChange={(time) => {
                     when.onChange({ ...when.value, time })
                 }}
             />
-            <BridgeTimeNote at={instant} />
-            <Heading>{t('schedules.action')}</Heading>
+            <HomeTimeNote at={instant} />
             <ActionField {...action} />
+            <FadeField minutes={fadeMin} isSunrise={isSunrise} action={action.value} />
+            <TextField label={t('schedules.name')} {...name} />
+            {event && <ForecastNotice schedule={event} />}
             {existing && <DeleteScheduleButton schedule={existing} />}
         </EditorScreen>
     )

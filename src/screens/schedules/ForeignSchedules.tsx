@@ -61,11 +61,12 @@ function ForeignRow({
         if (timing === null) return t('schedules.foreign.otherPattern')
         switch (timing.kind) {
             case 'countdown':
+            case 'byRule':
                 return t('schedules.foreign.timer')
             case 'once':
                 return formats.moment(splitWallText(timing.wallTime))
             case 'weekly':
-                return `${formats.time(timeAt(Math.floor(timing.secondOfDay / 60)))} · ${formats.weekdays(timing.weekdays)}`
+                return `${formats.time(timeAt(Math.round(timing.secondOfDay / 60)))} · ${formats.weekdays(timing.weekdays)}`
             default: {
                 const delayMin = Math.floor(timing.delaySec / 60)
                 return `${formats.trigger({ kind: timing.kind, delayMin })} · ${formats.weekdays(timing.weekdays)}`

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
+import { ProgressBar, Text, TouchableRipple } from 'react-native-paper'
 import { AppButton } from '../../components/controls/AppButton'
 import { Toggle } from '../../components/controls/Toggle'
 import { Panel } from '../../components/layout/Panel'
@@ -19,7 +19,7 @@ import { useScheduleName } from '../../hooks/useScheduleName'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { switchSchedule } from '../../store/features/schedules/manage'
 import { rewriteItems } from '../../store/sync/syncBridge'
-import { BridgeTimeNote } from './BridgeTimeNote'
+import { HomeTimeNote } from './HomeTimeNote'
 import { ScheduleTime } from './ScheduleTime'
 import { StatusLine } from './StatusLine'
 
@@ -30,10 +30,10 @@ export function ScheduleCard({
     const { t } = useTranslation()
     const router = useRouter()
     const run = useRun()
-    const [runPutBack, isPuttingBack] = useBusyRun()
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const nameOf = useScheduleName()
-    const { schedule, status, firesAt, isBeingDeleted, isPast } = view
+    const { schedule, firesAt, fading, isBeingDeleted, isPast } = view
+    const name = schedule.name ?? (isSleepTimer(schedule) && t('schedules.sleep.title'))
 
     function edit(): void {
         router.push({
@@ -60,13 +60,19 @@ export function ScheduleCard({
             >
                 <View style={styles.body}>
                     <View style={styles.time}>
+                        {name && <Text variant="titleMedium">{name}</Text>}
                         <ScheduleTime view={view} now={now} />
                     </View>
-                    <ActionLine action={schedule.action} />
+                    <ScheduleLook action={schedule.action} />
                     <StatusLine view={view} now={now} />
+                    {fading && (
+                        <View aria-hidden>
+                            <ProgressBar progress={(now - fading.startsAt) / (fading.fadeEndsAt - fading.startsAt)} />
+                        </View>
+                    )}
                     <MissingNote usedBy={{ schedules: [schedule] }} />
                     {schedule.kind === 'timer' && firesAt !== null && (
-                        <BridgeTimeNote at={firesAt} />
+                        <HomeTimeNote at={firesAt} />
                     )}
                 </View>
             </TouchableRipple>
@@ -78,33 +84,16 @@ export function ScheduleCard({
                     onChange={switchTo}
                 />
             </View>
-            {isConflict(status) && (
-                <AppButton
-                    icon="restore"
-                    disabled={isReadOnly}
-                    loading={isPuttingBack}
-                    style={styles.putBack}
-                    onPress={() => void runPutBack(rewriteItems([schedule.id]))}
-                >
-                    {t(
-                        status.kind === 'otherPhone'
-                            ? 'common.takeBack'
-                            : 'schedules.putBack',
-                    )}
-                </AppButton>
+            {schedule.kind === 'alarm' && schedule.enabled && !isBeingDeleted && (
+                <AlarmExceptions alarm={schedule} now={now} />
             )}
+            <CardButtons view={view} now={now} />
         </Panel>
     )
 }
 
 const styles = StyleSheet.create({
-    body: { gap: 8, padding: GUTTER },
+    body: { gap: 8, padding: GUTTER, paddingBottom: 8 },
     time: { marginRight: 60, gap: 2 },
     toggle: { position: 'absolute', top: 12, right: 8 },
-    putBack: {
-        alignSelf: 'flex-end',
-        marginTop: -12,
-        marginRight: 8,
-        marginBottom: 4,
-    },
 })

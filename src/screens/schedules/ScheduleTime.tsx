@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import { CountdownRing } from '../../components/controls/CountdownRing'
@@ -12,13 +13,14 @@ import { wallTimeAt } from '../../domain/time/wallTime'
 import { formatCountdown } from '../../hooks/formats'
 import { useFormats } from '../../hooks/useFormats'
 import { selectZone } from '../../store/core/bridgeResources/calendar'
-import { BridgeTimeNote } from './BridgeTimeNote'
+import { HomeTimeNote } from './HomeTimeNote'
 
 /** The large part of a schedule's card: when it fires. */
 export function ScheduleTime({
     view: { schedule, status, firesAt },
     now,
 }: Readonly<{ view: ScheduleView; now: number }>): ReactElement {
+    const { t } = useTranslation()
     const { colors } = useTheme()
     const formats = useFormats()
     const zone = useAppSelector(selectZone)
@@ -35,16 +37,17 @@ export function ScheduleTime({
                 <>
                     <Text
                         variant={
-                            schedule.trigger.kind === 'time'
+                            schedule.trigger.kind === 'time' && !endOf(schedule)
                                 ? 'displaySmall'
-                                : 'titleLarge'
+                                : 'headlineSmall'
                         }
                         style={tone}
                     >
-                        {formats.trigger(schedule.trigger)}
+                        {formats.trigger(schedule.trigger, endOf(schedule))}
                     </Text>
-                    <BridgeTimeNote at={firesAt ?? now} />
+                    <HomeTimeNote at={firesAt ?? now} />
                     <WeekdayInitials weekdays={schedule.weekdays} />
+                    {schedule.onlyWhenDark && <Muted>{t('schedules.alarm.onlyWhenDark')}</Muted>}
                 </>
             )
         case 'event': {
@@ -55,7 +58,7 @@ export function ScheduleTime({
                     <Text variant="displaySmall" style={tone}>
                         {formats.time(time)}
                     </Text>
-                    <BridgeTimeNote at={at} />
+                    <HomeTimeNote at={at} />
                     <Muted variant="labelLarge">{formats.date(date)}</Muted>
                 </>
             )

@@ -25,12 +25,18 @@ export function SchedulesScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     const now = useBridgeNow()
+    const starting = useDisclosure()
     const canSchedule = useAppSelector(selectCanSchedule)
     const [kind, setKind] = useState<Schedule['kind']>('alarm')
     const views = useAppSelector((state) => selectScheduleViews(state, now))
     const shown = sortBy(
         views.filter(({ schedule }) => schedule.kind === kind),
         [({ schedule }) => listOrder(schedule)],
+    )
+
+    const [past, coming] = partition(
+        shown,
+        ({ isPast, status }) => kind === 'event' && isPast && !needsAttention(status),
     )
 
     return (
@@ -40,7 +46,8 @@ export function SchedulesScreen(): ReactElement {
                 label: t(`schedules.${kind}.new`),
                 disabled: !canSchedule,
                 onPress: () => {
-                    router.push(`/${kind}`)
+                    if (kind === 'alarm') starting.open()
+                    else router.push(`/${kind}`)
                 },
             }}
         >
@@ -65,15 +72,18 @@ export function SchedulesScreen(): ReactElement {
                         text={t(`schedules.${kind}.emptyText`)}
                     />
                 )}
-                {shown.map((view) => (
+                {canSchedule && shown.length === 0 && kind === 'alarm' && <StartingPointList />}
+                {coming.map((view) => (
                     <ScheduleCard
                         key={view.schedule.id}
                         view={view}
                         now={now}
                     />
                 ))}
+                {past.length > 0 && <PastEvents views={past} now={now} />}
                 <ForeignSchedules />
             </TabBody>
+            {starting.isOpen && <StartingPointDialog onDismiss={starting.close} />}
         </TabScreen>
     )
 }

@@ -19,9 +19,9 @@ export function StatusLine({
 }: Readonly<{ view: ScheduleView; now: number }>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
-    const formats = useFormats()
-    const zone = useAppSelector(selectZone)
-    const { schedule, status, firesAt, isBeingDeleted, isPast } = view
+    const texts = useFiringTexts()
+    const knowsSky = useAppSelector(selectCalendar).sky !== null
+    const { schedule, status, isBeingDeleted, isPast, limitations } = view
     const possible = useAppSelector((state) =>
         status.kind === 'failed'
             ? selectPossibleFirings(state, schedule.id)
@@ -33,23 +33,11 @@ export function StatusLine({
     const isRevoked = useAppSelector(selectStatus) === 'revoked'
 
     function describeFiring(): string {
-        if (firesAt === null) return t('schedules.status.sunUnknown')
-
-        const moment = formats.moment(wallTimeAt(firesAt, zone))
-        if (schedule.kind === 'timer')
-            return t('schedules.status.ends', { moment })
-
-        const wait = t('schedules.status.in', {
-            span: formats.span(firesAt - now),
-        })
-        if (schedule.kind === 'event') return wait
-
-        const sun = schedule.trigger.kind === 'time' ? [] : [moment]
-        const fade =
-            schedule.fadeMin > 0
-                ? [t('schedules.status.fade', { minutes: schedule.fadeMin })]
-                : []
-        return [wait, ...sun, ...fade].join(' · ')
+        const { fading, endsAt, next } = view
+        if (fading) return texts.fading(schedule, fading)
+        if (endsAt !== null) return texts.end(endsAt, now)
+        if (next) return texts.next(schedule, next, now)
+        return t(knowsSky ? 'schedules.status.notSoon' : 'schedules.status.sunUnknown')
     }
 
     function describeFailure(errorCode: ErrorCode): string {
@@ -88,6 +76,7 @@ export function StatusLine({
     }
 
     return (
+        <>
         <Text
             variant="bodyMedium"
             style={{
@@ -98,5 +87,11 @@ export function StatusLine({
         >
             {describe()}
         </Text>
+        {limitations.length > 0 && (
+            <Text variant="bodyMedium" style={{ color: colors.error }}>
+                {texts.limits(limitations, view.limitReason)}
+            </Text>
+        )}
+        </>
     )
 }

@@ -1,86 +1,65 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/controls/Notice'
-import { useAsk } from '../../components/controls/Questions'
+import { useAppSelector } from '../../context/RuntimeProvider'
+import { sunEventAt, type Daylight, type SunEvent } from '../../domain/time/sun'
+import { MINUTE } from '../../domain/time/time'
+import { wallTimeAt } from '../../domain/time/wallTime'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useFormats } from '../../hooks/useFormats'
 import { useBusyRun } from '../../hooks/useRun'
-import { useAppSelector } from '../../context/RuntimeProvider'
-import { wallTimeAt } from '../../domain/time/wallTime'
-import { sunEventAt, type Position, type SunEvent } from '../../domain/time/sun'
+import { selectCalendar, selectDaylight } from '../../store/core/bridgeResources/calendar'
 import { setGeoHomeHere } from '../../store/features/geofence/setup'
-import {
-    selectCalendar,
-    selectDaylight,
-} from '../../store/core/bridgeResources/calendar'
 import { giveBridgeLocation } from '../../store/features/schedules/manage'
 
-/** Shows today's dusk or dawn, or else the next step towards knowing it. */
-export function SunNotice({
-    event,
-    now,
-}: Readonly<{ event: SunEvent; now: number }>): ReactElement {
+/** Says what dusk and dawn mean. Where the phone or the bridge lacks the location, one tap gives it to both. */
+export function SunNotice({ events }: Readonly<{ events: SunEvent[] }>): ReactElement | null {
     const { t } = useTranslation()
     const formats = useFormats()
-    const ask = useAsk()
+    const now = useBridgeNow(MINUTE)
     const [run, isBusy] = useBusyRun()
     const daylight = useAppSelector(selectDaylight)
     const { zone, sky } = useAppSelector(selectCalendar)
+    if (events.length === 0) return null
+    if (daylight === null) return <Notice tone="error" text={t('schedules.sun.tooOld')} />
+    const { hasLocation } = daylight
 
-    async function askToGiveLocation(position: Position): Promise<void> {
-        const question = {
-            title: t('schedules.sun.giveTitle'),
-            text: t('schedules.sun.giveText'),
-            yes: t('schedules.sun.giveYes'),
-        }
-        if (await ask(question)) await run(giveBridgeLocation(position))
+    async function giveLocation(): Promise<void> {
+        const position = sky?.position ?? (await run(setGeoHomeHere()))?.value
+        if (position && !hasLocation) await run(giveBridgeLocation(position))
     }
 
-    if (daylight === null)
-        return <Notice tone="error" text={t('schedules.sun.tooOld')} />
-    if (sky === null) {
-        return (
-            <Notice
-                icon="crosshairs-gps"
-                text={t(
-                    daylight.hasLocation
-                        ? 'schedules.sun.noTime'
-                        : 'schedules.sun.noHome',
-                )}
-                action={{
-                    label: t('geofence.useCurrent'),
-                    isBusy,
-                    onPress: () => void run(setGeoHomeHere()),
-                }}
-            />
-        )
-    }
-    if (!daylight.hasLocation) {
-        return (
-            <Notice
-                tone="error"
-                text={t('errorCode.noSunLocation')}
-                action={{
-                    label: t('schedules.sun.give'),
-                    isBusy,
-                    onPress: () => void askToGiveLocation(sky.position),
-                }}
-            />
-        )
+    function meaningOf(event: SunEvent, offsets: Daylight): string {
+        const offsetMin = offsets[`${event}OffsetMin`]
+        if (offsetMin === 0) return t(`schedules.sun.${event}.at`)
+        return t(`schedules.sun.${event}.${offsetMin < 0 ? 'before' : 'after'}`, {
+            span: formats.span(Math.abs(offsetMin) * MINUTE),
+        })
     }
 
-    const today = sunEventAt(event, wallTimeAt(now, zone).date, sky, zone)
-    const text =
-        today === null
-            ? t('schedules.sun.polar')
-            : t(`schedules.sun.today.${event}`, {
-                  time: formats.time(wallTimeAt(today, zone).time),
-              })
+    function todayOf(event: SunEvent): string[] {
+        if (!sky || !hasLocation) return []
+        const today = sunEventAt(event, wallTimeAt(now, zone).date, sky, zone)
+        return [
+            today === null
+                ? t('schedules.sun.polar')
+                : t('schedules.sun.today', { time: formats.time(wallTimeAt(today, zone).time) }),
+        ]
+    }
+
+    const sentences = uniq(events.flatMap((event) => [meaningOf(event, daylight), ...todayOf(event)]))
+    if (sky && hasLocation) return <Notice icon="weather-sunset" text={sentences.join(' ')} />
+
+    const question = t(hasLocation ? 'schedules.sun.noTime' : 'schedules.sun.question')
     return (
         <Notice
-            icon={
-                event === 'dawn' ? 'weather-sunset-up' : 'weather-sunset-down'
-            }
-            text={text}
+            icon="crosshairs-gps"
+            text={[...sentences, question].join(' ')}
+            action={{
+                label: t(sky ? 'schedules.sun.give' : 'geofence.useCurrent'),
+                isBusy,
+                onPress: () => void giveLocation(),
+            }}
         />
     )
 }

@@ -49,7 +49,7 @@ it('has six of ten minutes left after four, on a phone restarted in another zone
         /^(6:00|5:\d\d)$/,
     )
     expect(screen.getByText('Ends: Today, 21:10')).toBeOnTheScreen()
-    expect(screen.getByText('Bridge time (Berlin)')).toBeOnTheScreen()
+    expect(screen.getByText('Home time (Berlin)')).toBeOnTheScreen()
 })
 
 it('is cancelled by its switch, and then starts afresh', async () => {

@@ -26,56 +26,54 @@ import { ZoneNotice } from './ZoneNotice'
 
 const DEFAULT_SEC = 30 * 60
 
-interface Values {
+interface Values extends SharedValues {
     duration: TypedDuration
-    action: LightAction
+}
+
+function isAllowed(duration: TypedDuration): boolean {
+    return secondsOf(duration) >= MIN_TIMER_SEC && secondsOf(duration) <= MAX_TIMER_SEC
 }
 
 const schema: ObjectSchema<Values> = object({
     duration: mixed<TypedDuration>()
         .required()
-        .test(
-            'length',
-            errorKey('badDuration'),
-            (typed) =>
-                secondsOf(typed) >= MIN_TIMER_SEC &&
-                secondsOf(typed) <= MAX_TIMER_SEC,
-        ),
-    action: actionRule.required(),
+        .test('length', errorKey('badDuration'), isAllowed),
+    ...SHARED_RULES,
 })
 
 export function TimerEditorScreen(): ReactElement {
     const { t } = useTranslation()
     const run = useRun()
+    const now = useBridgeNow(MINUTE)
     const { id, existing } = useEditedSchedule('timer')
     const form = useForm<Values>({
         resolver: yupResolver(schema),
         defaultValues: {
             duration: typedDuration(existing?.durationSec ?? DEFAULT_SEC),
-            action: existing?.action ?? ALL_OFF,
+            ...sharedValuesOf(existing),
         },
     })
     const duration = useField(form, 'duration')
     const action = useField(form, 'action')
+    const fadeMin = useField(form, 'fadeMin')
+    const isSunrise = useField(form, 'isSunrise')
+    const name = useField(form, 'name')
+    const shared = sharedFieldsOf(id, useValues(form))
+    const durationSec = secondsOf(duration.value)
+    const timer = shared && isAllowed(duration.value) ? startedAt({ ...shared, durationSec }, now) : null
 
     return (
         <EditorScreen
             title={t(existing ? 'schedules.timer.edit' : 'schedules.timer.new')}
             form={form}
-            onSave={(values) =>
-                run(
-                    startTimer({
-                        id,
-                        action: values.action,
-                        durationSec: secondsOf(values.duration),
-                    }),
-                )
-            }
+            onSave={async () => timer && run(startTimer(timer))}
         >
             <ZoneNotice />
             <DurationField {...duration} />
-            <Heading>{t('schedules.action')}</Heading>
             <ActionField {...action} />
+            <FadeField minutes={fadeMin} isSunrise={isSunrise} action={action.value} />
+            <TextField label={t('schedules.name')} {...name} />
+            {timer && <ForecastNotice schedule={timer} />}
             <Muted>{t('schedules.timer.startsOnSave')}</Muted>
             {existing && <DeleteScheduleButton schedule={existing} />}
         </EditorScreen>

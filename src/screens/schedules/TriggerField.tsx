@@ -13,12 +13,10 @@ import {
 } from '../../domain/schedules/schedule'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { selectDaylight } from '../../store/core/bridgeResources/calendar'
-import { BridgeTimeNote } from './BridgeTimeNote'
+import { HomeTimeNote } from './HomeTimeNote'
 import { SunNotice } from './SunNotice'
 
 const KINDS = ['time', 'dawn', 'dusk'] as const
-
-export const MORNING: AlarmTrigger = { kind: 'time', time: '07:00' }
 
 /** Chooses a time of day, or dusk or dawn with a delay. */
 export function TriggerField({
@@ -26,7 +24,7 @@ export function TriggerField({
     onChange,
 }: Readonly<Field<AlarmTrigger>>): ReactElement {
     const { t } = useTranslation()
-    const now = useBridgeNow()
+    const now = useBridgeNow(MINUTE)
     const canFollowSun = useAppSelector(selectDaylight) !== null
     const timeOfDay =
         useLastValue(value.kind === 'time' ? value : null) ?? MORNING
@@ -45,19 +43,15 @@ export function TriggerField({
                 labelOf={(kind) => t(`schedules.trigger.${kind}`)}
                 onChange={changeKind}
             />
-            {value.kind === 'time' ? (
-                <PickerField
-                    mode="time"
-                    label={t('schedules.time')}
+            {value.kind === 'time' && (
+                <LargeTimeField
                     value={value.time}
                     onChange={(time) => {
                         onChange({ kind: 'time', time })
                     }}
                 />
-            ) : (
-                <SunNotice event={value.kind} now={now} />
             )}
-            <BridgeTimeNote at={now} />
+            <HomeTimeNote at={now} />
             {value.kind !== 'time' && canFollowSun && (
                 <Panel padded>
                     <LabelledSlider

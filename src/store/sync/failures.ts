@@ -27,6 +27,10 @@ const FULL: ErrorCode[] = [
     'sensorsFull',
 ]
 
+export function isFull(errorCode: ErrorCode): boolean {
+    return FULL.includes(errorCode)
+}
+
 /** Whether this version of the item has failed in a way that would only repeat. */
 export function selectIsWaitingForRetry(
     state: RootState,
@@ -36,8 +40,8 @@ export function selectIsWaitingForRetry(
     if (status.kind !== 'failed' || hash !== item.hash || item.isOptional)
         return false
     const { errorCode } = status
-    if (FULL.includes(errorCode))
-        return !selectHasSpaceFor(state, item.resources)
+    if (isFull(errorCode))
+        return !alternativesOf(item).some((resources) => selectHasSpaceFor(state, resources))
     return !isTransient(errorCode) && !RETRIED_UNASKED.includes(errorCode)
 }
 
@@ -91,21 +95,16 @@ export function recordFailureOfAll(errorCode: ErrorCode): AppThunk<void> {
 /** Once the bridge says that a table is full, the new items that need it are not tried one by one. */
 export function failItemsWithoutSpace(errorCode: ErrorCode): AppThunk<void> {
     return (dispatch, getState, { itemKinds }) => {
-        if (!FULL.includes(errorCode)) return
+        if (!isFull(errorCode)) return
 
         const state = getState()
+        const cannotFit = (resources: DesiredResource[]): boolean =>
+            !selectHasSpaceFor(state, resources.filter(({ type }) => `${type}sFull` === errorCode))
         const items = selectRequiredItems(state, itemKinds).filter(
-            ({ id, resources }) => {
-                const inFullTable = resources.filter(
-                    ({ type }) => `${type}sFull` === errorCode,
-                )
-                return (
-                    inFullTable.length > 0 &&
-                    !selectHasSpaceFor(state, inFullTable) &&
-                    selectHeld(state, id).length === 0 &&
-                    !selectSyncRecord(state, id).isDeleting
-                )
-            },
+            (item) =>
+                alternativesOf(item).every(cannotFit) &&
+                selectHeld(state, item.id).length === 0 &&
+                !selectSyncRecord(state, item.id).isDeleting,
         )
         dispatch(recordFailure(items, errorCode))
     }

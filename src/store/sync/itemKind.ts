@@ -10,4 +10,6 @@ export interface ItemKind {
     erased?: (id: string) => UnknownAction
     /** Runs in each round before a required item is looked at, and may change or remove it. */
     beforeSync?: (id: string) => AppThunk
+    /** Runs once the bridge holds a new version. The item is active only when this has succeeded. */
+    afterWrite?: (item: SyncItem) => AppThunk
 }

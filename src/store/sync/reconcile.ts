@@ -97,7 +97,7 @@ function readActual(
         const sceneChanges: Actual['sceneChanges'] = {}
         for (const { type, id } of intersectionBy(
             resources,
-            item.resources,
+            alternativesOf(item).flat(),
             tagKeyOf,
         )) {
             if (type === 'scene')

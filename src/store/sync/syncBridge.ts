@@ -100,14 +100,18 @@ function syncLatest(
     readAt: number,
 ): AppThunk<Promise<boolean>> {
     return async (dispatch, getState) => {
-        if (kind.beforeSync) await dispatch(kind.beforeSync(id))
+        const listed = selectItem(getState(), kind, id)
+        if (listed && kind.beforeSync) {
+            const isReady = await dispatch(tryItem(listed, kind.beforeSync(id)))
+            if (!isReady) return false
+        }
         const item = selectItem(getState(), kind, id)
         if (!item) return true
         const { isDeleting } = selectSyncRecord(getState(), id)
         return dispatch(
             tryItem(
                 item,
-                isDeleting ? deleteItem(item, kind) : syncItem(item, readAt),
+                isDeleting ? deleteItem(item, kind) : syncItem(item, readAt, kind.afterWrite),
             ),
         )
     }

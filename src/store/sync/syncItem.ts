@@ -29,7 +29,7 @@ import { recordUpdated } from './syncRecordsSlice'
  * Brings one item's status up to date, and the bridge too where that is called for.
  * `readAt` is when the bridge was read. The caller must hold the `sync` mutex.
  */
-export function syncItem(item: SyncItem, readAt: number): AppThunk {
+export function syncItem(item: SyncItem, readAt: number, afterWrite?: ItemKind['afterWrite']): AppThunk {
     return async (dispatch, getState, { services: { clock } }) => {
         const state = getState()
         const record = selectSyncRecord(state, item.id)
@@ -49,20 +49,23 @@ export function syncItem(item: SyncItem, readAt: number): AppThunk {
                 )
         } else if (progress !== 'ahead') {
             await dispatch(finish(item, { kind: progress }))
-        } else if (
-            !isStillInSync(item, record, held) &&
-            !selectIsWaitingForRetry(state, item)
-        ) {
-            await dispatch(write(item))
+        } else {
+            if (
+                !isStillInSync(atLevel(item, record.fallback?.level), record, held) &&
+                !selectIsWaitingForRetry(state, item)
+            )
+                await dispatch(write(item, afterWrite))
+            // An edit that fell back may just have freed the space of its old version.
+            if (selectCanUpgrade(getState(), item)) await dispatch(write(item, afterWrite))
         }
     }
 }
 
-function write(item: SyncItem): AppThunk {
+function write(item: SyncItem, afterWrite: ItemKind['afterWrite']): AppThunk {
     return async (dispatch, getState, { services: { clock } }) => {
         const { id, hash, oneOff } = item
         const before = getState()
-        const conflict = await dispatch(reconcileMakingSpace(item))
+        const conflict = await dispatch(reconcileOrFallBack(item))
         const held = selectHeld(getState(), id)
         const hasLostItsLights =
             lightIdsOf(item.resources).length > 0 &&
@@ -79,6 +82,8 @@ function write(item: SyncItem): AppThunk {
             const since =
                 selectActiveSince(before, item, held) ??
                 bridgeNow(getState(), clock)
+            if (afterWrite && isNewVersion(item, before, getState()))
+                await dispatch(afterWrite(item))
             const timing = oneOffTimingOf(
                 held.filter(isAutomation).find(isMainPart),
             )
@@ -94,6 +99,17 @@ function write(item: SyncItem): AppThunk {
     }
 }
 
+/** False where a write only checked or tidied what was active already. */
+function isNewVersion(item: SyncItem, before: RootState, after: RootState): boolean {
+    const { status, hash, fallback } = selectSyncRecord(before, item.id)
+    return (
+        status.kind !== 'active' ||
+        hash !== item.hash ||
+        fallback?.level !== selectSyncRecord(after, item.id).fallback?.level ||
+        selectHeld(before, item.id).some((each) => isAutomation(each) && !each.hasOurCredential)
+    )
+}
+
 /** Since when the bridge has held the item's times, if it already did before this write. */
 function selectActiveSince(
     before: RootState,
@@ -102,7 +118,7 @@ function selectActiveSince(
 ): number | null {
     const { status, ids } = selectSyncRecord(before, item.id)
     const hadTimes = withoutRepeat(item.resources)
-        .filter(isAutomation)
+        .filter((each) => isAutomation(each) && !isSupportingPart(each))
         .every((desired) =>
             selectHeld(before, item.id).some((old) =>
                 firesOnTime(old, resolveTags(desired, ids)),
@@ -111,6 +127,7 @@ function selectActiveSince(
     if (!hadTimes) return null
     const creations = held
         .filter(isAutomation)
+        .filter(canFire)
         .map(({ createdAt }) => createdAt ?? 0)
     return Math.max(status.kind === 'active' ? status.since : 0, ...creations)
 }

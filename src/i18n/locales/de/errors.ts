@@ -33,8 +33,8 @@ export const errorCode = {
     schedulesFull:
         'Die Bridge hat keinen Platz für weitere Zeitpläne. Lösche zuerst einen.',
     sensorsFull: 'Die Bridge hat keinen Platz für weitere Sensoren.',
-    rulesFull:
-        'Die Bridge hat keinen Platz für weitere Regeln, die für die Dämmerung nötig sind.',
+    rulesFull: 'Die Bridge hat keinen Platz für weitere Regeln.',
+    ruleRefused: 'Die Bridge hat eine dafür nötige Regel abgelehnt.',
     bridgeTooOld: 'Die Software der Bridge ist dafür zu alt.',
     noLights: 'Keine der zugehörigen Lampen ist verfügbar.',
     notOwned: 'Dieser Effekt wurde nicht gekauft.',
@@ -68,6 +68,9 @@ export const invalid = {
     noLight: 'Wähle mindestens eine Lampe',
     noAction: 'Wähle, was die Lampen tun',
     pastTime: 'Wähle einen Zeitpunkt in der Zukunft',
+    pastDate: 'Wähle einen Tag nach heute',
+    wouldNotFire: 'Dann würde der Wecker nicht auslösen. Prüfe sein Ende und „Nur bei Dunkelheit“',
+    endAtStart: 'Wähle ein Ende, das weder der Beginn ist noch im Übergang liegt',
     skippedTime: 'Diese Uhrzeit entfällt an dem Tag durch die Zeitumstellung',
     badDuration: 'Gib ganze Zahlen ein, von 1 Minute bis 24 Stunden',
     badSerial:

@@ -16,6 +16,8 @@ export const settings = {
             lightStates: 'Lampen in Szenen',
             schedules: 'Zeitpläne',
             rules: 'Regeln',
+            conditions: 'Bedingungen in Regeln',
+            actions: 'Aktionen in Regeln',
             sensors: 'Sensoren',
         },
         used: '{{used}} von {{total}}',

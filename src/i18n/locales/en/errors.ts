@@ -31,8 +31,8 @@ export const errorCode = {
     schedulesFull:
         'The bridge has no space for more schedules. Delete one first.',
     sensorsFull: 'The bridge has no space for more sensors.',
-    rulesFull:
-        'The bridge has no space for more rules, which dusk and dawn need.',
+    rulesFull: 'The bridge has no space for more rules.',
+    ruleRefused: 'The bridge refused a rule that this needs.',
     bridgeTooOld: 'The bridge’s software is too old for this.',
     noLights: 'None of its lights can be used.',
     notOwned: 'This effect has not been bought.',
@@ -65,6 +65,9 @@ export const invalid = {
     noLight: 'Pick at least one light',
     noAction: 'Choose what the lights do',
     pastTime: 'Pick a future time',
+    pastDate: 'Pick a day after today',
+    wouldNotFire: 'The alarm would not fire then. Check its end and “Only when dark”',
+    endAtStart: 'Pick an end that is neither the start nor during the fade',
     skippedTime: 'The clocks skip this time on that day. Pick another',
     badDuration: 'Enter whole numbers, from 1 minute to 24 hours',
     badSerial: 'A serial number has 6 letters or digits. Enter up to 10',

@@ -9,6 +9,8 @@ export const settings = {
             lightStates: 'Lights in scenes',
             schedules: 'Schedules',
             rules: 'Rules',
+            conditions: 'Conditions in rules',
+            actions: 'Actions in rules',
             sensors: 'Sensors',
         },
         used: '{{used}} of {{total}}',

@@ -39,7 +39,7 @@ export const bridgeResourcesSlice = createSlice({
         resourceCreated(state, { payload }: PayloadAction<BridgeResource>) {
             if (state === null) return
             state.resources = [...allBut(payload, state), payload]
-            state.capacity = capacityAfter(state.capacity, payload, 1)
+            state.capacity = capacityAfter(state.capacity, [payload], 1)
         },
         resourceUpdated(state, { payload }: PayloadAction<BridgeResource>) {
             if (state) state.resources = [...allBut(payload, state), payload]
@@ -47,7 +47,7 @@ export const bridgeResourcesSlice = createSlice({
         resourceDeleted(state, { payload }: PayloadAction<BridgeResource>) {
             if (state === null) return
             state.resources = allBut(payload, state)
-            state.capacity = capacityAfter(state.capacity, payload, -1)
+            state.capacity = capacityAfter(state.capacity, [payload], -1)
         },
     },
     extraReducers: (builder) => builder.addCase(bridgeLeft, () => null),

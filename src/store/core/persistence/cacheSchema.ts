@@ -62,10 +62,16 @@ const usage = object({ used: amount, total: amount }).required()
 
 const action = byKind<BridgeAction['kind']>({
     recallScene: { sceneId: text },
+    storeScene: { sceneId: text },
     setStatus: { sensorId: text, status: amount },
+    setLight: { lightId: text, change: object().required() },
+    stopFade: { lightId: text, keepsOn: flag },
+    startTimer: { scheduleId: text, delaySec: amount },
+    stopTimer: { scheduleId: text },
 })
 
 const condition = byKind<Condition['kind']>({
+    lightIsOn: { lightId: text, value: flag },
     sensorEquals: { sensorId: text, attribute: text },
     sensorChanged: { sensorId: text, attribute: text, delaySec: amount },
     timeWindow: { weekdays, fromSec: secondOfDay, toSec: secondOfDay },
@@ -99,7 +105,7 @@ const resource = unionOn('type', {
         isLocked: flag,
         isRecyclable: flag,
     },
-    sensor: anyResource,
+    sensor: { ...anyResource, version: text, enabled: flag },
     schedule: { ...automation, timing: orNull(timing) },
     rule: { ...automation, conditions: orNull(array(condition).required()) },
 } satisfies Record<ResourceType, ObjectShape>)

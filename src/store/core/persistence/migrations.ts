@@ -48,6 +48,7 @@ function savedFromV1(saved: V1): object {
     }
     return {
         pendingRestores: {},
+        scheduleRuns: {},
         ...rest,
         moves: moves.map((move, index) => ({
             ...move,
@@ -119,6 +120,7 @@ function recordFromV1(
         hash: null,
         revisions: null,
         ids: {},
+        fallback: null,
         isWriteRequested: schedule !== undefined && isToBeWritten,
         isWriteUnconfirmed: false,
         isDeleting: saved.placements.deleting.includes(id),

@@ -87,6 +87,7 @@ const syncRecord = {
     hash: text.nullable(),
     revisions: orNull(recordOf(isString)),
     ids: recordOf(isString),
+    fallback: object({ level: amount, errorCode: text }).nullable().defined(),
     isWriteRequested: flag,
     isWriteUnconfirmed: flag,
     isDeleting: flag,
@@ -154,6 +155,10 @@ const slices = {
     moves: listOfShape(move),
     userData: userDataSchema,
     syncRecords: recordOfShape(syncRecord),
+    scheduleRuns: recordOfShape({
+        plannedAt: milliseconds.optional(),
+        fadeToStop: object({ risingIds: ids, fallingIds: ids, endsAt: milliseconds }).nullable().optional(),
+    }),
     recentPresetIds: ids,
     preferences: object({
         language: text.oneOf(['system', ...LANGUAGES]),

@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit'
 import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import type { Schedule, Timer } from '../../../domain/schedules/schedule'
 import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
@@ -19,20 +20,22 @@ import { selectFailedScheduleIds } from './selectors'
 // by itself, and the list shows how that went.
 
 export function saveSchedule(schedule: Schedule): AppThunk {
-    return saveEdit(scheduleSaved(schedule), writeRequested([schedule.id]))
+    const { id } = schedule
+    return saveStoppingFade(id, scheduleSaved(schedule), writeRequested([id]))
 }
 
-export function startTimer(
-    timer: Omit<Timer, 'kind' | 'enabled' | 'endsAt'>,
-): AppThunk {
-    return (dispatch, _getState, { services }) => {
-        const endsAt = new Date(
-            services.clock.now() + timer.durationSec * SECOND,
-        ).toISOString()
-        return dispatch(
-            saveSchedule({ ...timer, kind: 'timer', enabled: true, endsAt }),
-        )
+// Where the edited schedule would be fading too, the write then takes its fade up again.
+function saveStoppingFade(id: string, ...edits: UnknownAction[]): AppThunk {
+    return (dispatch, getState, { services: { clock } }) => {
+        const fadeToStop = selectRunningFade(getState(), id, bridgeNow(getState(), clock))
+        const stops = fadeToStop ? [runUpdated({ id, fadeToStop })] : []
+        return dispatch(saveEdit(...edits, ...stops))
     }
+}
+
+export function startTimer(timer: TimerSettings): AppThunk {
+    return (dispatch, _getState, { services }) =>
+        dispatch(saveSchedule(startedAt(timer, services.clock.now())))
 }
 
 export function switchSchedule(schedule: Schedule, enabled: boolean): AppThunk {
@@ -44,7 +47,11 @@ export function switchSchedule(schedule: Schedule, enabled: boolean): AppThunk {
 }
 
 export function deleteSchedule(id: string): AppThunk {
-    return saveEdit(deletionRequested(id))
+    return saveStoppingFade(id, deletionRequested(id))
+}
+
+export function clearPastEvents(ids: string[]): AppThunk {
+    return saveEdit(...ids.map((id) => deletionRequested(id)))
 }
 
 export function retryFailedSchedules(): AppThunk {

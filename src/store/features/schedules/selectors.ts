@@ -31,7 +31,8 @@ import {
     selectSyncRecords,
 } from '../../sync/selectors'
 import type { RootState } from '../../types'
-import { scheduleKind, selectScheduleItems } from './syncItems'
+import { selectScheduleItems } from './entries'
+import { scheduleKind } from './syncItems'
 
 // The instant is no argument of this selector, whose caches would keep every second asked for.
 const selectViewsAt = createSelector(
@@ -68,6 +69,18 @@ export function selectScheduleViews(
     now: number,
 ): ScheduleView[] {
     return selectViewsAt(state)(now)
+}
+
+export function selectScheduleView(state: RootState, id: string, now: number): ScheduleView | undefined {
+    return selectScheduleViews(state, now).find(({ schedule }) => schedule.id === id)
+}
+
+export function selectRunningFade(state: RootState, id: string, now: number): RunningFade | null {
+    const item = selectScheduleEntry(state, id)?.item
+    const fade = item && heldVersion(item, selectSyncRecord(state, id))?.fade
+    if (!fade?.lengthSec) return null
+    const firing = selectScheduleView(state, id, now)?.fading
+    return firing ? runningFade(fade, firing.fadeEndsAt) : null
 }
 
 export const selectFailedScheduleIds = createSelector(
@@ -107,7 +120,7 @@ export const selectForeignAutomations = createSelector(
         const foreign = resources
             .filter(isAutomation)
             .filter((each) => !ours.has(tagPrefixOf(each)))
-        const mainPartsFirst = sortBy(foreign, [(each) => !isMainPart(each)])
+        const mainPartsFirst = sortBy(foreign, [isSupportingPart, (each) => !isMainPart(each)])
         return uniqBy(
             mainPartsFirst,
             (each) => tagPrefixOf(each) || keyOf(each),

@@ -1,64 +1,65 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
-import type { Schedule } from '../../../domain/schedules/schedule'
-import {
-    scheduleSyncItem,
-    type ScheduleContext,
-} from '../../../domain/schedules/scheduleSyncItem'
+import { createSelector } from '@reduxjs/toolkit'
+import { firingsBetween } from '../../../domain/schedules/firing'
+import { MAX_SUN_DELAY_MIN } from '../../../domain/schedules/schedule'
+import { scheduleSyncItem } from '../../../domain/schedules/scheduleSyncItem'
 import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
-import type { SyncItem } from '../../../domain/sync/syncItem'
 import { hasEnded } from '../../../domain/sync/syncRecord'
-import {
-    selectDaylight,
-    selectLacksZone,
-    selectZone,
-} from '../../core/bridgeResources/calendar'
-import { selectSyncLayout } from '../../core/home/selectors'
-import { saveEdit } from '../../core/userData/saveEdit'
-import { selectPresets, selectSchedules } from '../../core/userData/selectors'
+import { MINUTE } from '../../../domain/time/time'
+import { selectCalendar } from '../../core/bridgeResources/calendar'
 import { scheduleErased } from '../../core/userData/userDataSlice'
 import type { ItemKind } from '../../sync/itemKind'
-import { selectSyncRecord } from '../../sync/selectors'
-
-const selectContext = createSelector(
-    [
-        selectPresets,
-        selectSyncLayout,
-        selectZone,
-        selectLacksZone,
-        selectDaylight,
-    ],
-    (presets, layout, zone, lacksZone, daylight): ScheduleContext => ({
-        presets,
-        layout,
-        zone,
-        lacksZone,
-        daylight,
-    }),
-)
-
-const memoisedSyncItem = weakMapMemoize(scheduleSyncItem)
-
-export const selectScheduleItems = createSelector(
-    [selectSchedules, selectContext],
-    (schedules, context): { schedule: Schedule; item: SyncItem }[] =>
-        schedules.map((schedule) => ({
-            schedule,
-            item: memoisedSyncItem(schedule, context),
-        })),
-)
+import { selectSyncRecord, selectSyncStatus } from '../../sync/selectors'
+import type { AppThunk, RootState } from '../../types'
+import {
+    selectScheduleContext,
+    selectScheduleEntry,
+    selectScheduleItems,
+    type ScheduleEntry,
+} from './entries'
+import { catchUp, nowFor, stopInterruptedFade } from './midFiring'
+import { runUpdated } from './scheduleRunsSlice'
 
 export const scheduleKind: ItemKind = {
     selectItems: createSelector([selectScheduleItems], (entries) =>
         entries.map(({ item }) => item),
     ),
     erased: scheduleErased,
-    beforeSync: (id) => async (dispatch, getState) => {
-        const isOver = selectScheduleItems(getState()).some(
-            ({ schedule, item }) =>
-                item.id === id &&
-                isSleepTimer(schedule) &&
-                hasEnded(item, selectSyncRecord(getState(), id)),
-        )
-        if (isOver) await dispatch(saveEdit(scheduleErased(id)))
+    beforeSync: (id) => async (dispatch) => {
+        await dispatch(stopInterruptedFade(id))
+        dispatch(dropWhatIsOver(id))
     },
+    afterWrite: catchUp,
+}
+
+/** Lets go of a sleep timer that has run out, and of the resources for skips and pauses that have passed. */
+function dropWhatIsOver(id: string): AppThunk<void> {
+    return (dispatch, getState, { services: { clock } }) => {
+        const state = getState()
+        const entry = selectScheduleEntry(state, id)
+        if (!entry) return
+        const { schedule, item } = entry
+        if (hasEnded(item, selectSyncRecord(state, id))) {
+            if (isSleepTimer(schedule)) dispatch(scheduleErased(id))
+            return
+        }
+
+        const now = nowFor(schedule, state, clock)
+        const { hash } = scheduleSyncItem(schedule, selectScheduleContext(state), now)
+        if (hash !== item.hash && !selectIsUnderWay(state, entry, now))
+            dispatch(runUpdated({ id, plannedAt: now }))
+    }
+}
+
+// Tidying up can wait, and new rules would lose the delay or the fade that is running.
+function selectIsUnderWay(state: RootState, { schedule, item }: ScheduleEntry, now: number): boolean {
+    if (selectSyncStatus(state, item).kind !== 'active') return false
+    if (schedule.kind !== 'alarm') return true
+
+    const [from, until] = [now - MINUTE, now + MINUTE]
+    return firingsBetween(
+        schedule,
+        selectCalendar(state),
+        from,
+        until + MAX_SUN_DELAY_MIN * MINUTE,
+    ).some(({ triggeredAt, fadeEndsAt }) => triggeredAt < until && fadeEndsAt > from)
 }

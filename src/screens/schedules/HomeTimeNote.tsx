@@ -6,7 +6,7 @@ import { offsetMinAt } from '../../domain/time/wallTime'
 import { selectZone } from '../../store/core/bridgeResources/calendar'
 
 /** Says that a time is in the bridge's zone, where that differs from the phone's. */
-export function BridgeTimeNote({
+export function HomeTimeNote({
     at,
 }: Readonly<{ at: number }>): ReactElement | null {
     const { t } = useTranslation()
@@ -18,6 +18,6 @@ export function BridgeTimeNote({
         .slice(zone.name.lastIndexOf('/') + 1)
         .replaceAll('_', ' ')
     return (
-        <Muted variant="bodySmall">{t('schedules.bridgeTime', { city })}</Muted>
+        <Muted variant="bodySmall">{t('schedules.homeTime', { city })}</Muted>
     )
 }

@@ -1,0 +1,75 @@
+import { mapValues, pickBy } from 'es-toolkit'
+import type { LightChanges, Lights } from '../lights/light'
+import type { BridgeAction, BridgeResource } from '../sync/resource'
+import { letterOf, MAIN_PART } from '../sync/tag'
+import { SECOND } from '../time/time'
+import { undoing } from './endResources'
+import { fallingIds, type Fade } from './fade'
+import { setLights } from './ruleResources'
+
+// What the app sends when a schedule is written, or taken back, while it is firing.
+
+/** A fade that the lights are in. */
+export interface RunningFade {
+    risingIds: string[]
+    fallingIds: string[]
+    /** On the bridge's clock. */
+    endsAt: number
+}
+
+export function runningFade(fade: Fade, endsAt: number): RunningFade {
+    return { risingIds: Object.keys(fade.start), fallingIds: fallingIds(fade), endsAt }
+}
+
+/**
+ * What the bridge's rules would have done at the start, for the time that is left. After
+ * the fade, `leftSec` is negative, and only the end is still to be set going.
+ */
+export function catchUpActions(
+    fade: Fade,
+    held: BridgeResource[],
+    lights: Lights,
+    leftSec: number,
+): BridgeAction[] {
+    const passedSec = fade.lengthSec - leftSec
+    const isOn = (id: string): boolean => lights[id]?.state.on === true
+    const ofMainRule = mainActionsOf(held).flatMap((action): BridgeAction[] => {
+        if (action.kind === 'startTimer' && action.delaySec > passedSec)
+            return [{ ...action, delaySec: action.delaySec - passedSec }]
+        // Lights that are already fading out read as off, and must not be stored as such.
+        const stores = action.kind === 'storeScene' && fallingIds(fade).some(isOn)
+        return stores || action.kind === 'setStatus' ? [action] : []
+    })
+    if (leftSec <= 0) return ofMainRule
+
+    const shortened = (changes: LightChanges): LightChanges =>
+        mapValues(changes, (change) => ({ ...change, transitionMs: leftSec * SECOND }))
+    return [
+        ...ofMainRule,
+        ...setLights(pickBy(fade.start, (_, id) => !isOn(id)) as LightChanges),
+        ...setLights(shortened(fade.main)),
+        ...setLights(fade.colorsAfterSec > passedSec ? {} : shortened(fade.colors)),
+    ]
+}
+
+/** Keeps the lights where they are, and calls the later steps off. `before` is how the fade found them. */
+export function stopActions(
+    fade: RunningFade,
+    held: BridgeResource[],
+    before: LightChanges,
+): BridgeAction[] {
+    const stop = (lightIds: string[], keepsOn: boolean): BridgeAction[] =>
+        lightIds.map((lightId) => ({ kind: 'stopFade', lightId, keepsOn }))
+    return [
+        ...stop(fade.risingIds, false),
+        ...stop(fade.fallingIds.filter((id) => before[id]?.on), true),
+        ...undoing(mainActionsOf(held)),
+    ]
+}
+
+function mainActionsOf(held: BridgeResource[]): BridgeAction[] {
+    return held
+        .filter((resource) => resource.type === 'rule')
+        .filter((rule) => letterOf(rule) === MAIN_PART)
+        .flatMap(({ actions }) => actions ?? [])
+}

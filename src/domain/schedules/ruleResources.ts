@@ -1,0 +1,129 @@
+import { chunk, mapValues } from 'es-toolkit'
+import type { LightChanges } from '../lights/light'
+import type { BridgeAction, Condition, DesiredResource } from '../sync/resource'
+import { MAIN_PART, STORED_PART, tagFor } from '../sync/tag'
+import { endStage, hasEndRule } from './endResources'
+import { fallingIds, type Fade } from './fade'
+import {
+    delayed,
+    NO_STAGE,
+    numbered,
+    PARTS,
+    sceneStage,
+    sensorFor,
+    setStatus,
+    TIMERS,
+    whenSet,
+    type PlanContext,
+    type Stage,
+} from './parts'
+import type { Schedule } from './schedule'
+import { leadSec } from './timings'
+import { triggerOf } from './trigger'
+
+const MAX_ACTIONS_PER_RULE = 8
+/** Twenty alarms of four lights must fit into half of a bridge's 250 rules. */
+const RULE_BUDGET = 6
+
+/**
+ * A schedule as rules that act on a trigger. First one rule for each light puts it at its
+ * minimum if it is off. Then the main rule recalls the look, and starts a timer for each
+ * later step. Without `checksLights`, one rule puts all the lights at their minimum.
+ */
+export function ruleResources(
+    schedule: Schedule,
+    fade: Fade,
+    context: PlanContext,
+    { checksLights }: { checksLights: boolean },
+): DesiredResource[] {
+    const tag = (part: string): string => tagFor(schedule.id, part)
+    const isAlarm = schedule.kind === 'alarm'
+    const trigger = triggerOf(schedule, fade, context)
+    const colors = delayed(colorStage(schedule, fade), tag(TIMERS.colors), fade.colorsAfterSec)
+    // A timer or an event switches its plugs by its own schedule.
+    const plugs = isAlarm
+        ? delayed(sceneStage(tag(PARTS.plugs), fade.plugs), tag(TIMERS.plugs), fade.lengthSec)
+        : NO_STAGE
+    const end = endStage(schedule, fade, [...colors.actions, ...plugs.actions], context)
+    const stages = [
+        storeStage(tag(STORED_PART), fade),
+        sceneStage(tag(isAlarm ? MAIN_PART : PARTS.fade), fade.main),
+        colors,
+        plugs,
+        end,
+    ]
+    const mainDelaySec = (schedule.fadeMin ?? 0) * 60 + leadSec(schedule) - fade.lengthSec
+
+    return [
+        ...trigger.resources,
+        ...stages.flatMap(({ resources }) => resources),
+        {
+            type: 'rule',
+            tag: trigger.usesSensor ? numbered(tag(MAIN_PART)) : tag(MAIN_PART),
+            conditions: trigger.after(mainDelaySec),
+            actions: stages.flatMap(({ actions }) => actions),
+        },
+        ...(checksLights
+            ? // An end that comes before the main rule must still switch these lights off.
+              startEach(tag(PARTS.start), fade, trigger.after(0), hasEndRule(schedule) ? end.actions : [])
+            : startAll(tag(PARTS.start), fade, trigger.after(0))),
+    ]
+}
+
+export function setLights(changes: LightChanges): BridgeAction[] {
+    return Object.entries(changes).map(([lightId, change]) => ({
+        kind: 'setLight',
+        lightId,
+        change,
+    }))
+}
+
+function startEach(
+    tag: string,
+    { start }: Fade,
+    conditions: Condition[],
+    moreActions: BridgeAction[],
+): DesiredResource[] {
+    return Object.entries(start).map(([lightId, change], index) => ({
+        type: 'rule',
+        tag: numbered(tag, index),
+        conditions: [...conditions, { kind: 'lightIsOn', lightId, value: false }],
+        actions: [{ kind: 'setLight', lightId, change }, ...moreActions],
+    }))
+}
+
+function startAll(tag: string, { start }: Fade, conditions: Condition[]): DesiredResource[] {
+    const { resources, actions } = sceneStage(tag, start)
+    return [...resources, { type: 'rule', tag: `${tag}0`, conditions, actions }]
+}
+
+// A light reads as off as soon as it starts to fade out. So the bridge first stores which
+// are on, for Stop to know which it may keep on.
+function storeStage(tag: string, fade: Fade): Stage {
+    if (fallingIds(fade).length === 0) return NO_STAGE
+    const changes = mapValues(fade.main, () => ({ on: false }))
+    return {
+        resources: [{ type: 'scene', tag, changes }],
+        actions: [{ kind: 'storeScene', sceneId: tag }],
+    }
+}
+
+// A scene also lights what someone has switched off since the start, and a sunrise turns
+// minutes after that. So a rule sends its colours, unless the end needs that rule.
+function colorStage(schedule: Schedule, { colors, start }: Fade): Stage {
+    const tag = tagFor(schedule.id, PARTS.colors)
+    const actionLists = chunk(setLights(colors), MAX_ACTIONS_PER_RULE)
+    const isBudgetSpent = hasEndRule(schedule) && Object.keys(start).length + 2 >= RULE_BUDGET
+    if (!schedule.isSunrise || isBudgetSpent || actionLists.length === 0)
+        return sceneStage(tag, mapValues(colors, (color) => ({ on: true, ...color })))
+
+    const rules = actionLists.map(
+        (actions, index): DesiredResource => ({
+            type: 'rule',
+            tag: numbered(tag, index),
+            conditions: whenSet(tag, 0),
+            actions,
+        }),
+    )
+    return { resources: [sensorFor(tag, colors), ...rules], actions: [setStatus(tag, 1)] }
+}

@@ -1,0 +1,85 @@
+import type { Condition, DesiredResource } from '../sync/resource'
+import { tagFor, TRIGGER_PART } from '../sync/tag'
+import type { Timing } from '../sync/timing'
+import { MINUTE, SECOND } from '../time/time'
+import { endOf, requiredDaylight } from './end'
+import type { Fade } from './fade'
+import { movedStarts } from './firing'
+import { gateOf } from './gate'
+import { numbered, PARTS, sensorFor, setStatus, whenSet, type PlanContext } from './parts'
+import { dueAt, type Alarm, type Schedule } from './schedule'
+import { isDaylight, sunConditions } from './sunRule'
+import { leadSec, onceAt, oneOffTiming, weeklyTiming } from './timings'
+
+/** What sets a schedule's rules off. */
+interface Trigger {
+    resources: DesiredResource[]
+    /** The conditions of a rule that is to fire this long after each start. */
+    after: (delaySec: number) => Condition[]
+    /** False where the rules watch the sun themselves. */
+    usesSensor: boolean
+}
+
+// Each look has a sensor of its own. So its rules can be written beside the old look's,
+// and one request to the weekly schedule then changes over to them.
+export function triggerOf(schedule: Schedule, fade: Fade, context: PlanContext): Trigger {
+    const tag = tagFor(schedule.id, TRIGGER_PART)
+    const daylight = schedule.kind === 'alarm' ? requiredDaylight(schedule) : []
+    const singleStarts = singleTimings(schedule, context).map(
+        (timing, index): DesiredResource => ({
+            type: 'schedule',
+            tag: numbered(tagFor(schedule.id, PARTS.singleStart), index),
+            timing,
+            actions: [setStatus(tag, 1)],
+        }),
+    )
+    const bySensor = (resources: DesiredResource[], conditions: Condition[]): Trigger => ({
+        resources: [sensorFor(tag, [fade, endOf(schedule), daylight]), ...singleStarts, ...resources],
+        after: (delaySec) => [...whenSet(tag, delaySec), ...conditions],
+        usesSensor: true,
+    })
+    if (schedule.kind !== 'alarm') return bySensor([], [])
+
+    const { trigger, weekdays, fadeMin } = schedule
+    const gate = gateOf(schedule, context)
+    if (trigger.kind === 'time') {
+        const timing = weeklyTiming(weekdays, trigger.time, -fadeMin * 60 - leadSec(schedule))
+        return bySensor(
+            [...gate.resources, { type: 'schedule', tag, timing, actions: [setStatus(tag, 1)] }],
+            [...gate.conditions, ...daylight.map((value) => isDaylight(value, context.daylightId))],
+        )
+    }
+
+    const after = (delaySec: number): Condition[] => [
+        ...sunConditions(
+            { kind: trigger.kind, weekdays, delaySec: trigger.delayMin * 60 + delaySec },
+            context.daylightId,
+            endTimeOf(schedule),
+        ),
+        ...gate.conditions,
+    ]
+    if (singleStarts.length === 0) return { resources: gate.resources, after, usesSensor: false }
+    return bySensor(
+        [...gate.resources, { type: 'rule', tag, conditions: after(0), actions: [setStatus(tag, 1)] }],
+        [],
+    )
+}
+
+/** The starts that happen once, and are still to come: a timer's, an event's, or a moved firing's. */
+export function singleTimings(schedule: Schedule, { zone, plannedAt }: PlanContext): Timing[] {
+    const starts =
+        schedule.kind === 'alarm'
+            ? movedStarts(schedule, zone)
+            : [dueAt(schedule) - (schedule.fadeMin ?? 0) * MINUTE]
+    return starts
+        .map((start) => start - leadSec(schedule) * SECOND)
+        .filter((instant) => instant > plannedAt)
+        .map((instant) =>
+            schedule.kind === 'alarm' ? onceAt(instant, zone) : oneOffTiming(schedule, zone, instant),
+        )
+}
+
+function endTimeOf(alarm: Alarm): string | undefined {
+    const end = endOf(alarm)
+    return end?.kind === 'time' ? end.time : undefined
+}

@@ -1,0 +1,55 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { keyBy } from 'es-toolkit'
+import { canFollowSun } from '../../../domain/connection/bridge'
+import type { Schedule } from '../../../domain/schedules/schedule'
+import {
+    scheduleSyncItem,
+    type ScheduleContext,
+    type ScheduleItem,
+} from '../../../domain/schedules/scheduleSyncItem'
+import { selectDaylight, selectLacksZone, selectZone } from '../../core/bridgeResources/calendar'
+import { selectSyncLayout } from '../../core/home/selectors'
+import { selectPresets, selectSchedules } from '../../core/userData/selectors'
+import type { RootState } from '../../types'
+
+export interface ScheduleEntry {
+    schedule: Schedule
+    item: ScheduleItem
+}
+
+export const selectScheduleContext = createSelector(
+    [
+        selectPresets,
+        selectSyncLayout,
+        selectZone,
+        selectLacksZone,
+        selectDaylight,
+        ({ saved }: RootState) => saved.bridge !== null && canFollowSun(saved.bridge),
+    ],
+    (presets, layout, zone, lacksZone, daylight, canUseRules): ScheduleContext => ({
+        presets,
+        layout,
+        zone,
+        lacksZone,
+        daylight,
+        canUseRules,
+    }),
+)
+
+const memoisedSyncItem = weakMapMemoize(scheduleSyncItem)
+
+export const selectScheduleItems = createSelector(
+    [selectSchedules, selectScheduleContext, (state: RootState) => state.saved.scheduleRuns],
+    (schedules, context, runs): ScheduleEntry[] =>
+        schedules.map((schedule) => ({
+            schedule,
+            item: memoisedSyncItem(schedule, context, runs[schedule.id]?.plannedAt ?? 0),
+        })),
+)
+
+const selectEntriesById = createSelector([selectScheduleItems], (entries) =>
+    keyBy(entries, ({ item }) => item.id),
+)
+
+export const selectScheduleEntry = (state: RootState, id: string): ScheduleEntry | undefined =>
+    selectEntriesById(state)[id]

@@ -1,0 +1,72 @@
+import { ignoring } from '../../../domain/common/appError'
+import { firingsBetween } from '../../../domain/schedules/firing'
+import { catchUpActions, stopActions } from '../../../domain/schedules/midFiring'
+import type { Schedule } from '../../../domain/schedules/schedule'
+import { heldVersion } from '../../../domain/schedules/scheduleSyncItem'
+import { leadSec } from '../../../domain/schedules/timings'
+import type { SyncItem } from '../../../domain/sync/syncItem'
+import { isStoredPart } from '../../../domain/sync/tag'
+import { SECOND } from '../../../domain/time/time'
+import type { Clock } from '../../../services/clock'
+import { bridgeNow, selectCalendar } from '../../core/bridgeResources/calendar'
+import { selectHeld } from '../../core/bridgeResources/selectors'
+import { refreshHome } from '../../core/home/refresh'
+import { selectLights } from '../../core/home/selectors'
+import { selectSyncRecord } from '../../sync/selectors'
+import type { AppThunk, RootState } from '../../types'
+import { selectScheduleEntry } from './entries'
+import { runUpdated } from './scheduleRunsSlice'
+
+// The reconciler runs these, so they hold the `sync` mutex, and are tried again like any write.
+
+/** A timer runs by the phone's clock, and all else by the bridge's. */
+export function nowFor({ kind }: Schedule, state: RootState, clock: Clock): number {
+    return kind === 'timer' ? clock.now() : bridgeNow(state, clock)
+}
+
+/** A schedule that reaches the bridge after its start goes on from where it would be by now. */
+export function catchUp({ id, hash }: SyncItem): AppThunk {
+    return async (dispatch, getState, { bridge, services: { clock } }) => {
+        const state = getState()
+        const item = selectScheduleEntry(state, id)?.item
+        const version = item && heldVersion(item, selectSyncRecord(state, id))
+        // After another edit, the next round has the say.
+        if (!version || item.hash !== hash) return
+
+        const { schedule, fade } = version
+        const now = nowFor(schedule, state, clock)
+        const until = now + leadSec(schedule) * SECOND
+        const firing = firingsBetween(schedule, selectCalendar(state), now, until).at(-1)
+        if (!firing) return
+
+        await dispatch(refreshHome())
+        const leftMs = firing.fadeEndsAt - nowFor(schedule, state, clock)
+        const actions = catchUpActions(
+            fade,
+            selectHeld(state, id),
+            selectLights(getState()),
+            Math.round(leftMs / SECOND),
+        )
+        for (const action of actions)
+            await bridge.perform(action).catch(ignoring('lightOff', 'missing'))
+    }
+}
+
+/** The lights run a fade by themselves, so taking its schedule off the bridge would not end it. */
+export function stopInterruptedFade(id: string): AppThunk {
+    return async (dispatch, getState, { bridge, services: { clock } }) => {
+        const state = getState()
+        const fade = state.saved.scheduleRuns[id]?.fadeToStop
+        if (!fade) return
+
+        if (bridgeNow(state, clock) < fade.endsAt) {
+            const held = selectHeld(state, id)
+            const stored = held.find(isStoredPart)
+            const before = stored ? await bridge.readSceneChanges(stored.id) : {}
+            // One light that refuses must not keep the alarm on the bridge.
+            for (const action of stopActions(fade, held, before))
+                await bridge.perform(action).catch(ignoring('lightOff', 'missing', 'refused'))
+        }
+        dispatch(runUpdated({ id, fadeToStop: null }))
+    }
+}
