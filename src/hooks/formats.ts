@@ -1,19 +1,12 @@
 import { format } from 'date-fns/format'
-import { parseISO } from 'date-fns/parseISO'
 import { de } from 'date-fns/locale/de'
 import { enUS } from 'date-fns/locale/en-US'
+import { parseISO } from 'date-fns/parseISO'
 import type { TFunction } from 'i18next'
-import type { Language } from '../i18n/languages'
+import type { AlarmEnd, AlarmTrigger } from '../domain/schedules/schedule'
+import { MINUTE, MINUTES_PER_DAY, minutesOf, shiftWeekday, WEEKDAYS, type Weekday } from '../domain/time/time'
 import { shiftDate, type WallTime } from '../domain/time/wallTime'
-import type { AlarmTrigger } from '../domain/schedules/schedule'
-import {
-    MINUTE,
-    MINUTES_PER_DAY,
-    minutesOf,
-    shiftWeekday,
-    WEEKDAYS,
-    type Weekday,
-} from '../domain/time/time'
+import type { Language } from '../i18n/languages'
 
 const DATE_STYLES = {
     en: { locale: enUS, thisYear: 'EEE, MMM d', otherYear: 'MMM d, yyyy' },

@@ -1,8 +1,4 @@
-import {
-    combineReducers,
-    type Reducer,
-    type StateFromReducersMapObject,
-} from '@reduxjs/toolkit'
+import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit'
 import { persistReducer } from 'redux-persist'
 import { bridgeResourcesSlice } from './core/bridgeResources/bridgeResourcesSlice'
 import { bridgeSlice } from './core/connection/bridgeSlice'
@@ -27,6 +23,7 @@ import { registrationSlice } from './features/geofence/registrationSlice'
 import { sunLocationSlice } from './features/geofence/sunLocationSlice'
 import { recentPresetsSlice } from './features/presets/recentPresetsSlice'
 import { sceneStatesSlice } from './features/presets/sceneStatesSlice'
+import { scheduleRunsSlice } from './features/schedules/scheduleRunsSlice'
 import { groupFailuresSlice } from './features/snapshot/groupFailuresSlice'
 import { widgetFailureSlice } from './features/widget/failureSlice'
 import { syncRecordsSlice } from './sync/syncRecordsSlice'

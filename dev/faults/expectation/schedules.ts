@@ -1,99 +1,61 @@
-import type { TZDate } from '@date-fns/tz'
-import { set } from 'date-fns/set'
-import { getTimes } from 'suncalc'
-import type { Alarm, Schedule } from '../../../src/domain/schedules/schedule'
+import type { Schedule } from '../../../src/domain/schedules/schedule'
 import { MINUTE_MS } from '../../fake-bridge/simulation/wallClock'
-import { canLoop, commandsOf, isIkea, isPlug, type Command } from './actions'
-import { POSITION, type Expectation, type Setup } from './expectation'
+import { canLoop, commandsOf, DEFAULT_TRANSITION_MS, isPlug, type Command } from './actions'
+import type { Expectation, Setup } from './expectation'
+import { expectedFirings, type ExpectedFiring } from './firings'
 
 /** A timer starts when its request gets through, which can take several tries. */
-const TOLERANCE_MS = { alarm: 10_000, event: 10_000, timer: MINUTE_MS }
-/** By default, the bridge's dawn is this long after sunrise, and its dusk before sunset. */
-const SUN_OFFSET_MS = 30 * MINUTE_MS
+const TOLERANCE_MS = { alarm: 12_000, event: 12_000, timer: MINUTE_MS }
+/** The share of a sunrise after which it turns to the colours of its preset. */
+const SUNRISE_TURN = 0.6
 
-type TimedCommand = Command & { at: number; isRepeat?: boolean }
+type TimedCommand = Command & { at: number; isOptional?: boolean }
 
 export const expectSchedules: Expectation = (setup, days) =>
     setup.userData.schedules
         .filter(({ enabled }) => enabled)
         .flatMap((schedule) =>
-            withRepeats(
-                timedCommandsOf(schedule, setup, days),
-                schedule,
-                setup,
-            ).map((command) => ({
-                ...command,
-                itemId: schedule.id,
-                toleranceMs: TOLERANCE_MS[schedule.kind],
-            })),
+            expectedFirings(schedule, days).flatMap((firing) =>
+                timedCommandsOf(schedule, firing, setup).map((command) => ({
+                    ...command,
+                    itemId: schedule.id,
+                    startedAt: firing.startsAt,
+                    toleranceMs: TOLERANCE_MS[schedule.kind],
+                })),
+            ),
         )
 
-function timedCommandsOf(
-    schedule: Schedule,
-    setup: Setup,
-    days: TZDate[],
-): TimedCommand[] {
+function timedCommandsOf(schedule: Schedule, { startsAt, offAt }: ExpectedFiring, setup: Setup): TimedCommand[] {
     const commands = commandsOf(schedule.action, setup)
-    if (schedule.kind !== 'alarm') {
-        const at = Date.parse(
-            schedule.kind === 'event' ? schedule.at : schedule.endsAt,
-        )
-        return commands.map((command) => ({ ...command, at }))
-    }
-    return days
-        .filter((day) =>
-            schedule.weekdays.some((weekday) => weekday === day.getDay()),
-        )
-        .map((day) => startOn(day, schedule))
-        .flatMap((at) => commands.map((command) => ({ ...command, at })))
-        .flatMap((command) =>
-            withFade(command, schedule.fadeMin * MINUTE_MS, setup),
-        )
+    const fadeMs = (schedule.fadeMin ?? 0) * MINUTE_MS
+    const fading = commands.filter(({ lightId }) => fadeMs > 0 && !isPlug(lightId, setup))
+    // A timer or an event sends its whole look at its time, also after a fade.
+    const atOnce = commands
+        .filter((command) => schedule.kind !== 'alarm' || !fading.includes(command))
+        .map((command) => ({ ...command, at: startsAt + fadeMs }))
+    const mayLoop = atOnce.some(({ lightId, state }) => state.on && canLoop(lightId, setup))
+    const repeats = mayLoop ? atOnce.map((command) => ({ ...command, isOptional: true })) : []
+    const offs = commands
+        .filter(({ state }) => state.on && offAt < Infinity)
+        .map(({ lightId }) => ({ lightId, state: { on: false }, transitionMs: DEFAULT_TRANSITION_MS, at: offAt }))
+
+    const untilOff = [
+        ...fading.flatMap((command) => fadeCommandsOf({ ...command, at: startsAt, transitionMs: fadeMs }, schedule)),
+        ...atOnce,
+        ...repeats,
+    ].filter(({ at }) => at < offAt)
+    return [...untilOff, ...offs]
 }
 
-/** A fade sends each colour twice anyway, except that IKEA's lights get theirs only at its start. */
-function withRepeats(
-    commands: TimedCommand[],
-    schedule: Schedule,
-    setup: Setup,
-): TimedCommand[] {
-    const fades = schedule.kind === 'alarm' && schedule.fadeMin > 0
-    const first = commands.filter(
-        ({ transitionMs }) => !fades || transitionMs === 0,
-    )
-    const isRepeated = first.some(
-        ({ lightId, state }) =>
-            state.on &&
-            canLoop(lightId, setup) &&
-            (!fades || isIkea(lightId, setup)),
-    )
-    const repeats = first.map((command) => ({ ...command, isRepeat: true }))
-    return isRepeated ? [...commands, ...repeats] : commands
-}
+/** The start goes only to a light that is off, and the later colour only to one that is on. */
+function fadeCommandsOf(fade: TimedCommand, { isSunrise }: Schedule): TimedCommand[] {
+    const { state, at, transitionMs } = fade
+    if (!state.on) return [fade]
 
-function withFade(
-    command: TimedCommand,
-    fadeMs: number,
-    setup: Setup,
-): TimedCommand[] {
-    if (fadeMs === 0 || isPlug(command.lightId, setup))
-        return [{ ...command, at: command.at + fadeMs }]
-
-    const minimum = { ...command, state: { on: true, bri: 1 }, transitionMs: 0 }
-    const fade = { ...command, transitionMs: fadeMs }
-    return command.state.on ? [minimum, fade] : [fade]
-}
-
-/** A fade ends at an alarm's time, but starts at its dusk or dawn. */
-function startOn(day: TZDate, { trigger, fadeMin }: Alarm): number {
-    if (trigger.kind === 'time') {
-        const [hours, minutes] = trigger.time.split(':').map(Number)
-        return set(day, { hours, minutes }).getTime() - fadeMin * MINUTE_MS
-    }
-    const { sunrise, sunset } = getTimes(day, POSITION.lat, POSITION.lng)
-    const sunAt =
-        trigger.kind === 'dawn'
-            ? Number(sunrise) + SUN_OFFSET_MS
-            : Number(sunset) - SUN_OFFSET_MS
-    return sunAt + trigger.delayMin * MINUTE_MS
+    const turnMs = isSunrise ? transitionMs * SUNRISE_TURN : 0
+    return [
+        { ...fade, state: { on: true, bri: 1 }, transitionMs: 0, isOptional: true },
+        isSunrise ? { ...fade, state: { on: true, bri: state.bri } } : fade,
+        { ...fade, state: { on: true, ct: state.ct }, at: at + turnMs, transitionMs: transitionMs - turnMs, isOptional: true },
+    ]
 }

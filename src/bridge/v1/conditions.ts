@@ -1,10 +1,7 @@
+import type { LightIdMap } from '../../domain/lights/knownLights'
 import type { Condition } from '../../domain/sync/resource'
-import {
-    readSeconds,
-    readWeekdays,
-    writeSeconds,
-    writeWeekdays,
-} from './timePattern'
+import { lightPath } from './lights'
+import { readSeconds, readWeekdays, writeSeconds, writeWeekdays } from './timePattern'
 import { textOf, type Fields } from './wire'
 
 const CLOCK_ADDRESS = '/config/localtime'

@@ -1,15 +1,7 @@
-import { isEmptyObject, isEqual, mapValues } from 'es-toolkit'
+import { isEmptyObject, isEqual, mapValues, sum } from 'es-toolkit'
 import { AppError, ignoring } from '../../domain/common/appError'
 import type { Capacity } from '../../domain/sync/capacity'
-import {
-    identityOf,
-    isAutomation,
-    lightIdsOf,
-    type BridgeResource,
-    type DesiredResource,
-    type ResourceRef,
-    type ResourceType,
-} from '../../domain/sync/resource'
+import { identityOf, isAutomation, lightIdsOf, type BridgeResource, type DesiredResource, type ResourceRef, type ResourceType } from '../../domain/sync/resource'
 import { hasTag } from '../../domain/sync/tag'
 import type { Daylight } from '../../domain/time/sun'
 import { readCapacity } from './capabilities'
@@ -19,7 +11,7 @@ import { createRule, readRule, updateRule } from './rules'
 import { createScene, readScene, writeSceneChanges } from './scenes'
 import { createSchedule, readSchedule, updateSchedule } from './schedules'
 import { createSensor, readSensor } from './sensors'
-import { mapResources, type Fields } from './wire'
+import { listOf, mapResources, type Fields } from './wire'
 
 const READERS = {
     scene: readScene,

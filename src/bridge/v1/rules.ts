@@ -1,10 +1,8 @@
 import { isNotNil } from 'es-toolkit'
+import { AppError, errorCodeOf } from '../../domain/common/appError'
+import type { LightIdMap } from '../../domain/lights/knownLights'
 import { firesOnTime } from '../../domain/sync/compare'
-import type {
-    BridgeResource,
-    BridgeRule,
-    DesiredRule,
-} from '../../domain/sync/resource'
+import type { BridgeResource, BridgeRule, DesiredRule } from '../../domain/sync/resource'
 import { findTag } from '../../domain/sync/tag'
 import { readAction, writeAction } from './actions'
 import type { V1Client } from './client'

@@ -1,11 +1,8 @@
 import { AppError } from '../../domain/common/appError'
+import type { LightIdMap } from '../../domain/lights/knownLights'
 import { firesOnTime } from '../../domain/sync/compare'
-import type {
-    BridgeResource,
-    BridgeSchedule,
-    DesiredSchedule,
-} from '../../domain/sync/resource'
-import { findTag } from '../../domain/sync/tag'
+import type { BridgeResource, BridgeSchedule, DesiredSchedule } from '../../domain/sync/resource'
+import { findTag, isSupportingPart, letterOf, TIMER_PART } from '../../domain/sync/tag'
 import type { Timing } from '../../domain/sync/timing'
 import { readAction, writeAction, type WireAction } from './actions'
 import type { V1Client } from './client'

@@ -1,7 +1,8 @@
 import type { BridgeSensor, DesiredSensor } from '../../domain/sync/resource'
 import { findTag } from '../../domain/sync/tag'
 import type { V1Client } from './client'
-import { textOf, type Fields } from './wire'
+import { asRuleRefusal } from './rules'
+import { fieldsOf, textOf, type Fields } from './wire'
 
 export function readSensor(id: string, sensor: Fields): BridgeSensor {
     const uniqueId = textOf(sensor.uniqueid) ?? ''

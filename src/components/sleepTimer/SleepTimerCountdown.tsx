@@ -15,11 +15,8 @@ import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { deleteSchedule } from '../../store/features/schedules/manage'
-import { selectScheduleViews } from '../../store/features/schedules/selectors'
-import {
-    extendSleepTimer,
-    selectSleepTimer,
-} from '../../store/features/schedules/sleepTimer'
+import { selectScheduleView } from '../../store/features/schedules/selectors'
+import { extendSleepTimer, selectSleepTimer } from '../../store/features/schedules/sleepTimer'
 import { AppButton } from '../controls/AppButton'
 
 /** The sleep timer that runs for these lights, if one does. */

@@ -1,3 +1,4 @@
+import type { SunEvent } from '../time/sun'
 import { minutesOf, timeAt } from '../time/time'
 import type { Alarm, AlarmEnd, AlarmTrigger, Schedule } from './schedule'
 

@@ -1,4 +1,6 @@
 import hash from '@emotion/hash'
+import { isEmptyObject } from 'es-toolkit'
+import type { LightChanges } from '../lights/light'
 import type { BridgeAction, Condition, DesiredResource, DesiredSensor } from '../sync/resource'
 import { TIMER_PART } from '../sync/tag'
 import type { Zone } from '../time/wallTime'

@@ -1,5 +1,5 @@
 import type { LightAction } from '../lights/target'
-import { minutesOf, parseInstant, type Weekday } from '../time/time'
+import { minutesOf, parseInstant, SECOND, type Weekday } from '../time/time'
 import type { WallTime } from '../time/wallTime'
 
 export const MAX_FADE_MIN = 30

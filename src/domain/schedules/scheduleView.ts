@@ -1,8 +1,10 @@
-import type { SyncItem } from '../sync/syncItem'
+import type { ErrorCode } from '../common/appError'
 import { statusOf, type SyncRecord, type SyncStatus } from '../sync/syncRecord'
 import { firingInstant } from '../sync/timing'
-import { nextFiring, type Calendar } from './firing'
+import { firingsBetween, isLost, nextFiring, oneOffFiring, type Calendar, type Firing } from './firing'
 import { dueAt, type Schedule } from './schedule'
+import { heldVersion, type ScheduleItem } from './scheduleSyncItem'
+import type { Limitation } from './versions'
 
 export interface ScheduleView {
     schedule: Schedule

@@ -1,7 +1,8 @@
 import type { Automation, Condition } from '../sync/resource'
 import type { Timing } from '../sync/timing'
 import type { SunEvent } from '../time/sun'
-import { HOUR, SECOND, type Weekday } from '../time/time'
+import { HOUR, minutesOf, SECOND, WEEKDAYS, type Weekday } from '../time/time'
+import { endsNextDay } from './end'
 
 export interface SunTiming {
     kind: SunEvent

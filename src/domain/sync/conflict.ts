@@ -1,20 +1,10 @@
-import { difference } from 'es-toolkit'
+import { difference, isSubset } from 'es-toolkit'
 import { isSameLook } from './compare'
 import { diff, isCleanUp, type Actual, type Operation } from './diff'
 import { tagKeyOf } from './resolveTags'
-import {
-    identityOf,
-    isAutomation,
-    recalledSceneIds,
-    type BridgeResource,
-} from './resource'
-import type { SyncItem } from './syncItem'
-import {
-    isConflict,
-    revisionOf,
-    type Conflict,
-    type SyncRecord,
-} from './syncRecord'
+import { canFire, identityOf, isAutomation, lightIdsInRule, lightIdsOf, recalledSceneIds, type BridgeResource } from './resource'
+import { alternativesOf, type SyncItem } from './syncItem'
+import { isConflict, revisionOf, type Conflict, type SyncRecord } from './syncRecord'
 import { withoutRepeat } from './tag'
 
 /** What someone else did to an item on the bridge, such that these operations would undo it. */

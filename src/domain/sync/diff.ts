@@ -1,20 +1,11 @@
 import { difference, isEqual, isSubset, sortBy, uniqWith } from 'es-toolkit'
 import { hasSameLights } from '../lights/group'
 import type { LightChanges } from '../lights/light'
-import {
-    firesOnTime,
-    isSameChange,
-    storesChanges,
-    type ChangeComparison,
-} from './compare'
+import { firesOnTime, isSameChange, storesChanges, type ChangeComparison } from './compare'
 import { waitingForLights, withoutGoneLights } from './goneLights'
 import { resolveTags, tagKeyOf, type IdsByTag } from './resolveTags'
-import {
-    isAutomation,
-    lightIdsOf,
-    type BridgeResource,
-    type DesiredResource,
-} from './resource'
+import { isAutomation, lightIdsOf, type BridgeResource, type DesiredResource } from './resource'
+import { isStoredPart, isSupportingPart, letterOf, TIMER_PART, TRIGGER_PART } from './tag'
 
 export type Operation =
     | { kind: 'create'; desired: DesiredResource }

@@ -4,13 +4,8 @@ import type { Zone } from '../time/wallTime'
 import type { BridgeResource, BridgeSchedule } from './resource'
 import type { OneOff, SyncItem } from './syncItem'
 import type { Ending, SyncRecord } from './syncRecord'
-import {
-    COUNTDOWN_TOLERANCE_MS,
-    firingInstant,
-    isSameTiming,
-    onBridgeClock,
-    type OneOffTiming,
-} from './timing'
+import { isSupportingPart } from './tag'
+import { COUNTDOWN_TOLERANCE_MS, firingInstant, isSameTiming, onBridgeClock, type OneOffTiming } from './timing'
 
 /** Rewritten any later than this before its time, a one-off could fire twice, or not at all. */
 const LAST_MOMENT_MS = 10 * SECOND

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit'
 import { firesOnTime } from './compare'
 import { resolveTags } from './resolveTags'
 import { canFire, lightIdsOf, type BridgeResource } from './resource'
-import type { SyncItem } from './syncItem'
+import { alternativesOf, type SyncItem } from './syncItem'
 import type { SyncRecord } from './syncRecord'
 
 /** The times at which the bridge may fire an item whose last edit did not go through. */

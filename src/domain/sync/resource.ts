@@ -1,5 +1,6 @@
-import type { LightChanges } from '../lights/light'
+import type { LightChange, LightChanges } from '../lights/light'
 import type { Weekday } from '../time/time'
+import { isSupportingPart } from './tag'
 import type { Timing } from './timing'
 
 // In a desired resource, `sceneId`, `sensorId` and `scheduleId` hold the tag of another

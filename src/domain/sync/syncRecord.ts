@@ -2,13 +2,9 @@ import hash from '@emotion/hash'
 import { isEqual } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
 import type { IdsByTag } from './resolveTags'
-import {
-    identityOf,
-    isAutomation,
-    lightIdsOf,
-    type BridgeResource,
-} from './resource'
+import { identityOf, isAutomation, lightIdsOf, type BridgeResource } from './resource'
 import type { SyncItem } from './syncItem'
+import { isStoredPart } from './tag'
 import type { OneOffTiming } from './timing'
 
 /** Someone else removed the item from the bridge, changed it, or wrote it from another phone. */

@@ -1,6 +1,6 @@
 import { getTimes } from 'suncalc'
 import { MINUTE, parseInstant } from './time'
-import { offsetMinAt, type Zone } from './wallTime'
+import { offsetMinAt, shiftDate, wallTimeAt, type Zone } from './wallTime'
 
 export interface Position {
     lat: number

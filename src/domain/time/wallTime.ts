@@ -1,7 +1,8 @@
 import { tzOffset } from '@date-fns/tz/tzOffset'
 import { getDay } from 'date-fns/getDay'
 import { parseISO } from 'date-fns/parseISO'
-import { DAY, MINUTE, parseInstant, type Weekday } from './time'
+import { range } from 'es-toolkit'
+import { DAY, MINUTE, MINUTES_PER_DAY, minutesOf, parseInstant, timeAt, type Weekday } from './time'
 
 const WEEK = 7 * DAY
 const CLOCKS_CHANGE_BEFORE = '04:00'

@@ -5,29 +5,24 @@ import { useTranslation } from 'react-i18next'
 import { mixed, object, type ObjectSchema } from 'yup'
 import { ActionField } from '../../components/form/ActionField'
 import { EditorScreen } from '../../components/form/EditorScreen'
-import { actionRule, errorKey } from '../../components/form/inputRules'
+import { errorKey } from '../../components/form/inputRules'
 import { PickerField } from '../../components/form/PickerField'
+import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
-import { Heading } from '../../components/layout/Heading'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
-import type { LightAction } from '../../domain/lights/target'
-import { ALL_OFF } from '../../domain/presets/action'
+import type { OneOffEvent } from '../../domain/schedules/schedule'
 import { HOUR, MINUTE, parseInstant } from '../../domain/time/time'
-import {
-    instantAt,
-    wallTimeAt,
-    type WallTime,
-    type Zone,
-} from '../../domain/time/wallTime'
+import { instantAt, wallTimeAt, type WallTime, type Zone } from '../../domain/time/wallTime'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useRun } from '../../hooks/useRun'
-import {
-    selectSkewMs,
-    selectZone,
-} from '../../store/core/bridgeResources/calendar'
+import { selectSkewMs, selectZone } from '../../store/core/bridgeResources/calendar'
 import { saveSchedule } from '../../store/features/schedules/manage'
-import { HomeTimeNote } from './HomeTimeNote'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
+import { FadeField } from './FadeField'
+import { ForecastNotice } from './ForecastNotice'
+import { HomeTimeNote } from './HomeTimeNote'
+import { LargeTimeField } from './LargeTimeField'
+import { SHARED_RULES, sharedFieldsOf, sharedValuesOf, useValues, type SharedValues } from './scheduleForm'
 import { useEditedSchedule } from './useEditedSchedule'
 import { ZoneNotice } from './ZoneNotice'
 

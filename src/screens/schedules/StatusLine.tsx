@@ -5,12 +5,11 @@ import { useAppSelector } from '../../context/RuntimeProvider'
 import type { ErrorCode } from '../../domain/common/appError'
 import type { ScheduleView } from '../../domain/schedules/scheduleView'
 import { needsAttention } from '../../domain/sync/syncRecord'
-import { wallTimeAt } from '../../domain/time/wallTime'
-import { useFormats } from '../../hooks/useFormats'
-import { selectZone } from '../../store/core/bridgeResources/calendar'
+import { selectCalendar } from '../../store/core/bridgeResources/calendar'
 import { selectStatus } from '../../store/core/connection/selectors'
 import { selectPossibleFirings } from '../../store/features/schedules/selectors'
 import { selectSyncRecord } from '../../store/sync/selectors'
+import { useFiringTexts } from './useFiringTexts'
 
 /** When a schedule next fires, or why it will not. */
 export function StatusLine({

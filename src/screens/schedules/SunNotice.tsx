@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/controls/Notice'

@@ -5,22 +5,20 @@ import { useTranslation } from 'react-i18next'
 import { mixed, object, type ObjectSchema } from 'yup'
 import { ActionField } from '../../components/form/ActionField'
 import { EditorScreen } from '../../components/form/EditorScreen'
-import { actionRule, errorKey } from '../../components/form/inputRules'
+import { errorKey } from '../../components/form/inputRules'
+import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
-import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
-import type { LightAction } from '../../domain/lights/target'
-import { ALL_OFF } from '../../domain/presets/action'
-import { MAX_TIMER_SEC, MIN_TIMER_SEC } from '../../domain/schedules/schedule'
+import { MAX_TIMER_SEC, MIN_TIMER_SEC, startedAt } from '../../domain/schedules/schedule'
+import { MINUTE } from '../../domain/time/time'
+import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useRun } from '../../hooks/useRun'
 import { startTimer } from '../../store/features/schedules/manage'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
-import {
-    DurationField,
-    secondsOf,
-    typedDuration,
-    type TypedDuration,
-} from './DurationField'
+import { DurationField, secondsOf, typedDuration, type TypedDuration } from './DurationField'
+import { FadeField } from './FadeField'
+import { ForecastNotice } from './ForecastNotice'
+import { SHARED_RULES, sharedFieldsOf, sharedValuesOf, useValues, type SharedValues } from './scheduleForm'
 import { useEditedSchedule } from './useEditedSchedule'
 import { ZoneNotice } from './ZoneNotice'
 

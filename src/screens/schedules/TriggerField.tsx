@@ -2,19 +2,17 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LabelledSlider } from '../../components/controls/LabelledSlider'
 import { Segments } from '../../components/controls/Segments'
-import { PickerField } from '../../components/form/PickerField'
 import type { Field } from '../../components/form/useField'
 import { useLastValue } from '../../components/form/useLastValue'
 import { Panel } from '../../components/layout/Panel'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import {
-    MAX_SUN_DELAY_MIN,
-    type AlarmTrigger,
-} from '../../domain/schedules/schedule'
+import { MAX_SUN_DELAY_MIN, type AlarmTrigger } from '../../domain/schedules/schedule'
+import { MORNING } from '../../domain/schedules/startingPoints'
+import { MINUTE } from '../../domain/time/time'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { selectDaylight } from '../../store/core/bridgeResources/calendar'
 import { HomeTimeNote } from './HomeTimeNote'
-import { SunNotice } from './SunNotice'
+import { LargeTimeField } from './LargeTimeField'
 
 const KINDS = ['time', 'dawn', 'dusk'] as const
 

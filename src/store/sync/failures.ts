@@ -1,15 +1,12 @@
 import { isTransient, type ErrorCode } from '../../domain/common/appError'
-import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
+import type { DesiredResource } from '../../domain/sync/resource'
+import { alternativesOf, withoutResources, type SyncItem } from '../../domain/sync/syncItem'
 import type { SyncStatus } from '../../domain/sync/syncRecord'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import { selectStatus } from '../core/connection/selectors'
 import type { AppThunk, RootState } from '../types'
 import { selectHasSpaceFor } from './sceneSpace'
-import {
-    selectRequiredItems,
-    selectSyncRecord,
-    selectSyncStatus,
-} from './selectors'
+import { selectRequiredItems, selectSyncRecord, selectSyncStatus } from './selectors'
 import { recordsUpdated } from './syncRecordsSlice'
 
 /** These end by themselves or with a step that the owner takes elsewhere, so each round tries again. */

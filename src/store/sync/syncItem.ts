@@ -1,26 +1,17 @@
 import { firesOnTime } from '../../domain/sync/compare'
 import { oneOffTimingOf } from '../../domain/sync/oneOffProgress'
 import { resolveTags } from '../../domain/sync/resolveTags'
-import {
-    canFire,
-    isAutomation,
-    lightIdsOf,
-    type BridgeResource,
-} from '../../domain/sync/resource'
-import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
-import {
-    hasEnded,
-    isStillInSync,
-    needsAttention,
-    type SyncStatus,
-} from '../../domain/sync/syncRecord'
-import { isMainPart, withoutRepeat } from '../../domain/sync/tag'
+import { canFire, isAutomation, lightIdsOf, type BridgeResource } from '../../domain/sync/resource'
+import { atLevel, withoutResources, type SyncItem } from '../../domain/sync/syncItem'
+import { hasEnded, isStillInSync, needsAttention, type SyncStatus } from '../../domain/sync/syncRecord'
+import { isMainPart, isSupportingPart, withoutRepeat } from '../../domain/sync/tag'
 import { bridgeNow } from '../core/bridgeResources/calendar'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
 import { selectIsWaitingForRetry } from './failures'
+import { reconcileOrFallBack, selectCanUpgrade } from './fallbacks'
+import type { ItemKind } from './itemKind'
 import { reconcile, selectActualResources } from './reconcile'
-import { reconcileMakingSpace } from './sceneSpace'
 import { selectSyncRecord } from './selectors'
 import { ended, idle, selectProgress } from './settle'
 import { recordUpdated } from './syncRecordsSlice'

@@ -1,9 +1,5 @@
-import {
-    tidied,
-    withException,
-    withoutException,
-    withPause,
-} from '../../../domain/schedules/exceptions'
+import { tidied, withException, withoutException, withPause } from '../../../domain/schedules/exceptions'
+import { pauseOn } from '../../../domain/schedules/firing'
 import type { Alarm, AlarmException } from '../../../domain/schedules/schedule'
 import { shiftDate, wallTimeAt } from '../../../domain/time/wallTime'
 import { bridgeNow, selectZone } from '../../core/bridgeResources/calendar'

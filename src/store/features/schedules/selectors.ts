@@ -1,37 +1,19 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import { sortBy, uniqBy } from 'es-toolkit'
-import {
-    scheduleView,
-    type ScheduleView,
-} from '../../../domain/schedules/scheduleView'
+import { runningFade, type RunningFade } from '../../../domain/schedules/midFiring'
+import { heldVersion } from '../../../domain/schedules/scheduleSyncItem'
+import { scheduleView, type ScheduleView } from '../../../domain/schedules/scheduleView'
 import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
-import {
-    possibleFirings,
-    type PossibleFirings,
-} from '../../../domain/sync/possibleFirings'
-import {
-    isAutomation,
-    keyOf,
-    type Automation,
-} from '../../../domain/sync/resource'
+import { possibleFirings, type PossibleFirings } from '../../../domain/sync/possibleFirings'
+import { isAutomation, keyOf, type Automation } from '../../../domain/sync/resource'
 import { NEW_RECORD, statusOf } from '../../../domain/sync/syncRecord'
-import { isMainPart, tagPrefixFor, tagPrefixOf } from '../../../domain/sync/tag'
-import {
-    selectCalendar,
-    selectPlausibleSkewMs,
-} from '../../core/bridgeResources/calendar'
-import {
-    selectHeld,
-    selectResources,
-} from '../../core/bridgeResources/selectors'
+import { isMainPart, isSupportingPart, tagPrefixFor, tagPrefixOf } from '../../../domain/sync/tag'
+import { selectCalendar, selectPlausibleSkewMs } from '../../core/bridgeResources/calendar'
+import { selectHeld, selectResources } from '../../core/bridgeResources/selectors'
 import { selectSchedules } from '../../core/userData/selectors'
-import {
-    selectItem,
-    selectSyncRecord,
-    selectSyncRecords,
-} from '../../sync/selectors'
+import { selectItem, selectSyncRecord, selectSyncRecords } from '../../sync/selectors'
 import type { RootState } from '../../types'
-import { selectScheduleItems } from './entries'
+import { selectScheduleEntry, selectScheduleItems } from './entries'
 import { scheduleKind } from './syncItems'
 
 // The instant is no argument of this selector, whose caches would keep every second asked for.
