@@ -1,4 +1,5 @@
 import { isEqual, isPlainObject, union } from 'es-toolkit'
+import { isSleepTimer } from '../../src/domain/schedules/sleepTimer'
 import type { UserData } from '../../src/domain/userData/userData'
 
 /** The owner's edits, kept apart from the app. Items go by their id, and other parts of the user data by their name. */
@@ -11,6 +12,8 @@ export interface EditLog {
     ) => Promise<void>
     /** Deleting a preset or a group rightly changes whatever refers to it. */
     allowChangesAround: (deletedId: string) => void
+    /** For an edit whose result the app works out. */
+    allowChangesTo: (id: string) => void
     /** An import rightly undoes any edit. */
     allowAllChanges: () => void
     /** Lists what differs from the owner's edits, then starts afresh from this user data. */
@@ -24,6 +27,7 @@ interface Version {
 export function createEditLog(initial: UserData): EditLog {
     let allowed = versionsIn(initial)
     let deletedIds: string[] = []
+    let changedIds: string[] = []
     let areAllAllowed = false
     const versionsOf = (id: string): Version[] =>
         allowed.get(id) ?? [{ value: null }]
@@ -52,6 +56,9 @@ export function createEditLog(initial: UserData): EditLog {
         allowChangesAround(deletedId) {
             deletedIds.push(deletedId)
         },
+        allowChangesTo(id) {
+            changedIds.push(id)
+        },
         allowAllChanges() {
             areAllAllowed = true
         },
@@ -62,13 +69,14 @@ export function createEditLog(initial: UserData): EditLog {
                 [...current.keys()],
             ).flatMap((id) => {
                 const actual = current.get(id)?.[0]?.value ?? null
-                if (areAllAllowed || isAllowed(id, actual)) return []
+                if (areAllAllowed || changedIds.includes(id) || isAllowed(id, actual)) return []
                 return [
                     `${id} is ${JSON.stringify(actual)}, but was saved as ${JSON.stringify(versionsOf(id))}`,
                 ]
             })
             allowed = current
             deletedIds = []
+            changedIds = []
             areAllAllowed = false
             return differences
         },
@@ -77,7 +85,9 @@ export function createEditLog(initial: UserData): EditLog {
 
 function versionsIn(userData: UserData): Map<string, Version[]> {
     const versions = new Map<string, Version[]>()
-    for (const [name, part] of Object.entries<unknown>({ ...userData })) {
+    // A sleep timer leaves the user data by itself.
+    const schedules = userData.schedules.filter((each) => !isSleepTimer(each))
+    for (const [name, part] of Object.entries<unknown>({ ...userData, schedules })) {
         if (Array.isArray(part) && part.every(hasId))
             for (const item of part) versions.set(item.id, [{ value: item }])
         else versions.set(name, [{ value: part }])

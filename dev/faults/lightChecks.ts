@@ -1,8 +1,11 @@
-import { pull, sortBy, uniq } from 'es-toolkit'
-import { MINUTE } from '../../src/domain/time/time'
+import { groupBy, pull, sortBy, uniq, windowed } from 'es-toolkit'
+import { DAY, MINUTE } from '../../src/domain/time/time'
 import type { LoggedLightChange } from '../fake-bridge/simulation/model'
 import type { ExpectedDelivery } from './expectation/expectation'
 import type { Week } from './week'
+
+/** A fade is shorter by the seconds in which its lights get to their minimum. */
+const FADE_TOLERANCE_MS = 8000
 
 // Each of these gives a line for each failure.
 
@@ -12,6 +15,7 @@ export function didExactly(week: Week, expected: ExpectedDelivery[]): string[] {
     return [
         ...missing.map(describeMissing),
         ...unexpected.map(describeUnexpected),
+        ...fadesStartFromWhereLightsAre(week),
         ...noFadeStalled(week),
     ]
 }
@@ -30,9 +34,7 @@ export function didOldOrNew(
     next: ExpectedDelivery[],
 ): string[] {
     const missingLooks = (expected: ExpectedDelivery[]): ExpectedDelivery[] =>
-        match(week, expected).missing.filter(
-            (each) => !isStartOfFade(each) && !each.isRepeat,
-        )
+        match(week, expected).missing
     const idsWithoutOld = uniq(missingLooks(old).map(({ lightId }) => lightId))
     return [
         ...missingLooks(next)
@@ -46,11 +48,11 @@ export function didOldOrNew(
 function noFadeStalled({ deliveries, isChecked }: Week): string[] {
     const goesOn = (start: LoggedLightChange): boolean =>
         deliveries.some(
-            ({ lightId, at, transitionMs }) =>
+            ({ lightId, at, state, transitionMs }) =>
                 lightId === start.lightId &&
                 at > start.at &&
                 at < start.at + MINUTE &&
-                transitionMs >= MINUTE,
+                (isFade({ transitionMs }) || !state.on),
         )
     return deliveries
         .filter(
@@ -58,6 +60,22 @@ function noFadeStalled({ deliveries, isChecked }: Week): string[] {
                 isStartOfFade(each) && !goesOn(each) && isChecked(each.at),
         )
         .map((start) => `A fade went no further than ${describe(start)}`)
+}
+
+/** No lit light is put at its minimum, and no dark one fades in without that. */
+function fadesStartFromWhereLightsAre({ deliveries, isChecked }: Week): string[] {
+    return Object.values(groupBy(deliveries, ({ lightId }) => lightId))
+        .flatMap((ofLight) => windowed(ofLight, 2))
+        .flatMap(([before, next]) => {
+            // Two schedules within seconds of each other can overtake one another.
+            if (!before || !next || !isChecked(next.at) || next.at - before.at < MINUTE / 2) return []
+            const isWrong = before.state.on ? isStartOfFade(next) : isFade(next) && next.state.on
+            return isWrong ? `A fade began wrongly with ${describe(next)}` : []
+        })
+}
+
+function isFade({ transitionMs }: { transitionMs: number }): boolean {
+    return transitionMs > 2 * FADE_TOLERANCE_MS
 }
 
 function isStartOfFade({
@@ -69,13 +87,15 @@ function isStartOfFade({
 
 /** Pairs each expected delivery with a real one, and gives what is left of both. */
 function match(
-    { deliveries, isChecked }: Week,
+    { deliveries, isChecked, closedAt }: Week,
     expected: ExpectedDelivery[],
 ): { missing: ExpectedDelivery[]; unexpected: LoggedLightChange[] } {
     const unexpected = [...deliveries]
     const missing: ExpectedDelivery[] = []
+    // An alarm that fired before its last edit can take up to a day to end.
+    const mayBeEarlierEnd = ({ at, state }: LoggedLightChange): boolean => !state.on && at < closedAt + DAY
     for (const each of sortBy(expected, [
-        ({ isRepeat = false }) => isRepeat,
+        ({ isOptional = false }) => isOptional,
         'toleranceMs',
         'at',
     ])) {
@@ -84,8 +104,8 @@ function match(
         else missing.push(each)
     }
     return {
-        missing: missing.filter(({ at }) => isChecked(at)),
-        unexpected: unexpected.filter(({ at }) => isChecked(at)),
+        missing: missing.filter(({ at, startedAt, isOptional }) => !isOptional && isChecked(startedAt) && isChecked(at)),
+        unexpected: unexpected.filter((each) => isChecked(each.at) && !mayBeEarlierEnd(each)),
     }
 }
 
@@ -94,7 +114,7 @@ function fulfils(real: LoggedLightChange, expected: ExpectedDelivery): boolean {
     return (
         real.lightId === expected.lightId &&
         Math.abs(real.at - expected.at) <= expected.toleranceMs &&
-        real.transitionMs === expected.transitionMs &&
+        Math.abs(real.transitionMs - expected.transitionMs) <= (isFade(expected) ? FADE_TOLERANCE_MS : 0) &&
         real.state.on === on &&
         real.state.bri === bri &&
         real.state.ct === ct

@@ -1,17 +1,10 @@
 import type { LightAction } from '../../src/domain/lights/target'
 import type { Preset } from '../../src/domain/presets/preset'
-import type {
-    Alarm,
-    AlarmTrigger,
-    OneOffEvent,
-    Timer,
-} from '../../src/domain/schedules/schedule'
-import {
-    MINUTE,
-    MINUTES_PER_DAY,
-    timeAt,
-    WEEKDAYS,
-} from '../../src/domain/time/time'
+import { hasUsableEnd } from '../../src/domain/schedules/end'
+import { withException, withPause } from '../../src/domain/schedules/exceptions'
+import { nominalTime, type Alarm, type AlarmEnd, type AlarmTrigger, type OneOffEvent, type Timer } from '../../src/domain/schedules/schedule'
+import { MINUTE, MINUTES_PER_DAY, timeAt, WEEKDAYS } from '../../src/domain/time/time'
+import { shiftDate, shiftWallTime } from '../../src/domain/time/wallTime'
 import { selectGroups } from '../../src/store/core/home/selectors'
 import { selectPresets } from '../../src/store/core/userData/selectors'
 import { allLightIds, anyTarget } from './lightSteps'
@@ -81,26 +74,57 @@ export function anyPreset(run: FaultRun): Preset {
     }
 }
 
-export function anyAlarm(run: FaultRun): Alarm {
+function anyFade({ random }: FaultRun): { fadeMin: number; isSunrise: boolean } {
+    return { fadeMin: random.flip() ? 0 : random.between(1, 30), isSunrise: random.flip() }
+}
+
+function anyEnd({ random }: FaultRun): AlarmEnd {
+    const ends: AlarmEnd[] = [
+        { kind: 'after', minutes: random.between(1, 720) },
+        { kind: 'time', time: timeAt(random.between(0, MINUTES_PER_DAY)) },
+        { kind: 'dusk' },
+        { kind: 'dawn' },
+    ]
+    return random.pick(ends) ?? { kind: 'dawn' }
+}
+
+export function anyAlarm(run: FaultRun, fixed: Partial<Alarm> = {}): Alarm {
     const { random } = run
-    return {
+    const trigger = anyTrigger(run)
+    const alarm: Alarm = {
         kind: 'alarm',
         id: anyId(run, 'alarm'),
         enabled: true,
+        name: anyName(run),
         action: anyAction(run),
-        trigger: anyTrigger(run),
+        trigger,
         weekdays: random.some(WEEKDAYS),
-        fadeMin: random.flip() ? 0 : random.between(1, 30),
+        onlyWhenDark: trigger.kind === 'time' && random.between(0, 3) === 0,
+        ...anyFade(run),
+        ...fixed,
     }
+    const withEnd = { ...alarm, end: anyEnd(run) }
+    return random.flip() && hasUsableEnd(withEnd) ? withEnd : alarm
 }
 
 /** An alarm that fades to a preset, which takes the most requests to write. */
 export function anyWakeUp(run: FaultRun): Alarm {
-    return {
-        ...anyAlarm(run),
+    return anyAlarm(run, {
         action: anyPresetAction(run) ?? anyAction(run),
         fadeMin: run.random.between(1, 30),
-    }
+    })
+}
+
+/** The alarm with a skip, a move by up to 90 minutes, or a pause in the coming days. */
+export function withAnyException({ random, clock }: FaultRun, alarm: Alarm): Alarm {
+    const date = shiftDate(new Date(clock.now()).toISOString().slice(0, 10), random.between(1, 4))
+    const usual = { date, time: nominalTime(alarm.trigger) }
+    const changed = [
+        withException(alarm, { date, movedTo: null }),
+        withException(alarm, { date, movedTo: shiftWallTime(usual, random.between(-90, 90)) }),
+        withPause(alarm, { from: date, until: shiftDate(date, random.between(1, 9)) }),
+    ]
+    return random.pick(changed) ?? alarm
 }
 
 export function anyEvent(run: FaultRun): OneOffEvent {
@@ -110,6 +134,7 @@ export function anyEvent(run: FaultRun): OneOffEvent {
         id: anyId(run, 'event'),
         enabled: true,
         action: anyAction(run),
+        ...anyFade(run),
         at: new Date(minute * MINUTE).toISOString(),
     }
 }
@@ -121,6 +146,7 @@ export function anyTimer(run: FaultRun): Timer {
         id: anyId(run, 'timer'),
         enabled: true,
         action: anyAction(run),
+        ...anyFade(run),
         durationSec: minutes * 60,
         endsAt: new Date(run.clock.now() + minutes * MINUTE).toISOString(),
     }

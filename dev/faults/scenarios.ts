@@ -3,10 +3,7 @@ import { isConflict, type SyncStatus } from '../../src/domain/sync/syncRecord'
 import { MINUTE, SECOND } from '../../src/domain/time/time'
 import { selectSchedules } from '../../src/store/core/userData/selectors'
 import { exportBackup } from '../../src/store/features/backup/export'
-import {
-    deleteSchedule,
-    saveSchedule,
-} from '../../src/store/features/schedules/manage'
+import { deleteSchedule, saveSchedule } from '../../src/store/features/schedules/manage'
 import { selectScheduleViews } from '../../src/store/features/schedules/selectors'
 import { selectSyncRecords } from '../../src/store/sync/selectors'
 import { rewriteItems } from '../../src/store/sync/syncBridge'
@@ -15,9 +12,9 @@ import { expectDeliveries } from './expectation'
 import { CLOCK_JUMPS_MS } from './faultSteps'
 import { didAtLeast, didExactly, didOldOrNew } from './lightChecks'
 import { ODD_REPLIES, startOddReply } from './oddReplies'
-import { anyAlarm, anyEvent, anyTimer, anyWakeUp } from './randomItems'
+import { anyAlarm, anyEvent, anyTimer, anyWakeUp, withAnyException } from './randomItems'
 import { assertNone, type FaultRun } from './run'
-import { reopen, sync } from './settle'
+import { idsThatFellBack, reopen, sync } from './settle'
 import { importFile, save } from './userDataSteps'
 import { closeForAWeek, setupOf } from './week'
 
@@ -36,6 +33,7 @@ function idsThatRead(
 async function addSchedules(run: FaultRun): Promise<void> {
     for (const anySchedule of [anyAlarm, anyEvent, anyTimer])
         await save(run, anySchedule(run))
+    await save(run, withAnyException(run, anyWakeUp(run)))
     await sync(run)
 }
 
@@ -56,7 +54,7 @@ async function takeBackAll(run: FaultRun): Promise<void> {
 
 /** The app is killed in the midst of faults. Whatever read active then must fire. */
 export const killAtOnce: Scenario = async (run) => {
-    const [setup, activeIds] = [setupOf(run), idsThatRead('active', run)]
+    const [setup, activeIds] = [setupOf(run), difference(idsThatRead('active', run), idsThatFellBack(run))]
     const week = await closeForAWeek(run)
     const promised = expectDeliveries(setup, week.days).filter(({ itemId }) =>
         activeIds.includes(itemId),

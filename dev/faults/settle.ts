@@ -4,7 +4,8 @@ import { saveNow } from '../../src/store/core/persistence/savedData'
 import { selectSchedules } from '../../src/store/core/userData/selectors'
 import { stopEffect } from '../../src/store/features/effects/session'
 import { retryFailedSchedules } from '../../src/store/features/schedules/manage'
-import { syncBridge } from '../../src/store/sync/syncBridge'
+import { selectSyncRecord } from '../../src/store/sync/selectors'
+import { rewriteItems, syncBridge } from '../../src/store/sync/syncBridge'
 import { CHECKS } from './checks'
 import { assertNone, type FaultRun } from './run'
 
@@ -21,6 +22,13 @@ export async function reopen(run: FaultRun): Promise<void> {
     await sync(run)
 }
 
+/** The items of which the bridge holds a simpler version, since it refused a rule. */
+export function idsThatFellBack({ app }: FaultRun): string[] {
+    return selectSchedules(app.state())
+        .map(({ id }) => id)
+        .filter((id) => selectSyncRecord(app.state(), id).fallback)
+}
+
 /** Lets every fault pass, does what the banners ask for, and checks the app and the bridge. */
 export async function settleAndCheck(run: FaultRun): Promise<void> {
     const { app, bridge, clock } = run
@@ -29,6 +37,7 @@ export async function settleAndCheck(run: FaultRun): Promise<void> {
     await app.dispatch(stopEffect())
     await app.dispatch(saveNow())
     await app.dispatch(retryFailedSchedules())
+    await app.dispatch(rewriteItems(idsThatFellBack(run)))
 
     // The checks need a moment at which nothing is firing.
     const isFiring = (): boolean =>

@@ -1,12 +1,12 @@
 import { dueAt } from '../../src/domain/schedules/schedule'
-import { findTag, tagPrefixFor, tagPrefixOf } from '../../src/domain/sync/tag'
+import { findTag, isStoredPart, tagPrefixFor, tagPrefixOf } from '../../src/domain/sync/tag'
 import type { FakeBridge } from '../fake-bridge/fakeBridge'
 import type { FaultRun } from './run'
 
 interface Tagged {
     list: string
     tag: string
-    /** A scene that no schedule or rule recalls. */
+    /** A scene that no schedule or rule recalls or stores. */
     isUnused: boolean
 }
 
@@ -15,7 +15,7 @@ function taggedOn(bridge: FakeBridge): Tagged[] {
     return lists.flatMap((list) =>
         Object.values<object>(bridge[list]()).flatMap((resource) => {
             const tag = findTag(JSON.stringify(resource))
-            const isUnused = 'locked' in resource && !resource.locked
+            const isUnused = 'locked' in resource && !resource.locked && !isStoredPart({ tag })
             return tag === null ? [] : { list, tag, isUnused }
         }),
     )

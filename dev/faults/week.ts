@@ -22,6 +22,7 @@ export interface Week {
     deliveries: LoggedLightChange[]
     /** The noon of each day that can have a part in it. */
     days: TZDate[]
+    closedAt: number
     isChecked: (instant: number) => boolean
 }
 
@@ -48,7 +49,8 @@ export async function closeForAWeek({
 }: FaultRun): Promise<Week> {
     killApp()
     const today = set(new TZDate(clock.now(), TIME_ZONE), NOON)
-    const from = clock.now() + UNCHECKED_START_MS
+    const closedAt = clock.now()
+    const from = closedAt + UNCHECKED_START_MS
     const to = from + 7 * DAY
     const earlierCount = bridge.deliveries().length
     await clock.delay(to + UNCHECKED_END_MS - clock.now())
@@ -59,6 +61,7 @@ export async function closeForAWeek({
     return {
         deliveries,
         days: range(-1, 10).map((days) => addDays(today, days)),
+        closedAt,
         isChecked: (at) => from <= at && at <= to && !isNearClockChange(at),
     }
 }

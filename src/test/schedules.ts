@@ -116,6 +116,27 @@ export function firingsOf(bridge: FakeBridge, lightId = WARDROBE) {
         .map(({ at }) => at)
 }
 
+const BERLIN_TIME = new Intl.DateTimeFormat('en-GB', {
+    timeZone: 'Europe/Berlin',
+    weekday: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+})
+
+/** "Wed 07:00", to the nearest minute. */
+export function inBerlin(instant: number) {
+    return BERLIN_TIME.format(instant + 30_000)
+}
+
+/** Each time that a light, dark at first, went on or off: "Wed 07:00 on". */
+export function switchingsOf(bridge: FakeBridge, lightId = WARDROBE) {
+    return bridge
+        .deliveries()
+        .filter((each) => each.lightId === lightId)
+        .filter(({ state }, index, all) => state.on !== (all[index - 1]?.state.on ?? false))
+        .map(({ at, state }) => `${inBerlin(at)} ${state.on ? 'on' : 'off'}`)
+}
+
 /** The writes that the bridge gets during some work. */
 export async function writesDuring(
     bridge: FakeBridge,

@@ -4,7 +4,7 @@ import type { LightAction, Target } from '../../../src/domain/lights/target'
 import type { ExpectedDelivery, Setup } from './expectation'
 
 /** What the bridge takes where a command names no transition. */
-const DEFAULT_TRANSITION_MS = 400
+export const DEFAULT_TRANSITION_MS = 400
 
 export type Command = Pick<
     ExpectedDelivery,
@@ -35,7 +35,7 @@ export function isPlug(lightId: string, { lights }: Setup): boolean {
 }
 
 /** It takes the brightness and the white of the run's presets only without a transition. */
-export function isIkea(lightId: string, { lights }: Setup): boolean {
+function isIkea(lightId: string, { lights }: Setup): boolean {
     return lights[lightId]?.manufacturername === 'IKEA of Sweden'
 }
 

@@ -20,12 +20,14 @@ export interface ExpectedDelivery {
     itemId: string
     lightId: string
     at: number
+    /** When the firing that it belongs to began. */
+    startedAt: number
     toleranceMs: number
     /** What is left out is not checked. */
     state: Pick<Look, 'on' | 'bri' | 'ct'>
     transitionMs: number
-    /** The same command again, in case the first only ended a colour loop. */
-    isRepeat?: boolean
+    /** It depends on the light's state, or only repeats a command. */
+    isOptional?: boolean
 }
 
 /** What one feature makes the lights do on these days, each given by its noon. */

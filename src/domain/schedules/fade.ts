@@ -9,7 +9,7 @@ import { fitChange, hasColor, withoutColor } from '../lights/lightChange'
 import type { Layout } from '../lights/target'
 import { SECOND } from '../time/time'
 
-const DEEP_RED: Xy = [0.675, 0.322]
+const DEEP_RED: Xy = [0.67, 0.32]
 const AMBER: Xy = [0.57, 0.405]
 /** A sunrise heads from deep red for this colour, and so is amber when it turns. */
 const GOLD: Xy = [0.5, 0.46]

@@ -1,6 +1,9 @@
 import { anAlarm, anEvent } from '../../test/builders'
-import { nextFiring } from './firing'
+import { atTime, aWakeUp } from '../../test/schedules'
 import { DAY } from '../time/time'
+import { withPause } from './exceptions'
+import { firingsBetween, nextFiring } from './firing'
+import type { Alarm } from './schedule'
 
 const CALENDAR = {
     zone: { name: 'Europe/Berlin', offsetMin: 60, isFixed: false },
@@ -62,4 +65,23 @@ it('is never for an event whose time has come', () => {
     const event = anEvent()
 
     expect(nextTime(event, CALENDAR, Date.parse(event.at))).toBeNull()
+})
+
+describe('the firings between two instants', () => {
+    const NIGHT = aWakeUp({ ...atTime('22:00'), end: { kind: 'time', time: '01:00' } })
+    const onTuesday = (alarm: Alarm) =>
+        firingsBetween(alarm, CALENDAR, tuesdayAt('00:00'), tuesdayAt('00:00') + DAY)
+
+    it('each have their start, fade and end, also one that began the day before', () => {
+        expect(onTuesday(NIGHT)).toMatchObject([
+            { date: '2027-01-11', endsAt: tuesdayAt('01:00') },
+            { startsAt: tuesdayAt('21:30'), fadeEndsAt: tuesdayAt('22:00'), endsAt: tuesdayAt('01:00') + DAY },
+        ])
+    })
+
+    it('leave out the days of a pause', () => {
+        const paused = withPause(NIGHT, { from: '2027-01-12', until: '2027-01-13' })
+
+        expect(onTuesday(paused)).toMatchObject([{ date: '2027-01-11' }])
+    })
 })

@@ -31,6 +31,8 @@ export interface PlanContext {
     daylightId: string
     /** What lies before this instant is over, and needs nothing on the bridge. */
     plannedAt: number
+    /** There are so many alarms that each must make do with as few rules as it can. */
+    savesRules: boolean
 }
 
 /** Some resources, and what the main rule must do to set them going. */

@@ -22,8 +22,8 @@ import { leadSec } from './timings'
 import { triggerOf } from './trigger'
 
 const MAX_ACTIONS_PER_RULE = 8
-/** Twenty alarms of four lights must fit into half of a bridge's 250 rules. */
-const RULE_BUDGET = 6
+/** So many alarms of four lights fit into half of a bridge's 250 rules with seven each. Twenty need six. */
+export const MANY_ALARMS = 16
 
 /**
  * A schedule as rules that act on a trigger. First one rule for each light puts it at its
@@ -39,7 +39,7 @@ export function ruleResources(
     const tag = (part: string): string => tagFor(schedule.id, part)
     const isAlarm = schedule.kind === 'alarm'
     const trigger = triggerOf(schedule, fade, context)
-    const colors = delayed(colorStage(schedule, fade), tag(TIMERS.colors), fade.colorsAfterSec)
+    const colors = delayed(colorStage(schedule, fade, context), tag(TIMERS.colors), fade.colorsAfterSec)
     // A timer or an event switches its plugs by its own schedule.
     const plugs = isAlarm
         ? delayed(sceneStage(tag(PARTS.plugs), fade.plugs), tag(TIMERS.plugs), fade.lengthSec)
@@ -109,11 +109,11 @@ function storeStage(tag: string, fade: Fade): Stage {
 }
 
 // A scene also lights what someone has switched off since the start, and a sunrise turns
-// minutes after that. So a rule sends its colours, unless the end needs that rule.
-function colorStage(schedule: Schedule, { colors, start }: Fade): Stage {
+// minutes after that. So a rule sends its colours, unless rules are short.
+function colorStage(schedule: Schedule, { colors }: Fade, { savesRules }: PlanContext): Stage {
     const tag = tagFor(schedule.id, PARTS.colors)
     const actionLists = chunk(setLights(colors), MAX_ACTIONS_PER_RULE)
-    const isBudgetSpent = hasEndRule(schedule) && Object.keys(start).length + 2 >= RULE_BUDGET
+    const isBudgetSpent = savesRules && hasEndRule(schedule)
     if (!schedule.isSunrise || isBudgetSpent || actionLists.length === 0)
         return sceneStage(tag, mapValues(colors, (color) => ({ on: true, ...color })))
 

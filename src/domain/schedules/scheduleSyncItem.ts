@@ -20,6 +20,7 @@ export interface ScheduleContext {
     lacksZone: boolean
     /** The bridge's rules know delays and time windows. */
     canUseRules: boolean
+    savesRules: boolean
     /** Null where the bridge cannot follow the sun. */
     daylight: Daylight | null
 }
@@ -37,7 +38,7 @@ export function scheduleSyncItem(
     context: ScheduleContext,
     plannedAt: number,
 ): ScheduleItem {
-    const { presets, layout, zone, daylight, canUseRules } = context
+    const { presets, layout, zone, daylight, canUseRules, savesRules } = context
     const { id, enabled, action } = schedule
     const changes = enabled ? withLoopsEnded(actionChanges(action, presets, layout), layout) : {}
     const versions = isEmptyObject(changes)
@@ -48,6 +49,7 @@ export function scheduleSyncItem(
               zone,
               plannedAt,
               canUseRules,
+              savesRules,
               daylightId: daylight?.sensorId ?? '',
               knowsDaylight: daylight?.hasLocation ?? false,
           })

@@ -30,6 +30,8 @@ export function resolveTags(
             return { ...part, sceneId: idOf('scene', part.sceneId) }
         if ('sensorId' in part)
             return { ...part, sensorId: idOf('sensor', part.sensorId) }
+        if ('scheduleId' in part)
+            return { ...part, scheduleId: idOf('schedule', part.scheduleId) }
         return part
     }
 

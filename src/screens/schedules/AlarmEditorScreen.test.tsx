@@ -2,47 +2,38 @@ import { screen } from '@testing-library/react-native'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm } from '../../test/builders'
 import { pick, slideTo, tapLabel, tapText } from '../../test/gestures'
-import {
-    aDuskAlarm,
-    editAndSync,
-    heldBy,
-    NOTHING_HELD,
-    ownPath,
-    patternsOn,
-    saveSunrise,
-} from '../../test/schedules'
+import { aDuskAlarm, aWakeUp, editAndSync, heldBy, NOTHING_HELD, ownSceneIds, patternsOn, saveSunrise } from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
-it('writes a wake-up with its time, weekdays and fade to the bridge', async () => {
-    const { app, bridge, openApp } = await aPairedInstall()
-    await editAndSync(app, saveSunrise())
+it('writes an alarm with its time, weekdays and fade to the bridge', async () => {
+    const { bridge, openApp } = await aPairedInstall()
     await openApp('/schedules')
 
-    await tapLabel('New alarm')
+    await tapText('Blank')
     await pick('Time', '06:45')
+    await chooseLight('Off, Bedroom')
     await tapLabel('Saturday')
-    await slideTo('Fade in', 20)
+    await slideTo('Fade out', 20)
     await tapText('Save')
 
-    expect(
-        await screen.findByText(/^in 11 h 4\d min · 20 min fade$/),
-    ).toBeOnTheScreen()
-    expect(patternsOn(bridge)).toEqual(['W126/T06:24:55', 'W126/T06:25:00'])
+    await screen.findByText('Skip next')
+    expect(screen.getByText('Fades out tomorrow from 06:25 to 06:45')).toBeOnTheScreen()
+    expect(patternsOn(bridge)).toEqual(['W126/T06:24:55'])
 })
 
 it('writes an alarm that fades chosen lights out', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp('/schedules')
 
-    await tapLabel('New alarm')
+    await tapText('Blank')
     await chooseLight('Only Floor lamp')
     await tapLabel('Off, Floor lamp')
     await slideTo('Fade out', 10)
     await tapText('Save')
 
-    await screen.findByText(/10 min fade$/)
-    expect(bridge.call('GET', ownPath(bridge, 'scenes'))).toHaveProperty(
+    await screen.findByText('Skip next')
+    expect(bridge.call('GET', `/scenes/${ownSceneIds(bridge).at(-1) ?? ''}`)).toHaveProperty(
         'lightstates',
         { 1: { on: false, transitiontime: 6000 } },
     )
@@ -70,19 +61,27 @@ it('starts the week as the phone does', async () => {
     expect(first).toHaveAccessibleName('Sunday')
 })
 
-it('says when the alarm first fires if today’s fade would already have begun', async () => {
+it('says that today’s fade takes the time that is left', async () => {
     const { openApp } = await aPairedInstall()
-    await openApp('/alarm')
+    await openApp('/alarm?start=wakeUp')
+
+    await chooseLight('Reading, Bedroom')
     await pick('Time', '19:20')
-    await screen.findByText('First fires: Today, 19:20')
 
-    await slideTo('Fade in', 30)
+    expect(await screen.findByText(/^Brightens today from 19:0\d to 19:20$/)).toBeOnTheScreen()
+})
 
-    expect(
-        await screen.findByText(
-            'The next fade would already have begun. First fires: Tomorrow, 19:20',
-        ),
-    ).toBeOnTheScreen()
+it('refuses an end that lies in the fade', async () => {
+    const { app, openApp } = await aPairedInstall()
+    await editAndSync(app, saveSunrise(), saveSchedule(aWakeUp()))
+    await openApp('/alarm?id=alarm')
+
+    await tapLabel('Then off: No, stay on')
+    await tapText('At a time')
+    await pick('Off at', '06:45')
+    await tapText('Save')
+
+    expect(await screen.findByText(/^Pick an end that is neither/)).toBeOnTheScreen()
 })
 
 it('keeps the picked time after a look at dusk', async () => {

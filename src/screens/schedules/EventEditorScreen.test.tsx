@@ -4,20 +4,9 @@ import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anEvent } from '../../test/builders'
-import {
-    flipSwitch,
-    openTab,
-    pick,
-    tapLabel,
-    tapText,
-} from '../../test/gestures'
-import {
-    editAndSync,
-    FLOOR_LAMP,
-    heldBy,
-    NOTHING_HELD,
-    patternsOn,
-} from '../../test/schedules'
+import { flipSwitch, openTab, pick, tapLabel, tapText } from '../../test/gestures'
+import { editAndSync, FLOOR_LAMP, heldBy, NOTHING_HELD, patternsOn } from '../../test/schedules'
+import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('Event fires', async () => {
@@ -26,9 +15,11 @@ it('Event fires', async () => {
     await openTab('Schedules')
     await tapText('Events')
     await tapLabel('New event')
+    await chooseLight('Off, All lights')
     await pick('Time', '19:02')
     await tapText('Save')
-    await screen.findByText(/^in \d min$/)
+    await screen.findByText('Made by others')
+    await screen.findByText(/^Turns off today at 19:02, in \d min$/)
     await quitApp()
     expect(bridge.light(FLOOR_LAMP).on).toBe(true)
 
@@ -55,6 +46,7 @@ it('Past event rejected', async () => {
 it('takes back "Not saved" once the event is saved', async () => {
     const { openApp } = await aPairedInstall()
     await openApp('/event')
+    await chooseLight('Off, All lights')
     await pick('Time', '18:59')
     await tapText('Save')
     await screen.findByText(/^Not saved/)
@@ -98,12 +90,14 @@ it('takes a picked time as the home’s, and says so to a phone in another zone'
     await openApp('/schedules')
     await tapText('Events')
     await tapLabel('New event')
+    await chooseLight('Off, All lights')
 
     await pick('Time', '21:06')
     expect(screen.getByText('Home time (Berlin)')).toBeOnTheScreen()
     await tapText('Save')
 
-    await screen.findByText(/^in 2 h \d min$/)
+    await screen.findByText('Made by others')
+    await screen.findByText(/at 21:06, in 2 h \d min$/)
     expect(patternsOn(bridge)).toEqual(['2027-01-12T21:06:00'])
 })
 

@@ -24,7 +24,7 @@ import {
 import { aPairedInstall } from '../../test/wholeApp'
 import type { TestHarnessOptions } from '../../test/harness'
 
-const UNTIL_MORNING = /^in (12 h|11 h 5\d min)$/
+const UNTIL_MORNING = /^Turns off tomorrow at 07:00, in (12 h|11 h 5\d min)$/
 const BANNER = '1 schedule could not be written to the bridge.'
 
 async function anInstallWithAlarm(options?: TestHarnessOptions) {

@@ -1,19 +1,13 @@
 import { screen } from '@testing-library/react-native'
 import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
-import { slideTo, tapLabel, tapText } from '../../test/gestures'
-import {
-    editAndSync,
-    heldBy,
-    saveSunrise,
-    settleAt,
-    WARDROBE,
-} from '../../test/schedules'
+import { slideTo, tapText } from '../../test/gestures'
+import { requestTo, type TestHarnessOptions } from '../../test/harness'
+import { editAndSync, heldBy, saveSunrise, settleAt, WARDROBE } from '../../test/schedules'
+import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
-import type { TestHarnessOptions } from '../../test/harness'
-import { requestTo } from '../../test/harness'
 
-const TODAYS_DUSK = /^Dusk today: about 15:4\d$/
+const TODAYS_DUSK = /^Dusk is 30 min before sunset\. Today that is about 15:4\d\.$/
 
 async function anInstallWithPreset(options?: TestHarnessOptions) {
     const install = await aPairedInstall(options)
@@ -21,7 +15,8 @@ async function anInstallWithPreset(options?: TestHarnessOptions) {
 
     async function startDuskAlarm() {
         const app = await install.openApp('/schedules')
-        await tapLabel('New alarm')
+        await tapText('Blank')
+        await chooseLight('Sunrise, Bedroom')
         await tapText('Dusk')
         return app
     }
@@ -36,7 +31,8 @@ it('fires a dusk alarm after its delay with the app unmounted', async () => {
     await screen.findByText(TODAYS_DUSK)
     await slideTo('Delay', 30)
     await tapText('Save')
-    await screen.findByText(/^in 21 h \d+ min · Tomorrow, 16:1\d$/)
+    await screen.findByText('Skip next')
+    await screen.findByText(/^Turns on tomorrow at 16:1\d, in 21 h \d+ min$/)
     await quitApp()
 
     clock.skip(21 * HOUR + 10 * MINUTE)
@@ -49,16 +45,14 @@ describe('on a bridge with no location', () => {
     async function askedForLocation() {
         const install = await anInstallWithPreset()
         await install.startDuskAlarm()
-        await tapText('Use current location')
-        await tapText('Tell the bridge')
-        await screen.findByText('Give the bridge your location?')
+        await screen.findByText(/May the bridge keep your home’s location/)
         return install
     }
 
     it('gives it one when the owner agrees, and shows today’s dusk', async () => {
         const { bridge } = await askedForLocation()
 
-        await tapText('Give location')
+        await tapText('Use current location')
 
         expect(await screen.findByText(TODAYS_DUSK)).toBeOnTheScreen()
         expect(bridge.sensors()[1]?.config).toMatchObject({
@@ -68,11 +62,10 @@ describe('on a bridge with no location', () => {
         })
     })
 
-    it('gives it none when the owner declines, and promises no firing', async () => {
+    it('gives it none unless the owner agrees, and promises no firing', async () => {
         const { bridge } = await askedForLocation()
 
-        await tapText('Cancel')
-        expect(screen.queryByText(/^First fires/)).not.toBeOnTheScreen()
+        expect(screen.queryByText(/^Turns on/)).not.toBeOnTheScreen()
         await tapText('Save')
 
         expect(
@@ -87,12 +80,12 @@ describe('on a bridge with no location', () => {
         const { bridge } = await askedForLocation()
         bridge.switches.refusing = true
 
-        await tapText('Give location')
+        await tapText('Use current location')
 
         expect(
             await screen.findByText('The bridge refused the change.'),
         ).toBeOnTheScreen()
-        expect(await screen.findByText('Tell the bridge')).toBeOnTheScreen()
+        expect(await screen.findByText('Give location')).toBeOnTheScreen()
     })
 })
 
@@ -103,7 +96,7 @@ it('needs no position from the phone where the bridge already has one', async ()
         long: '013.4050E',
     })
     await startDuskAlarm()
-    await screen.findByText(/^The bridge knows dusk and dawn/)
+    await screen.findByText(/To show you the time/)
 
     await tapText('Save')
 

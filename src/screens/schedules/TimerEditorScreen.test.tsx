@@ -2,20 +2,9 @@ import { screen } from '@testing-library/react-native'
 import { MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
 import { startTimer } from '../../store/features/schedules/manage'
-import {
-    flipSwitch,
-    isSwitchOn,
-    tapLabel,
-    tapText,
-    typeInto,
-} from '../../test/gestures'
-import {
-    aTimer,
-    editAndSync,
-    FLOOR_LAMP,
-    heldBy,
-    NOTHING_HELD,
-} from '../../test/schedules'
+import { flipSwitch, isSwitchOn, tapLabel, tapText, typeInto } from '../../test/gestures'
+import { aTimer, editAndSync, FLOOR_LAMP, heldBy, NOTHING_HELD } from '../../test/schedules'
+import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('counts a quick choice down until it has fired', async () => {
@@ -23,6 +12,7 @@ it('counts a quick choice down until it has fired', async () => {
     await openApp('/schedules')
     await tapText('Timers')
     await tapLabel('New timer')
+    await chooseLight('Off, All lights')
     await tapText('15 min')
     await tapText('Save')
     await screen.findByText(/^14:\d\d$/)
@@ -48,7 +38,7 @@ it('has six of ten minutes left after four, on a phone restarted in another zone
     expect(await screen.findByRole('timer')).toHaveTextContent(
         /^(6:00|5:\d\d)$/,
     )
-    expect(screen.getByText('Ends: Today, 21:10')).toBeOnTheScreen()
+    expect(screen.getByText(/^Turns off today at 21:10/)).toBeOnTheScreen()
     expect(screen.getByText('Home time (Berlin)')).toBeOnTheScreen()
 })
 
@@ -72,6 +62,7 @@ it('takes a full 24 hours', async () => {
     await openApp('/schedules')
     await tapText('Timers')
     await tapLabel('New timer')
+    await chooseLight('Off, All lights')
 
     await typeInto('Hours', ' 24 ')
     await typeInto('Minutes', '')

@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BatterySaverNotice } from '../../components/connection/BatterySaverNotice'
@@ -12,20 +13,15 @@ import { MissingNote } from '../../components/light/MissingNote'
 import { Screen } from '../../components/screen/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { targetOfAction } from '../../domain/presets/action'
-import {
-    MAX_WIDGET_SLOTS,
-    type WidgetSlot,
-} from '../../domain/widget/widgetSlot'
+import { MAX_WIDGET_SLOTS, slotKey, type WidgetSlot } from '../../domain/widget/widgetSlot'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useRun } from '../../hooks/useRun'
 import type { WidgetButton } from '../../services/widget'
 import { selectLayout } from '../../store/core/home/selectors'
 import { saveEdit } from '../../store/core/userData/saveEdit'
-import {
-    selectPresets,
-    selectWidgetSlots,
-} from '../../store/core/userData/selectors'
+import { selectPresets, selectWidgetSlots } from '../../store/core/userData/selectors'
 import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
+import { AddSleepTimerButton } from './AddSleepTimerButton'
 import { ButtonChooser } from './ButtonChooser'
 import { buttonOf } from './content'
 import { ButtonBadge, WidgetPreview } from './WidgetPreview'
@@ -105,6 +101,13 @@ export function WidgetSettingsScreen(): ReactElement {
                 >
                     {t('widget.add')}
                 </AppButton>
+            )}
+            {slots.length < MAX_WIDGET_SLOTS && (
+                <AddSleepTimerButton
+                    onAdd={(slot) => {
+                        save(unionBy(slots, [slot], slotKey))
+                    }}
+                />
             )}
             <Muted>{t('widget.howTo')}</Muted>
             {adding.isOpen && (

@@ -1,21 +1,7 @@
 import type { FakeBridge } from '../../../dev/fake-bridge/fakeBridge'
-import {
-    CUTS,
-    editWithCut,
-    waitForSync,
-    type Cut,
-} from '../../../dev/harness/cuts'
+import { CUTS, editWithCut, waitForSync, type Cut } from '../../../dev/harness/cuts'
 import { DAY, MINUTE } from '../../domain/time/time'
-import {
-    aScheduleHarness,
-    atTime,
-    aWakeUp,
-    heldBy,
-    NOTHING_HELD,
-    saveSunrise,
-    WARDROBE,
-    type ScheduleHarness,
-} from '../../test/schedules'
+import { aScheduleHarness, atTime, aWakeUp, heldBy, inBerlin, NOTHING_HELD, saveSunrise, WARDROBE, type ScheduleHarness } from '../../test/schedules'
 import { deleteSchedule, saveSchedule } from '../features/schedules/manage'
 import { selectPossibleFirings } from '../features/schedules/selectors'
 import type { AppThunk } from '../types'
@@ -72,16 +58,10 @@ const EDITS = [
     },
 ]
 
-const berlinTime = new Intl.DateTimeFormat('en-GB', {
-    timeZone: 'Europe/Berlin',
-    weekday: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-})
-
 /** What the alarm does in a week in which the app does nothing. */
 async function passAWeek({ bridge, clock, phone }: ScheduleHarness) {
     phone.lifecycle.setForeground(false)
+    for (const id of [WARDROBE, BEDSIDE, COUNTER]) bridge.setLight(id, { on: false })
     const before = bridge.deliveries().length
     await clock.delay(7 * DAY)
     return summarise(bridge.deliveries().slice(before))
@@ -94,7 +74,7 @@ function summarise(deliveries: ReturnType<FakeBridge['deliveries']>) {
         looks: fades
             .filter(({ lightId }) => lightId === WARDROBE)
             .map(({ at, transitionMs, state }) => ({
-                at: berlinTime.format(at + transitionMs),
+                at: inBerlin(at + transitionMs),
                 bri: state.bri,
             })),
         leftAtMinimum: deliveries.filter(
@@ -170,9 +150,7 @@ describe.each(CUTS)('with a %s at any request', (cut) => {
                 await comeBack(harness)
                 expect(harness.status()?.kind).toBe('active')
                 expect(heldBy(harness.bridge)).toEqual({
-                    schedules: 2,
-                    rules: 0,
-                    scenes: 2,
+                    schedules: 1, rules: lightIds.length + 1, scenes: 1,
                 })
                 expect(await passAWeek(harness)).toEqual({
                     fadedIds: lightIds,

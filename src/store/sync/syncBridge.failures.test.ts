@@ -80,10 +80,13 @@ describe.each(['lostReply', 'lostRequest', 'truncated'] as const)(
     'after a %s',
     (fault) => {
         it.each([
-            ['DELETE', 'schedules'],
+            ['DELETE', 'rules'],
+['DELETE', 'sensors'],
             ['DELETE', 'scenes'],
             ['POST', 'scenes'],
-            ['POST', 'schedules'],
+            ['POST', 'sensors'],
+['POST', 'rules'],
+['PUT', 'schedules'],
         ])(
             'at %s /%s a new time is on the bridge once, though the owner has left',
             async (method, resource) => {
@@ -92,24 +95,23 @@ describe.each(['lostReply', 'lostRequest', 'truncated'] as const)(
                 await edit(saveSunrise(), saveSchedule(aWakeUp()))
                 bridge.failNext(fault, requestTo(method, resource))
 
-                await app().dispatch(saveSchedule(aWakeUp(atTime('08:00'))))
+                await app().dispatch(saveSchedule(aWakeUp({ ...atTime('07:50'), fadeMin: 20 })))
                 phone.lifecycle.setForeground(false)
                 await clock.delay(15 * SECOND)
 
                 expect(status()?.kind).toBe('active')
                 expect(patternsOn(bridge)).toEqual([
                     'W127/T07:29:55',
-                    'W127/T07:30:00',
                 ])
-                expect(heldBy(bridge).scenes).toBe(2)
+                expect(heldBy(bridge)).toEqual({ schedules: 1, rules: 2, scenes: 1 })
             },
         )
     },
 )
 
 it.each([
-    [{ schedules: 2 }, 'schedulesFull'],
-    [{ scenes: 6 }, 'scenesFull'],
+    [{ schedules: 1 }, 'schedulesFull'],
+    [{ scenes: 5 }, 'scenesFull'],
 ])(
     'says what is full at %j, and leaves no half of a fade',
     async (limits, errorCode) => {
@@ -149,7 +151,7 @@ it('still wakes with the old look when the new one is refused', async () => {
 
 it('leaves no start of a fade alone when the bridge takes it and then refuses to show it', async () => {
     const { bridge, clock, edit, closeApp } = await aScheduleHarness()
-    bridge.failNext('refusal', requestTo('GET', '/schedules/3'))
+    bridge.failNext('refusal', requestTo('GET', '/rules/2'))
 
     await edit(saveSunrise(), saveSchedule(aWakeUp()))
     await closeApp()

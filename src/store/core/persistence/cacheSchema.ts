@@ -80,6 +80,7 @@ const condition = byKind<Condition['kind']>({
 const timing = byKind<Timing['kind']>({
     ...ONE_OFF_TIMINGS,
     weekly: { weekdays, secondOfDay },
+    byRule: {},
 })
 
 const anyResource = {

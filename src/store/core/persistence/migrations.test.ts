@@ -1,6 +1,6 @@
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import { tagPrefixFor } from '../../../domain/sync/tag'
-import { MINUTE } from '../../../domain/time/time'
+import { DAY, MINUTE } from '../../../domain/time/time'
 import { outcomesIn } from '../../../test/background'
 import { aBackup, importText, statusesIn } from '../../../test/backup'
 import { anAlarm } from '../../../test/builders'
@@ -9,15 +9,11 @@ import { hideAll } from '../../../test/oddReplies'
 import bridgeChangeV1 from '../../../test/samples/installation-v1-bridge-change.json'
 import unfinishedV1 from '../../../test/samples/installation-v1-unfinished.json'
 import installationV1 from '../../../test/samples/installation-v1.json'
-import {
-    editAndSync,
-    heldBy,
-    NOTHING_HELD,
-    patternsOn,
-} from '../../../test/schedules'
+import { editAndSync, heldBy, NOTHING_HELD, patternsOn } from '../../../test/schedules'
 import { litNames } from '../../../test/study'
 import { applyPreset } from '../../features/presets/apply'
 import { deleteSchedule } from '../../features/schedules/manage'
+import { selectScheduleViews } from '../../features/schedules/selectors'
 import { selectLights } from '../home/selectors'
 
 const STATUSES = {
@@ -61,6 +57,18 @@ describe('an update from version 1', () => {
         })
 
         expect(statusesIn(await open())).toEqual(STATUSES)
+    })
+
+    it('gives its fade the new rules, and wakes once', async () => {
+        const { bridge, clock, open, closeApp } = await anInstallation(installationV1)
+        const { app } = await open()
+        const views = selectScheduleViews(app.state(), clock.now())
+        await closeApp()
+
+        await clock.delay(DAY)
+
+        expect(views.flatMap(({ limitations }) => limitations)).toEqual([])
+        expect(bridge.deliveries().filter(({ lightId, transitionMs }) => lightId === '1' && transitionMs === 30 * MINUTE)).toMatchObject([{ source: 'rule' }])
     })
 
     it('rewrites only the items that colour a light', async () => {
@@ -160,9 +168,7 @@ describe('what version 1 left unfinished', () => {
             refused: 'active',
         })
         expect(patternsOn(bridge)).toEqual([
-            'W127/T06:44:55',
-            'W127/T06:45:00',
-            'W127/T07:15:00',
+            'PT00:01:00', 'PT00:01:00', 'W127/T06:44:55',
             'W127/T22:00:00',
         ])
         expect(heldBy(bridge).scenes).toBe(5)
@@ -219,9 +225,7 @@ describe('what version 1 left unfinished', () => {
             { name: 'Bedroom', lights: ['2', '3'] },
         ])
         expect(patternsOn(bridge)).toEqual([
-            'W127/T06:29:55',
-            'W127/T06:30:00',
-            'W127/T07:00:00',
+            'PT00:01:00', 'PT00:01:00', 'W127/T06:29:55',
         ])
     })
 })

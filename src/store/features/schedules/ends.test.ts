@@ -1,4 +1,9 @@
+import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY } from '../../../domain/time/time'
+import { anAlarm, BERLIN } from '../../../test/builders'
+import { aDuskAlarm, aSunlitHarness, atTime, aWakeUp, PLUG, saveSunrise, SUNRISE, switchingsOf, WARDROBE } from '../../../test/schedules'
+import { pauseAlarm, skipNextFiring } from './exceptions'
+import { saveSchedule } from './manage'
 
 const JUNE = '2027-06-15T12:00+02:00'
 const until = (time: string) => ({ end: { kind: 'time', time } }) as const

@@ -1,12 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { keyBy } from 'es-toolkit'
 import { canFollowSun } from '../../../domain/connection/bridge'
+import { MANY_ALARMS } from '../../../domain/schedules/ruleResources'
 import type { Schedule } from '../../../domain/schedules/schedule'
-import {
-    scheduleSyncItem,
-    type ScheduleContext,
-    type ScheduleItem,
-} from '../../../domain/schedules/scheduleSyncItem'
+import { scheduleSyncItem, type ScheduleContext, type ScheduleItem } from '../../../domain/schedules/scheduleSyncItem'
 import { selectDaylight, selectLacksZone, selectZone } from '../../core/bridgeResources/calendar'
 import { selectSyncLayout } from '../../core/home/selectors'
 import { selectPresets, selectSchedules } from '../../core/userData/selectors'
@@ -17,22 +14,26 @@ export interface ScheduleEntry {
     item: ScheduleItem
 }
 
-export const selectScheduleContext = createSelector(
+const selectRuleUse = createSelector(
     [
-        selectPresets,
-        selectSyncLayout,
-        selectZone,
-        selectLacksZone,
-        selectDaylight,
         ({ saved }: RootState) => saved.bridge !== null && canFollowSun(saved.bridge),
+        createSelector(
+            [selectSchedules],
+            (schedules) => schedules.filter(({ kind, enabled }) => kind === 'alarm' && enabled).length > MANY_ALARMS,
+        ),
     ],
-    (presets, layout, zone, lacksZone, daylight, canUseRules): ScheduleContext => ({
+    (canUseRules, savesRules) => ({ canUseRules, savesRules }),
+)
+
+export const selectScheduleContext = createSelector(
+    [selectPresets, selectSyncLayout, selectZone, selectLacksZone, selectDaylight, selectRuleUse],
+    (presets, layout, zone, lacksZone, daylight, ruleUse): ScheduleContext => ({
         presets,
         layout,
         zone,
         lacksZone,
         daylight,
-        canUseRules,
+        ...ruleUse,
     }),
 )
 

@@ -1,5 +1,11 @@
-import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
 import { CUTS, editWithCut } from '../../../../dev/harness/cuts'
+import { withPause } from '../../../domain/schedules/exceptions'
+import type { Alarm } from '../../../domain/schedules/schedule'
+import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
+import { anAlarm } from '../../../test/builders'
+import { aDuskAlarm, aSunlitHarness, atTime, aWakeUp, heldBy, inBerlin, SUNRISE, WARDROBE } from '../../../test/schedules'
+import { moveFiring, pauseAlarm, resumeAlarm, skipNextFiring, undoException } from './exceptions'
+import { saveSchedule } from './manage'
 
 const WEDNESDAY = '2027-01-13'
 const PLAIN = anAlarm({ action: SUNRISE })

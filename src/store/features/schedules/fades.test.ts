@@ -54,7 +54,7 @@ it('starts a fade over midnight on the day before', async () => {
     expect(bridge.light(WARDROBE).bri).toBe(254)
 })
 
-it('puts the two parts of a fade that starts at midnight on two weekdays', async () => {
+it('sets off a fade that starts at midnight on the weekday before', async () => {
     const { bridge, edit } = await aScheduleHarness()
 
     await edit(
@@ -62,7 +62,7 @@ it('puts the two parts of a fade that starts at midnight on two weekdays', async
         saveSchedule(aWakeUp({ ...atTime('00:30'), weekdays: [1] })),
     )
 
-    expect(patternsOn(bridge)).toEqual(['W001/T23:59:55', 'W064/T00:00:00'])
+    expect(patternsOn(bridge)).toEqual(['W001/T23:59:55'])
 })
 
 it('fades out towards an alarm that switches lights off', async () => {
@@ -91,7 +91,6 @@ it('never lights a light that the preset leaves off', async () => {
 
     expect(bridge.lightChanges().map(({ lightId }) => lightId)).toEqual([
         FLOOR_LAMP,
-        FLOOR_LAMP,
     ])
 })
 
@@ -106,14 +105,14 @@ it('switches a plug at the end of the fade', async () => {
     expect(bridge.light(PLUG).on).toBe(true)
 })
 
-it('promises only tomorrow for an alarm that is saved during its fade', async () => {
+it('promises today for an alarm that is saved during its fade', async () => {
     const { edit, firesAt } = await aScheduleHarness({
         now: '2027-01-13T06:45+01:00',
     })
 
     await edit(saveSunrise(), saveSchedule(aWakeUp()))
 
-    expect(firesAt()).toBe(Date.parse('2027-01-14T07:00+01:00'))
+    expect(firesAt()).toBe(Date.parse('2027-01-13T07:00+01:00'))
 })
 
 it('goes on promising today when the preset is edited during the fade', async () => {
@@ -144,7 +143,7 @@ it('does not leave the lights at their minimum when the preset is edited as the 
 
 it('follows an edit of its preset on a bridge with no scene to spare', async () => {
     const { bridge, clock, edit, closeApp } = await aScheduleHarness({
-        limits: { scenes: 7 },
+        limits: { scenes: 6 },
     })
     await edit(saveSunrise(), saveSchedule(aWakeUp()))
 
@@ -153,5 +152,5 @@ it('follows an edit of its preset on a bridge with no scene to spare', async () 
     await clock.delay(DAY)
 
     expect(bridge.light(WARDROBE).bri).toBe(90)
-    expect(heldBy(bridge)).toEqual({ schedules: 2, rules: 0, scenes: 2 })
+    expect(heldBy(bridge)).toEqual({ schedules: 1, rules: 2, scenes: 1 })
 })

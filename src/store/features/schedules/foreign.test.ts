@@ -1,12 +1,7 @@
+import { FADE_LEAD_SEC } from '../../../domain/schedules/timings'
 import { anAlarm } from '../../../test/builders'
-import {
-    aScheduleHarness,
-    aWakeUp,
-    heldBy,
-    NOTHING_HELD,
-    saveSunrise,
-} from '../../../test/schedules'
 import { requestTo } from '../../../test/harness'
+import { aScheduleHarness, aWakeUp, heldBy, NOTHING_HELD, saveSunrise } from '../../../test/schedules'
 import { deleteForeignAutomation, deleteSchedule, saveSchedule } from './manage'
 import { selectForeignAutomations } from './selectors'
 
@@ -76,13 +71,13 @@ it('spares a newer schedule that has taken the same id and name', async () => {
 it('leaves the fade of another Evenglow alone', async () => {
     const { bridge } = await afterAReinstall()
 
-    expect(heldBy(bridge)).toEqual({ schedules: 2, rules: 0, scenes: 2 })
+    expect(heldBy(bridge)).toEqual({ schedules: 1, rules: 2, scenes: 1 })
 })
 
 it('lists the fade of another Evenglow once', async () => {
     const { foreign } = await afterAReinstall()
 
-    expect(foreign()).toMatchObject([{ timing: { secondOfDay: 6.5 * 3600 } }])
+    expect(foreign()).toMatchObject([{ timing: { secondOfDay: 6.5 * 3600 - FADE_LEAD_SEC } }])
 })
 
 it('deletes the fade of another Evenglow with all its parts', async () => {

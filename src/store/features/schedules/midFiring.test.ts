@@ -1,4 +1,8 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time/time'
+import { anAlarm, anEvent } from '../../../test/builders'
+import { aScheduleHarness, aTimer, atTime, aWakeUp, FLOOR_LAMP, heldBy, NOTHING_HELD, PLUG, saveSunrise, SUNRISE, switchingsOf, WARDROBE } from '../../../test/schedules'
+import { stopFade, undoException } from './exceptions'
+import { deleteSchedule, saveSchedule, startTimer, switchSchedule } from './manage'
 
 const WITH_PLUG = { [WARDROBE]: { on: true, bri: 254 }, [PLUG]: { on: true } }
 

@@ -1,19 +1,12 @@
 import { lightTarget } from '../../../domain/lights/target'
 import { HOUR, MINUTE } from '../../../domain/time/time'
-import {
-    aScheduleHarness,
-    firingsOf,
-    FLOOR_LAMP,
-    heldBy,
-    NOTHING_HELD,
-} from '../../../test/schedules'
+import { slotKey, type WidgetSlot } from '../../../domain/widget/widgetSlot'
+import { aScheduleHarness, firingsOf, FLOOR_LAMP, heldBy, NOTHING_HELD } from '../../../test/schedules'
+import { saveEdit } from '../../core/userData/saveEdit'
 import { selectSchedules } from '../../core/userData/selectors'
+import { widgetSlotsSaved } from '../../core/userData/userDataSlice'
 import { deleteSchedule, switchSchedule } from './manage'
-import {
-    extendSleepTimer,
-    selectSleepTimer,
-    startSleepTimer,
-} from './sleepTimer'
+import { extendSleepTimer, selectSleepTimer, startSleepTimer } from './sleepTimer'
 
 const TARGET = lightTarget(FLOOR_LAMP)
 
@@ -96,4 +89,51 @@ it('leaves nothing on the phone or the bridge', async () => {
 
     expect(selectSchedules(app().state())).toEqual([])
     expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
+
+it('fades out in its last minutes, and later still when it is extended then', async () => {
+    const { app, bridge, clock, edit, closeApp, reopen } = await aScheduleHarness()
+    await edit(startSleepTimer(TARGET, { minutes: 20, fades: true }))
+    await closeApp()
+    await clock.delay(15 * MINUTE)
+    await reopen()
+
+    await edit(...selectSchedules(app().state()).filter((each) => each.kind === 'timer').map(extendSleepTimer))
+    await closeApp()
+
+    await clock.delay(4 * MINUTE)
+    expect(bridge.light(FLOOR_LAMP)).toMatchObject({ on: true, bri: 92 })
+    await clock.delay(12 * MINUTE)
+    expect(bridge.light(FLOOR_LAMP).on).toBe(false)
+})
+
+describe('on the widget', () => {
+    const SLOT: WidgetSlot = { kind: 'sleepTimer', target: TARGET, minutes: 5, fades: false }
+
+    async function aWidget() {
+        const harness = await aScheduleHarness()
+        await harness.edit(saveEdit(widgetSlotsSaved([SLOT])))
+        await harness.closeApp()
+        harness.start('background')
+        return harness
+    }
+
+    it('reaches the bridge with no screen', async () => {
+        const { bridge, clock, phone, killApp } = await aWidget()
+
+        await phone.widget.tap(slotKey(SLOT))
+        killApp()
+        await clock.delay(6 * MINUTE)
+
+        expect(bridge.light(FLOOR_LAMP).on).toBe(false)
+    })
+
+    it('says so when the bridge refuses it', async () => {
+        const { bridge, phone } = await aWidget()
+        bridge.switches.refusing = true
+
+        await phone.widget.tap(slotKey(SLOT))
+
+        expect(phone.widget.shown()?.failure).toBe('The bridge refused the change.')
+    })
 })

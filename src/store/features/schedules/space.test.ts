@@ -1,6 +1,14 @@
 import { range } from 'es-toolkit'
-import { aFakeLight, homeOf, numbered } from '../../../../dev/fake-bridge/homes'
+import { aFakeLight, homeOf } from '../../../../dev/fake-bridge/homes'
+import { numbered } from '../../../test/lights'
+import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY } from '../../../domain/time/time'
+import { keepFailing } from '../../../test/connection'
+import { requestTo, type TestHarnessOptions } from '../../../test/harness'
+import { firstIds, statesOf } from '../../../test/presets'
+import { aScheduleHarness, aSunlitHarness, aWakeUp, saveSunrise, switchingsOf, WARDROBE, writesDuring } from '../../../test/schedules'
+import { skipNextFiring } from './exceptions'
+import { deleteSchedule, saveSchedule } from './manage'
 
 /** What is free on a BSB002 whose rules and scenes are half used. */
 const HALF_A_BRIDGE = { rules: 125, conditions: 750, actions: 500, scenes: 100, lightstates: 1024, schedules: 100 }

@@ -122,7 +122,7 @@ describe('after another app switched the Daylight sensor off', () => {
 it('leaves no rule or scene behind when it is deleted', async () => {
     const { bridge, edit } = await aSunlitHarness()
     await edit(saveSchedule(aDuskAlarm(0, { fadeMin: 10 })))
-    expect(heldBy(bridge)).toEqual({ schedules: 0, rules: 2, scenes: 2 })
+    expect(heldBy(bridge)).toEqual({ schedules: 0, rules: 2, scenes: 1 })
 
     await edit(deleteSchedule('alarm'))
 

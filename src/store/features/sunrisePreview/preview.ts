@@ -85,7 +85,7 @@ function ifLit(changes: LightChanges): LightChanges {
 function restore(before: Lights, { start, main, colors }: Fade): AppThunk {
     return (dispatch) => {
         const restores = mapValues(before, (light, id) => ({
-            change: fullRestore(light),
+            change: light.abilities.fadesOneAtATime ? withoutDoubleFade(fullRestore(light)) : fullRestore(light),
             output: outputOf(light, compact([start[id], main[id], colors[id]])),
         }))
         dispatch(restoresUpdated(restores))
