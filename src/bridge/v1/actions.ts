@@ -35,7 +35,6 @@ export function writeAction(action: BridgeAction, lightIds: LightIdMap): WireAct
             return put(`${lightPath(action.lightId, lightIds)}/state`, writeChange(action.change))
         case 'stopFade':
             return put(`${lightPath(action.lightId, lightIds)}/state`, {
-                ...(action.keepsOn && { on: true }),
                 bri_inc: 0,
             })
         case 'startTimer':
@@ -71,7 +70,7 @@ export function readAction(action: Fields, lightIds: LightIdMap): BridgeAction |
 
 function readLightAction(lightId: string, body: Fields): BridgeAction {
     return body.bri_inc === 0
-        ? { kind: 'stopFade', lightId, keepsOn: body.on === true }
+        ? { kind: 'stopFade', lightId }
         : { kind: 'setLight', lightId, change: readSceneChange(body) }
 }
 

@@ -13,12 +13,13 @@ import { setLights } from './ruleResources'
 export interface RunningFade {
     risingIds: string[]
     fallingIds: string[]
-    /** On the bridge's clock. */
+    /** Both on the bridge's clock. */
+    startedAt: number
     endsAt: number
 }
 
-export function runningFade(fade: Fade, endsAt: number): RunningFade {
-    return { risingIds: Object.keys(fade.start), fallingIds: fallingIds(fade), endsAt }
+export function runningFade(fade: Fade, startedAt: number, endsAt: number): RunningFade {
+    return { risingIds: Object.keys(fade.start), fallingIds: fallingIds(fade), startedAt, endsAt }
 }
 
 /**
@@ -57,12 +58,19 @@ export function stopActions(
     fade: RunningFade,
     held: BridgeResource[],
     before: LightChanges,
+    now: number,
 ): BridgeAction[] {
-    const stop = (lightIds: string[], keepsOn: boolean): BridgeAction[] =>
-        lightIds.map((lightId) => ({ kind: 'stopFade', lightId, keepsOn }))
+    const { risingIds, startedAt, endsAt } = fade
+    // A light that is fading out counts as off, and refuses a stop. It gets the level that it has reached.
+    const shareLeft = Math.min(1, (endsAt - now) / (endsAt - startedAt))
+    const wereOn = pick(before, fade.fallingIds.filter((id) => before[id]?.on))
+    const levels = mapValues(wereOn, ({ bri = MIN_BRI }) => ({
+        on: true,
+        bri: Math.round(MIN_BRI + (bri - MIN_BRI) * shareLeft),
+    }))
     return [
-        ...stop(fade.risingIds, false),
-        ...stop(fade.fallingIds.filter((id) => before[id]?.on), true),
+        ...risingIds.map((lightId): BridgeAction => ({ kind: 'stopFade', lightId })),
+        ...setLights(levels),
         ...undoing(mainActionsOf(held)),
     ]
 }

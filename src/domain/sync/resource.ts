@@ -13,8 +13,7 @@ export type BridgeAction =
     | { kind: 'storeScene'; sceneId: string }
     | { kind: 'setStatus'; sensorId: string; status: number }
     | { kind: 'setLight'; lightId: string; change: LightChange }
-    /** A light that is fading out counts as off, so only `keepsOn` reaches it. */
-    | { kind: 'stopFade'; lightId: string; keepsOn: boolean }
+    | { kind: 'stopFade'; lightId: string }
     | { kind: 'startTimer'; scheduleId: string; delaySec: number }
     | { kind: 'stopTimer'; scheduleId: string }
 

@@ -65,7 +65,7 @@ const action = byKind<BridgeAction['kind']>({
     storeScene: { sceneId: text },
     setStatus: { sensorId: text, status: amount },
     setLight: { lightId: text, change: object().required() },
-    stopFade: { lightId: text, keepsOn: flag },
+    stopFade: { lightId: text },
     startTimer: { scheduleId: text, delaySec: amount },
     stopTimer: { scheduleId: text },
 })

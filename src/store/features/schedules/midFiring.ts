@@ -59,12 +59,13 @@ export function stopInterruptedFade(id: string): AppThunk {
         const fade = state.saved.scheduleRuns[id]?.fadeToStop
         if (!fade) return
 
-        if (bridgeNow(state, clock) < fade.endsAt) {
+        const now = bridgeNow(state, clock)
+        if (now < fade.endsAt) {
             const held = selectHeld(state, id)
             const stored = held.find(isStoredPart)
             const before = stored ? await bridge.readSceneChanges(stored.id) : {}
             // One light that refuses must not keep the alarm on the bridge.
-            for (const action of stopActions(fade, held, before))
+            for (const action of stopActions(fade, held, before, now))
                 await bridge.perform(action).catch(ignoring('lightOff', 'missing', 'refused'))
         }
         dispatch(runUpdated({ id, fadeToStop: null }))

@@ -29,7 +29,7 @@ it.each([
         'an IKEA light’s fade',
         aWakeUp(),
         IKEA_BOOKSHELF,
-        { schedules: 3, scenes: 2 },
+        { schedules: 2, scenes: 2 },
     ],
 ])(
     'takes no more space than %s in colour needs',
@@ -69,6 +69,7 @@ it('clears a timer’s repeat away with the timer', async () => {
 
 it('still brightens an IKEA light slowly', async () => {
     const { bridge, edit, closeApp, waitUntil } = await aScheduleHarness()
+    bridge.setLight(IKEA_BOOKSHELF, { on: false })
     await edit(saveWhiteOn(IKEA_BOOKSHELF), saveSchedule(aWakeUp()))
     await closeApp()
 

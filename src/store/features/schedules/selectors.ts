@@ -61,8 +61,11 @@ export function selectRunningFade(state: RootState, id: string, now: number): Ru
     const item = selectScheduleEntry(state, id)?.item
     const fade = item && heldVersion(item, selectSyncRecord(state, id))?.fade
     if (!fade?.lengthSec) return null
-    const firing = selectScheduleView(state, id, now)?.fading
-    return firing ? runningFade(fade, firing.fadeEndsAt) : null
+    const view = selectScheduleView(state, id, now)
+    if (!view?.fading || view.status.kind !== 'active') return null
+    // One that reached the bridge late began only then.
+    const { startsAt, fadeEndsAt } = view.fading
+    return runningFade(fade, Math.max(startsAt, view.status.since), fadeEndsAt)
 }
 
 export const selectFailedScheduleIds = createSelector(
