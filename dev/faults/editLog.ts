@@ -69,7 +69,12 @@ export function createEditLog(initial: UserData): EditLog {
                 [...current.keys()],
             ).flatMap((id) => {
                 const actual = current.get(id)?.[0]?.value ?? null
-                if (areAllAllowed || changedIds.includes(id) || isAllowed(id, actual)) return []
+                if (
+                    areAllAllowed ||
+                    changedIds.includes(id) ||
+                    isAllowed(id, actual)
+                )
+                    return []
                 return [
                     `${id} is ${JSON.stringify(actual)}, but was saved as ${JSON.stringify(versionsOf(id))}`,
                 ]
@@ -87,7 +92,10 @@ function versionsIn(userData: UserData): Map<string, Version[]> {
     const versions = new Map<string, Version[]>()
     // A sleep timer leaves the user data by itself.
     const schedules = userData.schedules.filter((each) => !isSleepTimer(each))
-    for (const [name, part] of Object.entries<unknown>({ ...userData, schedules })) {
+    for (const [name, part] of Object.entries<unknown>({
+        ...userData,
+        schedules,
+    })) {
         if (Array.isArray(part) && part.every(hasId))
             for (const item of part) versions.set(item.id, [{ value: item }])
         else versions.set(name, [{ value: part }])

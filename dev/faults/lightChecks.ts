@@ -63,14 +63,27 @@ function noFadeStalled({ deliveries, isChecked }: Week): string[] {
 }
 
 /** No lit light is put at its minimum, and no dark one fades in without that. */
-function fadesStartFromWhereLightsAre({ deliveries, isChecked }: Week): string[] {
+function fadesStartFromWhereLightsAre({
+    deliveries,
+    isChecked,
+}: Week): string[] {
     return Object.values(groupBy(deliveries, ({ lightId }) => lightId))
         .flatMap((ofLight) => windowed(ofLight, 2))
         .flatMap(([before, next]) => {
             // Two schedules within seconds of each other can overtake one another.
-            if (!before || !next || !isChecked(next.at) || next.at - before.at < MINUTE / 2) return []
-            const isWrong = before.state.on ? isStartOfFade(next) : isFade(next) && next.state.on
-            return isWrong ? `A fade began wrongly with ${describe(next)}` : []
+            if (
+                !before ||
+                !next ||
+                !isChecked(next.at) ||
+                next.at - before.at < MINUTE / 2
+            )
+                return []
+            const isWrong = before.state.on
+                ? isStartOfFade(next)
+                : isFade(next) && next.state.on
+            return isWrong
+                ? [`A fade began wrongly with ${describe(next)}`]
+                : []
         })
 }
 
@@ -93,7 +106,8 @@ function match(
     const unexpected = [...deliveries]
     const missing: ExpectedDelivery[] = []
     // An alarm that fired before its last edit can take up to a day to end.
-    const mayBeEarlierEnd = ({ at, state }: LoggedLightChange): boolean => !state.on && at < closedAt + DAY
+    const mayBeEarlierEnd = ({ at, state }: LoggedLightChange): boolean =>
+        !state.on && at < closedAt + DAY
     for (const each of sortBy(expected, [
         ({ isOptional = false }) => isOptional,
         'toleranceMs',
@@ -104,8 +118,13 @@ function match(
         else missing.push(each)
     }
     return {
-        missing: missing.filter(({ at, startedAt, isOptional }) => !isOptional && isChecked(startedAt) && isChecked(at)),
-        unexpected: unexpected.filter((each) => isChecked(each.at) && !mayBeEarlierEnd(each)),
+        missing: missing.filter(
+            ({ at, startedAt, isOptional }) =>
+                !isOptional && isChecked(startedAt) && isChecked(at),
+        ),
+        unexpected: unexpected.filter(
+            (each) => isChecked(each.at) && !mayBeEarlierEnd(each),
+        ),
     }
 }
 
@@ -114,7 +133,8 @@ function fulfils(real: LoggedLightChange, expected: ExpectedDelivery): boolean {
     return (
         real.lightId === expected.lightId &&
         Math.abs(real.at - expected.at) <= expected.toleranceMs &&
-        Math.abs(real.transitionMs - expected.transitionMs) <= (isFade(expected) ? FADE_TOLERANCE_MS : 0) &&
+        Math.abs(real.transitionMs - expected.transitionMs) <=
+            (isFade(expected) ? FADE_TOLERANCE_MS : 0) &&
         real.state.on === on &&
         real.state.bri === bri &&
         real.state.ct === ct

@@ -2,8 +2,20 @@ import type { LightAction } from '../../src/domain/lights/target'
 import type { Preset } from '../../src/domain/presets/preset'
 import { hasUsableEnd } from '../../src/domain/schedules/end'
 import { withException, withPause } from '../../src/domain/schedules/exceptions'
-import { nominalTime, type Alarm, type AlarmEnd, type AlarmTrigger, type OneOffEvent, type Timer } from '../../src/domain/schedules/schedule'
-import { MINUTE, MINUTES_PER_DAY, timeAt, WEEKDAYS } from '../../src/domain/time/time'
+import {
+    nominalTime,
+    type Alarm,
+    type AlarmEnd,
+    type AlarmTrigger,
+    type OneOffEvent,
+    type Timer,
+} from '../../src/domain/schedules/schedule'
+import {
+    MINUTE,
+    MINUTES_PER_DAY,
+    timeAt,
+    WEEKDAYS,
+} from '../../src/domain/time/time'
 import { shiftDate, shiftWallTime } from '../../src/domain/time/wallTime'
 import { selectGroups } from '../../src/store/core/home/selectors'
 import { selectPresets } from '../../src/store/core/userData/selectors'
@@ -74,8 +86,14 @@ export function anyPreset(run: FaultRun): Preset {
     }
 }
 
-function anyFade({ random }: FaultRun): { fadeMin: number; isSunrise: boolean } {
-    return { fadeMin: random.flip() ? 0 : random.between(1, 30), isSunrise: random.flip() }
+function anyFade({ random }: FaultRun): {
+    fadeMin: number
+    isSunrise: boolean
+} {
+    return {
+        fadeMin: random.flip() ? 0 : random.between(1, 30),
+        isSunrise: random.flip(),
+    }
 }
 
 function anyEnd({ random }: FaultRun): AlarmEnd {
@@ -116,13 +134,25 @@ export function anyWakeUp(run: FaultRun): Alarm {
 }
 
 /** The alarm with a skip, a move by up to 90 minutes, or a pause in the coming days. */
-export function withAnyException({ random, clock }: FaultRun, alarm: Alarm): Alarm {
-    const date = shiftDate(new Date(clock.now()).toISOString().slice(0, 10), random.between(1, 4))
+export function withAnyException(
+    { random, clock }: FaultRun,
+    alarm: Alarm,
+): Alarm {
+    const date = shiftDate(
+        new Date(clock.now()).toISOString().slice(0, 10),
+        random.between(1, 4),
+    )
     const usual = { date, time: nominalTime(alarm.trigger) }
     const changed = [
         withException(alarm, { date, movedTo: null }),
-        withException(alarm, { date, movedTo: shiftWallTime(usual, random.between(-90, 90)) }),
-        withPause(alarm, { from: date, until: shiftDate(date, random.between(1, 9)) }),
+        withException(alarm, {
+            date,
+            movedTo: shiftWallTime(usual, random.between(-90, 90)),
+        }),
+        withPause(alarm, {
+            from: date,
+            until: shiftDate(date, random.between(1, 9)),
+        }),
     ]
     return random.pick(changed) ?? alarm
 }

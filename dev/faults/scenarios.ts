@@ -3,7 +3,10 @@ import { isConflict, type SyncStatus } from '../../src/domain/sync/syncRecord'
 import { MINUTE, SECOND } from '../../src/domain/time/time'
 import { selectSchedules } from '../../src/store/core/userData/selectors'
 import { exportBackup } from '../../src/store/features/backup/export'
-import { deleteSchedule, saveSchedule } from '../../src/store/features/schedules/manage'
+import {
+    deleteSchedule,
+    saveSchedule,
+} from '../../src/store/features/schedules/manage'
 import { selectScheduleViews } from '../../src/store/features/schedules/selectors'
 import { selectSyncRecords } from '../../src/store/sync/selectors'
 import { rewriteItems } from '../../src/store/sync/syncBridge'
@@ -12,7 +15,13 @@ import { expectDeliveries } from './expectation'
 import { CLOCK_JUMPS_MS } from './faultSteps'
 import { didAtLeast, didExactly, didOldOrNew } from './lightChecks'
 import { ODD_REPLIES, startOddReply } from './oddReplies'
-import { anyAlarm, anyEvent, anyTimer, anyWakeUp, withAnyException } from './randomItems'
+import {
+    anyAlarm,
+    anyEvent,
+    anyTimer,
+    anyWakeUp,
+    withAnyException,
+} from './randomItems'
 import { assertNone, type FaultRun } from './run'
 import { idsThatFellBack, reopen, sync } from './settle'
 import { importFile, save } from './userDataSteps'
@@ -54,7 +63,10 @@ async function takeBackAll(run: FaultRun): Promise<void> {
 
 /** The app is killed in the midst of faults. Whatever read active then must fire. */
 export const killAtOnce: Scenario = async (run) => {
-    const [setup, activeIds] = [setupOf(run), difference(idsThatRead('active', run), idsThatFellBack(run))]
+    const [setup, activeIds] = [
+        setupOf(run),
+        difference(idsThatRead('active', run), idsThatFellBack(run)),
+    ]
     const week = await closeForAWeek(run)
     const promised = expectDeliveries(setup, week.days).filter(({ itemId }) =>
         activeIds.includes(itemId),

@@ -1,5 +1,10 @@
 import { dueAt } from '../../src/domain/schedules/schedule'
-import { findTag, isStoredPart, tagPrefixFor, tagPrefixOf } from '../../src/domain/sync/tag'
+import {
+    findTag,
+    isStoredPart,
+    tagPrefixFor,
+    tagPrefixOf,
+} from '../../src/domain/sync/tag'
 import type { FakeBridge } from '../fake-bridge/fakeBridge'
 import type { FaultRun } from './run'
 
@@ -15,7 +20,10 @@ function taggedOn(bridge: FakeBridge): Tagged[] {
     return lists.flatMap((list) =>
         Object.values<object>(bridge[list]()).flatMap((resource) => {
             const tag = findTag(JSON.stringify(resource))
-            const isUnused = 'locked' in resource && !resource.locked && !isStoredPart({ tag })
+            const isUnused =
+                'locked' in resource &&
+                !resource.locked &&
+                !isStoredPart({ tag })
             return tag === null ? [] : { list, tag, isUnused }
         }),
     )

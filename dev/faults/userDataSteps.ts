@@ -1,21 +1,44 @@
 import type { GeoProfile } from '../../src/domain/geofence/geofence'
 import type { Schedule } from '../../src/domain/schedules/schedule'
-import { isSleepTimer, SLEEP_MINUTES } from '../../src/domain/schedules/sleepTimer'
+import {
+    isSleepTimer,
+    SLEEP_MINUTES,
+} from '../../src/domain/schedules/sleepTimer'
 import { SECOND, WEEKDAYS } from '../../src/domain/time/time'
 import type { WidgetSlot } from '../../src/domain/widget/widgetSlot'
 import { selectGroups } from '../../src/store/core/home/selectors'
 import { saveEdit } from '../../src/store/core/userData/saveEdit'
 import { selectPresets } from '../../src/store/core/userData/selectors'
-import { presetDeleted, presetSaved, profileSaved, widgetSlotsSaved } from '../../src/store/core/userData/userDataSlice'
+import {
+    presetDeleted,
+    presetSaved,
+    profileSaved,
+    widgetSlotsSaved,
+} from '../../src/store/core/userData/userDataSlice'
 import { exportBackup } from '../../src/store/features/backup/export'
 import { pickBackup } from '../../src/store/features/backup/import'
 import { stopFade } from '../../src/store/features/schedules/exceptions'
-import { deleteSchedule, retryFailedSchedules, saveSchedule, startTimer, switchSchedule } from '../../src/store/features/schedules/manage'
+import {
+    deleteSchedule,
+    retryFailedSchedules,
+    saveSchedule,
+    startTimer,
+    switchSchedule,
+} from '../../src/store/features/schedules/manage'
 import { selectScheduleViews } from '../../src/store/features/schedules/selectors'
 import { startSleepTimer } from '../../src/store/features/schedules/sleepTimer'
 import { installSnapshot } from '../../src/store/features/snapshot/install'
 import { anyTarget } from './lightSteps'
-import { anyAction, anyAlarm, anyEvent, anyId, anyName, anyPreset, anyTimer, withAnyException } from './randomItems'
+import {
+    anyAction,
+    anyAlarm,
+    anyEvent,
+    anyId,
+    anyName,
+    anyPreset,
+    anyTimer,
+    withAnyException,
+} from './randomItems'
 import type { FaultRun, Step } from './run'
 
 // The list lets nobody touch a schedule that is being deleted.
@@ -29,7 +52,9 @@ function anySchedule(run: FaultRun): Schedule | undefined {
     return run.random.pick(
         run.app
             .state()
-            .saved.userData.schedules.filter((each) => !isLocked(run, each.id) && !isSleepTimer(each)),
+            .saved.userData.schedules.filter(
+                (each) => !isLocked(run, each.id) && !isSleepTimer(each),
+            ),
     )
 }
 
@@ -76,17 +101,24 @@ export const USER_DATA_STEPS: Record<string, Step> = {
     startTimer: (run) => save(run, anyTimer(run)),
     makeException(run) {
         const schedule = anySchedule(run)
-        return schedule?.kind === 'alarm' ? save(run, withAnyException(run, schedule)) : undefined
+        return schedule?.kind === 'alarm'
+            ? save(run, withAnyException(run, schedule))
+            : undefined
     },
     async stopFade({ app, clock, editLog }) {
-        const view = selectScheduleViews(app.state(), clock.now()).find(({ fading }) => fading)
+        const view = selectScheduleViews(app.state(), clock.now()).find(
+            ({ fading }) => fading,
+        )
         if (!view) return
         editLog.allowChangesTo(view.schedule.id)
         await app.dispatch(stopFade(view.schedule.id))
     },
     startSleepTimer: (run) =>
         run.app.dispatch(
-            startSleepTimer(anyTarget(run), { minutes: run.random.pick(SLEEP_MINUTES) ?? 5, fades: run.random.flip() }),
+            startSleepTimer(anyTarget(run), {
+                minutes: run.random.pick(SLEEP_MINUTES) ?? 5,
+                fades: run.random.flip(),
+            }),
         ),
     async switchSchedule(run) {
         const { app, clock, editLog } = run

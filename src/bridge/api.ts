@@ -1,12 +1,25 @@
 import type { GroupDraft, GroupReading } from '../domain/lights/group'
 import type { LightIdMap } from '../domain/lights/knownLights'
-import type { LightChanges, LightReading, PowerOnMode } from '../domain/lights/light'
-import type { BridgeAction, BridgeResource, DesiredResource, ResourceRef, Scene } from '../domain/sync/resource'
+import type {
+    LightChanges,
+    LightReading,
+    PowerOnMode,
+} from '../domain/lights/light'
+import type {
+    BridgeAction,
+    BridgeResource,
+    DesiredResource,
+    ResourceRef,
+    Scene,
+} from '../domain/sync/resource'
 import type { Daylight, Position } from '../domain/time/sun'
 import type { Services } from '../services/services'
 import type { WidgetPlan } from '../services/widget'
 import type { Command } from './commands/command'
-import { createConnection, type ConnectionContext } from './connection/connection'
+import {
+    createConnection,
+    type ConnectionContext,
+} from './connection/connection'
 import { createQueue } from './queue/queue'
 import { performAction } from './v1/actions'
 import { readFreeGroupSlots } from './v1/capabilities'
@@ -14,10 +27,39 @@ import { createV1Client } from './v1/client'
 import { requestOf, widgetPlanOf, widgetTogglePlanOf } from './v1/commands'
 import { readConfig, writeTimeZone, type BridgeConfig } from './v1/config'
 import { switchDaylightOn, writeSunLocation } from './v1/daylight'
-import { createGroup, createGroupScene, deleteGroup, readGroupMembers, readGroups, updateGroup } from './v1/groups'
-import { deleteLight, hasLight, pulseLight, readLights, readLightSearch, startLightSearch, writeLightName, writePowerOn, type LightSearch } from './v1/lights'
-import { createResource, deleteResource, readResource, readResourceLists, updateResource, type ResourceLists } from './v1/resources'
-import { readSceneChanges, readScenes, writeSceneChanges, writeSceneName } from './v1/scenes'
+import {
+    createGroup,
+    createGroupScene,
+    deleteGroup,
+    readGroupMembers,
+    readGroups,
+    updateGroup,
+} from './v1/groups'
+import {
+    deleteLight,
+    hasLight,
+    pulseLight,
+    readLights,
+    readLightSearch,
+    startLightSearch,
+    writeLightName,
+    writePowerOn,
+    type LightSearch,
+} from './v1/lights'
+import {
+    createResource,
+    deleteResource,
+    readResource,
+    readResourceLists,
+    updateResource,
+    type ResourceLists,
+} from './v1/resources'
+import {
+    readSceneChanges,
+    readScenes,
+    writeSceneChanges,
+    writeSceneName,
+} from './v1/scenes'
 
 export type { ResourceLists }
 

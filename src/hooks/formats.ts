@@ -4,7 +4,14 @@ import { enUS } from 'date-fns/locale/en-US'
 import { parseISO } from 'date-fns/parseISO'
 import type { TFunction } from 'i18next'
 import type { AlarmEnd, AlarmTrigger } from '../domain/schedules/schedule'
-import { MINUTE, MINUTES_PER_DAY, minutesOf, shiftWeekday, WEEKDAYS, type Weekday } from '../domain/time/time'
+import {
+    MINUTE,
+    MINUTES_PER_DAY,
+    minutesOf,
+    shiftWeekday,
+    WEEKDAYS,
+    type Weekday,
+} from '../domain/time/time'
 import { shiftDate, type WallTime } from '../domain/time/wallTime'
 import type { Language } from '../i18n/languages'
 
@@ -90,9 +97,14 @@ export function createFormats(
     function trigger(when: AlarmTrigger, end?: AlarmEnd): string {
         const start = startOf(when)
         if (!end) return start
-        if (end.kind === 'time') return t('schedules.range.time', { start, time: time(end.time) })
-        if (end.kind !== 'after') return t(`schedules.range.${end.kind}`, { start })
-        return t('schedules.range.after', { start, span: span(end.minutes * MINUTE) })
+        if (end.kind === 'time')
+            return t('schedules.range.time', { start, time: time(end.time) })
+        if (end.kind !== 'after')
+            return t(`schedules.range.${end.kind}`, { start })
+        return t('schedules.range.after', {
+            start,
+            span: span(end.minutes * MINUTE),
+        })
     }
 
     function startOf(when: AlarmTrigger): string {

@@ -21,5 +21,6 @@ export function useScheduleName(): (schedule: Schedule) => string {
     }
 
     return (schedule) =>
-        schedule.name ?? t(`schedules.${schedule.kind}.name`, { time: timeOf(schedule) })
+        schedule.name ??
+        t(`schedules.${schedule.kind}.name`, { time: timeOf(schedule) })
 }

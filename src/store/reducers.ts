@@ -1,4 +1,8 @@
-import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit'
+import {
+    combineReducers,
+    type Reducer,
+    type StateFromReducersMapObject,
+} from '@reduxjs/toolkit'
 import { persistReducer } from 'redux-persist'
 import { bridgeResourcesSlice } from './core/bridgeResources/bridgeResourcesSlice'
 import { bridgeSlice } from './core/connection/bridgeSlice'

@@ -133,7 +133,10 @@ export function switchingsOf(bridge: FakeBridge, lightId = WARDROBE) {
     return bridge
         .deliveries()
         .filter((each) => each.lightId === lightId)
-        .filter(({ state }, index, all) => state.on !== (all[index - 1]?.state.on ?? false))
+        .filter(
+            ({ state }, index, all) =>
+                state.on !== (all[index - 1]?.state.on ?? false),
+        )
         .map(({ at, state }) => `${inBerlin(at)} ${state.on ? 'on' : 'off'}`)
 }
 

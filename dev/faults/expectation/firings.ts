@@ -16,18 +16,26 @@ export interface ExpectedFiring {
     offAt: number
 }
 
-export function expectedFirings(schedule: Schedule, days: TZDate[]): ExpectedFiring[] {
+export function expectedFirings(
+    schedule: Schedule,
+    days: TZDate[],
+): ExpectedFiring[] {
     const fadeMs = (schedule.fadeMin ?? 0) * MINUTE_MS
     if (schedule.kind !== 'alarm') {
-        const at = Date.parse(schedule.kind === 'event' ? schedule.at : schedule.endsAt)
+        const at = Date.parse(
+            schedule.kind === 'event' ? schedule.at : schedule.endsAt,
+        )
         return [{ startsAt: at - fadeMs, offAt: Infinity }]
     }
     return days.flatMap((day) => {
         const startsAt = startOn(day, schedule)
         if (startsAt === null) return []
         const offAt = offOn(day, schedule, startsAt + fadeMs)
-        const isLight = startsAt >= sunOn(day, 'dawn') && startsAt < sunOn(day, 'dusk')
-        return offAt <= startsAt || (schedule.onlyWhenDark && isLight) ? [] : { startsAt, offAt }
+        const isLight =
+            startsAt >= sunOn(day, 'dawn') && startsAt < sunOn(day, 'dusk')
+        return offAt <= startsAt || (schedule.onlyWhenDark && isLight)
+            ? []
+            : [{ startsAt, offAt }]
     })
 }
 
@@ -37,25 +45,44 @@ function startOn(day: TZDate, alarm: Alarm): number | null {
     const date = format(day, 'yyyy-MM-dd')
     const exception = exceptions.find((each) => each.date === date)
     if (!weekdays.some((weekday) => weekday === day.getDay())) return null
-    if (pauses.some(({ from, until }) => from <= date && date < until)) return null
+    if (pauses.some(({ from, until }) => from <= date && date < until))
+        return null
 
     if (exception) {
         const { movedTo } = exception
-        return movedTo && timeOn(new TZDate(`${movedTo.date}T12:00Z`, TIME_ZONE), movedTo.time) - fadeMin * MINUTE_MS
+        return (
+            movedTo &&
+            timeOn(
+                new TZDate(`${movedTo.date}T12:00Z`, TIME_ZONE),
+                movedTo.time,
+            ) -
+                fadeMin * MINUTE_MS
+        )
     }
     return trigger.kind === 'time'
         ? timeOn(day, trigger.time) - fadeMin * MINUTE_MS
         : sunOn(day, trigger.kind) + trigger.delayMin * MINUTE_MS
 }
 
-function offOn(day: TZDate, { trigger, end, action }: Alarm, fadeEndsAt: number): number {
+function offOn(
+    day: TZDate,
+    { trigger, end, action }: Alarm,
+    fadeEndsAt: number,
+): number {
     if (!end || action.kind === 'off') return Infinity
     if (end.kind === 'after') return fadeEndsAt + end.minutes * MINUTE_MS
 
-    const usual = trigger.kind === 'time' ? trigger.time : { dawn: '02:59', dusk: '11:59' }[trigger.kind]
-    if (end.kind === 'time') return timeOn(addDays(day, end.time > usual ? 0 : 1), end.time)
+    const usual =
+        trigger.kind === 'time'
+            ? trigger.time
+            : { dawn: '02:59', dusk: '11:59' }[trigger.kind]
+    if (end.kind === 'time')
+        return timeOn(addDays(day, end.time > usual ? 0 : 1), end.time)
     const isEvening = trigger.kind === 'dusk' || usual >= '12:00'
-    return sunOn(addDays(day, end.kind === 'dawn' && isEvening ? 1 : 0), end.kind)
+    return sunOn(
+        addDays(day, end.kind === 'dawn' && isEvening ? 1 : 0),
+        end.kind,
+    )
 }
 
 function timeOn(day: TZDate, time: string): number {
@@ -65,5 +92,7 @@ function timeOn(day: TZDate, time: string): number {
 
 function sunOn(day: TZDate, event: 'dawn' | 'dusk'): number {
     const { sunrise, sunset } = getTimes(day, POSITION.lat, POSITION.lng)
-    return event === 'dawn' ? Number(sunrise) + SUN_OFFSET_MS : Number(sunset) - SUN_OFFSET_MS
+    return event === 'dawn'
+        ? Number(sunrise) + SUN_OFFSET_MS
+        : Number(sunset) - SUN_OFFSET_MS
 }

@@ -1,6 +1,12 @@
 import type { Schedule } from '../../../src/domain/schedules/schedule'
 import { MINUTE_MS } from '../../fake-bridge/simulation/wallClock'
-import { canLoop, commandsOf, DEFAULT_TRANSITION_MS, isPlug, type Command } from './actions'
+import {
+    canLoop,
+    commandsOf,
+    DEFAULT_TRANSITION_MS,
+    isPlug,
+    type Command,
+} from './actions'
 import type { Expectation, Setup } from './expectation'
 import { expectedFirings, type ExpectedFiring } from './firings'
 
@@ -25,22 +31,44 @@ export const expectSchedules: Expectation = (setup, days) =>
             ),
         )
 
-function timedCommandsOf(schedule: Schedule, { startsAt, offAt }: ExpectedFiring, setup: Setup): TimedCommand[] {
+function timedCommandsOf(
+    schedule: Schedule,
+    { startsAt, offAt }: ExpectedFiring,
+    setup: Setup,
+): TimedCommand[] {
     const commands = commandsOf(schedule.action, setup)
     const fadeMs = (schedule.fadeMin ?? 0) * MINUTE_MS
-    const fading = commands.filter(({ lightId }) => fadeMs > 0 && !isPlug(lightId, setup))
+    const fading = commands.filter(
+        ({ lightId }) => fadeMs > 0 && !isPlug(lightId, setup),
+    )
     // A timer or an event sends its whole look at its time, also after a fade.
     const atOnce = commands
-        .filter((command) => schedule.kind !== 'alarm' || !fading.includes(command))
+        .filter(
+            (command) => schedule.kind !== 'alarm' || !fading.includes(command),
+        )
         .map((command) => ({ ...command, at: startsAt + fadeMs }))
-    const mayLoop = atOnce.some(({ lightId, state }) => state.on && canLoop(lightId, setup))
-    const repeats = mayLoop ? atOnce.map((command) => ({ ...command, isOptional: true })) : []
+    const mayLoop = atOnce.some(
+        ({ lightId, state }) => state.on && canLoop(lightId, setup),
+    )
+    const repeats = mayLoop
+        ? atOnce.map((command) => ({ ...command, isOptional: true }))
+        : []
     const offs = commands
         .filter(({ state }) => state.on && offAt < Infinity)
-        .map(({ lightId }) => ({ lightId, state: { on: false }, transitionMs: DEFAULT_TRANSITION_MS, at: offAt }))
+        .map(({ lightId }) => ({
+            lightId,
+            state: { on: false },
+            transitionMs: DEFAULT_TRANSITION_MS,
+            at: offAt,
+        }))
 
     const untilOff = [
-        ...fading.flatMap((command) => fadeCommandsOf({ ...command, at: startsAt, transitionMs: fadeMs }, schedule)),
+        ...fading.flatMap((command) =>
+            fadeCommandsOf(
+                { ...command, at: startsAt, transitionMs: fadeMs },
+                schedule,
+            ),
+        ),
         ...atOnce,
         ...repeats,
     ].filter(({ at }) => at < offAt)
@@ -48,14 +76,28 @@ function timedCommandsOf(schedule: Schedule, { startsAt, offAt }: ExpectedFiring
 }
 
 /** The start goes only to a light that is off, and the later colour only to one that is on. */
-function fadeCommandsOf(fade: TimedCommand, { isSunrise }: Schedule): TimedCommand[] {
+function fadeCommandsOf(
+    fade: TimedCommand,
+    { isSunrise }: Schedule,
+): TimedCommand[] {
     const { state, at, transitionMs } = fade
     if (!state.on) return [fade]
 
     const turnMs = isSunrise ? transitionMs * SUNRISE_TURN : 0
     return [
-        { ...fade, state: { on: true, bri: 1 }, transitionMs: 0, isOptional: true },
+        {
+            ...fade,
+            state: { on: true, bri: 1 },
+            transitionMs: 0,
+            isOptional: true,
+        },
         isSunrise ? { ...fade, state: { on: true, bri: state.bri } } : fade,
-        { ...fade, state: { on: true, ct: state.ct }, at: at + turnMs, transitionMs: transitionMs - turnMs, isOptional: true },
+        {
+            ...fade,
+            state: { on: true, ct: state.ct },
+            at: at + turnMs,
+            transitionMs: transitionMs - turnMs,
+            isOptional: true,
+        },
     ]
 }

@@ -11,7 +11,11 @@ export const schedules: Tour = async (stage) => {
     await failures(stage)
 }
 
-async function chooseLight({ t, press }: Stage, tile: string, room: string): Promise<void> {
+async function chooseLight(
+    { t, press }: Stage,
+    tile: string,
+    room: string,
+): Promise<void> {
     await press(`${t('presets.chooser.label')}: ${t('common.choose')}`)
     await press(`${tile}, ${room}`)
 }
@@ -56,7 +60,9 @@ const timerAndEvent: Tour = async (stage) => {
 }
 
 const failures: Tour = async ({ t, bridge, press, see, shoot }) => {
-    const weekly = findKey(bridge.schedules(), ({ localtime }) => localtime.startsWith('W124/T06:29:55'))
+    const weekly = findKey(bridge.schedules(), ({ localtime }) =>
+        localtime.startsWith('W124/T06:29:55'),
+    )
     bridge.call('PUT', `/schedules/${String(weekly)}`, { status: 'disabled' })
     bridge.call('PUT', '/config', { timezone: 'America/New_York' })
     bridge.switches.refusing = true

@@ -16,12 +16,18 @@ export interface WireAction {
     body: object
 }
 
-export async function performAction(client: V1Client, action: BridgeAction): Promise<void> {
+export async function performAction(
+    client: V1Client,
+    action: BridgeAction,
+): Promise<void> {
     const { address, body } = writeAction(action, client.lightIds())
     await client.put(address, body)
 }
 
-export function writeAction(action: BridgeAction, lightIds: LightIdMap): WireAction {
+export function writeAction(
+    action: BridgeAction,
+    lightIds: LightIdMap,
+): WireAction {
     switch (action.kind) {
         case 'recallScene': {
             const { path, body } = recallRequest(action.sceneId)
@@ -30,9 +36,14 @@ export function writeAction(action: BridgeAction, lightIds: LightIdMap): WireAct
         case 'storeScene':
             return put(`/scenes/${action.sceneId}`, { storelightstate: true })
         case 'setStatus':
-            return put(`/sensors/${action.sensorId}/state`, { status: action.status })
+            return put(`/sensors/${action.sensorId}/state`, {
+                status: action.status,
+            })
         case 'setLight':
-            return put(`${lightPath(action.lightId, lightIds)}/state`, writeChange(action.change))
+            return put(
+                `${lightPath(action.lightId, lightIds)}/state`,
+                writeChange(action.change),
+            )
         case 'stopFade':
             return put(`${lightPath(action.lightId, lightIds)}/state`, {
                 bri_inc: 0,
@@ -43,7 +54,9 @@ export function writeAction(action: BridgeAction, lightIds: LightIdMap): WireAct
                 status: 'enabled',
             })
         case 'stopTimer':
-            return put(`/schedules/${action.scheduleId}`, { status: 'disabled' })
+            return put(`/schedules/${action.scheduleId}`, {
+                status: 'disabled',
+            })
     }
 }
 
@@ -52,7 +65,10 @@ function put(address: string, body: object): WireAction {
 }
 
 /** Null for an action that this app never writes. */
-export function readAction(action: Fields, lightIds: LightIdMap): BridgeAction | null {
+export function readAction(
+    action: Fields,
+    lightIds: LightIdMap,
+): BridgeAction | null {
     const address = (textOf(action.address) ?? '').replace(/^\/api\/[^/]+/, '')
     const [, collection, id = ''] = address.split('/')
     const body = fieldsOf(action.body)
@@ -64,7 +80,8 @@ export function readAction(action: Fields, lightIds: LightIdMap): BridgeAction |
         return { kind: 'storeScene', sceneId: id }
     if (collection === 'sensors' && typeof status === 'number')
         return { kind: 'setStatus', sensorId: id, status }
-    if (collection === 'lights') return readLightAction(lightIds.toApp(id), body)
+    if (collection === 'lights')
+        return readLightAction(lightIds.toApp(id), body)
     return collection === 'schedules' ? readTimerAction(id, body) : null
 }
 
@@ -74,7 +91,10 @@ function readLightAction(lightId: string, body: Fields): BridgeAction {
         : { kind: 'setLight', lightId, change: readSceneChange(body) }
 }
 
-function readTimerAction(scheduleId: string, body: Fields): BridgeAction | null {
+function readTimerAction(
+    scheduleId: string,
+    body: Fields,
+): BridgeAction | null {
     if (body.status === 'disabled') return { kind: 'stopTimer', scheduleId }
     const pattern = textOf(body.localtime) ?? ''
     const delaySec = readSeconds(pattern)

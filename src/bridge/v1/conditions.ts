@@ -1,12 +1,20 @@
 import type { LightIdMap } from '../../domain/lights/knownLights'
 import type { Condition } from '../../domain/sync/resource'
 import { lightPath } from './lights'
-import { readSeconds, readWeekdays, writeSeconds, writeWeekdays } from './timePattern'
+import {
+    readSeconds,
+    readWeekdays,
+    writeSeconds,
+    writeWeekdays,
+} from './timePattern'
 import { textOf, type Fields } from './wire'
 
 const CLOCK_ADDRESS = '/config/localtime'
 
-export function writeCondition(condition: Condition, lightIds: LightIdMap): object {
+export function writeCondition(
+    condition: Condition,
+    lightIds: LightIdMap,
+): object {
     if (condition.kind === 'lightIsOn') {
         return {
             address: `${lightPath(condition.lightId, lightIds)}/state/on`,
@@ -35,7 +43,10 @@ export function writeCondition(condition: Condition, lightIds: LightIdMap): obje
 }
 
 /** Null for a condition that this app never writes. */
-export function readCondition(condition: Fields, lightIds: LightIdMap): Condition | null {
+export function readCondition(
+    condition: Fields,
+    lightIds: LightIdMap,
+): Condition | null {
     const address = textOf(condition.address) ?? ''
     const value = textOf(condition.value) ?? ''
     if (address === CLOCK_ADDRESS && condition.operator === 'in')
@@ -43,7 +54,11 @@ export function readCondition(condition: Fields, lightIds: LightIdMap): Conditio
 
     const [, bridgeLightId] = /^\/lights\/(\w+)\/state\/on$/.exec(address) ?? []
     if (bridgeLightId !== undefined && condition.operator === 'eq')
-        return { kind: 'lightIsOn', lightId: lightIds.toApp(bridgeLightId), value: value === 'true' }
+        return {
+            kind: 'lightIsOn',
+            lightId: lightIds.toApp(bridgeLightId),
+            value: value === 'true',
+        }
 
     const [, sensorId, attribute] =
         /^\/sensors\/(\w+)\/state\/(\w+)$/.exec(address) ?? []

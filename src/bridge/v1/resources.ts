@@ -1,7 +1,15 @@
 import { isEmptyObject, isEqual, mapValues, sum } from 'es-toolkit'
 import { AppError, ignoring } from '../../domain/common/appError'
 import type { Capacity } from '../../domain/sync/capacity'
-import { identityOf, isAutomation, lightIdsOf, type BridgeResource, type DesiredResource, type ResourceRef, type ResourceType } from '../../domain/sync/resource'
+import {
+    identityOf,
+    isAutomation,
+    lightIdsOf,
+    type BridgeResource,
+    type DesiredResource,
+    type ResourceRef,
+    type ResourceType,
+} from '../../domain/sync/resource'
 import { hasTag } from '../../domain/sync/tag'
 import type { Daylight } from '../../domain/time/sun'
 import { readCapacity } from './capabilities'

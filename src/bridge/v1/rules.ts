@@ -2,7 +2,11 @@ import { isNotNil } from 'es-toolkit'
 import { AppError, errorCodeOf } from '../../domain/common/appError'
 import type { LightIdMap } from '../../domain/lights/knownLights'
 import { firesOnTime } from '../../domain/sync/compare'
-import type { BridgeResource, BridgeRule, DesiredRule } from '../../domain/sync/resource'
+import type {
+    BridgeResource,
+    BridgeRule,
+    DesiredRule,
+} from '../../domain/sync/resource'
 import { findTag } from '../../domain/sync/tag'
 import { readAction, writeAction } from './actions'
 import type { V1Client } from './client'
@@ -24,12 +28,17 @@ export function readRule(
         hasOurCredential: isOwnedBy(rule, credential),
         enabled: rule.status === 'enabled',
         createdAt: instantOf(rule.created),
-        conditions: readAll(rule.conditions, (each) => readCondition(each, lightIds)),
+        conditions: readAll(rule.conditions, (each) =>
+            readCondition(each, lightIds),
+        ),
         actions: readAll(rule.actions, (each) => readAction(each, lightIds)),
     }
 }
 
-export async function createRule(client: V1Client, desired: DesiredRule): Promise<string> {
+export async function createRule(
+    client: V1Client,
+    desired: DesiredRule,
+): Promise<string> {
     return client
         .create('/rules', {
             name: nameFor(desired.tag, await client.credential()),

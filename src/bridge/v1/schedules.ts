@@ -1,8 +1,17 @@
 import { AppError } from '../../domain/common/appError'
 import type { LightIdMap } from '../../domain/lights/knownLights'
 import { firesOnTime } from '../../domain/sync/compare'
-import type { BridgeResource, BridgeSchedule, DesiredSchedule } from '../../domain/sync/resource'
-import { findTag, isSupportingPart, letterOf, TIMER_PART } from '../../domain/sync/tag'
+import type {
+    BridgeResource,
+    BridgeSchedule,
+    DesiredSchedule,
+} from '../../domain/sync/resource'
+import {
+    findTag,
+    isSupportingPart,
+    letterOf,
+    TIMER_PART,
+} from '../../domain/sync/tag'
 import type { Timing } from '../../domain/sync/timing'
 import { readAction, writeAction, type WireAction } from './actions'
 import type { V1Client } from './client'
@@ -28,10 +37,13 @@ export function readSchedule(
         // The bridge itself starts and ends a supporting schedule, which is no change to it.
         enabled: schedule.status !== 'disabled' || isSupportingPart({ tag }),
         createdAt: instantOf(schedule.created),
-        timing: letterOf({ tag }) === TIMER_PART ? { kind: 'byRule' } : readPattern(
-            textOf(schedule.localtime) ?? '',
-            instantOf(schedule.starttime),
-        ),
+        timing:
+            letterOf({ tag }) === TIMER_PART
+                ? { kind: 'byRule' }
+                : readPattern(
+                      textOf(schedule.localtime) ?? '',
+                      instantOf(schedule.starttime),
+                  ),
         actions: action && [action],
     }
 }
@@ -72,7 +84,10 @@ function timeFields(timing: Timing, now: number): object {
     if (timing.kind === 'countdown' && timing.endsAt <= now)
         throw new AppError('tooLate')
     // Without the status, diyHue leaves a schedule disabled.
-    return { localtime: writePattern(timing, now), status: timing.kind === 'byRule' ? 'disabled' : 'enabled' }
+    return {
+        localtime: writePattern(timing, now),
+        status: timing.kind === 'byRule' ? 'disabled' : 'enabled',
+    }
 }
 
 async function commandOf(

@@ -23,15 +23,17 @@ export function createSensor(
     client: V1Client,
     { tag, version, status = 0 }: DesiredSensor,
 ): Promise<string> {
-    return client.create('/sensors', {
-        name: `Evenglow ${tag}`,
-        type: 'CLIPGenericStatus',
-        modelid: 'Evenglow',
-        manufacturername: 'Evenglow',
-        swversion: '1',
-        // Unlike the name, no other app can change this.
-        uniqueid: version ? `${tag}-${version}` : tag,
-        state: { status },
-        recycle: false,
-    }).catch(asRuleRefusal)
+    return client
+        .create('/sensors', {
+            name: `Evenglow ${tag}`,
+            type: 'CLIPGenericStatus',
+            modelid: 'Evenglow',
+            manufacturername: 'Evenglow',
+            swversion: '1',
+            // Unlike the name, no other app can change this.
+            uniqueid: version ? `${tag}-${version}` : tag,
+            state: { status },
+            recycle: false,
+        })
+        .catch(asRuleRefusal)
 }

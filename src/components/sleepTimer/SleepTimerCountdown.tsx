@@ -16,7 +16,10 @@ import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { deleteSchedule } from '../../store/features/schedules/manage'
 import { selectScheduleView } from '../../store/features/schedules/selectors'
-import { extendSleepTimer, selectSleepTimer } from '../../store/features/schedules/sleepTimer'
+import {
+    extendSleepTimer,
+    selectSleepTimer,
+} from '../../store/features/schedules/sleepTimer'
 import { AppButton } from '../controls/AppButton'
 
 /** The sleep timer that runs for these lights, if one does. */
@@ -34,7 +37,9 @@ function Countdown({ timer }: Readonly<{ timer: Timer }>): ReactElement | null {
     const run = useRun()
     const now = useBridgeNow()
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const view = useAppSelector((state) => selectScheduleView(state, timer.id, now))
+    const view = useAppSelector((state) =>
+        selectScheduleView(state, timer.id, now),
+    )
     if (!view) return null
 
     function describe({

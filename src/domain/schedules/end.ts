@@ -54,5 +54,8 @@ export function sunEventsOf({
     onlyWhenDark = false,
 }: Pick<Alarm, 'trigger' | 'end' | 'onlyWhenDark'>): SunEvent[] {
     const events: SunEvent[] = ['dawn', 'dusk']
-    return events.filter((event) => onlyWhenDark || trigger.kind === event || end?.kind === event)
+    return events.filter(
+        (event) =>
+            onlyWhenDark || trigger.kind === event || end?.kind === event,
+    )
 }

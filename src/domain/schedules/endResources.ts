@@ -52,7 +52,11 @@ export function endStage(
     const off = sceneStage(tag, offChanges(fade))
     if (!end || off.actions.length === 0) return NO_STAGE
     if (end.kind === 'after')
-        return delayed(off, tagFor(schedule.id, TIMERS.end), fade.lengthSec + end.minutes * 60)
+        return delayed(
+            off,
+            tagFor(schedule.id, TIMERS.end),
+            fade.lengthSec + end.minutes * 60,
+        )
 
     const started = setStatus(tag, 1)
     return {
@@ -64,9 +68,14 @@ export function endStage(
                 type: 'rule',
                 tag: numbered(tag),
                 conditions: [hasStatus(tag, 1), ...whenEnding(end, context)],
-                actions: [...off.actions, ...undoing([started, ...laterActions])],
+                actions: [
+                    ...off.actions,
+                    ...undoing([started, ...laterActions]),
+                ],
             },
-            ...(end.kind === 'time' ? forSkippedHour(end.time, tag, context) : []),
+            ...(end.kind === 'time'
+                ? forSkippedHour(end.time, tag, context)
+                : []),
         ],
     }
 }
@@ -76,7 +85,9 @@ export function undoing(actions: BridgeAction[]): BridgeAction[] {
     return actions.flatMap((action): BridgeAction[] => {
         if (action.kind === 'startTimer')
             return [{ kind: 'stopTimer', scheduleId: action.scheduleId }]
-        return action.kind === 'setStatus' ? [setStatus(action.sensorId, 0)] : []
+        return action.kind === 'setStatus'
+            ? [setStatus(action.sensorId, 0)]
+            : []
     })
 }
 
@@ -86,7 +97,14 @@ function whenEnding(
 ): Condition[] {
     if (end.kind !== 'time') return whenSunChanges(end.kind, daylightId, 0)
     const fromSec = minutesOf(end.time) * 60
-    return [{ kind: 'timeWindow', weekdays: [...WEEKDAYS], fromSec, toSec: fromSec + WINDOW_SEC }]
+    return [
+        {
+            kind: 'timeWindow',
+            weekdays: [...WEEKDAYS],
+            fromSec,
+            toSec: fromSec + WINDOW_SEC,
+        },
+    ]
 }
 
 // In the night whose clocks skip the end, the lights would otherwise stay on for a day.

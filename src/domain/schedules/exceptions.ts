@@ -1,6 +1,11 @@
 import { sortBy } from 'es-toolkit'
 import { MINUTES_PER_DAY, minutesOf } from '../time/time'
-import { shiftDate, wallTimeAt, type WallTime, type Zone } from '../time/wallTime'
+import {
+    shiftDate,
+    wallTimeAt,
+    type WallTime,
+    type Zone,
+} from '../time/wallTime'
 import { firingOn, type Calendar, type Firing } from './firing'
 import type { Alarm, AlarmException, Pause } from './schedule'
 
@@ -10,13 +15,18 @@ const NEARBY_MIN = 6 * 60
 const KEPT_DAYS = 2
 
 export function withoutException(alarm: Alarm, date: string): Alarm {
-    const exceptions = (alarm.exceptions ?? []).filter((each) => each.date !== date)
+    const exceptions = (alarm.exceptions ?? []).filter(
+        (each) => each.date !== date,
+    )
     return { ...alarm, exceptions }
 }
 
 export function withException(alarm: Alarm, exception: AlarmException): Alarm {
     const { exceptions = [] } = withoutException(alarm, exception.date)
-    return { ...alarm, exceptions: sortBy([...exceptions, exception], ['date']) }
+    return {
+        ...alarm,
+        exceptions: sortBy([...exceptions, exception], ['date']),
+    }
 }
 
 /** Pauses may overlap, so one from outside the alarm is simply added to its own. */
@@ -40,7 +50,10 @@ export function moveTarget({ at }: Firing, time: string, zone: Zone): WallTime {
     const usual = wallTimeAt(at, zone)
     const laterMin = minutesOf(time) - minutesOf(usual.time)
     const crossesMidnight = Math.abs(laterMin) >= MINUTES_PER_DAY - NEARBY_MIN
-    return { date: shiftDate(usual.date, crossesMidnight ? -Math.sign(laterMin) : 0), time }
+    return {
+        date: shiftDate(usual.date, crossesMidnight ? -Math.sign(laterMin) : 0),
+        time,
+    }
 }
 
 /** Why a firing cannot be moved so, or null if it can. */
@@ -56,9 +69,17 @@ export function moveError(
 }
 
 /** The exceptions that can still be undone, since their firing is not over. */
-export function comingExceptions(alarm: Alarm, calendar: Calendar, now: number): AlarmException[] {
+export function comingExceptions(
+    alarm: Alarm,
+    calendar: Calendar,
+    now: number,
+): AlarmException[] {
     return (alarm.exceptions ?? []).filter(({ date, movedTo }) => {
-        const firing = firingOn(date, movedTo ? alarm : withoutException(alarm, date), calendar)
+        const firing = firingOn(
+            date,
+            movedTo ? alarm : withoutException(alarm, date),
+            calendar,
+        )
         return firing !== null && firing.fadeEndsAt > now
     })
 }

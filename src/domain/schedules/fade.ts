@@ -40,7 +40,8 @@ export function fadeOf(
 ): Fade {
     if (lengthSec === 0) return atOnce(changes)
 
-    const dims = (_: unknown, id: string): boolean => lights[id]?.abilities.dims ?? false
+    const dims = (_: unknown, id: string): boolean =>
+        lights[id]?.abilities.dims ?? false
     const fadesOneAtATime = (id: string): boolean =>
         lights[id]?.abilities.fadesOneAtATime ?? false
 
@@ -57,9 +58,12 @@ export function fadeOf(
     const colored = pickBy(
         rising,
         (change, id) =>
-            hasColor(change) && (isSunrise || fadesOneAtATime(id) || change.endsLoop === true),
+            hasColor(change) &&
+            (isSunrise || fadesOneAtATime(id) || change.endsLoop === true),
     ) as LightChanges
-    const colorsAfterSec = isSunrise ? Math.round(lengthSec * SUNRISE_TURN) : COLOR_DELAY_SEC
+    const colorsAfterSec = isSunrise
+        ? Math.round(lengthSec * SUNRISE_TURN)
+        : COLOR_DELAY_SEC
 
     return {
         lengthSec,
@@ -69,7 +73,9 @@ export function fadeOf(
             transitionMs: 0,
         })),
         main: mapValues(fading, (change, id) => ({
-            ...(fadesOneAtATime(id) ? withoutColor(change) : tinted(change, id, GOLD)),
+            ...(fadesOneAtATime(id)
+                ? withoutColor(change)
+                : tinted(change, id, GOLD)),
             transitionMs: lengthSec * SECOND,
         })),
         colors: mapValues(colored, (change) => ({
@@ -87,7 +93,10 @@ export function fallingIds({ main, lengthSec }: Fade): string[] {
 }
 
 function atOnce(changes: LightChanges): Fade {
-    const looping = pickBy(changes, ({ endsLoop }) => endsLoop === true) as LightChanges
+    const looping = pickBy(
+        changes,
+        ({ endsLoop }) => endsLoop === true,
+    ) as LightChanges
     return {
         lengthSec: 0,
         start: {},

@@ -12,7 +12,8 @@ const CALENDAR = {
 
 const tuesdayAt = (time: string) => Date.parse(`2027-01-12T${time}+01:00`)
 
-const nextTime = (...args: Parameters<typeof nextFiring>) => nextFiring(...args)?.at ?? null
+const nextTime = (...args: Parameters<typeof nextFiring>) =>
+    nextFiring(...args)?.at ?? null
 
 it('is today while the time is still ahead', () => {
     expect(nextTime(anAlarm(), CALENDAR, tuesdayAt('06:59'))).toBe(
@@ -68,19 +69,34 @@ it('is never for an event whose time has come', () => {
 })
 
 describe('the firings between two instants', () => {
-    const NIGHT = aWakeUp({ ...atTime('22:00'), end: { kind: 'time', time: '01:00' } })
+    const NIGHT = aWakeUp({
+        ...atTime('22:00'),
+        end: { kind: 'time', time: '01:00' },
+    })
     const onTuesday = (alarm: Alarm) =>
-        firingsBetween(alarm, CALENDAR, tuesdayAt('00:00'), tuesdayAt('00:00') + DAY)
+        firingsBetween(
+            alarm,
+            CALENDAR,
+            tuesdayAt('00:00'),
+            tuesdayAt('00:00') + DAY,
+        )
 
     it('each have their start, fade and end, also one that began the day before', () => {
         expect(onTuesday(NIGHT)).toMatchObject([
             { date: '2027-01-11', endsAt: tuesdayAt('01:00') },
-            { startsAt: tuesdayAt('21:30'), fadeEndsAt: tuesdayAt('22:00'), endsAt: tuesdayAt('01:00') + DAY },
+            {
+                startsAt: tuesdayAt('21:30'),
+                fadeEndsAt: tuesdayAt('22:00'),
+                endsAt: tuesdayAt('01:00') + DAY,
+            },
         ])
     })
 
     it('leave out the days of a pause', () => {
-        const paused = withPause(NIGHT, { from: '2027-01-12', until: '2027-01-13' })
+        const paused = withPause(NIGHT, {
+            from: '2027-01-12',
+            until: '2027-01-13',
+        })
 
         expect(onTuesday(paused)).toMatchObject([{ date: '2027-01-11' }])
     })

@@ -12,7 +12,13 @@ import {
     type Zone,
 } from '../time/wallTime'
 import { endOf, endsNextDay, requiredDaylight } from './end'
-import { dueAt, type Alarm, type AlarmException, type Pause, type Schedule } from './schedule'
+import {
+    dueAt,
+    type Alarm,
+    type AlarmException,
+    type Pause,
+    type Schedule,
+} from './schedule'
 
 /** Two weeks, since daylight saving can skip a weekly alarm once. */
 const DAYS_AHEAD = 16
@@ -55,7 +61,8 @@ export function firingsBetween(
               )
             : [oneOffFiring(schedule, calendar.zone)]
     return compact(firings).filter(
-        ({ startsAt, fadeEndsAt, endsAt }) => startsAt < until && (endsAt ?? fadeEndsAt) >= from,
+        ({ startsAt, fadeEndsAt, endsAt }) =>
+            startsAt < until && (endsAt ?? fadeEndsAt) >= from,
     )
 }
 
@@ -70,7 +77,9 @@ export function nextFiring(
     heldSince: number = now,
 ): Firing | null {
     if (schedule.kind !== 'alarm')
-        return dueAt(schedule) > now ? oneOffFiring(schedule, calendar.zone) : null
+        return dueAt(schedule) > now
+            ? oneOffFiring(schedule, calendar.zone)
+            : null
 
     // The bridge's clock may have been set back since.
     const since = Math.min(heldSince, now)
@@ -85,40 +94,66 @@ export function nextFiring(
 }
 
 /** A rule that is written during its delay has not seen its dusk or dawn. */
-export function isLost({ triggeredAt, startsAt }: Firing, heldSince: number): boolean {
+export function isLost(
+    { triggeredAt, startsAt }: Firing,
+    heldSince: number,
+): boolean {
     return triggeredAt <= heldSince && heldSince < startsAt
 }
 
-export function oneOffFiring(schedule: Schedule, zone: Zone, at: number = dueAt(schedule)): Firing {
+export function oneOffFiring(
+    schedule: Schedule,
+    zone: Zone,
+    at: number = dueAt(schedule),
+): Firing {
     const startsAt = at - (schedule.fadeMin ?? 0) * MINUTE
     const { date } = wallTimeAt(at, zone)
-    return { date, triggeredAt: startsAt, startsAt, at, fadeEndsAt: at, endsAt: null }
+    return {
+        date,
+        triggeredAt: startsAt,
+        startsAt,
+        at,
+        fadeEndsAt: at,
+        endsAt: null,
+    }
 }
 
 /** Null if the alarm does not fire on that day. Where the sky is not known, it counts as dark enough. */
-export function firingOn(date: string, alarm: Alarm, calendar: Calendar): Firing | null {
+export function firingOn(
+    date: string,
+    alarm: Alarm,
+    calendar: Calendar,
+): Firing | null {
     const times = timesOn(date, alarm, calendar)
     if (times === null) return null
 
     const { sky, zone } = calendar
     const isSkyWrong = requiredDaylight(alarm).some(
-        (daylight) => sky !== null && isDaylightAt(times.startsAt, sky, zone) !== daylight,
+        (daylight) =>
+            sky !== null &&
+            isDaylightAt(times.startsAt, sky, zone) !== daylight,
     )
     const endsAt = endAfter(times, alarm, calendar)
-    return isSkyWrong || (endsAt ?? Infinity) <= times.startsAt ? null : { ...times, endsAt }
+    return isSkyWrong || (endsAt ?? Infinity) <= times.startsAt
+        ? null
+        : { ...times, endsAt }
 }
 
 export function pauseOn(date: string, { pauses }: Alarm): Pause | undefined {
     return pauses?.find(({ from, until }) => from <= date && date < until)
 }
 
-export function exceptionOn(date: string, { exceptions }: Alarm): AlarmException | undefined {
+export function exceptionOn(
+    date: string,
+    { exceptions }: Alarm,
+): AlarmException | undefined {
     return exceptions?.find((exception) => exception.date === date)
 }
 
 export function movedStarts(alarm: Alarm, zone: Zone): number[] {
     return (alarm.exceptions ?? []).flatMap(
-        ({ date }) => firingOn(date, alarm, { zone, sky: null })?.startsAt ?? [],
+        ({ date }) =>
+            firingOn(date, alarm, { zone, sky: null })?.startsAt ?? [],
     )
 }
 
@@ -126,13 +161,21 @@ export function movedStarts(alarm: Alarm, zone: Zone): number[] {
  * The bridge knows only when a fade starts. On a night when the clocks change, that
  * time can be skipped, or lie on the other side of the change.
  */
-export function startBefore(time: WallTime, fadeMin: number, zone: Zone): number | null {
+export function startBefore(
+    time: WallTime,
+    fadeMin: number,
+    zone: Zone,
+): number | null {
     return instantAt(shiftWallTime(time, -fadeMin), zone)
 }
 
 type Times = Omit<Firing, 'endsAt'>
 
-function timesOn(date: string, alarm: Alarm, { zone, sky }: Calendar): Times | null {
+function timesOn(
+    date: string,
+    alarm: Alarm,
+    { zone, sky }: Calendar,
+): Times | null {
     const { trigger, weekdays, fadeMin } = alarm
     if (!weekdays.includes(weekdayOf(date)) || pauseOn(date, alarm)) return null
 
@@ -145,12 +188,19 @@ function timesOn(date: string, alarm: Alarm, { zone, sky }: Calendar): Times | n
 
     const exception = exceptionOn(date, alarm)
     if (exception) return fadingUntil(exception.movedTo)
-    if (trigger.kind === 'time') return fadingUntil({ date, time: trigger.time })
+    if (trigger.kind === 'time')
+        return fadingUntil({ date, time: trigger.time })
 
     const triggeredAt = sky && sunEventAt(trigger.kind, date, sky, zone)
     if (triggeredAt === null) return null
     const at = triggeredAt + trigger.delayMin * MINUTE
-    return { date, triggeredAt, startsAt: at, at, fadeEndsAt: at + fadeMin * MINUTE }
+    return {
+        date,
+        triggeredAt,
+        startsAt: at,
+        at,
+        fadeEndsAt: at + fadeMin * MINUTE,
+    }
 }
 
 /** An end at a time of day is that day's own, so it can lie before the start. */
@@ -163,7 +213,10 @@ function endAfter(
     if (!end) return null
     if (end.kind === 'after') return fadeEndsAt + end.minutes * MINUTE
     if (end.kind === 'time') {
-        const endDate = shiftDate(date, endsNextDay(alarm.trigger, end.time) ? 1 : 0)
+        const endDate = shiftDate(
+            date,
+            endsNextDay(alarm.trigger, end.time) ? 1 : 0,
+        )
         return instantAtOrAfter({ date: endDate, time: end.time }, zone)
     }
     const events = range(3).map(

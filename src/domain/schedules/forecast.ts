@@ -1,5 +1,10 @@
 import type { ErrorCode } from '../common/appError'
-import { hasSpaceFor, shortageFor, type Capacity, type CapacityKey } from '../sync/capacity'
+import {
+    hasSpaceFor,
+    shortageFor,
+    type Capacity,
+    type CapacityKey,
+} from '../sync/capacity'
 import type { ScheduleItem } from './scheduleSyncItem'
 import type { Version } from './versions'
 
@@ -21,12 +26,18 @@ export interface Forecast {
 }
 
 /** What would become of a schedule that is saved now. */
-export function forecast(item: ScheduleItem, capacity: Capacity | null): Forecast {
+export function forecast(
+    item: ScheduleItem,
+    capacity: Capacity | null,
+): Forecast {
     const shortage = capacity && shortageFor(item.resources, capacity)
     return {
         version: item.versions.find(
-            ({ resources }) => capacity === null || hasSpaceFor(resources, capacity),
+            ({ resources }) =>
+                capacity === null || hasSpaceFor(resources, capacity),
         ),
-        reason: shortage ? FULL_ERROR_CODES[shortage] : (item.errorCode ?? item.limitReason),
+        reason: shortage
+            ? FULL_ERROR_CODES[shortage]
+            : (item.errorCode ?? item.limitReason),
     }
 }

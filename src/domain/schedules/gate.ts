@@ -11,7 +11,14 @@ import {
     type Zone,
 } from '../time/wallTime'
 import { exceptionOn, pauseOn, startBefore, movedStarts } from './firing'
-import { hasStatus, numbered, PARTS, sensorFor, setStatus, type PlanContext } from './parts'
+import {
+    hasStatus,
+    numbered,
+    PARTS,
+    sensorFor,
+    setStatus,
+    type PlanContext,
+} from './parts'
 import type { Alarm } from './schedule'
 import { onceAt, weeklyTiming } from './timings'
 
@@ -41,7 +48,8 @@ export function gateOf(
     context: PlanContext,
 ): { resources: DesiredResource[]; conditions: Condition[] } {
     const starts = startsAhead(alarm, context)
-    if (starts.every(({ status }) => status === OPEN)) return { resources: [], conditions: [] }
+    if (starts.every(({ status }) => status === OPEN))
+        return { resources: [], conditions: [] }
 
     const tag = tagFor(alarm.id, PARTS.gate)
     const [first, ...changes] = starts.filter(
@@ -51,7 +59,10 @@ export function gateOf(
         ({ from, status }, index): DesiredResource => ({
             type: 'schedule',
             tag: numbered(tag, index),
-            timing: index === changes.length - 1 ? lastOpening(from, context) : onceAt(from, context.zone),
+            timing:
+                index === changes.length - 1
+                    ? lastOpening(from, context)
+                    : onceAt(from, context.zone),
             actions: [setStatus(tag, status)],
         }),
     )
@@ -71,27 +82,46 @@ function startsAhead(alarm: Alarm, { zone, plannedAt }: PlanContext): Start[] {
     if (edges.length === 0) return []
 
     const today = wallTimeAt(plannedAt, zone).date
-    const dates = uniq([...range(-1, 3).map((days) => shiftDate(today, days)), ...edges])
-    const regular = compact(dates.map((date) => firstStartFrom(date, alarm, zone)))
+    const dates = uniq([
+        ...range(-1, 3).map((days) => shiftDate(today, days)),
+        ...edges,
+    ])
+    const regular = compact(
+        dates.map((date) => firstStartFrom(date, alarm, zone)),
+    )
     // The moved start of a dusk or dawn alarm does not pass through the gate.
     const moved = trigger.kind === 'time' ? movedStarts(alarm, zone) : []
     return sortBy(
-        [...regular, ...moved.map((start) => ({ ...around(start), status: OPEN }))],
+        [
+            ...regular,
+            ...moved.map((start) => ({ ...around(start), status: OPEN })),
+        ],
         ['from'],
     ).filter(({ until }) => until > plannedAt)
 }
 
-function firstStartFrom(firstDate: string, alarm: Alarm, zone: Zone): Start | null {
+function firstStartFrom(
+    firstDate: string,
+    alarm: Alarm,
+    zone: Zone,
+): Start | null {
     for (const days of range(DAYS_AHEAD)) {
         const date = shiftDate(firstDate, days)
-        const span = alarm.weekdays.includes(weekdayOf(date)) ? spanOn(date, alarm, zone) : null
-        const isLeftOut = (pauseOn(date, alarm) ?? exceptionOn(date, alarm)) !== undefined
+        const span = alarm.weekdays.includes(weekdayOf(date))
+            ? spanOn(date, alarm, zone)
+            : null
+        const isLeftOut =
+            (pauseOn(date, alarm) ?? exceptionOn(date, alarm)) !== undefined
         if (span) return { ...span, status: isLeftOut ? CLOSED : OPEN }
     }
     return null
 }
 
-function spanOn(date: string, { trigger, fadeMin }: Alarm, zone: Zone): Omit<Start, 'status'> | null {
+function spanOn(
+    date: string,
+    { trigger, fadeMin }: Alarm,
+    zone: Zone,
+): Omit<Start, 'status'> | null {
     if (trigger.kind === 'time') {
         const start = startBefore({ date, time: trigger.time }, fadeMin, zone)
         return start === null ? null : around(start)
@@ -109,11 +139,16 @@ function around(start: number): Omit<Start, 'status'> {
 
 // A bridge that is without power at a dated schedule's time may never run it. Within the
 // coming week, the opening is therefore weekly, on all the days from its own onwards.
-function lastOpening(instant: number, { zone, plannedAt }: PlanContext): Timing {
+function lastOpening(
+    instant: number,
+    { zone, plannedAt }: PlanContext,
+): Timing {
     const dayCount = Math.ceil((plannedAt + 7 * DAY - HOUR - instant) / DAY)
     if (dayCount <= 0) return onceAt(instant, zone)
 
     const { date, time } = wallTimeAt(instant, zone)
-    const weekdays = range(dayCount).map((days) => shiftWeekday(weekdayOf(date), days))
+    const weekdays = range(dayCount).map((days) =>
+        shiftWeekday(weekdayOf(date), days),
+    )
     return weeklyTiming(weekdays, time, (instant / SECOND) % 60)
 }

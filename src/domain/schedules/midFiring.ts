@@ -1,4 +1,4 @@
-import { mapValues, pickBy } from 'es-toolkit'
+import { mapValues, pick, pickBy } from 'es-toolkit'
 import type { LightChanges, Lights } from '../lights/light'
 import type { BridgeAction, BridgeResource } from '../sync/resource'
 import { letterOf, MAIN_PART } from '../sync/tag'
@@ -18,8 +18,17 @@ export interface RunningFade {
     endsAt: number
 }
 
-export function runningFade(fade: Fade, startedAt: number, endsAt: number): RunningFade {
-    return { risingIds: Object.keys(fade.start), fallingIds: fallingIds(fade), startedAt, endsAt }
+export function runningFade(
+    fade: Fade,
+    startedAt: number,
+    endsAt: number,
+): RunningFade {
+    return {
+        risingIds: Object.keys(fade.start),
+        fallingIds: fallingIds(fade),
+        startedAt,
+        endsAt,
+    }
 }
 
 /**
@@ -38,18 +47,24 @@ export function catchUpActions(
         if (action.kind === 'startTimer' && action.delaySec > passedSec)
             return [{ ...action, delaySec: action.delaySec - passedSec }]
         // Lights that are already fading out read as off, and must not be stored as such.
-        const stores = action.kind === 'storeScene' && fallingIds(fade).some(isOn)
+        const stores =
+            action.kind === 'storeScene' && fallingIds(fade).some(isOn)
         return stores || action.kind === 'setStatus' ? [action] : []
     })
     if (leftSec <= 0) return ofMainRule
 
     const shortened = (changes: LightChanges): LightChanges =>
-        mapValues(changes, (change) => ({ ...change, transitionMs: leftSec * SECOND }))
+        mapValues(changes, (change) => ({
+            ...change,
+            transitionMs: leftSec * SECOND,
+        }))
     return [
         ...ofMainRule,
         ...setLights(pickBy(fade.start, (_, id) => !isOn(id)) as LightChanges),
         ...setLights(shortened(fade.main)),
-        ...setLights(fade.colorsAfterSec > passedSec ? {} : shortened(fade.colors)),
+        ...setLights(
+            fade.colorsAfterSec > passedSec ? {} : shortened(fade.colors),
+        ),
     ]
 }
 
@@ -63,13 +78,19 @@ export function stopActions(
     const { risingIds, startedAt, endsAt } = fade
     // A light that is fading out counts as off, and refuses a stop. It gets the level that it has reached.
     const shareLeft = Math.min(1, (endsAt - now) / (endsAt - startedAt))
-    const wereOn = pick(before, fade.fallingIds.filter((id) => before[id]?.on))
+    const wereOn = pick(
+        before,
+        fade.fallingIds.filter((id) => before[id]?.on),
+    )
     const levels = mapValues(wereOn, ({ bri = MIN_BRI }) => ({
         on: true,
         bri: Math.round(MIN_BRI + (bri - MIN_BRI) * shareLeft),
     }))
     return [
-        ...risingIds.map((lightId): BridgeAction => ({ kind: 'stopFade', lightId })),
+        ...risingIds.map((lightId): BridgeAction => ({
+            kind: 'stopFade',
+            lightId,
+        })),
         ...setLights(levels),
         ...undoing(mainActionsOf(held)),
     ]

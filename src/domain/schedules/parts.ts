@@ -1,7 +1,12 @@
 import hash from '@emotion/hash'
 import { isEmptyObject } from 'es-toolkit'
 import type { LightChanges } from '../lights/light'
-import type { BridgeAction, Condition, DesiredResource, DesiredSensor } from '../sync/resource'
+import type {
+    BridgeAction,
+    Condition,
+    DesiredResource,
+    DesiredSensor,
+} from '../sync/resource'
 import { TIMER_PART } from '../sync/tag'
 import type { Zone } from '../time/wallTime'
 
@@ -49,8 +54,17 @@ export function numbered(tag: string, index = 0): string {
 }
 
 /** A sensor that is replaced, with all that uses it, whenever `meaning` changes. */
-export function sensorFor(tag: string, meaning: unknown, status = 0): DesiredSensor {
-    return { type: 'sensor', tag, version: hash(JSON.stringify(meaning)), status }
+export function sensorFor(
+    tag: string,
+    meaning: unknown,
+    status = 0,
+): DesiredSensor {
+    return {
+        type: 'sensor',
+        tag,
+        version: hash(JSON.stringify(meaning)),
+        status,
+    }
 }
 
 export function setStatus(sensorId: string, status: number): BridgeAction {
@@ -70,12 +84,21 @@ export function whenSet(sensorId: string, delaySec: number): Condition[] {
 }
 
 /** Hands a stage's one action to a timer. Unlike a rule's delay, the app can stop or shorten that. */
-export function delayed({ resources, actions: [action] }: Stage, tag: string, delaySec: number): Stage {
+export function delayed(
+    { resources, actions: [action] }: Stage,
+    tag: string,
+    delaySec: number,
+): Stage {
     if (!action) return NO_STAGE
     return {
         resources: [
             ...resources,
-            { type: 'schedule', tag, timing: { kind: 'byRule' }, actions: [action] },
+            {
+                type: 'schedule',
+                tag,
+                timing: { kind: 'byRule' },
+                actions: [action],
+            },
         ],
         actions: [{ kind: 'startTimer', scheduleId: tag, delaySec }],
     }

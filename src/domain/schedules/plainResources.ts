@@ -29,7 +29,13 @@ export function plainResources(
     const allSteps: Step[] =
         schedule.kind === 'alarm'
             ? [...alarmSteps(schedule, fade), ...endSteps(schedule, fade)]
-            : [{ part: MAIN_PART, changes: fade.main, timing: oneOffTiming(schedule, zone) }]
+            : [
+                  {
+                      part: MAIN_PART,
+                      changes: fade.main,
+                      timing: oneOffTiming(schedule, zone),
+                  },
+              ]
     const steps = allSteps.filter(({ changes }) => !isEmptyObject(changes))
 
     return steps.flatMap((step): DesiredResource[] => {
@@ -40,7 +46,9 @@ export function plainResources(
             : [sceneTag]
         return [
             { type: 'scene', tag: sceneTag, changes },
-            ...tags.map((tag) => automationOf(tag, sceneTag, timing, daylightId)),
+            ...tags.map((tag) =>
+                automationOf(tag, sceneTag, timing, daylightId),
+            ),
         ]
     })
 }
@@ -48,15 +56,24 @@ export function plainResources(
 /** Whether an alarm's start and end are both times of day, so that neither can overtake the other. */
 export function hasPlainEnd(alarm: Alarm): boolean {
     const kind = endOf(alarm)?.kind
-    return alarm.trigger.kind === 'time' && (kind === 'time' || kind === 'after')
+    return (
+        alarm.trigger.kind === 'time' && (kind === 'time' || kind === 'after')
+    )
 }
 
-function alarmSteps(alarm: Alarm, { start, main, plugs, lengthSec }: Fade): Step[] {
+function alarmSteps(
+    alarm: Alarm,
+    { start, main, plugs, lengthSec }: Fade,
+): Step[] {
     const mainSec = lengthSec > 0 ? FADE_LEAD_SEC : 0
     return [
         { part: PARTS.start, changes: start, timing: timingAfter(alarm, 0) },
         { part: MAIN_PART, changes: main, timing: timingAfter(alarm, mainSec) },
-        { part: PARTS.plugs, changes: plugs, timing: timingAfter(alarm, mainSec + lengthSec) },
+        {
+            part: PARTS.plugs,
+            changes: plugs,
+            timing: timingAfter(alarm, mainSec + lengthSec),
+        },
     ]
 }
 
@@ -66,7 +83,12 @@ function endSteps(alarm: Alarm, fade: Fade): Step[] {
     const step = { part: PARTS.end, changes: offChanges(fade) }
     if (trigger.kind !== 'time') return []
     if (end?.kind === 'after')
-        return [{ ...step, timing: weeklyTiming(weekdays, trigger.time, end.minutes * 60) }]
+        return [
+            {
+                ...step,
+                timing: weeklyTiming(weekdays, trigger.time, end.minutes * 60),
+            },
+        ]
     if (end?.kind !== 'time') return []
 
     const offsetSec = endsNextDay(trigger, end.time) ? DAY / SECOND : 0
@@ -77,8 +99,16 @@ function endSteps(alarm: Alarm, fade: Fade): Step[] {
 function timingAfter(alarm: Alarm, seconds: number): Step['timing'] {
     const { trigger, weekdays, fadeMin } = alarm
     return trigger.kind === 'time'
-        ? weeklyTiming(weekdays, trigger.time, seconds - fadeMin * 60 - leadSec(alarm))
-        : { kind: trigger.kind, weekdays, delaySec: trigger.delayMin * 60 + seconds }
+        ? weeklyTiming(
+              weekdays,
+              trigger.time,
+              seconds - fadeMin * 60 - leadSec(alarm),
+          )
+        : {
+              kind: trigger.kind,
+              weekdays,
+              delaySec: trigger.delayMin * 60 + seconds,
+          }
 }
 
 // The colour that comes with the end of a colour loop can be lost, so it must be sent
@@ -87,7 +117,8 @@ function needsRepeat(step: Step, steps: Step[]): boolean {
     const others = steps.filter((other) => other !== step)
     return Object.entries(step.changes).some(
         ([id, { endsLoop }]) =>
-            endsLoop && !others.some((other) => hasColor(other.changes[id] ?? {})),
+            endsLoop &&
+            !others.some((other) => hasColor(other.changes[id] ?? {})),
     )
 }
 
@@ -99,6 +130,11 @@ function automationOf(
 ): DesiredResource {
     const actions: [BridgeAction] = [{ kind: 'recallScene', sceneId: sceneTag }]
     return isSunTiming(timing)
-        ? { type: 'rule', tag, conditions: sunConditions(timing, daylightId), actions }
+        ? {
+              type: 'rule',
+              tag,
+              conditions: sunConditions(timing, daylightId),
+              actions,
+          }
         : { type: 'schedule', tag, timing, actions }
 }

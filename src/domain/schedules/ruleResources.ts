@@ -39,12 +39,25 @@ export function ruleResources(
     const tag = (part: string): string => tagFor(schedule.id, part)
     const isAlarm = schedule.kind === 'alarm'
     const trigger = triggerOf(schedule, fade, context)
-    const colors = delayed(colorStage(schedule, fade, context), tag(TIMERS.colors), fade.colorsAfterSec)
+    const colors = delayed(
+        colorStage(schedule, fade, context),
+        tag(TIMERS.colors),
+        fade.colorsAfterSec,
+    )
     // A timer or an event switches its plugs by its own schedule.
     const plugs = isAlarm
-        ? delayed(sceneStage(tag(PARTS.plugs), fade.plugs), tag(TIMERS.plugs), fade.lengthSec)
+        ? delayed(
+              sceneStage(tag(PARTS.plugs), fade.plugs),
+              tag(TIMERS.plugs),
+              fade.lengthSec,
+          )
         : NO_STAGE
-    const end = endStage(schedule, fade, [...colors.actions, ...plugs.actions], context)
+    const end = endStage(
+        schedule,
+        fade,
+        [...colors.actions, ...plugs.actions],
+        context,
+    )
     const stages = [
         storeStage(tag(STORED_PART), fade),
         sceneStage(tag(isAlarm ? MAIN_PART : PARTS.fade), fade.main),
@@ -52,7 +65,10 @@ export function ruleResources(
         plugs,
         end,
     ]
-    const mainDelaySec = (schedule.fadeMin ?? 0) * 60 + leadSec(schedule) - fade.lengthSec
+    const mainDelaySec =
+        (schedule.fadeMin ?? 0) * 60 + leadSec(schedule) - fade.lengthSec
+    // An end that comes before the main rule must still switch the started lights off.
+    const markStarted = hasEndRule(schedule) ? end.actions : []
 
     return [
         ...trigger.resources,
@@ -64,8 +80,7 @@ export function ruleResources(
             actions: stages.flatMap(({ actions }) => actions),
         },
         ...(checksLights
-            ? // An end that comes before the main rule must still switch these lights off.
-              startEach(tag(PARTS.start), fade, trigger.after(0), hasEndRule(schedule) ? end.actions : [])
+            ? startEach(tag(PARTS.start), fade, trigger.after(0), markStarted)
             : startAll(tag(PARTS.start), fade, trigger.after(0))),
     ]
 }
@@ -87,12 +102,19 @@ function startEach(
     return Object.entries(start).map(([lightId, change], index) => ({
         type: 'rule',
         tag: numbered(tag, index),
-        conditions: [...conditions, { kind: 'lightIsOn', lightId, value: false }],
+        conditions: [
+            ...conditions,
+            { kind: 'lightIsOn', lightId, value: false },
+        ],
         actions: [{ kind: 'setLight', lightId, change }, ...moreActions],
     }))
 }
 
-function startAll(tag: string, { start }: Fade, conditions: Condition[]): DesiredResource[] {
+function startAll(
+    tag: string,
+    { start }: Fade,
+    conditions: Condition[],
+): DesiredResource[] {
     const { resources, actions } = sceneStage(tag, start)
     return [...resources, { type: 'rule', tag: `${tag}0`, conditions, actions }]
 }
@@ -110,20 +132,28 @@ function storeStage(tag: string, fade: Fade): Stage {
 
 // A scene also lights what someone has switched off since the start, and a sunrise turns
 // minutes after that. So a rule sends its colours, unless rules are short.
-function colorStage(schedule: Schedule, { colors }: Fade, { savesRules }: PlanContext): Stage {
+function colorStage(
+    schedule: Schedule,
+    { colors }: Fade,
+    { savesRules }: PlanContext,
+): Stage {
     const tag = tagFor(schedule.id, PARTS.colors)
     const actionLists = chunk(setLights(colors), MAX_ACTIONS_PER_RULE)
     const isBudgetSpent = savesRules && hasEndRule(schedule)
     if (!schedule.isSunrise || isBudgetSpent || actionLists.length === 0)
-        return sceneStage(tag, mapValues(colors, (color) => ({ on: true, ...color })))
+        return sceneStage(
+            tag,
+            mapValues(colors, (color) => ({ on: true, ...color })),
+        )
 
-    const rules = actionLists.map(
-        (actions, index): DesiredResource => ({
-            type: 'rule',
-            tag: numbered(tag, index),
-            conditions: whenSet(tag, 0),
-            actions,
-        }),
-    )
-    return { resources: [sensorFor(tag, colors), ...rules], actions: [setStatus(tag, 1)] }
+    const rules = actionLists.map((actions, index): DesiredResource => ({
+        type: 'rule',
+        tag: numbered(tag, index),
+        conditions: whenSet(tag, 0),
+        actions,
+    }))
+    return {
+        resources: [sensorFor(tag, colors), ...rules],
+        actions: [setStatus(tag, 1)],
+    }
 }

@@ -83,7 +83,9 @@ export function dueAt(schedule: Schedule): number {
 export type TimerSettings = Omit<Timer, 'kind' | 'enabled' | 'endsAt'>
 
 export function startedAt(settings: TimerSettings, instant: number): Timer {
-    const endsAt = new Date(instant + settings.durationSec * SECOND).toISOString()
+    const endsAt = new Date(
+        instant + settings.durationSec * SECOND,
+    ).toISOString()
     return { ...settings, kind: 'timer', enabled: true, endsAt }
 }
 

@@ -40,7 +40,9 @@ export function scheduleSyncItem(
 ): ScheduleItem {
     const { presets, layout, zone, daylight, canUseRules, savesRules } = context
     const { id, enabled, action } = schedule
-    const changes = enabled ? withLoopsEnded(actionChanges(action, presets, layout), layout) : {}
+    const changes = enabled
+        ? withLoopsEnded(actionChanges(action, presets, layout), layout)
+        : {}
     const versions = isEmptyObject(changes)
         ? []
         : versionsOf(schedule, {
@@ -53,7 +55,9 @@ export function scheduleSyncItem(
               daylightId: daylight?.sensorId ?? '',
               knowsDaylight: daylight?.hasLocation ?? false,
           })
-    const [resources = [], ...fallbacks] = versions.map((version) => version.resources)
+    const [resources = [], ...fallbacks] = versions.map(
+        (version) => version.resources,
+    )
     const item = createSyncItem({
         id,
         resources,
@@ -61,14 +65,24 @@ export function scheduleSyncItem(
         oneOff:
             schedule.kind === 'alarm'
                 ? null
-                : { dueAt: dueAt(schedule), timing: oneOffTiming(schedule, zone) },
+                : {
+                      dueAt: dueAt(schedule),
+                      timing: oneOffTiming(schedule, zone),
+                  },
         errorCode: enabled ? obstacleTo(schedule, versions, context) : null,
     })
-    return { ...item, versions, limitReason: daylight ? 'noSunLocation' : 'bridgeTooOld' }
+    return {
+        ...item,
+        versions,
+        limitReason: daylight ? 'noSunLocation' : 'bridgeTooOld',
+    }
 }
 
 /** The version that the bridge was last given. */
-export function heldVersion({ versions }: ScheduleItem, { fallback }: SyncRecord): Version | undefined {
+export function heldVersion(
+    { versions }: ScheduleItem,
+    { fallback }: SyncRecord,
+): Version | undefined {
     return versions[fallback?.level ?? 0]
 }
 
@@ -79,7 +93,8 @@ function obstacleTo(
 ): ErrorCode | null {
     if (versions.length === 0) return 'noLights'
     if (lacksZone) return 'noTimeZone'
-    if (schedule.kind !== 'alarm' || schedule.trigger.kind === 'time') return null
+    if (schedule.kind !== 'alarm' || schedule.trigger.kind === 'time')
+        return null
     if (daylight === null) return 'bridgeTooOld'
     return daylight.hasLocation ? null : 'noSunLocation'
 }

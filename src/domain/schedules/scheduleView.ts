@@ -1,7 +1,14 @@
 import type { ErrorCode } from '../common/appError'
 import { statusOf, type SyncRecord, type SyncStatus } from '../sync/syncRecord'
 import { firingInstant } from '../sync/timing'
-import { firingsBetween, isLost, nextFiring, oneOffFiring, type Calendar, type Firing } from './firing'
+import {
+    firingsBetween,
+    isLost,
+    nextFiring,
+    oneOffFiring,
+    type Calendar,
+    type Firing,
+} from './firing'
 import { dueAt, type Schedule } from './schedule'
 import { heldVersion, type ScheduleItem } from './scheduleSyncItem'
 import type { Limitation } from './versions'
@@ -48,10 +55,16 @@ export function scheduleView(
     )
     const isPast = due <= moment.now
     const status = statusAsShown(schedule, recorded, isPast)
-    const held = status.kind === 'active' ? heldVersion(item, record) : undefined
+    const held =
+        status.kind === 'active' ? heldVersion(item, record) : undefined
     const { next, current } =
         status.kind === 'active'
-            ? firingsAround(held?.schedule ?? schedule, due, status.since, moment)
+            ? firingsAround(
+                  held?.schedule ?? schedule,
+                  due,
+                  status.since,
+                  moment,
+              )
             : { next: null, current: null }
 
     return {
@@ -79,7 +92,9 @@ function firingsAround(
         return { next, current: next.startsAt <= now ? next : null }
     }
     const takesTime = schedule.fadeMin > 0 || schedule.end !== undefined
-    const current = takesTime ? firingsBetween(schedule, calendar, now, now + 1).at(-1) : undefined
+    const current = takesTime
+        ? firingsBetween(schedule, calendar, now, now + 1).at(-1)
+        : undefined
     return {
         next: nextFiring(schedule, calendar, now, heldSince),
         current: current && !isLost(current, heldSince) ? current : null,

@@ -1,7 +1,12 @@
 import { WEEKDAYS, type Weekday } from '../time/time'
 import type { Alarm, AlarmTrigger } from './schedule'
 
-export const STARTING_POINT_IDS = ['wakeUp', 'goToSleep', 'outdoor', 'blank'] as const
+export const STARTING_POINT_IDS = [
+    'wakeUp',
+    'goToSleep',
+    'outdoor',
+    'blank',
+] as const
 export type StartingPointId = (typeof STARTING_POINT_IDS)[number]
 
 export const MORNING: AlarmTrigger = { kind: 'time', time: '07:00' }
@@ -12,8 +17,17 @@ export const STARTING_POINTS: Record<
     StartingPointId,
     Omit<Alarm, 'kind' | 'id' | 'enabled' | 'action'>
 > = {
-    wakeUp: { trigger: MORNING, weekdays: WORKING_DAYS, fadeMin: 30, isSunrise: true },
-    goToSleep: { trigger: { kind: 'time', time: '23:00' }, weekdays: [...WEEKDAYS], fadeMin: 15 },
+    wakeUp: {
+        trigger: MORNING,
+        weekdays: WORKING_DAYS,
+        fadeMin: 30,
+        isSunrise: true,
+    },
+    goToSleep: {
+        trigger: { kind: 'time', time: '23:00' },
+        weekdays: [...WEEKDAYS],
+        fadeMin: 15,
+    },
     outdoor: {
         trigger: { kind: 'dusk', delayMin: 0 },
         weekdays: [...WEEKDAYS],

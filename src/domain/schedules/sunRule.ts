@@ -30,7 +30,11 @@ export function isDaylight(value: boolean, sensorId: string): Condition {
 }
 
 /** True for a moment, this long after each dusk or dawn of the bridge's Daylight sensor. */
-export function whenSunChanges(event: SunEvent, sensorId: string, delaySec: number): Condition[] {
+export function whenSunChanges(
+    event: SunEvent,
+    sensorId: string,
+    delaySec: number,
+): Condition[] {
     return [
         isDaylight(event === 'dawn', sensorId),
         { kind: 'sensorChanged', sensorId, attribute: 'daylight', delaySec },
@@ -44,7 +48,8 @@ export function sunConditions(
     endTime?: string,
 ): Condition[] {
     const { fromSec } = WINDOWS[kind]
-    const endSec = endTime === undefined ? Infinity : secondsUntil(endTime, kind)
+    const endSec =
+        endTime === undefined ? Infinity : secondsUntil(endTime, kind)
     return [
         ...whenSunChanges(kind, sensorId, delaySec),
         {

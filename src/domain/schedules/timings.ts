@@ -47,12 +47,18 @@ export function oneOffTiming(
 }
 
 /** So many seconds after a time on these weekdays. The offset may lead into another day. */
-export function weeklyTiming(weekdays: Weekday[], time: string, offsetSec: number): Timing {
+export function weeklyTiming(
+    weekdays: Weekday[],
+    time: string,
+    offsetSec: number,
+): Timing {
     const seconds = minutesOf(time) * 60 + offsetSec
     const days = Math.floor(seconds / SECONDS_PER_DAY)
     return {
         kind: 'weekly',
-        weekdays: WEEKDAYS.filter((weekday) => weekdays.includes(shiftWeekday(weekday, -days))),
+        weekdays: WEEKDAYS.filter((weekday) =>
+            weekdays.includes(shiftWeekday(weekday, -days)),
+        ),
         secondOfDay: seconds - days * SECONDS_PER_DAY,
     }
 }

@@ -6,7 +6,14 @@ import { endOf, requiredDaylight } from './end'
 import type { Fade } from './fade'
 import { movedStarts } from './firing'
 import { gateOf } from './gate'
-import { numbered, PARTS, sensorFor, setStatus, whenSet, type PlanContext } from './parts'
+import {
+    numbered,
+    PARTS,
+    sensorFor,
+    setStatus,
+    whenSet,
+    type PlanContext,
+} from './parts'
 import { dueAt, type Alarm, type Schedule } from './schedule'
 import { isDaylight, sunConditions } from './sunRule'
 import { leadSec, onceAt, oneOffTiming, weeklyTiming } from './timings'
@@ -22,7 +29,11 @@ interface Trigger {
 
 // Each look has a sensor of its own. So its rules can be written beside the old look's,
 // and one request to the weekly schedule then changes over to them.
-export function triggerOf(schedule: Schedule, fade: Fade, context: PlanContext): Trigger {
+export function triggerOf(
+    schedule: Schedule,
+    fade: Fade,
+    context: PlanContext,
+): Trigger {
     const tag = tagFor(schedule.id, TRIGGER_PART)
     const daylight = schedule.kind === 'alarm' ? requiredDaylight(schedule) : []
     const singleStarts = singleTimings(schedule, context).map(
@@ -33,8 +44,15 @@ export function triggerOf(schedule: Schedule, fade: Fade, context: PlanContext):
             actions: [setStatus(tag, 1)],
         }),
     )
-    const bySensor = (resources: DesiredResource[], conditions: Condition[]): Trigger => ({
-        resources: [sensorFor(tag, [fade, endOf(schedule), daylight]), ...singleStarts, ...resources],
+    const bySensor = (
+        resources: DesiredResource[],
+        conditions: Condition[],
+    ): Trigger => ({
+        resources: [
+            sensorFor(tag, [fade, endOf(schedule), daylight]),
+            ...singleStarts,
+            ...resources,
+        ],
         after: (delaySec) => [...whenSet(tag, delaySec), ...conditions],
         usesSensor: true,
     })
@@ -43,30 +61,58 @@ export function triggerOf(schedule: Schedule, fade: Fade, context: PlanContext):
     const { trigger, weekdays, fadeMin } = schedule
     const gate = gateOf(schedule, context)
     if (trigger.kind === 'time') {
-        const timing = weeklyTiming(weekdays, trigger.time, -fadeMin * 60 - leadSec(schedule))
+        const timing = weeklyTiming(
+            weekdays,
+            trigger.time,
+            -fadeMin * 60 - leadSec(schedule),
+        )
         return bySensor(
-            [...gate.resources, { type: 'schedule', tag, timing, actions: [setStatus(tag, 1)] }],
-            [...gate.conditions, ...daylight.map((value) => isDaylight(value, context.daylightId))],
+            [
+                ...gate.resources,
+                { type: 'schedule', tag, timing, actions: [setStatus(tag, 1)] },
+            ],
+            [
+                ...gate.conditions,
+                ...daylight.map((value) =>
+                    isDaylight(value, context.daylightId),
+                ),
+            ],
         )
     }
 
     const after = (delaySec: number): Condition[] => [
         ...sunConditions(
-            { kind: trigger.kind, weekdays, delaySec: trigger.delayMin * 60 + delaySec },
+            {
+                kind: trigger.kind,
+                weekdays,
+                delaySec: trigger.delayMin * 60 + delaySec,
+            },
             context.daylightId,
             endTimeOf(schedule),
         ),
         ...gate.conditions,
     ]
-    if (singleStarts.length === 0) return { resources: gate.resources, after, usesSensor: false }
+    if (singleStarts.length === 0)
+        return { resources: gate.resources, after, usesSensor: false }
     return bySensor(
-        [...gate.resources, { type: 'rule', tag, conditions: after(0), actions: [setStatus(tag, 1)] }],
+        [
+            ...gate.resources,
+            {
+                type: 'rule',
+                tag,
+                conditions: after(0),
+                actions: [setStatus(tag, 1)],
+            },
+        ],
         [],
     )
 }
 
 /** The starts that happen once, and are still to come: a timer's, an event's, or a moved firing's. */
-export function singleTimings(schedule: Schedule, { zone, plannedAt }: PlanContext): Timing[] {
+export function singleTimings(
+    schedule: Schedule,
+    { zone, plannedAt }: PlanContext,
+): Timing[] {
     const starts =
         schedule.kind === 'alarm'
             ? movedStarts(schedule, zone)
@@ -75,7 +121,9 @@ export function singleTimings(schedule: Schedule, { zone, plannedAt }: PlanConte
         .map((start) => start - leadSec(schedule) * SECOND)
         .filter((instant) => instant > plannedAt)
         .map((instant) =>
-            schedule.kind === 'alarm' ? onceAt(instant, zone) : oneOffTiming(schedule, zone, instant),
+            schedule.kind === 'alarm'
+                ? onceAt(instant, zone)
+                : oneOffTiming(schedule, zone, instant),
         )
 }
 

@@ -16,7 +16,15 @@ import { singleTimings } from './trigger'
 const LIGHTS_PER_SEC = 5
 
 /** What a version of a schedule cannot do. */
-const LIMITATIONS = ['exceptions', 'end', 'darkness', 'fade', 'sunrise', 'litLights', 'stop'] as const
+const LIMITATIONS = [
+    'exceptions',
+    'end',
+    'darkness',
+    'fade',
+    'sunrise',
+    'litLights',
+    'stop',
+] as const
 export type Limitation = (typeof LIMITATIONS)[number]
 
 /** One way to put a schedule on the bridge. */
@@ -36,14 +44,25 @@ export interface VersionContext extends PlanContext {
 }
 
 /** Best first. Each reaches the look on time, and each later one asks less of the bridge. */
-export function versionsOf(wanted: Schedule, context: VersionContext): Version[] {
+export function versionsOf(
+    wanted: Schedule,
+    context: VersionContext,
+): Version[] {
     const schedule = context.knowsDaylight ? wanted : withoutDaylight(wanted)
     const withRules =
-        context.canUseRules && needsRules(schedule, context) ? ruleVersions(schedule, context) : []
+        context.canUseRules && needsRules(schedule, context)
+            ? ruleVersions(schedule, context)
+            : []
 
     return [...withRules, plainVersion(schedule, context)].map((version) => {
-        const lacks = { ...leftOut(wanted, version.schedule, context), ...version.lacks }
-        return { ...omit(version, ['lacks']), limitations: LIMITATIONS.filter((each) => lacks[each]) }
+        const lacks = {
+            ...leftOut(wanted, version.schedule, context),
+            ...version.lacks,
+        }
+        return {
+            ...omit(version, ['lacks']),
+            limitations: LIMITATIONS.filter((each) => lacks[each]),
+        }
     })
 }
 
@@ -63,28 +82,47 @@ function ruleVersions(schedule: Schedule, context: VersionContext): Draft[] {
     const { changes, lights } = context
     const { fadeMin = 0, isSunrise } = schedule
     // The fade begins once each light has had time to reach its minimum.
-    const startSec = Math.max(FADE_LEAD_SEC, Math.ceil(Object.keys(changes).length / LIGHTS_PER_SEC))
-    const lengthSec = fadeMin > 0 ? fadeMin * 60 + leadSec(schedule) - startSec : 0
+    const startSec = Math.max(
+        FADE_LEAD_SEC,
+        Math.ceil(Object.keys(changes).length / LIGHTS_PER_SEC),
+    )
+    const lengthSec =
+        fadeMin > 0 ? fadeMin * 60 + leadSec(schedule) - startSec : 0
     const fade = fadeOf(changes, lights, lengthSec, isSunrise)
     // A timer or an event keeps its plain schedule, which also proves that it fired.
-    const atItsTime = schedule.kind === 'alarm' ? [] : plainVersion(schedule, context).resources
+    const atItsTime =
+        schedule.kind === 'alarm'
+            ? []
+            : plainVersion(schedule, context).resources
 
-    return (isEmptyObject(fade.start) ? [true] : [true, false]).map((checksLights) => ({
-        schedule,
-        fade,
-        resources: [...atItsTime, ...ruleResources(schedule, fade, context, { checksLights })],
-        lacks: { litLights: !checksLights },
-    }))
+    return (isEmptyObject(fade.start) ? [true] : [true, false]).map(
+        (checksLights) => ({
+            schedule,
+            fade,
+            resources: [
+                ...atItsTime,
+                ...ruleResources(schedule, fade, context, { checksLights }),
+            ],
+            lacks: { litLights: !checksLights },
+        }),
+    )
 }
 
 function plainVersion(full: Schedule, context: VersionContext): Draft {
     const schedule = withoutRules(full)
-    const fade = fadeOf(context.changes, context.lights, (schedule.fadeMin ?? 0) * 60)
+    const fade = fadeOf(
+        context.changes,
+        context.lights,
+        (schedule.fadeMin ?? 0) * 60,
+    )
     return {
         schedule,
         fade,
         resources: plainResources(schedule, fade, context),
-        lacks: { litLights: !isEmptyObject(fade.start), stop: fallingIds(fade).length > 0 },
+        lacks: {
+            litLights: !isEmptyObject(fade.start),
+            stop: fallingIds(fade).length > 0,
+        },
     }
 }
 
@@ -92,18 +130,31 @@ function withoutDaylight(schedule: Schedule): Schedule {
     if (schedule.kind !== 'alarm') return schedule
     const { end } = schedule
     const followsSun = end?.kind === 'dusk' || end?.kind === 'dawn'
-    return { ...schedule, onlyWhenDark: false, end: followsSun ? undefined : end }
+    return {
+        ...schedule,
+        onlyWhenDark: false,
+        end: followsSun ? undefined : end,
+    }
 }
 
 function withoutRules(schedule: Schedule): Schedule {
     if (schedule.kind !== 'alarm') return { ...schedule, fadeMin: 0 }
     return {
-        ...omit(schedule, ['isSunrise', 'onlyWhenDark', 'exceptions', 'pauses']),
+        ...omit(schedule, [
+            'isSunrise',
+            'onlyWhenDark',
+            'exceptions',
+            'pauses',
+        ]),
         end: hasPlainEnd(schedule) ? schedule.end : undefined,
     }
 }
 
-function leftOut(wanted: Schedule, kept: Schedule, context: PlanContext): Lacks {
+function leftOut(
+    wanted: Schedule,
+    kept: Schedule,
+    context: PlanContext,
+): Lacks {
     const isDropped = (read: (schedule: Schedule) => unknown): boolean =>
         wanted !== kept && !isEqual(read(wanted), read(kept))
     return {
@@ -111,7 +162,9 @@ function leftOut(wanted: Schedule, kept: Schedule, context: PlanContext): Lacks 
         end: isDropped(endOf),
         darkness: isDropped(needsDaylight),
         fade: isDropped(({ fadeMin = 0 }) => fadeMin),
-        sunrise: Boolean(kept.fadeMin) && isDropped(({ isSunrise = false }) => isSunrise),
+        sunrise:
+            Boolean(kept.fadeMin) &&
+            isDropped(({ isSunrise = false }) => isSunrise),
     }
 }
 
@@ -122,6 +175,8 @@ function needsDaylight(schedule: Schedule): boolean {
 function hasExceptions(schedule: Schedule, context: PlanContext): boolean {
     return (
         schedule.kind === 'alarm' &&
-        gateOf(schedule, context).resources.length + singleTimings(schedule, context).length > 0
+        gateOf(schedule, context).resources.length +
+            singleTimings(schedule, context).length >
+            0
     )
 }

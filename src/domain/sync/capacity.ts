@@ -56,7 +56,10 @@ export function shortageFor(
     )
 }
 
-export function hasSpaceFor(resources: DesiredResource[], capacity: Capacity): boolean {
+export function hasSpaceFor(
+    resources: DesiredResource[],
+    capacity: Capacity,
+): boolean {
     return shortageFor(resources, capacity) === undefined
 }
 

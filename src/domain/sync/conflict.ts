@@ -2,9 +2,22 @@ import { difference, isSubset } from 'es-toolkit'
 import { isSameLook } from './compare'
 import { diff, isCleanUp, type Actual, type Operation } from './diff'
 import { tagKeyOf } from './resolveTags'
-import { canFire, identityOf, isAutomation, lightIdsInRule, lightIdsOf, recalledSceneIds, type BridgeResource } from './resource'
+import {
+    canFire,
+    identityOf,
+    isAutomation,
+    lightIdsInRule,
+    lightIdsOf,
+    recalledSceneIds,
+    type BridgeResource,
+} from './resource'
 import { alternativesOf, type SyncItem } from './syncItem'
-import { isConflict, revisionOf, type Conflict, type SyncRecord } from './syncRecord'
+import {
+    isConflict,
+    revisionOf,
+    type Conflict,
+    type SyncRecord,
+} from './syncRecord'
 import { withoutRepeat } from './tag'
 
 /** What someone else did to an item on the bridge, such that these operations would undo it. */
@@ -16,8 +29,7 @@ export function findConflict(
 ): Conflict | null {
     if (record.isWriteRequested || operations.length === 0) return null
     const automations = actual.resources.filter(isAutomation)
-    const cannotFire =
-        automations.length > 0 && !automations.some(canFire)
+    const cannotFire = automations.length > 0 && !automations.some(canFire)
     if (item.resources.length === 0 && cannotFire) return null
     if (isWrittenByOtherPhone(record, actual.resources)) {
         // After a reinstall, an equal item is taken over, since that loses nothing.
@@ -51,7 +63,11 @@ function isSameToOwner(item: SyncItem, actual: Actual): boolean {
         hasOurCredential: true,
     }))
     return alternativesOf(item).some((desired) =>
-        diff(withoutRepeat(desired), { ...actual, resources }, isSameLook).operations.every(isCleanUp),
+        diff(
+            withoutRepeat(desired),
+            { ...actual, resources },
+            isSameLook,
+        ).operations.every(isCleanUp),
     )
 }
 

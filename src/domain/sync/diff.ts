@@ -1,11 +1,27 @@
 import { difference, isEqual, isSubset, sortBy, uniqWith } from 'es-toolkit'
 import { hasSameLights } from '../lights/group'
 import type { LightChanges } from '../lights/light'
-import { firesOnTime, isSameChange, storesChanges, type ChangeComparison } from './compare'
+import {
+    firesOnTime,
+    isSameChange,
+    storesChanges,
+    type ChangeComparison,
+} from './compare'
 import { waitingForLights, withoutGoneLights } from './goneLights'
 import { resolveTags, tagKeyOf, type IdsByTag } from './resolveTags'
-import { isAutomation, lightIdsOf, type BridgeResource, type DesiredResource } from './resource'
-import { isStoredPart, isSupportingPart, letterOf, TIMER_PART, TRIGGER_PART } from './tag'
+import {
+    isAutomation,
+    lightIdsOf,
+    type BridgeResource,
+    type DesiredResource,
+} from './resource'
+import {
+    isStoredPart,
+    isSupportingPart,
+    letterOf,
+    TIMER_PART,
+    TRIGGER_PART,
+} from './tag'
 
 export type Operation =
     | { kind: 'create'; desired: DesiredResource }
@@ -107,7 +123,11 @@ function matches(
     isSame: ChangeComparison,
 ): boolean {
     if (wanted.type === 'sensor')
-        return held.type === 'sensor' && held.enabled && held.version === (wanted.version ?? '')
+        return (
+            held.type === 'sensor' &&
+            held.enabled &&
+            held.version === (wanted.version ?? '')
+        )
     if (wanted.type === 'scene') {
         const stored = sceneChanges[held.id] ?? {}
         const isAlike = isStoredPart(wanted) ? (): boolean => true : isSame

@@ -23,10 +23,14 @@ export function withoutGoneLights(
     if (isSubset(goneIds, lightIdsOf(desired))) return []
 
     const emptiedTags = desired
-        .filter((each) => each.type === 'scene' && !hasLightsLeft(each, goneIds))
+        .filter(
+            (each) => each.type === 'scene' && !hasLightsLeft(each, goneIds),
+        )
         .map(({ tag }) => tag)
     const idleTags = desired
-        .filter((each) => recalledSceneIds(each).some((tag) => emptiedTags.includes(tag)))
+        .filter((each) =>
+            recalledSceneIds(each).some((tag) => emptiedTags.includes(tag)),
+        )
         .map(({ tag }) => tag)
 
     function isUsable(part: BridgeAction | Condition): boolean {
@@ -41,7 +45,12 @@ export function withoutGoneLights(
                 return [resource]
             case 'scene':
                 return hasLightsLeft(resource, goneIds)
-                    ? [{ ...resource, changes: omit(resource.changes, goneIds) }]
+                    ? [
+                          {
+                              ...resource,
+                              changes: omit(resource.changes, goneIds),
+                          },
+                      ]
                     : []
             case 'schedule':
                 return resource.actions.every(isUsable) ? [resource] : []
@@ -84,5 +93,8 @@ function hasLightsLeft(
     resource: DesiredResource | BridgeResource,
     goneIds: string[],
 ): boolean {
-    return !isSubset(goneIds, [...lightIdsOf([resource]), ...lightIdsInRule(resource)])
+    return !isSubset(goneIds, [
+        ...lightIdsOf([resource]),
+        ...lightIdsInRule(resource),
+    ])
 }

@@ -5,7 +5,13 @@ import type { BridgeResource, BridgeSchedule } from './resource'
 import type { OneOff, SyncItem } from './syncItem'
 import type { Ending, SyncRecord } from './syncRecord'
 import { isSupportingPart } from './tag'
-import { COUNTDOWN_TOLERANCE_MS, firingInstant, isSameTiming, onBridgeClock, type OneOffTiming } from './timing'
+import {
+    COUNTDOWN_TOLERANCE_MS,
+    firingInstant,
+    isSameTiming,
+    onBridgeClock,
+    type OneOffTiming,
+} from './timing'
 
 /** Rewritten any later than this before its time, a one-off could fire twice, or not at all. */
 const LAST_MOMENT_MS = 10 * SECOND
@@ -66,7 +72,9 @@ export function oneOffTimingOf(
     resource: BridgeResource | undefined,
 ): OneOffTiming | null {
     const timing = resource?.type === 'schedule' ? resource.timing : null
-    return timing?.kind === 'once' || timing?.kind === 'countdown' ? timing : null
+    return timing?.kind === 'once' || timing?.kind === 'countdown'
+        ? timing
+        : null
 }
 
 // The recorded timing finds the schedule also after the bridge's zone or clock has changed.

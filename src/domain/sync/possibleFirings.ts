@@ -13,7 +13,9 @@ export function possibleFirings(
     { ids, isWriteUnconfirmed }: SyncRecord,
     held: BridgeResource[],
 ): PossibleFirings {
-    const desired = alternativesOf(item).flat().map((resource) => resolveTags(resource, ids))
+    const desired = alternativesOf(item)
+        .flat()
+        .map((resource) => resolveTags(resource, ids))
     const firing = lightIdsOf(held).length > 0 ? held.filter(canFire) : []
     const [onTime, others] = partition(firing, (automation) =>
         desired.some((resource) => firesOnTime(automation, resource)),

@@ -165,15 +165,22 @@ export function readsSensor(
 }
 
 export function canFire(resource: BridgeResource): boolean {
-    return isAutomation(resource) && resource.enabled && !isSupportingPart(resource)
+    return (
+        isAutomation(resource) &&
+        resource.enabled &&
+        !isSupportingPart(resource)
+    )
 }
 
 /** The lights that a rule names itself, and not through a scene. */
-export function lightIdsInRule(resource: DesiredResource | BridgeResource): string[] {
+export function lightIdsInRule(
+    resource: DesiredResource | BridgeResource,
+): string[] {
     if (resource.type !== 'rule') return []
-    return [...(resource.conditions ?? []), ...(resource.actions ?? [])].flatMap((part) =>
-        'lightId' in part ? part.lightId : [],
-    )
+    return [
+        ...(resource.conditions ?? []),
+        ...(resource.actions ?? []),
+    ].flatMap((part) => ('lightId' in part ? part.lightId : []))
 }
 
 /** The lights of the scenes among these resources, once for each scene that has them. */

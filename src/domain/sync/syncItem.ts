@@ -48,7 +48,10 @@ export function createSyncItem({
     }
 }
 
-export function alternativesOf({ resources, fallbacks }: SyncItem): DesiredResource[][] {
+export function alternativesOf({
+    resources,
+    fallbacks,
+}: SyncItem): DesiredResource[][] {
     return [resources, ...fallbacks]
 }
 

@@ -2,7 +2,12 @@ import hash from '@emotion/hash'
 import { isEqual } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
 import type { IdsByTag } from './resolveTags'
-import { identityOf, isAutomation, lightIdsOf, type BridgeResource } from './resource'
+import {
+    identityOf,
+    isAutomation,
+    lightIdsOf,
+    type BridgeResource,
+} from './resource'
 import type { SyncItem } from './syncItem'
 import { isStoredPart } from './tag'
 import type { OneOffTiming } from './timing'
@@ -87,7 +92,9 @@ const NOT_PART_OF_REVISION = {
 
 export function revisionOf(resource: BridgeResource): string {
     const ownEdits = isStoredPart(resource) && { revision: null }
-    return hash(JSON.stringify({ ...resource, ...NOT_PART_OF_REVISION, ...ownEdits }))
+    return hash(
+        JSON.stringify({ ...resource, ...NOT_PART_OF_REVISION, ...ownEdits }),
+    )
 }
 
 export function revisionsOf(

@@ -2,7 +2,15 @@ import { tzOffset } from '@date-fns/tz/tzOffset'
 import { getDay } from 'date-fns/getDay'
 import { parseISO } from 'date-fns/parseISO'
 import { range } from 'es-toolkit'
-import { DAY, MINUTE, MINUTES_PER_DAY, minutesOf, parseInstant, timeAt, type Weekday } from './time'
+import {
+    DAY,
+    MINUTE,
+    MINUTES_PER_DAY,
+    minutesOf,
+    parseInstant,
+    timeAt,
+    type Weekday,
+} from './time'
 
 const WEEK = 7 * DAY
 const CLOCKS_CHANGE_BEFORE = '04:00'
@@ -89,26 +97,46 @@ export function weekdayOf(date: string): Weekday {
     return getDay(parseISO(date)) as Weekday
 }
 
-export function shiftWallTime({ date, time }: WallTime, minutes: number): WallTime {
+export function shiftWallTime(
+    { date, time }: WallTime,
+    minutes: number,
+): WallTime {
     const total = minutesOf(time) + minutes
-    return { date: shiftDate(date, Math.floor(total / MINUTES_PER_DAY)), time: timeAt(total) }
+    return {
+        date: shiftDate(date, Math.floor(total / MINUTES_PER_DAY)),
+        time: timeAt(total),
+    }
 }
 
 /** For a time that daylight saving skips, the instant at which the clocks pass over it. */
-export function instantAtOrAfter(wallTime: WallTime, zone: Zone): number | null {
+export function instantAtOrAfter(
+    wallTime: WallTime,
+    zone: Zone,
+): number | null {
     const toNextHour = 60 - (minutesOf(wallTime.time) % 60)
-    return instantAt(wallTime, zone) ?? instantAt(shiftWallTime(wallTime, toNextHour), zone)
+    return (
+        instantAt(wallTime, zone) ??
+        instantAt(shiftWallTime(wallTime, toNextHour), zone)
+    )
 }
 
 /** When the clocks next pass over this time of day. Null if not within a year. */
-export function nextSkipOf(time: string, zone: Zone, now: number): number | null {
+export function nextSkipOf(
+    time: string,
+    zone: Zone,
+    now: number,
+): number | null {
     if (time >= CLOCKS_CHANGE_BEFORE) return null
 
     const springWeeks = range(now, now + 54 * WEEK, WEEK).filter(
         (start) => offsetMinAt(start + WEEK, zone) > offsetMinAt(start, zone),
     )
     const skips = springWeeks
-        .flatMap((start) => range(8).map((days) => shiftDate(wallTimeAt(start, zone).date, days)))
+        .flatMap((start) =>
+            range(8).map((days) =>
+                shiftDate(wallTimeAt(start, zone).date, days),
+            ),
+        )
         .filter((date) => instantAt({ date, time }, zone) === null)
         .flatMap((date) => instantAtOrAfter({ date, time }, zone) ?? [])
     return skips.find((instant) => instant > now) ?? null

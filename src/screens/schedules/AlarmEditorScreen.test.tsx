@@ -2,7 +2,16 @@ import { screen } from '@testing-library/react-native'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm } from '../../test/builders'
 import { pick, slideTo, tapLabel, tapText } from '../../test/gestures'
-import { aDuskAlarm, aWakeUp, editAndSync, heldBy, NOTHING_HELD, ownSceneIds, patternsOn, saveSunrise } from '../../test/schedules'
+import {
+    aDuskAlarm,
+    aWakeUp,
+    editAndSync,
+    heldBy,
+    NOTHING_HELD,
+    ownSceneIds,
+    patternsOn,
+    saveSunrise,
+} from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -18,7 +27,9 @@ it('writes an alarm with its time, weekdays and fade to the bridge', async () =>
     await tapText('Save')
 
     await screen.findByText('Skip next')
-    expect(screen.getByText('Fades out tomorrow from 06:25 to 06:45')).toBeOnTheScreen()
+    expect(
+        screen.getByText('Fades out tomorrow from 06:25 to 06:45'),
+    ).toBeOnTheScreen()
     expect(patternsOn(bridge)).toEqual(['W126/T06:24:55'])
 })
 
@@ -33,10 +44,9 @@ it('writes an alarm that fades chosen lights out', async () => {
     await tapText('Save')
 
     await screen.findByText('Skip next')
-    expect(bridge.call('GET', `/scenes/${ownSceneIds(bridge).at(-1) ?? ''}`)).toHaveProperty(
-        'lightstates',
-        { 1: { on: false, transitiontime: 6000 } },
-    )
+    expect(
+        bridge.call('GET', `/scenes/${ownSceneIds(bridge).at(-1) ?? ''}`),
+    ).toHaveProperty('lightstates', { 1: { on: false, transitiontime: 6000 } })
 })
 
 it('needs a weekday and a preset', async () => {
@@ -68,7 +78,9 @@ it('says that today’s fade takes the time that is left', async () => {
     await chooseLight('Reading, Bedroom')
     await pick('Time', '19:20')
 
-    expect(await screen.findByText(/^Brightens today from 19:0\d to 19:20$/)).toBeOnTheScreen()
+    expect(
+        await screen.findByText(/^Brightens today from 19:0\d to 19:20$/),
+    ).toBeOnTheScreen()
 })
 
 it('refuses an end that lies in the fade', async () => {
@@ -81,7 +93,9 @@ it('refuses an end that lies in the fade', async () => {
     await pick('Off at', '06:45')
     await tapText('Save')
 
-    expect(await screen.findByText(/^Pick an end that is neither/)).toBeOnTheScreen()
+    expect(
+        await screen.findByText(/^Pick an end that is neither/),
+    ).toBeOnTheScreen()
 })
 
 it('keeps the picked time after a look at dusk', async () => {

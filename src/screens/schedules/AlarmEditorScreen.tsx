@@ -16,8 +16,15 @@ import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { hasUsableEnd, sunEventsOf } from '../../domain/schedules/end'
-import type { Alarm, AlarmEnd, AlarmTrigger } from '../../domain/schedules/schedule'
-import { STARTING_POINT_IDS, STARTING_POINTS } from '../../domain/schedules/startingPoints'
+import type {
+    Alarm,
+    AlarmEnd,
+    AlarmTrigger,
+} from '../../domain/schedules/schedule'
+import {
+    STARTING_POINT_IDS,
+    STARTING_POINTS,
+} from '../../domain/schedules/startingPoints'
 import type { Weekday } from '../../domain/time/time'
 import { useRun } from '../../hooks/useRun'
 import { selectDaylight } from '../../store/core/bridgeResources/calendar'
@@ -26,7 +33,13 @@ import { DeleteScheduleButton } from './DeleteScheduleButton'
 import { EndField } from './EndField'
 import { FadeField } from './FadeField'
 import { ForecastNotice } from './ForecastNotice'
-import { SHARED_RULES, sharedFieldsOf, sharedValuesOf, useValues, type SharedValues } from './scheduleForm'
+import {
+    SHARED_RULES,
+    sharedFieldsOf,
+    sharedValuesOf,
+    useValues,
+    type SharedValues,
+} from './scheduleForm'
 import { SunNotice } from './SunNotice'
 import { TriggerField } from './TriggerField'
 import { useEditedSchedule } from './useEditedSchedule'
@@ -39,10 +52,20 @@ interface Values extends SharedValues {
     onlyWhenDark: boolean
 }
 
-type Times = Pick<Alarm, 'trigger' | 'weekdays' | 'fadeMin' | 'end' | 'onlyWhenDark'>
+type Times = Pick<
+    Alarm,
+    'trigger' | 'weekdays' | 'fadeMin' | 'end' | 'onlyWhenDark'
+>
 
 /** Leaves out the values of the fields that are hidden. */
-function timesOf({ trigger, weekdays, fadeMin, action, end, onlyWhenDark }: Values): Times {
+function timesOf({
+    trigger,
+    weekdays,
+    fadeMin,
+    action,
+    end,
+    onlyWhenDark,
+}: Values): Times {
     return {
         trigger,
         weekdays,
@@ -76,7 +99,8 @@ export function AlarmEditorScreen(): ReactElement {
     const daylight = useAppSelector(selectDaylight)
     const { id, existing } = useEditedSchedule('alarm')
     const params = useLocalSearchParams<{ start?: string }>()
-    const start = STARTING_POINT_IDS.find((each) => each === params.start) ?? 'blank'
+    const start =
+        STARTING_POINT_IDS.find((each) => each === params.start) ?? 'blank'
     const initial = existing ?? {
         ...STARTING_POINTS[start],
         name: start === 'blank' ? '' : t(`schedules.start.${start}.name`),

@@ -5,18 +5,27 @@ import { Text, useTheme } from 'react-native-paper'
 import { AppButton } from '../../components/controls/AppButton'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GUTTER } from '../../context/theme'
-import { comingExceptions, comingPauses } from '../../domain/schedules/exceptions'
+import {
+    comingExceptions,
+    comingPauses,
+} from '../../domain/schedules/exceptions'
 import type { Alarm } from '../../domain/schedules/schedule'
 import { wallTimeAt } from '../../domain/time/wallTime'
 import { useFormats } from '../../hooks/useFormats'
 import { useRun } from '../../hooks/useRun'
 import { selectCalendar } from '../../store/core/bridgeResources/calendar'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
-import { resumeAlarm, undoException } from '../../store/features/schedules/exceptions'
+import {
+    resumeAlarm,
+    undoException,
+} from '../../store/features/schedules/exceptions'
 import type { AppThunk } from '../../store/types'
 
 /** A line on an alarm's card for each skip, move and pause that is not over. */
-export function AlarmExceptions({ alarm, now }: Readonly<{ alarm: Alarm; now: number }>): ReactElement {
+export function AlarmExceptions({
+    alarm,
+    now,
+}: Readonly<{ alarm: Alarm; now: number }>): ReactElement {
     const { t } = useTranslation()
     const formats = useFormats()
     const calendar = useAppSelector(selectCalendar)
@@ -32,20 +41,26 @@ export function AlarmExceptions({ alarm, now }: Readonly<{ alarm: Alarm; now: nu
                                   day: formats.day(movedTo.date),
                                   time: formats.time(movedTo.time),
                               })
-                            : t('schedules.exception.skipped', { day: formats.day(date) })
+                            : t('schedules.exception.skipped', {
+                                  day: formats.day(date),
+                              })
                     }
                     undoLabel={t('schedules.exception.undo')}
                     undo={undoException(alarm.id, date)}
                 />
             ))}
-            {comingPauses(alarm, wallTimeAt(now, calendar.zone).date).map(({ from, until }) => (
-                <ExceptionLine
-                    key={`${from}/${until}`}
-                    text={t('schedules.exception.paused', { day: formats.day(until) })}
-                    undoLabel={t('schedules.exception.resume')}
-                    undo={resumeAlarm(alarm.id)}
-                />
-            ))}
+            {comingPauses(alarm, wallTimeAt(now, calendar.zone).date).map(
+                ({ from, until }) => (
+                    <ExceptionLine
+                        key={`${from}/${until}`}
+                        text={t('schedules.exception.paused', {
+                            day: formats.day(until),
+                        })}
+                        undoLabel={t('schedules.exception.resume')}
+                        undo={resumeAlarm(alarm.id)}
+                    />
+                ),
+            )}
         </>
     )
 }
@@ -56,18 +71,31 @@ interface LineProps {
     undo: AppThunk
 }
 
-function ExceptionLine({ text, undoLabel, undo }: Readonly<LineProps>): ReactElement {
+function ExceptionLine({
+    text,
+    undoLabel,
+    undo,
+}: Readonly<LineProps>): ReactElement {
     const { colors } = useTheme()
     const run = useRun()
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const color = colors.onSecondaryContainer
 
     return (
-        <View style={[styles.line, { backgroundColor: colors.secondaryContainer }]}>
+        <View
+            style={[
+                styles.line,
+                { backgroundColor: colors.secondaryContainer },
+            ]}
+        >
             <Text variant="bodyMedium" style={[styles.text, { color }]}>
                 {text}
             </Text>
-            <AppButton textColor={color} disabled={isReadOnly} onPress={() => void run(undo)}>
+            <AppButton
+                textColor={color}
+                disabled={isReadOnly}
+                onPress={() => void run(undo)}
+            >
                 {undoLabel}
             </AppButton>
         </View>
@@ -75,6 +103,11 @@ function ExceptionLine({ text, undoLabel, undo }: Readonly<LineProps>): ReactEle
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
+    line: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: GUTTER,
+        paddingRight: 4,
+    },
     text: { flex: 1, paddingVertical: 8 },
 })

@@ -11,7 +11,10 @@ import { showToast } from '../../hooks/toast'
 import { useRun } from '../../hooks/useRun'
 import { useScheduleName } from '../../hooks/useScheduleName'
 import { selectCalendar } from '../../store/core/bridgeResources/calendar'
-import { moveFiring, pauseAlarm } from '../../store/features/schedules/exceptions'
+import {
+    moveFiring,
+    pauseAlarm,
+} from '../../store/features/schedules/exceptions'
 import { PickerDialog } from './PickerDialog'
 
 const ICONS = { move: 'clock-edit-outline', pause: 'pause' }
@@ -27,7 +30,12 @@ interface Props {
 }
 
 /** Moves an alarm's next firing, or pauses the alarm until a date. */
-export function AlarmMenu({ alarm, next, now, disabled }: Readonly<Props>): ReactElement {
+export function AlarmMenu({
+    alarm,
+    next,
+    now,
+    disabled,
+}: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const run = useRun()
     const name = useScheduleName()(alarm)
@@ -41,7 +49,10 @@ export function AlarmMenu({ alarm, next, now, disabled }: Readonly<Props>): Reac
     }
 
     function move(firing: Firing, time: string): void {
-        const exception = { date: firing.date, movedTo: moveTarget(firing, time, calendar.zone) }
+        const exception = {
+            date: firing.date,
+            movedTo: moveTarget(firing, time, calendar.zone),
+        }
         const error = moveError(alarm, exception, calendar, now)
         if (error) showToast('error', t(`invalid.${error}`))
         else void run(moveFiring(alarm.id, exception))

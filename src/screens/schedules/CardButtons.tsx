@@ -9,23 +9,41 @@ import { EXTENSION_MIN } from '../../domain/schedules/sleepTimer'
 import { isConflict } from '../../domain/sync/syncRecord'
 import { useBusyRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
-import { skipNextFiring, stopFade } from '../../store/features/schedules/exceptions'
+import {
+    skipNextFiring,
+    stopFade,
+} from '../../store/features/schedules/exceptions'
 import { extendSleepTimer } from '../../store/features/schedules/sleepTimer'
 import { rewriteItems } from '../../store/sync/syncBridge'
 import { AlarmMenu } from './AlarmMenu'
 
 /** What can be done with a schedule as it stands now, without its editor. */
-export function CardButtons({ view, now }: Readonly<{ view: ScheduleView; now: number }>): ReactElement {
+export function CardButtons({
+    view,
+    now,
+}: Readonly<{ view: ScheduleView; now: number }>): ReactElement {
     const { t } = useTranslation()
     const [run, isBusy] = useBusyRun()
     const disabled = useAppSelector(selectIsReadOnly) || isBusy
-    const { schedule, status, next, fading, limitations, limitReason, isBeingDeleted } = view
+    const {
+        schedule,
+        status,
+        next,
+        fading,
+        limitations,
+        limitReason,
+        isBeingDeleted,
+    } = view
     const { id } = schedule
 
     const buttons = compact([
         isConflict(status) && {
             icon: 'restore',
-            label: t(status.kind === 'otherPhone' ? 'common.takeBack' : 'schedules.putBack'),
+            label: t(
+                status.kind === 'otherPhone'
+                    ? 'common.takeBack'
+                    : 'schedules.putBack',
+            ),
             thunk: rewriteItems([id]),
         },
         limitations.length > 0 &&
@@ -34,10 +52,18 @@ export function CardButtons({ view, now }: Readonly<{ view: ScheduleView; now: n
                 label: t('common.retry'),
                 thunk: rewriteItems([id]),
             },
-        fading && { icon: 'stop', label: t('schedules.fade.stop'), thunk: stopFade(id) },
+        fading && {
+            icon: 'stop',
+            label: t('schedules.fade.stop'),
+            thunk: stopFade(id),
+        },
         schedule.kind === 'alarm' &&
             next &&
-            !fading && { icon: 'debug-step-over', label: t('schedules.exception.skip'), thunk: skipNextFiring(id) },
+            !fading && {
+                icon: 'debug-step-over',
+                label: t('schedules.exception.skip'),
+                thunk: skipNextFiring(id),
+            },
         schedule.kind === 'timer' &&
             schedule.isSleepTimer &&
             next && {
@@ -50,13 +76,25 @@ export function CardButtons({ view, now }: Readonly<{ view: ScheduleView; now: n
     return (
         <View style={styles.buttons}>
             {buttons.map(({ icon, label, thunk }) => (
-                <AppButton key={icon} icon={icon} disabled={disabled} onPress={() => void run(thunk)}>
+                <AppButton
+                    key={icon}
+                    icon={icon}
+                    disabled={disabled}
+                    onPress={() => void run(thunk)}
+                >
                     {label}
                 </AppButton>
             ))}
-            {schedule.kind === 'alarm' && schedule.enabled && !isConflict(status) && (
-                <AlarmMenu alarm={schedule} next={next} now={now} disabled={disabled || isBeingDeleted} />
-            )}
+            {schedule.kind === 'alarm' &&
+                schedule.enabled &&
+                !isConflict(status) && (
+                    <AlarmMenu
+                        alarm={schedule}
+                        next={next}
+                        now={now}
+                        disabled={disabled || isBeingDeleted}
+                    />
+                )}
         </View>
     )
 }

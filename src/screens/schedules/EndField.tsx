@@ -10,14 +10,22 @@ import { MINUTE } from '../../domain/time/time'
 import { useFormats } from '../../hooks/useFormats'
 
 const KINDS = ['none', 'after', 'time', 'dawn', 'dusk'] as const
-const LENGTHS_MIN = [5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 480, 720]
+const LENGTHS_MIN = [
+    5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 480, 720,
+]
 
 /** Chooses when an alarm's lights go off again. */
-export function EndField({ value, errorCode, onChange }: Readonly<Field<AlarmEnd | null>>): ReactElement {
+export function EndField({
+    value,
+    errorCode,
+    onChange,
+}: Readonly<Field<AlarmEnd | null>>): ReactElement {
     const { t } = useTranslation()
     const formats = useFormats()
-    const minutes = useLastValue(value?.kind === 'after' ? value.minutes : null) ?? 60
-    const time = useLastValue(value?.kind === 'time' ? value.time : null) ?? '23:00'
+    const minutes =
+        useLastValue(value?.kind === 'after' ? value.minutes : null) ?? 60
+    const time =
+        useLastValue(value?.kind === 'time' ? value.time : null) ?? '23:00'
 
     function changeKind(kind: (typeof KINDS)[number]): void {
         if (kind === 'none') onChange(null)
@@ -29,7 +37,10 @@ export function EndField({ value, errorCode, onChange }: Readonly<Field<AlarmEnd
         <>
             <SelectField
                 label={t('schedules.end.label')}
-                choices={KINDS.map((kind) => ({ value: kind, label: t(`schedules.end.kind.${kind}`) }))}
+                choices={KINDS.map((kind) => ({
+                    value: kind,
+                    label: t(`schedules.end.kind.${kind}`),
+                }))}
                 value={value?.kind ?? 'none'}
                 errorCode={errorCode}
                 onChange={changeKind}

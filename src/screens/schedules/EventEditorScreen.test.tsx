@@ -4,8 +4,20 @@ import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anEvent } from '../../test/builders'
-import { flipSwitch, openTab, pick, tapLabel, tapText } from '../../test/gestures'
-import { editAndSync, FLOOR_LAMP, heldBy, NOTHING_HELD, patternsOn } from '../../test/schedules'
+import {
+    flipSwitch,
+    openTab,
+    pick,
+    tapLabel,
+    tapText,
+} from '../../test/gestures'
+import {
+    editAndSync,
+    FLOOR_LAMP,
+    heldBy,
+    NOTHING_HELD,
+    patternsOn,
+} from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 

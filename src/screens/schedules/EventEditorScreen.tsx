@@ -12,17 +12,31 @@ import { useField } from '../../components/form/useField'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
 import type { OneOffEvent } from '../../domain/schedules/schedule'
 import { HOUR, MINUTE, parseInstant } from '../../domain/time/time'
-import { instantAt, wallTimeAt, type WallTime, type Zone } from '../../domain/time/wallTime'
+import {
+    instantAt,
+    wallTimeAt,
+    type WallTime,
+    type Zone,
+} from '../../domain/time/wallTime'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useRun } from '../../hooks/useRun'
-import { selectSkewMs, selectZone } from '../../store/core/bridgeResources/calendar'
+import {
+    selectSkewMs,
+    selectZone,
+} from '../../store/core/bridgeResources/calendar'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
 import { FadeField } from './FadeField'
 import { ForecastNotice } from './ForecastNotice'
 import { HomeTimeNote } from './HomeTimeNote'
 import { LargeTimeField } from './LargeTimeField'
-import { SHARED_RULES, sharedFieldsOf, sharedValuesOf, useValues, type SharedValues } from './scheduleForm'
+import {
+    SHARED_RULES,
+    sharedFieldsOf,
+    sharedValuesOf,
+    useValues,
+    type SharedValues,
+} from './scheduleForm'
 import { useEditedSchedule } from './useEditedSchedule'
 import { ZoneNotice } from './ZoneNotice'
 
@@ -73,7 +87,11 @@ export function EventEditorScreen(): ReactElement {
     const name = useField(form, 'name')
     const shared = sharedFieldsOf(id, useValues(form))
     const instant = instantAt(when.value, zone) ?? now
-    const event: OneOffEvent | null = shared && { kind: 'event', ...shared, at: new Date(instant).toISOString() }
+    const event: OneOffEvent | null = shared && {
+        kind: 'event',
+        ...shared,
+        at: new Date(instant).toISOString(),
+    }
 
     return (
         <EditorScreen
@@ -99,7 +117,11 @@ export function EventEditorScreen(): ReactElement {
             />
             <HomeTimeNote at={instant} />
             <ActionField {...action} />
-            <FadeField minutes={fadeMin} isSunrise={isSunrise} action={action.value} />
+            <FadeField
+                minutes={fadeMin}
+                isSunrise={isSunrise}
+                action={action.value}
+            />
             <TextField label={t('schedules.name')} {...name} />
             {event && <ForecastNotice schedule={event} />}
             {existing && <DeleteScheduleButton schedule={existing} />}

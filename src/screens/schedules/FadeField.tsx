@@ -19,7 +19,12 @@ interface Props {
     startsOnTime?: boolean
 }
 
-export function FadeField({ minutes, isSunrise, action, startsOnTime = false }: Readonly<Props>): ReactElement {
+export function FadeField({
+    minutes,
+    isSunrise,
+    action,
+    startsOnTime = false,
+}: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const fadesOut = action?.kind === 'off'
     const hasStyle = minutes.value > 0 && !fadesOut
@@ -32,7 +37,9 @@ export function FadeField({ minutes, isSunrise, action, startsOnTime = false }: 
                 min={0}
                 max={MAX_FADE_MIN}
                 describe={(value) =>
-                    value > 0 ? t('time.minutes', { minutes: value }) : t('schedules.fade.none')
+                    value > 0
+                        ? t('time.minutes', { minutes: value })
+                        : t('schedules.fade.none')
                 }
                 onChange={minutes.onChange}
             />
@@ -47,9 +54,17 @@ export function FadeField({ minutes, isSunrise, action, startsOnTime = false }: 
                 />
             )}
             {minutes.value > 0 && (
-                <Muted>{t(startsOnTime ? 'schedules.fade.starts' : 'schedules.fade.ends')}</Muted>
+                <Muted>
+                    {t(
+                        startsOnTime
+                            ? 'schedules.fade.starts'
+                            : 'schedules.fade.ends',
+                    )}
+                </Muted>
             )}
-            {hasStyle && isSunrise.value && action && <SunrisePreview action={action} />}
+            {hasStyle && isSunrise.value && action && (
+                <SunrisePreview action={action} />
+            )}
         </Panel>
     )
 }

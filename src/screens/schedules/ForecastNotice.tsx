@@ -14,28 +14,41 @@ import { selectCapacityFor } from '../../store/features/schedules/space'
 import { useFiringTexts } from './useFiringTexts'
 
 /** Says what a schedule that is saved now will do next, and whether the bridge has space for it. */
-export function ForecastNotice({ schedule }: Readonly<{ schedule: Schedule }>): ReactElement {
+export function ForecastNotice({
+    schedule,
+}: Readonly<{ schedule: Schedule }>): ReactElement {
     const { t } = useTranslation()
     const texts = useFiringTexts()
     const now = useBridgeNow(MINUTE)
     const calendar = useAppSelector(selectCalendar)
     const context = useAppSelector(selectScheduleContext)
-    const capacity = useAppSelector((state) => selectCapacityFor(state, schedule.id))
+    const capacity = useAppSelector((state) =>
+        selectCapacityFor(state, schedule.id),
+    )
     const item = scheduleSyncItem(schedule, context, now)
     const { version, reason } = forecast(item, capacity)
     if (!version) return <Notice tone="error" text={t(`errorCode.${reason}`)} />
 
-    const next = item.errorCode ? null : nextFiring(version.schedule, calendar, now)
+    const next = item.errorCode
+        ? null
+        : nextFiring(version.schedule, calendar, now)
     return (
         <>
             {next && (
                 <Notice
                     icon="alarm"
-                    text={texts.next(schedule, { ...next, startsAt: Math.max(now, next.startsAt) }, now)}
+                    text={texts.next(
+                        schedule,
+                        { ...next, startsAt: Math.max(now, next.startsAt) },
+                        now,
+                    )}
                 />
             )}
             {version.limitations.length > 0 && (
-                <Notice tone="error" text={texts.limits(version.limitations, reason)} />
+                <Notice
+                    tone="error"
+                    text={texts.limits(version.limitations, reason)}
+                />
             )}
         </>
     )

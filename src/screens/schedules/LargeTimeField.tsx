@@ -12,7 +12,11 @@ import { useFormats } from '../../hooks/useFormats'
 import { PickerDialog } from './PickerDialog'
 
 /** The time of an alarm or an event, as the main value of its editor. */
-export function LargeTimeField({ value, errorCode, onChange }: Readonly<Field<string>>): ReactElement {
+export function LargeTimeField({
+    value,
+    errorCode,
+    onChange,
+}: Readonly<Field<string>>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const picker = useDisclosure()
@@ -34,7 +38,10 @@ export function LargeTimeField({ value, errorCode, onChange }: Readonly<Field<st
                     <Text
                         variant="displayMedium"
                         maxFontSizeMultiplier={MAX_HEADER_SCALE}
-                        style={[styles.time, { color: colors.onPrimaryContainer }]}
+                        style={[
+                            styles.time,
+                            { color: colors.onPrimaryContainer },
+                        ]}
                     >
                         {text}
                     </Text>
@@ -42,7 +49,13 @@ export function LargeTimeField({ value, errorCode, onChange }: Readonly<Field<st
             </Panel>
             <FieldError errorCode={errorCode} />
             {picker.isOpen && (
-                <PickerDialog mode="time" title={label} value={value} onPick={onChange} onDismiss={picker.close} />
+                <PickerDialog
+                    mode="time"
+                    title={label}
+                    value={value}
+                    onPick={onChange}
+                    onDismiss={picker.close}
+                />
             )}
         </View>
     )

@@ -16,13 +16,18 @@ import { ScheduleCard } from './ScheduleCard'
 const RECENT_MS = 12 * HOUR
 
 /** The events that are over, folded away under one row, the latest first. */
-export function PastEvents({ views, now }: Readonly<{ views: ScheduleView[]; now: number }>): ReactElement {
+export function PastEvents({
+    views,
+    now,
+}: Readonly<{ views: ScheduleView[]; now: number }>): ReactElement {
     const { t } = useTranslation()
     const run = useRun()
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const [isUnfolded, setIsUnfolded] = useState<boolean | null>(null)
     const shown = views
-        .filter(({ schedule }) => isUnfolded ?? now - dueAt(schedule) < RECENT_MS)
+        .filter(
+            ({ schedule }) => isUnfolded ?? now - dueAt(schedule) < RECENT_MS,
+        )
         .reverse()
     const showsAll = shown.length === views.length
     const ids = views.map(({ schedule }) => schedule.id)
@@ -34,7 +39,10 @@ export function PastEvents({ views, now }: Readonly<{ views: ScheduleView[]; now
                     title={t('schedules.event.past', { count: views.length })}
                     leading={showsAll ? 'chevron-up' : 'chevron-down'}
                     controls={
-                        <AppButton disabled={isReadOnly} onPress={() => void run(clearPastEvents(ids))}>
+                        <AppButton
+                            disabled={isReadOnly}
+                            onPress={() => void run(clearPastEvents(ids))}
+                        >
                             {t('schedules.event.clear')}
                         </AppButton>
                     }

@@ -8,7 +8,9 @@ export function PickerDialog({
     ...props
 }: Readonly<Omit<PickerProps, 'uses24HourClock'>>): ReactElement {
     const { Picker } = useServices()
-    const uses24HourClock = useAppSelector((state) => state.phone.uses24HourClock)
+    const uses24HourClock = useAppSelector(
+        (state) => state.phone.uses24HourClock,
+    )
     return (
         <Picker
             {...props}

@@ -33,7 +33,8 @@ export function ScheduleCard({
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const nameOf = useScheduleName()
     const { schedule, firesAt, fading, isBeingDeleted, isPast } = view
-    const name = schedule.name ?? (isSleepTimer(schedule) && t('schedules.sleep.title'))
+    const name =
+        schedule.name ?? (isSleepTimer(schedule) && t('schedules.sleep.title'))
 
     function edit(): void {
         router.push({
@@ -67,7 +68,12 @@ export function ScheduleCard({
                     <StatusLine view={view} now={now} />
                     {fading && (
                         <View aria-hidden>
-                            <ProgressBar progress={(now - fading.startsAt) / (fading.fadeEndsAt - fading.startsAt)} />
+                            <ProgressBar
+                                progress={
+                                    (now - fading.startsAt) /
+                                    (fading.fadeEndsAt - fading.startsAt)
+                                }
+                            />
                         </View>
                     )}
                     <MissingNote usedBy={{ schedules: [schedule] }} />
@@ -84,9 +90,11 @@ export function ScheduleCard({
                     onChange={switchTo}
                 />
             </View>
-            {schedule.kind === 'alarm' && schedule.enabled && !isBeingDeleted && (
-                <AlarmExceptions alarm={schedule} now={now} />
-            )}
+            {schedule.kind === 'alarm' &&
+                schedule.enabled &&
+                !isBeingDeleted && (
+                    <AlarmExceptions alarm={schedule} now={now} />
+                )}
             <CardButtons view={view} now={now} />
         </Panel>
     )

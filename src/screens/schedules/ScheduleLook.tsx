@@ -14,7 +14,9 @@ import { selectLayout } from '../../store/core/home/selectors'
 import { selectPresets } from '../../store/core/userData/selectors'
 
 /** What a schedule's lights do, and where. Single lights are named with their rooms. */
-export function ScheduleLook({ action }: Readonly<{ action: LightAction }>): ReactElement {
+export function ScheduleLook({
+    action,
+}: Readonly<{ action: LightAction }>): ReactElement {
     const { t } = useTranslation()
     const presets = useAppSelector(selectPresets)
     const layout = useAppSelector(selectLayout)
@@ -22,17 +24,33 @@ export function ScheduleLook({ action }: Readonly<{ action: LightAction }>): Rea
     const target = targetOfAction(action, presets)
     const lightIds = target && target !== 'all' ? target.lightIds : []
     const rooms = layout.groups
-        .filter((group) => group.kind === 'room' && group.lightIds.some((id) => lightIds.includes(id)))
+        .filter(
+            (group) =>
+                group.kind === 'room' &&
+                group.lightIds.some((id) => lightIds.includes(id)),
+        )
         .map(({ name }) => name)
-    const lights = target ? describeTarget(target, layout, t) : t('action.noLights')
+    const lights = target
+        ? describeTarget(target, layout, t)
+        : t('action.noLights')
 
     return (
         <View style={styles.line}>
-            <Swatch colors={swatchColors(Object.values(preset?.states ?? {}))} size={32} />
+            <Swatch
+                colors={swatchColors(Object.values(preset?.states ?? {}))}
+                size={32}
+            />
             <View style={styles.texts}>
-                <Text variant="bodyLarge">{preset?.name ?? t('schedules.lightsOff')}</Text>
+                <Text variant="bodyLarge">
+                    {preset?.name ?? t('schedules.lightsOff')}
+                </Text>
                 <Muted>
-                    {rooms.length > 0 ? t('schedules.place', { lights, rooms: listNames(rooms, t) }) : lights}
+                    {rooms.length > 0
+                        ? t('schedules.place', {
+                              lights,
+                              rooms: listNames(rooms, t),
+                          })
+                        : lights}
                 </Muted>
             </View>
         </View>

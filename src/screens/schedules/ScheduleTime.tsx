@@ -48,7 +48,9 @@ export function ScheduleTime({
                     </Text>
                     <HomeTimeNote at={firesAt ?? now} />
                     <WeekdayInitials weekdays={schedule.weekdays} />
-                    {schedule.onlyWhenDark && <Muted>{t('schedules.alarm.onlyWhenDark')}</Muted>}
+                    {schedule.onlyWhenDark && (
+                        <Muted>{t('schedules.alarm.onlyWhenDark')}</Muted>
+                    )}
                 </>
             )
         case 'event': {

@@ -40,7 +40,8 @@ export function SchedulesScreen(): ReactElement {
 
     const [past, coming] = partition(
         shown,
-        ({ isPast, status }) => kind === 'event' && isPast && !needsAttention(status),
+        ({ isPast, status }) =>
+            kind === 'event' && isPast && !needsAttention(status),
     )
 
     return (
@@ -76,7 +77,9 @@ export function SchedulesScreen(): ReactElement {
                         text={t(`schedules.${kind}.emptyText`)}
                     />
                 )}
-                {canSchedule && shown.length === 0 && kind === 'alarm' && <StartingPointList />}
+                {canSchedule && shown.length === 0 && kind === 'alarm' && (
+                    <StartingPointList />
+                )}
                 {coming.map((view) => (
                     <ScheduleCard
                         key={view.schedule.id}
@@ -87,7 +90,9 @@ export function SchedulesScreen(): ReactElement {
                 {past.length > 0 && <PastEvents views={past} now={now} />}
                 <ForeignSchedules />
             </TabBody>
-            {starting.isOpen && <StartingPointDialog onDismiss={starting.close} />}
+            {starting.isOpen && (
+                <StartingPointDialog onDismiss={starting.close} />
+            )}
         </TabScreen>
     )
 }

@@ -1,10 +1,16 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ChoiceDialog, type Choice } from '../../components/controls/ChoiceDialog'
+import {
+    ChoiceDialog,
+    type Choice,
+} from '../../components/controls/ChoiceDialog'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { STARTING_POINT_IDS, type StartingPointId } from '../../domain/schedules/startingPoints'
+import {
+    STARTING_POINT_IDS,
+    type StartingPointId,
+} from '../../domain/schedules/startingPoints'
 
 const ICONS: Record<StartingPointId, string> = {
     wakeUp: 'weather-sunset-up',
@@ -32,10 +38,19 @@ function useStartingPoints(): {
     }
 }
 
-export function StartingPointDialog({ onDismiss }: Readonly<{ onDismiss: () => void }>): ReactElement {
+export function StartingPointDialog({
+    onDismiss,
+}: Readonly<{ onDismiss: () => void }>): ReactElement {
     const { t } = useTranslation()
     const { choices, open } = useStartingPoints()
-    return <ChoiceDialog title={t('schedules.alarm.new')} choices={choices} onChoose={open} onDismiss={onDismiss} />
+    return (
+        <ChoiceDialog
+            title={t('schedules.alarm.new')}
+            choices={choices}
+            onChoose={open}
+            onDismiss={onDismiss}
+        />
+    )
 }
 
 export function StartingPointList(): ReactElement {

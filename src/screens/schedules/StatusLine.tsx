@@ -36,7 +36,11 @@ export function StatusLine({
         if (fading) return texts.fading(schedule, fading)
         if (endsAt !== null) return texts.end(endsAt, now)
         if (next) return texts.next(schedule, next, now)
-        return t(knowsSky ? 'schedules.status.notSoon' : 'schedules.status.sunUnknown')
+        return t(
+            knowsSky
+                ? 'schedules.status.notSoon'
+                : 'schedules.status.sunUnknown',
+        )
     }
 
     function describeFailure(errorCode: ErrorCode): string {
@@ -76,21 +80,21 @@ export function StatusLine({
 
     return (
         <>
-        <Text
-            variant="bodyMedium"
-            style={{
-                color: needsAttention(status)
-                    ? colors.error
-                    : colors.onSurfaceVariant,
-            }}
-        >
-            {describe()}
-        </Text>
-        {limitations.length > 0 && (
-            <Text variant="bodyMedium" style={{ color: colors.error }}>
-                {texts.limits(limitations, view.limitReason)}
+            <Text
+                variant="bodyMedium"
+                style={{
+                    color: needsAttention(status)
+                        ? colors.error
+                        : colors.onSurfaceVariant,
+                }}
+            >
+                {describe()}
             </Text>
-        )}
+            {limitations.length > 0 && (
+                <Text variant="bodyMedium" style={{ color: colors.error }}>
+                    {texts.limits(limitations, view.limitReason)}
+                </Text>
+            )}
         </>
     )
 }

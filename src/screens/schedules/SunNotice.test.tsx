@@ -3,11 +3,18 @@ import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
 import { slideTo, tapText } from '../../test/gestures'
 import { requestTo, type TestHarnessOptions } from '../../test/harness'
-import { editAndSync, heldBy, saveSunrise, settleAt, WARDROBE } from '../../test/schedules'
+import {
+    editAndSync,
+    heldBy,
+    saveSunrise,
+    settleAt,
+    WARDROBE,
+} from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
-const TODAYS_DUSK = /^Dusk is 30 min before sunset\. Today that is about 15:4\d\.$/
+const TODAYS_DUSK =
+    /^Dusk is 30 min before sunset\. Today that is about 15:4\d\.$/
 
 async function anInstallWithPreset(options?: TestHarnessOptions) {
     const install = await aPairedInstall(options)

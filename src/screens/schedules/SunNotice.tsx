@@ -9,12 +9,17 @@ import { wallTimeAt } from '../../domain/time/wallTime'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useFormats } from '../../hooks/useFormats'
 import { useBusyRun } from '../../hooks/useRun'
-import { selectCalendar, selectDaylight } from '../../store/core/bridgeResources/calendar'
+import {
+    selectCalendar,
+    selectDaylight,
+} from '../../store/core/bridgeResources/calendar'
 import { setGeoHomeHere } from '../../store/features/geofence/setup'
 import { giveBridgeLocation } from '../../store/features/schedules/manage'
 
 /** Says what dusk and dawn mean. Where the phone or the bridge lacks the location, one tap gives it to both. */
-export function SunNotice({ events }: Readonly<{ events: SunEvent[] }>): ReactElement | null {
+export function SunNotice({
+    events,
+}: Readonly<{ events: SunEvent[] }>): ReactElement | null {
     const { t } = useTranslation()
     const formats = useFormats()
     const now = useBridgeNow(MINUTE)
@@ -22,7 +27,8 @@ export function SunNotice({ events }: Readonly<{ events: SunEvent[] }>): ReactEl
     const daylight = useAppSelector(selectDaylight)
     const { zone, sky } = useAppSelector(selectCalendar)
     if (events.length === 0) return null
-    if (daylight === null) return <Notice tone="error" text={t('schedules.sun.tooOld')} />
+    if (daylight === null)
+        return <Notice tone="error" text={t('schedules.sun.tooOld')} />
     const { hasLocation } = daylight
 
     async function giveLocation(): Promise<void> {
@@ -33,9 +39,12 @@ export function SunNotice({ events }: Readonly<{ events: SunEvent[] }>): ReactEl
     function meaningOf(event: SunEvent, offsets: Daylight): string {
         const offsetMin = offsets[`${event}OffsetMin`]
         if (offsetMin === 0) return t(`schedules.sun.${event}.at`)
-        return t(`schedules.sun.${event}.${offsetMin < 0 ? 'before' : 'after'}`, {
-            span: formats.span(Math.abs(offsetMin) * MINUTE),
-        })
+        return t(
+            `schedules.sun.${event}.${offsetMin < 0 ? 'before' : 'after'}`,
+            {
+                span: formats.span(Math.abs(offsetMin) * MINUTE),
+            },
+        )
     }
 
     function todayOf(event: SunEvent): string[] {
@@ -44,14 +53,24 @@ export function SunNotice({ events }: Readonly<{ events: SunEvent[] }>): ReactEl
         return [
             today === null
                 ? t('schedules.sun.polar')
-                : t('schedules.sun.today', { time: formats.time(wallTimeAt(today, zone).time) }),
+                : t('schedules.sun.today', {
+                      time: formats.time(wallTimeAt(today, zone).time),
+                  }),
         ]
     }
 
-    const sentences = uniq(events.flatMap((event) => [meaningOf(event, daylight), ...todayOf(event)]))
-    if (sky && hasLocation) return <Notice icon="weather-sunset" text={sentences.join(' ')} />
+    const sentences = uniq(
+        events.flatMap((event) => [
+            meaningOf(event, daylight),
+            ...todayOf(event),
+        ]),
+    )
+    if (sky && hasLocation)
+        return <Notice icon="weather-sunset" text={sentences.join(' ')} />
 
-    const question = t(hasLocation ? 'schedules.sun.noTime' : 'schedules.sun.question')
+    const question = t(
+        hasLocation ? 'schedules.sun.noTime' : 'schedules.sun.question',
+    )
     return (
         <Notice
             icon="crosshairs-gps"

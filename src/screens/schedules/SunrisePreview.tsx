@@ -5,10 +5,15 @@ import { useAppSelector } from '../../context/RuntimeProvider'
 import type { LightAction } from '../../domain/lights/target'
 import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
-import { PREVIEW_SEC, previewSunrise } from '../../store/features/sunrisePreview/preview'
+import {
+    PREVIEW_SEC,
+    previewSunrise,
+} from '../../store/features/sunrisePreview/preview'
 
 /** Plays the sunrise on the lights, until it ends, is stopped, or the editor closes. */
-export function SunrisePreview({ action }: Readonly<{ action: LightAction }>): ReactElement {
+export function SunrisePreview({
+    action,
+}: Readonly<{ action: LightAction }>): ReactElement {
     const { t } = useTranslation()
     const run = useRun()
     const isReadOnly = useAppSelector(selectIsReadOnly)
@@ -32,7 +37,9 @@ export function SunrisePreview({ action }: Readonly<{ action: LightAction }>): R
                 else void play()
             }}
         >
-            {playing ? t('schedules.fade.stopPreview') : t('schedules.fade.preview', { seconds: PREVIEW_SEC })}
+            {playing
+                ? t('schedules.fade.stopPreview')
+                : t('schedules.fade.preview', { seconds: PREVIEW_SEC })}
         </AppButton>
     )
 }

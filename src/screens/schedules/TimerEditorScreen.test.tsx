@@ -2,8 +2,20 @@ import { screen } from '@testing-library/react-native'
 import { MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
 import { startTimer } from '../../store/features/schedules/manage'
-import { flipSwitch, isSwitchOn, tapLabel, tapText, typeInto } from '../../test/gestures'
-import { aTimer, editAndSync, FLOOR_LAMP, heldBy, NOTHING_HELD } from '../../test/schedules'
+import {
+    flipSwitch,
+    isSwitchOn,
+    tapLabel,
+    tapText,
+    typeInto,
+} from '../../test/gestures'
+import {
+    aTimer,
+    editAndSync,
+    FLOOR_LAMP,
+    heldBy,
+    NOTHING_HELD,
+} from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 

@@ -9,16 +9,31 @@ import { errorKey } from '../../components/form/inputRules'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Muted } from '../../components/layout/Muted'
-import { MAX_TIMER_SEC, MIN_TIMER_SEC, startedAt } from '../../domain/schedules/schedule'
+import {
+    MAX_TIMER_SEC,
+    MIN_TIMER_SEC,
+    startedAt,
+} from '../../domain/schedules/schedule'
 import { MINUTE } from '../../domain/time/time'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useRun } from '../../hooks/useRun'
 import { startTimer } from '../../store/features/schedules/manage'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
-import { DurationField, secondsOf, typedDuration, type TypedDuration } from './DurationField'
+import {
+    DurationField,
+    secondsOf,
+    typedDuration,
+    type TypedDuration,
+} from './DurationField'
 import { FadeField } from './FadeField'
 import { ForecastNotice } from './ForecastNotice'
-import { SHARED_RULES, sharedFieldsOf, sharedValuesOf, useValues, type SharedValues } from './scheduleForm'
+import {
+    SHARED_RULES,
+    sharedFieldsOf,
+    sharedValuesOf,
+    useValues,
+    type SharedValues,
+} from './scheduleForm'
 import { useEditedSchedule } from './useEditedSchedule'
 import { ZoneNotice } from './ZoneNotice'
 
@@ -29,7 +44,10 @@ interface Values extends SharedValues {
 }
 
 function isAllowed(duration: TypedDuration): boolean {
-    return secondsOf(duration) >= MIN_TIMER_SEC && secondsOf(duration) <= MAX_TIMER_SEC
+    return (
+        secondsOf(duration) >= MIN_TIMER_SEC &&
+        secondsOf(duration) <= MAX_TIMER_SEC
+    )
 }
 
 const schema: ObjectSchema<Values> = object({
@@ -58,7 +76,10 @@ export function TimerEditorScreen(): ReactElement {
     const name = useField(form, 'name')
     const shared = sharedFieldsOf(id, useValues(form))
     const durationSec = secondsOf(duration.value)
-    const timer = shared && isAllowed(duration.value) ? startedAt({ ...shared, durationSec }, now) : null
+    const timer =
+        shared && isAllowed(duration.value)
+            ? startedAt({ ...shared, durationSec }, now)
+            : null
 
     return (
         <EditorScreen
@@ -69,7 +90,11 @@ export function TimerEditorScreen(): ReactElement {
             <ZoneNotice />
             <DurationField {...duration} />
             <ActionField {...action} />
-            <FadeField minutes={fadeMin} isSunrise={isSunrise} action={action.value} />
+            <FadeField
+                minutes={fadeMin}
+                isSunrise={isSunrise}
+                action={action.value}
+            />
             <TextField label={t('schedules.name')} {...name} />
             {timer && <ForecastNotice schedule={timer} />}
             <Muted>{t('schedules.timer.startsOnSave')}</Muted>

@@ -6,7 +6,10 @@ import type { Field } from '../../components/form/useField'
 import { useLastValue } from '../../components/form/useLastValue'
 import { Panel } from '../../components/layout/Panel'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { MAX_SUN_DELAY_MIN, type AlarmTrigger } from '../../domain/schedules/schedule'
+import {
+    MAX_SUN_DELAY_MIN,
+    type AlarmTrigger,
+} from '../../domain/schedules/schedule'
 import { MORNING } from '../../domain/schedules/startingPoints'
 import { MINUTE } from '../../domain/time/time'
 import { useBridgeNow } from '../../hooks/useBridgeNow'

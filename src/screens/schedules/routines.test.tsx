@@ -3,7 +3,16 @@ import { DAY, HOUR } from '../../domain/time/time'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm, anEvent } from '../../test/builders'
 import { openTab, pick, tapLabel, tapText, typeInto } from '../../test/gestures'
-import { atTime, aWakeUp, editAndSync, heldBy, NOTHING_HELD, saveSunrise, switchingsOf, WARDROBE } from '../../test/schedules'
+import {
+    atTime,
+    aWakeUp,
+    editAndSync,
+    heldBy,
+    NOTHING_HELD,
+    saveSunrise,
+    switchingsOf,
+    WARDROBE,
+} from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -21,11 +30,17 @@ it('sets a sunrise wake-up in 7 taps from Lights', async () => {
     await tapText('Save')
 
     await screen.findByText('Skip next')
-    expect(screen.getByText('Brightens tomorrow from 06:00 to 06:30')).toBeOnTheScreen()
+    expect(
+        screen.getByText('Brightens tomorrow from 06:00 to 06:30'),
+    ).toBeOnTheScreen()
     expect(screen.getByText('Bedroom')).toBeOnTheScreen()
     await quitApp()
     clock.skip(Date.parse('2027-01-13T06:00+01:00') - clock.now())
-    expect(bridge.light('8')).toMatchObject({ on: true, bri: 1, xy: [0.67, 0.32] })
+    expect(bridge.light('8')).toMatchObject({
+        on: true,
+        bri: 1,
+        xy: [0.67, 0.32],
+    })
 })
 
 it('sets a porch light in 8 taps from Lights, the location included', async () => {
@@ -45,7 +60,10 @@ it('sets a porch light in 8 taps from Lights, the location included', async () =
     expect(screen.getByText('Dusk to 23:00')).toBeOnTheScreen()
     await quitApp()
     clock.skip(DAY + 5 * HOUR)
-    expect(switchingsOf(bridge, '12')).toEqual([expect.stringMatching(/^Wed 15:\d\d on$/), 'Wed 23:00 off'])
+    expect(switchingsOf(bridge, '12')).toEqual([
+        expect.stringMatching(/^Wed 15:\d\d on$/),
+        'Wed 23:00 off',
+    ])
 })
 
 it('skips an alarm in 2 taps from Lights, and undoes that', async () => {
@@ -59,17 +77,32 @@ it('skips an alarm in 2 taps from Lights, and undoes that', async () => {
     expect(await screen.findByText('Skipped tomorrow')).toBeOnTheScreen()
     await screen.findByText(/^Turns off on Thu, Jan 14 at 07:00/)
     await tapText('Undo')
-    expect(await screen.findByText(/^Turns off tomorrow at 07:00/)).toBeOnTheScreen()
+    expect(
+        await screen.findByText(/^Turns off tomorrow at 07:00/),
+    ).toBeOnTheScreen()
 })
 
 it.each([
     ['Change the next time only', 'HH:mm', '00:30', 'Moved to 00:30 tomorrow'],
     ['Change the next time only', 'HH:mm', '18:30', 'Pick a future time'],
-    ['Pause until a date', 'yyyy-MM-dd', '2027-01-18', 'Paused, and resumes on Mon, Jan 18'],
-    ['Pause until a date', 'yyyy-MM-dd', '2027-01-12', 'Pick a day after today'],
+    [
+        'Pause until a date',
+        'yyyy-MM-dd',
+        '2027-01-18',
+        'Paused, and resumes on Mon, Jan 18',
+    ],
+    [
+        'Pause until a date',
+        'yyyy-MM-dd',
+        '2027-01-12',
+        'Pick a day after today',
+    ],
 ])('answers “%s” (%s) for %s with “%s”', async (entry, field, value, text) => {
     const { app, openApp } = await aPairedInstall()
-    await editAndSync(app, saveSchedule(anAlarm({ ...atTime('23:00'), name: 'Bedtime' })))
+    await editAndSync(
+        app,
+        saveSchedule(anAlarm({ ...atTime('23:00'), name: 'Bedtime' })),
+    )
     await openApp('/schedules')
 
     await tapLabel('More for Bedtime')
@@ -82,7 +115,11 @@ it.each([
 
 it('shows a fade in progress, and stops it', async () => {
     const { app, bridge, clock, openApp } = await aPairedInstall()
-    await editAndSync(app, saveSunrise(), saveSchedule(aWakeUp(atTime('19:20'))))
+    await editAndSync(
+        app,
+        saveSunrise(),
+        saveSchedule(aWakeUp(atTime('19:20'))),
+    )
     await openApp('/schedules')
     await screen.findByText('Fading in until 19:20')
 
@@ -99,12 +136,19 @@ it('warns in the editor of what a full bridge would leave out', async () => {
 
     await chooseLight('Reading, Bedroom')
 
-    expect(await screen.findByText(/^The bridge has no space for more rules\. The fade is even/)).toBeOnTheScreen()
+    expect(
+        await screen.findByText(
+            /^The bridge has no space for more rules\. The fade is even/,
+        ),
+    ).toBeOnTheScreen()
 })
 
 it('folds past events away, and clears them', async () => {
     const { app, openApp } = await aPairedInstall()
-    await editAndSync(app, saveSchedule(anEvent({ at: '2027-01-10T17:00:00Z' })))
+    await editAndSync(
+        app,
+        saveSchedule(anEvent({ at: '2027-01-10T17:00:00Z' })),
+    )
     await openApp('/schedules')
     await tapText('Events')
     await screen.findByText('1 past event')
@@ -140,5 +184,7 @@ it('puts a sleep timer on the widget', async () => {
     await tapLabel('Off in 20 minutes')
 
     await screen.findByText('Starts a sleep timer')
-    expect(phone.widget.shown()?.buttons.at(-1)?.label).toBe('Kitchen off in 20 min')
+    expect(phone.widget.shown()?.buttons.at(-1)?.label).toBe(
+        'Kitchen off in 20 min',
+    )
 })

@@ -28,7 +28,10 @@ export function sharedValuesOf({
     return { name, action: action ?? null, fadeMin, isSunrise }
 }
 
-type SharedFields = Pick<Schedule, 'id' | 'enabled' | 'name' | 'action' | 'isSunrise'> & {
+type SharedFields = Pick<
+    Schedule,
+    'id' | 'enabled' | 'name' | 'action' | 'isSunrise'
+> & {
     fadeMin: number
 }
 
@@ -44,12 +47,16 @@ export function sharedFieldsOf(
             action,
             fadeMin,
             ...(name.trim() !== '' && { name: name.trim() }),
-            ...(isSunrise && fadeMin > 0 && action.kind === 'preset' && { isSunrise }),
+            ...(isSunrise &&
+                fadeMin > 0 &&
+                action.kind === 'preset' && { isSunrise }),
         }
     )
 }
 
 /** All of a form's values as they are now. Each has a default, so none is missing. */
-export function useValues<Values extends SharedValues>(form: UseFormReturn<Values>): Values {
+export function useValues<Values extends SharedValues>(
+    form: UseFormReturn<Values>,
+): Values {
     return useWatch({ control: form.control }) as Values
 }

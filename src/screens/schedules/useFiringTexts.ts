@@ -22,11 +22,21 @@ export function useFiringTexts(): FiringTexts {
     const { t } = useTranslation()
     const formats = useFormats()
     const zone = useAppSelector(selectZone)
-    const day = (instant: number): string => formats.day(wallTimeAt(instant, zone).date)
-    const time = (instant: number): string => formats.time(wallTimeAt(instant, zone).time)
+    const day = (instant: number): string =>
+        formats.day(wallTimeAt(instant, zone).date)
+    const time = (instant: number): string =>
+        formats.time(wallTimeAt(instant, zone).time)
 
-    const switches = (kind: Schedule['action']['kind'], at: number, now: number): string =>
-        t(`schedules.next.${kind}.atOnce`, { day: day(at), time: time(at), span: formats.span(at - now) })
+    const switches = (
+        kind: Schedule['action']['kind'],
+        at: number,
+        now: number,
+    ): string =>
+        t(`schedules.next.${kind}.atOnce`, {
+            day: day(at),
+            time: time(at),
+            span: formats.span(at - now),
+        })
 
     return {
         next: ({ action }, { startsAt, fadeEndsAt }, now) =>
@@ -38,9 +48,14 @@ export function useFiringTexts(): FiringTexts {
                       to: time(fadeEndsAt),
                   }),
         fading: ({ action }, { fadeEndsAt }) =>
-            t(`schedules.next.${action.kind}.fading`, { time: time(fadeEndsAt) }),
+            t(`schedules.next.${action.kind}.fading`, {
+                time: time(fadeEndsAt),
+            }),
         end: (endsAt, now) => switches('off', endsAt, now),
         limits: (limitations, reason) =>
-            [t(`errorCode.${reason}`), ...limitations.map((each) => t(`schedules.limit.${each}`))].join(' '),
+            [
+                t(`errorCode.${reason}`),
+                ...limitations.map((each) => t(`schedules.limit.${each}`)),
+            ].join(' '),
     }
 }

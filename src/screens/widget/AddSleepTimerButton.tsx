@@ -5,13 +5,19 @@ import { ChoiceDialog } from '../../components/controls/ChoiceDialog'
 import { describeTarget } from '../../components/light/describe'
 import { SleepTimerDialog } from '../../components/sleepTimer/SleepTimerDialog'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { groupTarget, lightTarget, type Target } from '../../domain/lights/target'
+import {
+    groupTarget,
+    lightTarget,
+    type Target,
+} from '../../domain/lights/target'
 import type { WidgetSlot } from '../../domain/widget/widgetSlot'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { selectLayout } from '../../store/core/home/selectors'
 
 /** Asks for the lights, and then for the length, of a button that starts a sleep timer. */
-export function AddSleepTimerButton({ onAdd }: Readonly<{ onAdd: (slot: WidgetSlot) => void }>): ReactElement {
+export function AddSleepTimerButton({
+    onAdd,
+}: Readonly<{ onAdd: (slot: WidgetSlot) => void }>): ReactElement {
     const { t } = useTranslation()
     const choosing = useDisclosure()
     const layout = useAppSelector(selectLayout)
@@ -42,7 +48,9 @@ export function AddSleepTimerButton({ onAdd }: Readonly<{ onAdd: (slot: WidgetSl
             )}
             {target && (
                 <SleepTimerDialog
-                    title={t('schedules.sleep.titleFor', { name: describeTarget(target, layout, t) })}
+                    title={t('schedules.sleep.titleFor', {
+                        name: describeTarget(target, layout, t),
+                    })}
                     onChoose={(length) => {
                         onAdd({ kind: 'sleepTimer', target, ...length })
                     }}

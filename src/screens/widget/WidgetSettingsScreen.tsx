@@ -13,13 +13,20 @@ import { MissingNote } from '../../components/light/MissingNote'
 import { Screen } from '../../components/screen/Screen'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { targetOfAction } from '../../domain/presets/action'
-import { MAX_WIDGET_SLOTS, slotKey, type WidgetSlot } from '../../domain/widget/widgetSlot'
+import {
+    MAX_WIDGET_SLOTS,
+    slotKey,
+    type WidgetSlot,
+} from '../../domain/widget/widgetSlot'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useRun } from '../../hooks/useRun'
 import type { WidgetButton } from '../../services/widget'
 import { selectLayout } from '../../store/core/home/selectors'
 import { saveEdit } from '../../store/core/userData/saveEdit'
-import { selectPresets, selectWidgetSlots } from '../../store/core/userData/selectors'
+import {
+    selectPresets,
+    selectWidgetSlots,
+} from '../../store/core/userData/selectors'
 import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
 import { AddSleepTimerButton } from './AddSleepTimerButton'
 import { ButtonChooser } from './ButtonChooser'

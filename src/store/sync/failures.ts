@@ -1,12 +1,20 @@
 import { isTransient, type ErrorCode } from '../../domain/common/appError'
 import type { DesiredResource } from '../../domain/sync/resource'
-import { alternativesOf, withoutResources, type SyncItem } from '../../domain/sync/syncItem'
+import {
+    alternativesOf,
+    withoutResources,
+    type SyncItem,
+} from '../../domain/sync/syncItem'
 import type { SyncStatus } from '../../domain/sync/syncRecord'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import { selectStatus } from '../core/connection/selectors'
 import type { AppThunk, RootState } from '../types'
 import { selectHasSpaceFor } from './sceneSpace'
-import { selectRequiredItems, selectSyncRecord, selectSyncStatus } from './selectors'
+import {
+    selectRequiredItems,
+    selectSyncRecord,
+    selectSyncStatus,
+} from './selectors'
 import { recordsUpdated } from './syncRecordsSlice'
 
 /** These end by themselves or with a step that the owner takes elsewhere, so each round tries again. */
@@ -38,7 +46,9 @@ export function selectIsWaitingForRetry(
         return false
     const { errorCode } = status
     if (isFull(errorCode))
-        return !alternativesOf(item).some((resources) => selectHasSpaceFor(state, resources))
+        return !alternativesOf(item).some((resources) =>
+            selectHasSpaceFor(state, resources),
+        )
     return !isTransient(errorCode) && !RETRIED_UNASKED.includes(errorCode)
 }
 
@@ -96,7 +106,10 @@ export function failItemsWithoutSpace(errorCode: ErrorCode): AppThunk<void> {
 
         const state = getState()
         const cannotFit = (resources: DesiredResource[]): boolean =>
-            !selectHasSpaceFor(state, resources.filter(({ type }) => `${type}sFull` === errorCode))
+            !selectHasSpaceFor(
+                state,
+                resources.filter(({ type }) => `${type}sFull` === errorCode),
+            )
         const items = selectRequiredItems(state, itemKinds).filter(
             (item) =>
                 alternativesOf(item).every(cannotFit) &&

@@ -1,7 +1,11 @@
 import { differenceBy } from 'es-toolkit'
 import { errorCodeOf } from '../../domain/common/appError'
 import { tagKeyOf } from '../../domain/sync/resolveTags'
-import { alternativesOf, atLevel, type SyncItem } from '../../domain/sync/syncItem'
+import {
+    alternativesOf,
+    atLevel,
+    type SyncItem,
+} from '../../domain/sync/syncItem'
 import type { Conflict, Fallback } from '../../domain/sync/syncRecord'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
@@ -18,14 +22,18 @@ export function reconcileOrFallBack(
     return async (dispatch) => {
         const level = fallback?.level ?? 0
         try {
-            const conflict = await dispatch(reconcileMakingSpace(atLevel(item, level)))
+            const conflict = await dispatch(
+                reconcileMakingSpace(atLevel(item, level)),
+            )
             if (!conflict) dispatch(recordUpdated({ id: item.id, fallback }))
             return conflict
         } catch (error) {
             const errorCode = errorCodeOf(error)
             const asksTooMuch = isFull(errorCode) || errorCode === 'ruleRefused'
             if (!asksTooMuch || level === item.fallbacks.length) throw error
-            return dispatch(reconcileOrFallBack(item, { level: level + 1, errorCode }))
+            return dispatch(
+                reconcileOrFallBack(item, { level: level + 1, errorCode }),
+            )
         }
     }
 }
@@ -40,6 +48,8 @@ export function selectCanUpgrade(state: RootState, item: SyncItem): boolean {
         selectSyncStatus(state, item).kind === 'active' &&
         alternativesOf(item)
             .slice(0, fallback.level)
-            .some((better) => selectHasSpaceFor(state, differenceBy(better, held, tagKeyOf)))
+            .some((better) =>
+                selectHasSpaceFor(state, differenceBy(better, held, tagKeyOf)),
+            )
     )
 }

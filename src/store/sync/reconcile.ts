@@ -3,9 +3,17 @@ import { AppError } from '../../domain/common/appError'
 import { findConflict } from '../../domain/sync/conflict'
 import { diff, isCleanUp, type Actual } from '../../domain/sync/diff'
 import { tagKeyOf } from '../../domain/sync/resolveTags'
-import { lightIdsOf, readsSensor, type BridgeResource } from '../../domain/sync/resource'
+import {
+    lightIdsOf,
+    readsSensor,
+    type BridgeResource,
+} from '../../domain/sync/resource'
 import { alternativesOf, type SyncItem } from '../../domain/sync/syncItem'
-import { revisionsOf, type Conflict, type SyncRecord } from '../../domain/sync/syncRecord'
+import {
+    revisionsOf,
+    type Conflict,
+    type SyncRecord,
+} from '../../domain/sync/syncRecord'
 import { selectDaylight, selectSkewMs } from '../core/bridgeResources/calendar'
 import { readBridgeResources } from '../core/bridgeResources/refresh'
 import { selectHeld } from '../core/bridgeResources/selectors'

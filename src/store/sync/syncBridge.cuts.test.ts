@@ -1,7 +1,22 @@
 import type { FakeBridge } from '../../../dev/fake-bridge/fakeBridge'
-import { CUTS, editWithCut, waitForSync, type Cut } from '../../../dev/harness/cuts'
+import {
+    CUTS,
+    editWithCut,
+    waitForSync,
+    type Cut,
+} from '../../../dev/harness/cuts'
 import { DAY, MINUTE } from '../../domain/time/time'
-import { aScheduleHarness, atTime, aWakeUp, heldBy, inBerlin, NOTHING_HELD, saveSunrise, WARDROBE, type ScheduleHarness } from '../../test/schedules'
+import {
+    aScheduleHarness,
+    atTime,
+    aWakeUp,
+    heldBy,
+    inBerlin,
+    NOTHING_HELD,
+    saveSunrise,
+    WARDROBE,
+    type ScheduleHarness,
+} from '../../test/schedules'
 import { deleteSchedule, saveSchedule } from '../features/schedules/manage'
 import { selectPossibleFirings } from '../features/schedules/selectors'
 import type { AppThunk } from '../types'
@@ -61,7 +76,8 @@ const EDITS = [
 /** What the alarm does in a week in which the app does nothing. */
 async function passAWeek({ bridge, clock, phone }: ScheduleHarness) {
     phone.lifecycle.setForeground(false)
-    for (const id of [WARDROBE, BEDSIDE, COUNTER]) bridge.setLight(id, { on: false })
+    for (const id of [WARDROBE, BEDSIDE, COUNTER])
+        bridge.setLight(id, { on: false })
     const before = bridge.deliveries().length
     await clock.delay(7 * DAY)
     return summarise(bridge.deliveries().slice(before))
@@ -150,7 +166,9 @@ describe.each(CUTS)('with a %s at any request', (cut) => {
                 await comeBack(harness)
                 expect(harness.status()?.kind).toBe('active')
                 expect(heldBy(harness.bridge)).toEqual({
-                    schedules: 1, rules: lightIds.length + 1, scenes: 1,
+                    schedules: 1,
+                    rules: lightIds.length + 1,
+                    scenes: 1,
                 })
                 expect(await passAWeek(harness)).toEqual({
                     fadedIds: lightIds,

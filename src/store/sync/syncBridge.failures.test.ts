@@ -81,12 +81,12 @@ describe.each(['lostReply', 'lostRequest', 'truncated'] as const)(
     (fault) => {
         it.each([
             ['DELETE', 'rules'],
-['DELETE', 'sensors'],
+            ['DELETE', 'sensors'],
             ['DELETE', 'scenes'],
             ['POST', 'scenes'],
             ['POST', 'sensors'],
-['POST', 'rules'],
-['PUT', 'schedules'],
+            ['POST', 'rules'],
+            ['PUT', 'schedules'],
         ])(
             'at %s /%s a new time is on the bridge once, though the owner has left',
             async (method, resource) => {
@@ -95,15 +95,19 @@ describe.each(['lostReply', 'lostRequest', 'truncated'] as const)(
                 await edit(saveSunrise(), saveSchedule(aWakeUp()))
                 bridge.failNext(fault, requestTo(method, resource))
 
-                await app().dispatch(saveSchedule(aWakeUp({ ...atTime('07:50'), fadeMin: 20 })))
+                await app().dispatch(
+                    saveSchedule(aWakeUp({ ...atTime('07:50'), fadeMin: 20 })),
+                )
                 phone.lifecycle.setForeground(false)
                 await clock.delay(15 * SECOND)
 
                 expect(status()?.kind).toBe('active')
-                expect(patternsOn(bridge)).toEqual([
-                    'W127/T07:29:55',
-                ])
-                expect(heldBy(bridge)).toEqual({ schedules: 1, rules: 2, scenes: 1 })
+                expect(patternsOn(bridge)).toEqual(['W127/T07:29:55'])
+                expect(heldBy(bridge)).toEqual({
+                    schedules: 1,
+                    rules: 2,
+                    scenes: 1,
+                })
             },
         )
     },

@@ -111,7 +111,9 @@ function syncLatest(
         return dispatch(
             tryItem(
                 item,
-                isDeleting ? deleteItem(item, kind) : syncItem(item, readAt, kind.afterWrite),
+                isDeleting
+                    ? deleteItem(item, kind)
+                    : syncItem(item, readAt, kind.afterWrite),
             ),
         )
     }

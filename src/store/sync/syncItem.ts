@@ -1,10 +1,28 @@
 import { firesOnTime } from '../../domain/sync/compare'
 import { oneOffTimingOf } from '../../domain/sync/oneOffProgress'
 import { resolveTags } from '../../domain/sync/resolveTags'
-import { canFire, isAutomation, lightIdsOf, type BridgeResource } from '../../domain/sync/resource'
-import { atLevel, withoutResources, type SyncItem } from '../../domain/sync/syncItem'
-import { hasEnded, isStillInSync, needsAttention, type SyncStatus } from '../../domain/sync/syncRecord'
-import { isMainPart, isSupportingPart, withoutRepeat } from '../../domain/sync/tag'
+import {
+    canFire,
+    isAutomation,
+    lightIdsOf,
+    type BridgeResource,
+} from '../../domain/sync/resource'
+import {
+    atLevel,
+    withoutResources,
+    type SyncItem,
+} from '../../domain/sync/syncItem'
+import {
+    hasEnded,
+    isStillInSync,
+    needsAttention,
+    type SyncStatus,
+} from '../../domain/sync/syncRecord'
+import {
+    isMainPart,
+    isSupportingPart,
+    withoutRepeat,
+} from '../../domain/sync/tag'
 import { bridgeNow } from '../core/bridgeResources/calendar'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
@@ -20,7 +38,11 @@ import { recordUpdated } from './syncRecordsSlice'
  * Brings one item's status up to date, and the bridge too where that is called for.
  * `readAt` is when the bridge was read. The caller must hold the `sync` mutex.
  */
-export function syncItem(item: SyncItem, readAt: number, afterWrite?: ItemKind['afterWrite']): AppThunk {
+export function syncItem(
+    item: SyncItem,
+    readAt: number,
+    afterWrite?: ItemKind['afterWrite'],
+): AppThunk {
     return async (dispatch, getState, { services: { clock } }) => {
         const state = getState()
         const record = selectSyncRecord(state, item.id)
@@ -42,12 +64,17 @@ export function syncItem(item: SyncItem, readAt: number, afterWrite?: ItemKind['
             await dispatch(finish(item, { kind: progress }))
         } else {
             if (
-                !isStillInSync(atLevel(item, record.fallback?.level), record, held) &&
+                !isStillInSync(
+                    atLevel(item, record.fallback?.level),
+                    record,
+                    held,
+                ) &&
                 !selectIsWaitingForRetry(state, item)
             )
                 await dispatch(write(item, afterWrite))
             // An edit that fell back may just have freed the space of its old version.
-            if (selectCanUpgrade(getState(), item)) await dispatch(write(item, afterWrite))
+            if (selectCanUpgrade(getState(), item))
+                await dispatch(write(item, afterWrite))
         }
     }
 }
@@ -91,13 +118,19 @@ function write(item: SyncItem, afterWrite: ItemKind['afterWrite']): AppThunk {
 }
 
 /** False where a write only checked or tidied what was active already. */
-function isNewVersion(item: SyncItem, before: RootState, after: RootState): boolean {
+function isNewVersion(
+    item: SyncItem,
+    before: RootState,
+    after: RootState,
+): boolean {
     const { status, hash, fallback } = selectSyncRecord(before, item.id)
     return (
         status.kind !== 'active' ||
         hash !== item.hash ||
         fallback?.level !== selectSyncRecord(after, item.id).fallback?.level ||
-        selectHeld(before, item.id).some((each) => isAutomation(each) && !each.hasOurCredential)
+        selectHeld(before, item.id).some(
+            (each) => isAutomation(each) && !each.hasOurCredential,
+        )
     )
 }
 

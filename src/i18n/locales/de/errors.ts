@@ -69,8 +69,10 @@ export const invalid = {
     noAction: 'Wähle, was die Lampen tun',
     pastTime: 'Wähle einen Zeitpunkt in der Zukunft',
     pastDate: 'Wähle einen Tag nach heute',
-    wouldNotFire: 'Dann würde der Wecker nicht auslösen. Prüfe sein Ende und „Nur bei Dunkelheit“',
-    endAtStart: 'Wähle ein Ende, das weder der Beginn ist noch im Übergang liegt',
+    wouldNotFire:
+        'Dann würde der Wecker nicht auslösen. Prüfe sein Ende und „Nur bei Dunkelheit“',
+    endAtStart:
+        'Wähle ein Ende, das weder der Beginn ist noch im Übergang liegt',
     skippedTime: 'Diese Uhrzeit entfällt an dem Tag durch die Zeitumstellung',
     badDuration: 'Gib ganze Zahlen ein, von 1 Minute bis 24 Stunden',
     badSerial:

@@ -34,7 +34,10 @@ export const schedules = {
     },
     start: {
         wakeUp: { name: 'Aufwachen', detail: 'Ein Sonnenaufgang an Werktagen' },
-        goToSleep: { name: 'Einschlafen', detail: 'Ein sanfter Übergang zur Nacht' },
+        goToSleep: {
+            name: 'Einschlafen',
+            detail: 'Ein sanfter Übergang zur Nacht',
+        },
         outdoor: { name: 'Außenlicht', detail: 'Zur Dämmerung an, nachts aus' },
         blank: { name: 'Ohne Vorlage', detail: 'Alles selbst einstellen' },
     },
@@ -93,7 +96,8 @@ export const schedules = {
         resume: 'Fortsetzen',
     },
     limit: {
-        exceptions: 'Der Wecker löst wie gewohnt aus, ohne Auslassen, Verschieben oder Pause.',
+        exceptions:
+            'Der Wecker löst wie gewohnt aus, ohne Auslassen, Verschieben oder Pause.',
         end: 'Die Lampen gehen nicht von selbst wieder aus.',
         darkness: 'Der Wecker löst aus, ob es dunkel ist oder nicht.',
         fade: 'Die Lampen schalten zur eingestellten Zeit, ohne Übergang.',
@@ -146,7 +150,8 @@ export const schedules = {
         notCancelled: 'Der Sleep-Timer läuft vielleicht noch: {{reason}}',
     },
     status: {
-        notSoon: 'Löst wegen der Dämmerungszeiten in den nächsten zwei Wochen nicht aus.',
+        notSoon:
+            'Löst wegen der Dämmerungszeiten in den nächsten zwei Wochen nicht aus.',
         sunUnknown: 'Auf der Bridge. Die Zeit folgt der Sonne.',
         saving: 'Wird auf die Bridge geschrieben …',
         deleting: 'Wird von der Bridge entfernt …',
@@ -195,7 +200,8 @@ export const schedules = {
         today: 'Heute ist das etwa um {{time}}.',
         polar: 'Bei dir zu Hause geht die Sonne heute weder auf noch unter.',
         tooOld: 'Diese Bridge ist zu alt, um der Dämmerung zu folgen.',
-        question: 'Darf die Bridge dafür den Standort deines Zuhauses speichern? Er gilt dann für alle Apps, die sie nutzen.',
+        question:
+            'Darf die Bridge dafür den Standort deines Zuhauses speichern? Er gilt dann für alle Apps, die sie nutzen.',
         noTime: 'Um dir die Uhrzeit zu zeigen, muss Evenglow wissen, wo dein Zuhause ist.',
         give: 'Standort senden',
         giveText:

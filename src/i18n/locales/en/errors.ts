@@ -66,7 +66,8 @@ export const invalid = {
     noAction: 'Choose what the lights do',
     pastTime: 'Pick a future time',
     pastDate: 'Pick a day after today',
-    wouldNotFire: 'The alarm would not fire then. Check its end and “Only when dark”',
+    wouldNotFire:
+        'The alarm would not fire then. Check its end and “Only when dark”',
     endAtStart: 'Pick an end that is neither the start nor during the fade',
     skippedTime: 'The clocks skip this time on that day. Pick another',
     badDuration: 'Enter whole numbers, from 1 minute to 24 hours',

@@ -34,7 +34,10 @@ export const schedules = {
     start: {
         wakeUp: { name: 'Wake up', detail: 'A sunrise on weekday mornings' },
         goToSleep: { name: 'Go to sleep', detail: 'A slow fade at bedtime' },
-        outdoor: { name: 'Outdoor light', detail: 'On at dusk, off for the night' },
+        outdoor: {
+            name: 'Outdoor light',
+            detail: 'On at dusk, off for the night',
+        },
         blank: { name: 'Blank', detail: 'Set everything yourself' },
     },
     fade: {
@@ -191,7 +194,8 @@ export const schedules = {
         today: 'Today that is about {{time}}.',
         polar: 'The sun neither rises nor sets at your home today.',
         tooOld: 'This bridge is too old to follow dusk and dawn.',
-        question: 'May the bridge keep your home’s location to work that out? Every app that uses the bridge then follows it.',
+        question:
+            'May the bridge keep your home’s location to work that out? Every app that uses the bridge then follows it.',
         noTime: 'To show you the time, Evenglow needs to know where home is.',
         give: 'Give location',
         giveText:

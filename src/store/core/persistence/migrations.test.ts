@@ -9,7 +9,12 @@ import { hideAll } from '../../../test/oddReplies'
 import bridgeChangeV1 from '../../../test/samples/installation-v1-bridge-change.json'
 import unfinishedV1 from '../../../test/samples/installation-v1-unfinished.json'
 import installationV1 from '../../../test/samples/installation-v1.json'
-import { editAndSync, heldBy, NOTHING_HELD, patternsOn } from '../../../test/schedules'
+import {
+    editAndSync,
+    heldBy,
+    NOTHING_HELD,
+    patternsOn,
+} from '../../../test/schedules'
 import { litNames } from '../../../test/study'
 import { applyPreset } from '../../features/presets/apply'
 import { deleteSchedule } from '../../features/schedules/manage'
@@ -60,7 +65,8 @@ describe('an update from version 1', () => {
     })
 
     it('gives its fade the new rules, and wakes once', async () => {
-        const { bridge, clock, open, closeApp } = await anInstallation(installationV1)
+        const { bridge, clock, open, closeApp } =
+            await anInstallation(installationV1)
         const { app } = await open()
         const views = selectScheduleViews(app.state(), clock.now())
         await closeApp()
@@ -68,7 +74,14 @@ describe('an update from version 1', () => {
         await clock.delay(DAY)
 
         expect(views.flatMap(({ limitations }) => limitations)).toEqual([])
-        expect(bridge.deliveries().filter(({ lightId, transitionMs }) => lightId === '1' && transitionMs === 30 * MINUTE)).toMatchObject([{ source: 'rule' }])
+        expect(
+            bridge
+                .deliveries()
+                .filter(
+                    ({ lightId, transitionMs }) =>
+                        lightId === '1' && transitionMs === 30 * MINUTE,
+                ),
+        ).toMatchObject([{ source: 'rule' }])
     })
 
     it('rewrites only the items that colour a light', async () => {
@@ -168,7 +181,9 @@ describe('what version 1 left unfinished', () => {
             refused: 'active',
         })
         expect(patternsOn(bridge)).toEqual([
-            'PT00:01:00', 'PT00:01:00', 'W127/T06:44:55',
+            'PT00:01:00',
+            'PT00:01:00',
+            'W127/T06:44:55',
             'W127/T22:00:00',
         ])
         expect(heldBy(bridge).scenes).toBe(5)
@@ -225,7 +240,9 @@ describe('what version 1 left unfinished', () => {
             { name: 'Bedroom', lights: ['2', '3'] },
         ])
         expect(patternsOn(bridge)).toEqual([
-            'PT00:01:00', 'PT00:01:00', 'W127/T06:29:55',
+            'PT00:01:00',
+            'PT00:01:00',
+            'W127/T06:29:55',
         ])
     })
 })

@@ -157,7 +157,14 @@ const slices = {
     syncRecords: recordOfShape(syncRecord),
     scheduleRuns: recordOfShape({
         plannedAt: milliseconds.optional(),
-        fadeToStop: object({ risingIds: ids, fallingIds: ids, startedAt: milliseconds, endsAt: milliseconds }).nullable().optional(),
+        fadeToStop: object({
+            risingIds: ids,
+            fallingIds: ids,
+            startedAt: milliseconds,
+            endsAt: milliseconds,
+        })
+            .nullable()
+            .optional(),
     }),
     recentPresetIds: ids,
     preferences: object({

@@ -1,7 +1,17 @@
 import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY } from '../../../domain/time/time'
 import { anAlarm, BERLIN } from '../../../test/builders'
-import { aDuskAlarm, aSunlitHarness, atTime, aWakeUp, PLUG, saveSunrise, SUNRISE, switchingsOf, WARDROBE } from '../../../test/schedules'
+import {
+    aDuskAlarm,
+    aSunlitHarness,
+    atTime,
+    aWakeUp,
+    PLUG,
+    saveSunrise,
+    SUNRISE,
+    switchingsOf,
+    WARDROBE,
+} from '../../../test/schedules'
 import { pauseAlarm, skipNextFiring } from './exceptions'
 import { saveSchedule } from './manage'
 
@@ -9,8 +19,15 @@ const JUNE = '2027-06-15T12:00+02:00'
 const until = (time: string) => ({ end: { kind: 'time', time } }) as const
 
 /** What the light does in two days with the app closed. */
-async function twoDaysOf(changes: Partial<Alarm>, now?: string, position = BERLIN) {
-    const { bridge, clock, edit, closeApp } = await aSunlitHarness({ now }, position)
+async function twoDaysOf(
+    changes: Partial<Alarm>,
+    now?: string,
+    position = BERLIN,
+) {
+    const { bridge, clock, edit, closeApp } = await aSunlitHarness(
+        { now },
+        position,
+    )
     await edit(saveSchedule(anAlarm({ action: SUNRISE, ...changes })))
     await closeApp()
     await clock.delay(2 * DAY)
@@ -26,28 +43,43 @@ it('lights a porch from dusk to 23:00', async () => {
 })
 
 it('counts a length of time from the end of the fade', async () => {
-    expect(await twoDaysOf({ weekdays: [3], fadeMin: 30, end: { kind: 'after', minutes: 45 } })).toEqual([
-        'Wed 06:30 on',
-        'Wed 07:45 off',
-    ])
+    expect(
+        await twoDaysOf({
+            weekdays: [3],
+            fadeMin: 30,
+            end: { kind: 'after', minutes: 45 },
+        }),
+    ).toEqual(['Wed 06:30 on', 'Wed 07:45 off'])
 })
 
 it('ends after midnight on a weekday that is not its own', async () => {
-    expect(await twoDaysOf({ ...atTime('22:00'), ...until('01:00'), weekdays: [2] })).toEqual([
-        'Tue 22:00 on',
-        'Wed 01:00 off',
-    ])
+    expect(
+        await twoDaysOf({
+            ...atTime('22:00'),
+            ...until('01:00'),
+            weekdays: [2],
+        }),
+    ).toEqual(['Tue 22:00 on', 'Wed 01:00 off'])
 })
 
 it('stays off in Oslo in June, where dusk comes after 22:00', async () => {
-    expect(await twoDaysOf(aDuskAlarm(0, until('22:00')), JUNE, { lat: 59.91, lng: 10.75 })).toEqual([])
+    expect(
+        await twoDaysOf(aDuskAlarm(0, until('22:00')), JUNE, {
+            lat: 59.91,
+            lng: 10.75,
+        }),
+    ).toEqual([])
 })
 
 it('lights from 06:00 until dawn in January', async () => {
-    expect(await twoDaysOf({ ...atTime('06:00'), weekdays: [3], onlyWhenDark: true, end: { kind: 'dawn' } })).toEqual([
-        'Wed 06:00 on',
-        expect.stringMatching(/^Wed 08:4\d off$/),
-    ])
+    expect(
+        await twoDaysOf({
+            ...atTime('06:00'),
+            weekdays: [3],
+            onlyWhenDark: true,
+            end: { kind: 'dawn' },
+        }),
+    ).toEqual(['Wed 06:00 on', expect.stringMatching(/^Wed 08:4\d off$/)])
 })
 
 it.each<[string, Partial<Alarm>]>([
@@ -55,11 +87,15 @@ it.each<[string, Partial<Alarm>]>([
     ['only when dark, with a fade,', { onlyWhenDark: true, fadeMin: 10 }],
     ['until dawn', { end: { kind: 'dawn' } }],
 ])('does not fire at 06:00 %s in June', async (_, changes) => {
-    expect(await twoDaysOf({ ...atTime('06:00'), ...changes }, JUNE)).toEqual([])
+    expect(await twoDaysOf({ ...atTime('06:00'), ...changes }, JUNE)).toEqual(
+        [],
+    )
 })
 
 it('does not fire at 17:00 until dusk in January', async () => {
-    expect(await twoDaysOf({ ...atTime('17:00'), end: { kind: 'dusk' } })).toEqual([])
+    expect(
+        await twoDaysOf({ ...atTime('17:00'), end: { kind: 'dusk' } }),
+    ).toEqual([])
 })
 
 it.each([
@@ -67,13 +103,27 @@ it.each([
     ['2027-10-30T20:00+02:00', '06:00', 'Sun 06:00 off'],
     ['2027-03-27T20:00+01:00', '02:30', 'Sun 03:00 off'],
     ['2027-10-30T20:00+02:00', '02:30', 'Sun 02:30 off'],
-])('after %s, when the clocks change, an end at %s comes as %s', async (now, time, off) => {
-    expect(await twoDaysOf({ ...atTime('22:00'), ...until(time), weekdays: [6] }, now)).toEqual(['Sat 22:00 on', off])
-})
+])(
+    'after %s, when the clocks change, an end at %s comes as %s',
+    async (now, time, off) => {
+        expect(
+            await twoDaysOf(
+                { ...atTime('22:00'), ...until(time), weekdays: [6] },
+                now,
+            ),
+        ).toEqual(['Sat 22:00 on', off])
+    },
+)
 
 it('switches nothing off on a day on which it did not start', async () => {
-    const { bridge, clock, edit, closeApp } = await aSunlitHarness({ now: JUNE })
-    await edit(saveSchedule(anAlarm({ action: SUNRISE, onlyWhenDark: true, ...until('08:00') })))
+    const { bridge, clock, edit, closeApp } = await aSunlitHarness({
+        now: JUNE,
+    })
+    await edit(
+        saveSchedule(
+            anAlarm({ action: SUNRISE, onlyWhenDark: true, ...until('08:00') }),
+        ),
+    )
     await closeApp()
 
     bridge.setLight(WARDROBE, { on: true })
@@ -85,22 +135,36 @@ it('switches nothing off on a day on which it did not start', async () => {
 it('switches no plug on after a dawn that came during the fade', async () => {
     const { bridge, clock, edit, closeApp } = await aSunlitHarness()
     await edit(
-        saveSunrise({ [WARDROBE]: { on: true, bri: 254 }, [PLUG]: { on: true } }),
+        saveSunrise({
+            [WARDROBE]: { on: true, bri: 254 },
+            [PLUG]: { on: true },
+        }),
         saveSchedule(aWakeUp({ ...atTime('09:00'), end: { kind: 'dawn' } })),
     )
     await closeApp()
 
     await clock.delay(DAY)
 
-    expect(switchingsOf(bridge)).toEqual(['Wed 08:30 on', expect.stringMatching(/^Wed 08:4\d off$/)])
+    expect(switchingsOf(bridge)).toEqual([
+        'Wed 08:30 on',
+        expect.stringMatching(/^Wed 08:4\d off$/),
+    ])
     expect(switchingsOf(bridge, PLUG)).toEqual([])
 })
 
 it.each([
-    ['its preset is edited', saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }), 'Wed 23:00 off'],
+    [
+        'its preset is edited',
+        saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }),
+        'Wed 23:00 off',
+    ],
     ['tomorrow is skipped', skipNextFiring('alarm'), 'Wed 23:00 off'],
     ['it is paused', pauseAlarm('alarm', '2027-02-01'), 'Wed 23:00 off'],
-    ['its end is moved', saveSchedule(aDuskAlarm(0, until('22:00'))), 'Wed 22:00 off'],
+    [
+        'its end is moved',
+        saveSchedule(aDuskAlarm(0, until('22:00'))),
+        'Wed 22:00 off',
+    ],
 ])('a lit porch still goes off after %s', async (_, change, off) => {
     const { bridge, edit, closeApp, waitUntil, reopen } = await aSunlitHarness()
     await edit(saveSchedule(aDuskAlarm(0, until('23:00'))))

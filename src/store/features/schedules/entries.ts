@@ -3,8 +3,16 @@ import { keyBy } from 'es-toolkit'
 import { canFollowSun } from '../../../domain/connection/bridge'
 import { MANY_ALARMS } from '../../../domain/schedules/ruleResources'
 import type { Schedule } from '../../../domain/schedules/schedule'
-import { scheduleSyncItem, type ScheduleContext, type ScheduleItem } from '../../../domain/schedules/scheduleSyncItem'
-import { selectDaylight, selectLacksZone, selectZone } from '../../core/bridgeResources/calendar'
+import {
+    scheduleSyncItem,
+    type ScheduleContext,
+    type ScheduleItem,
+} from '../../../domain/schedules/scheduleSyncItem'
+import {
+    selectDaylight,
+    selectLacksZone,
+    selectZone,
+} from '../../core/bridgeResources/calendar'
 import { selectSyncLayout } from '../../core/home/selectors'
 import { selectPresets, selectSchedules } from '../../core/userData/selectors'
 import type { RootState } from '../../types'
@@ -16,17 +24,28 @@ export interface ScheduleEntry {
 
 const selectRuleUse = createSelector(
     [
-        ({ saved }: RootState) => saved.bridge !== null && canFollowSun(saved.bridge),
+        ({ saved }: RootState) =>
+            saved.bridge !== null && canFollowSun(saved.bridge),
         createSelector(
             [selectSchedules],
-            (schedules) => schedules.filter(({ kind, enabled }) => kind === 'alarm' && enabled).length > MANY_ALARMS,
+            (schedules) =>
+                schedules.filter(
+                    ({ kind, enabled }) => kind === 'alarm' && enabled,
+                ).length > MANY_ALARMS,
         ),
     ],
     (canUseRules, savesRules) => ({ canUseRules, savesRules }),
 )
 
 export const selectScheduleContext = createSelector(
-    [selectPresets, selectSyncLayout, selectZone, selectLacksZone, selectDaylight, selectRuleUse],
+    [
+        selectPresets,
+        selectSyncLayout,
+        selectZone,
+        selectLacksZone,
+        selectDaylight,
+        selectRuleUse,
+    ],
     (presets, layout, zone, lacksZone, daylight, ruleUse): ScheduleContext => ({
         presets,
         layout,
@@ -40,11 +59,19 @@ export const selectScheduleContext = createSelector(
 const memoisedSyncItem = weakMapMemoize(scheduleSyncItem)
 
 export const selectScheduleItems = createSelector(
-    [selectSchedules, selectScheduleContext, (state: RootState) => state.saved.scheduleRuns],
+    [
+        selectSchedules,
+        selectScheduleContext,
+        (state: RootState) => state.saved.scheduleRuns,
+    ],
     (schedules, context, runs): ScheduleEntry[] =>
         schedules.map((schedule) => ({
             schedule,
-            item: memoisedSyncItem(schedule, context, runs[schedule.id]?.plannedAt ?? 0),
+            item: memoisedSyncItem(
+                schedule,
+                context,
+                runs[schedule.id]?.plannedAt ?? 0,
+            ),
         })),
 )
 
@@ -52,5 +79,7 @@ const selectEntriesById = createSelector([selectScheduleItems], (entries) =>
     keyBy(entries, ({ item }) => item.id),
 )
 
-export const selectScheduleEntry = (state: RootState, id: string): ScheduleEntry | undefined =>
-    selectEntriesById(state)[id]
+export const selectScheduleEntry = (
+    state: RootState,
+    id: string,
+): ScheduleEntry | undefined => selectEntriesById(state)[id]

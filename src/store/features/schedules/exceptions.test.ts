@@ -3,8 +3,23 @@ import { withPause } from '../../../domain/schedules/exceptions'
 import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
 import { anAlarm } from '../../../test/builders'
-import { aDuskAlarm, aSunlitHarness, atTime, aWakeUp, heldBy, inBerlin, SUNRISE, WARDROBE } from '../../../test/schedules'
-import { moveFiring, pauseAlarm, resumeAlarm, skipNextFiring, undoException } from './exceptions'
+import {
+    aDuskAlarm,
+    aSunlitHarness,
+    atTime,
+    aWakeUp,
+    heldBy,
+    inBerlin,
+    SUNRISE,
+    WARDROBE,
+} from '../../../test/schedules'
+import {
+    moveFiring,
+    pauseAlarm,
+    resumeAlarm,
+    skipNextFiring,
+    undoException,
+} from './exceptions'
 import { saveSchedule } from './manage'
 
 const WEDNESDAY = '2027-01-13'
@@ -25,10 +40,14 @@ async function anAlarmHarness(alarm: Alarm, now?: string) {
         return harness.bridge
             .deliveries()
             .slice(before)
-            .filter(({ lightId, state }) => lightId === WARDROBE && state.bri === 254)
+            .filter(
+                ({ lightId, state }) =>
+                    lightId === WARDROBE && state.bri === 254,
+            )
             .map(({ at, transitionMs }) => inBerlin(at + transitionMs))
     }
-    const daysIn = async (days: number) => (await looksIn(days)).map((look) => look.slice(0, 3))
+    const daysIn = async (days: number) =>
+        (await looksIn(days)).map((look) => look.slice(0, 3))
     return { ...harness, looksIn, daysIn }
 }
 
@@ -37,15 +56,41 @@ describe.each([
     ['a fade', aWakeUp()],
     ['a fade over midnight', aWakeUp(atTime('00:10'))],
     ['a dusk alarm', aDuskAlarm(30)],
-    ['a dawn alarm with a fade', aWakeUp({ trigger: { kind: 'dawn', delayMin: 0 } })],
+    [
+        'a dawn alarm with a fade',
+        aWakeUp({ trigger: { kind: 'dawn', delayMin: 0 } }),
+    ],
 ])('%s', (_, alarm) => {
     it.each([
         ['a skip', [SKIP], ['Thu', 'Fri', 'Sat']],
         ['two skips', [SKIP, SKIP], ['Fri', 'Sat']],
-        ['a skip that is undone', [SKIP, undoException('alarm', WEDNESDAY)], ['Wed', 'Thu', 'Fri', 'Sat']],
-        ['a pause until Saturday', [pauseAlarm('alarm', '2027-01-16')], ['Sat']],
-        ['a pause that is ended', [pauseAlarm('alarm', '2027-01-16'), resumeAlarm('alarm')], ['Wed', 'Thu', 'Fri', 'Sat']],
-        ['a pause that lies ahead', [saveSchedule(withPause(alarm, { from: '2027-01-14', until: '2027-01-16' }))], ['Wed', 'Sat']],
+        [
+            'a skip that is undone',
+            [SKIP, undoException('alarm', WEDNESDAY)],
+            ['Wed', 'Thu', 'Fri', 'Sat'],
+        ],
+        [
+            'a pause until Saturday',
+            [pauseAlarm('alarm', '2027-01-16')],
+            ['Sat'],
+        ],
+        [
+            'a pause that is ended',
+            [pauseAlarm('alarm', '2027-01-16'), resumeAlarm('alarm')],
+            ['Wed', 'Thu', 'Fri', 'Sat'],
+        ],
+        [
+            'a pause that lies ahead',
+            [
+                saveSchedule(
+                    withPause(alarm, {
+                        from: '2027-01-14',
+                        until: '2027-01-16',
+                    }),
+                ),
+            ],
+            ['Wed', 'Sat'],
+        ],
     ])('fires on the right days after %s', async (_what, edits, days) => {
         const { edit, daysIn } = await anAlarmHarness(alarm)
 
@@ -54,17 +99,21 @@ describe.each([
         expect(await daysIn(4)).toEqual(days)
     })
 
-    it.each(['05:00', '18:30'])('fires once at %s when it is moved there, and then as usual', async (time) => {
-        const usual = await (await anAlarmHarness(alarm)).looksIn(3)
-        const { edit, looksIn } = await anAlarmHarness(alarm)
+    it.each(['05:00', '18:30'])(
+        'fires once at %s when it is moved there, and then as usual',
+        async (time) => {
+            const usual = await (await anAlarmHarness(alarm)).looksIn(3)
+            const { edit, looksIn } = await anAlarmHarness(alarm)
 
-        await edit(moveTo(time))
+            await edit(moveTo(time))
 
-        expect(await looksIn(3)).toEqual([`Wed ${time}`, ...usual.slice(1)])
-    })
+            expect(await looksIn(3)).toEqual([`Wed ${time}`, ...usual.slice(1)])
+        },
+    )
 
     it('reads active whenever the app is opened around a move', async () => {
-        const { clock, edit, closeApp, reopen, status } = await anAlarmHarness(alarm)
+        const { clock, edit, closeApp, reopen, status } =
+            await anAlarmHarness(alarm)
         await edit(moveTo('05:00'))
         const kinds = new Set()
 
@@ -91,7 +140,10 @@ it('promises and keeps the first firing after a pause of three weeks', async () 
 it.each(['2027-03-26T20:00+01:00', '2027-10-29T20:00+02:00'])(
     'resumes in the night after %s’s skip, when the clocks change',
     async (now) => {
-        const { edit, looksIn } = await anAlarmHarness(aWakeUp(atTime('03:30')), now)
+        const { edit, looksIn } = await anAlarmHarness(
+            aWakeUp(atTime('03:30')),
+            now,
+        )
 
         await edit(SKIP)
 
@@ -100,7 +152,8 @@ it.each(['2027-03-26T20:00+01:00', '2027-10-29T20:00+02:00'])(
 )
 
 it('resumes a day later if the bridge misses the end of a skip', async () => {
-    const { bridge, edit, closeApp, waitUntil, daysIn } = await anAlarmHarness(PLAIN)
+    const { bridge, edit, closeApp, waitUntil, daysIn } =
+        await anAlarmHarness(PLAIN)
     await edit(SKIP)
     await closeApp()
 
@@ -118,16 +171,24 @@ it('is a plain schedule again once its skip is over', async () => {
     await reopen()
 
     expect(heldBy(bridge)).toEqual({ schedules: 1, rules: 0, scenes: 1 })
-    expect(Object.values(bridge.sensors())).toMatchObject([{ type: 'Daylight' }])
+    expect(Object.values(bridge.sensors())).toMatchObject([
+        { type: 'Daylight' },
+    ])
 })
 
-it.each(CUTS)('wakes on the day after a skip that a %s cuts off at any request', async (cut) => {
-    let wasCut = true
-    for (let request = 8; wasCut; request += 1) {
-        const harness = await anAlarmHarness(aWakeUp())
+it.each(CUTS)(
+    'wakes on the day after a skip that a %s cuts off at any request',
+    async (cut) => {
+        for (let request = 1; ; request += 1) {
+            const harness = await anAlarmHarness(aWakeUp())
 
-        wasCut = await editWithCut(harness, harness.app(), SKIP, { cut, request })
+            const wasCut = await editWithCut(harness, harness.app(), SKIP, {
+                cut,
+                request,
+            })
 
-        expect((await harness.looksIn(2)).at(-1)).toBe('Thu 07:00')
-    }
-})
+            expect((await harness.looksIn(2)).at(-1)).toBe('Thu 07:00')
+            if (!wasCut) return
+        }
+    },
+)

@@ -1,4 +1,9 @@
-import { tidied, withException, withoutException, withPause } from '../../../domain/schedules/exceptions'
+import {
+    tidied,
+    withException,
+    withoutException,
+    withPause,
+} from '../../../domain/schedules/exceptions'
 import { pauseOn } from '../../../domain/schedules/firing'
 import type { Alarm, AlarmException } from '../../../domain/schedules/schedule'
 import { shiftDate, wallTimeAt } from '../../../domain/time/wallTime'
@@ -30,8 +35,9 @@ export function undoException(id: string, date: string): AppThunk {
 /** `until` is the first day on which it fires again. A firing whose fade is over still gets its end. */
 export function pauseAlarm(id: string, until: string): AppThunk {
     return editAlarm(id, (alarm, { today, next = today }) => {
-        const isTodayOver = next > today && !pauseOn(today, alarm)
-        const from = isTodayOver ? shiftDate(today, 1) : shiftDate(today, next < today ? -1 : 0)
+        const tomorrow = shiftDate(today, 1)
+        const from =
+            pauseOn(today, alarm)?.from ?? (next > today ? tomorrow : next)
         return withPause({ ...alarm, pauses: [] }, { from, until })
     })
 }
@@ -43,16 +49,25 @@ export function resumeAlarm(id: string): AppThunk {
 /** Calls off the firing that is fading. An alarm fires again on its next day. */
 export function stopFade(id: string): AppThunk {
     return async (dispatch, getState, { services: { clock } }) => {
-        const view = selectScheduleView(getState(), id, bridgeNow(getState(), clock))
+        const view = selectScheduleView(
+            getState(),
+            id,
+            bridgeNow(getState(), clock),
+        )
         if (!view?.fading) return
         const { schedule } = view
         await dispatch(
-            schedule.kind === 'alarm' ? skipNextFiring(id) : switchSchedule(schedule, false),
+            schedule.kind === 'alarm'
+                ? skipNextFiring(id)
+                : switchSchedule(schedule, false),
         )
     }
 }
 
-function editAlarm(id: string, edit: (alarm: Alarm, dates: Dates) => Alarm): AppThunk {
+function editAlarm(
+    id: string,
+    edit: (alarm: Alarm, dates: Dates) => Alarm,
+): AppThunk {
     return async (dispatch, getState, { services: { clock } }) => {
         const now = bridgeNow(getState(), clock)
         const view = selectScheduleView(getState(), id, now)
@@ -60,6 +75,8 @@ function editAlarm(id: string, edit: (alarm: Alarm, dates: Dates) => Alarm): App
 
         const today = wallTimeAt(now, selectZone(getState())).date
         const next = (view.fading ?? view.next)?.date
-        await dispatch(saveSchedule(tidied(edit(view.schedule, { today, next }), today)))
+        await dispatch(
+            saveSchedule(tidied(edit(view.schedule, { today, next }), today)),
+        )
     }
 }

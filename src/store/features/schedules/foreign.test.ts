@@ -1,7 +1,13 @@
 import { FADE_LEAD_SEC } from '../../../domain/schedules/timings'
 import { anAlarm } from '../../../test/builders'
 import { requestTo } from '../../../test/harness'
-import { aScheduleHarness, aWakeUp, heldBy, NOTHING_HELD, saveSunrise } from '../../../test/schedules'
+import {
+    aScheduleHarness,
+    aWakeUp,
+    heldBy,
+    NOTHING_HELD,
+    saveSunrise,
+} from '../../../test/schedules'
 import { deleteForeignAutomation, deleteSchedule, saveSchedule } from './manage'
 import { selectForeignAutomations } from './selectors'
 
@@ -77,7 +83,9 @@ it('leaves the fade of another Evenglow alone', async () => {
 it('lists the fade of another Evenglow once', async () => {
     const { foreign } = await afterAReinstall()
 
-    expect(foreign()).toMatchObject([{ timing: { secondOfDay: 6.5 * 3600 - FADE_LEAD_SEC } }])
+    expect(foreign()).toMatchObject([
+        { timing: { secondOfDay: 6.5 * 3600 - FADE_LEAD_SEC } },
+    ])
 })
 
 it('deletes the fade of another Evenglow with all its parts', async () => {

@@ -1,6 +1,10 @@
 import type { UnknownAction } from '@reduxjs/toolkit'
 import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
-import { startedAt, type Schedule, type TimerSettings } from '../../../domain/schedules/schedule'
+import {
+    startedAt,
+    type Schedule,
+    type TimerSettings,
+} from '../../../domain/schedules/schedule'
 import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
 import type { Automation } from '../../../domain/sync/resource'
 import { tagPrefixOf } from '../../../domain/sync/tag'
@@ -27,7 +31,11 @@ export function saveSchedule(schedule: Schedule): AppThunk {
 // Where the edited schedule would be fading too, the write then takes its fade up again.
 function saveStoppingFade(id: string, ...edits: UnknownAction[]): AppThunk {
     return (dispatch, getState, { services: { clock } }) => {
-        const fadeToStop = selectRunningFade(getState(), id, bridgeNow(getState(), clock))
+        const fadeToStop = selectRunningFade(
+            getState(),
+            id,
+            bridgeNow(getState(), clock),
+        )
         const stops = fadeToStop ? [runUpdated({ id, fadeToStop })] : []
         return dispatch(saveEdit(...edits, ...stops))
     }

@@ -1,14 +1,34 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import { anAlarm, anEvent } from '../../../test/builders'
-import { aScheduleHarness, aTimer, atTime, aWakeUp, FLOOR_LAMP, heldBy, NOTHING_HELD, PLUG, saveSunrise, SUNRISE, switchingsOf, WARDROBE } from '../../../test/schedules'
+import {
+    aScheduleHarness,
+    aTimer,
+    atTime,
+    aWakeUp,
+    FLOOR_LAMP,
+    heldBy,
+    NOTHING_HELD,
+    PLUG,
+    saveSunrise,
+    SUNRISE,
+    switchingsOf,
+    WARDROBE,
+} from '../../../test/schedules'
 import { stopFade, undoException } from './exceptions'
-import { deleteSchedule, saveSchedule, startTimer, switchSchedule } from './manage'
+import {
+    deleteSchedule,
+    saveSchedule,
+    startTimer,
+    switchSchedule,
+} from './manage'
 
 const WITH_PLUG = { [WARDROBE]: { on: true, bri: 254 }, [PLUG]: { on: true } }
 
 describe('an alarm for 07:00 with a 30-minute fade that is saved at 06:40', () => {
     async function aLateAlarm() {
-        const harness = await aScheduleHarness({ now: '2027-01-13T06:40+01:00' })
+        const harness = await aScheduleHarness({
+            now: '2027-01-13T06:40+01:00',
+        })
         await harness.edit(saveSunrise(WITH_PLUG), saveSchedule(aWakeUp()))
         await harness.closeApp()
         return harness
@@ -54,14 +74,19 @@ describe('halfway through a fade', () => {
     it('the card shows it', async () => {
         const { list } = await aRunningFade()
 
-        expect(list()[0]?.fading?.fadeEndsAt).toBe(Date.parse('2027-01-13T07:00+01:00'))
+        expect(list()[0]?.fading?.fadeEndsAt).toBe(
+            Date.parse('2027-01-13T07:00+01:00'),
+        )
     })
 
     it.each([
         ['Stop', stopFade('alarm')],
         ['switching the alarm off', switchSchedule(aWakeUp(), false)],
         ['deleting the alarm', deleteSchedule('alarm')],
-        ['moving the alarm to the evening', saveSchedule(aWakeUp(atTime('20:00')))],
+        [
+            'moving the alarm to the evening',
+            saveSchedule(aWakeUp(atTime('20:00'))),
+        ],
     ])('%s keeps the lights where they are', async (_, edit) => {
         const harness = await aRunningFade()
 
@@ -69,12 +94,16 @@ describe('halfway through a fade', () => {
         await harness.closeApp()
         await harness.clock.delay(HOUR)
 
-        expect(harness.bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 128 })
+        expect(harness.bridge.light(WARDROBE)).toMatchObject({
+            on: true,
+            bri: 128,
+        })
         expect(harness.bridge.light(PLUG).on).toBe(false)
     })
 
     it('a stop that could not reach the bridge is made up for', async () => {
-        const { bridge, clock, phone, edit, closeApp, reopen } = await aRunningFade()
+        const { bridge, clock, phone, edit, closeApp, reopen } =
+            await aRunningFade()
         phone.network.join('none')
         await edit(switchSchedule(aWakeUp(), false))
 
@@ -98,7 +127,10 @@ describe('halfway through a fade', () => {
 
     it.each([
         ['a new name', [saveSchedule(aWakeUp({ name: 'Early' }))]],
-        ['a stop that is undone', [stopFade('alarm'), undoException('alarm', '2027-01-13')]],
+        [
+            'a stop that is undone',
+            [stopFade('alarm'), undoException('alarm', '2027-01-13')],
+        ],
     ])('the look is still reached after %s', async (_, edits) => {
         const { bridge, edit, closeApp, waitUntil } = await aRunningFade()
 
@@ -106,11 +138,16 @@ describe('halfway through a fade', () => {
         await closeApp()
         await waitUntil('2027-01-13T07:00:02+01:00')
 
-        expect([bridge.light(WARDROBE).bri, bridge.light(PLUG).on]).toEqual([254, true])
+        expect([bridge.light(WARDROBE).bri, bridge.light(PLUG).on]).toEqual([
+            254,
+            true,
+        ])
     })
 
     it('stopping a fade-out keeps on what was on, and lights nothing else', async () => {
-        const { bridge, clock, edit, closeApp } = await aRunningFade(anAlarm({ fadeMin: 30 }))
+        const { bridge, clock, edit, closeApp } = await aRunningFade(
+            anAlarm({ fadeMin: 30 }),
+        )
 
         await edit(stopFade('alarm'))
         await closeApp()
@@ -122,21 +159,32 @@ describe('halfway through a fade', () => {
 })
 
 describe.each([
-    ['a timer', (changes: object) => startTimer(aTimer({ durationSec: 1200, ...changes }))],
-    ['an event', (changes: object) => saveSchedule(anEvent({ at: '2027-01-12T18:20:00Z', ...changes }))],
+    [
+        'a timer',
+        (changes: object) =>
+            startTimer(aTimer({ durationSec: 1200, ...changes })),
+    ],
+    [
+        'an event',
+        (changes: object) =>
+            saveSchedule(anEvent({ at: '2027-01-12T18:20:00Z', ...changes })),
+    ],
 ])('%s in 20 minutes', (_, save) => {
     it.each([
         [10, 15],
         [30, 10],
-    ])('with a fade of %i is half bright after %i', async (fadeMin, minutes) => {
-        const { bridge, clock, edit, closeApp } = await aScheduleHarness()
-        await edit(saveSunrise(), save({ action: SUNRISE, fadeMin }))
-        await closeApp()
+    ])(
+        'with a fade of %i is half bright after %i',
+        async (fadeMin, minutes) => {
+            const { bridge, clock, edit, closeApp } = await aScheduleHarness()
+            await edit(saveSunrise(), save({ action: SUNRISE, fadeMin }))
+            await closeApp()
 
-        await clock.delay(minutes * MINUTE)
+            await clock.delay(minutes * MINUTE)
 
-        expect(bridge.light(WARDROBE).bri).toBeCloseTo(128, -1)
-    })
+            expect(bridge.light(WARDROBE).bri).toBeCloseTo(128, -1)
+        },
+    )
 
     it('fades out, and lights nothing that is off', async () => {
         const { bridge, clock, edit, closeApp } = await aScheduleHarness()
@@ -150,7 +198,8 @@ describe.each([
     })
 
     it('reads active during its fade, and done after it', async () => {
-        const { bridge, clock, edit, closeApp, reopen, status } = await aScheduleHarness()
+        const { bridge, clock, edit, closeApp, reopen, status } =
+            await aScheduleHarness()
         await edit(save({ fadeMin: 10 }))
         const kinds = []
 

@@ -1,6 +1,9 @@
 import { ignoring } from '../../../domain/common/appError'
 import { firingsBetween } from '../../../domain/schedules/firing'
-import { catchUpActions, stopActions } from '../../../domain/schedules/midFiring'
+import {
+    catchUpActions,
+    stopActions,
+} from '../../../domain/schedules/midFiring'
 import type { Schedule } from '../../../domain/schedules/schedule'
 import { heldVersion } from '../../../domain/schedules/scheduleSyncItem'
 import { leadSec } from '../../../domain/schedules/timings'
@@ -20,7 +23,11 @@ import { runUpdated } from './scheduleRunsSlice'
 // The reconciler runs these, so they hold the `sync` mutex, and are tried again like any write.
 
 /** A timer runs by the phone's clock, and all else by the bridge's. */
-export function nowFor({ kind }: Schedule, state: RootState, clock: Clock): number {
+export function nowFor(
+    { kind }: Schedule,
+    state: RootState,
+    clock: Clock,
+): number {
     return kind === 'timer' ? clock.now() : bridgeNow(state, clock)
 }
 
@@ -36,7 +43,12 @@ export function catchUp({ id, hash }: SyncItem): AppThunk {
         const { schedule, fade } = version
         const now = nowFor(schedule, state, clock)
         const until = now + leadSec(schedule) * SECOND
-        const firing = firingsBetween(schedule, selectCalendar(state), now, until).at(-1)
+        const firing = firingsBetween(
+            schedule,
+            selectCalendar(state),
+            now,
+            until,
+        ).at(-1)
         if (!firing) return
 
         await dispatch(refreshHome())
@@ -63,10 +75,14 @@ export function stopInterruptedFade(id: string): AppThunk {
         if (now < fade.endsAt) {
             const held = selectHeld(state, id)
             const stored = held.find(isStoredPart)
-            const before = stored ? await bridge.readSceneChanges(stored.id) : {}
+            const before = stored
+                ? await bridge.readSceneChanges(stored.id)
+                : {}
             // One light that refuses must not keep the alarm on the bridge.
             for (const action of stopActions(fade, held, before, now))
-                await bridge.perform(action).catch(ignoring('lightOff', 'missing', 'refused'))
+                await bridge
+                    .perform(action)
+                    .catch(ignoring('lightOff', 'missing', 'refused'))
         }
         dispatch(runUpdated({ id, fadeToStop: null }))
     }

@@ -1,7 +1,19 @@
 import fc from 'fast-check'
 import { FADE_LEAD_SEC } from '../../../domain/schedules/timings'
-import { DAY, MINUTE, SECOND, timeAt, WEEKDAYS } from '../../../domain/time/time'
-import { aScheduleHarness, atTime, aWakeUp, saveSunrise, WARDROBE } from '../../../test/schedules'
+import {
+    DAY,
+    MINUTE,
+    SECOND,
+    timeAt,
+    WEEKDAYS,
+} from '../../../domain/time/time'
+import {
+    aScheduleHarness,
+    atTime,
+    aWakeUp,
+    saveSunrise,
+    WARDROBE,
+} from '../../../test/schedules'
 import { saveSchedule } from './manage'
 
 // Each is the Saturday evening before that zone's clocks change.

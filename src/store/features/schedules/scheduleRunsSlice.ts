@@ -19,16 +19,26 @@ export const scheduleRunsSlice = createSlice({
     name: 'scheduleRuns',
     initialState,
     reducers: {
-        runUpdated(state, { payload: { id, ...change } }: PayloadAction<{ id: string } & ScheduleRun>) {
+        runUpdated(
+            state,
+            {
+                payload: { id, ...change },
+            }: PayloadAction<{ id: string } & ScheduleRun>,
+        ) {
             state[id] = { ...state[id], ...change }
         },
     },
     extraReducers: (builder) =>
         builder
             .addCase(bridgeLeft, () => initialState)
-            .addCase(scheduleErased, (state, { payload: id }) => omit(state, [id]))
+            .addCase(scheduleErased, (state, { payload: id }) =>
+                omit(state, [id]),
+            )
             .addCase(userDataReplaced, (state, { payload }) =>
-                pick(state, payload.userData.schedules.map(({ id }) => id)),
+                pick(
+                    state,
+                    payload.userData.schedules.map(({ id }) => id),
+                ),
             ),
 })
 

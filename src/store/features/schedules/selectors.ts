@@ -1,17 +1,45 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import { sortBy, uniqBy } from 'es-toolkit'
-import { runningFade, type RunningFade } from '../../../domain/schedules/midFiring'
+import {
+    runningFade,
+    type RunningFade,
+} from '../../../domain/schedules/midFiring'
 import { heldVersion } from '../../../domain/schedules/scheduleSyncItem'
-import { scheduleView, type ScheduleView } from '../../../domain/schedules/scheduleView'
+import {
+    scheduleView,
+    type ScheduleView,
+} from '../../../domain/schedules/scheduleView'
 import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
-import { possibleFirings, type PossibleFirings } from '../../../domain/sync/possibleFirings'
-import { isAutomation, keyOf, type Automation } from '../../../domain/sync/resource'
+import {
+    possibleFirings,
+    type PossibleFirings,
+} from '../../../domain/sync/possibleFirings'
+import {
+    isAutomation,
+    keyOf,
+    type Automation,
+} from '../../../domain/sync/resource'
 import { NEW_RECORD, statusOf } from '../../../domain/sync/syncRecord'
-import { isMainPart, isSupportingPart, tagPrefixFor, tagPrefixOf } from '../../../domain/sync/tag'
-import { selectCalendar, selectPlausibleSkewMs } from '../../core/bridgeResources/calendar'
-import { selectHeld, selectResources } from '../../core/bridgeResources/selectors'
+import {
+    isMainPart,
+    isSupportingPart,
+    tagPrefixFor,
+    tagPrefixOf,
+} from '../../../domain/sync/tag'
+import {
+    selectCalendar,
+    selectPlausibleSkewMs,
+} from '../../core/bridgeResources/calendar'
+import {
+    selectHeld,
+    selectResources,
+} from '../../core/bridgeResources/selectors'
 import { selectSchedules } from '../../core/userData/selectors'
-import { selectItem, selectSyncRecord, selectSyncRecords } from '../../sync/selectors'
+import {
+    selectItem,
+    selectSyncRecord,
+    selectSyncRecords,
+} from '../../sync/selectors'
 import type { RootState } from '../../types'
 import { selectScheduleEntry, selectScheduleItems } from './entries'
 import { scheduleKind } from './syncItems'
@@ -53,11 +81,21 @@ export function selectScheduleViews(
     return selectViewsAt(state)(now)
 }
 
-export function selectScheduleView(state: RootState, id: string, now: number): ScheduleView | undefined {
-    return selectScheduleViews(state, now).find(({ schedule }) => schedule.id === id)
+export function selectScheduleView(
+    state: RootState,
+    id: string,
+    now: number,
+): ScheduleView | undefined {
+    return selectScheduleViews(state, now).find(
+        ({ schedule }) => schedule.id === id,
+    )
 }
 
-export function selectRunningFade(state: RootState, id: string, now: number): RunningFade | null {
+export function selectRunningFade(
+    state: RootState,
+    id: string,
+    now: number,
+): RunningFade | null {
     const item = selectScheduleEntry(state, id)?.item
     const fade = item && heldVersion(item, selectSyncRecord(state, id))?.fade
     if (!fade?.lengthSec) return null
@@ -105,7 +143,10 @@ export const selectForeignAutomations = createSelector(
         const foreign = resources
             .filter(isAutomation)
             .filter((each) => !ours.has(tagPrefixOf(each)))
-        const mainPartsFirst = sortBy(foreign, [isSupportingPart, (each) => !isMainPart(each)])
+        const mainPartsFirst = sortBy(foreign, [
+            isSupportingPart,
+            (each) => !isMainPart(each),
+        ])
         return uniqBy(
             mainPartsFirst,
             (each) => tagPrefixOf(each) || keyOf(each),

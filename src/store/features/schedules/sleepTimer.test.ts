@@ -1,12 +1,22 @@
 import { lightTarget } from '../../../domain/lights/target'
 import { HOUR, MINUTE } from '../../../domain/time/time'
 import { slotKey, type WidgetSlot } from '../../../domain/widget/widgetSlot'
-import { aScheduleHarness, firingsOf, FLOOR_LAMP, heldBy, NOTHING_HELD } from '../../../test/schedules'
+import {
+    aScheduleHarness,
+    firingsOf,
+    FLOOR_LAMP,
+    heldBy,
+    NOTHING_HELD,
+} from '../../../test/schedules'
 import { saveEdit } from '../../core/userData/saveEdit'
 import { selectSchedules } from '../../core/userData/selectors'
 import { widgetSlotsSaved } from '../../core/userData/userDataSlice'
 import { deleteSchedule, switchSchedule } from './manage'
-import { extendSleepTimer, selectSleepTimer, startSleepTimer } from './sleepTimer'
+import {
+    extendSleepTimer,
+    selectSleepTimer,
+    startSleepTimer,
+} from './sleepTimer'
 
 const TARGET = lightTarget(FLOOR_LAMP)
 
@@ -92,13 +102,18 @@ it('leaves nothing on the phone or the bridge', async () => {
 })
 
 it('fades out in its last minutes, and later still when it is extended then', async () => {
-    const { app, bridge, clock, edit, closeApp, reopen } = await aScheduleHarness()
+    const { app, bridge, clock, edit, closeApp, reopen } =
+        await aScheduleHarness()
     await edit(startSleepTimer(TARGET, { minutes: 20, fades: true }))
     await closeApp()
     await clock.delay(15 * MINUTE)
     await reopen()
 
-    await edit(...selectSchedules(app().state()).filter((each) => each.kind === 'timer').map(extendSleepTimer))
+    await edit(
+        ...selectSchedules(app().state())
+            .filter((each) => each.kind === 'timer')
+            .map(extendSleepTimer),
+    )
     await closeApp()
 
     await clock.delay(4 * MINUTE)
@@ -108,7 +123,12 @@ it('fades out in its last minutes, and later still when it is extended then', as
 })
 
 describe('on the widget', () => {
-    const SLOT: WidgetSlot = { kind: 'sleepTimer', target: TARGET, minutes: 5, fades: false }
+    const SLOT: WidgetSlot = {
+        kind: 'sleepTimer',
+        target: TARGET,
+        minutes: 5,
+        fades: false,
+    }
 
     async function aWidget() {
         const harness = await aScheduleHarness()
@@ -134,6 +154,8 @@ describe('on the widget', () => {
 
         await phone.widget.tap(slotKey(SLOT))
 
-        expect(phone.widget.shown()?.failure).toBe('The bridge refused the change.')
+        expect(phone.widget.shown()?.failure).toBe(
+            'The bridge refused the change.',
+        )
     })
 })

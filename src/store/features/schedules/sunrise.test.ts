@@ -1,7 +1,13 @@
 import type { LightState } from '../../../domain/lights/light'
 import type { Preset } from '../../../domain/presets/preset'
 import { DAY, MINUTE } from '../../../domain/time/time'
-import { aScheduleHarness, aWakeUp, FLOOR_LAMP, saveSunrise, WARDROBE } from '../../../test/schedules'
+import {
+    aScheduleHarness,
+    aWakeUp,
+    FLOOR_LAMP,
+    saveSunrise,
+    WARDROBE,
+} from '../../../test/schedules'
 import { saveSchedule } from './manage'
 
 const BEDSIDE = '8'
@@ -10,7 +16,10 @@ const WHITE = { on: true, bri: 254, ct: 250 }
 
 async function aMorning(states: Preset['states'], isSunrise = true) {
     const harness = await aScheduleHarness()
-    await harness.edit(saveSunrise(states), saveSchedule(aWakeUp({ isSunrise })))
+    await harness.edit(
+        saveSunrise(states),
+        saveSchedule(aWakeUp({ isSunrise })),
+    )
     await harness.closeApp()
 
     async function lookAt(time: string, lightId: string) {
@@ -23,10 +32,16 @@ async function aMorning(states: Preset['states'], isSunrise = true) {
 it('takes a colour light from deep red through amber to the preset', async () => {
     const { lookAt } = await aMorning({ [BEDSIDE]: WHITE })
 
-    expect(await lookAt('06:30', BEDSIDE)).toMatchObject({ bri: 1, xy: [0.67, 0.32] })
+    expect(await lookAt('06:30', BEDSIDE)).toMatchObject({
+        bri: 1,
+        xy: [0.67, 0.32],
+    })
     const [x, y] = (await lookAt('06:47', BEDSIDE)).xy ?? []
     // A candle's flame, at about 1,700 K.
-    expect([x, y]).toEqual([expect.closeTo(0.56, 1.4), expect.closeTo(0.4, 1.4)])
+    expect([x, y]).toEqual([
+        expect.closeTo(0.56, 1.4),
+        expect.closeTo(0.4, 1.4),
+    ])
     expect(await lookAt('07:00', BEDSIDE)).toMatchObject(WHITE)
 })
 
@@ -38,7 +53,10 @@ it('starts a white light at its warmest', async () => {
 })
 
 it('leaves off a light that someone switches off on the way', async () => {
-    const { bridge, lookAt } = await aMorning({ [BEDSIDE]: WHITE, [WARDROBE]: WHITE })
+    const { bridge, lookAt } = await aMorning({
+        [BEDSIDE]: WHITE,
+        [WARDROBE]: WHITE,
+    })
     await lookAt('06:40', BEDSIDE)
 
     bridge.setLight(BEDSIDE, { on: false })
@@ -61,7 +79,10 @@ describe.each([
 ])('in %s', (_, isSunrise) => {
     it('a lit light falls from where it is, while a dark one rises from its minimum', async () => {
         const dim = { ...WHITE, bri: 51 }
-        const { bridge, clock, lookAt } = await aMorning({ [BEDSIDE]: dim, [WARDROBE]: dim }, isSunrise)
+        const { bridge, clock, lookAt } = await aMorning(
+            { [BEDSIDE]: dim, [WARDROBE]: dim },
+            isSunrise,
+        )
         await lookAt('06:29', BEDSIDE)
         bridge.setLight(BEDSIDE, { on: true, bri: 254 })
         await lookAt('06:30', BEDSIDE)
@@ -72,11 +93,19 @@ describe.each([
             await clock.delay(10 * MINUTE)
         }
 
-        expect(levels).toEqual([[254, 1], [186, 18], [119, 34], [51, 51]])
+        expect(levels).toEqual([
+            [254, 1],
+            [186, 18],
+            [119, 34],
+            [51, 51],
+        ])
     })
 
     it('each morning decides anew whether a light is lit', async () => {
-        const { bridge, clock, lookAt } = await aMorning({ [FLOOR_LAMP]: WHITE }, isSunrise)
+        const { bridge, clock, lookAt } = await aMorning(
+            { [FLOOR_LAMP]: WHITE },
+            isSunrise,
+        )
         expect((await lookAt('06:30', FLOOR_LAMP)).bri).toBe(183)
 
         bridge.setLight(FLOOR_LAMP, { on: false })
@@ -88,11 +117,19 @@ describe.each([
     })
 
     it('a lit light in the colour loop gets its colour', async () => {
-        const { bridge, lookAt } = await aMorning({ [FLOOR_LAMP]: WHITE }, isSunrise)
+        const { bridge, lookAt } = await aMorning(
+            { [FLOOR_LAMP]: WHITE },
+            isSunrise,
+        )
 
-        bridge.call('PUT', `/lights/${FLOOR_LAMP}/state`, { effect: 'colorloop' })
+        bridge.call('PUT', `/lights/${FLOOR_LAMP}/state`, {
+            effect: 'colorloop',
+        })
 
-        expect(await lookAt('07:00', FLOOR_LAMP)).toEqual({ ...WHITE, colormode: 'ct' })
+        expect(await lookAt('07:00', FLOOR_LAMP)).toEqual({
+            ...WHITE,
+            colormode: 'ct',
+        })
     })
 
     it('a lit IKEA light gets both brightness and colour', async () => {

@@ -44,14 +44,22 @@ function dropWhatIsOver(id: string): AppThunk<void> {
         }
 
         const now = nowFor(schedule, state, clock)
-        const { hash } = scheduleSyncItem(schedule, selectScheduleContext(state), now)
+        const { hash } = scheduleSyncItem(
+            schedule,
+            selectScheduleContext(state),
+            now,
+        )
         if (hash !== item.hash && !selectIsUnderWay(state, entry, now))
             dispatch(runUpdated({ id, plannedAt: now }))
     }
 }
 
 // Tidying up can wait, and new rules would lose the delay or the fade that is running.
-function selectIsUnderWay(state: RootState, { schedule, item }: ScheduleEntry, now: number): boolean {
+function selectIsUnderWay(
+    state: RootState,
+    { schedule, item }: ScheduleEntry,
+    now: number,
+): boolean {
     if (selectSyncStatus(state, item).kind !== 'active') return false
     if (schedule.kind !== 'alarm') return true
 
@@ -61,5 +69,8 @@ function selectIsUnderWay(state: RootState, { schedule, item }: ScheduleEntry, n
         selectCalendar(state),
         from,
         until + MAX_SUN_DELAY_MIN * MINUTE,
-    ).some(({ triggeredAt, fadeEndsAt }) => triggeredAt < until && fadeEndsAt > from)
+    ).some(
+        ({ triggeredAt, fadeEndsAt }) =>
+            triggeredAt < until && fadeEndsAt > from,
+    )
 }

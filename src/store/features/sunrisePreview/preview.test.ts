@@ -1,6 +1,12 @@
 import { SECOND } from '../../../domain/time/time'
 import { statesOf } from '../../../test/presets'
-import { aScheduleHarness, FLOOR_LAMP, saveSunrise, SUNRISE, WARDROBE } from '../../../test/schedules'
+import {
+    aScheduleHarness,
+    FLOOR_LAMP,
+    saveSunrise,
+    SUNRISE,
+    WARDROBE,
+} from '../../../test/schedules'
 import { previewSunrise } from './preview'
 
 const IDS = [FLOOR_LAMP, '3', '7', '8', WARDROBE]

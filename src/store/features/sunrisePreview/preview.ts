@@ -24,7 +24,10 @@ const HOLD_SEC = 1
 const CHECK_MS = 250
 
 /** Plays a short sunrise on the lights, and then restores them. Leaving the app ends it too. */
-export function previewSunrise(action: LightAction, signal: AbortSignal): AppThunk {
+export function previewSunrise(
+    action: LightAction,
+    signal: AbortSignal,
+): AppThunk {
     return async (dispatch, getState, { mutexes, services: { lifecycle } }) => {
         await dispatch(stopEffect())
         await dispatch(refreshHome())
@@ -33,8 +36,17 @@ export function previewSunrise(action: LightAction, signal: AbortSignal): AppThu
             mutexes.effects.run(async () => {
                 const state = getState()
                 const layout = selectLayout(state)
-                const changes = actionChanges(action, selectPresets(state), layout)
-                const fade = fadeOf(changes, layout.lights, PREVIEW_SEC - 2 * HOLD_SEC, true)
+                const changes = actionChanges(
+                    action,
+                    selectPresets(state),
+                    layout,
+                )
+                const fade = fadeOf(
+                    changes,
+                    layout.lights,
+                    PREVIEW_SEC - 2 * HOLD_SEC,
+                    true,
+                )
                 const ids = Object.keys(fade.start)
                 if (ids.length === 0) throw new AppError('noLights')
 
@@ -58,7 +70,8 @@ function selectOwnStates(state: RootState, ids: string[]): Lights {
 function play(fade: Fade, signal: AbortSignal): AppThunk {
     return async (dispatch, _getState, { services: { clock, lifecycle } }) => {
         const { start, main, colors, colorsAfterSec, lengthSec } = fade
-        const isStopped = (): boolean => signal.aborted || !lifecycle.isInForeground()
+        const isStopped = (): boolean =>
+            signal.aborted || !lifecycle.isInForeground()
         const send = (changes: LightChanges): Promise<void> =>
             dispatch(applyChanges(changes, null)).catch(ignoring('lightOff'))
         const frames: [LightChanges, number][] = [
@@ -70,7 +83,8 @@ function play(fade: Fade, signal: AbortSignal): AppThunk {
         for (const [changes, seconds] of frames) {
             const until = clock.now() + seconds * SECOND
             await send(changes)
-            while (clock.now() < until && !isStopped()) await clock.delay(CHECK_MS)
+            while (clock.now() < until && !isStopped())
+                await clock.delay(CHECK_MS)
             // Halfway through a fade, a light would look as if someone else had set it.
             if (isStopped()) return send(ifLit(start))
         }
@@ -86,7 +100,9 @@ function ifLit(changes: LightChanges): LightChanges {
 function restore(before: Lights, { start, main, colors }: Fade): AppThunk {
     return (dispatch) => {
         const restores = mapValues(before, (light, id) => ({
-            change: light.abilities.fadesOneAtATime ? withoutDoubleFade(fullRestore(light)) : fullRestore(light),
+            change: light.abilities.fadesOneAtATime
+                ? withoutDoubleFade(fullRestore(light))
+                : fullRestore(light),
             output: outputOf(light, compact([start[id], main[id], colors[id]])),
         }))
         dispatch(restoresUpdated(restores))
