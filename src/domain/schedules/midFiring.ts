@@ -1,5 +1,5 @@
 import { mapValues, pick, pickBy } from 'es-toolkit'
-import type { LightChanges, Lights } from '../lights/light'
+import { MIN_BRI, type LightChanges, type Lights } from '../lights/light'
 import type { BridgeAction, BridgeResource } from '../sync/resource'
 import { letterOf, MAIN_PART } from '../sync/tag'
 import { SECOND } from '../time/time'
