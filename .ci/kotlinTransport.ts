@@ -2,3 +2,4 @@
 import './jvm/requests'
 import './jvm/failures'
 import './jvm/networks'
+import './jvm/streams'

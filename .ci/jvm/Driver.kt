@@ -15,27 +15,43 @@ private object MarkedWifi : Connector by DefaultConnector {
         DefaultConnector.open(url).apply { setRequestProperty("X-Network", "wifi") }
 }
 
-// Serves driver.ts: a line for each request and each result, with tabs between
-// the fields, bodies in Base64, and an empty field for null. A line with only
-// a host asks whether that is local.
+private val client = BridgeClient { MarkedWifi }
+
+// Serves driver.ts: a line for each call and each result, with tabs between the
+// fields, texts in Base64, and an empty field for null. Headers come last.
 fun main() {
-    val client = BridgeClient { MarkedWifi }
     for (line in generateSequence(::readlnOrNull)) {
-        val (id, rest) = line.split('\t', limit = 2)
-        if ('\t' !in rest) {
-            println("$id\t${isLocalHost(rest)}")
-            continue
+        val fields = line.split('\t')
+        val (id, call) = fields
+        val arguments = fields.drop(2)
+        when (call) {
+            "request" -> request(id, arguments)
+            "openStream" -> openStream(id, arguments)
+            "closeStream" -> client.closeStream(id.toInt())
+            "isLocalHost" -> println("$id\t${isLocalHost(arguments.first())}")
         }
-        val (url, method, body, timeoutMs, pin) = rest.split('\t')
-        val text = String(Base64.getDecoder().decode(body))
-        val request = BridgeRequest(url, method, text.ifEmpty { null }, timeoutMs.toInt(), pin.ifEmpty { null })
-        client.send(request).thenAccept { println("$id\t${describe(it)}") }
     }
     exitProcess(0)
 }
 
+private fun request(id: String, arguments: List<String>) {
+    val (url, method, body, timeoutMs, pin) = arguments
+    val text = String(Base64.getDecoder().decode(body)).ifEmpty { null }
+    val headers = headersOf(arguments.drop(5))
+    val request = BridgeRequest(url, method, text, timeoutMs.toInt(), pin.ifEmpty { null }, headers)
+    client.send(request).thenAccept { println("$id\t${describe(it)}") }
+}
+
+private fun openStream(id: String, arguments: List<String>) {
+    val (url, pin) = arguments
+    client.openStream(id.toInt(), url, pin, headersOf(arguments.drop(2))) { println("$id\t${encode(it.orEmpty())}") }
+}
+
+private fun headersOf(fields: List<String>) = fields.chunked(2).associate { (name, value) -> name to value }
+
+private fun encode(text: String) = Base64.getEncoder().encodeToString(text.toByteArray())
+
 private fun describe(result: BridgeResult): String {
     if (result !is BridgeResult.Answered) return result.outcome
-    val body = Base64.getEncoder().encodeToString(result.body.toByteArray())
-    return listOf(result.outcome, result.status, body, result.fingerprint.orEmpty()).joinToString("\t")
+    return listOf(result.outcome, result.status, encode(result.body), result.fingerprint.orEmpty()).joinToString("\t")
 }

@@ -20,7 +20,7 @@ const SOURCES = [
     '.ci/jvm/Driver.kt',
 ]
 
-export interface JvmTransport extends Pick<Transport, 'request'> {
+export interface JvmTransport extends Transport {
     /** Opens no connection. */
     isLocalHost: (host: string) => Promise<boolean>
     stop: () => void
@@ -76,21 +76,51 @@ export function startJvmTransport(): JvmTransport {
     })
 
     let sent = 0
+    function newId(): string {
+        sent += 1
+        return String(sent)
+    }
+
+    function tell(...fields: (string | number | null)[]): void {
+        jvm.stdin.write(fields.join('\t') + '\n')
+    }
+
     async function ask(
         ...fields: (string | number | null)[]
     ): Promise<string[]> {
-        sent += 1
-        const id = String(sent)
-        jvm.stdin.write([id, ...fields].join('\t') + '\n')
+        const id = newId()
+        tell(id, ...fields)
         return (await once(results, id)) as string[]
     }
 
     return {
-        request: async ({ url, method, body, timeoutMs, pin }) => {
+        request: async ({ url, method, body, timeoutMs, pin, headers }) => {
             const encoded = Buffer.from(body ?? '').toString('base64')
-            return toResult(await ask(url, method, encoded, timeoutMs, pin))
+            const fields = [url, method, encoded, timeoutMs, pin]
+            const headerFields = Object.entries(headers ?? {}).flat()
+            return toResult(await ask('request', ...fields, ...headerFields))
         },
-        isLocalHost: async (host) => (await ask(host))[0] === 'true',
+        // Unlike the app, this waits for Kotlin to report the end, also after closing.
+        stream: ({ url, pin, headers, onText, signal }) =>
+            new Promise((resolve) => {
+                const id = newId()
+                results.on(id, (text: string) => {
+                    if (text) onText(Buffer.from(text, 'base64').toString())
+                    else resolve()
+                })
+                signal.addEventListener('abort', () => {
+                    tell(id, 'closeStream')
+                })
+                tell(
+                    id,
+                    'openStream',
+                    url,
+                    pin,
+                    ...Object.entries(headers).flat(),
+                )
+            }),
+        isLocalHost: async (host) =>
+            (await ask('isLocalHost', host))[0] === 'true',
         stop: () => jvm.stdin.end(),
     }
 }

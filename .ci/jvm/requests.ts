@@ -72,6 +72,17 @@ check('accents and emoji survive a PUT and its reply', async () => {
     assert.match(reply.body, /Küche 🌙/)
 })
 
+check('a header carries the key to API v2', async () => {
+    const { https, bridge } = await aBridge()
+
+    const reply = await https('/clip/v2/resource/bridge', {
+        headers: { 'hue-application-key': bridge.addUser() },
+    })
+
+    assert.equal(reply.outcome, 'answered')
+    assert.equal(reply.status, 200)
+})
+
 check('a POST creates a group', async () => {
     const { https, api, bridge } = await aBridge()
 

@@ -1,6 +1,8 @@
 import { once } from 'node:events'
 import net from 'node:net'
 import { after } from 'node:test'
+import tls from 'node:tls'
+import { createCertificate } from '../../dev/fake-bridge/certificate'
 import {
     createFakeBridge,
     type FakeBridge,
@@ -81,4 +83,21 @@ export async function aDevice(
     await once(server.listen(0, '127.0.0.1'), 'listening')
     servers.push(server)
     return sendersFor((server.address() as net.AddressInfo).port, null)
+}
+
+/** Like `aDevice`, but behind a certificate. */
+export async function aTlsDevice(
+    respond: (socket: net.Socket) => void,
+): Promise<{ port: number; pin: string }> {
+    const certificate = await createCertificate('device')
+    const server = tls.createServer(certificate, (socket) => {
+        socket.setNoDelay().on('error', () => socket.destroy())
+        socket.once('data', () => {
+            respond(socket)
+        })
+    })
+    await once(server.listen(0, '127.0.0.1'), 'listening')
+    servers.push(server)
+    const { port } = server.address() as net.AddressInfo
+    return { port, pin: certificate.fingerprint }
 }

@@ -3,11 +3,14 @@ import { addLight } from './api/membership'
 import { addUser, pressLinkButton } from './api/pairing'
 import { parseBody } from './api/router'
 import { jumpClock } from './simulation/clockChanges'
+import type { Update } from './simulation/firmware'
 import { OTHER_APP, type Model } from './simulation/model'
 import { changeAtWall } from './simulation/radio'
 import { factoryReset, restart } from './simulation/restart'
 import { setSensorState } from './simulation/sensor'
-import type { WireLight, WireLightState, WireSensor } from './wire'
+import { putResource } from './v2/router'
+import { v2Id } from './v2/ids'
+import type { Body, WireLight, WireLightState, WireSensor } from './wire'
 
 /** What people, and other apps, can do in the home. */
 export interface Controls {
@@ -25,6 +28,10 @@ export interface Controls {
     jumpClock: (ms: number) => void
     /** An unlogged request by another app. The path omits `/api/<username>`. */
     call: (method: string, path: string, body?: unknown) => unknown
+    /** Another app's PUT to API v2, for the resource with this id in the home. Returns the status. */
+    putV2: (type: string, id: string, body: Body) => number
+    /** Firmware for the next check to find. */
+    offerUpdate: (update: Update) => void
     /** A wall switch or a power cut. An unreachable light is dark. */
     setLight: (id: string, state: Partial<WireLightState>) => void
     /** A switch or sensor reports, such as `{ buttonevent: 1002 }`. */
@@ -62,6 +69,11 @@ export function createControls(current: () => Model): Controls {
                     source: 'request',
                 }),
             ),
+        putV2: (type, id, body) =>
+            putResource(current(), type, v2Id(type, id), body).status,
+        offerUpdate: (update) => {
+            current().firmware.offered = update
+        },
         setLight: (id, state) => {
             changeAtWall(current(), id, state)
         },

@@ -90,6 +90,21 @@ export function createModel(
         rules: new Map(Object.entries(home.rules)),
         sensors: new Map(Object.entries(home.sensors)),
         resourcelinks: new Map(Object.entries(home.resourcelinks)),
+        v2: {
+            effects: {},
+            gradients: {},
+            palettes: {},
+            smartScenes: {},
+            behaviors: {},
+            ...home.v2,
+        },
+        firmware: {
+            offered: {},
+            bridge: { state: 'noupdates' },
+            isChecking: false,
+            restartsUntil: -Infinity,
+        },
+        restartCount: 0,
         ruleEngine: {
             changedAt: new Map(),
             delayEnds: new WeakMap(),

@@ -16,16 +16,22 @@ import { createNetwork, type Generation, type Network } from './network'
 import { shownAt } from './simulation/light'
 import {
     catchUp,
+    hasApi,
     lightOf,
     type LoggedLightChange,
     type Model,
 } from './simulation/model'
+import { createEventStreams, type StreamControls } from './v2/eventStreams'
+import type { V2Home } from './v2/home'
+import { serveV2 } from './v2/router'
 import type { FakeHome, Look, WireConfig } from './wire'
 
 export interface FakeBridgeOptions extends ModelOptions {
     home?: FakeHome
     clock?: Clock
     generation?: Generation
+    /** By default, a bridge has it from API 1.48 on. */
+    hasV2?: boolean
 }
 
 /** Snapshots of the bridge's present state. */
@@ -44,10 +50,12 @@ interface Views {
     sensors: () => FakeHome['sensors']
     resourcelinks: () => FakeHome['resourcelinks']
     config: () => WireConfig
+    v2: () => V2Home
 }
 
 export interface FakeBridge extends Network, Controls, Views {
     id: string
+    streams: StreamControls
 }
 
 function createViews(current: () => Model): Views {
@@ -66,10 +74,11 @@ function createViews(current: () => Model): Views {
         sensors: () => cloneDeep(viewSensors(current())),
         resourcelinks: () => cloneDeep(viewResourcelinks(current())),
         config: () => cloneDeep(viewConfig(current())),
+        v2: () => cloneDeep(current().v2),
     }
 }
 
-/** A bridge with no timers: it catches up with its clock whenever it is asked. */
+/** A bridge that catches up with its clock whenever it is asked. Only an open stream keeps a timer. */
 export function createFakeBridge(options: FakeBridgeOptions = {}): FakeBridge {
     const {
         home = demoHome(),
@@ -81,16 +90,43 @@ export function createFakeBridge(options: FakeBridgeOptions = {}): FakeBridge {
         catchUp(model, clock.now())
         return model
     }
-    const network = createNetwork(clock, generation, ({ method, path, body }) =>
-        current().perform({ method, path, body, source: 'request' }),
+    const forChange = (): Model => {
+        streams.noteChange()
+        return current()
+    }
+    const modelFor = (method: string): Model =>
+        method === 'GET' ? current() : forChange()
+
+    const { hasV2 = hasApi(model, 48) } = options
+    const network: Network = createNetwork(
+        clock,
+        { generation, hasV2 },
+        {
+            callV1: ({ method, path, body }) =>
+                modelFor(method).perform({
+                    method,
+                    path,
+                    body,
+                    source: 'request',
+                }),
+            callV2: (request) =>
+                serveV2(modelFor(request.method), request, streams.open),
+            isRestarting: () => clock.now() < current().firmware.restartsUntil,
+            closeStreams: () => {
+                streams.close()
+            },
+        },
     )
+    const streams = createEventStreams(clock, current, network.switches)
+
     // Not a spread: the network goes on updating its own `peakInFlight`.
     return Object.assign(
         network,
-        createControls(current),
+        createControls(forChange),
         createViews(current),
         {
             id: model.identity.bridgeid,
+            streams,
         },
     )
 }

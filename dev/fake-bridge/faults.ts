@@ -39,7 +39,13 @@ export const OUTCOMES: Record<Fault | 'blocked' | 'none', Outcome> = {
             Location: `https://${host}${path}`,
         }),
     error901: ({ path }) => errorReply(901, path),
-    refusal: ({ path }) => errorReply(8, path),
+    refusal: ({ path }) =>
+        path.startsWith('/api')
+            ? errorReply(8, path)
+            : jsonReply(
+                  { errors: [{ description: 'refused' }], data: [] },
+                  400,
+              ),
     reset: () => 'reset',
     lostRequest: () => 'silence',
     lostReply: (_, carryOut) => {

@@ -29,6 +29,19 @@ export interface Switches {
     refusing: boolean
     /** Blocked HTTP earns 301, as on a Pro, in place of 403. */
     redirectsHttp: boolean
+    /** Without it, API v2 and its event stream earn 404. */
+    hasV2: boolean
+    /** Each frame of the event stream takes this much longer than a reply. */
+    streamLagMs: number
+}
+
+/** The bridge behind the network. */
+interface Backend {
+    callV1: (request: LoggedRequest) => unknown
+    /** Gets every request that is not for API v1. */
+    callV2: (request: FakeRequest) => FakeReply
+    isRestarting: () => boolean
+    closeStreams: () => void
 }
 
 type Matcher = (request: LoggedRequest) => boolean
@@ -41,7 +54,10 @@ export interface Network {
     peakInFlight: number
     answer: (request: FakeRequest) => Promise<FakeAnswer>
     failNext: (fault: Fault, matches?: Matcher) => void
-    /** Passes the JSON of each GET reply through `edit`. Returns a stop function. */
+    /**
+     * Passes the JSON of each v1 GET reply through `edit`. Returns a stop function.
+     * No event could tell what then seems to change, so open streams end at both moments.
+     */
     distort: (edit: Distortion) => () => void
     /** Drops the queued faults, and ends every distortion. */
     clearFaults: () => void
@@ -49,16 +65,21 @@ export interface Network {
 
 export function createNetwork(
     clock: Clock,
-    generation: Generation,
-    callApi: (request: LoggedRequest) => unknown,
+    initial: Pick<Switches, 'generation' | 'hasV2'>,
+    backend: Backend,
 ): Network {
     let faults: { fault: Fault; matches: Matcher }[] = []
     let distortions: Distortion[] = []
     let inFlight = 0
 
+    function setDistortions(next: Distortion[]): void {
+        if (next.length !== distortions.length) backend.closeStreams()
+        distortions = next
+    }
+
     function takeFault(request: LoggedRequest): keyof typeof OUTCOMES {
         const { switches } = network
-        if (switches.unreachable) return 'lostRequest'
+        if (switches.unreachable || backend.isRestarting()) return 'lostRequest'
         if (!request.secure && switches.generation === 'httpBlocked') {
             return switches.redirectsHttp ? 'redirect' : 'blocked'
         }
@@ -70,10 +91,13 @@ export function createNetwork(
             : 'none'
     }
 
-    function carryOut(request: LoggedRequest): FakeReply {
-        const isApi = /^\/api(\/|$)/.test(request.path)
-        if (!isApi) return htmlReply(404, 'Not Found')
-        let reply = callApi(request)
+    function carryOut(sent: FakeRequest, request: LoggedRequest): FakeReply {
+        if (!/^\/api(\/|$)/.test(request.path)) {
+            return sent.secure && network.switches.hasV2
+                ? backend.callV2(sent)
+                : htmlReply(404, 'Not Found')
+        }
+        let reply = backend.callV1(request)
         if (request.method === 'GET') {
             for (const edit of distortions)
                 reply = edit(request, cloneDeep(reply))
@@ -91,7 +115,7 @@ export function createNetwork(
         const request = { at: clock.now(), method, path, body, secure }
         const fault = takeFault(request)
         if (fault !== 'lostRequest') network.requests.push(request)
-        const outcome = OUTCOMES[fault](sent, () => carryOut(request))
+        const outcome = OUTCOMES[fault](sent, () => carryOut(sent, request))
 
         const isSlow = switches.slow || fault === 'slowReply'
         const ms = switches.latencyMs + (isSlow ? SLOW_MS : 0)
@@ -104,7 +128,8 @@ export function createNetwork(
 
     const network: Network = {
         switches: {
-            generation,
+            ...initial,
+            streamLagMs: 0,
             latencyMs: 0,
             slow: false,
             unreachable: false,
@@ -118,13 +143,13 @@ export function createNetwork(
             faults.push({ fault, matches })
         },
         distort: (edit) => {
-            distortions.push(edit)
+            setDistortions([...distortions, edit])
             return () => {
-                distortions = without(distortions, edit)
+                setDistortions(without(distortions, edit))
             }
         },
         clearFaults: () => {
-            distortions = []
+            setDistortions([])
             faults = []
         },
     }

@@ -6,6 +6,7 @@ import { text } from 'node:stream/consumers'
 import { TLSSocket } from 'node:tls'
 import { createCertificate } from './certificate'
 import type { FakeBridge } from './fakeBridge'
+import type { FakeReply } from './http'
 import { answerPanel } from './panel/panel'
 
 const TLS_HANDSHAKE = 0x16
@@ -14,7 +15,7 @@ const BAD_REQUEST =
 const CORS = {
     'Access-Control-Allow-Origin': '*',
     'Access-Control-Allow-Methods': 'GET, POST, PUT, DELETE',
-    'Access-Control-Allow-Headers': 'Content-Type',
+    'Access-Control-Allow-Headers': '*',
     'Access-Control-Max-Age': '3600',
 }
 
@@ -37,7 +38,10 @@ async function respond(
     response: http.ServerResponse,
 ): Promise<void> {
     const { method = 'GET', url = '/', socket, headers } = incoming
-    if (method === 'OPTIONS') {
+    // The browser preview cannot use the certificate, and says so in this header.
+    const claimsTls = headers['x-forwarded-proto'] === 'https'
+    const lacksTls = claimsTls && bridge.switches.generation === 'httpOnly'
+    if (method === 'OPTIONS' || lacksTls) {
         response.writeHead(204, CORS).end()
         return
     }
@@ -45,7 +49,8 @@ async function respond(
         method,
         path: url,
         body: (await text(incoming)) || null,
-        secure: socket instanceof TLSSocket,
+        secure: socket instanceof TLSSocket || claimsTls,
+        headers,
         host: headers.host,
     }
     const answer =
@@ -53,9 +58,26 @@ async function respond(
     if (answer === 'reset') {
         socket.destroy()
     } else if (answer !== 'silence') {
-        response.writeHead(answer.status, { ...CORS, ...answer.headers })
-        response.end(answer.body)
+        await write(answer, response)
     }
+}
+
+async function write(
+    reply: FakeReply,
+    response: http.ServerResponse,
+): Promise<void> {
+    if (response.closed) return
+
+    const closing = new AbortController()
+    response.on('close', () => {
+        closing.abort()
+    })
+    response.writeHead(reply.status, { ...CORS, ...reply.headers })
+    await reply.stream?.({
+        onText: (piece) => response.write(piece),
+        signal: closing.signal,
+    })
+    response.end(reply.body)
 }
 
 /** Serves HTTP and HTTPS on one port, told apart by a connection's first byte. */

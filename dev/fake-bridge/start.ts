@@ -26,9 +26,11 @@ export async function startFakeBridge(
             home?.config.timezone ??
             Intl.DateTimeFormat().resolvedOptions().timeZone,
     })
-    if (!home)
+    if (!home) {
         bridge.addNewLight(
             aFakeLight('color', 'Hue color lamp 1', { on: true }),
         )
+        bridge.offerUpdate({ bridge: '1973038060', lightIds: ['1', '5'] })
+    }
     return { bridge, server: await serveFakeBridge(bridge, { host, port }) }
 }

@@ -1,3 +1,5 @@
+import type { V2Home } from './v2/home'
+
 export type ById<T> = Record<string, T>
 export type Body = Record<string, unknown>
 export type Xy = [number, number]
@@ -34,6 +36,10 @@ export interface WireStartup {
     customsettings?: StateChange
 }
 
+export interface WireUpdate {
+    state: string
+}
+
 export interface WireLight {
     name: string
     type: string
@@ -42,6 +48,7 @@ export interface WireLight {
     manufacturername?: string
     productname?: string
     swversion?: string
+    swupdate?: WireUpdate
     uniqueid?: string
     capabilities?: {
         control?: {
@@ -178,6 +185,13 @@ export interface WireConfig extends WireIdentity {
     timezone: string
     linkbutton: boolean
     whitelist: ById<WireUser>
+    portalstate?: { signedon: boolean }
+    swupdate2?: WireUpdate & {
+        bridge: WireUpdate
+        checkforupdate: boolean
+        /** Only written. */
+        install?: boolean
+    }
 }
 
 export interface FakeHome {
@@ -189,4 +203,5 @@ export interface FakeHome {
     sensors: ById<WireSensor>
     resourcelinks: ById<WireResourcelink>
     config: Partial<WireConfig>
+    v2?: Partial<V2Home>
 }

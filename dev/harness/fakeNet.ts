@@ -4,6 +4,9 @@ import type { Network } from '../../src/services/network'
 import type { Transport } from '../../src/services/transport'
 import type { Device } from './devices'
 
+/** A stream has no timeout of its own, but the system gives up connecting. */
+const CONNECT_TIMEOUT_MS = 30_000
+
 /** A made-up network. Nothing sent on it leaves this machine, and an address with no device is silent. */
 export interface FakeNet {
     /** By host. The phone reaches these only on Wi-Fi, and its search tries just these. */
@@ -35,7 +38,21 @@ export function createFakeNet(network: Network, clock: Clock): FakeNet {
     return {
         wifi,
         internet,
-        transport: { request },
+        transport: {
+            request,
+            async stream(stream) {
+                const { url, pin, headers } = stream
+                await request({
+                    url,
+                    pin,
+                    headers,
+                    stream,
+                    method: 'GET',
+                    body: null,
+                    timeoutMs: CONNECT_TIMEOUT_MS,
+                })
+            },
+        },
         discovery: {
             candidates: () =>
                 Promise.resolve(

@@ -30,7 +30,10 @@ export function runApp(services: Services): RunningApp {
 
     const runtime = createRuntime({
         ...services,
-        transport: { request: mortal(transport.request) },
+        transport: {
+            request: mortal(transport.request),
+            stream: mortal(transport.stream),
+        },
         clock: { now: clock.now, delay: mortal(clock.delay) },
         storage: {
             getItem: mortal(storage.getItem),

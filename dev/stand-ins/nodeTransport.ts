@@ -5,6 +5,7 @@ import https from 'node:https'
 import { clearTimeout, setTimeout } from 'node:timers'
 import { TLSSocket } from 'node:tls'
 import type {
+    StreamRequest,
     TransportFailure,
     TransportRequest,
     TransportResult,
@@ -33,11 +34,13 @@ function open({
     method,
     body,
     pin,
+    headers: given,
 }: TransportRequest): http.ClientRequest {
     const headers =
         body === null
-            ? {}
+            ? given
             : {
+                  ...given,
                   'Content-Type': 'application/json',
                   'Content-Length': Buffer.byteLength(body),
               }
@@ -119,6 +122,35 @@ export async function nodeRequest(
         return { outcome: failureOf(error) }
     } finally {
         clearTimeout(timer)
+        outgoing?.destroy()
+    }
+}
+
+/** The transport's `stream`, on Node's sockets. */
+export async function nodeStream({
+    onText,
+    signal,
+    ...target
+}: StreamRequest): Promise<void> {
+    const request: TransportRequest = {
+        ...target,
+        method: 'GET',
+        body: null,
+        timeoutMs: 0,
+    }
+    let outgoing: http.ClientRequest | undefined
+    signal.addEventListener('abort', () => outgoing?.destroy())
+    try {
+        signal.throwIfAborted()
+        outgoing = open(request)
+        const { response } = await send(outgoing, request)
+        if (response.statusCode !== 200) return
+        for await (const text of response.setEncoding('utf8')) {
+            if (!signal.aborted) onText(text as string)
+        }
+    } catch {
+        // A stream ends in the same way, whatever the reason.
+    } finally {
         outgoing?.destroy()
     }
 }

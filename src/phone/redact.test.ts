@@ -25,6 +25,7 @@ test.each([
     ['IPv6 address', fc.ipV6()],
     ['coordinate', coordinate],
     ['German coordinate', coordinate.map((text) => text.replace('.', ','))],
+    ['header', fc.stringMatching(/^hue-application-key=[A-Za-z0-9-]{40}$/)],
     ['credential', fc.stringMatching(/^[A-Za-z0-9-]{40}$/)],
 ])('any %s is blanked by its shape', (_name, texts) => {
     fc.assert(

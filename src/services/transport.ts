@@ -4,6 +4,7 @@ export interface TransportRequest {
     url: string
     method: HttpMethod
     body: string | null
+    headers?: Record<string, string>
     /** Covers the whole exchange, from name look-up to the last byte. */
     timeoutMs: number
     /**
@@ -34,7 +35,19 @@ export interface TransportReply {
 
 export type TransportResult = TransportReply | { outcome: TransportFailure }
 
+export interface StreamRequest {
+    url: string
+    headers: Record<string, string>
+    pin: string
+    /** Gets the body of a 200 reply, in pieces of any length that split no character. */
+    onText: (text: string) => void
+    /** Closes the stream. No text is passed on afterwards. */
+    signal: AbortSignal
+}
+
 export interface Transport {
     /** One exchange with no redirect, cache, cookie or retry. Never rejects. */
     request: (request: TransportRequest) => Promise<TransportResult>
+    /** A GET with no timeout. Resolves when it ends, for whatever reason. Never rejects. */
+    stream: (request: StreamRequest) => Promise<void>
 }

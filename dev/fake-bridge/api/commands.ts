@@ -7,6 +7,7 @@ import {
     type CommandKind,
     type LightCommand,
 } from '../simulation/radio'
+import { endDynamics } from '../v2/dynamics'
 import { flag, integer, isList, must, oneOf, type Checks } from './checks'
 import { Refusal } from './replies'
 import type { Call } from './route'
@@ -48,5 +49,6 @@ export function send(
 ): void {
     if (commands.every(([, change]) => Object.keys(change).length === 0)) return
     if (isOverloaded(model, kind)) throw new Refusal(901, address)
+    endDynamics(model, kind, commands)
     transmit(model, kind, commands, source)
 }

@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit'
 import type { ById, FakeHome, WireLight, WireScene } from '../wire'
 import { OTHER_APP } from '../simulation/model'
 import { aFakeLight } from './aFakeLight'
+import { demoV2 } from './demoV2'
 import { evenLook, homeOf } from './homeOf'
 
 const LIVING_ROOM = ['1', '2', '3', '4']
@@ -93,6 +94,7 @@ export function demoHome(): FakeHome {
             },
         },
         scenes: demoScenes(lights),
+        v2: demoV2(),
         schedules: {
             1: {
                 name: 'Balcony off',

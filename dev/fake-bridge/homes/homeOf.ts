@@ -10,6 +10,7 @@ import type {
     WireSchedule,
     WireSensor,
 } from '../wire'
+import type { V2Home } from '../v2/home'
 import { newDaylightSensor } from '../simulation/daylight'
 import { lightstateOf, usablePart } from '../simulation/lightState'
 import { OTHER_APP } from '../simulation/model'
@@ -25,6 +26,7 @@ export interface HomeParts {
     sensors?: ById<Partial<WireSensor>>
     resourcelinks?: FakeHome['resourcelinks']
     config?: FakeHome['config']
+    v2?: Partial<V2Home>
 }
 
 function completeLight(light: Partial<WireLight>): WireLight {
@@ -120,6 +122,7 @@ export function homeOf(parts: HomeParts): FakeHome {
             : { 1: newDaylightSensor() },
         resourcelinks: parts.resourcelinks ?? {},
         config: parts.config ?? {},
+        v2: parts.v2,
     }
 }
 

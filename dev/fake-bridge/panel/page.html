@@ -22,6 +22,7 @@
                 ><input type="checkbox" name="unreachable" /> Unreachable</label
             >
             <label><input type="checkbox" name="refusing" /> Refusing</label>
+            <label><input type="checkbox" name="hasV2" /> API v2</label>
             <label
                 >Generation
                 <select name="generation">
@@ -47,9 +48,10 @@
             const valueName = (input) =>
                 input.type === 'checkbox' ? 'checked' : 'value'
 
-            function describe({ reachable, on, bri }) {
+            function describe({ reachable, on, bri, ownEffect }) {
                 if (!reachable) return 'Unreachable'
                 if (!on) return 'Off'
+                if (ownEffect) return ownEffect
                 return bri === undefined
                     ? 'On'
                     : `${Math.max(1, Math.round(bri / 2.54))}%`
@@ -61,6 +63,17 @@
                 item.classList.toggle('lit', light.on)
                 item.style.setProperty('--glow', light.glow)
                 item.style.setProperty('--level', (light.bri ?? 254) / 254)
+                if (light.on && light.gradient?.length)
+                    item.querySelector('.bulb').style.backgroundImage =
+                        `linear-gradient(to right, ${light.gradient})`
+                item.title = 'Press to use its wall switch'
+                // Not a click: the card is replaced several times a second.
+                item.addEventListener('pointerdown', () =>
+                    load('/dev/wall-switch', {
+                        method: 'POST',
+                        body: light.id,
+                    }),
+                )
                 item.querySelector('h2').textContent = light.name
                 item.querySelector('p').textContent =
                     `${light.room ?? 'No room'} · ${describe(light)}`

@@ -14,6 +14,7 @@ const SWITCH_PATCH = object({
     unreachable: boolean(),
     refusing: boolean(),
     redirectsHttp: boolean(),
+    hasV2: boolean(),
 })
     .noUnknown()
     .strict()
@@ -30,6 +31,7 @@ function state(bridge: FakeBridge): FakeReply {
     const rooms = Object.values(bridge.groups()).filter(
         ({ type }) => type === 'Room',
     )
+    const { effects, gradients } = bridge.v2()
     const lights = Object.entries(bridge.lights()).map(([id, light]) => {
         const look = bridge.light(id)
         return {
@@ -39,6 +41,8 @@ function state(bridge: FakeBridge): FakeReply {
             room: rooms.find(({ lights }) => lights.includes(id))?.name ?? null,
             reachable: light.state.reachable !== false,
             glow: glowOf(look),
+            ownEffect: effects[id] === 'no_effect' ? undefined : effects[id],
+            gradient: gradients[id]?.map((xy) => glowOf({ on: true, xy })),
         }
     })
     const { id, switches } = bridge
@@ -66,6 +70,13 @@ function setSwitches(bridge: FakeBridge, body: string | null): FakeReply {
     }
 }
 
+function pressWallSwitch(bridge: FakeBridge, id: string): FakeReply {
+    if (!Object.hasOwn(bridge.lights(), id))
+        return jsonReply({ error: "The body must be a light's id." }, 400)
+    bridge.setLight(id, { on: !bridge.light(id).on })
+    return state(bridge)
+}
+
 /** Answers for the page and its controls; null for any other request. */
 export function answerPanel(
     bridge: FakeBridge,
@@ -83,6 +94,8 @@ export function answerPanel(
             return state(bridge)
         case 'POST /dev/switches':
             return setSwitches(bridge, body)
+        case 'POST /dev/wall-switch':
+            return pressWallSwitch(bridge, body ?? '')
         default:
             return null
     }

@@ -21,6 +21,10 @@ export class EventQueue {
         this.events = []
     }
 
+    nextAt(): number {
+        return this.events[0]?.at ?? Infinity
+    }
+
     takeDue(now: number): QueuedEvent | undefined {
         const [next] = this.events
         return next && next.at <= now ? this.events.shift() : undefined

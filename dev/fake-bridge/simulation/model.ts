@@ -12,7 +12,9 @@ import type {
     WireSensor,
     WireUser,
 } from '../wire'
+import type { V2Home } from '../v2/home'
 import type { EventQueue } from './eventQueue'
+import type { FirmwareState } from './firmware'
 import type { SimulatedLight } from './light'
 import type { Limits } from './limits'
 
@@ -27,6 +29,8 @@ export interface Quirks {
     sceneTransitions?: 'dropsDefault' | 'addsDefault'
     /** An `owner` reads as an opaque id, not as the credential. */
     opaqueOwners?: boolean
+    /** In API v2, a light has `effects` but no `effects_v2`. */
+    oldEffects?: boolean
 }
 
 export type RequestSource = 'request' | 'schedule' | 'rule'
@@ -86,6 +90,9 @@ export interface Model {
     rules: Map<string, WireRule>
     sensors: Map<string, WireSensor>
     resourcelinks: Map<string, WireResourcelink>
+    v2: V2Home
+    firmware: FirmwareState
+    restartCount: number
     ruleEngine: RuleEngineState
     /** A counter for new credentials and scene ids, which are never reused. */
     serialNumber: number

@@ -4,6 +4,7 @@ import { restartRadio } from './radio'
 import { restartRules } from './ruleEngine'
 
 export function restart(model: Model): void {
+    model.restartCount += 1
     model.linkButtonUntil = -Infinity
     restartRadio(model)
     restartRules(model)
@@ -22,6 +23,7 @@ export function factoryReset(model: Model): void {
     model.ruleEngine.changedAt.clear()
     model.sensors = new Map([['1', newDaylightSensor()]])
     model.location = {}
+    model.v2.behaviors = {}
     model.search = { ...model.search, lastscan: 'none', foundIds: [] }
     model.events.clear()
     restart(model)

@@ -2,6 +2,9 @@ import type { Tour } from '../stage'
 
 export const remote: Tour = async (stage) => {
     const { t, page, press, fill, see, scrollTo, openMenu, shoot } = stage
+    // Only a bridge without HTTPS leads to the question about port 80.
+    stage.bridge.switches.generation = 'httpOnly'
+    await page.reload()
     const bridgeAddress = await page.getByText(/^127\.0\.0\.1:/).innerText()
     await stage.pair()
     await openMenu(t('remote.title'))

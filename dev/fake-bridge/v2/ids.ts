@@ -1,0 +1,29 @@
+import { createHash } from 'node:crypto'
+import { memoize } from 'es-toolkit'
+
+const uuidOf = memoize((text: string): string =>
+    createHash('sha256')
+        .update(text)
+        .digest('hex')
+        .slice(0, 30)
+        .replace(/^(.{8})(.{4})(.{3})(.{3})/, '$1-$2-4$3-8$4-'),
+)
+
+/** A resource's UUID follows from its type and its id in the home. */
+export function v2Id(type: string, id: string): string {
+    return uuidOf(`${type}/${id}`)
+}
+
+export function reference(
+    rtype: string,
+    id: string,
+): { rid: string; rtype: string } {
+    return { rid: v2Id(rtype, id), rtype }
+}
+
+export function identity(
+    type: string,
+    id: string,
+): { id: string; type: string } {
+    return { id: v2Id(type, id), type }
+}
