@@ -35,6 +35,7 @@ const ORDER = {
     ],
     'src/store/core': [
         'lights',
+        'v2',
         'bridgeResources',
         'home',
         'connection',
@@ -42,7 +43,7 @@ const ORDER = {
         'persistence',
         'async',
     ],
-    'src/bridge': ['queue', 'connection', 'v1', 'commands', 'http'],
+    'src/bridge': ['queue', 'connection', 'v2', 'v1', 'commands', 'http'],
     'src/domain': [
         'snapshot',
         'userData',
@@ -51,6 +52,7 @@ const ORDER = {
         'schedules',
         'presets',
         'sync',
+        'v2',
         'lights',
         'connection',
         'time',
@@ -89,7 +91,7 @@ export const importZones = [
     ),
     {
         target: ['src/screens', 'src/components', 'src/hooks', 'src/store'],
-        from: ['src/bridge/v1', 'src/bridge/queue'],
+        from: ['src/bridge/v1', 'src/bridge/v2', 'src/bridge/queue'],
         message: 'Paths and wire shapes stay behind BridgeApi.',
     },
 ]

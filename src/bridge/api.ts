@@ -1,3 +1,4 @@
+import type { Firmware } from '../domain/firmware/firmware'
 import type { GroupDraft, GroupReading } from '../domain/lights/group'
 import type { LightIdMap } from '../domain/lights/knownLights'
 import type {
@@ -13,9 +14,10 @@ import type {
     Scene,
 } from '../domain/sync/resource'
 import type { Daylight, Position } from '../domain/time/sun'
+import type { V2Resource } from '../domain/v2/resource'
 import type { Services } from '../services/services'
 import type { WidgetPlan } from '../services/widget'
-import type { Command } from './commands/command'
+import type { AnyCommand, Command } from './commands/command'
 import {
     createConnection,
     type ConnectionContext,
@@ -23,10 +25,13 @@ import {
 import { createQueue } from './queue/queue'
 import { performAction } from './v1/actions'
 import { readFreeGroupSlots } from './v1/capabilities'
+import type { BridgeRequest } from './http/exchange'
+import { withCapabilitiesCache } from './v1/capabilitiesCache'
 import { createV1Client } from './v1/client'
 import { requestOf, widgetPlanOf, widgetTogglePlanOf } from './v1/commands'
 import { readConfig, writeTimeZone, type BridgeConfig } from './v1/config'
 import { switchDaylightOn, writeSunLocation } from './v1/daylight'
+import { checkForUpdates, installUpdates, readFirmware } from './v1/firmware'
 import {
     createGroup,
     createGroupScene,
@@ -60,6 +65,10 @@ import {
     writeSceneChanges,
     writeSceneName,
 } from './v1/scenes'
+import { createV2Client } from './v2/client'
+import { patchRequestOf } from './v2/commands'
+import { openEventStream, type EventStream } from './v2/eventStream'
+import { ping, readV2Lights } from './v2/resources'
 
 export type { ResourceLists }
 
@@ -69,7 +78,7 @@ export type { ResourceLists }
  * `bridgeLightId`.
  */
 export interface BridgeApi {
-    send: (command: Command) => Promise<void>
+    send: (command: AnyCommand) => Promise<void>
     /** How many commands have left the phone, answered or not. */
     sentCount: () => number
     /** Makes the next request choose again between the local and the remote route. */
@@ -123,6 +132,15 @@ export interface BridgeApi {
     setSunLocation: (daylight: Daylight, position: Position) => Promise<void>
     switchDaylightOn: (daylight: Daylight) => Promise<void>
 
+    readFirmware: () => Promise<Firmware>
+    checkForUpdates: () => Promise<void>
+    installUpdates: () => Promise<void>
+
+    /** These three need API v2, and so pinned HTTPS. The stream takes the route of the last request. */
+    openEventStream: (signal: AbortSignal) => Promise<EventStream>
+    readV2Lights: () => Promise<V2Resource[]>
+    ping: () => Promise<void>
+
     /** The commands as requests that the iOS widget can send without the app. */
     planForWidget: (commands: Command[]) => WidgetPlan
     planToggleForWidget: (bridgeGroupId: string) => WidgetPlan
@@ -141,15 +159,21 @@ export function createBridgeApi(
     let sentCount = 0
     const enqueue = createQueue(clock, connection, (command) => {
         sentCount += 1
-        return requestOf(command, context.lightIds())
+        return command.kind === 'patch'
+            ? patchRequestOf(command, v2.known)
+            : requestOf(command, context.lightIds())
     })
+    const call = (request: BridgeRequest): Promise<unknown> =>
+        enqueue({ kind: 'call', request })
+    const v2 = createV2Client({ call, stream: connection.stream, clock })
     const v1 = createV1Client({
-        call: (request) => enqueue({ kind: 'call', request }),
+        call,
         credential: connection.credential,
         identity: context.bridge,
         lightIds: context.lightIds,
         clock,
     })
+    const v1ForLists = withCapabilitiesCache(v1)
 
     return {
         async send(command) {
@@ -174,7 +198,7 @@ export function createBridgeApi(
         deleteGroup: (id) => deleteGroup(v1, id),
         readFreeGroupSlots: (count) => readFreeGroupSlots(v1, count),
 
-        readResourceLists: () => readResourceLists(v1),
+        readResourceLists: () => readResourceLists(v1ForLists),
         readResource: (ref) => readResource(v1, ref),
         readScenes: () => readScenes(v1),
         renameScene: (id, name) => writeSceneName(v1, id, name),
@@ -191,6 +215,14 @@ export function createBridgeApi(
         setSunLocation: (daylight, position) =>
             writeSunLocation(v1, daylight, position),
         switchDaylightOn: (daylight) => switchDaylightOn(v1, daylight),
+
+        readFirmware: () => readFirmware(v1),
+        checkForUpdates: () => checkForUpdates(v1),
+        installUpdates: () => installUpdates(v1),
+
+        openEventStream: (signal) => openEventStream(v2, signal),
+        readV2Lights: () => readV2Lights(v2),
+        ping: () => ping(v2),
 
         planForWidget: (commands) => widgetPlanOf(commands, context.lightIds()),
         planToggleForWidget: widgetTogglePlanOf,

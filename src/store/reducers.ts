@@ -13,14 +13,17 @@ import { knownGroupsSlice } from './core/home/knownGroupsSlice'
 import { knownLightsSlice } from './core/home/knownLightsSlice'
 import { lightsSlice } from './core/home/lightsSlice'
 import { pendingSlice } from './core/home/pendingSlice'
+import { streamSlice } from './core/home/streamSlice'
 import type { Documents } from './core/persistence/document'
 import { storageSlice } from './core/persistence/storageSlice'
 import { phoneSlice } from './core/preferences/phoneSlice'
 import { preferencesSlice } from './core/preferences/preferencesSlice'
 import { userDataSlice } from './core/userData/userDataSlice'
+import { v2Slice } from './core/v2/v2Slice'
 import { effectsSlice } from './features/effects/effectsSlice'
 import { pendingRestoresSlice } from './features/effects/pendingRestoresSlice'
 import { sessionSlice } from './features/effects/sessionSlice'
+import { firmwareSlice } from './features/firmware/firmwareSlice'
 import { accessSlice } from './features/geofence/accessSlice'
 import { presenceSlice } from './features/geofence/presenceSlice'
 import { registrationSlice } from './features/geofence/registrationSlice'
@@ -62,6 +65,9 @@ const unsavedReducers = {
     status: statusSlice.reducer,
     isOutdated: isOutdatedSlice.reducer,
     pending: pendingSlice.reducer,
+    stream: streamSlice.reducer,
+    v2: v2Slice.reducer,
+    firmware: firmwareSlice.reducer,
     phone: phoneSlice.reducer,
     locationAccess: accessSlice.reducer,
     effectSession: sessionSlice.reducer,

@@ -13,18 +13,21 @@ import { statusChanged } from './core/connection/statusSlice'
 import { addGroupListeners } from './core/groups/listeners'
 import { addHomeListeners } from './core/home/listeners'
 import { selectLightIdMap } from './core/home/selectors'
+import { addLightEffectListeners } from './core/lights/listeners'
 import { createThrottle } from './core/lights/throttle'
 import { createDocuments } from './core/persistence/document'
 import { addPersistenceListeners } from './core/persistence/listeners'
 import { createPersistence } from './core/persistence/persistence'
 import { saveEnded } from './core/persistence/storageSlice'
 import { addPreferenceListeners } from './core/preferences/listeners'
+import { addStreamListeners } from './core/v2/listeners'
 import { addCrashReportListeners } from './features/crashReports/listeners'
 import {
     createBugReporter,
     reportThunkBugs,
 } from './features/crashReports/reportBugs'
 import { addEffectListeners } from './features/effects/listeners'
+import { addFirmwareListeners } from './features/firmware/listeners'
 import { addGeofenceListeners } from './features/geofence/listeners'
 import { addPresetListeners } from './features/presets/listeners'
 import { addSnapshotListeners } from './features/snapshot/listeners'
@@ -88,6 +91,9 @@ export function startStore(services: Services): RunningStore {
     addPersistenceListeners(startListening)
     addPreferenceListeners(startListening)
     addHomeListeners(startListening)
+    addStreamListeners(startListening)
+    addLightEffectListeners(startListening)
+    addFirmwareListeners(startListening)
     addGroupListeners(startListening)
     addSyncListeners(startListening, ITEM_KINDS)
     addPresetListeners(startListening)

@@ -5,6 +5,7 @@ import type { BridgeRequest } from '../bridge/http/exchange'
 import type { Task } from '../bridge/queue/jobs'
 import { createQueue } from '../bridge/queue/queue'
 import { requestOf } from '../bridge/v1/commands'
+import { patchRequestOf } from '../bridge/v2/commands'
 import { AppError, type ErrorCode } from '../domain/common/appError'
 import type { LightChange } from '../domain/lights/light'
 
@@ -24,7 +25,9 @@ export function aQueue({ latencyMs = 0, errorCodes = [] as ErrorCode[] } = {}) {
         clock,
         { open: () => Promise.resolve(answer) },
         (command) =>
-            requestOf(command, { toBridge: identity, toApp: identity }),
+            command.kind === 'patch'
+                ? patchRequestOf(command, new Map())
+                : requestOf(command, { toBridge: identity, toApp: identity }),
     )
     const send = (...tasks: Task[]) => Promise.all(tasks.map(enqueue))
     return { clock, sent, send }

@@ -1,4 +1,5 @@
 import type { LightChange, LightChanges } from '../../domain/lights/light'
+import type { V2Patch } from '../../domain/v2/resource'
 
 /** The bridge's own group of every light. */
 export const ALL_LIGHTS = '0'
@@ -34,6 +35,14 @@ interface SceneCommand extends CommandBase {
 
 /** A request that makes the bridge use its radio. */
 export type Command = ChangeCommand | SceneCommand
+
+/** A write to API v2. */
+export interface PatchCommand extends CommandBase {
+    kind: 'patch'
+    patch: V2Patch
+}
+
+export type AnyCommand = Command | PatchCommand
 
 /** The bridge manages ten commands a second, but only one of them to a group or scene. */
 export const GAP_MS = { write: 100, broadcast: 1000 }

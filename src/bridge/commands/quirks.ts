@@ -1,23 +1,24 @@
 import { loopEndings } from '../../domain/lights/colorLoop'
 import { pickLights, type Lights } from '../../domain/lights/light'
-import type { Command } from './command'
+import type { AnyCommand } from './command'
 import { planEach } from './plans'
 
 /** Ends the colour loops that would hide a command, and tells the queue how it may be merged. */
-export function adaptToLights(commands: Command[], lights: Lights): Command[] {
+export function adaptToLights(
+    commands: AnyCommand[],
+    lights: Lights,
+): AnyCommand[] {
     const isLooping = (id: string): boolean =>
         lights[id]?.state.isLooping === true
 
-    return commands.flatMap((command): Command[] => {
+    return commands.flatMap((command): AnyCommand[] => {
         const { expected, priority } = command
         const fadesOneAtATime = pickLights(lights, Object.keys(expected)).some(
             ({ abilities }) => abilities.fadesOneAtATime,
         )
         return [
             ...planEach(loopEndings(expected, isLooping), priority),
-            command.kind === 'scene'
-                ? command
-                : { ...command, fadesOneAtATime },
+            'change' in command ? { ...command, fadesOneAtATime } : command,
         ]
     })
 }

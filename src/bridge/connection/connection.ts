@@ -1,8 +1,10 @@
 import { AppError, errorCodeOf } from '../../domain/common/appError'
 import type { Bridge, ConnectionStatus } from '../../domain/connection/bridge'
 import type { Services } from '../../services/services'
+import type { StreamRequest } from '../../services/transport'
 import { exchange, type BridgeRequest } from '../http/exchange'
-import { readReply } from '../v1/replies'
+import { eventStreamRequest } from '../v2/http'
+import { needsCredential, readReplyTo, withCredential } from './requests'
 import {
     chooseRoute,
     confirmRoute,
@@ -19,12 +21,14 @@ const LOCAL_RETRY_MS = 10_000
 /** Longer than a probe's timeout, since a large reply takes the bridge a while. */
 const MIN_REQUEST_TIMEOUT_MS = 5000
 
-/** Sends a request whose path follows `/api/<credential>`. */
+/** Adds the credential to a request, and sends it. */
 export type Send = (request: BridgeRequest) => Promise<unknown>
 
 export interface Connection {
     /** Finds a route to the bridge, or keeps the one in use. Calls must not overlap. */
     open: () => Promise<Send>
+    /** Reads the event stream on the route in use, until it ends. */
+    stream: (reader: Pick<StreamRequest, 'onText' | 'signal'>) => Promise<void>
     /** Makes the next request choose its route again. */
     forget: () => void
     credential: () => Promise<string>
@@ -147,7 +151,7 @@ export function createConnection(
                 ...route,
                 timeoutMs: Math.max(route.timeoutMs, MIN_REQUEST_TIMEOUT_MS),
             },
-            { ...request, path: `/api/${credential}${request.path}` },
+            withCredential(request, route, credential),
         )
         if (result.outcome !== 'answered') {
             if (active === current) current = null
@@ -155,7 +159,7 @@ export function createConnection(
         }
 
         try {
-            const reply = readReply(result)
+            const reply = readReplyTo(request, result)
             if (active === current && needsCredential(request))
                 context.onStatus(route.kind)
             return reply
@@ -185,13 +189,13 @@ export function createConnection(
 
     return {
         open,
+        async stream(reader) {
+            if (!current) throw new AppError('offline')
+            const target = eventStreamRequest(current.route, current.credential)
+            await transport.stream({ ...target, ...reader })
+        },
         forget,
         credential: async () =>
             current?.credential ?? readCredential(context.bridge()),
     }
-}
-
-// A bridge shows its config to anyone, also to a phone that it has revoked.
-function needsCredential({ method, path }: BridgeRequest): boolean {
-    return method !== 'GET' || path !== '/config'
 }

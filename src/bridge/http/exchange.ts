@@ -16,6 +16,12 @@ export interface BridgeRequest {
     method: HttpMethod
     path: string
     body?: object
+    /** Without it, the request is for API v1. */
+    isV2?: boolean
+}
+
+export interface HttpRequest extends BridgeRequest {
+    headers?: Record<string, string>
 }
 
 export function originOf({ address, secure }: Endpoint): string {
@@ -25,12 +31,13 @@ export function originOf({ address, secure }: Endpoint): string {
 export function exchange(
     transport: Transport,
     endpoint: Endpoint,
-    request: BridgeRequest,
+    request: HttpRequest,
 ): Promise<TransportResult> {
     return transport.request({
         url: originOf(endpoint) + request.path,
         method: request.method,
         body: request.body === undefined ? null : JSON.stringify(request.body),
+        headers: request.headers,
         timeoutMs: endpoint.timeoutMs,
         pin: endpoint.pin,
     })

@@ -1,10 +1,10 @@
-import { minBy, partition } from 'es-toolkit'
+import { isEqual, minBy, partition } from 'es-toolkit'
 import {
     mergeChanges,
     overrides,
     withoutDoubleFade,
 } from '../../domain/lights/lightChange'
-import type { Command, GAP_MS } from '../commands/command'
+import type { AnyCommand, Command, GAP_MS } from '../commands/command'
 import type { BridgeRequest } from '../http/exchange'
 
 const MAX_IN_FLIGHT = 3
@@ -15,7 +15,7 @@ export interface Call {
     request: BridgeRequest
 }
 
-export type Task = Command | Call
+export type Task = AnyCommand | Call
 
 export type RateLimit = keyof typeof GAP_MS
 
@@ -34,11 +34,13 @@ export interface Job {
 }
 
 const PRIORITY_ORDER = ['tap', 'bulk', 'call', 'frame']
+const BROADCASTS = ['group', 'scene', 'smartScene']
 
 export function rateLimitsOf(task: Task): RateLimit[] {
     if (task.kind === 'call')
         return task.request.method === 'GET' ? [] : ['write']
-    return task.kind === 'light' ? ['write'] : ['write', 'broadcast']
+    const kind = task.kind === 'patch' ? task.patch.type : task.kind
+    return BROADCASTS.includes(kind) ? ['write', 'broadcast'] : ['write']
 }
 
 /** Adds a job to the waiting ones. It merges with, or replaces, those that it makes obsolete. */
@@ -72,19 +74,19 @@ export function nextJob(
     const hasSlotForCall =
         inFlight.filter(({ task }) => task.kind === 'call').length <
         MAX_IN_FLIGHT - 1
-    const claimedLights = new Set(
-        inFlight.flatMap(({ task }) => lightsOf(task)),
+    const claimedIds = new Set(
+        inFlight.flatMap(({ task }) => idsChangedBy(task)),
     )
     const ready: Job[] = []
     for (const job of waiting) {
-        const lights = lightsOf(job.task)
+        const ids = idsChangedBy(job.task)
         const isBlocked =
             job.isBackingOff ||
             (job.task.kind === 'call' && !hasSlotForCall) ||
             rateLimitsOf(job.task).some((limit) => activeLimits.has(limit)) ||
-            lights.some((id) => claimedLights.has(id))
+            ids.some((id) => claimedIds.has(id))
         if (!isBlocked) ready.push(job)
-        for (const id of lights) claimedLights.add(id)
+        for (const id of ids) claimedIds.add(id)
     }
     return minBy(ready, ({ task }) =>
         PRIORITY_ORDER.indexOf(task.kind === 'call' ? 'call' : task.priority),
@@ -111,6 +113,8 @@ function replaces(newer: Task, older: Task): boolean {
     if (!lightsOf(older).every((id) => id in newer.expected)) return false
     if (older.priority === 'frame') return true
     if (newer.priority === 'frame') return false
+    if (newer.kind === 'patch' || older.kind === 'patch')
+        return setSameField(newer, older)
     // A scene need not set everything, or anything, for each of its lights.
     if (newer.kind === 'scene')
         return Object.entries(older.expected).every(([id, change]) =>
@@ -119,6 +123,22 @@ function replaces(newer: Task, older: Task): boolean {
     return older.kind === 'scene'
         ? newer.change.on === false
         : overrides(newer.change, older.change)
+}
+
+function setSameField(a: AnyCommand, b: AnyCommand): boolean {
+    return (
+        a.kind === 'patch' &&
+        b.kind === 'patch' &&
+        a.patch.id === b.patch.id &&
+        isEqual(new Set(Object.keys(a.patch)), new Set(Object.keys(b.patch)))
+    )
+}
+
+/** Its lights, and its resource in API v2. */
+function idsChangedBy(task: Task): string[] {
+    return task.kind === 'patch'
+        ? [task.patch.id, ...lightsOf(task)]
+        : lightsOf(task)
 }
 
 function shareLights(a: Task, b: Task): boolean {

@@ -1,7 +1,7 @@
 import { pull } from 'es-toolkit'
 import { AppError, errorCodeOf } from '../../domain/common/appError'
 import type { Clock } from '../../services/clock'
-import { GAP_MS, type Command } from '../commands/command'
+import { GAP_MS, type AnyCommand } from '../commands/command'
 import type { Connection, Send } from '../connection/connection'
 import { backOffMs, MAX_ATTEMPTS } from '../http/backOff'
 import type { BridgeRequest } from '../http/exchange'
@@ -27,7 +27,7 @@ export type Enqueue = (task: Task) => Promise<unknown>
 export function createQueue(
     clock: Clock,
     connection: Pick<Connection, 'open'>,
-    toRequest: (command: Command) => BridgeRequest,
+    toRequest: (command: AnyCommand) => BridgeRequest,
 ): Enqueue {
     let waiting: Job[] = []
     const inFlight: Job[] = []

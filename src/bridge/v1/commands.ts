@@ -5,6 +5,8 @@ import type { BridgeRequest } from '../http/exchange'
 import { lightPath } from './lights'
 import { writeChange } from './lightState'
 
+type WriteRequest = BridgeRequest & { body: object }
+
 export function requestOf(
     command: Command,
     lightIds: LightIdMap,
@@ -24,7 +26,7 @@ export function requestOf(
 }
 
 // A scene recalled on the group of all lights touches only its own lights.
-export function recallRequest(sceneId: string): Required<BridgeRequest> {
+export function recallRequest(sceneId: string): WriteRequest {
     return groupRequest(ALL_LIGHTS, { scene: sceneId })
 }
 
@@ -48,7 +50,7 @@ export function widgetTogglePlanOf(bridgeGroupId: string): WidgetPlan {
     }
 }
 
-function groupRequest(id: string, body: object): Required<BridgeRequest> {
+function groupRequest(id: string, body: object): WriteRequest {
     return { method: 'PUT', path: `/groups/${id}/action`, body }
 }
 

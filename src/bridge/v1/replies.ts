@@ -33,10 +33,14 @@ const ERROR_CODE_BY_TYPE = new Map<unknown, ErrorCode>([
     [901, 'busy'],
 ])
 
-/** The JSON of a reply. Errors come with HTTP 200 too, even among successes. */
-export function readReply({ status, body }: TransportReply): unknown {
+export function throwIfBusy(status: number): void {
     if (BUSY_STATUSES.includes(status)) throw new AppError('busy')
     if (status === BAD_GATEWAY) throw new BadGatewayError()
+}
+
+/** The JSON of a reply. Errors come with HTTP 200 too, even among successes. */
+export function readReply({ status, body }: TransportReply): unknown {
+    throwIfBusy(status)
 
     const [unreadable, json] = attempt((): unknown => JSON.parse(body))
     const refusal = listOf(json)

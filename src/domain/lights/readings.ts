@@ -1,5 +1,7 @@
 import { isEqual } from 'es-toolkit'
+import { looksLike } from './compareStates'
 import { MIN_BRI, type Light, type Lights, type LightState } from './light'
+import { stateAfter } from './lightChange'
 
 /**
  * Updates the cached lights from a reading. Unchanged objects are reused, so that
@@ -27,6 +29,28 @@ export function mergeReadings(
     return isUnchanged
         ? cached
         : Object.fromEntries(lights.map((light) => [light.id, light]))
+}
+
+/** The light after an event has told its state. An unchanged light is reused. */
+export function withReportedState(light: Light, reported: LightState): Light {
+    const state = light.abilities.dims
+        ? keepBrightness(light.state, stateAfter(light.state, reported))
+        : { on: reported.on }
+    return isEqual(state, light.state) ? light : { ...light, state }
+}
+
+/** Whether a light changed in a way for which a bridge is sure to send an event. */
+export function hasVisibleChange(before: Lights, after: Lights): boolean {
+    return Object.values(after).some((light) => {
+        const old = before[light.id]
+        if (!old || old === light) return false
+        if (old.reachable !== light.reachable) return true
+        return (
+            light.reachable &&
+            !light.state.isLooping &&
+            !looksLike(light.state, old.state, light.abilities.gamut)
+        )
+    })
 }
 
 // A light that faded to off reports its minimum, not the level to return to.

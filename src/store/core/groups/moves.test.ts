@@ -153,7 +153,7 @@ describe('a failed move to a new room', () => {
         const { bridge, clock, move } = await aFailingMove()
         keepFailing(bridge, 'refusal', requestTo('POST', '/scenes'))
         await move()
-        await clock.delay(2 * MINUTE)
+        await clock.delay(6 * MINUTE)
 
         expect(await writesDuring(bridge, () => clock.delay(MINUTE))).toEqual(
             [],

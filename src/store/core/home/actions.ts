@@ -9,8 +9,11 @@ interface HomeRead {
     knownGroups: KnownGroup[]
 }
 
-/** A reading of the lights and groups found a change. */
+/** A reading of the lights and groups, or an event, brought a change. */
 export const homeRead = createAction<HomeRead>('home/read')
 
-/** The bridge answered a poll, whether or not anything had changed. */
+/** The lights and groups were read, whether or not anything had changed. */
+export const readingEnded = createAction('home/readingEnded')
+
+/** The bridge answered a poll, or a ping while the event stream is open. */
 export const pollSucceeded = createAction('home/pollSucceeded')

@@ -8,7 +8,7 @@ const readsLights = requestTo('GET', '/lights')
 it.each(['http503', 'html', 'lostRequest', 'refusal'] as const)(
     'marks the lights as outdated when reading them keeps failing (%s)',
     async (fault) => {
-        const { app, bridge, clock } = await aPairedHarness()
+        const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
         keepFailing(bridge, fault, readsLights)
 
         await clock.delay(16 * SECOND)
@@ -18,7 +18,7 @@ it.each(['http503', 'html', 'lostRequest', 'refusal'] as const)(
 )
 
 it('takes the mark away with the next reading', async () => {
-    const { app, bridge, clock } = await aPairedHarness()
+    const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
     keepFailing(bridge, 'http503', readsLights)
     await clock.delay(25 * SECOND)
 

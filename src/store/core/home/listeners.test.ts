@@ -11,7 +11,7 @@ const lastSeenIn = (state: RootState) =>
 
 describe('polling', () => {
     it('shows a wall switch', async () => {
-        const { app, bridge, clock } = await aPairedHarness()
+        const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
 
         bridge.setLight('1', { on: false })
         await clock.delay(POLL_MS)
@@ -53,7 +53,7 @@ describe('polling', () => {
     })
 
     it('keeps its pace after many changes of network', async () => {
-        const { bridge, clock, phone } = await aPairedHarness()
+        const { bridge, clock, phone } = await aPairedHarness({ hasV2: false })
         for (const kind of ['none', 'wifi', 'none', 'wifi'] as const) {
             phone.network.join(kind)
             await clock.delay(100)

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { LightChange, LightChanges } from '../../../domain/lights/light'
+import type { V2Patch } from '../../../domain/v2/resource'
 
 /**
  * Says that the owner only switched or dimmed. A command alone cannot tell: "on" carries
@@ -13,10 +14,17 @@ export interface PendingChange {
     change: LightChange
 }
 
-interface IssuedCommand {
+export interface IssuedCommand {
     commandId: string
     expected: LightChanges
     intent?: Intent
+    patch?: V2Patch
+    expiresAt?: number
+}
+
+interface SettledCommand extends IssuedCommand {
+    succeeded: boolean
+    at: number
 }
 
 interface PendingState {
@@ -26,12 +34,15 @@ interface PendingState {
     lastIssued: Record<string, string>
     /** The id of the last command that ended, for each light. */
     lastSettled: Record<string, string>
+    /** When that was. */
+    settledAt: Record<string, number>
 }
 
 const initialState: PendingState = {
     byLight: {},
     lastIssued: {},
     lastSettled: {},
+    settledAt: {},
 }
 
 export const pendingSlice = createSlice({
@@ -53,14 +64,15 @@ export const pendingSlice = createSlice({
             }
         },
         commandSettled(
-            { byLight, lastSettled },
-            { payload }: PayloadAction<IssuedCommand & { succeeded: boolean }>,
+            { byLight, lastSettled, settledAt },
+            { payload }: PayloadAction<SettledCommand>,
         ) {
             for (const id of Object.keys(payload.expected)) {
                 byLight[id] = (byLight[id] ?? []).filter(
                     ({ commandId }) => commandId !== payload.commandId,
                 )
                 lastSettled[id] = payload.commandId
+                settledAt[id] = payload.at
             }
         },
     },

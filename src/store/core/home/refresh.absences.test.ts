@@ -165,6 +165,7 @@ describe('what has been missing for a long time', () => {
         const harness = await aStudy()
         harness.bridge.call('POST', '/groups', {
             name: 'Outside',
+            type: 'Zone',
             lights: ['5'],
         })
         await harness.waitForPolls()

@@ -19,7 +19,7 @@ describe('a tap', () => {
     })
 
     it('is not undone by a slower poll', async () => {
-        const { app, bridge, clock } = await aPairedHarness()
+        const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
         await new Promise<void>((resolve) => {
             bridge.failNext('slowReply', ({ path }) => {
                 resolve()
@@ -73,7 +73,7 @@ describe('a tap', () => {
 
 describe('a poll', () => {
     it('shows a wall switch', async () => {
-        const { app, bridge, clock } = await aPairedHarness()
+        const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
 
         bridge.setLight('1', { on: false })
         await clock.delay(2100)
@@ -82,7 +82,7 @@ describe('a poll', () => {
     })
 
     it('shows a wall switch that undoes a tap', async () => {
-        const { app, bridge, clock } = await aPairedHarness()
+        const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
         await app.dispatch(SWITCH_OFF)
 
         bridge.setLight('1', { on: true })
@@ -92,7 +92,7 @@ describe('a poll', () => {
     })
 
     it('drops a light that another app removed', async () => {
-        const { app, bridge, clock } = await aPairedHarness()
+        const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
 
         bridge.call('DELETE', '/lights/1')
         await clock.delay(2100)
@@ -101,7 +101,7 @@ describe('a poll', () => {
     })
 
     it('changes nothing when the home is as it was', async () => {
-        const { app, clock } = await aPairedHarness()
+        const { app, clock } = await aPairedHarness({ hasV2: false })
         const before = selectLights(app.state())
 
         await clock.delay(10_000)
@@ -110,7 +110,9 @@ describe('a poll', () => {
     })
 
     it('notices another light under an old number and name', async () => {
-        const { app, bridge, clock, phone } = await aPairedHarness()
+        const { app, bridge, clock, phone } = await aPairedHarness({
+            hasV2: false,
+        })
         const uniqueid = '02:00:00:00:00:00:00:07-0b'
         phone.lifecycle.setForeground(false)
         bridge.call('DELETE', '/lights/12')

@@ -8,7 +8,7 @@ import { forgetLongGone } from '../../../domain/userData/forgetLongGone'
 import type { AppThunk } from '../../types'
 import { retryIfBusy } from '../connection/retryIfBusy'
 import { selectReferences } from '../userData/selectors'
-import { homeRead } from './actions'
+import { homeRead, readingEnded } from './actions'
 
 /** Reads the lights and groups. It shares a mutex with edits to them, so that no old reading undoes one. */
 export function refreshHome(): AppThunk {
@@ -81,5 +81,6 @@ export function readHome(): AppThunk {
             kept.knownLights !== saved.knownLights ||
             kept.knownGroups !== saved.knownGroups
         if (hasChanged) dispatch(homeRead({ lights, ...kept }))
+        dispatch(readingEnded())
     }
 }

@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
-import { keyBy, mapValues } from 'es-toolkit'
+import { isEmptyObject, keyBy, mapValues } from 'es-toolkit'
 import type { Absence } from '../../../domain/lights/absence'
 import { inRoomOrder, type Group } from '../../../domain/lights/group'
 import {
@@ -21,7 +21,7 @@ import type { PendingChange } from './pendingSlice'
 
 const NO_LIGHTS: Lights = {}
 
-const selectConfirmedLights = (state: RootState): Lights =>
+export const selectConfirmedLights = (state: RootState): Lights =>
     state.cache.lights ?? NO_LIGHTS
 
 export const selectHasReadHome = (state: RootState): boolean =>
@@ -30,6 +30,11 @@ export const selectHasReadHome = (state: RootState): boolean =>
 /** The bridge answers, but not with its lights. Offline has a notice of its own. */
 export const selectIsOutdated = (state: RootState): boolean =>
     state.isOutdated && !selectIsReadOnly(state)
+
+export const selectIsLive = (state: RootState): boolean => state.stream.isLive
+
+export const selectAreCommandsSettled = (state: RootState): boolean =>
+    Object.values(state.pending.byLight).every(({ length }) => length === 0)
 
 const withPending = weakMapMemoize(
     (light: Light, pending: PendingChange[]): Light => ({
@@ -95,6 +100,18 @@ export const selectAbsentLights = createSelector(
     [selectKnownLights],
     (known): KnownLight[] =>
         Object.values(known).filter(({ absence }) => absence !== null),
+)
+
+export const selectHasUnconfirmedAbsence = createSelector(
+    [selectKnownLights, selectKnownGroups],
+    (lights, groups): boolean =>
+        [...Object.values(lights), ...groups].some(
+            ({ absence }) => absence?.isConfirmed === false,
+        ) ||
+        groups.some(
+            ({ absence, absentMembers }) =>
+                absence === null && !isEmptyObject(absentMembers),
+        ),
 )
 
 export const selectGroup = (

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit'
-import type { Command } from '../../../bridge/commands/command'
+import type { AnyCommand } from '../../../bridge/commands/command'
+import { planEffectEndings } from '../../../bridge/commands/patches'
 import { planAdjust, planSwitch } from '../../../bridge/commands/plans'
 import { adaptToLights } from '../../../bridge/commands/quirks'
 import type { LightChange } from '../../../domain/lights/light'
@@ -12,18 +13,23 @@ import {
     type Intent,
 } from '../home/pendingSlice'
 import { selectHome, selectLights } from '../home/selectors'
+import { selectV2Lights } from '../v2/selectors'
 import { lightSetOf } from './lightSet'
 
 /** Sends commands with an optimistic update, which is rolled back for each one that fails. */
 export function sendCommands(
-    commands: Command[],
+    commands: AnyCommand[],
     expiresAt?: number,
     intent?: Intent,
 ): AppThunk {
-    return async (dispatch, getState, { bridge, dragThrottle }) => {
+    return async (dispatch, getState, { bridge, dragThrottle, services }) => {
         dragThrottle.flush()
+        // Switching and dimming leave a light's own effect running.
+        const endings = intent
+            ? []
+            : planEffectEndings(commands, selectV2Lights(getState()))
         const adapted = adaptToLights(commands, selectLights(getState()))
-        const issued = adapted.map((command) => ({
+        const issued = [...endings, ...adapted].map((command) => ({
             ...command,
             expiresAt,
             intent,
@@ -38,11 +44,20 @@ export function sendCommands(
                     await bridge.send(command)
                     succeeded = true
                 } finally {
-                    dispatch(commandSettled({ ...command, succeeded }))
+                    dispatch(
+                        commandSettled({
+                            ...command,
+                            succeeded,
+                            at: services.clock.now(),
+                        }),
+                    )
                 }
             }),
         )
-        const failure = results.find((result) => result.status === 'rejected')
+        // An effect that could not be ended shows as running again, and fails nothing else.
+        const failure = results
+            .slice(endings.length)
+            .find((result) => result.status === 'rejected')
         if (failure) throw failure.reason
     }
 }

@@ -127,8 +127,16 @@ describe('setting up again', () => {
     it('brings back the groups that the reset took, and none that went before', async () => {
         const harness = await aStudy()
         const { bridge, clock, waitForPolls } = harness
-        bridge.call('POST', '/groups', { name: 'Outside', lights: ['5'] })
-        bridge.call('POST', '/groups', { name: 'Unwanted', lights: ['1'] })
+        bridge.call('POST', '/groups', {
+            name: 'Outside',
+            type: 'Zone',
+            lights: ['5'],
+        })
+        bridge.call('POST', '/groups', {
+            name: 'Unwanted',
+            type: 'Zone',
+            lights: ['1'],
+        })
         await waitForPolls()
         bridge.call('DELETE', '/groups/3')
         await waitForPolls()

@@ -15,13 +15,15 @@ import {
 import { SECOND } from '../../../domain/time/time'
 import { waitForState } from '../../core/async/predicates'
 import { refreshHome } from '../../core/home/refresh'
-import { selectLights } from '../../core/home/selectors'
+import {
+    selectAreCommandsSettled,
+    selectLights,
+} from '../../core/home/selectors'
 import { applyChanges } from '../../core/lights/applyChanges'
 import type { AppThunk, RootState } from '../../types'
 import { reviewRestores } from './pendingRestores'
 import { restoresUpdated } from './pendingRestoresSlice'
 import {
-    selectAreCommandsSettled,
     selectDueRestoreCount,
     selectIdleRestoreIds,
     selectPendingRestores,

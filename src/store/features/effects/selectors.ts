@@ -90,9 +90,6 @@ export function selectDueRestoreCount(state: RootState): number {
         .length
 }
 
-export const selectAreCommandsSettled = (state: RootState): boolean =>
-    Object.values(state.pending.byLight).every(({ length }) => length === 0)
-
 export function selectIsRefunded(state: RootState): boolean {
     const session = selectLiveSession(state)
     return session !== null && !selectIsOwned(state, session.effect)

@@ -8,13 +8,14 @@ import { asRestored } from '../../../domain/effects/pendingRestore'
 import type { Product } from '../../../domain/effects/product'
 import { waitForState } from '../../core/async/predicates'
 import { refreshHome } from '../../core/home/refresh'
+import { selectAreCommandsSettled } from '../../core/home/selectors'
+import { setLightEffect } from '../../core/lights/lightEffects'
 import type { AppThunk } from '../../types'
 import { effectTuned } from './effectsSlice'
 import { recordRestores } from './pendingRestores'
 import { restoreLights } from './restore'
 import { waitForRestoreScene } from './restoreScenes'
 import {
-    selectAreCommandsSettled,
     selectEffectGroup,
     selectEffectLights,
     selectIsOwned,
@@ -85,6 +86,13 @@ function endSession(errorCode: ErrorCode | null): AppThunk {
 function beginSession(effect: Product): AppThunk {
     return async (dispatch, getState, { services, persistence }) => {
         await dispatch(refreshHome())
+        // A light's own effect would hide the frames.
+        const lightIds = selectEffectLights(getState(), effect).map(
+            ({ id }) => id,
+        )
+        await dispatch(setLightEffect({ lightIds, groupIds: [] }, null)).catch(
+            ignoreAppErrors,
+        )
         // A command that ended later would count as the owner's change to the effect's lights.
         await dispatch(waitForState(selectAreCommandsSettled))
         const state = getState()

@@ -1,0 +1,51 @@
+import { groupTarget, lightTarget } from '../../../domain/lights/target'
+import { aPairedHarness } from '../../../test/harness'
+import { groupNamed } from '../../../test/presets'
+import {
+    selectOfficialAutomations,
+    switchOfficialAutomation,
+} from './automations'
+
+it('lists the official automations, and not what a switch does', async () => {
+    const { app } = await aPairedHarness()
+
+    expect(selectOfficialAutomations(app.state())).toMatchObject([
+        {
+            kind: 'wakeUp',
+            time: '06:45',
+            weekdays: [1, 2, 3, 4, 5],
+            fadeSec: 1800,
+            target: groupTarget(groupNamed(app, 'Bedroom').id),
+            enabled: true,
+        },
+        {
+            kind: 'goToSleep',
+            time: '22:45',
+            target: lightTarget('8'),
+            enabled: false,
+        },
+        { kind: 'timer', durationSec: 420 },
+        { kind: 'other', name: 'Coming home', canSwitch: true },
+    ])
+})
+
+it('switches one off on the bridge', async () => {
+    const { app, bridge } = await aPairedHarness()
+    const [wakeUp] = selectOfficialAutomations(app.state())
+
+    await app.dispatch(switchOfficialAutomation(wakeUp?.id ?? '', false))
+
+    expect(bridge.v2().behaviors.wakeUp?.enabled).toBe(false)
+})
+
+it('shows one that the official app has switched off', async () => {
+    const { app, bridge, clock } = await aPairedHarness()
+
+    bridge.putV2('behavior_instance', 'wakeUp', { enabled: false })
+    await clock.delay(10)
+
+    expect(selectOfficialAutomations(app.state())[0]).toMatchObject({
+        time: '06:45',
+        enabled: false,
+    })
+})
