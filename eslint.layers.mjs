@@ -18,6 +18,7 @@ const ORDER = {
     'src/screens': [],
     'src/components': [
         'form',
+        'sleepTimer',
         'tiles',
         'light',
         'screen',

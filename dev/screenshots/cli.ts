@@ -12,6 +12,7 @@ import type { FakeHome } from '../fake-bridge/wire'
 import { startExpo } from '../scripts/expo'
 import { launchChromium } from './chromium'
 import { createStage, type Tour } from './stage'
+import { anyHome } from './tours/anyHome'
 import { away } from './tours/away'
 import { bridgeChange } from './tours/bridgeChange'
 import { effects } from './tours/effects'
@@ -30,6 +31,7 @@ import { setup } from './tours/setup'
 const TOURS = {
     setup,
     lights,
+    anyHome,
     groups,
     presets,
     schedules,

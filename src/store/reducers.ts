@@ -18,6 +18,7 @@ import type { Documents } from './core/persistence/document'
 import { storageSlice } from './core/persistence/storageSlice'
 import { phoneSlice } from './core/preferences/phoneSlice'
 import { preferencesSlice } from './core/preferences/preferencesSlice'
+import { recentColorsSlice } from './core/preferences/recentColorsSlice'
 import { userDataSlice } from './core/userData/userDataSlice'
 import { v2Slice } from './core/v2/v2Slice'
 import { effectsSlice } from './features/effects/effectsSlice'
@@ -46,6 +47,7 @@ const savedReducer = combineReducers({
     scheduleRuns: scheduleRunsSlice.reducer,
     recentPresetIds: recentPresetsSlice.reducer,
     preferences: preferencesSlice.reducer,
+    recentColors: recentColorsSlice.reducer,
     presence: presenceSlice.reducer,
     geofenceRegistration: registrationSlice.reducer,
     pendingSunLocation: sunLocationSlice.reducer,

@@ -16,6 +16,10 @@ export async function tapLabel(label: Name) {
     await userEvent.press(await screen.findByLabelText(label))
 }
 
+export async function tick(name: Name) {
+    await userEvent.press(await screen.findByRole('checkbox', { name }))
+}
+
 let doubleTapCount = 0
 
 /** Two quick taps on one spot. `findNext` waits for what the first puts under the finger. */

@@ -15,8 +15,9 @@ export const groups: Tour = async ({
 
     await press('Living room')
     await shoot('group')
-    await scrollTo(t('presets.title'))
-    await shoot('group-scenes')
+    await scrollTo(t('groups.members'))
+    await shoot('group-end')
+    await press(t('groups.members'))
     await press('Counter')
     await see(t('groups.move'))
     await shoot('group-move')

@@ -5,9 +5,10 @@ export const lights: Tour = async (stage) => {
     await pairAndImport()
     await shoot('lights')
 
+    await roomActions(stage)
     await colorLight(stage)
-    await newLight(stage)
     await lowerList(stage)
+    await newLight(stage)
 
     bridge.switches.unreachable = true
     await see(t('connection.find'))
@@ -26,14 +27,36 @@ export const lights: Tour = async (stage) => {
     await shoot('drawer')
 }
 
+async function roomActions({ t, press, shoot }: Stage): Promise<void> {
+    await press(t('schedules.sleep.titleFor', { name: 'Living room' }))
+    await press(t('schedules.sleep.choice.off', { minutes: 30 }))
+    await shoot('lights-sleep-timer')
+    await press(t('lights.allOff'))
+    await shoot('lights-all-off')
+    await press(t('lights.undo'))
+
+    await press(t('lights.order'))
+    await shoot('room-order')
+    await press(t('common.back'))
+}
+
 async function colorLight({
     t,
+    page,
     press,
     see,
     scrollTo,
     shoot,
 }: Stage): Promise<void> {
     await press(t('lights.percent', { percent: 72 }))
+    await page
+        .getByLabel(t('controls.wheel'))
+        .click({ position: { x: 170, y: 60 } })
+    await page
+        .getByRole('button', { name: /%/ })
+        .filter({ visible: true })
+        .first()
+        .waitFor()
     await shoot('light-color')
     await press(t('controls.white'))
     await scrollTo(t('light.remove'))

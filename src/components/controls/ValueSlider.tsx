@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider'
+import { colord } from 'colord'
 import { clamp } from 'es-toolkit'
 import type { ReactElement, ReactNode } from 'react'
 import {
@@ -25,6 +26,8 @@ export interface ValueSliderProps {
     disabled?: boolean
     /** "bare" draws no track, for a slider that lies on a picture. */
     variant?: 'active' | 'idle' | 'bare'
+    /** For a slider that lies on a light's colour. */
+    color?: string
     onChange: (value: number) => void
 }
 
@@ -32,6 +35,7 @@ export function ValueSlider({
     step = 1,
     disabled = false,
     variant = 'active',
+    color,
     onChange,
     ...scale
 }: Readonly<ValueSliderProps>): ReactElement {
@@ -39,8 +43,16 @@ export function ValueSlider({
     // The native thumb is reset only when `value` changes. Passing the dragged value
     // makes it change, so the thumb jumps back after a drag that the bridge refused.
     const { dragged, grab, move, release } = useDrag<number>(disabled)
-    const tint =
+    const themeTint =
         variant === 'idle' || disabled ? colors.outline : colors.primary
+    const tint = color
+        ? colord(color)
+              .alpha(disabled ? 0.4 : 1)
+              .toRgbString()
+        : themeTint
+    const restTint = color
+        ? colord(color).alpha(0.25).toRgbString()
+        : colors.outlineVariant
 
     return (
         <Adjustable
@@ -65,7 +77,7 @@ export function ValueSlider({
                     variant === 'bare' ? 'transparent' : tint
                 }
                 maximumTrackTintColor={
-                    variant === 'bare' ? 'transparent' : colors.outlineVariant
+                    variant === 'bare' ? 'transparent' : restTint
                 }
                 style={styles.slider}
                 onSlidingStart={grab}
@@ -80,7 +92,7 @@ export function ValueSlider({
 }
 
 interface AdjustableProps extends Required<
-    Omit<ValueSliderProps, 'variant' | 'onChange'>
+    Omit<ValueSliderProps, 'variant' | 'color' | 'onChange'>
 > {
     onValueChange: (value: number) => void
     children: ReactNode

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
-import { GUTTER } from '../../context/theme'
+import { GAP, GUTTER } from '../../context/theme'
 import { singleTap } from '../../hooks/singleTap'
 import { Muted } from './Muted'
 
 interface Props {
     title: string
     isProminent?: boolean
+    isDense?: boolean
     detail?: string
     /** Shown under the detail. */
     note?: ReactNode
@@ -18,6 +19,7 @@ interface Props {
     /** Controls at the end. They stay outside that area, so that a screen reader reaches them. */
     controls?: ReactNode
     isSelected?: boolean
+    isExpanded?: boolean
     disabled?: boolean
     style?: StyleProp<ViewStyle>
     onPress?: () => void
@@ -27,12 +29,14 @@ interface Props {
 export function Row({
     title,
     isProminent = false,
+    isDense = false,
     detail,
     note,
     leading,
     trailing,
     controls,
     isSelected,
+    isExpanded,
     disabled,
     style,
     onPress,
@@ -43,6 +47,7 @@ export function Row({
         <View
             style={[
                 styles.content,
+                isDense && styles.dense,
                 controls !== undefined && styles.beforeControls,
                 disabled && styles.disabled,
             ]}
@@ -73,6 +78,7 @@ export function Row({
                 <TouchableRipple
                     role="button"
                     aria-selected={isSelected}
+                    aria-expanded={isExpanded}
                     disabled={disabled}
                     style={styles.fill}
                     onPress={singleTap(onPress)}
@@ -103,6 +109,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         paddingVertical: 10,
     },
+    dense: { gap: GAP, paddingLeft: GAP, paddingVertical: 4 },
     beforeControls: { paddingRight: 4 },
     controls: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
     disabled: { opacity: 0.55 },

@@ -12,25 +12,11 @@ import Svg, {
     Stop,
 } from 'react-native-svg'
 import { useDrag } from '../../hooks/useDrag'
+import { describeHue, HUE_STEP } from './describeColor'
 import { colorAt, pointAt, pointOf, type Point } from './wheelGeometry'
 
 const THUMB_SIZE = 34
 const WEDGE_DEGREES = 2
-const HUE_NAMES = [
-    'red',
-    'orange',
-    'yellow',
-    'lime',
-    'green',
-    'mint',
-    'cyan',
-    'azure',
-    'blue',
-    'violet',
-    'magenta',
-    'pink',
-] as const
-const HUE_STEP = 360 / HUE_NAMES.length
 const SATURATION_STEP = 20
 
 /** What each action of a screen reader adds to hue and saturation. */
@@ -98,12 +84,7 @@ export function ColorWheel({
                 accessibilityRole="adjustable"
                 aria-label={t('controls.wheel')}
                 aria-disabled={disabled}
-                aria-valuetext={t('controls.wheelValue', {
-                    hue: t(
-                        `controls.hue.${HUE_NAMES[Math.round(h / HUE_STEP)] ?? 'red'}`,
-                    ),
-                    saturation: s,
-                })}
+                aria-valuetext={describeHue(shown, t)}
                 accessibilityActions={[
                     { name: 'increment' },
                     { name: 'decrement' },

@@ -1,7 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient'
+import { colord } from 'colord'
+import { meanBy } from 'es-toolkit'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Icon, useTheme } from 'react-native-paper'
+import { FadingGradient } from './FadingGradient'
 
 interface Props {
     /** The colours of the lights that are on. With none, the swatch is grey. */
@@ -10,8 +12,11 @@ interface Props {
     size?: number
 }
 
-/** Dark in both themes, since it lies on a light's colour. */
-const ICON_ON_LIGHT = 'rgba(33, 20, 8, 0.78)'
+/** The same in both themes, since it lies on a light's colour. */
+function iconColorOn(colors: string[]): string {
+    const brightness = meanBy(colors, (color) => colord(color).brightness())
+    return brightness < 0.45 ? 'white' : 'rgba(33, 20, 8, 0.78)'
+}
 
 /** A dot in the colours of a light, a group or a preset. */
 export function Swatch({
@@ -20,16 +25,11 @@ export function Swatch({
     size = 40,
 }: Readonly<Props>): ReactElement {
     const theme = useTheme()
-    const [first = theme.colors.surfaceVariant, second = first, ...rest] =
-        colors
     const isLit = colors.length > 0
     const shownIcon = icon ?? (isLit ? undefined : 'power')
 
     return (
-        <LinearGradient
-            colors={[first, second, ...rest]}
-            start={{ x: 0.1, y: 0.1 }}
-            end={{ x: 0.9, y: 0.9 }}
+        <View
             style={[
                 styles.swatch,
                 {
@@ -40,16 +40,21 @@ export function Swatch({
                 },
             ]}
         >
+            <FadingGradient
+                colors={isLit ? colors : [theme.colors.surfaceVariant]}
+            />
             {shownIcon !== undefined && (
                 <Icon
                     source={shownIcon}
                     size={size * 0.55}
                     color={
-                        isLit ? ICON_ON_LIGHT : theme.colors.onSurfaceVariant
+                        isLit
+                            ? iconColorOn(colors)
+                            : theme.colors.onSurfaceVariant
                     }
                 />
             )}
-        </LinearGradient>
+        </View>
     )
 }
 

@@ -7,6 +7,7 @@ import { TOUCH_SIZE } from '../../context/theme'
 import type { CtRange } from '../../domain/lights/light'
 import { Muted } from '../layout/Muted'
 import { ValueSlider } from '../controls/ValueSlider'
+import { describeWhite } from './describeColor'
 import { screenColor } from './screenColor'
 
 interface Props {
@@ -46,11 +47,7 @@ export function WarmthSlider({
                     min={min}
                     max={max}
                     disabled={disabled}
-                    describe={(value) =>
-                        t('controls.kelvin', {
-                            kelvin: Math.round(1e4 / mirror(value)) * 100,
-                        })
-                    }
+                    describe={(value) => describeWhite(mirror(value), t)}
                     onChange={(value) => {
                         onChange(mirror(value))
                     }}

@@ -59,3 +59,7 @@ export function combinedState(lights: Light[]): LightState {
         bri: Math.round(meanBy(states, ({ bri }) => bri ?? MAX_BRI)),
     }
 }
+
+export function canChangeColor({ ct, gamut }: Abilities): boolean {
+    return ct !== null || gamut !== null
+}

@@ -13,6 +13,8 @@ import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
+import { sortByName } from '../../components/light/sortedByName'
+import { useSaveGroup } from '../../components/light/useSaveGroup'
 import { GoneScreen } from '../../components/screen/GoneScreen'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
@@ -25,13 +27,6 @@ import { requireBridge } from '../../store/core/connection/selectors'
 import { selectGroup, selectLayout } from '../../store/core/home/selectors'
 import { KindField } from './KindField'
 import { RoomClassField } from './RoomClassField'
-import { useSaveGroup } from './useSaveGroup'
-
-const NEW_GROUP: Omit<GroupDraft, 'kind'> = {
-    name: '',
-    roomClass: 'Other',
-    lightIds: [],
-}
 
 const lightIdsRule = array(string().required()).required()
 
@@ -50,7 +45,11 @@ const emptyRoomSchema: ObjectSchema<GroupDraft> = schema.shape({
 export function GroupEditorScreen(): ReactElement {
     const { t } = useTranslation()
     const saveGroup = useSaveGroup()
-    const { id = null } = useLocalSearchParams<{ id?: string }>()
+    const { id = null, roomFor } = useLocalSearchParams<{
+        id?: string
+        /** The light for which a new room is made. */
+        roomFor?: string
+    }>()
     const group = useAppSelector((state) => selectGroup(state, id))
     const layout = useAppSelector(selectLayout)
     const bridge = useAppSelector(requireBridge)
@@ -60,8 +59,10 @@ export function GroupEditorScreen(): ReactElement {
             shown?.lightIds.length === 0 ? emptyRoomSchema : schema,
         ),
         defaultValues: shown ?? {
-            ...NEW_GROUP,
-            kind: defaultGroupKind(bridge),
+            name: '',
+            roomClass: 'Other',
+            kind: roomFor ? 'room' : defaultGroupKind(bridge),
+            lightIds: roomFor ? [roomFor] : [],
         },
     })
     const name = useField(form, 'name')
@@ -92,7 +93,7 @@ export function GroupEditorScreen(): ReactElement {
                     <FieldError errorCode={lightIds.errorCode} />
                     <Panel>
                         <Checklist
-                            items={lightItems(layout)}
+                            items={sortByName(lightItems(layout))}
                             value={lightIds.value}
                             onChange={lightIds.onChange}
                         />

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { tapLabel, tapText, typeInto } from '../../test/gestures'
+import { slideTo, tapLabel, tapText, tick, typeInto } from '../../test/gestures'
 import { groupNamed } from '../../test/presets'
 import { aPairedInstall } from '../../test/wholeApp'
 import { requestTo } from '../../test/harness'
@@ -31,28 +31,53 @@ it('applies a ready-made look to the room', async () => {
     })
 })
 
+it('shows a saved preset as a tile of the room', async () => {
+    await openBedroom()
+
+    await tapText('Save as preset')
+    await typeInto('Name', 'Lights out')
+    await tapText('Save')
+
+    expect(
+        await screen.findByRole('button', { name: /^Lights out/ }),
+    ).toBeOnTheScreen()
+})
+
+it('lists the room’s own lights with their controls, and folds the members', async () => {
+    const bridge = await openBedroom()
+
+    await slideTo('Wardrobe brightness', 50)
+
+    await waitFor(() => {
+        expect(bridge.light('9')).toMatchObject({ on: true, bri: 50 })
+    })
+    expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen()
+})
+
 it('leaves a light in its old room when the move is refused halfway', async () => {
     const bridge = await openBedroom()
     bridge.failNext('refusal', requestTo('PUT', '/groups/3'))
+    await tapText('Members')
 
-    await tapLabel('Counter')
+    await tick('Counter')
     await tapText('Move')
 
     await screen.findByText('The bridge refused the change.')
     expect(bridge.groups()[2]?.lights).toContain('5')
-    expect(screen.getByLabelText('Counter')).not.toBeChecked()
+    expect(screen.getByRole('checkbox', { name: 'Counter' })).not.toBeChecked()
 })
 
 it('asks before a light leaves the room’s scenes', async () => {
     const bridge = await openBedroom()
+    await tapText('Members')
 
-    await tapLabel('Wardrobe')
+    await tick('Wardrobe')
     await tapText('Take out')
 
     await waitFor(() => {
         expect(bridge.groups()[3]?.lights).toEqual(['8'])
     })
-    expect(screen.getByLabelText('Wardrobe')).not.toBeChecked()
+    expect(screen.getByRole('checkbox', { name: 'Wardrobe' })).not.toBeChecked()
 })
 
 it('renames a room that has no lights', async () => {
@@ -87,9 +112,10 @@ it('shows and saves every tick while the bridge is slow', async () => {
     const { app, bridge, openApp } = await aPairedInstall()
     await openApp(`/group?id=${groupNamed(app, 'Downstairs').id}`)
     bridge.failNext('slowReply', requestTo('PUT', '/groups/5'))
+    await tapText('Members')
 
     for (const name of ['Bedside', 'Wardrobe', 'Entrance', 'Stairs', 'Balcony'])
-        await tapLabel(name)
+        await tick(name)
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(12)
     await waitFor(() => {

@@ -6,25 +6,34 @@ import { StatusNotices } from '../../components/connection/StatusNotices'
 import { AppIconButton } from '../../components/controls/AppIconButton'
 import { DeleteButton } from '../../components/controls/DeleteButton'
 import { Heading } from '../../components/layout/Heading'
+import { HeadingRow } from '../../components/layout/HeadingRow'
+import { Panel } from '../../components/layout/Panel'
 import { groupIcon } from '../../components/light/icons'
-import { LiveControls } from '../../components/light/LiveControls'
+import { useLiveLights } from '../../components/light/useLiveLights'
+import { LiveColorControls } from '../../components/lightCards/LiveColorControls'
+import { PowerCard } from '../../components/lightCards/PowerCard'
+import { SaveAsPresetButton } from '../../components/lightCards/SaveAsPresetButton'
+import { SleepTimerPanel } from '../../components/lightCards/SleepTimer'
 import { GoneScreen } from '../../components/screen/GoneScreen'
 import { Screen } from '../../components/screen/Screen'
 import { TileGrid } from '../../components/tiles/TileGrid'
 import { useAppSelector } from '../../context/RuntimeProvider'
+import { canChangeColor } from '../../domain/lights/lightSet'
 import { groupTarget } from '../../domain/lights/target'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { removeGroup } from '../../store/core/groups/manage'
-import { selectGroups } from '../../store/core/home/selectors'
+import { selectGroup } from '../../store/core/home/selectors'
+import { GroupLights } from './GroupLights'
 import { Members } from './Members'
 
 export function GroupScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     const { id } = useLocalSearchParams<{ id: string }>()
-    const groups = useAppSelector(selectGroups)
+    const group = useAppSelector((state) => selectGroup(state, id))
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const group = groups.find((candidate) => candidate.id === id)
+    const target = groupTarget(id)
+    const live = useLiveLights(target)
     if (!group) return <GoneScreen />
 
     return (
@@ -43,13 +52,31 @@ export function GroupScreen(): ReactElement {
         >
             <StatusNotices />
             <RetryNotice />
-            <LiveControls
+            <PowerCard
                 name={group.name}
                 icon={groupIcon(group)}
-                target={groupTarget(id)}
+                live={live}
+                hasBrightness={live.abilities.dims}
             />
-            <Heading>{t('presets.title')}</Heading>
-            <TileGrid groupId={id} />
+            {live.lights.length > 0 && (
+                <>
+                    <HeadingRow title={t('presets.title')}>
+                        <SaveAsPresetButton target={target} />
+                    </HeadingRow>
+                    <TileGrid groupId={id} />
+                    <SleepTimerPanel target={target} />
+                    <Heading>{t('lights.title')}</Heading>
+                    <GroupLights group={group} />
+                </>
+            )}
+            {canChangeColor(live.abilities) && (
+                <>
+                    <Heading>{t('groups.color')}</Heading>
+                    <Panel padded>
+                        <LiveColorControls live={live} />
+                    </Panel>
+                </>
+            )}
             <Members group={group} disabled={isReadOnly} />
             {group.kind !== 'fixed' && (
                 <DeleteButton

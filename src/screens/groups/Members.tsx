@@ -1,11 +1,14 @@
 import { partition, without } from 'es-toolkit'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Icon } from 'react-native-paper'
 import { Checklist } from '../../components/form/Checklist'
 import { lightItems } from '../../components/form/choices'
-import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
+import { Row } from '../../components/layout/Row'
+import { sortByName } from '../../components/light/sortedByName'
+import { useSaveGroup } from '../../components/light/useSaveGroup'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
     mergeDrafts,
@@ -13,7 +16,6 @@ import {
     type GroupDraft,
 } from '../../domain/lights/group'
 import { selectLayout } from '../../store/core/home/selectors'
-import { useSaveGroup } from './useSaveGroup'
 
 interface Tick {
     shown: Group
@@ -27,6 +29,9 @@ export function Members({
 }: Readonly<{ group: Group; disabled: boolean }>): ReactElement {
     const { t } = useTranslation()
     const save = useSaveGroup()
+    const [wasOpened, setWasOpened] = useState(false)
+    // An empty group has nothing else to show.
+    const isOpen = wasOpened || group.lightIds.length === 0
     const [pending, setPending] = useState<Tick[]>([])
     const { lightIds: tickedIds } = pending.reduce<GroupDraft>(
         (current, { shown, edited }) => mergeDrafts(shown, edited, current),
@@ -37,7 +42,7 @@ export function Members({
     // is ticked.
     const [initialIds] = useState(group.lightIds)
     const [members, others] = partition(
-        lightItems(useAppSelector(selectLayout)),
+        sortByName(lightItems(useAppSelector(selectLayout))),
         ({ id }) => initialIds.includes(id),
     )
 
@@ -46,23 +51,41 @@ export function Members({
             shown: { ...group, lightIds: tickedIds },
             edited: { ...group, lightIds },
         }
+        setWasOpened(true)
         setPending((ticks) => [...ticks, tick])
         await save(tick.edited, tick.shown)
         setPending((ticks) => without(ticks, tick))
     }
 
     return (
-        <>
-            <Heading>{t('lights.title')}</Heading>
-            {isFixed && <Muted>{t('errorCode.fixedGroup')}</Muted>}
-            <Panel>
+        <Panel>
+            <Row
+                title={t('groups.members')}
+                detail={t('lights.count', { count: tickedIds.length })}
+                note={
+                    isOpen &&
+                    isFixed && <Muted>{t('errorCode.fixedGroup')}</Muted>
+                }
+                leading="format-list-checks"
+                trailing={
+                    <Icon
+                        source={isOpen ? 'chevron-up' : 'chevron-down'}
+                        size={24}
+                    />
+                }
+                isExpanded={isOpen}
+                onPress={() => {
+                    setWasOpened(!isOpen)
+                }}
+            />
+            {isOpen && (
                 <Checklist
                     items={isFixed ? members : [...members, ...others]}
                     value={tickedIds}
                     disabled={disabled || isFixed}
                     onChange={(lightIds) => void change(lightIds)}
                 />
-            </Panel>
-        </>
+            )}
+        </Panel>
     )
 }

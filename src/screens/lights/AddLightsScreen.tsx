@@ -23,6 +23,7 @@ import { parseSerials } from '../../domain/lights/serials'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { selectLayout } from '../../store/core/home/selectors'
 import { LIGHT_SEARCH_MS } from '../../store/core/lights/search'
+import { RoomRow } from './RoomRow'
 import { useLightSearch } from './useLightSearch'
 
 const schema = object({
@@ -90,19 +91,23 @@ export function AddLightsScreen(): ReactElement {
                 </>
             )}
             {found.length > 0 && <Heading>{t('light.found')}</Heading>}
-            <Panel>
-                {found.map(({ id, name }) => (
+            {found.map((light) => (
+                <Panel key={light.id}>
                     <Row
-                        key={id}
-                        title={name}
+                        isProminent
+                        title={light.name}
                         detail={t('light.foundHint')}
                         leading="lightbulb-outline"
                         onPress={() => {
-                            router.push({ pathname: '/light', params: { id } })
+                            router.push({
+                                pathname: '/light',
+                                params: { id: light.id },
+                            })
                         }}
                     />
-                ))}
-            </Panel>
+                    <RoomRow light={light} />
+                </Panel>
+            ))}
         </Screen>
     )
 }

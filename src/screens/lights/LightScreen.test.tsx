@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { aFakeLight, homeOf } from '../../../dev/fake-bridge/homes'
-import { slideTo } from '../../test/gestures'
+import { saveSchedule } from '../../store/features/schedules/manage'
+import { switchingOff } from '../../test/backup'
+import { anAlarm } from '../../test/builders'
+import { flipSwitch, slideTo, tapLabel, tapText } from '../../test/gestures'
 import { dragWheel, perform } from '../../test/lightGestures'
+import { atTime, aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
+import { litNames } from '../../test/study'
 import { aPairedInstall } from '../../test/wholeApp'
 
 const findControl = (name: string) => screen.findByRole('adjustable', { name })
@@ -9,8 +14,8 @@ const findControl = (name: string) => screen.findByRole('adjustable', { name })
 it.each([
     ['a plug', '4', []],
     ['a plain light', '7', ['Brightness']],
-    ['a white light', '5', ['Brightness', 'Colour temperature']],
-    ['a colour light', '3', ['Brightness', 'Colour wheel']],
+    ['a white light', '5', ['Colour temperature', 'Brightness']],
+    ['a colour light', '3', ['Colour wheel', 'Brightness']],
 ])('offers %s only what it can do', async (_, id, expected) => {
     const { openApp } = await aPairedInstall()
 
@@ -46,6 +51,60 @@ it('ends the warm side of the track at the warmest white of the light', async ()
 
     await waitFor(() => {
         expect(bridge.light('5').ct).toBe(454)
+    })
+})
+
+it('offers the colour at which a drag ended to another light', async () => {
+    const { bridge, openApp, quitApp } = await aPairedInstall()
+    await openApp('/light?id=3')
+    await dragWheel({ x: 0, y: 140 }, { x: 280, y: 140 })
+    await quitApp()
+    await openApp('/light?id=8')
+
+    await tapLabel(/saturated$/)
+
+    await waitFor(() => {
+        expect(bridge.light('8').xy).toEqual([
+            expect.closeTo(0.64),
+            expect.closeTo(0.33),
+        ])
+    })
+})
+
+it('lists just the schedules that act on the light', async () => {
+    const { app, openApp } = await aPairedInstall()
+    const other = anAlarm({
+        id: 'other',
+        ...atTime('09:00'),
+        action: switchingOff(['1']),
+    })
+    await editAndSync(
+        app,
+        saveSunrise(),
+        saveSchedule(aWakeUp()),
+        saveSchedule(other),
+    )
+
+    await openApp('/light?id=9')
+
+    expect(await screen.findByText('Alarm 07:00')).toBeOnTheScreen()
+    expect(screen.queryByText('Alarm 09:00')).not.toBeOnTheScreen()
+})
+
+it('leaves a light out of All off, and says so', async () => {
+    const { bridge, openApp } = await aPairedInstall()
+    await openApp()
+    await tapText('Counter')
+
+    await flipSwitch('Leave out of “All off”')
+    await tapLabel('Back')
+    await tapText('All off')
+
+    expect(
+        await screen.findByText('All lights are off, except Counter.'),
+    ).toBeOnTheScreen()
+    await waitFor(() => {
+        expect(litNames(bridge)).toEqual(['Counter'])
     })
 })
 

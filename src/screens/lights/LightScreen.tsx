@@ -1,27 +1,37 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppIconButton } from '../../components/controls/AppIconButton'
 import { StatusNotices } from '../../components/connection/StatusNotices'
-import { GoneScreen } from '../../components/screen/GoneScreen'
+import { AppIconButton } from '../../components/controls/AppIconButton'
 import { Notice } from '../../components/controls/Notice'
-import { Screen } from '../../components/screen/Screen'
+import { Panel } from '../../components/layout/Panel'
+import { BrightnessSlider } from '../../components/light/BrightnessSlider'
 import { lightIcon } from '../../components/light/icons'
-import { LiveControls } from '../../components/light/LiveControls'
-import { useAppSelector } from '../../context/RuntimeProvider'
+import { useLiveLights } from '../../components/light/useLiveLights'
+import { LiveColorControls } from '../../components/lightCards/LiveColorControls'
+import { PowerCard } from '../../components/lightCards/PowerCard'
+import { SaveAsPresetButton } from '../../components/lightCards/SaveAsPresetButton'
+import { SleepTimerPanel } from '../../components/lightCards/SleepTimer'
+import { GoneScreen } from '../../components/screen/GoneScreen'
+import { Screen } from '../../components/screen/Screen'
+import { canChangeColor } from '../../domain/lights/lightSet'
 import { lightTarget } from '../../domain/lights/target'
-import { selectIsReadOnly } from '../../store/core/connection/selectors'
-import { selectLight } from '../../store/core/home/selectors'
+import { LightSchedules } from './LightSchedules'
 import { LightSettings } from './LightSettings'
 
 export function LightScreen(): ReactElement {
     const { t } = useTranslation()
     const router = useRouter()
     const { id } = useLocalSearchParams<{ id: string }>()
-    const light = useAppSelector((state) => selectLight(state, id))
-    const isReadOnly = useAppSelector(selectIsReadOnly)
+    const target = lightTarget(id)
+    const live = useLiveLights(target)
+    const {
+        lights: [light],
+        isReadOnly,
+    } = live
     if (!light) return <GoneScreen />
 
+    const hasColorControls = canChangeColor(light.abilities)
     return (
         <Screen
             title={light.name}
@@ -41,11 +51,25 @@ export function LightScreen(): ReactElement {
         >
             <StatusNotices />
             {!light.reachable && <Notice text={t('light.unreachable')} />}
-            <LiveControls
+            <PowerCard
                 name={light.name}
                 icon={lightIcon(light)}
-                target={lightTarget(id)}
+                live={live}
+                hasBrightness={light.abilities.dims && !hasColorControls}
             />
+            {hasColorControls && (
+                <Panel padded>
+                    <LiveColorControls live={live} />
+                    <BrightnessSlider
+                        state={live.state}
+                        disabled={isReadOnly}
+                        onChange={live.adjust}
+                    />
+                </Panel>
+            )}
+            <SleepTimerPanel target={target} />
+            <SaveAsPresetButton target={target} mode="contained-tonal" />
+            <LightSchedules lightId={id} />
             <LightSettings light={light} disabled={isReadOnly} />
         </Screen>
     )

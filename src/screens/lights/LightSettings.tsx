@@ -6,6 +6,7 @@ import {
     DeleteButton,
     type DeleteQuestion,
 } from '../../components/controls/DeleteButton'
+import { Toggle } from '../../components/controls/Toggle'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
@@ -29,7 +30,10 @@ import {
     selectCanRemoveLights,
     setPowerOn,
 } from '../../store/core/lights/manage'
+import { selectExemptLightIds } from '../../store/core/userData/selectors'
+import { setExempt } from '../../store/features/overview/allOff'
 import type { AppThunk } from '../../store/types'
+import { RoomRow } from './RoomRow'
 
 export function LightSettings({
     light,
@@ -40,6 +44,7 @@ export function LightSettings({
     const powerOnDialog = useDisclosure()
     const { id, name, powerOn, maker, model, firmware } = light
     const canRemove = useAppSelector(selectCanRemoveLights)
+    const isExempt = useAppSelector(selectExemptLightIds).includes(id)
     const describe = useDescribeConsequences()
     const isPlug = !light.abilities.dims
     const labelOf = (mode: PowerOnMode | null): string =>
@@ -69,6 +74,19 @@ export function LightSettings({
         <>
             <Heading>{t('light.title')}</Heading>
             <Panel>
+                <RoomRow light={light} />
+                <Row
+                    title={t('light.exempt')}
+                    detail={t('light.exemptHelp')}
+                    leading="shield-outline"
+                    controls={
+                        <Toggle
+                            name={t('light.exempt')}
+                            value={isExempt}
+                            onChange={(value) => void run(setExempt(id, value))}
+                        />
+                    }
+                />
                 <Row
                     title={t('light.blink')}
                     leading="flare"

@@ -1,28 +1,26 @@
-import { FlashList } from '@shopify/flash-list'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useRouter } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator } from 'react-native-paper'
+import { Searchbar } from 'react-native-paper'
+import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
 import { ListCell } from '../../components/layout/ListCell'
-import { Placeholder } from '../../components/layout/Placeholder'
 import { PlayingEffectNotice } from '../../components/light/PlayingEffectNotice'
+import { LightRow } from '../../components/lightCards/LightRow'
 import { TabScreen } from '../../components/screen/TabScreen'
 import { useRefreshControl } from '../../components/screen/useRefreshControl'
-import { RetryNotice } from '../../components/connection/RetryNotice'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
-import {
-    selectHasReadHome,
-    selectLayout,
-} from '../../store/core/home/selectors'
-import { GroupRow } from './GroupRow'
-import { LightRow } from './LightRow'
+import { selectLayout } from '../../store/core/home/selectors'
+import { selectCollapsedRoomIds } from '../../store/features/overview/rooms'
+import { EmptyList } from './EmptyList'
+import { GroupCard } from './GroupCard'
 import { listItems, type ListItem } from './listItems'
-import { SummaryCard } from './SummaryCard'
+import { Overview } from './Overview'
 
 export function LightsScreen(): ReactElement {
     const { t } = useTranslation()
@@ -30,10 +28,16 @@ export function LightsScreen(): ReactElement {
     const refreshControl = useRefreshControl()
     const layout = useAppSelector(selectLayout)
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const collapsedIds = useAppSelector(
-        (state) => state.saved.preferences.collapsedRoomIds,
-    )
+    const collapsedIds = useAppSelector(selectCollapsedRoomIds)
+    const list = useRef<FlashListRef<ListItem>>(null)
+    // Null while the search field is closed.
+    const [search, setSearch] = useState<string | null>(null)
     const hasLights = Object.keys(layout.lights).length > 0
+
+    function changeSearch(text: string | null): void {
+        setSearch(text)
+        list.current?.scrollToOffset({ offset: 0, animated: false })
+    }
 
     return (
         <TabScreen
@@ -46,12 +50,37 @@ export function LightsScreen(): ReactElement {
                 },
             }}
         >
+            {search !== null && (
+                <Searchbar
+                    autoFocus
+                    value={search}
+                    icon="arrow-left"
+                    placeholder={t('lights.searchHint')}
+                    accessibilityLabel={t('lights.searchHint')}
+                    searchAccessibilityLabel={t('lights.closeSearch')}
+                    clearAccessibilityLabel={t('presets.clearSearch')}
+                    autoCorrect={false}
+                    style={styles.search}
+                    onChangeText={changeSearch}
+                    onIconPress={() => {
+                        changeSearch(null)
+                    }}
+                />
+            )}
             <FlashList
-                data={hasLights ? listItems(layout, collapsedIds) : []}
+                ref={list}
+                data={
+                    hasLights
+                        ? listItems(layout, collapsedIds, search ?? '')
+                        : []
+                }
                 keyExtractor={({ key }) => key}
                 getItemType={({ type }) => type}
                 CellRendererComponent={ListCell}
-                renderItem={({ item }) => <Item item={item} />}
+                // Without the key, a recycled row would carry a drag or a fade over to other lights.
+                renderItem={({ item }) => <Item key={item.key} item={item} />}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
                 refreshControl={refreshControl}
                 // A banner that appears must push the list down, not hide above it.
                 maintainVisibleContentPosition={{ disabled: true }}
@@ -61,9 +90,16 @@ export function LightsScreen(): ReactElement {
                         <StatusNotices />
                         <RetryNotice />
                         <PlayingEffectNotice />
-                        {hasLights ? <SummaryCard /> : <NoLights />}
+                        {hasLights && search === null && (
+                            <Overview
+                                onSearch={() => {
+                                    changeSearch('')
+                                }}
+                            />
+                        )}
                     </View>
                 }
+                ListEmptyComponent={<EmptyList hasLights={hasLights} />}
             />
         </TabScreen>
     )
@@ -80,10 +116,9 @@ function Item({ item }: Readonly<{ item: ListItem }>): ReactElement {
             )
         case 'group':
             return (
-                <GroupRow
+                <GroupCard
                     group={item.group}
                     isCollapsed={item.isCollapsed}
-                    isFirst={item.isFirst}
                     isLast={item.isLast}
                 />
             )
@@ -98,29 +133,8 @@ function Item({ item }: Readonly<{ item: ListItem }>): ReactElement {
     }
 }
 
-function NoLights(): ReactElement | null {
-    const { t } = useTranslation()
-    const hasRead = useAppSelector(selectHasReadHome)
-    const isReadOnly = useAppSelector(selectIsReadOnly)
-
-    if (hasRead)
-        return (
-            <Placeholder
-                icon="lightbulb-outline"
-                title={t('lights.emptyTitle')}
-                text={t('lights.emptyText')}
-            />
-        )
-    return isReadOnly ? null : (
-        <ActivityIndicator
-            accessibilityLabel={t('common.loading')}
-            style={styles.loading}
-        />
-    )
-}
-
 const styles = StyleSheet.create({
-    list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+    search: { marginHorizontal: GUTTER },
+    list: { paddingHorizontal: GUTTER, paddingBottom: 8 },
     header: { gap: GAP, paddingBottom: GAP },
-    loading: { marginTop: 64 },
 })

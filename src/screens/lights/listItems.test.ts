@@ -48,3 +48,48 @@ it('keeps the rows of a light apart that two rooms claim', () => {
 
     expect(new Set(items.map(({ key }) => key)).size).toBe(items.length)
 })
+
+describe('in a home with named lights', () => {
+    const names = ['Spot 10', 'Spot 2', 'Counter', 'Porch']
+    const layout = {
+        lights: keyBy(
+            names.map((name) => aLight({ id: name, name })),
+            ({ id }) => id,
+        ),
+        groups: [
+            aGroup({
+                id: 'Kitchen',
+                name: 'Kitchen',
+                kind: 'room',
+                lightIds: names.slice(0, 3),
+            }),
+            aGroup({ id: 'Upstairs', name: 'Upstairs', kind: 'zone' }),
+        ],
+    }
+    const rows = (collapsedIds: string[], search: string) =>
+        listItems(layout, collapsedIds, search).map((item) =>
+            item.type === 'light' ? item.id : item.key,
+        )
+
+    it('lists the lights in order of name', () => {
+        expect(rows([], '').slice(1, 4)).toEqual([
+            'Counter',
+            'Spot 2',
+            'Spot 10',
+        ])
+    })
+
+    it.each([
+        ['a light in a folded room', 'count', ['Kitchen', 'Counter']],
+        [
+            'a room with its lights',
+            'kit',
+            ['Kitchen', 'Counter', 'Spot 2', 'Spot 10'],
+        ],
+        ['a light without a room', 'PORCH', ['noRoom', 'Porch']],
+        ['a zone', 'up', ['otherGroups', 'Upstairs']],
+        ['nothing by an unknown name', 'attic', []],
+    ])('finds %s', (_, search, expected) => {
+        expect(rows(['Kitchen'], search)).toEqual(expected)
+    })
+})

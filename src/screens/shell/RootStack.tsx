@@ -10,6 +10,7 @@ const PAIRED_ROUTES = [
     'light',
     'rename-light',
     'add-lights',
+    'room-order',
     'groups',
     'group',
     'edit-group',

@@ -5,6 +5,8 @@ export const groups = {
     delete: 'Gruppe löschen',
     deleteText:
         'Sie verschwindet samt ihren Szenen aus allen Apps in deinem Zuhause. Ihre Lampen bleiben, auch in Presets und Zeitplänen.',
+    color: 'Farbe aller Lampen',
+    members: 'Zugehörige Lampen',
     emptyTitle: 'Noch keine Gruppen',
     emptyText: 'Tippe auf +, um mehrere Lampen gemeinsam zu steuern.',
     kind: {

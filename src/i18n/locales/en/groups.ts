@@ -5,6 +5,8 @@ export const groups = {
     delete: 'Delete group',
     deleteText:
         'It is removed from every app in your home, with its scenes. Its lights stay, and presets and schedules keep them.',
+    color: 'Colour of all its lights',
+    members: 'Members',
     emptyTitle: 'No groups yet',
     emptyText: 'Tap + to control several lights as one.',
     kind: {

@@ -174,6 +174,11 @@ const slices = {
         isWakeUpCardDismissed: flag.optional(),
         resetDismissedAt: milliseconds.optional(),
     }),
+    recentColors: array(
+        object()
+            .required()
+            .test((color) => isLightState({ on: true, ...color })),
+    ),
     presence,
     geofenceRegistration: object({
         openedAt: milliseconds.nullable(),

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { useAsk } from '../../components/controls/Questions'
+import { useAsk } from '../controls/Questions'
 import type { Group, GroupDraft } from '../../domain/lights/group'
 import type { GroupConsequences } from '../../domain/userData/consequences'
 import {

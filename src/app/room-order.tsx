@@ -1,0 +1,1 @@
+export { RoomOrderScreen as default } from '../screens/lights/RoomOrderScreen'
