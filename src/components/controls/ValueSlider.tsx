@@ -45,11 +45,8 @@ export function ValueSlider({
     const { dragged, grab, move, release } = useDrag<number>(disabled)
     const themeTint =
         variant === 'idle' || disabled ? colors.outline : colors.primary
-    const tint = color
-        ? colord(color)
-              .alpha(disabled ? 0.4 : 1)
-              .toRgbString()
-        : themeTint
+    const opacity = disabled ? 0.4 : 1
+    const tint = color ? colord(color).alpha(opacity).toRgbString() : themeTint
     const restTint = color
         ? colord(color).alpha(0.25).toRgbString()
         : colors.outlineVariant
