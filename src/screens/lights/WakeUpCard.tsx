@@ -39,7 +39,7 @@ export function WakeUpCard(): ReactElement {
                 onPress={() => {
                     router.push({
                         pathname: '/alarm',
-                        params: { template: 'wakeUp' },
+                        params: { start: 'wakeUp' },
                     })
                 }}
             />
