@@ -23,7 +23,7 @@ async function chooseLight(
 const wakeUp: Tour = async (stage) => {
     const { t, press, scrollTo, shoot } = stage
     await press(t('schedules.start.wakeUp.name'))
-    await chooseLight(stage, 'Relax', 'Bedroom')
+    await chooseLight(stage, 'Film night', 'Living room')
     await shoot('alarm-editor')
     await scrollTo(t('schedules.alarm.onlyWhenDark'))
     await shoot('alarm-editor-foot')
@@ -37,7 +37,7 @@ const outdoorLight: Tour = async (stage) => {
     await press(t('schedules.start.outdoor.name'))
     await shoot('alarm-editor-location-question')
     await press(t('geofence.useCurrent'))
-    await chooseLight(stage, 'Relax', 'Bedroom')
+    await chooseLight(stage, 'Film night', 'Living room')
     await press(t('common.save'))
     await page.getByText(t('schedules.exception.skip')).nth(1).waitFor()
     await shoot('alarms')
@@ -48,14 +48,14 @@ const timerAndEvent: Tour = async (stage) => {
     await press(t('schedules.timer.tab'))
     await press(t('schedules.timer.new'))
     await press(t('time.hours', { hours: 2 }))
-    await chooseLight(stage, t('lights.off'), 'Bedroom')
+    await chooseLight(stage, t('lights.off'), t('action.allLights'))
     await shoot('timer-editor')
     await press(t('common.save'))
     await page.getByRole('timer').waitFor()
     await shoot('timers')
     await press(t('schedules.event.tab'))
     await press(t('schedules.event.new'))
-    await chooseLight(stage, t('lights.off'), 'Bedroom')
+    await chooseLight(stage, t('lights.off'), t('action.allLights'))
     await shoot('event-editor')
 }
 

@@ -10,7 +10,6 @@ import {
     settleAt,
     WARDROBE,
 } from '../../test/schedules'
-import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
 const TODAYS_DUSK =
@@ -23,7 +22,8 @@ async function anInstallWithPreset(options?: TestHarnessOptions) {
     async function startDuskAlarm() {
         const app = await install.openApp('/schedules')
         await tapText('Blank')
-        await chooseLight('Sunrise, Bedroom')
+        await tapLabel(/^Light: /)
+        await tapLabel(/^Sunrise/)
         await tapText('Dusk')
         return app
     }

@@ -35,21 +35,20 @@ export function nowFor(
 export function catchUp({ id, hash }: SyncItem): AppThunk {
     return async (dispatch, getState, { bridge, services: { clock } }) => {
         const state = getState()
-        const item = selectScheduleEntry(state, id)?.item
-        const version = item && heldVersion(item, selectSyncRecord(state, id))
+        const entry = selectScheduleEntry(state, id)
+        const version =
+            entry && heldVersion(entry.item, selectSyncRecord(state, id))
         // After another edit, the next round has the say.
-        if (!version || item.hash !== hash) return
+        if (!version || entry.item.hash !== hash) return
 
         const { schedule, fade } = version
         const now = nowFor(schedule, state, clock)
         const until = now + leadSec(schedule) * SECOND
-        const firing = firingsBetween(
-            schedule,
-            selectCalendar(state),
-            now,
-            until,
-        ).at(-1)
-        if (!firing) return
+        // A simpler version knows of no skip, but a fade that the owner stopped must stay so.
+        const [firing, wanted] = [schedule, entry.schedule].map((each) =>
+            firingsBetween(each, selectCalendar(state), now, until).at(-1),
+        )
+        if (!firing || !wanted) return
 
         await dispatch(refreshHome())
         const leftMs = firing.fadeEndsAt - nowFor(schedule, state, clock)

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
-import { sortBy, uniqBy } from 'es-toolkit'
+import { clamp, sortBy, uniqBy } from 'es-toolkit'
 import {
     runningFade,
     type RunningFade,
@@ -103,7 +103,11 @@ export function selectRunningFade(
     if (!view?.fading || view.status.kind !== 'active') return null
     // One that reached the bridge late began only then.
     const { startsAt, fadeEndsAt } = view.fading
-    return runningFade(fade, Math.max(startsAt, view.status.since), fadeEndsAt)
+    return runningFade(
+        fade,
+        clamp(view.status.since, startsAt, now),
+        fadeEndsAt,
+    )
 }
 
 export const selectFailedScheduleIds = createSelector(

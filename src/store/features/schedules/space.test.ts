@@ -15,7 +15,7 @@ import {
     WARDROBE,
     writesDuring,
 } from '../../../test/schedules'
-import { skipNextFiring } from './exceptions'
+import { skipNextFiring, stopFade } from './exceptions'
 import { deleteSchedule, saveSchedule } from './manage'
 
 /** What is free on a BSB002 whose rules and scenes are half used. */
@@ -232,4 +232,18 @@ it('starts each of 63 lights from its minimum, and has them all bright on time',
     expect(levels()).toEqual([1])
     await waitUntil('2027-01-13T07:00+01:00')
     expect(levels()).toEqual([254])
+})
+
+it('stops a fade also on a bridge that has no space for rules', async () => {
+    const { bridge, clock, edit, closeApp } = await aScheduleHarness({
+        limits: { rules: 0 },
+        now: '2027-01-13T06:40+01:00',
+    })
+    await edit(saveSunrise(), saveSchedule(aWakeUp()))
+
+    await edit(stopFade('alarm'))
+    await closeApp()
+    await clock.delay(DAY / 2)
+
+    expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 1 })
 })
