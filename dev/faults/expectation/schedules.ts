@@ -75,7 +75,7 @@ function timedCommandsOf(
     return [...untilOff, ...offs]
 }
 
-/** The start goes only to a light that is off, and the later colour only to one that is on. */
+/** The start goes only to a light that is off, and the later colour leaves such a light off. */
 function fadeCommandsOf(
     fade: TimedCommand,
     { isSunrise }: Schedule,
@@ -84,6 +84,12 @@ function fadeCommandsOf(
     if (!state.on) return [fade]
 
     const turnMs = isSunrise ? transitionMs * SUNRISE_TURN : 0
+    const color = {
+        ...fade,
+        at: at + turnMs,
+        transitionMs: transitionMs - turnMs,
+        isOptional: true,
+    }
     return [
         {
             ...fade,
@@ -92,12 +98,7 @@ function fadeCommandsOf(
             isOptional: true,
         },
         isSunrise ? { ...fade, state: { on: true, bri: state.bri } } : fade,
-        {
-            ...fade,
-            state: { on: true, ct: state.ct },
-            at: at + turnMs,
-            transitionMs: transitionMs - turnMs,
-            isOptional: true,
-        },
+        { ...color, state: { on: true, ct: state.ct } },
+        { ...color, state: { on: false } },
     ]
 }

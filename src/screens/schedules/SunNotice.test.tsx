@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
-import { slideTo, tapText } from '../../test/gestures'
+import { slideTo, tapLabel, tapText } from '../../test/gestures'
 import { requestTo, type TestHarnessOptions } from '../../test/harness'
 import {
     editAndSync,
