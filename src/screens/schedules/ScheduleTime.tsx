@@ -40,7 +40,7 @@ export function ScheduleTime({
                         variant={
                             schedule.trigger.kind === 'time' && !endOf(schedule)
                                 ? 'displaySmall'
-                                : 'headlineSmall'
+                                : 'titleLarge'
                         }
                         style={tone}
                     >
