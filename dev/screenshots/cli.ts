@@ -24,6 +24,7 @@ import { remote } from './tours/remote'
 import { schedules } from './tours/schedules'
 import { settings } from './tours/settings'
 import { setup } from './tours/setup'
+import { v2 } from './tours/v2'
 
 // npm run screenshots -- [--tours lights,presets] [--looks light,dark,narrow]
 //                        [--homes demo,family,capture.json]
@@ -40,6 +41,7 @@ const TOURS = {
     effects,
     settings,
     outsideChanges,
+    v2,
     bridgeChange,
 }
 

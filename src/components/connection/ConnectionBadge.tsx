@@ -7,6 +7,7 @@ import { MAX_HEADER_SCALE, TOUCH_SIZE } from '../../context/theme'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { selectStatus } from '../../store/core/connection/selectors'
 import { selectIsOutdated } from '../../store/core/home/selectors'
+import { selectIsBridgeRestarting } from '../../store/features/firmware/selectors'
 import { AppDialog } from '../controls/AppDialog'
 
 const ICONS = {
@@ -14,6 +15,7 @@ const ICONS = {
     local: 'wifi',
     remote: 'earth',
     outdated: 'sync-alert',
+    restarting: 'update',
     offline: 'wifi-off',
 }
 
@@ -21,9 +23,10 @@ export function ConnectionBadge(): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const explanation = useDisclosure()
-    const status = useAppSelector((state) =>
-        selectIsOutdated(state) ? 'outdated' : selectStatus(state),
-    )
+    const status = useAppSelector((state) => {
+        if (selectIsBridgeRestarting(state)) return 'restarting'
+        return selectIsOutdated(state) ? 'outdated' : selectStatus(state)
+    })
     const badge =
         status === 'revoked' || status === 'newCertificate' ? 'offline' : status
     const label = t(`connection.badge.${badge}`)

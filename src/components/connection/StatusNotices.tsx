@@ -10,6 +10,7 @@ import { selectStatus } from '../../store/core/connection/selectors'
 import { selectIsOutdated } from '../../store/core/home/selectors'
 import { saveNow } from '../../store/core/persistence/savedData'
 import { selectIsResetSuspected } from '../../store/features/bridgeChange/reset'
+import { selectIsBridgeRestarting } from '../../store/features/firmware/selectors'
 import { findMyBridge } from '../../store/features/pairing/findMyBridge'
 import { Notice } from '../controls/Notice'
 import { ClockNotice } from './ClockNotice'
@@ -25,6 +26,9 @@ export function StatusNotices(): ReactElement {
     const saveErrorCode = useAppSelector((state) => state.storage.saveErrorCode)
     const isClockWrong = useAppSelector(selectIsClockWrong)
     const isResetSuspected = useAppSelector(selectIsResetSuspected)
+    const isRestarting = useAppSelector(selectIsBridgeRestarting)
+    if (isRestarting && !saveErrorCode)
+        return <Notice icon="update" text={t('connection.about.restarting')} />
 
     return (
         <>

@@ -14,7 +14,9 @@ import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { selectHome } from '../../store/core/home/selectors'
 import { adjustLights, switchLights } from '../../store/core/lights/commands'
+import { selectRunningLightEffects } from '../../store/core/lights/lightEffects'
 import { describeLights } from './describe'
+import { lightEffectName } from './lightEffects'
 import { swatchColors } from './screenColor'
 
 export interface LiveLights {
@@ -39,13 +41,17 @@ export function useLiveLights(target: Target): LiveLights {
         (state) => targetLights(target, selectHome(state)),
         shallowEqual,
     )
+    const effectNames = useAppSelector(
+        (state) => selectRunningLightEffects(state, target),
+        shallowEqual,
+    ).map((effect) => lightEffectName(effect, t))
 
     return {
         lights,
         state: combinedState(lights),
         abilities: combinedAbilities(lights),
         colors: swatchColors(lights.filter(isLit).map(({ state }) => state)),
-        description: describeLights(lights, t),
+        description: [describeLights(lights, t), ...effectNames].join(' · '),
         isReadOnly: useAppSelector(selectIsReadOnly) || lights.length === 0,
         switchTo: (on) => void run(switchLights(target, on)),
         adjust: (change) => void run(adjustLights(target, change)),

@@ -18,6 +18,8 @@ import {
     tilePinned,
     tileReset,
 } from '../../store/core/userData/userDataSlice'
+import { setScenePlaying } from '../../store/features/dynamicScenes/play'
+import { selectDynamicScenes } from '../../store/features/dynamicScenes/selectors'
 import {
     duplicatePreset,
     type DraftSource,
@@ -119,6 +121,9 @@ function useEditEntries(tile: Tile): MenuEntry[] {
             tile.kind === 'preset' &&
             selectIsOwnedByOtherPhone(state, tile.preset),
     )
+    const dynamic = useAppSelector(selectDynamicScenes).find(
+        ({ v1Id }) => tile.kind === 'scene' && v1Id === tile.scene.id,
+    )
     const openEditor = (params: DraftSource) => () => {
         router.push({ pathname: '/preset', params })
     }
@@ -149,6 +154,16 @@ function useEditEntries(tile: Tile): MenuEntry[] {
             ])
         case 'scene':
             return compact([
+                dynamic && {
+                    label: t(
+                        dynamic.isPlaying
+                            ? 'dynamicScenes.stop'
+                            : 'dynamicScenes.play',
+                    ),
+                    icon: dynamic.isPlaying ? 'stop' : 'play',
+                    onPress: () =>
+                        void run(setScenePlaying(dynamic, !dynamic.isPlaying)),
+                },
                 saveAs({ sceneId: tile.scene.id }),
                 canEditScenes && {
                     label: t('common.rename'),

@@ -25,3 +25,11 @@ export function hasUpdate(state: UpdateState): boolean {
 export function canCheck({ state, isChecking }: Firmware): boolean {
     return state !== null && state !== 'installing' && !isChecking
 }
+
+export function asInstalling(firmware: Firmware): Firmware {
+    return {
+        ...firmware,
+        state: 'installing',
+        bridge: { ...firmware.bridge, state: 'installing' },
+    }
+}

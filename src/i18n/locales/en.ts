@@ -2,6 +2,7 @@ import { backup } from './en/backup'
 import { common, shell, time } from './en/common'
 import { connection, setup } from './en/connection'
 import { effects } from './en/effects'
+import { firmware } from './en/firmware'
 import { geofence } from './en/geofence'
 import { groups } from './en/groups'
 import { action, light, lights, controls } from './en/lights'
@@ -10,6 +11,12 @@ import { invalid, errorCode } from './en/errors'
 import { guide, remote } from './en/remote'
 import { schedules } from './en/schedules'
 import { about, settings, widget } from './en/settings'
+import {
+    dynamicScenes,
+    gradient,
+    lightEffects,
+    officialAutomations,
+} from './en/v2'
 
 export const en = {
     about,
@@ -17,14 +24,19 @@ export const en = {
     backup,
     common,
     connection,
+    dynamicScenes,
     effects,
+    firmware,
     geofence,
+    gradient,
     groups,
     guide,
     invalid,
     light,
+    lightEffects,
     lights,
     controls,
+    officialAutomations,
     presets,
     errorCode,
     remote,

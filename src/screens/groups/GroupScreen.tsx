@@ -5,6 +5,7 @@ import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { AppIconButton } from '../../components/controls/AppIconButton'
 import { DeleteButton } from '../../components/controls/DeleteButton'
+import { DynamicScenes } from '../../components/dynamicScenes/DynamicScenes'
 import { Heading } from '../../components/layout/Heading'
 import { HeadingRow } from '../../components/layout/HeadingRow'
 import { Panel } from '../../components/layout/Panel'
@@ -14,6 +15,7 @@ import { LiveColorControls } from '../../components/lightCards/LiveColorControls
 import { PowerCard } from '../../components/lightCards/PowerCard'
 import { SaveAsPresetButton } from '../../components/lightCards/SaveAsPresetButton'
 import { SleepTimerPanel } from '../../components/lightCards/SleepTimer'
+import { LightEffects } from '../../components/lightEffects/LightEffects'
 import { GoneScreen } from '../../components/screen/GoneScreen'
 import { Screen } from '../../components/screen/Screen'
 import { TileGrid } from '../../components/tiles/TileGrid'
@@ -67,6 +69,8 @@ export function GroupScreen(): ReactElement {
                     <SleepTimerPanel target={target} />
                     <Heading>{t('lights.title')}</Heading>
                     <GroupLights group={group} />
+                    <DynamicScenes groupId={id} />
+                    <LightEffects target={target} />
                 </>
             )}
             {canChangeColor(live.abilities) && (

@@ -12,10 +12,12 @@ import { LiveColorControls } from '../../components/lightCards/LiveColorControls
 import { PowerCard } from '../../components/lightCards/PowerCard'
 import { SaveAsPresetButton } from '../../components/lightCards/SaveAsPresetButton'
 import { SleepTimerPanel } from '../../components/lightCards/SleepTimer'
+import { LightEffects } from '../../components/lightEffects/LightEffects'
 import { GoneScreen } from '../../components/screen/GoneScreen'
 import { Screen } from '../../components/screen/Screen'
 import { canChangeColor } from '../../domain/lights/lightSet'
 import { lightTarget } from '../../domain/lights/target'
+import { GradientPanel } from './GradientPanel'
 import { LightSchedules } from './LightSchedules'
 import { LightSettings } from './LightSettings'
 
@@ -67,6 +69,8 @@ export function LightScreen(): ReactElement {
                     />
                 </Panel>
             )}
+            <GradientPanel light={light} disabled={isReadOnly} />
+            <LightEffects target={target} />
             <SleepTimerPanel target={target} />
             <SaveAsPresetButton target={target} mode="contained-tonal" />
             <LightSchedules lightId={id} />

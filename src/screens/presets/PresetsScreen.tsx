@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
+import { PlayingScenes } from '../../components/dynamicScenes/DynamicScenes'
 import { TabScreen } from '../../components/screen/TabScreen'
 import { useRefreshControl } from '../../components/screen/useRefreshControl'
 import { LiveTiles } from '../../components/tiles/LiveTiles'
@@ -50,6 +51,7 @@ export function PresetsScreen(): ReactElement {
                     <View style={styles.notices}>
                         <StatusNotices />
                         <RetryNotice />
+                        <PlayingScenes />
                     </View>
                 }
             />

@@ -18,18 +18,29 @@ import { splitWallText } from '../../domain/time/wallTime'
 import { useFormats } from '../../hooks/useFormats'
 import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { selectHasV2 } from '../../store/core/v2/selectors'
+import { selectOfficialAutomations } from '../../store/features/officialAutomations/automations'
 import { deleteForeignAutomation } from '../../store/features/schedules/manage'
 import { selectForeignAutomations } from '../../store/features/schedules/selectors'
+import { OfficialAutomationRow } from './OfficialAutomationRow'
 
 export function ForeignSchedules(): ReactElement {
     const { t } = useTranslation()
     const automations = useAppSelector(selectForeignAutomations)
+    const official = useAppSelector(selectOfficialAutomations)
+    const hasV2 = useAppSelector(selectHasV2)
     return (
         <>
-            {automations.length > 0 && (
+            {official.length + automations.length > 0 && (
                 <>
                     <Heading>{t('schedules.foreign.title')}</Heading>
                     <Panel>
+                        {official.map((automation) => (
+                            <OfficialAutomationRow
+                                key={automation.id}
+                                automation={automation}
+                            />
+                        ))}
                         {automations.map((automation) => (
                             <ForeignRow
                                 key={keyOf(automation)}
@@ -39,7 +50,11 @@ export function ForeignSchedules(): ReactElement {
                     </Panel>
                 </>
             )}
-            <Muted variant="bodySmall">{t('schedules.foreign.unseen')}</Muted>
+            {!hasV2 && (
+                <Muted variant="bodySmall">
+                    {t('schedules.foreign.unseen')}
+                </Muted>
+            )}
         </>
     )
 }

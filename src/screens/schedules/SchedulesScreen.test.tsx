@@ -130,7 +130,7 @@ it('shows the very next firing in the summary on Lights', async () => {
 })
 
 it('lists the schedules of others apart, and says what it cannot see', async () => {
-    const { openApp } = await aPairedInstall()
+    const { openApp } = await aPairedInstall({ hasV2: false })
 
     await openApp('/schedules')
 
@@ -142,7 +142,7 @@ it('lists the schedules of others apart, and says what it cannot see', async () 
 })
 
 it('deletes another app’s schedule only after a question', async () => {
-    const { bridge, openApp } = await aPairedInstall()
+    const { bridge, openApp } = await aPairedInstall({ hasV2: false })
     await openApp('/schedules')
 
     await tapLabel('Delete Balcony off')

@@ -15,6 +15,7 @@ import { selectCapacity } from '../../store/core/bridgeResources/selectors'
 import { exportBackup } from '../../store/features/backup/export'
 import { BridgeInfo } from './BridgeInfo'
 import { LanguageRow } from './LanguageRow'
+import { UpdatesRow } from './UpdatesRow'
 
 export function SettingsScreen(): ReactElement {
     const { t } = useTranslation()
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
             <Heading>{t('settings.bridge')}</Heading>
             <Panel>
                 <BridgeInfo />
+                <UpdatesRow />
                 <Row
                     title={t('connection.pairAgain')}
                     detail={t('settings.pairHint')}

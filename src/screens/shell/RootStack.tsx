@@ -26,6 +26,7 @@ const PAIRED_ROUTES = [
     'settings',
     'widget-settings',
     'bridge-space',
+    'updates',
     'import',
     'set-up-again',
     'pair',

@@ -4,6 +4,7 @@ export const connection = {
         local: 'Lokal',
         remote: 'Extern',
         outdated: 'Veraltet',
+        restarting: 'Update',
         offline: 'Offline',
     },
     badgeName: 'Verbindung: {{state}}',
@@ -16,6 +17,8 @@ export const connection = {
             'Die Bridge antwortet weder zu Hause noch per Fernzugriff. Verbinde dich mit deinem WLAN oder richte den Fernzugriff ein. Zeitpläne laufen auf der Bridge weiter.',
         outdated:
             'Die Bridge meldet ihre Lampen nicht. Du siehst deshalb den letzten bekannten Stand. Evenglow versucht es weiter. Bleibt es dabei, starte die Bridge neu.',
+        restarting:
+            'Die Bridge startet neu, um ihr Update abzuschließen. Das dauert ein paar Minuten, danach verbindet sich Evenglow von selbst.',
         revoked:
             'Die Bridge kennt dieses Telefon nicht mehr. Kopple neu: Presets und Zeitpläne bleiben erhalten.',
         newCertificate:

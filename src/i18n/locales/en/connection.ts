@@ -4,6 +4,7 @@ export const connection = {
         local: 'Local',
         remote: 'Remote',
         outdated: 'Outdated',
+        restarting: 'Updating',
         offline: 'Offline',
     },
     badgeName: 'Connection: {{state}}',
@@ -16,6 +17,8 @@ export const connection = {
             'The bridge answers neither at home nor by remote access. Join your home Wi-Fi, or set up remote access. Schedules still run on the bridge.',
         outdated:
             'The bridge is not reporting its lights, so you are seeing them as they last were. Evenglow keeps trying. If this lasts, restart the bridge.',
+        restarting:
+            'The bridge is restarting to finish its update. This takes a few minutes, and Evenglow reconnects by itself.',
         revoked:
             'The bridge no longer knows this phone. Pair again: your presets and schedules are kept.',
         newCertificate:

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
+import { isEmptyObject } from 'es-toolkit'
 import { appIdsOf, joinLights } from '../../../domain/v2/join'
 import type {
     V2Light,
@@ -20,6 +21,11 @@ export const selectV2Resources = createSelector(
         }
         return patched
     },
+)
+
+export const selectHasV2 = createSelector(
+    [selectV2Resources],
+    (resources) => !isEmptyObject(resources),
 )
 
 export const selectV2Lights = createSelector(
