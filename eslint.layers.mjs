@@ -31,7 +31,9 @@ const ORDER = {
         'bridgeChange',
         'snapshot',
         'effects',
+        'officialAutomations',
         'schedules',
+        'away',
         'presets',
     ],
     'src/store/core': [
@@ -50,6 +52,7 @@ const ORDER = {
         'userData',
         'widget',
         'geofence',
+        'away',
         'schedules',
         'presets',
         'sync',

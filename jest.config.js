@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
     '@shopify/flash-list',
     '@sentry',
     '@bacons',
+    'color[/-]',
 ]
 
 const SILENT_CONSOLE = '<rootDir>/src/test/silentConsole.ts'

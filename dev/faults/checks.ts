@@ -4,6 +4,7 @@ import { AppError } from '../../src/domain/common/appError'
 import { selectGroups, selectLights } from '../../src/store/core/home/selectors'
 import { selectScheduleViews } from '../../src/store/features/schedules/selectors'
 import type { LoggedRequest } from '../fake-bridge/network'
+import { awaySyncStatus } from './awaySteps'
 import type { FaultRun } from './run'
 import { noTagIsDoubled, noTagIsOrphaned } from './tagChecks'
 
@@ -39,6 +40,15 @@ const everyScheduleIsSettled: Check = ({ app, clock }) =>
             ({ schedule, status }) =>
                 `${schedule.id} is still ${JSON.stringify(status)}`,
         )
+
+const awayIsSettled: Check = (run) => {
+    const status = awaySyncStatus(run)
+    const isSettled =
+        status.kind === 'failed'
+            ? status.errorCode === 'noLights'
+            : ['active', 'off'].includes(status.kind)
+    return isSettled ? [] : [`Away is still ${JSON.stringify(status)}`]
+}
 
 const foreignSchedulesAreUnchanged: Check = ({ bridge, foreignSchedules }) => {
     const schedules = bridge.schedules()
@@ -128,6 +138,7 @@ const nothingIsReportedAsACrash: Check = ({ phone }) =>
 export const CHECKS: Check[] = [
     onlyTheOwnerEditsUserData,
     everyScheduleIsSettled,
+    awayIsSettled,
     noTagIsDoubled,
     noTagIsOrphaned,
     foreignSchedulesAreUnchanged,

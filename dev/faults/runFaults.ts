@@ -7,6 +7,7 @@ import { giveBridgeLocation } from '../../src/store/features/schedules/manage'
 import { inProcessDevice } from '../harness/devices'
 import { createHarness, type HarnessOptions } from '../harness/harness'
 import { createVirtualClock } from '../harness/virtualClock'
+import { AWAY_STEPS } from './awaySteps'
 import { createEditLog } from './editLog'
 import { POSITION, TIME_ZONE } from './expectation/expectation'
 import { FAULT_STEPS } from './faultSteps'
@@ -22,6 +23,7 @@ const REMOTE_HOST = 'home.example'
 const STEPS = [
     LIGHT_STEPS,
     USER_DATA_STEPS,
+    AWAY_STEPS,
     BACKGROUND_STEPS,
     FAULT_STEPS,
 ].flatMap((steps) => Object.values(steps))

@@ -11,6 +11,7 @@ import { selectScheduleViews } from '../../src/store/features/schedules/selector
 import { selectSyncRecords } from '../../src/store/sync/selectors'
 import { rewriteItems } from '../../src/store/sync/syncBridge'
 import { CUTS, editWithCut } from '../harness/cuts'
+import { anyShiftAlarm, awaySyncStatus, saveAnyAway } from './awaySteps'
 import { expectDeliveries } from './expectation'
 import { CLOCK_JUMPS_MS } from './faultSteps'
 import { didAtLeast, didExactly, didOldOrNew } from './lightChecks'
@@ -40,9 +41,10 @@ function idsThatRead(
 }
 
 async function addSchedules(run: FaultRun): Promise<void> {
-    for (const anySchedule of [anyAlarm, anyEvent, anyTimer])
+    for (const anySchedule of [anyAlarm, anyShiftAlarm, anyEvent, anyTimer])
         await save(run, anySchedule(run))
     await save(run, withAnyException(run, anyWakeUp(run)))
+    await saveAnyAway(run)
     await sync(run)
 }
 
@@ -67,6 +69,7 @@ export const killAtOnce: Scenario = async (run) => {
         setupOf(run),
         difference(idsThatRead('active', run), idsThatFellBack(run)),
     ]
+    if (awaySyncStatus(run).kind === 'active') activeIds.push('away')
     const week = await closeForAWeek(run)
     const promised = expectDeliveries(setup, week.days).filter(({ itemId }) =>
         activeIds.includes(itemId),

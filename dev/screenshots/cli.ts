@@ -1,9 +1,9 @@
+import { retry } from 'es-toolkit'
 import { once } from 'node:events'
 import { readFileSync } from 'node:fs'
 import { createServer, type AddressInfo } from 'node:net'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
-import { retry } from 'es-toolkit'
 import type { Browser } from 'playwright-core'
 import { createTranslator } from '../../src/i18n/translator'
 import { familyHome, parseHome } from '../fake-bridge/homes'
@@ -25,6 +25,7 @@ import { schedules } from './tours/schedules'
 import { settings } from './tours/settings'
 import { setup } from './tours/setup'
 import { v2 } from './tours/v2'
+import { today } from './tours/today'
 
 // npm run screenshots -- [--tours lights,presets] [--looks light,dark,narrow]
 //                        [--homes demo,family,capture.json]
@@ -36,6 +37,7 @@ const TOURS = {
     groups,
     presets,
     schedules,
+    today,
     away,
     remote,
     effects,

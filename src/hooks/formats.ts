@@ -29,6 +29,8 @@ export interface ClockStyle {
 export interface Formats {
     time: (time: string) => string
     date: (date: string) => string
+    /** "Mon, Jan 18", also for today and tomorrow. */
+    calendarDate: (date: string) => string
     /** A date inside a sentence: "tomorrow", "on Mon, Jan 18". */
     day: (date: string) => string
     moment: (moment: WallTime) => string
@@ -69,6 +71,10 @@ export function createFormats(
         if (text === today) return t('time.today')
         if (text === shiftDate(today, 1)) return t('time.tomorrow')
         if (text === shiftDate(today, -1)) return t('time.yesterday')
+        return calendarDate(text)
+    }
+
+    function calendarDate(text: string): string {
         return format(
             parseISO(text),
             text.startsWith(today.slice(0, 4)) ? thisYear : otherYear,
@@ -126,6 +132,7 @@ export function createFormats(
     return {
         time,
         date,
+        calendarDate,
         day,
         trigger,
         span,

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit'
 import type { UserData } from '../domain/userData/userData'
+import { awayKind } from './features/away/syncItems'
 import { restoreSceneKind } from './features/effects/restoreScenes'
 import { presetKind } from './features/presets/syncItems'
 import { scheduleKind } from './features/schedules/syncItems'
@@ -12,6 +13,7 @@ import type { ItemKind } from './sync/itemKind'
 const KINDS: Record<keyof UserData | 'effectSession', ItemKind | null> = {
     effectSession: restoreSceneKind,
     schedules: scheduleKind,
+    away: awayKind,
     presets: presetKind,
     pinnedTiles: null,
     hiddenTiles: null,

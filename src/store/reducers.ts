@@ -21,6 +21,7 @@ import { preferencesSlice } from './core/preferences/preferencesSlice'
 import { recentColorsSlice } from './core/preferences/recentColorsSlice'
 import { userDataSlice } from './core/userData/userDataSlice'
 import { v2Slice } from './core/v2/v2Slice'
+import { awayRunSlice } from './features/away/awayRunSlice'
 import { effectsSlice } from './features/effects/effectsSlice'
 import { pendingRestoresSlice } from './features/effects/pendingRestoresSlice'
 import { sessionSlice } from './features/effects/sessionSlice'
@@ -45,6 +46,7 @@ const savedReducer = combineReducers({
     userData: userDataSlice.reducer,
     syncRecords: syncRecordsSlice.reducer,
     scheduleRuns: scheduleRunsSlice.reducer,
+    awayRun: awayRunSlice.reducer,
     recentPresetIds: recentPresetsSlice.reducer,
     preferences: preferencesSlice.reducer,
     recentColors: recentColorsSlice.reducer,

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { isUsableBedtime, type Away } from '../domain/away/away'
 import type { Address } from '../domain/connection/address'
 import type { LightState } from '../domain/lights/light'
 import type { LightAction } from '../domain/lights/target'
@@ -7,6 +8,7 @@ import { hasUsableEnd } from '../domain/schedules/end'
 import type { AlarmEnd, AlarmTrigger } from '../domain/schedules/schedule'
 import type { Snapshot } from '../domain/snapshot/snapshot'
 import { MINUTES_PER_DAY, timeAt, WEEKDAYS } from '../domain/time/time'
+import { sortedDates } from '../domain/time/wallTime'
 import type { UserData } from '../domain/userData/userData'
 import type { WidgetSlot } from '../domain/widget/widgetSlot'
 
@@ -124,6 +126,7 @@ const alarm = record({
     isSunrise: fc.boolean(),
     end,
     onlyWhenDark: fc.boolean(),
+    dates: fc.array(date, { maxLength: 3 }).map(sortedDates),
     exceptions: fc.uniqueArray(
         record({ date, movedTo: fc.option(record({ date, time })) }),
         {
@@ -169,6 +172,18 @@ const userData = record<UserData>({
     schedules: fc
         .tuple(listOf('alarm', alarm), listOf('event', event, 1))
         .map((lists) => lists.flat()),
+    away: fc.option(
+        record<Away>({
+            id: fc.constant('away'),
+            enabled,
+            firstDay: fc.constant('2020-01-01'),
+            lastDay: date,
+            bedtime: time.filter(isUsableBedtime),
+            target: record({ lightIds, groupIds: fc.subarray(GROUP_IDS) }),
+            pausedAlarmIds: fc.subarray(['alarm-0', 'alarm-1']),
+            skippedDays: fc.array(date, { maxLength: 2 }),
+        }),
+    ),
     geoHome: fc.option(
         record({
             lat: decimal(-90, 90),

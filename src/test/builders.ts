@@ -1,8 +1,9 @@
-import { ALL_OFF } from '../domain/presets/action'
-import { GAMUTS } from '../domain/lights/gamut'
+import type { Away } from '../domain/away/away'
 import type { GeoProfile } from '../domain/geofence/geofence'
+import { GAMUTS } from '../domain/lights/gamut'
 import type { Group } from '../domain/lights/group'
 import { USUAL_CT_RANGE, type Light } from '../domain/lights/light'
+import { ALL_OFF } from '../domain/presets/action'
 import type { Preset } from '../domain/presets/preset'
 import type { Alarm, OneOffEvent } from '../domain/schedules/schedule'
 import { WEEKDAYS } from '../domain/time/time'
@@ -72,4 +73,16 @@ export const aProfile = builder<GeoProfile>({
     onlyAfterDark: false,
     arrivePresetId: null,
     leave: ALL_OFF,
+})
+
+/** A fortnight from the Saturday after the tests' start. */
+export const anAway = builder<Away>({
+    id: 'away',
+    enabled: true,
+    firstDay: '2027-01-16',
+    lastDay: '2027-01-29',
+    bedtime: '23:00',
+    target: { groupIds: [], lightIds: [] },
+    pausedAlarmIds: [],
+    skippedDays: [],
 })

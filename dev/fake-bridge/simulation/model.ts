@@ -31,6 +31,8 @@ export interface Quirks {
     opaqueOwners?: boolean
     /** In API v2, a light has `effects` but no `effects_v2`. */
     oldEffects?: boolean
+    /** Which way a schedule's random offset goes. No source tells; by default it delays. */
+    randomOffsets?: 'later' | 'earlier' | 'either'
 }
 
 export type RequestSource = 'request' | 'schedule' | 'rule'

@@ -36,9 +36,16 @@ function parseTimer(text: string): TimePattern | null {
     return ms === null || runs === 0 ? null : { kind: 'timer', ms, runs }
 }
 
-/** A random offset (`A00:30:00`) is accepted, and is always zero. */
+const RANDOM_SUFFIX = /A((?:0\d|1[01]):[0-5]\d:[0-5]\d)$/
+
+/** The largest random offset (`A00:30:00`) in milliseconds. */
+export function parseRandomOffset(localtime: string): number {
+    return parseTimeOfDay(RANDOM_SUFFIX.exec(localtime)?.[1] ?? '') ?? 0
+}
+
+/** Without its random offset. */
 export function parseTimePattern(localtime: string): TimePattern | null {
-    const text = localtime.replace(/A(0\d|1[01]):[0-5]\d:[0-5]\d$/, '')
+    const text = localtime.replace(RANDOM_SUFFIX, '')
     const wallTime = parseStamp(text)
     if (wallTime !== null) return { kind: 'once', wallTime }
     return parseWeekly(text) ?? parseTimer(text)

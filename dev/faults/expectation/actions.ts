@@ -43,7 +43,10 @@ export function canLoop(lightId: string, { lights }: Setup): boolean {
     return lights[lightId]?.state.effect !== undefined
 }
 
-function lightIdsIn(target: Target, { lights, groupMembers }: Setup): string[] {
+export function lightIdsIn(
+    target: Target,
+    { lights, groupMembers }: Setup,
+): string[] {
     if (target === 'all') return Object.keys(lights)
     return uniq([
         ...target.lightIds,
@@ -51,7 +54,7 @@ function lightIdsIn(target: Target, { lights, groupMembers }: Setup): string[] {
     ])
 }
 
-function commandFor(
+export function commandFor(
     lightId: string,
     { on, bri, ct }: LightState,
     transitionSec: number,

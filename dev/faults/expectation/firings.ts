@@ -44,7 +44,10 @@ function startOn(day: TZDate, alarm: Alarm): number | null {
     const { trigger, weekdays, fadeMin, pauses = [], exceptions = [] } = alarm
     const date = format(day, 'yyyy-MM-dd')
     const exception = exceptions.find((each) => each.date === date)
-    if (!weekdays.some((weekday) => weekday === day.getDay())) return null
+    const isItsDay =
+        alarm.dates?.includes(date) ??
+        weekdays.some((weekday) => weekday === day.getDay())
+    if (!isItsDay) return null
     if (pauses.some(({ from, until }) => from <= date && date < until))
         return null
 
@@ -85,12 +88,12 @@ function offOn(
     )
 }
 
-function timeOn(day: TZDate, time: string): number {
+export function timeOn(day: TZDate, time: string): number {
     const [hours, minutes] = time.split(':').map(Number)
     return set(day, { hours, minutes }).getTime()
 }
 
-function sunOn(day: TZDate, event: 'dawn' | 'dusk'): number {
+export function sunOn(day: TZDate, event: 'dawn' | 'dusk'): number {
     const { sunrise, sunset } = getTimes(day, POSITION.lat, POSITION.lng)
     return event === 'dawn'
         ? Number(sunrise) + SUN_OFFSET_MS

@@ -1,3 +1,5 @@
+import { TZDate } from '@date-fns/tz'
+import { format } from 'date-fns'
 import type { Schedule } from '../../../src/domain/schedules/schedule'
 import { MINUTE_MS } from '../../fake-bridge/simulation/wallClock'
 import {
@@ -21,7 +23,10 @@ export const expectSchedules: Expectation = (setup, days) =>
     setup.userData.schedules
         .filter(({ enabled }) => enabled)
         .flatMap((schedule) =>
-            expectedFirings(schedule, days).flatMap((firing) =>
+            expectedFirings(
+                schedule,
+                daysAtHome(schedule, days, setup),
+            ).flatMap((firing) =>
                 timedCommandsOf(schedule, firing, setup).map((command) => ({
                     ...command,
                     itemId: schedule.id,
@@ -30,6 +35,19 @@ export const expectSchedules: Expectation = (setup, days) =>
                 })),
             ),
         )
+
+/** Without the days on which Away pauses the schedule. */
+function daysAtHome(
+    { id }: Schedule,
+    days: TZDate[],
+    { userData: { away } }: Setup,
+): TZDate[] {
+    if (!away?.enabled || !away.pausedAlarmIds.includes(id)) return days
+    return days.filter((day) => {
+        const date = format(day, 'yyyy-MM-dd')
+        return date < away.firstDay || date > away.lastDay
+    })
+}
 
 function timedCommandsOf(
     schedule: Schedule,

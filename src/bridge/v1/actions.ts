@@ -6,7 +6,12 @@ import type { V1Client } from './client'
 import { recallRequest } from './commands'
 import { lightPath } from './lights'
 import { readSceneChange, writeChange } from './lightState'
-import { readSeconds, writeSeconds } from './timePattern'
+import {
+    readSeconds,
+    splitRandom,
+    writeRandom,
+    writeSeconds,
+} from './timePattern'
 import { fieldsOf, textOf, type Fields } from './wire'
 
 /** A schedule's command, or one of a rule's actions. The address follows `/api/<credential>`. */
@@ -50,7 +55,7 @@ export function writeAction(
             })
         case 'startTimer':
             return put(`/schedules/${action.scheduleId}`, {
-                localtime: `PT${writeSeconds(action.delaySec)}`,
+                localtime: `PT${writeSeconds(action.delaySec)}${writeRandom(action)}`,
                 status: 'enabled',
             })
         case 'stopTimer':
@@ -96,9 +101,9 @@ function readTimerAction(
     body: Fields,
 ): BridgeAction | null {
     if (body.status === 'disabled') return { kind: 'stopTimer', scheduleId }
-    const pattern = textOf(body.localtime) ?? ''
+    const [pattern, random] = splitRandom(textOf(body.localtime) ?? '')
     const delaySec = readSeconds(pattern)
     return body.status === 'enabled' && pattern.startsWith('PT') && delaySec > 0
-        ? { kind: 'startTimer', scheduleId, delaySec }
+        ? { kind: 'startTimer', scheduleId, delaySec, ...random }
         : null
 }

@@ -1,6 +1,7 @@
 import { isEmptyObject, isEqual, mapValues, sum } from 'es-toolkit'
 import { AppError, ignoring } from '../../domain/common/appError'
 import type { Capacity } from '../../domain/sync/capacity'
+import type { RuleRun } from '../../domain/sync/lightRequest'
 import {
     identityOf,
     isAutomation,
@@ -15,6 +16,7 @@ import type { Daylight } from '../../domain/time/sun'
 import { readCapacity } from './capabilities'
 import type { V1Client } from './client'
 import { findDaylight } from './daylight'
+import { readRuleRuns } from './lightRequests'
 import { createRule, readRule, updateRule } from './rules'
 import { createScene, readScene, writeSceneChanges } from './scenes'
 import { createSchedule, readSchedule, updateSchedule } from './schedules'
@@ -33,6 +35,7 @@ export interface ResourceLists {
     resources: BridgeResource[]
     daylight: Daylight | null
     capacity: Capacity
+    ruleRuns: RuleRun[]
 }
 
 export async function readResourceLists(
@@ -68,7 +71,12 @@ export async function readResourceLists(
         conditions: countInRules('conditions'),
         actions: countInRules('actions'),
     })
-    return { resources, capacity, daylight: findDaylight(sensors) }
+    return {
+        resources,
+        capacity,
+        daylight: findDaylight(sensors),
+        ruleRuns: readRuleRuns(rules, sensors, client.lightIds()),
+    }
 }
 
 export async function readResource(

@@ -15,6 +15,7 @@ import {
 import type { Timing } from '../../domain/sync/timing'
 import { readAction, writeAction, type WireAction } from './actions'
 import type { V1Client } from './client'
+import { readLightRequest } from './lightRequests'
 import { readPattern, writePattern } from './timePattern'
 import { fieldsOf, instantOf, textOf, type Fields } from './wire'
 
@@ -26,6 +27,7 @@ export function readSchedule(
 ): BridgeSchedule {
     const command = fieldsOf(schedule.command)
     const action = readAction(command, lightIds)
+    const lightRequest = readLightRequest(command, lightIds)
     const tag = findTag(textOf(schedule.description))
     return {
         type: 'schedule',
@@ -45,6 +47,7 @@ export function readSchedule(
                       instantOf(schedule.starttime),
                   ),
         actions: action && [action],
+        ...(lightRequest && { lightRequest }),
     }
 }
 

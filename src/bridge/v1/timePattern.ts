@@ -16,7 +16,7 @@ export function writePattern(timing: Timing, now: number): string {
         case 'once':
             return timing.wallTime
         case 'weekly':
-            return `${writeWeekdays(timing.weekdays)}/T${writeSeconds(timing.secondOfDay)}`
+            return `${writeWeekdays(timing.weekdays)}/T${writeSeconds(timing.secondOfDay)}${writeRandom(timing)}`
         case 'byRule':
             // The rule that starts it gives it its real length.
             return 'PT00:01:00'
@@ -25,18 +25,20 @@ export function writePattern(timing: Timing, now: number): string {
     }
 }
 
-/** Null for the patterns that this app never writes: repeating timers and random offsets. */
+/** Null for the patterns that this app never writes: repeating timers, and random one-offs. */
 export function readPattern(
     pattern: string,
     startedAt: number | null,
 ): Timing | null {
     if (/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/.test(pattern))
         return { kind: 'once', wallTime: pattern }
-    if (/^W\d{1,3}\/T\d\d:\d\d:\d\d$/.test(pattern)) {
+    const [fixed, random] = splitRandom(pattern)
+    if (/^W\d{1,3}\/T\d\d:\d\d:\d\d$/.test(fixed)) {
         return {
             kind: 'weekly',
-            weekdays: readWeekdays(pattern),
-            secondOfDay: readSeconds(pattern),
+            weekdays: readWeekdays(fixed),
+            secondOfDay: readSeconds(fixed),
+            ...random,
         }
     }
     if (/^PT\d\d:\d\d:\d\d$/.test(pattern) && startedAt !== null) {
@@ -46,6 +48,21 @@ export function readPattern(
         }
     }
     return null
+}
+
+interface RandomOffset {
+    randomSec?: number
+}
+
+export function writeRandom({ randomSec }: RandomOffset): string {
+    return randomSec ? `A${writeSeconds(randomSec)}` : ''
+}
+
+/** A pattern without its random offset, such as "A00:30:00", and that offset. */
+export function splitRandom(pattern: string): [string, RandomOffset] {
+    const [fixed = '', offset = ''] = pattern.split('A')
+    const randomSec = readSeconds(offset)
+    return [fixed, randomSec > 0 ? { randomSec } : {}]
 }
 
 export function writeWeekdays(weekdays: Weekday[]): string {

@@ -6,6 +6,7 @@ import type {
     AlarmTrigger,
     Schedule,
 } from '../schedules/schedule'
+import { sortedDates } from '../time/wallTime'
 import { BackupError } from './backupError'
 import { normalizeName, type FileAlarm, type FileEvent } from './fileSchema'
 
@@ -13,6 +14,7 @@ import { normalizeName, type FileAlarm, type FileEvent } from './fileSchema'
 
 export const SCHEDULE_OPTIONS = ['name', 'fadeMin', 'isSunrise'] as const
 export const ALARM_OPTIONS = [
+    'dates',
     'end',
     'onlyWhenDark',
     'exceptions',
@@ -31,12 +33,14 @@ export function readScheduleOptions({
 }
 
 export function readAlarmOptions({
+    dates,
     end,
     onlyWhenDark,
     exceptions,
     pauses,
 }: FileAlarm): Pick<Alarm, (typeof ALARM_OPTIONS)[number]> {
     const options = {
+        dates: dates && sortedDates(dates),
         end: end && readEnd(end),
         onlyWhenDark,
         exceptions:

@@ -11,6 +11,7 @@ import {
     type InferType,
     type NumberSchema,
 } from 'yup'
+import { isUsableBedtime, type Away } from '../away/away'
 import { MAX_NAME_LENGTH } from '../common/name'
 import { parseAddress } from '../connection/address'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../geofence/geofence'
@@ -138,6 +139,7 @@ const alarm = object({
     isSunrise: boolean(),
     end: end.optional(),
     onlyWhenDark: boolean(),
+    dates: array(date),
     exceptions: array(exception.required()),
     pauses: array(object({ from: date, until: date }).required()),
     time: timeOfDay.required(),
@@ -164,6 +166,23 @@ const event = object({
     enabled: boolean().required(),
     state: string().oneOf(['pending', 'done', 'failed']),
     target,
+})
+
+const away = object({
+    id,
+    enabled: boolean().required(),
+    firstDay: date,
+    lastDay: date.test(
+        'order',
+        (day, { parent }) => day >= (parent as Pick<Away, 'firstDay'>).firstDay,
+    ),
+    bedtime: timeOfDay
+        .required()
+        .test({ name: 'evening', skipAbsent: true, test: isUsableBedtime }),
+    groupIds: ids.required(),
+    lightIds: ids.required(),
+    pausedAlarmIds: ids.required(),
+    skippedDays: array(date),
 })
 
 const geoHome = object({
@@ -222,6 +241,7 @@ export const fileSchema = object({
     hiddenTiles: array(fileTile.required()),
     alarms: array(alarm.required()).required(),
     events: array(event.required()).required(),
+    away: away.nullable().optional(),
     geoHome: geoHome.nullable().optional(),
     geoProfiles: array(geoProfile.required()).required(),
     widgetSlots: array(widgetSlot.required()).required(),
@@ -237,5 +257,6 @@ export type FileTarget = InferType<typeof target>
 export type FilePreset = InferType<typeof preset>
 export type FileAlarm = InferType<typeof alarm>
 export type FileEvent = InferType<typeof event>
+export type FileAway = InferType<typeof away>
 export type FileProfile = InferType<typeof geoProfile>
 export type FileSlot = InferType<typeof widgetSlot>

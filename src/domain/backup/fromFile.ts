@@ -15,6 +15,7 @@ import {
     readTarget,
     type Resolve,
 } from './fileActions'
+import { readAway } from './fileAway'
 import {
     readAlarmOptions,
     readScheduleOptions,
@@ -93,6 +94,7 @@ export function fromFile(file: BackupFile): ReadBackup {
                 ...file.alarms.map((alarm) => readAlarm(alarm, resolve)),
                 ...file.events.map((event) => readEvent(event, resolve)),
             ],
+            away: file.away ? readAway(file.away, resolve) : null,
             geoHome: file.geoHome
                 ? pick(file.geoHome, ['lat', 'lng', 'radiusM', 'enabled'])
                 : null,

@@ -1,4 +1,4 @@
-import { attempt, isPlainObject } from 'es-toolkit'
+import { attempt, compact, isPlainObject } from 'es-toolkit'
 import { ValidationError } from 'yup'
 import { BackupError, type BackupErrorCode } from './backupError'
 import { assertUsableEnds } from './fileScheduleOptions'
@@ -50,8 +50,8 @@ export function parseBackup(text: string): BackupFile {
     for (const [index, { states }] of presets.entries())
         assertStates(states, `presets[${String(index)}].states`)
     assertUsableEnds(alarms)
-    // Tags on the bridge are made from these ids, so they must be unique across all three lists.
-    assertUnique('id', { presets, alarms, events })
+    // Tags on the bridge are made from these ids, so they must be unique across these lists.
+    assertUnique('id', { presets, alarms, events, away: compact([file.away]) })
     assertUnique('id', { groups })
     assertUnique('id', { geoProfiles })
     assertUnique('id', { lights })

@@ -10,6 +10,7 @@ import {
 } from '../schedules/schedule'
 import type { Snapshot } from '../snapshot/snapshot'
 import type { WidgetSlot } from '../widget/widgetSlot'
+import { writeAway } from './fileAway'
 import { ALARM_OPTIONS, SCHEDULE_OPTIONS } from './fileScheduleOptions'
 import {
     BACKUP_VERSION,
@@ -48,6 +49,7 @@ export function toFile(snapshot: Snapshot, now: number): BackupFile {
         events: schedules
             .filter((item) => item.kind === 'event')
             .map((event) => writeEvent(event, snapshot)),
+        away: userData.away && writeAway(userData.away),
         geoHome: userData.geoHome,
         geoProfiles: geoProfiles.map((profile, index) =>
             writeProfile(profile, geoProfiles.length - index),

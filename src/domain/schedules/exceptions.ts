@@ -34,12 +34,13 @@ export function withPause(alarm: Alarm, pause: Pause): Alarm {
     return { ...alarm, pauses: [...(alarm.pauses ?? []), pause] }
 }
 
-/** Without the exceptions and pauses that are long over. */
+/** Without the dates, exceptions and pauses that are long over. */
 export function tidied(alarm: Alarm, today: string): Alarm {
     const firstKept = shiftDate(today, -KEPT_DAYS)
-    const { exceptions = [], pauses = [] } = alarm
+    const { dates, exceptions = [], pauses = [] } = alarm
     return {
         ...alarm,
+        ...(dates && { dates: dates.filter((date) => date >= firstKept) }),
         exceptions: exceptions.filter(({ date }) => date >= firstKept),
         pauses: pauses.filter(({ until }) => until > firstKept),
     }

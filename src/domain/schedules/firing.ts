@@ -7,13 +7,13 @@ import {
     shiftDate,
     shiftWallTime,
     wallTimeAt,
-    weekdayOf,
     type WallTime,
     type Zone,
 } from '../time/wallTime'
 import { endOf, endsNextDay, requiredDaylight } from './end'
 import {
     dueAt,
+    isAlarmDay,
     type Alarm,
     type AlarmException,
     type Pause,
@@ -21,7 +21,9 @@ import {
 } from './schedule'
 
 /** Two weeks, since daylight saving can skip a weekly alarm once. */
-const DAYS_AHEAD = 16
+const DAYS_AHEAD = 15
+/** A firing can start the day before its own, and last until the second day after. */
+const DAYS_AROUND = 2
 
 export interface Calendar {
     zone: Zone
@@ -44,6 +46,38 @@ export interface Firing {
     endsAt: number | null
 }
 
+/**
+ * A schedule's firings that are not over at `from`, for at least so many days. Every time
+ * that the app shows for a schedule, on a card or in the plan, comes from here.
+ */
+function* firingsFrom(
+    schedule: Schedule,
+    calendar: Calendar,
+    from: number,
+    days: number,
+): Generator<Firing> {
+    if (schedule.kind !== 'alarm') {
+        if (dueAt(schedule) >= from) yield oneOffFiring(schedule, calendar.zone)
+        return
+    }
+
+    let date: string | undefined = shiftDate(
+        wallTimeAt(from, calendar.zone).date,
+        -DAYS_AROUND,
+    )
+    for (let left = days + 2 * DAYS_AROUND; date && left > 0; left -= 1) {
+        const firing = firingOn(date, schedule, calendar)
+        if (firing && (firing.endsAt ?? firing.fadeEndsAt) >= from) yield firing
+        date = nextPossibleDay(date, schedule)
+    }
+}
+
+/** Passes over a pause, and over the days between an alarm's dates. */
+function nextPossibleDay(date: string, alarm: Alarm): string | undefined {
+    const next = pauseOn(date, alarm)?.until ?? shiftDate(date, 1)
+    return alarm.dates ? alarm.dates.find((each) => each >= next) : next
+}
+
 /** The firings of which any part lies at or after `from`, and before `until`. */
 export function firingsBetween(
     schedule: Schedule,
@@ -53,16 +87,9 @@ export function firingsBetween(
 ): Firing[] {
     if (!schedule.enabled) return []
 
-    const firstDate = wallTimeAt(from, calendar.zone).date
-    const firings =
-        schedule.kind === 'alarm'
-            ? range(-2, Math.ceil((until - from) / DAY) + 2).map((days) =>
-                  firingOn(shiftDate(firstDate, days), schedule, calendar),
-              )
-            : [oneOffFiring(schedule, calendar.zone)]
-    return compact(firings).filter(
-        ({ startsAt, fadeEndsAt, endsAt }) =>
-            startsAt < until && (endsAt ?? fadeEndsAt) >= from,
+    const days = Math.ceil((until - from) / DAY)
+    return [...firingsFrom(schedule, calendar, from, days)].filter(
+        ({ startsAt }) => startsAt < until,
     )
 }
 
@@ -76,19 +103,14 @@ export function nextFiring(
     now: number,
     heldSince: number = now,
 ): Firing | null {
-    if (schedule.kind !== 'alarm')
-        return dueAt(schedule) > now
-            ? oneOffFiring(schedule, calendar.zone)
-            : null
+    const exceptions =
+        schedule.kind === 'alarm' ? (schedule.exceptions ?? []) : []
+    const days = DAYS_AHEAD + 7 * exceptions.length
 
     // The bridge's clock may have been set back since.
     const since = Math.min(heldSince, now)
-    let date = shiftDate(wallTimeAt(now, calendar.zone).date, -1)
-    let daysLeft = DAYS_AHEAD + 7 * (schedule.exceptions?.length ?? 0)
-    for (; daysLeft > 0; daysLeft -= 1) {
-        const firing = firingOn(date, schedule, calendar)
-        if (firing && firing.at > now && !isLost(firing, since)) return firing
-        date = pauseOn(date, schedule)?.until ?? shiftDate(date, 1)
+    for (const firing of firingsFrom(schedule, calendar, now, days)) {
+        if (firing.at > now && !isLost(firing, since)) return firing
     }
     return null
 }
@@ -176,8 +198,8 @@ function timesOn(
     alarm: Alarm,
     { zone, sky }: Calendar,
 ): Times | null {
-    const { trigger, weekdays, fadeMin } = alarm
-    if (!weekdays.includes(weekdayOf(date)) || pauseOn(date, alarm)) return null
+    const { trigger, fadeMin } = alarm
+    if (!isAlarmDay(date, alarm) || pauseOn(date, alarm)) return null
 
     function fadingUntil(time: WallTime | null): Times | null {
         const startsAt = time && startBefore(time, fadeMin, zone)

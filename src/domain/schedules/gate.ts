@@ -10,7 +10,7 @@ import {
     weekdayOf,
     type Zone,
 } from '../time/wallTime'
-import { exceptionOn, pauseOn, startBefore, movedStarts } from './firing'
+import { exceptionOn, movedStarts, pauseOn, startBefore } from './firing'
 import {
     hasStatus,
     numbered,
@@ -19,7 +19,7 @@ import {
     setStatus,
     type PlanContext,
 } from './parts'
-import type { Alarm } from './schedule'
+import { isAlarmDay, type Alarm } from './schedule'
 import { onceAt, weeklyTiming } from './timings'
 
 // A rule knows no dates. So an alarm that is skipped, moved or paused gets a gate: a sensor
@@ -74,20 +74,24 @@ export function gateOf(
 
 /** In order. Between two of them, all other starts are like the earlier one. */
 function startsAhead(alarm: Alarm, { zone, plannedAt }: PlanContext): Start[] {
-    const { exceptions = [], pauses = [], trigger } = alarm
+    const { dates, exceptions = [], pauses = [], trigger } = alarm
+    // Such an alarm has a schedule for each date, and none for a day that is left out.
+    if (dates && trigger.kind === 'time') return []
+
     const edges = [
+        ...(dates ?? []).flatMap((date) => [date, shiftDate(date, 1)]),
         ...exceptions.flatMap(({ date }) => [date, shiftDate(date, 1)]),
         ...pauses.flatMap(({ from, until }) => [from, until]),
     ]
     if (edges.length === 0) return []
 
     const today = wallTimeAt(plannedAt, zone).date
-    const dates = uniq([
+    const firstDates = uniq([
         ...range(-1, 3).map((days) => shiftDate(today, days)),
         ...edges,
     ])
     const regular = compact(
-        dates.map((date) => firstStartFrom(date, alarm, zone)),
+        firstDates.map((date) => firstStartFrom(date, alarm, zone)),
     )
     // The moved start of a dusk or dawn alarm does not pass through the gate.
     const moved = trigger.kind === 'time' ? movedStarts(alarm, zone) : []
@@ -111,6 +115,7 @@ function firstStartFrom(
             ? spanOn(date, alarm, zone)
             : null
         const isLeftOut =
+            !isAlarmDay(date, alarm) ||
             (pauseOn(date, alarm) ?? exceptionOn(date, alarm)) !== undefined
         if (span) return { ...span, status: isLeftOut ? CLOSED : OPEN }
     }

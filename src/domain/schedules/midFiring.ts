@@ -96,7 +96,7 @@ export function stopActions(
     ]
 }
 
-function mainActionsOf(held: BridgeResource[]): BridgeAction[] {
+export function mainActionsOf(held: BridgeResource[]): BridgeAction[] {
     return held
         .filter((resource) => resource.type === 'rule')
         .filter((rule) => letterOf(rule) === MAIN_PART)

@@ -23,6 +23,8 @@ export const PARTS = {
     end: 'g',
     singleStart: 'k',
     start: 's',
+    /** One of an alarm's shift days. */
+    date: 'w',
 }
 
 export const TIMERS = {

@@ -21,7 +21,7 @@ import type { Schedule } from './schedule'
 import { leadSec } from './timings'
 import { triggerOf } from './trigger'
 
-const MAX_ACTIONS_PER_RULE = 8
+export const MAX_ACTIONS_PER_RULE = 8
 /** So many alarms of four lights fit into half of a bridge's 250 rules with seven each. Twenty need six. */
 export const MANY_ALARMS = 16
 

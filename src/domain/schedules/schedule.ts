@@ -1,6 +1,6 @@
 import type { LightAction } from '../lights/target'
 import { minutesOf, parseInstant, SECOND, type Weekday } from '../time/time'
-import type { WallTime } from '../time/wallTime'
+import { weekdayOf, type WallTime } from '../time/wallTime'
 
 export const MAX_FADE_MIN = 30
 export const MAX_SUN_DELAY_MIN = 120
@@ -47,6 +47,8 @@ export interface Alarm extends ScheduleBase {
     kind: 'alarm'
     trigger: AlarmTrigger
     weekdays: Weekday[]
+    /** Shift days, in order. If set, these take the place of the weekdays. */
+    dates?: string[]
     fadeMin: number
     end?: AlarmEnd
     onlyWhenDark?: boolean
@@ -71,6 +73,17 @@ export interface OneOffEvent extends ScheduleBase {
 
 /** What the owner asked for. Whether the bridge holds it is recorded apart. */
 export type Schedule = Alarm | Timer | OneOffEvent
+
+export type DatedAlarm = Alarm & { dates: string[] }
+
+export function hasDates(schedule: Schedule): schedule is DatedAlarm {
+    return schedule.kind === 'alarm' && schedule.dates !== undefined
+}
+
+/** Whether an alarm is set for a day, whatever its skips and pauses. */
+export function isAlarmDay(date: string, { dates, weekdays }: Alarm): boolean {
+    return dates ? dates.includes(date) : weekdays.includes(weekdayOf(date))
+}
 
 /** The instant for which a timer or an event is set. An alarm is never over, so its is infinite. */
 export function dueAt(schedule: Schedule): number {

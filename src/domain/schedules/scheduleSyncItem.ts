@@ -7,8 +7,11 @@ import type { Preset } from '../presets/preset'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
 import type { SyncRecord } from '../sync/syncRecord'
 import type { Daylight } from '../time/sun'
-import type { Zone } from '../time/wallTime'
-import { dueAt, type Schedule } from './schedule'
+import { wallTimeAt, type Zone } from '../time/wallTime'
+import { lastCoveredDate, withCoveredDates } from './dateBudget'
+import { oneDateAtATime } from './dateResources'
+import { withPause } from './exceptions'
+import { dueAt, hasDates, type Pause, type Schedule } from './schedule'
 import { oneOffTiming } from './timings'
 import { versionsOf, type Version } from './versions'
 
@@ -23,6 +26,8 @@ export interface ScheduleContext {
     savesRules: boolean
     /** Null where the bridge cannot follow the sun. */
     daylight: Daylight | null
+    /** The pause that Away gives an alarm, by its id. */
+    awayPauses: Record<string, Pause>
 }
 
 export interface ScheduleItem extends SyncItem {
@@ -30,15 +35,35 @@ export interface ScheduleItem extends SyncItem {
     versions: Version[]
     /** Why even the first version has limitations, if it has any. */
     limitReason: ErrorCode
+    /** The last of an alarm's dates that the bridge has space for. Null if all fit. */
+    coveredUntil: string | null
+}
+
+export function withAwayPause(
+    schedule: Schedule,
+    { awayPauses }: ScheduleContext,
+): Schedule {
+    const pause = awayPauses[schedule.id]
+    return pause && schedule.kind === 'alarm'
+        ? withPause(schedule, pause)
+        : schedule
 }
 
 /** What the bridge must hold for an alarm, a timer or an event, from `plannedAt` onwards. */
 export function scheduleSyncItem(
-    schedule: Schedule,
+    saved: Schedule,
     context: ScheduleContext,
     plannedAt: number,
+    maxDates = Infinity,
 ): ScheduleItem {
     const { presets, layout, zone, daylight, canUseRules, savesRules } = context
+    const today = wallTimeAt(plannedAt, zone).date
+    const paused = withAwayPause(saved, context)
+    const coveredUntil = lastCoveredDate(paused, today, maxDates)
+    const schedule = hasDates(paused)
+        ? withCoveredDates(paused, today, coveredUntil)
+        : paused
+
     const { id, enabled, action } = schedule
     const changes = enabled
         ? withLoopsEnded(actionChanges(action, presets, layout), layout)
@@ -73,7 +98,9 @@ export function scheduleSyncItem(
     })
     return {
         ...item,
+        ...(hasDates(schedule) && { reorder: oneDateAtATime }),
         versions,
+        coveredUntil,
         limitReason: daylight ? 'noSunLocation' : 'bridgeTooOld',
     }
 }
@@ -89,10 +116,11 @@ export function heldVersion(
 function obstacleTo(
     schedule: Schedule,
     versions: Version[],
-    { lacksZone, daylight }: ScheduleContext,
+    { lacksZone, canUseRules, daylight }: ScheduleContext,
 ): ErrorCode | null {
     if (versions.length === 0) return 'noLights'
     if (lacksZone) return 'noTimeZone'
+    if (hasDates(schedule) && !canUseRules) return 'bridgeTooOld'
     if (schedule.kind !== 'alarm' || schedule.trigger.kind === 'time')
         return null
     if (daylight === null) return 'bridgeTooOld'

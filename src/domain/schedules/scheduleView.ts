@@ -1,6 +1,7 @@
 import type { ErrorCode } from '../common/appError'
 import { statusOf, type SyncRecord, type SyncStatus } from '../sync/syncRecord'
 import { firingInstant } from '../sync/timing'
+import type { Zone } from '../time/wallTime'
 import {
     firingsBetween,
     isLost,
@@ -30,6 +31,8 @@ export interface ScheduleView {
     /** What the version on the bridge cannot do, and why. */
     limitations: Limitation[]
     limitReason: ErrorCode
+    /** The last of an alarm's dates that the bridge holds. Null if it holds them all. */
+    coveredUntil: string | null
 }
 
 interface Moment {
@@ -51,7 +54,8 @@ export function scheduleView(
     const due = dueOnBridge(
         schedule,
         recorded.kind === 'active' ? record : null,
-        moment,
+        moment.calendar.zone,
+        moment.skewMs,
     )
     const isPast = due <= moment.now
     const status = statusAsShown(schedule, recorded, isPast)
@@ -78,6 +82,7 @@ export function scheduleView(
         endsAt: current?.endsAt ?? null,
         limitations: held?.limitations ?? [],
         limitReason: record.fallback?.errorCode ?? item.limitReason,
+        coveredUntil: held ? item.coveredUntil : null,
     }
 }
 
@@ -101,15 +106,17 @@ function firingsAround(
     }
 }
 
-function dueOnBridge(
+/** When a timer or an event fires, on the bridge's clock. */
+export function dueOnBridge(
     schedule: Schedule,
     record: SyncRecord | null,
-    { calendar, skewMs }: Moment,
+    zone: Zone,
+    skewMs: number,
 ): number {
     if (schedule.kind === 'timer') return dueAt(schedule) + skewMs
     // If the bridge's zone has changed, an event may fire by the wall time that it was given.
     const timing = record?.oneOff?.timing
-    return (timing && firingInstant(timing, calendar.zone)) ?? dueAt(schedule)
+    return (timing && firingInstant(timing, zone)) ?? dueAt(schedule)
 }
 
 function statusAsShown(

@@ -2,6 +2,7 @@ import type { Condition, DesiredResource } from '../sync/resource'
 import { tagFor, TRIGGER_PART } from '../sync/tag'
 import type { Timing } from '../sync/timing'
 import { MINUTE, SECOND } from '../time/time'
+import { dateResources } from './dateResources'
 import { endOf, requiredDaylight } from './end'
 import type { Fade } from './fade'
 import { movedStarts } from './firing'
@@ -14,7 +15,7 @@ import {
     whenSet,
     type PlanContext,
 } from './parts'
-import { dueAt, type Alarm, type Schedule } from './schedule'
+import { dueAt, hasDates, type Alarm, type Schedule } from './schedule'
 import { isDaylight, sunConditions } from './sunRule'
 import { leadSec, onceAt, oneOffTiming, weeklyTiming } from './timings'
 
@@ -66,11 +67,11 @@ export function triggerOf(
             trigger.time,
             -fadeMin * 60 - leadSec(schedule),
         )
+        const starts: DesiredResource[] = hasDates(schedule)
+            ? dateResources(schedule, tag, context)
+            : [{ type: 'schedule', tag, timing, actions: [setStatus(tag, 1)] }]
         return bySensor(
-            [
-                ...gate.resources,
-                { type: 'schedule', tag, timing, actions: [setStatus(tag, 1)] },
-            ],
+            [...gate.resources, ...starts],
             [
                 ...gate.conditions,
                 ...daylight.map((value) =>

@@ -8,7 +8,7 @@ import { gateOf } from './gate'
 import type { PlanContext } from './parts'
 import { hasPlainEnd, plainResources } from './plainResources'
 import { ruleResources } from './ruleResources'
-import type { Schedule } from './schedule'
+import { hasDates, type Schedule } from './schedule'
 import { FADE_LEAD_SEC, leadSec } from './timings'
 import { singleTimings } from './trigger'
 
@@ -49,12 +49,7 @@ export function versionsOf(
     context: VersionContext,
 ): Version[] {
     const schedule = context.knowsDaylight ? wanted : withoutDaylight(wanted)
-    const withRules =
-        context.canUseRules && needsRules(schedule, context)
-            ? ruleVersions(schedule, context)
-            : []
-
-    return [...withRules, plainVersion(schedule, context)].map((version) => {
+    return draftsOf(schedule, context).map((version) => {
         const lacks = {
             ...leftOut(wanted, version.schedule, context),
             ...version.lacks,
@@ -68,6 +63,17 @@ export function versionsOf(
 
 type Lacks = Partial<Record<Limitation, boolean>>
 type Draft = Omit<Version, 'limitations'> & { lacks: Lacks }
+
+function draftsOf(schedule: Schedule, context: VersionContext): Draft[] {
+    // Without rules, each date would take a schedule for each of its steps.
+    if (hasDates(schedule)) return ruleVersions(schedule, context)
+
+    const withRules =
+        context.canUseRules && needsRules(schedule, context)
+            ? ruleVersions(schedule, context)
+            : []
+    return [...withRules, plainVersion(schedule, context)]
+}
 
 function needsRules(schedule: Schedule, context: PlanContext): boolean {
     return (

@@ -1,5 +1,6 @@
 import type { LightChange, LightChanges } from '../lights/light'
 import type { Weekday } from '../time/time'
+import type { LightRequest } from './lightRequest'
 import { isSupportingPart } from './tag'
 import type { Timing } from './timing'
 
@@ -14,7 +15,12 @@ export type BridgeAction =
     | { kind: 'setStatus'; sensorId: string; status: number }
     | { kind: 'setLight'; lightId: string; change: LightChange }
     | { kind: 'stopFade'; lightId: string }
-    | { kind: 'startTimer'; scheduleId: string; delaySec: number }
+    | {
+          kind: 'startTimer'
+          scheduleId: string
+          delaySec: number
+          randomSec?: number
+      }
     | { kind: 'stopTimer'; scheduleId: string }
 
 export type Condition =
@@ -122,6 +128,8 @@ export interface BridgeSchedule extends ListedAutomation {
     type: 'schedule'
     /** Null for a pattern that this app does not know. */
     timing: Timing | null
+    /** Set if its request goes straight to lights, whichever app wrote it. */
+    lightRequest?: LightRequest
 }
 
 export interface BridgeRule extends ListedAutomation {

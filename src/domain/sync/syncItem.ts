@@ -1,5 +1,6 @@
 import hash from '@emotion/hash'
 import type { ErrorCode } from '../common/appError'
+import type { Operation } from './diff'
 import type { DesiredResource } from './resource'
 import type { OneOffTiming } from './timing'
 
@@ -25,6 +26,8 @@ export interface SyncItem {
     isOptional: boolean
     /** Hash of the desired state. */
     hash: string
+    /** For an item whose old and new rules would get in each other's way in the usual order of a write. */
+    reorder?: (operations: Operation[]) => Operation[]
 }
 
 export function createSyncItem({

@@ -88,6 +88,7 @@ const NOT_PART_OF_REVISION = {
     hasOurCredential: null,
     isLocked: null,
     lightIds: null,
+    lightRequest: undefined,
 }
 
 export function revisionOf(resource: BridgeResource): string {

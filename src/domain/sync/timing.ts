@@ -14,7 +14,13 @@ export type OneOffTiming =
 /** When a schedule on the bridge fires. Weekdays are in ascending order. */
 export type Timing =
     | OneOffTiming
-    | { kind: 'weekly'; weekdays: Weekday[]; secondOfDay: number }
+    /** With `randomSec`, the bridge fires up to that much later each time, or perhaps earlier. */
+    | {
+          kind: 'weekly'
+          weekdays: Weekday[]
+          secondOfDay: number
+          randomSec?: number
+      }
     /** A timer that a rule starts, and gives its length. */
     | { kind: 'byRule' }
 

@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz/tzOffset'
 import { getDay } from 'date-fns/getDay'
 import { parseISO } from 'date-fns/parseISO'
-import { range } from 'es-toolkit'
+import { range, uniq } from 'es-toolkit'
 import {
     DAY,
     MINUTE,
@@ -93,6 +93,11 @@ export function shiftDate(date: string, days: number): string {
         .slice(0, 10)
 }
 
+/** In order, and each only once. */
+export function sortedDates(dates: string[]): string[] {
+    return uniq(dates).sort((a, b) => (a < b ? -1 : 1))
+}
+
 export function weekdayOf(date: string): Weekday {
     return getDay(parseISO(date)) as Weekday
 }
@@ -109,14 +114,11 @@ export function shiftWallTime(
 }
 
 /** For a time that daylight saving skips, the instant at which the clocks pass over it. */
-export function instantAtOrAfter(
-    wallTime: WallTime,
-    zone: Zone,
-): number | null {
+export function instantAtOrAfter(wallTime: WallTime, zone: Zone): number {
     const toNextHour = 60 - (minutesOf(wallTime.time) % 60)
     return (
         instantAt(wallTime, zone) ??
-        instantAt(shiftWallTime(wallTime, toNextHour), zone)
+        instantAtOrAfter(shiftWallTime(wallTime, toNextHour), zone)
     )
 }
 
@@ -138,6 +140,6 @@ export function nextSkipOf(
             ),
         )
         .filter((date) => instantAt({ date, time }, zone) === null)
-        .flatMap((date) => instantAtOrAfter({ date, time }, zone) ?? [])
+        .map((date) => instantAtOrAfter({ date, time }, zone))
     return skips.find((instant) => instant > now) ?? null
 }

@@ -47,6 +47,10 @@ export function replaceReferences(
         schedules: data.schedules.map((schedule) =>
             inSchedule(schedule, data.presets, replace),
         ),
+        away: data.away && {
+            ...data.away,
+            target: inSelection(data.away.target, replace),
+        },
         geoHome: data.geoHome,
         geoProfiles: data.geoProfiles.map((profile) =>
             inProfile(profile, replace),

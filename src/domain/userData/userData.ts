@@ -1,3 +1,4 @@
+import type { Away } from '../away/away'
 import type { GeoHome, GeoProfile } from '../geofence/geofence'
 import type { Preset } from '../presets/preset'
 import type { TileRef } from '../presets/tileRef'
@@ -15,6 +16,8 @@ export interface UserData {
     pinnedTiles: TileRef[]
     hiddenTiles: TileRef[]
     schedules: Schedule[]
+    /** The latest one. It stays once it is over, as the starting point for the next. */
+    away: Away | null
     geoHome: GeoHome | null
     /** In order of priority, the highest first. */
     geoProfiles: GeoProfile[]
@@ -29,6 +32,7 @@ export const EMPTY_USER_DATA: UserData = {
     pinnedTiles: [],
     hiddenTiles: [],
     schedules: [],
+    away: null,
     geoHome: null,
     geoProfiles: [],
     widgetSlots: [],

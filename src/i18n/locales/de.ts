@@ -6,6 +6,7 @@ import { firmware } from './de/firmware'
 import { geofence } from './de/geofence'
 import { groups } from './de/groups'
 import { action, light, lights, controls } from './de/lights'
+import { away, plan } from './de/plan'
 import { presets } from './de/presets'
 import { invalid, errorCode } from './de/errors'
 import { guide, remote } from './de/remote'
@@ -22,6 +23,7 @@ import type { en } from './en'
 export const de: typeof en = {
     about,
     action,
+    away,
     backup,
     common,
     connection,
@@ -38,6 +40,7 @@ export const de: typeof en = {
     lights,
     controls,
     officialAutomations,
+    plan,
     presets,
     errorCode,
     remote,

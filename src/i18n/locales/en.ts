@@ -6,6 +6,7 @@ import { firmware } from './en/firmware'
 import { geofence } from './en/geofence'
 import { groups } from './en/groups'
 import { action, light, lights, controls } from './en/lights'
+import { away, plan } from './en/plan'
 import { presets } from './en/presets'
 import { invalid, errorCode } from './en/errors'
 import { guide, remote } from './en/remote'
@@ -21,6 +22,7 @@ import {
 export const en = {
     about,
     action,
+    away,
     backup,
     common,
     connection,
@@ -37,6 +39,7 @@ export const en = {
     lights,
     controls,
     officialAutomations,
+    plan,
     presets,
     errorCode,
     remote,

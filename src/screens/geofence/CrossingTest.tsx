@@ -2,14 +2,17 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppButton } from '../../components/controls/AppButton'
-import { Heading } from '../../components/layout/Heading'
 import { Notice } from '../../components/controls/Notice'
+import {
+    CROSSING_ICONS,
+    describeOutcome,
+} from '../../components/geofence/describeOutcome'
+import { Heading } from '../../components/layout/Heading'
 import { Wrap } from '../../components/layout/Wrap'
-import { useRun } from '../../hooks/useRun'
 import type { CrossingOutcome } from '../../domain/geofence/activity'
 import { CROSSINGS, type Crossing } from '../../domain/geofence/profileChoice'
+import { useRun } from '../../hooks/useRun'
 import { actOnCrossing } from '../../store/features/geofence/crossing'
-import { CROSSING_ICONS, describeOutcome } from './describeOutcome'
 
 export function CrossingTest(): ReactElement {
     const { t } = useTranslation()

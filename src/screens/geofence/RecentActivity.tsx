@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import {
+    CROSSING_ICONS,
+    describeOutcome,
+} from '../../components/geofence/describeOutcome'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
@@ -9,7 +13,6 @@ import { parseInstant } from '../../domain/time/time'
 import { wallTimeAt } from '../../domain/time/wallTime'
 import { useFormats } from '../../hooks/useFormats'
 import { selectZone } from '../../store/core/bridgeResources/calendar'
-import { CROSSING_ICONS, describeOutcome } from './describeOutcome'
 
 export function RecentActivity(): ReactElement {
     const { t } = useTranslation()

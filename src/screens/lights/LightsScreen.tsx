@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Searchbar } from 'react-native-paper'
+import { AwayNotice } from '../../components/away/AwayNotice'
 import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Heading } from '../../components/layout/Heading'
@@ -89,6 +90,7 @@ export function LightsScreen(): ReactElement {
                     <View style={styles.header}>
                         <StatusNotices />
                         <RetryNotice />
+                        <AwayNotice />
                         <PlayingEffectNotice />
                         {hasLights && search === null && (
                             <Overview

@@ -1,70 +1,108 @@
-import { minBy } from 'es-toolkit'
+import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { GAP } from '../../context/theme'
+import { GAP, GUTTER } from '../../context/theme'
 import { isLit } from '../../domain/lights/light'
+import { nextChange, type NextChange } from '../../domain/plan/plan'
+import { MINUTE } from '../../domain/time/time'
+import { singleTap } from '../../hooks/singleTap'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
+import { useFormats } from '../../hooks/useFormats'
 import { selectLights } from '../../store/core/home/selectors'
-import { selectScheduleViews } from '../../store/features/schedules/selectors'
+import { selectPlan } from '../../store/features/plan/selectors'
 import { AllOffButton } from './AllOffButton'
 import { useDescribeFiring } from './useDescribeFiring'
 
 /** If the text would get less width than this, the button moves below it. */
-const MIN_TEXT_WIDTH = 110
+const MIN_TEXT_WIDTH = 130
 
+/** How many lights are on, and what comes next. It leads to Today. */
 export function SummaryCard(): ReactElement {
     const { t } = useTranslation()
+    const { colors } = useTheme()
+    const router = useRouter()
     const { fontScale } = useWindowDimensions()
     const count = useAppSelector(
         (state) => Object.values(selectLights(state)).filter(isLit).length,
     )
 
     return (
-        <Panel padded style={styles.card}>
-            <View
-                style={[
-                    styles.texts,
-                    { flexBasis: MIN_TEXT_WIDTH * fontScale },
-                ]}
+        <Panel style={styles.card}>
+            <TouchableRipple
+                role="button"
+                accessibilityHint={t('plan.open')}
+                style={[styles.link, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+                onPress={singleTap(() => {
+                    router.push('/today')
+                })}
             >
-                <Text variant="titleLarge">
-                    {count === 0
-                        ? t('lights.noneOn')
-                        : t('lights.countOn', { count })}
-                </Text>
-                <NextUp />
+                <View>
+                    <Text variant="titleLarge">
+                        {count === 0
+                            ? t('lights.noneOn')
+                            : t('lights.countOn', { count })}
+                    </Text>
+                    <View style={styles.next}>
+                        <NextUp />
+                        <Icon
+                            source="chevron-right"
+                            size={20}
+                            color={colors.onSurfaceVariant}
+                        />
+                    </View>
+                </View>
+            </TouchableRipple>
+            <View style={styles.button}>
+                <AllOffButton />
             </View>
-            <AllOffButton />
         </Panel>
     )
 }
 
-function NextUp(): ReactElement | null {
-    const now = useBridgeNow()
+function NextUp(): ReactElement {
+    const { t } = useTranslation()
+    const formats = useFormats()
     const describeFiring = useDescribeFiring()
-    const views = useAppSelector((state) => selectScheduleViews(state, now))
-    const next = minBy(views, ({ firesAt }) => firesAt ?? Infinity)
-    if (!next?.firesAt) return null
+    const now = useBridgeNow()
+    const minute = useBridgeNow(MINUTE)
+    const next = nextChange(
+        useAppSelector((state) => selectPlan(state, minute)),
+        now,
+    )
+
+    function describe({
+        entry: { source, target },
+        at,
+        isEnd,
+    }: NextChange): string {
+        if (isEnd && target)
+            return describeFiring({ kind: 'off', target }, at - now)
+        return source.kind === 'schedule'
+            ? describeFiring(source.schedule.action, at - now)
+            : t('away.next', { span: formats.span(at - now) })
+    }
 
     return (
-        <Muted>
-            {describeFiring(next.schedule.action, next.firesAt - now)}
+        <Muted style={styles.nextText}>
+            {next ? describe(next) : t('plan.open')}
         </Muted>
     )
 }
 
 const styles = StyleSheet.create({
-    card: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
+    card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    link: {
+        flexGrow: 1,
+        flexShrink: 1,
         paddingVertical: GAP,
-        paddingRight: GAP,
+        paddingLeft: GUTTER,
     },
-    texts: { flexGrow: 1, flexShrink: 1 },
+    next: { flexDirection: 'row', alignItems: 'center' },
+    nextText: { flexShrink: 1 },
+    button: { padding: GAP },
 })

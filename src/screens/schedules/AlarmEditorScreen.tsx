@@ -4,14 +4,13 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { boolean, mixed, object, type ObjectSchema } from 'yup'
+import { array, boolean, mixed, object, string, type ObjectSchema } from 'yup'
 import { Toggle } from '../../components/controls/Toggle'
 import { ActionField } from '../../components/form/ActionField'
 import { EditorScreen } from '../../components/form/EditorScreen'
 import { errorKey, weekdaysRule } from '../../components/form/inputRules'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
-import { WeekdaysField } from '../../components/form/WeekdaysField'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
 import { useAppSelector } from '../../context/RuntimeProvider'
@@ -25,10 +24,12 @@ import {
     STARTING_POINT_IDS,
     STARTING_POINTS,
 } from '../../domain/schedules/startingPoints'
-import type { Weekday } from '../../domain/time/time'
+import { WEEKDAYS, type Weekday } from '../../domain/time/time'
 import { useRun } from '../../hooks/useRun'
+import { useToday } from '../../hooks/useToday'
 import { selectDaylight } from '../../store/core/bridgeResources/calendar'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import { DaysField } from './DaysField'
 import { DeleteScheduleButton } from './DeleteScheduleButton'
 import { EndField } from './EndField'
 import { FadeField } from './FadeField'
@@ -48,19 +49,22 @@ import { ZoneNotice } from './ZoneNotice'
 interface Values extends SharedValues {
     trigger: AlarmTrigger
     weekdays: Weekday[]
+    /** Null while the alarm goes by its weekdays. */
+    dates: string[] | null
     end: AlarmEnd | null
     onlyWhenDark: boolean
 }
 
 type Times = Pick<
     Alarm,
-    'trigger' | 'weekdays' | 'fadeMin' | 'end' | 'onlyWhenDark'
+    'trigger' | 'weekdays' | 'dates' | 'fadeMin' | 'end' | 'onlyWhenDark'
 >
 
 /** Leaves out the values of the fields that are hidden. */
 function timesOf({
     trigger,
     weekdays,
+    dates,
     fadeMin,
     action,
     end,
@@ -70,19 +74,30 @@ function timesOf({
         trigger,
         weekdays,
         fadeMin,
+        ...(dates && { dates, weekdays: [...WEEKDAYS] }),
         ...(end && action?.kind !== 'off' && { end }),
         ...(onlyWhenDark && trigger.kind === 'time' && { onlyWhenDark }),
     }
 }
 
-function schemaOf(canFollowSun: boolean): ObjectSchema<Values> {
+function schemaOf(canFollowSun: boolean, today: string): ObjectSchema<Values> {
     return object({
         ...SHARED_RULES,
         // The field already says that the bridge is too old.
         trigger: mixed<AlarmTrigger>()
             .required()
             .test(({ kind }) => kind === 'time' || canFollowSun),
-        weekdays: weekdaysRule,
+        weekdays: weekdaysRule.when('dates', ([dates], rule) =>
+            dates ? rule.min(0) : rule,
+        ),
+        dates: array(string().required())
+            .nullable()
+            .defined()
+            .test(
+                'coming',
+                errorKey('noWeekday'),
+                (dates) => dates?.some((date) => date >= today) ?? true,
+            ),
         end: mixed<AlarmEnd>()
             .nullable()
             .defined()
@@ -97,6 +112,7 @@ export function AlarmEditorScreen(): ReactElement {
     const { t } = useTranslation()
     const run = useRun()
     const daylight = useAppSelector(selectDaylight)
+    const today = useToday()
     const { id, existing } = useEditedSchedule('alarm')
     const params = useLocalSearchParams<{ start?: string }>()
     const start =
@@ -106,16 +122,18 @@ export function AlarmEditorScreen(): ReactElement {
         name: start === 'blank' ? '' : t(`schedules.start.${start}.name`),
     }
     const form = useForm<Values>({
-        resolver: yupResolver(schemaOf(daylight !== null)),
+        resolver: yupResolver(schemaOf(daylight !== null, today)),
         defaultValues: {
             ...sharedValuesOf(initial),
             ...pick(initial, ['trigger', 'weekdays']),
+            dates: initial.dates ?? null,
             end: initial.end ?? null,
             onlyWhenDark: initial.onlyWhenDark ?? false,
         },
     })
     const trigger = useField(form, 'trigger')
     const weekdays = useField(form, 'weekdays')
+    const dates = useField(form, 'dates')
     const action = useField(form, 'action')
     const fadeMin = useField(form, 'fadeMin')
     const isSunrise = useField(form, 'isSunrise')
@@ -143,7 +161,7 @@ export function AlarmEditorScreen(): ReactElement {
             <ZoneNotice />
             <TriggerField {...trigger} />
             {!isAtTime && sunNotice}
-            <WeekdaysField {...weekdays} />
+            <DaysField alarmId={id} weekdays={weekdays} dates={dates} />
             <ActionField {...action} />
             <FadeField
                 minutes={fadeMin}

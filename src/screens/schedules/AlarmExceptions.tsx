@@ -15,6 +15,8 @@ import { useFormats } from '../../hooks/useFormats'
 import { useRun } from '../../hooks/useRun'
 import { selectCalendar } from '../../store/core/bridgeResources/calendar'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { selectAway } from '../../store/core/userData/selectors'
+import { resumeDuringAway } from '../../store/features/away/manage'
 import {
     resumeAlarm,
     undoException,
@@ -29,6 +31,12 @@ export function AlarmExceptions({
     const { t } = useTranslation()
     const formats = useFormats()
     const calendar = useAppSelector(selectCalendar)
+    const away = useAppSelector(selectAway)
+    const today = wallTimeAt(now, calendar.zone).date
+    const isPausedByAway =
+        away?.enabled &&
+        away.lastDay >= today &&
+        away.pausedAlarmIds.includes(alarm.id)
 
     return (
         <>
@@ -49,18 +57,26 @@ export function AlarmExceptions({
                     undo={undoException(alarm.id, date)}
                 />
             ))}
-            {comingPauses(alarm, wallTimeAt(now, calendar.zone).date).map(
-                ({ from, until }) => (
-                    <ExceptionLine
-                        key={`${from}/${until}`}
-                        text={t('schedules.exception.paused', {
-                            day: formats.day(until),
-                        })}
-                        undoLabel={t('schedules.exception.resume')}
-                        undo={resumeAlarm(alarm.id)}
-                    />
-                ),
+            {isPausedByAway && (
+                <ExceptionLine
+                    text={t('schedules.exception.away', {
+                        from: formats.calendarDate(away.firstDay),
+                        to: formats.calendarDate(away.lastDay),
+                    })}
+                    undoLabel={t('schedules.exception.resume')}
+                    undo={resumeDuringAway(alarm.id)}
+                />
             )}
+            {comingPauses(alarm, today).map(({ from, until }) => (
+                <ExceptionLine
+                    key={`${from}/${until}`}
+                    text={t('schedules.exception.paused', {
+                        day: formats.day(until),
+                    })}
+                    undoLabel={t('schedules.exception.resume')}
+                    undo={resumeAlarm(alarm.id)}
+                />
+            ))}
         </>
     )
 }

@@ -10,7 +10,10 @@ import { MINUTE } from '../../domain/time/time'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { selectCalendar } from '../../store/core/bridgeResources/calendar'
 import { selectScheduleContext } from '../../store/features/schedules/entries'
-import { selectCapacityFor } from '../../store/features/schedules/space'
+import {
+    selectCapacityFor,
+    selectMaxDates,
+} from '../../store/features/schedules/space'
 import { useFiringTexts } from './useFiringTexts'
 
 /** Says what a schedule that is saved now will do next, and whether the bridge has space for it. */
@@ -25,7 +28,11 @@ export function ForecastNotice({
     const capacity = useAppSelector((state) =>
         selectCapacityFor(state, schedule.id),
     )
-    const item = scheduleSyncItem(schedule, context, now)
+    const maxDates = useAppSelector((state) =>
+        selectMaxDates(state, schedule, now),
+    )
+
+    const item = scheduleSyncItem(schedule, context, now, maxDates)
     const { version, reason } = forecast(item, capacity)
     if (!version) return <Notice tone="error" text={t(`errorCode.${reason}`)} />
 
@@ -42,6 +49,12 @@ export function ForecastNotice({
                         { ...next, startsAt: Math.max(now, next.startsAt) },
                         now,
                     )}
+                />
+            )}
+            {item.coveredUntil !== null && (
+                <Notice
+                    icon="calendar-alert"
+                    text={texts.coveredUntil(item.coveredUntil)}
                 />
             )}
             {version.limitations.length > 0 && (

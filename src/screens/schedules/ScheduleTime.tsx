@@ -15,6 +15,7 @@ import { formatCountdown } from '../../hooks/formats'
 import { useFormats } from '../../hooks/useFormats'
 import { selectZone } from '../../store/core/bridgeResources/calendar'
 import { HomeTimeNote } from './HomeTimeNote'
+import { useFiringTexts } from './useFiringTexts'
 
 /** The large part of a schedule's card: when it fires. */
 export function ScheduleTime({
@@ -47,7 +48,14 @@ export function ScheduleTime({
                         {formats.trigger(schedule.trigger, endOf(schedule))}
                     </Text>
                     <HomeTimeNote at={firesAt ?? now} />
-                    <WeekdayInitials weekdays={schedule.weekdays} />
+                    {schedule.dates ? (
+                        <ComingDates
+                            dates={schedule.dates}
+                            today={wallTimeAt(now, zone).date}
+                        />
+                    ) : (
+                        <WeekdayInitials weekdays={schedule.weekdays} />
+                    )}
                     {schedule.onlyWhenDark && (
                         <Muted>{t('schedules.alarm.onlyWhenDark')}</Muted>
                     )}
@@ -98,6 +106,17 @@ export function ScheduleTime({
             )
         }
     }
+}
+
+function ComingDates({
+    dates,
+    today,
+}: Readonly<{ dates: string[]; today: string }>): ReactElement | null {
+    const texts = useFiringTexts()
+    const coming = dates.filter((date) => date >= today)
+    return coming.length > 0 ? (
+        <Muted variant="labelLarge">{texts.dates(coming)}</Muted>
+    ) : null
 }
 
 function WeekdayInitials({

@@ -2,6 +2,7 @@ import { partition, sortBy } from 'es-toolkit'
 import { useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AwayNotice } from '../../components/away/AwayNotice'
 import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { Notice } from '../../components/controls/Notice'
@@ -20,6 +21,7 @@ import { ForeignSchedules } from './ForeignSchedules'
 import { PastEvents } from './PastEvents'
 import { ScheduleCard } from './ScheduleCard'
 import { StartingPointDialog, StartingPointList } from './StartingPoints'
+import { TodayStrip } from './today/TodayStrip'
 import { ZoneNotice } from './ZoneNotice'
 
 const KINDS = ['alarm', 'timer', 'event'] as const
@@ -57,6 +59,8 @@ export function SchedulesScreen(): ReactElement {
             }}
         >
             <TabBody>
+                {canSchedule && <TodayStrip />}
+                <AwayNotice />
                 <Segments
                     values={KINDS}
                     value={kind}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Text, useTheme } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import type { ErrorCode } from '../../domain/common/appError'
+import { hasDates } from '../../domain/schedules/schedule'
 import type { ScheduleView } from '../../domain/schedules/scheduleView'
 import { needsAttention } from '../../domain/sync/syncRecord'
 import { selectCalendar } from '../../store/core/bridgeResources/calendar'
@@ -36,6 +37,12 @@ export function StatusLine({
         if (fading) return texts.fading(schedule, fading)
         if (endsAt !== null) return texts.end(endsAt, now)
         if (next) return texts.next(schedule, next, now)
+        if (
+            hasDates(schedule) &&
+            (knowsSky || schedule.trigger.kind === 'time') &&
+            view.coveredUntil === null
+        )
+            return t('schedules.dates.noneLeft')
         return t(
             knowsSky
                 ? 'schedules.status.notSoon'
@@ -70,6 +77,8 @@ export function StatusLine({
                     `schedules.status.${schedule.kind === 'timer' ? 'fired' : 'done'}`,
                 )
             case 'off':
+                if (hasDates(schedule) && schedule.enabled)
+                    return t('schedules.dates.noneLeft')
                 return t(
                     `schedules.status.${schedule.kind === 'timer' ? 'cancelled' : 'off'}`,
                 )
@@ -90,6 +99,11 @@ export function StatusLine({
             >
                 {describe()}
             </Text>
+            {view.coveredUntil !== null && (
+                <Text variant="bodyMedium">
+                    {texts.coveredUntil(view.coveredUntil)}
+                </Text>
+            )}
             {limitations.length > 0 && (
                 <Text variant="bodyMedium" style={{ color: colors.error }}>
                     {texts.limits(limitations, view.limitReason)}

@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import type { ErrorCode } from '../../domain/common/appError'
@@ -16,6 +17,9 @@ interface FiringTexts {
     /** "Turns off today at 23:00, in 3 h" */
     end: (endsAt: number, now: number) => string
     limits: (limitations: Limitation[], reason: ErrorCode) => string
+    /** "5 dates: Mon, Jan 18 – Fri, Jan 29" */
+    dates: (dates: string[]) => string
+    coveredUntil: (date: string) => string
 }
 
 export function useFiringTexts(): FiringTexts {
@@ -52,6 +56,17 @@ export function useFiringTexts(): FiringTexts {
                 time: time(fadeEndsAt),
             }),
         end: (endsAt, now) => switches('off', endsAt, now),
+        dates: (dates) =>
+            t('schedules.dates.count', {
+                count: dates.length,
+                dates: uniq(compact([dates[0], dates.at(-1)]))
+                    .map(formats.calendarDate)
+                    .join(' – '),
+            }),
+        coveredUntil: (date) =>
+            t('schedules.dates.coveredUntil', {
+                date: formats.calendarDate(date),
+            }),
         limits: (limitations, reason) =>
             [
                 t(`errorCode.${reason}`),

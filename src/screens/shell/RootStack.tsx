@@ -19,6 +19,8 @@ const PAIRED_ROUTES = [
     'alarm',
     'timer',
     'event',
+    'today',
+    'away',
     'geofence',
     'profile',
     'remote',

@@ -55,7 +55,8 @@ export function reconcile(
             if (!item.isOptional) await persistence.flush()
             await dispatch(switchOnSensorsOf(item))
         }
-        const ids = await dispatch(execute(plan))
+        const operations = item.reorder?.(plan.operations) ?? plan.operations
+        const ids = await dispatch(execute({ ...plan, operations }))
         dispatch(
             recordUpdated({ id, ...inSync(ids, selectHeld(getState(), id)) }),
         )

@@ -69,6 +69,10 @@ export const invalid = {
     noAction: 'Wähle, was die Lampen tun',
     pastTime: 'Wähle einen Zeitpunkt in der Zukunft',
     pastDate: 'Wähle einen Tag nach heute',
+    dayHasPassed: 'Wähle heute oder einen späteren Tag',
+    beforeFirstDay: 'Wähle keinen Tag vor dem ersten',
+    badBedtime: 'Wähle eine Zeit zwischen 19 Uhr und 2 Uhr',
+    noRoomOrAlarm: 'Wähle mindestens einen Raum oder Wecker',
     wouldNotFire:
         'Dann würde der Wecker nicht auslösen. Prüfe sein Ende und „Nur bei Dunkelheit“',
     endAtStart:

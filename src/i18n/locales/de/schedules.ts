@@ -32,6 +32,18 @@ export const schedules = {
             'Wähle eine Vorlage. Den Rest erledigt die Bridge, auch wenn dein Telefon aus ist.',
         onlyWhenDark: 'Nur bei Dunkelheit',
     },
+    dates: {
+        weekdays: 'Wochentage',
+        dates: 'Kalendertage',
+        count_one: '{{count}} Tag: {{dates}}',
+        count_other: '{{count}} Tage: {{dates}}',
+        chosen: '{{date}} ist gewählt',
+        others: 'Ein Punkt zeigt die Tage deiner anderen Wecker.',
+        noneLeft:
+            'Keiner seiner Tage steht noch bevor. Tippe, um weitere zu wählen.',
+        coveredUntil:
+            'Die Bridge hat Platz für die Tage bis {{date}} – öffne Evenglow vorher, dann kommen die nächsten dazu.',
+    },
     start: {
         wakeUp: { name: 'Aufwachen', detail: 'Ein Sonnenaufgang an Werktagen' },
         goToSleep: {
@@ -92,6 +104,7 @@ export const schedules = {
         skipped: 'Fällt {{day}} aus',
         moved: 'Ist {{day}} auf {{time}} verschoben',
         paused: 'Pausiert und läuft {{day}} weiter',
+        away: 'Pausiert, solange du weg bist: von {{from}} bis {{to}}',
         undo: 'Rückgängig',
         resume: 'Fortsetzen',
     },
@@ -211,6 +224,7 @@ export const schedules = {
         title: 'Von anderen angelegt',
         otherPhone: 'Anderes Evenglow',
         timer: 'Timer',
+        around: 'Gegen {{time}}',
         otherPattern: 'Wiederholte oder zufällige Zeit',
         deleteText:
             'Eine andere App oder ein anderes Telefon hat diesen Zeitplan angelegt und braucht ihn vielleicht. Das lässt sich nicht rückgängig machen.',

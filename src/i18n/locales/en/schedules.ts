@@ -31,6 +31,17 @@ export const schedules = {
             'Pick a starting point. The bridge does the rest, even with your phone off.',
         onlyWhenDark: 'Only when dark',
     },
+    dates: {
+        weekdays: 'Weekdays',
+        dates: 'Dates',
+        count_one: '{{count}} date: {{dates}}',
+        count_other: '{{count}} dates: {{dates}}',
+        chosen: '{{date}} is chosen',
+        others: 'A dot marks the dates of your other alarms.',
+        noneLeft: 'None of its dates is still to come. Tap to add more.',
+        coveredUntil:
+            'The bridge has space for its dates until {{date}}. Open Evenglow before then, and it adds the next ones.',
+    },
     start: {
         wakeUp: { name: 'Wake up', detail: 'A sunrise on weekday mornings' },
         goToSleep: { name: 'Go to sleep', detail: 'A slow fade at bedtime' },
@@ -91,6 +102,7 @@ export const schedules = {
         skipped: 'Skipped {{day}}',
         moved: 'Moved to {{time}} {{day}}',
         paused: 'Paused, and resumes {{day}}',
+        away: 'Paused while you are away, from {{from}} to {{to}}',
         undo: 'Undo',
         resume: 'Resume',
     },
@@ -205,6 +217,7 @@ export const schedules = {
         title: 'Made by others',
         otherPhone: 'Another Evenglow',
         timer: 'Timer',
+        around: 'Around {{time}}',
         otherPattern: 'Repeating or random time',
         deleteText:
             'Another app or phone made this schedule, and may rely on it. This cannot be undone.',

@@ -1,13 +1,17 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
-import { isEqual } from 'es-toolkit'
+import { differenceBy, isEqual, unionBy } from 'es-toolkit'
 import type { ResourceLists } from '../../../bridge/api'
 import { capacityAfter } from '../../../domain/sync/capacity'
+import type { RuleRun } from '../../../domain/sync/lightRequest'
 import { identityOf, type BridgeResource } from '../../../domain/sync/resource'
 import type { BridgeClock } from '../../../domain/time/wallTime'
 import { bridgeLeft } from '../userData/actions'
 
 /** The bridge tells its time in whole seconds, so two readings of the skew never quite agree. */
 const SKEW_NOISE_MS = 2000
+
+/** More than a bridge has rules, so that the last run of each fits. */
+const MAX_RULE_RUNS = 300
 
 /** What the bridge holds besides lights and groups, as last read or written. */
 export interface BridgeResources extends ResourceLists {
@@ -34,6 +38,18 @@ export const bridgeResourcesSlice = createSlice({
             // The sensor is built in, so a reply that lacks it is incomplete.
             if (daylight && !isEqual(next.daylight, daylight))
                 next.daylight = daylight
+            // The bridge tells only each rule's last run, so the earlier ones are kept.
+            const newRuns = differenceBy(
+                payload.ruleRuns,
+                next.ruleRuns,
+                runKeyOf,
+            )
+            if (newRuns.length > 0)
+                next.ruleRuns = unionBy(
+                    payload.ruleRuns,
+                    next.ruleRuns,
+                    runKeyOf,
+                ).slice(0, MAX_RULE_RUNS)
             return next
         },
         resourceCreated(state, { payload }: PayloadAction<BridgeResource>) {
@@ -52,6 +68,10 @@ export const bridgeResourcesSlice = createSlice({
     },
     extraReducers: (builder) => builder.addCase(bridgeLeft, () => null),
 })
+
+function runKeyOf({ ruleId, at }: RuleRun): string {
+    return `${ruleId}@${String(at)}`
+}
 
 function allBut(
     resource: BridgeResource,

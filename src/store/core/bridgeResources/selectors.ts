@@ -1,14 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { groupBy } from 'es-toolkit'
 import type { Capacity } from '../../../domain/sync/capacity'
+import type { RuleRun } from '../../../domain/sync/lightRequest'
 import type { BridgeResource } from '../../../domain/sync/resource'
 import { hasTag, tagPrefixFor, tagPrefixOf } from '../../../domain/sync/tag'
 import type { RootState } from '../../types'
 
 const NONE: BridgeResource[] = []
+const NO_RUNS: RuleRun[] = []
 
 export const selectResources = (state: RootState): BridgeResource[] =>
     state.cache.bridgeResources?.resources ?? NONE
+
+export const selectRuleRuns = (state: RootState): RuleRun[] =>
+    state.cache.bridgeResources?.ruleRuns ?? NO_RUNS
 
 /** Null until the bridge has been read. */
 export const selectCapacity = (state: RootState): Capacity | null =>

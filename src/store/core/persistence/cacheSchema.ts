@@ -19,6 +19,7 @@ import {
     ids,
     isLightState,
     lightIdentity,
+    listOfShape,
     milliseconds,
     ONE_OFF_TIMINGS,
     orNull,
@@ -79,8 +80,17 @@ const condition = byKind<Condition['kind']>({
 
 const timing = byKind<Timing['kind']>({
     ...ONE_OFF_TIMINGS,
-    weekly: { weekdays, secondOfDay },
+    weekly: { weekdays, secondOfDay, randomSec: secondOfDay.optional() },
     byRule: {},
+})
+
+const lightRequest = object({
+    lightId: text.nullable(),
+    bridgeGroupId: text.nullable(),
+    sceneId: text.nullable(),
+    change: object()
+        .required()
+        .test((change) => isLightState({ on: false, ...change })),
 })
 
 const anyResource = {
@@ -107,7 +117,11 @@ const resource = unionOn('type', {
         isRecyclable: flag,
     },
     sensor: { ...anyResource, version: text, enabled: flag },
-    schedule: { ...automation, timing: orNull(timing) },
+    schedule: {
+        ...automation,
+        timing: orNull(timing),
+        lightRequest: lightRequest.optional(),
+    },
     rule: { ...automation, conditions: orNull(array(condition).required()) },
 } satisfies Record<ResourceType, ObjectShape>)
 
@@ -129,6 +143,14 @@ export const cacheSchema = object({
             Object.fromEntries(CAPACITY_KEYS.map((key) => [key, usage])),
         ).required(),
         resources: array(resource).required(),
+        ruleRuns: listOfShape({
+            ruleId: text,
+            name: text,
+            tag: text.nullable(),
+            sensorName: text.nullable(),
+            at: milliseconds,
+            requests: array(lightRequest.required()).required(),
+        }),
     })
         .nullable()
         .defined(),

@@ -93,6 +93,7 @@ function savedFromV1(saved: V1): object {
 
 function userDataFromV1(library: object): object {
     return {
+        away: null,
         roomOrder: [],
         exemptLightIds: [],
         pinnedTiles: [],

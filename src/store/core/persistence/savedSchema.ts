@@ -157,6 +157,7 @@ const slices = {
     syncRecords: recordOfShape(syncRecord),
     scheduleRuns: recordOfShape({
         plannedAt: milliseconds.optional(),
+        maxDates: amount.min(1).optional(),
         fadeToStop: object({
             risingIds: ids,
             fallingIds: ids,
@@ -166,6 +167,7 @@ const slices = {
             .nullable()
             .optional(),
     }),
+    awayRun: object({ plannedAt: milliseconds, lightIdsToSwitchOff: ids }),
     recentPresetIds: ids,
     preferences: object({
         language: text.oneOf(['system', ...LANGUAGES]),

@@ -72,6 +72,7 @@ const schedule = byKind<Schedule['kind']>({
         weekdays,
         fadeMin: between(0, MAX_FADE_MIN),
         end: lazy((value) => (value === undefined ? mixed() : end)),
+        dates: array(date),
         onlyWhenDark: flag.optional(),
         exceptions: array(exception.required()),
         pauses: array(object({ from: date, until: date }).required()),
@@ -118,6 +119,18 @@ export const userDataSchema = object({
     pinnedTiles: array(tile).required(),
     hiddenTiles: array(tile).required(),
     schedules: array(schedule).required(),
+    away: object({
+        id,
+        enabled: flag,
+        firstDay: date,
+        lastDay: date,
+        bedtime: timeOfDay,
+        target: object({ lightIds: ids, groupIds: ids }).required(),
+        pausedAlarmIds: ids,
+        skippedDays: array(date).required(),
+    })
+        .nullable()
+        .defined(),
     geoHome: object({
         lat: between(-90, 90),
         lng: between(-180, 180),

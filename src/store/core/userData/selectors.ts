@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
+import type { Away } from '../../../domain/away/away'
 import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
 import type { Preset } from '../../../domain/presets/preset'
 import type { TileRef } from '../../../domain/presets/tileRef'
@@ -39,6 +40,9 @@ export const selectSchedule = (
     id: string | undefined,
 ): Schedule | undefined =>
     selectSchedules(state).find((schedule) => schedule.id === id)
+
+export const selectAway = (state: RootState): Away | null =>
+    selectUserData(state).away
 
 export const selectGeoHome = (state: RootState): GeoHome | null =>
     selectUserData(state).geoHome

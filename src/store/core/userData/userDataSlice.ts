@@ -1,5 +1,6 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
 import { differenceBy, without } from 'es-toolkit'
+import type { Away } from '../../../domain/away/away'
 import { upsert } from '../../../domain/common/upsert'
 import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
 import type { Preset } from '../../../domain/presets/preset'
@@ -65,6 +66,9 @@ export const userDataSlice = createSlice({
         scheduleSaved(state, { payload }: PayloadAction<Schedule>) {
             upsert(state.schedules, payload)
         },
+        awaySaved(state, { payload }: PayloadAction<Away>) {
+            state.away = payload
+        },
         geoHomeSaved(state, { payload }: PayloadAction<GeoHome>) {
             state.geoHome = payload
         },
@@ -124,6 +128,7 @@ export const {
     tileReset,
     scheduleSaved,
     scheduleErased,
+    awaySaved,
     geoHomeSaved,
     profileSaved,
     profileMoved,

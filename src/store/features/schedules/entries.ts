@@ -16,6 +16,7 @@ import {
 import { selectSyncLayout } from '../../core/home/selectors'
 import { selectPresets, selectSchedules } from '../../core/userData/selectors'
 import type { RootState } from '../../types'
+import { selectAwayPauses } from '../away/selectors'
 
 export interface ScheduleEntry {
     schedule: Schedule
@@ -44,14 +45,24 @@ export const selectScheduleContext = createSelector(
         selectZone,
         selectLacksZone,
         selectDaylight,
+        selectAwayPauses,
         selectRuleUse,
     ],
-    (presets, layout, zone, lacksZone, daylight, ruleUse): ScheduleContext => ({
+    (
         presets,
         layout,
         zone,
         lacksZone,
         daylight,
+        awayPauses,
+        ruleUse,
+    ): ScheduleContext => ({
+        presets,
+        layout,
+        zone,
+        lacksZone,
+        daylight,
+        awayPauses,
         ...ruleUse,
     }),
 )
@@ -71,6 +82,7 @@ export const selectScheduleItems = createSelector(
                 schedule,
                 context,
                 runs[schedule.id]?.plannedAt ?? 0,
+                runs[schedule.id]?.maxDates,
             ),
         })),
 )

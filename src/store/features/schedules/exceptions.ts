@@ -24,6 +24,12 @@ export function skipNextFiring(id: string): AppThunk {
     )
 }
 
+export function skipFiring(id: string, date: string): AppThunk {
+    return editAlarm(id, (alarm) =>
+        withException(alarm, { date, movedTo: null }),
+    )
+}
+
 export function moveFiring(id: string, move: AlarmException): AppThunk {
     return editAlarm(id, (alarm) => withException(alarm, move))
 }

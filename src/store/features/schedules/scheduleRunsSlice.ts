@@ -8,6 +8,8 @@ import { scheduleErased } from '../../core/userData/userDataSlice'
 interface ScheduleRun {
     /** The instant from which its resources were last worked out. */
     plannedAt?: number
+    /** How many of its dates the bridge had space for then. */
+    maxDates?: number
     /** The fade that was running when the owner edited it. */
     fadeToStop?: RunningFade | null
 }

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
-import { clamp, sortBy, uniqBy } from 'es-toolkit'
+import { clamp, compact, sortBy, uniqBy } from 'es-toolkit'
 import {
     runningFade,
     type RunningFade,
@@ -34,7 +34,7 @@ import {
     selectHeld,
     selectResources,
 } from '../../core/bridgeResources/selectors'
-import { selectSchedules } from '../../core/userData/selectors'
+import { selectAway, selectSchedules } from '../../core/userData/selectors'
 import {
     selectItem,
     selectSyncRecord,
@@ -141,9 +141,11 @@ export function selectPossibleFirings(
  * Its main part stands for all the parts of a fade.
  */
 export const selectForeignAutomations = createSelector(
-    [selectResources, selectSchedules],
-    (resources, schedules): Automation[] => {
-        const ours = new Set(schedules.map(({ id }) => tagPrefixFor(id)))
+    [selectResources, selectSchedules, selectAway],
+    (resources, schedules, away): Automation[] => {
+        const ours = new Set(
+            compact([...schedules, away]).map(({ id }) => tagPrefixFor(id)),
+        )
         const foreign = resources
             .filter(isAutomation)
             .filter((each) => !ours.has(tagPrefixOf(each)))

@@ -18,6 +18,7 @@ import {
 } from './entries'
 import { catchUp, nowFor, stopInterruptedFade } from './midFiring'
 import { runUpdated } from './scheduleRunsSlice'
+import { selectWritableDates } from './space'
 
 export const scheduleKind: ItemKind = {
     selectItems: createSelector([selectScheduleItems], (entries) =>
@@ -31,7 +32,10 @@ export const scheduleKind: ItemKind = {
     afterWrite: catchUp,
 }
 
-/** Lets go of a sleep timer that has run out, and of the resources for skips and pauses that have passed. */
+/**
+ * Lets go of a sleep timer that has run out, and of the resources for dates, skips and
+ * pauses that have passed. Later dates then take their space.
+ */
 function dropWhatIsOver(id: string): AppThunk<void> {
     return (dispatch, getState, { services: { clock } }) => {
         const state = getState()
@@ -44,13 +48,15 @@ function dropWhatIsOver(id: string): AppThunk<void> {
         }
 
         const now = nowFor(schedule, state, clock)
+        const maxDates = selectWritableDates(state, entry, now)
         const { hash } = scheduleSyncItem(
             schedule,
             selectScheduleContext(state),
             now,
+            maxDates,
         )
         if (hash !== item.hash && !selectIsUnderWay(state, entry, now))
-            dispatch(runUpdated({ id, plannedAt: now }))
+            dispatch(runUpdated({ id, plannedAt: now, maxDates }))
     }
 }
 

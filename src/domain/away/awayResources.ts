@@ -1,0 +1,251 @@
+import { chunk } from 'es-toolkit'
+import { withLoopsEnded } from '../lights/colorLoop'
+import type { Layout } from '../lights/target'
+import {
+    hasStatus,
+    numbered,
+    sceneStage,
+    sensorFor,
+    setStatus,
+} from '../schedules/parts'
+import { MAX_ACTIONS_PER_RULE } from '../schedules/ruleResources'
+import { isDaylight, whenSunChanges } from '../schedules/sunRule'
+import type { BridgeAction, Condition, DesiredResource } from '../sync/resource'
+import { tagFor, TIMER_PART, TRIGGER_PART } from '../sync/tag'
+import { DAY, minutesOf, SECOND, WEEKDAYS } from '../time/time'
+import { shiftDate, sortedDates } from '../time/wallTime'
+import { EVENING_ENDS, isAwayEvening, type Away } from './away'
+import {
+    awayOffChanges,
+    awayOnChanges,
+    EVENING_STARTS,
+    lastOnSec,
+    OFF_RANDOM_SEC,
+    ON_RANDOM_SEC,
+    SECOND_OFF_SEC,
+    type AwayRoom,
+} from './awayRooms'
+
+/** In the order in which they are written: all that switches off comes before what switches on. */
+export const AWAY_PARTS = { gate: 'a', allOff: 'e', off: 'g', on: 'l' }
+
+// As with an alarm's gate, a sensor that has lost its value must let Away go on.
+const OPEN = 0
+const CLOSED = 1
+const GATE_OPENS = '12:00'
+
+/** What a room's two schedules set its sensor to. */
+const TIME_FOR_ON = 1
+const TIME_FOR_OFF = 2
+
+/** A rule fires when its window opens. */
+const SHORT_WINDOW_SEC = 60
+
+export interface AwayContext {
+    layout: Layout
+    daylightId: string
+    /** "2027-03-01T07:30:00". What lies before it needs nothing on the bridge. */
+    plannedAt: string
+}
+
+interface GateChange {
+    wallTime: string
+    status: number
+}
+
+/** When the gate has yet to open and close. Empty once the last evening is over. */
+export function gateChanges(away: Away, plannedAt: string): GateChange[] {
+    const days = [away.firstDay, away.lastDay, ...away.skippedDays]
+    return sortedDates(days.flatMap((date) => [date, shiftDate(date, 1)]))
+        .filter(
+            (date) =>
+                isAwayEvening(date, away) !==
+                isAwayEvening(shiftDate(date, -1), away),
+        )
+        .map((date) =>
+            isAwayEvening(date, away)
+                ? { wallTime: `${date}T${GATE_OPENS}:00`, status: OPEN }
+                : { wallTime: `${date}T${EVENING_ENDS}:00`, status: CLOSED },
+        )
+        .filter(({ wallTime }) => wallTime > plannedAt)
+}
+
+/**
+ * Schedules and rules that run every evening, and a gate that lets them reach the lights
+ * only between Away's days. So their number does not depend on its length.
+ */
+export function awayResources(
+    away: Away,
+    rooms: AwayRoom[],
+    context: AwayContext,
+): DesiredResource[] {
+    return [
+        ...gateResources(away, context),
+        ...allOffResources(away, rooms, context),
+        ...rooms.flatMap((room, index) =>
+            roomResources(away, room, index, context),
+        ),
+        ...eveningRules(away, rooms, context),
+    ]
+}
+
+/** Starts each room's timer, at whose end it comes on. */
+function startRoomTimers({ id }: Away, rooms: AwayRoom[]): BridgeAction[] {
+    return rooms.map(({ onAfterSec }, index) => ({
+        kind: 'startTimer',
+        scheduleId: numbered(tagFor(id, TIMER_PART), index),
+        delaySec: onAfterSec,
+        randomSec: ON_RANDOM_SEC,
+    }))
+}
+
+function gateResources(
+    away: Away,
+    { plannedAt }: AwayContext,
+): DesiredResource[] {
+    const tag = tagFor(away.id, AWAY_PARTS.gate)
+    const changes = gateChanges(away, plannedAt)
+    return [
+        sensorFor(tag, changes, changes[0]?.status === CLOSED ? OPEN : CLOSED),
+        ...changes.map(({ wallTime, status }, index): DesiredResource => ({
+            type: 'schedule',
+            tag: numbered(tag, index),
+            timing: { kind: 'once', wallTime },
+            actions: [setStatus(tag, status)],
+        })),
+    ]
+}
+
+// The one at dawn is for lights that a power cut has switched on in the night.
+function allOffResources(
+    away: Away,
+    rooms: AwayRoom[],
+    { daylightId }: AwayContext,
+): DesiredResource[] {
+    const tag = tagFor(away.id, AWAY_PARTS.allOff)
+    const { resources, actions } = sceneStage(
+        tag,
+        awayOffChanges(rooms.flatMap(({ lights }) => lights)),
+    )
+    const lateSec = secondsOf(away.bedtime) + SECOND_OFF_SEC
+    const occasions = [
+        [daily(lateSec, lateSec + SHORT_WINDOW_SEC)],
+        whenSunChanges('dawn', daylightId, 0),
+    ]
+    return [
+        ...resources,
+        ...occasions.map((conditions, index): DesiredResource => ({
+            type: 'rule',
+            tag: numbered(tag, index),
+            conditions: [...conditions, isGateOpen(away)],
+            actions,
+        })),
+    ]
+}
+
+// Only a schedule can be random, and only a rule can have conditions. A sensor joins the two.
+function roomResources(
+    away: Away,
+    room: AwayRoom,
+    index: number,
+    { layout, daylightId }: AwayContext,
+): DesiredResource[] {
+    const tag = (part: string): string => numbered(tagFor(away.id, part), index)
+    const sensor = tag(TRIGGER_PART)
+    const when = (status: number): Condition[] => [
+        hasStatus(sensor, status),
+        {
+            kind: 'sensorChanged',
+            sensorId: sensor,
+            attribute: 'lastupdated',
+            delaySec: 0,
+        },
+        isGateOpen(away),
+    ]
+    const on = sceneStage(
+        tag(AWAY_PARTS.on),
+        withLoopsEnded(awayOnChanges(room.lights), layout),
+    )
+    const off = sceneStage(tag(AWAY_PARTS.off), awayOffChanges(room.lights))
+    const bedtimeSec = secondsOf(away.bedtime)
+
+    return [
+        { type: 'sensor', tag: sensor },
+        ...on.resources,
+        ...off.resources,
+        {
+            type: 'schedule',
+            tag: tag(TIMER_PART),
+            timing: { kind: 'byRule' },
+            actions: [setStatus(sensor, TIME_FOR_ON)],
+        },
+        {
+            type: 'rule',
+            tag: tag(AWAY_PARTS.on),
+            conditions: [
+                ...when(TIME_FOR_ON),
+                isDaylight(false, daylightId),
+                daily(secondsOf(EVENING_STARTS), bedtimeSec + lastOnSec(room)),
+            ],
+            actions: on.actions,
+        },
+        {
+            type: 'schedule',
+            tag: tag(AWAY_PARTS.off),
+            timing: {
+                kind: 'weekly',
+                weekdays: [...WEEKDAYS],
+                secondOfDay: ofDay(bedtimeSec + room.offAfterSec),
+                randomSec: OFF_RANDOM_SEC,
+            },
+            actions: [setStatus(sensor, TIME_FOR_OFF)],
+        },
+        {
+            type: 'rule',
+            tag: tag(AWAY_PARTS.off),
+            conditions: when(TIME_FOR_OFF),
+            actions: off.actions,
+        },
+    ]
+}
+
+/** These fire at dusk, or at the start of the evening if it is dark by then. */
+function eveningRules(
+    away: Away,
+    rooms: AwayRoom[],
+    { daylightId }: AwayContext,
+): DesiredResource[] {
+    const tag = tagFor(away.id)
+    return chunk(startRoomTimers(away, rooms), MAX_ACTIONS_PER_RULE).map(
+        (actions, index) => ({
+            type: 'rule',
+            tag: index === 0 ? tag : numbered(tag, index),
+            conditions: [
+                isDaylight(false, daylightId),
+                daily(secondsOf(EVENING_STARTS), secondsOf(EVENING_ENDS)),
+            ],
+            actions,
+        }),
+    )
+}
+
+function isGateOpen({ id }: Away): Condition {
+    return hasStatus(tagFor(id, AWAY_PARTS.gate), OPEN)
+}
+
+function daily(fromSec: number, toSec: number): Condition {
+    return {
+        kind: 'timeWindow',
+        weekdays: [...WEEKDAYS],
+        fromSec: ofDay(fromSec),
+        toSec: ofDay(toSec),
+    }
+}
+
+function secondsOf(time: string): number {
+    return minutesOf(time) * 60
+}
+
+function ofDay(seconds: number): number {
+    return (seconds + DAY / SECOND) % (DAY / SECOND)
+}

@@ -1,0 +1,138 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { isOnline } from '../../../domain/connection/bridge'
+import { clashesIn, type Clash } from '../../../domain/plan/clashes'
+import { lightRequestOf } from '../../../domain/plan/foreignEntries'
+import {
+    historyOf,
+    type Evidence,
+    type HistoryEntry,
+} from '../../../domain/plan/history'
+import { planAroundNow, planDay, skippedOn } from '../../../domain/plan/plan'
+import type { PlanEntry } from '../../../domain/plan/planEntry'
+import { sunEventsOf } from '../../../domain/schedules/end'
+import { canFire, type Scene } from '../../../domain/sync/resource'
+import {
+    ENDINGS,
+    needsAttention,
+    NEW_RECORD,
+    statusOf,
+} from '../../../domain/sync/syncRecord'
+import { selectResources } from '../../core/bridgeResources/selectors'
+import { selectStatus } from '../../core/connection/selectors'
+import { selectAway } from '../../core/userData/selectors'
+import { selectSyncRecords, selectSyncStatus } from '../../sync/selectors'
+import type { RootState } from '../../types'
+import { selectSceneStates } from '../presets/sceneStates'
+import { selectScheduleItems } from '../schedules/entries'
+import { selectForeignAutomations } from '../schedules/selectors'
+import { selectPlanInput, selectWrittenAt } from './input'
+
+// The instant is no argument of these selectors, whose caches would keep every minute asked for.
+const selectPlanAt = createSelector([selectPlanInput], (input) =>
+    lruMemoize((now: number) => planAroundNow({ ...input, now }), {
+        maxSize: 3,
+    }),
+)
+
+const selectClashesAt = createSelector(
+    [selectPlanInput, selectPlanAt],
+    (input, planAt) =>
+        lruMemoize((now: number) => clashesIn(planAt(now), { ...input, now }), {
+            maxSize: 3,
+        }),
+)
+
+const selectSkippedAt = createSelector([selectPlanInput], (input) =>
+    lruMemoize((now: number, date: string) =>
+        skippedOn(planDay(date, input.calendar.zone), { ...input, now }),
+    ),
+)
+
+const selectEvidence = createSelector(
+    [
+        selectScheduleItems,
+        selectAway,
+        selectSyncRecords,
+        selectWrittenAt,
+        (state: RootState) => state.saved.presence.activity,
+    ],
+    (entries, away, records, writtenAt, activity): Evidence => ({
+        writtenAt,
+        activity,
+        sources: [
+            ...entries
+                .filter(({ schedule }) => schedule.kind === 'alarm')
+                .map(({ schedule }) => ({
+                    kind: 'schedule' as const,
+                    id: schedule.id,
+                    schedule,
+                })),
+            ...(away ? [{ kind: 'away' as const, id: away.id }] : []),
+        ],
+        endings: entries.flatMap(({ schedule, item }) => {
+            const { kind } = statusOf(item, records[item.id] ?? NEW_RECORD)
+            const ending = ENDINGS.find((each) => each === kind)
+            return ending && schedule.enabled ? { schedule, ending } : []
+        }),
+    }),
+)
+
+const selectHistoryAt = createSelector(
+    [selectPlanInput, selectPlanAt, selectEvidence],
+    (input, planAt, evidence) =>
+        lruMemoize((now: number) =>
+            historyOf(planAt(now), { ...input, now }, evidence),
+        ),
+)
+
+/** What the lights do from two days before an instant of the bridge's clock to a week after it. */
+export function selectPlan(state: RootState, now: number): PlanEntry[] {
+    return selectPlanAt(state)(now)
+}
+
+export function selectClashes(state: RootState, now: number): Clash[] {
+    return selectClashesAt(state)(now)
+}
+
+export function selectSkipped(
+    state: RootState,
+    now: number,
+    date: string,
+): PlanEntry[] {
+    return selectSkippedAt(state)(now, date)
+}
+
+export function selectHistory(state: RootState, now: number): HistoryEntry[] {
+    return selectHistoryAt(state)(now)
+}
+
+/** How many schedules the plan leaves out, since the bridge does not hold them as they were set. */
+export function selectUnplannedCount(state: RootState): number {
+    return selectScheduleItems(state).filter(({ item }) =>
+        needsAttention(selectSyncStatus(state, item)),
+    ).length
+}
+
+/** Whether something on the bridge follows the sun, whose times the phone cannot work out. */
+export function selectLacksSunTimes(state: RootState): boolean {
+    const { calendar, schedules, away } = selectPlanInput(state)
+    const followsSun = schedules.some(
+        ({ schedule }) =>
+            schedule.kind === 'alarm' && sunEventsOf(schedule).length > 0,
+    )
+    return calendar.sky === null && (followsSun || away !== null)
+}
+
+/** The scenes that other apps' schedules recall, and whose states the plan still lacks. */
+export function selectUnreadScenes(state: RootState): Scene[] {
+    if (!isOnline(selectStatus(state))) return []
+    const ids = selectForeignAutomations(state)
+        .filter(canFire)
+        .map((each) => lightRequestOf(each)?.sceneId)
+    return selectResources(state)
+        .filter((resource) => resource.type === 'scene')
+        .filter(
+            (scene) =>
+                ids.includes(scene.id) && !selectSceneStates(state, scene),
+        )
+}
