@@ -1,4 +1,6 @@
 import { difference, intersection } from 'es-toolkit'
+import { hasDates } from '../../src/domain/schedules/schedule'
+import { isSleepTimer } from '../../src/domain/schedules/sleepTimer'
 import { isConflict, type SyncStatus } from '../../src/domain/sync/syncRecord'
 import { MINUTE, SECOND } from '../../src/domain/time/time'
 import { selectSchedules } from '../../src/store/core/userData/selectors'
@@ -83,8 +85,13 @@ export const SCENARIOS = {
     noFaults: async (run) => {
         await addSchedules(run)
         const activeIds = idsThatRead('active', run)
+        // A sleep timer goes once it is over, and an alarm reads off after its last date.
+        const passingIds = selectSchedules(run.app.state())
+            .filter((each) => isSleepTimer(each) || hasDates(each))
+            .map(({ id }) => id)
         await checkAWeek(run)
         const fineIds = [
+            ...passingIds,
             ...idsThatRead('active', run),
             ...idsThatRead('done', run),
         ]

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit'
+import { awayPhase } from '../../src/domain/away/away'
 import { dueAt } from '../../src/domain/schedules/schedule'
 import {
     findTag,
@@ -5,6 +7,7 @@ import {
     tagPrefixFor,
     tagPrefixOf,
 } from '../../src/domain/sync/tag'
+import { selectZone } from '../../src/store/core/bridgeResources/calendar'
 import type { FakeBridge } from '../fake-bridge/fakeBridge'
 import type { FaultRun } from './run'
 
@@ -36,10 +39,15 @@ export function noTagIsDoubled({ bridge }: FaultRun): string[] {
 }
 
 export function noTagIsOrphaned({ app, bridge, clock }: FaultRun): string[] {
-    const { presets, schedules } = app.state().saved.userData
-    const coming = schedules.filter(
-        (each) => each.enabled && dueAt(each) > clock.now(),
-    )
+    const { presets, schedules, away } = app.state().saved.userData
+    const isAwayOver =
+        awayPhase(away, selectZone(app.state()), clock.now()) === 'over'
+    const coming = compact([
+        ...schedules.filter(
+            (each) => each.enabled && dueAt(each) > clock.now(),
+        ),
+        !isAwayOver && away,
+    ])
     const hasItem = (tagged: Tagged): boolean =>
         (tagged.isUnused ? presets : coming).some(
             ({ id }) => tagPrefixFor(id) === tagPrefixOf(tagged),

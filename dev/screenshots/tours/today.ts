@@ -1,17 +1,20 @@
 import { addDays } from 'date-fns/addDays'
 import { compact } from 'es-toolkit'
-import type { BackupFile } from '../../../src/domain/backup/fileSchema'
+import type {
+    BackupFile,
+    FilePreset,
+} from '../../../src/domain/backup/fileSchema'
 import { WEEKDAYS } from '../../../src/domain/time/time'
 import { demoBackup } from '../demoBackup'
 import type { Tour } from '../stage'
 
 const EVERY_DAY = { weekdays: [...WEEKDAYS], fadeMin: 0, enabled: true }
 
-/** The demo backup with a fuller day, in which All off cuts the balcony light short. */
+/** The demo backup with a fuller day, in which All off cuts the night light short. */
 function aFullDay(): BackupFile {
     const backup = demoBackup()
     const [, sunrise] = backup.presets
-    const presets = compact([sunrise]).flatMap((preset) => [
+    const presets = compact([sunrise]).flatMap((preset): FilePreset[] => [
         {
             ...preset,
             id: 'breakfast',
@@ -82,6 +85,10 @@ function aFullDay(): BackupFile {
 }
 
 export const today: Tour = async (stage) => {
+    stage.bridge.call('PUT', '/sensors/1/config', {
+        lat: '052.5200N',
+        long: '013.4050E',
+    })
     await stage.pairAndImport(aFullDay())
     await stage.openTab(stage.t('schedules.title'))
     await stage.shoot('schedules-strip')

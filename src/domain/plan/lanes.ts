@@ -1,4 +1,5 @@
 import {
+    compact,
     intersection,
     mapValues,
     partition,
@@ -6,7 +7,7 @@ import {
     uniq,
     uniqBy,
 } from 'es-toolkit'
-import { pickLights, type LightState } from '../lights/light'
+import type { LightState } from '../lights/light'
 import { lightsWithoutRoom, type Layout } from '../lights/target'
 import type { Calendar } from '../schedules/firing'
 import { isDaylightAt, sunEventAt, type SunEvent } from '../time/sun'
@@ -58,7 +59,7 @@ export function lanesOf(
         name: string | null,
         lightIds: string[],
     ): Lane => {
-        const own = pickLights(timelines, lightIds)
+        const own = compact(lightIds.map((lightId) => timelines[lightId]))
         return {
             id,
             name,

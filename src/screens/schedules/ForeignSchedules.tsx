@@ -80,8 +80,12 @@ function ForeignRow({
                 return t('schedules.foreign.timer')
             case 'once':
                 return formats.moment(splitWallText(timing.wallTime))
-            case 'weekly':
-                return `${formats.time(timeAt(Math.round(timing.secondOfDay / 60)))} · ${formats.weekdays(timing.weekdays)}`
+            case 'weekly': {
+                const time = formats.time(
+                    timeAt(Math.round(timing.secondOfDay / 60)),
+                )
+                return `${timing.randomSec ? t('schedules.foreign.around', { time }) : time} · ${formats.weekdays(timing.weekdays)}`
+            }
             default: {
                 const delayMin = Math.floor(timing.delaySec / 60)
                 return `${formats.trigger({ kind: timing.kind, delayMin })} · ${formats.weekdays(timing.weekdays)}`

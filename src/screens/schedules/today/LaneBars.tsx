@@ -13,7 +13,7 @@ import { placeIn } from './chartGeometry'
 const MAX_STRIPES = 3
 /** Anything shorter is far less than a pixel wide. */
 const MIN_PART_MS = 10 * SECOND
-const MIN_OPACITY = 0.35
+const MIN_OPACITY = 0.5
 const ACROSS = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } }
 
 function colorOf(state: LightState): string {
@@ -61,8 +61,8 @@ export function LaneBars({
                 <View key={off.until} style={[placeIn(off, day), styles.off]}>
                     <LinearGradient
                         {...ACROSS}
-                        colors={[faint(0.7), faint(0)]}
-                        style={styles.fill}
+                        colors={[faint(0.7), faint(0.1)]}
+                        style={styles.tail}
                     />
                     <View
                         style={[
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     off: { justifyContent: 'center' },
+    tail: { height: 4, borderRadius: 2 },
     ring: {
         position: 'absolute',
         right: -4,
