@@ -43,11 +43,13 @@ export function awayEvening(
         const usualOnAt = Math.max(darkAt, heldSince) + room.onAfterSec * SECOND
         const lastOnAt = bedtime + lastOnSec(room) * SECOND
         if (usualOnAt - ON_RANDOM_SEC * SECOND >= lastOnAt) return []
-        return {
-            lights: room.lights,
-            onAt: Math.min(usualOnAt, lastOnAt),
-            offAt: bedtime + room.offAfterSec * SECOND,
-        }
+        return [
+            {
+                lights: room.lights,
+                onAt: Math.min(usualOnAt, lastOnAt),
+                offAt: bedtime + room.offAfterSec * SECOND,
+            },
+        ]
     })
 }
 

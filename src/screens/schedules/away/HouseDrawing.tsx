@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import Svg, { Circle, Path, Rect } from 'react-native-svg'
+import Svg, { Circle, Path } from 'react-native-svg'
 import { screenColor } from '../../../components/light/screenColor'
 import { AWAY_LOOK } from '../../../domain/away/awayRooms'
 import { useSkyColors } from '../useSkyColors'
 
-const WINDOWS = [
-    { x: 122, y: 82 },
-    { x: 178, y: 52 },
-    { x: 178, y: 82 },
-    { x: 122, y: 52 },
-    { x: 150, y: 52 },
-]
+const WINDOW_CORNERS = ['122 82', '178 52', '178 82', '122 52', '150 52']
 const STARS = [
     { cx: 30, cy: 30 },
     { cx: 64, cy: 16 },
@@ -53,21 +47,11 @@ export function HouseDrawing({
                     fill={colors.outline}
                     opacity={0.6}
                 />
-                <Rect
-                    x={151}
-                    y={82}
-                    width={18}
-                    height={32}
-                    rx={2}
-                    fill={night}
-                />
-                {WINDOWS.map((corner, index) => (
-                    <Rect
-                        key={String(index)}
-                        {...corner}
-                        width={20}
-                        height={18}
-                        rx={2}
+                <Path d="M151 112V82h18v30z" fill={night} />
+                {WINDOW_CORNERS.map((corner, index) => (
+                    <Path
+                        key={corner}
+                        d={`M${corner}h20v18h-20z`}
                         fill={index < litCount ? screenColor(AWAY_LOOK) : night}
                     />
                 ))}

@@ -73,17 +73,19 @@ const selectHeldSchedules = createSelector(
             if (since === null || !version) return []
 
             const isActive = statusOf(item, record).kind === 'active'
-            return {
-                schedule,
-                version,
-                since,
-                dueAt: dueOnBridge(
+            return [
+                {
                     schedule,
-                    isActive ? record : null,
-                    zone,
-                    skewMs,
-                ),
-            }
+                    version,
+                    since,
+                    dueAt: dueOnBridge(
+                        schedule,
+                        isActive ? record : null,
+                        zone,
+                        skewMs,
+                    ),
+                },
+            ]
         }),
 )
 
