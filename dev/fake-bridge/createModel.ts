@@ -96,6 +96,7 @@ export function createModel(
             palettes: {},
             smartScenes: {},
             behaviors: {},
+            contacts: {},
             ...home.v2,
         },
         firmware: {
@@ -116,6 +117,7 @@ export function createModel(
         lightChanges: [],
         deliveries: [],
         search: { lastscan: 'none', foundIds: [], waiting: [] },
+        sensorSearch: { lastscan: 'none', foundIds: [], waiting: [] },
         perform: (request) => serve(model, cloneDeep(request)),
     }
     for (const id of model.schedules.keys()) planSchedule(model, id)

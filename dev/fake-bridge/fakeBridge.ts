@@ -1,6 +1,10 @@
 import { cloneDeep } from 'es-toolkit'
 import type { Clock } from '../../src/services/clock'
 import { realClock } from '../stand-ins/clocks'
+import {
+    createAccessoryControls,
+    type AccessoryControls,
+} from './accessoryControls'
 import { viewConfig } from './api/config'
 import { viewGroups } from './api/groups'
 import { viewLights } from './api/lights'
@@ -53,7 +57,8 @@ interface Views {
     v2: () => V2Home
 }
 
-export interface FakeBridge extends Network, Controls, Views {
+export interface FakeBridge
+    extends Network, Controls, AccessoryControls, Views {
     id: string
     streams: StreamControls
 }
@@ -122,7 +127,7 @@ export function createFakeBridge(options: FakeBridgeOptions = {}): FakeBridge {
     // Not a spread: the network goes on updating its own `peakInFlight`.
     return Object.assign(
         network,
-        createControls(forChange),
+        { ...createControls(forChange), ...createAccessoryControls(forChange) },
         createViews(current),
         {
             id: model.identity.bridgeid,

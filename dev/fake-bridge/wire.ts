@@ -133,6 +133,7 @@ export interface WireSensor {
         buttonevent?: number | null
         dark?: boolean | null
         daylight?: boolean | null
+        expectedrotation?: number | null
         flag?: boolean
         lightlevel?: number | null
         presence?: boolean | null
@@ -146,6 +147,11 @@ export interface WireSensor {
         configured?: boolean
         sunriseoffset?: number
         sunsetoffset?: number
+        battery?: number | null
+        devicemode?: string
+        pending?: string[]
+        sensitivity?: number
+        sensitivitymax?: number
     }
 }
 

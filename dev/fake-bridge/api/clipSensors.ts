@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit'
+import { isEmptyObject, mapValues } from 'es-toolkit'
 import { lowestFreeId } from '../simulation/model'
 import { setSensorState } from '../simulation/sensor'
 import type { WireSensor } from '../wire'
@@ -15,6 +15,7 @@ import {
 import { validName } from './names'
 import { created, Refusal, type Entry } from './replies'
 import { find, type Call, type Routes } from './route'
+import { startSensorSearch } from './sensorSearch'
 
 // A CLIP sensor has no hardware. It is a variable that apps, schedules and
 // rules write, and that rules read.
@@ -98,6 +99,7 @@ function setState(call: Call): Entry[] {
 }
 
 export const clipSensorRoutes: Routes = {
-    'POST /sensors': create,
+    'POST /sensors': (call) =>
+        isEmptyObject(call.body) ? startSensorSearch(call) : create(call),
     'PUT /sensors/:id/state': setState,
 }

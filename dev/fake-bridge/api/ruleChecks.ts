@@ -74,7 +74,9 @@ function isValidOnAttribute(model: Model, condition: WireCondition): boolean {
 
 function isValidCondition(model: Model, condition: WireCondition): boolean {
     const { address, value = '' } = condition
-    if (!fits(address, LONGEST_ADDRESS)) return false
+    // A dial's address is always longer than the documented limit, yet bridges hold rules on it.
+    const isDial = address.endsWith('/expectedrotation')
+    if (!isDial && !fits(address, LONGEST_ADDRESS)) return false
     if (!fits(value, LONGEST_VALUE)) return false
     return address === '/config/localtime'
         ? isValidOnClock(model, condition)

@@ -1,8 +1,8 @@
 import { omit, pick } from 'es-toolkit'
-import type { ById, WireSensor } from '../wire'
 import { followSun } from '../simulation/daylight'
+import { deleteDevice } from '../simulation/device'
 import type { Model } from '../simulation/model'
-import { deleteResource } from '../simulation/resources'
+import type { ById, WireSensor } from '../wire'
 import {
     flag,
     integer,
@@ -15,6 +15,10 @@ import {
 import { validName } from './names'
 import { deleted, type Entry } from './replies'
 import { find, type Call, type Routes } from './route'
+import { viewNewSensors } from './sensorSearch'
+
+/** A sensor with a battery gets a new setting only when it wakes up. */
+const SENSOR_WAKES_MS = 5000
 
 function coordinate(form: RegExp, mostDegrees: number): Check {
     return must(
@@ -52,8 +56,22 @@ function configureDaylight(call: Call, sensor: WireSensor): Entry[] {
 function configure(call: Call): Entry[] {
     const sensor = find(call.model.sensors, call)
     if (sensor.type === 'Daylight') return configureDaylight(call, sensor)
-    const { accepted, reply } = readEdit(call, { on: flag })
+    const { sensitivitymax: max } = sensor.config
+    const { accepted, reply } = readEdit<WireSensor['config']>(call, {
+        on: flag,
+        ...(max !== undefined && { sensitivity: integer(0, max) }),
+    })
     Object.assign(sensor.config, accepted)
+    if ('sensitivity' in accepted) {
+        sensor.config.pending = ['sensitivity']
+        call.model.events.add(
+            call.model.now + SENSOR_WAKES_MS,
+            call.address,
+            () => {
+                sensor.config.pending = []
+            },
+        )
+    }
     return reply
 }
 
@@ -72,13 +90,13 @@ function rename(call: Call): Entry[] {
 }
 
 function remove(call: Call): Entry[] {
-    find(call.model.sensors, call)
-    deleteResource(call.model, 'sensors', call.id)
+    deleteDevice(call.model, find(call.model.sensors, call))
     return deleted(call.address)
 }
 
 export const sensorRoutes: Routes = {
     'GET /sensors': ({ model }) => viewSensors(model),
+    'GET /sensors/new': viewNewSensors,
     'GET /sensors/:id': (call) => find(call.model.sensors, call),
     'PUT /sensors/:id': rename,
     'PUT /sensors/:id/config': configure,

@@ -1,8 +1,9 @@
 import { pick } from 'es-toolkit'
-import type { ById, FakeHome, WireLight, WireScene } from '../wire'
 import { OTHER_APP } from '../simulation/model'
+import type { ById, FakeHome, WireLight, WireScene } from '../wire'
 import { aFakeLight } from './aFakeLight'
 import { demoV2 } from './demoV2'
+import { demoSensors } from './fakeAccessories'
 import { evenLook, homeOf } from './homeOf'
 
 const LIVING_ROOM = ['1', '2', '3', '4']
@@ -94,6 +95,7 @@ export function demoHome(): FakeHome {
             },
         },
         scenes: demoScenes(lights),
+        sensors: demoSensors(),
         v2: demoV2(),
         schedules: {
             1: {

@@ -1,6 +1,7 @@
 import type { V2Home } from '../v2/home'
 import { reference } from '../v2/ids'
 import type { Body } from '../wire'
+import { DEMO_DIMMER, officialDimmerSetup } from './fakeAccessories'
 
 const WORKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday']
 
@@ -63,11 +64,7 @@ function demoBehaviors(): V2Home['behaviors'] {
             name: 'Hallway dimmer',
             script: 'accessory',
             enabled: true,
-            configuration: {
-                device: reference('device', 'dimmer'),
-                buttons: {},
-                where: inRoom('4'),
-            },
+            configuration: officialDimmerSetup(DEMO_DIMMER.address, '4'),
         },
     }
 }

@@ -99,3 +99,24 @@ li {
     box-shadow: 0 0 40px calc(var(--level) * 12px) var(--glow);
     opacity: calc(0.35 + var(--level) * 0.65);
 }
+#accessories div {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 8px;
+    margin-bottom: 12px;
+    padding: 12px 20px;
+    border-radius: 16px;
+    background: #221d17;
+}
+#accessories h2 {
+    flex: 1 1 160px;
+}
+#accessories button {
+    padding: 10px 16px;
+    background: #3a332b;
+    color: inherit;
+}
+#accessories button:active {
+    background: #5a4d3e;
+}

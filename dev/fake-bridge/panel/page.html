@@ -36,6 +36,7 @@
                 redirects</label
             >
         </form>
+        <section id="accessories" aria-label="Switches and sensors"></section>
         <ul id="lights" aria-label="Lights"></ul>
         <template id="light"
             ><li>
@@ -80,6 +81,32 @@
                 return item
             }
 
+            function accessoryRow({ name, controls }) {
+                const row = document.createElement('div')
+                const heading = document.createElement('h2')
+                heading.textContent = name
+                row.append(heading)
+                for (const { id, label } of controls) {
+                    const button = document.createElement('button')
+                    button.textContent = label
+                    button.addEventListener('click', () =>
+                        load('/dev/accessory', { method: 'POST', body: id }),
+                    )
+                    row.append(button)
+                }
+                return row
+            }
+
+            let shownAccessories = ''
+
+            function showAccessories(accessories) {
+                if (JSON.stringify(accessories) === shownAccessories) return
+                shownAccessories = JSON.stringify(accessories)
+                byId('accessories').replaceChildren(
+                    ...accessories.map(accessoryRow),
+                )
+            }
+
             function show(state) {
                 const time =
                     state.timezone === 'none'
@@ -91,6 +118,7 @@
                     ? 'Ready to pair'
                     : ''
                 byId('lights').replaceChildren(...state.lights.map(card))
+                showAccessories(state.accessories)
                 for (const input of byId('switches').elements) {
                     const value = state.switches[input.name]
                     // Setting an unchanged value would disturb an open menu.

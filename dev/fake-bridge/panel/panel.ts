@@ -3,8 +3,9 @@ import { join } from 'node:path'
 import { boolean, number, object, string, ValidationError } from 'yup'
 import { parseBody } from '../api/router'
 import type { FakeBridge } from '../fakeBridge'
-import { GENERATIONS, type FakeReply, type FakeRequest } from '../network'
 import { jsonReply } from '../http'
+import { GENERATIONS, type FakeReply, type FakeRequest } from '../network'
+import { operateAccessory, panelAccessories } from './accessories'
 import { glowOf } from './glow'
 
 const SWITCH_PATCH = object({
@@ -54,6 +55,7 @@ function state(bridge: FakeBridge): FakeReply {
         linkbutton,
         switches,
         lights,
+        accessories: panelAccessories(bridge),
     })
 }
 
@@ -96,6 +98,10 @@ export function answerPanel(
             return setSwitches(bridge, body)
         case 'POST /dev/wall-switch':
             return pressWallSwitch(bridge, body ?? '')
+        case 'POST /dev/accessory':
+            return operateAccessory(bridge, body)
+                ? state(bridge)
+                : jsonReply({ error: "The body must be a control's id." }, 400)
         default:
             return null
     }

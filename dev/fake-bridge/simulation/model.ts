@@ -107,6 +107,11 @@ export interface Model {
         foundIds: string[]
         waiting: { light: WireLight; serial?: string }[]
     }
+    sensorSearch: {
+        lastscan: string
+        foundIds: string[]
+        waiting: WireSensor[]
+    }
     /** Carries out a request with no network in between, and returns the reply. */
     perform: (request: ApiRequest) => unknown
 }

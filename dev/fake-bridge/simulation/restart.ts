@@ -24,6 +24,7 @@ export function factoryReset(model: Model): void {
     model.sensors = new Map([['1', newDaylightSensor()]])
     model.location = {}
     model.v2.behaviors = {}
+    model.v2.contacts = {}
     model.search = { ...model.search, lastscan: 'none', foundIds: [] }
     model.events.clear()
     restart(model)

@@ -7,9 +7,10 @@ export const SCRIPTS = {
     timer: 'e73bc72d-96b1-46f8-aa57-729861f80c78',
     comingHome: 'fd60fcd1-4809-4813-b510-4a18856a595c',
     accessory: '67d9395b-4403-42cc-b5f0-740b699d67c6',
+    motion: 'bba79770-19f1-11ec-9621-0242ac130002',
 }
 
-/** It is stored and switched, but never fires. */
+/** Only that of a switch or a motion sensor ever fires. */
 interface Behavior {
     name: string
     script: keyof typeof SCRIPTS
@@ -28,6 +29,7 @@ export interface V2Home {
     /** Each shows one scene all day. */
     smartScenes: ById<{ name: string; scene: string; isActive: boolean }>
     behaviors: ById<Behavior>
+    contacts: ById<{ name: string; isOpen: boolean; battery: number }>
 }
 
 export interface WireResource extends Body {

@@ -27,3 +27,8 @@ export function identity(
 ): { id: string; type: string } {
     return { id: v2Id(type, id), type }
 }
+
+/** Buttons are counted from 1. */
+export function buttonIdOf(address: string, button: number): string {
+    return v2Id('button', `${address}/${String(button)}`)
+}

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit'
 import { ValidationError } from 'yup'
 import { parseBody } from '../api/router'
 import {
@@ -59,6 +60,15 @@ export function putResource(
         : jsonReply({ errors: [], data })
 }
 
+function deleteContactDevice({ v2 }: Model, rid: string): FakeReply {
+    const id = Object.keys(v2.contacts).find(
+        (each) => v2Id('device', each) === rid,
+    )
+    if (id === undefined) return errorReply(404, 'Not Found')
+    v2.contacts = omit(v2.contacts, [id])
+    return jsonReply({ errors: [], data: [{ rid, rtype: 'device' }] })
+}
+
 export function serveV2(
     model: Model,
     request: FakeRequest,
@@ -79,5 +89,7 @@ export function serveV2(
     const [, type = '', id = ''] = path.slice(RESOURCES.length).split('/')
     if (method === 'GET') return getResources(model, type, id)
     if (method === 'PUT') return putResource(model, type, id, parseBody(body))
+    if (method === 'DELETE' && type === 'device')
+        return deleteContactDevice(model, id)
     return errorReply(405, 'Method Not Allowed')
 }

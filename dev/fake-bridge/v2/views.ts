@@ -1,6 +1,7 @@
 import { groupOf, groupState } from '../simulation/attributes'
 import type { Model } from '../simulation/model'
 import type { Body, StateChange, WireScene } from '../wire'
+import { viewAccessories } from './accessoryViews'
 import { SCRIPTS, type WireResource } from './home'
 import { identity, reference } from './ids'
 import { viewColor, viewDimming, viewLight } from './lightViews'
@@ -113,7 +114,9 @@ function viewBehaviors(model: Model): WireResource[] {
         type: 'behavior_script',
         metadata: {
             name,
-            category: name === 'accessory' ? name : 'automation',
+            category: ['accessory', 'motion'].includes(name)
+                ? 'accessory'
+                : 'automation',
         },
     }))
     const instances = Object.entries(model.v2.behaviors).map(
@@ -149,5 +152,6 @@ export function viewResources(model: Model): WireResource[] {
         ...viewScenes(model),
         ...viewSmartScenes(model),
         ...viewBehaviors(model),
+        ...viewAccessories(model),
     ]
 }

@@ -1,4 +1,13 @@
-import { array, boolean, number, object, string, ValidationError } from 'yup'
+import {
+    array,
+    boolean,
+    mixed,
+    number,
+    object,
+    string,
+    ValidationError,
+} from 'yup'
+import { isBody } from '../api/checks'
 import { lightOf, type Model } from '../simulation/model'
 import { transmit } from '../simulation/radio'
 import type { StateChange, Xy } from '../wire'
@@ -46,7 +55,14 @@ const SMART_SCENE = object({
     }).required(),
 }).noUnknown()
 
-const BEHAVIOR = object({ enabled: boolean().required() }).noUnknown()
+const BEHAVIOR = object({
+    enabled: boolean(),
+    configuration: mixed(isBody),
+}).noUnknown()
+
+const DEVICE = object({
+    metadata: object({ name: string().required().max(32) }).required(),
+}).noUnknown()
 
 function refuse(description: string): never {
     throw new ValidationError(description)
@@ -100,10 +116,17 @@ function writeSmartScene(model: Model, id: string, body: unknown): void {
 }
 
 function writeBehavior(model: Model, id: string, body: unknown): void {
-    const { enabled } = BEHAVIOR.validateSync(body, STRICT)
+    const { enabled, configuration } = BEHAVIOR.validateSync(body, STRICT)
     const behavior = model.v2.behaviors[id] ?? refuse('no such instance')
-    if (behavior.script === 'accessory') refuse('the configuration is required')
-    behavior.enabled = enabled
+    if (['accessory', 'motion'].includes(behavior.script) && !configuration)
+        refuse('the configuration is required')
+    behavior.enabled = enabled ?? behavior.enabled
+    behavior.configuration = configuration ?? behavior.configuration
+}
+
+function writeContactDevice(model: Model, id: string, body: unknown): void {
+    const contact = model.v2.contacts[id] ?? refuse('no such device')
+    contact.name = DEVICE.validateSync(body, STRICT).metadata.name
 }
 
 interface Writable {
@@ -112,6 +135,13 @@ interface Writable {
 }
 
 export const WRITABLE = new Map<string, Writable>([
+    [
+        'device',
+        {
+            ids: ({ v2 }) => Object.keys(v2.contacts),
+            write: writeContactDevice,
+        },
+    ],
     ['light', { ids: ({ lights }) => [...lights.keys()], write: writeLight }],
     ['scene', { ids: ({ scenes }) => [...scenes.keys()], write: writeScene }],
     [

@@ -1,3 +1,5 @@
+import { demoHome } from '../../../dev/fake-bridge/homes/demoHome'
+import { withDaylightSensor } from '../../../dev/fake-bridge/homes/fakeAccessories'
 import { createSyncItem, type SyncItem } from '../../domain/sync/syncItem'
 import { tagFor } from '../../domain/sync/tag'
 import { DAY, WEEKDAYS } from '../../domain/time/time'
@@ -61,7 +63,9 @@ function desire(...items: SyncItem[]): AppThunk {
 }
 
 async function aHarnessWithItem() {
-    const harness = await aScheduleHarness()
+    const harness = await aScheduleHarness({
+        home: { ...demoHome(), sensors: withDaylightSensor([]) },
+    })
     await harness.edit(desire(anItem(7)))
     return harness
 }
