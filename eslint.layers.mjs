@@ -50,6 +50,7 @@ const ORDER = {
     'src/domain': [
         'snapshot',
         'userData',
+        'accessories',
         'widget',
         'geofence',
         'away',

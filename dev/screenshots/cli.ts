@@ -12,6 +12,7 @@ import type { FakeHome } from '../fake-bridge/wire'
 import { startExpo } from '../scripts/expo'
 import { launchChromium } from './chromium'
 import { createStage, type Tour } from './stage'
+import { accessories } from './tours/accessories'
 import { anyHome } from './tours/anyHome'
 import { away } from './tours/away'
 import { bridgeChange } from './tours/bridgeChange'
@@ -35,6 +36,7 @@ const TOURS = {
     lights,
     anyHome,
     groups,
+    accessories,
     presets,
     schedules,
     today,

@@ -17,15 +17,16 @@ import type { Daylight, Position } from '../domain/time/sun'
 import type { V2Resource } from '../domain/v2/resource'
 import type { Services } from '../services/services'
 import type { WidgetPlan } from '../services/widget'
+import { createAccessoryApi, type AccessoryApi } from './accessoryApi'
 import type { AnyCommand, Command } from './commands/command'
 import {
     createConnection,
     type ConnectionContext,
 } from './connection/connection'
+import type { BridgeRequest } from './http/exchange'
 import { createQueue } from './queue/queue'
 import { performAction } from './v1/actions'
 import { readFreeGroupSlots } from './v1/capabilities'
-import type { BridgeRequest } from './http/exchange'
 import { withCapabilitiesCache } from './v1/capabilitiesCache'
 import { createV1Client } from './v1/client'
 import { requestOf, widgetPlanOf, widgetTogglePlanOf } from './v1/commands'
@@ -57,6 +58,7 @@ import {
     readResource,
     readResourceLists,
     updateResource,
+    type AccessoryLists,
     type ResourceLists,
 } from './v1/resources'
 import {
@@ -77,7 +79,7 @@ export type { ResourceLists }
  * behind this interface. Light ids are the app's own, unless they are named
  * `bridgeLightId`.
  */
-export interface BridgeApi {
+export interface BridgeApi extends AccessoryApi {
     send: (command: AnyCommand) => Promise<void>
     /** How many commands have left the phone, answered or not. */
     sentCount: () => number
@@ -106,7 +108,7 @@ export interface BridgeApi {
     /** How many more groups the bridge can hold, besides those that it lists. */
     readFreeGroupSlots: (listedCount: number) => Promise<number>
 
-    readResourceLists: () => Promise<ResourceLists>
+    readResourceLists: () => Promise<ResourceLists & AccessoryLists>
     /** Null if the bridge says that the resource does not exist. */
     readResource: (ref: ResourceRef) => Promise<BridgeResource | null>
     readScenes: () => Promise<Scene[]>
@@ -181,6 +183,8 @@ export function createBridgeApi(
         },
         sentCount: () => sentCount,
         forgetRoute: connection.forget,
+
+        ...createAccessoryApi(v1, v2, context.bridge),
 
         readLights: () => readLights(v1),
         hasLight: (id) => hasLight(v1, id),

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit'
 import type { UserData } from '../domain/userData/userData'
+import { accessoryKind } from './features/accessories/syncItems'
 import { awayKind } from './features/away/syncItems'
 import { restoreSceneKind } from './features/effects/restoreScenes'
 import { presetKind } from './features/presets/syncItems'
@@ -13,6 +14,7 @@ import type { ItemKind } from './sync/itemKind'
 const KINDS: Record<keyof UserData | 'effectSession', ItemKind | null> = {
     effectSession: restoreSceneKind,
     schedules: scheduleKind,
+    accessorySetups: accessoryKind,
     away: awayKind,
     presets: presetKind,
     pinnedTiles: null,

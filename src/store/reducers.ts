@@ -4,6 +4,7 @@ import {
     type StateFromReducersMapObject,
 } from '@reduxjs/toolkit'
 import { persistReducer } from 'redux-persist'
+import { accessoriesSlice } from './core/bridgeResources/accessoriesSlice'
 import { bridgeResourcesSlice } from './core/bridgeResources/bridgeResourcesSlice'
 import { bridgeSlice } from './core/connection/bridgeSlice'
 import { statusSlice } from './core/connection/statusSlice'
@@ -21,6 +22,7 @@ import { preferencesSlice } from './core/preferences/preferencesSlice'
 import { recentColorsSlice } from './core/preferences/recentColorsSlice'
 import { userDataSlice } from './core/userData/userDataSlice'
 import { v2Slice } from './core/v2/v2Slice'
+import { takeoversSlice } from './features/accessories/takeoversSlice'
 import { awayRunSlice } from './features/away/awayRunSlice'
 import { effectsSlice } from './features/effects/effectsSlice'
 import { pendingRestoresSlice } from './features/effects/pendingRestoresSlice'
@@ -46,6 +48,7 @@ const savedReducer = combineReducers({
     userData: userDataSlice.reducer,
     syncRecords: syncRecordsSlice.reducer,
     scheduleRuns: scheduleRunsSlice.reducer,
+    takeovers: takeoversSlice.reducer,
     awayRun: awayRunSlice.reducer,
     recentPresetIds: recentPresetsSlice.reducer,
     preferences: preferencesSlice.reducer,
@@ -62,6 +65,7 @@ const cacheReducer = combineReducers({
     lights: lightsSlice.reducer,
     bridgeResources: bridgeResourcesSlice.reducer,
     sceneStates: sceneStatesSlice.reducer,
+    accessories: accessoriesSlice.reducer,
 })
 
 const unsavedReducers = {

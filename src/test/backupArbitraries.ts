@@ -1,4 +1,11 @@
 import fc from 'fast-check'
+import { addressEndingIn } from '../../dev/fake-bridge/homes/fakeAccessories'
+import type {
+    ButtonAction,
+    MotionSetup,
+    SwitchSetup,
+    TimeSlot,
+} from '../domain/accessories/setup'
 import { isUsableBedtime, type Away } from '../domain/away/away'
 import type { Address } from '../domain/connection/address'
 import type { LightState } from '../domain/lights/light'
@@ -163,6 +170,57 @@ const group = record({
     roomClass: fc.constantFrom(null, 'Kitchen'),
 })
 
+const timeSlot = { start: time, presetId: fc.option(presetId) }
+const slotsOf = <Slot extends TimeSlot>(each: fc.Arbitrary<Slot>) =>
+    fc.uniqueArray(each, {
+        minLength: 1,
+        maxLength: 3,
+        selector: ({ start }) => start,
+    })
+const buttonAction: fc.Arbitrary<ButtonAction> = fc.oneof(
+    record({
+        kind: fc.constantFrom(
+            'toggle',
+            'on',
+            'off',
+            'brighter',
+            'dimmer',
+            'allOff',
+            'none',
+        ),
+    }),
+    record({
+        kind: fc.constant('preset' as const),
+        presetId: fc.option(presetId),
+    }),
+    record({
+        kind: fc.constant('cycle' as const),
+        presetIds: fc.array(presetId, { maxLength: 5 }),
+    }),
+    record({
+        kind: fc.constant('byTime' as const),
+        slots: slotsOf(record(timeSlot)),
+    }),
+    record({ kind: fc.constant('sleepTimer' as const), minutes: whole(1, 60) }),
+)
+const switchSetup = record<SwitchSetup>({
+    kind: fc.constant('switch'),
+    id: fc.constant(addressEndingIn('0f:01')),
+    name,
+    groupId: fc.constantFrom(null, ...GROUP_IDS),
+    buttons: fc.array(record({ press: buttonAction, hold: buttonAction }), {
+        maxLength: 2,
+    }),
+})
+const motionSetup = record<MotionSetup>({
+    kind: fc.constant('motion'),
+    id: fc.constant(addressEndingIn('0f:02')),
+    name,
+    groupId: fc.constantFrom(null, ...GROUP_IDS),
+    slots: slotsOf(record({ ...timeSlot, minutes: whole(1, 60) })),
+    darkLevel: fc.option(whole(1000, 30_000)),
+})
+
 const userData = record<UserData>({
     roomOrder: fc.shuffledSubarray(GROUP_IDS),
     exemptLightIds: fc.subarray(LIGHT_IDS),
@@ -192,6 +250,7 @@ const userData = record<UserData>({
             enabled,
         }),
     ),
+    accessorySetups: fc.tuple(switchSetup, motionSetup),
     geoProfiles: listOf('profile', profile),
     widgetSlots: fc.array(slot, { maxLength: 4 }),
 })

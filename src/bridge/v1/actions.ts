@@ -1,5 +1,6 @@
-import { isString } from 'es-toolkit'
+import { isEmptyObject, isString } from 'es-toolkit'
 import type { LightIdMap } from '../../domain/lights/knownLights'
+import { DEFAULT_TRANSITION_MS } from '../../domain/lights/light'
 import type { BridgeAction } from '../../domain/sync/resource'
 import { ALL_LIGHTS } from '../commands/command'
 import type { V1Client } from './client'
@@ -58,6 +59,15 @@ export function writeAction(
                 localtime: `PT${writeSeconds(action.delaySec)}${writeRandom(action)}`,
                 status: 'enabled',
             })
+        case 'switchGroup':
+            return put(`/groups/${action.bridgeGroupId}/action`, {
+                on: action.on,
+            })
+        case 'dimGroup':
+            return put(`/groups/${action.bridgeGroupId}/action`, {
+                bri_inc: action.step,
+                ...writeChange({ transitionMs: action.transitionMs }),
+            })
         case 'stopTimer':
             return put(`/schedules/${action.scheduleId}`, {
                 status: 'disabled',
@@ -77,10 +87,9 @@ export function readAction(
     const address = (textOf(action.address) ?? '').replace(/^\/api\/[^/]+/, '')
     const [, collection, id = ''] = address.split('/')
     const body = fieldsOf(action.body)
-    const { scene, status } = body
+    const { status } = body
 
-    if (collection === 'groups' && id === ALL_LIGHTS && isString(scene))
-        return { kind: 'recallScene', sceneId: scene }
+    if (collection === 'groups') return readGroupAction(id, body)
     if (collection === 'scenes' && body.storelightstate === true)
         return { kind: 'storeScene', sceneId: id }
     if (collection === 'sensors' && typeof status === 'number')
@@ -88,6 +97,27 @@ export function readAction(
     if (collection === 'lights')
         return readLightAction(lightIds.toApp(id), body)
     return collection === 'schedules' ? readTimerAction(id, body) : null
+}
+
+function readGroupAction(
+    bridgeGroupId: string,
+    body: Fields,
+): BridgeAction | null {
+    const { scene, bri_inc: step } = body
+    const {
+        on,
+        transitionMs = DEFAULT_TRANSITION_MS,
+        ...look
+    } = readSceneChange(body)
+    if (isString(scene))
+        return bridgeGroupId === ALL_LIGHTS
+            ? { kind: 'recallScene', sceneId: scene }
+            : null
+    if (!isEmptyObject(look)) return null
+    if (on !== undefined) return { kind: 'switchGroup', bridgeGroupId, on }
+    return typeof step === 'number'
+        ? { kind: 'dimGroup', bridgeGroupId, step, transitionMs }
+        : null
 }
 
 function readLightAction(lightId: string, body: Fields): BridgeAction {

@@ -11,6 +11,8 @@ import { textOf, type Fields } from './wire'
 
 const CLOCK_ADDRESS = '/config/localtime'
 
+const OPERATORS = { sensorEquals: 'eq', sensorAbove: 'gt', sensorBelow: 'lt' }
+
 export function writeCondition(
     condition: Condition,
     lightIds: LightIdMap,
@@ -18,6 +20,13 @@ export function writeCondition(
     if (condition.kind === 'lightIsOn') {
         return {
             address: `${lightPath(condition.lightId, lightIds)}/state/on`,
+            operator: 'eq',
+            value: String(condition.value),
+        }
+    }
+    if (condition.kind === 'groupIsOn') {
+        return {
+            address: `/groups/${condition.bridgeGroupId}/state/any_on`,
             operator: 'eq',
             value: String(condition.value),
         }
@@ -31,8 +40,12 @@ export function writeCondition(
         }
     }
     const address = `/sensors/${condition.sensorId}/state/${condition.attribute}`
-    if (condition.kind === 'sensorEquals')
-        return { address, operator: 'eq', value: String(condition.value) }
+    if (condition.kind !== 'sensorChanged')
+        return {
+            address,
+            operator: OPERATORS[condition.kind],
+            value: String(condition.value),
+        }
     return condition.delaySec > 0
         ? {
               address,
@@ -60,6 +73,11 @@ export function readCondition(
             value: value === 'true',
         }
 
+    const [, bridgeGroupId] =
+        /^\/groups\/(\w+)\/state\/any_on$/.exec(address) ?? []
+    if (bridgeGroupId !== undefined && condition.operator === 'eq')
+        return { kind: 'groupIsOn', bridgeGroupId, value: value === 'true' }
+
     const [, sensorId, attribute] =
         /^\/sensors\/(\w+)\/state\/(\w+)$/.exec(address) ?? []
     if (sensorId === undefined || attribute === undefined) return null
@@ -67,6 +85,10 @@ export function readCondition(
     switch (condition.operator) {
         case 'eq':
             return { kind: 'sensorEquals', ...sensor, value: readValue(value) }
+        case 'gt':
+            return { kind: 'sensorAbove', ...sensor, value: Number(value) }
+        case 'lt':
+            return { kind: 'sensorBelow', ...sensor, value: Number(value) }
         case 'dx':
             return { kind: 'sensorChanged', ...sensor, delaySec: 0 }
         case 'ddx':

@@ -28,6 +28,7 @@ const ERROR_CODE_BY_TYPE = new Map<unknown, ErrorCode>([
     [403, 'sceneLocked'],
     [502, 'sensorsFull'],
     [601, 'rulesFull'],
+    [609, 'missing'],
     [701, 'schedulesFull'],
     [702, 'noTimeZone'],
     [901, 'busy'],

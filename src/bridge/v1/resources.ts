@@ -1,4 +1,6 @@
 import { isEmptyObject, isEqual, mapValues, sum } from 'es-toolkit'
+import type { AccessoryReading } from '../../domain/accessories/accessory'
+import type { OtherRule } from '../../domain/accessories/otherSetups'
 import { AppError, ignoring } from '../../domain/common/appError'
 import type { Capacity } from '../../domain/sync/capacity'
 import type { RuleRun } from '../../domain/sync/lightRequest'
@@ -13,9 +15,11 @@ import {
 } from '../../domain/sync/resource'
 import { hasTag } from '../../domain/sync/tag'
 import type { Daylight } from '../../domain/time/sun'
+import { accessoriesIn } from './accessories'
 import { readCapacity } from './capabilities'
 import type { V1Client } from './client'
 import { findDaylight } from './daylight'
+import { otherRulesIn } from './otherRules'
 import { readRuleRuns } from './lightRequests'
 import { createRule, readRule, updateRule } from './rules'
 import { createScene, readScene, writeSceneChanges } from './scenes'
@@ -38,9 +42,15 @@ export interface ResourceLists {
     ruleRuns: RuleRun[]
 }
 
+/** What the same lists tell about switches and sensors. */
+export interface AccessoryLists {
+    accessories: AccessoryReading[]
+    otherRules: OtherRule[]
+}
+
 export async function readResourceLists(
     client: V1Client,
-): Promise<ResourceLists> {
+): Promise<ResourceLists & AccessoryLists> {
     const [scenes, schedules, rules, sensors] = await Promise.all([
         client.get('/scenes'),
         client.get('/schedules'),
@@ -71,10 +81,13 @@ export async function readResourceLists(
         conditions: countInRules('conditions'),
         actions: countInRules('actions'),
     })
+    const accessories = accessoriesIn(sensors)
     return {
         resources,
         capacity,
         daylight: findDaylight(sensors),
+        accessories,
+        otherRules: otherRulesIn(rules, accessories),
         ruleRuns: readRuleRuns(rules, sensors, client.lightIds()),
     }
 }

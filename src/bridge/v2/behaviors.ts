@@ -1,6 +1,7 @@
 import { timeAt, WEEKDAYS } from '../../domain/time/time'
 import type { Behavior, BehaviorScript } from '../../domain/v2/resource'
 import { fieldsOf, listOf, numberOf, textOf, type Fields } from '../v1/wire'
+import { referenceIdsIn, silencedConfiguration } from './accessoryConfiguration'
 import { nameOf, ridOf } from './wire'
 
 /** A script has the same id on every bridge. */
@@ -26,6 +27,7 @@ export function readBehavior(id: string, instance: Fields): Behavior {
     // In an unknown script, the same fields may mean something else.
     const timing = kind === 'other' ? {} : configuration
     const when = fieldsOf(timing.when)
+    const silenced = silencedConfiguration(configuration)
     return {
         type: 'behavior',
         id,
@@ -34,6 +36,9 @@ export function readBehavior(id: string, instance: Fields): Behavior {
         kind,
         isForAccessory: ACCESSORY_FIELDS.some((key) => key in configuration),
         enabled: instance.enabled === true,
+        referenceIds: referenceIdsIn(configuration),
+        configuration: JSON.stringify(configuration),
+        silentConfiguration: silenced && JSON.stringify(silenced),
         time: readTime(fieldsOf(when.time_point)),
         weekdays: WEEKDAYS.filter((day) =>
             listOf(when.recurrence_days).includes(DAY_NAMES[day]),

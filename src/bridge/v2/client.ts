@@ -10,17 +10,17 @@ interface V2Context {
 }
 
 /** What the v2 operations work with. Paths follow `/clip/v2/resource`. */
-export interface V2Client extends Omit<V2Context, 'call'> {
+export interface V2Client extends V2Context {
     get: (path: string) => Promise<Fields[]>
     /** The resources as the bridge last told them, by id. An event tells only what changed. */
     known: Map<string, Fields>
 }
 
-export function createV2Client({ call, ...context }: V2Context): V2Client {
+export function createV2Client(context: V2Context): V2Client {
     return {
         ...context,
         get: async (path) =>
-            listOf(await call({ method: 'GET', path, isV2: true })).map(
+            listOf(await context.call({ method: 'GET', path, isV2: true })).map(
                 fieldsOf,
             ),
         known: new Map(),

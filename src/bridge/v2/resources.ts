@@ -2,6 +2,12 @@ import type { V2Group, V2Resource } from '../../domain/v2/resource'
 import { textOf, type Fields } from '../v1/wire'
 import { readBehavior, readBehaviorScript } from './behaviors'
 import type { V2Client } from './client'
+import {
+    readConnectivity,
+    readContact,
+    readDevice,
+    readDevicePower,
+} from './devices'
 import { readLight } from './lights'
 import { readScene, readSmartScene } from './scenes'
 import { v1IdOf } from './wire'
@@ -16,6 +22,10 @@ const READERS = new Map<unknown, (id: string, fields: Fields) => V2Resource>([
     ['smart_scene', readSmartScene],
     ['behavior_instance', readBehavior],
     ['behavior_script', readBehaviorScript],
+    ['device', readDevice],
+    ['zigbee_connectivity', readConnectivity],
+    ['device_power', readDevicePower],
+    ['contact', readContact],
 ])
 
 function readGroup(id: string, group: Fields): V2Group {

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../../context/RuntimeProvider'
+import { accessoryNameOf } from '../../domain/accessories/setup'
 import type { Preset } from '../../domain/presets/preset'
 import type { Tile } from '../../domain/presets/tile'
 import { usesOfPreset } from '../../domain/userData/uses'
 import { useRun } from '../../hooks/useRun'
 import { useScheduleName } from '../../hooks/useScheduleName'
+import { selectKnownAccessories } from '../../store/core/bridgeResources/selectors'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { selectUserData } from '../../store/core/userData/selectors'
 import { presetDeleted } from '../../store/core/userData/userDataSlice'
@@ -18,6 +20,7 @@ export function useDeleteTile(): (tile: Tile) => Promise<void> {
     const ask = useAsk()
     const nameOf = useScheduleName()
     const userData = useAppSelector(selectUserData)
+    const accessories = useAppSelector(selectKnownAccessories)
 
     function consequencesOf(preset: Preset): string {
         const uses = usesOfPreset(userData, preset.id)
@@ -25,6 +28,11 @@ export function useDeleteTile(): (tile: Tile) => Promise<void> {
             ...uses.schedules.map(nameOf),
             ...uses.profiles.map(({ name }) =>
                 t('presets.usedByProfile', { name }),
+            ),
+            ...uses.accessorySetups.map((setup) =>
+                t(`accessories.named.${setup.kind}`, {
+                    name: accessoryNameOf(setup, accessories),
+                }),
             ),
             ...(uses.isOnWidget ? [t('presets.usedByWidget')] : []),
         ]

@@ -11,6 +11,7 @@ import {
     type InferType,
     type NumberSchema,
 } from 'yup'
+import { accessorySetupSchema } from '../accessories/setupSchema'
 import { isUsableBedtime, type Away } from '../away/away'
 import { MAX_NAME_LENGTH } from '../common/name'
 import { parseAddress } from '../connection/address'
@@ -241,6 +242,7 @@ export const fileSchema = object({
     hiddenTiles: array(fileTile.required()),
     alarms: array(alarm.required()).required(),
     events: array(event.required()).required(),
+    accessories: array(accessorySetupSchema),
     away: away.nullable().optional(),
     geoHome: geoHome.nullable().optional(),
     geoProfiles: array(geoProfile.required()).required(),

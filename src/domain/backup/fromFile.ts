@@ -8,6 +8,7 @@ import type { Preset } from '../presets/preset'
 import type { Alarm, OneOffEvent } from '../schedules/schedule'
 import type { Snapshot } from '../snapshot/snapshot'
 import type { WidgetSlot } from '../widget/widgetSlot'
+import { readAccessorySetup } from './fileAccessories'
 import {
     offAction,
     orDisabled,
@@ -94,6 +95,9 @@ export function fromFile(file: BackupFile): ReadBackup {
                 ...file.alarms.map((alarm) => readAlarm(alarm, resolve)),
                 ...file.events.map((event) => readEvent(event, resolve)),
             ],
+            accessorySetups: (file.accessories ?? []).map((setup) =>
+                readAccessorySetup(setup, resolve),
+            ),
             away: file.away ? readAway(file.away, resolve) : null,
             geoHome: file.geoHome
                 ? pick(file.geoHome, ['lat', 'lng', 'radiusM', 'enabled'])

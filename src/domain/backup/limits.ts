@@ -3,7 +3,7 @@ import { BackupError } from './backupError'
 // These checks come before the parser and the schema, whose time and memory grow
 // with each entry, valid or not.
 
-/** The format itself is six levels deep. */
+/** The format itself is eight levels deep. */
 const MAX_DEPTH = 16
 
 /** The most entries that a list or an object may have, by its key. Each is far above real use. */
@@ -11,6 +11,7 @@ const MAX_ENTRIES = new Map<unknown, number>([
     ['presets', 2000],
     ['groups', 250],
     ['geoProfiles', 250],
+    ['accessories', 250],
     ['widgetSlots', 16],
     ['weekdays', 14],
 ])

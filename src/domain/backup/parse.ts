@@ -16,6 +16,7 @@ const ERROR_CODE_BY_TEST = new Map<unknown, BackupErrorCode>([
     ['matches', 'wrongForm'],
     ['integer', 'wrongForm'],
     ['oneOf', 'unknownValue'],
+    ['duplicate', 'duplicate'],
     ['nameLength', 'nameTooLong'],
 ])
 
@@ -45,13 +46,20 @@ export function parseBackup(text: string): BackupFile {
         groups,
         geoProfiles,
         lights = [],
+        accessories = [],
         widgetSlots,
     } = file
     for (const [index, { states }] of presets.entries())
         assertStates(states, `presets[${String(index)}].states`)
     assertUsableEnds(alarms)
     // Tags on the bridge are made from these ids, so they must be unique across these lists.
-    assertUnique('id', { presets, alarms, events, away: compact([file.away]) })
+    assertUnique('id', {
+        presets,
+        alarms,
+        events,
+        accessories,
+        away: compact([file.away]),
+    })
     assertUnique('id', { groups })
     assertUnique('id', { geoProfiles })
     assertUnique('id', { lights })

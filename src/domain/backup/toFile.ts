@@ -49,6 +49,7 @@ export function toFile(snapshot: Snapshot, now: number): BackupFile {
         events: schedules
             .filter((item) => item.kind === 'event')
             .map((event) => writeEvent(event, snapshot)),
+        accessories: userData.accessorySetups,
         away: userData.away && writeAway(userData.away),
         geoHome: userData.geoHome,
         geoProfiles: geoProfiles.map((profile, index) =>

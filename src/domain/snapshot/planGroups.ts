@@ -87,5 +87,11 @@ export function repointGroups(
         { ...userData, presets },
         { group: (id) => targets.get(id) ?? id },
     )
-    return { ...repointed, roomOrder }
+    // So does a switch or a motion sensor keep its room, since it cannot aim at single lights.
+    const accessorySetups = userData.accessorySetups.map((setup) => {
+        const plan = byId.get(setup.groupId)
+        const hasRoom = plan && (plan.isUsed || plan.kind === 'differs')
+        return { ...setup, groupId: hasRoom ? plan.onBridge.id : null }
+    })
+    return { ...repointed, roomOrder, accessorySetups }
 }

@@ -22,9 +22,25 @@ export type BridgeAction =
           randomSec?: number
       }
     | { kind: 'stopTimer'; scheduleId: string }
+    | { kind: 'switchGroup'; bridgeGroupId: string; on: boolean }
+    /** Changes the brightness of the lights that are on. A step of 0 stops a change that is under way. */
+    | {
+          kind: 'dimGroup'
+          bridgeGroupId: string
+          step: number
+          transitionMs: number
+      }
 
 export type Condition =
     | { kind: 'lightIsOn'; lightId: string; value: boolean }
+    /** A group is on if any of its lights is. */
+    | { kind: 'groupIsOn'; bridgeGroupId: string; value: boolean }
+    | {
+          kind: 'sensorAbove' | 'sensorBelow'
+          sensorId: string
+          attribute: string
+          value: number
+      }
     | {
           kind: 'sensorEquals'
           sensorId: string

@@ -32,6 +32,7 @@ describe('a preset that goes', () => {
         expect(usesOfPreset(userData, preset.id)).toEqual({
             schedules: [wakeUp],
             profiles: [arriving, leaving],
+            accessorySetups: [],
             isOnWidget: true,
         })
     })

@@ -1,4 +1,5 @@
 import { identity, isString, pick, uniq, uniqBy } from 'es-toolkit'
+import { replaceInSetup, type AccessorySetup } from '../accessories/setup'
 import type { GeoProfile } from '../geofence/geofence'
 import type { Group } from '../lights/group'
 import type { LightStates } from '../lights/light'
@@ -46,6 +47,9 @@ export function replaceReferences(
         hiddenTiles: inTiles(data.hiddenTiles, replace),
         schedules: data.schedules.map((schedule) =>
             inSchedule(schedule, data.presets, replace),
+        ),
+        accessorySetups: data.accessorySetups.map((setup) =>
+            inAccessorySetup(setup, replace),
         ),
         away: data.away && {
             ...data.away,
@@ -99,6 +103,20 @@ function inSchedule(
         action: { kind: 'off', target: inSelection(target, replace) },
         enabled: false,
     }
+}
+
+// Its rules need a group on the bridge, so a deleted room's lights cannot stand in for it.
+function inAccessorySetup(
+    setup: AccessorySetup,
+    replace: Replace,
+): AccessorySetup {
+    return replaceInSetup(setup, {
+        preset: replace.preset,
+        group(id) {
+            const group = replace.group(id)
+            return isString(group) ? group : null
+        },
+    })
 }
 
 function inTiles(refs: TileRef[], replace: Replace): TileRef[] {

@@ -1,3 +1,4 @@
+import type { AccessorySetup } from '../accessories/setup'
 import type { Away } from '../away/away'
 import type { GeoHome, GeoProfile } from '../geofence/geofence'
 import type { Preset } from '../presets/preset'
@@ -16,6 +17,7 @@ export interface UserData {
     pinnedTiles: TileRef[]
     hiddenTiles: TileRef[]
     schedules: Schedule[]
+    accessorySetups: AccessorySetup[]
     /** The latest one. It stays once it is over, as the starting point for the next. */
     away: Away | null
     geoHome: GeoHome | null
@@ -32,6 +34,7 @@ export const EMPTY_USER_DATA: UserData = {
     pinnedTiles: [],
     hiddenTiles: [],
     schedules: [],
+    accessorySetups: [],
     away: null,
     geoHome: null,
     geoProfiles: [],

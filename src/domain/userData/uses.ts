@@ -1,4 +1,5 @@
 import { mapValues, union } from 'es-toolkit'
+import type { AccessorySetup } from '../accessories/setup'
 import type { GeoProfile } from '../geofence/geofence'
 import type { Preset } from '../presets/preset'
 import type { Schedule } from '../schedules/schedule'
@@ -47,11 +48,12 @@ export function referencesThroughPresets(
 export interface PresetUses {
     schedules: Schedule[]
     profiles: GeoProfile[]
+    accessorySetups: AccessorySetup[]
     isOnWidget: boolean
 }
 
 export function usesOfPreset(
-    { schedules, geoProfiles, widgetSlots }: UserData,
+    { schedules, geoProfiles, accessorySetups, widgetSlots }: UserData,
     presetId: string,
 ): PresetUses {
     const isUsedIn = (part: Partial<UserData>): boolean =>
@@ -60,6 +62,9 @@ export function usesOfPreset(
         schedules: schedules.filter((each) => isUsedIn({ schedules: [each] })),
         profiles: geoProfiles.filter((each) =>
             isUsedIn({ geoProfiles: [each] }),
+        ),
+        accessorySetups: accessorySetups.filter((each) =>
+            isUsedIn({ accessorySetups: [each] }),
         ),
         isOnWidget: isUsedIn({ widgetSlots }),
     }

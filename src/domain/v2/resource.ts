@@ -1,5 +1,6 @@
 import type { LightState, Xy } from '../lights/light'
 import type { Weekday } from '../time/time'
+import type { V2Device, V2Service } from './device'
 
 // What only API v2 tells. Ids are v2's own UUIDs, unless a name says otherwise.
 
@@ -53,6 +54,12 @@ export interface Behavior {
     kind: 'wakeUp' | 'goToSleep' | 'timer' | 'other'
     isForAccessory: boolean
     enabled: boolean
+    /** The ids of all that it names. */
+    referenceIds: string[]
+    /** JSON that the app only stores, to give it back to the bridge. */
+    configuration: string
+    /** The same with every button doing nothing. Null where no such form is known. */
+    silentConfiguration: string | null
     /** "HH:MM" on the bridge's clock. A wake-up's fade ends then, and a go-to-sleep's begins. */
     time: string | null
     /** Empty if it does not repeat. */
@@ -72,7 +79,14 @@ export interface BehaviorScript {
 }
 
 export type V2Resource =
-    V2Light | V2Group | V2Scene | V2SmartScene | Behavior | BehaviorScript
+    | V2Light
+    | V2Group
+    | V2Scene
+    | V2SmartScene
+    | Behavior
+    | BehaviorScript
+    | V2Device
+    | V2Service
 
 /** By id. */
 export type V2Resources = Record<string, V2Resource>

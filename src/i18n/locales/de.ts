@@ -1,3 +1,4 @@
+import { accessories } from './de/accessories'
 import { backup } from './de/backup'
 import { common, shell, time } from './de/common'
 import { connection, setup } from './de/connection'
@@ -22,6 +23,7 @@ import type { en } from './en'
 
 export const de: typeof en = {
     about,
+    accessories,
     action,
     away,
     backup,

@@ -1,3 +1,4 @@
+import { accessories } from './en/accessories'
 import { backup } from './en/backup'
 import { common, shell, time } from './en/common'
 import { connection, setup } from './en/connection'
@@ -21,6 +22,7 @@ import {
 
 export const en = {
     about,
+    accessories,
     action,
     away,
     backup,

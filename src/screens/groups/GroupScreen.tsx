@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { RetryNotice } from '../../components/connection/RetryNotice'
 import { StatusNotices } from '../../components/connection/StatusNotices'
 import { AppIconButton } from '../../components/controls/AppIconButton'
-import { DeleteButton } from '../../components/controls/DeleteButton'
 import { DynamicScenes } from '../../components/dynamicScenes/DynamicScenes'
 import { Heading } from '../../components/layout/Heading'
 import { HeadingRow } from '../../components/layout/HeadingRow'
@@ -23,8 +22,8 @@ import { useAppSelector } from '../../context/RuntimeProvider'
 import { canChangeColor } from '../../domain/lights/lightSet'
 import { groupTarget } from '../../domain/lights/target'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
-import { removeGroup } from '../../store/core/groups/manage'
 import { selectGroup } from '../../store/core/home/selectors'
+import { DeleteGroupButton } from './DeleteGroupButton'
 import { GroupLights } from './GroupLights'
 import { Members } from './Members'
 
@@ -83,15 +82,7 @@ export function GroupScreen(): ReactElement {
             )}
             <Members group={group} disabled={isReadOnly} />
             {group.kind !== 'fixed' && (
-                <DeleteButton
-                    label={t('groups.delete')}
-                    question={{
-                        title: t('common.deleteTitle', { name: group.name }),
-                        text: t('groups.deleteText'),
-                    }}
-                    deletion={removeGroup(id)}
-                    disabled={isReadOnly}
-                />
+                <DeleteGroupButton group={group} disabled={isReadOnly} />
             )}
         </Screen>
     )

@@ -21,6 +21,7 @@ import { selectCollapsedRoomIds } from '../../store/features/overview/rooms'
 import { EmptyList } from './EmptyList'
 import { GroupCard } from './GroupCard'
 import { listItems, type ListItem } from './listItems'
+import { LowBatteryNotice } from './LowBatteryNotice'
 import { Overview } from './Overview'
 
 export function LightsScreen(): ReactElement {
@@ -92,6 +93,7 @@ export function LightsScreen(): ReactElement {
                         <RetryNotice />
                         <AwayNotice />
                         <PlayingEffectNotice />
+                        <LowBatteryNotice />
                         {hasLights && search === null && (
                             <Overview
                                 onSearch={() => {

@@ -31,6 +31,11 @@ const PARTS = [
             userData.schedules.filter(({ kind }) => kind === 'event').length,
     },
     {
+        name: 'accessories',
+        icon: 'light-switch',
+        count: (userData: UserData) => userData.accessorySetups.length,
+    },
+    {
         name: 'profiles',
         icon: 'map-marker-radius-outline',
         count: (userData: UserData) => userData.geoProfiles.length,

@@ -11,6 +11,7 @@ import { GAP } from '../../context/theme'
 
 const MENU_ITEMS = [
     { href: '/groups', icon: 'lightbulb-group-outline', title: 'groups.title' },
+    { href: '/accessories', icon: 'light-switch', title: 'accessories.title' },
     { href: '/away', icon: 'bag-suitcase-outline', title: 'away.title' },
     {
         href: '/geofence',

@@ -24,6 +24,9 @@ const RETRIED_UNASKED: ErrorCode[] = [
     'noTimeZone',
     'noSunLocation',
     'noLights',
+    'noRoom',
+    'noAccessory',
+    'accessoryInUse',
 ]
 const FULL: ErrorCode[] = [
     'scenesFull',

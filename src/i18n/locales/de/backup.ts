@@ -37,6 +37,7 @@ export const backup = {
         presets: 'Presets',
         alarms: 'Wecker',
         events: 'Termine',
+        accessories: 'Schalter und Sensoren',
         profiles: 'Geofence-Profile',
         home: 'Standort des Zuhauses',
         buttons: 'Widget-Tasten',

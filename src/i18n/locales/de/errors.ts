@@ -37,6 +37,9 @@ export const errorCode = {
     ruleRefused: 'Die Bridge hat eine dafür nötige Regel abgelehnt.',
     bridgeTooOld: 'Die Software der Bridge ist dafür zu alt.',
     noLights: 'Keine der zugehörigen Lampen ist verfügbar.',
+    noRoom: 'Der Raum ist nicht mehr auf der Bridge. Wähle einen anderen.',
+    noAccessory: 'Die Bridge führt dieses Gerät nicht auf.',
+    accessoryInUse: 'Eine andere App verwendet dieses Gerät.',
     notOwned: 'Dieser Effekt wurde nicht gekauft.',
     noStore: 'Käufe sind in dieser Version von Evenglow nicht verfügbar.',
     storeUnreachable:
@@ -67,6 +70,8 @@ export const invalid = {
     noWeekday: 'Wähle mindestens einen Tag',
     noLight: 'Wähle mindestens eine Lampe',
     noAction: 'Wähle, was die Lampen tun',
+    sameStart: 'Dann beginnt schon eine andere Tageszeit',
+    presetOutsideRoom: 'Wähle etwas für Lampen in diesem Raum',
     pastTime: 'Wähle einen Zeitpunkt in der Zukunft',
     pastDate: 'Wähle einen Tag nach heute',
     dayHasPassed: 'Wähle heute oder einen späteren Tag',

@@ -37,6 +37,7 @@ export const backup = {
         presets: 'Presets',
         alarms: 'Alarms',
         events: 'Events',
+        accessories: 'Switches and sensors',
         profiles: 'Geofence profiles',
         home: 'Home location',
         buttons: 'Widget buttons',

@@ -3,6 +3,7 @@ import { keyOf } from '../../../domain/sync/resource'
 import { hasTag } from '../../../domain/sync/tag'
 import type { AppThunk } from '../../types'
 import { bridgeUpdated } from '../connection/bridgeSlice'
+import { accessoriesRead } from './accessoriesSlice'
 import { bridgeResourcesRead } from './bridgeResourcesSlice'
 import { selectResources } from './selectors'
 
@@ -13,11 +14,9 @@ export function refreshBridgeResources(): AppThunk {
 
 /** The caller must hold the `sync` mutex. */
 export function readBridgeResources(): AppThunk {
-    return async (dispatch, getState, { bridge }) => {
-        const [{ identity, clock }, lists] = await Promise.all([
-            bridge.readConfig(),
-            bridge.readResourceLists(),
-        ])
+    return async (dispatch, getState, { bridge, services }) => {
+        const [{ identity, clock }, { accessories, otherRules, ...lists }] =
+            await Promise.all([bridge.readConfig(), bridge.readResourceLists()])
         // A list can be incomplete, so the bridge is asked for each tagged resource that it leaves out.
         const unlisted = differenceBy(
             selectResources(getState()).filter(hasTag),
@@ -29,5 +28,12 @@ export function readBridgeResources(): AppThunk {
 
         dispatch(bridgeUpdated(pick(identity, ['name', 'apiVersion'])))
         dispatch(bridgeResourcesRead({ ...lists, resources, clock }))
+        dispatch(
+            accessoriesRead({
+                accessories,
+                otherRules,
+                at: services.clock.now(),
+            }),
+        )
     }
 }

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { groupBy } from 'es-toolkit'
+import type { KnownAccessory } from '../../../domain/accessories/knownAccessories'
 import type { Capacity } from '../../../domain/sync/capacity'
 import type { RuleRun } from '../../../domain/sync/lightRequest'
 import type { BridgeResource } from '../../../domain/sync/resource'
@@ -30,3 +31,6 @@ export const selectHeld = (
     itemId: string,
 ): BridgeResource[] =>
     selectResourcesByTagPrefix(state)[tagPrefixFor(itemId)] ?? NONE
+
+export const selectKnownAccessories = (state: RootState): KnownAccessory[] =>
+    state.cache.accessories.known

@@ -9,6 +9,7 @@ import type {
 import type { Timing } from '../../../domain/sync/timing'
 import { DAY, MINUTES_PER_DAY, SECOND } from '../../../domain/time/time'
 import { offsetMinAt } from '../../../domain/time/wallTime'
+import { cachedAccessoriesSchema } from './accessorySchemas'
 import {
     abilities,
     amount,
@@ -69,10 +70,15 @@ const action = byKind<BridgeAction['kind']>({
     stopFade: { lightId: text },
     startTimer: { scheduleId: text, delaySec: amount },
     stopTimer: { scheduleId: text },
+    switchGroup: { bridgeGroupId: text, on: flag },
+    dimGroup: { bridgeGroupId: text, step: amount, transitionMs: amount },
 })
 
 const condition = byKind<Condition['kind']>({
     lightIsOn: { lightId: text, value: flag },
+    groupIsOn: { bridgeGroupId: text, value: flag },
+    sensorAbove: { sensorId: text, attribute: text, value: amount },
+    sensorBelow: { sensorId: text, attribute: text, value: amount },
     sensorEquals: { sensorId: text, attribute: text },
     sensorChanged: { sensorId: text, attribute: text, delaySec: amount },
     timeWindow: { weekdays, fromSec: secondOfDay, toSec: secondOfDay },
@@ -136,6 +142,7 @@ export const cacheSchema = object({
                   states: recordOf(isLightState),
               }),
     ),
+    accessories: cachedAccessoriesSchema.optional(),
     bridgeResources: object({
         clock: object({ zone: orNull(zone), skewMs: milliseconds }).required(),
         daylight: orNull(daylight),

@@ -49,6 +49,7 @@ function savedFromV1(saved: V1): object {
     return {
         pendingRestores: {},
         scheduleRuns: {},
+        takeovers: {},
         ...rest,
         moves: moves.map((move, index) => ({
             ...move,
@@ -98,6 +99,7 @@ function userDataFromV1(library: object): object {
         exemptLightIds: [],
         pinnedTiles: [],
         hiddenTiles: [],
+        accessorySetups: [],
         ...library,
     }
 }

@@ -6,6 +6,7 @@ import type { SyncRecord, SyncStatus } from '../../../domain/sync/syncRecord'
 import type { OneOffTiming } from '../../../domain/sync/timing'
 import { LANGUAGES } from '../../../i18n/languages'
 import type { RootState } from '../../types'
+import { takeoversSchema } from './accessorySchemas'
 import {
     abilities,
     amount,
@@ -167,6 +168,7 @@ const slices = {
             .nullable()
             .optional(),
     }),
+    takeovers: takeoversSchema,
     awayRun: object({ plannedAt: milliseconds, lightIdsToSwitchOff: ids }),
     recentPresetIds: ids,
     preferences: object({

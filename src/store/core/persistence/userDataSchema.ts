@@ -1,4 +1,5 @@
 import { array, lazy, mixed, object, string, type ObjectShape } from 'yup'
+import { accessorySetupSchema } from '../../../domain/accessories/setupSchema'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../../domain/geofence/geofence'
 import type { LightAction } from '../../../domain/lights/target'
 import { MAX_TRANSITION_SEC } from '../../../domain/presets/preset'
@@ -119,6 +120,7 @@ export const userDataSchema = object({
     pinnedTiles: array(tile).required(),
     hiddenTiles: array(tile).required(),
     schedules: array(schedule).required(),
+    accessorySetups: array(accessorySetupSchema).required(),
     away: object({
         id,
         enabled: flag,

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
+import type { AccessorySetup } from '../../../domain/accessories/setup'
 import type { Away } from '../../../domain/away/away'
 import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
 import type { Preset } from '../../../domain/presets/preset'
@@ -40,6 +41,9 @@ export const selectSchedule = (
     id: string | undefined,
 ): Schedule | undefined =>
     selectSchedules(state).find((schedule) => schedule.id === id)
+
+export const selectAccessorySetups = (state: RootState): AccessorySetup[] =>
+    selectUserData(state).accessorySetups
 
 export const selectAway = (state: RootState): Away | null =>
     selectUserData(state).away

@@ -1,5 +1,6 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
 import { differenceBy, without } from 'es-toolkit'
+import type { AccessorySetup } from '../../../domain/accessories/setup'
 import type { Away } from '../../../domain/away/away'
 import { upsert } from '../../../domain/common/upsert'
 import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
@@ -66,6 +67,15 @@ export const userDataSlice = createSlice({
         scheduleSaved(state, { payload }: PayloadAction<Schedule>) {
             upsert(state.schedules, payload)
         },
+        accessorySetupSaved(state, { payload }: PayloadAction<AccessorySetup>) {
+            upsert(state.accessorySetups, payload)
+        },
+        /** The last step of a deletion, once the set-up is gone from the bridge. */
+        accessorySetupErased(state, { payload }: PayloadAction<string>) {
+            state.accessorySetups = state.accessorySetups.filter(
+                ({ id }) => id !== payload,
+            )
+        },
         awaySaved(state, { payload }: PayloadAction<Away>) {
             state.away = payload
         },
@@ -128,6 +138,8 @@ export const {
     tileReset,
     scheduleSaved,
     scheduleErased,
+    accessorySetupSaved,
+    accessorySetupErased,
     awaySaved,
     geoHomeSaved,
     profileSaved,

@@ -32,9 +32,14 @@ import {
 } from '../../core/bridgeResources/calendar'
 import {
     selectHeld,
+    selectKnownAccessories,
     selectResources,
 } from '../../core/bridgeResources/selectors'
-import { selectAway, selectSchedules } from '../../core/userData/selectors'
+import {
+    selectAccessorySetups,
+    selectAway,
+    selectSchedules,
+} from '../../core/userData/selectors'
 import {
     selectItem,
     selectSyncRecord,
@@ -141,10 +146,16 @@ export function selectPossibleFirings(
  * Its main part stands for all the parts of a fade.
  */
 export const selectForeignAutomations = createSelector(
-    [selectResources, selectSchedules, selectAway],
-    (resources, schedules, away): Automation[] => {
+    [
+        selectResources,
+        selectSchedules,
+        selectAway,
+        selectAccessorySetups,
+        selectKnownAccessories,
+    ],
+    (resources, ...listedElsewhere): Automation[] => {
         const ours = new Set(
-            compact([...schedules, away]).map(({ id }) => tagPrefixFor(id)),
+            compact(listedElsewhere.flat()).map(({ id }) => tagPrefixFor(id)),
         )
         const foreign = resources
             .filter(isAutomation)

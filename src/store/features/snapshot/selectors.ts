@@ -15,12 +15,15 @@ import { selectUserData } from '../../core/userData/selectors'
 import { selectSyncRecords } from '../../sync/selectors'
 import type { RootState } from '../../types'
 
-/** The user data without the schedules that are still being deleted from the bridge. */
+/** The user data without the items that are still being deleted from the bridge. */
 export const selectKeptUserData = createSelector(
     [selectUserData, selectSyncRecords],
     (userData, records): UserData => ({
         ...userData,
         schedules: userData.schedules.filter(
+            ({ id }) => !records[id]?.isDeleting,
+        ),
+        accessorySetups: userData.accessorySetups.filter(
             ({ id }) => !records[id]?.isDeleting,
         ),
     }),

@@ -1,0 +1,1 @@
+export { AccessoriesScreen as default } from '../screens/accessories/AccessoriesScreen'

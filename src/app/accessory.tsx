@@ -1,0 +1,1 @@
+export { AccessoryScreen as default } from '../screens/accessories/AccessoryScreen'

@@ -1,0 +1,1 @@
+export { AccessoryEditorScreen as default } from '../screens/accessories/AccessoryEditorScreen'

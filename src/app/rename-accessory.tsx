@@ -1,0 +1,1 @@
+export { RenameAccessoryScreen as default } from '../screens/accessories/RenameAccessoryScreen'

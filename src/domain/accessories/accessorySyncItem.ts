@@ -1,0 +1,115 @@
+import type { ErrorCode } from '../common/appError'
+import type { KnownGroup } from '../lights/knownGroups'
+import { findGroup, type Layout } from '../lights/target'
+import type { Preset } from '../presets/preset'
+import {
+    readsSensor,
+    type DesiredResource,
+    type DesiredRule,
+} from '../sync/resource'
+import { createSyncItem, type SyncItem } from '../sync/syncItem'
+import { letterOf, tagPrefixOf } from '../sync/tag'
+import type { Accessory } from './accessory'
+import type { KnownAccessory } from './knownAccessories'
+import { motionResources } from './motionResources'
+import type { AccessorySetup } from './setup'
+import { EVERY_LIGHT_GROUP, switchResources } from './switchResources'
+import { keepingOffWorking } from './writeOrder'
+
+export interface AccessoryContext {
+    accessories: KnownAccessory[]
+    knownGroups: KnownGroup[]
+    presets: Preset[]
+    layout: Layout
+    lacksZone: boolean
+    /** The bridge's rules know delays and time windows. */
+    canUseRules: boolean
+}
+
+/** What the bridge must hold for a switch or a motion sensor. */
+export function accessorySyncItem(
+    setup: AccessorySetup,
+    context: AccessoryContext,
+): SyncItem {
+    const { id, groupId } = setup
+    const { presets, layout } = context
+    const failing = (errorCode: ErrorCode): SyncItem =>
+        createSyncItem({ id, resources: [], errorCode })
+
+    const accessory = context.accessories.find((each) => each.id === id)
+    const room = findGroup(layout, groupId)
+    const roomAbsence = context.knownGroups.find(
+        ({ group }) => group.id === groupId,
+    )?.absence
+    if (!context.canUseRules) return failing('bridgeTooOld')
+    if (!accessory || setupKindOf(accessory) !== setup.kind)
+        return failing('noAccessory')
+    if (!room || roomAbsence?.isConfirmed) return failing('noRoom')
+
+    const parts = { accessory, room, presets, layout }
+    const resources = withMainRule(
+        setup.kind === 'motion'
+            ? motionResources(setup, parts)
+            : switchResources(setup, parts),
+    )
+
+    // A dial's address is longer than the documented limit. If it is refused, the buttons still work.
+    const { dial } = accessory.sensorIds
+    const fallbacks =
+        dial === undefined
+            ? []
+            : [resources.filter((each) => !readsSensor(each, dial))]
+
+    // What has only just gone absent keeps its rules. But its number may be another's by now,
+    // so an error stops any new write.
+    function obstacle(): ErrorCode | null {
+        if (accessory?.absentSince !== null) return 'noAccessory'
+        if (roomAbsence) return 'noRoom'
+        if (context.lacksZone && resources.some(readsClock)) return 'noTimeZone'
+        const hasPreset =
+            setup.kind === 'motion' &&
+            setup.slots.some(({ presetId }) => presetId !== null)
+        return hasPreset && resources.length === 0 ? 'noLights' : null
+    }
+
+    return {
+        ...createSyncItem({ id, resources, fallbacks, errorCode: obstacle() }),
+        reorder: keepingOffWorking,
+    }
+}
+
+/** Null for an accessory that rules cannot use, or whose buttons the app does not know. */
+export function setupKindOf({
+    model,
+    buttonCount,
+}: Accessory): AccessorySetup['kind'] | null {
+    if (model === 'motion') return 'motion'
+    return buttonCount > 0 ? 'switch' : null
+}
+
+/**
+ * Takes the number off one rule's tag, so that the reconciler tells by it whether the item
+ * still works. If possible it is one that names the room, which the bridge disables with it.
+ */
+function withMainRule(resources: DesiredResource[]): DesiredResource[] {
+    const rules = resources.filter((each) => each.type === 'rule')
+    const namesRoom = ({ conditions, actions }: DesiredRule): boolean =>
+        [...conditions, ...actions].some(
+            (part) =>
+                'bridgeGroupId' in part &&
+                part.bridgeGroupId !== EVERY_LIGHT_GROUP,
+        )
+    const main = rules.find(namesRoom) ?? rules[0]
+    return resources.map((each) =>
+        each.type === 'rule' && each.tag === main?.tag
+            ? { ...each, tag: `${tagPrefixOf(each)}:${letterOf(each)}` }
+            : each,
+    )
+}
+
+function readsClock(resource: DesiredResource): boolean {
+    return (
+        resource.type === 'rule' &&
+        resource.conditions.some(({ kind }) => kind === 'timeWindow')
+    )
+}

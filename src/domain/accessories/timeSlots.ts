@@ -1,0 +1,56 @@
+import { difference, range, sortBy, uniqBy } from 'es-toolkit'
+import type { Condition } from '../sync/resource'
+import { MINUTES_PER_DAY, minutesOf, timeAt, WEEKDAYS } from '../time/time'
+import type { TimeSlot } from './setup'
+
+const LONGEST_WINDOW_MIN = 23 * 60
+
+export function inTimeOrder<Slot extends TimeSlot>(slots: Slot[]): Slot[] {
+    return sortBy(slots, [({ start }) => start])
+}
+
+export function hasDistinctStarts(slots: Pick<TimeSlot, 'start'>[]): boolean {
+    return uniqBy(slots, ({ start }) => start).length === slots.length
+}
+
+/** Adds a copy of the last slot, at the next hour that is free. */
+export function withAnotherSlot<Slot extends TimeSlot>(slots: Slot[]): Slot[] {
+    const last = slots.at(-1)
+    if (!last) return slots
+    const starts = range(1, 24).map((hours) =>
+        timeAt(minutesOf(last.start) + hours * 60),
+    )
+    const [start = last.start] = difference(
+        starts,
+        slots.map((slot) => slot.start),
+    )
+    return [...slots, { ...last, start }]
+}
+
+/** The slots with the conditions under which each applies. At any time, exactly one does. */
+export function slotWindows<Slot extends TimeSlot>(
+    slots: Slot[],
+): { slot: Slot; conditions: Condition[] }[] {
+    return inTimeOrder(slots).flatMap((slot, index, all) => {
+        const next = all[(index + 1) % all.length] ?? slot
+        if (next === slot) return [{ slot, conditions: [] }]
+
+        const from = minutesOf(slot.start)
+        const length = minutesOf(timeAt(minutesOf(next.start) - from))
+        const middle = from + MINUTES_PER_DAY / 2
+        const windows =
+            length > LONGEST_WINDOW_MIN
+                ? [everyDay(from, middle), everyDay(middle, from + length)]
+                : [everyDay(from, from + length)]
+        return windows.map((each) => ({ slot, conditions: [each] }))
+    })
+}
+
+function everyDay(fromMin: number, toMin: number): Condition {
+    return {
+        kind: 'timeWindow',
+        weekdays: [...WEEKDAYS],
+        fromSec: (fromMin % MINUTES_PER_DAY) * 60,
+        toSec: (toMin % MINUTES_PER_DAY) * 60,
+    }
+}

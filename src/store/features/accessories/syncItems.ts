@@ -1,0 +1,14 @@
+import { accessorySetupErased } from '../../core/userData/userDataSlice'
+import type { ItemKind } from '../../sync/itemKind'
+import { endOverduePause } from './pause'
+import { selectAccessoryItems } from './selectors'
+import { settleWithOtherApps } from './takeover'
+
+export const accessoryKind: ItemKind = {
+    selectItems: selectAccessoryItems,
+    erased: accessorySetupErased,
+    beforeSync: (id) => async (dispatch) => {
+        await dispatch(settleWithOtherApps(id))
+        await dispatch(endOverduePause(id))
+    },
+}
