@@ -4,6 +4,7 @@ import { AppError } from '../../src/domain/common/appError'
 import { selectGroups, selectLights } from '../../src/store/core/home/selectors'
 import { selectScheduleViews } from '../../src/store/features/schedules/selectors'
 import type { LoggedRequest } from '../fake-bridge/network'
+import { everySetupIsSettled, officialSetupIsKept } from './accessoryChecks'
 import { awaySyncStatus } from './awaySteps'
 import type { FaultRun } from './run'
 import { noTagIsDoubled, noTagIsOrphaned } from './tagChecks'
@@ -138,6 +139,8 @@ const nothingIsReportedAsACrash: Check = ({ phone }) =>
 export const CHECKS: Check[] = [
     onlyTheOwnerEditsUserData,
     everyScheduleIsSettled,
+    everySetupIsSettled,
+    officialSetupIsKept,
     awayIsSettled,
     noTagIsDoubled,
     noTagIsOrphaned,

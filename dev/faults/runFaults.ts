@@ -7,6 +7,7 @@ import { giveBridgeLocation } from '../../src/store/features/schedules/manage'
 import { inProcessDevice } from '../harness/devices'
 import { createHarness, type HarnessOptions } from '../harness/harness'
 import { createVirtualClock } from '../harness/virtualClock'
+import { ACCESSORY_STEPS } from './accessorySteps'
 import { AWAY_STEPS } from './awaySteps'
 import { createEditLog } from './editLog'
 import { POSITION, TIME_ZONE } from './expectation/expectation'
@@ -23,6 +24,7 @@ const REMOTE_HOST = 'home.example'
 const STEPS = [
     LIGHT_STEPS,
     USER_DATA_STEPS,
+    ACCESSORY_STEPS,
     AWAY_STEPS,
     BACKGROUND_STEPS,
     FAULT_STEPS,

@@ -13,6 +13,7 @@ import { selectScheduleViews } from '../../src/store/features/schedules/selector
 import { selectSyncRecords } from '../../src/store/sync/selectors'
 import { rewriteItems } from '../../src/store/sync/syncBridge'
 import { CUTS, editWithCut } from '../harness/cuts'
+import { motionWithAppClosed, switchAfterCut } from './accessoryScenarios'
 import { anyShiftAlarm, awaySyncStatus, saveAnyAway } from './awaySteps'
 import { expectDeliveries } from './expectation'
 import { CLOCK_JUMPS_MS } from './faultSteps'
@@ -160,6 +161,9 @@ export const SCENARIOS = {
             await checkAWeek(run)
         }
     },
+
+    switchAfterCut,
+    motionWithAppClosed,
 
     secondPhone: async (first) => {
         const { bridge, clock } = first

@@ -6,6 +6,7 @@ import { stopEffect } from '../../src/store/features/effects/session'
 import { retryFailedSchedules } from '../../src/store/features/schedules/manage'
 import { selectSyncRecord } from '../../src/store/sync/selectors'
 import { rewriteItems, syncBridge } from '../../src/store/sync/syncBridge'
+import { failedSetupIds } from './accessoryChecks'
 import { awaySyncStatus } from './awaySteps'
 import { CHECKS } from './checks'
 import { assertNone, type FaultRun } from './run'
@@ -38,6 +39,7 @@ export async function settleAndCheck(run: FaultRun): Promise<void> {
     await app.dispatch(stopEffect())
     await app.dispatch(saveNow())
     await app.dispatch(retryFailedSchedules())
+    await app.dispatch(rewriteItems(failedSetupIds(run)))
     if (awaySyncStatus(run).kind === 'failed')
         await app.dispatch(rewriteItems(['away']))
     await app.dispatch(rewriteItems(idsThatFellBack(run)))

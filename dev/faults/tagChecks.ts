@@ -39,7 +39,8 @@ export function noTagIsDoubled({ bridge }: FaultRun): string[] {
 }
 
 export function noTagIsOrphaned({ app, bridge, clock }: FaultRun): string[] {
-    const { presets, schedules, away } = app.state().saved.userData
+    const { presets, schedules, accessorySetups, away } =
+        app.state().saved.userData
     const isAwayOver =
         awayPhase(away, selectZone(app.state()), clock.now()) === 'over'
     const coming = compact([
@@ -49,7 +50,7 @@ export function noTagIsOrphaned({ app, bridge, clock }: FaultRun): string[] {
         !isAwayOver && away,
     ])
     const hasItem = (tagged: Tagged): boolean =>
-        (tagged.isUnused ? presets : coming).some(
+        (tagged.isUnused ? presets : [...coming, ...accessorySetups]).some(
             ({ id }) => tagPrefixFor(id) === tagPrefixOf(tagged),
         )
     return taggedOn(bridge)
