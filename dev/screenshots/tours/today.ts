@@ -114,7 +114,7 @@ const dayPlan: Tour = async ({ t, page, press, scrollTo, shoot }) => {
 }
 
 const shiftDays: Tour = async ({ t, page, press, shoot }) => {
-    await press('Wake up')
+    await page.getByText('Wake up', { exact: true }).click()
     await press(t('schedules.dates.dates'))
     for (const days of [1, 2, 3, 7]) {
         const day = addDays(new Date(), days)

@@ -1,4 +1,4 @@
-import { range, sortBy, takeWhile } from 'es-toolkit'
+import { range, sortBy, takeWhile, uniqBy } from 'es-toolkit'
 import { looksLike } from '../lights/compareStates'
 import { moveError } from '../schedules/exceptions'
 import { exceptionOn, pauseOn, startBefore } from '../schedules/firing'
@@ -79,6 +79,11 @@ export function clashesIn(plan: PlanEntry[], input: PlanInput): Clash[] {
         clashes.filter(({ at }) => at > input.now),
         ['at'],
     )
+}
+
+/** One that comes back day after day counts once. */
+export function countClashes(clashes: Clash[]): number {
+    return uniqBy(clashes, ({ kind, source }) => kind + source.id).length
 }
 
 function fightOf(

@@ -9,13 +9,7 @@ import {
 } from '../time/wallTime'
 import { foreignEntries, officialEntries } from './foreignEntries'
 import { awayEntry, scheduleEntries } from './ownEntries'
-import {
-    canSkip,
-    entryKey,
-    isOwnSource,
-    liesBetween,
-    type PlanEntry,
-} from './planEntry'
+import { canSkip, entryKey, liesBetween, type PlanEntry } from './planEntry'
 import type { PlanInput } from './planInput'
 
 export const PLAN_DAYS_BACK = 2
@@ -109,19 +103,17 @@ export interface NextChange {
     isEnd: boolean
 }
 
-/** What the owner's own schedules, or Away, next do to the lights. */
+/** The first of these entries' times and ends that is still to come. */
 export function nextChange(
     plan: PlanEntry[],
     now: number,
 ): NextChange | undefined {
-    const changes = plan
-        .filter(({ source }) => isOwnSource(source))
-        .flatMap((entry) => [
-            { entry, at: entry.at, isEnd: false },
-            ...(entry.endsAt === null
-                ? []
-                : [{ entry, at: entry.endsAt, isEnd: true }]),
-        ])
+    const changes = plan.flatMap((entry) => [
+        { entry, at: entry.at, isEnd: false },
+        ...(entry.endsAt === null
+            ? []
+            : [{ entry, at: entry.endsAt, isEnd: true }]),
+    ])
     return minBy(
         changes.filter(({ at }) => at > now),
         ({ at }) => at,

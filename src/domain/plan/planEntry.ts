@@ -58,6 +58,14 @@ export function liesBetween(
     return startsAt < until && (endsAt ?? fadeEndsAt) >= from
 }
 
+/** Whether its end is all that it does from an instant on. */
+export function onlyEndsFrom(
+    { isEndOnly, fadeEndsAt }: PlanEntry,
+    from: number,
+): boolean {
+    return isEndOnly || fadeEndsAt < from
+}
+
 export function litIdsOf({ look }: PlanEntry): string[] {
     return Object.keys(look).filter((id) => look[id]?.on)
 }

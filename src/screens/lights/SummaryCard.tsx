@@ -14,7 +14,7 @@ import { singleTap } from '../../hooks/singleTap'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useFormats } from '../../hooks/useFormats'
 import { selectLights } from '../../store/core/home/selectors'
-import { selectPlan } from '../../store/features/plan/selectors'
+import { selectConfirmedPlan } from '../../store/features/plan/selectors'
 import { AllOffButton } from './AllOffButton'
 import { useDescribeFiring } from './useDescribeFiring'
 
@@ -71,7 +71,7 @@ function NextUp(): ReactElement {
     const now = useBridgeNow()
     const minute = useBridgeNow(MINUTE)
     const next = nextChange(
-        useAppSelector((state) => selectPlan(state, minute)),
+        useAppSelector((state) => selectConfirmedPlan(state, minute)),
         now,
     )
 

@@ -16,6 +16,7 @@ import {
     canSkip,
     effectOf,
     entryKey,
+    onlyEndsFrom,
     type PlanEntry,
 } from '../../../domain/plan/planEntry'
 import { showToast } from '../../../hooks/toast'
@@ -41,8 +42,8 @@ export function PlanList({ entries, day, now }: Readonly<Props>): ReactElement {
     const rows = sortBy(
         [...entries, ...skipped],
         [
-            ({ isEndOnly, startsAt, fadeEndsAt, endsAt }) =>
-                isEndOnly || fadeEndsAt < day.from ? endsAt : startsAt,
+            (entry) =>
+                onlyEndsFrom(entry, day.from) ? entry.endsAt : entry.startsAt,
         ],
     )
 
@@ -92,7 +93,8 @@ function PlanRow({
     const open = useOpenSource()
     const run = useRun()
     const isReadOnly = useAppSelector(selectIsReadOnly)
-    const { source, look } = entry
+    const { source } = entry
+    const look = onlyEndsFrom(entry, day.from) ? {} : entry.look
     const name = texts.name(source)
     const skippedText = t('plan.skipped', {
         name,

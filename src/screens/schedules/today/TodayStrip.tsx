@@ -7,6 +7,7 @@ import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { Panel } from '../../../components/layout/Panel'
 import { useAppSelector } from '../../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../../context/theme'
+import { countClashes } from '../../../domain/plan/clashes'
 import { daySky } from '../../../domain/plan/lanes'
 import { singleTap } from '../../../hooks/singleTap'
 import { useToday } from '../../../hooks/useToday'
@@ -26,8 +27,8 @@ export function TodayStrip(): ReactElement {
     const router = useRouter()
     const calendar = useAppSelector(selectCalendar)
     const { day, now, lanes } = useDayPlan(useToday())
-    const clashCount = useAppSelector(
-        (state) => selectClashes(state, now).length,
+    const clashCount = useAppSelector((state) =>
+        countClashes(selectClashes(state, now)),
     )
     const lit = lanes.filter(({ bars }) => bars.length > 0).slice(0, MAX_LANES)
 

@@ -4,6 +4,7 @@ import { useAppSelector } from '../../../context/RuntimeProvider'
 import type { TimeSpan } from '../../../domain/plan/lanes'
 import {
     effectOf,
+    onlyEndsFrom,
     type PlanEntry,
     type PlanSource,
 } from '../../../domain/plan/planEntry'
@@ -99,7 +100,7 @@ function sentenceKind(entry: PlanEntry, day: TimeSpan): SentenceKind {
     const fades = entry.fadeEndsAt > entry.startsAt
     if (effect === 'unknown') return 'change'
     if (effect === 'off') return fades ? 'fadeOut' : 'off'
-    if (entry.isEndOnly || entry.fadeEndsAt < day.from) return 'off'
+    if (onlyEndsFrom(entry, day.from)) return 'off'
 
     const start = fades ? 'fadeIn' : 'on'
     return entry.endsAt === null ? start : `${start}ThenOff`

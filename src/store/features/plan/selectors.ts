@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { compact } from 'es-toolkit'
 import { isOnline } from '../../../domain/connection/bridge'
 import { clashesIn, type Clash } from '../../../domain/plan/clashes'
 import { lightRequestOf } from '../../../domain/plan/foreignEntries'
@@ -22,6 +23,7 @@ import { selectStatus } from '../../core/connection/selectors'
 import { selectAway } from '../../core/userData/selectors'
 import { selectSyncRecords, selectSyncStatus } from '../../sync/selectors'
 import type { RootState } from '../../types'
+import { selectAwayItem } from '../away/selectors'
 import { selectSceneStates } from '../presets/sceneStates'
 import { selectScheduleItems } from '../schedules/entries'
 import { selectForeignAutomations } from '../schedules/selectors'
@@ -32,6 +34,25 @@ const selectPlanAt = createSelector([selectPlanInput], (input) =>
     lruMemoize((now: number) => planAroundNow({ ...input, now }), {
         maxSize: 3,
     }),
+)
+
+const selectConfirmedPlanAt = createSelector(
+    [selectPlanAt, selectScheduleItems, selectAwayItem, selectSyncRecords],
+    (planAt, entries, awayItem, records) => {
+        const activeIds = compact([
+            ...entries.map(({ item }) => item),
+            awayItem,
+        ])
+            .filter(
+                (item) =>
+                    statusOf(item, records[item.id] ?? NEW_RECORD).kind ===
+                    'active',
+            )
+            .map(({ id }) => id)
+        return lruMemoize((now: number) =>
+            planAt(now).filter(({ source }) => activeIds.includes(source.id)),
+        )
+    },
 )
 
 const selectClashesAt = createSelector(
@@ -88,6 +109,14 @@ const selectHistoryAt = createSelector(
 /** What the lights do from two days before an instant of the bridge's clock to a week after it. */
 export function selectPlan(state: RootState, now: number): PlanEntry[] {
     return selectPlanAt(state)(now)
+}
+
+/** The part of the plan that is the owner's own, and that the bridge is known to hold. */
+export function selectConfirmedPlan(
+    state: RootState,
+    now: number,
+): PlanEntry[] {
+    return selectConfirmedPlanAt(state)(now)
 }
 
 export function selectClashes(state: RootState, now: number): Clash[] {
