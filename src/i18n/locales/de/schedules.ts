@@ -40,7 +40,7 @@ export const schedules = {
         chosen: '{{date}} ist gewählt',
         others: 'Ein Punkt zeigt die Tage deiner anderen Wecker.',
         noneLeft:
-            'Keiner seiner Tage steht noch bevor. Tippe, um weitere zu wählen.',
+            'Er löst an keinem Tag mehr aus. Tippe, um weitere zu wählen.',
         coveredUntil:
             'Die Bridge hat Platz für die Tage bis {{date}} – öffne Evenglow vorher, dann kommen die nächsten dazu.',
     },

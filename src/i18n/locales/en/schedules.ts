@@ -38,7 +38,7 @@ export const schedules = {
         count_other: '{{count}} dates: {{dates}}',
         chosen: '{{date}} is chosen',
         others: 'A dot marks the dates of your other alarms.',
-        noneLeft: 'None of its dates is still to come. Tap to add more.',
+        noneLeft: 'It has no date left on which it fires. Tap to add more.',
         coveredUntil:
             'The bridge has space for its dates until {{date}}. Open Evenglow before then, and it adds the next ones.',
     },

@@ -17,8 +17,8 @@ import { DayTrack } from './DayTrack'
 import { LaneBars } from './LaneBars'
 import { useDayPlan } from './useDayPlan'
 
-const MAX_LANES = 3
-const TRACK_HEIGHT = 32
+const MAX_LANES = 5
+const TRACK_HEIGHT = 40
 
 /** Today's plan at a glance. It leads to Today. */
 export function TodayStrip(): ReactElement {
