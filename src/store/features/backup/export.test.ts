@@ -41,7 +41,7 @@ it('describes the bridge and each of its lights', async () => {
     const harness = await aPairedHarness()
 
     expect(JSON.parse(await exportText(harness))).toMatchObject({
-        version: 1,
+        version: 2,
         bridgeId: harness.bridge.id,
         lights: Object.entries(harness.bridge.lights()).map(
             ([id, { name, uniqueid }]) => ({ id, name, uniqueid }),
