@@ -114,12 +114,15 @@ export function AlarmEditorScreen(): ReactElement {
     const daylight = useAppSelector(selectDaylight)
     const today = useToday()
     const { id, existing } = useEditedSchedule('alarm')
-    const params = useLocalSearchParams<{ start?: string }>()
+    const params = useLocalSearchParams<{ start?: string; presetId?: string }>()
     const start =
         STARTING_POINT_IDS.find((each) => each === params.start) ?? 'blank'
     const initial = existing ?? {
         ...STARTING_POINTS[start],
         name: start === 'blank' ? '' : t(`schedules.start.${start}.name`),
+        ...(params.presetId !== undefined && {
+            action: { kind: 'preset' as const, presetId: params.presetId },
+        }),
     }
     const form = useForm<Values>({
         resolver: yupResolver(schemaOf(daylight !== null, today)),
