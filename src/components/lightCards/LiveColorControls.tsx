@@ -21,7 +21,14 @@ export function LiveColorControls({
     const [remember] = useState(() =>
         debounce((color: RecentColor) => dispatch(colorUsed(color)), SETTLE_MS),
     )
-    useEffect(() => remember.flush, [remember])
+    useEffect(
+        () => () => {
+            remember.flush()
+            // Flushing leaves the timer running.
+            remember.cancel()
+        },
+        [remember],
+    )
 
     return (
         <ColorControls
