@@ -1,11 +1,19 @@
-// Metro runs React Compiler by the app config. Jest reads no app config, so
-// tests get the compiler here and exercise the code that ships.
-const compilerForTests = [
-    'babel-plugin-react-compiler',
-    { sources: (file) => !/node_modules|\.test\./.test(file) },
-]
+// Metro tells Babel about Hermes and React Compiler. Jest does not, so tests get both
+// here, and exercise the code that ships. Reanimated is mocked, so nothing runs worklets.
+const forTests = {
+    presets: [
+        [
+            'babel-preset-expo',
+            { unstable_transformProfile: 'hermes-stable', reanimated: false },
+        ],
+    ],
+    overrides: [
+        {
+            exclude: /node_modules|\.test\./,
+            plugins: ['babel-plugin-react-compiler'],
+        },
+    ],
+}
 
-module.exports = (api) => ({
-    presets: ['babel-preset-expo'],
-    plugins: api.env('test') ? [compilerForTests] : [],
-})
+module.exports = (api) =>
+    api.env('test') ? forTests : { presets: ['babel-preset-expo'] }

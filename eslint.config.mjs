@@ -149,6 +149,7 @@ export default defineConfig(
         files: TESTS,
         extends: [jest.configs['flat/recommended']],
         rules: {
+            'jest/consistent-test-it': ['error', { fn: 'it' }],
             'no-restricted-imports': [
                 'error',
                 {

@@ -1,7 +1,7 @@
 import { dependencies } from '../../package.json'
 import licenses from '../../src/screens/about/licenses.json'
 
-test('the list from `npm run licenses` names exactly the dependencies', () => {
+it('the list from `npm run licenses` names exactly the dependencies', () => {
     expect(licenses.map(({ name }) => name)).toEqual(Object.keys(dependencies))
 })
 

@@ -1,4 +1,4 @@
-import { isMatch } from 'date-fns'
+import { isMatch } from 'date-fns/isMatch'
 import { useState, type ReactElement } from 'react'
 import { AppDialog } from '../../src/components/controls/AppDialog'
 import { TextField } from '../../src/components/form/TextField'

@@ -44,19 +44,19 @@ beforeEach(() => {
     jest.clearAllMocks()
 })
 
-test('it opens at the given time', async () => {
+it('opens at the given time', async () => {
     await render(picker())
 
     expect(format(nativePicker.shown(), 'HH:mm')).toBe('07:30')
 })
 
-test('it opens at the given date', async () => {
+it('opens at the given date', async () => {
     await render(picker(DATE))
 
     expect(format(nativePicker.shown(), 'yyyy-MM-dd')).toBe('2027-03-01')
 })
 
-test.each([
+it.each([
     ['00:00', 0, 0],
     ['02:30', 2, 30],
     ['23:59', 23, 59],
@@ -68,7 +68,7 @@ test.each([
     expect(onPick.mock.calls).toEqual([[time]])
 })
 
-test.each([
+it.each([
     ['2027-04-04', 3, 4],
     ['2027-09-26', 8, 26],
 ])(
@@ -82,8 +82,8 @@ test.each([
     },
 )
 
-test.each([true, false])(
-    'it shows 24 hours as asked: %p',
+it.each([true, false])(
+    'shows 24 hours as asked: %p',
     async (uses24HourClock) => {
         await render(picker({ uses24HourClock }))
 
@@ -91,7 +91,7 @@ test.each([true, false])(
     },
 )
 
-test('cancelling picks nothing', async () => {
+it('cancelling picks nothing', async () => {
     await render(picker())
 
     await nativePicker.cancel()
@@ -100,7 +100,7 @@ test('cancelling picks nothing', async () => {
     expect(onPick).not.toHaveBeenCalled()
 })
 
-test('a new callback gets the pick, and does not open the dialog again', async () => {
+it('a new callback gets the pick, and does not open the dialog again', async () => {
     const newer = jest.fn()
     await render(picker())
     await screen.rerender(picker({ onPick: newer }))
@@ -111,7 +111,7 @@ test('a new callback gets the pick, and does not open the dialog again', async (
     expect(androidDialog.open).toHaveBeenCalledTimes(NATIVE_DIALOGS)
 })
 
-test('a time can be asked for right after a date', async () => {
+it('a time can be asked for right after a date', async () => {
     await render(picker(DATE))
     await screen.rerender(picker())
 
@@ -120,7 +120,7 @@ test('a time can be asked for right after a date', async () => {
     expect(onPick.mock.calls).toEqual([['07:30']])
 })
 
-test('unmounting closes the dialog without reporting a cancellation', async () => {
+it('unmounting closes the dialog without reporting a cancellation', async () => {
     await render(picker())
 
     await screen.unmount()

@@ -9,6 +9,14 @@ const DETAILS = `${CREDENTIAL} at home.example.org or 192.0.2.7 near 52.52001,13
 
 const mockExtra: { sentryDsn?: unknown } = {}
 
+// On import, Sentry starts an interval that would keep Jest's worker from exiting.
+jest.mock('@sentry/react-native', () => {
+    jest.useFakeTimers()
+    const actual = jest.requireActual<object>('@sentry/react-native')
+    jest.useRealTimers()
+    return actual
+})
+
 jest.mock('expo-constants', () => ({
     get expoConfig() {
         return { version: '1.2.3', extra: mockExtra }
@@ -57,7 +65,7 @@ afterEach(async () => {
     await Sentry.close()
 })
 
-test.each([undefined, null, '', {}])(
+it.each([undefined, null, '', {}])(
     'with the DSN %p, Sentry never starts',
     (dsn) => {
         const before = Sentry.getClient()
@@ -70,7 +78,7 @@ test.each([undefined, null, '', {}])(
     },
 )
 
-test('a report names the error, its place, the release and the system', async () => {
+it('a report names the error, its place, the release and the system', async () => {
     const drawLight = () => new TypeError('Broken')
     start()
 
@@ -90,7 +98,7 @@ test('a report names the error, its place, the release and the system', async ()
     })
 })
 
-test('an uncaught error is reported, and still reaches React Native', async () => {
+it('an uncaught error is reported, and still reaches React Native', async () => {
     const error = new Error('Uncaught')
     start()
 
@@ -100,7 +108,7 @@ test('an uncaught error is reported, and still reaches React Native', async () =
     expect(showCrash).toHaveBeenCalledWith(error, true)
 })
 
-test('an unhandled rejection is reported', async () => {
+it('an unhandled rejection is reported', async () => {
     start()
 
     trackRejections.mock.lastCall?.[0].onUnhandled(1, new Error('Rejected'))
@@ -110,7 +118,7 @@ test('an unhandled rejection is reported', async () => {
     ])
 })
 
-test.each([
+it.each([
     ['message', new Error(DETAILS)],
     [
         'very long message',
@@ -134,7 +142,7 @@ test.each([
     expect(await uploads()).toEqual([expect.not.stringMatching(PRIVATE)])
 })
 
-test('breadcrumbs, users, tags and extras are not sent', async () => {
+it('breadcrumbs, users, tags and extras are not sent', async () => {
     start()
 
     Sentry.withScope((scope) => {
@@ -149,7 +157,7 @@ test('breadcrumbs, users, tags and extras are not sent', async () => {
     expect(await uploads()).toEqual([expect.not.stringMatching(PRIVATE)])
 })
 
-test('a credential from after the start is blanked too', async () => {
+it('a credential from after the start is blanked too', async () => {
     const texts: string[] = []
     start(() => [...texts])
     texts.push(CREDENTIAL)
@@ -161,7 +169,7 @@ test('a credential from after the start is blanked too', async () => {
     ])
 })
 
-test('Sentry is told not to note the address of the phone', async () => {
+it('Sentry is told not to note the address of the phone', async () => {
     start()
 
     crashReports.report(new Error('Broken'))
@@ -171,7 +179,7 @@ test('Sentry is told not to note the address of the phone', async () => {
     ])
 })
 
-test('nothing is sent where the private texts cannot be read', async () => {
+it('nothing is sent where the private texts cannot be read', async () => {
     start(() => {
         throw new Error(DETAILS)
     })
@@ -181,7 +189,7 @@ test('nothing is sent where the private texts cannot be read', async () => {
     expect(await uploads()).toEqual([])
 })
 
-test('a failed upload is dropped, and not sent with the next', async () => {
+it('a failed upload is dropped, and not sent with the next', async () => {
     start()
     upload.mockRejectedValueOnce(new Error('Offline'))
     crashReports.report(new Error('First'))

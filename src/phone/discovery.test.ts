@@ -5,7 +5,7 @@ import {
 } from '../test/nativeNetInfo'
 import { discovery } from './discovery'
 
-test('the candidates are the other hosts on the Wi-Fi, at the usual ports', async () => {
+it('the candidates are the other hosts on the Wi-Fi, at the usual ports', async () => {
     const subnet = [255, 255, 255, 252].join('.')
     connect('wifi', { ipAddress: homeAddress(21), subnet })
 
@@ -14,19 +14,19 @@ test('the candidates are the other hosts on the Wi-Fi, at the usual ports', asyn
     ])
 })
 
-test('a phone that reports no mask is searched as a /24', async () => {
+it('a phone that reports no mask is searched as a /24', async () => {
     connect('wifi', { ipAddress: homeAddress(21) })
 
     expect(await discovery.candidates()).toHaveLength(253)
 })
 
-test('Wi-Fi that has no address yet gives no candidates', async () => {
+it('Wi-Fi that has no address yet gives no candidates', async () => {
     connect('wifi')
 
     expect(await discovery.candidates()).toEqual([])
 })
 
-test('mobile data gives no candidates', async () => {
+it('mobile data gives no candidates', async () => {
     connect('cellular', { ipAddress: homeAddress(21) })
 
     expect(await discovery.candidates()).toEqual([])

@@ -31,7 +31,7 @@ beforeEach(() => {
     for (const entry of Paths.cache.list()) entry.delete()
 })
 
-test('the share sheet gets a finished JSON file of the given name', async () => {
+it('the share sheet gets a finished JSON file of the given name', async () => {
     const received = jest.fn()
     jest.mocked(shareAsync).mockImplementationOnce((uri, options) => {
         const file = new File(uri)
@@ -48,7 +48,7 @@ test('the share sheet gets a finished JSON file of the given name', async () => 
     )
 })
 
-test('only the latest export stays in the cache', async () => {
+it('only the latest export stays in the cache', async () => {
     await files.share('monday.json', 'older')
     await files.share('tuesday.json', 'old')
     await files.share('tuesday.json', 'latest')
@@ -56,21 +56,21 @@ test('only the latest export stays in the cache', async () => {
     expect(textsIn(Paths.cache)).toEqual(['latest'])
 })
 
-test('a picked file has its name, its size in bytes and its text', async () => {
+it('a picked file has its name, its size in bytes and its text', async () => {
     const picked = await pick('backup.json', 'Küche')
 
     expect(picked).toMatchObject({ name: 'backup.json', size: 6 })
     expect(await picked?.text()).toBe('Küche')
 })
 
-test('only the latest picked file stays in the cache', async () => {
+it('only the latest picked file stays in the cache', async () => {
     await pick('monday.json', 'old')
     await pick('tuesday.json', 'latest')
 
     expect(textsIn(Paths.cache)).toEqual(['latest'])
 })
 
-test('any type of file can be picked, and only a copy is touched', async () => {
+it('any type of file can be picked, and only a copy is touched', async () => {
     await pick('backup', '{}')
 
     expect(getDocumentAsync).toHaveBeenLastCalledWith({
@@ -79,7 +79,7 @@ test('any type of file can be picked, and only a copy is touched', async () => {
     })
 })
 
-test('a cancelled picker gives null', async () => {
+it('a cancelled picker gives null', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValueOnce({
         canceled: true,
         assets: null,

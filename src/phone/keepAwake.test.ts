@@ -7,7 +7,7 @@ jest.mock('expo-keep-awake')
 const activate = jest.mocked(activateKeepAwakeAsync).mockResolvedValue()
 const deactivate = jest.mocked(deactivateKeepAwake).mockResolvedValue()
 
-test('a release ends the hold of the same tag', async () => {
+it('a release ends the hold of the same tag', async () => {
     await keepAwake.hold()
     await keepAwake.release()
 
@@ -15,7 +15,7 @@ test('a release ends the hold of the same tag', async () => {
     expect(deactivate.mock.calls).toEqual(activate.mock.calls)
 })
 
-test('neither call rejects when Android has no activity', async () => {
+it('neither call rejects when Android has no activity', async () => {
     activate.mockRejectedValueOnce(new Error('No activity'))
     deactivate.mockRejectedValueOnce(new Error('No activity'))
 

@@ -37,7 +37,7 @@ beforeEach(() => {
     goThrough('active')
 })
 
-test.each([
+it.each([
     ['active', true],
     ['inactive', true],
     ['background', false],
@@ -47,7 +47,7 @@ test.each([
     expect(lifecycle.isInForeground()).toBe(expected)
 })
 
-test('leaving and coming back are reported once each', () => {
+it('leaving and coming back are reported once each', () => {
     const listener = jest.fn()
     lifecycle.onForegroundChange(listener)
 
@@ -56,7 +56,7 @@ test('leaving and coming back are reported once each', () => {
     expect(listener.mock.calls).toEqual([[false], [true]])
 })
 
-test('a system prompt on iOS is no change of foreground', () => {
+it('a system prompt on iOS is no change of foreground', () => {
     const listener = jest.fn()
     lifecycle.onForegroundChange(listener)
 
@@ -65,7 +65,7 @@ test('a system prompt on iOS is no change of foreground', () => {
     expect(listener).not.toHaveBeenCalled()
 })
 
-test('the app becomes active after a prompt and after the background', () => {
+it('the app becomes active after a prompt and after the background', () => {
     const listener = jest.fn()
     lifecycle.onActive(listener)
 
@@ -74,7 +74,7 @@ test('the app becomes active after a prompt and after the background', () => {
     expect(listener).toHaveBeenCalledTimes(2)
 })
 
-test('a listener that unsubscribed hears nothing', () => {
+it('a listener that unsubscribed hears nothing', () => {
     const listener = jest.fn()
     lifecycle.onActive(listener)()
     lifecycle.onForegroundChange(listener)()
@@ -84,7 +84,7 @@ test('a listener that unsubscribed hears nothing', () => {
     expect(listener).not.toHaveBeenCalled()
 })
 
-test('the splash stays until the app hides it', () => {
+it('the splash stays until the app hides it', () => {
     expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled()
     expect(SplashScreen.hide).not.toHaveBeenCalled()
 
@@ -93,7 +93,7 @@ test('the splash stays until the app hides it', () => {
     expect(SplashScreen.hide).toHaveBeenCalled()
 })
 
-test('the settings page of the app can be opened', async () => {
+it('the settings page of the app can be opened', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings')
 
     await lifecycle.openSystemSettings()

@@ -9,13 +9,13 @@ jest.mock('expo-localization', () => ({
     getCalendars: () => [mockPhone.calendar],
 }))
 
-test('each language is listed once, the most preferred first', () => {
+it('each language is listed once, the most preferred first', () => {
     mockPhone.languages = ['de', 'en', null, 'de']
 
     expect(locale.current().languages).toEqual(['de', 'en'])
 })
 
-test.each([
+it.each([
     ['Sunday', 1, 0],
     ['Monday', 2, 1],
     ['Saturday', 7, 6],
@@ -25,13 +25,13 @@ test.each([
     expect(locale.current().firstWeekday).toBe(expected)
 })
 
-test('a 12-hour clock is reported', () => {
+it('a 12-hour clock is reported', () => {
     mockPhone.calendar = { uses24hourClock: false }
 
     expect(locale.current().uses24HourClock).toBe(false)
 })
 
-test('a new time zone shows without a restart', () => {
+it('a new time zone shows without a restart', () => {
     mockPhone.calendar = { timeZone: 'Europe/Berlin' }
     locale.current()
     mockPhone.calendar = { timeZone: 'Asia/Tokyo' }

@@ -43,7 +43,7 @@ beforeEach(() => {
     mockPhone = newPhone()
 })
 
-test.each([
+it.each([
     ['undecided', {}],
     ['denied', { foreground: DENIED }],
     ['foregroundOnly', { foreground: PRECISE, background: DENIED }],
@@ -57,20 +57,20 @@ test.each([
     expect(mockPhone.prompts).toEqual([])
 })
 
-test('the foreground is asked for before the background', async () => {
+it('the foreground is asked for before the background', async () => {
     mockPhone.answers = { foreground: PRECISE, background: GRANTED }
 
     expect(await location.requestAccess()).toBe('granted')
     expect(mockPhone.prompts).toEqual(['foreground', 'background'])
 })
 
-test('a refused second prompt leaves foreground access', async () => {
+it('a refused second prompt leaves foreground access', async () => {
     mockPhone.answers = { foreground: PRECISE, background: DENIED }
 
     expect(await location.requestAccess()).toBe('foregroundOnly')
 })
 
-test.each([
+it.each([
     ['denied', DENIED],
     ['approximate', APPROXIMATE],
 ])('%s access gets no second prompt', async (access, foreground) => {
@@ -80,7 +80,7 @@ test.each([
     expect(mockPhone.prompts).toEqual(['foreground'])
 })
 
-test('asking for the foreground alone shows one prompt', async () => {
+it('asking for the foreground alone shows one prompt', async () => {
     mockPhone.answers = { foreground: PRECISE, background: GRANTED }
 
     expect(await location.requestForegroundAccess()).toBe('foregroundOnly')

@@ -6,6 +6,7 @@ import { setGeoHomeHere } from '../store/features/geofence/setup'
 import { aGeofenceHarness, outcomesIn } from '../test/background'
 import { sentCommands } from '../test/commands'
 import { location } from './location'
+import { BEDSIDE, FLOOR_LAMP } from '../test/schedules'
 
 type Task = (body: object) => Promise<void>
 
@@ -70,7 +71,7 @@ it('applies the preset on arriving, from stored data and with no screen', async 
 
     await runTask(harness, Inside)
 
-    expect(harness.bridge.lights()[8]?.state).toMatchObject({
+    expect(harness.bridge.lights()[BEDSIDE]?.state).toMatchObject({
         on: true,
         bri: 200,
     })
@@ -81,7 +82,7 @@ it('switches the lights off on leaving', async () => {
 
     await runTask(harness, Outside)
 
-    expect(harness.bridge.lights()[1]?.state.on).toBe(false)
+    expect(harness.bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
 })
 
 it('switches nothing when the phone loses its position and finds it again', async () => {
@@ -122,5 +123,7 @@ it('takes the first report after a restart as a crossing only on iOS', async () 
 
     await runTask(harness, Inside)
 
-    expect(harness.bridge.lights()[8]?.state.on).toBe(Platform.OS === 'ios')
+    expect(harness.bridge.lights()[BEDSIDE]?.state.on).toBe(
+        Platform.OS === 'ios',
+    )
 })

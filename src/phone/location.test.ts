@@ -51,11 +51,11 @@ beforeEach(() => {
     mockTasks.clear()
 })
 
-test('the position is the latitude and longitude of the phone', async () => {
+it('the position is the latitude and longitude of the phone', async () => {
     expect(await location.position()).toEqual({ lat: 48.1, lng: 11.6 })
 })
 
-test('a new region replaces the one watched so far', async () => {
+it('a new region replaces the one watched so far', async () => {
     await location.watch({ lat: 1, lng: 2, radiusM: 100 })
     await location.watch(HOME)
 
@@ -64,7 +64,7 @@ test('a new region replaces the one watched so far', async () => {
     ])
 })
 
-test('a watch can be ended after access was revoked', async () => {
+it('a watch can be ended after access was revoked', async () => {
     await location.watch(HOME)
 
     await location.unwatch()
@@ -72,11 +72,11 @@ test('a watch can be ended after access was revoked', async () => {
     expect(mockRegions.size).toBe(0)
 })
 
-test('ending a watch that never began is harmless', async () => {
+it('ending a watch that never began is harmless', async () => {
     await expect(location.unwatch()).resolves.toBeUndefined()
 })
 
-test('ending a watch twice at once is harmless', async () => {
+it('ending a watch twice at once is harmless', async () => {
     await location.watch(HOME)
 
     await Promise.all([location.unwatch(), location.unwatch()])
@@ -84,13 +84,13 @@ test('ending a watch twice at once is harmless', async () => {
     expect(mockRegions.size).toBe(0)
 })
 
-test('the task is defined before onReport returns', () => {
+it('the task is defined before onReport returns', () => {
     location.onReport(jest.fn())
 
     expect(mockTasks.size).toBe(1)
 })
 
-test.each([
+it.each([
     ['inside', report(GeofencingEventType.Enter, GeofencingRegionState.Inside)],
     [
         'outside',
@@ -100,13 +100,13 @@ test.each([
     expect(await sidesHandledFor(body)).toEqual([side])
 })
 
-test('an exit into an unknown state is ignored', async () => {
+it('an exit into an unknown state is ignored', async () => {
     const body = report(GeofencingEventType.Exit, GeofencingRegionState.Unknown)
 
     expect(await sidesHandledFor(body)).toEqual([])
 })
 
-test('an error from the phone is ignored', async () => {
+it('an error from the phone is ignored', async () => {
     const body = {
         data: null,
         error: { code: 5, message: 'Monitoring failed' },

@@ -33,7 +33,7 @@ beforeEach(() => {
     })
 })
 
-test.each([true, false])(
+it.each([true, false])(
     'the answer to the prompt is passed on: %p',
     async (isGranted) => {
         audio.isGranted = isGranted
@@ -42,7 +42,7 @@ test.each([true, false])(
     },
 )
 
-test.each([
+it.each([
     [-31.5, -31.5],
     [2, 0],
     [-Infinity, SILENCE_DB],
@@ -53,7 +53,7 @@ test.each([
     expect(listening.level()).toBe(level)
 })
 
-test('the recorder gets the encoder settings of its platform', async () => {
+it('the recorder gets the encoder settings of its platform', async () => {
     await microphone.listen()
 
     expect(audio.recorders[0]?.options).toHaveProperty(
@@ -61,7 +61,7 @@ test('the recorder gets the encoder settings of its platform', async () => {
     )
 })
 
-test('mixing with other audio is set before the recorder is prepared', async () => {
+it('mixing with other audio is set before the recorder is prepared', async () => {
     await microphone.listen()
 
     expect(audio.recorders[0]?.modeWhenPrepared).toMatchObject({
@@ -70,7 +70,7 @@ test('mixing with other audio is set before the recorder is prepared', async () 
     })
 })
 
-test('stopping leaves no recorder, file or audio mode behind', async () => {
+it('stopping leaves no recorder, file or audio mode behind', async () => {
     const listening = await microphone.listen()
 
     await listening.stop()
@@ -80,7 +80,7 @@ test('stopping leaves no recorder, file or audio mode behind', async () => {
     expect(audio.mode).toMatchObject({ playsInSilentMode: false })
 })
 
-test('a failed start leaves nothing behind either', async () => {
+it('a failed start leaves nothing behind either', async () => {
     audio.isBusy = true
 
     await expect(microphone.listen()).rejects.toThrow('Microphone busy')
@@ -90,7 +90,7 @@ test('a failed start leaves nothing behind either', async () => {
     expect(audio.mode).toMatchObject({ playsInSilentMode: false })
 })
 
-test('a recorder that refuses to stop is released all the same', async () => {
+it('a recorder that refuses to stop is released all the same', async () => {
     const listening = await microphone.listen()
     audio.isGranted = false
 
@@ -99,7 +99,7 @@ test('a recorder that refuses to stop is released all the same', async () => {
     expect(states()).toEqual(['released'])
 })
 
-test('the level after stopping is silence', async () => {
+it('the level after stopping is silence', async () => {
     const listening = await microphone.listen()
 
     await listening.stop()
@@ -107,7 +107,7 @@ test('the level after stopping is silence', async () => {
     expect(listening.level()).toBe(SILENCE_DB)
 })
 
-test('the recording restarts every ten minutes', async () => {
+it('the recording restarts every ten minutes', async () => {
     const listening = await microphone.listen()
 
     await jest.advanceTimersByTimeAsync(25 * MINUTE)
@@ -116,7 +116,7 @@ test('the recording restarts every ten minutes', async () => {
     expect(listening.level()).toBe(-20)
 })
 
-test('a failed restart is reported as a failed microphone', async () => {
+it('a failed restart is reported as a failed microphone', async () => {
     const listening = await microphone.listen()
     audio.isBusy = true
 
@@ -125,7 +125,7 @@ test('a failed restart is reported as a failed microphone', async () => {
     expect(listening.level()).toBeNull()
 })
 
-test('a stop in the middle of a restart ends the recording for good', async () => {
+it('a stop in the middle of a restart ends the recording for good', async () => {
     const listening = await microphone.listen()
     jest.advanceTimersByTime(10 * MINUTE)
 
@@ -135,7 +135,7 @@ test('a stop in the middle of a restart ends the recording for good', async () =
     expect(states()).toEqual(['released', 'released'])
 })
 
-test('a late or repeated stop does not disturb the next listening', async () => {
+it('a late or repeated stop does not disturb the next listening', async () => {
     const first = await microphone.listen()
 
     await Promise.all([first.stop(), microphone.listen(), first.stop()])
@@ -144,7 +144,7 @@ test('a late or repeated stop does not disturb the next listening', async () => 
     expect(audio.mode).toMatchObject({ playsInSilentMode: true })
 })
 
-test('the file of a recording that was never stopped is deleted', async () => {
+it('the file of a recording that was never stopped is deleted', async () => {
     await microphone.listen()
     expect(hasRecordingFile()).toBe(true)
 

@@ -21,7 +21,7 @@ async function changesAfter(happening: () => void) {
     return changes
 }
 
-test.each([
+it.each([
     ['wifi', 'wifi'],
     ['ethernet', 'wifi'],
     ['cellular', 'other'],
@@ -34,7 +34,7 @@ test.each([
     expect(await network.current()).toBe(kind)
 })
 
-test('an app just woken learns the present network, not the last one seen', async () => {
+it('an app just woken learns the present network, not the last one seen', async () => {
     connect('wifi', HOME)
     await network.current()
     connectUnnoticed('cellular')
@@ -42,7 +42,7 @@ test('an app just woken learns the present network, not the last one seen', asyn
     expect(await network.current()).toBe('other')
 })
 
-test('neither the first report nor a weaker signal is a change', async () => {
+it('neither the first report nor a weaker signal is a change', async () => {
     const changes = await changesAfter(() => {
         connect('wifi', { ...HOME, strength: 40 })
     })
@@ -50,7 +50,7 @@ test('neither the first report nor a weaker signal is a change', async () => {
     expect(changes).toEqual([])
 })
 
-test('each move to another type of network is reported once', async () => {
+it('each move to another type of network is reported once', async () => {
     const changes = await changesAfter(() => {
         for (const type of ['cellular', 'cellular', 'vpn', 'none'])
             connect(type)
@@ -59,7 +59,7 @@ test('each move to another type of network is reported once', async () => {
     expect(changes).toEqual(['other', 'other', 'none'])
 })
 
-test('a move from one Wi-Fi to the next is reported', async () => {
+it('a move from one Wi-Fi to the next is reported', async () => {
     const changes = await changesAfter(() => {
         connect('wifi', { ipAddress: homeAddress(77) })
     })
@@ -67,7 +67,7 @@ test('a move from one Wi-Fi to the next is reported', async () => {
     expect(changes).toEqual(['wifi'])
 })
 
-test('no server is asked whether the internet is reachable', async () => {
+it('no server is asked whether the internet is reachable', async () => {
     connect('wifi', HOME)
     await network.current()
 

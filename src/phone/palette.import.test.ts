@@ -6,6 +6,6 @@ jest.mock('expo', () => ({
     requireNativeModule: () => ({}),
 }))
 
-test('the real library loads on a phone without Material You', () => {
+it('the real library loads on a phone without Material You', () => {
     expect(systemPalette('light')).toBeNull()
 })

@@ -40,37 +40,37 @@ beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android')
 })
 
-test('iOS has no system palette', () => {
+it('iOS has no system palette', () => {
     jest.replaceProperty(Platform, 'OS', 'ios')
 
     expect(systemPalette('light')).toBeNull()
 })
 
-test('an Android without dynamic colours has none either', () => {
+it('an Android without dynamic colours has none either', () => {
     mockPhone.hasDynamicColors = false
 
     expect(systemPalette('light')).toBeNull()
 })
 
-test('light and dark each have their own colours', () => {
+it('light and dark each have their own colours', () => {
     expect(systemPalette('light')?.primary).toBe('#205030')
     expect(systemPalette('dark')?.primary).toBe('#a0d0b0')
 })
 
-test('every colour role of Paper is filled', () => {
+it('every colour role of Paper is filled', () => {
     const filled = Object.keys(systemPalette('light') ?? {})
 
     expect(difference(Object.keys(MD3LightTheme.colors), filled)).toEqual([])
 })
 
-test('raised and disabled surfaces follow the wallpaper too', () => {
+it('raised and disabled surfaces follow the wallpaper too', () => {
     expect(systemPalette('light')).toMatchObject({
         elevation: { level1: '#205030', level5: '#205030' },
         onSurfaceDisabled: 'rgba(32, 80, 48, 0.38)',
     })
 })
 
-test('Paper can mix and draw the colours', async () => {
+it('Paper can mix and draw the colours', async () => {
     const colors = { ...MD3LightTheme.colors, ...systemPalette('light') }
     jest.restoreAllMocks()
 

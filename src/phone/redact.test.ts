@@ -8,7 +8,7 @@ const coordinate = fc
     .integer({ min: -18_000_000, max: 18_000_000 })
     .map((value) => (value / 100_000).toFixed(5))
 
-test.each([
+it.each([
     "Cannot read property 'bri' of undefined",
     'undefined is not a function',
     'JSON Parse error: Unexpected character: <',
@@ -17,7 +17,7 @@ test.each([
     expect(redact(message, ['homebridge'])).toBe(message)
 })
 
-test.each([
+it.each([
     ['URL', fc.domain().map((host) => `https://${host}/description.xml`)],
     ['request path', fc.stringMatching(/^\/api\/\w{1,9}\/lights$/)],
     ['host name', fc.domain()],
@@ -38,7 +38,7 @@ test.each([
     )
 })
 
-test('a private text is blanked in any letter case, whatever surrounds it', () => {
+it('a private text is blanked in any letter case, whatever surrounds it', () => {
     fc.assert(
         fc.property(fc.string(), fc.string(), (before, after) => {
             const text = redact(`${before}HomeBridge${after}`, ['homebridgE'])
@@ -49,6 +49,6 @@ test('a private text is blanked in any letter case, whatever surrounds it', () =
     )
 })
 
-test('an empty private text blanks nothing', () => {
+it('an empty private text blanks nothing', () => {
     expect(redact('Out of memory', ['', ' '])).toBe('Out of memory')
 })

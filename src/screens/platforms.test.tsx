@@ -8,6 +8,36 @@ import { aPairedInstall } from '../test/wholeApp'
 
 // What goes wrong on a phone, but not in the browser preview.
 
+/** The screens that the acceptance checks do not open, each with a text that it shows. */
+const OTHER_SCREENS = [
+    ['/light?id=1', 'Blink to identify'],
+    ['/add-lights', 'Search'],
+    ['/room-order', 'Hallway'],
+    ['/edit-group', 'Zone'],
+    ['/alarm', 'New alarm'],
+    ['/profile', 'Only after dark'],
+    ['/remote-guide', /Forward TCP port/],
+    ['/widget-settings', 'Add a button'],
+    ['/bridge-space', '5 of 200'],
+] as const
+
+it.each(OTHER_SCREENS)('draws %s', async (path, text) => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp(path)
+
+    expect(await screen.findAllByText(text)).not.toEqual([])
+})
+
+it('draws a room', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/groups')
+
+    await tapText('Bedroom')
+
+    expect(await screen.findByText('Members')).toBeOnTheScreen()
+})
+
 it('limits a dialog by the screen’s height, not by a share of its own', async () => {
     const { openApp } = await aPairedInstall()
     await openApp('/settings')

@@ -19,6 +19,7 @@ export const EVERY_EFFECT_AND_SIZE = PRODUCTS.flatMap((effect) =>
 
 /** Long enough for any restore, and for the clean-up after it. */
 export const SETTLE_MS = 30 * SECOND
+const EVERY_LIGHT_CHANGED_MS = 6050
 
 // Of each three lights, the second is off and the third has no colour.
 function nthLight(number: number) {
@@ -54,7 +55,7 @@ export async function aRunningEffect(
 ) {
     const harness = await aRoomWithEffects(lightCount, options)
     await harness.app.dispatch(startEffect(effect))
-    await harness.clock.delay(6050)
+    await harness.clock.delay(EVERY_LIGHT_CHANGED_MS)
     return harness
 }
 

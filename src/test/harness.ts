@@ -5,6 +5,7 @@ import {
     type Harness,
     type HarnessOptions,
 } from '../../dev/harness/harness'
+import { SECOND } from '../domain/time/time'
 
 /** A Tuesday, 19:00 in Berlin, where the fake bridge and the fake phone are. */
 export const TEST_START = '2027-01-12T18:00:00Z'
@@ -34,8 +35,20 @@ export function aHarness({
 export async function aPairedHarness(options?: TestHarnessOptions) {
     const harness = aHarness(options)
     const app = await harness.pair()
-    await harness.clock.delay(1000)
+    await harness.clock.delay(SECOND)
     return { ...harness, app }
+}
+
+/** Lets time pass with a few polls at each end, which is far quicker than polling throughout. */
+export async function leaveAppFor(
+    { clock, phone }: Pick<Harness, 'clock' | 'phone'>,
+    ms: number,
+) {
+    await clock.delay(5 * SECOND)
+    phone.lifecycle.setForeground(false)
+    await clock.delay(ms)
+    phone.lifecycle.setForeground(true)
+    await clock.delay(5 * SECOND)
 }
 
 /** A request that changes what lights show. */

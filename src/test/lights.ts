@@ -8,6 +8,8 @@ import { selectGroups, selectLight } from '../store/core/home/selectors'
 import { sentCommands } from './commands'
 import { aPairedHarness } from './harness'
 
+export const DEMO_GROUP_COUNT = 5
+
 export function sentBodies(bridge: FakeBridge) {
     return sentCommands(bridge).map(({ body }) => body)
 }

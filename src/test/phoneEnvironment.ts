@@ -1,9 +1,15 @@
-// Also stands in for the native parts of gestures and animations.
-import 'expo-router/testing-library'
+import 'react-native-gesture-handler/jestSetup'
 import { configure } from '@testing-library/react-native'
 
-// Real sockets and a busy machine take longer than the default second.
-configure({ asyncUtilTimeout: 30_000 })
+// The default second is too short for a request's timeout, or to compile a screen.
+configure({ asyncUtilTimeout: 10_000 })
+
+jest.mock('react-native-worklets', () =>
+    jest.requireActual<object>('react-native-worklets/src/mock'),
+)
+jest.mock('react-native-reanimated', () =>
+    jest.requireActual<object>('react-native-reanimated/mock'),
+)
 
 // Nothing is laid out in a test, so the list is told of a window that holds many rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -9,6 +9,9 @@ import { selectScene } from '../store/features/presets/scenes'
 import { selectIsTileApplied } from '../store/features/presets/tiles'
 import { seed } from './backup'
 
+/** The demo home has five scenes, and presets leave twenty free. */
+export const SPACE_FOR_ONE_PRESET = { scenes: 5 + 20 + 1 }
+
 export const aScene = (changes: Partial<Scene> = {}): Scene => ({
     type: 'scene',
     id: 'scene',

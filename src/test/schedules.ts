@@ -21,6 +21,7 @@ import { aPairedHarness, type TestHarnessOptions } from './harness'
 // Lights of the demo home. Only the floor light is lit at the start.
 export const FLOOR_LAMP = '1'
 export const PLUG = '4'
+export const BEDSIDE = '8'
 export const WARDROBE = '9'
 
 export const SUNRISE: LightAction = { kind: 'preset', presetId: 'sunrise' }

@@ -1,5 +1,5 @@
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
-import { SECOND } from '../domain/time/time'
+import { SECOND, MINUTE } from '../domain/time/time'
 import {
     selectAbsentGroups,
     selectAbsentLights,
@@ -13,6 +13,9 @@ import { aScheduleHarness } from './schedules'
 /** The lights 1 to 4, which make up group 1. Light 5, the Porch, is in no group. */
 export const STUDY_LIGHTS = ['Ceiling', 'Desk', 'Shelf', 'Window']
 export const DESK = '2'
+
+/** Over the ten minutes after which the app believes that a light or group is gone. */
+export const LONG_ABSENCE_MS = 11 * MINUTE
 
 export function litNames(bridge: FakeBridge) {
     return Object.entries(bridge.lights())

@@ -2,6 +2,9 @@ import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
 import type { RunningApp } from '../../dev/harness/runningApp'
 import type { RootState } from '../store/types'
 
+/** Long enough for the event stream, and far too short for a poll. */
+export const EVENT_MS = 10
+
 export const isV2Request = ({ path }: { path: string }) =>
     path.includes('/clip/v2')
 

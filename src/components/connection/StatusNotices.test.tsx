@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { loopbackDevice } from '../../../dev/harness/devices'
+import { inProcessDevice } from '../../../dev/harness/devices'
 import { BRIDGE_HOST } from '../../../dev/harness/harness'
 import { MINUTE, SECOND } from '../../domain/time/time'
 import { SAVED_KEY } from '../../store/core/persistence/document'
@@ -12,10 +12,13 @@ import { requestTo } from '../../test/harness'
 import { hideAll } from '../../test/oddReplies'
 import { aPairedInstall } from '../../test/wholeApp'
 
-async function aBridgeThatMoved() {
+async function aBridgeThatMoved(certificate?: string) {
     const harness = await aPairedInstall()
     aStrangerAt(harness, BRIDGE_HOST)
-    harness.net.wifi.set('192.0.2.37', loopbackDevice(harness.server.port))
+    harness.net.wifi.set(
+        '192.0.2.37',
+        inProcessDevice(harness.bridge, harness.clock, certificate),
+    )
     return harness
 }
 
@@ -38,8 +41,7 @@ it('finds a bridge that moved, from the Offline banner', async () => {
 })
 
 it('pairs again with a bridge that moved and has a new certificate', async () => {
-    const { bridge, server, openApp } = await aBridgeThatMoved()
-    await server.replaceCertificate()
+    const { bridge, openApp } = await aBridgeThatMoved('new-certificate')
     await openApp()
     bridge.pressLinkButton()
 

@@ -17,13 +17,19 @@ it('ticks under the finger when a tile is tapped', async () => {
     expect(phone.haptics.tapCount()).toBe(1)
 })
 
-it('hides a look in one room, and brings it back', async () => {
+it('hides a look in just one room', async () => {
     await openPresets()
 
     await chooseFromMenu('Ember, Kitchen', 'Hide')
+
     await screen.findByText('Show 1 hidden tile')
     expect(screen.queryByLabelText('Ember, Kitchen')).not.toBeOnTheScreen()
     expect(screen.getByLabelText('Ember, Bedroom')).toBeOnTheScreen()
+})
+
+it('brings a hidden look back', async () => {
+    await openPresets()
+    await chooseFromMenu('Ember, Kitchen', 'Hide')
 
     await tapText('Show 1 hidden tile')
     await chooseFromMenu('Ember, Kitchen', 'Unhide')

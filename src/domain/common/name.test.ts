@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { freeName, MAX_NAME_LENGTH } from './name'
+import { freeName } from './name'
 
 it('numbers a copy with the lowest number that is free', () => {
     expect(freeName('Evening', ['Evening', 'Evening 2'])).toBe('Evening 3')
@@ -11,7 +11,7 @@ it('cuts no emoji in half to make space for the number', () => {
     expect(freeName(`${stem}🌙`, [])).toBe(`${stem} 2`)
 })
 
-it('gives any number of copies different names that fit', () => {
+it('gives any number of copies different names of at most 32 characters', () => {
     const names = fc.string({ minLength: 1, maxLength: 32, size: 'max' })
     fc.assert(
         fc.property(names, fc.nat(12), (name, copies) => {
@@ -19,9 +19,7 @@ it('gives any number of copies different names that fit', () => {
             while (taken.length <= copies) taken.push(freeName(name, taken))
 
             expect(new Set(taken).size).toBe(copies + 1)
-            expect(
-                taken.filter((each) => each.length > MAX_NAME_LENGTH),
-            ).toEqual([])
+            expect(taken.filter((each) => each.length > 32)).toEqual([])
         }),
         { seed: 1 },
     )

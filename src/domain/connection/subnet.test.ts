@@ -35,7 +35,7 @@ const localAddress = fc
     .map((parts) => ip(...parts.flat()))
 const anyPrefix = fc.integer({ min: 8, max: 32 })
 
-test('a /24 leaves out the phone, the network and the broadcast address', () => {
+it('a /24 leaves out the phone, the network and the broadcast address', () => {
     const expected = Array.from({ length: 254 }, (_, index) =>
         ip(192, 168, 1, index + 1),
     ).filter((host) => host !== PHONE)
@@ -43,13 +43,13 @@ test('a /24 leaves out the phone, the network and the broadcast address', () => 
     expect(neighboursOf(PHONE, maskOf(24))).toEqual(expected)
 })
 
-test('a small network ends where its mask says', () => {
+it('a small network ends where its mask says', () => {
     expect(neighboursOf(PHONE, maskOf(29))).toEqual(
         [17, 18, 19, 21, 22].map((last) => ip(192, 168, 1, last)),
     )
 })
 
-test('a /22 is searched whole, with its hosts that end in 0 or 255', () => {
+it('a /22 is searched whole, with its hosts that end in 0 or 255', () => {
     const hosts = neighboursOf(PHONE, maskOf(22))
 
     expect(hosts).toHaveLength(1021)
@@ -57,7 +57,7 @@ test('a /22 is searched whole, with its hosts that end in 0 or 255', () => {
     expect(hosts).toContain(ip(192, 168, 2, 0))
 })
 
-test.each([null, '', ip(0, 0, 0, 0), ip(255, 0, 255, 0), 'ffffff00'])(
+it.each([null, '', ip(0, 0, 0, 0), ip(255, 0, 255, 0), 'ffffff00'])(
     'the mask %p is taken for a /24',
     (mask) => {
         expect(neighboursOf(PHONE, mask)).toEqual(
@@ -66,14 +66,14 @@ test.each([null, '', ip(0, 0, 0, 0), ip(255, 0, 255, 0), 'ffffff00'])(
     },
 )
 
-test.each([null, '', ip(0, 0, 0, 0), ip(192, 168, 1), ip(192, 168, 1, 256)])(
+it.each([null, '', ip(0, 0, 0, 0), ip(192, 168, 1), ip(192, 168, 1, 256)])(
     'the unusable address %p has no neighbours',
     (address) => {
         expect(neighboursOf(address, maskOf(24))).toEqual([])
     },
 )
 
-test.each([
+it.each([
     ip(11, 0, 0, 1),
     ip(100, 64, 0, 1),
     ip(127, 0, 0, 1),
@@ -84,7 +84,7 @@ test.each([
     expect(neighboursOf(address, maskOf(24))).toEqual([])
 })
 
-test('neighbours lie in the subnet, and within the /22 of the phone', () => {
+it('neighbours lie in the subnet, and within the /22 of the phone', () => {
     fc.assert(
         fc.property(localAddress, anyPrefix, (phone, prefix) => {
             const hosts = neighboursOf(phone, maskOf(prefix))
@@ -97,7 +97,7 @@ test('neighbours lie in the subnet, and within the /22 of the phone', () => {
     )
 })
 
-test('no host comes twice, and the phone never', () => {
+it('no host comes twice, and the phone never', () => {
     fc.assert(
         fc.property(localAddress, anyPrefix, (phone, prefix) => {
             const hosts = neighboursOf(phone, maskOf(prefix))
@@ -108,7 +108,7 @@ test('no host comes twice, and the phone never', () => {
     )
 })
 
-test('in a wide network, the /24 of the phone comes first', () => {
+it('in a wide network, the /24 of the phone comes first', () => {
     fc.assert(
         fc.property(
             localAddress,

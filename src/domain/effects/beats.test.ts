@@ -11,6 +11,8 @@ import { createBeatDetector, SAMPLE_MS } from './beats'
 import { DEFAULT_EFFECT_SETTINGS } from './settings'
 
 const RUNS = { seed: 1, numRuns: 60 }
+const MAX_SENSITIVITY = 10
+const READINGS_A_SECOND = 20
 const TEMPOS = [90, 120, 140, 174]
 
 function beatsIn(
@@ -43,7 +45,7 @@ function worstScore(song: Omit<Song, 'seed'>) {
 describe.each(['peak', 'average'] as const)(
     'on a meter of %s level',
     (meter) => {
-        test.each(TEMPOS)(
+        it.each(TEMPOS)(
             'a song at %i BPM scores an F-measure of 0.95 or more',
             (bpm) => {
                 expect(
@@ -54,7 +56,7 @@ describe.each(['peak', 'average'] as const)(
     },
 )
 
-test.each([
+it.each([
     ['peak', -12, [1, 1, 1, 0.994]],
     ['average', -12, [1, 0.983, 0.982, 0.959]],
     ['peak', -6, [0.791, 0.839, 0.971, 0.988]],
@@ -68,19 +70,19 @@ test.each([
     },
 )
 
-test('silence has no beats', () => {
-    expect(beatsIn(traceOf(steady(-160, 200)), 10)).toEqual([])
+it('silence has no beats', () => {
+    expect(beatsIn(traceOf(steady(-160, 200)), MAX_SENSITIVITY)).toEqual([])
 })
 
-test('a quiet room has no beats', () => {
-    expect(beatsIn(quietRoomTrace(1), 10)).toEqual([])
+it('a quiet room has no beats', () => {
+    expect(beatsIn(quietRoomTrace(1), MAX_SENSITIVITY)).toEqual([])
 })
 
-test('a loud, steady hum has no beats', () => {
-    expect(beatsIn(traceOf(steady(-15, 200)), 10)).toEqual([])
+it('a loud, steady hum has no beats', () => {
+    expect(beatsIn(traceOf(steady(-15, 200)), MAX_SENSITIVITY)).toEqual([])
 })
 
-test.each([
+it.each([
     [1, 1.55],
     [5, 1.35],
     [10, 1.1],
@@ -88,7 +90,10 @@ test.each([
     'at sensitivity %i a beat is above %f times the mean',
     (sensitivity, factor) => {
         const counts = [factor - 0.01, factor + 0.01].map((times) => {
-            const levels = [...steady(-20, 20), -20 + 20 * Math.log10(times)]
+            const levels = [
+                ...steady(-20, READINGS_A_SECOND),
+                -20 + 20 * Math.log10(times),
+            ]
             return beatsIn(traceOf(levels), sensitivity).length
         })
 
@@ -96,25 +101,36 @@ test.each([
     },
 )
 
-test('a loud passage is forgotten after a second', () => {
-    const levels = [...steady(-3, 20), ...steady(-35, 20), -30]
+it('a loud passage is forgotten after a second', () => {
+    const levels = [
+        ...steady(-3, READINGS_A_SECOND),
+        ...steady(-35, READINGS_A_SECOND),
+        -30,
+    ]
 
     expect(beatsIn(traceOf(levels))).toMatchObject([{ at: 2000 }])
 })
 
-test('a beat at half the level of the one before has half its strength', () => {
-    const levels = [...steady(-40, 20), -10, ...steady(-40, 9), -16]
+it('a beat at half the level of the one before has half its strength', () => {
+    const levels = [
+        ...steady(-40, READINGS_A_SECOND),
+        -10,
+        ...steady(-40, 9),
+        -16,
+    ]
 
     expect(beatsIn(traceOf(levels)).at(-1)?.strength).toBeCloseTo(0.5)
 })
 
-test('beats are never less than 250 ms apart', () => {
+it('beats are never less than 250 ms apart', () => {
     const anyLevels = fc.array(fc.integer({ min: -60, max: 0 }), {
         minLength: 60,
     })
     fc.assert(
         fc.property(anyLevels, (levels) => {
-            const times = beatsIn(traceOf(levels), 10).map(({ at }) => at)
+            const times = beatsIn(traceOf(levels), MAX_SENSITIVITY).map(
+                ({ at }) => at,
+            )
             const gaps = times.map(
                 (at, index) => at - (times[index - 1] ?? -Infinity),
             )

@@ -6,7 +6,7 @@ import { PALETTES } from './settings'
 
 const { nebula } = PALETTES
 
-test('each step is to a neighbouring colour', () => {
+it('each step is to a neighbouring colour', () => {
     fc.assert(
         fc.property(fc.nat(), fc.integer({ min: 2, max: 5 }), (step, size) => {
             const move =
@@ -18,23 +18,23 @@ test('each step is to a neighbouring colour', () => {
     )
 })
 
-test('the walk goes up the whole palette and down again', () => {
+it('the walk goes up the whole palette and down again', () => {
     expect(range(7).map((step) => paletteIndexAt(step, 4))).toEqual([
         0, 1, 2, 3, 2, 1, 0,
     ])
 })
 
-test('a fade is as long as its step', () => {
+it('a fade is as long as its step', () => {
     expect(lavaFrame(aLight(), nebula, 0, 3000).transitionMs).toBe(3000)
 })
 
-test('a colour light that is on keeps its brightness', () => {
+it('a colour light that is on keeps its brightness', () => {
     const light = aLight({ state: { on: true, bri: 40 } })
 
     expect(lavaFrame(light, nebula, 1, 3000).bri).toBe(40)
 })
 
-test('a light that went off at its dimmest is lit well enough to be seen', () => {
+it('a light that went off at its dimmest is lit well enough to be seen', () => {
     const light = aLight({ state: { on: false, bri: 1 } })
 
     expect(lavaFrame(light, nebula, 0, 3000)).toMatchObject({
@@ -43,7 +43,7 @@ test('a light that went off at its dimmest is lit well enough to be seen', () =>
     })
 })
 
-test('a light without colour rises and falls in brightness', () => {
+it('a light without colour rises and falls in brightness', () => {
     const light = aLight({
         state: { on: true, bri: 100 },
         abilities: { dims: true, ct: null, gamut: null },

@@ -18,7 +18,7 @@ const lights = {
 const room = (...lightIds: string[]) => aGroup({ kind: 'room', lightIds })
 const zone = (...lightIds: string[]) => aGroup({ kind: 'zone', lightIds })
 
-test.each<[string, Group, Group]>([
+it.each<[string, Group, Group]>([
     ['the room with more colour lights', room('1', 'white'), room('1', '2')],
     ['a room before a larger zone', zone('1', '2'), room('1')],
     ['a zone before a room of plugs', room('plug'), zone('white')],

@@ -5,7 +5,7 @@ import { lightsPerBeat, musicFrame } from './music'
 const RED_AND_BLUE = ['#ff0000', '#0000ff']
 const beat = { strength: 1, sinceLastMs: 500 }
 
-test('a beat sets a brightness by its strength, with no transition', () => {
+it('a beat sets a brightness by its strength, with no transition', () => {
     const frame = musicFrame(
         aLight(),
         RED_AND_BLUE,
@@ -16,7 +16,7 @@ test('a beat sets a brightness by its strength, with no transition', () => {
     expect(frame).toMatchObject({ on: true, bri: 127, transitionMs: 0 })
 })
 
-test('a light goes round the palette', () => {
+it('a light goes round the palette', () => {
     const isRed = range(4).map((round) => {
         const [x = 0] = musicFrame(aLight(), RED_AND_BLUE, beat, round).xy ?? []
         return x > 0.6
@@ -25,7 +25,7 @@ test('a light goes round the palette', () => {
     expect(isRed).toEqual([true, false, true, false])
 })
 
-test('a light without colour pulses under an even beat', () => {
+it('a light without colour pulses under an even beat', () => {
     const light = aLight({ abilities: { dims: true, ct: null, gamut: null } })
 
     const levels = range(4).map(
@@ -35,7 +35,7 @@ test('a light without colour pulses under an even beat', () => {
     expect(levels).toEqual([254, 76, 254, 76])
 })
 
-test.each([
+it.each([
     [250, 2],
     [430, 3],
     [500, 4],

@@ -1,13 +1,7 @@
 import fc from 'fast-check'
 import { aProfile } from '../../test/builders'
 import { pickProfile } from './profileChoice'
-import {
-    MINUTES_PER_DAY,
-    shiftWeekday,
-    timeAt,
-    WEEKDAYS,
-    type Weekday,
-} from '../time/time'
+import { MINUTES_PER_DAY, WEEKDAYS, type Weekday } from '../time/time'
 
 const [SUNDAY, FRIDAY, SATURDAY] = [0, 5, 6] as const
 
@@ -98,6 +92,12 @@ it('does not match an after-dark profile outside its window', () => {
     expect(pickProfile([late], at(FRIDAY, '21:00', true))).toBeUndefined()
 })
 
+/** By the system's calendar, in which 10 January 2027 is a Sunday. */
+function minutesInto(weekday: Weekday, minutes: number) {
+    const date = new Date(Date.UTC(2027, 0, 10 + weekday, 0, minutes))
+    return at(date.getUTCDay() as Weekday, date.toISOString().slice(11, 16))
+}
+
 it('matches any window for exactly its length from its start', () => {
     const minute = (min: number) =>
         fc.integer({ min, max: MINUTES_PER_DAY - 1 })
@@ -115,14 +115,10 @@ it('matches any window for exactly its length from its start', () => {
             (day, start, length, since) => {
                 const profile = aProfile({
                     weekdays: [day],
-                    startTime: timeAt(start),
-                    endTime: timeAt(start + length),
+                    startTime: minutesInto(day, start).time,
+                    endTime: minutesInto(day, start + length).time,
                 })
-                const daysLater = Math.floor((start + since) / MINUTES_PER_DAY)
-                const moment = at(
-                    shiftWeekday(day, daysLater),
-                    timeAt(start + since),
-                )
+                const moment = minutesInto(day, start + since)
 
                 expect(pickProfile([profile], moment) === profile).toBe(
                     since >= 0 && since < length,

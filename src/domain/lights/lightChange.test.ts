@@ -1,7 +1,9 @@
 import fc from 'fast-check'
 import { GAMUTS } from './gamut'
 import type { Abilities, LightChange, Xy } from './light'
-import { fitChange, mergeChanges, overrides, stateAfter } from './lightChange'
+import { fitChange, mergeChanges, overrides } from './lightChange'
+import { createFakeBridge } from '../../../dev/fake-bridge/fakeBridge'
+import { aFakeLight, homeOf } from '../../../dev/fake-bridge/homes'
 
 const PLUG: Abilities = { dims: false, ct: null, gamut: null }
 const DIMMABLE = { ...PLUG, dims: true }
@@ -58,11 +60,22 @@ describe('two changes to a light that is on', () => {
         )
         .map(([on, bri, color]): LightChange => ({ ...on, ...bri, ...color }))
 
+    /** What a light of the fake bridge reports after these commands. */
+    function reportedAfter(...changes: LightChange[]) {
+        const bridge = createFakeBridge({
+            home: homeOf({ lights: { 1: aFakeLight('color', 'Desk', LIT) } }),
+        })
+        for (const change of changes)
+            bridge.call('PUT', '/lights/1/state', change)
+        const { on, bri, colormode, ct, xy } = bridge.lights()[1]?.state ?? {}
+        return { on, bri, color: colormode === 'ct' ? ct : xy }
+    }
+
     it('merge into one that does the work of both', () => {
         fc.assert(
             fc.property(anyChange, anyChange, (older, newer) => {
-                expect(stateAfter(LIT, mergeChanges(older, newer))).toEqual(
-                    stateAfter(stateAfter(LIT, older), newer),
+                expect(reportedAfter(mergeChanges(older, newer))).toEqual(
+                    reportedAfter(older, newer),
                 )
             }),
             RUNS,
@@ -74,8 +87,8 @@ describe('two changes to a light that is on', () => {
             fc.property(anyChange, anyChange, (older, newer) => {
                 fc.pre(overrides(newer, older))
 
-                expect(stateAfter(LIT, newer)).toEqual(
-                    stateAfter(stateAfter(LIT, older), newer),
+                expect(reportedAfter(newer)).toEqual(
+                    reportedAfter(older, newer),
                 )
             }),
             RUNS,

@@ -1,13 +1,12 @@
 import fc from 'fast-check'
 import { findTag, tagFor, tagPrefixFor, tagPrefixOf } from './tag'
 
+const ITEM_ID = '3f2b8c1e-7a4d-4e9b-9c55-0d6e1f2a3b4c'
 const RUNS = { seed: 1, numRuns: 200 }
 const part = fc.constantFrom('s', 'm', 'e')
 
 it('keeps the form that bridges already hold', () => {
-    const id = '3f2b8c1e-7a4d-4e9b-9c55-0d6e1f2a3b4c'
-
-    expect([tagFor(id, 's'), tagFor(id, 'm'), tagFor(id, 'e')]).toEqual([
+    expect(['s', 'm', 'e'].map((which) => tagFor(ITEM_ID, which))).toEqual([
         'eg:19pz2ja:s',
         'eg:19pz2ja:m',
         'eg:19pz2ja:e',
@@ -20,24 +19,26 @@ it('pads a short form to the same length', () => {
     )
 })
 
-it('fits the 16 characters of a scene’s appdata', () => {
+it('has one form, which fits a scene’s appdata, whatever the id', () => {
     fc.assert(
         fc.property(fc.string(), part, (id, which) => {
-            expect(tagFor(id, which).length).toBeLessThanOrEqual(16)
+            expect(tagFor(id, which)).toMatch(/^eg:[a-z0-9]{7}:[sme]$/)
         }),
         RUNS,
     )
 })
 
-it('leads back to its item from a name that the bridge has numbered', () => {
+it('is found in a name that the bridge has numbered', () => {
     fc.assert(
-        fc.property(fc.uuid(), part, (id, which) => {
-            const tag = findTag(`Evenglow ${tagFor(id, which)} 2`)
-
-            expect(tagPrefixOf({ tag })).toBe(tagPrefixFor(id))
+        fc.property(fc.stringMatching(/^eg:[a-z0-9]{7}:[sme]$/), (tag) => {
+            expect(findTag(`Evenglow ${tag} 2`)).toBe(tag)
         }),
         RUNS,
     )
+})
+
+it('leads back to its item', () => {
+    expect(tagPrefixOf({ tag: 'eg:19pz2ja:s' })).toBe(tagPrefixFor(ITEM_ID))
 })
 
 it.each([null, 'Wake up', 'leg:1234567:m', 'eg:12345678:m', 'eg:1234567:main'])(

@@ -69,7 +69,10 @@ it.each([
     )
 })
 
-it('is dark at noon in the polar night, and light at midnight in the polar day', () => {
+it('is dark at noon in the polar night', () => {
     expect(isDark(Date.parse('2027-01-12T12:00Z'), SVALBARD)).toBe(true)
+})
+
+it('is light at midnight in the polar day', () => {
     expect(isDark(Date.parse('2027-06-21T00:00Z'), SVALBARD)).toBe(false)
 })

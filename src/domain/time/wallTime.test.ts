@@ -27,14 +27,16 @@ const anyInstant = fc
     .noBias(fc.nat(365 * MINUTES_PER_DAY))
     .map((minutes) => Date.parse('2027-01-01') + minutes * MINUTE)
 
+/** "2027-01-12 19:00:00" */
+const systemTextAt = (instant: number, timeZone: string) =>
+    new Date(instant).toLocaleString('sv', { timeZone })
+
 it('reads the wall clock as the system does', () => {
     fc.assert(
         fc.property(anyZone, anyInstant, (zone, instant) => {
             const { date, time } = wallTimeAt(instant, zone)
 
-            expect(`${date} ${time}:00`).toBe(
-                new Date(instant).toLocaleString('sv', { timeZone: zone.name }),
-            )
+            expect(`${date} ${time}:00`).toBe(systemTextAt(instant, zone.name))
         }),
         RUNS,
     )
@@ -43,11 +45,12 @@ it('reads the wall clock as the system does', () => {
 it('converts a wall time back to its instant', () => {
     fc.assert(
         fc.property(anyZone, anyInstant, (zone, instant) => {
-            const wallTime = wallTimeAt(instant, zone)
+            const text = systemTextAt(instant, zone.name)
+            const [date = '', time = ''] = text.replace(/:00$/, '').split(' ')
 
-            expect(wallTimeAt(instantAt(wallTime, zone) ?? NaN, zone)).toEqual(
-                wallTime,
-            )
+            const found = instantAt({ date, time }, zone)
+
+            expect(systemTextAt(found ?? NaN, zone.name)).toBe(text)
         }),
         RUNS,
     )

@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit'
+import { keyBy, intersection } from 'es-toolkit'
 import fc from 'fast-check'
 import { switchingOff } from '../../test/backup'
 import { aGroup, aLight, anAlarm, aPreset, aProfile } from '../../test/builders'
@@ -59,7 +59,7 @@ describe('a preset that goes', () => {
 })
 
 describe('a group that goes', () => {
-    it('changes nothing in what any schedule does', () => {
+    it('leaves each schedule the lights that it reached through the group', () => {
         const ids = firstIds(6)
         const lights = keyBy(
             ids.map((id) => aLight({ id })),
@@ -86,7 +86,12 @@ describe('a group that goes', () => {
                         lights,
                         groups: [],
                     }),
-                ).toEqual(effects(userData, { lights, groups: [group] }))
+                ).toEqual([
+                    statesOf(['1', ...intersection(members, inPreset)], {
+                        on: true,
+                    }),
+                    statesOf(['1', ...members, ...picked], { on: false }),
+                ])
             }),
             { seed: 1 },
         )

@@ -3,6 +3,7 @@ import { AppRegistry, AppState, Platform } from 'react-native'
 import type { WidgetContent } from '../../services/widget'
 import { iosWidget } from './iosWidget'
 import { widget } from './widget'
+import { HOUR } from '../../domain/time/time'
 
 const mockShared = new Map<string, string | undefined>()
 
@@ -111,7 +112,7 @@ describe('the iOS widget', () => {
     })
 
     it('switches nothing for a tap left an hour ago', async () => {
-        leavePress('allOff', 3_600_000)
+        leavePress('allOff', HOUR)
 
         becomeActive()
         await jest.runAllTimersAsync()

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
+import { DEMO_GROUP_COUNT } from '../../test/lights'
 
 it('asks for a name and a light', async () => {
     const { openApp } = await aPairedInstall()
@@ -41,7 +42,9 @@ it('creates a room of a kind, after a warning about the room that it empties', a
 })
 
 it('keeps what was typed when the bridge has no space', async () => {
-    const { openApp } = await aPairedInstall({ limits: { groups: 5 } })
+    const { openApp } = await aPairedInstall({
+        limits: { groups: DEMO_GROUP_COUNT },
+    })
     await openApp('/edit-group')
 
     await typeInto('Name', 'Corner')

@@ -43,7 +43,7 @@ it('shows a saved preset as a tile of the room', async () => {
     ).toBeOnTheScreen()
 })
 
-it('lists the room’s own lights with their controls, and folds the members', async () => {
+it('lists the room’s own lights with their controls', async () => {
     const bridge = await openBedroom()
 
     await slideTo('Wardrobe brightness', 50)
@@ -51,6 +51,12 @@ it('lists the room’s own lights with their controls, and folds the members', a
     await waitFor(() => {
         expect(bridge.light('9')).toMatchObject({ on: true, bri: 50 })
     })
+})
+
+it('starts with its members folded', async () => {
+    await openBedroom()
+
+    await screen.findByText('Members')
     expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen()
 })
 

@@ -9,6 +9,12 @@ import { atTime, aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
 import { litNames } from '../../test/study'
 import { aPairedInstall } from '../../test/wholeApp'
 
+// Points on the colour wheel, which is 280 dp wide.
+const RED_EDGE = { x: 280, y: 140 }
+const CYAN_EDGE = { x: 0, y: 140 }
+
+const SRGB_RED: unknown[] = [expect.closeTo(0.64), expect.closeTo(0.33)]
+
 const findControl = (name: string) => screen.findByRole('adjustable', { name })
 
 it.each([
@@ -33,13 +39,10 @@ it('gives a light the colour under the finger', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp('/light?id=3')
 
-    await dragWheel({ x: 280, y: 140 })
+    await dragWheel(RED_EDGE)
 
     await waitFor(() => {
-        expect(bridge.light('3').xy).toEqual([
-            expect.closeTo(0.64),
-            expect.closeTo(0.33),
-        ])
+        expect(bridge.light('3').xy).toEqual(SRGB_RED)
     })
 })
 
@@ -57,17 +60,14 @@ it('ends the warm side of the track at the warmest white of the light', async ()
 it('offers the colour at which a drag ended to another light', async () => {
     const { bridge, openApp, quitApp } = await aPairedInstall()
     await openApp('/light?id=3')
-    await dragWheel({ x: 0, y: 140 }, { x: 280, y: 140 })
+    await dragWheel(CYAN_EDGE, RED_EDGE)
     await quitApp()
     await openApp('/light?id=8')
 
     await tapLabel(/saturated$/)
 
     await waitFor(() => {
-        expect(bridge.light('8').xy).toEqual([
-            expect.closeTo(0.64),
-            expect.closeTo(0.33),
-        ])
+        expect(bridge.light('8').xy).toEqual(SRGB_RED)
     })
 })
 

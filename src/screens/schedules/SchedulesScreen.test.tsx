@@ -125,7 +125,7 @@ it('shows the very next firing in the summary on Lights', async () => {
     await openApp()
 
     expect(
-        await screen.findByText(/^Next: Sunrise in (30|2\d) min$/),
+        await screen.findByText(/^Sunrise starts in (30|2\d) min$/),
     ).toBeOnTheScreen()
 })
 

@@ -17,7 +17,7 @@ it('shows the lights after a failed read is retried', async () => {
 })
 
 it('starts afresh from damaged data, after asking', async () => {
-    const { phone, openApp } = await aFreshInstall()
+    const { phone, openApp } = aFreshInstall()
     phone.storage.items.set(SAVED_KEY, '{"version":1,"bri')
     await openApp()
 

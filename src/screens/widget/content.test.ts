@@ -4,6 +4,7 @@ import { aWidgetHarness, EVENING } from '../../test/background'
 import { REMOTE_HOST } from '../../test/connection'
 import { saveRemote } from '../../store/features/remoteAccess/remote'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
+import { BEDSIDE } from '../../test/schedules'
 
 /** Does with a plan what targets/widget/PlanRunner.swift does, and gives the number of writes. */
 function runPlan({ phone, bridge }: Harness, key: string) {
@@ -42,7 +43,7 @@ describe('the plan for iOS', () => {
 
         runPlan(harness, harness.keys.preset)
 
-        expect(harness.bridge.lights()[8]?.state).toMatchObject({
+        expect(harness.bridge.lights()[BEDSIDE]?.state).toMatchObject({
             on: true,
             bri: 200,
         })

@@ -16,12 +16,12 @@ import {
     saveSunrise,
     WARDROBE,
     type ScheduleHarness,
+    BEDSIDE,
 } from '../../test/schedules'
 import { deleteSchedule, saveSchedule } from '../features/schedules/manage'
 import { selectPossibleFirings } from '../features/schedules/selectors'
 import type { AppThunk } from '../types'
 
-const BEDSIDE = '8'
 const COUNTER = '5'
 const BRIGHT = { on: true, bri: 254 }
 const LIGHTS = { [WARDROBE]: BRIGHT, [BEDSIDE]: BRIGHT }

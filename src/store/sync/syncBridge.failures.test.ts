@@ -1,7 +1,7 @@
 import { DAY, SECOND } from '../../domain/time/time'
 import { anAlarm } from '../../test/builders'
 import { requestTo } from '../../test/harness'
-import { firstIds, statesOf } from '../../test/presets'
+import { firstIds, statesOf, SPACE_FOR_ONE_PRESET } from '../../test/presets'
 import {
     aScheduleHarness,
     atTime,
@@ -166,7 +166,7 @@ it('leaves no start of a fade alone when the bridge takes it and then refuses to
 
 it('gives an alarm the space of a preset’s scene, with no retry', async () => {
     const { app, bridge, clock, edit, closeApp } = await aScheduleHarness({
-        limits: { scenes: 26 },
+        limits: SPACE_FOR_ONE_PRESET,
     })
     await edit(saveSunrise(statesOf(firstIds(9), { on: true, bri: 90 })))
     for (const name of firstIds(20))

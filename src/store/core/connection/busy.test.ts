@@ -9,12 +9,17 @@ import {
 } from '../../../test/connection'
 import { aHarness, aPairedHarness, requestTo } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
-import { aScheduleHarness, patternsOn } from '../../../test/schedules'
+import {
+    aScheduleHarness,
+    patternsOn,
+    FLOOR_LAMP,
+} from '../../../test/schedules'
 import { lookUpBridge, searchForBridges } from '../../features/pairing/pairing'
 import { saveSchedule } from '../../features/schedules/manage'
 import { removeGroup, saveGroup } from '../groups/manage'
 import { selectAbsentGroups } from '../home/selectors'
 import { switchLights } from '../lights/commands'
+import { DEMO_GROUP_COUNT } from '../../../test/lights'
 
 const isProbe = requestTo('GET', '/api/config')
 
@@ -74,7 +79,7 @@ describe.each([false, true])(
 
             await harness.app.dispatch(switchLights(lightTarget('1'), false))
 
-            expect(harness.bridge.lights()[1]?.state.on).toBe(false)
+            expect(harness.bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
         })
 
         it('a new group is on the bridge once', async () => {
@@ -85,7 +90,9 @@ describe.each([false, true])(
 
             await harness.app.dispatch(saveGroup(aGroup()))
 
-            expect(Object.keys(harness.bridge.groups())).toHaveLength(6)
+            expect(Object.keys(harness.bridge.groups())).toHaveLength(
+                DEMO_GROUP_COUNT + 1,
+            )
         })
 
         it('a deleted group is gone, not missing', async () => {

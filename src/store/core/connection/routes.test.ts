@@ -40,7 +40,7 @@ describe('on Wi-Fi', () => {
         net.wifi.clear()
         const app = await launch()
 
-        await clock.delay(1999)
+        await clock.delay(2 * SECOND - 1)
         expect(app.state().status).toBe('connecting')
         await clock.delay(2)
         expect(app.state().status).toBe('remote')
@@ -51,7 +51,7 @@ describe('on Wi-Fi', () => {
         bridge.switches.unreachable = true
         const app = await launch()
 
-        await clock.delay(9999)
+        await clock.delay((2 + 8) * SECOND - 1)
         expect(app.state().status).toBe('connecting')
         await clock.delay(2)
         expect(app.state().status).toBe('offline')

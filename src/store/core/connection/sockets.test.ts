@@ -3,8 +3,6 @@ import {
     type FakeBridge,
 } from '../../../../dev/fake-bridge/fakeBridge'
 import type { Generation } from '../../../../dev/fake-bridge/network'
-import { serveFakeBridge } from '../../../../dev/fake-bridge/server'
-import { loopbackDevice } from '../../../../dev/harness/devices'
 import { createRunningClock } from '../../../../dev/harness/runningClock'
 import { BRIDGE_HOST, createHarness } from '../../../../dev/harness/harness'
 import { sentCommands } from '../../../test/commands'
@@ -13,23 +11,23 @@ import { isCommand, TEST_START } from '../../../test/harness'
 import { switchLights } from '../lights/commands'
 import { syncBridge } from '../../sync/syncBridge'
 import { selectBridge } from './selectors'
+import { serveOnSockets } from '../../../test/sockets'
 
-const cleanUps: (() => unknown)[] = []
+const cleanUps: (() => void)[] = []
 const allOff = () => switchLights('all', false)
 
-afterEach(async () => {
-    for (const cleanUp of cleanUps.splice(0)) await cleanUp()
+afterEach(() => {
+    for (const cleanUp of cleanUps.splice(0)) cleanUp()
 })
 
 async function aHomeOnSockets(generation: Generation) {
     const clock = createRunningClock(Date.parse(TEST_START))
     const harness = createHarness(clock, { generation })
-    cleanUps.push(harness.killApp)
+    cleanUps.push(harness.killApp, clock.stop)
 
     async function serveAtOurAddress(bridge: FakeBridge) {
-        const server = await serveFakeBridge(bridge)
-        cleanUps.push(server.close)
-        harness.net.wifi.set(BRIDGE_HOST, loopbackDevice(server.port))
+        const { server, device } = await serveOnSockets(bridge)
+        harness.net.wifi.set(BRIDGE_HOST, device)
         return server
     }
 

@@ -17,6 +17,7 @@ import { applyPreset } from '../../features/presets/apply'
 import { refreshHome } from '../home/refresh'
 import { selectGroups } from '../home/selectors'
 import { confirmAndSaveGroup, removeGroup, saveGroup } from './manage'
+import { DEMO_GROUP_COUNT } from '../../../test/lights'
 
 const corner: GroupDraft = {
     name: 'Corner',
@@ -80,7 +81,7 @@ it('makes no second group on a retry after a lost reply', async () => {
 
     await app.dispatch(saveGroup(corner))
 
-    expect(Object.keys(bridge.groups())).toHaveLength(6)
+    expect(Object.keys(bridge.groups())).toHaveLength(DEMO_GROUP_COUNT + 1)
 })
 
 it('sends only the name when a room is renamed', async () => {

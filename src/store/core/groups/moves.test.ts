@@ -11,6 +11,7 @@ import { firstIds, groupNamed } from '../../../test/presets'
 import { writesDuring } from '../../../test/schedules'
 import { selectGroups, selectKnownGroups } from '../home/selectors'
 import { saveGroup } from './manage'
+import { DEMO_GROUP_COUNT } from '../../../test/lights'
 
 const den: GroupDraft = {
     name: 'Den',
@@ -100,7 +101,9 @@ it('moves nothing where the phone cannot note the move', async () => {
 })
 
 it('keeps the old rooms’ scenes when the bridge has no space for the new room', async () => {
-    const { app, bridge } = await aPairedHarness({ limits: { groups: 5 } })
+    const { app, bridge } = await aPairedHarness({
+        limits: { groups: DEMO_GROUP_COUNT },
+    })
     const scenes = bridge.scenes()
 
     await expect(app.dispatch(saveGroup(den))).rejects.toThrow('groupsFull')
@@ -134,7 +137,7 @@ describe('a failed move to a new room', () => {
         await move()
 
         expect(densOn(bridge)).toEqual([])
-        expect(selectKnownGroups(app.state())).toHaveLength(5)
+        expect(selectKnownGroups(app.state())).toHaveLength(DEMO_GROUP_COUNT)
     })
 
     it('restores each scene once when the app is ended while it does so', async () => {

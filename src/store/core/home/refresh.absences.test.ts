@@ -10,17 +10,19 @@ import {
     litNames,
     STUDY_LIGHTS,
     type Study,
+    LONG_ABSENCE_MS,
 } from '../../../test/study'
 import { applyPreset } from '../../features/presets/apply'
 import { deleteSchedule } from '../../features/schedules/manage'
 import { saveGroup } from '../groups/manage'
 import { switchLights } from '../lights/commands'
+import { leaveAppFor } from '../../../test/harness'
 
 it('takes a light out of its room’s alarm ten minutes after it left the room', async () => {
     const { bridge, clock, litInTheMorning } = await aStudy()
 
     bridge.call('PUT', '/groups/1', { lights: ['1', '3', '4'] })
-    await clock.delay(11 * MINUTE)
+    await clock.delay(LONG_ABSENCE_MS)
 
     expect(await litInTheMorning()).toEqual(['Ceiling', 'Shelf', 'Window'])
 })
@@ -28,7 +30,7 @@ it('takes a light out of its room’s alarm ten minutes after it left the room',
 it('fires an alarm whose lights return after all were missing for ten minutes', async () => {
     const { bridge, clock, waitForPolls, litInTheMorning } = await aStudy()
     hideAll(bridge, 'lights')
-    await clock.delay(11 * MINUTE)
+    await clock.delay(LONG_ABSENCE_MS)
 
     bridge.clearFaults()
     await waitForPolls()
@@ -41,7 +43,7 @@ describe('a light that stays missing for ten minutes', () => {
         const harness = await aStudy()
         const before = harness.userData()
         hideLight(harness.bridge, DESK)
-        await harness.clock.delay(11 * MINUTE)
+        await leaveAppFor(harness, LONG_ABSENCE_MS)
         return { ...harness, before }
     }
 
@@ -66,7 +68,7 @@ describe('a light that stays missing for ten minutes', () => {
 describe.each([
     { when: 'between two polls', ms: 0 },
     { when: 'a minute later', ms: MINUTE },
-    { when: 'after more than ten minutes', ms: 11 * MINUTE },
+    { when: 'after more than ten minutes', ms: LONG_ABSENCE_MS },
 ])('a light that is added again $when, under another number', ({ ms }) => {
     async function renumberDesk({ bridge, clock, waitForPolls }: Study) {
         bridge.call('DELETE', `/lights/${DESK}`)
@@ -178,7 +180,7 @@ describe('what has been missing for a long time', () => {
             harness.bridge.call('DELETE', path)
         // With the alarm off, later readings find no light changed either.
         await harness.edit(deleteSchedule('alarm'))
-        await harness.clock.delay(11 * MINUTE)
+        await leaveAppFor(harness, LONG_ABSENCE_MS)
 
         await harness.closeApp()
         await harness.clock.delay(days * DAY)

@@ -5,6 +5,9 @@ import { shownState } from '../../../test/lights'
 import { aPairedHarness, isCommand } from '../../../test/harness'
 import { switchLights } from '../lights/commands'
 import { selectLayout, selectLight, selectLights } from './selectors'
+import { POLL_MS } from './listeners'
+
+const NEXT_POLL_MS = POLL_MS + 100
 
 const SWITCH_OFF = switchLights(lightTarget('1'), false)
 
@@ -76,7 +79,7 @@ describe('a poll', () => {
         const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
 
         bridge.setLight('1', { on: false })
-        await clock.delay(2100)
+        await clock.delay(NEXT_POLL_MS)
 
         expect(shownState(app, '1')?.on).toBe(false)
     })
@@ -86,7 +89,7 @@ describe('a poll', () => {
         await app.dispatch(SWITCH_OFF)
 
         bridge.setLight('1', { on: true })
-        await clock.delay(2100)
+        await clock.delay(NEXT_POLL_MS)
 
         expect(shownState(app, '1')?.on).toBe(true)
     })
@@ -95,7 +98,7 @@ describe('a poll', () => {
         const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
 
         bridge.call('DELETE', '/lights/1')
-        await clock.delay(2100)
+        await clock.delay(NEXT_POLL_MS)
 
         expect(selectLight(app.state(), '1')).toBeUndefined()
     })
@@ -121,7 +124,7 @@ describe('a poll', () => {
         await clock.delay(60_000)
 
         phone.lifecycle.setForeground(true)
-        await clock.delay(2100)
+        await clock.delay(NEXT_POLL_MS)
 
         expect(selectLayout(app.state()).lights['12-2']?.uniqueId).toBe(
             uniqueid,

@@ -88,7 +88,8 @@ describe('Lights skipped under load', () => {
         )
 
         expect(lightStates().filter(({ bri }) => bri === 33)).toHaveLength(40)
-        expect(sentCommands(bridge)).toHaveLength(43)
+        // Only the three that failed are sent twice.
+        expect(sentCommands(bridge)).toHaveLength(40 + 3)
     })
 })
 

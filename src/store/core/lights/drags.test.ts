@@ -4,6 +4,8 @@ import { gapsBetween, sentCommands } from '../../../test/commands'
 import { aRoomOf, litLights, shownState } from '../../../test/lights'
 import { adjustLights, switchLights } from './commands'
 
+const DRAG_SECONDS = 3
+
 /** Moves the room's slider from 51 up to 200, a step each 20 ms. */
 async function drag({ app, clock, room }: Awaited<ReturnType<typeof aRoomOf>>) {
     for (const bri of range(51, 201)) {
@@ -31,7 +33,7 @@ it('updates the screens ten times a second during a drag', async () => {
 
     await drag(harness)
 
-    expect(shown.size).toBe(30)
+    expect(shown.size).toBe(10 * DRAG_SECONDS)
 })
 
 it.each([

@@ -18,6 +18,7 @@ import {
     selectRunningLightEffect,
     setLightEffect,
 } from './lightEffects'
+import { gapsBetween } from '../../../test/commands'
 
 const FLOOR_LAMP = lightTarget('1')
 const writesV2 = requestTo('PUT', '/clip/v2')
@@ -37,13 +38,15 @@ async function aCandle() {
 }
 
 describe('a light effect', () => {
-    it('is offered as the light lists it', async () => {
+    it.each([
+        ['a plain Hue light', '7', ['candle']],
+        ['another maker’s light', '3', []],
+    ])('is offered as %s lists it', async (_, id, effects) => {
         const { app } = await aPairedHarness()
 
-        expect(selectLightEffects(app.state(), lightTarget('7'))).toEqual([
-            'candle',
-        ])
-        expect(selectLightEffects(app.state(), lightTarget('3'))).toEqual([])
+        expect(selectLightEffects(app.state(), lightTarget(id))).toEqual(
+            effects,
+        )
     })
 
     it.each([false, true])(
@@ -60,15 +63,24 @@ describe('a light effect', () => {
         },
     )
 
-    it('reaches the lights of a room that have it, within the rate limit', async () => {
+    it('reaches the lights of a room that have it', async () => {
         const { app, bridge } = await aPairedHarness()
         const room = groupTarget(groupNamed(app, 'Living room').id)
 
         await app.dispatch(setLightEffect(room, 'fire'))
 
-        const [first, second] = bridge.requests.filter(writesV2)
         expect(bridge.v2().effects).toEqual({ 1: 'fire', 2: 'fire' })
-        expect(second?.at).toBe(Number(first?.at) + 100)
+    })
+
+    it('keeps to ten commands a second', async () => {
+        const { app, bridge } = await aPairedHarness()
+        const room = groupTarget(groupNamed(app, 'Living room').id)
+
+        await app.dispatch(setLightEffect(room, 'fire'))
+
+        expect(gapsBetween(bridge.requests.filter(writesV2))).toEqual([
+            SECOND / 10,
+        ])
     })
 
     it('is no failure on a light that the bridge cannot reach', async () => {

@@ -5,7 +5,7 @@ import { lightTarget } from '../../../domain/lights/target'
 import { SECOND } from '../../../domain/time/time'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { shownState } from '../../../test/lights'
-import { countRequests, recordValues } from '../../../test/v2'
+import { countRequests, recordValues, EVENT_MS } from '../../../test/v2'
 import { refreshHome } from '../home/refresh'
 import { selectGroups, selectLight } from '../home/selectors'
 import { adjustLights, switchLights } from '../lights/commands'
@@ -25,7 +25,7 @@ describe('an event', () => {
             bridge.requests.length = 0
 
             bridge.setLight(id, change)
-            await clock.delay(10)
+            await clock.delay(EVENT_MS)
 
             expect(shownState(app, id)).toEqual(shown)
             expect(countRequests(bridge, '/lights')).toBe(0)
@@ -36,7 +36,7 @@ describe('an event', () => {
         const { app, bridge, clock } = await aPairedHarness()
 
         bridge.setLight('1', { reachable: false })
-        await clock.delay(10)
+        await clock.delay(EVENT_MS)
 
         expect(selectLight(app.state(), '1')?.reachable).toBe(false)
     })
@@ -45,7 +45,7 @@ describe('an event', () => {
         const { app, bridge, clock } = await aPairedHarness()
 
         const id = bridge.joinLight(aFakeLight('color', 'Nursery'))
-        await clock.delay(10)
+        await clock.delay(EVENT_MS)
 
         expect(selectLight(app.state(), id)?.name).toBe('Nursery')
     })
@@ -54,7 +54,7 @@ describe('an event', () => {
         const { app, bridge, clock } = await aPairedHarness()
 
         bridge.call('PUT', '/groups/1', { name: 'Lounge' })
-        await clock.delay(10)
+        await clock.delay(EVENT_MS)
 
         expect(selectGroups(app.state()).map(({ name }) => name)).toContain(
             'Lounge',
@@ -69,7 +69,7 @@ describe('an event', () => {
 
         bridge.setLight('1', { on: false })
         await reading
-        await clock.delay(10)
+        await clock.delay(EVENT_MS)
 
         expect(shownState(app, '1')?.on).toBe(false)
     })
@@ -106,7 +106,7 @@ describe('an event', () => {
                 const { app, bridge, clock, killApp } = await aPairedHarness()
                 bridge.switches.streamLagMs = lagMs
                 const shown = recordValues(app, () => shownState(app, '1')?.bri)
-                const dragged = [183]
+                const dragged = [bridge.light('1').bri]
 
                 for (const pauseMs of pausesMs) {
                     const bri = 180 - 20 * dragged.length

@@ -7,7 +7,7 @@ import {
 } from '../../../test/connection'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { shownState } from '../../../test/lights'
-import { countRequests, isV2Request } from '../../../test/v2'
+import { countRequests, isV2Request, EVENT_MS } from '../../../test/v2'
 import { waitForState } from '../async/predicates'
 import { PING_MS, POLL_MS, SAFETY_READ_MS } from '../home/listeners'
 import { selectIsLive, selectIsOutdated } from '../home/selectors'
@@ -26,15 +26,23 @@ describe('the event stream', () => {
         expect(selectIsOutdated(app.state())).toBe(false)
     })
 
-    it('closes in the background, and opens again in front', async () => {
+    it('closes in the background', async () => {
         const { bridge, clock, phone } = await aPairedHarness()
 
         phone.lifecycle.setForeground(false)
-        await clock.delay(10)
+        await clock.delay(EVENT_MS)
+
         expect(bridge.streams.openCount()).toBe(0)
+    })
+
+    it('opens again in front', async () => {
+        const { bridge, clock, phone } = await aPairedHarness()
+        phone.lifecycle.setForeground(false)
+        await clock.delay(EVENT_MS)
 
         phone.lifecycle.setForeground(true)
-        await clock.delay(10)
+        await clock.delay(EVENT_MS)
+
         expect(bridge.streams.openCount()).toBe(1)
     })
 
@@ -46,7 +54,7 @@ describe('the event stream', () => {
         await clock.delay(5 * SECOND)
 
         bridge.setLight('1', { on: false })
-        await clock.delay(10)
+        await clock.delay(EVENT_MS)
 
         expect(app.state().status).toBe('remote')
         expect(bridge.streams.openCount()).toBe(1)
@@ -75,7 +83,7 @@ describe('the event stream', () => {
         const { bridge, clock, phone } = await aPairedHarness()
 
         bridge.streams.send(text)
-        await clock.delay(10)
+        await clock.delay(EVENT_MS)
         expect(bridge.streams.openCount()).toBe(0)
 
         await clock.delay(5 * SECOND)

@@ -9,6 +9,9 @@ import { presetSaved } from '../../core/userData/userDataSlice'
 import { ownershipVerified } from '../effects/effectsSlice'
 import { deleteSchedule } from '../schedules/manage'
 
+/** Of 60 lights each. A few more fill the storage. */
+const PRESETS_THAT_FIT = 920
+
 it('names the file after the day on the phone', async () => {
     const harness = await aPairedHarness({ now: '2027-01-12T23:30:00Z' })
 
@@ -68,7 +71,7 @@ it('writes user data that fills the phone’s storage to a file that imports', a
         presetSaved(
             aPreset({ id: String(userDataIn(harness).presets.length), states }),
         )
-    while (userDataIn(harness).presets.length < 920)
+    while (userDataIn(harness).presets.length < PRESETS_THAT_FIT)
         harness.app.dispatch(next())
     const fillUp = (): Promise<void> =>
         harness.app.dispatch(saveEdit(next())).then(fillUp)

@@ -27,7 +27,7 @@ async function aSeededHarness() {
     return { ...harness, before: userDataIn(harness) }
 }
 
-it('Renumbered lights', async () => {
+it('gives each light its own state on a bridge that numbers them differently', async () => {
     const old = await aPairedHarness({ home: homeWithLights(['A', 'B', 'C']) })
     const states = {
         1: { on: true, bri: 10 },
@@ -50,7 +50,7 @@ it('Renumbered lights', async () => {
     })
 })
 
-it('New settings survive export and import', async () => {
+it('keeps sun alarms, after-dark profiles and kinds of group through export and import', async () => {
     const groups = {
         1: { name: 'Nursery', type: 'Room', class: 'Nursery', lights: ['1'] },
         2: {

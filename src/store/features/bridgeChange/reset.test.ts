@@ -1,16 +1,22 @@
 import { aFakeLight } from '../../../../dev/fake-bridge/homes'
 import { NO_CHOICES } from '../../../domain/snapshot/preview'
-import { MINUTE } from '../../../domain/time/time'
 import { setUpAgain } from '../../../test/backup'
 import { hideAll } from '../../../test/oddReplies'
 import { heldBy, patternsOn } from '../../../test/schedules'
-import { aStudy, DESK, STUDY_LIGHTS, type Study } from '../../../test/study'
+import {
+    aStudy,
+    DESK,
+    STUDY_LIGHTS,
+    type Study,
+    LONG_ABSENCE_MS,
+} from '../../../test/study'
 import { installSnapshot } from '../snapshot/install'
 import {
     dismissReset,
     previewSetUpAgain,
     selectIsResetSuspected,
 } from './reset'
+import { leaveAppFor } from '../../../test/harness'
 
 const isOffered = ({ app }: Study) => selectIsResetSuspected(app().state())
 
@@ -126,7 +132,7 @@ describe('setting up again', () => {
 
     it('brings back the groups that the reset took, and none that went before', async () => {
         const harness = await aStudy()
-        const { bridge, clock, waitForPolls } = harness
+        const { bridge, waitForPolls } = harness
         bridge.call('POST', '/groups', {
             name: 'Outside',
             type: 'Zone',
@@ -141,7 +147,7 @@ describe('setting up again', () => {
         bridge.call('DELETE', '/groups/3')
         await waitForPolls()
         await addLights(await afterReset(harness), IN_ANOTHER_ORDER)
-        await clock.delay(11 * MINUTE)
+        await leaveAppFor(harness, LONG_ABSENCE_MS)
 
         await setUpAgain(harness.app())
         await waitForPolls()

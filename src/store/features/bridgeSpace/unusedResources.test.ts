@@ -14,13 +14,16 @@ import {
 import { selectCapacity } from '../../core/bridgeResources/selectors'
 import { removeUnusedResources, selectUnusedResources } from './unusedResources'
 
+const DEMO_SCENES = 5
+const STRANDED_SCENES = 28
+
 const aLargePreset = (id: string) =>
     aPreset({ id, states: statesOf(firstIds(4), { on: true }) })
 
-/** The earlier installation left the scenes of 28 presets, and these schedules. */
+/** The earlier installation left the scenes of its presets, and these schedules. */
 async function aReinstalledApp(schedules: Schedule[] = []) {
     const harness = await aScheduleHarness()
-    const presets = range(28).map((index) =>
+    const presets = range(STRANDED_SCENES).map((index) =>
         aLargePreset(`old-${String(index)}`),
     )
     await seed({ app: harness.app() }, { presets, schedules })
@@ -38,8 +41,8 @@ describe('after a reinstall', () => {
     it('offers the stranded scenes, and removes none unasked', async () => {
         const { bridge, unusedCount } = await aReinstalledApp()
 
-        expect(unusedCount()).toBe(28)
-        expect(heldBy(bridge).scenes).toBe(28)
+        expect(unusedCount()).toBe(STRANDED_SCENES)
+        expect(heldBy(bridge).scenes).toBe(STRANDED_SCENES)
     })
 
     it('strands nothing once the backup is imported', async () => {
@@ -49,7 +52,7 @@ describe('after a reinstall', () => {
 
         expect(harness.unusedCount()).toBe(0)
         expect(heldBy(harness.bridge)).toEqual({
-            scenes: 29,
+            scenes: STRANDED_SCENES + 1,
             schedules: 1,
             rules: 0,
         })
@@ -68,11 +71,11 @@ describe('the clean-up', () => {
     it('shows the space that it has freed', async () => {
         const { app, edit } = await aReinstalledApp()
         const usedScenes = () => selectCapacity(app().state())?.scenes.used
-        expect(usedScenes()).toBe(33)
+        expect(usedScenes()).toBe(DEMO_SCENES + STRANDED_SCENES)
 
         await edit(removeUnusedResources())
 
-        expect(usedScenes()).toBe(5)
+        expect(usedScenes()).toBe(DEMO_SCENES)
     })
 
     it('spares an alarm that can still fire', async () => {

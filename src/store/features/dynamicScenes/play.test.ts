@@ -7,6 +7,9 @@ import { adjustLights } from '../../core/lights/commands'
 import { setScenePlaying, setSceneSpeed, setSmartSceneActive } from './play'
 import { selectDynamicScenes, selectSmartScenes } from './selectors'
 
+/** By then a playing scene has moved on to its next colour. */
+const PALETTE_STEP_MS = 14 * SECOND
+
 async function aHomeWithScenes() {
     const harness = await aPairedHarness()
     const [scene] = selectDynamicScenes(harness.app.state())
@@ -32,19 +35,27 @@ describe('a dynamic scene', () => {
         const { app, clock, scene } = await aHomeWithScenes()
 
         await app.dispatch(setScenePlaying(scene, true))
-        await clock.delay(14 * SECOND)
+        await clock.delay(PALETTE_STEP_MS)
 
         expect(shownState(app, '1')?.xy).toEqual([0.5, 0.25])
     })
 
-    it('stops in its own colours, a second after the last scene command', async () => {
+    it('stops in its own colours', async () => {
         const { app, bridge, clock, scene } = await aHomeWithScenes()
         await app.dispatch(setScenePlaying(scene, true))
 
         await app.dispatch(setScenePlaying(scene, false))
-        await clock.delay(14 * SECOND)
+        await clock.delay(PALETTE_STEP_MS)
 
         expect(bridge.light('1').xy).toEqual([0.17, 0.09])
+    })
+
+    it('gets its commands a second apart', async () => {
+        const { app, bridge, scene } = await aHomeWithScenes()
+
+        await app.dispatch(setScenePlaying(scene, true))
+        await app.dispatch(setScenePlaying(scene, false))
+
         expect(
             gapsBetween(bridge.requests.filter(requestTo('PUT', '/scene/'))),
         ).toEqual([SECOND])

@@ -20,7 +20,7 @@ import { startEffect, stopEffect } from './session'
 describe.each(EVERY_EFFECT_AND_SIZE)(
     '%s on %i lights',
     (effect, lightCount) => {
-        test('every light takes part', async () => {
+        it('every light takes part', async () => {
             const { bridge, before } = await aRunningEffect(effect, lightCount)
 
             const unchanged = pickBy(visibleStates(bridge), (look, id) =>
@@ -30,7 +30,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(unchanged).toEqual({})
         })
 
-        test('the bridge never sees more than ten commands in a second', async () => {
+        it('the bridge never sees more than ten commands in a second', async () => {
             const { app, bridge, clock } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -42,7 +42,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(mostCommandsInASecond(bridge)).toBeLessThanOrEqual(10)
         })
 
-        test('Stop restores the room', async () => {
+        it('Stop restores the room', async () => {
             const { app, bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -54,7 +54,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(visibleStates(bridge)).toEqual(before)
         })
 
-        test('no frame is sent after Stop', async () => {
+        it('no frame is sent after Stop', async () => {
             const { app, bridge, clock } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -67,7 +67,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(framesOf(bridge)).toEqual(sent)
         })
 
-        test('leaving the app restores the room with one scene recall', async () => {
+        it('leaving the app restores the room with one scene recall', async () => {
             const { phone, bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -80,7 +80,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(visibleStates(bridge)).toEqual(before)
         })
 
-        test('the other effect takes over, and restores the lights as they were before both', async () => {
+        it('the other effect takes over, and restores the lights as they were before both', async () => {
             const { app, bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -96,7 +96,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(visibleStates(bridge)).toEqual(before)
         })
 
-        test('a command to one light stands, and the others are restored', async () => {
+        it('a command to one light stands, and the others are restored', async () => {
             const { app, bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -113,7 +113,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             })
         })
 
-        test('switching the group off leaves it dark', async () => {
+        it('switching the group off leaves it dark', async () => {
             const { app, bridge, clock } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -126,7 +126,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(pickBy(visibleStates(bridge), ({ on }) => on)).toEqual({})
         })
 
-        test('a preset stands, and the lights outside it are restored', async () => {
+        it('a preset stands, and the lights outside it are restored', async () => {
             const { app, bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -144,7 +144,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             })
         })
 
-        test('the room is restored when a lost connection returns', async () => {
+        it('the room is restored when a lost connection returns', async () => {
             const { bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -158,7 +158,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(visibleStates(bridge)).toEqual(before)
         })
 
-        test('a refund ends it within a minute, and restores the room', async () => {
+        it('a refund ends it within a minute, and restores the room', async () => {
             const { phone, bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,
@@ -170,7 +170,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             expect(visibleStates(bridge)).toEqual(before)
         })
 
-        test.each([
+        it.each([
             ['has no space for a scene', { limits: { scenes: 0 } }],
             ['stores a scene light by light', { apiVersion: '1.16.0' }],
             ['is too old for scenes', { apiVersion: '1.10.0' }],

@@ -15,6 +15,8 @@ import { effectTuned } from './effectsSlice'
 import { followMeter } from './meter'
 import { startEffect } from './session'
 
+const JUST_AFTER_FIRST_BEAT_MS = 510
+
 const differentGaps = (frames: { at: number }[]) => uniq(gapsBetween(frames))
 
 async function lavaFor(ms: number, lightCount: number, speed: number) {
@@ -29,7 +31,7 @@ async function lavaFor(ms: number, lightCount: number, speed: number) {
 }
 
 describe('Lava', () => {
-    test.each([
+    it.each([
         [1, 5000],
         [3, 3000],
         [5, 1000],
@@ -42,13 +44,13 @@ describe('Lava', () => {
         },
     )
 
-    test('spreads the lights evenly over a step', async () => {
+    it('spreads the lights evenly over a step', async () => {
         const { bridge } = await lavaFor(10 * SECOND, 3, 3)
 
         expect(differentGaps(framesOf(bridge))).toEqual([1000])
     })
 
-    test('slows down evenly for forty lights', async () => {
+    it('slows down evenly for forty lights', async () => {
         const { bridge } = await lavaFor(20 * SECOND, 40, 5)
 
         const frameCounts = countBy(
@@ -59,7 +61,7 @@ describe('Lava', () => {
         expect(Object.values(frameCounts)).toEqual(Array(40).fill(4))
     })
 
-    test('starves no light on a bridge that cannot keep up', async () => {
+    it('starves no light on a bridge that cannot keep up', async () => {
         const { bridge, clock } = await lavaFor(0, 40, 5)
         bridge.switches.latencyMs = 500
 
@@ -70,7 +72,7 @@ describe('Lava', () => {
         ).toHaveLength(40)
     })
 
-    test('takes a new speed while it runs', async () => {
+    it('takes a new speed while it runs', async () => {
         const { app, bridge, clock } = await aRunningEffect('lava', 3)
 
         app.dispatch(effectTuned({ effect: 'lava', change: { speed: 5 } }))
@@ -81,7 +83,7 @@ describe('Lava', () => {
 })
 
 describe('Music', () => {
-    test('changes each light of a small room on every beat', async () => {
+    it('changes each light of a small room on every beat', async () => {
         const { bridge } = await aRunningEffect('music', 3)
 
         const gaps = ['1', '2', '3'].map((id) =>
@@ -91,7 +93,7 @@ describe('Music', () => {
         expect(gaps).toEqual([[500], [500], [500]])
     })
 
-    test.each(ROOM_SIZES)(
+    it.each(ROOM_SIZES)(
         'changes %i lights equally often at 174 BPM',
         async (lightCount) => {
             const { app, phone, bridge, clock } =
@@ -110,7 +112,7 @@ describe('Music', () => {
         },
     )
 
-    test('gives a light another colour in each of its frames', async () => {
+    it('gives a light another colour in each of its frames', async () => {
         const { bridge, clock } = await aRunningEffect('music', 40)
         await clock.delay(10 * SECOND)
 
@@ -121,7 +123,7 @@ describe('Music', () => {
         expect(repeats).toEqual([false, false, false])
     })
 
-    test('drops the frames that a slow bridge has made late', async () => {
+    it('drops the frames that a slow bridge has made late', async () => {
         const { phone, bridge, clock } = await aRunningEffect('music', 40)
         bridge.switches.slow = true
         await clock.delay(5 * SECOND)
@@ -134,10 +136,10 @@ describe('Music', () => {
         expect(framesOf(bridge)).toEqual(sent)
     })
 
-    test('lets a person’s command go ahead of waiting frames', async () => {
+    it('lets a person’s command go ahead of waiting frames', async () => {
         const { app, bridge, clock } = await aHomeWithEffects()
         await app.dispatch(startEffect('music'))
-        await clock.delay(510)
+        await clock.delay(JUST_AFTER_FIRST_BEAT_MS)
 
         await app.dispatch(
             switchLights({ lightIds: ['5'], groupIds: [] }, false),
@@ -150,7 +152,7 @@ describe('Music', () => {
         expect(served).toEqual(['1', '5', '2', '3'])
     })
 
-    test('reports twenty readings a second to the meter, with the beats marked', async () => {
+    it('reports twenty readings a second to the meter, with the beats marked', async () => {
         const { app, clock } = await aRunningEffect('music', 3)
         const beatFlags: boolean[] = []
 
@@ -160,7 +162,7 @@ describe('Music', () => {
         expect(countBy(beatFlags, String)).toEqual({ true: 2, false: 18 })
     })
 
-    test('keeps its readings out of the state that screens render', async () => {
+    it('keeps its readings out of the state that screens render', async () => {
         const { app, phone, clock } = await aRoomWithEffects(3)
         phone.microphone.play((ms) => -55 + Math.sin(ms))
         await app.dispatch(startEffect('music'))

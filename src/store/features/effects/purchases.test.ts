@@ -15,7 +15,7 @@ import { startEffect } from './session'
 const owned = (app: RunningApp) =>
     PRODUCTS.filter((product) => selectIsOwned(app.state(), product))
 
-test('a purchase unlocks that effect only', async () => {
+it('a purchase unlocks that effect only', async () => {
     const { app } = await aPairedHarness()
 
     await app.dispatch(buyEffect('music'))
@@ -23,7 +23,7 @@ test('a purchase unlocks that effect only', async () => {
     expect(owned(app)).toEqual(['music'])
 })
 
-test.each(['refuses', 'cancels'] as const)(
+it.each(['refuses', 'cancels'] as const)(
     'a store that %s unlocks nothing',
     async (mode) => {
         const { app, phone } = await aPairedHarness()
@@ -35,7 +35,7 @@ test.each(['refuses', 'cancels'] as const)(
     },
 )
 
-test('buying from an unreachable store fails with that reason', async () => {
+it('buying from an unreachable store fails with that reason', async () => {
     const { app, phone } = await aPairedHarness()
     phone.billing.setMode('unreachable')
 
@@ -44,27 +44,27 @@ test('buying from an unreachable store fails with that reason', async () => {
     )
 })
 
-test.each(PRODUCTS)('%s does not start unless it is owned', async (effect) => {
+it.each(PRODUCTS)('%s does not start unless it is owned', async (effect) => {
     const { app } = await aPairedHarness()
 
     await expect(app.dispatch(startEffect(effect))).rejects.toThrow('notOwned')
 })
 
-test('Restore finds what was bought on another phone', async () => {
+it('Restore finds what was bought on another phone', async () => {
     const { app, phone } = await aPairedHarness()
     phone.billing.setOwned('lava', true)
 
     expect(await app.dispatch(restorePurchases())).toEqual(['lava'])
 })
 
-test('a launch with the store unreachable keeps what was last verified', async () => {
+it('a launch with the store unreachable keeps what was last verified', async () => {
     const { phone, launch } = await aHomeWithEffects()
     phone.billing.setMode('unreachable')
 
     expect(owned(await launch())).toEqual(['lava', 'music'])
 })
 
-test('a running effect goes on while the store is unreachable', async () => {
+it('a running effect goes on while the store is unreachable', async () => {
     const { app, phone, clock } = await aRunningEffect('lava', 3)
 
     phone.billing.setMode('unreachable')
@@ -73,7 +73,7 @@ test('a running effect goes on while the store is unreachable', async () => {
     expect(selectRunningSession(app.state())?.effect).toBe('lava')
 })
 
-test('a refunded effect is locked when the owner comes back to the app', async () => {
+it('a refunded effect is locked when the owner comes back to the app', async () => {
     const { app, phone, clock } = await aHomeWithEffects()
     phone.lifecycle.setForeground(false)
     phone.billing.setOwned('lava', false)
@@ -84,7 +84,7 @@ test('a refunded effect is locked when the owner comes back to the app', async (
     expect(owned(app)).toEqual(['music'])
 })
 
-test('a slow answer from before a purchase does not undo it', async () => {
+it('a slow answer from before a purchase does not undo it', async () => {
     const { app, phone, clock } = await aPairedHarness()
     phone.billing.isOwned = () => clock.delay(SECOND).then(() => false)
 
@@ -108,11 +108,11 @@ describe('with no store connected', () => {
         return app
     }
 
-    test('stored entitlements unlock nothing', async () => {
+    it('stored entitlements unlock nothing', async () => {
         expect(owned(await anAppOnAnOwnersData())).toEqual([])
     })
 
-    test('an effect does not start even before the entitlements are checked', async () => {
+    it('an effect does not start even before the entitlements are checked', async () => {
         const app = await anAppOnAnOwnersData('background')
 
         await expect(app.dispatch(startEffect('lava'))).rejects.toThrow(
@@ -120,13 +120,13 @@ describe('with no store connected', () => {
         )
     })
 
-    test('there are no prices', async () => {
+    it('there are no prices', async () => {
         const app = await anAppOnAnOwnersData()
 
         await expect(app.dispatch(loadOffers())).rejects.toThrow('noStore')
     })
 
-    test('nothing can be bought', async () => {
+    it('nothing can be bought', async () => {
         const app = await anAppOnAnOwnersData()
 
         await expect(app.dispatch(buyEffect('lava'))).rejects.toThrow('noStore')

@@ -17,7 +17,7 @@ import { switchLights } from '../../core/lights/commands'
 import { selectInterruption } from './selectors'
 import { startEffect, stopEffect } from './session'
 
-test('a light that was off comes on in its earlier colour after Stop', async () => {
+it('a light that was off comes on in its earlier colour after Stop', async () => {
     const { app, bridge, clock } = await aRunningEffect('lava', 3)
     await app.dispatch(stopEffect())
 
@@ -27,7 +27,7 @@ test('a light that was off comes on in its earlier colour after Stop', async () 
     expect(bridge.light('2')).toMatchObject({ on: true, bri: 62, ct: 447 })
 })
 
-test.each(ROOM_SIZES)(
+it.each(ROOM_SIZES)(
     'a microphone that fails ends Music and restores %i lights',
     async (lightCount) => {
         const { phone, bridge, clock, before } = await aRunningEffect(
@@ -42,7 +42,7 @@ test.each(ROOM_SIZES)(
     },
 )
 
-test('a command given while the room is being restored stands', async () => {
+it('a command given while the room is being restored stands', async () => {
     const { app, bridge, clock, before } = await aRunningEffect('lava', 40)
     void app.dispatch(stopEffect())
     await clock.delay(500)
@@ -53,7 +53,7 @@ test('a command given while the room is being restored stands', async () => {
     expect(visibleStates(bridge)).toEqual({ ...before, 1: { on: false } })
 })
 
-test('a restore that a busy bridge turned down is repeated', async () => {
+it('a restore that a busy bridge turned down is repeated', async () => {
     const { app, bridge, clock, before } = await aRunningEffect('lava', 3)
     range(MAX_ATTEMPTS).forEach(() => {
         bridge.failNext('http503', isRecall)
@@ -65,7 +65,7 @@ test('a restore that a busy bridge turned down is repeated', async () => {
     expect(visibleStates(bridge)).toEqual(before)
 })
 
-test('a restore that failed on leaving is retried on coming back', async () => {
+it('a restore that failed on leaving is retried on coming back', async () => {
     const { phone, bridge, clock, before } = await aRunningEffect('lava', 3)
     bridge.switches.unreachable = true
     phone.lifecycle.setForeground(false)
@@ -78,7 +78,7 @@ test('a restore that failed on leaving is retried on coming back', async () => {
     expect(visibleStates(bridge)).toEqual(before)
 })
 
-test('the room is restored however long the bridge was away', async () => {
+it('the room is restored however long the bridge was away', async () => {
     const { bridge, clock, before } = await aRunningEffect('lava', 3)
     bridge.switches.unreachable = true
     await clock.delay(11 * MINUTE)
@@ -89,7 +89,7 @@ test('the room is restored however long the bridge was away', async () => {
     expect(visibleStates(bridge)).toEqual(before)
 })
 
-test('a restore that the bridge refuses is reported', async () => {
+it('a restore that the bridge refuses is reported', async () => {
     const { app, bridge } = await aRunningEffect('lava', 3)
     bridge.switches.refusing = true
 
@@ -101,7 +101,7 @@ test('a restore that the bridge refuses is reported', async () => {
     })
 })
 
-test('no slow, lost or repeated frame lands after the restore', async () => {
+it('no slow, lost or repeated frame lands after the restore', async () => {
     const anyFault = fc.constantFrom<Fault>(
         'http503',
         'error901',
@@ -134,7 +134,7 @@ test('no slow, lost or repeated frame lands after the restore', async () => {
 })
 
 describe('the scene that restores the room', () => {
-    test('outlasts its recall by the ten seconds that a bridge can lag', async () => {
+    it('outlasts its recall by the ten seconds that a bridge can lag', async () => {
         const { app, bridge, clock } = await aRunningEffect('lava', 3)
 
         await app.dispatch(stopEffect())
@@ -143,7 +143,7 @@ describe('the scene that restores the room', () => {
         expect(Object.keys(bridge.scenes())).toHaveLength(1)
     })
 
-    test('is removed after Stop, with that of the effect before', async () => {
+    it('is removed after Stop, with that of the effect before', async () => {
         const { app, bridge, clock } = await aRunningEffect('lava', 3)
         await app.dispatch(startEffect('music'))
 
@@ -153,7 +153,7 @@ describe('the scene that restores the room', () => {
         expect(bridge.scenes()).toEqual({})
     })
 
-    test('stays for as long as an effect runs that began right after another', async () => {
+    it('stays for as long as an effect runs that began right after another', async () => {
         const { app, bridge, clock } = await aRunningEffect('music', 3)
         await app.dispatch(startEffect('lava'))
         const stored = Object.keys(bridge.scenes()).at(-1)
@@ -163,7 +163,7 @@ describe('the scene that restores the room', () => {
         expect(Object.keys(bridge.scenes())).toContain(stored)
     })
 
-    test('is removed when the owner comes back to the app', async () => {
+    it('is removed when the owner comes back to the app', async () => {
         const { phone, bridge, clock } = await aRunningEffect('lava', 3)
         phone.lifecycle.setForeground(false)
         await clock.delay(MINUTE)
@@ -174,7 +174,7 @@ describe('the scene that restores the room', () => {
         expect(bridge.scenes()).toEqual({})
     })
 
-    test('is removed at the next launch if the app was killed', async () => {
+    it('is removed at the next launch if the app was killed', async () => {
         const { bridge, clock, killApp, launch } = await aRunningEffect(
             'lava',
             3,
@@ -187,7 +187,7 @@ describe('the scene that restores the room', () => {
         expect(bridge.scenes()).toEqual({})
     })
 
-    test('is not needed if another app has deleted it', async () => {
+    it('is not needed if another app has deleted it', async () => {
         const { app, bridge, clock, before } = await aRunningEffect('lava', 10)
         for (const id of Object.keys(bridge.scenes()))
             bridge.call('DELETE', `/scenes/${id}`)

@@ -22,13 +22,13 @@ const playedLights = (bridge: FakeBridge) =>
     uniq(framesOf(bridge).map(({ lightId }) => lightId))
 
 function chooseGroup(app: RunningApp, name: string) {
-    const group = selectGroups(app.state()).find((it) => it.name === name)
+    const group = selectGroups(app.state()).find((each) => each.name === name)
     app.dispatch(
         effectTuned({ effect: 'lava', change: { groupId: group?.id } }),
     )
 }
 
-test('a new effect plays in the most colourful room, without its plug', async () => {
+it('a new effect plays in the most colourful room, without its plug', async () => {
     const { app, bridge, clock } = await aHomeWithEffects()
 
     await app.dispatch(startEffect('lava'))
@@ -37,7 +37,7 @@ test('a new effect plays in the most colourful room, without its plug', async ()
     expect(playedLights(bridge)).toEqual(['1', '2', '3'])
 })
 
-test('an unreachable light of the chosen group is left out', async () => {
+it('an unreachable light of the chosen group is left out', async () => {
     const { app, bridge, clock } = await aHomeWithEffects()
     chooseGroup(app, 'Hallway')
 
@@ -47,7 +47,7 @@ test('an unreachable light of the chosen group is left out', async () => {
     expect(playedLights(bridge)).toEqual(['10'])
 })
 
-test('a home with no groups plays on all its lights', async () => {
+it('a home with no groups plays on all its lights', async () => {
     const { app, bridge, clock } = await aRoomWithEffects(3)
     bridge.call('DELETE', '/groups/1')
 
@@ -57,7 +57,7 @@ test('a home with no groups plays on all its lights', async () => {
     expect(playedLights(bridge)).toEqual(['1', '2', '3'])
 })
 
-test('a group with no usable light is refused', async () => {
+it('a group with no usable light is refused', async () => {
     const { app, bridge } = await aHomeWithEffects()
     chooseGroup(app, 'Hallway')
     bridge.setLight('10', { reachable: false })
@@ -65,7 +65,7 @@ test('a group with no usable light is refused', async () => {
     await expect(app.dispatch(startEffect('lava'))).rejects.toThrow('noLights')
 })
 
-test('a command to a light of another room does not end the effect', async () => {
+it('a command to a light of another room does not end the effect', async () => {
     const { app } = await aHomeWithEffects()
     await app.dispatch(startEffect('lava'))
 
@@ -74,7 +74,7 @@ test('a command to a light of another room does not end the effect', async () =>
     expect(running(app)).toBe('lava')
 })
 
-test('the screen stays awake only while an effect runs', async () => {
+it('the screen stays awake only while an effect runs', async () => {
     const { app, phone } = await aRoomWithEffects(3)
     const held = [phone.keepAwake.isHeld()]
 
@@ -90,7 +90,7 @@ test('the screen stays awake only while an effect runs', async () => {
     expect(held).toEqual([false, true, true, false])
 })
 
-test('a stop also ends a start that is under way', async () => {
+it('a stop also ends a start that is under way', async () => {
     const { app } = await aRoomWithEffects(3)
 
     await Promise.all([
@@ -114,13 +114,13 @@ describe.each([
         return harness
     }
 
-    test.each(ROOM_SIZES)('changes none of %i lights', async (lightCount) => {
+    it.each(ROOM_SIZES)('changes none of %i lights', async (lightCount) => {
         const { bridge } = await anAbandonedStart(lightCount)
 
         expect(sentCommands(bridge)).toEqual([])
     })
 
-    test('leaves no scene once the owner is back', async () => {
+    it('leaves no scene once the owner is back', async () => {
         const { phone, bridge, clock } = await anAbandonedStart(3)
 
         phone.lifecycle.setForeground(true)
@@ -130,7 +130,7 @@ describe.each([
     })
 })
 
-test('a start whose reply was lost leaves no scene', async () => {
+it('a start whose reply was lost leaves no scene', async () => {
     const { app, bridge, clock } = await aRoomWithEffects(3)
     bridge.failNext('lostReply', ({ method }) => method === 'POST')
 
@@ -141,7 +141,7 @@ test('a start whose reply was lost leaves no scene', async () => {
 })
 
 describe('the microphone', () => {
-    test('can be asked for with a prompt that hides the app', async () => {
+    it('can be asked for with a prompt that hides the app', async () => {
         const { app, phone, clock } = await aRoomWithEffects(3)
         phone.microphone.requestAccess = async () => {
             phone.lifecycle.setForeground(false)
@@ -158,7 +158,7 @@ describe('the microphone', () => {
         expect(running(app)).toBe('music')
     })
 
-    test('is reported if it cannot be started', async () => {
+    it('is reported if it cannot be started', async () => {
         const { app, phone, clock } = await aRoomWithEffects(3)
         phone.microphone.fail()
 
@@ -170,7 +170,7 @@ describe('the microphone', () => {
         )
     })
 
-    test('does not end Lava by failing late', async () => {
+    it('does not end Lava by failing late', async () => {
         const { app, phone, clock } = await aRoomWithEffects(3)
         phone.microphone.listen = () =>
             clock
@@ -184,7 +184,7 @@ describe('the microphone', () => {
         expect(running(app)).toBe('lava')
     })
 
-    test('is released when Lava takes over', async () => {
+    it('is released when Lava takes over', async () => {
         const { app, phone } = await aRunningEffect('music', 3)
 
         await app.dispatch(startEffect('lava'))
@@ -192,7 +192,7 @@ describe('the microphone', () => {
         expect(phone.microphone.isListening()).toBe(false)
     })
 
-    test('has its leftover recording deleted at launch', async () => {
+    it('has its leftover recording deleted at launch', async () => {
         const { phone } = await aRoomWithEffects(3)
 
         expect(phone.microphone.cleanUps()).toBe(1)

@@ -68,9 +68,8 @@ it('claims nothing about a bridge that is too old to tell', async () => {
 })
 
 describe('installing', () => {
-    it.each(['slowReply', 'lostReply'] as const)(
-        'takes the restart for no fault (%s)',
-        async (fault) => {
+    describe.each(['slowReply', 'lostReply'] as const)('with a %s', (fault) => {
+        async function afterInstalling() {
             const { app, bridge, clock } = await aReadyUpdate()
             const faults = recordValues(app, showsFault)
             const restarting = recordValues(app, selectIsBridgeRestarting)
@@ -78,16 +77,31 @@ describe('installing', () => {
 
             await app.dispatch(installUpdates())
             await clock.delay(MINUTE)
+            return { app, bridge, faults, restarting }
+        }
 
-            expect(faults).toEqual([false])
+        it('shows a restart, and no fault', async () => {
+            const { faults, restarting } = await afterInstalling()
+
             expect(restarting).toEqual([false, true, false])
+            expect(faults).toEqual([false])
+        })
+
+        it('ends with the new version', async () => {
+            const { app } = await afterInstalling()
+
             expect(selectFirmware(app.state())?.bridge).toEqual({
                 state: 'upToDate',
                 version: NEW_VERSION,
             })
+        })
+
+        it('opens the event stream again', async () => {
+            const { bridge } = await afterInstalling()
+
             expect(bridge.streams.openCount()).toBe(1)
-        },
-    )
+        })
+    })
 
     it('reads Offline if the bridge never returns', async () => {
         const { app, bridge, clock } = await aReadyUpdate()

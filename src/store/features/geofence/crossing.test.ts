@@ -8,6 +8,7 @@ import { sentCommands } from '../../../test/commands'
 import { aPairedHarness } from '../../../test/harness'
 import { phoneSettingsRead } from '../../core/preferences/phoneSlice'
 import { actOnCrossing } from './crossing'
+import { BEDSIDE } from '../../../test/schedules'
 
 it('does nothing where no profile matches', async () => {
     const harness = await aPairedHarness()
@@ -57,7 +58,10 @@ it('can apply a preset on leaving', async () => {
 
     await app.dispatch(actOnCrossing('leave'))
 
-    expect(bridge.lights()[8]?.state).toMatchObject({ on: true, bri: 200 })
+    expect(bridge.lights()[BEDSIDE]?.state).toMatchObject({
+        on: true,
+        bri: 200,
+    })
 })
 
 it('does not repeat what the bridge refused', async () => {
@@ -112,7 +116,7 @@ describe('a simulated crossing', () => {
 
         await app.dispatch(actOnCrossing('leave'))
 
-        expect(bridge.lights()[8]?.state.on).toBe(false)
+        expect(bridge.lights()[BEDSIDE]?.state.on).toBe(false)
     })
 
     it('leaves the stored presence alone', async () => {

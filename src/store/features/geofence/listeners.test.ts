@@ -2,8 +2,11 @@ import { HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import { aHarnessWithPhone, outcomesIn } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
 import { isCommand } from '../../../test/harness'
+import { FLOOR_LAMP } from '../../../test/schedules'
 
 const IOS_BUDGET_MS = 10 * SECOND
+/** With replies this slow, the task sends its command but ends before the answer. */
+const TOO_SLOW_MS = 4200
 
 describe('Stale route on leaving', () => {
     // A suspended app hears of no change of network.
@@ -66,7 +69,7 @@ it('keeps trying while the phone is between networks', async () => {
     phone.network.join('other')
     await task
 
-    expect(bridge.lights()[1]?.state.on).toBe(false)
+    expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
 })
 
 it('ends in the time that iOS gives when the bridge is silent', async () => {
@@ -83,11 +86,11 @@ it('ends in the time that iOS gives when the bridge is silent', async () => {
 
 it('logs an action whose reply comes too late as not confirmed', async () => {
     const { wakeWith, bridge, launch } = await aHarnessWithPhone('inside')
-    bridge.switches.latencyMs = 4200
+    bridge.switches.latencyMs = TOO_SLOW_MS
 
     await wakeWith('outside')
 
-    expect(bridge.lights()[1]?.state.on).toBe(false)
+    expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
     expect(outcomesIn(await launch())).toEqual([
         { kind: 'unconfirmed', profile: 'Any time' },
     ])
@@ -120,7 +123,7 @@ it('switches the lights although the storage is full', async () => {
 
     await wakeWith('outside')
 
-    expect(bridge.lights()[1]?.state.on).toBe(false)
+    expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
 })
 
 describe('a missed action', () => {
@@ -148,7 +151,7 @@ describe('a missed action', () => {
         await harness.clock.delay(HOUR)
         await harness.wakeWith('outside')
 
-        expect(harness.bridge.lights()[1]?.state.on).toBe(true)
+        expect(harness.bridge.lights()[FLOOR_LAMP]?.state.on).toBe(true)
     })
 
     it('is logged and not applied, if the data loaded after the deadline', async () => {

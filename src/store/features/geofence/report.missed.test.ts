@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '../../../domain/time/time'
 import { aHarnessWithPhone, outcomesIn } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
+import { FLOOR_LAMP } from '../../../test/schedules'
 
 it.each([
     ['inside', 'outside'],
@@ -57,7 +58,7 @@ it('acts on a crossing while the app is open', async () => {
 
     await phone.location.report('outside')
 
-    expect(bridge.lights()[1]?.state.on).toBe(false)
+    expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
 })
 
 it('acts on a later crossing although opening the app brought no report', async () => {
@@ -69,7 +70,7 @@ it('acts on a later crossing although opening the app brought no report', async 
 
     await harness.wakeWith('outside')
 
-    expect(harness.bridge.lights()[1]?.state.on).toBe(false)
+    expect(harness.bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
 })
 
 describe('a phone that came home with a flat battery', () => {
@@ -92,6 +93,6 @@ describe('a phone that came home with a flat battery', () => {
 
         await wakeWith('outside')
 
-        expect(bridge.lights()[1]?.state.on).toBe(false)
+        expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
     })
 })

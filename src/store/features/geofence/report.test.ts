@@ -6,13 +6,17 @@ import {
 } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
 import { MAX_ACTIVITY } from './presenceSlice'
+import { BEDSIDE, FLOOR_LAMP } from '../../../test/schedules'
 
 it('applies the preset on arriving', async () => {
     const { wakeWith, bridge } = await aHarnessWithPhone('outside')
 
     await wakeWith('inside')
 
-    expect(bridge.lights()[8]?.state).toMatchObject({ on: true, bri: 200 })
+    expect(bridge.lights()[BEDSIDE]?.state).toMatchObject({
+        on: true,
+        bri: 200,
+    })
 })
 
 it('switches the lights off on leaving', async () => {
@@ -20,7 +24,7 @@ it('switches the lights off on leaving', async () => {
 
     await wakeWith('outside')
 
-    expect(bridge.lights()[1]?.state.on).toBe(false)
+    expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
 })
 
 it('has stored the event and its outcome when the task ends', async () => {
@@ -85,7 +89,7 @@ describe('the 2-minute rule', () => {
 
         await wakeWith('outside')
 
-        expect(bridge.lights()[8]?.state.on).toBe(true)
+        expect(bridge.lights()[BEDSIDE]?.state.on).toBe(true)
         expect(outcomesIn(await launch())[0]).toEqual({ kind: 'tooSoon' })
     })
 
@@ -96,7 +100,7 @@ describe('the 2-minute rule', () => {
 
         await wakeWith('outside')
 
-        expect(bridge.lights()[8]?.state.on).toBe(false)
+        expect(bridge.lights()[BEDSIDE]?.state.on).toBe(false)
     })
 
     it('notes the side of an ignored crossing, so that no later start acts on it', async () => {
@@ -107,7 +111,7 @@ describe('the 2-minute rule', () => {
 
         await wakeWith('outside')
 
-        expect(bridge.lights()[8]?.state.on).toBe(true)
+        expect(bridge.lights()[BEDSIDE]?.state.on).toBe(true)
     })
 
     it('does not count from an ignored crossing', async () => {
@@ -115,12 +119,12 @@ describe('the 2-minute rule', () => {
         await wakeWith('outside')
         await clock.delay(90 * SECOND)
         await wakeWith('inside')
-        bridge.setLight('1', { on: true })
+        bridge.setLight(FLOOR_LAMP, { on: true })
         await clock.delay(100 * SECOND)
 
         await wakeWith('outside')
 
-        expect(bridge.lights()[1]?.state.on).toBe(false)
+        expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
     })
 
     it('does not count from a report of the same side', async () => {
@@ -129,7 +133,7 @@ describe('the 2-minute rule', () => {
 
         await wakeWith('outside')
 
-        expect(bridge.lights()[1]?.state.on).toBe(false)
+        expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
     })
 })
 
@@ -163,7 +167,10 @@ describe('an exit on home Wi-Fi', () => {
 
         await wakeWith('inside')
 
-        expect(bridge.lights()[8]?.state).toMatchObject({ on: true, bri: 200 })
+        expect(bridge.lights()[BEDSIDE]?.state).toMatchObject({
+            on: true,
+            bri: 200,
+        })
     })
 
     it('is logged once, however often it is reported', async () => {
@@ -182,7 +189,7 @@ describe('an exit on home Wi-Fi', () => {
 
         await wakeWith('inside')
 
-        expect(bridge.lights()[8]?.state.on).toBe(true)
+        expect(bridge.lights()[BEDSIDE]?.state.on).toBe(true)
     })
 
     it('does not hold back the next real departure', async () => {
@@ -192,7 +199,7 @@ describe('an exit on home Wi-Fi', () => {
 
         await wakeWith('outside')
 
-        expect(bridge.lights()[1]?.state.on).toBe(false)
+        expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
     })
 
     it('is not applied hours later, when the app starts away from home', async () => {
@@ -213,7 +220,7 @@ it('takes an exit on someone else’s Wi-Fi as a departure', async () => {
 
     await wakeWith('outside')
 
-    expect(bridge.lights()[1]?.state.on).toBe(false)
+    expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
 })
 
 it('keeps only the newest 50 events', async () => {

@@ -5,6 +5,7 @@ import {
     selectOfficialAutomations,
     switchOfficialAutomation,
 } from './automations'
+import { EVENT_MS } from '../../../test/v2'
 
 it('lists the official automations, and not what a switch does', async () => {
     const { app } = await aPairedHarness()
@@ -42,7 +43,7 @@ it('shows one that the official app has switched off', async () => {
     const { app, bridge, clock } = await aPairedHarness()
 
     bridge.putV2('behavior_instance', 'wakeUp', { enabled: false })
-    await clock.delay(10)
+    await clock.delay(EVENT_MS)
 
     expect(selectOfficialAutomations(app.state())[0]).toMatchObject({
         time: '06:45',

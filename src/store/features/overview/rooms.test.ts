@@ -1,11 +1,11 @@
 import { largeHome } from '../../../../dev/fake-bridge/homes'
 import type { RunningApp } from '../../../../dev/harness/runningApp'
-import { MINUTE } from '../../../domain/time/time'
 import { exportText, importText } from '../../../test/backup'
-import { aPairedHarness } from '../../../test/harness'
+import { aPairedHarness, leaveAppFor } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
 import { roomFolded } from '../../core/preferences/preferencesSlice'
 import { moveRoom, selectCollapsedRoomIds, selectRooms } from './rooms'
+import { LONG_ABSENCE_MS } from '../../../test/study'
 
 const roomNames = (app: RunningApp) =>
     selectRooms(app.state()).map(({ name }) => name)
@@ -40,7 +40,7 @@ describe('the order of the rooms', () => {
     it('keeps no deleted room in the backup', async () => {
         const harness = await withBedroomFirst()
         harness.bridge.call('DELETE', '/groups/3')
-        await harness.clock.delay(11 * MINUTE)
+        await leaveAppFor(harness, LONG_ABSENCE_MS)
 
         expect(await exportText(harness)).not.toContain('Bedroom')
     })

@@ -12,6 +12,8 @@ import { findMyBridge } from './findMyBridge'
 import { searchForBridges } from './pairing'
 import { requireBridge } from '../../core/connection/selectors'
 
+const SILENT_HOST_COUNT = 253
+
 const hostAt = (last: number) => `192.0.2.${String(last)}`
 
 /** A /24 that is silent but for our bridge, which is tried first. */
@@ -67,7 +69,7 @@ describe('the search', () => {
 
         await search({ onProgress })
 
-        expect(probed).toHaveLength(253)
+        expect(probed).toHaveLength(SILENT_HOST_COUNT)
         expect(onProgress).toHaveBeenLastCalledWith(1)
     })
 

@@ -1,13 +1,11 @@
+import { range } from 'es-toolkit'
 import fc from 'fast-check'
 import { aFakeLight } from '../../../../dev/fake-bridge/homes'
 import type { LightKind } from '../../../../dev/fake-bridge/homes/aFakeLight'
-import { LOOKS, lookStates, type Look } from '../../../domain/presets/looks'
+import { LOOKS, type Look } from '../../../domain/presets/looks'
 import { SECOND } from '../../../domain/time/time'
-import { aPreset } from '../../../test/builders'
 import { pathsSentBy } from '../../../test/commands'
 import { aRoomOf } from '../../../test/lights'
-import { isMarked } from '../../../test/presets'
-import { selectLights } from '../../core/home/selectors'
 import { applyLook } from './apply'
 
 type Light = [kind: LightKind, on: boolean]
@@ -70,11 +68,44 @@ it('sends one colour to the group, and the other light by light', async () => {
     expect(rest).toHaveLength(6)
 })
 
+it('leaves no colour of a look that another follows at once', async () => {
+    const { apply, clock, lightStates } = await aRoomForLooks(
+        several(12, ['color', false]),
+    )
+    const [SRGB_RED_X, SRGB_BLUE_X] = [0.64, 0.15]
+
+    await Promise.all([
+        apply({ ...white, colors: ['#00ff00', '#ffff00', '#00ffff'] }),
+        apply({ ...white, colors: ['#ff0000', '#0000ff'] }),
+    ])
+    await clock.delay(8 * SECOND)
+
+    expect(lightStates().map(({ xy }) => xy?.[0])).toEqual(
+        range(6).flatMap((): unknown[] => [
+            expect.closeTo(SRGB_RED_X, 1),
+            expect.closeTo(SRGB_BLUE_X, 1),
+        ]),
+    )
+})
+
 it('says so when a group has only plugs', async () => {
     const { apply } = await aRoomForLooks(several(4, ['plug', false]))
 
     await expect(apply(white)).rejects.toThrow('noLights')
 })
+
+/** The warmest white of the fake bridge's white lights. */
+const WARMEST_CT = 454
+
+function expectedOf([kind, wasOn]: Light, { bri, ct, colors }: Look) {
+    const lit = { on: true, bri }
+    if (kind === 'plug') return { on: wasOn }
+    if (kind === 'dimmable') return lit
+    if (kind === 'white') return { ...lit, ct: Math.min(ct, WARMEST_CT) }
+    return kind === 'color' && colors.length === 0
+        ? { ...lit, ct }
+        : { ...lit, colormode: 'xy' }
+}
 
 it('ends on the last of several quick looks in any room, with its plugs untouched', async () => {
     const kinds = fc.constantFrom<LightKind>(
@@ -96,23 +127,25 @@ it('ends on the last of several quick looks in any room, with its plugs untouche
             rooms,
             fc.array(looks, { maxLength: 2 }),
             looks,
-            async (lights, earlier, last) => {
-                const { app, bridge, clock, apply, killApp } =
-                    await aRoomForLooks([...lights, ['color', false]])
+            async (others, earlier, last) => {
+                const lights: Light[] = [...others, ['color', false]]
+                const { bridge, clock, apply, killApp, lightStates } =
+                    await aRoomForLooks(lights)
 
                 await Promise.all([...earlier, last].map(apply))
                 await clock.delay(8 * SECOND)
                 killApp()
 
-                const states = lookStates(
-                    last,
-                    Object.values(selectLights(app.state())),
+                expect(lightStates()).toMatchObject(
+                    lights.map((light) => expectedOf(light, last)),
                 )
-                expect(isMarked(app, aPreset({ states }))).toBe(true)
                 expect(
                     bridge
                         .lightChanges()
-                        .filter(({ lightId }) => !(lightId in states)),
+                        .filter(
+                            ({ lightId }) =>
+                                lights[Number(lightId) - 1]?.[0] === 'plug',
+                        ),
                 ).toEqual([])
             },
         ),

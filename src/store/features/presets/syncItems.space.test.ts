@@ -2,7 +2,12 @@ import { largeHome } from '../../../../dev/fake-bridge/homes'
 import { SECOND } from '../../../domain/time/time'
 import { aPreset, aProfile } from '../../../test/builders'
 import { pathsSentBy } from '../../../test/commands'
-import { firstIds, statesOf, storePresets } from '../../../test/presets'
+import {
+    firstIds,
+    statesOf,
+    storePresets,
+    SPACE_FOR_ONE_PRESET,
+} from '../../../test/presets'
 import { aPairedHarness } from '../../../test/harness'
 import {
     profileSaved,
@@ -20,8 +25,7 @@ it.each([
     ['the widget', widgetSlotsSaved([{ kind: 'preset', presetId: 'newer' }])],
     ['a profile', profileSaved(aProfile({ arrivePresetId: 'newer' }))],
 ])('gives the only free scene to the preset that %s uses', async (_, use) => {
-    // The demo home has five scenes, and twenty stay free.
-    const harness = await aPairedHarness({ limits: { scenes: 26 } })
+    const harness = await aPairedHarness({ limits: SPACE_FOR_ONE_PRESET })
     await storePresets(harness.app, presetOf('older', 5), presetOf('newer', 5))
 
     harness.app.dispatch(use)
@@ -47,7 +51,7 @@ it('applies a preset of 150 lights in one request', async () => {
 
 it('gives a scene to a preset that had to go light by light', async () => {
     const { app, bridge, clock } = await aPairedHarness({
-        limits: { scenes: 26 },
+        limits: SPACE_FOR_ONE_PRESET,
     })
     await storePresets(app, presetOf('older', 5), presetOf('newer', 5))
 

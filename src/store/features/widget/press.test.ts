@@ -5,6 +5,7 @@ import { HOUR, SECOND } from '../../../domain/time/time'
 import { aWidgetHarness } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
 import { loadSavedData } from '../../core/persistence/savedData'
+import { BEDSIDE, FLOOR_LAMP } from '../../../test/schedules'
 
 async function aColdStart() {
     const harness = await aWidgetHarness()
@@ -40,7 +41,7 @@ it('works away from home', async () => {
 
     await phone.widget.tap(keys.allOff)
 
-    expect(bridge.lights()[1]?.state.on).toBe(false)
+    expect(bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
 })
 
 it('gives no credential to a stranger at the bridge’s address', async () => {
@@ -136,7 +137,7 @@ it('carries out a quick action that comes before the data has loaded', async () 
     phone.quickActions.tap(keys.preset)
     await clock.delay(3 * SECOND)
 
-    expect(bridge.light('8')).toMatchObject({ on: true, bri: 200 })
+    expect(bridge.light(BEDSIDE)).toMatchObject({ on: true, bri: 200 })
 })
 
 it('does not wait for a slow read of the data once a retry has brought it', async () => {
@@ -150,5 +151,5 @@ it('does not wait for a slow read of the data once a retry has brought it', asyn
     await app.dispatch(loadSavedData())
     await tap
 
-    expect(bridge.lights()[8]?.state.on).toBe(true)
+    expect(bridge.lights()[BEDSIDE]?.state.on).toBe(true)
 })
