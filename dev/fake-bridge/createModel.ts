@@ -114,6 +114,7 @@ export function createModel(
         serialNumber: 0,
         location: {},
         radioFreeAt: { light: now, group: now },
+        unsentScenes: [],
         lightChanges: [],
         deliveries: [],
         search: { lastscan: 'none', foundIds: [], waiting: [] },

@@ -64,6 +64,7 @@ import {
 import {
     readSceneChanges,
     readScenes,
+    sceneSizeOf,
     writeSceneChanges,
     writeSceneName,
 } from './v1/scenes'
@@ -166,7 +167,7 @@ export function createBridgeApi(
             : requestOf(command, context.lightIds())
     })
     const call = (request: BridgeRequest): Promise<unknown> =>
-        enqueue({ kind: 'call', request })
+        enqueue({ kind: 'call', request, sceneSize: sceneSizeOf(request) })
     const v2 = createV2Client({ call, stream: connection.stream, clock })
     const v1 = createV1Client({
         call,

@@ -1,6 +1,7 @@
 import { omit, sumBy } from 'es-toolkit'
 import type { StateChange, WireScene } from '../wire'
 import { bridgeTime, hasApi, type Model } from '../simulation/model'
+import { transmitScene } from '../simulation/radio'
 import { deleteResource } from '../simulation/resources'
 import { parseStamp, stamp } from '../simulation/wallClock'
 import {
@@ -100,6 +101,7 @@ function create(call: Call): Entry[] {
         ...members,
         lightstates: lightstatesFor(model, members.lights, fields.lightstates),
     })
+    transmitScene(model, members.lights.length)
     return created(id)
 }
 

@@ -27,6 +27,8 @@ export interface Quirks {
     diyHueSchedules?: boolean
     /** Reading a scene drops a `transitiontime` of 4 or 0, or adds a missing 4. */
     sceneTransitions?: 'dropsDefault' | 'addsDefault'
+    /** The radio sends a new scene to all its lights before any later light command. */
+    queuesWholeScenes?: boolean
     /** An `owner` reads as an opaque id, not as the credential. */
     opaqueOwners?: boolean
     /** In API v2, a light has `effects` but no `effects_v2`. */
@@ -100,6 +102,8 @@ export interface Model {
     serialNumber: number
     location: { lat?: string; long?: string }
     radioFreeAt: { light: number; group: number }
+    /** In order of `at`, which is when a scene's next message is due. */
+    unsentScenes: { at: number; lightCount: number }[]
     lightChanges: LoggedLightChange[]
     deliveries: LoggedLightChange[]
     search: {

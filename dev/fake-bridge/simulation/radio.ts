@@ -18,6 +18,8 @@ import { updateAttributes } from './ruleEngine'
 
 /** How long one command keeps the radio busy. */
 const SLOT_MS = { light: 100, group: 1000 }
+/** The radio sends about 25 messages a second, and a scene takes one for each light. */
+const MESSAGE_MS = 40
 const LONGEST_BACKLOG_MS = 10_000
 const POLL_AFTER_MS = 3000
 
@@ -105,7 +107,28 @@ function deliver(
     }
 }
 
+// No light shows these messages, so they are worked out only when a command could wait for them.
+function queueSceneMessages({
+    now,
+    quirks,
+    radioFreeAt,
+    unsentScenes,
+}: Model): void {
+    while (unsentScenes[0] && unsentScenes[0].at <= now) {
+        const { at, lightCount } = unsentScenes[0]
+        const count = quirks.queuesWholeScenes ? lightCount : 1
+        radioFreeAt.light = Math.max(at, radioFreeAt.light) + count * MESSAGE_MS
+        unsentScenes.shift()
+        if (lightCount > count)
+            unsentScenes.push({
+                at: radioFreeAt.light,
+                lightCount: lightCount - count,
+            })
+    }
+}
+
 export function isOverloaded(model: Model, kind: CommandKind): boolean {
+    queueSceneMessages(model)
     return model.radioFreeAt[kind] - model.now > LONGEST_BACKLOG_MS
 }
 
@@ -117,6 +140,7 @@ export function transmit(
     source: RequestSource,
 ): void {
     updateCache(model, predict(model, commands))
+    queueSceneMessages(model)
     const { events, radioFreeAt } = model
     const slot = Math.max(model.now, radioFreeAt[kind])
     radioFreeAt[kind] = slot + SLOT_MS[kind]
@@ -130,8 +154,18 @@ export function transmit(
     })
 }
 
+/**
+ * Sends a new scene to its lights in turn. Each message joins the queue of light commands
+ * once the one before it has gone out.
+ */
+export function transmitScene(model: Model, lightCount: number): void {
+    queueSceneMessages(model)
+    model.unsentScenes.unshift({ at: model.now, lightCount })
+}
+
 export function restartRadio(model: Model): void {
     model.events.cancel('radio')
+    model.unsentScenes = []
     model.radioFreeAt = { light: model.now, group: model.now }
     pollLights(model)
 }

@@ -4,20 +4,24 @@ import {
     overrides,
     withoutDoubleFade,
 } from '../../domain/lights/lightChange'
-import type { AnyCommand, Command, GAP_MS } from '../commands/command'
+import { GAP_MS, type AnyCommand, type Command } from '../commands/command'
 import type { BridgeRequest } from '../http/exchange'
 
 const MAX_IN_FLIGHT = 3
+/** The radio takes 40 ms to send a new scene to one light. The rest leaves it time for taps. */
+const NEW_SCENE_MS_PER_LIGHT = 50
 
-/** A request that needs no radio: a read, or a write to what the bridge stores. */
+/** A request that changes no light: a read, or a write to what the bridge stores. */
 export interface Call {
     kind: 'call'
     request: BridgeRequest
+    /** If it creates a scene, the number of lights to which the bridge then sends it. */
+    sceneSize?: number
 }
 
 export type Task = AnyCommand | Call
 
-export type RateLimit = keyof typeof GAP_MS
+export type RateLimit = keyof typeof GAP_MS | 'newScene'
 
 export interface Caller {
     resolve: (reply: unknown) => void
@@ -26,6 +30,7 @@ export interface Caller {
 
 export interface Job {
     task: Task
+    lightIds: string[]
     /** All who wait for this job, including the callers of the jobs that it replaced. */
     callers: Caller[]
     attempts: number
@@ -37,26 +42,41 @@ const PRIORITY_ORDER = ['tap', 'bulk', 'call', 'frame']
 const BROADCASTS = ['group', 'scene', 'smartScene']
 
 export function rateLimitsOf(task: Task): RateLimit[] {
-    if (task.kind === 'call')
-        return task.request.method === 'GET' ? [] : ['write']
+    if (task.kind === 'call') {
+        if (task.request.method === 'GET') return []
+        return task.sceneSize ? ['write', 'newScene'] : ['write']
+    }
     const kind = task.kind === 'patch' ? task.patch.type : task.kind
     return BROADCASTS.includes(kind) ? ['write', 'broadcast'] : ['write']
 }
 
+/** For how long after this task the limit holds other tasks back. */
+export function gapMsAfter(task: Task, limit: RateLimit): number {
+    if (limit !== 'newScene') return GAP_MS[limit]
+    const sceneSize = task.kind === 'call' ? task.sceneSize : undefined
+    return (sceneSize ?? 0) * NEW_SCENE_MS_PER_LIGHT
+}
+
 /** Adds a job to the waiting ones. It merges with, or replaces, those that it makes obsolete. */
 export function addJob(waiting: Job[], job: Job): Job[] {
-    const latest = waiting.findLast(({ task }) => shareLights(task, job.task))
+    const latest = waiting.findLast(({ task }) =>
+        job.lightIds.some((id) => reaches(task, id)),
+    )
     const merged = latest && merge(latest.task, job.task)
     if (latest && merged) {
         // The merged job keeps its position in the queue, so that a drag starves no light.
         latest.task = merged
+        latest.lightIds = job.lightIds
         latest.attempts = job.attempts
         latest.callers.push(...job.callers)
         return waiting
     }
 
-    const [replaced, kept] = partition(waiting, ({ task }) =>
-        replaces(job.task, task),
+    const [replaced, kept] = partition(
+        waiting,
+        ({ task, lightIds }) =>
+            lightIds.every((id) => reaches(job.task, id)) &&
+            replaces(job.task, task),
     )
     job.callers.unshift(...replaced.flatMap(({ callers }) => callers))
     return [...kept, job]
@@ -68,22 +88,23 @@ export function nextJob(
     inFlight: Job[],
     activeLimits: Set<RateLimit>,
 ): Job | undefined {
-    if (inFlight.length >= MAX_IN_FLIGHT) return undefined
+    const isLimited = ({ task }: Job): boolean =>
+        rateLimitsOf(task).some((limit) => activeLimits.has(limit))
+    if (inFlight.length >= MAX_IN_FLIGHT || waiting.every(isLimited))
+        return undefined
 
     // One slot stays free, so that a tap never waits for slow reads.
     const hasSlotForCall =
         inFlight.filter(({ task }) => task.kind === 'call').length <
         MAX_IN_FLIGHT - 1
-    const claimedIds = new Set(
-        inFlight.flatMap(({ task }) => idsChangedBy(task)),
-    )
+    const claimedIds = new Set(inFlight.flatMap(idsChangedBy))
     const ready: Job[] = []
     for (const job of waiting) {
-        const ids = idsChangedBy(job.task)
+        const ids = idsChangedBy(job)
         const isBlocked =
             job.isBackingOff ||
             (job.task.kind === 'call' && !hasSlotForCall) ||
-            rateLimitsOf(job.task).some((limit) => activeLimits.has(limit)) ||
+            isLimited(job) ||
             ids.some((id) => claimedIds.has(id))
         if (!isBlocked) ready.push(job)
         for (const id of ids) claimedIds.add(id)
@@ -108,9 +129,9 @@ function merge(older: Task, newer: Task): Command | null {
     }
 }
 
+/** For a newer task that reaches all the lights of the older one. */
 function replaces(newer: Task, older: Task): boolean {
     if (newer.kind === 'call' || older.kind === 'call') return false
-    if (!lightsOf(older).every((id) => id in newer.expected)) return false
     if (older.priority === 'frame') return true
     if (newer.priority === 'frame') return false
     if (newer.kind === 'patch' || older.kind === 'patch')
@@ -135,16 +156,10 @@ function setSameField(a: AnyCommand, b: AnyCommand): boolean {
 }
 
 /** Its lights, and its resource in API v2. */
-function idsChangedBy(task: Task): string[] {
-    return task.kind === 'patch'
-        ? [task.patch.id, ...lightsOf(task)]
-        : lightsOf(task)
+function idsChangedBy({ task, lightIds }: Job): string[] {
+    return task.kind === 'patch' ? [task.patch.id, ...lightIds] : lightIds
 }
 
-function shareLights(a: Task, b: Task): boolean {
-    return b.kind !== 'call' && lightsOf(a).some((id) => id in b.expected)
-}
-
-function lightsOf(task: Task): string[] {
-    return task.kind === 'call' ? [] : Object.keys(task.expected)
+function reaches(task: Task, lightId: string): boolean {
+    return task.kind !== 'call' && lightId in task.expected
 }

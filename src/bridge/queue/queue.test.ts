@@ -40,6 +40,18 @@ describe('pace', () => {
         expect(sent[1]).toMatchObject({ at: 100, path: '/lights/3/state' })
     })
 
+    it('holds a new scene, but no tap, while the radio sends the one before to its lights', async () => {
+        const { send, sent, clock } = aQueue()
+        const request = { method: 'POST', path: '/scenes' } as const
+        const scene = { kind: 'call', request, sceneSize: 40 } as const
+        const scenes = send(scene, scene)
+        await clock.delay(500)
+
+        await Promise.all([scenes, send(toLight('1', { on: true }))])
+
+        expect(sent.map(({ at }) => at)).toEqual([0, 500, 2000])
+    })
+
     it('holds a fourth request until a reply comes', async () => {
         const { send, sent } = aQueue({ latencyMs: 2000 })
 

@@ -1,13 +1,14 @@
 import { pull } from 'es-toolkit'
 import { AppError, errorCodeOf } from '../../domain/common/appError'
 import type { Clock } from '../../services/clock'
-import { GAP_MS, type AnyCommand } from '../commands/command'
+import type { AnyCommand } from '../commands/command'
 import type { Connection, Send } from '../connection/connection'
 import { backOffMs, MAX_ATTEMPTS } from '../http/backOff'
 import type { BridgeRequest } from '../http/exchange'
 import { BadGatewayError } from '../v1/replies'
 import {
     addJob,
+    gapMsAfter,
     nextJob,
     rateLimitsOf,
     type Job,
@@ -57,7 +58,8 @@ export function createQueue(
         pull(waiting, [job])
         inFlight.push(job)
         job.attempts += 1
-        for (const limit of rateLimitsOf(job.task)) void waitOutLimit(limit)
+        for (const limit of rateLimitsOf(task))
+            void waitOutLimit(limit, gapMsAfter(task, limit))
 
         try {
             const reply = await send(
@@ -73,9 +75,9 @@ export function createQueue(
         void advance()
     }
 
-    async function waitOutLimit(limit: RateLimit): Promise<void> {
+    async function waitOutLimit(limit: RateLimit, ms: number): Promise<void> {
         activeLimits.add(limit)
-        await clock.delay(GAP_MS[limit])
+        await clock.delay(ms)
         activeLimits.delete(limit)
         void advance()
     }
@@ -106,6 +108,8 @@ export function createQueue(
         new Promise((resolve, reject) => {
             waiting = addJob(waiting, {
                 task,
+                lightIds:
+                    task.kind === 'call' ? [] : Object.keys(task.expected),
                 callers: [{ resolve, reject }],
                 attempts: 0,
                 isBackingOff: false,

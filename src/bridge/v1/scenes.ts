@@ -8,6 +8,7 @@ import {
 } from '../../domain/lights/light'
 import type { DesiredScene, Scene } from '../../domain/sync/resource'
 import { findTag } from '../../domain/sync/tag'
+import type { BridgeRequest } from '../http/exchange'
 import type { V1Client } from './client'
 import { readSceneChange, writeChange } from './lightState'
 import { isOwnedBy, nameFor } from './owner'
@@ -88,6 +89,17 @@ export async function createScene(
     const id = await client.create('/scenes', scene)
     await writeSceneChanges(client, id, changes)
     return id
+}
+
+/** How many lights a request lists for a new scene. Undefined if it creates no scene. */
+export function sceneSizeOf({
+    method,
+    path,
+    body,
+}: BridgeRequest): number | undefined {
+    return method === 'POST' && path === '/scenes'
+        ? textsOf(fieldsOf(body).lights).length
+        : undefined
 }
 
 export function writeSceneName(

@@ -1,4 +1,8 @@
-import { errorCodeOf, isTransient } from '../../domain/common/appError'
+import {
+    errorCodeOf,
+    ignoreAppErrors,
+    isTransient,
+} from '../../domain/common/appError'
 import type { SyncItem } from '../../domain/sync/syncItem'
 import { readBridgeResources } from '../core/bridgeResources/refresh'
 import { refreshHome } from '../core/home/refresh'
@@ -21,6 +25,9 @@ import {
 import { settleIdleItems } from './settle'
 import { syncItem } from './syncItem'
 import { recordsAdded, recordUpdated, writeRequested } from './syncRecordsSlice'
+
+/** The scenes of many presets take a minute. Other work, such as an import, waits only this long for them. */
+const OPTIONAL_WORK_MS = 2000
 
 /** One round of making the bridge hold what the features want. It is safe at any time. */
 export function syncBridge(): AppThunk {
@@ -125,7 +132,12 @@ function syncOptionalItems(): AppThunk {
         // Stored first: the bridge must never hold a scene that the phone could forget.
         await dispatch(saveEdit(recordsAdded(items.map(({ id }) => id))))
 
+        const yieldAt = services.clock.now() + OPTIONAL_WORK_MS
         for (const item of items) {
+            if (mutexes.sync.isContended() && services.clock.now() >= yieldAt) {
+                void dispatch(syncBridge()).catch(ignoreAppErrors)
+                return
+            }
             // A new alarm does not wait for hundreds of presets. The next round goes on from here.
             if (mutexes.sync.hasWaitingRun()) return
             await dispatch(tryItem(item, syncItem(item, services.clock.now())))

@@ -6,6 +6,8 @@ export interface AppMutex {
     coalesce: (work: () => Promise<void>) => Promise<void>
     /** Whether such a shared run is waiting. */
     hasWaitingRun: () => boolean
+    /** Whether any work is waiting. */
+    isContended: () => boolean
 }
 
 /**
@@ -50,9 +52,12 @@ export function createMutexes(): Mutexes {
 function createMutex(): AppMutex {
     const mutex = new Mutex()
     let waitingRun: Promise<void> | null = null
+    let waitingCount = 0
 
     async function run<T>(work: () => Promise<T>): Promise<T> {
+        waitingCount += 1
         await mutex.acquire()
+        waitingCount -= 1
         try {
             return await work()
         } finally {
@@ -68,5 +73,10 @@ function createMutex(): AppMutex {
         return waitingRun
     }
 
-    return { run, coalesce, hasWaitingRun: () => waitingRun !== null }
+    return {
+        run,
+        coalesce,
+        hasWaitingRun: () => waitingRun !== null,
+        isContended: () => waitingCount > 0,
+    }
 }

@@ -26,6 +26,8 @@ async function aHarnessWith(
     const harness = await aPairedHarness({ home: largeHome(40), ...options })
     const { app, bridge } = harness
     await storePresets(app, preset)
+    // The radio is busy with the new scene at first.
+    await harness.clock.delay(2 * SECOND)
     return {
         ...harness,
         apply: () =>

@@ -1,0 +1,20 @@
+import { SECOND, testBench } from '../testBench'
+
+function delayOfTapAfterScenes(sceneCount: number, queuesWholeScenes = false) {
+    const { bridge, create, pass } = testBench({
+        quirks: { queuesWholeScenes },
+    })
+    for (let count = 0; count < sceneCount; count += 1)
+        create('/scenes', { name: 'Scene', lights: ['1', '2', '3', '4'] })
+    bridge.call('PUT', '/lights/1/state', { on: true })
+    pass(SECOND)
+    return bridge.lightChanges().map(({ at }) => at % SECOND)[0]
+}
+
+it('makes a light command wait for one message of each new scene', () => {
+    expect(delayOfTapAfterScenes(3)).toBe(120)
+})
+
+it('makes it wait for all their lights on a bridge that queues whole scenes', () => {
+    expect(delayOfTapAfterScenes(3, true)).toBe(480)
+})
