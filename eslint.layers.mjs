@@ -35,6 +35,7 @@ const ORDER = {
         'schedules',
         'away',
         'presets',
+        'allOff',
     ],
     'src/store/core': [
         'lights',

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit'
 import type { UserData } from '../domain/userData/userData'
 import { accessoryKind } from './features/accessories/syncItems'
 import { awayKind } from './features/away/syncItems'
+import { allOffKind } from './features/allOff/syncItems'
 import { restoreSceneKind } from './features/effects/restoreScenes'
 import { presetKind } from './features/presets/syncItems'
 import { scheduleKind } from './features/schedules/syncItems'
@@ -16,11 +17,11 @@ const KINDS: Record<keyof UserData | 'effectSession', ItemKind | null> = {
     schedules: scheduleKind,
     accessorySetups: accessoryKind,
     away: awayKind,
+    exemptLightIds: allOffKind,
     presets: presetKind,
     pinnedTiles: null,
     hiddenTiles: null,
     roomOrder: null,
-    exemptLightIds: null,
     geoHome: null,
     geoProfiles: null,
     widgetSlots: null,

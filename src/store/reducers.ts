@@ -12,8 +12,8 @@ import { movesSlice } from './core/groups/movesSlice'
 import { isOutdatedSlice } from './core/home/isOutdatedSlice'
 import { knownGroupsSlice } from './core/home/knownGroupsSlice'
 import { knownLightsSlice } from './core/home/knownLightsSlice'
-import { lightsSlice } from './core/home/lightsSlice'
-import { pendingSlice } from './core/home/pendingSlice'
+import { lightsReducer } from './core/home/lightsSlice'
+import { pendingReducer } from './core/home/pendingSlice'
 import { streamSlice } from './core/home/streamSlice'
 import type { Documents } from './core/persistence/document'
 import { storageSlice } from './core/persistence/storageSlice'
@@ -62,7 +62,7 @@ const savedReducer = combineReducers({
 
 /** What the bridge said last, kept so that the app has something to draw at once. */
 const cacheReducer = combineReducers({
-    lights: lightsSlice.reducer,
+    lights: lightsReducer,
     bridgeResources: bridgeResourcesSlice.reducer,
     sceneStates: sceneStatesSlice.reducer,
     accessories: accessoriesSlice.reducer,
@@ -72,7 +72,7 @@ const unsavedReducers = {
     storage: storageSlice.reducer,
     status: statusSlice.reducer,
     isOutdated: isOutdatedSlice.reducer,
-    pending: pendingSlice.reducer,
+    pending: pendingReducer,
     stream: streamSlice.reducer,
     v2: v2Slice.reducer,
     firmware: firmwareSlice.reducer,

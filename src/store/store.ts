@@ -6,12 +6,14 @@ import {
 import { createBridgeApi } from '../bridge/api'
 import { createEmitter } from '../services/emitter'
 import type { Services } from '../services/services'
+import { createBatch } from './core/async/batch'
 import { createMutexes } from './core/async/mutex'
 import { appStarted, forwardPhoneEvents } from './core/async/phoneEvents'
 import { requireBridge, selectStatus } from './core/connection/selectors'
 import { statusChanged } from './core/connection/statusSlice'
 import { addGroupListeners } from './core/groups/listeners'
 import { addHomeListeners } from './core/home/listeners'
+import { commandsSettled } from './core/home/pendingSlice'
 import { selectLightIdMap } from './core/home/selectors'
 import { addLightEffectListeners } from './core/lights/listeners'
 import { createThrottle } from './core/lights/throttle'
@@ -68,6 +70,9 @@ export function startStore(services: Services): RunningStore {
         mutexes: createMutexes(),
         itemKinds: ITEM_KINDS,
         dragThrottle: createThrottle(services.clock),
+        reportSettled: createBatch((commands) =>
+            store.dispatch(commandsSettled(commands)),
+        ),
         meter: createEmitter(),
     }
     const reportBug = createBugReporter(services.crashReports)
@@ -95,7 +100,7 @@ export function startStore(services: Services): RunningStore {
     addLightEffectListeners(startListening)
     addFirmwareListeners(startListening)
     addGroupListeners(startListening)
-    addSyncListeners(startListening, ITEM_KINDS)
+    addSyncListeners(startListening, extra)
     addPresetListeners(startListening)
     addEffectListeners(startListening)
     addGeofenceListeners(startListening)

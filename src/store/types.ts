@@ -7,7 +7,9 @@ import type {
 } from '@reduxjs/toolkit'
 import type { BridgeApi } from '../bridge/api'
 import type { Services } from '../services/services'
+import type { AddToBatch } from './core/async/batch'
 import type { Mutexes } from './core/async/mutex'
+import type { SettledCommand } from './core/home/pendingSlice'
 import type { Throttle } from './core/lights/throttle'
 import type { Persistence } from './core/persistence/persistence'
 import type { Meter } from './features/effects/meter'
@@ -24,6 +26,8 @@ export interface ThunkExtra {
     mutexes: Mutexes
     itemKinds: ItemKind[]
     dragThrottle: Throttle
+    /** The commands that the queue has merged end together, hundreds of them in a drag. They share one action. */
+    reportSettled: AddToBatch<SettledCommand>
     meter: Meter
 }
 

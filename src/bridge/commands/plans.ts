@@ -1,12 +1,17 @@
-import { isEmptyObject, uniq } from 'es-toolkit'
-import { combinedAbilities } from '../../domain/lights/lightSet'
+import { isEmptyObject, sortBy, uniq } from 'es-toolkit'
 import {
     isLit,
     type Light,
     type LightChange,
     type LightChanges,
+    type Lights,
 } from '../../domain/lights/light'
-import { fitChange, fitEach } from '../../domain/lights/lightChange'
+import {
+    acceptsChange,
+    fitChange,
+    fitEach,
+} from '../../domain/lights/lightChange'
+import { combinedAbilities } from '../../domain/lights/lightSet'
 import { FEW_LIGHTS } from '../../domain/presets/preset'
 import type { Command, Priority } from './command'
 
@@ -30,6 +35,16 @@ export function planEach(
         expected: { [id]: change },
         priority: priority ?? (entries.length > FEW_LIGHTS ? 'bulk' : 'tap'),
     }))
+}
+
+/** Light by light takes seconds in a large home, so the lights that only stay dark go last. */
+export function planVisibleFirst(
+    changes: LightChanges,
+    lights: Lights,
+): Command[] {
+    const staysDark = ({ id }: Command): boolean =>
+        changes[id]?.on === false && lights[id]?.state.on === false
+    return sortBy(planEach(changes), [staysDark])
 }
 
 export function planScene(sceneId: string, expected: LightChanges): Command[] {
@@ -82,27 +97,27 @@ function planOn(set: LightSet): Command[] {
  * the change.
  */
 export function planAdjust(set: LightSet, change: LightChange): Command[] {
-    const capable = set.lights.filter(
-        (light) => !isEmpty(fitChange(change, light.abilities)),
+    const capable = set.lights.filter(({ abilities }) =>
+        acceptsChange(change, abilities),
     )
     const isAnyLit = capable.some(isLit)
     const affected = isAnyLit
         ? capable.filter((light) => light.state.on)
         : capable
-    const lightCommands = planEach(
-        fitEach(affected, () => ({ ...change, on: true })),
-    )
+    const planForEach = (): Command[] =>
+        planEach(fitEach(affected, () => ({ ...change, on: true })))
     // Sending "on" to the whole group would also switch its plugs on.
-    if (!isAnyLit && capable.length < set.lights.length) return lightCommands
+    if (!isAnyLit && capable.length < set.lights.length) return planForEach()
 
     const groupCommands = planForGroup(
         set,
         isAnyLit ? change : { ...change, on: true },
     )
-    if (groupCommands === null) return lightCommands
+    if (groupCommands === null) return planForEach()
 
-    const ignoringGroup = affected.filter((light) =>
-        isEmpty(fitChange(supportedPart(light, change), light.abilities)),
+    const ignoringGroup = affected.filter(
+        (light) =>
+            !acceptsChange(supportedPart(light, change), light.abilities),
     )
     return [
         ...groupCommands,
@@ -138,11 +153,11 @@ function planForGroup(
 
 // A light ignores a group command's colour if it lacks that colour mode.
 function supportedPart({ abilities }: Light, change: LightChange): LightChange {
-    return {
-        ...change,
-        xy: abilities.gamut === null ? undefined : change.xy,
-        ct: abilities.ct === null ? undefined : change.ct,
-    }
+    const lacksMode =
+        (change.xy !== undefined && abilities.gamut === null) ||
+        (change.ct !== undefined && abilities.ct === null)
+    const { on, bri, transitionMs } = change
+    return lacksMode ? { on, bri, transitionMs } : change
 }
 
 function isEmpty(change: LightChange): boolean {

@@ -13,11 +13,15 @@ export function adaptToLights(
 
     return commands.flatMap((command): AnyCommand[] => {
         const { expected, priority } = command
-        const fadesOneAtATime = pickLights(lights, Object.keys(expected)).some(
+        const reached = pickLights(lights, Object.keys(expected))
+        const fadesOneAtATime = reached.some(
             ({ abilities }) => abilities.fadesOneAtATime,
         )
+        const endings = reached.some(({ state }) => state.isLooping)
+            ? loopEndings(expected, isLooping)
+            : {}
         return [
-            ...planEach(loopEndings(expected, isLooping), priority),
+            ...planEach(endings, priority),
             'change' in command ? { ...command, fadesOneAtATime } : command,
         ]
     })

@@ -125,8 +125,10 @@ it('reads a resource whatever its fields hold', () => {
             fc.object({ key: keys, maxDepth: 3 }),
             (type, fields) => {
                 expect(
-                    afterUpdate({ id: 'a', type, script_id: WAKE_UP }, fields)
-                        ?.id,
+                    afterUpdate(
+                        { id: 'a', id_v1: 'old', type, script_id: WAKE_UP },
+                        { id_v1: 'new', ...fields },
+                    )?.id,
                 ).toBe('a')
             },
         ),

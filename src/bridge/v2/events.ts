@@ -2,7 +2,7 @@ import { isPlainObject, mapValues } from 'es-toolkit'
 import type { V2Events } from '../../domain/v2/resource'
 import { fieldsOf, listOf, textOf, type Fields } from '../v1/wire'
 import type { V2Client } from './client'
-import { readLightState, STATE_FIELDS } from './lights'
+import { changesV2Light, readLightState, STATE_FIELDS } from './lights'
 import { learnResource } from './resources'
 
 /** The types that lights and groups are made of, with the fields that the app reads from API v1. */
@@ -37,7 +37,12 @@ export function readEvents(
 
     function update(id: string, fields: Fields): void {
         const before = known.get(id)
-        if (before) add(withUpdate(before, fields))
+        if (before) {
+            const after = withUpdate(before, fields)
+            if (fields.type !== 'light' || changesV2Light(before, after))
+                add(after)
+            else known.set(id, after)
+        }
         if (fields.type !== 'light' || !hasAny(fields, STATE_FIELDS)) return
 
         const state = readLightState(known.get(id) ?? {})

@@ -18,6 +18,13 @@ const MAX_GRADIENT_COLORS = 5
 /** 0% is a light's minimum, not off. */
 const BRI_PER_PERCENT = (MAX_BRI - MIN_BRI) / 100
 
+/** False for the usual update, which only switches, dims or colours the light. */
+export function changesV2Light(light: Fields, updated: Fields): boolean {
+    return ['id_v1', 'effects', 'effects_v2', 'gradient'].some(
+        (name) => light[name] !== updated[name],
+    )
+}
+
 export function readLight(id: string, light: Fields): V2Light {
     const { action, status } = fieldsOf(light.effects_v2)
     const deprecated = fieldsOf(light.effects)

@@ -45,6 +45,13 @@ export function enclosesColors([red, green, blue]: Gamut): boolean {
     return crossProduct(red, green, blue) > 0.01
 }
 
+export function isSameGamut(a: Gamut, b: Gamut): boolean {
+    return a.every(
+        (corner, index) =>
+            corner[0] === b[index]?.[0] && corner[1] === b[index][1],
+    )
+}
+
 export function distance(a: Xy, b: Xy): number {
     return Math.hypot(a[0] - b[0], a[1] - b[1])
 }

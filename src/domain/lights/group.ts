@@ -28,7 +28,8 @@ export interface Group extends GroupDraft {
 }
 
 export function hasSameLights(a: string[], b: string[]): boolean {
-    return a.length === b.length && xor(a, b).length === 0
+    if (a.length !== b.length) return false
+    return a.every((id, index) => id === b[index]) || xor(a, b).length === 0
 }
 
 export function hasSameNameAndKind(a: GroupDraft, b: GroupDraft): boolean {

@@ -100,7 +100,7 @@ export function isLit(light: Light): boolean {
 
 /** The lights with these ids, leaving out those that the bridge no longer has. */
 export function pickLights<L>(lights: Record<string, L>, ids: string[]): L[] {
-    return ids.flatMap((id) => lights[id] ?? [])
+    return ids.map((id) => lights[id]).filter((light) => light !== undefined)
 }
 
 /** The modes that the app can set. "custom" needs the official app. */

@@ -22,24 +22,30 @@ export function fitChange(
     abilities: Abilities,
 ): LightChange {
     const { on, bri, transitionMs } = change
-    const power = on === undefined ? {} : { on }
-    if (!abilities.dims) return power
+    const fitted: LightChange = {}
+    if (on !== undefined) fitted.on = on
+    if (!abilities.dims) return fitted
 
-    const transition = transitionMs === undefined ? {} : { transitionMs }
     // A light that is off refuses brightness and colour.
-    if (on === false) return { on, ...transition }
-
-    const brightness =
-        bri === undefined
-            ? {}
-            : { bri: clamp(Math.round(bri), MIN_BRI, MAX_BRI) }
-    const fitted = {
-        ...power,
-        ...brightness,
-        ...fitColor(change, abilities),
-        ...transition,
+    if (on !== false) {
+        if (bri !== undefined)
+            fitted.bri = clamp(Math.round(bri), MIN_BRI, MAX_BRI)
+        if (hasColor(change)) Object.assign(fitted, fitColor(change, abilities))
     }
+    if (transitionMs !== undefined) fitted.transitionMs = transitionMs
     return abilities.fadesOneAtATime ? withoutDoubleFade(fitted) : fitted
+}
+
+/** Whether a light can carry out any part of a change. */
+export function acceptsChange(
+    change: LightChange,
+    { dims, ct, gamut }: Abilities,
+): boolean {
+    const acceptsColor = hasColor(change) && (ct !== null || gamut !== null)
+    return (
+        change.on !== undefined ||
+        (dims && (change.bri !== undefined || acceptsColor))
+    )
 }
 
 /** A change of both brightness and colour loses its transition. */
@@ -53,12 +59,10 @@ export function fitEach<L extends LightInfo>(
     lights: L[],
     changeFor: (light: L) => LightChange,
 ): LightChanges {
-    return Object.fromEntries(
-        lights.map((light) => [
-            light.id,
-            fitChange(changeFor(light), light.abilities),
-        ]),
-    )
+    const changes: LightChanges = {}
+    for (const light of lights)
+        changes[light.id] = fitChange(changeFor(light), light.abilities)
+    return changes
 }
 
 function fitColor(change: LightChange, { ct, gamut }: Abilities): LightChange {
@@ -75,19 +79,31 @@ function fitColor(change: LightChange, { ct, gamut }: Abilities): LightChange {
     return { xy: [round(x, 4), round(y, 4)] }
 }
 
-export function hasColor(change: LightChange): boolean {
-    return COLOR_KEYS.some((key) => change[key] !== undefined)
+export function hasColor({ xy, ct, hue, sat }: LightChange): boolean {
+    return (xy ?? ct ?? hue ?? sat) !== undefined
 }
 
 export function withoutColor(change: LightChange): LightChange {
     return omit(change, COLOR_KEYS)
 }
 
-/** The state of a light after a change. */
+/** The state of a light after a change. A drag runs this a thousand times a step, so it makes only one object. */
 export function stateAfter(state: LightState, change: LightChange): LightState {
-    const kept = hasColor(change) ? omit(state, COLOR_KEYS) : state
-    const after = { ...kept, ...omit(change, ['transitionMs', 'endsLoop']) }
-    return change.endsLoop ? omit(after, ['isLooping']) : after
+    const {
+        on = state.on,
+        bri = state.bri,
+        isLooping = state.isLooping,
+    } = change
+    const { xy, ct, hue, sat } = hasColor(change) ? change : state
+
+    const after: LightState = { on }
+    if (bri !== undefined) after.bri = bri
+    if (xy !== undefined) after.xy = xy
+    if (ct !== undefined) after.ct = ct
+    if (hue !== undefined) after.hue = hue
+    if (sat !== undefined) after.sat = sat
+    if (isLooping !== undefined && !change.endsLoop) after.isLooping = isLooping
+    return after
 }
 
 /** Merges two consecutive changes into one with the same result. */

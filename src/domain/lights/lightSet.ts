@@ -1,5 +1,5 @@
-import { isEqual, meanBy, sortBy, uniqWith } from 'es-toolkit'
-import { GAMUTS } from './gamut'
+import { compact, meanBy, sortBy } from 'es-toolkit'
+import { GAMUTS, isSameGamut } from './gamut'
 import {
     isLit,
     MAX_BRI,
@@ -11,19 +11,20 @@ import { hasColor } from './lightChange'
 
 /** The union of the lights' abilities. */
 export function combinedAbilities(lights: Light[]): Abilities {
-    const ranges = lights.flatMap(({ abilities }) => abilities.ct ?? [])
+    const ranges = compact(lights.map(({ abilities }) => abilities.ct))
     const widest = {
         min: Math.min(...ranges.map(({ min }) => min)),
         max: Math.max(...ranges.map(({ max }) => max)),
     }
-    const gamuts = uniqWith(
-        lights.flatMap(({ abilities: { gamut } }) => (gamut ? [gamut] : [])),
-        isEqual,
+    const [gamut = null, ...others] = compact(
+        lights.map(({ abilities }) => abilities.gamut),
     )
+    const isMixed =
+        gamut !== null && others.some((other) => !isSameGamut(gamut, other))
     return {
         dims: lights.some(({ abilities }) => abilities.dims),
         ct: ranges.length > 0 ? widest : null,
-        gamut: gamuts.length > 1 ? GAMUTS.C : (gamuts[0] ?? null),
+        gamut: isMixed ? GAMUTS.C : gamut,
         ...(lights.some(({ abilities }) => abilities.fadesOneAtATime) && {
             fadesOneAtATime: true,
         }),

@@ -36,7 +36,7 @@ export function withReportedState(light: Light, reported: LightState): Light {
     const state = light.abilities.dims
         ? keepBrightness(light.state, stateAfter(light.state, reported))
         : { on: reported.on }
-    return isEqual(state, light.state) ? light : { ...light, state }
+    return isSameState(state, light.state) ? light : { ...light, state }
 }
 
 /** Whether a light changed in a way for which a bridge is sure to send an event. */
@@ -51,6 +51,19 @@ export function hasVisibleChange(before: Lights, after: Lights): boolean {
             !looksLike(light.state, old.state, light.abilities.gamut)
         )
     })
+}
+
+// One event can be about every light, and a deep comparison is slow.
+function isSameState(a: LightState, b: LightState): boolean {
+    return (
+        a.on === b.on &&
+        a.bri === b.bri &&
+        a.ct === b.ct &&
+        a.hue === b.hue &&
+        a.sat === b.sat &&
+        a.isLooping === b.isLooping &&
+        isEqual(a.xy, b.xy)
+    )
 }
 
 // A light that faded to off reports its minimum, not the level to return to.

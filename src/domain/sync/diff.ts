@@ -1,4 +1,4 @@
-import { difference, isEqual, isSubset, sortBy, uniqWith } from 'es-toolkit'
+import { difference, isEqual, isSubset, sortBy } from 'es-toolkit'
 import { hasSameLights } from '../lights/group'
 import type { LightChanges } from '../lights/light'
 import {
@@ -176,5 +176,7 @@ function hasOneAction(
     resources: (DesiredResource | BridgeResource)[],
 ): boolean {
     const actions = resources.filter(isAutomation).map((each) => each.actions)
-    return uniqWith(actions, isEqual).length === 1
+    return (
+        actions.length > 0 && actions.every((each) => isEqual(each, actions[0]))
+    )
 }

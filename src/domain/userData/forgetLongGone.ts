@@ -13,20 +13,20 @@ interface KnownLightsAndGroups {
 /** Drops the lights and groups that are long gone, and that nothing refers to. A pending group stays. */
 export function forgetLongGone(
     known: KnownLightsAndGroups,
-    used: References,
+    getUsed: () => References,
     now: number,
 ): KnownLightsAndGroups {
     const knownGroups = known.knownGroups.filter(
         (each) =>
             !isLongGone(each, now) ||
-            used.group.has(each.group.id) ||
+            getUsed().group.has(each.group.id) ||
             isPendingGroup(each.group),
     )
     const members = new Set(knownGroups.flatMap(({ group }) => group.lightIds))
     const lights = Object.values(known.knownLights).filter(
         (light) =>
             !isLongGone(light, now) ||
-            used.light.has(light.id) ||
+            getUsed().light.has(light.id) ||
             members.has(light.id),
     )
     const isUnchanged =

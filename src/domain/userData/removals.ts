@@ -28,7 +28,8 @@ export function withoutLights(data: UserData, ids: string[]): UserData {
 
 /** Drops the implicit presets that nothing refers to, such as one from a cancelled editor. */
 export function withoutUnusedPresets(data: UserData): UserData {
-    const usedIds = referencesIn(data).preset
+    // Presets are nearly all of the data, and refer to no preset.
+    const usedIds = referencesIn({ ...data, presets: [] }).preset
     const presets = data.presets.filter(
         ({ id, isImplicit }) => !isImplicit || usedIds.has(id),
     )

@@ -9,6 +9,7 @@ import { isLit } from '../../domain/lights/light'
 import { showToast } from '../../hooks/toast'
 import { useRun } from '../../hooks/useRun'
 import { selectExemptLightIds } from '../../store/core/userData/selectors'
+import { switchAllOff } from '../../store/features/allOff/switchAllOff'
 import { prepareUndoAllOff } from '../../store/features/overview/allOff'
 
 /** On a narrower screen, the count beside the button needs the space. */
@@ -28,7 +29,7 @@ export function AllOffButton(): ReactElement {
     // The toast does not wait for the bridge. If that fails, its error replaces the toast.
     function switchOff(): void {
         const undo = dispatch(prepareUndoAllOff())
-        all.switchTo(false)
+        void run(switchAllOff())
         const names = listNames(
             staying.map(({ name }) => name),
             t,

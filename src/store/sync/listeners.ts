@@ -9,9 +9,8 @@ import { selectSkewMs, selectZone } from '../core/bridgeResources/calendar'
 import { bridgePaired } from '../core/connection/bridgeSlice'
 import { selectIsPaired, selectIsReadOnly } from '../core/connection/selectors'
 import { statusChanged } from '../core/connection/statusSlice'
-import type { RootState, StartListening } from '../types'
+import type { RootState, StartListening, ThunkExtra } from '../types'
 import { recordFailureOfAll } from './failures'
-import type { ItemKind } from './itemKind'
 import { selectSyncRecords } from './selectors'
 import { syncBridge } from './syncBridge'
 import { deletionRequested, writeRequested } from './syncRecordsSlice'
@@ -22,8 +21,12 @@ const AFTER_FIRING_MS = 1500
 
 export function addSyncListeners(
     startListening: StartListening,
-    kinds: ItemKind[],
+    { itemKinds, services }: ThunkExtra,
 ): void {
+    const whenItemsChanged = whenChanged(
+        ...itemKinds.map((kind) => kind.selectItems),
+    )
+
     // While the app is in front, it syncs after each edit, on reconnecting, and once a minute.
     startListening({
         predicate: whenAny(
@@ -33,10 +36,11 @@ export function addSyncListeners(
                 writeRequested,
                 deletionRequested,
             ),
-            whenChanged(
-                selectIsPaired,
-                ...kinds.map((kind) => kind.selectItems),
-            ),
+            whenChanged(selectIsPaired),
+            // Working out every item would hold up the widget and the geofence.
+            (action, state, before) =>
+                services.lifecycle.isInForeground() &&
+                whenItemsChanged(action, state, before),
             (_action, { status }, before) =>
                 isOnline(status) && selectIsReadOnly(before),
         ),

@@ -33,7 +33,9 @@ export const bridgeResourcesSlice = createSlice({
                 next.clock.skewMs = clock.skewMs
             if (!isEqual(next.clock.zone, clock.zone))
                 next.clock.zone = clock.zone
-            if (!isEqual(next.resources, resources)) next.resources = resources
+            // Comparing the draft would make a proxy of each part of each resource.
+            if (state && !isEqual(current(state.resources), resources))
+                next.resources = resources
             if (!isEqual(next.capacity, capacity)) next.capacity = capacity
             // The sensor is built in, so a reply that lacks it is incomplete.
             if (daylight && !isEqual(next.daylight, daylight))
@@ -78,7 +80,9 @@ function allBut(
     state: BridgeResources,
 ): BridgeResource[] {
     return current(state.resources).filter(
-        (other) => identityOf(other) !== identityOf(resource),
+        (other) =>
+            other.id !== resource.id ||
+            identityOf(other) !== identityOf(resource),
     )
 }
 

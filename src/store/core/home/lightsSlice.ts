@@ -1,29 +1,38 @@
-import { createSlice } from '@reduxjs/toolkit'
-import { omit } from 'es-toolkit'
+import type { UnknownAction } from '@reduxjs/toolkit'
+import { isEmptyObject, omit } from 'es-toolkit'
 import type { Lights } from '../../../domain/lights/light'
 import { stateAfter } from '../../../domain/lights/lightChange'
 import { bridgeLeft, lightRemoved } from '../userData/actions'
 import { homeRead } from './actions'
-import { commandSettled } from './pendingSlice'
+import { commandsSettled, type SettledCommand } from './pendingSlice'
 
-/** What the bridge has confirmed. Null until it has been read once. */
-export const lightsSlice = createSlice({
-    name: 'lights',
-    initialState: null as Lights | null,
-    reducers: {},
-    extraReducers: (builder) =>
-        builder
-            .addCase(bridgeLeft, () => null)
-            .addCase(homeRead, (_state, { payload }) => payload.lights)
-            .addCase(
-                lightRemoved,
-                (state, { payload: id }) => state && omit(state, [id]),
-            )
-            .addCase(commandSettled, (state, { payload }) => {
-                if (!payload.succeeded) return
-                for (const [id, change] of Object.entries(payload.expected)) {
-                    const light = state?.[id]
-                    if (light) light.state = stateAfter(light.state, change)
+/**
+ * What the bridge has confirmed. Null until it has been read once. A plain reducer,
+ * since Immer is too slow for a drag that changes every light at each step.
+ */
+export function lightsReducer(
+    state: Lights | null = null,
+    action: UnknownAction,
+): Lights | null {
+    if (homeRead.match(action)) return action.payload.lights
+    if (state === null || bridgeLeft.match(action)) return null
+    if (lightRemoved.match(action)) return omit(state, [action.payload])
+    if (commandsSettled.match(action))
+        return afterCommands(state, action.payload)
+    return state
+}
+
+function afterCommands(lights: Lights, commands: SettledCommand[]): Lights {
+    const changed: Lights = {}
+    for (const { expected } of commands.filter(({ succeeded }) => succeeded)) {
+        for (const [id, change] of Object.entries(expected)) {
+            const light = changed[id] ?? lights[id]
+            if (light)
+                changed[id] = {
+                    ...light,
+                    state: stateAfter(light.state, change),
                 }
-            }),
-})
+        }
+    }
+    return isEmptyObject(changed) ? lights : { ...lights, ...changed }
+}

@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { createAction, type UnknownAction } from '@reduxjs/toolkit'
+import { mapValues } from 'es-toolkit'
 import type { LightChange, LightChanges } from '../../../domain/lights/light'
 import type { V2Patch } from '../../../domain/v2/resource'
 
@@ -22,7 +23,7 @@ export interface IssuedCommand {
     expiresAt?: number
 }
 
-interface SettledCommand extends IssuedCommand {
+export interface SettledCommand extends IssuedCommand {
     succeeded: boolean
     at: number
 }
@@ -45,37 +46,58 @@ const initialState: PendingState = {
     settledAt: {},
 }
 
-export const pendingSlice = createSlice({
-    name: 'pending',
-    initialState,
-    reducers: {
-        commandsIssued(
-            { byLight, lastIssued },
-            { payload }: PayloadAction<IssuedCommand[]>,
-        ) {
-            for (const { commandId, expected } of payload) {
-                for (const [id, change] of Object.entries(expected)) {
-                    byLight[id] = [
-                        ...(byLight[id] ?? []),
-                        { commandId, change },
-                    ]
-                    lastIssued[id] = commandId
-                }
-            }
-        },
-        commandSettled(
-            { byLight, lastSettled, settledAt },
-            { payload }: PayloadAction<SettledCommand>,
-        ) {
-            for (const id of Object.keys(payload.expected)) {
-                byLight[id] = (byLight[id] ?? []).filter(
-                    ({ commandId }) => commandId !== payload.commandId,
-                )
-                lastSettled[id] = payload.commandId
-                settledAt[id] = payload.at
-            }
-        },
-    },
-})
+export const commandsIssued = createAction<IssuedCommand[]>(
+    'pending/commandsIssued',
+)
+export const commandsSettled = createAction<SettledCommand[]>(
+    'pending/commandsSettled',
+)
 
-export const { commandsIssued, commandSettled } = pendingSlice.actions
+/** A plain reducer, since Immer is too slow for a drag that changes every light at each step. */
+export function pendingReducer(
+    state: PendingState = initialState,
+    action: UnknownAction,
+): PendingState {
+    if (commandsIssued.match(action)) return afterIssued(state, action.payload)
+    if (commandsSettled.match(action))
+        return afterSettled(state, action.payload)
+    return state
+}
+
+function afterIssued(
+    state: PendingState,
+    commands: IssuedCommand[],
+): PendingState {
+    const byLight = { ...state.byLight }
+    const lastIssued = { ...state.lastIssued }
+    for (const { commandId, expected } of commands) {
+        for (const [id, change] of Object.entries(expected)) {
+            byLight[id] = [...(byLight[id] ?? []), { commandId, change }]
+            lastIssued[id] = commandId
+        }
+    }
+    return { ...state, byLight, lastIssued }
+}
+
+function afterSettled(
+    state: PendingState,
+    commands: SettledCommand[],
+): PendingState {
+    const lastSettled = { ...state.lastSettled }
+    const settledAt = { ...state.settledAt }
+    for (const { commandId, expected, at } of commands) {
+        for (const id of Object.keys(expected)) {
+            lastSettled[id] = commandId
+            settledAt[id] = at
+        }
+    }
+
+    const settledIds = new Set(commands.map(({ commandId }) => commandId))
+    const byLight = mapValues(state.byLight, (pending) => {
+        const left = pending.filter(
+            ({ commandId }) => !settledIds.has(commandId),
+        )
+        return left.length < pending.length ? left : pending
+    })
+    return { ...state, byLight, lastSettled, settledAt }
+}

@@ -73,7 +73,7 @@ export function readHome(): AppThunk {
 
         const kept = forgetLongGone(
             { knownLights, knownGroups },
-            selectReferences(getState()),
+            () => selectReferences(getState()),
             now,
         )
         const hasChanged =

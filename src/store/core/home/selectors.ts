@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { createSelector } from '@reduxjs/toolkit'
 import { isEmptyObject, keyBy, mapValues } from 'es-toolkit'
 import type { Absence } from '../../../domain/lights/absence'
 import { inRoomOrder, type Group } from '../../../domain/lights/group'
@@ -36,15 +36,24 @@ export const selectIsLive = (state: RootState): boolean => state.stream.isLive
 export const selectAreCommandsSettled = (state: RootState): boolean =>
     Object.values(state.pending.byLight).every(({ length }) => length === 0)
 
-const withPending = weakMapMemoize(
-    (light: Light, pending: PendingChange[]): Light => ({
-        ...light,
-        state: pending.reduce(
-            (state, { change }) => stateAfter(state, change),
-            light.state,
-        ),
-    }),
-)
+// Only the last result is kept for each light. `weakMapMemoize` would add one at each step of a drag.
+const lastShown = new WeakMap<
+    Light,
+    { pending: PendingChange[]; shown: Light }
+>()
+
+function withPending(light: Light, pending: PendingChange[]): Light {
+    const last = lastShown.get(light)
+    if (last?.pending === pending) return last.shown
+
+    const state = pending.reduce(
+        (before, { change }) => stateAfter(before, change),
+        light.state,
+    )
+    const shown = { ...light, state }
+    lastShown.set(light, { pending, shown })
+    return shown
+}
 
 /** The lights as the owner should see them: with the commands that are still under way. */
 export const selectLights = createSelector(

@@ -1,8 +1,11 @@
 import { pick } from 'es-toolkit'
-import { planEach, planScene } from '../../../bridge/commands/plans'
-import type { LightChanges } from '../../../domain/lights/light'
+import type { Command } from '../../../bridge/commands/command'
+import { planScene, planVisibleFirst } from '../../../bridge/commands/plans'
 import { ignoring } from '../../../domain/common/appError'
+import type { LightChanges } from '../../../domain/lights/light'
 import type { AppThunk } from '../../types'
+import type { Intent } from '../home/pendingSlice'
+import { selectLights } from '../home/selectors'
 import { sendCommands } from './commands'
 
 /**
@@ -13,14 +16,15 @@ export function applyChanges(
     changes: LightChanges,
     sceneId: string | null,
     expiresAt?: number,
+    intent?: Intent,
 ): AppThunk {
     return async (dispatch, getState) => {
-        if (sceneId === null)
-            return dispatch(sendCommands(planEach(changes), expiresAt))
+        const send = (commands: Command[]): Promise<void> =>
+            dispatch(sendCommands(commands, expiresAt, intent))
+        const lights = selectLights(getState())
+        if (sceneId === null) return send(planVisibleFirst(changes, lights))
 
-        const recall = dispatch(
-            sendCommands(planScene(sceneId, changes), expiresAt),
-        )
+        const recall = send(planScene(sceneId, changes))
         const { lastIssued } = getState().pending
         const wasRecalled = await recall.then(
             () => true,
@@ -32,6 +36,6 @@ export function applyChanges(
         const ids = Object.keys(changes).filter(
             (id) => getState().pending.lastIssued[id] === lastIssued[id],
         )
-        await dispatch(sendCommands(planEach(pick(changes, ids)), expiresAt))
+        await send(planVisibleFirst(pick(changes, ids), lights))
     }
 }

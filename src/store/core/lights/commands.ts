@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit'
-import type { AnyCommand } from '../../../bridge/commands/command'
+import type { AnyCommand, Command } from '../../../bridge/commands/command'
 import { planEffectEndings } from '../../../bridge/commands/patches'
 import { planAdjust, planSwitch } from '../../../bridge/commands/plans'
 import { adaptToLights } from '../../../bridge/commands/quirks'
@@ -7,11 +7,7 @@ import type { LightChange } from '../../../domain/lights/light'
 import { hasColor } from '../../../domain/lights/lightChange'
 import type { Target } from '../../../domain/lights/target'
 import type { AppThunk } from '../../types'
-import {
-    commandSettled,
-    commandsIssued,
-    type Intent,
-} from '../home/pendingSlice'
+import { commandsIssued, type Intent } from '../home/pendingSlice'
 import { selectHome, selectLights } from '../home/selectors'
 import { selectV2Lights } from '../v2/selectors'
 import { lightSetOf } from './lightSet'
@@ -22,7 +18,11 @@ export function sendCommands(
     expiresAt?: number,
     intent?: Intent,
 ): AppThunk {
-    return async (dispatch, getState, { bridge, dragThrottle, services }) => {
+    return async (
+        dispatch,
+        getState,
+        { bridge, dragThrottle, reportSettled, services },
+    ) => {
         dragThrottle.flush()
         // Switching and dimming leave a light's own effect running.
         const endings = intent
@@ -44,13 +44,11 @@ export function sendCommands(
                     await bridge.send(command)
                     succeeded = true
                 } finally {
-                    dispatch(
-                        commandSettled({
-                            ...command,
-                            succeeded,
-                            at: services.clock.now(),
-                        }),
-                    )
+                    await reportSettled({
+                        ...command,
+                        succeeded,
+                        at: services.clock.now(),
+                    })
                 }
             }),
         )
@@ -79,15 +77,31 @@ export function switchLights(
 
 /** Sets brightness or colour. It may be called for each step of a drag. */
 export function adjustLights(target: Target, change: LightChange): AppThunk {
+    const key = JSON.stringify([target, Object.keys(change)])
     return (dispatch, getState, { dragThrottle }) =>
-        dragThrottle.run(JSON.stringify([target, Object.keys(change)]), () => {
+        dragThrottle.run(key, () => {
             const set = lightSetOf(target, selectHome(getState()))
             const commands = planAdjust(set, change)
             if (change.bri === undefined || hasColor(change))
-                return dispatch(sendCommands(commands))
+                return dispatch(sendColorStep(key, commands))
 
             const lightIds = set.lights.map(({ id }) => id)
             const intent: Intent = { kind: 'dim', lightIds, bri: change.bri }
             return dispatch(sendCommands(commands, undefined, intent))
         })
+}
+
+// The lights that ignore a group's colour get commands of their own. These wait in the
+// throttle, where the next step of a drag replaces them.
+function sendColorStep(key: string, commands: Command[]): AppThunk {
+    return async (dispatch, _getState, { dragThrottle }) => {
+        const [first, ...rest] = commands
+        if (first?.kind !== 'group' || rest.length === 0)
+            return dispatch(sendCommands(commands))
+
+        await Promise.all([
+            dispatch(sendCommands([first])),
+            dragThrottle.run(key, () => dispatch(sendCommands(rest))),
+        ])
+    }
 }

@@ -1,8 +1,6 @@
-import { partition } from 'es-toolkit'
 import { ALL_LIGHTS } from '../../../bridge/commands/command'
 import type { LightSet } from '../../../bridge/commands/plans'
 import { hasSameLights } from '../../../domain/lights/group'
-import { isLit } from '../../../domain/lights/light'
 import {
     isEveryLight,
     targetLights,
@@ -14,9 +12,7 @@ import {
 export function lightSetOf(target: Target, home: Home): LightSet {
     const lights = targetLights(target, home)
     if (isEveryLight(target, home)) return { lights, bridgeGroupId: ALL_LIGHTS }
-    // Light by light takes seconds in a large home, so those that are lit go first.
-    if (target === 'all')
-        return { lights: partition(lights, isLit).flat(), bridgeGroupId: null }
+    if (target === 'all') return { lights, bridgeGroupId: null }
 
     const ids = lights.map(({ id }) => id)
     const group = home.groups.find(

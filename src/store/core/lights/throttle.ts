@@ -21,16 +21,21 @@ export function createThrottle(clock: Clock): Throttle {
     const waiting = new Map<string, WaitingWork>()
     let isPausing = false
 
-    function flush(): void {
+    function startWaiting(): void {
         const due = [...waiting.values()]
         waiting.clear()
         for (const { start } of due) start()
     }
 
+    // Work may add more work.
+    function flush(): void {
+        while (waiting.size > 0) startWaiting()
+    }
+
     async function drain(): Promise<void> {
         isPausing = true
         while (waiting.size > 0) {
-            flush()
+            startWaiting()
             await clock.delay(THROTTLE_MS)
         }
         isPausing = false

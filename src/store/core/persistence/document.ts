@@ -27,7 +27,7 @@ export interface Document<State> {
     /** Discards what was loaded, so that redux-persist starts from the initial state. */
     unload: () => void
     config: PersistConfig<State>
-    /** Waits for the last write, repeats it if it failed, and gives what went wrong. */
+    /** Writes whatever is not stored yet, and gives what went wrong. */
     settle: () => Promise<ErrorCode | null>
 }
 
@@ -40,6 +40,8 @@ interface Format {
     key: string
     version: number
     parse: (text: string) => Promise<object>
+    /** A change to only these keys is not written until the next `settle`. */
+    deferredKeys?: string[]
     onWritten?: (errorCode: ErrorCode | null) => void
 }
 
@@ -58,16 +60,24 @@ export function createDocuments(
             key: CACHE_KEY,
             version: CACHE_VERSION,
             parse: parseCache,
+            // A light or a sensor can change every second for hours. Each sync stores these,
+            // and so does leaving the app.
+            deferredKeys: [
+                'lights',
+                'sceneStates',
+                'accessories',
+            ] satisfies (keyof RootState['cache'])[],
         }),
     }
 }
 
 function createDocument<State>(
     storage: Storage,
-    { key, version, parse, onWritten }: Format,
+    { key, version, parse, deferredKeys = [], onWritten }: Format,
 ): Document<State> {
     let loaded: object | undefined
     let storedText: string | null = null
+    let latest: Record<string, unknown> | null = null
     let latestText: string | null = null
     let lastWrite = Promise.resolve<ErrorCode | null>(null)
 
@@ -83,8 +93,10 @@ function createDocument<State>(
     }
 
     async function writeLatest(): Promise<ErrorCode | null> {
+        if (latest === null) return null
+        latestText ??= JSON.stringify({ version, ...latest })
         const text = latestText
-        if (text === null || text === storedText) return null
+        if (text === storedText) return null
         if (text.length > MAX_DOCUMENT_LENGTH) return 'storageFull'
 
         try {
@@ -103,9 +115,18 @@ function createDocument<State>(
         return errorCode
     }
 
-    function setItem(_key: string, state: object): Promise<unknown> {
-        latestText = JSON.stringify({ version, ...state, _persist: undefined })
-        return settle()
+    function setItem(
+        _key: string,
+        state: Record<string, unknown>,
+    ): Promise<unknown> {
+        const next = omit(state, ['_persist'])
+        const canWait = Object.keys(next).every(
+            (name) =>
+                next[name] === latest?.[name] || deferredKeys.includes(name),
+        )
+        latest = next
+        latestText = null
+        return canWait ? Promise.resolve() : settle()
     }
 
     const getLoaded = (): Promise<PersistedState> =>

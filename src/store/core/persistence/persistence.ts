@@ -38,7 +38,10 @@ export function createPersistence(
             if (persistor === null) throw new AppError('storageFailed')
 
             await persistor.flush()
-            const errorCode = await documents.saved.settle()
+            const [errorCode] = await Promise.all([
+                documents.saved.settle(),
+                documents.cache.settle(),
+            ])
             if (errorCode !== null) throw new AppError(errorCode)
         },
     }

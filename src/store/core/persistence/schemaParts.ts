@@ -81,7 +81,8 @@ export function byKind<Kind extends string>(
 }
 
 export function orNull(schema: Lazy<unknown> | AnySchema): Lazy<unknown> {
-    return lazy((value) => (value === null ? mixed().nullable() : schema))
+    const nullable = mixed().nullable()
+    return lazy((value) => (value === null ? nullable : schema))
 }
 
 export const lightIdentity = { id, name: text, uniqueId: text.nullable() }

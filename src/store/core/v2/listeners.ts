@@ -5,7 +5,7 @@ import { whenAny, whenChanged } from '../async/predicates'
 import { sleep } from '../async/repeat'
 import { selectStatus } from '../connection/selectors'
 import { isPolling, whenRoutesChanged } from '../home/listeners'
-import { commandSettled } from '../home/pendingSlice'
+import { commandsSettled } from '../home/pendingSlice'
 import { selectConfirmedLights, selectIsLive } from '../home/selectors'
 import { streamLost } from '../home/streamSlice'
 import { keepStreamOpen } from './followStream'
@@ -39,11 +39,15 @@ export function addStreamListeners(startListening: StartListening): void {
     })
 
     startListening({
-        actionCreator: commandSettled,
-        effect: async ({ payload: { patch, succeeded, commandId } }, api) => {
-            if (!patch || !succeeded) return
+        actionCreator: commandsSettled,
+        effect: async ({ payload }, api) => {
+            const patched = payload.filter(
+                ({ patch, succeeded }) => patch && succeeded,
+            )
+            if (patched.length === 0) return
             await Promise.all([expectEvent(api), sleep(api, EVENT_DUE_MS)])
-            api.dispatch(patchExpired(commandId))
+            for (const { commandId } of patched)
+                api.dispatch(patchExpired(commandId))
         },
     })
 }

@@ -11,7 +11,7 @@ import type {
     V2Resources,
 } from '../../../domain/v2/resource'
 import { bridgePaired } from '../connection/bridgeSlice'
-import { commandSettled, commandsIssued } from '../home/pendingSlice'
+import { commandsIssued, commandsSettled } from '../home/pendingSlice'
 import { eventsReceived } from '../home/streamSlice'
 import { bridgeLeft } from '../userData/actions'
 
@@ -65,9 +65,10 @@ export const v2Slice = createSlice({
                     if (patch) patches.push({ commandId, patch })
                 }
             })
-            .addCase(commandSettled, (state, { payload }) => {
-                if (payload.patch && !payload.succeeded)
-                    dropPatch(state, payload.commandId)
+            .addCase(commandsSettled, (state, { payload }) => {
+                for (const { commandId, patch, succeeded } of payload) {
+                    if (patch && !succeeded) dropPatch(state, commandId)
+                }
             })
             .addMatcher(isAnyOf(bridgeLeft, bridgePaired), () => initialState),
 })

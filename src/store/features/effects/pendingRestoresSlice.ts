@@ -1,11 +1,15 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
-import { isEqual, mapValues, omit, pick } from 'es-toolkit'
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit'
+import { isEmptyObject, isEqual, mapValues, omit, pick } from 'es-toolkit'
 import type {
     PendingRestore,
     PendingRestores,
 } from '../../../domain/effects/pendingRestore'
 import type { LightChange } from '../../../domain/lights/light'
-import { commandSettled, type Intent } from '../../core/home/pendingSlice'
+import {
+    commandsSettled,
+    type Intent,
+    type SettledCommand,
+} from '../../core/home/pendingSlice'
 import { bridgeLeft, lightRemoved } from '../../core/userData/actions'
 
 /** By light id. Null removes a light's restore. */
@@ -36,6 +40,19 @@ function afterCommand(
         : null
 }
 
+function afterSettled(
+    state: PendingRestores,
+    { succeeded, expected, intent }: SettledCommand,
+): PendingRestores {
+    if (!succeeded || isEmptyObject(state)) return state
+    return update(
+        state,
+        mapValues(state, (restore, id) =>
+            afterCommand(restore, expected[id] ?? {}, intent),
+        ),
+    )
+}
+
 /** It is stored before an effect's first frame, so that it outlasts a killed app. */
 export const pendingRestoresSlice = createSlice({
     name: 'pendingRestores',
@@ -60,16 +77,9 @@ export const pendingRestoresSlice = createSlice({
                 update(state, { [id]: null }),
             )
             // A command that sets a light ends its restore, whether it is that restore or the owner's.
-            .addCase(commandSettled, (state, { payload }) => {
-                const { succeeded, expected, intent } = payload
-                if (!succeeded) return state
-                return update(
-                    state,
-                    mapValues(state, (restore, id) =>
-                        afterCommand(restore, expected[id] ?? {}, intent),
-                    ),
-                )
-            }),
+            .addCase(commandsSettled, (state, { payload }) =>
+                payload.reduce(afterSettled, original(state)),
+            ),
 })
 
 export const { restoresUpdated, brightnessChosen } =

@@ -24,6 +24,7 @@ import { sendCommands, switchLights } from '../../core/lights/commands'
 import { lightSetOf } from '../../core/lights/lightSet'
 import { selectPreset } from '../../core/userData/selectors'
 import type { AppThunk } from '../../types'
+import { switchAllOff } from '../allOff/switchAllOff'
 import { planLook } from './planLook'
 import { presetAppliedWithoutScene } from './recentPresetsSlice'
 import { selectPresetSceneId } from './syncItems'
@@ -78,7 +79,11 @@ export function runAction(action: LightAction, expiresAt?: number): AppThunk {
 
         if (targetLights(action.target, selectLayout(getState())).length === 0)
             throw new AppError('noLights')
-        return dispatch(switchLights(action.target, false, expiresAt))
+        return dispatch(
+            action.target === 'all'
+                ? switchAllOff(expiresAt)
+                : switchLights(action.target, false, expiresAt),
+        )
     }
 }
 

@@ -1,6 +1,6 @@
 import type { BridgeApi } from '../../../bridge/api'
 import { ALL_LIGHTS } from '../../../bridge/commands/command'
-import { planChanges, planEach } from '../../../bridge/commands/plans'
+import { planChanges } from '../../../bridge/commands/plans'
 import { routesOf } from '../../../bridge/connection/routes'
 import { originOf } from '../../../bridge/http/exchange'
 import { isEveryLight } from '../../../domain/lights/target'
@@ -16,6 +16,7 @@ import { selectBridge } from '../../core/connection/selectors'
 import { selectGroup, selectLayout } from '../../core/home/selectors'
 import { selectPreset, selectWidgetSlots } from '../../core/userData/selectors'
 import type { RootState } from '../../types'
+import { selectAllOffSceneId } from '../allOff/syncItems'
 import { selectPresetSceneId } from '../presets/syncItems'
 
 /** What the iOS widget needs to reach the bridge by itself. */
@@ -45,12 +46,12 @@ export function selectWidgetRequests(
     }
 }
 
-/** The scene ids of the widget's presets, joined into a string so that they compare by value. */
+/** The ids of the scenes that the widget recalls, joined into a string so that they compare by value. */
 export function selectWidgetSceneIds(state: RootState): string {
-    return selectWidgetSlots(state)
+    const presetSceneIds = selectWidgetSlots(state)
         .flatMap((slot) => presetOf(slot, state) ?? [])
         .map((preset) => selectPresetSceneId(state, preset))
-        .join()
+    return [...presetSceneIds, selectAllOffSceneId(state)].join()
 }
 
 function presetOf(slot: WidgetSlot, state: RootState): Preset | undefined {
@@ -68,7 +69,10 @@ function planOf(
     if (slot.kind === 'allOff') {
         if (!isEveryLight('all', layout))
             return bridge.planForWidget(
-                planEach(actionChanges(ALL_OFF, [], layout)),
+                planChanges(
+                    actionChanges(ALL_OFF, [], layout),
+                    selectAllOffSceneId(state),
+                ),
             )
         return bridge.planForWidget([
             {
