@@ -5,17 +5,21 @@ export interface FakeStorage extends Storage {
     items: Map<string, string>
     faults: { failsReads: boolean; failsWrites: boolean; readMs: number }
     writeCount: () => number
+    /** Of all the values that were ever written. */
+    writtenLength: () => number
 }
 
 export function createFakeStorage(clock: Clock): FakeStorage {
     const items = new Map<string, string>()
     const faults = { failsReads: false, failsWrites: false, readMs: 0 }
     let writeCount = 0
+    let writtenLength = 0
 
     return {
         items,
         faults,
         writeCount: () => writeCount,
+        writtenLength: () => writtenLength,
         async getItem(key) {
             if (faults.failsReads)
                 throw new Error('The storage cannot be read.')
@@ -27,6 +31,7 @@ export function createFakeStorage(clock: Clock): FakeStorage {
             if (faults.failsWrites)
                 return Promise.reject(new Error('The storage is full.'))
             writeCount += 1
+            writtenLength += value.length
             items.set(key, value)
             return Promise.resolve()
         },
