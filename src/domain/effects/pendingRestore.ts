@@ -24,9 +24,7 @@ export type PendingRestores = Record<string, PendingRestore>
 
 /** The change that returns a light to its `state` after an effect. */
 export function fullRestore({ state, abilities }: Light): LightChange {
-    const change = omit(fitChange(omit(state, ['on']), abilities), [
-        'transitionMs',
-    ])
+    const change = fitChange(omit(state, ['on']), abilities)
     return state.on ? change : { ...change, on: false }
 }
 

@@ -40,3 +40,14 @@ it('gives an IKEA light back both its brightness and its colour', async () => {
 
     expect(bridge.light('1')).toMatchObject({ bri: 30, xy: [0.3, 0.4] })
 })
+
+it('gives an IKEA light both back when it comes on after a wall switch ended the effect', async () => {
+    const { bridge, clock } = await lavaOn(IKEA)
+    bridge.call('PUT', '/lights/1/state', { on: false })
+    await clock.delay(SETTLE_MS)
+
+    bridge.call('PUT', '/lights/1/state', { on: true })
+    await clock.delay(SETTLE_MS)
+
+    expect(bridge.light('1')).toMatchObject({ bri: 30, xy: [0.3, 0.4] })
+})

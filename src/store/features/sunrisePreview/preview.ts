@@ -3,7 +3,6 @@ import { AppError, ignoring } from '../../../domain/common/appError'
 import { outputOf } from '../../../domain/effects/output'
 import { asRestored, fullRestore } from '../../../domain/effects/pendingRestore'
 import type { LightChanges, Lights } from '../../../domain/lights/light'
-import { withoutDoubleFade } from '../../../domain/lights/lightChange'
 import type { LightAction } from '../../../domain/lights/target'
 import { actionChanges } from '../../../domain/presets/action'
 import { fadeOf, type Fade } from '../../../domain/schedules/fade'
@@ -100,9 +99,7 @@ function ifLit(changes: LightChanges): LightChanges {
 function restore(before: Lights, { start, main, colors }: Fade): AppThunk {
     return (dispatch) => {
         const restores = mapValues(before, (light, id) => ({
-            change: light.abilities.fadesOneAtATime
-                ? withoutDoubleFade(fullRestore(light))
-                : fullRestore(light),
+            change: fullRestore(light),
             output: outputOf(light, compact([start[id], main[id], colors[id]])),
         }))
         dispatch(restoresUpdated(restores))
