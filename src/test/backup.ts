@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit'
 import type {
     FakeBridge,
     FakeBridgeOptions,
@@ -71,6 +72,19 @@ export function aBackup(contents?: Contents) {
     return JSON.stringify(
         toFile(aSnapshot(contents), Date.parse('2027-01-10T12:00:00Z')),
     )
+}
+
+/** The text of an export without the fields that version 2 added. */
+export function aVersion1Backup(contents?: Contents) {
+    const file = omit(toFile(aSnapshot(contents), 0), [
+        'roomOrder',
+        'exemptLightIds',
+        'pinnedTiles',
+        'hiddenTiles',
+        'accessories',
+        'away',
+    ])
+    return JSON.stringify({ ...file, version: 1 })
 }
 
 /** Colour lights, numbered from 1. One name is the same light in every home. */

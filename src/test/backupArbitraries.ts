@@ -270,6 +270,7 @@ export const anySnapshot = record<Snapshot>({
     ),
     groups: listOf('group', group, GROUP_IDS.length),
     doneIds: fc.subarray(['event-0']),
+    omittedParts: fc.constant([]),
     remoteAddress: fc.option(
         record<Address>({
             host: fc.constantFrom('home.example', '203.0.113.7'),

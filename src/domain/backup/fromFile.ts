@@ -6,7 +6,11 @@ import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
 import type { LightAction, Target } from '../lights/target'
 import type { Preset } from '../presets/preset'
 import type { Alarm, OneOffEvent } from '../schedules/schedule'
-import type { Snapshot } from '../snapshot/snapshot'
+import {
+    OPTIONAL_PARTS,
+    type OptionalPart,
+    type Snapshot,
+} from '../snapshot/snapshot'
 import type { WidgetSlot } from '../widget/widgetSlot'
 import { readAccessorySetup } from './fileAccessories'
 import {
@@ -83,6 +87,7 @@ export function fromFile(file: BackupFile): ReadBackup {
             .filter(({ state }) => state === 'done')
             .map(({ id }) => id),
         remoteAddress: parseAddress(file.remoteHost ?? '').address,
+        omittedParts: omittedPartsOf(file),
         userData: {
             roomOrder: uniq(file.roomOrder ?? []).filter((id) =>
                 idsIn.groups.has(id),
@@ -111,6 +116,11 @@ export function fromFile(file: BackupFile): ReadBackup {
         },
     }
     return { snapshot, danglingCount }
+}
+
+function omittedPartsOf(file: BackupFile): OptionalPart[] {
+    const parts = { ...file, accessorySetups: file.accessories }
+    return OPTIONAL_PARTS.filter((part) => parts[part] === undefined)
 }
 
 function readPreset(preset: FilePreset, resolve: Resolve): Preset {

@@ -10,6 +10,7 @@ import {
     switchOff,
     type SwitchableItems,
 } from './itemsWithoutLights'
+import { keepOmittedParts } from './keepOmittedParts'
 import { keepTimers } from './keepTimers'
 import {
     groupsToCreate,
@@ -52,7 +53,7 @@ export function planInstall(
     ]
     const allGroups = knownGroups.map(({ group }) => group)
 
-    const fitted = withTimers(repointGroups(lights.userData, groups), preview)
+    const fitted = withKeptData(repointGroups(lights.userData, groups), preview)
     const withoutLights = itemsWithoutLights(
         fitted,
         allGroups,
@@ -90,16 +91,17 @@ export function planInstall(
     }
 }
 
-// The absent groups are forgotten, so a timer that aims at one gets its lights.
-function withTimers(
+// The absent groups are forgotten, so whatever stays and aims at one gets its lights.
+function withKeptData(
     incoming: UserData,
-    { kind, current, destination }: Preview,
+    { kind, current, destination, snapshot }: Preview,
 ): UserData {
     if (kind !== 'import') return incoming
     const kept = destination.knownGroups
         .filter(({ absence }) => absence !== null)
         .reduce((data, { group }) => withoutGroup(data, group), current)
-    return keepTimers(incoming, kept)
+    const withTimers = keepTimers(incoming, kept)
+    return keepOmittedParts(withTimers, kept, snapshot.omittedParts)
 }
 
 function pendingGroup(group: Group, now: number): KnownGroup {

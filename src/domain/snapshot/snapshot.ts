@@ -4,6 +4,18 @@ import { dueAt } from '../schedules/schedule'
 import type { UserData } from '../userData/userData'
 import type { LightIdentity } from '../lights/light'
 
+/** The parts of the user data that a backup need not have. A version 1 file has none of them. */
+export const OPTIONAL_PARTS = [
+    'accessorySetups',
+    'away',
+    'exemptLightIds',
+    'roomOrder',
+    'pinnedTiles',
+    'hiddenTiles',
+] as const satisfies (keyof UserData)[]
+
+export type OptionalPart = (typeof OPTIONAL_PARTS)[number]
+
 /** User data with all that is needed to set it up on another phone or another bridge. */
 export interface Snapshot {
     userData: UserData
@@ -14,6 +26,8 @@ export interface Snapshot {
     /** The events that have fired. */
     doneIds: string[]
     remoteAddress: Address | null
+    /** What its file says nothing about. An import keeps the phone's. */
+    omittedParts?: OptionalPart[]
 }
 
 export interface FiredEvent {

@@ -1,3 +1,4 @@
+import { compact, partition } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/controls/Notice'
@@ -7,6 +8,10 @@ import { Row } from '../../components/layout/Row'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { formatAddress, type Address } from '../../domain/connection/address'
 import { explicitPresets } from '../../domain/presets/preset'
+import {
+    OPTIONAL_PARTS,
+    type OptionalPart,
+} from '../../domain/snapshot/snapshot'
 import { wallTimeAt } from '../../domain/time/wallTime'
 import type { UserData } from '../../domain/userData/userData'
 import { useFormats } from '../../hooks/useFormats'
@@ -31,11 +36,6 @@ const PARTS = [
             userData.schedules.filter(({ kind }) => kind === 'event').length,
     },
     {
-        name: 'accessories',
-        icon: 'light-switch',
-        count: (userData: UserData) => userData.accessorySetups.length,
-    },
-    {
         name: 'profiles',
         icon: 'map-marker-radius-outline',
         count: (userData: UserData) => userData.geoProfiles.length,
@@ -46,6 +46,20 @@ const PARTS = [
         count: (userData: UserData) => userData.widgetSlots.length,
     },
 ] as const
+
+const ICONS: Record<OptionalPart, string> = {
+    accessorySetups: 'light-switch',
+    away: 'bag-suitcase-outline',
+    exemptLightIds: 'power-plug-outline',
+    roomOrder: 'sort',
+    pinnedTiles: 'pin-outline',
+    hiddenTiles: 'eye-off-outline',
+}
+
+/** Away counts as one, or as none. */
+function countOf(part: OptionalPart, userData: UserData): number {
+    return compact([userData[part]].flat()).length
+}
 
 export function ImportedFile({
     preview,
@@ -79,7 +93,7 @@ export function ImportedFile({
     )
 }
 
-/** What comes in, and what it replaces. */
+/** What comes in, what it replaces, and what stays. */
 export function ImportSummary({
     preview,
 }: Readonly<{ preview: ImportPreview }>): ReactElement {
@@ -89,6 +103,14 @@ export function ImportSummary({
         address ? formatAddress(address) : t('backup.none')
     const homeOf = ({ geoHome }: UserData): string =>
         t(geoHome ? 'backup.set' : 'backup.none')
+    const [kept, replaced] = partition(
+        OPTIONAL_PARTS.filter((part) =>
+            [snapshot.userData, current].some(
+                (userData) => countOf(part, userData) > 0,
+            ),
+        ),
+        (part) => snapshot.omittedParts?.includes(part) ?? false,
+    )
 
     return (
         <>
@@ -103,6 +125,17 @@ export function ImportSummary({
                             current: count(current),
                         })}
                         leading={icon}
+                    />
+                ))}
+                {replaced.map((part) => (
+                    <Row
+                        key={part}
+                        title={t(`backup.part.${part}`)}
+                        detail={t('backup.replaces', {
+                            incoming: countOf(part, snapshot.userData),
+                            current: countOf(part, current),
+                        })}
+                        leading={ICONS[part]}
                     />
                 ))}
                 <Row
@@ -122,6 +155,21 @@ export function ImportSummary({
                     leading="earth"
                 />
             </Panel>
+            {kept.length > 0 && (
+                <>
+                    <Heading>{t('backup.kept')}</Heading>
+                    <Panel>
+                        {kept.map((part) => (
+                            <Row
+                                key={part}
+                                title={t(`backup.part.${part}`)}
+                                detail={t('backup.omitted')}
+                                leading={ICONS[part]}
+                            />
+                        ))}
+                    </Panel>
+                </>
+            )}
         </>
     )
 }
