@@ -30,6 +30,7 @@ const ORDER = {
     'src/store/features': [
         'bridgeChange',
         'snapshot',
+        'accessories',
         'effects',
         'officialAutomations',
         'schedules',

@@ -32,6 +32,17 @@ export interface Takeover {
     isSilenced: boolean
 }
 
+export const NEW_TAKEOVER: Takeover = {
+    rules: [],
+    behaviors: [],
+    isSilenced: false,
+}
+
+/** False where the owner has agreed, but nothing is silenced yet or any more. */
+export function hasStoredSetup({ rules, behaviors }: Takeover): boolean {
+    return rules.length + behaviors.length > 0
+}
+
 export function otherSetupsOf(
     accessory: Accessory,
     rules: OtherRule[],

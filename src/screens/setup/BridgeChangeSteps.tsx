@@ -6,9 +6,11 @@ import { Row } from '../../components/layout/Row'
 import { InstallPreview } from '../../components/snapshot/InstallPreview'
 import { InstallProgress } from '../../components/snapshot/InstallProgress'
 import { useAppDispatch, useAppSelector } from '../../context/RuntimeProvider'
+import type { Accessory } from '../../domain/accessories/accessory'
 import type { Preview } from '../../domain/snapshot/preview'
 import { useScheduleName } from '../../hooks/useScheduleName'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
+import { selectTakenOverAccessories } from '../../store/features/accessories/selectors'
 import {
     changeBridge,
     forgetUnlessPaired,
@@ -31,6 +33,7 @@ export function BridgeChangePreview({
     const { t } = useTranslation()
     const dispatch = useAppDispatch()
     const isOldUnreachable = useAppSelector(selectIsReadOnly)
+    const takenOver = useAppSelector(selectTakenOverAccessories)
     const { id, name } = preview.destination.bridge
     useBackButton(onCancel)
     useEffect(() => () => void dispatch(forgetUnlessPaired(id)), [id, dispatch])
@@ -59,6 +62,10 @@ export function BridgeChangePreview({
                             : 'backup.move.willClear',
                     )}
                 />
+                <TakeoverNotice
+                    accessories={takenOver}
+                    outcome={isOldUnreachable ? 'willNotGiveBack' : 'willGiveBack'}
+                />
             </InstallPreview>
         </>
     )
@@ -66,7 +73,7 @@ export function BridgeChangePreview({
 
 /** Follows the move, and says what stayed on the old bridge. */
 export function BridgeChangeResult({
-    leftBehind: { schedules, isCleared },
+    leftBehind: { schedules, accessories, isCleared },
 }: Readonly<{ leftBehind: LeftBehind }>): ReactElement {
     const { t } = useTranslation()
     const scheduleName = useScheduleName()
@@ -90,6 +97,27 @@ export function BridgeChangeResult({
                     )}
                 />
             )}
+            <TakeoverNotice accessories={accessories} outcome="notGivenBack" />
         </InstallProgress>
+    )
+}
+
+function TakeoverNotice({
+    accessories,
+    outcome,
+}: Readonly<{
+    accessories: Accessory[]
+    outcome: 'willGiveBack' | 'willNotGiveBack' | 'notGivenBack'
+}>): ReactElement | null {
+    const { t } = useTranslation()
+    if (accessories.length === 0) return null
+
+    return (
+        <Notice
+            tone={outcome === 'willGiveBack' ? 'info' : 'error'}
+            text={t(`backup.move.${outcome}`, {
+                names: accessories.map(({ name }) => name).join('\n'),
+            })}
+        />
     )
 }

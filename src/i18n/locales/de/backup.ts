@@ -143,6 +143,12 @@ export const backup = {
             'Wenn die alte Bridge antwortet, werden Evenglows Zeitpläne und Szenen von ihr entfernt.',
         willStay:
             'Die alte Bridge ist nicht erreichbar. Evenglows Zeitpläne und Szenen bleiben deshalb auf ihr.',
+        willGiveBack:
+            'Auf der alten Bridge geht jedes übernommene Gerät an die App zurück, die es vorher verwendet hat.\n{{names}}',
+        willNotGiveBack:
+            'Ohne die alte Bridge kann kein übernommenes Gerät an die App zurückgehen, die es dort verwendet hat.\n{{names}}',
+        notGivenBack:
+            'Nicht jedes Gerät ist an die App zurückgegangen, die es auf der alten Bridge verwendet hat. Kopple diese Bridge erneut, um es zurückzugeben, oder richte es in jener App neu ein.\n{{names}}',
         confirm: 'Jetzt umziehen',
         doneTitle: 'Bridge gewechselt',
         cleared:

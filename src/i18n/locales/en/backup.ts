@@ -140,6 +140,12 @@ export const backup = {
             'If the old bridge answers, Evenglow’s schedules and scenes will be removed from it.',
         willStay:
             'The old bridge cannot be reached, so Evenglow’s schedules and scenes will stay on it.',
+        willGiveBack:
+            'On the old bridge, each device that you took over will go back to the app that used it before.\n{{names}}',
+        willNotGiveBack:
+            'Without the old bridge, no device that you took over can go back to the app that used it there.\n{{names}}',
+        notGivenBack:
+            'Not every device went back to the app that used it on the old bridge. Pair that bridge again to give it back, or set it up anew in that app.\n{{names}}',
         confirm: 'Move to this bridge',
         doneTitle: 'Bridge changed',
         cleared:

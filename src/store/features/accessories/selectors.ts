@@ -18,6 +18,7 @@ import {
 } from '../../../domain/accessories/accessoryView'
 import { contactSensorsIn } from '../../../domain/accessories/contactSensors'
 import {
+    hasStoredSetup,
     otherSetupsOf,
     type OtherRule,
     type Takeover,
@@ -173,6 +174,15 @@ export const selectAccessoryView = (
     id: string,
 ): AccessoryView | undefined =>
     selectAccessoryViews(state).find(({ accessory }) => accessory.id === id)
+
+/** The accessories for which the phone holds another app's set-up. */
+export const selectTakenOverAccessories = createSelector(
+    [selectAccessoryViews, selectTakeovers],
+    (views, takeovers): Accessory[] =>
+        views
+            .map(({ accessory }) => accessory)
+            .filter(({ id }) => takeovers[id] && hasStoredSetup(takeovers[id])),
+)
 
 export const selectLowBatteryAccessories = createSelector(
     [selectListedAccessories],

@@ -2,6 +2,7 @@ import { keyBy } from 'es-toolkit'
 import type { Accessory } from '../../../domain/accessories/accessory'
 import {
     canSilence,
+    NEW_TAKEOVER,
     otherAppOf,
     otherSetupsOf,
     withOtherSetups,
@@ -47,7 +48,10 @@ export function settleWithOtherApps(id: string): AppThunk {
             selectAccessorySetups(state).some((each) => each.id === id) &&
             !selectSyncRecord(state, id).isDeleting
 
-        if (takeover && !isWanted) await dispatch(giveBack(id, takeover))
+        if (takeover && !isWanted) {
+            await dispatch(giveBack(id))
+            dispatch(takeoverEnded(id))
+        }
         if (!isWanted || !accessory || !item || item.errorCode) return
 
         if (takeover?.isSilenced === false) {
@@ -106,9 +110,15 @@ function takeOver(
     }
 }
 
-// The reconciler deletes the off rules afterwards.
-function giveBack(id: string, takeover: Takeover): AppThunk {
+/**
+ * Restores the other app's set-up, if the accessory was taken over. Our off rules are left
+ * for the caller to delete. Unless the takeover is ended, the next sync takes over again.
+ */
+export function giveBack(id: string): AppThunk {
     return async (dispatch, getState, { bridge }) => {
+        const takeover = selectTakeovers(getState())[id]
+        if (!takeover) return
+
         await dispatch(
             saveEdit(takeoverUpdated({ id, ...takeover, isSilenced: false })),
         )
@@ -121,7 +131,7 @@ function giveBack(id: string, takeover: Takeover): AppThunk {
             await bridge.restoreBehavior(behavior)
         for (const rule of takeover.rules)
             await bridge.switchOtherRule(rule, true)
-        dispatch(takeoverEnded(id))
+        dispatch(takeoverUpdated({ id, ...NEW_TAKEOVER }))
     }
 }
 

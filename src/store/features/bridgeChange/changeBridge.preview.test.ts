@@ -132,6 +132,7 @@ it('says that nothing stayed on an old bridge that it cleared', async () => {
 
     expect((await move()).leftBehind).toEqual({
         schedules: [],
+        accessories: [],
         isCleared: true,
     })
 })

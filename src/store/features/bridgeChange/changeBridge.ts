@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit'
+import type { Accessory } from '../../../domain/accessories/accessory'
 import { ignoreAppErrors, ignoring } from '../../../domain/common/appError'
 import type { Bridge } from '../../../domain/connection/bridge'
 import { dueAt, type Schedule } from '../../../domain/schedules/schedule'
@@ -24,6 +25,11 @@ import { deleteResources } from '../../sync/execute'
 import { selectSyncRecord, selectSyncRecords } from '../../sync/selectors'
 import { writeRequested } from '../../sync/syncRecordsSlice'
 import type { AppThunk, RootState } from '../../types'
+import {
+    selectTakenOverAccessories,
+    selectTakeovers,
+} from '../accessories/selectors'
+import { giveBack } from '../accessories/takeover'
 import { stopEffect } from '../effects/session'
 import { replaceUserData } from '../snapshot/install'
 import {
@@ -36,6 +42,8 @@ import {
 export interface LeftBehind {
     /** These can still switch its lights. */
     schedules: Schedule[]
+    /** These were taken over, and could not be given back. */
+    accessories: Accessory[]
     /** False if any scene, schedule or rule may be left, whether or not it can fire. */
     isCleared: boolean
 }
@@ -121,15 +129,20 @@ function clearOldBridge(signal?: AbortSignal): AppThunk<Promise<boolean>> {
             // If the move is cancelled, or the app ends halfway, the item is written again.
             await dispatch(saveEdit(writeRequested([id])))
             try {
-                await dispatch(
-                    deleteResources(selectHeld(getState(), id)),
-                ).catch(ignoring('refused'))
+                await dispatch(clearItem(id)).catch(ignoring('refused'))
             } catch (error) {
                 ignoreAppErrors(error)
                 break
             }
         }
         return true
+    }
+}
+
+function clearItem(id: string): AppThunk {
+    return async (dispatch, getState) => {
+        await dispatch(giveBack(id))
+        await dispatch(deleteResources(selectHeld(getState(), id)))
     }
 }
 
@@ -141,7 +154,11 @@ function selectOwnItemIds(state: RootState): string[] {
                 status.kind !== 'otherPhone' && !isEnding(status),
         )
         .map(([id]) => id)
-        .filter((id) => selectHeld(state, id).length > 0)
+        .filter(
+            (id) =>
+                selectHeld(state, id).length > 0 ||
+                id in selectTakeovers(state),
+        )
 }
 
 function selectLeftBehind(
@@ -161,6 +178,7 @@ function selectLeftBehind(
                 ({ id }) =>
                     mayBeThere(id) || selectHeld(state, id).some(canFire),
             ),
+        accessories: selectTakenOverAccessories(state),
         isCleared: Object.keys(selectSyncRecords(state)).every(
             (id) => !mayBeThere(id) && selectHeld(state, id).length === 0,
         ),
