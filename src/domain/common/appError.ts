@@ -3,6 +3,7 @@ export type ErrorCode =
     | 'offline'
     | 'noAnswer'
     | 'tooLate'
+    | 'unconfirmed'
     | 'notPaired'
     | 'linkButton'
     | 'notABridge'

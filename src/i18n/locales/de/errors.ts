@@ -2,6 +2,7 @@ export const errorCode = {
     offline: 'Die Bridge ist nicht erreichbar.',
     noAnswer: 'Die Bridge hat nicht geantwortet.',
     tooLate: 'Die Bridge war nicht rechtzeitig erreichbar.',
+    unconfirmed: 'Gesendet, aber von der Bridge nicht bestätigt.',
     notPaired: 'Die Bridge muss neu gekoppelt werden.',
     linkButton: 'Link-Taste nicht gedrückt, versuche es erneut',
     notABridge: 'Das Gerät unter dieser Adresse ist keine Hue Bridge.',

@@ -60,7 +60,7 @@ export const widget = {
     },
     howTo: 'Halte den Startbildschirm gedrückt und wähle Evenglow, um das Widget zu platzieren. Dieselben Tasten erscheinen, wenn du das App-Symbol gedrückt hältst.',
     setUp: 'Tasten in Evenglow wählen',
-    failed: 'Die Bridge hat nicht geantwortet',
+    failed: 'Von der Bridge nicht bestätigt',
 }
 
 export const about = {

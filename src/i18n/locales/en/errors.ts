@@ -2,6 +2,7 @@ export const errorCode = {
     offline: 'The bridge cannot be reached.',
     noAnswer: 'The bridge did not answer.',
     tooLate: 'The bridge could not be reached in time.',
+    unconfirmed: 'Sent, but not confirmed by the bridge.',
     notPaired: 'The bridge must be paired again.',
     linkButton: 'Link button not pressed, try again',
     notABridge: 'The device at that address is not a Hue bridge.',

@@ -60,7 +60,7 @@ export const widget = {
     },
     howTo: 'To place the widget, press and hold your home screen and pick Evenglow. The same buttons appear when you press and hold the app’s icon.',
     setUp: 'Choose buttons in Evenglow',
-    failed: 'The bridge did not answer',
+    failed: 'Not confirmed by the bridge',
 }
 
 export const about = {

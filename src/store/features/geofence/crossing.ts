@@ -1,11 +1,7 @@
 import { presetOfAction } from '../../../domain/presets/action'
 import type { CrossingOutcome } from '../../../domain/geofence/activity'
 import { wallTimeAt, weekdayOf } from '../../../domain/time/wallTime'
-import {
-    isTransient,
-    errorCodeOf,
-    type ErrorCode,
-} from '../../../domain/common/appError'
+import { isTransient, errorCodeOf } from '../../../domain/common/appError'
 import {
     actionOf,
     pickProfile,
@@ -14,8 +10,8 @@ import {
 } from '../../../domain/geofence/profileChoice'
 import { isDark } from '../../../domain/time/sun'
 import type { LightAction } from '../../../domain/lights/target'
-import { byDeadline } from '../../core/async/deadline'
 import { bridgeNow, selectZone } from '../../core/bridgeResources/calendar'
+import { sendByDeadline } from '../../core/lights/sendByDeadline'
 import {
     selectGeoHome,
     selectPresets,
@@ -30,15 +26,13 @@ import type { AppThunk, RootState } from '../../types'
  */
 export const CROSSING_BUDGET_MS = 8000
 const RETRY_MS = 500
-/** After these, a command that was sent may well have been carried out. */
-const UNANSWERED: ErrorCode[] = ['offline', 'noAnswer', 'tooLate', 'badReply']
 
 /** Runs the matching profile's action, for both the background task and the test buttons. */
 export function actOnCrossing(
     crossing: Crossing,
     deadline?: number,
 ): AppThunk<Promise<CrossingOutcome>> {
-    return async (dispatch, getState, { services, bridge }) => {
+    return async (dispatch, getState, { services }) => {
         const state = getState()
         const profile = pickProfile(
             selectProfiles(state),
@@ -50,17 +44,13 @@ export function actOnCrossing(
         if (!action) return { kind: 'nothingToDo', profile: profile.name }
 
         const until = deadline ?? services.clock.now() + CROSSING_BUDGET_MS
-        const sentBefore = bridge.sentCount()
         try {
-            await byDeadline(
-                services.clock,
-                until,
-                dispatch(retryUntilDeadline(action, until)),
+            await dispatch(
+                sendByDeadline(retryUntilDeadline(action, until), until),
             )
         } catch (error) {
             const errorCode = errorCodeOf(error)
-            const wasSent = bridge.sentCount() > sentBefore
-            return wasSent && UNANSWERED.includes(errorCode)
+            return errorCode === 'unconfirmed'
                 ? { kind: 'unconfirmed', profile: profile.name }
                 : { kind: 'failed', errorCode }
         }

@@ -1,4 +1,4 @@
-import { AppError } from '../../../domain/common/appError'
+import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import type { Target } from '../../../domain/lights/target'
 import type { Timer } from '../../../domain/schedules/schedule'
 import {
@@ -48,10 +48,13 @@ export function setSleepTimerOnBridge(
 ): AppThunk {
     return async (dispatch, getState) => {
         await dispatch(startSleepTimer(target, length))
-        await dispatch(syncBridge())
+        await dispatch(syncBridge()).catch(ignoreAppErrors)
         const timer = selectSleepTimer(getState(), target)
-        const status = timer && selectSyncRecord(getState(), timer.id).status
-        if (status?.kind === 'failed') throw new AppError(status.errorCode)
+        const record = timer && selectSyncRecord(getState(), timer.id)
+        if (record?.status.kind !== 'failed') return
+        throw new AppError(
+            record.isWriteUnconfirmed ? 'unconfirmed' : record.status.errorCode,
+        )
     }
 }
 

@@ -11,10 +11,10 @@ import {
 } from '../../../domain/lights/target'
 import { ALL_OFF } from '../../../domain/presets/action'
 import { slotKey } from '../../../domain/widget/widgetSlot'
-import { byDeadline } from '../../core/async/deadline'
 import { refreshHome } from '../../core/home/refresh'
 import { selectHome } from '../../core/home/selectors'
 import { switchLights } from '../../core/lights/commands'
+import { sendByDeadline } from '../../core/lights/sendByDeadline'
 import { whenLoaded } from '../../core/persistence/savedData'
 import { selectWidgetSlots } from '../../core/userData/selectors'
 import type { AppThunk } from '../../types'
@@ -30,27 +30,25 @@ export function pressWidgetButton(key: string): AppThunk {
     return (
         dispatch,
         _getState,
-        { services: { clock, lifecycle }, mutexes, bridge, persistence },
+        { services: { clock, lifecycle }, mutexes, persistence },
     ) =>
         lifecycle.finishInBackground(async () => {
             const deadline = clock.now() + TAP_BUDGET_MS
-            const tap = mutexes.widget.run(async () => {
-                await dispatch(whenLoaded())
-                // While the app was in the background, the phone may have changed networks.
-                if (!lifecycle.isInForeground()) bridge.forgetRoute()
-                await dispatch(runButton(key, deadline))
-            })
-            const errorCode = await byDeadline(clock, deadline, tap).then(
-                () => null,
-                errorCodeOf,
-            )
+            const tap = sendByDeadline(runButton(key, deadline), deadline)
+            const errorCode = await mutexes.widget
+                .run(() => dispatch(tap))
+                .then(() => null, errorCodeOf)
             dispatch(widgetTapEnded(errorCode))
             await persistence.flush().catch(ignoreAppErrors)
         })
 }
 
 function runButton(key: string, expiresAt: number): AppThunk {
-    return async (dispatch, getState) => {
+    return async (dispatch, getState, { services, bridge }) => {
+        await dispatch(whenLoaded())
+        // While the app was in the background, the phone may have changed networks.
+        if (!services.lifecycle.isInForeground()) bridge.forgetRoute()
+
         const slot = selectWidgetSlots(getState()).find(
             (candidate) => slotKey(candidate) === key,
         )
