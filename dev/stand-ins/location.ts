@@ -77,6 +77,7 @@ export function createFakeLocation(clock: Clock): FakeLocation {
             return Promise.resolve()
         },
         uptimeMs: () => Promise.resolve(clock.now() - bootedAt),
+        reportsAfterEveryRestart: true,
         unwatch: () => {
             watched = null
             lastReport = null

@@ -29,6 +29,7 @@ function mockPrompt(scope: 'foreground' | 'background') {
     return Promise.resolve(mockPhone[scope])
 }
 
+jest.mock('../../modules/bridge-transport', () => ({}))
 jest.mock('expo-task-manager', () => ({}))
 jest.mock('expo-location', () => ({
     ...jest.requireActual<object>('expo-location'),

@@ -1,7 +1,7 @@
 import { GeofencingRegionState, type LocationRegion } from 'expo-location'
 import { Platform } from 'react-native'
 import type { Harness } from '../../dev/harness/harness'
-import { DAY, SECOND } from '../domain/time/time'
+import { DAY, HOUR, SECOND } from '../domain/time/time'
 import { setGeoHomeHere } from '../store/features/geofence/setup'
 import { aGeofenceHarness, outcomesIn } from '../test/background'
 import { sentCommands } from '../test/commands'
@@ -32,8 +32,8 @@ jest.mock('expo-location', () => {
         },
     }
 })
-jest.mock('expo-device', () => ({
-    getUptimeAsync: () => Promise.resolve(mockUptimeMs),
+jest.mock('../../modules/bridge-transport', () => ({
+    BridgeTransport: { uptimeMs: () => Promise.resolve(mockUptimeMs) },
 }))
 jest.mock('expo-task-manager', () => ({
     defineTask: (name: string, task: Task) => mockTasks.set(name, task),
@@ -117,9 +117,10 @@ it('ignores a report about the geofence’s previous location', async () => {
     expect(sentCommands(harness.bridge)).toEqual([])
 })
 
-it('takes the first report after a restart as a crossing only on iOS', async () => {
+it('takes a first report an hour after a restart as a crossing only on iOS', async () => {
     const harness = await aClosedApp(Outside)
-    mockUptimeMs = SECOND
+    await harness.clock.delay(DAY)
+    mockUptimeMs = HOUR
 
     await runTask(harness, Inside)
 

@@ -20,6 +20,7 @@ jest.mock('expo-location', () => ({
     stopGeofencingAsync: () => Promise.reject(new Error('No access')),
     hasStartedGeofencingAsync: () => Promise.reject(new Error('No access')),
 }))
+jest.mock('../../modules/bridge-transport', () => ({}))
 jest.mock('expo-task-manager', () => ({
     defineTask: (name: string, task: Task) => mockTasks.set(name, task),
     isTaskRegisteredAsync: (name: string) =>

@@ -1,8 +1,8 @@
-import { getUptimeAsync } from 'expo-device'
 import * as ExpoLocation from 'expo-location'
 import * as TaskManager from 'expo-task-manager'
 import { Platform } from 'react-native'
 
+import { BridgeTransport } from '../../modules/bridge-transport'
 import { regionIdOf } from '../domain/geofence/geofence'
 import type { Location, LocationAccess } from '../services/location'
 
@@ -33,8 +33,8 @@ export const location: Location = {
                 radius: region.radiusM,
             },
         ]),
-    uptimeMs: () =>
-        Platform.OS === 'android' ? getUptimeAsync() : Promise.resolve(null),
+    uptimeMs: () => BridgeTransport.uptimeMs(),
+    reportsAfterEveryRestart: Platform.OS === 'android',
     // expo-location's own call for this throws on Android without access.
     unwatch: async () => {
         try {

@@ -32,11 +32,10 @@ export interface Location {
     position: () => Promise<Position>
     /** Replaces the region watched so far. Watching outlasts the app's process. */
     watch: (region: Region) => Promise<void>
-    /**
-     * How long the phone has been running. Null on iOS, where a geofence outlasts a
-     * restart. Android registers it again, which brings a report.
-     */
-    uptimeMs: () => Promise<number | null>
+    /** How long ago the phone was started, including the time that it slept. */
+    uptimeMs: () => Promise<number>
+    /** True on Android. After a restart, iOS reports only if the side has changed. */
+    reportsAfterEveryRestart: boolean
     /** Safe without access, and when nothing is watched. */
     unwatch: () => Promise<void>
     /**

@@ -186,7 +186,7 @@ const slices = {
     presence,
     geofenceRegistration: object({
         openedAt: milliseconds.nullable(),
-        uptimeMs: amount.nullable(),
+        reportedAt: milliseconds.nullable(),
     }),
     pendingSunLocation: object({
         lat: between(-90, 90),

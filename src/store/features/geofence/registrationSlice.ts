@@ -2,32 +2,35 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { MINUTE } from '../../../domain/time/time'
 
 /** Android can take six minutes over a report. */
-const LONGEST_REPORT_DELAY_MS = 10 * MINUTE
+export const LONGEST_REPORT_DELAY_MS = 10 * MINUTE
 
 /**
- * Opening the app and restarting the phone both register the geofence again. The phone
- * then reports its side, which looks like a crossing if it had missed one.
+ * After the app is opened or the phone is restarted, the phone reports its side. That
+ * looks like a crossing if it had missed one.
  */
 interface Registration {
     /** When the app was last opened, unless a report has come since. */
     openedAt: number | null
-    /** The phone's uptime at the last report. */
-    uptimeMs: number | null
+    /** When the last report came. */
+    reportedAt: number | null
 }
 
-const initialState: Registration = { openedAt: null, uptimeMs: null }
+const initialState: Registration = { openedAt: null, reportedAt: null }
 
-export function isFirstReportAfterRegistering(
-    registration: Registration,
+export function isFirstReportSinceOpening(
+    { openedAt }: Registration,
     now: number,
-    uptimeMs: number | null,
 ): boolean {
-    const { openedAt } = registration
-    const wasOpened =
+    return (
         openedAt !== null && Math.abs(now - openedAt) < LONGEST_REPORT_DELAY_MS
-    const wasRestarted =
-        uptimeMs !== null && uptimeMs < (registration.uptimeMs ?? 0)
-    return wasOpened || wasRestarted
+    )
+}
+
+export function isFirstReportSinceRestart(
+    { reportedAt }: Registration,
+    bootedAt: number,
+): boolean {
+    return reportedAt !== null && reportedAt <= bootedAt
 }
 
 export const registrationSlice = createSlice({
@@ -37,10 +40,10 @@ export const registrationSlice = createSlice({
         appOpened(state, { payload: at }: PayloadAction<number>) {
             state.openedAt = at
         },
-        reportReceived: (
-            _state,
-            { payload: uptimeMs }: PayloadAction<number | null>,
-        ) => ({ openedAt: null, uptimeMs }),
+        reportReceived: (_state, { payload: at }: PayloadAction<number>) => ({
+            openedAt: null,
+            reportedAt: at,
+        }),
     },
 })
 

@@ -16,7 +16,9 @@ import { actOnCrossing } from './crossing'
 import { registerGeofence } from './setup'
 import { activityLogged, geofenceCrossed, sideSet } from './presenceSlice'
 import {
-    isFirstReportAfterRegistering,
+    isFirstReportSinceOpening,
+    isFirstReportSinceRestart,
+    LONGEST_REPORT_DELAY_MS,
     reportReceived,
 } from './registrationSlice'
 
@@ -43,15 +45,10 @@ export function handleReport(
             return dispatch(registerGeofence())
 
         const now = services.clock.now()
-        const uptimeMs = await services.location.uptimeMs()
-        const { presence, geofenceRegistration } = getState().saved
-        const isLate = isFirstReportAfterRegistering(
-            geofenceRegistration,
-            now,
-            uptimeMs,
-        )
-        dispatch(reportReceived(uptimeMs))
+        const isLate = await dispatch(isLateReport(side, now))
+        dispatch(reportReceived(now))
 
+        const { presence } = getState().saved
         if (presence.side === null) {
             dispatch(sideSet(side))
         } else if (presence.side !== side) {
@@ -67,6 +64,27 @@ export function handleReport(
                 )
         }
         await persistence.flush()
+    }
+}
+
+/** Whether a change of side in this report would tell of a crossing that the phone missed. */
+function isLateReport(
+    side: RegionSide,
+    now: number,
+): AppThunk<Promise<boolean>> {
+    return async (dispatch, getState, { services: { location } }) => {
+        const uptimeMs = await location.uptimeMs()
+        const registration = getState().saved.geofenceRegistration
+        if (isFirstReportSinceOpening(registration, now)) return true
+        if (!isFirstReportSinceRestart(registration, now - uptimeMs))
+            return false
+        if (location.reportsAfterEveryRestart) return true
+
+        // The first report can then also be a real crossing, days after the restart.
+        return (
+            uptimeMs < LONGEST_REPORT_DELAY_MS ||
+            (side === 'inside' && (await dispatch(isOnHomeWifi())))
+        )
     }
 }
 
