@@ -8,7 +8,10 @@ import type { ScheduleView } from '../../domain/schedules/scheduleView'
 import { needsAttention } from '../../domain/sync/syncRecord'
 import { selectCalendar } from '../../store/core/bridgeResources/calendar'
 import { selectStatus } from '../../store/core/connection/selectors'
-import { selectPossibleFirings } from '../../store/features/schedules/selectors'
+import {
+    selectPossibleFirings,
+    selectWaitingScheduleIds,
+} from '../../store/features/schedules/selectors'
 import { selectSyncRecord } from '../../store/sync/selectors'
 import { useFiringTexts } from './useFiringTexts'
 
@@ -31,6 +34,9 @@ export function StatusLine({
         (state) => selectSyncRecord(state, schedule.id).isWriteUnconfirmed,
     )
     const isRevoked = useAppSelector(selectStatus) === 'revoked'
+    const isWaiting = useAppSelector((state) =>
+        selectWaitingScheduleIds(state).includes(schedule.id),
+    )
 
     function describeFiring(): string {
         const { fading, endsAt, next } = view
@@ -51,6 +57,7 @@ export function StatusLine({
     }
 
     function describeFailure(errorCode: ErrorCode): string {
+        if (isWaiting) return t('schedules.status.waiting')
         const reason = t(`errorCode.${errorCode}`)
         if (isRevoked || (isPast && possible === 'none'))
             return t('schedules.status.failed.none', { reason })
@@ -92,7 +99,7 @@ export function StatusLine({
             <Text
                 variant="bodyMedium"
                 style={{
-                    color: needsAttention(status)
+                    color: needsAttention(status) && !isWaiting
                         ? colors.error
                         : colors.onSurfaceVariant,
                 }}

@@ -55,6 +55,16 @@ export function selectIsWaitingForRetry(
     return !isTransient(errorCode) && !RETRIED_UNASKED.includes(errorCode)
 }
 
+/** Whether the item lacks its lights, room or device, and its status says so already. */
+function selectHasNothingToWrite(state: RootState, item: SyncItem): boolean {
+    const status = selectSyncStatus(state, item)
+    return (
+        item.resources.length === 0 &&
+        status.kind === 'failed' &&
+        status.errorCode === item.errorCode
+    )
+}
+
 /**
  * An error fails an item that is still to be written. One that is on the bridge
  * fires all the same, unless the credential that it acts under is revoked.
@@ -66,6 +76,7 @@ export function recordFailure(
     return (dispatch, getState, { services: { clock } }) => {
         const state = getState()
         function isFailed(item: SyncItem): boolean {
+            if (selectHasNothingToWrite(state, item)) return false
             const { kind } = selectSyncStatus(state, item)
             const isToBeWritten =
                 ['saving', 'deleting', 'failed'].includes(kind) &&

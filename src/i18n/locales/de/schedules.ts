@@ -165,6 +165,7 @@ export const schedules = {
     status: {
         notSoon:
             'Löst wegen der Dämmerungszeiten in den nächsten zwei Wochen nicht aus.',
+        waiting: 'Läuft, sobald eine der Lampen auf der Bridge ist.',
         sunUnknown: 'Auf der Bridge. Die Zeit folgt der Sonne.',
         saving: 'Wird auf die Bridge geschrieben …',
         deleting: 'Wird von der Bridge entfernt …',

@@ -161,6 +161,7 @@ export const schedules = {
     },
     status: {
         notSoon: 'Dusk and dawn keep it from firing in the next two weeks.',
+        waiting: 'It starts once one of its lights has joined the bridge.',
         sunUnknown: 'On the bridge. The time follows the sun.',
         saving: 'Writing to the bridge…',
         deleting: 'Removing from the bridge…',

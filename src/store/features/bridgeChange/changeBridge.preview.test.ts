@@ -16,6 +16,7 @@ import { anAlarm } from '../../../test/builders'
 import { aPairedHarness } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
 import { patternsOn } from '../../../test/schedules'
+import { selectFailedScheduleIds } from '../schedules/selectors'
 import { changeBridge } from './changeBridge'
 
 const FOUR = ['A', 'B', 'C', 'D']
@@ -117,6 +118,29 @@ it('lets only the alarm wait whose own light is missing', async () => {
     harness.next.joinLight(aFakeLight('color', 'Shed'))
     await harness.clock.delay(MINUTE)
     expect(statusesIn(harness)).toEqual({ alarm: 'active', shed: 'active' })
+})
+
+describe('an alarm that waits for its light', () => {
+    async function aWaitingAlarm() {
+        const harness = await aHomeMovingTo(['Shed'])
+        await harness.move()
+        return harness
+    }
+
+    it('does not count as a failed write', async () => {
+        const { app } = await aWaitingAlarm()
+
+        expect(selectFailedScheduleIds(app.state())).toEqual([])
+    })
+
+    it('does not count while the bridge is unreachable either', async () => {
+        const { app, clock, next } = await aWaitingAlarm()
+
+        next.switches.unreachable = true
+        await clock.delay(2 * MINUTE)
+
+        expect(selectFailedScheduleIds(app.state())).toEqual([])
+    })
 })
 
 it('runs the alarms though a light that none of them uses is missing', async () => {

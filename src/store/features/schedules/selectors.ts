@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
-import { clamp, compact, sortBy, uniqBy } from 'es-toolkit'
+import { clamp, compact, difference, sortBy, uniqBy } from 'es-toolkit'
 import {
     runningFade,
     type RunningFade,
@@ -10,6 +10,7 @@ import {
     type ScheduleView,
 } from '../../../domain/schedules/scheduleView'
 import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
+import { itemsWithoutLights } from '../../../domain/snapshot/itemsWithoutLights'
 import {
     possibleFirings,
     type PossibleFirings,
@@ -35,10 +36,12 @@ import {
     selectKnownAccessories,
     selectResources,
 } from '../../core/bridgeResources/selectors'
+import { selectAbsentLights, selectSyncLayout } from '../../core/home/selectors'
 import {
     selectAccessorySetups,
     selectAway,
     selectSchedules,
+    selectUserData,
 } from '../../core/userData/selectors'
 import {
     selectItem,
@@ -48,6 +51,8 @@ import {
 import type { RootState } from '../../types'
 import { selectScheduleEntry, selectScheduleItems } from './entries'
 import { scheduleKind } from './syncItems'
+
+const idOf = ({ id }: { id: string }): string => id
 
 // The instant is no argument of this selector, whose caches would keep every second asked for.
 const selectViewsAt = createSelector(
@@ -115,16 +120,43 @@ export function selectRunningFade(
     )
 }
 
+/** The schedules that have no light yet, and start once one of theirs joins the bridge. */
+export const selectWaitingScheduleIds = createSelector(
+    [
+        scheduleKind.selectItems,
+        selectSyncRecords,
+        selectUserData,
+        selectSyncLayout,
+        selectAbsentLights,
+    ],
+    (items, records, userData, { groups }, absentLights): string[] => {
+        const pendingIds = absentLights
+            .filter(({ isPending }) => isPending)
+            .map(idOf)
+        if (pendingIds.length === 0) return []
+
+        const withoutLights = items.filter((item) => {
+            const status = statusOf(item, records[item.id] ?? NEW_RECORD)
+            return status.kind === 'failed' && status.errorCode === 'noLights'
+        })
+        const withoutPending = itemsWithoutLights(userData, groups, pendingIds)
+        return difference(
+            withoutLights.map(idOf),
+            withoutPending.schedules.map(idOf),
+        )
+    },
+)
+
 export const selectFailedScheduleIds = createSelector(
-    [scheduleKind.selectItems, selectSyncRecords],
-    (items, records): string[] =>
-        items
-            .filter(
-                (item) =>
-                    statusOf(item, records[item.id] ?? NEW_RECORD).kind ===
-                    'failed',
-            )
-            .map(({ id }) => id),
+    [scheduleKind.selectItems, selectSyncRecords, selectWaitingScheduleIds],
+    (items, records, waitingIds): string[] => {
+        const failed = items.filter(
+            (item) =>
+                statusOf(item, records[item.id] ?? NEW_RECORD).kind ===
+                'failed',
+        )
+        return difference(failed.map(idOf), waitingIds)
+    },
 )
 
 export function selectPossibleFirings(
