@@ -26,16 +26,12 @@ export interface OtherSetups {
 
 /** Another app's set-up of an accessory, as it was before the owner took the accessory over. */
 export interface Takeover {
+    /** It counts only on this bridge, and is kept for a return to it. */
+    bridgeId: string
     rules: RuleIdentity[]
     behaviors: Pick<Behavior, 'id' | 'configuration'>[]
     /** False while any of it may still act. */
     isSilenced: boolean
-}
-
-export const NEW_TAKEOVER: Takeover = {
-    rules: [],
-    behaviors: [],
-    isSilenced: false,
 }
 
 /** False where the owner has agreed, but nothing is silenced yet or any more. */
@@ -89,6 +85,7 @@ export function withOtherSetups(
 ): Takeover {
     const idOf = ({ id }: { id: string }): string => id
     return {
+        bridgeId: takeover.bridgeId,
         rules: unionBy(
             rules.map((rule) => pick(rule, ['id', 'createdAt'])),
             takeover.rules,

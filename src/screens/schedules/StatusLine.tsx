@@ -99,9 +99,10 @@ export function StatusLine({
             <Text
                 variant="bodyMedium"
                 style={{
-                    color: needsAttention(status) && !isWaiting
-                        ? colors.error
-                        : colors.onSurfaceVariant,
+                    color:
+                        needsAttention(status) && !isWaiting
+                            ? colors.error
+                            : colors.onSurfaceVariant,
                 }}
             >
                 {describe()}

@@ -64,7 +64,9 @@ export function BridgeChangePreview({
                 />
                 <TakeoverNotice
                     accessories={takenOver}
-                    outcome={isOldUnreachable ? 'willNotGiveBack' : 'willGiveBack'}
+                    outcome={
+                        isOldUnreachable ? 'willNotGiveBack' : 'willGiveBack'
+                    }
                 />
             </InstallPreview>
         </>

@@ -21,6 +21,7 @@ import {
 const ruleIdentity = { id, createdAt: milliseconds.nullable() }
 
 export const takeoversSchema = recordOfShape({
+    bridgeId: text,
     rules: listOfShape(ruleIdentity),
     behaviors: listOfShape({
         id,

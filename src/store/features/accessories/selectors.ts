@@ -50,8 +50,19 @@ import type { RootState } from '../../types'
 
 const NO_ITEMS: SyncItem[] = []
 
-export const selectTakeovers = (state: RootState): Record<string, Takeover> =>
-    state.saved.takeovers
+/** Those on the paired bridge. */
+export const selectTakeovers = createSelector(
+    [
+        (state: RootState) => state.saved.takeovers,
+        (state: RootState) => state.saved.bridge?.id,
+    ],
+    (takeovers, pairedId): Record<string, Takeover> =>
+        Object.fromEntries(
+            Object.entries(takeovers).filter(
+                ([, { bridgeId }]) => bridgeId === pairedId,
+            ),
+        ),
+)
 
 export const selectAccessoryStates = (
     state: RootState,

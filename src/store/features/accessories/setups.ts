@@ -8,6 +8,7 @@ import { AppError } from '../../../domain/common/appError'
 import { groupTarget } from '../../../domain/lights/target'
 import { ON_LOOK, type Look, type LookId } from '../../../domain/presets/looks'
 import { lookTiles, type Tile } from '../../../domain/presets/tile'
+import { requireBridge } from '../../core/connection/selectors'
 import { selectLayout } from '../../core/home/selectors'
 import { saveEdit } from '../../core/userData/saveEdit'
 import { accessorySetupSaved } from '../../core/userData/userDataSlice'
@@ -57,11 +58,12 @@ export function saveAccessorySetup(
 ): AppThunk {
     return async (dispatch, getState) => {
         const { id } = setup
+        const bridgeId = requireBridge(getState()).id
         const errorCode = selectSetupSpace(getState(), setup)?.errorCode
         if (errorCode) throw new AppError(errorCode)
         await dispatch(
             saveEdit(
-                ...(takesOver ? [takeoverRequested(id)] : []),
+                ...(takesOver ? [takeoverRequested({ id, bridgeId })] : []),
                 accessorySetupSaved(setup),
                 recordUpdated({ id, isDeleting: false }),
                 writeRequested([id]),

@@ -2,7 +2,6 @@ import { keyBy } from 'es-toolkit'
 import type { Accessory } from '../../../domain/accessories/accessory'
 import {
     canSilence,
-    NEW_TAKEOVER,
     otherAppOf,
     otherSetupsOf,
     withOtherSetups,
@@ -119,9 +118,8 @@ export function giveBack(id: string): AppThunk {
         const takeover = selectTakeovers(getState())[id]
         if (!takeover) return
 
-        await dispatch(
-            saveEdit(takeoverUpdated({ id, ...takeover, isSilenced: false })),
-        )
+        const unsilenced = { id, ...takeover, isSilenced: false }
+        await dispatch(saveEdit(takeoverUpdated(unsilenced)))
         await dispatch(
             deleteResources(
                 selectHeld(getState(), id).filter((each) => !isOffPart(each)),
@@ -131,7 +129,7 @@ export function giveBack(id: string): AppThunk {
             await bridge.restoreBehavior(behavior)
         for (const rule of takeover.rules)
             await bridge.switchOtherRule(rule, true)
-        dispatch(takeoverUpdated({ id, ...NEW_TAKEOVER }))
+        dispatch(takeoverUpdated({ ...unsilenced, rules: [], behaviors: [] }))
     }
 }
 

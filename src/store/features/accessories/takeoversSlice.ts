@@ -1,11 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit'
-import { isEqual, mapValues, omit } from 'es-toolkit'
-import {
-    hasStoredSetup,
-    NEW_TAKEOVER,
-    type Takeover,
-} from '../../../domain/accessories/otherSetups'
-import { bridgeLeft, replacementUndone } from '../../core/userData/actions'
+import { isEqual, omit } from 'es-toolkit'
+import type { Takeover } from '../../../domain/accessories/otherSetups'
 
 const initialState: Record<string, Takeover> = {}
 
@@ -15,8 +10,19 @@ export const takeoversSlice = createSlice({
     initialState,
     reducers: {
         /** The owner has agreed. The next sync does the work. */
-        takeoverRequested(state, { payload: id }: PayloadAction<string>) {
-            state[id] = { ...NEW_TAKEOVER, ...state[id], isSilenced: false }
+        takeoverRequested(
+            state,
+            {
+                payload: { id, bridgeId },
+            }: PayloadAction<{ id: string; bridgeId: string }>,
+        ) {
+            state[id] = {
+                rules: [],
+                behaviors: [],
+                ...state[id],
+                bridgeId,
+                isSilenced: false,
+            }
         },
         takeoverUpdated(
             state,
@@ -30,28 +36,7 @@ export const takeoversSlice = createSlice({
         takeoverEnded: (state, { payload: id }: PayloadAction<string>) =>
             omit(state, [id]),
     },
-    extraReducers: (builder) =>
-        builder
-            .addCase(bridgeLeft, notGivenBack)
-            .addCase(
-                replacementUndone,
-                (_state, { payload }) => payload.takeovers,
-            ),
 })
-
-// The phone has the only copy of these set-ups, so they are kept for a return to their
-// bridge. They count as silenced: the owner has not agreed to a takeover on the new one.
-function notGivenBack(
-    takeovers: Record<string, Takeover>,
-): Record<string, Takeover> {
-    const stored = Object.entries(takeovers).filter(([, takeover]) =>
-        hasStoredSetup(takeover),
-    )
-    return mapValues(Object.fromEntries(stored), (takeover) => ({
-        ...takeover,
-        isSilenced: true,
-    }))
-}
 
 export const { takeoverRequested, takeoverUpdated, takeoverEnded } =
     takeoversSlice.actions

@@ -41,7 +41,10 @@ describe('a version 1 file', () => {
 
     it('keeps pinned and hidden tiles, except those whose preset goes', async () => {
         const harness = await aPairedHarness()
-        const [stays, goes] = [aPreset({ id: 'stays' }), aPreset({ id: 'goes' })]
+        const [stays, goes] = [
+            aPreset({ id: 'stays' }),
+            aPreset({ id: 'goes' }),
+        ]
         const tiles = [stays, goes].map(
             ({ id }) => ({ kind: 'preset', presetId: id }) as const,
         )

@@ -9,7 +9,8 @@ const CROSSINGS = [
 ] as const
 
 it('notices a second restart that takes longer than the first', async () => {
-    const { phone, clock, bridge, wakeWith } = await aHarnessWithPhone('outside')
+    const { phone, clock, bridge, wakeWith } =
+        await aHarnessWithPhone('outside')
     phone.location.restart()
     await clock.delay(MINUTE)
     await wakeWith('outside')
