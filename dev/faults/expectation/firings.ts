@@ -27,16 +27,22 @@ export function expectedFirings(
         )
         return [{ startsAt: at - fadeMs, offAt: Infinity }]
     }
-    return days.flatMap((day) => {
+    const firings = days.flatMap((day) => {
         const startsAt = startOn(day, schedule)
         if (startsAt === null) return []
-        const offAt = offOn(day, schedule, startsAt + fadeMs)
+        const offAt = offOn(day, schedule, startsAt)
         const isLight =
             startsAt >= sunOn(day, 'dawn') && startsAt < sunOn(day, 'dusk')
         return offAt <= startsAt || (schedule.onlyWhenDark && isLight)
             ? []
             : [{ startsAt, offAt }]
     })
+    // An end that two firings share comes only once.
+    return firings.map((firing, index) =>
+        firing.offAt === firings[index + 1]?.offAt
+            ? { ...firing, offAt: Infinity }
+            : firing,
+    )
 }
 
 /** A fade ends at an alarm's time, but starts at its dusk or dawn. */
@@ -69,18 +75,23 @@ function startOn(day: TZDate, alarm: Alarm): number | null {
 
 function offOn(
     day: TZDate,
-    { trigger, end, action }: Alarm,
-    fadeEndsAt: number,
+    { trigger, end, action, fadeMin }: Alarm,
+    startsAt: number,
 ): number {
     if (!end || action.kind === 'off') return Infinity
-    if (end.kind === 'after') return fadeEndsAt + end.minutes * MINUTE_MS
+    if (end.kind === 'after')
+        return startsAt + (fadeMin + end.minutes) * MINUTE_MS
 
     const usual =
         trigger.kind === 'time'
             ? trigger.time
             : { dawn: '02:59', dusk: '11:59' }[trigger.kind]
-    if (end.kind === 'time')
-        return timeOn(addDays(day, end.time > usual ? 0 : 1), end.time)
+    if (end.kind === 'time') {
+        const endDay = addDays(day, end.time > usual ? 0 : 1)
+        // A moved firing can start before the end of the day before.
+        const dayBefore = timeOn(addDays(endDay, -1), end.time)
+        return dayBefore > startsAt ? dayBefore : timeOn(endDay, end.time)
+    }
     const isEvening = trigger.kind === 'dusk' || usual >= '12:00'
     return sunOn(
         addDays(day, end.kind === 'dawn' && isEvening ? 1 : 0),

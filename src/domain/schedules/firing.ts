@@ -239,7 +239,11 @@ function endAfter(
             date,
             endsNextDay(alarm.trigger, end.time) ? 1 : 0,
         )
-        return instantAtOrAfter({ date: endDate, time: end.time }, zone)
+        const endOn = (day: string): number =>
+            instantAtOrAfter({ date: day, time: end.time }, zone)
+        // A firing that is moved to before the previous day's end gets that one.
+        const previous = endOn(shiftDate(endDate, -1))
+        return previous > startsAt ? previous : endOn(endDate)
     }
     const events = range(3).map(
         (days) => sky && sunEventAt(end.kind, shiftDate(date, days), sky, zone),

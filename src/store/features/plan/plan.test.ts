@@ -251,6 +251,28 @@ it('skips one day of an alarm and of Away, and no other', async () => {
     ]).toEqual([expected, expected])
 })
 
+it('ends a firing that is moved to before the previous day’s end at that end', async () => {
+    const { bridge, clock, edit, plan, closeApp } = await aPlannedHome()
+    const date = '2027-01-13'
+    await edit(
+        saveSchedule(
+            anAlarm({
+                ...atTime('22:45'),
+                action: SUNRISE,
+                weekdays: [3],
+                end: { kind: 'time', time: '22:25' },
+                exceptions: [{ date, movedTo: { date, time: '22:00' } }],
+            }),
+        ),
+    )
+    const planned = plan().find(({ source }) => source.id === 'alarm')?.endsAt
+    await closeApp()
+    await clock.delay(3 * DAY)
+
+    const ends = compact([planned, litTimesOf(bridge, WARDROBE)[0]?.until])
+    expect(ends.map(inBerlin)).toEqual(['Wed 22:25', 'Wed 22:25'])
+})
+
 it('has the plan also after a start with no connection', async () => {
     const { bridge, clock, edit, plan, launch } = await aPlannedHome()
     await edit(saveSchedule(aWakeUp()))
