@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit'
-import type { UserData } from '../domain/userData/userData'
+import type { ItemLists, UserData } from '../domain/userData/userData'
 import { accessoryKind } from './features/accessories/syncItems'
 import { awayKind } from './features/away/syncItems'
 import { allOffKind } from './features/allOff/syncItems'
@@ -12,7 +12,8 @@ import type { ItemKind } from './sync/itemKind'
  * What each part of the user data, and a running effect, keeps on the bridge.
  * A new part of `UserData` does not compile until it is listed here.
  */
-const KINDS: Record<keyof UserData | 'effectSession', ItemKind | null> = {
+const KINDS: Record<keyof UserData | 'effectSession', ItemKind | null> &
+    Record<keyof ItemLists, ItemKind> = {
     effectSession: restoreSceneKind,
     schedules: scheduleKind,
     accessorySetups: accessoryKind,

@@ -3,7 +3,7 @@ import { useAppSelector } from '../../context/RuntimeProvider'
 import { accessoryNameOf } from '../../domain/accessories/setup'
 import type { Preset } from '../../domain/presets/preset'
 import type { Tile } from '../../domain/presets/tile'
-import { usesOfPreset } from '../../domain/userData/uses'
+import { usesOfPreset, type PresetUses } from '../../domain/userData/uses'
 import { useRun } from '../../hooks/useRun'
 import { useScheduleName } from '../../hooks/useScheduleName'
 import { selectKnownAccessories } from '../../store/core/bridgeResources/selectors'
@@ -24,18 +24,19 @@ export function useDeleteTile(): (tile: Tile) => Promise<void> {
 
     function consequencesOf(preset: Preset): string {
         const uses = usesOfPreset(userData, preset.id)
-        const users = [
-            ...uses.schedules.map(nameOf),
-            ...uses.profiles.map(({ name }) =>
+        const names: Record<keyof PresetUses, string[]> = {
+            schedules: uses.schedules.map(nameOf),
+            profiles: uses.profiles.map(({ name }) =>
                 t('presets.usedByProfile', { name }),
             ),
-            ...uses.accessorySetups.map((setup) =>
+            accessorySetups: uses.accessorySetups.map((setup) =>
                 t(`accessories.named.${setup.kind}`, {
                     name: accessoryNameOf(setup, accessories),
                 }),
             ),
-            ...(uses.isOnWidget ? [t('presets.usedByWidget')] : []),
-        ]
+            isOnWidget: uses.isOnWidget ? [t('presets.usedByWidget')] : [],
+        }
+        const users = Object.values(names).flat()
         if (users.length === 0) return t('common.noUndo')
 
         const list = users.map((user) => `• ${user}`).join('\n')

@@ -1,5 +1,7 @@
 import { compact } from 'es-toolkit'
-import { array, number, object, string, type InferType, type Schema } from 'yup'
+import { array, number, object, string, type InferType } from 'yup'
+import { requiredFor } from '../common/requiredFor'
+import { TIME_OF_DAY } from '../time/time'
 import { RADIO_ADDRESS } from './accessory'
 import {
     BUTTON_ACTION_KINDS,
@@ -14,20 +16,10 @@ import { hasDistinctStarts } from './timeSlots'
 
 const MAX_BUTTONS = 6
 
-/** The `when` of a field that only this kind has. */
-const requiredFor = (
-    kind: string,
-): { is: string; then: <Field extends Schema>(field: Field) => Field } => ({
-    is: kind,
-    then: (field) => field.required() as typeof field,
-})
-
 const minutes = number().integer().min(1).max(MAX_MINUTES_UNTIL_OFF)
 
 const slot = object({
-    start: string()
-        .required()
-        .matches(/^([01]\d|2[0-3]):[0-5]\d$/),
+    start: string().required().matches(TIME_OF_DAY),
     presetId: string().nullable(),
 })
 

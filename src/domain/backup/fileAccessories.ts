@@ -1,10 +1,10 @@
 import { pick } from 'es-toolkit'
-import {
-    replaceInSetup,
-    type AccessorySetup,
-    type ButtonAction,
-    type TimeSlot,
+import type {
+    AccessorySetup,
+    ButtonAction,
+    TimeSlot,
 } from '../accessories/setup'
+import { replaceInSetup } from '../accessories/setupReferences'
 import type {
     FileAccessorySetup,
     FileButtonAction,
@@ -39,7 +39,7 @@ export function readAccessorySetup(
                   })),
               },
         {
-            group: (id) => resolve('groups', id),
+            requiredGroup: (id) => resolve('groups', id),
             preset: (id) => resolve('presets', id),
         },
     )

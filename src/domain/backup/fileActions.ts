@@ -1,6 +1,5 @@
-import type { Schedule } from '../schedules/schedule'
 import type { LightAction, Target } from '../lights/target'
-import type { FileTarget } from './fileSchema'
+import type { FileTarget } from './schemaParts'
 
 /** Returns the id if the file defines it, or else null. */
 export type Resolve = (
@@ -39,14 +38,16 @@ export function readTarget(
     return { lightIds: target.lightIds, groupIds }
 }
 
-/** A schedule that has lost its preset is kept, but disabled and with no target lights. */
-export function orDisabled(
-    action: LightAction | null,
-    enabled: boolean,
-): Pick<Schedule, 'action' | 'enabled'> {
-    if (action) return { action, enabled }
-    return {
-        action: { kind: 'off', target: { lightIds: [], groupIds: [] } },
-        enabled: false,
-    }
+export function presetIdOf(action: LightAction | null): string | null {
+    return action?.kind === 'preset' ? action.presetId : null
+}
+
+export function targetOf(action: LightAction | null): FileTarget {
+    return action?.kind === 'off' ? writeTarget(action.target) : undefined
+}
+
+export function writeTarget(target: Target): NonNullable<FileTarget> {
+    return target === 'all'
+        ? { all: true, lightIds: [], groupIds: [] }
+        : { all: false, ...target }
 }

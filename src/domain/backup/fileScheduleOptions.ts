@@ -8,7 +8,8 @@ import type {
 } from '../schedules/schedule'
 import { sortedDates } from '../time/wallTime'
 import { BackupError } from './backupError'
-import { normalizeName, type FileAlarm, type FileEvent } from './fileSchema'
+import type { FileAlarm, FileEvent } from './scheduleSchemas'
+import { normalizeName } from './schemaParts'
 
 // The fields of alarms and events that may be left out, in the file and in the app alike.
 

@@ -3,40 +3,31 @@ import { isNil, orderBy, pick, sortBy, uniq } from 'es-toolkit'
 import { parseAddress } from '../connection/address'
 import type { GeoProfile } from '../geofence/geofence'
 import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
-import type { LightAction, Target } from '../lights/target'
+import type { LightAction } from '../lights/target'
 import type { Preset } from '../presets/preset'
-import type { Alarm, OneOffEvent } from '../schedules/schedule'
 import {
     OPTIONAL_PARTS,
     type OptionalPart,
     type Snapshot,
 } from '../snapshot/snapshot'
 import type { WidgetSlot } from '../widget/widgetSlot'
-import { readAccessorySetup } from './fileAccessories'
 import {
     offAction,
-    orDisabled,
     presetAction,
     readTarget,
     type Resolve,
 } from './fileActions'
 import { readAway } from './fileAway'
-import {
-    readAlarmOptions,
-    readScheduleOptions,
-    readTrigger,
-} from './fileScheduleOptions'
-import {
-    normalizeName,
-    type BackupFile,
-    type FileAlarm,
-    type FileEvent,
-    type FilePreset,
-    type FileProfile,
-    type FileSlot,
+import { readItems } from './fileItems'
+import type {
+    BackupFile,
+    FilePreset,
+    FileProfile,
+    FileSlot,
 } from './fileSchema'
 import { normalizeStates } from './fileStates'
 import { readTiles } from './fileTiles'
+import { normalizeName } from './schemaParts'
 
 // Each field is picked by name, so that no unknown key of the file gets into the app's data.
 
@@ -96,13 +87,7 @@ export function fromFile(file: BackupFile): ReadBackup {
             presets: file.presets.map((preset) => readPreset(preset, resolve)),
             pinnedTiles: readTiles(file.pinnedTiles, idsIn),
             hiddenTiles: readTiles(file.hiddenTiles, idsIn),
-            schedules: [
-                ...file.alarms.map((alarm) => readAlarm(alarm, resolve)),
-                ...file.events.map((event) => readEvent(event, resolve)),
-            ],
-            accessorySetups: (file.accessories ?? []).map((setup) =>
-                readAccessorySetup(setup, resolve),
-            ),
+            ...readItems(file, resolve),
             away: file.away ? readAway(file.away, resolve) : null,
             geoHome: file.geoHome
                 ? pick(file.geoHome, ['lat', 'lng', 'radiusM', 'enabled'])
@@ -133,41 +118,6 @@ function readPreset(preset: FilePreset, resolve: Resolve): Preset {
                 : null,
         states: normalizeStates(preset.states),
         createdAt: parseISO(preset.createdAt).toISOString(),
-    }
-}
-
-function readAlarm(alarm: FileAlarm, resolve: Resolve): Alarm {
-    const { id, fadeMin, target, presetId } = alarm
-    const action = target
-        ? offAction(target, 'all', resolve)
-        : presetAction(presetId, resolve)
-    return {
-        kind: 'alarm',
-        id,
-        trigger: readTrigger(alarm),
-        weekdays: uniq(alarm.weekdays),
-        fadeMin,
-        ...readScheduleOptions(alarm),
-        ...readAlarmOptions(alarm),
-        ...orDisabled(action, alarm.enabled),
-    }
-}
-
-function readEvent(event: FileEvent, resolve: Resolve): OneOffEvent {
-    const listed: Target =
-        event.targetIds.length > 0
-            ? { lightIds: event.targetIds, groupIds: [] }
-            : 'all'
-    const action =
-        event.action === 'off'
-            ? offAction(event.target, listed, resolve)
-            : presetAction(event.presetId, resolve)
-    return {
-        kind: 'event',
-        id: event.id,
-        at: parseISO(event.at).toISOString(),
-        ...readScheduleOptions(event),
-        ...orDisabled(action, event.enabled),
     }
 }
 

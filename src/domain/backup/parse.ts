@@ -1,6 +1,7 @@
-import { attempt, compact, isPlainObject } from 'es-toolkit'
+import { attempt, compact, isPlainObject, mapValues } from 'es-toolkit'
 import { ValidationError } from 'yup'
 import { BackupError, type BackupErrorCode } from './backupError'
+import { itemsShape } from './fileItems'
 import { assertUsableEnds } from './fileScheduleOptions'
 import { fileSchema, KNOWN_VERSIONS, type BackupFile } from './fileSchema'
 import { assertStates } from './fileStates'
@@ -42,11 +43,9 @@ export function parseBackup(text: string): BackupFile {
     const {
         presets,
         alarms,
-        events,
         groups,
         geoProfiles,
         lights = [],
-        accessories = [],
         widgetSlots,
     } = file
     for (const [index, { states }] of presets.entries())
@@ -55,9 +54,10 @@ export function parseBackup(text: string): BackupFile {
     // Tags on the bridge are made from these ids, so they must be unique across these lists.
     assertUnique('id', {
         presets,
-        alarms,
-        events,
-        accessories,
+        ...mapValues(
+            itemsShape,
+            (_schema, listName) => file[listName] ?? [],
+        ),
         away: compact([file.away]),
     })
     assertUnique('id', { groups })

@@ -85,13 +85,15 @@ export function repointGroups(
     )
     const repointed = replaceReferences(
         { ...userData, presets },
-        { group: (id) => targets.get(id) ?? id },
+        {
+            group: (id) => targets.get(id) ?? id,
+            requiredGroup(id) {
+                const plan = byId.get(id)
+                const isOnBridge =
+                    plan && (plan.isUsed || plan.kind === 'differs')
+                return isOnBridge ? plan.onBridge.id : null
+            },
+        },
     )
-    // So does a switch or a motion sensor keep its room, since it cannot aim at single lights.
-    const accessorySetups = userData.accessorySetups.map((setup) => {
-        const plan = byId.get(setup.groupId)
-        const hasRoom = plan && (plan.isUsed || plan.kind === 'differs')
-        return { ...setup, groupId: hasRoom ? plan.onBridge.id : null }
-    })
-    return { ...repointed, roomOrder, accessorySetups }
+    return { ...repointed, roomOrder }
 }

@@ -7,6 +7,9 @@ export const DAY = 24 * HOUR
 
 export const MINUTES_PER_DAY = 24 * 60
 
+/** Matches "HH:MM". */
+export const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/
+
 /** 0 is Sunday. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const
 export type Weekday = (typeof WEEKDAYS)[number]

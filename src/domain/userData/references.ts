@@ -1,5 +1,5 @@
 import { identity, isString, pick, uniq, uniqBy } from 'es-toolkit'
-import { replaceInSetup, type AccessorySetup } from '../accessories/setup'
+import { replaceInSetup } from '../accessories/setupReferences'
 import type { GeoProfile } from '../geofence/geofence'
 import type { Group } from '../lights/group'
 import type { LightStates } from '../lights/light'
@@ -17,6 +17,11 @@ export interface Replacements {
     light?: (id: string) => string | null
     /** An id replaces the id. A `Group` replaces the reference with that group's lights. */
     group?: (id: string) => string | Group
+    /**
+     * For a reference that needs a group on the bridge, so that lights cannot stand in for
+     * it. Null drops the group. If this is left out, it follows `group`.
+     */
+    requiredGroup?: (id: string) => string | null
     /** Null drops the preset. */
     preset?: (id: string) => string | null
 }
@@ -34,6 +39,10 @@ export function replaceReferences(
     const replace: Replace = {
         light: identity,
         group: identity,
+        requiredGroup(id) {
+            const group = replace.group(id)
+            return isString(group) ? group : null
+        },
         preset: identity,
         ...replacements,
     }
@@ -49,7 +58,7 @@ export function replaceReferences(
             inSchedule(schedule, data.presets, replace),
         ),
         accessorySetups: data.accessorySetups.map((setup) =>
-            inAccessorySetup(setup, replace),
+            replaceInSetup(setup, replace),
         ),
         away: data.away && {
             ...data.away,
@@ -103,20 +112,6 @@ function inSchedule(
         action: { kind: 'off', target: inSelection(target, replace) },
         enabled: false,
     }
-}
-
-// Its rules need a group on the bridge, so a deleted room's lights cannot stand in for it.
-function inAccessorySetup(
-    setup: AccessorySetup,
-    replace: Replace,
-): AccessorySetup {
-    return replaceInSetup(setup, {
-        preset: replace.preset,
-        group(id) {
-            const group = replace.group(id)
-            return isString(group) ? group : null
-        },
-    })
 }
 
 function inTiles(refs: TileRef[], replace: Replace): TileRef[] {

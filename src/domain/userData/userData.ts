@@ -6,8 +6,22 @@ import type { TileRef } from '../presets/tileRef'
 import type { Schedule } from '../schedules/schedule'
 import type { WidgetSlot } from '../widget/widgetSlot'
 
+/**
+ * The lists of items that make the bridge act by itself. After adding one, follow the
+ * type errors: CONTRIBUTING.md explains each.
+ */
+export interface ItemLists {
+    schedules: Schedule[]
+    accessorySetups: AccessorySetup[]
+}
+
+export const EMPTY_ITEM_LISTS: ItemLists = {
+    schedules: [],
+    accessorySetups: [],
+}
+
 /** All that the owner has made in the app. */
-export interface UserData {
+export interface UserData extends ItemLists {
     /** Group ids. A room that is not among them comes last. */
     roomOrder: string[]
     /** No action for all lights reaches these. */
@@ -16,8 +30,6 @@ export interface UserData {
     /** In the order in which they were pinned. */
     pinnedTiles: TileRef[]
     hiddenTiles: TileRef[]
-    schedules: Schedule[]
-    accessorySetups: AccessorySetup[]
     /** The latest one. It stays once it is over, as the starting point for the next. */
     away: Away | null
     geoHome: GeoHome | null
@@ -28,13 +40,12 @@ export interface UserData {
 }
 
 export const EMPTY_USER_DATA: UserData = {
+    ...EMPTY_ITEM_LISTS,
     roomOrder: [],
     exemptLightIds: [],
     presets: [],
     pinnedTiles: [],
     hiddenTiles: [],
-    schedules: [],
-    accessorySetups: [],
     away: null,
     geoHome: null,
     geoProfiles: [],

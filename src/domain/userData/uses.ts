@@ -1,12 +1,11 @@
 import { mapValues, union } from 'es-toolkit'
-import type { AccessorySetup } from '../accessories/setup'
 import type { GeoProfile } from '../geofence/geofence'
 import type { Preset } from '../presets/preset'
-import type { Schedule } from '../schedules/schedule'
-import { replaceReferences, type Replacements } from './references'
-import { EMPTY_USER_DATA, type UserData } from './userData'
+import { filterItems } from './items'
+import { replaceReferences } from './references'
+import { EMPTY_USER_DATA, type ItemLists, type UserData } from './userData'
 
-export type References = Record<keyof Replacements, Set<string>>
+export type References = Record<'light' | 'group' | 'preset', Set<string>>
 
 /** The ids of the lights, groups and presets that this part of the user data refers to. */
 export function referencesIn(data: Partial<UserData>): References {
@@ -45,26 +44,21 @@ export function referencesThroughPresets(
     })
 }
 
-export interface PresetUses {
-    schedules: Schedule[]
+export interface PresetUses extends ItemLists {
     profiles: GeoProfile[]
-    accessorySetups: AccessorySetup[]
     isOnWidget: boolean
 }
 
-export function usesOfPreset(
-    { schedules, geoProfiles, accessorySetups, widgetSlots }: UserData,
-    presetId: string,
-): PresetUses {
+export function usesOfPreset(data: UserData, presetId: string): PresetUses {
+    const { geoProfiles, widgetSlots } = data
     const isUsedIn = (part: Partial<UserData>): boolean =>
         referencesIn(part).preset.has(presetId)
     return {
-        schedules: schedules.filter((each) => isUsedIn({ schedules: [each] })),
+        ...filterItems(data, (item, listName) =>
+            isUsedIn({ [listName]: [item] }),
+        ),
         profiles: geoProfiles.filter((each) =>
             isUsedIn({ geoProfiles: [each] }),
-        ),
-        accessorySetups: accessorySetups.filter((each) =>
-            isUsedIn({ accessorySetups: [each] }),
         ),
         isOnWidget: isUsedIn({ widgetSlots }),
     }

@@ -3,6 +3,7 @@ import { isWrittenByOtherPhone } from '../../domain/sync/conflict'
 import { withoutResources, type SyncItem } from '../../domain/sync/syncItem'
 import { NEW_RECORD, revisionsOf } from '../../domain/sync/syncRecord'
 import { selectHeld } from '../core/bridgeResources/selectors'
+import { itemErased } from '../core/userData/userDataSlice'
 import type { AppThunk } from '../types'
 import { deleteResources } from './execute'
 import { selectIsWaitingForRetry } from './failures'
@@ -26,7 +27,8 @@ export function deleteItem(item: SyncItem, kind: ItemKind): AppThunk {
         if (selectIsWaitingForRetry(getState(), empty)) return
         dispatch(recordUpdated({ id: item.id, isWriteRequested: true }))
         await dispatch(reconcile(empty))
-        if (kind.erased) dispatch(kind.erased(item.id))
+        const { erased = itemErased } = kind
+        dispatch(erased(item.id))
         const revisions = revisionsOf(selectHeld(getState(), item.id))
         dispatch(recordUpdated({ id: item.id, ...NEW_RECORD, revisions }))
     }

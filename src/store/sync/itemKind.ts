@@ -6,7 +6,7 @@ import type { AppThunk, RootState } from '../types'
 export interface ItemKind {
     /** A memoised selector. Optional items come in the order in which they deserve space. */
     selectItems: (state: RootState) => SyncItem[]
-    /** For a kind whose deleted items stay listed until the bridge is rid of them. */
+    /** The action that ends a deletion, if it is not `itemErased`. */
     erased?: (id: string) => UnknownAction
     /** Runs in each round before a required item is looked at, and may change or remove it. */
     beforeSync?: (id: string) => AppThunk

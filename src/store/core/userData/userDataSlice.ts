@@ -7,6 +7,7 @@ import type { GeoHome, GeoProfile } from '../../../domain/geofence/geofence'
 import type { Preset } from '../../../domain/presets/preset'
 import { tileKey, type TileRef } from '../../../domain/presets/tileRef'
 import type { Schedule } from '../../../domain/schedules/schedule'
+import { withoutItems } from '../../../domain/userData/items'
 import {
     withoutGroup,
     withoutLights,
@@ -70,12 +71,9 @@ export const userDataSlice = createSlice({
         accessorySetupSaved(state, { payload }: PayloadAction<AccessorySetup>) {
             upsert(state.accessorySetups, payload)
         },
-        /** The last step of a deletion, once the set-up is gone from the bridge. */
-        accessorySetupErased(state, { payload }: PayloadAction<string>) {
-            state.accessorySetups = state.accessorySetups.filter(
-                ({ id }) => id !== payload,
-            )
-        },
+        /** The last step of a deletion, once the item is gone from the bridge. */
+        itemErased: (state, { payload: id }: PayloadAction<string>) =>
+            withoutItems(current(state), [id]),
         awaySaved(state, { payload }: PayloadAction<Away>) {
             state.away = payload
         },
@@ -139,7 +137,7 @@ export const {
     scheduleSaved,
     scheduleErased,
     accessorySetupSaved,
-    accessorySetupErased,
+    itemErased,
     awaySaved,
     geoHomeSaved,
     profileSaved,

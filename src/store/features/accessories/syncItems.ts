@@ -1,4 +1,3 @@
-import { accessorySetupErased } from '../../core/userData/userDataSlice'
 import type { ItemKind } from '../../sync/itemKind'
 import { endOverduePause } from './pause'
 import { selectAccessoryItems } from './selectors'
@@ -6,7 +5,6 @@ import { settleWithOtherApps } from './takeover'
 
 export const accessoryKind: ItemKind = {
     selectItems: selectAccessoryItems,
-    erased: accessorySetupErased,
     beforeSync: (id) => async (dispatch) => {
         await dispatch(settleWithOtherApps(id))
         await dispatch(endOverduePause(id))

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/lights/knownGroups'
 import { isPendingGroup } from '../../../domain/lights/pending'
 import type { Snapshot } from '../../../domain/snapshot/snapshot'
+import { filterItems } from '../../../domain/userData/items'
 import { withoutUnusedPresets } from '../../../domain/userData/removals'
 import type { UserData } from '../../../domain/userData/userData'
 import { referencesIn } from '../../../domain/userData/uses'
@@ -20,12 +21,7 @@ export const selectKeptUserData = createSelector(
     [selectUserData, selectSyncRecords],
     (userData, records): UserData => ({
         ...userData,
-        schedules: userData.schedules.filter(
-            ({ id }) => !records[id]?.isDeleting,
-        ),
-        accessorySetups: userData.accessorySetups.filter(
-            ({ id }) => !records[id]?.isDeleting,
-        ),
+        ...filterItems(userData, ({ id }) => !records[id]?.isDeleting),
     }),
 )
 
