@@ -1,5 +1,5 @@
 import { colord } from 'colord'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, TouchableRipple, useTheme } from 'react-native-paper'
@@ -12,6 +12,7 @@ import {
     MAX_PALETTE_SIZE,
     MIN_PALETTE_SIZE,
 } from '../../domain/effects/settings'
+import { useColorList } from '../../hooks/useColorList'
 
 /** How far round the colour wheel a new colour lies from the last, in degrees. */
 const NEXT_HUE = 40
@@ -23,25 +24,16 @@ export function ColorRibbon({
 }: Readonly<Field<string[]>>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
-    const [edited, setEdited] = useState<number | null>(null)
-
-    function closeEditor(): void {
-        setEdited(null)
-    }
+    const list = useColorList(value, onChange)
 
     function addColor(): void {
         const last = colord(value.at(-1) ?? '')
-        onChange([...value, last.rotate(NEXT_HUE).toHex()])
-        setEdited(value.length)
-    }
-
-    function changeColor(picked: string): void {
-        onChange(value.map((old, index) => (index === edited ? picked : old)))
+        list.add(last.rotate(NEXT_HUE).toHex())
     }
 
     function removeColor(): void {
-        closeEditor()
-        onChange(value.filter((_, index) => index !== edited))
+        list.removeChosen()
+        list.chooseNone()
     }
 
     return (
@@ -53,7 +45,7 @@ export function ColorRibbon({
                     color={color}
                     icon="pencil-outline"
                     onPress={() => {
-                        setEdited(index)
+                        list.choose(index)
                     }}
                 />
             ))}
@@ -65,16 +57,16 @@ export function ColorRibbon({
                     onPress={addColor}
                 />
             )}
-            {edited !== null && (
+            {list.chosen !== undefined && (
                 <AppDialog
-                    title={t('effects.color', { number: edited + 1 })}
+                    title={t('effects.color', { number: list.chosenIndex + 1 })}
                     dismissLabel={t('common.done')}
-                    onDismiss={closeEditor}
+                    onDismiss={list.chooseNone}
                 >
                     <ColorWheel
-                        color={value[edited] ?? ''}
+                        color={list.chosen}
                         size={210}
-                        onChange={changeColor}
+                        onChange={list.changeChosen}
                     />
                     {value.length > MIN_PALETTE_SIZE && (
                         <AppButton

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
@@ -12,12 +12,13 @@ import { ColorControls } from '../../components/light/ColorControls'
 import { xyToHex } from '../../components/light/screenColor'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { TOUCH_SIZE } from '../../context/theme'
-import type { Light, Xy } from '../../domain/lights/light'
+import type { Light } from '../../domain/lights/light'
 import {
     gradientColors,
     hasGradient,
     MIN_GRADIENT_COLORS,
 } from '../../domain/v2/gradient'
+import { useColorList } from '../../hooks/useColorList'
 import { useRun } from '../../hooks/useRun'
 import { setGradient } from '../../store/core/lights/gradients'
 import { selectV2Light } from '../../store/core/v2/selectors'
@@ -30,12 +31,10 @@ export function GradientPanel({
     const { t } = useTranslation()
     const run = useRun()
     const v2Light = useAppSelector((state) => selectV2Light(state, light.id))
-    const [chosenIndex, setChosenIndex] = useState(-1)
+    const colors = v2Light ? gradientColors(light, v2Light) : []
+    const { chosen, chosenIndex, choose, add, changeChosen, removeChosen } =
+        useColorList(colors, (next) => void run(setGradient(light.id, next)))
     if (!v2Light || !hasGradient(v2Light)) return null
-
-    const colors = gradientColors(light, v2Light)
-    const chosen = colors[chosenIndex]
-    const set = (next: Xy[]): void => void run(setGradient(light.id, next))
 
     return (
         <>
@@ -44,7 +43,7 @@ export function GradientPanel({
                 <Strip
                     colors={colors.map(xyToHex)}
                     chosenIndex={chosenIndex}
-                    onChoose={setChosenIndex}
+                    onChoose={choose}
                 />
                 {chosen ? (
                     <>
@@ -54,11 +53,7 @@ export function GradientPanel({
                             abilities={{ ...light.abilities, ct: null }}
                             disabled={disabled}
                             onChange={({ xy = chosen }) => {
-                                set(
-                                    colors.map((old, index) =>
-                                        index === chosenIndex ? xy : old,
-                                    ),
-                                )
+                                changeChosen(xy)
                             }}
                         />
                         <Wrap>
@@ -69,8 +64,7 @@ export function GradientPanel({
                                     colors.length >= v2Light.maxGradientColors
                                 }
                                 onPress={() => {
-                                    set([...colors, chosen])
-                                    setChosenIndex(colors.length)
+                                    add(chosen)
                                 }}
                             >
                                 {t('effects.addColor')}
@@ -81,14 +75,7 @@ export function GradientPanel({
                                     disabled ||
                                     colors.length <= MIN_GRADIENT_COLORS
                                 }
-                                onPress={() => {
-                                    set(
-                                        colors.filter(
-                                            (_, index) => index !== chosenIndex,
-                                        ),
-                                    )
-                                    setChosenIndex(Math.max(0, chosenIndex - 1))
-                                }}
+                                onPress={removeChosen}
                             >
                                 {t('effects.removeColor')}
                             </AppButton>
