@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit'
 import type { SyncStatus } from '../../src/domain/sync/syncRecord'
+import { selectTakeovers } from '../../src/store/features/accessories/selectors'
 import {
     selectAccessoryView,
     selectAccessoryViews,
-    selectTakeovers,
-} from '../../src/store/features/accessories/selectors'
+} from '../../src/store/features/accessories/views'
 import { demoV2 } from '../fake-bridge/homes/demoV2'
 import { DEMO_DIMMER } from '../fake-bridge/homes/fakeAccessories'
 import type { FaultRun } from './run'

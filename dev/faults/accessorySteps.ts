@@ -1,5 +1,5 @@
 import { compact, range } from 'es-toolkit'
-import { changeActionKind } from '../../src/domain/accessories/defaultSetup'
+import { changeActionKind } from '../../src/domain/accessories/buttonActions'
 import {
     BUTTON_ACTION_KINDS,
     DARK_LEVELS,
@@ -13,11 +13,11 @@ import {
     selectPresets,
 } from '../../src/store/core/userData/selectors'
 import { pauseMotion } from '../../src/store/features/accessories/pause'
-import { selectAccessoryView } from '../../src/store/features/accessories/selectors'
 import {
     deleteAccessorySetup,
     saveAccessorySetup,
 } from '../../src/store/features/accessories/setups'
+import { selectAccessoryView } from '../../src/store/features/accessories/views'
 import { DEMO_DIMMER, DEMO_MOTION } from '../fake-bridge/homes/fakeAccessories'
 import { anyName } from './randomItems'
 import type { FaultRun, Step } from './run'

@@ -6,9 +6,17 @@ import type { RuleIdentity, Takeover } from '../domain/accessories/otherSetups'
 import { ignoring } from '../domain/common/appError'
 import { hasApi, type Bridge } from '../domain/connection/bridge'
 import type { Behavior, V2Resource } from '../domain/v2/resource'
-import { accessoriesIn } from './v1/accessories'
+import { readAccessories } from './v1/accessories'
 import type { V1Client } from './v1/client'
 import { writeRuleStatus } from './v1/otherRules'
+import {
+    deleteSensor,
+    isSensorSearchRunning,
+    startSensorSearch,
+    switchSensorOn,
+    writeSensitivity,
+    writeSensorName,
+} from './v1/sensors'
 import {
     deleteDevice,
     readOfficialSetups,
@@ -43,23 +51,20 @@ export function createAccessoryApi(
     bridge: () => Bridge,
 ): AccessoryApi {
     return {
-        readAccessories: async () => accessoriesIn(await v1.get('/sensors')),
+        readAccessories: () => readAccessories(v1),
         renameAccessory: ({ id, primaryId }, name) =>
             primaryId === null
                 ? writeDeviceName(v2, id, name)
-                : v1.put(`/sensors/${primaryId}`, { name }),
+                : writeSensorName(v1, primaryId, name),
         async deleteAccessory({ id, primaryId, sensorIds }) {
             if (primaryId === null) await deleteDevice(v2, id)
             for (const sensorId of Object.values(sensorIds))
-                await v1.remove(`/sensors/${sensorId}`)
+                await deleteSensor(v1, sensorId)
         },
-        setSensitivity: (sensorId, sensitivity) =>
-            v1.put(`/sensors/${sensorId}/config`, { sensitivity }),
-        switchSensorOn: (sensorId) =>
-            v1.put(`/sensors/${sensorId}/config`, { on: true }),
-        startAccessorySearch: () => v1.post('/sensors', {}),
-        isAccessorySearchRunning: async () =>
-            (await v1.get('/sensors/new')).lastscan === 'active',
+        setSensitivity: (id, level) => writeSensitivity(v1, id, level),
+        switchSensorOn: (id) => switchSensorOn(v1, id),
+        startAccessorySearch: () => startSensorSearch(v1),
+        isAccessorySearchRunning: () => isSensorSearchRunning(v1),
 
         async readOfficialSetups() {
             if (bridge().pin === null || !hasApi(bridge(), V2_SINCE)) return []

@@ -31,7 +31,7 @@ import { withCapabilitiesCache } from './v1/capabilitiesCache'
 import { createV1Client } from './v1/client'
 import { requestOf, widgetPlanOf, widgetTogglePlanOf } from './v1/commands'
 import { readConfig, writeTimeZone, type BridgeConfig } from './v1/config'
-import { switchDaylightOn, writeSunLocation } from './v1/daylight'
+import { writeSunLocation } from './v1/daylight'
 import { checkForUpdates, installUpdates, readFirmware } from './v1/firmware'
 import {
     createGroup,
@@ -42,9 +42,9 @@ import {
     updateGroup,
 } from './v1/groups'
 import {
+    blinkLight,
     deleteLight,
     hasLight,
-    pulseLight,
     readLights,
     readLightSearch,
     startLightSearch,
@@ -133,7 +133,6 @@ export interface BridgeApi extends AccessoryApi {
     readConfig: () => Promise<BridgeConfig>
     setTimeZone: (name: string) => Promise<void>
     setSunLocation: (daylight: Daylight, position: Position) => Promise<void>
-    switchDaylightOn: (daylight: Daylight) => Promise<void>
 
     readFirmware: () => Promise<Firmware>
     checkForUpdates: () => Promise<void>
@@ -191,7 +190,7 @@ export function createBridgeApi(
         hasLight: (id) => hasLight(v1, id),
         renameLight: (id, name) => writeLightName(v1, id, name),
         setPowerOn: (id, mode) => writePowerOn(v1, id, mode),
-        blinkLight: (id) => pulseLight(v1, id),
+        blinkLight: (id) => blinkLight(v1, id),
         deleteLight: (id) => deleteLight(v1, id),
         startLightSearch: (serials) => startLightSearch(v1, serials),
         readLightSearch: () => readLightSearch(v1),
@@ -219,7 +218,6 @@ export function createBridgeApi(
         setTimeZone: (name) => writeTimeZone(v1, name),
         setSunLocation: (daylight, position) =>
             writeSunLocation(v1, daylight, position),
-        switchDaylightOn: (daylight) => switchDaylightOn(v1, daylight),
 
         readFirmware: () => readFirmware(v1),
         checkForUpdates: () => checkForUpdates(v1),

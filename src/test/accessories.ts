@@ -16,11 +16,11 @@ import type {
     SwitchSetup,
 } from '../domain/accessories/setup'
 import { SECOND } from '../domain/time/time'
-import { selectAccessoryView } from '../store/features/accessories/selectors'
 import {
     draftDefaultSetup,
     saveAccessorySetup,
 } from '../store/features/accessories/setups'
+import { selectAccessoryView } from '../store/features/accessories/views'
 import { aPreset } from './builders'
 import type { TestHarnessOptions } from './harness'
 import { groupNamed, statesOf, storePresets } from './presets'

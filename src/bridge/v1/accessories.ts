@@ -13,6 +13,7 @@ import {
     NOT_PAUSED,
 } from '../../domain/accessories/motionResources'
 import { MINUTE } from '../../domain/time/time'
+import type { V1Client } from './client'
 import {
     fieldsOf,
     instantOf,
@@ -65,6 +66,12 @@ interface ListedSensor {
 }
 
 type Sensors = Partial<Record<SensorRole, ListedSensor>>
+
+export async function readAccessories(
+    client: V1Client,
+): Promise<AccessoryReading[]> {
+    return accessoriesIn(await client.get('/sensors'))
+}
 
 /** Joins the sensors of a `/sensors` reply that belong to one accessory. */
 export function accessoriesIn(reply: Fields): AccessoryReading[] {

@@ -22,7 +22,10 @@ const EARLY_LIMITS: Limits = {
 
 const EARLY_GROUP_LIMIT = 64
 
-/** `counted` is what the bridge's lists show, and stands in where it does not tell its free space. */
+/**
+ * `counted` is how many of each the bridge lists. It is used where the bridge does not report its
+ * free space.
+ */
 export async function readCapacity(
     client: V1Client,
     counted: Limits,

@@ -20,13 +20,6 @@ export function findDaylight(sensors: Fields): Daylight | null {
     }
 }
 
-export function switchDaylightOn(
-    client: V1Client,
-    { sensorId }: Daylight,
-): Promise<void> {
-    return client.put(`/sensors/${sensorId}/config`, { on: true })
-}
-
 // The sensor's offsets are left alone: every app's rules share them.
 export function writeSunLocation(
     client: V1Client,

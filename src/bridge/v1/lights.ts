@@ -62,7 +62,7 @@ export async function writePowerOn(
     })
 }
 
-export async function pulseLight(client: V1Client, id: string): Promise<void> {
+export async function blinkLight(client: V1Client, id: string): Promise<void> {
     await client.put(`${lightPath(id, client.lightIds())}/state`, {
         alert: 'select',
     })

@@ -161,7 +161,7 @@ function post(client: V1Client, desired: DesiredResource): Promise<string> {
     }
 }
 
-// The write went through, so no failure here may pass for a refusal of it.
+// The write has succeeded, so a failed read must not look like a refused write.
 async function readBack(
     client: V1Client,
     ref: ResourceRef,

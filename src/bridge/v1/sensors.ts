@@ -37,3 +37,38 @@ export function createSensor(
         })
         .catch(asRuleRefusal)
 }
+
+export function writeSensorName(
+    client: V1Client,
+    id: string,
+    name: string,
+): Promise<void> {
+    return client.put(`/sensors/${id}`, { name })
+}
+
+export function writeSensitivity(
+    client: V1Client,
+    id: string,
+    sensitivity: number,
+): Promise<void> {
+    return client.put(`/sensors/${id}/config`, { sensitivity })
+}
+
+export function switchSensorOn(client: V1Client, id: string): Promise<void> {
+    return client.put(`/sensors/${id}/config`, { on: true })
+}
+
+export function deleteSensor(client: V1Client, id: string): Promise<void> {
+    return client.remove(`/sensors/${id}`)
+}
+
+export function startSensorSearch(client: V1Client): Promise<void> {
+    return client.post('/sensors', {})
+}
+
+export async function isSensorSearchRunning(
+    client: V1Client,
+): Promise<boolean> {
+    const { lastscan } = await client.get('/sensors/new')
+    return lastscan === 'active'
+}

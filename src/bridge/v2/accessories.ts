@@ -3,6 +3,7 @@ import type { Behavior, V2Resource } from '../../domain/v2/resource'
 import { readBehavior } from './behaviors'
 import type { V2Client } from './client'
 import { learnResources } from './resources'
+import { putRequest, resourcePath } from './wire'
 
 const SETUP_PATHS = ['/device', '/zigbee_connectivity', '/behavior_instance']
 
@@ -11,7 +12,7 @@ export async function readOfficialSetups(
     client: V2Client,
 ): Promise<V2Resource[]> {
     const lists = await Promise.all(SETUP_PATHS.map(client.get))
-    // The event stream may know better by now, so these are not remembered.
+    // These are kept out of `client.known`, where the event stream may have put newer ones.
     return learnResources(new Map(), lists.flat())
 }
 
@@ -29,7 +30,7 @@ export async function restoreBehavior(
     { id, configuration }: Pick<Behavior, 'id' | 'configuration'>,
 ): Promise<void> {
     const found = await client
-        .get(pathOf('behavior_instance', id))
+        .get(resourcePath('behavior_instance', id))
         .catch(ignoring('missing'))
     if (!found) return
     if (!found[0]) throw new AppError('badReply')
@@ -43,12 +44,7 @@ export async function writeDeviceName(
     id: string,
     name: string,
 ): Promise<void> {
-    await client.call({
-        method: 'PUT',
-        path: pathOf('device', id),
-        body: { metadata: { name } },
-        isV2: true,
-    })
+    await client.call(putRequest('device', id, { metadata: { name } }))
 }
 
 export async function deleteDevice(
@@ -56,7 +52,11 @@ export async function deleteDevice(
     id: string,
 ): Promise<void> {
     await client
-        .call({ method: 'DELETE', path: pathOf('device', id), isV2: true })
+        .call({
+            method: 'DELETE',
+            path: resourcePath('device', id),
+            isV2: true,
+        })
         .catch(ignoring('missing'))
 }
 
@@ -66,14 +66,5 @@ async function writeConfiguration(
     json: string,
 ): Promise<void> {
     const configuration: unknown = JSON.parse(json)
-    await client.call({
-        method: 'PUT',
-        path: pathOf('behavior_instance', id),
-        body: { configuration },
-        isV2: true,
-    })
-}
-
-function pathOf(type: string, id: string): string {
-    return `/${type}/${encodeURIComponent(id)}`
+    await client.call(putRequest('behavior_instance', id, { configuration }))
 }

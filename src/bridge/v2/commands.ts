@@ -2,17 +2,14 @@ import type { PatchCommand } from '../commands/command'
 import type { BridgeRequest } from '../http/exchange'
 import type { V2Client } from './client'
 import { writeEffect, writeGradient, writePower } from './lights'
+import { putRequest } from './wire'
 
 export function patchRequestOf(
     { patch, expected }: PatchCommand,
     known: V2Client['known'],
 ): BridgeRequest {
-    const put = (type: string, body: object): BridgeRequest => ({
-        method: 'PUT',
-        path: `/${type}/${encodeURIComponent(patch.id)}`,
-        body,
-        isV2: true,
-    })
+    const put = (type: string, body: object): BridgeRequest =>
+        putRequest(type, patch.id, body)
 
     switch (patch.type) {
         case 'light':

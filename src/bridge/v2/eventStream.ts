@@ -36,7 +36,7 @@ export async function openEventStream(
     await Promise.race([greeted, givenUp.then(failWith('noAnswer'))])
 
     const all = await client.get('')
-    // A newer stream may be open by now, and know better.
+    // A newer stream may be open by now, and its resources must not be overwritten.
     if (signal.aborted) throw new AppError('tooLate')
     client.known.clear()
     return {

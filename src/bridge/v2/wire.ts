@@ -1,4 +1,5 @@
 import type { Xy } from '../../domain/lights/light'
+import type { BridgeRequest } from '../http/exchange'
 import { readXy } from '../v1/lightState'
 import { fieldsOf, listOf, textOf, type Fields } from '../v1/wire'
 
@@ -27,4 +28,16 @@ export function colorsOf(list: unknown): Xy[] {
     return listOf(list)
         .map(colorOf)
         .filter((xy) => xy !== null)
+}
+
+export function resourcePath(type: string, id: string): string {
+    return `/${type}/${encodeURIComponent(id)}`
+}
+
+export function putRequest(
+    type: string,
+    id: string,
+    body: object,
+): BridgeRequest {
+    return { method: 'PUT', path: resourcePath(type, id), body, isV2: true }
 }

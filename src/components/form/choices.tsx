@@ -1,6 +1,5 @@
 import type { Group } from '../../domain/lights/group'
-import type { Layout, LightAction } from '../../domain/lights/target'
-import type { Preset } from '../../domain/presets/preset'
+import type { Layout } from '../../domain/lights/target'
 import type { Choice } from '../controls/ChoiceDialog'
 import { groupIcon } from '../light/icons'
 import type { ChecklistItem } from './Checklist'
@@ -21,9 +20,4 @@ export function lightItems({ lights, groups }: Layout): ChecklistItem[] {
         name,
         detail: rooms.find(({ lightIds }) => lightIds.includes(id))?.name,
     }))
-}
-
-/** A form's default action. With no presets, its id is empty, which fails validation. */
-export function firstPresetAction(presets: Preset[]): LightAction {
-    return { kind: 'preset', presetId: presets[0]?.id ?? '' }
 }

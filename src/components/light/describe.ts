@@ -34,7 +34,7 @@ export function describeLights(lights: Light[], t: TFunction): string {
     return t('lights.someOn', { lit, total: lights.length })
 }
 
-export function briToPercent(bri: number): number {
+function briToPercent(bri: number): number {
     return Math.max(1, Math.round((bri / MAX_BRI) * 100))
 }
 

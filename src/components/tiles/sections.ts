@@ -20,7 +20,7 @@ export interface TileSection<Item = Tile> {
 }
 
 export const NO_ROOM_SECTION = 'no-room'
-export const ALL_LIGHTS_SECTION = 'all-lights'
+const ALL_LIGHTS_SECTION = 'all-lights'
 export const LEFTOVERS_SECTION = 'leftovers'
 
 /** What belongs to no one room, then each room and group, all lights, and other apps' leftovers. */

@@ -60,8 +60,8 @@ export function accessorySyncItem(
             ? []
             : [resources.filter((each) => !readsSensor(each, dial))]
 
-    // What has only just gone absent keeps its rules. But its number may be another's by now,
-    // so an error stops any new write.
+    // An accessory or a room that has only just gone absent keeps its rules. The bridge may have
+    // given its number to another, so the error keeps new rules from being written.
     function obstacle(): ErrorCode | null {
         if (accessory?.absentSince !== null) return 'noAccessory'
         if (roomAbsence) return 'noRoom'
@@ -88,8 +88,9 @@ export function setupKindOf({
 }
 
 /**
- * Takes the number off one rule's tag, so that the reconciler tells by it whether the item
- * still works. If possible it is one that names the room, which the bridge disables with it.
+ * The reconciler tells whether an item still works by its parts without a number, so one rule
+ * loses the number from its tag. A rule that names the room is preferred, since the bridge
+ * disables that rule when the room is deleted.
  */
 function withMainRule(resources: DesiredResource[]): DesiredResource[] {
     const rules = resources.filter((each) => each.type === 'rule')

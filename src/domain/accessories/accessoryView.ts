@@ -31,7 +31,7 @@ export interface AccessoryView extends AccessoryReading {
     isBeingDeleted: boolean
     /** Who else makes it act. */
     otherUser: 'officialApp' | 'otherApp' | 'otherPhone' | null
-    /** The other app's set-up cannot be silenced safely, so that app must let go of it. */
+    /** The other app's set-up cannot be silenced safely, so the owner must remove it in that app. */
     needsRelease: boolean
     canGiveBack: boolean
     /** Why the bridge holds the rules of its buttons, but not those of its dial. */

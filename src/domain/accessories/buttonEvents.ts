@@ -13,7 +13,10 @@ const FIXED_CODES: Partial<Record<AccessoryModel, number[][]>> = {
     ],
 }
 
-/** Any other switch adds these to a thousand times the button's number. */
+/**
+ * Other switches report the button's number times 1000, plus one of these. 2003 is button 2's long
+ * release.
+ */
 const EVENT_OFFSETS = { press: 0, repeat: 1, shortRelease: 2, longRelease: 3 }
 
 export type ButtonEvent = keyof typeof EVENT_OFFSETS

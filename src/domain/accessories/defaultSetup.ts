@@ -1,21 +1,13 @@
-import { compact, uniq } from 'es-toolkit'
 import { LOOKS, type Look, type LookId } from '../presets/looks'
 import type { Accessory, AccessoryModel } from './accessory'
 import {
     DARK_LEVELS,
     IDLE_BUTTON,
-    MAX_CYCLE_PRESETS,
-    MORNING_TIME,
     type AccessorySetup,
     type ButtonAction,
-    type ButtonActionKind,
     type ButtonSetup,
-    type TimeSlot,
 } from './setup'
-import { inTimeOrder } from './timeSlots'
-
-const NIGHT_TIME = '23:00'
-const DEFAULT_SLEEP_MINUTES = 20
+import { dayAndNight } from './timeSlots'
 
 const SWITCH_LOOKS: LookId[] = ['reading', 'supper', 'nightLight']
 const MOTION_LOOKS: LookId[] = ['reading', 'nightLight']
@@ -55,43 +47,6 @@ export function defaultSetup(
         darkLevel:
             sensorIds.lightLevel === undefined ? null : DARK_LEVELS.default,
     }
-}
-
-/** The action after the owner has chosen another kind. It keeps the presets that it can. */
-export function changeActionKind(
-    action: ButtonAction,
-    kind: ButtonActionKind,
-): ButtonAction {
-    if (kind === action.kind) return action
-    const presetIds = presetIdsOfButton(action)
-    switch (kind) {
-        case 'preset':
-            return { kind, presetId: presetIds[0] ?? null }
-        case 'cycle':
-            return { kind, presetIds: presetIds.slice(0, MAX_CYCLE_PRESETS) }
-        case 'byTime':
-            return { kind, slots: dayAndNight(presetIds) }
-        case 'sleepTimer':
-            return { kind, minutes: DEFAULT_SLEEP_MINUTES }
-        default:
-            return { kind }
-    }
-}
-
-export function presetIdsOfButton(action: ButtonAction): string[] {
-    if (action.kind === 'cycle') return action.presetIds
-    if (action.kind === 'byTime')
-        return uniq(
-            compact(inTimeOrder(action.slots).map(({ presetId }) => presetId)),
-        )
-    return action.kind === 'preset' ? compact([action.presetId]) : []
-}
-
-function dayAndNight(presetIds: string[]): [TimeSlot, TimeSlot] {
-    return [
-        { start: MORNING_TIME, presetId: presetIds[0] ?? null },
-        { start: NIGHT_TIME, presetId: presetIds.at(-1) ?? null },
-    ]
 }
 
 function defaultButtons(

@@ -80,7 +80,8 @@ export function motionResources(
     ]
 }
 
-// Their letter comes last, so they are written once all that switches off again is in place.
+// Rules are written in the order of their tags. These have the last letter, so a write that is cut
+// off never leaves a sensor that switches on but not off.
 function lightingRules(
     { id, slots, darkLevel }: MotionSetup,
     scenes: Map<string | null, DesiredScene>,

@@ -1,4 +1,5 @@
 import { pick, unionBy } from 'es-toolkit'
+import { idOf } from '../common/idOf'
 import type { V2Device } from '../v2/device'
 import {
     resourcesOfType,
@@ -83,7 +84,6 @@ export function withOtherSetups(
     takeover: Takeover,
     { rules, behaviors }: OtherSetups,
 ): Takeover {
-    const idOf = ({ id }: { id: string }): string => id
     return {
         bridgeId: takeover.bridgeId,
         rules: unionBy(

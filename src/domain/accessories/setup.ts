@@ -68,7 +68,7 @@ export interface MotionSlot extends TimeSlot {
 }
 
 interface AnySetup {
-    /** The accessory's. So every phone gives its resources the same tags. */
+    /** The id of the accessory, so that every phone gives its resources the same tags. */
     id: string
     /** What the accessory was called when this was saved. It is shown while the bridge lacks it. */
     name: string

@@ -23,7 +23,7 @@ const slot = object({
     presetId: string().nullable(),
 })
 
-// A list is tested before its entries are.
+// Yup runs a list's test before it checks the entries, so an entry can still be null here.
 const startsDiffer = (slots: ({ start: string } | null)[] = []): boolean =>
     hasDistinctStarts(compact(slots))
 

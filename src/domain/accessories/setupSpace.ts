@@ -1,25 +1,15 @@
 import type { ErrorCode } from '../common/appError'
 import {
     freeSpace,
+    FULL_ERROR_CODES,
     shortageFor,
     spaceTakenBy,
     type Capacity,
-    type CapacityKey,
 } from '../sync/capacity'
 import { diff } from '../sync/diff'
 import type { BridgeResource } from '../sync/resource'
 import type { SyncItem } from '../sync/syncItem'
 import { keepingOffWorking } from './writeOrder'
-
-const ERROR_CODES: Record<CapacityKey, ErrorCode> = {
-    scenes: 'scenesFull',
-    lightStates: 'scenesFull',
-    schedules: 'schedulesFull',
-    rules: 'rulesFull',
-    conditions: 'rulesFull',
-    actions: 'rulesFull',
-    sensors: 'sensorsFull',
-}
 
 export interface SetupSpace {
     ruleCount: number
@@ -28,7 +18,7 @@ export interface SetupSpace {
     errorCode: ErrorCode | null
 }
 
-/** What is new must fit beside what the bridge holds of the saved version, which goes last. */
+/** The saved version is deleted last, so an edit's new resources must fit beside it. */
 export function spaceForEdit(
     edited: SyncItem,
     saved: SyncItem | undefined,
@@ -60,6 +50,6 @@ export function spaceForEdit(
     return {
         ruleCount: spaceTakenBy(edited.resources).rules,
         freeRules: Math.max(0, freeSpace(capacity, 'rules')),
-        errorCode: shortage ? ERROR_CODES[shortage] : null,
+        errorCode: shortage ? FULL_ERROR_CODES[shortage] : null,
     }
 }

@@ -19,8 +19,8 @@ import type {
     DesiredScene,
 } from '../sync/resource'
 import { tagFor, TIMER_PART } from '../sync/tag'
+import { presetIdsOfButton } from './buttonActions'
 import { buttonTrigger, onFirstEvent } from './buttonTriggers'
-import { presetIdsOfButton } from './defaultSetup'
 import { dialRules } from './dialRules'
 import {
     dimRoom,

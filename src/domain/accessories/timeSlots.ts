@@ -1,8 +1,9 @@
 import { difference, range, sortBy, uniqBy } from 'es-toolkit'
 import type { Condition } from '../sync/resource'
 import { MINUTES_PER_DAY, minutesOf, timeAt, WEEKDAYS } from '../time/time'
-import type { TimeSlot } from './setup'
+import { MORNING_TIME, type TimeSlot } from './setup'
 
+const NIGHT_TIME = '23:00'
 const LONGEST_WINDOW_MIN = 23 * 60
 
 export function inTimeOrder<Slot extends TimeSlot>(slots: Slot[]): Slot[] {
@@ -53,4 +54,12 @@ function everyDay(fromMin: number, toMin: number): Condition {
         fromSec: (fromMin % MINUTES_PER_DAY) * 60,
         toSec: (toMin % MINUTES_PER_DAY) * 60,
     }
+}
+
+/** The first of these presets by day, and the last at night. */
+export function dayAndNight(presetIds: string[]): [TimeSlot, TimeSlot] {
+    return [
+        { start: MORNING_TIME, presetId: presetIds[0] ?? null },
+        { start: NIGHT_TIME, presetId: presetIds.at(-1) ?? null },
+    ]
 }

@@ -3,7 +3,6 @@ import { presetLights, type Preset } from '../presets/preset'
 import {
     slotListsOf,
     type AccessorySetup,
-    type ButtonAction,
     type MotionSetup,
     type MotionSlot,
 } from './setup'
@@ -37,12 +36,4 @@ export function isValidSetup(
         (setup.kind === 'switch' ||
             slotsOutsideRoom(setup, presets, layout).length === 0)
     )
-}
-
-/** Whether the action simply switches the room on, at some time, for want of a preset. */
-export function lacksPreset(action: ButtonAction): boolean {
-    if (action.kind === 'byTime')
-        return action.slots.some(({ presetId }) => presetId === null)
-    if (action.kind === 'cycle') return action.presetIds.length === 0
-    return action.kind === 'preset' && action.presetId === null
 }

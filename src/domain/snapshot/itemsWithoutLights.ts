@@ -44,7 +44,7 @@ export function itemsWithoutLights(
             ({ enabled, action }) => enabled && !reachesLight(action),
         ),
         geoProfiles: userData.geoProfiles.filter((profile) => {
-            // A profile that does nothing on purpose keeps those below it quiet.
+            // A profile with no action stays on: its job is to keep lower profiles from running.
             const actions = actionsOf(profile)
             return (
                 profile.enabled &&

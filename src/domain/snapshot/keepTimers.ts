@@ -1,7 +1,6 @@
+import { idOf } from '../common/idOf'
 import { withoutPresets } from '../userData/removals'
 import type { UserData } from '../userData/userData'
-
-const idOf = ({ id }: { id: string }): string => id
 
 /** A backup holds no timers, so those on the phone stay. One whose preset goes is cancelled. */
 export function keepTimers(incoming: UserData, current: UserData): UserData {

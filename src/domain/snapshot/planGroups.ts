@@ -79,7 +79,7 @@ export function repointGroups(
             isUsed ? onBridge.id : group,
         ]),
     )
-    // A room keeps its place even if its lights differ.
+    // A room keeps its place in the order, even if its lights differ.
     const roomOrder = userData.roomOrder.flatMap(
         (id) => byId.get(id)?.onBridge.id ?? [],
     )

@@ -1,4 +1,5 @@
 import { differenceBy } from 'es-toolkit'
+import { idOf } from '../common/idOf'
 import type { Group } from '../lights/group'
 import type { KnownGroup } from '../lights/knownGroups'
 import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
@@ -33,8 +34,6 @@ export interface InstallPlan extends Omit<LightsPlan, 'groups'> {
     /** A dusk or dawn alarm cannot run until the bridge has a location. */
     lacksLocation: boolean
 }
-
-const idOf = ({ id }: { id: string }): string => id
 
 /**
  * The whole result of an import or a change of bridge. The preview shows this very

@@ -16,13 +16,13 @@ import type { Snapshot } from './snapshot'
 /** A light that the snapshot uses, and that the bridge does not have. */
 export interface UnmatchedLight {
     light: LightIdentity
-    /** Another light of its name, until the owner has answered. */
+    /** A light on the bridge that has the same name. Null once the owner has answered. */
     suggestion: LightIdentity | null
     replacement: LightIdentity | null
 }
 
 export interface LightsPlan {
-    /** The snapshot's, with the light ids of the destination. */
+    /** The snapshot's user data, with the light ids of the destination. */
     userData: UserData
     groups: Group[]
     knownLights: KnownLights
@@ -86,7 +86,8 @@ function matchAndReplace(
         ({ id }) => usedIds.has(id) && !newIds.has(id),
     )
 
-    // A light that is in use replaces none: a preset could then hold two states for it.
+    // A light that the snapshot already uses cannot replace another, or a preset could hold two
+    // states for it.
     const free = new Map<string | null | undefined, LightIdentity>(
         listed.map((light) => [light.id, light]),
     )

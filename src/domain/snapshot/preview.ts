@@ -29,13 +29,16 @@ export interface Preview {
     now: number
 }
 
-/** The owner's answers in a preview. Ids as keys are the snapshot's. */
+/** The owner's answers in a preview. The records are keyed by the snapshot's ids. */
 export interface Choices {
     /** The light that takes the place of one that the bridge lacks, or null for none. */
     replacements: Record<string, string | null>
     /** Whether items aim at a group on the bridge, rather than at the group's lights. */
     usesGroup: Record<string, boolean>
-    /** A change of bridge waits for missing lights without this. An import never waits. */
+    /**
+     * In a change of bridge, missing lights become pending unless this is set. An import always
+     * drops them.
+     */
     dropsMissingLights: boolean
     givesLocation: boolean
 }

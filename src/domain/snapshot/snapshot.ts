@@ -35,7 +35,7 @@ export interface FiredEvent {
     dueAt: number
 }
 
-/** One that a file calls done before its time is still to fire. */
+/** An event whose time is still ahead has not fired, even if the file calls it done. */
 export function firedEvents(
     { userData, doneIds }: Snapshot,
     now: number,

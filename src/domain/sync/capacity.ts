@@ -1,4 +1,5 @@
 import { mapValues, sumBy } from 'es-toolkit'
+import type { ErrorCode } from '../common/appError'
 import {
     lightIdsOf,
     type BridgeResource,
@@ -23,6 +24,21 @@ export type CapacityKey = (typeof CAPACITY_KEYS)[number]
  * Conditions and actions are those of all rules together.
  */
 export type Capacity = Record<CapacityKey, { used: number; total: number }>
+
+/** What the bridge answers when it has run out of each. */
+export const FULL_ERROR_CODES: Record<CapacityKey, ErrorCode> = {
+    scenes: 'scenesFull',
+    lightStates: 'scenesFull',
+    schedules: 'schedulesFull',
+    rules: 'rulesFull',
+    conditions: 'rulesFull',
+    actions: 'rulesFull',
+    sensors: 'sensorsFull',
+}
+
+export function isFull(errorCode: ErrorCode): boolean {
+    return Object.values(FULL_ERROR_CODES).includes(errorCode)
+}
 
 export function freeSpace(capacity: Capacity, key: CapacityKey): number {
     return capacity[key].total - capacity[key].used

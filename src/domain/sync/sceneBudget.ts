@@ -5,7 +5,10 @@ import type { SyncItem } from './syncItem'
 
 /** Optional items leave this many scenes to schedules and to other apps. */
 const SPARE_SCENES = 20
-/** Few scenes are larger, and reckoning with more would leave a large home no space at all. */
+/**
+ * The most lights that a spare scene is assumed to have. With more, the spare scenes would take
+ * all the light states in a large home.
+ */
 const SPARE_SCENE_LIGHTS = 40
 
 /**

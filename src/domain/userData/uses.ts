@@ -15,7 +15,7 @@ export function referencesIn(data: Partial<UserData>): References {
         preset: new Set(),
     }
     replaceReferences(
-        // How a group or its tiles are arranged is no reason to remember it, or to make it again.
+        // The room order and the pinned or hidden tiles do not count as a use.
         {
             ...EMPTY_USER_DATA,
             ...data,

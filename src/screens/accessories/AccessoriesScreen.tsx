@@ -17,7 +17,7 @@ import { useBusyRun } from '../../hooks/useRun'
 import { selectCapacity } from '../../store/core/bridgeResources/selectors'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { searchForAccessories } from '../../store/features/accessories/manage'
-import { selectAccessoryViews } from '../../store/features/accessories/selectors'
+import { selectAccessoryViews } from '../../store/features/accessories/views'
 import { AccessoryCard } from './AccessoryCard'
 import { useLiveAccessories } from './useLiveAccessories'
 

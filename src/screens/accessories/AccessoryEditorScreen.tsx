@@ -20,14 +20,12 @@ import { findGroup } from '../../domain/lights/target'
 import { useRun } from '../../hooks/useRun'
 import { selectLayout } from '../../store/core/home/selectors'
 import { selectPresets } from '../../store/core/userData/selectors'
-import {
-    selectAccessoryView,
-    selectSetupSpace,
-} from '../../store/features/accessories/selectors'
+import { selectSetupSpace } from '../../store/features/accessories/selectors'
 import {
     draftDefaultSetup,
     saveAccessorySetup,
 } from '../../store/features/accessories/setups'
+import { selectAccessoryView } from '../../store/features/accessories/views'
 import { MotionFields } from './MotionFields'
 import { SwitchFields } from './SwitchFields'
 import { useLiveAccessories } from './useLiveAccessories'

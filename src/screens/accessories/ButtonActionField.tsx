@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { SelectField } from '../../components/form/SelectField'
 import type { Field } from '../../components/form/useField'
 import { Muted } from '../../components/layout/Muted'
-import { changeActionKind } from '../../domain/accessories/defaultSetup'
+import {
+    changeActionKind,
+    lacksPreset,
+} from '../../domain/accessories/buttonActions'
 import {
     BUTTON_ACTION_KINDS,
     MAX_CYCLE_PRESETS,
     type ButtonAction,
 } from '../../domain/accessories/setup'
-import { lacksPreset } from '../../domain/accessories/validSetup'
 import { BUTTON_ACTION_ICONS } from './describeAccessory'
 import {
     MinutesUntilOffField,

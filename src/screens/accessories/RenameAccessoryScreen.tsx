@@ -11,7 +11,7 @@ import { useField } from '../../components/form/useField'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { useRun } from '../../hooks/useRun'
 import { renameAccessory } from '../../store/features/accessories/manage'
-import { selectAccessoryView } from '../../store/features/accessories/selectors'
+import { selectAccessoryView } from '../../store/features/accessories/views'
 
 const schema = object({ name: bridgeNameRule })
 

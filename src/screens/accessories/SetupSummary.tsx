@@ -11,7 +11,7 @@ import { swatchColors } from '../../components/light/screenColor'
 import { Swatch } from '../../components/light/Swatch'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import type { Accessory } from '../../domain/accessories/accessory'
-import { presetIdsOfButton } from '../../domain/accessories/defaultSetup'
+import { presetIdsOfButton } from '../../domain/accessories/buttonActions'
 import {
     buttonsOn,
     type AccessorySetup,

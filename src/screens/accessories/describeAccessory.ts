@@ -4,7 +4,7 @@ import {
     type Accessory,
     type AccessoryModel,
 } from '../../domain/accessories/accessory'
-import { presetIdsOfButton } from '../../domain/accessories/defaultSetup'
+import { presetIdsOfButton } from '../../domain/accessories/buttonActions'
 import type {
     ButtonAction,
     ButtonActionKind,

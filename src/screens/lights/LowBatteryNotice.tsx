@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/controls/Notice'
 import { listNames } from '../../components/light/describe'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { selectLowBatteryAccessories } from '../../store/features/accessories/selectors'
+import { selectLowBatteryAccessories } from '../../store/features/accessories/views'
 
 export function LowBatteryNotice(): ReactElement | null {
     const { t } = useTranslation()

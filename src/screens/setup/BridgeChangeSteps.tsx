@@ -10,7 +10,7 @@ import type { Accessory } from '../../domain/accessories/accessory'
 import type { Preview } from '../../domain/snapshot/preview'
 import { useScheduleName } from '../../hooks/useScheduleName'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
-import { selectTakenOverAccessories } from '../../store/features/accessories/selectors'
+import { selectTakenOverAccessories } from '../../store/features/accessories/views'
 import {
     changeBridge,
     forgetUnlessPaired,

@@ -28,7 +28,8 @@ export function execute({
 }: Diff): AppThunk<Promise<IdsByTag>> {
     return async (dispatch, _getState, { bridge }) => {
         const ids = { ...keptIds }
-        // What was created, as long as the old version works without it.
+        // What a failure can delete again. After an update or a deletion, the item needs what was
+        // created before it, so the list starts afresh.
         let undoable: BridgeResource[] = []
 
         try {

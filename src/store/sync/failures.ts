@@ -1,4 +1,5 @@
 import { isTransient, type ErrorCode } from '../../domain/common/appError'
+import { FULL_ERROR_CODES, isFull } from '../../domain/sync/capacity'
 import type { DesiredResource } from '../../domain/sync/resource'
 import {
     alternativesOf,
@@ -28,16 +29,6 @@ const RETRIED_UNASKED: ErrorCode[] = [
     'noAccessory',
     'accessoryInUse',
 ]
-const FULL: ErrorCode[] = [
-    'scenesFull',
-    'schedulesFull',
-    'rulesFull',
-    'sensorsFull',
-]
-
-export function isFull(errorCode: ErrorCode): boolean {
-    return FULL.includes(errorCode)
-}
 
 /** Whether this version of the item has failed in a way that would only repeat. */
 export function selectIsWaitingForRetry(
@@ -122,7 +113,9 @@ export function failItemsWithoutSpace(errorCode: ErrorCode): AppThunk<void> {
         const cannotFit = (resources: DesiredResource[]): boolean =>
             !selectHasSpaceFor(
                 state,
-                resources.filter(({ type }) => `${type}sFull` === errorCode),
+                resources.filter(
+                    ({ type }) => FULL_ERROR_CODES[`${type}s`] === errorCode,
+                ),
             )
         const items = selectRequiredItems(state, itemKinds).filter(
             (item) =>

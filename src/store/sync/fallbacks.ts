@@ -1,5 +1,6 @@
 import { differenceBy } from 'es-toolkit'
 import { errorCodeOf } from '../../domain/common/appError'
+import { isFull } from '../../domain/sync/capacity'
 import { tagKeyOf } from '../../domain/sync/resolveTags'
 import {
     alternativesOf,
@@ -9,7 +10,6 @@ import {
 import type { Conflict, Fallback } from '../../domain/sync/syncRecord'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
-import { isFull } from './failures'
 import { reconcileMakingSpace, selectHasSpaceFor } from './sceneSpace'
 import { selectSyncRecord, selectSyncStatus } from './selectors'
 import { recordUpdated } from './syncRecordsSlice'

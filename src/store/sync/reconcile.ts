@@ -53,7 +53,7 @@ export function reconcile(
             )
             // Stored first: an app that is killed halfway must not go on trusting the old version.
             if (!item.isOptional) await persistence.flush()
-            await dispatch(switchOnSensorsOf(item))
+            await dispatch(switchDaylightOnFor(item))
         }
         const operations = item.reorder?.(plan.operations) ?? plan.operations
         const ids = await dispatch(execute({ ...plan, operations }))
@@ -121,8 +121,9 @@ function readGoneLights({ resources }: SyncItem): AppThunk<Promise<string[]>> {
     }
 }
 
-// The sensor goes first, or a rule could take its catching up for a dusk or dawn.
-function switchOnSensorsOf({ resources }: SyncItem): AppThunk {
+// The Daylight sensor is switched on before the rules are written. It then updates its value,
+// which a rule would take for dusk or dawn.
+function switchDaylightOnFor({ resources }: SyncItem): AppThunk {
     return async (dispatch, getState, { bridge }) => {
         const daylight = selectDaylight(getState())
         if (!daylight?.isSwitchedOff) return
@@ -132,7 +133,7 @@ function switchOnSensorsOf({ resources }: SyncItem): AppThunk {
             )
         )
             return
-        await bridge.switchDaylightOn(daylight)
+        await bridge.switchSensorOn(daylight.sensorId)
         await dispatch(readBridgeResources())
     }
 }

@@ -17,10 +17,7 @@ import type { ItemKind } from './itemKind'
 import { reconcile } from './reconcile'
 import { selectSyncRecord, selectSyncRecords } from './selectors'
 
-export function selectOptionalItems(
-    state: RootState,
-    kinds: ItemKind[],
-): SyncItem[] {
+function selectOptionalItems(state: RootState, kinds: ItemKind[]): SyncItem[] {
     return kinds
         .flatMap((kind) => kind.selectItems(state))
         .filter(({ isOptional }) => isOptional)

@@ -1,5 +1,6 @@
 import { AppError } from '../../../domain/common/appError'
 import {
+    canFollowSun,
     canStoreScenes,
     isOnline,
     type Bridge,
@@ -27,3 +28,7 @@ export function requireBridge(state: RootState): Bridge {
 /** Each alarm, timer and event needs a scene on the bridge. */
 export const selectCanSchedule = ({ saved }: RootState): boolean =>
     saved.bridge !== null && canStoreScenes(saved.bridge)
+
+/** Whether the bridge's rules know delays and time windows. */
+export const selectCanUseRules = ({ saved }: RootState): boolean =>
+    saved.bridge !== null && canFollowSun(saved.bridge)

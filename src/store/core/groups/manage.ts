@@ -1,3 +1,4 @@
+import { isEmptyObject } from 'es-toolkit'
 import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import {
     hasSameLights,
@@ -87,7 +88,8 @@ export function removeGroup(id: string): AppThunk {
             editHome(async () => {
                 const known = selectKnownGroup(getState(), id)
                 if (!known || known.absence) return
-                // Noted first: a retry may find that a failed request has deleted it.
+                // Kept before the request. If that fails but still deletes the group, the retry no
+                // longer finds it.
                 deleted = withAbsentMembers(known)
                 await bridge.deleteGroup(known.group.bridgeGroupId)
             }),
@@ -155,7 +157,7 @@ function changeLabel(
             ...(name !== group.name && { name }),
             ...(roomClass !== group.roomClass && { roomClass }),
         }
-        if (Object.keys(change).length === 0) return group
+        if (isEmptyObject(change)) return group
         return dispatch(writeGroup(group, change))
     }
 }

@@ -137,7 +137,8 @@ function deleteEmptyNewRoom({ newRoomName }: Move): AppThunk {
         if (!room) return
 
         await bridge.deleteGroup(room.bridgeGroupId)
-        // It may have stood in for a missing room. That one is then missing again.
+        // A new room can take over the id of a missing one. If the user data refers to that id,
+        // the room must stay known, as missing.
         if (selectReferences(getState()).group.has(room.id))
             await dispatch(readHome())
         else dispatch(groupRemoved(room))

@@ -22,7 +22,7 @@ import {
     setSensitivity,
     switchAccessoryOn,
 } from './manage'
-import { selectAccessoryViews } from './selectors'
+import { selectAccessoryViews } from './views'
 
 const namesIn = (app: RunningApp) =>
     selectAccessoryViews(app.state()).map(({ accessory }) => accessory.name)

@@ -14,9 +14,9 @@ import { retryIfBusy } from '../../core/connection/retryIfBusy'
 import { selectIsReadOnly } from '../../core/connection/selectors'
 import { selectAccessorySetups } from '../../core/userData/selectors'
 import type { AppThunk } from '../../types'
-import { selectListedAccessories } from './selectors'
 import { deleteAccessorySetup } from './setups'
 import { takeoverEnded } from './takeoversSlice'
+import { selectListedAccessories } from './views'
 
 const POLL_MS = 1000
 const SEARCH_POLL_MS = 2000

@@ -19,8 +19,8 @@ import { requestTo } from '../../../test/harness'
 import { aSecondPhone } from '../../../test/schedules'
 import { rewriteItems } from '../../sync/syncBridge'
 import { selectForeignAutomations } from '../schedules/selectors'
-import { selectAccessoryView } from './selectors'
 import { deleteAccessorySetup, saveAccessorySetup } from './setups'
+import { selectAccessoryView } from './views'
 
 const ENTRANCE = '10'
 const PRESSED = [

@@ -1,8 +1,8 @@
-import { parseISO } from 'date-fns/parseISO'
 import { BackupError } from '../../../domain/backup/backupError'
 import { fromFile } from '../../../domain/backup/fromFile'
 import { MAX_BACKUP_BYTES, parseBackup } from '../../../domain/backup/parse'
 import type { Preview } from '../../../domain/snapshot/preview'
+import { parseInstant } from '../../../domain/time/time'
 import { requireBridge } from '../../core/connection/selectors'
 import { assertFits } from '../../core/userData/saveEdit'
 import type { AppThunk } from '../../types'
@@ -32,7 +32,7 @@ export function pickBackup(): AppThunk<Promise<ImportPreview | null>> {
             )),
             danglingCount,
             fileName: picked.name,
-            exportedAt: parseISO(file.exportedAt).getTime(),
+            exportedAt: parseInstant(file.exportedAt),
         }
     }
 }

@@ -25,11 +25,9 @@ import { deleteResources } from '../../sync/execute'
 import { selectSyncRecord, selectSyncRecords } from '../../sync/selectors'
 import { writeRequested } from '../../sync/syncRecordsSlice'
 import type { AppThunk, RootState } from '../../types'
-import {
-    selectTakenOverAccessories,
-    selectTakeovers,
-} from '../accessories/selectors'
+import { selectTakeovers } from '../accessories/selectors'
 import { giveBack } from '../accessories/takeover'
+import { selectTakenOverAccessories } from '../accessories/views'
 import { stopEffect } from '../effects/session'
 import { replaceUserData } from '../snapshot/install'
 import {

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { actionChanges } from '../../../domain/presets/action'
+import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
 import { selectCanSchedule } from '../../core/connection/selectors'
 import { selectLayout } from '../../core/home/selectors'
 import { selectPresets, selectSchedules } from '../../core/userData/selectors'
@@ -26,10 +27,7 @@ export const selectScheduleIdsOfLight = createSelector(
     ],
     (schedules, presets, layout, lightId): string[] =>
         schedules
-            .filter(
-                (schedule) =>
-                    schedule.kind !== 'timer' || !schedule.isSleepTimer,
-            )
+            .filter((schedule) => !isSleepTimer(schedule))
             .filter(
                 ({ action }) =>
                     lightId in actionChanges(action, presets, layout),

@@ -15,7 +15,8 @@ import type { RootState } from '../../types'
 
 const memoisedSyncItem = weakMapMemoize(presetSyncItem)
 
-// Those of the geofence and the widget lead: they have only seconds, too few to go light by light.
+// The presets of the geofence and the widget come first. They run in the background, with too
+// little time to go light by light.
 const selectPresetsByPriority = createSelector(
     [
         selectPresets,

@@ -108,7 +108,7 @@ function createGroupsWhere(isChosen: (due: DueGroup) => boolean): AppThunk {
         })
 }
 
-// A refusal concerns this group alone. Any other failure would befall the next ones too.
+// A refusal concerns this group alone. Any other failure would hit the next groups too.
 function createGroup(group: Group): AppThunk {
     return async (dispatch, getState, { bridge }) => {
         try {

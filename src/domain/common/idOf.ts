@@ -1,0 +1,3 @@
+export function idOf({ id }: { id: string }): string {
+    return id
+}
