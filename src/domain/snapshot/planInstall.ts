@@ -3,6 +3,7 @@ import { idOf } from '../common/idOf'
 import type { Group } from '../lights/group'
 import type { KnownGroup } from '../lights/knownGroups'
 import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
+import { sunEventsOf } from '../schedules/end'
 import { dueAt, type Schedule } from '../schedules/schedule'
 import { withoutGroup } from '../userData/removals'
 import type { UserData } from '../userData/userData'
@@ -31,7 +32,7 @@ export interface InstallPlan extends Omit<LightsPlan, 'groups'> {
     endingTimers: Schedule[]
     /** These have only pending lights, and start once one of them joins the bridge. */
     waiting: SwitchableItems
-    /** A dusk or dawn alarm cannot run until the bridge has a location. */
+    /** An alarm depends on dusk or dawn, and the bridge has no location to work them out. */
     lacksLocation: boolean
 }
 
@@ -116,5 +117,5 @@ function isTimer({ kind }: Schedule): boolean {
 }
 
 function followsSun(schedule: Schedule): boolean {
-    return schedule.kind === 'alarm' && schedule.trigger.kind !== 'time'
+    return schedule.kind === 'alarm' && sunEventsOf(schedule).length > 0
 }

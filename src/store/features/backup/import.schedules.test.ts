@@ -193,3 +193,22 @@ it.each([
         expect(statusesIn(harness)).toEqual({ alarm: status })
     },
 )
+
+it.each([
+    ['ends at dawn', { end: { kind: 'dawn' } }],
+    ['fires only when it is dark', { onlyWhenDark: true }],
+] as const)(
+    'offers the home’s location for an alarm that %s',
+    async (_what, options) => {
+        const harness = await aPairedHarness({ home: homeWithLights(['A']) })
+        const preset = aPreset()
+        const backup = aBackup({
+            presets: [preset],
+            schedules: [anAlarm({ action: applying(preset.id), ...options })],
+        })
+
+        const { lacksLocation } = await importText(harness, backup)
+
+        expect(lacksLocation).toBe(true)
+    },
+)
