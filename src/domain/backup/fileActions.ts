@@ -1,4 +1,4 @@
-import type { LightAction, Target } from '../lights/target'
+import type { LightAction, Selection, Target } from '../lights/target'
 import type { FileTarget } from './schemaParts'
 
 /** Returns the id if the file defines it, or else null. */
@@ -30,12 +30,17 @@ export function readTarget(
     target: NonNullable<FileTarget>,
     resolve: Resolve,
 ): Target {
-    if (target.all) return 'all'
+    return target.all ? 'all' : readSelection(target, resolve)
+}
 
-    const groupIds = target.groupIds.flatMap(
-        (id) => resolve('groups', id) ?? [],
-    )
-    return { lightIds: target.lightIds, groupIds }
+export function readSelection(
+    { lightIds, groupIds }: Selection,
+    resolve: Resolve,
+): Selection {
+    return {
+        lightIds,
+        groupIds: groupIds.flatMap((id) => resolve('groups', id) ?? []),
+    }
 }
 
 export function presetIdOf(action: LightAction | null): string | null {

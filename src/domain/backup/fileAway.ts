@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit'
 import type { Away } from '../away/away'
-import type { Resolve } from './fileActions'
+import { readSelection, type Resolve } from './fileActions'
 import type { FileAway } from './fileSchema'
 
 export function writeAway({ target, ...away }: Away): FileAway {
@@ -17,12 +17,7 @@ export function readAway(away: FileAway, resolve: Resolve): Away {
             'bedtime',
             'pausedAlarmIds',
         ]),
-        target: {
-            lightIds: away.lightIds,
-            groupIds: away.groupIds.flatMap(
-                (id) => resolve('groups', id) ?? [],
-            ),
-        },
+        target: readSelection(away, resolve),
         skippedDays: away.skippedDays ?? [],
     }
 }

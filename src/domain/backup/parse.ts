@@ -54,10 +54,7 @@ export function parseBackup(text: string): BackupFile {
     // Tags on the bridge are made from these ids, so they must be unique across these lists.
     assertUnique('id', {
         presets,
-        ...mapValues(
-            itemsShape,
-            (_schema, listName) => file[listName] ?? [],
-        ),
+        ...mapValues(itemsShape, (_schema, listName) => file[listName] ?? []),
         away: compact([file.away]),
     })
     assertUnique('id', { groups })

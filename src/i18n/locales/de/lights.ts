@@ -124,8 +124,6 @@ export const light = {
 
 export const action = {
     kind: {
-        preset: 'Preset',
-        off: 'Licht aus',
         none: 'Nichts',
     },
     allLights: 'Alle Lampen',

@@ -123,8 +123,6 @@ export const light = {
 
 export const action = {
     kind: {
-        preset: 'Preset',
-        off: 'Lights off',
         none: 'Nothing',
     },
     allLights: 'All lights',
