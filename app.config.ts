@@ -5,6 +5,8 @@ import { version } from './package.json'
 import { androidWidget, appGroup } from './src/phone/widget/identifiers.json'
 
 const APP_ID = 'app.evenglow'
+/** Each upload to a store needs a higher one. */
+const BUILD_NUMBER = 2
 const BACKGROUND = { light: '#FFF8F4', dark: '#19120C' }
 const PRIMARY = { light: '#855318', dark: '#FDB975' }
 
@@ -110,6 +112,7 @@ const config: ExpoConfig = {
     extra: { sentryDsn: process.env.EVENGLOW_SENTRY_DSN },
     android: {
         package: APP_ID,
+        versionCode: BUILD_NUMBER,
         // A backup would hold the home's coordinates.
         allowBackup: false,
         adaptiveIcon: {
@@ -126,6 +129,7 @@ const config: ExpoConfig = {
     },
     ios: {
         bundleIdentifier: APP_ID,
+        buildNumber: String(BUILD_NUMBER),
         appleTeamId: process.env.EVENGLOW_APPLE_TEAM_ID,
         config: { usesNonExemptEncryption: false },
         entitlements: { 'com.apple.security.application-groups': [appGroup] },
