@@ -64,3 +64,11 @@ it('lists an official wake-up with its time and room, and switches it off', asyn
         expect(bridge.v2().behaviors.wakeUp?.enabled).toBe(false)
     })
 })
+
+it('lists an official timer in Today, though it has no set time', async () => {
+    const { openApp } = await aPairedInstall()
+
+    await openApp('/today')
+
+    expect(await screen.findByText('Boiled eggs')).toBeOnTheScreen()
+})

@@ -16,6 +16,7 @@ export const plan = {
     unplanned_other:
         '{{count}} Zeitpläne fehlen hier, weil sie nicht wie eingestellt auf der Bridge liegen.',
     entries: 'Was das Licht tut',
+    untimed: 'Ohne feste Uhrzeit',
     about: 'etwa {{time}}',
     skip: 'Auslassen',
     skipNamed: '{{name}} auslassen',

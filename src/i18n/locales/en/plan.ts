@@ -15,6 +15,7 @@ export const plan = {
     unplanned_other:
         '{{count}} schedules are left out, since the bridge does not hold them as you set them.',
     entries: 'What the lights do',
+    untimed: 'At no set time',
     about: 'about {{time}}',
     skip: 'Skip',
     skipNamed: 'Skip {{name}}',

@@ -25,6 +25,7 @@ import { ClashNotice } from './ClashNotice'
 import { DayChart } from './DayChart'
 import { HistoryList } from './HistoryList'
 import { PlanList } from './PlanList'
+import { UntimedAutomations } from './UntimedAutomations'
 import { useDayPlan } from './useDayPlan'
 
 export function TodayScreen(): ReactElement {
@@ -71,6 +72,7 @@ export function TodayScreen(): ReactElement {
             )}
             <Clashes day={day} now={now} onShow={setPicked} />
             <PlanList entries={entries} day={day} now={now} />
+            {date === today && <UntimedAutomations />}
             {date === today && <HistoryList now={now} />}
         </Screen>
     )
