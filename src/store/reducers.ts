@@ -2,6 +2,7 @@ import {
     combineReducers,
     type Reducer,
     type StateFromReducersMapObject,
+    type UnknownAction,
 } from '@reduxjs/toolkit'
 import { persistReducer } from 'redux-persist'
 import { accessoriesSlice } from './core/bridgeResources/accessoriesSlice'
@@ -20,6 +21,7 @@ import { storageSlice } from './core/persistence/storageSlice'
 import { phoneSlice } from './core/preferences/phoneSlice'
 import { preferencesSlice } from './core/preferences/preferencesSlice'
 import { recentColorsSlice } from './core/preferences/recentColorsSlice'
+import { replacementUndone } from './core/userData/actions'
 import { userDataSlice } from './core/userData/userDataSlice'
 import { v2Slice } from './core/v2/v2Slice'
 import { takeoversSlice } from './features/accessories/takeoversSlice'
@@ -39,8 +41,11 @@ import { groupFailuresSlice } from './features/snapshot/groupFailuresSlice'
 import { widgetFailureSlice } from './features/widget/failureSlice'
 import { syncRecordsSlice } from './sync/syncRecordsSlice'
 
-/** What cannot be had again. A change to its shape needs a migration: see core/persistence/migrations.ts. */
-const savedReducer = combineReducers({
+/**
+ * What only the phone has. A change to its shape needs a migration: see
+ * core/persistence/migrations.ts.
+ */
+const savedSlicesReducer = combineReducers({
     bridge: bridgeSlice.reducer,
     knownLights: knownLightsSlice.reducer,
     knownGroups: knownGroupsSlice.reducer,
@@ -59,6 +64,15 @@ const savedReducer = combineReducers({
     effects: effectsSlice.reducer,
     pendingRestores: pendingRestoresSlice.reducer,
 })
+
+function savedReducer(
+    state: SavedState | undefined,
+    action: UnknownAction,
+): SavedState {
+    return replacementUndone.match(action)
+        ? action.payload
+        : savedSlicesReducer(state, action)
+}
 
 /** What the bridge said last, kept so that the app has something to draw at once. */
 const cacheReducer = combineReducers({
@@ -83,7 +97,7 @@ const unsavedReducers = {
     groupFailures: groupFailuresSlice.reducer,
 }
 
-export type SavedState = ReturnType<typeof savedReducer>
+export type SavedState = ReturnType<typeof savedSlicesReducer>
 export type CacheState = ReturnType<typeof cacheReducer>
 
 export interface RootState extends StateFromReducersMapObject<

@@ -5,11 +5,7 @@ import {
     NEW_RECORD,
     type SyncRecord,
 } from '../../domain/sync/syncRecord'
-import {
-    bridgeLeft,
-    replacementUndone,
-    userDataReplaced,
-} from '../core/userData/actions'
+import { bridgeLeft, userDataReplaced } from '../core/userData/actions'
 
 type SyncRecords = Record<string, SyncRecord>
 
@@ -62,11 +58,7 @@ export const syncRecordsSlice = createSlice({
                 }
                 for (const { itemId, dueAt } of payload.done)
                     update(state, itemId, doneAt(dueAt))
-            })
-            .addCase(
-                replacementUndone,
-                (_state, { payload }) => payload.syncRecords,
-            ),
+            }),
 })
 
 function update(

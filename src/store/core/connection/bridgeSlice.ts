@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { Bridge } from '../../../domain/connection/bridge'
-import { userDataReplaced, replacementUndone } from '../userData/actions'
+import { userDataReplaced } from '../userData/actions'
 
 export const bridgeSlice = createSlice({
     name: 'bridge',
@@ -15,14 +15,9 @@ export const bridgeSlice = createSlice({
         },
     },
     extraReducers: (builder) =>
-        builder
-            .addCase(userDataReplaced, (state, { payload }) => {
-                if (state) state.remote = payload.remote
-            })
-            .addCase(
-                replacementUndone,
-                (_state, { payload }) => payload.bridge,
-            ),
+        builder.addCase(userDataReplaced, (state, { payload }) => {
+            if (state) state.remote = payload.remote
+        }),
 })
 
 export const { bridgePaired, bridgeUpdated } = bridgeSlice.actions

@@ -9,7 +9,6 @@ import {
     bridgeLeft,
     groupRemoved,
     lightRemoved,
-    replacementUndone,
     userDataReplaced,
 } from '../userData/actions'
 import { homeRead } from './actions'
@@ -32,10 +31,6 @@ export const knownGroupsSlice = createSlice({
             .addCase(bridgeLeft, () => initialState)
             .addCase(
                 userDataReplaced,
-                (_state, { payload }) => payload.knownGroups,
-            )
-            .addCase(
-                replacementUndone,
                 (_state, { payload }) => payload.knownGroups,
             )
             .addCase(homeRead, (_state, { payload }) => payload.knownGroups)

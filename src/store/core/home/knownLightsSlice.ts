@@ -2,12 +2,7 @@ import { createSlice } from '@reduxjs/toolkit'
 import { omit } from 'es-toolkit'
 import type { KnownLights } from '../../../domain/lights/knownLights'
 import { cachedLightsLoaded } from '../persistence/actions'
-import {
-    bridgeLeft,
-    lightRemoved,
-    replacementUndone,
-    userDataReplaced,
-} from '../userData/actions'
+import { bridgeLeft, lightRemoved, userDataReplaced } from '../userData/actions'
 import { homeRead } from './actions'
 
 const initialState: KnownLights = {}
@@ -22,10 +17,6 @@ export const knownLightsSlice = createSlice({
             .addCase(bridgeLeft, () => initialState)
             .addCase(
                 userDataReplaced,
-                (_state, { payload }) => payload.knownLights,
-            )
-            .addCase(
-                replacementUndone,
                 (_state, { payload }) => payload.knownLights,
             )
             .addCase(lightRemoved, (state, { payload: id }) =>

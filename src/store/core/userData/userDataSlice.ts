@@ -19,12 +19,7 @@ import {
     type UserData,
 } from '../../../domain/userData/userData'
 import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
-import {
-    groupRemoved,
-    lightRemoved,
-    replacementUndone,
-    userDataReplaced,
-} from './actions'
+import { groupRemoved, lightRemoved, userDataReplaced } from './actions'
 
 /** Only the owner changes this. No reading of the bridge does. */
 export const userDataSlice = createSlice({
@@ -106,10 +101,6 @@ export const userDataSlice = createSlice({
         builder
             .addCase(
                 userDataReplaced,
-                (_state, { payload }) => payload.userData,
-            )
-            .addCase(
-                replacementUndone,
                 (_state, { payload }) => payload.userData,
             )
             .addCase(groupRemoved, (state, { payload }) =>

@@ -1,5 +1,6 @@
 import { DAY, MINUTE, SECOND } from '../../../domain/time/time'
 import { aGeofenceHarness } from '../../../test/background'
+import { aBackup, importText } from '../../../test/backup'
 import { requestTo } from '../../../test/harness'
 import { aDuskAlarm, aSunlitHarness, firingsOf } from '../../../test/schedules'
 import { saveSchedule } from '../schedules/manage'
@@ -67,4 +68,20 @@ it('gives no location to a bridge that has none', async () => {
     await clock.delay(SECOND)
 
     expect(bridge.requests.filter(isLocationWrite)).toEqual([])
+})
+
+it('still sends a refused location after an import that could not be stored', async () => {
+    const { app, bridge, phone, clock, nextDusk } = await aDuskAlarmInBerlin()
+    bridge.failNext('refusal', isLocationWrite)
+    await app().dispatch(setGeoHomeHere())
+
+    phone.storage.faults.failsWrites = true
+    await expect(
+        importText({ app: app(), phone, clock }, aBackup()),
+    ).rejects.toThrow('storageFailed')
+    phone.storage.faults.failsWrites = false
+    await clock.delay(2 * MINUTE)
+
+    const { shown, fired } = await nextDusk()
+    expect(fired).toEqual([shown])
 })
