@@ -1,9 +1,6 @@
 import type { LightChange, LightChanges } from '../../domain/lights/light'
 import type { V2Patch } from '../../domain/v2/resource'
 
-/** The bridge's own group of every light. */
-export const ALL_LIGHTS = '0'
-
 /**
  * Highest first. "bulk" is one of many commands from a single tap, and "frame" is one
  * step of an effect.

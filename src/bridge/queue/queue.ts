@@ -16,8 +16,6 @@ import {
     type Task,
 } from './jobs'
 
-export { MAX_ATTEMPTS }
-
 export type Enqueue = (task: Task) => Promise<unknown>
 
 /**

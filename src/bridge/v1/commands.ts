@@ -1,6 +1,7 @@
+import { ALL_LIGHTS } from '../../domain/lights/group'
 import type { LightIdMap } from '../../domain/lights/knownLights'
 import type { WidgetPlan, WidgetRequest } from '../../services/widget'
-import { ALL_LIGHTS, GAP_MS, type Command } from '../commands/command'
+import { GAP_MS, type Command } from '../commands/command'
 import type { BridgeRequest } from '../http/exchange'
 import { lightPath } from './lights'
 import { writeChange } from './lightState'

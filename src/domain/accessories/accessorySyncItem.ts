@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../common/appError'
+import { ALL_LIGHTS } from '../lights/group'
 import type { KnownGroup } from '../lights/knownGroups'
 import { findGroup, type Layout } from '../lights/target'
 import type { Preset } from '../presets/preset'
@@ -13,7 +14,7 @@ import type { Accessory } from './accessory'
 import type { KnownAccessory } from './knownAccessories'
 import { motionResources } from './motionResources'
 import type { AccessorySetup } from './setup'
-import { EVERY_LIGHT_GROUP, switchResources } from './switchResources'
+import { switchResources } from './switchResources'
 import { keepingOffWorking } from './writeOrder'
 
 export interface AccessoryContext {
@@ -97,8 +98,7 @@ function withMainRule(resources: DesiredResource[]): DesiredResource[] {
     const namesRoom = ({ conditions, actions }: DesiredRule): boolean =>
         [...conditions, ...actions].some(
             (part) =>
-                'bridgeGroupId' in part &&
-                part.bridgeGroupId !== EVERY_LIGHT_GROUP,
+                'bridgeGroupId' in part && part.bridgeGroupId !== ALL_LIGHTS,
         )
     const main = rules.find(namesRoom) ?? rules[0]
     return resources.map((each) =>

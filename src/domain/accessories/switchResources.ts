@@ -1,4 +1,5 @@
 import { isEqual, uniqBy, uniqWith } from 'es-toolkit'
+import { ALL_LIGHTS } from '../lights/group'
 import { DEFAULT_TRANSITION_MS } from '../lights/light'
 import { isEveryLight } from '../lights/target'
 import { actionChanges, ALL_OFF } from '../presets/action'
@@ -47,9 +48,6 @@ const DIM_STEPS = { press: 30, hold: 56 }
 
 /** A held button repeats each 800 ms, so each step runs into the next. */
 const HOLD_TRANSITION_MS = 900
-
-/** The bridge's group of all lights. */
-export const EVERY_LIGHT_GROUP = '0'
 
 /** One press or hold of one button. */
 interface Input extends RuleContext {
@@ -199,7 +197,7 @@ function allOffBranch({ accessory, layout }: Input): Branch {
             actions: [
                 {
                     kind: 'switchGroup',
-                    bridgeGroupId: EVERY_LIGHT_GROUP,
+                    bridgeGroupId: ALL_LIGHTS,
                     on: false,
                 },
             ],

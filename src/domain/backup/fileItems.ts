@@ -10,7 +10,7 @@ import { alarmSchema, eventSchema } from './scheduleSchemas'
 
 // How each of the `ItemLists` is checked, read and written in a backup.
 
-/** A new list must be optional, since earlier backups lack it. */
+/** A new list has the same name as in the user data. It is optional, since earlier backups lack it. */
 export const itemsShape = {
     alarms: array(alarmSchema.required()).required(),
     events: array(eventSchema.required()).required(),

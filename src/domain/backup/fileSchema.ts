@@ -12,7 +12,7 @@ import { isUsableBedtime, type Away } from '../away/away'
 import { requiredFor } from '../common/requiredFor'
 import { parseAddress } from '../connection/address'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../geofence/geofence'
-import type { GroupKind } from '../lights/group'
+import { GROUP_KINDS, type GroupKind } from '../lights/group'
 import { MAX_TRANSITION_SEC } from '../presets/preset'
 import { SLEEP_MINUTES } from '../schedules/sleepTimer'
 import { MAX_WIDGET_SLOTS } from '../widget/widgetSlot'
@@ -48,7 +48,7 @@ const group = object({
     bridgeGroupId: string().nullable(),
     name: string().required(),
     lightIds: ids.required(),
-    kind: string<GroupKind>().oneOf(['room', 'zone', 'group', 'fixed']),
+    kind: string<GroupKind>().oneOf(GROUP_KINDS),
     roomClass: string().nullable(),
 })
 

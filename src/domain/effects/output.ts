@@ -4,7 +4,7 @@ import { isNearestPossible, looksLike } from '../lights/compareStates'
 import { distance } from '../lights/gamut'
 import type { Light, LightChange, Xy } from '../lights/light'
 
-/** A colour is part of a fade if going through it makes the fade's way longer by at most this. */
+/** A colour lies on a fade if the path through it is at most this much longer than the direct path. */
 const MAX_DETOUR = 0.001
 
 /**

@@ -34,7 +34,7 @@ export function remainingRestore(
     light: Light,
 ): PendingRestore | null {
     if (!isLit(light)) {
-        // It keeps this level while it is off, so any other level will be someone's choice.
+        // A light keeps its level while it is off. If it later has another, someone has set that.
         const levels = light.state.on
             ? output.levels
             : matchingLevels(output, light)

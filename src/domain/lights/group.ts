@@ -5,7 +5,12 @@ import { hasApi, type BridgeIdentity } from '../connection/bridge'
  * A "fixed" group cannot be edited here: a fitting of several lights, which the
  * bridge makes, or an entertainment area.
  */
-export type GroupKind = 'room' | 'zone' | 'group' | 'fixed'
+export const GROUP_KINDS = ['room', 'zone', 'group', 'fixed'] as const
+
+export type GroupKind = (typeof GROUP_KINDS)[number]
+
+/** The id of the bridge's own group of every light. */
+export const ALL_LIGHTS = '0'
 
 export interface GroupDraft {
     name: string

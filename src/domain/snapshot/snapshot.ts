@@ -1,20 +1,27 @@
+import { omit } from 'es-toolkit'
 import type { Address } from '../connection/address'
 import type { Group } from '../lights/group'
-import { dueAt } from '../schedules/schedule'
-import type { UserData } from '../userData/userData'
 import type { LightIdentity } from '../lights/light'
+import { dueAt } from '../schedules/schedule'
+import { EMPTY_USER_DATA, type UserData } from '../userData/userData'
 
-/** The parts of the user data that a backup need not have. A version 1 file has none of them. */
-export const OPTIONAL_PARTS = [
-    'accessorySetups',
-    'away',
-    'exemptLightIds',
-    'roomOrder',
-    'pinnedTiles',
-    'hiddenTiles',
-] as const satisfies (keyof UserData)[]
+const PARTS_OF_VERSION_1 = [
+    'presets',
+    'schedules',
+    'geoHome',
+    'geoProfiles',
+    'widgetSlots',
+] as const
 
-export type OptionalPart = (typeof OPTIONAL_PARTS)[number]
+/** A part of the user data that a backup need not have, since version 1 lacked it. */
+export type OptionalPart = Exclude<
+    keyof UserData,
+    (typeof PARTS_OF_VERSION_1)[number]
+>
+
+export const OPTIONAL_PARTS = Object.keys(
+    omit(EMPTY_USER_DATA, PARTS_OF_VERSION_1),
+) as OptionalPart[]
 
 /** User data with all that is needed to set it up on another phone or another bridge. */
 export interface Snapshot {
@@ -26,7 +33,7 @@ export interface Snapshot {
     /** The events that have fired. */
     doneIds: string[]
     remoteAddress: Address | null
-    /** What its file says nothing about. An import keeps the phone's. */
+    /** The parts that its backup file lacks. An import keeps these as they are on the phone. */
     omittedParts?: OptionalPart[]
 }
 

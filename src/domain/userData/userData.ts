@@ -41,12 +41,12 @@ export interface UserData extends ItemLists {
 
 export const EMPTY_USER_DATA: UserData = {
     ...EMPTY_ITEM_LISTS,
-    roomOrder: [],
+    away: null,
     exemptLightIds: [],
+    roomOrder: [],
     presets: [],
     pinnedTiles: [],
     hiddenTiles: [],
-    away: null,
     geoHome: null,
     geoProfiles: [],
     widgetSlots: [],

@@ -10,7 +10,7 @@ import { showToast } from '../../hooks/toast'
 import { useRun } from '../../hooks/useRun'
 import { selectExemptLightIds } from '../../store/core/userData/selectors'
 import { switchAllOff } from '../../store/features/allOff/switchAllOff'
-import { prepareUndoAllOff } from '../../store/features/overview/allOff'
+import { prepareUndoAllOff } from '../../store/features/allOff/manage'
 
 /** On a narrower screen, the count beside the button needs the space. */
 const MIN_WIDTH_FOR_ICON = 360

@@ -31,7 +31,7 @@ import {
     setPowerOn,
 } from '../../store/core/lights/manage'
 import { selectExemptLightIds } from '../../store/core/userData/selectors'
-import { setExempt } from '../../store/features/overview/allOff'
+import { setExempt } from '../../store/features/allOff/manage'
 import type { AppThunk } from '../../store/types'
 import { RoomRow } from './RoomRow'
 

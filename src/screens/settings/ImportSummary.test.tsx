@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { setExempt } from '../../store/features/overview/allOff'
+import { setExempt } from '../../store/features/allOff/manage'
 import { aBackup, aVersion1Backup } from '../../test/backup'
 import { tapText } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'

@@ -14,8 +14,8 @@ import { selectTakenOverAccessories } from '../../store/features/accessories/vie
 import {
     changeBridge,
     forgetUnlessPaired,
-    type LeftBehind,
 } from '../../store/features/bridgeChange/changeBridge'
+import type { LeftBehind } from '../../store/features/bridgeChange/oldBridge'
 import { useBackButton } from './useBackButton'
 
 interface Props {

@@ -33,6 +33,14 @@ export const selectIsOutdated = (state: RootState): boolean =>
 
 export const selectIsLive = (state: RootState): boolean => state.stream.isLive
 
+/** Whether a command for the light has been issued since the state `before`. */
+export const selectHasCommandSince = (
+    state: RootState,
+    before: RootState,
+    lightId: string,
+): boolean =>
+    state.pending.lastIssued[lightId] !== before.pending.lastIssued[lightId]
+
 export const selectAreCommandsSettled = (state: RootState): boolean =>
     Object.values(state.pending.byLight).every(({ length }) => length === 0)
 

@@ -5,7 +5,7 @@ import { ignoring } from '../../../domain/common/appError'
 import type { LightChanges } from '../../../domain/lights/light'
 import type { AppThunk } from '../../types'
 import type { Intent } from '../home/pendingSlice'
-import { selectLights } from '../home/selectors'
+import { selectHasCommandSince, selectLights } from '../home/selectors'
 import { sendCommands } from './commands'
 
 /**
@@ -25,7 +25,7 @@ export function applyChanges(
         if (sceneId === null) return send(planVisibleFirst(changes, lights))
 
         const recall = send(planScene(sceneId, changes))
-        const { lastIssued } = getState().pending
+        const before = getState()
         const wasRecalled = await recall.then(
             () => true,
             ignoring('missing', 'refused'),
@@ -34,7 +34,7 @@ export function applyChanges(
 
         // Skip the lights that have had a newer command meanwhile.
         const ids = Object.keys(changes).filter(
-            (id) => getState().pending.lastIssued[id] === lastIssued[id],
+            (id) => !selectHasCommandSince(getState(), before, id),
         )
         await send(planVisibleFirst(pick(changes, ids), lights))
     }

@@ -1,6 +1,5 @@
-import { ALL_LIGHTS } from '../../../bridge/commands/command'
 import type { LightSet } from '../../../bridge/commands/plans'
-import { hasSameLights } from '../../../domain/lights/group'
+import { ALL_LIGHTS, hasSameLights } from '../../../domain/lights/group'
 import {
     isEveryLight,
     targetLights,

@@ -7,7 +7,11 @@ import { waitForState } from '../async/predicates'
 import { sleep } from '../async/repeat'
 import { selectBridge, selectIsReadOnly } from '../connection/selectors'
 import { commandsIssued, type IssuedCommand } from '../home/pendingSlice'
-import { selectAreCommandsSettled, selectIsLive } from '../home/selectors'
+import {
+    selectAreCommandsSettled,
+    selectHasCommandSince,
+    selectIsLive,
+} from '../home/selectors'
 import { v2LightsRead } from '../v2/v2Slice'
 import { sendCommands } from './commands'
 import { selectRunningLightEffect } from './lightEffects'
@@ -56,9 +60,9 @@ async function resendIfHidden(
         dispatch,
         extra: { bridge, services },
     } = api
-    const { lastIssued } = api.getState().pending
+    const before = api.getState()
     const isLatest = (id: string): boolean =>
-        api.getState().pending.lastIssued[id] === lastIssued[id]
+        !selectHasCommandSince(api.getState(), before, id)
 
     await dispatch(waitForState(selectAreCommandsSettled))
     if (

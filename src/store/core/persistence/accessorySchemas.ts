@@ -1,5 +1,5 @@
 import { isJSON, isString } from 'es-toolkit'
-import { lazy, object, type ObjectShape } from 'yup'
+import { lazy, object } from 'yup'
 import {
     ACCESSORY_MODELS,
     type AccessoryState,
@@ -16,6 +16,7 @@ import {
     recordOf,
     recordOfShape,
     text,
+    type ShapeOf,
 } from './schemaParts'
 
 const ruleIdentity = { id, createdAt: milliseconds.nullable() }
@@ -28,7 +29,7 @@ export const takeoversSchema = recordOfShape({
         configuration: text.test((json) => isJSON(json)),
     }),
     isSilenced: flag,
-} satisfies Record<keyof Takeover, ObjectShape[string]>)
+} satisfies ShapeOf<Takeover>)
 
 export const cachedAccessoriesSchema = object({
     known: listOfShape({
@@ -40,7 +41,7 @@ export const cachedAccessoriesSchema = object({
         buttonCount: amount,
         canHold: flag,
         absentSince: milliseconds.nullable(),
-    } satisfies Record<keyof KnownAccessory, ObjectShape[string]>),
+    } satisfies ShapeOf<KnownAccessory>),
     states: recordOfShape({
         batteryPercent: amount.nullable(),
         isReachable: flag.nullable(),
@@ -57,6 +58,6 @@ export const cachedAccessoriesSchema = object({
             .nullable()
             .defined(),
         pausedUntil: milliseconds.nullable(),
-    } satisfies Record<keyof AccessoryState, ObjectShape[string]>),
+    } satisfies ShapeOf<AccessoryState>),
     otherRules: listOfShape({ ...ruleIdentity, accessoryIds: ids }),
 })

@@ -9,6 +9,7 @@ import type {
 import type { Timing } from '../../../domain/sync/timing'
 import { DAY, MINUTES_PER_DAY, SECOND } from '../../../domain/time/time'
 import { offsetMinAt } from '../../../domain/time/wallTime'
+import type { RootState } from '../../types'
 import { cachedAccessoriesSchema } from './accessorySchemas'
 import {
     abilities,
@@ -19,6 +20,7 @@ import {
     id,
     ids,
     isLightState,
+    lightChange,
     lightIdentity,
     listOfShape,
     milliseconds,
@@ -29,6 +31,7 @@ import {
     text,
     unionOn,
     weekdays,
+    type ShapeOf,
 } from './schemaParts'
 
 const offsetMin = between(-MINUTES_PER_DAY, MINUTES_PER_DAY)
@@ -94,9 +97,7 @@ const lightRequest = object({
     lightId: text.nullable(),
     bridgeGroupId: text.nullable(),
     sceneId: text.nullable(),
-    change: object()
-        .required()
-        .test((change) => isLightState({ on: false, ...change })),
+    change: lightChange,
 })
 
 const anyResource = {
@@ -161,4 +162,4 @@ export const cacheSchema = object({
     })
         .nullable()
         .defined(),
-})
+} satisfies ShapeOf<RootState['cache']>)

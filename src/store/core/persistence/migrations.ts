@@ -1,5 +1,6 @@
 import { mapValues, omit } from 'es-toolkit'
 import type { MigrationManifest } from 'redux-persist'
+import type { UserData } from '../../../domain/userData/userData'
 
 // A migration declares the old shapes itself, with their old field names, since
 // the app's own types keep changing.
@@ -10,15 +11,23 @@ interface V1Placement {
     result: { state: string; since?: number; problem?: string }
 }
 
+interface V1UserData {
+    presets: object[]
+    schedules: { id: string; enabled: boolean }[]
+    geoHome: object | null
+    geoProfiles: object[]
+    widgetSlots: object[]
+}
+
 interface V1 {
     knownLights: Record<string, { id: string }>
     groups: object[]
-    library: { schedules: { id: string; enabled: boolean }[] }
+    library: V1UserData
     placements: { byItem: Record<string, V1Placement>; deleting: string[] }
     moves?: object[]
     sceneWishes?: string[]
     presence?: { activity: { outcome: { problem?: string } }[] }
-    luggage?: { library: object } | null
+    luggage?: { library: V1UserData } | null
 }
 
 const V1_UNWRITTEN: V1Placement = {
@@ -92,7 +101,9 @@ function savedFromV1(saved: V1): object {
     }
 }
 
-function userDataFromV1(library: object): object {
+// The newest migration returns this type, so that a new part of the user data does not
+// compile until stored data gets it too.
+function userDataFromV1(library: V1UserData): Record<keyof UserData, unknown> {
     return {
         away: null,
         roomOrder: [],

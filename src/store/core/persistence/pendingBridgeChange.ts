@@ -1,7 +1,9 @@
 import { unionBy } from 'es-toolkit'
+import { idOf } from '../../../domain/common/idOf'
 import { planInstall } from '../../../domain/snapshot/planInstall'
 import { firedEvents, type Snapshot } from '../../../domain/snapshot/snapshot'
 import { doneAt, NEW_RECORD } from '../../../domain/sync/syncRecord'
+import { parseInstant } from '../../../domain/time/time'
 import type { UserData } from '../../../domain/userData/userData'
 import { MAX_WIDGET_SLOTS, slotKey } from '../../../domain/widget/widgetSlot'
 import type { RootState } from '../../types'
@@ -21,7 +23,7 @@ export function finishPendingBridgeChange({
     const { bridge, knownLights, knownGroups } = saved
     if (!snapshot || !bridge) return saved
 
-    const now = Date.parse(bridge.lastSeen)
+    const now = parseInstant(bridge.lastSeen)
     const plan = planInstall({
         kind: 'bridgeChange',
         snapshot,
@@ -55,7 +57,6 @@ export function finishPendingBridgeChange({
 
 // The newer `geoHome` and widget buttons take precedence, as they did in version 1.
 function joinUserData(older: UserData, newer: UserData): UserData {
-    const idOf = ({ id }: { id: string }): string => id
     return {
         ...newer,
         presets: unionBy(older.presets, newer.presets, idOf),

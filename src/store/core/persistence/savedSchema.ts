@@ -1,7 +1,9 @@
 import { isPlainObject, isString } from 'es-toolkit'
-import { array, object, type ObjectShape } from 'yup'
+import { array, object } from 'yup'
 import { MAX_SENSITIVITY, MAX_SPEED } from '../../../domain/effects/settings'
 import type { CrossingOutcome } from '../../../domain/geofence/activity'
+import { CROSSINGS } from '../../../domain/geofence/profileChoice'
+import { GROUP_KINDS } from '../../../domain/lights/group'
 import type { SyncRecord, SyncStatus } from '../../../domain/sync/syncRecord'
 import type { OneOffTiming } from '../../../domain/sync/timing'
 import { LANGUAGES } from '../../../i18n/languages'
@@ -17,6 +19,7 @@ import {
     ids,
     instant,
     isLightState,
+    lightChange,
     lightIdentity,
     listOfShape,
     milliseconds,
@@ -25,6 +28,7 @@ import {
     recordOf,
     recordOfShape,
     text,
+    type ShapeOf,
 } from './schemaParts'
 import { userDataSchema } from './userDataSchema'
 
@@ -50,7 +54,7 @@ const group = {
     id,
     bridgeGroupId: text,
     name: text,
-    kind: text.oneOf(['room', 'zone', 'group', 'fixed']),
+    kind: text.oneOf(GROUP_KINDS),
     roomClass: text.nullable(),
     lightIds: ids,
 }
@@ -99,14 +103,14 @@ const syncRecord = {
         .nullable()
         .defined(),
     emptySince: milliseconds.nullable(),
-} satisfies Record<keyof SyncRecord, ObjectShape[string]>
+} satisfies ShapeOf<SyncRecord>
 
 const presence = object({
     side: text.oneOf(['inside', 'outside', 'drift']).nullable(),
     lastCrossedAt: milliseconds.nullable(),
     activity: listOfShape({
         at: instant,
-        crossing: text.oneOf(['arrive', 'leave']),
+        crossing: text.oneOf(CROSSINGS),
         outcome: byKind<CrossingOutcome['kind']>({
             applied: { profile: text, preset: text },
             switchedOff: { profile: text },
@@ -129,9 +133,7 @@ const effectSettings = {
 }
 
 const pendingRestore = {
-    change: object()
-        .required()
-        .test((change) => isLightState({ on: false, ...change })),
+    change: lightChange,
     output: object({
         levels: array(amount).required(),
         colors: array(array(amount).length(2).required()).required(),
@@ -178,11 +180,7 @@ const slices = {
         isWakeUpCardDismissed: flag.optional(),
         resetDismissedAt: milliseconds.optional(),
     }),
-    recentColors: array(
-        object()
-            .required()
-            .test((color) => isLightState({ on: true, ...color })),
-    ),
+    recentColors: array(lightChange),
     presence,
     geofenceRegistration: object({
         openedAt: milliseconds.nullable(),
@@ -206,7 +204,7 @@ const slices = {
         entitlements: recordOfShape({ owned: flag }),
     }),
     pendingRestores: recordOfShape(pendingRestore),
-} satisfies Record<keyof RootState['saved'], ObjectShape[string]>
+} satisfies ShapeOf<RootState['saved']>
 
 // A damaged key must not pass for a slice that was never stored.
 export const savedSchema = object({

@@ -19,6 +19,9 @@ import { WEEKDAYS } from '../../../domain/time/time'
 /** About 3,000 years. With much more, making a date of it would throw. */
 const MAX_MILLISECONDS = 1e14
 
+/** With `satisfies`, a new field of the type does not compile until it has a schema. */
+export type ShapeOf<Type> = Record<keyof Type, ObjectShape[string]>
+
 export const text = string().defined()
 export const id = text.test({ skipAbsent: true, test: isId })
 export const ids = mixed(
@@ -121,3 +124,7 @@ export function isLightState(state: unknown): boolean {
         isXy(xy)
     )
 }
+
+export const lightChange = object()
+    .required()
+    .test((change) => isLightState({ on: false, ...change }))

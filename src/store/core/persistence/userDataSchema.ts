@@ -1,4 +1,4 @@
-import { array, lazy, mixed, object, string, type ObjectShape } from 'yup'
+import { array, lazy, mixed, object, string } from 'yup'
 import { accessorySetupSchema } from '../../../domain/accessories/setupSchema'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../../domain/geofence/geofence'
 import type { LightAction } from '../../../domain/lights/target'
@@ -13,6 +13,7 @@ import {
     type AlarmTrigger,
     type Schedule,
 } from '../../../domain/schedules/schedule'
+import { TIME_OF_DAY } from '../../../domain/time/time'
 import type { UserData } from '../../../domain/userData/userData'
 import type { WidgetSlot } from '../../../domain/widget/widgetSlot'
 import {
@@ -28,9 +29,10 @@ import {
     recordOf,
     text,
     weekdays,
+    type ShapeOf,
 } from './schemaParts'
 
-const timeOfDay = text.matches(/^([01]\d|2[0-3]):[0-5]\d$/)
+const timeOfDay = text.matches(TIME_OF_DAY)
 
 const target = lazy((value) =>
     value === 'all'
@@ -153,4 +155,4 @@ export const userDataSchema = object({
         leave: orNull(action),
     }),
     widgetSlots: array(widgetSlot).required(),
-} satisfies Record<keyof UserData, ObjectShape[string]>).required()
+} satisfies ShapeOf<UserData>).required()

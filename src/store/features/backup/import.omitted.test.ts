@@ -12,7 +12,7 @@ import { aPreset } from '../../../test/builders'
 import { aPairedHarness } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
 import { saveAccessorySetup } from '../accessories/setups'
-import { setExempt } from '../overview/allOff'
+import { setExempt } from '../allOff/manage'
 import { moveRoom, selectRooms } from '../overview/rooms'
 import { runAction } from '../presets/apply'
 

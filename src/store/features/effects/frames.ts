@@ -12,11 +12,12 @@ import {
     withoutDoubleFade,
 } from '../../../domain/lights/lightChange'
 import { SECOND } from '../../../domain/time/time'
+import { selectHasCommandSince } from '../../core/home/selectors'
 import type { AppThunk } from '../../types'
 import { interruptEffect } from './session'
 
-// A busy bridge's frames are retried until they expire or are replaced, so they never
-// fail as "busy". The effect ends once both of these pass with no frame accepted.
+// Frames for a busy bridge are retried until they expire or are replaced, so they never fail as
+// "busy". The effect ends instead once this many frames, over this long, have gone unaccepted.
 const MAX_UNACCEPTED_FRAMES = 8
 const MAX_UNACCEPTED_MS = 8 * SECOND
 
@@ -74,7 +75,7 @@ export function createFrameSender(
                 { ...light, state },
                 unlitIds.has(id) ? frame : omit(frame, ['on']),
             )
-            const commandId = getState().pending.lastIssued[id]
+            const before = getState()
             try {
                 for (const change of changes)
                     await dispatch(send(id, change, now + expiresInMs, signal))
@@ -85,7 +86,7 @@ export function createFrameSender(
             failedIds.clear()
             sendTimes = []
             // A command issued meanwhile may have replaced the frame in the queue.
-            if (getState().pending.lastIssued[id] !== commandId) return
+            if (selectHasCommandSince(getState(), before, id)) return
             unlitIds.delete(id)
             states[id] = changes.reduce(stateAfter, state)
         }

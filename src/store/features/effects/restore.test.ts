@@ -1,15 +1,15 @@
-import fc from 'fast-check'
 import { range } from 'es-toolkit'
+import fc from 'fast-check'
 import type { Fault } from '../../../../dev/fake-bridge/network'
-import { MAX_ATTEMPTS } from '../../../bridge/queue/queue'
+import { MAX_ATTEMPTS } from '../../../bridge/http/backOff'
 import { ignoreAppErrors } from '../../../domain/common/appError'
 import { PRODUCTS } from '../../../domain/effects/product'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import {
-    SETTLE_MS,
     aRunningEffect,
     isRecall,
     ROOM_SIZES,
+    SETTLE_MS,
     visibleStates,
 } from '../../../test/effects'
 import { isCommand } from '../../../test/harness'

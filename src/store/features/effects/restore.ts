@@ -17,6 +17,7 @@ import { waitForState } from '../../core/async/predicates'
 import { refreshHome } from '../../core/home/refresh'
 import {
     selectAreCommandsSettled,
+    selectHasCommandSince,
     selectLights,
 } from '../../core/home/selectors'
 import { applyChanges } from '../../core/lights/applyChanges'
@@ -58,7 +59,7 @@ export function restoreLights(): AppThunk {
 function readAndRestore(stopped: EffectSession | null): AppThunk {
     return async (dispatch, getState, { services }) => {
         await dispatch(waitForState(selectAreCommandsSettled))
-        const { lastIssued } = getState().pending
+        const before = getState()
         await dispatch(refreshHome())
         const expiresAt = services.clock.now() + READING_VALID_MS
 
@@ -66,9 +67,7 @@ function readAndRestore(stopped: EffectSession | null): AppThunk {
         const lights = pickLights(
             selectLights(getState()),
             selectIdleRestoreIds(getState()),
-        ).filter(
-            ({ id }) => getState().pending.lastIssued[id] === lastIssued[id],
-        )
+        ).filter(({ id }) => !selectHasCommandSince(getState(), before, id))
         dispatch(reviewRestores(lights, stopped?.lights ?? []))
 
         const lit = lights.filter(isLit)
@@ -108,9 +107,9 @@ function prepareToSwitchOff(light: Light, expiresAt: number): AppThunk {
         const sending = dispatch(
             applyChanges({ [light.id]: own }, null, expiresAt),
         )
-        const commandId = getState().pending.lastIssued[light.id]
+        const before = getState()
         await sending
-        if (getState().pending.lastIssued[light.id] !== commandId) return
+        if (selectHasCommandSince(getState(), before, light.id)) return
 
         const switchOff = {
             change: { on: false },

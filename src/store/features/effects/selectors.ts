@@ -2,11 +2,12 @@ import { createSelector } from '@reduxjs/toolkit'
 import { difference } from 'es-toolkit'
 import { effectLights, suggestedGroup } from '../../../domain/effects/lights'
 import type { PendingRestores } from '../../../domain/effects/pendingRestore'
+import type { Product } from '../../../domain/effects/product'
 import type { EffectSettings } from '../../../domain/effects/settings'
 import type { Group } from '../../../domain/lights/group'
 import { isLit, pickLights, type Light } from '../../../domain/lights/light'
-import type { Product } from '../../../domain/effects/product'
 import {
+    selectConfirmedLights,
     selectGroup,
     selectHome,
     selectLights,
@@ -84,7 +85,7 @@ export const selectIdleRestoreIds = (state: RootState): string[] =>
 export function selectDueRestoreCount(state: RootState): number {
     const restores = selectPendingRestores(state)
     return pickLights(
-        state.cache.lights ?? {},
+        selectConfirmedLights(state),
         selectIdleRestoreIds(state),
     ).filter((light) => isLit(light) || restores[light.id]?.change.on === false)
         .length

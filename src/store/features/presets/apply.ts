@@ -87,7 +87,8 @@ export function runAction(action: LightAction, expiresAt?: number): AppThunk {
     }
 }
 
-// For the widget and the geofence, the last reading may be days old, and there is no time for another.
+// Like the iOS widget, this ends the colour loop of every light that the preset colours, whether
+// or not it is known to be looping.
 function endPossibleLoops(presetId: string, expiresAt?: number): AppThunk {
     return async (dispatch, getState) => {
         const preset = selectPreset(getState(), presetId)

@@ -1,8 +1,8 @@
 import type { BridgeApi } from '../../../bridge/api'
-import { ALL_LIGHTS } from '../../../bridge/commands/command'
 import { planChanges } from '../../../bridge/commands/plans'
 import { routesOf } from '../../../bridge/connection/routes'
 import { originOf } from '../../../bridge/http/exchange'
+import { ALL_LIGHTS } from '../../../domain/lights/group'
 import { isEveryLight } from '../../../domain/lights/target'
 import { actionChanges, ALL_OFF } from '../../../domain/presets/action'
 import {

@@ -17,7 +17,7 @@ import { groupNamed } from '../../../test/presets'
 import { litNames } from '../../../test/study'
 import { switchLights } from '../../core/lights/commands'
 import { selectWidgetRequests } from '../widget/selectors'
-import { prepareUndoAllOff, setExempt } from './allOff'
+import { prepareUndoAllOff, setExempt } from './manage'
 
 /** It is lit in the demo home. */
 const COUNTER = '5'
