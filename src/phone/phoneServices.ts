@@ -34,7 +34,7 @@ export const phoneServices: Services = {
     microphone,
     keepAwake,
     haptics,
-    // A publisher hands in a store here: see docs/effects.md.
+    // A publisher hands in a store here: see docs/developers/effects.md.
     billing: null,
     files,
     widget,

@@ -31,7 +31,7 @@ import {
     weekdays,
 } from './schemaParts'
 
-// The format is described in docs/backup-format.md.
+// The format is described in docs/developers/file-formats.md.
 
 export const BACKUP_VERSION = 2
 /** Version 2 only adds fields that may be left out, so one schema reads both. */
