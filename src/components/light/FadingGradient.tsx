@@ -36,6 +36,7 @@ function Gradient({ colors }: Readonly<{ colors: string[] }>): ReactElement {
     const [first = 'transparent', second = first, ...rest] = colors
     return (
         <LinearGradient
+            testID="gradient"
             colors={[first, second, ...rest]}
             start={{ x: 0, y: 0 }}
             end={{ x: 1, y: 1 }}

@@ -12,7 +12,7 @@ import { Swatch } from '../light/Swatch'
 import { useLiveLights } from '../light/useLiveLights'
 import { edgeStyle, type Edges } from './edges'
 import { PowerSwitch } from './PowerSwitch'
-import { SleepTimerFooter } from './SleepTimer'
+import { SleepTimerCountdown } from '../sleepTimer/SleepTimerCountdown'
 
 /** On a narrower screen, or with larger text, the slider goes below the name. */
 const MIN_WIDTH_FOR_ONE_LINE = 360
@@ -71,7 +71,7 @@ export function LightRow({
                 }}
             />
             {!isOneLine && slider}
-            <SleepTimerFooter target={target} />
+            <SleepTimerCountdown target={target} />
         </Panel>
     )
 }

@@ -22,7 +22,7 @@ import {
 } from '../../store/features/schedules/sleepTimer'
 import { AppButton } from '../controls/AppButton'
 
-/** The sleep timer that runs for these lights, if one does. */
+/** The sleep timer that runs for these lights, if one does, at the foot of a row or a card. */
 export function SleepTimerCountdown({
     target,
 }: Readonly<{ target: Target }>): ReactElement | null {
@@ -97,6 +97,8 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'flex-end',
+        margin: 6,
+        marginTop: 0,
         paddingLeft: GUTTER,
         paddingRight: 4,
         borderRadius: 16,

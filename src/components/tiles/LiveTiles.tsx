@@ -14,7 +14,7 @@ import {
     applyTile,
     selectIsTileApplied,
 } from '../../store/features/presets/tiles'
-import { describePlace, describeTile } from './describeTile'
+import { describeFavorite, describePlace, describeTile } from './describeTile'
 import { PresetNotes } from './PresetNotes'
 import { TileFace } from './TileFace'
 import { TileMenu } from './TileMenu'
@@ -79,7 +79,9 @@ function LiveTile({
                 name={tile.name}
                 place={place}
                 caption={
-                    isFavorite ? place : describeTile(tile, states, layout, t)
+                    isFavorite
+                        ? describeFavorite(tile, layout, t)
+                        : describeTile(tile, states, layout, t)
                 }
                 states={states}
                 icons={isPinned && !isFavorite ? ['pin'] : []}

@@ -12,7 +12,7 @@ import { FadingGradient } from '../light/FadingGradient'
 import { TILE_RIM, useTileSurface } from './useTileSurface'
 
 const TILE_CORNER = 16
-const RING_OFFSET = 4
+const RING_OFFSET = 3
 const ICON_SIZE = 20
 
 interface Props {

@@ -21,6 +21,17 @@ export function describePlace(
     return describeTarget({ lightIds, groupIds: [] }, layout, t)
 }
 
+/** The tile's room. The names of several lights would not fit on it, so these are counted. */
+export function describeFavorite(
+    tile: Tile,
+    layout: Layout,
+    t: TFunction,
+): string {
+    return tile.group || tile.kind === 'look'
+        ? describePlace(tile, layout, t)
+        : describeLightCount(tileLights(tile, layout), t)
+}
+
 /** The tile's brightness. If that is unknown, or the tile is for only part of a room, its lights. */
 export function describeTile(
     tile: Tile,

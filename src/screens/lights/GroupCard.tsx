@@ -11,10 +11,8 @@ import { useLiveLights } from '../../components/light/useLiveLights'
 import { edgeStyle } from '../../components/lightCards/edges'
 import { GlowCard, OnGlow } from '../../components/lightCards/GlowCard'
 import { PowerSwitch } from '../../components/lightCards/PowerSwitch'
-import {
-    SleepTimerButtonOnGlow,
-    SleepTimerFooter,
-} from '../../components/lightCards/SleepTimer'
+import { SleepTimerButton } from '../../components/sleepTimer/SleepTimerButton'
+import { SleepTimerCountdown } from '../../components/sleepTimer/SleepTimerCountdown'
 import { useGlow } from '../../components/lightCards/useGlow'
 import { useAppDispatch } from '../../context/RuntimeProvider'
 import type { Group } from '../../domain/lights/group'
@@ -102,11 +100,11 @@ export function GroupCard({
                         )}
                     </View>
                     <View style={styles.side}>
-                        <SleepTimerButtonOnGlow glow={glow} target={target} />
+                        <SleepTimerButton target={target} color={glow.text} />
                     </View>
                 </View>
             )}
-            <SleepTimerFooter target={target} />
+            <SleepTimerCountdown target={target} />
         </GlowCard>
     )
 }

@@ -19,7 +19,7 @@ const ICONS = {
     event: 'calendar-outline',
 }
 
-/** The schedules that act on a light, the next one first. */
+/** The owner's schedules that act on a light, the next one first. */
 export function LightSchedules({
     lightId,
 }: Readonly<{ lightId: string }>): ReactElement | null {

@@ -91,6 +91,31 @@ it('lists just the schedules that act on the light', async () => {
     expect(screen.queryByText('Alarm 09:00')).not.toBeOnTheScreen()
 })
 
+it.each([
+    ['another app', '12', 'Balcony off', 'Rise and shine'],
+    ['the official app', '9', 'Rise and shine', 'Wind down'],
+])(
+    'lists just those schedules of %s that act on the light',
+    async (_, id, acting, other) => {
+        const { openApp } = await aPairedInstall()
+
+        await openApp(`/light?id=${id}`)
+
+        expect(await screen.findByText(acting)).toBeOnTheScreen()
+        expect(screen.queryByText(other)).not.toBeOnTheScreen()
+    },
+)
+
+it('starts a sleep timer from anywhere on its row', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/light?id=1')
+
+    await tapText('Turns the light off after a while.')
+    await tapLabel('Off in 10 minutes')
+
+    expect(await screen.findByText(/^Turns off in (9|10):/)).toBeOnTheScreen()
+})
+
 it('leaves a light out of All off, and says so', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp()

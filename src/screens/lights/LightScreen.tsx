@@ -11,13 +11,14 @@ import { useLiveLights } from '../../components/light/useLiveLights'
 import { LiveColorControls } from '../../components/lightCards/LiveColorControls'
 import { PowerCard } from '../../components/lightCards/PowerCard'
 import { SaveAsPresetButton } from '../../components/lightCards/SaveAsPresetButton'
-import { SleepTimerPanel } from '../../components/lightCards/SleepTimer'
+import { SleepTimerPanel } from '../../components/sleepTimer/SleepTimerPanel'
 import { LightEffects } from '../../components/lightEffects/LightEffects'
 import { GoneScreen } from '../../components/screen/GoneScreen'
 import { Screen } from '../../components/screen/Screen'
 import { canChangeColor } from '../../domain/lights/lightSet'
 import { lightTarget } from '../../domain/lights/target'
 import { GradientPanel } from './GradientPanel'
+import { LightForeignSchedules } from './LightForeignSchedules'
 import { LightSchedules } from './LightSchedules'
 import { LightSettings } from './LightSettings'
 
@@ -74,6 +75,7 @@ export function LightScreen(): ReactElement {
             <SleepTimerPanel target={target} />
             <SaveAsPresetButton target={target} mode="contained-tonal" />
             <LightSchedules lightId={id} />
+            <LightForeignSchedules lightId={id} />
             <LightSettings light={light} disabled={isReadOnly} />
         </Screen>
     )

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { familyHome } from '../../../dev/fake-bridge/homes'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { litNames } from '../../test/study'
+import { chooseFromMenu } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('brings the lights back with Undo after All off', async () => {
@@ -55,6 +56,40 @@ it('lists the rooms in the owner’s order', async () => {
         expect(
             screen.getAllByText(/^(Kitchen|Living room)$/)[0],
         ).toHaveTextContent('Kitchen')
+    })
+})
+
+describe('a pinned tile', () => {
+    async function openLightsWithFavorite(tile: string) {
+        const install = await aPairedInstall()
+        await install.openApp('/groups')
+        await tapText('Bedroom')
+        await chooseFromMenu(tile, 'Pin to favourites')
+        await install.quitApp()
+        await install.openApp()
+        await screen.findByText('Favourites')
+        return install
+    }
+
+    it('lights its room with one tap', async () => {
+        const { bridge } = await openLightsWithFavorite('Ember, Bedroom')
+        expect(litNames(bridge)).not.toContain('Wardrobe')
+
+        await tapLabel('Ember, Bedroom')
+
+        await waitFor(() => {
+            expect(litNames(bridge)).toContain('Wardrobe')
+        })
+    })
+
+    it('leaves Lights when it is unpinned', async () => {
+        await openLightsWithFavorite('Ember, Bedroom')
+
+        await chooseFromMenu('Ember, Bedroom', 'Unpin')
+
+        await waitFor(() => {
+            expect(screen.queryByText('Favourites')).not.toBeOnTheScreen()
+        })
     })
 })
 

@@ -1,130 +1,29 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppIconButton } from '../../components/controls/AppIconButton'
-import { Heading } from '../../components/layout/Heading'
+import { ForeignScheduleList } from '../../components/foreignSchedules/ForeignScheduleList'
 import { Muted } from '../../components/layout/Muted'
-import { Panel } from '../../components/layout/Panel'
-import { Row } from '../../components/layout/Row'
-import { useAsk } from '../../components/controls/Questions'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import {
-    timingOfAutomation,
-    type SunTiming,
-} from '../../domain/schedules/sunRule'
-import { keyOf, type Automation } from '../../domain/sync/resource'
-import type { Timing } from '../../domain/sync/timing'
-import { timeAt } from '../../domain/time/time'
-import { splitWallText } from '../../domain/time/wallTime'
-import { useFormats } from '../../hooks/useFormats'
-import { useRun } from '../../hooks/useRun'
-import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { selectHasV2 } from '../../store/core/v2/selectors'
 import { selectOfficialAutomations } from '../../store/features/officialAutomations/automations'
-import { deleteForeignAutomation } from '../../store/features/schedules/manage'
 import { selectForeignAutomations } from '../../store/features/schedules/selectors'
-import { OfficialAutomationRow } from './OfficialAutomationRow'
 
 export function ForeignSchedules(): ReactElement {
     const { t } = useTranslation()
-    const automations = useAppSelector(selectForeignAutomations)
+    const foreign = useAppSelector(selectForeignAutomations)
     const official = useAppSelector(selectOfficialAutomations)
     const hasV2 = useAppSelector(selectHasV2)
     return (
         <>
-            {official.length + automations.length > 0 && (
-                <>
-                    <Heading>{t('schedules.foreign.title')}</Heading>
-                    <Panel>
-                        {official.map((automation) => (
-                            <OfficialAutomationRow
-                                key={automation.id}
-                                automation={automation}
-                            />
-                        ))}
-                        {automations.map((automation) => (
-                            <ForeignRow
-                                key={keyOf(automation)}
-                                automation={automation}
-                            />
-                        ))}
-                    </Panel>
-                </>
-            )}
+            <ForeignScheduleList
+                title={t('schedules.foreign.title')}
+                official={official}
+                foreign={foreign}
+            />
             {!hasV2 && (
                 <Muted variant="bodySmall">
                     {t('schedules.foreign.unseen')}
                 </Muted>
             )}
         </>
-    )
-}
-
-function ForeignRow({
-    automation,
-}: Readonly<{ automation: Automation }>): ReactElement {
-    const { t } = useTranslation()
-    const formats = useFormats()
-    const ask = useAsk()
-    const run = useRun()
-    const isReadOnly = useAppSelector(selectIsReadOnly)
-    const name =
-        automation.tag === null
-            ? automation.name
-            : t('schedules.foreign.otherPhone')
-
-    function describe(timing: Timing | SunTiming | null): string {
-        if (timing === null) return t('schedules.foreign.otherPattern')
-        switch (timing.kind) {
-            case 'countdown':
-            case 'byRule':
-                return t('schedules.foreign.timer')
-            case 'once':
-                return formats.moment(splitWallText(timing.wallTime))
-            case 'weekly': {
-                const time = formats.time(
-                    timeAt(Math.round(timing.secondOfDay / 60)),
-                )
-                return `${timing.randomSec ? t('schedules.foreign.around', { time }) : time} · ${formats.weekdays(timing.weekdays)}`
-            }
-            default: {
-                const delayMin = Math.floor(timing.delaySec / 60)
-                return `${formats.trigger({ kind: timing.kind, delayMin })} · ${formats.weekdays(timing.weekdays)}`
-            }
-        }
-    }
-
-    async function askAndDelete(): Promise<void> {
-        const question = {
-            title: t('common.deleteTitle', { name }),
-            text: t('schedules.foreign.deleteText'),
-        }
-        if (
-            await ask({
-                ...question,
-                yes: t('common.delete'),
-                isDestructive: true,
-            })
-        )
-            await run(deleteForeignAutomation(automation))
-    }
-
-    const when = describe(timingOfAutomation(automation))
-    return (
-        <Row
-            title={name}
-            detail={
-                automation.enabled
-                    ? when
-                    : `${when} · ${t('schedules.status.off')}`
-            }
-            controls={
-                <AppIconButton
-                    icon="delete-outline"
-                    name={t('common.deleteNamed', { name })}
-                    disabled={isReadOnly}
-                    onPress={() => void askAndDelete()}
-                />
-            }
-        />
     )
 }

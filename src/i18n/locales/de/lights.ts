@@ -84,6 +84,7 @@ export const light = {
     exemptHelp:
         'Das gilt auch, wenn Widgets, Zeitpläne oder der Geofence alle Lampen schalten.',
     schedules: 'Zeitpläne mit dieser Lampe',
+    foreignSchedules: 'Von anderen angelegte Zeitpläne',
     scheduleStatus: {
         active: 'Der Zeitplan läuft auf der Bridge.',
         off: 'Der Zeitplan ist ausgeschaltet.',
@@ -99,7 +100,7 @@ export const light = {
         unsupported: 'Mit dieser Lampe oder Bridge nicht einstellbar',
     },
     model: 'Modell',
-    firmware: 'Firmware',
+    firmware: 'Software-Version',
     remove: 'Lampe entfernen',
     removeTitle: '„{{name}}“ entfernen?',
     removeText: 'Sie verschwindet aus allen Apps in deinem Zuhause.',
@@ -119,7 +120,7 @@ export const light = {
     searchEnded:
         'Die Suche ist beendet. Fehlt noch eine Lampe, bring sie näher zur Bridge oder gib ihre Seriennummer ein.',
     found: 'Zuletzt gefunden',
-    foundHint: 'Tippen, um sie zu testen und zu benennen',
+    foundHint: 'Tippe, um sie zu testen und zu benennen.',
 }
 
 export const action = {
@@ -132,5 +133,5 @@ export const action = {
     missing: 'Fehlt auf der Bridge: {{names}}',
     andMore: '{{names}} und {{more}} weitere',
     allOff: 'Alle Lampen aus',
-    someOff: 'Aus: {{target}}',
+    someOff: '{{target}} aus',
 }

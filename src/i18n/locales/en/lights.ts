@@ -84,6 +84,7 @@ export const light = {
     exemptHelp:
         'Widgets, schedules and the geofence skip it too when they switch all lights.',
     schedules: 'Schedules with this light',
+    foreignSchedules: 'Schedules made by others',
     scheduleStatus: {
         active: 'It runs on the bridge.',
         off: 'It is switched off.',
@@ -99,7 +100,7 @@ export const light = {
         unsupported: 'This light or bridge offers no choice',
     },
     model: 'Model',
-    firmware: 'Firmware',
+    firmware: 'Software version',
     remove: 'Remove from bridge',
     removeTitle: 'Remove “{{name}}”?',
     removeText: 'It is removed from every app in your home.',
@@ -118,7 +119,7 @@ export const light = {
     searchEnded:
         'The search is over. If a light is still missing, move it closer to the bridge, or enter its serial number.',
     found: 'Last found',
-    foundHint: 'Tap to try it and give it a name',
+    foundHint: 'Tap to try it and give it a name.',
 }
 
 export const action = {
@@ -131,5 +132,5 @@ export const action = {
     missing: 'Missing from the bridge: {{names}}',
     andMore: '{{names}} and {{more}} more',
     allOff: 'All lights off',
-    someOff: 'Off: {{target}}',
+    someOff: '{{target}} off',
 }

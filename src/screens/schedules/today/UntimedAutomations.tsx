@@ -4,7 +4,7 @@ import { Heading } from '../../../components/layout/Heading'
 import { Panel } from '../../../components/layout/Panel'
 import { useAppSelector } from '../../../context/RuntimeProvider'
 import { selectOfficialAutomations } from '../../../store/features/officialAutomations/automations'
-import { OfficialAutomationRow } from '../OfficialAutomationRow'
+import { OfficialAutomationRow } from '../../../components/foreignSchedules/OfficialAutomationRow'
 
 /** The official app's timers and unknown kinds. The bridge does not tell when these act. */
 export function UntimedAutomations(): ReactElement | null {
