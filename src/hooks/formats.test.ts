@@ -13,11 +13,11 @@ function formatsIn(language: Language, style: Partial<ClockStyle> = {}) {
 }
 
 it.each([
-    [SECOND, '1 min'],
-    [HOUR - SECOND, '1 h'],
-    [7 * HOUR + 20 * MINUTE, '7 h 20 min'],
-    [DAY, '24 h'],
-    [3 * DAY + HOUR, '3 days'],
+    [SECOND, '1\u00a0min'],
+    [HOUR - SECOND, '1\u00a0h'],
+    [7 * HOUR + 20 * MINUTE, '7\u00a0h 20\u00a0min'],
+    [DAY, '24\u00a0h'],
+    [3 * DAY + HOUR, '3\u00a0days'],
 ])('writes a span of %i ms as %s', (ms, text) => {
     expect(formatsIn('en').span(ms)).toBe(text)
 })

@@ -58,7 +58,7 @@ it('keeps the choice when the chooser is cancelled', async () => {
 
 it('adds a light to those that go off', async () => {
     await editProfileWith(switchingOff(['2']))
-    await chooseLight('Pick lights', FIELD)
+    await chooseLight('Choose lights', FIELD)
 
     await tapLabel('Lights: Sofa')
     await tapLabel('Pantry')
@@ -70,7 +70,7 @@ it('adds a light to those that go off', async () => {
 
 it('keeps the chosen lights when All lights is ticked and unticked', async () => {
     await editProfileWith(switchingOff(['2']))
-    await chooseLight('Pick lights', FIELD)
+    await chooseLight('Choose lights', FIELD)
     await tapLabel('Lights: Sofa')
 
     await tapLabel('All lights')

@@ -40,7 +40,7 @@ it('warns that an alarm may still fire until its switch-off is retried', async (
 
     await flipSwitch('Alarm 07:00')
     await screen.findByText(
-        'Not switched off, so it may still fire: The bridge refused the change.',
+        'It was not switched off, so it may still fire. The bridge refused the change.',
     )
     expect(screen.getByText(BANNER)).toBeOnTheScreen()
 
@@ -52,12 +52,12 @@ it('warns that an alarm may still fire until its switch-off is retried', async (
 })
 
 it.each([
-    ['Failed', saveSchedule(anAlarm({ id: 'new' }))],
+    ['This schedule failed', saveSchedule(anAlarm({ id: 'new' }))],
     [
-        'Failed, so it still fires at its old time',
+        'The change failed, so it still fires at its old time',
         saveSchedule(anAlarm(atTime('08:00'))),
     ],
-    ['Not deleted, so it may still fire', deleteSchedule('alarm')],
+    ['It was not deleted, so it may still fire', deleteSchedule('alarm')],
 ])(
     'still says “%s” after a restart, with the reason and the banner',
     async (text, change) => {
@@ -68,7 +68,7 @@ it.each([
         await openApp('/schedules')
 
         expect(
-            await screen.findByText(`${text}: The bridge refused the change.`),
+            await screen.findByText(`${text}. The bridge refused the change.`),
         ).toBeOnTheScreen()
         expect(screen.getByText(BANNER)).toBeOnTheScreen()
     },

@@ -77,7 +77,7 @@ describe('on a bridge with no location', () => {
 
         expect(
             await screen.findByText(
-                /^Failed: The bridge needs your home’s location/,
+                /^This schedule failed\. The bridge needs your home’s location/,
             ),
         ).toBeOnTheScreen()
         expect(bridge.requests.filter(requestTo('PUT', 'sensors'))).toEqual([])
@@ -108,7 +108,9 @@ it('needs no position from the phone where the bridge already has one', async ()
     await tapText('Save')
 
     expect(
-        await screen.findByText('On the bridge. The time follows the sun.'),
+        await screen.findByText(
+            'It runs on the bridge, at a time that follows the sun.',
+        ),
     ).toBeOnTheScreen()
     expect(heldBy(bridge).rules).toBe(1)
 })
@@ -124,7 +126,7 @@ it('says that the bridge has no space for the rule', async () => {
 
     expect(
         await screen.findByText(
-            /^Failed: The bridge has no space for more rules/,
+            /^This schedule failed\. The bridge has no space for more rules/,
         ),
     ).toBeOnTheScreen()
 })

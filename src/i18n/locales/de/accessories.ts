@@ -4,7 +4,7 @@ export const accessories = {
     emptyTitle: 'Noch keine Schalter oder Sensoren',
     emptyText:
         'Einmal eingerichtet, funktionieren sie auch, wenn dein Telefon aus ist.',
-    searching: 'Suche nach neuen Geräten…',
+    searching: 'Die Bridge sucht neue Geräte …',
     searchHint:
         'Halte die Setup-Taste des Geräts gedrückt, bis seine Anzeige blinkt. Für einen Schalter ohne Batterie stehen die Schritte in seiner Anleitung.',
     found: 'Die Bridge hat {{names}} gefunden.',
@@ -47,7 +47,7 @@ export const accessories = {
         shared: 'Eine andere App hat ihn ebenfalls eingerichtet.',
         otherPhone:
             'Evenglow auf einem anderen Telefon oder eine frühere Installation bestimmt, was er tut.',
-        saving: 'Wird auf die Bridge geschrieben…',
+        saving: 'Wird auf die Bridge geschrieben …',
         deleting: 'Seine Einrichtung wird von der Bridge entfernt…',
         missing: 'Jemand hat seine Einrichtung von der Bridge entfernt.',
         changed:

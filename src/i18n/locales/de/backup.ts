@@ -5,7 +5,7 @@ export const backup = {
         'Sicherungsdatei teilen. Sie enthält den Standort deines Zuhauses.',
     import: 'Importieren',
     importHint: 'Daten dieses Telefons durch eine Sicherung ersetzen',
-    chooseTitle: 'Sicherung wiederherstellen',
+    chooseTitle: 'Sicherung importieren',
     chooseText:
         'Wähle eine von Evenglow exportierte Datei. Du siehst ihren Inhalt, bevor sich etwas ändert.',
     choose: 'Datei wählen',

@@ -41,11 +41,12 @@ export const time = {
     everyDay: 'Täglich',
     dusk: 'Abenddämmerung',
     dawn: 'Morgendämmerung',
-    seconds: '{{seconds}} s',
-    minutes: '{{minutes}} Min.',
-    hours: '{{hours}} Std.',
-    hoursMinutes: '{{hours}} Std. {{minutes}} Min.',
-    days: '{{days}} Tagen',
+    // A no-break space keeps each number on one line with its unit.
+    seconds: '{{seconds}}\u00a0s',
+    minutes: '{{minutes}}\u00a0Min.',
+    hours: '{{hours}}\u00a0Std.',
+    hoursMinutes: '{{hours}}\u00a0Std. {{minutes}}\u00a0Min.',
+    days: '{{days}}\u00a0Tagen',
 }
 
 export const shell = {

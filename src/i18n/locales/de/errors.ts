@@ -30,7 +30,7 @@ export const errorCode = {
     groupsFull:
         'Die Bridge hat keinen Platz für weitere Gruppen. Lösche zuerst eine.',
     scenesFull:
-        'Die Bridge hat keinen Platz für weitere Szenen. Lösche einige unter Presets.',
+        'Die Bridge hat keinen Platz für weitere Szenen. Lösche einige unter „Presets“.',
     schedulesFull:
         'Die Bridge hat keinen Platz für weitere Zeitpläne. Lösche zuerst einen.',
     sensorsFull: 'Die Bridge hat keinen Platz für weitere Sensoren.',

@@ -4,7 +4,7 @@ export const geofence = {
     enableHint: 'Das Licht folgt dir beim Ankommen und Weggehen',
     noHome: 'Beginne zu Hause und zeige Evenglow, wo das ist.',
     homeSet: 'Dein Zuhause ist festgelegt',
-    homeSetHint: 'Im Umkreis von {{metres}} m giltst du als zu Hause.',
+    homeSetHint: 'Im Umkreis von {{metres}}\u00a0m giltst du als zu Hause.',
     homeIsHere: 'Dein Zuhause ist jetzt hier.',
     useCurrent: 'Standort verwenden',
     moveTitle: 'Zuhause hierher verlegen?',

@@ -10,7 +10,7 @@ export const plan = {
     otherLights: 'Alle anderen Lampen',
     emptyTitle: 'Nichts geplant',
     emptyText:
-        'Wecker, Timer und Termine erscheinen hier, sobald du sie unter Zeitpläne anlegst.',
+        'Wecker, Timer und Termine erscheinen hier, sobald du sie unter „Zeitpläne“ anlegst.',
     unplanned_one:
         '{{count}} Zeitplan fehlt hier, weil er nicht wie eingestellt auf der Bridge liegt.',
     unplanned_other:
@@ -50,7 +50,7 @@ export const plan = {
         count_one: '{{count}} Konflikt in den nächsten Tagen',
         count_other: '{{count}} Konflikte in den nächsten Tagen',
         elsewhere: 'Es gibt {{day}} einen Konflikt.',
-        show: 'Zeigen',
+        show: 'Anzeigen',
         fight: '„{{name}}“ und „{{other}}“ widersprechen sich um {{time}}. Das betrifft {{lights}}.',
         onAfterOff:
             '„{{name}}“ schaltet {{lights}} um {{time}} ein, wenn „{{other}}“ schon vorbei ist. Nichts schaltet das Licht wieder aus.',
@@ -89,7 +89,7 @@ export const away = {
     bedtime: 'Übliche Schlafenszeit',
     rooms: 'Räume, die bewohnt wirken',
     leftAlone:
-        'Steckdosen und Lampen, die „Alles aus“ ausnimmt, bleiben, wie sie sind.',
+        'Steckdosen bleiben, wie sie sind, ebenso Lampen, die du von „Alles aus“ ausnimmst.',
     alarms: 'Wecker, die pausieren',
     resume: 'Sie pausieren auch am ersten und am letzten Tag und laufen {{day}} weiter.',
     tooLight:
@@ -103,8 +103,8 @@ export const away = {
         ahead: 'Die Abwesenheit beginnt {{day}} und bleibt bis {{until}} aktiv.',
         on: 'Die Abwesenheit ist bis {{until}} aktiv.',
         saving: 'Die Abwesenheit wird auf die Bridge geschrieben. Lass Evenglow kurz geöffnet.',
-        failed: 'Die Abwesenheit liegt vielleicht nicht wie eingestellt auf der Bridge: {{reason}}',
-        notEnded: 'Die Abwesenheit ist vielleicht noch aktiv: {{reason}}',
+        failed: 'Die Abwesenheit liegt vielleicht nicht wie eingestellt auf der Bridge. {{reason}}',
+        notEnded: 'Die Abwesenheit ist vielleicht noch aktiv. {{reason}}',
         conflict:
             'Jemand hat die Abwesenheit auf der Bridge geändert. Sie tut vielleicht nicht, was du eingestellt hast.',
         alarmsNotPaused:

@@ -40,7 +40,7 @@ export const presets = {
     renameText:
         'Diese Szene stammt aus einer anderen App. Sie heißt dann in jeder App „{{name}}“.',
     deleteScene:
-        'Diese Szene stammt aus einer anderen App. Sie verschwindet aus allen Apps, und deren Schalter und Routinen können sie nicht mehr nutzen. Das lässt sich nicht rückgängig machen.',
+        'Diese Szene stammt aus einer anderen App. Sie verschwindet aus allen Apps, und deren Schalter und Zeitpläne können sie nicht mehr nutzen. Das lässt sich nicht rückgängig machen.',
     chooser: {
         label: 'Licht',
         title: 'Licht wählen',

@@ -53,7 +53,7 @@ export const guide = {
         },
         enter: {
             title: 'In Evenglow eintragen',
-            text: 'Trage sie unter Fernzugriff ein, teste ohne WLAN und speichere. Hast du außen einen anderen Port gewählt, hänge ihn mit Doppelpunkt an.',
+            text: 'Trage sie unter „Fernzugriff“ ein, teste ohne WLAN und speichere. Hast du außen einen anderen Port gewählt, hänge ihn mit Doppelpunkt an.',
         },
     },
     warning:

@@ -54,8 +54,8 @@ export const schedules = {
         blank: { name: 'Ohne Vorlage', detail: 'Alles selbst einstellen' },
     },
     fade: {
-        in: 'Einblenden',
-        out: 'Ausblenden',
+        in: 'Aufhellen',
+        out: 'Abdunkeln',
         none: 'Sofort',
         even: 'Gleichmäßig',
         sunrise: 'Morgenrot',
@@ -63,7 +63,7 @@ export const schedules = {
         starts: 'Der Übergang beginnt, wenn der Wecker auslöst.',
         preview: '{{seconds}} s Vorschau',
         stopPreview: 'Vorschau beenden',
-        stop: 'Anhalten',
+        stop: 'Stoppen',
     },
     end: {
         label: 'Danach aus',
@@ -88,12 +88,12 @@ export const schedules = {
         preset: {
             atOnce: 'Geht {{day}} um {{time}} an, in {{span}}',
             fade: 'Wird {{day}} von {{from}} bis {{to}} hell',
-            fading: 'Blendet gerade ein, bis {{time}}',
+            fading: 'Wird bis {{time}} hell',
         },
         off: {
             atOnce: 'Geht {{day}} um {{time}} aus, in {{span}}',
             fade: 'Wird {{day}} von {{from}} bis {{to}} dunkel',
-            fading: 'Blendet gerade aus, bis {{time}}',
+            fading: 'Wird bis {{time}} dunkel',
         },
     },
     exception: {
@@ -116,7 +116,7 @@ export const schedules = {
         fade: 'Die Lampen schalten zur eingestellten Zeit, ohne Übergang.',
         sunrise: 'Der Übergang ist gleichmäßig, ohne Morgenrot.',
         litLights: 'Auch Lampen, die schon an sind, beginnen ganz dunkel.',
-        stop: 'Ein begonnenes Ausblenden lässt sich nicht anhalten.',
+        stop: 'Ein begonnenes Abdunkeln lässt sich nicht stoppen.',
     },
     timer: {
         tab: 'Timer',
@@ -148,10 +148,10 @@ export const schedules = {
         titleFor: 'Sleep-Timer für {{name}}',
         title: 'Sleep-Timer',
         add: 'Sleep-Timer hinzufügen',
-        heading: { off: 'Ausschalten in', fade: 'Sanft ausblenden in' },
+        heading: { off: 'Ausschalten in', fade: 'Sanft abdunkeln in' },
         choice: {
             off: 'Aus in {{minutes}} Minuten',
-            fade: 'Ausblenden in {{minutes}} Minuten',
+            fade: 'Abdunkeln in {{minutes}} Minuten',
         },
         button: {
             off: '{{name}} in {{minutes}} Min. aus',
@@ -159,14 +159,14 @@ export const schedules = {
         },
         left: 'Geht in {{time}} aus',
         extend: '+{{minutes}} Min.',
-        notSet: 'Der Sleep-Timer ist vielleicht nicht gestellt: {{reason}}',
-        notCancelled: 'Der Sleep-Timer läuft vielleicht noch: {{reason}}',
+        notSet: 'Der Sleep-Timer ist vielleicht nicht gestellt. {{reason}}',
+        notCancelled: 'Der Sleep-Timer läuft vielleicht noch. {{reason}}',
     },
     status: {
         notSoon:
             'Löst wegen der Dämmerungszeiten in den nächsten zwei Wochen nicht aus.',
         waiting: 'Läuft, sobald eine der Lampen auf der Bridge ist.',
-        sunUnknown: 'Auf der Bridge. Die Zeit folgt der Sonne.',
+        sunUnknown: 'Der Wecker läuft auf der Bridge und folgt der Sonne.',
         saving: 'Wird auf die Bridge geschrieben …',
         deleting: 'Wird von der Bridge entfernt …',
         off: 'Aus',
@@ -182,22 +182,24 @@ export const schedules = {
         otherPhone:
             'Ein anderes Telefon oder eine frühere Installation hat das zuletzt gespeichert. Die Bridge folgt dieser Fassung.',
         failed: {
-            none: 'Fehlgeschlagen: {{reason}}',
+            none: 'Dieser Zeitplan ist fehlgeschlagen. {{reason}}',
             oldTime:
-                'Fehlgeschlagen, löst also weiter zur alten Zeit aus: {{reason}}',
+                'Die Änderung ist fehlgeschlagen. Der Zeitplan löst weiter zur alten Zeit aus. {{reason}}',
             newTime:
-                'Fehlgeschlagen, löst aber vielleicht zur gezeigten Zeit aus: {{reason}}',
+                'Das Speichern ist fehlgeschlagen, aber der Zeitplan löst vielleicht zur gezeigten Zeit aus. {{reason}}',
             eitherTime:
-                'Fehlgeschlagen, löst also zur alten Zeit, zur neuen oder zu beiden aus: {{reason}}',
+                'Die Änderung ist fehlgeschlagen. Der Zeitplan löst zur alten Zeit, zur neuen oder zu beiden aus. {{reason}}',
         },
         unconfirmed: {
             newTime:
-                'Nicht bestätigt, löst aber vielleicht zur gezeigten Zeit aus: {{reason}}',
+                'Der Zeitplan ist nicht bestätigt, löst aber vielleicht zur gezeigten Zeit aus. {{reason}}',
             eitherTime:
-                'Nicht bestätigt, löst also zur alten Zeit, zur neuen oder zu beiden aus: {{reason}}',
+                'Der Zeitplan ist nicht bestätigt, löst also zur alten Zeit, zur neuen oder zu beiden aus. {{reason}}',
         },
-        offFailed: 'Nicht ausgeschaltet, löst vielleicht noch aus: {{reason}}',
-        deleteFailed: 'Nicht gelöscht, löst vielleicht noch aus: {{reason}}',
+        offFailed:
+            'Der Zeitplan wurde nicht ausgeschaltet und löst vielleicht noch aus. {{reason}}',
+        deleteFailed:
+            'Der Zeitplan wurde nicht gelöscht und löst vielleicht noch aus. {{reason}}',
     },
     sun: {
         delay: 'Verzögerung',

@@ -25,7 +25,7 @@ export const dynamicScenes = {
     play: 'Farben abspielen',
     stop: 'Abspielen beenden',
     playNamed: '{{name}} abspielen',
-    stopNamed: '{{name}} anhalten',
+    stopNamed: '{{name}} stoppen',
     playing: 'Läuft in {{place}}',
     speed: 'Tempo',
     smart: 'Passt {{place}} der Tageszeit an',

@@ -30,8 +30,8 @@ export const accessories = {
     does: {
         switches: 'It switches {{room}}.',
         dims: 'It switches and dims {{room}}.',
-        lights: 'Motion lights {{room}}.',
-        lightsInDark: 'Motion lights {{room}} when it is dark.',
+        lights: 'Motion turns {{room}} on.',
+        lightsInDark: 'Motion turns {{room}} on when it is dark.',
         withoutDial: 'Its buttons work, but its dial does not. {{reason}}',
         paused: 'It is paused until {{time}}.',
         nothing: 'It does nothing yet.',

@@ -4,9 +4,9 @@ export const backup = {
     exportHint: 'Share a backup file. It includes your home’s location.',
     import: 'Import',
     importHint: 'Replace this phone’s data with a backup',
-    chooseTitle: 'Restore a backup',
+    chooseTitle: 'Import a backup',
     chooseText:
-        'Pick a file that Evenglow exported. You will see what it holds before anything changes.',
+        'Choose a file that Evenglow exported. You will see what it holds before anything changes.',
     choose: 'Choose file',
     refused: '{{reason}} Nothing was changed.',
     unreadable: 'The file could not be read as text.',

@@ -41,11 +41,12 @@ export const time = {
     everyDay: 'Every day',
     dusk: 'Dusk',
     dawn: 'Dawn',
-    seconds: '{{seconds}} s',
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
-    days: '{{days}} days',
+    // A no-break space keeps each number on one line with its unit.
+    seconds: '{{seconds}}\u00a0s',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h',
+    hoursMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+    days: '{{days}}\u00a0days',
 }
 
 export const shell = {

@@ -75,7 +75,7 @@ export const invalid = {
     dayHasPassed: 'Pick today or a later day',
     beforeFirstDay: 'Pick a day that is not before the first',
     badBedtime: 'Pick a time between 7 in the evening and 2 at night',
-    noRoomOrAlarm: 'Tick at least one room or alarm',
+    noRoomOrAlarm: 'Pick at least one room or alarm',
     wouldNotFire:
         'The alarm would not fire then. Check its end and “Only when dark”',
     endAtStart: 'Pick an end that is neither the start nor during the fade',

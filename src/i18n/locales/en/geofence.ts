@@ -4,7 +4,7 @@ export const geofence = {
     enableHint: 'Lights change as you arrive and leave',
     noHome: 'Start at home, and tell Evenglow where that is.',
     homeSet: 'Your home is set',
-    homeSetHint: 'You count as at home within {{metres}} m of it.',
+    homeSetHint: 'You count as at home within {{metres}}\u00a0m of it.',
     homeIsHere: 'Home is now where you are.',
     useCurrent: 'Use current location',
     moveTitle: 'Move home here?',

@@ -21,7 +21,7 @@ export const groups = {
         fixed: 'Fittings and entertainment areas',
     },
     aboutRoom:
-        'A light is in one room only. Those you pick leave their old room.',
+        'A light is in one room only. Those you choose leave their old room.',
     aboutOthers:
         'A light can be in many groups and zones, and stays in its room.',
     tooOldForRooms: 'This bridge is too old for rooms and zones.',

@@ -87,7 +87,8 @@ export const away = {
     until: 'Until',
     bedtime: 'Usual bedtime',
     rooms: 'Rooms that look lived in',
-    leftAlone: 'Plugs, and lights that All off spares, are left alone.',
+    leftAlone:
+        'Plugs stay as they are, and so do the lights that you leave out of “All off”.',
     alarms: 'Alarms to pause',
     resume: 'They are paused on the first and the last day too, and resume {{day}}.',
     tooLight:
@@ -101,8 +102,8 @@ export const away = {
         ahead: 'Away starts {{day}}, and lasts until {{until}}.',
         on: 'Away is on until {{until}}.',
         saving: 'Away is being written to the bridge. Keep Evenglow open for a moment.',
-        failed: 'The bridge may not hold Away as you set it: {{reason}}',
-        notEnded: 'Away may still be on: {{reason}}',
+        failed: 'The bridge may not hold Away as you set it. {{reason}}',
+        notEnded: 'Away may still be on. {{reason}}',
         conflict:
             'Someone changed Away on the bridge, so it may not do what you set.',
         alarmsNotPaused:

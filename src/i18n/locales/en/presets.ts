@@ -40,14 +40,14 @@ export const presets = {
     renameText:
         'Another app made this scene. It will be called “{{name}}” in every app.',
     deleteScene:
-        'Another app made this scene. It will be gone from every app, and their switches and routines can no longer use it. This cannot be undone.',
+        'Another app made this scene. It will be gone from every app, and their switches and schedules can no longer use it. This cannot be undone.',
     chooser: {
         label: 'Light',
         title: 'Choose the light',
-        someLights: 'Pick lights',
+        someLights: 'Choose lights',
         toggle: 'On or off',
         only: 'Only {{name}}',
-        noLightYet: 'Pick one or more lights, then choose what they do.',
+        noLightYet: 'Choose one or more lights, and then what they do.',
     },
     leftovers: 'Left by other apps',
     showScenes_one: 'Show {{count}} scene',

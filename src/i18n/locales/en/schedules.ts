@@ -28,7 +28,7 @@ export const schedules = {
         delete: 'Delete alarm',
         emptyTitle: 'No alarms yet',
         emptyText:
-            'Pick a starting point. The bridge does the rest, even with your phone off.',
+            'Choose a starting point. The bridge does the rest, even with your phone off.',
         onlyWhenDark: 'Only when dark',
     },
     dates: {
@@ -156,13 +156,13 @@ export const schedules = {
         },
         left: 'Turns off in {{time}}',
         extend: '+{{minutes}} min',
-        notSet: 'The sleep timer may not be set: {{reason}}',
-        notCancelled: 'The sleep timer may still run: {{reason}}',
+        notSet: 'The sleep timer may not be set. {{reason}}',
+        notCancelled: 'The sleep timer may still run. {{reason}}',
     },
     status: {
         notSoon: 'Dusk and dawn keep it from firing in the next two weeks.',
         waiting: 'It starts once one of its lights has joined the bridge.',
-        sunUnknown: 'On the bridge. The time follows the sun.',
+        sunUnknown: 'It runs on the bridge, at a time that follows the sun.',
         saving: 'Writing to the bridge…',
         deleting: 'Removing from the bridge…',
         off: 'Off',
@@ -177,20 +177,22 @@ export const schedules = {
         otherPhone:
             'Another phone or an earlier installation wrote this last, and the bridge follows that version.',
         failed: {
-            none: 'Failed: {{reason}}',
-            oldTime: 'Failed, so it still fires at its old time: {{reason}}',
-            newTime: 'Failed, but it may fire at the time shown: {{reason}}',
+            none: 'This schedule failed. {{reason}}',
+            oldTime:
+                'The change failed, so it still fires at its old time. {{reason}}',
+            newTime:
+                'Saving failed, but it may fire at the time shown. {{reason}}',
             eitherTime:
-                'Failed, so it fires at its old time, its new time or both: {{reason}}',
+                'The change failed, so it fires at its old time, its new time or both. {{reason}}',
         },
         unconfirmed: {
             newTime:
-                'Not confirmed, but it may fire at the time shown: {{reason}}',
+                'It is not confirmed, but it may fire at the time shown. {{reason}}',
             eitherTime:
-                'Not confirmed, so it fires at its old time, its new time or both: {{reason}}',
+                'It is not confirmed, so it fires at its old time, its new time or both. {{reason}}',
         },
-        offFailed: 'Not switched off, so it may still fire: {{reason}}',
-        deleteFailed: 'Not deleted, so it may still fire: {{reason}}',
+        offFailed: 'It was not switched off, so it may still fire. {{reason}}',
+        deleteFailed: 'It was not deleted, so it may still fire. {{reason}}',
     },
     sun: {
         delay: 'Delay',

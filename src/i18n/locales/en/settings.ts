@@ -58,7 +58,7 @@ export const widget = {
         allOff: 'Switches every light off',
         toggle: 'Switches these lights on or off',
     },
-    howTo: 'To place the widget, press and hold your home screen and pick Evenglow. The same buttons appear when you press and hold the app’s icon.',
+    howTo: 'To place the widget, press and hold your home screen and choose Evenglow. The same buttons appear when you press and hold the app’s icon.',
     setUp: 'Choose buttons in Evenglow',
     failed: 'Not confirmed by the bridge',
 }
