@@ -5,7 +5,6 @@ import { createServer, type AddressInfo } from 'node:net'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 import type { Browser } from 'playwright-core'
-import { createTranslator } from '../../src/i18n/translator'
 import { familyHome, parseHome } from '../fake-bridge/homes'
 import { startFakeBridge } from '../fake-bridge/start'
 import type { FakeHome } from '../fake-bridge/wire'
@@ -20,6 +19,7 @@ import { effects } from './tours/effects'
 import { groups } from './tours/groups'
 import { lights } from './tours/lights'
 import { outsideChanges } from './tours/outsideChanges'
+import { pictures } from './tours/pictures'
 import { presets } from './tours/presets'
 import { remote } from './tours/remote'
 import { schedules } from './tours/schedules'
@@ -47,6 +47,7 @@ const TOURS = {
     outsideChanges,
     v2,
     bridgeChange,
+    pictures,
 }
 
 const LOOKS = [
@@ -70,6 +71,13 @@ const LOOKS = [
         language: 'de',
         width: 320,
         height: 640,
+    },
+    {
+        name: 'german',
+        colorScheme: 'light',
+        language: 'de',
+        width: 390,
+        height: 844,
     },
 ] as const
 
@@ -126,7 +134,7 @@ async function runTour(
     const stage = createStage(
         page,
         bridge,
-        createTranslator().getFixedT(language),
+        language,
         (name) => `screenshots/${name}${suffix}-${look.name}.png`,
     )
     const errors: string[] = []
@@ -154,7 +162,7 @@ async function main(): Promise<void> {
     const { values } = parseArgs({
         options: {
             tours: { type: 'string' },
-            looks: { type: 'string' },
+            looks: { type: 'string', default: 'light,dark,narrow' },
             homes: { type: 'string', default: 'demo' },
         },
     })

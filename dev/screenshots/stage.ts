@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next'
 import type { Locator, Page } from 'playwright-core'
 import type { BackupFile } from '../../src/domain/backup/fileSchema'
 import { isDoubleTap, type Tap } from '../../src/hooks/singleTap'
+import type { Language } from '../../src/i18n/languages'
+import { createTranslator } from '../../src/i18n/translator'
 import type { FakeBridge } from '../fake-bridge/fakeBridge'
 import { demoBackup } from './demoBackup'
 
@@ -13,6 +15,7 @@ const MAX_FRAMES = 8
 export interface Stage {
     page: Page
     bridge: FakeBridge
+    language: Language
     t: TFunction
     /** Presses the last visible control with this label or text. */
     press: (name: string) => Promise<void>
@@ -34,9 +37,10 @@ export type Tour = (stage: Stage) => Promise<void>
 export function createStage(
     page: Page,
     bridge: FakeBridge,
-    t: TFunction,
+    language: Language,
     fileOf: (name: string) => string,
 ): Stage {
+    const t = createTranslator().getFixedT(language)
     const find = (name: string): Locator =>
         page
             .getByLabel(name, { exact: true })
@@ -62,6 +66,7 @@ export function createStage(
     const stage: Stage = {
         page,
         bridge,
+        language,
         t,
         press,
         fill: (label, text) =>
@@ -112,9 +117,9 @@ export function createStage(
 async function untilStill(page: Page): Promise<void> {
     const frames: string[] = []
     while (frames.length < MAX_FRAMES) {
-        const frame = (await page.screenshot({ scale: 'css' })).toString(
-            'base64',
-        )
+        const frame = (
+            await page.screenshot({ scale: 'css', type: 'jpeg' })
+        ).toString('base64')
         if (frame === frames.at(-1) && frame === frames.at(-2)) return
         frames.push(frame)
     }

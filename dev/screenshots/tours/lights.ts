@@ -29,6 +29,7 @@ export const lights: Tour = async (stage) => {
 
 async function roomActions({ t, press, shoot }: Stage): Promise<void> {
     await press(t('schedules.sleep.titleFor', { name: 'Living room' }))
+    await shoot('sleep-timer-dialog')
     await press(t('schedules.sleep.choice.off', { minutes: 30 }))
     await shoot('lights-sleep-timer')
     await press(t('lights.allOff'))
@@ -59,6 +60,10 @@ async function colorLight({
         .waitFor()
     await shoot('light-color')
     await press(t('controls.white'))
+    await press(t('schedules.sleep.title'))
+    await press(t('schedules.sleep.choice.fade', { minutes: 10 }))
+    await scrollTo(t('schedules.sleep.title'))
+    await shoot('light-sleep-timer')
     await scrollTo(t('light.remove'))
     await shoot('light-white')
 

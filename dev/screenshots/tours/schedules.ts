@@ -3,12 +3,18 @@ import type { Stage, Tour } from '../stage'
 
 export const schedules: Tour = async (stage) => {
     await stage.pair()
+    await fadeOutRoom(stage)
     await stage.openTab(stage.t('schedules.title'))
     await stage.shoot('alarms-empty')
     await wakeUp(stage)
     await outdoorLight(stage)
     await timerAndEvent(stage)
     await failures(stage)
+}
+
+const fadeOutRoom: Tour = async ({ t, press }) => {
+    await press(t('schedules.sleep.titleFor', { name: 'Living room' }))
+    await press(t('schedules.sleep.choice.fade', { minutes: 10 }))
 }
 
 async function chooseLight(
@@ -57,6 +63,9 @@ const timerAndEvent: Tour = async (stage) => {
     await press(t('schedules.event.new'))
     await chooseLight(stage, t('lights.off'), t('action.allLights'))
     await shoot('event-editor')
+    await press(t('common.save'))
+    await press(t('schedules.event.new'))
+    await chooseLight(stage, 'Film night', 'Living room')
 }
 
 const failures: Tour = async ({ t, bridge, press, see, shoot }) => {
@@ -68,6 +77,7 @@ const failures: Tour = async ({ t, bridge, press, see, shoot }) => {
     bridge.switches.refusing = true
     await press(t('common.save'))
     await see(t('common.retry'))
+    await shoot('events')
     await press(t('schedules.alarm.tab'))
     await see(t('schedules.putBack'))
     await shoot('alarms-changed')

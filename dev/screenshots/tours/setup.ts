@@ -1,3 +1,4 @@
+import { MINUTE } from '../../../src/domain/time/time'
 import { SAVED_KEY } from '../../../src/store/core/persistence/document'
 import type { Tour } from '../stage'
 
@@ -20,6 +21,18 @@ const pairing: Tour = async ({ t, bridge, press, fill, see, shoot }) => {
     await see(t('setup.noneFound'))
     await shoot('setup-none-found')
     await press(t('setup.searchAgain'))
+}
+
+const outdated: Tour = async ({ t, page, bridge, see, shoot }) => {
+    const stop = bridge.distort(({ path }, reply) =>
+        path.endsWith('/lights') ? null : reply,
+    )
+    await page
+        .getByText(t('connection.about.outdated'))
+        .waitFor({ timeout: MINUTE })
+    await shoot('connection-outdated')
+    stop()
+    await see(t('connection.badge.local'))
 }
 
 const connectionLost: Tour = async ({ t, bridge, press, see, shoot }) => {
@@ -54,6 +67,7 @@ const damagedData: Tour = async ({ t, page, press, see, shoot }) => {
 export const setup: Tour = async (stage) => {
     await pairing(stage)
     await stage.pair()
+    await outdated(stage)
     await connectionLost(stage)
     await damagedData(stage)
 }

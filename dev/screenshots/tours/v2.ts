@@ -29,6 +29,8 @@ const gradientLight: Tour = async ({
     await press(t('lightEffects.name.candle'))
     await scrollTo(t('gradient.title'))
     await shoot('v2-light')
+    await scrollTo(t('schedules.sleep.title'))
+    await shoot('light-foreign-schedules')
 }
 
 const updates: Tour = async ({ t, page, press, see, shoot }) => {
