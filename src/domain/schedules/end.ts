@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit'
 import type { SunEvent } from '../time/sun'
 import { minutesOf, timeAt } from '../time/time'
 import type { Alarm, AlarmEnd, AlarmTrigger, Schedule } from './schedule'
@@ -11,6 +12,11 @@ export function endOf(schedule: Schedule): AlarmEnd | undefined {
     return schedule.kind === 'alarm' && schedule.action.kind === 'preset'
         ? schedule.end
         : undefined
+}
+
+export function hasEndRule(schedule: Schedule): boolean {
+    const end = endOf(schedule)
+    return end !== undefined && end.kind !== 'after'
 }
 
 export function endsNextDay(trigger: AlarmTrigger, endTime: string): boolean {
@@ -35,16 +41,28 @@ export function hasUsableEnd({
  * Whether it must be dark (false) or light (true) for an alarm at a time of day to
  * start. "06:00 to dawn" needs the dark, since it would otherwise start after its end.
  */
-export function requiredDaylight(alarm: Alarm): boolean[] {
-    const { trigger, onlyWhenDark = false } = alarm
+export function requiredDaylight(schedule: Schedule): boolean[] {
+    if (schedule.kind !== 'alarm') return []
+    const { trigger, onlyWhenDark = false } = schedule
     if (trigger.kind !== 'time') return []
 
-    const endKind = endOf(alarm)?.kind
+    const endKind = endOf(schedule)?.kind
     const isMorning = trigger.time < NOON
     return [
         ...(onlyWhenDark || (endKind === 'dawn' && isMorning) ? [false] : []),
         ...(endKind === 'dusk' && !isMorning ? [true] : []),
     ]
+}
+
+/** Whether a fade-in that began in the dark must go on if dawn comes in its first seconds. */
+export function needsDarknessRule(schedule: Schedule): boolean {
+    const { action, fadeMin = 0 } = schedule
+    return (
+        action.kind === 'preset' &&
+        fadeMin > 0 &&
+        isEqual(requiredDaylight(schedule), [false]) &&
+        endOf(schedule)?.kind !== 'dawn'
+    )
 }
 
 /** Which of dawn and dusk an alarm depends on. */

@@ -32,11 +32,6 @@ export function offChanges({ main, plugs }: Fade): LightChanges {
     return mapValues(lit, () => ({ on: false }))
 }
 
-export function hasEndRule(schedule: Schedule): boolean {
-    const end = endOf(schedule)
-    return end !== undefined && end.kind !== 'after'
-}
-
 /**
  * What switches an alarm's lights off again, on the days on which it has started. An end
  * that comes during the fade also stops the timers that `laterActions` started.

@@ -87,6 +87,16 @@ export function fadeOf(
     }
 }
 
+/** A sunrise that goes from deep red straight to the colours of its preset, with no turn on the way. */
+export function straightSunriseOf(
+    changes: LightChanges,
+    lights: Layout['lights'],
+    lengthSec: number,
+): Fade {
+    const { start } = fadeOf(changes, lights, lengthSec, true)
+    return { ...fadeOf(changes, lights, lengthSec), start }
+}
+
 /** The lights that the fade takes to off. */
 export function fallingIds({ main, lengthSec }: Fade): string[] {
     return Object.keys(main).filter((id) => lengthSec > 0 && !main[id]?.on)

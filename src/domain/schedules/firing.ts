@@ -1,6 +1,6 @@
 import { compact, range } from 'es-toolkit'
 import { isDaylightAt, sunEventAt, type Sky } from '../time/sun'
-import { DAY, MINUTE } from '../time/time'
+import { DAY, MINUTE, SECOND } from '../time/time'
 import {
     instantAt,
     instantAtOrAfter,
@@ -10,7 +10,7 @@ import {
     type WallTime,
     type Zone,
 } from '../time/wallTime'
-import { endOf, endsNextDay, requiredDaylight } from './end'
+import { endOf, endsNextDay, needsDarknessRule, requiredDaylight } from './end'
 import {
     dueAt,
     isAlarmDay,
@@ -19,9 +19,10 @@ import {
     type Pause,
     type Schedule,
 } from './schedule'
+import { leadSec } from './timings'
 
 /** Two weeks, since daylight saving can skip a weekly alarm once. */
-const DAYS_AHEAD = 15
+export const DAYS_AHEAD = 15
 /** A firing can start the day before its own, and last until the second day after. */
 const DAYS_AROUND = 2
 
@@ -150,10 +151,11 @@ export function firingOn(
     if (times === null) return null
 
     const { sky, zone } = calendar
+    const leadMs = needsDarknessRule(alarm) ? leadSec(alarm) * SECOND : 0
     const isSkyWrong = requiredDaylight(alarm).some(
         (daylight) =>
             sky !== null &&
-            isDaylightAt(times.startsAt, sky, zone) !== daylight,
+            isDaylightAt(times.startsAt - leadMs, sky, zone) !== daylight,
     )
     const endsAt = endAfter(times, alarm, calendar)
     return isSkyWrong || (endsAt ?? Infinity) <= times.startsAt

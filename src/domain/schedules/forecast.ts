@@ -1,22 +1,12 @@
 import type { ErrorCode } from '../common/appError'
 import {
+    FULL_ERROR_CODES,
     hasSpaceFor,
     shortageFor,
     type Capacity,
-    type CapacityKey,
 } from '../sync/capacity'
 import type { ScheduleItem } from './scheduleSyncItem'
 import type { Version } from './versions'
-
-const FULL_ERROR_CODES: Record<CapacityKey, ErrorCode> = {
-    scenes: 'scenesFull',
-    lightStates: 'scenesFull',
-    schedules: 'schedulesFull',
-    rules: 'rulesFull',
-    conditions: 'rulesFull',
-    actions: 'rulesFull',
-    sensors: 'sensorsFull',
-}
 
 export interface Forecast {
     /** The best version that fits. Undefined if none does. */

@@ -10,7 +10,13 @@ import {
     weekdayOf,
     type Zone,
 } from '../time/wallTime'
-import { exceptionOn, movedStarts, pauseOn, startBefore } from './firing'
+import {
+    DAYS_AHEAD,
+    exceptionOn,
+    movedStarts,
+    pauseOn,
+    startBefore,
+} from './firing'
 import {
     hasStatus,
     numbered,
@@ -33,8 +39,6 @@ const CLOSED = 1
 const MARGIN_MS = 20 * SECOND
 /** From this long before a day's noon, for 24 hours, any dusk or dawn is that day's. */
 const SUN_DAY_BEFORE_NOON_MS = { dusk: 3.5 * HOUR, dawn: 12.5 * HOUR }
-/** Two weeks, since daylight saving can skip a weekly alarm once. */
-const DAYS_AHEAD = 15
 
 /** A start of the alarm, with the time for which the gate must be open or closed for it. */
 interface Start {

@@ -21,6 +21,7 @@ export const PARTS = {
     /** The fade of a timer or an event, whose main part is what happens at its time. */
     fade: 'f',
     end: 'g',
+    darkness: 'h',
     singleStart: 'k',
     start: 's',
     /** One of an alarm's shift days. */
@@ -38,7 +39,7 @@ export interface PlanContext {
     daylightId: string
     /** What lies before this instant is over, and needs nothing on the bridge. */
     plannedAt: number
-    /** There are so many alarms that each must make do with as few rules as it can. */
+    /** So many alarms fade that each must make do with fewer rules. */
     savesRules: boolean
 }
 
@@ -79,10 +80,21 @@ export function hasStatus(sensorId: string, value: number): Condition {
 
 /** True for a moment, this long after each time that the sensor is set to 1. */
 export function whenSet(sensorId: string, delaySec: number): Condition[] {
-    return [
-        hasStatus(sensorId, 1),
-        { kind: 'sensorChanged', sensorId, attribute: 'lastupdated', delaySec },
-    ]
+    return [hasStatus(sensorId, 1), whenUpdated(sensorId, delaySec)]
+}
+
+/** True for a moment, each time that the sensor is set to this status. */
+export function whenSetTo(sensorId: string, status: number): Condition[] {
+    return [hasStatus(sensorId, status), whenUpdated(sensorId, 0)]
+}
+
+function whenUpdated(sensorId: string, delaySec: number): Condition {
+    return {
+        kind: 'sensorChanged',
+        sensorId,
+        attribute: 'lastupdated',
+        delaySec,
+    }
 }
 
 /** Hands a stage's one action to a timer. Unlike a rule's delay, the app can stop or shorten that. */

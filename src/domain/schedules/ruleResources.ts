@@ -2,7 +2,9 @@ import { chunk, mapValues } from 'es-toolkit'
 import type { LightChanges } from '../lights/light'
 import type { BridgeAction, Condition, DesiredResource } from '../sync/resource'
 import { MAIN_PART, STORED_PART, tagFor } from '../sync/tag'
-import { endStage, hasEndRule } from './endResources'
+import { daylightCheckOf } from './daylightCheck'
+import { hasEndRule } from './end'
+import { endStage } from './endResources'
 import { fallingIds, type Fade } from './fade'
 import {
     delayed,
@@ -17,13 +19,12 @@ import {
     type PlanContext,
     type Stage,
 } from './parts'
+import { getsRule } from './ruleBudget'
 import type { Schedule } from './schedule'
 import { leadSec } from './timings'
 import { triggerOf } from './trigger'
 
 export const MAX_ACTIONS_PER_RULE = 8
-/** So many alarms of four lights fit into half of a bridge's 250 rules with seven each. Twenty need six. */
-export const MANY_ALARMS = 16
 
 /**
  * A schedule as rules that act on a trigger. First one rule for each light puts it at its
@@ -39,6 +40,7 @@ export function ruleResources(
     const tag = (part: string): string => tagFor(schedule.id, part)
     const isAlarm = schedule.kind === 'alarm'
     const trigger = triggerOf(schedule, fade, context)
+    const daylight = daylightCheckOf(schedule, context)
     const colors = delayed(
         colorStage(schedule, fade, context),
         tag(TIMERS.colors),
@@ -69,19 +71,27 @@ export function ruleResources(
         (schedule.fadeMin ?? 0) * 60 + leadSec(schedule) - fade.lengthSec
     // An end that comes before the main rule must still switch the started lights off.
     const markStarted = hasEndRule(schedule) ? end.actions : []
+    const start = checksLights ? startEach : startAll
 
     return [
         ...trigger.resources,
+        ...daylight.resources,
         ...stages.flatMap(({ resources }) => resources),
         {
             type: 'rule',
             tag: trigger.usesSensor ? numbered(tag(MAIN_PART)) : tag(MAIN_PART),
-            conditions: trigger.after(mainDelaySec),
+            conditions: [
+                ...trigger.after(mainDelaySec),
+                ...daylight.mainConditions,
+            ],
             actions: stages.flatMap(({ actions }) => actions),
         },
-        ...(checksLights
-            ? startEach(tag(PARTS.start), fade, trigger.after(0), markStarted)
-            : startAll(tag(PARTS.start), fade, trigger.after(0))),
+        ...start(
+            tag(PARTS.start),
+            fade,
+            [...trigger.after(0), ...daylight.startConditions],
+            markStarted,
+        ),
     ]
 }
 
@@ -114,9 +124,18 @@ function startAll(
     tag: string,
     { start }: Fade,
     conditions: Condition[],
+    moreActions: BridgeAction[],
 ): DesiredResource[] {
     const { resources, actions } = sceneStage(tag, start)
-    return [...resources, { type: 'rule', tag: `${tag}0`, conditions, actions }]
+    return [
+        ...resources,
+        {
+            type: 'rule',
+            tag: `${tag}0`,
+            conditions,
+            actions: [...actions, ...moreActions],
+        },
+    ]
 }
 
 // A light reads as off as soon as it starts to fade out. So the bridge first stores which
@@ -131,16 +150,15 @@ function storeStage(tag: string, fade: Fade): Stage {
 }
 
 // A scene also lights what someone has switched off since the start, and a sunrise turns
-// minutes after that. So a rule sends its colours, unless rules are short.
+// minutes after that. So a rule sends its colours.
 function colorStage(
     schedule: Schedule,
     { colors }: Fade,
-    { savesRules }: PlanContext,
+    context: PlanContext,
 ): Stage {
     const tag = tagFor(schedule.id, PARTS.colors)
     const actionLists = chunk(setLights(colors), MAX_ACTIONS_PER_RULE)
-    const isBudgetSpent = savesRules && hasEndRule(schedule)
-    if (!schedule.isSunrise || isBudgetSpent || actionLists.length === 0)
+    if (!getsRule('sunrise', schedule, context) || actionLists.length === 0)
         return sceneStage(
             tag,
             mapValues(colors, (color) => ({ on: true, ...color })),

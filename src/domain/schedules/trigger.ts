@@ -16,7 +16,7 @@ import {
     type PlanContext,
 } from './parts'
 import { dueAt, hasDates, type Alarm, type Schedule } from './schedule'
-import { isDaylight, sunConditions } from './sunRule'
+import { sunConditions } from './sunRule'
 import { leadSec, onceAt, oneOffTiming, weeklyTiming } from './timings'
 
 /** What sets a schedule's rules off. */
@@ -36,7 +36,6 @@ export function triggerOf(
     context: PlanContext,
 ): Trigger {
     const tag = tagFor(schedule.id, TRIGGER_PART)
-    const daylight = schedule.kind === 'alarm' ? requiredDaylight(schedule) : []
     const singleStarts = singleTimings(schedule, context).map(
         (timing, index): DesiredResource => ({
             type: 'schedule',
@@ -50,7 +49,7 @@ export function triggerOf(
         conditions: Condition[],
     ): Trigger => ({
         resources: [
-            sensorFor(tag, [fade, endOf(schedule), daylight]),
+            sensorFor(tag, [fade, endOf(schedule), requiredDaylight(schedule)]),
             ...singleStarts,
             ...resources,
         ],
@@ -70,15 +69,7 @@ export function triggerOf(
         const starts: DesiredResource[] = hasDates(schedule)
             ? dateResources(schedule, tag, context)
             : [{ type: 'schedule', tag, timing, actions: [setStatus(tag, 1)] }]
-        return bySensor(
-            [...gate.resources, ...starts],
-            [
-                ...gate.conditions,
-                ...daylight.map((value) =>
-                    isDaylight(value, context.daylightId),
-                ),
-            ],
-        )
+        return bySensor([...gate.resources, ...starts], gate.conditions)
     }
 
     const after = (delaySec: number): Condition[] => [

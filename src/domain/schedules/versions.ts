@@ -3,10 +3,11 @@ import type { LightChanges } from '../lights/light'
 import type { Layout } from '../lights/target'
 import type { DesiredResource } from '../sync/resource'
 import { endOf, requiredDaylight } from './end'
-import { fadeOf, fallingIds, type Fade } from './fade'
+import { fadeOf, fallingIds, straightSunriseOf, type Fade } from './fade'
 import { gateOf } from './gate'
 import type { PlanContext } from './parts'
 import { hasPlainEnd, plainResources } from './plainResources'
+import { getsRule } from './ruleBudget'
 import { ruleResources } from './ruleResources'
 import { hasDates, type Schedule } from './schedule'
 import { FADE_LEAD_SEC, leadSec } from './timings'
@@ -94,7 +95,10 @@ function ruleVersions(schedule: Schedule, context: VersionContext): Draft[] {
     )
     const lengthSec =
         fadeMin > 0 ? fadeMin * 60 + leadSec(schedule) - startSec : 0
-    const fade = fadeOf(changes, lights, lengthSec, isSunrise)
+    const fade =
+        isSunrise && !getsRule('sunrise', schedule, context)
+            ? straightSunriseOf(changes, lights, lengthSec)
+            : fadeOf(changes, lights, lengthSec, isSunrise)
     // A timer or an event keeps its plain schedule, which also proves that it fired.
     const atItsTime =
         schedule.kind === 'alarm'
@@ -175,7 +179,7 @@ function leftOut(
 }
 
 function needsDaylight(schedule: Schedule): boolean {
-    return schedule.kind === 'alarm' && requiredDaylight(schedule).length > 0
+    return requiredDaylight(schedule).length > 0
 }
 
 function hasExceptions(schedule: Schedule, context: PlanContext): boolean {

@@ -1,6 +1,8 @@
+import { getTimes } from 'suncalc'
 import type { Alarm } from '../../../domain/schedules/schedule'
-import { DAY } from '../../../domain/time/time'
+import { DAY, MINUTE, SECOND } from '../../../domain/time/time'
 import { anAlarm, BERLIN } from '../../../test/builders'
+import { berlinText, datesFrom } from '../../../test/plan'
 import {
     aDuskAlarm,
     aSunlitHarness,
@@ -89,6 +91,52 @@ it.each<[string, Partial<Alarm>]>([
 ])('does not fire at 06:00 %s in June', async (_, changes) => {
     expect(await twoDaysOf({ ...atTime('06:00'), ...changes }, JUNE)).toEqual(
         [],
+    )
+})
+
+describe('a fade that is only for the dark', () => {
+    /** A dawn in the last seconds of a minute, in which a fade puts its lights at their minimum. */
+    const DAWN = Number(
+        datesFrom('2027-01-14', 300)
+            .map((date) =>
+                getTimes(new Date(`${date}T11:00Z`), BERLIN.lat, BERLIN.lng),
+            )
+            .map(({ sunrise }) => Number(sunrise) + 30 * MINUTE)
+            .find(
+                (dawn) =>
+                    Math.abs((dawn % MINUTE) - 57.5 * SECOND) < 2 * SECOND,
+            ),
+    )
+    const ALARM_AT = Math.ceil(DAWN / MINUTE) * MINUTE + 30 * MINUTE
+
+    it.each<[string, Partial<Alarm>]>([
+        ['no end', {}],
+        ['an end after a while', { end: { kind: 'after', minutes: 60 } }],
+        ['an end at a time', until('12:00')],
+    ])(
+        'reaches its look as promised if dawn comes in its first seconds, with %s',
+        async (_, changes) => {
+            const { bridge, clock, edit, closeApp, firesAt } =
+                await aSunlitHarness({
+                    now: new Date(DAWN - 10 * MINUTE).toISOString(),
+                })
+            const time = berlinText(ALARM_AT).slice(11)
+            await edit(
+                saveSchedule(
+                    aWakeUp({
+                        ...atTime(time),
+                        onlyWhenDark: true,
+                        ...changes,
+                    }),
+                ),
+            )
+            expect(firesAt()).toBe(ALARM_AT)
+            await closeApp()
+
+            await clock.delay(ALARM_AT - clock.now())
+
+            expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 254 })
+        },
     )
 })
 

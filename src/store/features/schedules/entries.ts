@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { keyBy } from 'es-toolkit'
 import { canFollowSun } from '../../../domain/connection/bridge'
-import { MANY_ALARMS } from '../../../domain/schedules/ruleResources'
+import { mustSaveRules } from '../../../domain/schedules/ruleBudget'
 import type { Schedule } from '../../../domain/schedules/schedule'
 import {
     scheduleSyncItem,
@@ -27,13 +27,7 @@ const selectRuleUse = createSelector(
     [
         ({ saved }: RootState) =>
             saved.bridge !== null && canFollowSun(saved.bridge),
-        createSelector(
-            [selectSchedules],
-            (schedules) =>
-                schedules.filter(
-                    ({ kind, enabled }) => kind === 'alarm' && enabled,
-                ).length > MANY_ALARMS,
-        ),
+        createSelector([selectSchedules], mustSaveRules),
     ],
     (canUseRules, savesRules) => ({ canUseRules, savesRules }),
 )

@@ -74,6 +74,16 @@ describe('twenty sunrises of four lights, only when dark and with an end,', () =
     const ALL_WHOLE = range(20).map(() => 'active')
 
     it.each<[string, Partial<Alarm>, 'color' | 'plug']>([
+        [
+            'all ending at a time',
+            { end: { kind: 'time', time: '08:00' } },
+            'color',
+        ],
+        [
+            'all ending after a while',
+            { end: { kind: 'after', minutes: 60 } },
+            'color',
+        ],
         ['all moved earlier', movedTo('05:00'), 'color'],
         [
             'all with a pause ahead, and a plug',
@@ -94,6 +104,28 @@ describe('twenty sunrises of four lights, only when dark and with an end,', () =
         const { outcomes } = await twentyAlarms(changes, fourth)
 
         expect(outcomes()).toEqual(ALL_WHOLE)
+    })
+
+    it('go from deep red to their look', async () => {
+        const { bridge, closeApp, waitUntil } = await twentyAlarms({})
+        await closeApp()
+        bridge.setLight('1', { on: false })
+
+        await waitUntil('2027-01-13T06:29:59+01:00')
+        expect(bridge.light('1')).toMatchObject({ bri: 1, xy: [0.67, 0.32] })
+        await waitUntil('2027-01-13T07:01+01:00')
+        expect(bridge.light('1')).toMatchObject(LOOK)
+    })
+
+    it('leave off a light that someone switches off on the way', async () => {
+        const { bridge, closeApp, waitUntil } = await twentyAlarms({})
+        await closeApp()
+        await waitUntil('2027-01-13T06:40+01:00')
+
+        bridge.setLight('1', { on: false })
+        await waitUntil('2027-01-13T07:05+01:00')
+
+        expect(bridge.light('1').on).toBe(false)
     })
 
     it('can all get a new look there', async () => {
