@@ -59,6 +59,11 @@ export function writeAction(
                 localtime: `PT${writeSeconds(action.delaySec)}${writeRandom(action)}`,
                 status: 'enabled',
             })
+        case 'repeatTimer':
+            return put(`/schedules/${action.scheduleId}`, {
+                localtime: `R/PT${writeSeconds(action.intervalSec)}`,
+                status: 'enabled',
+            })
         case 'switchGroup':
             return put(`/groups/${action.bridgeGroupId}/action`, {
                 on: action.on,
@@ -133,6 +138,8 @@ function readTimerAction(
     if (body.status === 'disabled') return { kind: 'stopTimer', scheduleId }
     const [pattern, random] = splitRandom(textOf(body.localtime) ?? '')
     const delaySec = readSeconds(pattern)
+    if (body.status === 'enabled' && pattern.startsWith('R/PT') && delaySec > 0)
+        return { kind: 'repeatTimer', scheduleId, intervalSec: delaySec }
     return body.status === 'enabled' && pattern.startsWith('PT') && delaySec > 0
         ? { kind: 'startTimer', scheduleId, delaySec, ...random }
         : null

@@ -12,6 +12,18 @@ const LATEST_BEDTIME = '02:00'
 /** An evening lasts until this time of the next day. No change of clocks skips or repeats it. */
 export const EVENING_ENDS = '04:30'
 
+/**
+ * The letters in the tags of its parts, in the order in which they are written: all that
+ * switches off comes before what switches on.
+ */
+export const AWAY_PARTS = {
+    gate: 'a',
+    allOff: 'e',
+    off: 'g',
+    heartbeat: 'h',
+    on: 'l',
+}
+
 /** Days on which nobody is at home. Both are included, and go by the bridge's clock. */
 export interface Away {
     id: string

@@ -1,20 +1,14 @@
 import { chunk } from 'es-toolkit'
 import { withLoopsEnded } from '../lights/colorLoop'
 import type { Layout } from '../lights/target'
-import {
-    hasStatus,
-    numbered,
-    sceneStage,
-    sensorFor,
-    setStatus,
-} from '../schedules/parts'
+import { numbered, sceneStage, setStatus, whenSetTo } from '../schedules/parts'
 import { MAX_ACTIONS_PER_RULE } from '../schedules/ruleResources'
 import { isDaylight, whenSunChanges } from '../schedules/sunRule'
 import type { BridgeAction, Condition, DesiredResource } from '../sync/resource'
 import { tagFor, TIMER_PART, TRIGGER_PART } from '../sync/tag'
 import { DAY, minutesOf, SECOND, WEEKDAYS } from '../time/time'
-import { shiftDate, sortedDates } from '../time/wallTime'
-import { EVENING_ENDS, isAwayEvening, type Away } from './away'
+import { AWAY_PARTS, EVENING_ENDS, type Away } from './away'
+import { gateResources, isGateOpen } from './awayGate'
 import {
     awayOffChanges,
     awayOnChanges,
@@ -25,14 +19,6 @@ import {
     SECOND_OFF_SEC,
     type AwayRoom,
 } from './awayRooms'
-
-/** In the order in which they are written: all that switches off comes before what switches on. */
-export const AWAY_PARTS = { gate: 'a', allOff: 'e', off: 'g', on: 'l' }
-
-// As with an alarm's gate, a sensor that has lost its value must let Away go on.
-const OPEN = 0
-const CLOSED = 1
-const GATE_OPENS = '12:00'
 
 /** What a room's two schedules set its sensor to. */
 const TIME_FOR_ON = 1
@@ -48,28 +34,6 @@ export interface AwayContext {
     plannedAt: string
 }
 
-interface GateChange {
-    wallTime: string
-    status: number
-}
-
-/** When the gate has yet to open and close. Empty once the last evening is over. */
-export function gateChanges(away: Away, plannedAt: string): GateChange[] {
-    const days = [away.firstDay, away.lastDay, ...away.skippedDays]
-    return sortedDates(days.flatMap((date) => [date, shiftDate(date, 1)]))
-        .filter(
-            (date) =>
-                isAwayEvening(date, away) !==
-                isAwayEvening(shiftDate(date, -1), away),
-        )
-        .map((date) =>
-            isAwayEvening(date, away)
-                ? { wallTime: `${date}T${GATE_OPENS}:00`, status: OPEN }
-                : { wallTime: `${date}T${EVENING_ENDS}:00`, status: CLOSED },
-        )
-        .filter(({ wallTime }) => wallTime > plannedAt)
-}
-
 /**
  * Schedules and rules that run every evening, and a gate that lets them reach the lights
  * only between Away's days. So their number does not depend on its length.
@@ -80,7 +44,7 @@ export function awayResources(
     context: AwayContext,
 ): DesiredResource[] {
     return [
-        ...gateResources(away, context),
+        ...gateResources(away, context.plannedAt),
         ...allOffResources(away, rooms, context),
         ...rooms.flatMap((room, index) =>
             roomResources(away, room, index, context),
@@ -97,23 +61,6 @@ function startRoomTimers({ id }: Away, rooms: AwayRoom[]): BridgeAction[] {
         delaySec: onAfterSec,
         randomSec: ON_RANDOM_SEC,
     }))
-}
-
-function gateResources(
-    away: Away,
-    { plannedAt }: AwayContext,
-): DesiredResource[] {
-    const tag = tagFor(away.id, AWAY_PARTS.gate)
-    const changes = gateChanges(away, plannedAt)
-    return [
-        sensorFor(tag, changes, changes[0]?.status === CLOSED ? OPEN : CLOSED),
-        ...changes.map(({ wallTime, status }, index): DesiredResource => ({
-            type: 'schedule',
-            tag: numbered(tag, index),
-            timing: { kind: 'once', wallTime },
-            actions: [setStatus(tag, status)],
-        })),
-    ]
 }
 
 // The one at dawn is for lights that a power cut has switched on in the night.
@@ -153,13 +100,7 @@ function roomResources(
     const tag = (part: string): string => numbered(tagFor(away.id, part), index)
     const sensor = tag(TRIGGER_PART)
     const when = (status: number): Condition[] => [
-        hasStatus(sensor, status),
-        {
-            kind: 'sensorChanged',
-            sensorId: sensor,
-            attribute: 'lastupdated',
-            delaySec: 0,
-        },
+        ...whenSetTo(sensor, status),
         isGateOpen(away),
     ]
     const on = sceneStage(
@@ -227,10 +168,6 @@ function eveningRules(
             actions,
         }),
     )
-}
-
-function isGateOpen({ id }: Away): Condition {
-    return hasStatus(tagFor(id, AWAY_PARTS.gate), OPEN)
 }
 
 function daily(fromSec: number, toSec: number): Condition {

@@ -7,6 +7,7 @@ import {
 } from '../lights/light'
 import { fitEach } from '../lights/lightChange'
 import { findGroup, type Layout } from '../lights/target'
+import { MIN_TIMER_SEC } from '../schedules/schedule'
 import type { Daylight } from '../time/sun'
 import { SECOND } from '../time/time'
 import { instantAtOrAfter, type Zone } from '../time/wallTime'
@@ -27,7 +28,6 @@ export const SECOND_OFF_SEC = 90 * 60
 /** The rooms' usual times are spread over this long. */
 const ON_SPREAD_SEC = 15 * 60
 const OFF_SPREAD_SEC = 20 * 60
-const MIN_TIMER_SEC = 60
 const MIN_LIT_SEC = 5 * 60
 
 /** Lights that come on and go off together. Its times are without the random offsets. */

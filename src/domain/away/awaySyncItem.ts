@@ -3,7 +3,8 @@ import type { ScheduleContext } from '../schedules/scheduleSyncItem'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
 import { wallTextAt } from '../time/wallTime'
 import type { Away } from './away'
-import { awayResources, gateChanges } from './awayResources'
+import { gateChanges } from './awayGate'
+import { awayResources } from './awayResources'
 import { awayRooms } from './awayRooms'
 
 type Context = Pick<

@@ -1,5 +1,5 @@
 import { orderBy, pick, uniq, uniqBy } from 'es-toolkit'
-import { AWAY_PARTS } from '../away/awayResources'
+import { AWAY_PARTS } from '../away/away'
 import type { Activity } from '../geofence/activity'
 import type { Target } from '../lights/target'
 import { PARTS } from '../schedules/parts'

@@ -21,6 +21,8 @@ export type BridgeAction =
           delaySec: number
           randomSec?: number
       }
+    /** Starts a timer that fires again and again, until it is stopped. */
+    | { kind: 'repeatTimer'; scheduleId: string; intervalSec: number }
     | { kind: 'stopTimer'; scheduleId: string }
     | { kind: 'switchGroup'; bridgeGroupId: string; on: boolean }
     /** Changes the brightness of the lights that are on. A step of 0 stops a change that is under way. */
@@ -117,7 +119,7 @@ export interface Scene extends Listed {
     type: 'scene'
     bridgeGroupId: string | null
     lightIds: string[]
-    /** Changes with each edit. */
+    /** When it was last edited: "2027-03-01T06:30:00" in UTC. */
     revision: string | null
     /** A schedule or rule recalls it, so it cannot be deleted. */
     isLocked: boolean

@@ -72,6 +72,7 @@ const action = byKind<BridgeAction['kind']>({
     setLight: { lightId: text, change: object().required() },
     stopFade: { lightId: text },
     startTimer: { scheduleId: text, delaySec: amount },
+    repeatTimer: { scheduleId: text, intervalSec: amount },
     stopTimer: { scheduleId: text },
     switchGroup: { bridgeGroupId: text, on: flag },
     dimGroup: { bridgeGroupId: text, step: amount, transitionMs: amount },

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { compact } from 'es-toolkit'
+import { heartbeatActions } from '../../../domain/away/awayGate'
 import { AWAY_LOOK } from '../../../domain/away/awayRooms'
 import { awaySyncItem } from '../../../domain/away/awaySyncItem'
 import { ignoring } from '../../../domain/common/appError'
@@ -25,7 +26,7 @@ export const awayKind: ItemKind = {
         await dispatch(switchOffLightsLeftOn())
         dispatch(dropWhatIsOver())
     },
-    afterWrite: startThisEvening,
+    afterWrite: startTimers,
 }
 
 /** The bridge refuses a time that has passed. While Away runs as it was written, it is left alone. */
@@ -49,11 +50,15 @@ function dropWhatIsOver(): AppThunk<void> {
     }
 }
 
-/** Away may reach the bridge after dusk. At any other time, its rules ignore these timers. */
-function startThisEvening({ id }: SyncItem): AppThunk {
+/** Away may reach the bridge after dusk. At any other time, its rules ignore the rooms' timers. */
+function startTimers({ id, resources }: SyncItem): AppThunk {
     return async (_dispatch, getState, { bridge }) => {
-        for (const action of mainActionsOf(selectHeld(getState(), id)))
-            await bridge.perform(action)
+        const held = selectHeld(getState(), id)
+        const actions = [
+            ...heartbeatActions(resources, held),
+            ...mainActionsOf(held),
+        ]
+        for (const action of actions) await bridge.perform(action)
     }
 }
 
