@@ -34,8 +34,10 @@ import { accessSlice } from './features/geofence/accessSlice'
 import { presenceSlice } from './features/geofence/presenceSlice'
 import { registrationSlice } from './features/geofence/registrationSlice'
 import { sunLocationSlice } from './features/geofence/sunLocationSlice'
+import { officialAutomationsSlice } from './features/officialAutomations/automationsSlice'
 import { recentPresetsSlice } from './features/presets/recentPresetsSlice'
 import { sceneStatesSlice } from './features/presets/sceneStatesSlice'
+import { fadeOutsSlice } from './features/schedules/fadeOutsSlice'
 import { scheduleRunsSlice } from './features/schedules/scheduleRunsSlice'
 import { groupFailuresSlice } from './features/snapshot/groupFailuresSlice'
 import { widgetFailureSlice } from './features/widget/failureSlice'
@@ -80,6 +82,7 @@ const cacheReducer = combineReducers({
     bridgeResources: bridgeResourcesSlice.reducer,
     sceneStates: sceneStatesSlice.reducer,
     accessories: accessoriesSlice.reducer,
+    officialAutomations: officialAutomationsSlice.reducer,
 })
 
 const unsavedReducers = {
@@ -87,6 +90,7 @@ const unsavedReducers = {
     status: statusSlice.reducer,
     isOutdated: isOutdatedSlice.reducer,
     pending: pendingReducer,
+    fadeOuts: fadeOutsSlice.reducer,
     stream: streamSlice.reducer,
     v2: v2Slice.reducer,
     firmware: firmwareSlice.reducer,

@@ -31,7 +31,9 @@ import {
 import { addEffectListeners } from './features/effects/listeners'
 import { addFirmwareListeners } from './features/firmware/listeners'
 import { addGeofenceListeners } from './features/geofence/listeners'
+import { addOfficialAutomationListeners } from './features/officialAutomations/listeners'
 import { addPresetListeners } from './features/presets/listeners'
+import { addScheduleListeners } from './features/schedules/listeners'
 import { addSnapshotListeners } from './features/snapshot/listeners'
 import { ITEM_KINDS } from './itemKinds'
 import { createRootReducer } from './reducers'
@@ -102,6 +104,8 @@ export function startStore(services: Services): RunningStore {
     addGroupListeners(startListening)
     addSyncListeners(startListening, extra)
     addPresetListeners(startListening)
+    addScheduleListeners(startListening)
+    addOfficialAutomationListeners(startListening)
     addEffectListeners(startListening)
     addGeofenceListeners(startListening)
     addSnapshotListeners(startListening)

@@ -12,9 +12,9 @@ import { combinedAbilities, combinedState } from '../../domain/lights/lightSet'
 import { targetLights, type Target } from '../../domain/lights/target'
 import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
-import { selectHome } from '../../store/core/home/selectors'
 import { adjustLights, switchLights } from '../../store/core/lights/commands'
 import { selectRunningLightEffects } from '../../store/core/lights/lightEffects'
+import { selectHomeWithFadeOuts } from '../../store/features/schedules/fadeOutsSlice'
 import { describeLights } from './describe'
 import { lightEffectName } from './lightEffects'
 import { swatchColors } from './screenColor'
@@ -38,7 +38,7 @@ export function useLiveLights(target: Target): LiveLights {
     const { t } = useTranslation()
     const run = useRun()
     const lights = useAppSelector(
-        (state) => targetLights(target, selectHome(state)),
+        (state) => targetLights(target, selectHomeWithFadeOuts(state)),
         shallowEqual,
     )
     const effectNames = useAppSelector(

@@ -120,8 +120,8 @@ export function officialEntries(
     { calendar: { zone }, layout, now }: PlanInput,
     dates: string[],
 ): PlanEntry[] {
-    const { id, name, kind, enabled, time, weekdays, fadeSec, target } =
-        automation
+    const { id, name, canSwitch } = automation
+    const { kind, enabled, time, weekdays, fadeSec, target } = automation
     const lights = targetLights(target, layout)
     const isReadable = kind === 'wakeUp' || kind === 'goToSleep'
     if (!enabled || !isReadable || time === null || lights.length === 0)
@@ -147,7 +147,7 @@ export function officialEntries(
         .map((instant) => (isWakeUp ? instant - fadeMs : instant))
         .map((at) => ({
             ...fadeFrom(at, fadeMs, zone),
-            source: { kind: 'officialApp', id, name },
+            source: { kind: 'officialApp', id, name, canSwitch },
             target,
             look: lookAfter(main),
             steps: [

@@ -13,10 +13,12 @@ import type { Schedule } from '../schedules/schedule'
 export type PlanSource =
     | { kind: 'schedule'; id: string; schedule: Schedule }
     | { kind: 'away'; id: string }
+    | { kind: 'otherApp' | 'otherPhone'; id: string; name: string | null }
     | {
-          kind: 'otherApp' | 'officialApp' | 'otherPhone'
+          kind: 'officialApp'
           id: string
           name: string | null
+          canSwitch: boolean
       }
 
 /** What the bridge sends at one time. */
@@ -75,12 +77,20 @@ export function effectOf(entry: PlanEntry): 'on' | 'off' | 'unknown' {
     return litIdsOf(entry).length > 0 ? 'on' : 'off'
 }
 
-/** Evenglow never changes what others have made. */
+/** Only the owner's own schedules know of skips. */
 export function canSkip(
     { source, fadeEndsAt }: PlanEntry,
     now: number,
 ): boolean {
     return isOwnSource(source) && fadeEndsAt > now
+}
+
+/** An automation of the official app cannot be skipped, only switched off for all its days. */
+export function canSwitchOff(
+    { source, startsAt }: PlanEntry,
+    now: number,
+): boolean {
+    return source.kind === 'officialApp' && source.canSwitch && startsAt > now
 }
 
 /** The states that these changes leave behind, one after the other. */

@@ -1,11 +1,12 @@
-import { mapValues, pick, pickBy } from 'es-toolkit'
+import { clamp, mapValues, pick, pickBy } from 'es-toolkit'
 import { MIN_BRI, type LightChanges, type Lights } from '../lights/light'
-import type { BridgeAction, BridgeResource } from '../sync/resource'
+import type { BridgeAction, BridgeResource, Scene } from '../sync/resource'
 import { letterOf, MAIN_PART } from '../sync/tag'
-import { SECOND } from '../time/time'
+import { MINUTE, parseInstant, SECOND } from '../time/time'
 import { undoing } from './endResources'
 import { fallingIds, type Fade } from './fade'
 import { setLights } from './ruleResources'
+import { MAX_FADE_MIN } from './schedule'
 
 // What the app sends when a schedule is written, or taken back, while it is firing.
 
@@ -68,32 +69,48 @@ export function catchUpActions(
     ]
 }
 
-/** Keeps the lights where they are, and calls the later steps off. `before` is how the fade found them. */
+/** Keeps the lights where they are, and calls the later steps off. */
 export function stopActions(
-    fade: RunningFade,
+    { risingIds }: RunningFade,
     held: BridgeResource[],
-    before: LightChanges,
-    now: number,
+    levels: LightChanges,
 ): BridgeAction[] {
-    const { risingIds, startedAt, endsAt } = fade
-    // A light that is fading out counts as off, and refuses a stop. It gets the level that it has reached.
-    const shareLeft = Math.min(1, (endsAt - now) / (endsAt - startedAt))
-    const wereOn = pick(
-        before,
-        fade.fallingIds.filter((id) => before[id]?.on),
-    )
-    const levels = mapValues(wereOn, ({ bri = MIN_BRI }) => ({
-        on: true,
-        bri: Math.round(MIN_BRI + (bri - MIN_BRI) * shareLeft),
-    }))
     return [
         ...risingIds.map((lightId): BridgeAction => ({
             kind: 'stopFade',
             lightId,
         })),
+        // A light that is fading out counts as off, and refuses a stop. It gets the level that it has reached.
         ...setLights(levels),
         ...undoing(mainActionsOf(held)),
     ]
+}
+
+/** False if the scene still holds the lights' states from before an earlier fade. */
+export function wasStoredFor(
+    { endsAt }: RunningFade,
+    { revision }: Scene,
+): boolean {
+    const earliestStart = endsAt - (MAX_FADE_MIN + 1) * MINUTE
+    return revision === null || parseInstant(`${revision}Z`) >= earliestStart
+}
+
+/** How bright the lights that are fading out still are. `before` is how the fade found them. */
+export function fadeOutLevels(
+    fade: RunningFade,
+    before: LightChanges,
+    now: number,
+): LightChanges {
+    const { startedAt, endsAt } = fade
+    const shareLeft = clamp((endsAt - now) / (endsAt - startedAt), 0, 1)
+    const wereOn = pick(
+        before,
+        fade.fallingIds.filter((id) => before[id]?.on),
+    )
+    return mapValues(wereOn, ({ bri = MIN_BRI }) => ({
+        on: true,
+        bri: Math.round(MIN_BRI + (bri - MIN_BRI) * shareLeft),
+    }))
 }
 
 export function mainActionsOf(held: BridgeResource[]): BridgeAction[] {

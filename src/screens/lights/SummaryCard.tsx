@@ -13,8 +13,8 @@ import { MINUTE } from '../../domain/time/time'
 import { singleTap } from '../../hooks/singleTap'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { useFormats } from '../../hooks/useFormats'
-import { selectLights } from '../../store/core/home/selectors'
 import { selectConfirmedPlan } from '../../store/features/plan/selectors'
+import { selectHomeWithFadeOuts } from '../../store/features/schedules/fadeOutsSlice'
 import { AllOffButton } from './AllOffButton'
 import { useDescribeFiring } from './useDescribeFiring'
 
@@ -28,7 +28,9 @@ export function SummaryCard(): ReactElement {
     const router = useRouter()
     const { fontScale } = useWindowDimensions()
     const count = useAppSelector(
-        (state) => Object.values(selectLights(state)).filter(isLit).length,
+        (state) =>
+            Object.values(selectHomeWithFadeOuts(state).lights).filter(isLit)
+                .length,
     )
 
     return (

@@ -19,7 +19,7 @@ export function ForeignSchedules(): ReactElement {
                 official={official}
                 foreign={foreign}
             />
-            {!hasV2 && (
+            {!hasV2 && official.length === 0 && (
                 <Muted variant="bodySmall">
                     {t('schedules.foreign.unseen')}
                 </Muted>

@@ -53,6 +53,18 @@ describe('Today', () => {
         ).toBeVisible()
     })
 
+    it('switches off an automation of the official app', async () => {
+        const { bridge, openApp } = await aPairedInstall()
+        await openApp('/today')
+        await tapLabel('Next day')
+
+        await tapLabel('Switch off Rise and shine')
+
+        await waitFor(() => {
+            expect(bridge.v2().behaviors.wakeUp?.enabled).toBe(false)
+        })
+    })
+
     it('shows a room’s planned look under the finger, and sends nothing', async () => {
         const { bridge } = await openWith('/today', aWakeUp())
         await tapLabel('Next day')

@@ -22,6 +22,10 @@ export const plan = {
     skipNamed: '{{name}} auslassen',
     undoNamed: '{{name}} doch nicht auslassen',
     skipped: '„{{name}}“ um {{time}} fällt aus',
+    switchOff: 'Ausschalten',
+    switchOffNamed: '{{name}} ausschalten',
+    switchedOff:
+        'Die Automatisierung „{{name}}“ ist aus, bis du sie unter „Zeitpläne“ einschaltest',
     by: {
         otherApp: 'Aus einer anderen App',
         officialApp: 'Aus der offiziellen App',

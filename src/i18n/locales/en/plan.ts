@@ -21,6 +21,9 @@ export const plan = {
     skipNamed: 'Skip {{name}}',
     undoNamed: 'Undo the skip of {{name}}',
     skipped: '“{{name}}” at {{time}} is skipped',
+    switchOff: 'Switch off',
+    switchOffNamed: 'Switch off {{name}}',
+    switchedOff: '“{{name}}” is off until you switch it on under Schedules',
     by: {
         otherApp: 'Made by another app',
         officialApp: 'Made in the official app',

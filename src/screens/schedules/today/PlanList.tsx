@@ -14,6 +14,7 @@ import { useAppSelector } from '../../../context/RuntimeProvider'
 import type { PlanDay } from '../../../domain/plan/plan'
 import {
     canSkip,
+    canSwitchOff,
     effectOf,
     entryKey,
     onlyEndsFrom,
@@ -22,6 +23,7 @@ import {
 import { showToast } from '../../../hooks/toast'
 import { useRun } from '../../../hooks/useRun'
 import { selectIsReadOnly } from '../../../store/core/connection/selectors'
+import { switchOfficialAutomation } from '../../../store/features/officialAutomations/automations'
 import { skipEntry, undoSkip } from '../../../store/features/plan/manage'
 import { selectSkipped } from '../../../store/features/plan/selectors'
 import { useOpenSource } from './useOpenSource'
@@ -109,14 +111,31 @@ function PlanRow({
         if (await run(skipEntry(entry))) showToast('success', skippedText, undo)
     }
 
-    const action = isSkipped
-        ? { ...undo, icon: 'undo', name: t('plan.undoNamed', { name }) }
+    async function switchOff(): Promise<void> {
+        if (await run(switchOfficialAutomation(source.id, false)))
+            showToast('success', t('plan.switchedOff', { name }), {
+                label: undo.label,
+                onPress: () =>
+                    void run(switchOfficialAutomation(source.id, true)),
+            })
+    }
+
+    const callOff = canSwitchOff(entry, now)
+        ? {
+              label: t('plan.switchOff'),
+              onPress: () => void switchOff(),
+              icon: 'alarm-off',
+              name: t('plan.switchOffNamed', { name }),
+          }
         : {
               label: t('plan.skip'),
               onPress: () => void skip(),
               icon: 'debug-step-over',
               name: t('plan.skipNamed', { name }),
           }
+    const action = isSkipped
+        ? { ...undo, icon: 'undo', name: t('plan.undoNamed', { name }) }
+        : callOff
     const button =
         width < MIN_WIDTH_FOR_LABEL * fontScale ? (
             <AppIconButton
@@ -157,7 +176,11 @@ function PlanRow({
                     />
                 )
             }
-            controls={canSkip(entry, now) ? button : undefined}
+            controls={
+                canSkip(entry, now) || canSwitchOff(entry, now)
+                    ? button
+                    : undefined
+            }
             onPress={() => {
                 open(source)
             }}

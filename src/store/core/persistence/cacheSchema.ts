@@ -7,7 +7,12 @@ import type {
     ResourceType,
 } from '../../../domain/sync/resource'
 import type { Timing } from '../../../domain/sync/timing'
-import { DAY, MINUTES_PER_DAY, SECOND } from '../../../domain/time/time'
+import {
+    DAY,
+    MINUTES_PER_DAY,
+    SECOND,
+    TIME_OF_DAY,
+} from '../../../domain/time/time'
 import { offsetMinAt } from '../../../domain/time/wallTime'
 import type { RootState } from '../../types'
 import { cachedAccessoriesSchema } from './accessorySchemas'
@@ -33,6 +38,7 @@ import {
     weekdays,
     type ShapeOf,
 } from './schemaParts'
+import { target } from './userDataSchema'
 
 const offsetMin = between(-MINUTES_PER_DAY, MINUTES_PER_DAY)
 const secondOfDay = between(0, DAY / SECOND)
@@ -133,6 +139,19 @@ const resource = unionOn('type', {
     rule: { ...automation, conditions: orNull(array(condition).required()) },
 } satisfies Record<ResourceType, ObjectShape>)
 
+const officialAutomation = {
+    id,
+    name: text.nullable(),
+    kind: text.oneOf(['wakeUp', 'goToSleep', 'timer', 'other']),
+    enabled: flag,
+    canSwitch: flag,
+    time: text.matches(TIME_OF_DAY).nullable(),
+    weekdays,
+    fadeSec: amount,
+    durationSec: amount.nullable(),
+    target,
+}
+
 export const cacheSchema = object({
     lights: orNull(recordOfShape(light)),
     sceneStates: lazy((value) =>
@@ -144,6 +163,7 @@ export const cacheSchema = object({
                   states: recordOf(isLightState),
               }),
     ),
+    officialAutomations: array(object(officialAutomation).required()),
     accessories: cachedAccessoriesSchema.optional(),
     bridgeResources: object({
         clock: object({ zone: orNull(zone), skewMs: milliseconds }).required(),

@@ -66,6 +66,7 @@ export function createDocuments(
                 'lights',
                 'sceneStates',
                 'accessories',
+                'officialAutomations',
             ] satisfies (keyof RootState['cache'])[],
         }),
     }

@@ -34,7 +34,7 @@ import {
 
 const timeOfDay = text.matches(TIME_OF_DAY)
 
-const target = lazy((value) =>
+export const target = lazy((value) =>
     value === 'all'
         ? string()
         : object({ lightIds: ids, groupIds: ids }).required(),

@@ -50,3 +50,19 @@ it('shows one that the official app has switched off', async () => {
         enabled: false,
     })
 })
+
+it('lists them as last read after a start with no connection', async () => {
+    const { bridge, clock, closeApp, launch, phone } = await aPairedHarness()
+    bridge.putV2('behavior_instance', 'wakeUp', { enabled: false })
+    await clock.delay(EVENT_MS)
+    await closeApp()
+
+    phone.network.join('none')
+    const app = await launch()
+
+    expect(selectOfficialAutomations(app.state())[0]).toMatchObject({
+        time: '06:45',
+        enabled: false,
+        canSwitch: false,
+    })
+})

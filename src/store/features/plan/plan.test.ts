@@ -274,7 +274,9 @@ it('ends a firing that is moved to before the previous day’s end at that end',
 })
 
 it('has the plan also after a start with no connection', async () => {
-    const { bridge, clock, edit, plan, launch } = await aPlannedHome()
+    const { bridge, clock, edit, plan, launch } = await aPlannedHome({
+        hasV2: true,
+    })
     await edit(saveSchedule(aWakeUp()))
     const online = plan().map(entryKey)
 

@@ -1,8 +1,13 @@
+import { omit } from 'es-toolkit'
 import { ignoring } from '../../../domain/common/appError'
+import type { LightChanges } from '../../../domain/lights/light'
 import { firingsBetween } from '../../../domain/schedules/firing'
 import {
     catchUpActions,
+    fadeOutLevels,
     stopActions,
+    wasStoredFor,
+    type RunningFade,
 } from '../../../domain/schedules/midFiring'
 import type { Schedule } from '../../../domain/schedules/schedule'
 import { heldVersion } from '../../../domain/schedules/scheduleSyncItem'
@@ -11,7 +16,11 @@ import type { SyncItem } from '../../../domain/sync/syncItem'
 import { isStoredPart } from '../../../domain/sync/tag'
 import { SECOND } from '../../../domain/time/time'
 import type { Clock } from '../../../services/clock'
-import { bridgeNow, selectCalendar } from '../../core/bridgeResources/calendar'
+import {
+    bridgeNow,
+    selectCalendar,
+    selectPlausibleSkewMs,
+} from '../../core/bridgeResources/calendar'
 import { selectHeld } from '../../core/bridgeResources/selectors'
 import { refreshHome } from '../../core/home/refresh'
 import { selectLights } from '../../core/home/selectors'
@@ -20,7 +29,7 @@ import type { AppThunk, RootState } from '../../types'
 import { selectScheduleEntry } from './entries'
 import { runUpdated } from './scheduleRunsSlice'
 
-// The reconciler runs these, so they hold the `sync` mutex, and are tried again like any write.
+// The reconciler runs the writes here, so they hold the `sync` mutex, and are tried again like any other.
 
 /** A timer runs by the phone's clock, and all else by the bridge's. */
 export function nowFor(
@@ -70,19 +79,54 @@ export function stopInterruptedFade(id: string): AppThunk {
         const fade = state.saved.scheduleRuns[id]?.fadeToStop
         if (!fade) return
 
-        const now = bridgeNow(state, clock)
-        if (now < fade.endsAt) {
-            const held = selectHeld(state, id)
-            const stored = held.find(isStoredPart)
-            const before = stored
-                ? await bridge.readSceneChanges(stored.id)
-                : {}
+        if (bridgeNow(state, clock) < fade.endsAt) {
+            const levels = await dispatch(readFadeOutLevels(id, fade))
             // One light that refuses must not keep the alarm on the bridge.
-            for (const action of stopActions(fade, held, before, now))
+            for (const action of stopActions(
+                fade,
+                selectHeld(state, id),
+                levels,
+            ))
                 await bridge
                     .perform(action)
                     .catch(ignoring('lightOff', 'missing', 'refused'))
         }
         dispatch(runUpdated({ id, fadeToStop: null }))
     }
+}
+
+/** How bright the lights still are that a schedule is fading out. */
+export function readFadeOutLevels(
+    id: string,
+    fade: RunningFade,
+): AppThunk<Promise<LightChanges>> {
+    return async (_dispatch, getState, { bridge, services: { clock } }) => {
+        const stored = selectHeld(getState(), id).find(isStoredPart)
+        const scene = stored && (await bridge.readResource(stored))
+        if (scene?.type !== 'scene' || !wasStoredFor(fade, scene)) return {}
+
+        const before = await bridge.readSceneChanges(scene.id)
+        const state = getState()
+        // A command ends a light's fade.
+        const commandedIds = fade.fallingIds.filter((lightId) =>
+            selectHasCommandSince(state, lightId, fade.startedAt),
+        )
+        return omit(
+            fadeOutLevels(fade, before, bridgeNow(state, clock)),
+            commandedIds,
+        )
+    }
+}
+
+function selectHasCommandSince(
+    state: RootState,
+    lightId: string,
+    bridgeInstant: number,
+): boolean {
+    const { byLight, settledAt } = state.pending
+    const since = bridgeInstant - selectPlausibleSkewMs(state)
+    return (
+        Boolean(byLight[lightId]?.length) ||
+        (settledAt[lightId] ?? -Infinity) > since
+    )
 }

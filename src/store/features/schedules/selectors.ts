@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import { clamp, compact, difference, sortBy, uniqBy } from 'es-toolkit'
+import { idOf } from '../../../domain/common/idOf'
 import {
     runningFade,
     type RunningFade,
@@ -51,8 +52,6 @@ import {
 import type { RootState } from '../../types'
 import { selectScheduleEntry, selectScheduleItems } from './entries'
 import { scheduleKind } from './syncItems'
-
-const idOf = ({ id }: { id: string }): string => id
 
 // The instant is no argument of this selector, whose caches would keep every second asked for.
 const selectViewsAt = createSelector(
@@ -106,11 +105,17 @@ export function selectRunningFade(
     id: string,
     now: number,
 ): RunningFade | null {
-    const item = selectScheduleEntry(state, id)?.item
-    const fade = item && heldVersion(item, selectSyncRecord(state, id))?.fade
-    if (!fade?.lengthSec) return null
-    const view = selectScheduleView(state, id, now)
-    if (!view?.fading || view.status.kind !== 'active') return null
+    const entry = selectScheduleEntry(state, id)
+    const record = selectSyncRecord(state, id)
+    const fade = entry && heldVersion(entry.item, record)?.fade
+    if (!entry || !fade?.lengthSec) return null
+
+    const view = scheduleView(entry.schedule, entry.item, record, {
+        calendar: selectCalendar(state),
+        skewMs: selectPlausibleSkewMs(state),
+        now,
+    })
+    if (!view.fading || view.status.kind !== 'active') return null
     // One that reached the bridge late began only then.
     const { startsAt, fadeEndsAt } = view.fading
     return runningFade(
