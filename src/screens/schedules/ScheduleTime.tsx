@@ -157,6 +157,7 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         gap: GAP,
+        marginVertical: 4,
     },
     digits: { fontVariant: ['tabular-nums'] },
     week: { flexDirection: 'row', flexWrap: 'wrap', gap: 3, marginTop: 2 },

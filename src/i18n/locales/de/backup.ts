@@ -123,7 +123,7 @@ export const backup = {
             'Diese haben keine Lampe mehr und werden ausgeschaltet: {{names}}.',
         ending_one: '{{names}} läuft gerade und endet, ohne zu schalten.',
         ending_other:
-            'Diese Timer laufen gerade und enden, ohne zu schalten: {{names}}.',
+            'Diese Timer laufen gerade und enden, ohne zu schalten: {{names}}',
         waiting_one:
             '{{names}} läuft erst, wenn eine der zugehörigen Lampen da ist.',
         waiting_other:

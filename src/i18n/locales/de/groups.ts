@@ -34,7 +34,7 @@ export const groups = {
         'Die Bridge löscht alle Szenen von Räumen und Gruppen, die keine Lampe mehr haben: {{rooms}}.',
     scenesDeleted: 'Diese Szenen werden gelöscht: {{names}}.',
     schedulesStop:
-        'Diese Zeitpläne lösen nicht mehr aus, weil ihnen keine Lampe bleibt: {{names}}.',
+        'Diese Zeitpläne lösen nicht mehr aus, weil ihnen keine Lampe bleibt: {{names}}',
     takeOut: 'Herausnehmen',
     takeOutTitle: 'Aus „{{name}}“ nehmen?',
     takeOutText:

@@ -9,7 +9,7 @@ export const lights = {
     count_other: '{{count}} Lampen',
     countOn_one: '{{count}} Lampe an',
     countOn_other: '{{count}} Lampen an',
-    noneOn: 'Keine Lampe an',
+    noneOn: 'Kein Licht an',
     allOff: 'Alles aus',
     allOffDone: 'Alle Lampen sind aus.',
     allOffExcept: 'Alle Lampen außer {{names}} sind aus.',
