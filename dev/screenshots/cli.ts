@@ -209,4 +209,5 @@ async function main(): Promise<void> {
     }
 }
 
-void main()
+// A fake bridge can leave a timer for its next schedule, which would keep Node running.
+void main().then(() => process.exit())

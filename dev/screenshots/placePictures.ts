@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process'
 import { mkdirSync } from 'node:fs'
 import path from 'node:path'
 
-// The second half of `npm run pictures`. It needs ImageMagick.
+// The second half of `npm run pictures`. It needs ImageMagick: `convert` on the PATH, or the
+// program that MAGICK names.
 
 const STORE_PICTURES = ['lights', 'room', 'alarms', 'today', 'effects']
 const DOCS_PICTURES = [

@@ -3,18 +3,12 @@ import type { Stage, Tour } from '../stage'
 
 export const schedules: Tour = async (stage) => {
     await stage.pair()
-    await fadeOutRoom(stage)
     await stage.openTab(stage.t('schedules.title'))
     await stage.shoot('alarms-empty')
     await wakeUp(stage)
     await outdoorLight(stage)
     await timerAndEvent(stage)
     await failures(stage)
-}
-
-const fadeOutRoom: Tour = async ({ t, press }) => {
-    await press(t('schedules.sleep.titleFor', { name: 'Living room' }))
-    await press(t('schedules.sleep.choice.fade', { minutes: 10 }))
 }
 
 async function chooseLight(
@@ -53,8 +47,10 @@ const timerAndEvent: Tour = async (stage) => {
     const { t, page, press, shoot } = stage
     await press(t('schedules.timer.tab'))
     await press(t('schedules.timer.new'))
-    await press(t('time.hours', { hours: 2 }))
+    await press(t('time.minutes', { minutes: 5 }))
     await chooseLight(stage, t('lights.off'), t('action.allLights'))
+    // The middle of the slider is longer than the timer, which then fades from its start.
+    await page.getByLabel(t('schedules.fade.out'), { exact: true }).last().click()
     await shoot('timer-editor')
     await press(t('common.save'))
     await page.getByRole('timer').waitFor()
