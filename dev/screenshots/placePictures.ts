@@ -5,10 +5,11 @@ import path from 'node:path'
 // The second half of `npm run pictures`. It needs ImageMagick: `convert` on the PATH, or the
 // program that MAGICK names.
 
-const STORE_PICTURES = ['lights', 'room', 'alarms', 'today', 'effects']
+/** Effects is not among them, since its prices here are the stand-in's. */
+const STORE_PICTURES = ['lights', 'room', 'alarms', 'today', 'light']
 const DOCS_PICTURES = [
     ...STORE_PICTURES,
-    'light',
+    'effects',
     'presets',
     'away',
     'switch',

@@ -50,7 +50,10 @@ const timerAndEvent: Tour = async (stage) => {
     await press(t('time.minutes', { minutes: 5 }))
     await chooseLight(stage, t('lights.off'), t('action.allLights'))
     // The middle of the slider is longer than the timer, which then fades from its start.
-    await page.getByLabel(t('schedules.fade.out'), { exact: true }).last().click()
+    await page
+        .getByLabel(t('schedules.fade.out'), { exact: true })
+        .last()
+        .click()
     await shoot('timer-editor')
     await press(t('common.save'))
     await page.getByRole('timer').waitFor()
