@@ -75,7 +75,7 @@ export interface WireScene {
     type?: string
     group?: string
     lights: string[]
-    lightstates: ById<StateChange>
+    lightstates: Readonly<ById<StateChange>>
     owner: string
     recycle: boolean
     locked: boolean

@@ -138,7 +138,7 @@ function setLightstate(call: Call): Entry[] {
     if (!scene.lights.includes(lightId)) throw new Refusal(3, address)
     const { accepted, reply } = readEdit(call, lightstateChecks(model, lightId))
     if (Object.keys(accepted).length > 0) {
-        scene.lightstates[lightId] = accepted
+        scene.lightstates = { ...scene.lightstates, [lightId]: accepted }
         markEdited(model, scene)
     }
     return reply

@@ -12,11 +12,11 @@ export function groupState(
     model: Model,
     group: WireGroup,
 ): NonNullable<WireGroup['state']> {
-    const states = group.lights.flatMap(
-        (id) => model.lights.get(id)?.cached.state ?? [],
-    )
-    const anyOn = states.some(({ on }) => on)
-    return { all_on: anyOn && states.every(({ on }) => on), any_on: anyOn }
+    const isOn = (id: string): boolean | undefined =>
+        model.lights.get(id)?.cached.state.on
+    const anyOn = group.lights.some(isOn)
+    const allOn = anyOn && !group.lights.some((id) => isOn(id) === false)
+    return { all_on: allOn, any_on: anyOn }
 }
 
 function stateVisibleToRules(model: Model, kind: string, id: string): Body {

@@ -28,7 +28,9 @@ export function eventsBetween(
     const updates = [...after.values()].flatMap((resource) => {
         const old = before.get(resource.id)
         const hasChanged =
-            old && JSON.stringify(old) !== JSON.stringify(resource)
+            old &&
+            old !== resource &&
+            JSON.stringify(old) !== JSON.stringify(resource)
         return hasChanged ? [updateOf(old, resource)] : []
     })
     const deleted = [...before.values()]

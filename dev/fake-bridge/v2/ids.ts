@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import { memoize } from 'es-toolkit'
 
 const uuidOf = memoize((text: string): string =>
@@ -14,12 +15,12 @@ export function v2Id(type: string, id: string): string {
     return uuidOf(`${type}/${id}`)
 }
 
-export function reference(
-    rtype: string,
-    id: string,
-): { rid: string; rtype: string } {
-    return { rid: v2Id(rtype, id), rtype }
-}
+export const reference = weakMapMemoize(
+    (rtype: string, id: string): { rid: string; rtype: string } => ({
+        rid: v2Id(rtype, id),
+        rtype,
+    }),
+)
 
 export function identity(
     type: string,

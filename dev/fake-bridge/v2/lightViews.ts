@@ -1,8 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import { round } from 'es-toolkit'
 import type { SimulatedLight } from '../simulation/light'
 import { ctRange, supports } from '../simulation/lightState'
 import type { Model } from '../simulation/model'
-import type { Body, Look, WireLight, Xy } from '../wire'
+import type { Body, Look, WireLight, WireLightState, Xy } from '../wire'
 import type { WireResource } from './home'
 import { identity, reference } from './ids'
 
@@ -51,7 +52,7 @@ function xyOf({ colormode, hue = 0, sat = 0, xy = WHITE }: Look): Xy {
     return colormode === 'hs' ? mix(WHITE, saturated(hue), sat / 254) : xy
 }
 
-function viewState({ info, cached: { state } }: SimulatedLight): Body {
+function viewState(info: WireLight, state: WireLightState): Body {
     const isWhite = state.colormode === 'ct'
     const { min, max } = ctRange(info)
     return {
@@ -68,18 +69,17 @@ function viewState({ info, cached: { state } }: SimulatedLight): Body {
     }
 }
 
-function viewEffects(model: Model, id: string, light: WireLight): Body {
+function viewEffects(light: WireLight, effect: string, isOld: boolean): Body {
     const values = effectsOf(light)
     if (values.length === 0) return {}
 
-    const effect = model.v2.effects[id] ?? 'no_effect'
     return {
         effects: {
             status: effect,
             status_values: values,
             effect_values: values,
         },
-        ...(!model.quirks.oldEffects && {
+        ...(!isOld && {
             effects_v2: {
                 action: { effect_values: values },
                 status: { effect, effect_values: values },
@@ -88,22 +88,44 @@ function viewEffects(model: Model, id: string, light: WireLight): Body {
     }
 }
 
-/** The light, its device, and the device's connectivity. */
-export function viewLight(
-    model: Model,
-    id: string,
-    light: SimulatedLight,
-): WireResource[] {
-    const { info, cached } = light
-    const address = { id_v1: `/lights/${id}` }
-    const service = { ...address, owner: reference('device', id) }
-    const metadata = { name: info.name }
-    const gradient = model.v2.gradients[id]
-    return [
+/** Memoised, so that the event stream need not compare the lights that are unchanged. */
+const viewLightService = weakMapMemoize(
+    (
+        state: WireLightState,
+        info: WireLight,
+        id: string,
+        name: string,
+        gradient: Xy[] | undefined,
+        effect: string,
+        hasOldEffects: boolean,
+    ): WireResource => ({
+        ...identity('light', id),
+        id_v1: `/lights/${id}`,
+        owner: reference('device', id),
+        metadata: { name },
+        ...viewState(info, state),
+        ...viewEffects(info, effect, hasOldEffects),
+        ...(gradient && {
+            gradient: {
+                points: gradient.map(viewColor),
+                points_capable: MAX_GRADIENT_POINTS,
+                mode: 'interpolated_palette',
+            },
+        }),
+    }),
+)
+
+const viewDevice = weakMapMemoize(
+    (
+        info: WireLight,
+        id: string,
+        name: string,
+        isReachable: boolean,
+    ): WireResource[] => [
         {
             ...identity('device', id),
-            ...address,
-            metadata,
+            id_v1: `/lights/${id}`,
+            metadata: { name },
             services: [
                 reference('light', id),
                 reference('zigbee_connectivity', id),
@@ -111,26 +133,30 @@ export function viewLight(
         },
         {
             ...identity('zigbee_connectivity', id),
-            ...service,
+            id_v1: `/lights/${id}`,
+            owner: reference('device', id),
             mac_address: info.uniqueid?.slice(0, 23),
-            status:
-                cached.state.reachable === false
-                    ? 'connectivity_issue'
-                    : 'connected',
+            status: isReachable ? 'connected' : 'connectivity_issue',
         },
-        {
-            ...identity('light', id),
-            ...service,
-            metadata,
-            ...viewState(light),
-            ...viewEffects(model, id, info),
-            ...(gradient && {
-                gradient: {
-                    points: gradient.map(viewColor),
-                    points_capable: MAX_GRADIENT_POINTS,
-                    mode: 'interpolated_palette',
-                },
-            }),
-        },
+    ],
+)
+
+/** The light, its device, and the device's connectivity. */
+export function viewLight(
+    { v2, quirks }: Model,
+    id: string,
+    { info, cached: { state } }: SimulatedLight,
+): WireResource[] {
+    return [
+        ...viewDevice(info, id, info.name, state.reachable !== false),
+        viewLightService(
+            state,
+            info,
+            id,
+            info.name,
+            v2.gradients[id],
+            v2.effects[id] ?? 'no_effect',
+            quirks.oldEffects === true,
+        ),
     ]
 }

@@ -1,6 +1,7 @@
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import { groupOf, groupState } from '../simulation/attributes'
 import type { Model } from '../simulation/model'
-import type { Body, StateChange, WireScene } from '../wire'
+import type { Body, StateChange, WireScene, Xy } from '../wire'
 import { viewAccessories } from './accessoryViews'
 import { SCRIPTS, type WireResource } from './home'
 import { identity, reference } from './ids'
@@ -15,6 +16,8 @@ const WEEK = [
     'saturday',
     'sunday',
 ]
+
+const NO_PALETTE = { colors: [], speed: 0.5, isPlaying: false }
 
 /** Null for the groups that API v2 does not show. */
 function groupTypeOf(model: Model, id: string): string | null {
@@ -62,28 +65,41 @@ function viewAction([id, { on, bri, xy, ct }]: [string, StateChange]): Body {
     }
 }
 
+/** Memoised, so that the event stream need not compare the scenes that are unchanged. */
+const viewScene = weakMapMemoize(
+    (
+        lightstates: WireScene['lightstates'],
+        id: string,
+        name: string,
+        group: Body,
+        colors: Xy[],
+        speed: number,
+        isPlaying: boolean,
+    ): WireResource => ({
+        ...identity('scene', id),
+        id_v1: `/scenes/${id}`,
+        metadata: { name },
+        group,
+        actions: Object.entries(lightstates).map(viewAction),
+        palette: {
+            color: colors.map(viewColor),
+            dimming: [],
+            color_temperature: [],
+        },
+        speed,
+        auto_dynamic: false,
+        status: { active: isPlaying ? 'dynamic_palette' : 'inactive' },
+    }),
+)
+
 function viewScenes(model: Model): WireResource[] {
     return [...model.scenes].flatMap(([id, scene]) => {
         const group = groupOfScene(model, scene)
         if (group === null) return []
 
-        const palette = model.v2.palettes[id]
-        const color = palette?.colors.map(viewColor) ?? []
-        return [
-            {
-                ...identity('scene', id),
-                id_v1: `/scenes/${id}`,
-                metadata: { name: scene.name },
-                group,
-                actions: Object.entries(scene.lightstates).map(viewAction),
-                palette: { color, dimming: [], color_temperature: [] },
-                speed: palette?.speed ?? 0.5,
-                auto_dynamic: false,
-                status: {
-                    active: palette?.isPlaying ? 'dynamic_palette' : 'inactive',
-                },
-            },
-        ]
+        const { lightstates, name } = scene
+        const { colors, speed, isPlaying } = model.v2.palettes[id] ?? NO_PALETTE
+        return viewScene(lightstates, id, name, group, colors, speed, isPlaying)
     })
 }
 

@@ -1,5 +1,4 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit'
-import { mapValues } from 'es-toolkit'
 import type { LightChange, LightChanges } from '../../../domain/lights/light'
 import type { V2Patch } from '../../../domain/v2/resource'
 
@@ -83,21 +82,23 @@ function afterSettled(
     state: PendingState,
     commands: SettledCommand[],
 ): PendingState {
+    const byLight = { ...state.byLight }
     const lastSettled = { ...state.lastSettled }
     const settledAt = { ...state.settledAt }
+    const lightIds = new Set<string>()
     for (const { commandId, expected, at } of commands) {
         for (const id of Object.keys(expected)) {
+            lightIds.add(id)
             lastSettled[id] = commandId
             settledAt[id] = at
         }
     }
 
     const settledIds = new Set(commands.map(({ commandId }) => commandId))
-    const byLight = mapValues(state.byLight, (pending) => {
-        const left = pending.filter(
+    for (const id of lightIds) {
+        byLight[id] = (byLight[id] ?? []).filter(
             ({ commandId }) => !settledIds.has(commandId),
         )
-        return left.length < pending.length ? left : pending
-    })
+    }
     return { ...state, byLight, lastSettled, settledAt }
 }

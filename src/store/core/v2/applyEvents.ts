@@ -48,11 +48,12 @@ function applyLightStates(
     return (dispatch, getState) => {
         const state = getState()
         const lights = selectConfirmedLights(state)
+        const idsByV2Id = selectLightIdsByV2Id(state)
         const changed: Lights = {}
         let isAllApplied = true
 
         for (const { id: v2Id, state: reported } of lightStates) {
-            const id = selectLightIdsByV2Id(state).get(v2Id) ?? ''
+            const id = idsByV2Id.get(v2Id) ?? ''
             const light = changed[id] ?? lights[id]
             if (!light) {
                 isAllApplied = false
