@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit'
+import { memoize, without } from 'es-toolkit'
 import type { WireRule } from '../wire'
 import { groupOf } from './attributes'
 import type { Model } from './model'
@@ -21,9 +21,9 @@ interface Resource {
 }
 
 /** `/sensors/2` for `/sensors/2/state/flag`. */
-export function resourceAddressOf(address: string): string {
-    return address.split('/').slice(0, 3).join('/')
-}
+export const resourceAddressOf = memoize((address: string): string =>
+    address.split('/').slice(0, 3).join('/'),
+)
 
 /** The resource that an address names or points into. */
 export function resourceAt(

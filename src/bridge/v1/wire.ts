@@ -1,4 +1,3 @@
-import { isPlainObject } from 'es-toolkit'
 import { parseInstant } from '../../domain/time/time'
 
 // Bridges and lights of many makes and ages leave fields out or fill them with
@@ -6,8 +5,13 @@ import { parseInstant } from '../../domain/time/time'
 
 export type Fields = Record<string, unknown>
 
+/** For parsed JSON, in which any object that is no list is plain. */
+export function isFields(value: unknown): value is Fields {
+    return typeof value === 'object' && value !== null && !Array.isArray(value)
+}
+
 export function fieldsOf(value: unknown): Fields {
-    return isPlainObject(value) ? value : {}
+    return isFields(value) ? value : {}
 }
 
 export function listOf(value: unknown): unknown[] {

@@ -1,6 +1,5 @@
-import { isPlainObject, mapValues } from 'es-toolkit'
 import type { V2Events } from '../../domain/v2/resource'
-import { fieldsOf, listOf, textOf, type Fields } from '../v1/wire'
+import { fieldsOf, isFields, listOf, textOf, type Fields } from '../v1/wire'
 import type { V2Client } from './client'
 import { changesV2Light, readLightState, STATE_FIELDS } from './lights'
 import { learnResource } from './resources'
@@ -76,12 +75,11 @@ function hasAny(fields: Fields, names: string[]): boolean {
 // An update leaves out what did not change, also inside a field such as `gradient`.
 // Deeper values are replaced whole, or an automation could never lose its weekdays.
 function withUpdate(resource: Fields, update: Fields): Fields {
-    return {
-        ...resource,
-        ...mapValues(update, (value, key): unknown =>
-            isPlainObject(value)
-                ? { ...fieldsOf(resource[key]), ...value }
-                : value,
-        ),
+    const updated = { ...resource }
+    for (const [key, value] of Object.entries(update)) {
+        updated[key] = isFields(value)
+            ? { ...fieldsOf(resource[key]), ...value }
+            : value
     }
+    return updated
 }

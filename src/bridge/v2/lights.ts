@@ -53,13 +53,11 @@ export function readLightState(light: Fields): LightState | null {
     if (typeof on !== 'boolean') return null
 
     const percent = numberOf(fieldsOf(light.dimming).brightness)
-    return {
-        on,
-        ...(percent !== null && {
-            bri: MIN_BRI + Math.round(clamp(percent, 0, 100) * BRI_PER_PERCENT),
-        }),
-        ...readColor(light),
-    }
+    const state: LightState = { on, ...readColor(light) }
+    if (percent !== null)
+        state.bri =
+            MIN_BRI + Math.round(clamp(percent, 0, 100) * BRI_PER_PERCENT)
+    return state
 }
 
 // A light that shows a white reports it as a colour too.

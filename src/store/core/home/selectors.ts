@@ -54,13 +54,20 @@ function withPending(light: Light, pending: PendingChange[]): Light {
     const last = lastShown.get(light)
     if (last?.pending === pending) return last.shown
 
-    const state = pending.reduce(
+    // A step of a drag only adds a command, so the earlier ones need not be applied again.
+    const shown = last?.pending.every((each, index) => each === pending[index])
+        ? afterChanges(last.shown, pending.slice(last.pending.length))
+        : afterChanges(light, pending)
+    lastShown.set(light, { pending, shown })
+    return shown
+}
+
+function afterChanges(light: Light, changes: PendingChange[]): Light {
+    const state = changes.reduce(
         (before, { change }) => stateAfter(before, change),
         light.state,
     )
-    const shown = { ...light, state }
-    lastShown.set(light, { pending, shown })
-    return shown
+    return { ...light, state }
 }
 
 /** The lights as the owner should see them: with the commands that are still under way. */
