@@ -4,7 +4,7 @@ import type { AppThunk, RootState } from '../types'
 
 /** How a feature tells the reconciler about its items. Kinds are listed in store/itemKinds.ts. */
 export interface ItemKind {
-    /** A memoised selector. Optional items come in the order in which they deserve space. */
+    /** A memoised selector that reads no light's state. Optional items come in the order in which they deserve space. */
     selectItems: (state: RootState) => SyncItem[]
     /** The action that ends a deletion, if it is not `itemErased`. */
     erased?: (id: string) => UnknownAction

@@ -40,6 +40,7 @@ export function addSyncListeners(
             // Working out every item would hold up the widget and the geofence.
             (action, state, before) =>
                 services.lifecycle.isInForeground() &&
+                !haveOnlyLightsChanged(state, before) &&
                 whenItemsChanged(action, state, before),
             (_action, { status }, before) =>
                 isOnline(status) && selectIsReadOnly(before),
@@ -60,6 +61,23 @@ export function addSyncListeners(
             if (status === 'revoked') dispatch(recordFailureOfAll('notPaired'))
         },
     })
+}
+
+// No item depends on the lights' states, and a drag or an event has no time to work them all out.
+function haveOnlyLightsChanged(state: RootState, before: RootState): boolean {
+    return (
+        isSameExcept(state, before, ['pending', 'stream', 'cache']) &&
+        isSameExcept(state.cache, before.cache, ['lights'])
+    )
+}
+
+function isSameExcept<T extends object>(
+    a: T,
+    b: T,
+    ignored: (keyof T)[],
+): boolean {
+    const keys = Object.keys(a) as (keyof T)[]
+    return keys.every((key) => a[key] === b[key] || ignored.includes(key))
 }
 
 function selectPauseMs(state: RootState, phoneNow: number): number {
