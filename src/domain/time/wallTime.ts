@@ -86,9 +86,7 @@ export function instantAt({ date, time }: WallTime, zone: Zone): number | null {
 }
 
 export function shiftDate(date: string, days: number): string {
-    return new Date(Date.parse(date) + days * DAY)
-        .toISOString()
-        .slice(0, 10)
+    return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10)
 }
 
 /** In order, and each only once. */
