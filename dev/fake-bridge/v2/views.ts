@@ -99,7 +99,9 @@ function viewScenes(model: Model): WireResource[] {
 
         const { lightstates, name } = scene
         const { colors, speed, isPlaying } = model.v2.palettes[id] ?? NO_PALETTE
-        return viewScene(lightstates, id, name, group, colors, speed, isPlaying)
+        return [
+            viewScene(lightstates, id, name, group, colors, speed, isPlaying),
+        ]
     })
 }
 

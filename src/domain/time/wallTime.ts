@@ -1,4 +1,6 @@
 import { tzOffset } from '@date-fns/tz/tzOffset'
+import { getDay } from 'date-fns/getDay'
+import { parseISO } from 'date-fns/parseISO'
 import { range, uniq } from 'es-toolkit'
 import {
     DAY,
@@ -86,7 +88,9 @@ export function instantAt({ date, time }: WallTime, zone: Zone): number | null {
 }
 
 export function shiftDate(date: string, days: number): string {
-    return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10)
+    return new Date(parseInstant(`${date}T00:00Z`) + days * DAY)
+        .toISOString()
+        .slice(0, 10)
 }
 
 /** In order, and each only once. */
@@ -95,7 +99,7 @@ export function sortedDates(dates: string[]): string[] {
 }
 
 export function weekdayOf(date: string): Weekday {
-    return new Date(date).getUTCDay() as Weekday
+    return getDay(parseISO(date)) as Weekday
 }
 
 export function shiftWallTime(
