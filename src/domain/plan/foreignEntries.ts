@@ -1,5 +1,5 @@
 import { compact, intersection, pick, pickBy } from 'es-toolkit'
-import { hasSameLights } from '../lights/group'
+import { ALL_LIGHTS, hasSameLights } from '../lights/group'
 import {
     MAX_BRI,
     MIN_BRI,
@@ -33,9 +33,6 @@ import type { OfficialAutomation } from '../v2/officialAutomation'
 import { lookAfter, selectionOfLights, type PlanEntry } from './planEntry'
 import type { PlanInput } from './planInput'
 
-/** The bridge's own group of all lights. */
-const GROUP_ZERO = '0'
-
 /** The official app does not tell the colours of its wake-ups. */
 const WAKE_UP_START: LightChange = {
     on: true,
@@ -57,7 +54,7 @@ export function lightIdsOfRequest(
         (each) => each.bridgeGroupId === bridgeGroupId,
     )
     const members =
-        bridgeGroupId === GROUP_ZERO ? allIds : (group?.lightIds ?? [])
+        bridgeGroupId === ALL_LIGHTS ? allIds : (group?.lightIds ?? [])
     return intersection(
         members,
         sceneId === null ? allIds : (scenes[sceneId]?.lightIds ?? []),
@@ -72,7 +69,7 @@ export function lightRequestOf(
     const [sceneId] = recalledSceneIds(automation)
     return sceneId === undefined
         ? undefined
-        : { lightId: null, bridgeGroupId: GROUP_ZERO, sceneId, change: {} }
+        : { lightId: null, bridgeGroupId: ALL_LIGHTS, sceneId, change: {} }
 }
 
 /** What a schedule of another app, or of another Evenglow, does on these days. */

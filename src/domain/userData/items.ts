@@ -18,3 +18,8 @@ export function filterItems(
 export function withoutItems(data: UserData, ids: string[]): UserData {
     return { ...data, ...filterItems(data, ({ id }) => !ids.includes(id)) }
 }
+
+export function itemsOf(lists: ItemLists): Item[] {
+    const listNames = Object.keys(EMPTY_ITEM_LISTS) as (keyof ItemLists)[]
+    return listNames.flatMap((listName): Item[] => lists[listName])
+}

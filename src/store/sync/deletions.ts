@@ -7,7 +7,6 @@ import { itemErased } from '../core/userData/userDataSlice'
 import type { AppThunk } from '../types'
 import { deleteResources } from './execute'
 import { selectIsWaitingForRetry } from './failures'
-import type { ItemKind } from './itemKind'
 import { reconcile } from './reconcile'
 import {
     selectIsOrphan,
@@ -21,14 +20,13 @@ import {
 } from './syncRecordsSlice'
 
 /** Takes an item that the owner deleted off the bridge, and then out of its list. */
-export function deleteItem(item: SyncItem, kind: ItemKind): AppThunk {
+export function deleteItem(item: SyncItem): AppThunk {
     return async (dispatch, getState) => {
         const empty = withoutResources(item)
         if (selectIsWaitingForRetry(getState(), empty)) return
         dispatch(recordUpdated({ id: item.id, isWriteRequested: true }))
         await dispatch(reconcile(empty))
-        const { erased = itemErased } = kind
-        dispatch(erased(item.id))
+        dispatch(itemErased(item.id))
         const revisions = revisionsOf(selectHeld(getState(), item.id))
         dispatch(recordUpdated({ id: item.id, ...NEW_RECORD, revisions }))
     }

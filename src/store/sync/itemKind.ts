@@ -1,4 +1,3 @@
-import type { UnknownAction } from '@reduxjs/toolkit'
 import type { SyncItem } from '../../domain/sync/syncItem'
 import type { AppThunk, RootState } from '../types'
 
@@ -6,8 +5,6 @@ import type { AppThunk, RootState } from '../types'
 export interface ItemKind {
     /** A memoised selector that reads no light's state. Optional items come in the order in which they deserve space. */
     selectItems: (state: RootState) => SyncItem[]
-    /** The action that ends a deletion, if it is not `itemErased`. */
-    erased?: (id: string) => UnknownAction
     /** Runs in each round before a required item is looked at, and may change or remove it. */
     beforeSync?: (id: string) => AppThunk
     /** Runs once the bridge holds a new version. The item is active only when this has succeeded. */

@@ -119,7 +119,7 @@ function syncLatest(
             tryItem(
                 item,
                 isDeleting
-                    ? deleteItem(item, kind)
+                    ? deleteItem(item)
                     : syncItem(item, readAt, kind.afterWrite),
             ),
         )

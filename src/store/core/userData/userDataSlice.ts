@@ -56,10 +56,6 @@ export const userDataSlice = createSlice({
         tileReset(state, { payload }: PayloadAction<TileRef>) {
             resetTile(state, payload)
         },
-        /** The last step of a deletion, once the schedule is gone from the bridge. */
-        scheduleErased(state, { payload }: PayloadAction<string>) {
-            state.schedules = state.schedules.filter(({ id }) => id !== payload)
-        },
         scheduleSaved(state, { payload }: PayloadAction<Schedule>) {
             upsert(state.schedules, payload)
         },
@@ -126,7 +122,6 @@ export const {
     tileHidden,
     tileReset,
     scheduleSaved,
-    scheduleErased,
     accessorySetupSaved,
     itemErased,
     awaySaved,

@@ -1,6 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 import { keyBy } from 'es-toolkit'
-import { canFollowSun } from '../../../domain/connection/bridge'
 import { mustSaveRules } from '../../../domain/schedules/ruleBudget'
 import type { Schedule } from '../../../domain/schedules/schedule'
 import {
@@ -13,6 +12,7 @@ import {
     selectLacksZone,
     selectZone,
 } from '../../core/bridgeResources/calendar'
+import { selectCanUseRules } from '../../core/connection/selectors'
 import { selectSyncLayout } from '../../core/home/selectors'
 import { selectPresets, selectSchedules } from '../../core/userData/selectors'
 import type { RootState } from '../../types'
@@ -24,11 +24,7 @@ export interface ScheduleEntry {
 }
 
 const selectRuleUse = createSelector(
-    [
-        ({ saved }: RootState) =>
-            saved.bridge !== null && canFollowSun(saved.bridge),
-        createSelector([selectSchedules], mustSaveRules),
-    ],
+    [selectCanUseRules, createSelector([selectSchedules], mustSaveRules)],
     (canUseRules, savesRules) => ({ canUseRules, savesRules }),
 )
 

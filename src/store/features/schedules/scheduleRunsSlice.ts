@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { omit, pick } from 'es-toolkit'
 import type { RunningFade } from '../../../domain/schedules/midFiring'
 import { bridgeLeft, userDataReplaced } from '../../core/userData/actions'
-import { scheduleErased } from '../../core/userData/userDataSlice'
+import { itemErased } from '../../core/userData/userDataSlice'
 
 /** What the reconciler must remember of a schedule besides its sync record. */
 interface ScheduleRun {
@@ -33,9 +33,7 @@ export const scheduleRunsSlice = createSlice({
     extraReducers: (builder) =>
         builder
             .addCase(bridgeLeft, () => initialState)
-            .addCase(scheduleErased, (state, { payload: id }) =>
-                omit(state, [id]),
-            )
+            .addCase(itemErased, (state, { payload: id }) => omit(state, [id]))
             .addCase(userDataReplaced, (state, { payload }) =>
                 pick(
                     state,

@@ -28,6 +28,7 @@ import {
     tagPrefixFor,
     tagPrefixOf,
 } from '../../../domain/sync/tag'
+import { itemsOf } from '../../../domain/userData/items'
 import {
     selectCalendar,
     selectPlausibleSkewMs,
@@ -38,12 +39,7 @@ import {
     selectResources,
 } from '../../core/bridgeResources/selectors'
 import { selectAbsentLights, selectSyncLayout } from '../../core/home/selectors'
-import {
-    selectAccessorySetups,
-    selectAway,
-    selectSchedules,
-    selectUserData,
-} from '../../core/userData/selectors'
+import { selectUserData } from '../../core/userData/selectors'
 import {
     selectItem,
     selectSyncRecord,
@@ -183,17 +179,14 @@ export function selectPossibleFirings(
  * Its main part stands for all the parts of a fade.
  */
 export const selectForeignAutomations = createSelector(
-    [
-        selectResources,
-        selectSchedules,
-        selectAway,
-        selectAccessorySetups,
-        selectKnownAccessories,
-    ],
-    (resources, ...listedElsewhere): Automation[] => {
-        const ours = new Set(
-            compact(listedElsewhere.flat()).map(({ id }) => tagPrefixFor(id)),
-        )
+    [selectResources, selectUserData, selectKnownAccessories],
+    (resources, userData, accessories): Automation[] => {
+        const listedElsewhere = compact([
+            ...itemsOf(userData),
+            userData.away,
+            ...accessories,
+        ])
+        const ours = new Set(listedElsewhere.map(({ id }) => tagPrefixFor(id)))
         const foreign = resources
             .filter(isAutomation)
             .filter((each) => !ours.has(tagPrefixOf(each)))

@@ -6,7 +6,7 @@ import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
 import { hasEnded } from '../../../domain/sync/syncRecord'
 import { MINUTE } from '../../../domain/time/time'
 import { selectCalendar } from '../../core/bridgeResources/calendar'
-import { scheduleErased } from '../../core/userData/userDataSlice'
+import { itemErased } from '../../core/userData/userDataSlice'
 import type { ItemKind } from '../../sync/itemKind'
 import { selectSyncRecord, selectSyncStatus } from '../../sync/selectors'
 import type { AppThunk, RootState } from '../../types'
@@ -24,7 +24,6 @@ export const scheduleKind: ItemKind = {
     selectItems: createSelector([selectScheduleItems], (entries) =>
         entries.map(({ item }) => item),
     ),
-    erased: scheduleErased,
     beforeSync: (id) => async (dispatch) => {
         await dispatch(stopInterruptedFade(id))
         dispatch(dropWhatIsOver(id))
@@ -43,7 +42,7 @@ function dropWhatIsOver(id: string): AppThunk<void> {
         if (!entry) return
         const { schedule, item } = entry
         if (hasEnded(item, selectSyncRecord(state, id))) {
-            if (isSleepTimer(schedule)) dispatch(scheduleErased(id))
+            if (isSleepTimer(schedule)) dispatch(itemErased(id))
             return
         }
 
