@@ -33,7 +33,8 @@ const gradientLight: Tour = async ({
     await shoot('light-foreign-schedules')
 }
 
-const updates: Tour = async ({ t, page, press, see, shoot }) => {
+const updates: Tour = async ({ t, bridge, page, press, see, shoot }) => {
+    bridge.offerUpdate({ bridge: '1973038060', lightIds: ['1', '5'] })
     await page.goto(new URL('/settings', page.url()).href)
     await see(t('firmware.summary.upToDate'))
     await shoot('v2-settings')
