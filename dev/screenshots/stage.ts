@@ -52,6 +52,7 @@ export function createStage(
 
     // The app would take a quick second press on the same spot for a double tap.
     async function press(name: string): Promise<void> {
+        await find(name).scrollIntoViewIfNeeded()
         const box = await find(name).boundingBox()
         const centre = box && {
             x: box.x + box.width / 2,
