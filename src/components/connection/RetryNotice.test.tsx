@@ -48,7 +48,7 @@ it('calls an alarm that was written but not read back unconfirmed, not failed', 
 
     await openApp('/schedules')
 
-    expect(await screen.findByText(/^Not confirmed/)).toBeOnTheScreen()
+    expect(await screen.findByText(/^It is not confirmed/)).toBeOnTheScreen()
     expect(
         screen.getByText('The bridge has not confirmed 1 schedule.'),
     ).toBeOnTheScreen()
