@@ -118,9 +118,11 @@ function match(
         else missing.push(each)
     }
     return {
+        // A random time can fall after the end of the week, though its usual time does not.
         missing: missing.filter(
-            ({ at, startedAt, isOptional }) =>
-                !isOptional && isChecked(startedAt) && isChecked(at),
+            ({ at, startedAt, toleranceMs, isOptional }) =>
+                !isOptional &&
+                [startedAt, at, at + toleranceMs].every(isChecked),
         ),
         unexpected: unexpected.filter(
             (each) => isChecked(each.at) && !mayBeEarlierEnd(each),

@@ -13,7 +13,7 @@ import type { FaultRun } from './run'
 
 /** A delay after dusk or dawn can be this long, and a write, a restart or a clock jump upsets it. */
 const UNCHECKED_START_MS = 2 * HOUR
-/** Longer than any tolerance. */
+/** Long enough for a fade that has just started to go on. */
 const UNCHECKED_END_MS = 2 * MINUTE
 const NOON = { hours: 12, minutes: 0, seconds: 0, milliseconds: 0 }
 
