@@ -20,6 +20,9 @@ interface Entry {
 const ROOT = path.join(__dirname, '../..')
 const OUTPUT = 'src/screens/about/licenses.json'
 
+/** React ships the standard text, in which only the copyright line is its own. */
+const STANDARD_MIT = 'node_modules/react/LICENSE'
+
 function entryOf(name: string): Entry {
     const folder = path.join(ROOT, 'node_modules', name)
     const read = (file: string): string =>
@@ -45,9 +48,9 @@ function standardText(name: string, { license, author }: Manifest): string {
             `${name} ships no licence text, and none is known for it.`,
         )
     const holder = typeof author === 'string' ? author : author.name
-    return readFileSync(path.join(__dirname, 'mit.txt'), 'utf8').replace(
-        '<copyright holders>',
-        holder,
+    return readFileSync(path.join(ROOT, STANDARD_MIT), 'utf8').replace(
+        /^Copyright .*$/m,
+        `Copyright (c) ${holder}`,
     )
 }
 
