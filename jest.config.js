@@ -1,16 +1,29 @@
-const ES_MODULE_PACKAGES = [
-    'react-native',
-    '@react-native',
-    'expo',
-    '@expo',
-    'standard-navigation',
+const { availableParallelism } = require('node:os')
+
+// These need only their types stripped and their imports converted, which SWC does
+// many times faster than Babel.
+const PLAIN_FOLDERS = ['src/(store|bridge|services|domain|i18n)/', 'dev/']
+const PLAIN_PACKAGES = [
     '@reduxjs',
-    'immer',
-    'react-redux',
-    '@shopify/flash-list',
     '@sentry',
-    '@bacons',
+    '@shopify/flash-list',
     'color[/-]',
+    'immer',
+    'react-native-(gesture-handler|reanimated)',
+    'react-redux',
+    'standard-navigation',
+]
+// These need Expo's Babel preset, for Flow and for the platform's name.
+const PRESET_PACKAGES = ['@?react-native', '@?expo', '@bacons']
+
+const SWC = [
+    '@swc/jest',
+    {
+        jsc: {
+            target: 'es2022',
+            transform: { react: { runtime: 'automatic' } },
+        },
+    },
 ]
 
 // Looking up a global is slow in Jest's sandbox. Boolean, Set and Symbol cannot be
@@ -48,19 +61,16 @@ const onPhone = (platform, testMatch) => ({
         SILENT_CONSOLE,
         '<rootDir>/src/test/phoneEnvironment.ts',
     ],
+    transform: {
+        [`^(?!.*/node_modules/).*/(${PLAIN_FOLDERS.join('|')}).+\\.ts$`]: SWC,
+        [`/node_modules/(${PLAIN_PACKAGES.join('|')}).+\\.[jt]sx?$`]: SWC,
+    },
     transformIgnorePatterns: [
-        `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+        `/node_modules/(?!${[...PLAIN_PACKAGES, ...PRESET_PACKAGES].join('|')})`,
         '/node_modules/@react-native/babel-preset/',
         '/node_modules/.+/(commonjs|cjs)/.+\\.js$',
     ],
 })
-
-// Code without React needs only its types stripped and its imports converted.
-const PLAIN_TYPESCRIPT = {
-    configFile: false,
-    presets: ['@babel/preset-typescript'],
-    plugins: ['@babel/plugin-transform-modules-commonjs'],
-}
 
 const logic = {
     displayName: 'logic',
@@ -68,7 +78,7 @@ const logic = {
     testPathIgnorePatterns: ['<rootDir>/src/phone/'],
     sandboxInjectedGlobals,
     setupFilesAfterEnv: [SILENT_CONSOLE],
-    transform: { '\\.ts$': ['babel-jest', PLAIN_TYPESCRIPT] },
+    transform: { '\\.ts$': SWC },
 }
 
 module.exports = {
@@ -83,8 +93,8 @@ module.exports = {
     testSequencer: '<rootDir>/jest.sequencer.js',
     // With a cold cache, a platform's first test compiles the screens.
     testTimeout: 180_000,
-    // Screen tests spend a third of their time waiting, which leaves enough for the main process.
-    maxWorkers: '100%',
+    // Screen tests spend a third of their time waiting, in which one more worker can run.
+    maxWorkers: availableParallelism() + 1,
     workerIdleMemoryLimit: '2GB',
     // Freeing that much memory can take longer than the default half second.
     workerGracefulExitTimeout: 3000,

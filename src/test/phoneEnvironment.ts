@@ -23,3 +23,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
         measureItemLayout: box(100),
     }
 })
+
+// The preset's `now` is a mock, which would record each of React's millions of calls.
+performance.now = Date.now
