@@ -58,6 +58,7 @@ const ORDER = {
         'away',
         'schedules',
         'presets',
+        'rules',
         'sync',
         'v2',
         'lights',

@@ -1,4 +1,4 @@
-import type { LightAction } from '../../src/domain/lights/target'
+import type { LightAction } from '../../src/domain/presets/action'
 import type { Preset } from '../../src/domain/presets/preset'
 import { hasUsableEnd } from '../../src/domain/schedules/end'
 import { withException, withPause } from '../../src/domain/schedules/exceptions'

@@ -9,7 +9,7 @@ import type {
 import { isUsableBedtime, type Away } from '../domain/away/away'
 import type { Address } from '../domain/connection/address'
 import type { LightState } from '../domain/lights/light'
-import type { LightAction } from '../domain/lights/target'
+import type { LightAction } from '../domain/presets/action'
 import { tileKey, type TileRef } from '../domain/presets/tileRef'
 import { hasUsableEnd } from '../domain/schedules/end'
 import type { AlarmEnd, AlarmTrigger } from '../domain/schedules/schedule'

@@ -1,6 +1,7 @@
 import { clamp, uniq } from 'es-toolkit'
 import type { LightState } from '../../../src/domain/lights/light'
-import type { LightAction, Target } from '../../../src/domain/lights/target'
+import type { Target } from '../../../src/domain/lights/target'
+import type { LightAction } from '../../../src/domain/presets/action'
 import type { ExpectedDelivery, Setup } from './expectation'
 
 /** What the bridge takes where a command names no transition. */

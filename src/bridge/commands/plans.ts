@@ -26,7 +26,7 @@ export function planEach(
     priority?: Priority,
 ): Command[] {
     const entries = Object.entries(changes).filter(
-        ([, change]) => !isEmpty(change),
+        ([, change]) => !isEmptyObject(change),
     )
     return entries.map(([id, change]) => ({
         kind: 'light',
@@ -158,8 +158,4 @@ function supportedPart({ abilities }: Light, change: LightChange): LightChange {
         (change.ct !== undefined && abilities.ct === null)
     const { on, bri, transitionMs } = change
     return lacksMode ? { on, bri, transitionMs } : change
-}
-
-function isEmpty(change: LightChange): boolean {
-    return Object.keys(change).length === 0
 }

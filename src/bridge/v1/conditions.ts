@@ -7,7 +7,7 @@ import {
     writeSeconds,
     writeWeekdays,
 } from './timePattern'
-import { textOf, type Fields } from './wire'
+import { fieldsOf, listOf, textOf, type Fields } from './wire'
 
 const CLOCK_ADDRESS = '/config/localtime'
 
@@ -116,4 +116,13 @@ function readTimeWindow(text: string): Condition | null {
         fromSec: readSeconds(from),
         toSec: readSeconds(to),
     }
+}
+
+/** The sensors that the conditions of any app's rule read. */
+export function sensorIdsReadBy(rule: Fields): string[] {
+    return listOf(rule.conditions)
+        .map((condition) => textOf(fieldsOf(condition).address) ?? '')
+        .flatMap(
+            (address) => /^\/sensors\/(\w+)\/state\//.exec(address)?.[1] ?? [],
+        )
 }

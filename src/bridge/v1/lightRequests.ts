@@ -1,6 +1,7 @@
 import type { LightIdMap } from '../../domain/lights/knownLights'
 import type { LightRequest, RuleRun } from '../../domain/sync/lightRequest'
 import { findTag } from '../../domain/sync/tag'
+import { sensorIdsReadBy } from './conditions'
 import { readSceneChange } from './lightState'
 import {
     fieldsOf,
@@ -59,9 +60,7 @@ export function readRuleRuns(
 }
 
 function sensorNameOf(rule: Fields, sensors: Fields): string | null {
-    const device = listOf(rule.conditions)
-        .map((condition) => textOf(fieldsOf(condition).address) ?? '')
-        .flatMap((address) => /^\/sensors\/(\w+)\//.exec(address)?.[1] ?? [])
+    const device = sensorIdsReadBy(rule)
         .map((id) => fieldsOf(sensors[id]))
         .find(({ type }) => /^(ZLL|ZGP)/.test(textOf(type) ?? ''))
     return textOf(device?.name)

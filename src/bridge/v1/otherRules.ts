@@ -10,14 +10,8 @@ import type {
 import { AppError, ignoring } from '../../domain/common/appError'
 import { findTag } from '../../domain/sync/tag'
 import type { V1Client } from './client'
-import {
-    fieldsOf,
-    instantOf,
-    listOf,
-    mapResources,
-    textOf,
-    type Fields,
-} from './wire'
+import { sensorIdsReadBy } from './conditions'
+import { instantOf, mapResources, textOf, type Fields } from './wire'
 
 /** The enabled rules of other apps that these accessories set off. */
 export function otherRulesIn(
@@ -27,12 +21,7 @@ export function otherRulesIn(
     return mapResources(rules, (id, rule): OtherRule[] => {
         if (rule.status !== 'enabled' || findTag(textOf(rule.name)) !== null)
             return []
-        const sensorIds = listOf(rule.conditions).map(
-            (condition) =>
-                /^\/sensors\/(\w+)\/state\//.exec(
-                    textOf(fieldsOf(condition).address) ?? '',
-                )?.[1],
-        )
+        const sensorIds = sensorIdsReadBy(rule)
         const accessoryIds = readings
             .filter(({ accessory }) =>
                 inputSensorIds(accessory).some((each) =>

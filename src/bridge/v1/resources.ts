@@ -3,11 +3,11 @@ import type { AccessoryReading } from '../../domain/accessories/accessory'
 import type { OtherRule } from '../../domain/accessories/otherSetups'
 import { AppError, ignoring } from '../../domain/common/appError'
 import type { Capacity } from '../../domain/sync/capacity'
+import { lightIdsOf } from '../../domain/sync/contents'
 import type { RuleRun } from '../../domain/sync/lightRequest'
 import {
     identityOf,
     isAutomation,
-    lightIdsOf,
     type BridgeResource,
     type DesiredResource,
     type ResourceRef,
@@ -19,8 +19,8 @@ import { accessoriesIn } from './accessories'
 import { readCapacity } from './capabilities'
 import type { V1Client } from './client'
 import { findDaylight } from './daylight'
-import { otherRulesIn } from './otherRules'
 import { readRuleRuns } from './lightRequests'
+import { otherRulesIn } from './otherRules'
 import { createRule, readRule, updateRule } from './rules'
 import { createScene, readScene, writeSceneChanges } from './scenes'
 import { createSchedule, readSchedule, updateSchedule } from './schedules'

@@ -1,15 +1,15 @@
 import { clamp, sumBy } from 'es-toolkit'
 import type { Timing } from '../../domain/sync/timing'
 import {
-    DAY,
     parseInstant,
     SECOND,
+    SECONDS_PER_DAY,
     WEEKDAYS,
     type Weekday,
 } from '../../domain/time/time'
 
 /** Bridges are not known to accept PT24:00:00. */
-const LONGEST_TIMER_SEC = DAY / SECOND - 1
+const LONGEST_TIMER_SEC = SECONDS_PER_DAY - 1
 
 export function writePattern(timing: Timing, now: number): string {
     switch (timing.kind) {

@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
+import { lightsWithoutRoom } from '../../domain/lights/home'
 import {
     groupTarget,
-    lightsWithoutRoom,
     lightTarget,
     targetLights,
-    type LightAction,
     type Selection,
     type Target,
 } from '../../domain/lights/target'
-import { targetOfAction } from '../../domain/presets/action'
+import { targetOfAction, type LightAction } from '../../domain/presets/action'
 import { LOOKS, ON_LOOK, type Look } from '../../domain/presets/looks'
 import { lookTiles, type Tile } from '../../domain/presets/tile'
 import { selectLayout } from '../../store/core/home/selectors'

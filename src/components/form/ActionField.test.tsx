@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { demoHome } from '../../../dev/fake-bridge/homes/demoHome'
-import type { LightAction } from '../../domain/lights/target'
+import type { LightAction } from '../../domain/presets/action'
 import { applying, seed, switchingOff } from '../../test/backup'
 import { aPreset, aProfile } from '../../test/builders'
 import { tapLabel, tapText } from '../../test/gestures'

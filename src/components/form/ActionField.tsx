@@ -6,8 +6,12 @@ import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { CORNER, GAP, GUTTER } from '../../context/theme'
 import type { LightStates } from '../../domain/lights/light'
-import type { LightAction, Target } from '../../domain/lights/target'
-import { presetOfAction, targetOfAction } from '../../domain/presets/action'
+import type { Target } from '../../domain/lights/target'
+import {
+    presetOfAction,
+    targetOfAction,
+    type LightAction,
+} from '../../domain/presets/action'
 import { singleTap } from '../../hooks/singleTap'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { selectLayout } from '../../store/core/home/selectors'

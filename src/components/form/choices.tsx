@@ -1,5 +1,5 @@
 import type { Group } from '../../domain/lights/group'
-import type { Layout } from '../../domain/lights/target'
+import type { Layout } from '../../domain/lights/home'
 import type { Choice } from '../controls/ChoiceDialog'
 import { groupIcon } from '../light/icons'
 import type { ChecklistItem } from './Checklist'

@@ -1,9 +1,9 @@
 import { array, mixed, number, string } from 'yup'
-import type { en } from '../../i18n/locales/en'
-import { parseAddress } from '../../domain/connection/address'
 import { MAX_NAME_LENGTH } from '../../domain/common/name'
-import type { LightAction } from '../../domain/lights/target'
+import { parseAddress } from '../../domain/connection/address'
+import type { LightAction } from '../../domain/presets/action'
 import type { Weekday } from '../../domain/time/time'
+import type { en } from '../../i18n/locales/en'
 
 /** Why an input is refused. Each has a text under `invalid`. */
 export type InputErrorCode = keyof typeof en.invalid

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next'
+import { findGroup, type Layout } from '../../domain/lights/home'
 import {
     isLit,
     MAX_BRI,
@@ -7,13 +8,8 @@ import {
     type LightState,
 } from '../../domain/lights/light'
 import { combinedState } from '../../domain/lights/lightSet'
-import {
-    findGroup,
-    type Layout,
-    type LightAction,
-    type Target,
-} from '../../domain/lights/target'
-import { presetOfAction } from '../../domain/presets/action'
+import type { Target } from '../../domain/lights/target'
+import { presetOfAction, type LightAction } from '../../domain/presets/action'
 import type { Preset } from '../../domain/presets/preset'
 
 const MAX_NAMES = 3

@@ -1,11 +1,11 @@
 import { isEmptyObject, maxBy } from 'es-toolkit'
 import type { TFunction } from 'i18next'
+import type { Layout } from '../../domain/lights/home'
 import {
     pickLights,
     type LightInfo,
     type LightStates,
 } from '../../domain/lights/light'
-import type { Layout } from '../../domain/lights/target'
 import { tileLights, type Tile } from '../../domain/presets/tile'
 import { describeState, describeTarget } from '../light/describe'
 

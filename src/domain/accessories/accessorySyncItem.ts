@@ -1,13 +1,10 @@
 import type { ErrorCode } from '../common/appError'
 import { ALL_LIGHTS } from '../lights/group'
+import { findGroup, type Layout } from '../lights/home'
 import type { KnownGroup } from '../lights/knownGroups'
-import { findGroup, type Layout } from '../lights/target'
 import type { Preset } from '../presets/preset'
-import {
-    readsSensor,
-    type DesiredResource,
-    type DesiredRule,
-} from '../sync/resource'
+import { readsSensor } from '../sync/contents'
+import type { DesiredResource, DesiredRule } from '../sync/resource'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
 import { letterOf, tagPrefixOf } from '../sync/tag'
 import type { Accessory } from './accessory'

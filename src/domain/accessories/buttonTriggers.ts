@@ -1,7 +1,7 @@
+import { becomes, sensorEquals, whenUpdated } from '../rules/conditions'
 import type { Condition } from '../sync/resource'
 import type { Accessory } from './accessory'
 import { buttonEventCode, type ButtonEvent } from './buttonEvents'
-import { becomes } from './ruleParts'
 import { isDimming, type ButtonGesture, type ButtonSetup } from './setup'
 
 /** The conditions under which a button's press or hold sets its action off. */
@@ -50,21 +50,11 @@ function onEach(
 ): Condition[] {
     const sensorId = sensorIds.switch ?? ''
     return [
-        {
-            kind: 'sensorEquals',
+        sensorEquals(
             sensorId,
-            attribute: 'buttonevent',
-            value: buttonEventCode(model, index, event),
-        },
-        onReport(sensorId),
+            'buttonevent',
+            buttonEventCode(model, index, event),
+        ),
+        whenUpdated(sensorId),
     ]
-}
-
-export function onReport(sensorId: string): Condition {
-    return {
-        kind: 'sensorChanged',
-        sensorId,
-        attribute: 'lastupdated',
-        delaySec: 0,
-    }
 }

@@ -1,15 +1,10 @@
 import { compact } from 'es-toolkit'
-import { numbered } from '../schedules/parts'
+import { dimRoom, switchRoom } from '../rules/actions'
+import { roomIsOn, whenUpdated } from '../rules/conditions'
+import { ruleFor } from '../rules/resources'
 import type { Condition, DesiredRule } from '../sync/resource'
-import { tagFor } from '../sync/tag'
-import { onReport } from './buttonTriggers'
-import {
-    dimRoom,
-    roomIsOn,
-    ruleFor,
-    switchRoom,
-    type RuleContext,
-} from './ruleParts'
+import { numbered, tagFor } from '../sync/tag'
+import type { RuleContext } from './ruleContext'
 
 /** A rule cannot calculate, so each range of rotation, in thousandths of a turn, has a fixed step. */
 const SPEEDS = [
@@ -50,7 +45,7 @@ export function dialRules({ accessory, room }: RuleContext): DesiredRule[] {
     return [...turns, switchOn].map(({ conditions, action }, index) =>
         ruleFor(
             numbered(tagFor(accessory.id, 'w'), index),
-            [onReport(sensorId), ...conditions],
+            [whenUpdated(sensorId), ...conditions],
             [action],
         ),
     )

@@ -1,5 +1,5 @@
 import { AppError } from '../common/appError'
-import { setStatus } from '../schedules/parts'
+import { setStatus } from '../rules/actions'
 import type { BridgeAction, BridgeResource } from '../sync/resource'
 import { DAY, HOUR, MINUTE, SECOND } from '../time/time'
 import { instantAt, shiftDate, wallTimeAt, type Zone } from '../time/wallTime'

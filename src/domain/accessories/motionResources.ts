@@ -1,7 +1,9 @@
 import { mapValues, pick } from 'es-toolkit'
 import type { Group } from '../lights/group'
-import type { Layout } from '../lights/target'
-import { hasStatus, numbered, sensorFor, setStatus } from '../schedules/parts'
+import type { Layout } from '../lights/home'
+import { dimRoom, setStatus, switchRoom } from '../rules/actions'
+import { becomes, hasStatus, roomIsOn, sensorEquals } from '../rules/conditions'
+import { ruleFor, sensorFor, timerFor } from '../rules/resources'
 import type {
     BridgeAction,
     Condition,
@@ -9,17 +11,8 @@ import type {
     DesiredRule,
     DesiredScene,
 } from '../sync/resource'
-import { STORED_PART, tagFor, TIMER_PART } from '../sync/tag'
-import {
-    becomes,
-    dimRoom,
-    presetScenes,
-    roomIsOn,
-    ruleFor,
-    switchRoom,
-    timerFor,
-    type RuleContext,
-} from './ruleParts'
+import { numbered, STORED_PART, tagFor, TIMER_PART } from '../sync/tag'
+import { presetScenes, type RuleContext } from './ruleContext'
 import type { MotionSetup } from './setup'
 import { slotWindows } from './timeSlots'
 
@@ -139,12 +132,7 @@ function countdownRules(
             ruleFor(
                 numbered(tagFor(id, 'k'), index),
                 [
-                    {
-                        kind: 'sensorEquals',
-                        sensorId: presence,
-                        attribute: 'presence',
-                        value: false,
-                    },
+                    sensorEquals(presence, 'presence', false),
                     hasStatus(tags.phase, LIT),
                     hasStatus(tags.pause, NOT_PAUSED),
                     ...conditions,

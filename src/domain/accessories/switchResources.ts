@@ -3,14 +3,10 @@ import { ALL_LIGHTS } from '../lights/group'
 import { DEFAULT_TRANSITION_MS } from '../lights/light'
 import { isEveryLight } from '../lights/target'
 import { actionChanges, ALL_OFF } from '../presets/action'
-import { undoing } from '../schedules/endResources'
-import {
-    hasStatus,
-    numbered,
-    sceneStage,
-    sensorFor,
-    setStatus,
-} from '../schedules/parts'
+import { dimRoom, setStatus, switchRoom, undoActions } from '../rules/actions'
+import { hasStatus, roomIsOn } from '../rules/conditions'
+import { ruleFor, sensorFor, timerFor } from '../rules/resources'
+import { sceneStage } from '../rules/stage'
 import { tagKeyOf } from '../sync/resolveTags'
 import type {
     BridgeAction,
@@ -19,19 +15,11 @@ import type {
     DesiredRule,
     DesiredScene,
 } from '../sync/resource'
-import { tagFor, TIMER_PART } from '../sync/tag'
+import { numbered, tagFor, TIMER_PART } from '../sync/tag'
 import { presetIdsOfButton } from './buttonActions'
 import { buttonTrigger, onFirstEvent } from './buttonTriggers'
 import { dialRules } from './dialRules'
-import {
-    dimRoom,
-    presetScenes,
-    roomIsOn,
-    ruleFor,
-    switchRoom,
-    timerFor,
-    type RuleContext,
-} from './ruleParts'
+import { presetScenes, type RuleContext } from './ruleContext'
 import {
     BUTTON_GESTURES,
     buttonActionsOf,
@@ -242,6 +230,6 @@ function resetRule(
     return ruleFor(
         numbered(tagFor(accessory.id, 'e')),
         [roomIsOn(room, false)],
-        uniqWith(undoing(started), isEqual),
+        uniqWith(undoActions(started), isEqual),
     )
 }

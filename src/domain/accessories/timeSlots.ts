@@ -1,10 +1,17 @@
 import { difference, range, sortBy, uniqBy } from 'es-toolkit'
+import { everyDay } from '../rules/conditions'
 import type { Condition } from '../sync/resource'
-import { MINUTES_PER_DAY, minutesOf, timeAt, WEEKDAYS } from '../time/time'
+import {
+    minutesOf,
+    secondOfDay,
+    SECONDS_PER_DAY,
+    secondsOf,
+    timeAt,
+} from '../time/time'
 import { MORNING_TIME, type TimeSlot } from './setup'
 
 const NIGHT_TIME = '23:00'
-const LONGEST_WINDOW_MIN = 23 * 60
+const LONGEST_WINDOW_SEC = 23 * 60 * 60
 
 export function inTimeOrder<Slot extends TimeSlot>(slots: Slot[]): Slot[] {
     return sortBy(slots, [({ start }) => start])
@@ -36,24 +43,15 @@ export function slotWindows<Slot extends TimeSlot>(
         const next = all[(index + 1) % all.length] ?? slot
         if (next === slot) return [{ slot, conditions: [] }]
 
-        const from = minutesOf(slot.start)
-        const length = minutesOf(timeAt(minutesOf(next.start) - from))
-        const middle = from + MINUTES_PER_DAY / 2
+        const from = secondsOf(slot.start)
+        const length = secondOfDay(secondsOf(next.start) - from)
+        const middle = from + SECONDS_PER_DAY / 2
         const windows =
-            length > LONGEST_WINDOW_MIN
+            length > LONGEST_WINDOW_SEC
                 ? [everyDay(from, middle), everyDay(middle, from + length)]
                 : [everyDay(from, from + length)]
         return windows.map((each) => ({ slot, conditions: [each] }))
     })
-}
-
-function everyDay(fromMin: number, toMin: number): Condition {
-    return {
-        kind: 'timeWindow',
-        weekdays: [...WEEKDAYS],
-        fromSec: (fromMin % MINUTES_PER_DAY) * 60,
-        toSec: (toMin % MINUTES_PER_DAY) * 60,
-    }
 }
 
 /** The first of these presets by day, and the last at night. */

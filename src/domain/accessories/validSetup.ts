@@ -1,4 +1,4 @@
-import { findGroup, type Layout } from '../lights/target'
+import { findGroup, type Layout } from '../lights/home'
 import { presetLights, type Preset } from '../presets/preset'
 import {
     slotListsOf,

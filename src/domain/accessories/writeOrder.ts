@@ -1,6 +1,5 @@
 import { partition } from 'es-toolkit'
-import type { Operation } from '../sync/diff'
-import type { BridgeResource, DesiredResource } from '../sync/resource'
+import { resourceOf, type Operation } from '../sync/diff'
 import { letterOf } from '../sync/tag'
 
 /** The letter of a switch's parts that switch lights off. They rely on no other part. */
@@ -58,8 +57,4 @@ function byRole(
 function isOffRule(operation: Operation): boolean {
     const resource = resourceOf(operation)
     return resource.type === 'rule' && isOffPart(resource)
-}
-
-function resourceOf(operation: Operation): DesiredResource | BridgeResource {
-    return operation.kind === 'delete' ? operation.held : operation.desired
 }

@@ -1,5 +1,5 @@
+import type { Layout } from '../lights/home'
 import type { LightInfo } from '../lights/light'
-import type { Layout } from '../lights/target'
 import type { Calendar } from '../schedules/firing'
 import { isDaylightAt, sunEventAt } from '../time/sun'
 import { SECOND } from '../time/time'

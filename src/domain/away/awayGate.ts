@@ -1,19 +1,13 @@
-import {
-    hasStatus,
-    numbered,
-    sensorFor,
-    setStatus,
-    whenSet,
-    whenSetTo,
-} from '../schedules/parts'
+import { setStatus } from '../rules/actions'
+import { hasStatus, whenSetTo } from '../rules/conditions'
+import { ruleFor, scheduleFor, sensorFor, timerFor } from '../rules/resources'
 import type {
     BridgeAction,
     BridgeResource,
     Condition,
     DesiredResource,
-    DesiredRule,
 } from '../sync/resource'
-import { tagFor, TIMER_PART } from '../sync/tag'
+import { numbered, tagFor, TIMER_PART } from '../sync/tag'
 import { shiftDate, sortedDates } from '../time/wallTime'
 import { AWAY_PARTS, EVENING_ENDS, isAwayEvening, type Away } from './away'
 
@@ -62,12 +56,13 @@ export function gateResources(
     const changes = gateChanges(away, plannedAt)
     return [
         sensorFor(tag, changes, changes[0]?.status === CLOSED ? OPEN : CLOSED),
-        ...changes.map(({ wallTime, status }, index): DesiredResource => ({
-            type: 'schedule',
-            tag: numbered(tag, index),
-            timing: { kind: 'once', wallTime },
-            actions: [setStatus(tag, status)],
-        })),
+        ...changes.map(({ wallTime, status }, index) =>
+            scheduleFor(
+                numbered(tag, index),
+                { kind: 'once', wallTime },
+                setStatus(tag, status),
+            ),
+        ),
         ...heartbeatResources(away, changes),
     ]
 }
@@ -99,35 +94,20 @@ function heartbeatResources(
     const heartbeat = tagFor(id, AWAY_PARTS.heartbeat)
     // The rooms' timers are numbered from 1.
     const scheduleId = tagFor(id, `${TIMER_PART}0`)
-    const rules: Pick<DesiredRule, 'conditions' | 'actions'>[] = [
-        {
-            conditions: whenSetTo(gate, CLOSED),
-            actions: [{ kind: 'stopTimer', scheduleId }],
-        },
-        {
-            conditions: whenSetTo(gate, OPEN),
-            actions: [
-                { kind: 'repeatTimer', scheduleId, intervalSec: HEARTBEAT_SEC },
-            ],
-        },
-        {
-            conditions: [...whenSet(heartbeat, 0), hasStatus(gate, LOST)],
-            actions: [setStatus(gate, OPEN)],
-        },
-    ]
     return [
         // A new gate gets a new sensor and timer, so that the old timer cannot open it.
         sensorFor(heartbeat, changes),
-        {
-            type: 'schedule',
-            tag: scheduleId,
-            timing: { kind: 'byRule' },
-            actions: [setStatus(heartbeat, 1)],
-        },
-        ...rules.map((rule, index): DesiredResource => ({
-            type: 'rule',
-            tag: numbered(heartbeat, index),
-            ...rule,
-        })),
+        timerFor(scheduleId, setStatus(heartbeat, 1)),
+        ruleFor(numbered(heartbeat, 0), whenSetTo(gate, CLOSED), [
+            { kind: 'stopTimer', scheduleId },
+        ]),
+        ruleFor(numbered(heartbeat, 1), whenSetTo(gate, OPEN), [
+            { kind: 'repeatTimer', scheduleId, intervalSec: HEARTBEAT_SEC },
+        ]),
+        ruleFor(
+            numbered(heartbeat, 2),
+            [...whenSetTo(heartbeat, 1), hasStatus(gate, LOST)],
+            [setStatus(gate, OPEN)],
+        ),
     ]
 }

@@ -1,12 +1,19 @@
 import { chunk } from 'es-toolkit'
 import { withLoopsEnded } from '../lights/colorLoop'
-import type { Layout } from '../lights/target'
-import { numbered, sceneStage, setStatus, whenSetTo } from '../schedules/parts'
-import { MAX_ACTIONS_PER_RULE } from '../schedules/ruleResources'
-import { isDaylight, whenSunChanges } from '../schedules/sunRule'
+import type { Layout } from '../lights/home'
+import { MAX_ACTIONS_PER_RULE, setStatus } from '../rules/actions'
+import {
+    everyDay,
+    isDaylight,
+    whenSetTo,
+    whenSunChanges,
+} from '../rules/conditions'
+import { ruleFor, scheduleFor, timerFor } from '../rules/resources'
+import { sceneStage } from '../rules/stage'
 import type { BridgeAction, Condition, DesiredResource } from '../sync/resource'
-import { tagFor, TIMER_PART, TRIGGER_PART } from '../sync/tag'
-import { DAY, minutesOf, SECOND, WEEKDAYS } from '../time/time'
+import { numbered, tagFor, TIMER_PART, TRIGGER_PART } from '../sync/tag'
+import type { Timing } from '../sync/timing'
+import { secondOfDay, secondsOf, WEEKDAYS } from '../time/time'
 import { AWAY_PARTS, EVENING_ENDS, type Away } from './away'
 import { gateResources, isGateOpen } from './awayGate'
 import {
@@ -76,17 +83,18 @@ function allOffResources(
     )
     const lateSec = secondsOf(away.bedtime) + SECOND_OFF_SEC
     const occasions = [
-        [daily(lateSec, lateSec + SHORT_WINDOW_SEC)],
+        [everyDay(lateSec, lateSec + SHORT_WINDOW_SEC)],
         whenSunChanges('dawn', daylightId, 0),
     ]
     return [
         ...resources,
-        ...occasions.map((conditions, index): DesiredResource => ({
-            type: 'rule',
-            tag: numbered(tag, index),
-            conditions: [...conditions, isGateOpen(away)],
-            actions,
-        })),
+        ...occasions.map((conditions, index) =>
+            ruleFor(
+                numbered(tag, index),
+                [...conditions, isGateOpen(away)],
+                actions,
+            ),
+        ),
     ]
 }
 
@@ -109,44 +117,33 @@ function roomResources(
     )
     const off = sceneStage(tag(AWAY_PARTS.off), awayOffChanges(room.lights))
     const bedtimeSec = secondsOf(away.bedtime)
+    const isEvening = [
+        isDaylight(false, daylightId),
+        everyDay(secondsOf(EVENING_STARTS), bedtimeSec + lastOnSec(room)),
+    ]
+    const offTiming: Timing = {
+        kind: 'weekly',
+        weekdays: [...WEEKDAYS],
+        secondOfDay: secondOfDay(bedtimeSec + room.offAfterSec),
+        randomSec: OFF_RANDOM_SEC,
+    }
 
     return [
         { type: 'sensor', tag: sensor },
         ...on.resources,
         ...off.resources,
-        {
-            type: 'schedule',
-            tag: tag(TIMER_PART),
-            timing: { kind: 'byRule' },
-            actions: [setStatus(sensor, TIME_FOR_ON)],
-        },
-        {
-            type: 'rule',
-            tag: tag(AWAY_PARTS.on),
-            conditions: [
-                ...when(TIME_FOR_ON),
-                isDaylight(false, daylightId),
-                daily(secondsOf(EVENING_STARTS), bedtimeSec + lastOnSec(room)),
-            ],
-            actions: on.actions,
-        },
-        {
-            type: 'schedule',
-            tag: tag(AWAY_PARTS.off),
-            timing: {
-                kind: 'weekly',
-                weekdays: [...WEEKDAYS],
-                secondOfDay: ofDay(bedtimeSec + room.offAfterSec),
-                randomSec: OFF_RANDOM_SEC,
-            },
-            actions: [setStatus(sensor, TIME_FOR_OFF)],
-        },
-        {
-            type: 'rule',
-            tag: tag(AWAY_PARTS.off),
-            conditions: when(TIME_FOR_OFF),
-            actions: off.actions,
-        },
+        timerFor(tag(TIMER_PART), setStatus(sensor, TIME_FOR_ON)),
+        ruleFor(
+            tag(AWAY_PARTS.on),
+            [...when(TIME_FOR_ON), ...isEvening],
+            on.actions,
+        ),
+        scheduleFor(
+            tag(AWAY_PARTS.off),
+            offTiming,
+            setStatus(sensor, TIME_FOR_OFF),
+        ),
+        ruleFor(tag(AWAY_PARTS.off), when(TIME_FOR_OFF), off.actions),
     ]
 }
 
@@ -157,32 +154,16 @@ function eveningRules(
     { daylightId }: AwayContext,
 ): DesiredResource[] {
     const tag = tagFor(away.id)
+    const isEvening = [
+        isDaylight(false, daylightId),
+        everyDay(secondsOf(EVENING_STARTS), secondsOf(EVENING_ENDS)),
+    ]
     return chunk(startRoomTimers(away, rooms), MAX_ACTIONS_PER_RULE).map(
-        (actions, index) => ({
-            type: 'rule',
-            tag: index === 0 ? tag : numbered(tag, index),
-            conditions: [
-                isDaylight(false, daylightId),
-                daily(secondsOf(EVENING_STARTS), secondsOf(EVENING_ENDS)),
-            ],
-            actions,
-        }),
+        (actions, index) =>
+            ruleFor(
+                index === 0 ? tag : numbered(tag, index),
+                isEvening,
+                actions,
+            ),
     )
-}
-
-function daily(fromSec: number, toSec: number): Condition {
-    return {
-        kind: 'timeWindow',
-        weekdays: [...WEEKDAYS],
-        fromSec: ofDay(fromSec),
-        toSec: ofDay(toSec),
-    }
-}
-
-function secondsOf(time: string): number {
-    return minutesOf(time) * 60
-}
-
-function ofDay(seconds: number): number {
-    return (seconds + DAY / SECOND) % (DAY / SECOND)
 }

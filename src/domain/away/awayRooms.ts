@@ -1,4 +1,5 @@
 import { difference, sortBy } from 'es-toolkit'
+import { findGroup, type Layout } from '../lights/home'
 import {
     pickLights,
     type LightChange,
@@ -6,7 +7,6 @@ import {
     type LightInfo,
 } from '../lights/light'
 import { fitEach } from '../lights/lightChange'
-import { findGroup, type Layout } from '../lights/target'
 import { MIN_TIMER_SEC } from '../schedules/schedule'
 import type { Daylight } from '../time/sun'
 import { SECOND } from '../time/time'

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit'
 import type { Group } from '../lights/group'
-import { roomOfLight, type Layout } from '../lights/target'
+import { roomOfLight, type Layout } from '../lights/home'
 import { actionChanges } from '../presets/action'
 import type { Preset } from '../presets/preset'
 import { nominalTime, type Schedule } from '../schedules/schedule'

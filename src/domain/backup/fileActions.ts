@@ -1,4 +1,5 @@
-import type { LightAction, Selection, Target } from '../lights/target'
+import type { Selection, Target } from '../lights/target'
+import type { LightAction } from '../presets/action'
 import type { FileTarget } from './schemaParts'
 
 /** Returns the id if the file defines it, or else null. */

@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO'
 import { pick, union, uniq } from 'es-toolkit'
-import type { LightAction, Target } from '../lights/target'
+import type { Target } from '../lights/target'
+import type { LightAction } from '../presets/action'
 import {
     nominalTime,
     type Alarm,

@@ -3,7 +3,7 @@ import { isNil, orderBy, pick, sortBy, uniq } from 'es-toolkit'
 import { parseAddress } from '../connection/address'
 import type { GeoProfile } from '../geofence/geofence'
 import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
-import type { LightAction } from '../lights/target'
+import type { LightAction } from '../presets/action'
 import type { Preset } from '../presets/preset'
 import {
     OPTIONAL_PARTS,

@@ -1,5 +1,6 @@
 import { orderBy } from 'es-toolkit'
 import type { Group } from '../lights/group'
+import type { Home } from '../lights/home'
 import {
     pickLights,
     type Light,
@@ -7,7 +8,6 @@ import {
     type Lights,
 } from '../lights/light'
 import { fitEach } from '../lights/lightChange'
-import type { Home } from '../lights/target'
 
 /** The lights that an effect plays on. With no group, they come from the whole home. */
 export function effectLights(

@@ -1,5 +1,5 @@
+import type { LightAction } from '../presets/action'
 import type { Position } from '../time/sun'
-import type { LightAction } from '../lights/target'
 import type { Weekday } from '../time/time'
 
 export const MIN_RADIUS_M = 100

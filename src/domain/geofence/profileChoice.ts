@@ -1,6 +1,6 @@
-import type { GeoProfile } from './geofence'
-import type { LightAction } from '../lights/target'
+import type { LightAction } from '../presets/action'
 import { minutesOf, shiftWeekday, type Weekday } from '../time/time'
+import type { GeoProfile } from './geofence'
 
 export const CROSSINGS = ['arrive', 'leave'] as const
 export type Crossing = (typeof CROSSINGS)[number]

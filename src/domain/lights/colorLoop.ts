@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit'
+import type { Layout } from './home'
 import type { LightChange, LightChanges } from './light'
-import { hasColor, withoutColor } from './lightChange'
-import type { Layout } from './target'
+import { changesWhere, hasColor, withoutColor } from './lightChange'
 
 // A light in the colour loop shows no colour that it is sent, not even one that comes
 // with the end of the loop. So the end must arrive first.
@@ -16,10 +16,9 @@ export function loopEndings(
     changes: LightChanges,
     mayLoop: (id: string) => boolean,
 ): LightChanges {
-    return Object.fromEntries(
-        Object.entries(changes)
-            .filter(([id, change]) => hasColor(change) && mayLoop(id))
-            .map(([id, change]) => [id, loopEnding(change)]),
+    return mapValues(
+        changesWhere(changes, (change, id) => hasColor(change) && mayLoop(id)),
+        loopEnding,
     )
 }
 

@@ -65,6 +65,15 @@ export function fitEach<L extends LightInfo>(
     return changes
 }
 
+export function changesWhere(
+    changes: LightChanges,
+    isKept: (change: LightChange, id: string) => boolean,
+): LightChanges {
+    return Object.fromEntries(
+        Object.entries(changes).filter(([id, change]) => isKept(change, id)),
+    )
+}
+
 function fitColor(change: LightChange, { ct, gamut }: Abilities): LightChange {
     const xy = xyOf(change, gamut)
     if (xy === null) return {}

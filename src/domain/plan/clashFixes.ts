@@ -1,9 +1,10 @@
-import { difference, isSubset } from 'es-toolkit'
-import type { Layout, LightAction, Selection } from '../lights/target'
+import { difference } from 'es-toolkit'
+import type { LightAction } from '../presets/action'
 import type { Alarm, AlarmEnd, Schedule } from '../schedules/schedule'
 import type { WallTime } from '../time/wallTime'
 import { canSkip, type PlanEntry } from './planEntry'
 import type { PlanInput } from './planInput'
+import { exactSelection } from './selections'
 
 type TimedEnd = Extract<AlarmEnd, { kind: 'after' | 'time' }>
 
@@ -68,21 +69,4 @@ export function fixOnAfterOff(
 function skipOneOf(entries: PlanEntry[], now: number): ClashFix | null {
     const entry = entries.find((each) => canSkip(each, now))
     return entry ? { kind: 'skip', entry } : null
-}
-
-/** Just these lights, by their rooms where possible. */
-function exactSelection(lightIds: string[], { groups }: Layout): Selection {
-    const rooms = groups.filter(
-        (group) =>
-            group.kind === 'room' &&
-            group.lightIds.length > 0 &&
-            isSubset(lightIds, group.lightIds),
-    )
-    return {
-        groupIds: rooms.map(({ id }) => id),
-        lightIds: difference(
-            lightIds,
-            rooms.flatMap((room) => room.lightIds),
-        ),
-    }
 }

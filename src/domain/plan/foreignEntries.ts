@@ -1,5 +1,5 @@
-import { compact, intersection, pick, pickBy } from 'es-toolkit'
-import { ALL_LIGHTS, hasSameLights } from '../lights/group'
+import { compact, intersection, pick } from 'es-toolkit'
+import { ALL_LIGHTS } from '../lights/group'
 import {
     MAX_BRI,
     MIN_BRI,
@@ -7,17 +7,13 @@ import {
     type LightChange,
     type LightChanges,
 } from '../lights/light'
-import { fitEach } from '../lights/lightChange'
-import { targetLights, type Layout, type Target } from '../lights/target'
+import { changesWhere, fitEach } from '../lights/lightChange'
+import { targetLights } from '../lights/target'
 import type { Calendar, Firing } from '../schedules/firing'
 import { timingOfAutomation, type SunTiming } from '../schedules/sunRule'
+import { recalledSceneIds } from '../sync/contents'
 import type { LightRequest } from '../sync/lightRequest'
-import {
-    canFire,
-    keyOf,
-    recalledSceneIds,
-    type Automation,
-} from '../sync/resource'
+import { canFire, keyOf, type Automation } from '../sync/resource'
 import { firingInstant, type Timing } from '../sync/timing'
 import { sunEventAt } from '../time/sun'
 import { MINUTE, SECOND } from '../time/time'
@@ -30,8 +26,9 @@ import {
     type Zone,
 } from '../time/wallTime'
 import type { OfficialAutomation } from '../v2/officialAutomation'
-import { lookAfter, selectionOfLights, type PlanEntry } from './planEntry'
+import { lookAfter, type PlanEntry } from './planEntry'
 import type { PlanInput } from './planInput'
+import { targetOfLights } from './selections'
 
 /** The official app does not tell the colours of its wake-ups. */
 const WAKE_UP_START: LightChange = {
@@ -92,9 +89,7 @@ export function foreignEntries(
                 ? { kind: 'otherApp' as const, id, name: automation.name }
                 : { kind: 'otherPhone' as const, id, name: null },
         target: lightIds.length > 0 ? targetOfLights(lightIds, layout) : null,
-        look: lookAfter(
-            pickBy(changes, ({ on }) => on !== undefined) as LightChanges,
-        ),
+        look: lookAfter(changesWhere(changes, ({ on }) => on !== undefined)),
         randomMs:
             (timing.kind === 'weekly' ? (timing.randomSec ?? 0) : 0) * SECOND,
         isEndOnly: false,
@@ -154,12 +149,6 @@ export function officialEntries(
             randomMs: 0,
             isEndOnly: false,
         }))
-}
-
-export function targetOfLights(lightIds: string[], layout: Layout): Target {
-    return hasSameLights(lightIds, Object.keys(layout.lights))
-        ? 'all'
-        : selectionOfLights(lightIds, layout)
 }
 
 function changesOf(

@@ -10,10 +10,11 @@ import type { Ending } from '../sync/syncRecord'
 import { letterOf, MAIN_PART, tagPrefixFor, tagPrefixOf } from '../sync/tag'
 import { MINUTE, parseInstant } from '../time/time'
 import { shiftDate, wallTimeAt } from '../time/wallTime'
-import { lightIdsOfRequest, targetOfLights } from './foreignEntries'
+import { lightIdsOfRequest } from './foreignEntries'
 import { PLAN_DAYS_BACK, planDay } from './plan'
 import { entryKey, type PlanEntry, type PlanSource } from './planEntry'
 import type { PlanInput } from './planInput'
+import { targetOfLights } from './selections'
 
 /**
  * "switchedOn", "switchedOff" and "ran" have evidence from the bridge, and so has "missed".

@@ -7,8 +7,8 @@ import {
     uniq,
     uniqBy,
 } from 'es-toolkit'
+import { lightsWithoutRoom, type Layout } from '../lights/home'
 import type { LightState } from '../lights/light'
-import { lightsWithoutRoom, type Layout } from '../lights/target'
 import type { Calendar } from '../schedules/firing'
 import { isDaylightAt, sunEventAt, type SunEvent } from '../time/sun'
 import { DAY } from '../time/time'

@@ -1,5 +1,6 @@
 import { pick, sortBy } from 'es-toolkit'
 import { xyOf } from '../lights/color'
+import { between } from '../lights/gamut'
 import { MAX_BRI, type LightChange, type LightState } from '../lights/light'
 import { hasColor } from '../lights/lightChange'
 import type { PlanEntry } from './planEntry'
@@ -110,9 +111,7 @@ function colorAt(
     const [fromXy, toXy] = [xyOf(from, null), xyOf(to, null)]
     if (share === 1 || !fromXy || !toXy) return to
     if (from.ct && to.ct) return { ct: mix(from.ct, to.ct, share) }
-    return {
-        xy: [mix(fromXy[0], toXy[0], share), mix(fromXy[1], toXy[1], share)],
-    }
+    return { xy: between(fromXy, toXy, share) }
 }
 
 function shareAt(

@@ -19,11 +19,11 @@ import { MINUTE, SECOND } from '../time/time'
 import {
     liesBetween,
     lookAfter,
-    selectionOfLights,
     type PlanEntry,
     type PlanStep,
 } from './planEntry'
 import type { HeldSchedule, PlanInput } from './planInput'
+import { selectionOfLights } from './selections'
 
 export function scheduleEntries(
     held: HeldSchedule,

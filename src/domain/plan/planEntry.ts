@@ -1,11 +1,7 @@
-import { difference, isEmptyObject } from 'es-toolkit'
-import {
-    pickLights,
-    type LightChanges,
-    type LightStates,
-} from '../lights/light'
+import { isEmptyObject } from 'es-toolkit'
+import type { LightChanges, LightStates } from '../lights/light'
 import { stateAfter } from '../lights/lightChange'
-import type { Layout, Selection, Target } from '../lights/target'
+import type { Target } from '../lights/target'
 import type { Firing } from '../schedules/firing'
 import type { Schedule } from '../schedules/schedule'
 
@@ -101,28 +97,4 @@ export function lookAfter(...changeLists: LightChanges[]): LightStates {
     ))
         look[id] = stateAfter(look[id] ?? { on: false }, change)
     return look
-}
-
-/** These lights, by their room wherever they are all of it but for its plugs. */
-export function selectionOfLights(
-    lightIds: string[],
-    layout: Layout,
-): Selection {
-    const rooms = layout.groups.filter((group) => {
-        const members = pickLights(layout.lights, group.lightIds).filter(
-            ({ abilities }) => abilities.dims,
-        )
-        return (
-            group.kind === 'room' &&
-            members.length > 0 &&
-            members.every(({ id }) => lightIds.includes(id))
-        )
-    })
-    return {
-        groupIds: rooms.map(({ id }) => id),
-        lightIds: difference(
-            lightIds,
-            rooms.flatMap((room) => room.lightIds),
-        ),
-    }
 }

@@ -1,6 +1,6 @@
 import type { Away } from '../away/away'
+import type { Layout } from '../lights/home'
 import type { LightStates } from '../lights/light'
-import type { Layout } from '../lights/target'
 import type { Calendar } from '../schedules/firing'
 import type { Schedule } from '../schedules/schedule'
 import type { Version } from '../schedules/versions'

@@ -1,15 +1,14 @@
 import { isEqual } from 'es-toolkit'
 import type { Group } from '../lights/group'
+import type { Layout } from '../lights/home'
 import type { LightChanges } from '../lights/light'
 import { fitEach } from '../lights/lightChange'
-import {
-    groupTarget,
-    targetLights,
-    type Layout,
-    type LightAction,
-    type Target,
-} from '../lights/target'
+import { groupTarget, targetLights, type Target } from '../lights/target'
 import { presetChanges, presetTarget, type Preset } from './preset'
+
+/** What a schedule, a geofence profile or a widget button does. */
+export type LightAction =
+    { kind: 'preset'; presetId: string } | { kind: 'off'; target: Target }
 
 export const ALL_OFF: LightAction = { kind: 'off', target: 'all' }
 

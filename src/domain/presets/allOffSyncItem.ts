@@ -1,4 +1,4 @@
-import type { Layout } from '../lights/target'
+import type { Layout } from '../lights/home'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
 import { tagFor } from '../sync/tag'
 import { actionChanges, ALL_OFF } from './action'

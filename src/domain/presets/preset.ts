@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit'
 import { canLoop, loopEndings } from '../lights/colorLoop'
 import { looksLike } from '../lights/compareStates'
+import { findGroup, type Home, type Layout } from '../lights/home'
 import {
     isLit,
     pickLights,
@@ -10,13 +11,7 @@ import {
     type LightStates,
 } from '../lights/light'
 import { fitChange, fitEach } from '../lights/lightChange'
-import {
-    findGroup,
-    groupTarget,
-    type Home,
-    type Layout,
-    type Selection,
-} from '../lights/target'
+import { groupTarget, type Selection } from '../lights/target'
 import { SECOND } from '../time/time'
 
 export const MAX_TRANSITION_SEC = 60

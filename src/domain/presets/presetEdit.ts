@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit'
+import { findGroup, type Home } from '../lights/home'
 import { pickLights, type LightState, type LightStates } from '../lights/light'
-import { findGroup, type Home } from '../lights/target'
 import { captureStates, type Preset } from './preset'
 
 /** A preset's group and lights while it is edited. Each choice can be taken back without loss. */

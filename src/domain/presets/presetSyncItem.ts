@@ -1,5 +1,5 @@
 import { withLoopsEnded } from '../lights/colorLoop'
-import type { Layout } from '../lights/target'
+import type { Layout } from '../lights/home'
 import type { DesiredScene } from '../sync/resource'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
 import { tagFor } from '../sync/tag'

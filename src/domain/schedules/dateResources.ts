@@ -1,12 +1,15 @@
 import { difference, partition } from 'es-toolkit'
-import type { Operation } from '../sync/diff'
+import { setStatus } from '../rules/actions'
+import { whenSetTo } from '../rules/conditions'
+import { ruleFor, scheduleFor, sensorFor } from '../rules/resources'
+import { resourceOf, type Operation } from '../sync/diff'
 import { tagKeyOf } from '../sync/resolveTags'
 import type { BridgeResource, DesiredResource } from '../sync/resource'
 import { letterOf, tagFor } from '../sync/tag'
 import { DAY, parseInstant, SECOND } from '../time/time'
 import { wallTimeAt } from '../time/wallTime'
 import { exceptionOn, pauseOn, startBefore } from './firing'
-import { PARTS, sensorFor, setStatus, whenSet, type PlanContext } from './parts'
+import { PARTS, type PlanContext } from './parts'
 import { nominalTime, type DatedAlarm } from './schedule'
 import { leadSec, onceAt } from './timings'
 
@@ -32,23 +35,17 @@ export function dateResources(
         const instant = start && start - leadSec(alarm) * SECOND
         if (instant === null || instant <= plannedAt) return []
         return [
-            {
-                type: 'schedule',
-                tag: tag + dayNumber(date),
-                timing: onceAt(instant, zone),
-                actions: [setStatus(tag, 1)],
-            },
+            scheduleFor(
+                tag + dayNumber(date),
+                onceAt(instant, zone),
+                setStatus(tag, 1),
+            ),
         ]
     })
 
     return [
         sensorFor(tag, [time, alarm.fadeMin]),
-        {
-            type: 'rule',
-            tag: triggerTag,
-            conditions: whenSet(tag, 0),
-            actions: [setStatus(triggerTag, 1)],
-        },
+        ruleFor(triggerTag, whenSetTo(tag, 1), [setStatus(triggerTag, 1)]),
         ...schedules,
     ]
 }
@@ -72,7 +69,7 @@ export function oneDateAtATime(operations: Operation[]): Operation[] {
     )
     const replacing = others.flatMap((operation) => [
         operation,
-        ...oldDates.filter((old) => subjectOf(old) === subjectOf(operation)),
+        ...oldDates.filter((old) => isForSamePart(old, operation)),
     ])
     return [...difference(oldDates, replacing), ...replacing]
 }
@@ -81,10 +78,8 @@ export function isDateSchedule(resource: BridgeResource): boolean {
     return resource.type === 'schedule' && letterOf(resource) === PARTS.date
 }
 
-function subjectOf(operation: Operation): string {
-    return tagKeyOf(
-        operation.kind === 'delete' ? operation.held : operation.desired,
-    )
+function isForSamePart(a: Operation, b: Operation): boolean {
+    return tagKeyOf(resourceOf(a)) === tagKeyOf(resourceOf(b))
 }
 
 // Unlike its place in the list, this stays the same when earlier dates pass.

@@ -1,10 +1,12 @@
+import { setStatus } from '../rules/actions'
+import { isDaylight, whenSetTo } from '../rules/conditions'
+import { ruleFor } from '../rules/resources'
 import type { Condition, DesiredResource } from '../sync/resource'
-import { tagFor, TRIGGER_PART } from '../sync/tag'
+import { numbered, tagFor, TRIGGER_PART } from '../sync/tag'
 import { requiredDaylight } from './end'
-import { numbered, PARTS, setStatus, whenSet, type PlanContext } from './parts'
+import { PARTS, type PlanContext } from './parts'
 import { getsRule } from './ruleBudget'
 import type { Schedule } from './schedule'
-import { isDaylight } from './sunRule'
 
 /** What keeps an alarm from firing when it is too light, or too dark. */
 interface DaylightCheck {
@@ -31,11 +33,10 @@ export function daylightCheckOf(
         }
 
     const trigger = tagFor(schedule.id, TRIGGER_PART)
-    const callOff: DesiredResource = {
-        type: 'rule',
-        tag: numbered(tagFor(schedule.id, PARTS.darkness)),
-        conditions: [...whenSet(trigger, 0), isDaylight(true, daylightId)],
-        actions: [setStatus(trigger, 0)],
-    }
+    const callOff = ruleFor(
+        numbered(tagFor(schedule.id, PARTS.darkness)),
+        [...whenSetTo(trigger, 1), isDaylight(true, daylightId)],
+        [setStatus(trigger, 0)],
+    )
     return { resources: [callOff], startConditions, mainConditions: [] }
 }

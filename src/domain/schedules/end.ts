@@ -65,6 +65,10 @@ export function needsDarknessRule(schedule: Schedule): boolean {
     )
 }
 
+export function followsSun(schedule: Schedule): boolean {
+    return schedule.kind === 'alarm' && sunEventsOf(schedule).length > 0
+}
+
 /** Which of dawn and dusk an alarm depends on. */
 export function sunEventsOf({
     trigger,

@@ -1,26 +1,17 @@
 import { mapValues, pickBy } from 'es-toolkit'
 import type { LightChanges } from '../lights/light'
+import { setStatus, undoActions } from '../rules/actions'
+import { everyDay, hasStatus, whenSunChanges } from '../rules/conditions'
+import { ruleFor, scheduleFor, sensorFor } from '../rules/resources'
+import { delayedStage, NO_STAGE, sceneStage, type Stage } from '../rules/stage'
 import type { BridgeAction, Condition, DesiredResource } from '../sync/resource'
-import { tagFor } from '../sync/tag'
-import { minutesOf, WEEKDAYS } from '../time/time'
+import { numbered, tagFor } from '../sync/tag'
+import { secondsOf } from '../time/time'
 import { nextSkipOf } from '../time/wallTime'
 import { endOf } from './end'
 import type { Fade } from './fade'
-import {
-    delayed,
-    hasStatus,
-    NO_STAGE,
-    numbered,
-    PARTS,
-    sceneStage,
-    sensorFor,
-    setStatus,
-    TIMERS,
-    type PlanContext,
-    type Stage,
-} from './parts'
+import { PARTS, TIMERS, type PlanContext } from './parts'
 import type { AlarmEnd, Schedule } from './schedule'
-import { whenSunChanges } from './sunRule'
 import { onceAt } from './timings'
 
 /** A rule fires when its window opens. This one is closed again before the next start can come. */
@@ -47,7 +38,7 @@ export function endStage(
     const off = sceneStage(tag, offChanges(fade))
     if (!end || off.actions.length === 0) return NO_STAGE
     if (end.kind === 'after')
-        return delayed(
+        return delayedStage(
             off,
             tagFor(schedule.id, TIMERS.end),
             fade.lengthSec + end.minutes * 60,
@@ -59,15 +50,11 @@ export function endStage(
         resources: [
             ...off.resources,
             sensorFor(tag, [end, off.resources]),
-            {
-                type: 'rule',
-                tag: numbered(tag),
-                conditions: [hasStatus(tag, 1), ...whenEnding(end, context)],
-                actions: [
-                    ...off.actions,
-                    ...undoing([started, ...laterActions]),
-                ],
-            },
+            ruleFor(
+                numbered(tag),
+                [hasStatus(tag, 1), ...whenEnding(end, context)],
+                [...off.actions, ...undoActions([started, ...laterActions])],
+            ),
             ...(end.kind === 'time'
                 ? forSkippedHour(end.time, tag, context)
                 : []),
@@ -75,31 +62,13 @@ export function endStage(
     }
 }
 
-/** Stops the timers that these actions start, and resets the sensors that they set. */
-export function undoing(actions: BridgeAction[]): BridgeAction[] {
-    return actions.flatMap((action): BridgeAction[] => {
-        if (action.kind === 'startTimer')
-            return [{ kind: 'stopTimer', scheduleId: action.scheduleId }]
-        return action.kind === 'setStatus'
-            ? [setStatus(action.sensorId, 0)]
-            : []
-    })
-}
-
 function whenEnding(
     end: Exclude<AlarmEnd, { kind: 'after' }>,
     { daylightId }: PlanContext,
 ): Condition[] {
     if (end.kind !== 'time') return whenSunChanges(end.kind, daylightId, 0)
-    const fromSec = minutesOf(end.time) * 60
-    return [
-        {
-            kind: 'timeWindow',
-            weekdays: [...WEEKDAYS],
-            fromSec,
-            toSec: fromSec + WINDOW_SEC,
-        },
-    ]
+    const fromSec = secondsOf(end.time)
+    return [everyDay(fromSec, fromSec + WINDOW_SEC)]
 }
 
 // In the night whose clocks skip the end, the lights would otherwise stay on for a day.
@@ -111,11 +80,9 @@ function forSkippedHour(
     const instant = nextSkipOf(time, zone, plannedAt)
     if (instant === null) return []
     return [
-        {
-            type: 'schedule',
-            tag: numbered(sceneTag),
-            timing: onceAt(instant, zone),
-            actions: [{ kind: 'recallScene', sceneId: sceneTag }],
-        },
+        scheduleFor(numbered(sceneTag), onceAt(instant, zone), {
+            kind: 'recallScene',
+            sceneId: sceneTag,
+        }),
     ]
 }

@@ -1,12 +1,17 @@
-import { mapValues, omitBy, pick, pickBy } from 'es-toolkit'
+import { mapValues, pick } from 'es-toolkit'
+import type { Layout } from '../lights/home'
 import {
     MIN_BRI,
     type LightChange,
     type LightChanges,
     type Xy,
 } from '../lights/light'
-import { fitChange, hasColor, withoutColor } from '../lights/lightChange'
-import type { Layout } from '../lights/target'
+import {
+    changesWhere,
+    fitChange,
+    hasColor,
+    withoutColor,
+} from '../lights/lightChange'
 import { SECOND } from '../time/time'
 
 const DEEP_RED: Xy = [0.67, 0.32]
@@ -40,8 +45,7 @@ export function fadeOf(
 ): Fade {
     if (lengthSec === 0) return atOnce(changes)
 
-    const dims = (_: unknown, id: string): boolean =>
-        lights[id]?.abilities.dims ?? false
+    const dims = (id: string): boolean => lights[id]?.abilities.dims ?? false
     const fadesOneAtATime = (id: string): boolean =>
         lights[id]?.abilities.fadesOneAtATime ?? false
 
@@ -52,15 +56,15 @@ export function fadeOf(
             : change
     }
 
-    const fading = pickBy(changes, dims) as LightChanges
-    const rising = pickBy(fading, ({ on }) => on === true) as LightChanges
+    const fading = changesWhere(changes, (_change, id) => dims(id))
+    const rising = changesWhere(fading, ({ on }) => on === true)
     // The colour that comes with the end of a colour loop can be lost.
-    const colored = pickBy(
+    const colored = changesWhere(
         rising,
         (change, id) =>
             hasColor(change) &&
             (isSunrise || fadesOneAtATime(id) || change.endsLoop === true),
-    ) as LightChanges
+    )
     const colorsAfterSec = isSunrise
         ? Math.round(lengthSec * SUNRISE_TURN)
         : COLOR_DELAY_SEC
@@ -83,7 +87,7 @@ export function fadeOf(
             transitionMs: (lengthSec - colorsAfterSec) * SECOND,
         })),
         colorsAfterSec,
-        plugs: omitBy(changes, dims) as LightChanges,
+        plugs: changesWhere(changes, (_change, id) => !dims(id)),
     }
 }
 
@@ -103,10 +107,7 @@ export function fallingIds({ main, lengthSec }: Fade): string[] {
 }
 
 function atOnce(changes: LightChanges): Fade {
-    const looping = pickBy(
-        changes,
-        ({ endsLoop }) => endsLoop === true,
-    ) as LightChanges
+    const looping = changesWhere(changes, ({ endsLoop }) => endsLoop === true)
     return {
         lengthSec: 0,
         start: {},

@@ -1,6 +1,9 @@
 import { compact, range, sortBy, uniq } from 'es-toolkit'
+import { setStatus } from '../rules/actions'
+import { hasStatus } from '../rules/conditions'
+import { scheduleFor, sensorFor } from '../rules/resources'
 import type { Condition, DesiredResource } from '../sync/resource'
-import { tagFor } from '../sync/tag'
+import { numbered, tagFor } from '../sync/tag'
 import type { Timing } from '../sync/timing'
 import { DAY, HOUR, SECOND, shiftWeekday } from '../time/time'
 import {
@@ -17,14 +20,7 @@ import {
     pauseOn,
     startBefore,
 } from './firing'
-import {
-    hasStatus,
-    numbered,
-    PARTS,
-    sensorFor,
-    setStatus,
-    type PlanContext,
-} from './parts'
+import { PARTS, type PlanContext } from './parts'
 import { isAlarmDay, type Alarm } from './schedule'
 import { onceAt, weeklyTiming } from './timings'
 
@@ -59,16 +55,14 @@ export function gateOf(
     const [first, ...changes] = starts.filter(
         ({ status }, index) => status !== starts[index - 1]?.status,
     )
-    const schedules = changes.map(
-        ({ from, status }, index): DesiredResource => ({
-            type: 'schedule',
-            tag: numbered(tag, index),
-            timing:
-                index === changes.length - 1
-                    ? lastOpening(from, context)
-                    : onceAt(from, context.zone),
-            actions: [setStatus(tag, status)],
-        }),
+    const schedules = changes.map(({ from, status }, index) =>
+        scheduleFor(
+            numbered(tag, index),
+            index === changes.length - 1
+                ? lastOpening(from, context)
+                : onceAt(from, context.zone),
+            setStatus(tag, status),
+        ),
     )
     return {
         resources: [sensorFor(tag, changes, first?.status), ...schedules],

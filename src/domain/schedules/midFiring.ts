@@ -1,11 +1,11 @@
-import { clamp, mapValues, pick, pickBy } from 'es-toolkit'
+import { clamp, mapValues, pick } from 'es-toolkit'
 import { MIN_BRI, type LightChanges, type Lights } from '../lights/light'
+import { changesWhere } from '../lights/lightChange'
+import { setLights, undoActions } from '../rules/actions'
 import type { BridgeAction, BridgeResource, Scene } from '../sync/resource'
 import { letterOf, MAIN_PART } from '../sync/tag'
 import { MINUTE, parseInstant, SECOND } from '../time/time'
-import { undoing } from './endResources'
 import { fallingIds, type Fade } from './fade'
-import { setLights } from './ruleResources'
 import { MAX_FADE_MIN } from './schedule'
 
 // What the app sends when a schedule is written, or taken back, while it is firing.
@@ -61,7 +61,7 @@ export function catchUpActions(
         }))
     return [
         ...ofMainRule,
-        ...setLights(pickBy(fade.start, (_, id) => !isOn(id)) as LightChanges),
+        ...setLights(changesWhere(fade.start, (_, id) => !isOn(id))),
         ...setLights(shortened(fade.main)),
         ...setLights(
             fade.colorsAfterSec > passedSec ? {} : shortened(fade.colors),
@@ -82,7 +82,7 @@ export function stopActions(
         })),
         // A light that is fading out counts as off, and refuses a stop. It gets the level that it has reached.
         ...setLights(levels),
-        ...undoing(mainActionsOf(held)),
+        ...undoActions(mainActionsOf(held)),
     ]
 }
 

@@ -1,10 +1,11 @@
 import { isEmptyObject } from 'es-toolkit'
 import type { LightChanges } from '../lights/light'
 import { hasColor } from '../lights/lightChange'
+import { ruleFor, scheduleFor } from '../rules/resources'
 import type { BridgeAction, DesiredResource } from '../sync/resource'
 import { MAIN_PART, REPEAT_PART, tagFor } from '../sync/tag'
 import type { Timing } from '../sync/timing'
-import { DAY, SECOND } from '../time/time'
+import { SECONDS_PER_DAY } from '../time/time'
 import { endOf, endsNextDay } from './end'
 import { offChanges } from './endResources'
 import type { Fade } from './fade'
@@ -91,7 +92,7 @@ function endSteps(alarm: Alarm, fade: Fade): Step[] {
         ]
     if (end?.kind !== 'time') return []
 
-    const offsetSec = endsNextDay(trigger, end.time) ? DAY / SECOND : 0
+    const offsetSec = endsNextDay(trigger, end.time) ? SECONDS_PER_DAY : 0
     return [{ ...step, timing: weeklyTiming(weekdays, end.time, offsetSec) }]
 }
 
@@ -128,13 +129,8 @@ function automationOf(
     timing: Step['timing'],
     daylightId: string,
 ): DesiredResource {
-    const actions: [BridgeAction] = [{ kind: 'recallScene', sceneId: sceneTag }]
+    const recall: BridgeAction = { kind: 'recallScene', sceneId: sceneTag }
     return isSunTiming(timing)
-        ? {
-              type: 'rule',
-              tag,
-              conditions: sunConditions(timing, daylightId),
-              actions,
-          }
-        : { type: 'schedule', tag, timing, actions }
+        ? ruleFor(tag, sunConditions(timing, daylightId), [recall])
+        : scheduleFor(tag, timing, recall)
 }

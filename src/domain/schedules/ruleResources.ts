@@ -1,30 +1,19 @@
 import { chunk, mapValues } from 'es-toolkit'
-import type { LightChanges } from '../lights/light'
+import { MAX_ACTIONS_PER_RULE, setLights, setStatus } from '../rules/actions'
+import { whenSetTo } from '../rules/conditions'
+import { ruleFor, sensorFor } from '../rules/resources'
+import { delayedStage, NO_STAGE, sceneStage, type Stage } from '../rules/stage'
 import type { BridgeAction, Condition, DesiredResource } from '../sync/resource'
-import { MAIN_PART, STORED_PART, tagFor } from '../sync/tag'
+import { MAIN_PART, numbered, STORED_PART, tagFor } from '../sync/tag'
 import { daylightCheckOf } from './daylightCheck'
 import { hasEndRule } from './end'
 import { endStage } from './endResources'
 import { fallingIds, type Fade } from './fade'
-import {
-    delayed,
-    NO_STAGE,
-    numbered,
-    PARTS,
-    sceneStage,
-    sensorFor,
-    setStatus,
-    TIMERS,
-    whenSet,
-    type PlanContext,
-    type Stage,
-} from './parts'
+import { PARTS, TIMERS, type PlanContext } from './parts'
 import { getsRule } from './ruleBudget'
 import type { Schedule } from './schedule'
 import { leadSec } from './timings'
 import { triggerOf } from './trigger'
-
-export const MAX_ACTIONS_PER_RULE = 8
 
 /**
  * A schedule as rules that act on a trigger. First one rule for each light puts it at its
@@ -41,14 +30,14 @@ export function ruleResources(
     const isAlarm = schedule.kind === 'alarm'
     const trigger = triggerOf(schedule, fade, context)
     const daylight = daylightCheckOf(schedule, context)
-    const colors = delayed(
+    const colors = delayedStage(
         colorStage(schedule, fade, context),
         tag(TIMERS.colors),
         fade.colorsAfterSec,
     )
     // A timer or an event switches its plugs by its own schedule.
     const plugs = isAlarm
-        ? delayed(
+        ? delayedStage(
               sceneStage(tag(PARTS.plugs), fade.plugs),
               tag(TIMERS.plugs),
               fade.lengthSec,
@@ -77,15 +66,11 @@ export function ruleResources(
         ...trigger.resources,
         ...daylight.resources,
         ...stages.flatMap(({ resources }) => resources),
-        {
-            type: 'rule',
-            tag: trigger.usesSensor ? numbered(tag(MAIN_PART)) : tag(MAIN_PART),
-            conditions: [
-                ...trigger.after(mainDelaySec),
-                ...daylight.mainConditions,
-            ],
-            actions: stages.flatMap(({ actions }) => actions),
-        },
+        ruleFor(
+            trigger.usesSensor ? numbered(tag(MAIN_PART)) : tag(MAIN_PART),
+            [...trigger.after(mainDelaySec), ...daylight.mainConditions],
+            stages.flatMap(({ actions }) => actions),
+        ),
         ...start(
             tag(PARTS.start),
             fade,
@@ -95,29 +80,19 @@ export function ruleResources(
     ]
 }
 
-export function setLights(changes: LightChanges): BridgeAction[] {
-    return Object.entries(changes).map(([lightId, change]) => ({
-        kind: 'setLight',
-        lightId,
-        change,
-    }))
-}
-
 function startEach(
     tag: string,
     { start }: Fade,
     conditions: Condition[],
     moreActions: BridgeAction[],
 ): DesiredResource[] {
-    return Object.entries(start).map(([lightId, change], index) => ({
-        type: 'rule',
-        tag: numbered(tag, index),
-        conditions: [
-            ...conditions,
-            { kind: 'lightIsOn', lightId, value: false },
-        ],
-        actions: [{ kind: 'setLight', lightId, change }, ...moreActions],
-    }))
+    return Object.entries(start).map(([lightId, change], index) =>
+        ruleFor(
+            numbered(tag, index),
+            [...conditions, { kind: 'lightIsOn', lightId, value: false }],
+            [{ kind: 'setLight', lightId, change }, ...moreActions],
+        ),
+    )
 }
 
 function startAll(
@@ -129,12 +104,7 @@ function startAll(
     const { resources, actions } = sceneStage(tag, start)
     return [
         ...resources,
-        {
-            type: 'rule',
-            tag: `${tag}0`,
-            conditions,
-            actions: [...actions, ...moreActions],
-        },
+        ruleFor(`${tag}0`, conditions, [...actions, ...moreActions]),
     ]
 }
 
@@ -164,12 +134,9 @@ function colorStage(
             mapValues(colors, (color) => ({ on: true, ...color })),
         )
 
-    const rules = actionLists.map((actions, index): DesiredResource => ({
-        type: 'rule',
-        tag: numbered(tag, index),
-        conditions: whenSet(tag, 0),
-        actions,
-    }))
+    const rules = actionLists.map((actions, index) =>
+        ruleFor(numbered(tag, index), whenSetTo(tag, 1), actions),
+    )
     return {
         resources: [sensorFor(tag, colors), ...rules],
         actions: [setStatus(tag, 1)],

@@ -1,4 +1,4 @@
-import type { LightAction } from '../lights/target'
+import type { LightAction } from '../presets/action'
 import { minutesOf, parseInstant, SECOND, type Weekday } from '../time/time'
 import { weekdayOf, type WallTime } from '../time/wallTime'
 
@@ -90,6 +90,16 @@ export function dueAt(schedule: Schedule): number {
     if (schedule.kind === 'alarm') return Infinity
     return parseInstant(
         schedule.kind === 'timer' ? schedule.endsAt : schedule.at,
+    )
+}
+
+/** Those that are switched on, and not over. */
+export function upcomingSchedules(
+    schedules: Schedule[],
+    now: number,
+): Schedule[] {
+    return schedules.filter(
+        (schedule) => schedule.enabled && dueAt(schedule) > now,
     )
 }
 

@@ -1,7 +1,7 @@
 import { isEmptyObject } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
 import { withLoopsEnded } from '../lights/colorLoop'
-import type { Layout } from '../lights/target'
+import type { Layout } from '../lights/home'
 import { actionChanges } from '../presets/action'
 import type { Preset } from '../presets/preset'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'

@@ -1,7 +1,15 @@
+import { whenSunChanges } from '../rules/conditions'
 import type { Automation, Condition } from '../sync/resource'
 import type { Timing } from '../sync/timing'
 import type { SunEvent } from '../time/sun'
-import { HOUR, minutesOf, SECOND, WEEKDAYS, type Weekday } from '../time/time'
+import {
+    HOUR,
+    SECOND,
+    SECONDS_PER_DAY,
+    secondsOf,
+    WEEKDAYS,
+    type Weekday,
+} from '../time/time'
 import { endsNextDay } from './end'
 
 export interface SunTiming {
@@ -11,34 +19,17 @@ export interface SunTiming {
 }
 
 const HOUR_SEC = HOUR / SECOND
-const DAY_SEC = 24 * HOUR_SEC
 
 // A rule takes its weekdays as a window of at most 23 hours, which it looks at
 // when its delay is over. Dusk's reaches past midnight, so that a late dusk with
 // a delay still belongs to its own day.
 const WINDOWS = {
     dawn: { fromSec: 0, toSec: 23 * HOUR_SEC },
-    dusk: { fromSec: 9 * HOUR_SEC, toSec: DAY_SEC + 8 * HOUR_SEC },
+    dusk: { fromSec: 9 * HOUR_SEC, toSec: SECONDS_PER_DAY + 8 * HOUR_SEC },
 }
 
 export function isSunTiming(timing: Timing | SunTiming): timing is SunTiming {
     return timing.kind === 'dusk' || timing.kind === 'dawn'
-}
-
-export function isDaylight(value: boolean, sensorId: string): Condition {
-    return { kind: 'sensorEquals', sensorId, attribute: 'daylight', value }
-}
-
-/** True for a moment, this long after each dusk or dawn of the bridge's Daylight sensor. */
-export function whenSunChanges(
-    event: SunEvent,
-    sensorId: string,
-    delaySec: number,
-): Condition[] {
-    return [
-        isDaylight(event === 'dawn', sensorId),
-        { kind: 'sensorChanged', sensorId, attribute: 'daylight', delaySec },
-    ]
 }
 
 /** The conditions of a rule that fires at dusk or dawn, but not once `endTime` has come. */
@@ -56,7 +47,7 @@ export function sunConditions(
             kind: 'timeWindow',
             weekdays: WEEKDAYS.filter((weekday) => weekdays.includes(weekday)),
             fromSec,
-            toSec: Math.min(WINDOWS[kind].toSec, endSec) % DAY_SEC,
+            toSec: Math.min(WINDOWS[kind].toSec, endSec) % SECONDS_PER_DAY,
         },
     ]
 }
@@ -64,7 +55,7 @@ export function sunConditions(
 /** From the midnight that begins the alarm's day. */
 function secondsUntil(endTime: string, kind: SunEvent): number {
     const isNextDay = endsNextDay({ kind, delayMin: 0 }, endTime)
-    return minutesOf(endTime) * 60 + (isNextDay ? DAY_SEC : 0)
+    return secondsOf(endTime) + (isNextDay ? SECONDS_PER_DAY : 0)
 }
 
 /** When a schedule, or a rule that `sunConditions` made, fires. Null for any other. */

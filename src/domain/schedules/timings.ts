@@ -1,8 +1,9 @@
 import type { OneOffTiming, Timing } from '../sync/timing'
 import {
-    DAY,
     minutesOf,
-    SECOND,
+    secondOfDay,
+    SECONDS_PER_DAY,
+    secondsOf,
     shiftWeekday,
     timeAt,
     WEEKDAYS,
@@ -13,8 +14,6 @@ import { dueAt, type OneOffEvent, type Schedule, type Timer } from './schedule'
 
 /** Long enough for a few lights to have reached their minimum before their fade begins. */
 export const FADE_LEAD_SEC = 5
-
-const SECONDS_PER_DAY = DAY / SECOND
 
 /** The times of day at which daylight saving moves the clocks, or to which. */
 const CLOCK_CHANGE_TIMES = ['01:00', '02:00', '03:00', '04:00']
@@ -52,13 +51,13 @@ export function weeklyTiming(
     time: string,
     offsetSec: number,
 ): Timing {
-    const seconds = minutesOf(time) * 60 + offsetSec
+    const seconds = secondsOf(time) + offsetSec
     const days = Math.floor(seconds / SECONDS_PER_DAY)
     return {
         kind: 'weekly',
         weekdays: WEEKDAYS.filter((weekday) =>
             weekdays.includes(shiftWeekday(weekday, -days)),
         ),
-        secondOfDay: seconds - days * SECONDS_PER_DAY,
+        secondOfDay: secondOfDay(seconds),
     }
 }

@@ -1,5 +1,8 @@
+import { setStatus } from '../rules/actions'
+import { whenSetTo } from '../rules/conditions'
+import { ruleFor, scheduleFor, sensorFor } from '../rules/resources'
 import type { Condition, DesiredResource } from '../sync/resource'
-import { tagFor, TRIGGER_PART } from '../sync/tag'
+import { numbered, tagFor, TRIGGER_PART } from '../sync/tag'
 import type { Timing } from '../sync/timing'
 import { MINUTE, SECOND } from '../time/time'
 import { dateResources } from './dateResources'
@@ -7,14 +10,7 @@ import { endOf, requiredDaylight } from './end'
 import type { Fade } from './fade'
 import { movedStarts } from './firing'
 import { gateOf } from './gate'
-import {
-    numbered,
-    PARTS,
-    sensorFor,
-    setStatus,
-    whenSet,
-    type PlanContext,
-} from './parts'
+import { PARTS, type PlanContext } from './parts'
 import { dueAt, hasDates, type Alarm, type Schedule } from './schedule'
 import { sunConditions } from './sunRule'
 import { leadSec, onceAt, oneOffTiming, weeklyTiming } from './timings'
@@ -36,13 +32,13 @@ export function triggerOf(
     context: PlanContext,
 ): Trigger {
     const tag = tagFor(schedule.id, TRIGGER_PART)
-    const singleStarts = singleTimings(schedule, context).map(
-        (timing, index): DesiredResource => ({
-            type: 'schedule',
-            tag: numbered(tagFor(schedule.id, PARTS.singleStart), index),
+    const start = setStatus(tag, 1)
+    const singleStarts = singleTimings(schedule, context).map((timing, index) =>
+        scheduleFor(
+            numbered(tagFor(schedule.id, PARTS.singleStart), index),
             timing,
-            actions: [setStatus(tag, 1)],
-        }),
+            start,
+        ),
     )
     const bySensor = (
         resources: DesiredResource[],
@@ -53,7 +49,7 @@ export function triggerOf(
             ...singleStarts,
             ...resources,
         ],
-        after: (delaySec) => [...whenSet(tag, delaySec), ...conditions],
+        after: (delaySec) => [...whenSetTo(tag, 1, delaySec), ...conditions],
         usesSensor: true,
     })
     if (schedule.kind !== 'alarm') return bySensor([], [])
@@ -66,9 +62,9 @@ export function triggerOf(
             trigger.time,
             -fadeMin * 60 - leadSec(schedule),
         )
-        const starts: DesiredResource[] = hasDates(schedule)
+        const starts = hasDates(schedule)
             ? dateResources(schedule, tag, context)
-            : [{ type: 'schedule', tag, timing, actions: [setStatus(tag, 1)] }]
+            : [scheduleFor(tag, timing, start)]
         return bySensor([...gate.resources, ...starts], gate.conditions)
     }
 
@@ -86,18 +82,7 @@ export function triggerOf(
     ]
     if (singleStarts.length === 0)
         return { resources: gate.resources, after, usesSensor: false }
-    return bySensor(
-        [
-            ...gate.resources,
-            {
-                type: 'rule',
-                tag,
-                conditions: after(0),
-                actions: [setStatus(tag, 1)],
-            },
-        ],
-        [],
-    )
+    return bySensor([...gate.resources, ruleFor(tag, after(0), [start])], [])
 }
 
 /** The starts that happen once, and are still to come: a timer's, an event's, or a moved firing's. */

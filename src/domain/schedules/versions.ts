@@ -1,6 +1,6 @@
 import { isEmptyObject, isEqual, omit } from 'es-toolkit'
+import type { Layout } from '../lights/home'
 import type { LightChanges } from '../lights/light'
-import type { Layout } from '../lights/target'
 import type { DesiredResource } from '../sync/resource'
 import { endOf, requiredDaylight } from './end'
 import { fadeOf, fallingIds, straightSunriseOf, type Fade } from './fade'

@@ -1,6 +1,6 @@
 import { actionsOf } from '../geofence/profileChoice'
 import type { Group } from '../lights/group'
-import type { LightAction } from '../lights/target'
+import type { LightAction } from '../presets/action'
 import type { UserData } from '../userData/userData'
 
 export type SwitchableItems = Pick<UserData, 'schedules' | 'geoProfiles'>

@@ -3,8 +3,8 @@ import { idOf } from '../common/idOf'
 import type { Group } from '../lights/group'
 import type { KnownGroup } from '../lights/knownGroups'
 import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
-import { sunEventsOf } from '../schedules/end'
-import { dueAt, type Schedule } from '../schedules/schedule'
+import { followsSun } from '../schedules/end'
+import { upcomingSchedules, type Schedule } from '../schedules/schedule'
 import { withoutGroup } from '../userData/removals'
 import type { UserData } from '../userData/userData'
 import {
@@ -67,9 +67,7 @@ export function planInstall(
     )
 
     const upcoming = ({ schedules }: SwitchableItems): Schedule[] =>
-        schedules.filter(
-            (schedule) => schedule.enabled && dueAt(schedule) > now,
-        )
+        upcomingSchedules(schedules, now)
     return {
         ...lights,
         userData,
@@ -114,8 +112,4 @@ function pendingGroup(group: Group, now: number): KnownGroup {
 
 function isTimer({ kind }: Schedule): boolean {
     return kind === 'timer'
-}
-
-function followsSun(schedule: Schedule): boolean {
-    return schedule.kind === 'alarm' && sunEventsOf(schedule).length > 0
 }

@@ -1,11 +1,7 @@
 import { mapValues, sumBy } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
-import {
-    lightIdsOf,
-    type BridgeResource,
-    type DesiredResource,
-    type ResourceType,
-} from './resource'
+import { lightIdsOf } from './contents'
+import type { BridgeResource, DesiredResource, ResourceType } from './resource'
 
 export const CAPACITY_KEYS = [
     'scenes',

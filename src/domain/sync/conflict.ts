@@ -1,14 +1,12 @@
 import { difference, isSubset } from 'es-toolkit'
 import { isSameLook } from './compare'
+import { lightIdsInRule, lightIdsOf, recalledSceneIds } from './contents'
 import { diff, isCleanUp, type Actual, type Operation } from './diff'
 import { tagKeyOf } from './resolveTags'
 import {
     canFire,
     identityOf,
     isAutomation,
-    lightIdsInRule,
-    lightIdsOf,
-    recalledSceneIds,
     type BridgeResource,
 } from './resource'
 import { alternativesOf, type SyncItem } from './syncItem'

@@ -1,8 +1,9 @@
 import { isEqual, isSubset, sortBy } from 'es-toolkit'
 import fc from 'fast-check'
+import { recalledSceneIds } from './contents'
 import { diff, type Actual } from './diff'
 import { resolveTags, tagKeyOf } from './resolveTags'
-import { recalledSceneIds, type DesiredResource } from './resource'
+import type { DesiredResource } from './resource'
 
 /** A fade: its start ("s") and its main part ("m") fire at `minute`, each with a scene. */
 interface Version {

@@ -7,11 +7,11 @@ import {
     storesChanges,
     type ChangeComparison,
 } from './compare'
+import { lightIdsOf } from './contents'
 import { waitingForLights, withoutGoneLights } from './goneLights'
 import { resolveTags, tagKeyOf, type IdsByTag } from './resolveTags'
 import {
     isAutomation,
-    lightIdsOf,
     type BridgeResource,
     type DesiredResource,
 } from './resource'
@@ -93,6 +93,12 @@ export function diff(
         (held): Operation => ({ kind: 'delete', held }),
     )
     return { operations: [...writes, ...deletions], ids }
+}
+
+export function resourceOf(
+    operation: Operation,
+): DesiredResource | BridgeResource {
+    return operation.kind === 'delete' ? operation.held : operation.desired
 }
 
 /** Deleting a scene that is no longer used changes nothing that the owner could see. */

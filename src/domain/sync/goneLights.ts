@@ -1,13 +1,11 @@
 import { differenceBy, isSubset, omit } from 'es-toolkit'
+import { lightIdsInRule, lightIdsOf, recalledSceneIds } from './contents'
 import { tagKeyOf } from './resolveTags'
-import {
-    lightIdsInRule,
-    lightIdsOf,
-    recalledSceneIds,
-    type BridgeAction,
-    type BridgeResource,
-    type Condition,
-    type DesiredResource,
+import type {
+    BridgeAction,
+    BridgeResource,
+    Condition,
+    DesiredResource,
 } from './resource'
 
 // A light that has left the bridge stays desired until its absence is confirmed.

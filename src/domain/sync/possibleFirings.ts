@@ -1,7 +1,8 @@
 import { partition } from 'es-toolkit'
 import { firesOnTime } from './compare'
+import { lightIdsOf } from './contents'
 import { resolveTags } from './resolveTags'
-import { canFire, lightIdsOf, type BridgeResource } from './resource'
+import { canFire, type BridgeResource } from './resource'
 import { alternativesOf, type SyncItem } from './syncItem'
 import type { SyncRecord } from './syncRecord'
 

@@ -1,6 +1,7 @@
 import { takeWhile } from 'es-toolkit'
 import { freeSpace, type Capacity } from './capacity'
-import { lightIdsOf, type BridgeResource } from './resource'
+import { lightIdsOf } from './contents'
+import type { BridgeResource } from './resource'
 import type { SyncItem } from './syncItem'
 
 /** Optional items leave this many scenes to schedules and to other apps. */

@@ -1,13 +1,9 @@
 import hash from '@emotion/hash'
 import { isEqual } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
+import { lightIdsOf } from './contents'
 import type { IdsByTag } from './resolveTags'
-import {
-    identityOf,
-    isAutomation,
-    lightIdsOf,
-    type BridgeResource,
-} from './resource'
+import { identityOf, isAutomation, type BridgeResource } from './resource'
 import type { SyncItem } from './syncItem'
 import { isStoredPart } from './tag'
 import type { OneOffTiming } from './timing'

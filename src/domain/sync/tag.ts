@@ -66,3 +66,8 @@ export function withoutRepeat<Part extends Tagged>(parts: Part[]): Part[] {
 export function findTag(text: string | null): string | null {
     return TAG.exec(text ?? '')?.[0] ?? null
 }
+
+/** The tag of the nth supporting part with this letter, counted from 0. */
+export function numbered(tag: string, index = 0): string {
+    return `${tag}${String(index + 1)}`
+}

@@ -6,6 +6,7 @@ export const HOUR = 60 * MINUTE
 export const DAY = 24 * HOUR
 
 export const MINUTES_PER_DAY = 24 * 60
+export const SECONDS_PER_DAY = DAY / SECOND
 
 /** Matches "HH:MM". */
 export const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/
@@ -34,6 +35,16 @@ export function timeAt(minutes: number): string {
     return [Math.floor(ofDay / 60), ofDay % 60]
         .map((part) => String(part).padStart(2, '0'))
         .join(':')
+}
+
+/** Seconds since midnight of an "HH:MM" time. */
+export function secondsOf(time: string): number {
+    return minutesOf(time) * 60
+}
+
+/** The second of its own day that lies so many seconds after, or before, a midnight. */
+export function secondOfDay(seconds: number): number {
+    return wrap(seconds, SECONDS_PER_DAY)
 }
 
 function wrap(value: number, size: number): number {

@@ -1,10 +1,11 @@
 import { difference, isEmptyObject, omit } from 'es-toolkit'
 import { roomsLosingLights, type Group, type GroupDraft } from '../lights/group'
+import type { Layout } from '../lights/home'
 import { pickLights, type LightInfo } from '../lights/light'
-import { groupTarget, targetLights, type Layout } from '../lights/target'
+import { groupTarget, targetLights } from '../lights/target'
 import { actionChanges } from '../presets/action'
 import { explicitPresets, type Preset } from '../presets/preset'
-import { dueAt, type Schedule } from '../schedules/schedule'
+import { upcomingSchedules, type Schedule } from '../schedules/schedule'
 import type { Scene } from '../sync/resource'
 import type { UserData } from './userData'
 
@@ -95,16 +96,15 @@ function consequencesOf(
         deletedScenes: scenes
             .filter(({ tag }) => tag === null)
             .filter((scene) => losesAll((each) => sceneHasLights(scene, each))),
-        stoppedSchedules: userData.schedules
-            .filter((schedule) => schedule.enabled && dueAt(schedule) > now)
-            .filter(({ action }) =>
+        stoppedSchedules: upcomingSchedules(userData.schedules, now).filter(
+            ({ action }) =>
                 losesAll(
                     (each) =>
                         !isEmptyObject(
                             actionChanges(action, userData.presets, each),
                         ),
                 ),
-            ),
+        ),
     }
 }
 

@@ -1,4 +1,5 @@
-import { targetLights, type Layout, type Target } from '../lights/target'
+import type { Layout } from '../lights/home'
+import { targetLights, type Target } from '../lights/target'
 import { groupOfTarget } from '../presets/action'
 import type { SleepTimerLength } from '../schedules/sleepTimer'
 

@@ -9,8 +9,8 @@ import { groupIcon } from '../../components/light/icons'
 import { useSaveGroup } from '../../components/light/useSaveGroup'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { canHaveGroup } from '../../domain/lights/group'
+import { roomOfLight } from '../../domain/lights/home'
 import type { LightInfo } from '../../domain/lights/light'
-import { roomOfLight } from '../../domain/lights/target'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import {
     requireBridge,

@@ -2,8 +2,8 @@ import { sortByName } from '../../components/light/sortedByName'
 import type { Edges } from '../../components/lightCards/edges'
 import { matchesSearch } from '../../domain/common/search'
 import type { Group } from '../../domain/lights/group'
+import { lightsWithoutRoom, type Layout } from '../../domain/lights/home'
 import { pickLights, type LightInfo } from '../../domain/lights/light'
-import { lightsWithoutRoom, type Layout } from '../../domain/lights/target'
 
 export type ListItem = { key: string } & (
     | { type: 'heading'; text: 'noRoom' | 'otherGroups' }

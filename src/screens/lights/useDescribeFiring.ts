@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { describeAction, describeTarget } from '../../components/light/describe'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { LightAction } from '../../domain/lights/target'
+import type { LightAction } from '../../domain/presets/action'
 import { useFormats } from '../../hooks/useFormats'
 import { selectLayout } from '../../store/core/home/selectors'
 import { selectPresets } from '../../store/core/userData/selectors'

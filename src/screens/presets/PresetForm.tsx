@@ -16,8 +16,8 @@ import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import type { Group } from '../../domain/lights/group'
+import { findGroup } from '../../domain/lights/home'
 import type { LightState, LightStates } from '../../domain/lights/light'
-import { findGroup } from '../../domain/lights/target'
 import { MAX_TRANSITION_SEC, type Preset } from '../../domain/presets/preset'
 import {
     chooseGroup,

@@ -6,8 +6,8 @@ import { Checklist } from '../../components/form/Checklist'
 import { useMissingItems } from '../../components/form/useMissingItems'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
+import { findGroup, type Home } from '../../domain/lights/home'
 import type { Light } from '../../domain/lights/light'
-import { findGroup, type Home } from '../../domain/lights/target'
 import {
     captureLook,
     changeState,

@@ -1,6 +1,6 @@
 import type { Group } from '../../domain/lights/group'
+import { lightsWithoutRoom, type Home } from '../../domain/lights/home'
 import { pickLights, type Light } from '../../domain/lights/light'
-import { lightsWithoutRoom, type Home } from '../../domain/lights/target'
 
 interface LightSection {
     /** Absent for the lights that are in no room. */

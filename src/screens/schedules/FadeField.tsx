@@ -5,7 +5,7 @@ import { Segments } from '../../components/controls/Segments'
 import type { Field } from '../../components/form/useField'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
-import type { LightAction } from '../../domain/lights/target'
+import type { LightAction } from '../../domain/presets/action'
 import { MAX_FADE_MIN } from '../../domain/schedules/schedule'
 import { SunrisePreview } from './SunrisePreview'
 

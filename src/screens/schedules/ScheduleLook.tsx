@@ -8,8 +8,11 @@ import { swatchColors } from '../../components/light/screenColor'
 import { Swatch } from '../../components/light/Swatch'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP } from '../../context/theme'
-import type { LightAction } from '../../domain/lights/target'
-import { presetOfAction, targetOfAction } from '../../domain/presets/action'
+import {
+    presetOfAction,
+    targetOfAction,
+    type LightAction,
+} from '../../domain/presets/action'
 import { selectLayout } from '../../store/core/home/selectors'
 import { selectPresets } from '../../store/core/userData/selectors'
 

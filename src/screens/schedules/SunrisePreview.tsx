@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../components/controls/AppButton'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import type { LightAction } from '../../domain/lights/target'
+import type { LightAction } from '../../domain/presets/action'
 import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import {

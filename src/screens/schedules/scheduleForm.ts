@@ -1,7 +1,7 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { boolean, number } from 'yup'
 import { nameRule, requiredActionRule } from '../../components/form/inputRules'
-import type { LightAction } from '../../domain/lights/target'
+import type { LightAction } from '../../domain/presets/action'
 import type { Schedule } from '../../domain/schedules/schedule'
 
 /** What the editors of alarms, timers and events have in common. */

@@ -1,7 +1,7 @@
 import type { i18n, TFunction } from 'i18next'
 import { describeTarget } from '../../components/light/describe'
 import { swatchColors } from '../../components/light/screenColor'
-import { findGroup, type Layout } from '../../domain/lights/target'
+import { findGroup, type Layout } from '../../domain/lights/home'
 import type { Preset } from '../../domain/presets/preset'
 import { slotKey, type WidgetSlot } from '../../domain/widget/widgetSlot'
 import type { WidgetButton, WidgetContent } from '../../services/widget'

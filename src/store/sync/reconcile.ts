@@ -1,13 +1,10 @@
 import { filterAsync, intersection, intersectionBy } from 'es-toolkit'
 import { AppError } from '../../domain/common/appError'
 import { findConflict } from '../../domain/sync/conflict'
+import { lightIdsOf, readsSensor } from '../../domain/sync/contents'
 import { diff, isCleanUp, type Actual } from '../../domain/sync/diff'
 import { tagKeyOf } from '../../domain/sync/resolveTags'
-import {
-    lightIdsOf,
-    readsSensor,
-    type BridgeResource,
-} from '../../domain/sync/resource'
+import type { BridgeResource } from '../../domain/sync/resource'
 import { alternativesOf, type SyncItem } from '../../domain/sync/syncItem'
 import {
     revisionsOf,

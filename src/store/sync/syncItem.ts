@@ -1,10 +1,10 @@
 import { firesOnTime } from '../../domain/sync/compare'
+import { lightIdsOf } from '../../domain/sync/contents'
 import { oneOffTimingOf } from '../../domain/sync/oneOffProgress'
 import { resolveTags } from '../../domain/sync/resolveTags'
 import {
     canFire,
     isAutomation,
-    lightIdsOf,
     type BridgeResource,
 } from '../../domain/sync/resource'
 import {

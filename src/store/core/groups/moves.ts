@@ -9,7 +9,7 @@ import {
     type Group,
     type GroupDraft,
 } from '../../../domain/lights/group'
-import { lightsWithoutRoom } from '../../../domain/lights/target'
+import { lightsWithoutRoom } from '../../../domain/lights/home'
 import type { AppThunk } from '../../types'
 import { readHome } from '../home/refresh'
 import {

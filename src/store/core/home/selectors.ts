@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { isEmptyObject, keyBy, mapValues } from 'es-toolkit'
 import type { Absence } from '../../../domain/lights/absence'
 import { inRoomOrder, type Group } from '../../../domain/lights/group'
+import type { Home, Layout } from '../../../domain/lights/home'
 import {
     withAbsentMembers,
     type KnownGroup,
@@ -13,7 +14,6 @@ import {
 } from '../../../domain/lights/knownLights'
 import type { Light, Lights } from '../../../domain/lights/light'
 import { stateAfter } from '../../../domain/lights/lightChange'
-import type { Home, Layout } from '../../../domain/lights/target'
 import type { RootState } from '../../types'
 import { selectIsReadOnly } from '../connection/selectors'
 import { selectExemptLightIds, selectRoomOrder } from '../userData/selectors'
@@ -40,6 +40,20 @@ export const selectHasCommandSince = (
     lightId: string,
 ): boolean =>
     state.pending.lastIssued[lightId] !== before.pending.lastIssued[lightId]
+
+export const selectHasPendingCommand = (
+    state: RootState,
+    lightId: string,
+): boolean => Boolean(state.pending.byLight[lightId]?.length)
+
+/** Whether a command for the light is under way, or has ended after this instant of the phone's clock. */
+export const selectHasCommandAfter = (
+    state: RootState,
+    lightId: string,
+    instant: number,
+): boolean =>
+    selectHasPendingCommand(state, lightId) ||
+    (state.pending.settledAt[lightId] ?? -Infinity) > instant
 
 export const selectAreCommandsSettled = (state: RootState): boolean =>
     Object.values(state.pending.byLight).every(({ length }) => length === 0)

@@ -1,9 +1,9 @@
 import type { LightSet } from '../../../bridge/commands/plans'
 import { ALL_LIGHTS, hasSameLights } from '../../../domain/lights/group'
+import type { Home } from '../../../domain/lights/home'
 import {
     isEveryLight,
     targetLights,
-    type Home,
     type Target,
 } from '../../../domain/lights/target'
 

@@ -1,7 +1,8 @@
-import { isEmptyObject, omit, pickBy } from 'es-toolkit'
+import { isEmptyObject, omit } from 'es-toolkit'
 import { planEach } from '../../../bridge/commands/plans'
 import { ignoreAppErrors } from '../../../domain/common/appError'
 import type { LightChanges } from '../../../domain/lights/light'
+import { changesWhere } from '../../../domain/lights/lightChange'
 import type { ListenerApi, StartListening } from '../../types'
 import { waitForState } from '../async/predicates'
 import { sleep } from '../async/repeat'
@@ -79,12 +80,12 @@ async function resendIfHidden(
             sleep(api, STREAM_OPENING_MS),
         ])
 
-    const hidden = pickBy(
+    const hidden = changesWhere(
         changes,
         (_change, id) =>
             isLatest(id) &&
             selectRunningLightEffect(api.getState(), id) !== null,
-    ) as LightChanges
+    )
     if (!isEmptyObject(hidden))
         await dispatch(sendCommands(planEach(hidden), expiresAt))
 }

@@ -8,9 +8,8 @@ import type {
 } from '../../../domain/sync/resource'
 import type { Timing } from '../../../domain/sync/timing'
 import {
-    DAY,
     MINUTES_PER_DAY,
-    SECOND,
+    SECONDS_PER_DAY,
     TIME_OF_DAY,
 } from '../../../domain/time/time'
 import { offsetMinAt } from '../../../domain/time/wallTime'
@@ -41,7 +40,7 @@ import {
 import { target } from './userDataSchema'
 
 const offsetMin = between(-MINUTES_PER_DAY, MINUTES_PER_DAY)
-const secondOfDay = between(0, DAY / SECOND)
+const secondOfDay = between(0, SECONDS_PER_DAY)
 
 const light = {
     ...lightIdentity,

@@ -1,7 +1,7 @@
 import { array, lazy, mixed, object, string } from 'yup'
 import { accessorySetupSchema } from '../../../domain/accessories/setupSchema'
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '../../../domain/geofence/geofence'
-import type { LightAction } from '../../../domain/lights/target'
+import type { LightAction } from '../../../domain/presets/action'
 import { MAX_TRANSITION_SEC } from '../../../domain/presets/preset'
 import type { TileRef } from '../../../domain/presets/tileRef'
 import {

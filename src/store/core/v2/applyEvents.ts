@@ -3,13 +3,14 @@ import { looksLike } from '../../../domain/lights/compareStates'
 import type { Lights } from '../../../domain/lights/light'
 import { withReportedState } from '../../../domain/lights/readings'
 import type { V2Events } from '../../../domain/v2/resource'
-import type { AppThunk, RootState } from '../../types'
+import type { AppThunk } from '../../types'
 import { waitForState } from '../async/predicates'
 import { homeRead } from '../home/actions'
 import { refreshHome } from '../home/refresh'
 import {
     selectAreCommandsSettled,
     selectConfirmedLights,
+    selectHasCommandAfter,
     selectLight,
 } from '../home/selectors'
 import { eventsReceived } from '../home/streamSlice'
@@ -60,7 +61,9 @@ function applyLightStates(
                 continue
             }
             const after = withReportedState(light, reported)
-            if (selectMayHaveNewerCommand(state, id, receivedAt)) {
+            if (
+                selectHasCommandAfter(state, id, receivedAt - MAX_EVENT_AGE_MS)
+            ) {
                 const shown = selectLight(state, id) ?? light
                 isAllApplied &&= looksLike(
                     after.state,
@@ -83,16 +86,4 @@ function applyLightStates(
             )
         return isAllApplied
     }
-}
-
-function selectMayHaveNewerCommand(
-    { pending }: RootState,
-    id: string,
-    receivedAt: number,
-): boolean {
-    const settledAt = pending.settledAt[id] ?? -Infinity
-    return (
-        Boolean(pending.byLight[id]?.length) ||
-        settledAt > receivedAt - MAX_EVENT_AGE_MS
-    )
 }

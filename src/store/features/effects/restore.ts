@@ -18,6 +18,7 @@ import { refreshHome } from '../../core/home/refresh'
 import {
     selectAreCommandsSettled,
     selectHasCommandSince,
+    selectHasPendingCommand,
     selectLights,
 } from '../../core/home/selectors'
 import { applyChanges } from '../../core/lights/applyChanges'
@@ -89,7 +90,7 @@ function readAndRestore(stopped: EffectSession | null): AppThunk {
 function selectChangesFor(state: RootState, lights: Light[]): LightChanges {
     const ids = lights
         .map(({ id }) => id)
-        .filter((id) => !state.pending.byLight[id]?.length)
+        .filter((id) => !selectHasPendingCommand(state, id))
     return mapValues(
         pick(selectPendingRestores(state), ids),
         ({ change }) => change,

@@ -1,15 +1,17 @@
-import { presetOfAction } from '../../../domain/presets/action'
+import { errorCodeOf, isTransient } from '../../../domain/common/appError'
 import type { CrossingOutcome } from '../../../domain/geofence/activity'
-import { wallTimeAt, weekdayOf } from '../../../domain/time/wallTime'
-import { isTransient, errorCodeOf } from '../../../domain/common/appError'
 import {
     actionOf,
     pickProfile,
     type Crossing,
     type Moment,
 } from '../../../domain/geofence/profileChoice'
+import {
+    presetOfAction,
+    type LightAction,
+} from '../../../domain/presets/action'
 import { isDark } from '../../../domain/time/sun'
-import type { LightAction } from '../../../domain/lights/target'
+import { wallTimeAt, weekdayOf } from '../../../domain/time/wallTime'
 import { bridgeNow, selectZone } from '../../core/bridgeResources/calendar'
 import { sendByDeadline } from '../../core/lights/sendByDeadline'
 import {
@@ -17,8 +19,8 @@ import {
     selectPresets,
     selectProfiles,
 } from '../../core/userData/selectors'
-import { runAction } from '../presets/apply'
 import type { AppThunk, RootState } from '../../types'
+import { runAction } from '../presets/apply'
 
 /**
  * iOS allows a background event about ten seconds, which must also cover start-up and

@@ -2,13 +2,12 @@ import { range, uniq } from 'es-toolkit'
 import fc from 'fast-check'
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import type { LightState } from '../../../domain/lights/light'
-import type { LightAction } from '../../../domain/lights/target'
 import {
     lightTimelines,
     plannedStateAt,
 } from '../../../domain/plan/lightTimeline'
 import { planBetween } from '../../../domain/plan/plan'
-import { ALL_OFF } from '../../../domain/presets/action'
+import { ALL_OFF, type LightAction } from '../../../domain/presets/action'
 import { hasUsableEnd } from '../../../domain/schedules/end'
 import type { Alarm, AlarmEnd } from '../../../domain/schedules/schedule'
 import {

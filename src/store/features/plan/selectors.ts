@@ -10,7 +10,7 @@ import {
 } from '../../../domain/plan/history'
 import { planAroundNow, planDay, skippedOn } from '../../../domain/plan/plan'
 import type { PlanEntry } from '../../../domain/plan/planEntry'
-import { sunEventsOf } from '../../../domain/schedules/end'
+import { followsSun } from '../../../domain/schedules/end'
 import { canFire, type Scene } from '../../../domain/sync/resource'
 import {
     ENDINGS,
@@ -145,11 +145,9 @@ export function selectUnplannedCount(state: RootState): number {
 /** Whether something on the bridge follows the sun, whose times the phone cannot work out. */
 export function selectLacksSunTimes(state: RootState): boolean {
     const { calendar, schedules, away } = selectPlanInput(state)
-    const followsSun = schedules.some(
-        ({ schedule }) =>
-            schedule.kind === 'alarm' && sunEventsOf(schedule).length > 0,
-    )
-    return calendar.sky === null && (followsSun || away !== null)
+    const needsSun =
+        away !== null || schedules.some(({ schedule }) => followsSun(schedule))
+    return calendar.sky === null && needsSun
 }
 
 /** The scenes that other apps' schedules recall, and whose states the plan still lacks. */

@@ -4,9 +4,9 @@ import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import {
     isEveryLight,
     targetLights,
-    type LightAction,
     type Target,
 } from '../../../domain/lights/target'
+import type { LightAction } from '../../../domain/presets/action'
 import type { Look } from '../../../domain/presets/looks'
 import {
     FEW_LIGHTS,

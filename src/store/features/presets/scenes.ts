@@ -24,10 +24,8 @@ import { sendCommands } from '../../core/lights/commands'
 import type { AppThunk, RootState } from '../../types'
 import { fetchSceneStates, selectSceneStates } from './sceneStates'
 
-export const selectScenes = createSelector(
-    [selectResources],
-    (resources): Scene[] =>
-        resources.filter((resource) => resource.type === 'scene'),
+const selectScenes = createSelector([selectResources], (resources): Scene[] =>
+    resources.filter((resource) => resource.type === 'scene'),
 )
 
 export const selectScene = (state: RootState, id: string): Scene | undefined =>

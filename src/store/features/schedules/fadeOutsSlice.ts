@@ -5,9 +5,9 @@ import {
     type PayloadAction,
 } from '@reduxjs/toolkit'
 import { isEmptyObject, mapValues, omit } from 'es-toolkit'
+import type { Home } from '../../../domain/lights/home'
 import type { LightChanges } from '../../../domain/lights/light'
 import { stateAfter } from '../../../domain/lights/lightChange'
-import type { Home } from '../../../domain/lights/target'
 import { foregroundChanged } from '../../core/async/phoneEvents'
 import { statusChanged } from '../../core/connection/statusSlice'
 import { commandsIssued } from '../../core/home/pendingSlice'

@@ -23,7 +23,7 @@ import {
 } from '../../core/bridgeResources/calendar'
 import { selectHeld } from '../../core/bridgeResources/selectors'
 import { refreshHome } from '../../core/home/refresh'
-import { selectLights } from '../../core/home/selectors'
+import { selectHasCommandAfter, selectLights } from '../../core/home/selectors'
 import { selectSyncRecord } from '../../sync/selectors'
 import type { AppThunk, RootState } from '../../types'
 import { selectScheduleEntry } from './entries'
@@ -107,26 +107,14 @@ export function readFadeOutLevels(
 
         const before = await bridge.readSceneChanges(scene.id)
         const state = getState()
+        const startedAt = fade.startedAt - selectPlausibleSkewMs(state)
         // A command ends a light's fade.
         const commandedIds = fade.fallingIds.filter((lightId) =>
-            selectHasCommandSince(state, lightId, fade.startedAt),
+            selectHasCommandAfter(state, lightId, startedAt),
         )
         return omit(
             fadeOutLevels(fade, before, bridgeNow(state, clock)),
             commandedIds,
         )
     }
-}
-
-function selectHasCommandSince(
-    state: RootState,
-    lightId: string,
-    bridgeInstant: number,
-): boolean {
-    const { byLight, settledAt } = state.pending
-    const since = bridgeInstant - selectPlausibleSkewMs(state)
-    return (
-        Boolean(byLight[lightId]?.length) ||
-        (settledAt[lightId] ?? -Infinity) > since
-    )
 }
