@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit'
 import { loopEndings } from '../../domain/lights/colorLoop'
 import { pickLights, type Lights } from '../../domain/lights/light'
 import type { AnyCommand } from './command'
@@ -20,9 +21,13 @@ export function adaptToLights(
         const endings = reached.some(({ state }) => state.isLooping)
             ? loopEndings(expected, isLooping)
             : {}
+        // On a busy radio, a group or scene command can overtake the endings.
+        const isBroadcast = command.kind === 'group' || command.kind === 'scene'
+        const repeated = isBroadcast ? pick(expected, Object.keys(endings)) : {}
         return [
             ...planEach(endings, priority),
             'change' in command ? { ...command, fadesOneAtATime } : command,
+            ...planEach(repeated, priority),
         ]
     })
 }

@@ -1,6 +1,5 @@
 import { isEmptyObject } from 'es-toolkit'
-import { planChanges } from '../../../bridge/commands/plans'
-import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
+import { AppError } from '../../../domain/common/appError'
 import {
     isEveryLight,
     targetLights,
@@ -8,11 +7,7 @@ import {
 } from '../../../domain/lights/target'
 import type { LightAction } from '../../../domain/presets/action'
 import type { Look } from '../../../domain/presets/looks'
-import {
-    FEW_LIGHTS,
-    presetChanges,
-    presetLoopEndings,
-} from '../../../domain/presets/preset'
+import { FEW_LIGHTS, presetChanges } from '../../../domain/presets/preset'
 import { refreshHome } from '../../core/home/refresh'
 import {
     selectHome,
@@ -68,14 +63,8 @@ export function runAction(action: LightAction, expiresAt?: number): AppThunk {
         if (!isForAllLights || isEmptyObject(selectLights(getState())))
             await dispatch(refreshHome())
 
-        if (action.kind === 'preset') {
-            // The queue keeps the two in order.
-            await Promise.all([
-                dispatch(endPossibleLoops(action.presetId, expiresAt)),
-                dispatch(applyPreset(action.presetId, expiresAt)),
-            ])
-            return
-        }
+        if (action.kind === 'preset')
+            return dispatch(applyPreset(action.presetId, expiresAt))
 
         if (targetLights(action.target, selectLayout(getState())).length === 0)
             throw new AppError('noLights')
@@ -84,20 +73,5 @@ export function runAction(action: LightAction, expiresAt?: number): AppThunk {
                 ? switchAllOff(expiresAt)
                 : switchLights(action.target, false, expiresAt),
         )
-    }
-}
-
-// Like the iOS widget, this ends the colour loop of every light that the preset colours, whether
-// or not it is known to be looping.
-function endPossibleLoops(presetId: string, expiresAt?: number): AppThunk {
-    return async (dispatch, getState) => {
-        const preset = selectPreset(getState(), presetId)
-        if (!preset) return
-
-        const commands = planChanges(
-            presetLoopEndings(preset, selectLayout(getState())),
-            selectPresetSceneId(getState(), preset),
-        )
-        await dispatch(sendCommands(commands, expiresAt)).catch(ignoreAppErrors)
     }
 }
