@@ -14,7 +14,7 @@ import { isOutdatedSlice } from './core/home/isOutdatedSlice'
 import { knownGroupsSlice } from './core/home/knownGroupsSlice'
 import { knownLightsSlice } from './core/home/knownLightsSlice'
 import { lightsReducer } from './core/home/lightsSlice'
-import { pendingReducer } from './core/home/pendingSlice'
+import { pendingCommandsReducer } from './core/home/pendingCommandsSlice'
 import { streamSlice } from './core/home/streamSlice'
 import type { Documents } from './core/persistence/document'
 import { storageSlice } from './core/persistence/storageSlice'
@@ -89,7 +89,7 @@ const unsavedReducers = {
     storage: storageSlice.reducer,
     status: statusSlice.reducer,
     isOutdated: isOutdatedSlice.reducer,
-    pending: pendingReducer,
+    pendingCommands: pendingCommandsReducer,
     fadeOuts: fadeOutsSlice.reducer,
     stream: streamSlice.reducer,
     v2: v2Slice.reducer,

@@ -8,7 +8,7 @@ import {
     selectAwaitedLights,
     selectDueGroups,
     skipFailedGroups,
-} from '../../store/features/snapshot/pending'
+} from '../../store/features/snapshot/pendingGroups'
 import { Notice } from '../controls/Notice'
 
 /** The banner for lights that have yet to join the bridge after a change of bridge. */

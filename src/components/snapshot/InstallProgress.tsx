@@ -5,7 +5,7 @@ import { useAppSelector } from '../../context/RuntimeProvider'
 import { isConflict } from '../../domain/sync/syncRecord'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
 import { selectScheduleViews } from '../../store/features/schedules/selectors'
-import { selectDueGroups } from '../../store/features/snapshot/pending'
+import { selectDueGroups } from '../../store/features/snapshot/pendingGroups'
 import {
     AwaitedLightsNotice,
     FailedGroupsNotice,

@@ -12,7 +12,7 @@ import type { KnownAccessory } from './knownAccessories'
 import { motionResources } from './motionResources'
 import type { AccessorySetup } from './setup'
 import { switchResources } from './switchResources'
-import { keepingOffWorking } from './writeOrder'
+import { orderSwitchOperations } from './writeOrder'
 
 export interface AccessoryContext {
     accessories: KnownAccessory[]
@@ -60,7 +60,7 @@ export function accessorySyncItem(
 
     // An accessory or a room that has only just gone absent keeps its rules. The bridge may have
     // given its number to another, so the error keeps new rules from being written.
-    function obstacle(): ErrorCode | null {
+    function findErrorCode(): ErrorCode | null {
         if (accessory?.absentSince !== null) return 'noAccessory'
         if (roomAbsence) return 'noRoom'
         if (context.lacksZone && resources.some(readsClock)) return 'noTimeZone'
@@ -71,8 +71,13 @@ export function accessorySyncItem(
     }
 
     return {
-        ...createSyncItem({ id, resources, fallbacks, errorCode: obstacle() }),
-        reorder: keepingOffWorking,
+        ...createSyncItem({
+            id,
+            resources,
+            fallbacks,
+            errorCode: findErrorCode(),
+        }),
+        reorder: orderSwitchOperations,
     }
 }
 

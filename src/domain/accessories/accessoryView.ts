@@ -38,7 +38,7 @@ export interface AccessoryView extends AccessoryReading {
     dialErrorCode: ErrorCode | null
 }
 
-interface Facts {
+interface ViewContext {
     isMissing: boolean
     setup: AccessorySetup | undefined
     item: SyncItem | undefined
@@ -50,9 +50,15 @@ interface Facts {
 
 export function accessoryView(
     reading: AccessoryReading,
-    facts: Facts,
+    context: ViewContext,
 ): AccessoryView {
-    const { isMissing, setup = null, item, record = NEW_RECORD, others } = facts
+    const {
+        isMissing,
+        setup = null,
+        item,
+        record = NEW_RECORD,
+        others,
+    } = context
     const status = setup && item ? setupStatus(item, record) : null
     return {
         ...reading,
@@ -65,12 +71,12 @@ export function accessoryView(
             !record.isDeleting &&
             !hasFailedWith(status, 'noRoom', 'noAccessory'),
         isBeingDeleted: setup !== null && record.isDeleting,
-        otherUser: otherUserOf(facts, status),
+        otherUser: otherUserOf(context, status),
         needsRelease:
             !canSilence(others) ||
-            (facts.takeover?.isSilenced === false &&
+            (context.takeover?.isSilenced === false &&
                 hasFailedWith(status, 'accessoryInUse', 'refused')),
-        canGiveBack: facts.takeover !== undefined,
+        canGiveBack: context.takeover !== undefined,
         dialErrorCode: record.fallback?.errorCode ?? null,
     }
 }
@@ -105,7 +111,7 @@ function setupStatus(item: SyncItem, record: SyncRecord): SyncStatus {
 }
 
 function otherUserOf(
-    { others, record, held }: Facts,
+    { others, record, held }: ViewContext,
     status: SyncStatus | null,
 ): AccessoryView['otherUser'] {
     // Without the event stream, only the check before a write sees the official app's set-up.

@@ -9,7 +9,7 @@ import {
 import { diff } from '../sync/diff'
 import type { BridgeResource } from '../sync/resource'
 import type { SyncItem } from '../sync/syncItem'
-import { keepingOffWorking } from './writeOrder'
+import { orderSwitchOperations } from './writeOrder'
 
 export interface SetupSpace {
     ruleCount: number
@@ -43,7 +43,7 @@ export function spaceForEdit(
         skewMs: 0,
         isOutOfScenes: false,
     })
-    const created = keepingOffWorking(operations).flatMap((each) =>
+    const created = orderSwitchOperations(operations).flatMap((each) =>
         each.kind === 'create' ? each.desired : [],
     )
     const shortage = shortageFor(created, capacity)

@@ -16,7 +16,7 @@ export function isOffPart(part: { tag: string | null }): boolean {
  * first, and the old ones go last. If an off rule goes at all, the other old rules go before
  * the other new ones come, or each version could undo the other's off.
  */
-export function keepingOffWorking(operations: Operation[]): Operation[] {
+export function orderSwitchOperations(operations: Operation[]): Operation[] {
     const steps = operations.flatMap((operation): Operation[] =>
         operation.kind === 'update' && isOffRule(operation)
             ? [

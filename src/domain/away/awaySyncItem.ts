@@ -36,11 +36,11 @@ export function awaySyncItem(
             daylightId: daylight?.sensorId ?? '',
             plannedAt: wallTime,
         }),
-        errorCode: obstacleTo(context),
+        errorCode: errorCodeFor(context),
     })
 }
 
-function obstacleTo({ lacksZone, daylight }: Context): ErrorCode | null {
+function errorCodeFor({ lacksZone, daylight }: Context): ErrorCode | null {
     if (lacksZone) return 'noTimeZone'
     if (daylight === null) return 'bridgeTooOld'
     return daylight.hasLocation ? null : 'noSunLocation'

@@ -31,7 +31,7 @@ const OUTDOOR_CLASSES = new Set<string | null>([
     'Pool',
 ])
 
-interface Surroundings {
+interface SuggestionContext {
     layout: Layout
     presets: Preset[]
     schedules: Schedule[]
@@ -41,7 +41,7 @@ interface Surroundings {
 /** A week from tomorrow, with the wake-ups paused. Rooms and bedtime are those of the last time. */
 export function suggestedAway(
     last: Away | null,
-    { layout, presets, schedules, today }: Surroundings,
+    { layout, presets, schedules, today }: SuggestionContext,
 ): Omit<Away, 'id'> {
     const rooms = uniqBy(
         roomsForAway(layout).filter(({ roomClass }) =>

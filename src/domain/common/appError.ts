@@ -28,6 +28,7 @@ export type ErrorCode =
     | 'schedulesFull'
     | 'rulesFull'
     | 'sensorsFull'
+    | 'manyFades'
     | 'bridgeTooOld'
     | 'noLights'
     | 'noRoom'

@@ -80,7 +80,7 @@ export function canStoreScenes(bridge: BridgeIdentity): boolean {
 }
 
 /** A dusk or dawn alarm needs a rule with both a delay and a time window. */
-export function canFollowSun(bridge: BridgeIdentity): boolean {
+export function canUseRules(bridge: BridgeIdentity): boolean {
     return hasApi(bridge, 14)
 }
 

@@ -14,7 +14,7 @@ import {
 import { alarmOf, fixFight, fixOnAfterOff, type ClashFix } from './clashFixes'
 import { PLAN_DAYS_AHEAD } from './plan'
 import {
-    effectOf,
+    powerOf,
     liesBetween,
     litIdsOf,
     type PlanEntry,
@@ -146,7 +146,7 @@ function onAfterOff(
         return (
             gapMs >= MINUTE &&
             gapMs <= (followsSun ? LATE_ON_BY_SUN_MS : LATE_ON_MS) &&
-            effectOf(each) === 'off' &&
+            powerOf(each) === 'off' &&
             idsOf(each).length > 0
         )
     })
@@ -167,10 +167,10 @@ function triggerKindOf(entry: PlanEntry): AlarmTrigger['kind'] | undefined {
 }
 
 function skippedHours(
-    { schedule, version }: HeldSchedule,
+    { schedule, variant }: HeldSchedule,
     { calendar, now }: PlanInput,
 ): Clash[] {
-    const alarm = version.schedule
+    const alarm = variant.schedule
     if (alarm.kind !== 'alarm' || alarm.trigger.kind !== 'time') return []
 
     const { zone } = calendar

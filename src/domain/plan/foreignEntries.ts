@@ -26,7 +26,7 @@ import {
     type Zone,
 } from '../time/wallTime'
 import type { OfficialAutomation } from '../v2/officialAutomation'
-import { lookAfter, type PlanEntry } from './planEntry'
+import { statesAfter, type PlanEntry } from './planEntry'
 import type { PlanInput } from './planInput'
 import { targetOfLights } from './selections'
 
@@ -89,7 +89,7 @@ export function foreignEntries(
                 ? { kind: 'otherApp' as const, id, name: automation.name }
                 : { kind: 'otherPhone' as const, id, name: null },
         target: lightIds.length > 0 ? targetOfLights(lightIds, layout) : null,
-        look: lookAfter(changesWhere(changes, ({ on }) => on !== undefined)),
+        look: statesAfter(changesWhere(changes, ({ on }) => on !== undefined)),
         randomMs:
             (timing.kind === 'weekly' ? (timing.randomSec ?? 0) : 0) * SECOND,
         isEndOnly: false,
@@ -141,7 +141,7 @@ export function officialEntries(
             ...fadeFrom(at, fadeMs, zone),
             source: { kind: 'officialApp', id, name, canSwitch },
             target,
-            look: lookAfter(main),
+            look: statesAfter(main),
             steps: [
                 { at, changes: start, onlyIfOff: true },
                 { at, changes: main },

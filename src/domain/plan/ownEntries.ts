@@ -9,16 +9,16 @@ import type { LightStates } from '../lights/light'
 import { offChanges } from '../schedules/endResources'
 import {
     firingsBetween,
-    isLost,
+    missesItsTrigger,
     oneOffFiring,
     type Firing,
 } from '../schedules/firing'
-import type { Version } from '../schedules/versions'
+import type { Variant } from '../schedules/variants'
 import { tagPrefixFor, tagPrefixOf } from '../sync/tag'
 import { MINUTE, SECOND } from '../time/time'
 import {
     liesBetween,
-    lookAfter,
+    statesAfter,
     type PlanEntry,
     type PlanStep,
 } from './planEntry'
@@ -31,10 +31,10 @@ export function scheduleEntries(
     from: number,
     until: number,
 ): PlanEntry[] {
-    const { schedule, version } = held
+    const { schedule, variant } = held
     const { calendar, layout, now, ruleRuns } = input
-    const { main, colors, plugs } = version.fade
-    const look = lookAfter(main, colors, plugs)
+    const { main, colors, plugs } = variant.fade
+    const look = statesAfter(main, colors, plugs)
     const target =
         schedule.action.kind === 'off'
             ? schedule.action.target
@@ -48,15 +48,15 @@ export function scheduleEntries(
 
     const firings =
         schedule.kind === 'alarm'
-            ? firingsBetween(version.schedule, calendar, from, until)
-            : [oneOffFiring(version.schedule, calendar.zone, held.dueAt)]
+            ? firingsBetween(variant.schedule, calendar, from, until)
+            : [oneOffFiring(variant.schedule, calendar.zone, held.dueAt)]
 
     return firings
         .filter(
             (firing) =>
                 hasRun(firing) ||
                 (liesBetween(firing, since, Infinity) &&
-                    !isLost(firing, since)),
+                    !missesItsTrigger(firing, since)),
         )
         .map((firing) => {
             const isEndOnly = firing.fadeEndsAt < since && !hasRun(firing)
@@ -66,8 +66,8 @@ export function scheduleEntries(
                 target,
                 look,
                 steps: [
-                    ...(isEndOnly ? [] : fadeSteps(firing, version, look)),
-                    ...endSteps(firing, version),
+                    ...(isEndOnly ? [] : fadeSteps(firing, variant, look)),
+                    ...endSteps(firing, variant),
                 ],
                 randomMs: 0,
                 isEndOnly,
@@ -77,7 +77,7 @@ export function scheduleEntries(
 
 function fadeSteps(
     { startsAt, fadeEndsAt, endsAt }: Firing,
-    { schedule, fade, limitations }: Version,
+    { schedule, fade, limitations }: Variant,
     look: LightStates,
 ): PlanStep[] {
     const mainAt = fadeEndsAt - fade.lengthSec * SECOND
@@ -97,7 +97,7 @@ function fadeSteps(
     ].filter(({ at }) => at < (endsAt ?? Infinity))
 }
 
-function endSteps({ endsAt }: Firing, { fade }: Version): PlanStep[] {
+function endSteps({ endsAt }: Firing, { fade }: Variant): PlanStep[] {
     return endsAt === null ? [] : [{ at: endsAt, changes: offChanges(fade) }]
 }
 
@@ -131,7 +131,7 @@ export function awayEntry(
             lights.map(({ id }) => id),
             layout,
         ),
-        look: lookAfter(awayOnChanges(lights)),
+        look: statesAfter(awayOnChanges(lights)),
         steps: rooms.flatMap((room) => [
             { at: room.onAt, changes: awayOnChanges(room.lights) },
             { at: room.offAt, changes: awayOffChanges(room.lights) },

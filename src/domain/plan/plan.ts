@@ -75,9 +75,9 @@ export function skippedOn(
         ...input,
         schedules: schedules.map((held) => ({
             ...held,
-            version: {
-                ...held.version,
-                schedule: withoutSkips(held.version.schedule),
+            variant: {
+                ...held.variant,
+                schedule: withoutSkips(held.variant.schedule),
             },
         })),
         away: away && { ...away, away: { ...away.away, skippedDays: [] } },

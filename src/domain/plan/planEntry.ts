@@ -68,7 +68,7 @@ export function litIdsOf({ look }: PlanEntry): string[] {
     return Object.keys(look).filter((id) => look[id]?.on)
 }
 
-export function effectOf(entry: PlanEntry): 'on' | 'off' | 'unknown' {
+export function powerOf(entry: PlanEntry): 'on' | 'off' | 'unknown' {
     if (isEmptyObject(entry.look)) return 'unknown'
     return litIdsOf(entry).length > 0 ? 'on' : 'off'
 }
@@ -90,7 +90,7 @@ export function canSwitchOff(
 }
 
 /** The states that these changes leave behind, one after the other. */
-export function lookAfter(...changeLists: LightChanges[]): LightStates {
+export function statesAfter(...changeLists: LightChanges[]): LightStates {
     const look: LightStates = {}
     for (const [id, change] of changeLists.flatMap((changes) =>
         Object.entries(changes),

@@ -3,7 +3,7 @@ import type { Layout } from '../lights/home'
 import type { LightStates } from '../lights/light'
 import type { Calendar } from '../schedules/firing'
 import type { Schedule } from '../schedules/schedule'
-import type { Version } from '../schedules/versions'
+import type { Variant } from '../schedules/variants'
 import type { RuleRun } from '../sync/lightRequest'
 import type { Automation } from '../sync/resource'
 import type { OfficialAutomation } from '../v2/officialAutomation'
@@ -11,7 +11,7 @@ import type { OfficialAutomation } from '../v2/officialAutomation'
 /** One of the owner's schedules, as the bridge holds it. */
 export interface HeldSchedule {
     schedule: Schedule
-    version: Version
+    variant: Variant
     /** When a timer or an event fires. */
     dueAt: number
     /** Since when the bridge has held its present times. */

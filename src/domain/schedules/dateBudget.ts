@@ -4,7 +4,7 @@ import type { DesiredResource } from '../sync/resource'
 import { letterOf } from '../sync/tag'
 import { WEEKDAYS } from '../time/time'
 import { regularDates } from './dateResources'
-import { tidied } from './exceptions'
+import { withoutPastDates } from './exceptions'
 import { PARTS } from './parts'
 import {
     hasDates,
@@ -76,7 +76,7 @@ export function withCoveredDates(
     today: string,
     coveredUntil: string | null,
 ): DatedAlarm {
-    const { dates: recent = [] } = tidied(alarm, today)
+    const { dates: recent = [] } = withoutPastDates(alarm, today)
     const dates = recent.filter((date) => date <= (coveredUntil ?? date))
     return {
         ...alarm,

@@ -62,7 +62,7 @@ export function regularDates(alarm: DatedAlarm, today: string): string[] {
  * Dates can fill the bridge, so there is no space to write them all beside the old ones.
  * Those that are dropped go first, and each other goes as soon as it has been replaced.
  */
-export function oneDateAtATime(operations: Operation[]): Operation[] {
+export function orderDateOperations(operations: Operation[]): Operation[] {
     const [oldDates, others] = partition(
         operations,
         (each): boolean => each.kind === 'delete' && isDateSchedule(each.held),

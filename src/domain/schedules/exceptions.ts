@@ -35,7 +35,7 @@ export function withPause(alarm: Alarm, pause: Pause): Alarm {
 }
 
 /** Without the dates, exceptions and pauses that are long over. */
-export function tidied(alarm: Alarm, today: string): Alarm {
+export function withoutPastDates(alarm: Alarm, today: string): Alarm {
     const firstKept = shiftDate(today, -KEPT_DAYS)
     const { dates, exceptions = [], pauses = [] } = alarm
     return {

@@ -111,13 +111,13 @@ export function nextFiring(
     // The bridge's clock may have been set back since.
     const since = Math.min(heldSince, now)
     for (const firing of firingsFrom(schedule, calendar, now, days)) {
-        if (firing.at > now && !isLost(firing, since)) return firing
+        if (firing.at > now && !missesItsTrigger(firing, since)) return firing
     }
     return null
 }
 
 /** A rule that is written during its delay has not seen its dusk or dawn. */
-export function isLost(
+export function missesItsTrigger(
     { triggeredAt, startsAt }: Firing,
     heldSince: number,
 ): boolean {

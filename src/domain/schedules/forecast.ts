@@ -6,12 +6,12 @@ import {
     type Capacity,
 } from '../sync/capacity'
 import type { ScheduleItem } from './scheduleSyncItem'
-import type { Version } from './versions'
+import type { Variant } from './variants'
 
 export interface Forecast {
-    /** The best version that fits. Undefined if none does. */
-    version: Version | undefined
-    /** Why none fits, or why that version has its limitations. */
+    /** The best variant that fits. Undefined if none does. */
+    variant: Variant | undefined
+    /** Why none fits, or why that variant has its limitations. */
     reason: ErrorCode
 }
 
@@ -22,7 +22,7 @@ export function forecast(
 ): Forecast {
     const shortage = capacity && shortageFor(item.resources, capacity)
     return {
-        version: item.versions.find(
+        variant: item.variants.find(
             ({ resources }) =>
                 capacity === null || hasSpaceFor(resources, capacity),
         ),

@@ -105,7 +105,10 @@ export function upcomingSchedules(
 
 export type TimerSettings = Omit<Timer, 'kind' | 'enabled' | 'endsAt'>
 
-export function startedAt(settings: TimerSettings, instant: number): Timer {
+export function timerStartedAt(
+    settings: TimerSettings,
+    instant: number,
+): Timer {
     const endsAt = new Date(
         instant + settings.durationSec * SECOND,
     ).toISOString()

@@ -1,4 +1,4 @@
-import { isEmptyObject } from 'es-toolkit'
+import { isEmptyObject, isEqual } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
 import { withLoopsEnded } from '../lights/colorLoop'
 import type { Layout } from '../lights/home'
@@ -9,11 +9,11 @@ import type { SyncRecord } from '../sync/syncRecord'
 import type { Daylight } from '../time/sun'
 import { wallTimeAt, type Zone } from '../time/wallTime'
 import { lastCoveredDate, withCoveredDates } from './dateBudget'
-import { oneDateAtATime } from './dateResources'
+import { orderDateOperations } from './dateResources'
 import { withPause } from './exceptions'
 import { dueAt, hasDates, type Pause, type Schedule } from './schedule'
 import { oneOffTiming } from './timings'
-import { versionsOf, type Version } from './versions'
+import { variantsOf, type Variant } from './variants'
 
 export interface ScheduleContext {
     presets: Preset[]
@@ -32,8 +32,8 @@ export interface ScheduleContext {
 
 export interface ScheduleItem extends SyncItem {
     /** What its resources, and then each of its fallbacks, make the lights do. */
-    versions: Version[]
-    /** Why even the first version has limitations, if it has any. */
+    variants: Variant[]
+    /** Why even the first variant has limitations, if it has any. */
     limitReason: ErrorCode
     /** The last of an alarm's dates that the bridge has space for. Null if all fit. */
     coveredUntil: string | null
@@ -68,9 +68,9 @@ export function scheduleSyncItem(
     const changes = enabled
         ? withLoopsEnded(actionChanges(action, presets, layout), layout)
         : {}
-    const versions = isEmptyObject(changes)
+    const variants = isEmptyObject(changes)
         ? []
-        : versionsOf(schedule, {
+        : variantsOf(schedule, {
               changes,
               lights: layout.lights,
               zone,
@@ -80,8 +80,8 @@ export function scheduleSyncItem(
               daylightId: daylight?.sensorId ?? '',
               knowsDaylight: daylight?.hasLocation ?? false,
           })
-    const [resources = [], ...fallbacks] = versions.map(
-        (version) => version.resources,
+    const [resources = [], ...fallbacks] = variants.map(
+        (variant) => variant.resources,
     )
     const item = createSyncItem({
         id,
@@ -94,31 +94,39 @@ export function scheduleSyncItem(
                       dueAt: dueAt(schedule),
                       timing: oneOffTiming(schedule, zone),
                   },
-        errorCode: enabled ? obstacleTo(schedule, versions, context) : null,
+        errorCode: enabled ? errorCodeFor(schedule, variants, context) : null,
     })
     return {
         ...item,
-        ...(hasDates(schedule) && { reorder: oneDateAtATime }),
-        versions,
+        ...(hasDates(schedule) && { reorder: orderDateOperations }),
+        variants,
         coveredUntil,
-        limitReason: daylight ? 'noSunLocation' : 'bridgeTooOld',
+        limitReason: limitReasonOf(variants[0], daylight),
     }
 }
 
-/** The version that the bridge was last given. */
-export function heldVersion(
-    { versions }: ScheduleItem,
+/** The variant that the bridge was last given. */
+export function heldVariant(
+    { variants }: ScheduleItem,
     { fallback }: SyncRecord,
-): Version | undefined {
-    return versions[fallback?.level ?? 0]
+): Variant | undefined {
+    return variants[fallback?.level ?? 0]
 }
 
-function obstacleTo(
+function limitReasonOf(
+    best: Variant | undefined,
+    daylight: Daylight | null,
+): ErrorCode {
+    if (isEqual(best?.limitations, ['amber'])) return 'manyFades'
+    return daylight ? 'noSunLocation' : 'bridgeTooOld'
+}
+
+function errorCodeFor(
     schedule: Schedule,
-    versions: Version[],
+    variants: Variant[],
     { lacksZone, canUseRules, daylight }: ScheduleContext,
 ): ErrorCode | null {
-    if (versions.length === 0) return 'noLights'
+    if (variants.length === 0) return 'noLights'
     if (lacksZone) return 'noTimeZone'
     if (hasDates(schedule) && !canUseRules) return 'bridgeTooOld'
     if (schedule.kind !== 'alarm' || schedule.trigger.kind === 'time')

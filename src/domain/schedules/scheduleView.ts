@@ -4,15 +4,15 @@ import { firingInstant } from '../sync/timing'
 import type { Zone } from '../time/wallTime'
 import {
     firingsBetween,
-    isLost,
+    missesItsTrigger,
     nextFiring,
     oneOffFiring,
     type Calendar,
     type Firing,
 } from './firing'
 import { dueAt, type Schedule } from './schedule'
-import { heldVersion, type ScheduleItem } from './scheduleSyncItem'
-import type { Limitation } from './versions'
+import { heldVariant, type ScheduleItem } from './scheduleSyncItem'
+import type { Limitation } from './variants'
 
 export interface ScheduleView {
     schedule: Schedule
@@ -28,7 +28,7 @@ export interface ScheduleView {
     fading: Firing | null
     /** When the lights of a firing that has started go off again. */
     endsAt: number | null
-    /** What the version on the bridge cannot do, and why. */
+    /** What the variant on the bridge cannot do, and why. */
     limitations: Limitation[]
     limitReason: ErrorCode
     /** The last of an alarm's dates that the bridge holds. Null if it holds them all. */
@@ -60,7 +60,7 @@ export function scheduleView(
     const isPast = due <= moment.now
     const status = statusAsShown(schedule, recorded, isPast)
     const held =
-        status.kind === 'active' ? heldVersion(item, record) : undefined
+        status.kind === 'active' ? heldVariant(item, record) : undefined
     const { next, current } =
         status.kind === 'active'
             ? firingsAround(
@@ -102,7 +102,8 @@ function firingsAround(
         : undefined
     return {
         next: nextFiring(schedule, calendar, now, heldSince),
-        current: current && !isLost(current, heldSince) ? current : null,
+        current:
+            current && !missesItsTrigger(current, heldSince) ? current : null,
     }
 }
 

@@ -28,7 +28,7 @@ export function sleepTimersOf(target: Target, schedules: Schedule[]): Timer[] {
         .filter(({ action }) => isEqual(action, { kind: 'off', target }))
 }
 
-export function extended(timer: Timer): Timer {
+export function extendedTimer(timer: Timer): Timer {
     const addedSec = Math.min(
         EXTENSION_MIN * 60,
         MAX_TIMER_SEC - timer.durationSec,

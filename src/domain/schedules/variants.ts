@@ -16,28 +16,29 @@ import { singleTimings } from './trigger'
 /** A cautious figure for commands that carry power, brightness and colour. */
 const LIGHTS_PER_SEC = 5
 
-/** What a version of a schedule cannot do. */
+/** What a variant of a schedule cannot do. */
 const LIMITATIONS = [
     'exceptions',
     'end',
     'darkness',
     'fade',
     'sunrise',
+    'amber',
     'litLights',
     'stop',
 ] as const
 export type Limitation = (typeof LIMITATIONS)[number]
 
 /** One way to put a schedule on the bridge. */
-export interface Version {
-    /** The schedule without what this version leaves out. */
+export interface Variant {
+    /** The schedule without what this variant leaves out. */
     schedule: Schedule
     fade: Fade
     resources: DesiredResource[]
     limitations: Limitation[]
 }
 
-export interface VersionContext extends PlanContext {
+export interface VariantContext extends PlanContext {
     changes: LightChanges
     lights: Layout['lights']
     canUseRules: boolean
@@ -45,35 +46,35 @@ export interface VersionContext extends PlanContext {
 }
 
 /** Best first. Each reaches the look on time, and each later one asks less of the bridge. */
-export function versionsOf(
+export function variantsOf(
     wanted: Schedule,
-    context: VersionContext,
-): Version[] {
+    context: VariantContext,
+): Variant[] {
     const schedule = context.knowsDaylight ? wanted : withoutDaylight(wanted)
-    return draftsOf(schedule, context).map((version) => {
+    return draftsOf(schedule, context).map((draft) => {
         const lacks = {
-            ...leftOut(wanted, version.schedule, context),
-            ...version.lacks,
+            ...leftOut(wanted, draft.schedule, context),
+            ...draft.lacks,
         }
         return {
-            ...omit(version, ['lacks']),
+            ...omit(draft, ['lacks']),
             limitations: LIMITATIONS.filter((each) => lacks[each]),
         }
     })
 }
 
 type Lacks = Partial<Record<Limitation, boolean>>
-type Draft = Omit<Version, 'limitations'> & { lacks: Lacks }
+type Draft = Omit<Variant, 'limitations'> & { lacks: Lacks }
 
-function draftsOf(schedule: Schedule, context: VersionContext): Draft[] {
+function draftsOf(schedule: Schedule, context: VariantContext): Draft[] {
     // Without rules, each date would take a schedule for each of its steps.
-    if (hasDates(schedule)) return ruleVersions(schedule, context)
+    if (hasDates(schedule)) return ruleVariants(schedule, context)
 
     const withRules =
         context.canUseRules && needsRules(schedule, context)
-            ? ruleVersions(schedule, context)
+            ? ruleVariants(schedule, context)
             : []
-    return [...withRules, plainVersion(schedule, context)]
+    return [...withRules, plainVariant(schedule, context)]
 }
 
 function needsRules(schedule: Schedule, context: PlanContext): boolean {
@@ -85,7 +86,7 @@ function needsRules(schedule: Schedule, context: PlanContext): boolean {
     )
 }
 
-function ruleVersions(schedule: Schedule, context: VersionContext): Draft[] {
+function ruleVariants(schedule: Schedule, context: VariantContext): Draft[] {
     const { changes, lights } = context
     const { fadeMin = 0, isSunrise } = schedule
     // The fade begins once each light has had time to reach its minimum.
@@ -95,15 +96,16 @@ function ruleVersions(schedule: Schedule, context: VersionContext): Draft[] {
     )
     const lengthSec =
         fadeMin > 0 ? fadeMin * 60 + leadSec(schedule) - startSec : 0
-    const fade =
-        isSunrise && !getsRule('sunrise', schedule, context)
-            ? straightSunriseOf(changes, lights, lengthSec)
-            : fadeOf(changes, lights, lengthSec, isSunrise)
+    const skipsAmber =
+        isSunrise && fadeMin > 0 && !getsRule('sunrise', schedule, context)
+    const fade = skipsAmber
+        ? straightSunriseOf(changes, lights, lengthSec)
+        : fadeOf(changes, lights, lengthSec, isSunrise)
     // A timer or an event keeps its plain schedule, which also proves that it fired.
     const atItsTime =
         schedule.kind === 'alarm'
             ? []
-            : plainVersion(schedule, context).resources
+            : plainVariant(schedule, context).resources
 
     return (isEmptyObject(fade.start) ? [true] : [true, false]).map(
         (checksLights) => ({
@@ -113,12 +115,12 @@ function ruleVersions(schedule: Schedule, context: VersionContext): Draft[] {
                 ...atItsTime,
                 ...ruleResources(schedule, fade, context, { checksLights }),
             ],
-            lacks: { litLights: !checksLights },
+            lacks: { amber: skipsAmber, litLights: !checksLights },
         }),
     )
 }
 
-function plainVersion(full: Schedule, context: VersionContext): Draft {
+function plainVariant(full: Schedule, context: VariantContext): Draft {
     const schedule = withoutRules(full)
     const fade = fadeOf(
         context.changes,

@@ -73,7 +73,7 @@ export const NEW_RECORD: SyncRecord = {
 }
 
 /** What the record says of an event that fired at this instant, on another bridge or for another phone. */
-export function doneAt(dueAt: number): Partial<SyncRecord> {
+export function doneRecord(dueAt: number): Partial<SyncRecord> {
     return { status: { kind: 'done' }, oneOff: { dueAt, timing: null } }
 }
 

@@ -33,12 +33,12 @@ export function ForecastNotice({
     )
 
     const item = scheduleSyncItem(schedule, context, now, maxDates)
-    const { version, reason } = forecast(item, capacity)
-    if (!version) return <Notice tone="error" text={t(`errorCode.${reason}`)} />
+    const { variant, reason } = forecast(item, capacity)
+    if (!variant) return <Notice tone="error" text={t(`errorCode.${reason}`)} />
 
     const next = item.errorCode
         ? null
-        : nextFiring(version.schedule, calendar, now)
+        : nextFiring(variant.schedule, calendar, now)
     return (
         <>
             {next && (
@@ -57,10 +57,10 @@ export function ForecastNotice({
                     text={texts.coveredUntil(item.coveredUntil)}
                 />
             )}
-            {version.limitations.length > 0 && (
+            {variant.limitations.length > 0 && (
                 <Notice
                     tone="error"
-                    text={texts.limits(version.limitations, reason)}
+                    text={texts.limits(variant.limitations, reason)}
                 />
             )}
         </>

@@ -12,7 +12,7 @@ import { Muted } from '../../components/layout/Muted'
 import {
     MAX_TIMER_SEC,
     MIN_TIMER_SEC,
-    startedAt,
+    timerStartedAt,
 } from '../../domain/schedules/schedule'
 import { MINUTE } from '../../domain/time/time'
 import { useBridgeNow } from '../../hooks/useBridgeNow'
@@ -78,7 +78,7 @@ export function TimerEditorScreen(): ReactElement {
     const durationSec = secondsOf(duration.value)
     const timer =
         shared && isAllowed(duration.value)
-            ? startedAt({ ...shared, durationSec }, now)
+            ? timerStartedAt({ ...shared, durationSec }, now)
             : null
 
     return (

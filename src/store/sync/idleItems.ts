@@ -5,7 +5,7 @@ import type { Clock } from '../../services/clock'
 import { selectSkewMs, selectZone } from '../core/bridgeResources/calendar'
 import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
-import { inSync, selectActualResources } from './reconcile'
+import { inSyncRecord, selectActualResources } from './reconcile'
 import { selectRequiredItems, selectSyncRecord } from './selectors'
 import { recordsUpdated, type RecordChange } from './syncRecordsSlice'
 
@@ -14,7 +14,7 @@ import { recordsUpdated, type RecordChange } from './syncRecordsSlice'
  * are off or over. It takes one action for all: each action copies the whole table of
  * records, and an import can bring thousands of such items.
  */
-export function settleIdleItems(readAt: number): AppThunk<void> {
+export function recordIdleItems(readAt: number): AppThunk<void> {
     return (dispatch, getState, { itemKinds, services: { clock } }) => {
         const state = getState()
         const outcomes = selectRequiredItems(state, itemKinds)
@@ -26,12 +26,15 @@ export function settleIdleItems(readAt: number): AppThunk<void> {
                 const progress = selectProgress(state, item, readAt, clock)
                 if (progress === 'firing') return []
                 if (progress !== 'ahead')
-                    return [ended(item, { kind: progress })]
-                return item.resources.length === 0 ? [idle(item)] : []
+                    return [endedRecord(item, { kind: progress })]
+                return item.resources.length === 0 ? [idleRecord(item)] : []
             })
         dispatch(
             recordsUpdated(
-                outcomes.map((outcome) => ({ ...inSync({}, []), ...outcome })),
+                outcomes.map((outcome) => ({
+                    ...inSyncRecord({}, []),
+                    ...outcome,
+                })),
             ),
         )
     }
@@ -58,7 +61,7 @@ export function selectProgress(
 }
 
 /** The record of a timer or an event that is over. */
-export function ended(
+export function endedRecord(
     { id, hash, oneOff }: SyncItem,
     status: SyncStatus,
 ): RecordChange {
@@ -71,7 +74,7 @@ export function ended(
 }
 
 /** The record of an item that changes no light: it is off, or has none. */
-export function idle({ id, hash, errorCode }: SyncItem): RecordChange {
+export function idleRecord({ id, hash, errorCode }: SyncItem): RecordChange {
     const status: SyncStatus = errorCode
         ? { kind: 'failed', errorCode }
         : { kind: 'off' }

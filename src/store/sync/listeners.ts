@@ -66,7 +66,7 @@ export function addSyncListeners(
 // No item depends on the lights' states, and a drag or an event has no time to work them all out.
 function haveOnlyLightsChanged(state: RootState, before: RootState): boolean {
     return (
-        isSameExcept(state, before, ['pending', 'stream', 'cache']) &&
+        isSameExcept(state, before, ['pendingCommands', 'stream', 'cache']) &&
         isSameExcept(state.cache, before.cache, ['lights'])
     )
 }

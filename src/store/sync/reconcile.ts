@@ -55,14 +55,17 @@ export function reconcile(
         const operations = item.reorder?.(plan.operations) ?? plan.operations
         const ids = await dispatch(execute({ ...plan, operations }))
         dispatch(
-            recordUpdated({ id, ...inSync(ids, selectHeld(getState(), id)) }),
+            recordUpdated({
+                id,
+                ...inSyncRecord(ids, selectHeld(getState(), id)),
+            }),
         )
         return null
     }
 }
 
 /** What the record says once the bridge holds exactly the item's resources. */
-export function inSync(
+export function inSyncRecord(
     ids: SyncRecord['ids'],
     held: BridgeResource[],
 ): Partial<SyncRecord> {

@@ -14,6 +14,7 @@ import {
     recordFailure,
     recordFailureOfAll,
 } from './failures'
+import { recordIdleItems } from './idleItems'
 import type { ItemKind } from './itemKind'
 import { selectOptionalWork } from './sceneSpace'
 import {
@@ -22,7 +23,6 @@ import {
     selectSyncRecord,
     selectSyncRecords,
 } from './selectors'
-import { settleIdleItems } from './settle'
 import { syncItem } from './syncItem'
 import { recordsAdded, recordUpdated, writeRequested } from './syncRecordsSlice'
 
@@ -58,7 +58,7 @@ function syncRequiredItems(): AppThunk<Promise<boolean>> {
             await dispatch(readEverything())
 
             dispatch(forgetClearedOrphans())
-            dispatch(settleIdleItems(readAt))
+            dispatch(recordIdleItems(readAt))
             const results = await dispatch(clearOrphans())
             for (const kind of itemKinds) {
                 for (const { id, isOptional } of kind.selectItems(getState())) {
@@ -94,7 +94,7 @@ function clearOrphans(): AppThunk<Promise<boolean[]>> {
         const results: boolean[] = []
         for (const id of Object.keys(selectSyncRecords(getState()))) {
             if (selectIsOrphan(getState(), itemKinds, id))
-                results.push(await dispatch(attempt(clearOrphan(id))))
+                results.push(await dispatch(succeeds(clearOrphan(id))))
         }
         return results
     }
@@ -147,7 +147,7 @@ function syncOptionalItems(): AppThunk {
 
 /** Tells whether the work succeeded. If not, the item's status says why. */
 function tryItem(item: SyncItem, work: AppThunk): AppThunk<Promise<boolean>> {
-    return attempt(async (dispatch) => {
+    return succeeds(async (dispatch) => {
         try {
             await dispatch(work)
         } catch (error) {
@@ -165,7 +165,7 @@ function tryItem(item: SyncItem, work: AppThunk): AppThunk<Promise<boolean>> {
 }
 
 /** Tells whether the work succeeded, so that the round can go on with the next item. */
-function attempt(work: AppThunk): AppThunk<Promise<boolean>> {
+function succeeds(work: AppThunk): AppThunk<Promise<boolean>> {
     return async (dispatch) => {
         try {
             await dispatch(work)

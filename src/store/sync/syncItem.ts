@@ -28,10 +28,10 @@ import { selectHeld } from '../core/bridgeResources/selectors'
 import type { AppThunk, RootState } from '../types'
 import { selectIsWaitingForRetry } from './failures'
 import { reconcileOrFallBack, selectCanUpgrade } from './fallbacks'
+import { endedRecord, idleRecord, selectProgress } from './idleItems'
 import type { ItemKind } from './itemKind'
 import { reconcile, selectActualResources } from './reconcile'
 import { selectSyncRecord } from './selectors'
-import { ended, idle, selectProgress } from './settle'
 import { recordUpdated } from './syncRecordsSlice'
 
 /**
@@ -95,7 +95,7 @@ function write(item: SyncItem, afterWrite: ItemKind['afterWrite']): AppThunk {
                 dispatch(recordUpdated({ id, oneOff: null }))
         } else if (item.resources.length === 0 || hasLostItsLights) {
             const errorCode = hasLostItsLights ? 'noLights' : item.errorCode
-            dispatch(recordUpdated(idle({ ...item, errorCode })))
+            dispatch(recordUpdated(idleRecord({ ...item, errorCode })))
         } else {
             const since =
                 selectActiveSince(before, item, held) ??
@@ -160,7 +160,7 @@ function selectActiveSince(
 function finish(item: SyncItem, status: SyncStatus): AppThunk {
     return async (dispatch, getState) => {
         const { id, hash } = item
-        const result = recordUpdated(ended(item, status))
+        const result = recordUpdated(endedRecord(item, status))
         // Deleting a fired schedule removes the proof, so the result is stored first.
         // But the item is not over while the bridge could still fire it.
         if (!selectHeld(getState(), id).some(canFire)) dispatch(result)

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { isEqual, omit } from 'es-toolkit'
 import {
-    doneAt,
+    doneRecord,
     NEW_RECORD,
     type SyncRecord,
 } from '../../domain/sync/syncRecord'
@@ -57,7 +57,7 @@ export const syncRecordsSlice = createSlice({
                         update(state, id, WRITE_REQUEST)
                 }
                 for (const { itemId, dueAt } of payload.done)
-                    update(state, itemId, doneAt(dueAt))
+                    update(state, itemId, doneRecord(dueAt))
             }),
 })
 

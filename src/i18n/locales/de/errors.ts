@@ -34,6 +34,8 @@ export const errorCode = {
     schedulesFull:
         'Die Bridge hat keinen Platz für weitere Zeitpläne. Lösche zuerst einen.',
     sensorsFull: 'Die Bridge hat keinen Platz für weitere Sensoren.',
+    manyFades:
+        'So viele Wecker haben einen Übergang, dass jeder auf der Bridge Platz sparen muss.',
     rulesFull: 'Die Bridge hat keinen Platz für weitere Regeln.',
     ruleRefused: 'Die Bridge hat eine dafür nötige Regel abgelehnt.',
     bridgeTooOld: 'Die Software der Bridge ist dafür zu alt.',

@@ -115,6 +115,7 @@ export const schedules = {
         darkness: 'Der Wecker löst aus, ob es dunkel ist oder nicht.',
         fade: 'Die Lampen schalten zur eingestellten Zeit, ohne Übergang.',
         sunrise: 'Der Übergang ist gleichmäßig, ohne Morgenrot.',
+        amber: 'Dieser Sonnenaufgang geht von Tiefrot direkt in sein Licht über, ohne Orange.',
         litLights: 'Auch Lampen, die schon an sind, beginnen ganz dunkel.',
         stop: 'Ein begonnenes Abdunkeln lässt sich nicht stoppen.',
     },

@@ -32,6 +32,7 @@ export const errorCode = {
     schedulesFull:
         'The bridge has no space for more schedules. Delete one first.',
     sensorsFull: 'The bridge has no space for more sensors.',
+    manyFades: 'So many alarms fade that each must save space on the bridge.',
     rulesFull: 'The bridge has no space for more rules.',
     ruleRefused: 'The bridge refused a rule that this needs.',
     bridgeTooOld: 'The bridge’s software is too old for this.',

@@ -112,6 +112,7 @@ export const schedules = {
         darkness: 'It fires whether it is dark or not.',
         fade: 'The lights change at the set time, without a fade.',
         sunrise: 'The fade is even, without the colours of a sunrise.',
+        amber: 'This sunrise goes from deep red straight to its light, without the amber.',
         litLights: 'Lights that are already on also start from their minimum.',
         stop: 'A fade-out cannot be stopped once it has begun.',
     },

@@ -15,7 +15,7 @@ import type { PlanDay } from '../../../domain/plan/plan'
 import {
     canSkip,
     canSwitchOff,
-    effectOf,
+    powerOf,
     entryKey,
     onlyEndsFrom,
     type PlanEntry,
@@ -169,9 +169,7 @@ function PlanRow({
                 ) : (
                     <Swatch
                         colors={swatchColors(Object.values(look))}
-                        icon={
-                            effectOf(entry) === 'unknown' ? 'help' : undefined
-                        }
+                        icon={powerOf(entry) === 'unknown' ? 'help' : undefined}
                         size={32}
                     />
                 )

@@ -3,7 +3,7 @@ import { describeTarget } from '../../../components/light/describe'
 import { useAppSelector } from '../../../context/RuntimeProvider'
 import type { TimeSpan } from '../../../domain/plan/lanes'
 import {
-    effectOf,
+    powerOf,
     onlyEndsFrom,
     type PlanEntry,
     type PlanSource,
@@ -96,7 +96,7 @@ type SentenceKind =
     'change' | 'off' | 'fadeOut' | `${'on' | 'fadeIn'}${'' | 'ThenOff'}`
 
 function sentenceKind(entry: PlanEntry, day: TimeSpan): SentenceKind {
-    const effect = effectOf(entry)
+    const effect = powerOf(entry)
     const fades = entry.fadeEndsAt > entry.startsAt
     if (effect === 'unknown') return 'change'
     if (effect === 'off') return fades ? 'fadeOut' : 'off'

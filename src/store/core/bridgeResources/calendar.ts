@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { canFollowSun } from '../../../domain/connection/bridge'
+import { canUseRules } from '../../../domain/connection/bridge'
 import type { Calendar } from '../../../domain/schedules/firing'
 import type { Daylight } from '../../../domain/time/sun'
 import { DAY, MINUTE } from '../../../domain/time/time'
@@ -31,7 +31,7 @@ export const selectPlausibleSkewMs = (state: RootState): number =>
 
 /** Null where the bridge cannot follow the sun. */
 export const selectDaylight = ({ saved, cache }: RootState): Daylight | null =>
-    saved.bridge && canFollowSun(saved.bridge)
+    saved.bridge && canUseRules(saved.bridge)
         ? (cache.bridgeResources?.daylight ?? null)
         : null
 

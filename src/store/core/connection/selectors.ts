@@ -1,6 +1,6 @@
 import { AppError } from '../../../domain/common/appError'
 import {
-    canFollowSun,
+    canUseRules,
     canStoreScenes,
     isOnline,
     type Bridge,
@@ -31,4 +31,4 @@ export const selectCanSchedule = ({ saved }: RootState): boolean =>
 
 /** Whether the bridge's rules know delays and time windows. */
 export const selectCanUseRules = ({ saved }: RootState): boolean =>
-    saved.bridge !== null && canFollowSun(saved.bridge)
+    saved.bridge !== null && canUseRules(saved.bridge)

@@ -4,7 +4,7 @@ import type { Lights } from '../../../domain/lights/light'
 import { stateAfter } from '../../../domain/lights/lightChange'
 import { bridgeLeft, lightRemoved } from '../userData/actions'
 import { homeRead } from './actions'
-import { commandsSettled, type SettledCommand } from './pendingSlice'
+import { commandsSettled, type SettledCommand } from './pendingCommandsSlice'
 
 /**
  * What the bridge has confirmed. Null until it has been read once. A plain reducer,

@@ -14,7 +14,7 @@ import { selectIsPaired, selectStatus } from '../connection/selectors'
 import { pollSucceeded, readingEnded } from './actions'
 import { readingExpired } from './isOutdatedSlice'
 import { refreshHome } from './refresh'
-import { selectHasUnconfirmedAbsence, selectIsLive } from './selectors'
+import { selectHasUnconfirmedAbsence, selectIsStreamOpen } from './selectors'
 import { streamLost } from './streamSlice'
 
 export const POLL_MS = 2000
@@ -45,7 +45,7 @@ const whenRouteIsInDoubt = whenAny(
 
 // No event tells that a reply was incomplete, so polling finds out whether an absence lasts.
 const selectNeedsReadings = (state: RootState): boolean =>
-    !selectIsLive(state) || selectHasUnconfirmedAbsence(state)
+    !selectIsStreamOpen(state) || selectHasUnconfirmedAbsence(state)
 
 export const isPolling = (api: ListenerApi): boolean =>
     api.extra.services.lifecycle.isInForeground() &&

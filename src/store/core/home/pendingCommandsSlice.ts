@@ -27,7 +27,7 @@ export interface SettledCommand extends IssuedCommand {
     at: number
 }
 
-interface PendingState {
+interface PendingCommands {
     /** The commands under way for each light, the oldest first. */
     byLight: Record<string, PendingChange[]>
     /** The id of the last command that was issued, for each light. */
@@ -38,7 +38,7 @@ interface PendingState {
     settledAt: Record<string, number>
 }
 
-const initialState: PendingState = {
+const initialState: PendingCommands = {
     byLight: {},
     lastIssued: {},
     lastSettled: {},
@@ -53,10 +53,10 @@ export const commandsSettled = createAction<SettledCommand[]>(
 )
 
 /** A plain reducer, since Immer is too slow for a drag that changes every light at each step. */
-export function pendingReducer(
-    state: PendingState = initialState,
+export function pendingCommandsReducer(
+    state: PendingCommands = initialState,
     action: UnknownAction,
-): PendingState {
+): PendingCommands {
     if (commandsIssued.match(action)) return afterIssued(state, action.payload)
     if (commandsSettled.match(action))
         return afterSettled(state, action.payload)
@@ -64,9 +64,9 @@ export function pendingReducer(
 }
 
 function afterIssued(
-    state: PendingState,
+    state: PendingCommands,
     commands: IssuedCommand[],
-): PendingState {
+): PendingCommands {
     const byLight = { ...state.byLight }
     const lastIssued = { ...state.lastIssued }
     for (const { commandId, expected } of commands) {
@@ -79,9 +79,9 @@ function afterIssued(
 }
 
 function afterSettled(
-    state: PendingState,
+    state: PendingCommands,
     commands: SettledCommand[],
-): PendingState {
+): PendingCommands {
     const byLight = { ...state.byLight }
     const lastSettled = { ...state.lastSettled }
     const settledAt = { ...state.settledAt }

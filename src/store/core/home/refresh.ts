@@ -38,7 +38,7 @@ export function readHome(): AppThunk {
             bridge.readLights(),
             bridge.readGroups(),
         ])
-        const { saved, cache, pending } = getState()
+        const { saved, cache, pendingCommands } = getState()
         if (saved.bridge?.id !== before.saved.bridge?.id) return
 
         const now = services.clock.now()
@@ -68,7 +68,9 @@ export function readHome(): AppThunk {
                 }
             }),
             // A command that ended meanwhile is newer than what was read of its lights.
-            (id) => pending.lastSettled[id] !== before.pending.lastSettled[id],
+            (id) =>
+                pendingCommands.lastSettled[id] !==
+                before.pendingCommands.lastSettled[id],
         )
 
         const kept = forgetLongGone(

@@ -17,7 +17,7 @@ import { stateAfter } from '../../../domain/lights/lightChange'
 import type { RootState } from '../../types'
 import { selectIsReadOnly } from '../connection/selectors'
 import { selectExemptLightIds, selectRoomOrder } from '../userData/selectors'
-import type { PendingChange } from './pendingSlice'
+import type { PendingChange } from './pendingCommandsSlice'
 
 const NO_LIGHTS: Lights = {}
 
@@ -31,7 +31,8 @@ export const selectHasReadHome = (state: RootState): boolean =>
 export const selectIsOutdated = (state: RootState): boolean =>
     state.isOutdated && !selectIsReadOnly(state)
 
-export const selectIsLive = (state: RootState): boolean => state.stream.isLive
+export const selectIsStreamOpen = (state: RootState): boolean =>
+    state.stream.isOpen
 
 /** Whether a command for the light has been issued since the state `before`. */
 export const selectHasCommandSince = (
@@ -39,12 +40,13 @@ export const selectHasCommandSince = (
     before: RootState,
     lightId: string,
 ): boolean =>
-    state.pending.lastIssued[lightId] !== before.pending.lastIssued[lightId]
+    state.pendingCommands.lastIssued[lightId] !==
+    before.pendingCommands.lastIssued[lightId]
 
 export const selectHasPendingCommand = (
     state: RootState,
     lightId: string,
-): boolean => Boolean(state.pending.byLight[lightId]?.length)
+): boolean => Boolean(state.pendingCommands.byLight[lightId]?.length)
 
 /** Whether a command for the light is under way, or has ended after this instant of the phone's clock. */
 export const selectHasCommandAfter = (
@@ -53,10 +55,12 @@ export const selectHasCommandAfter = (
     instant: number,
 ): boolean =>
     selectHasPendingCommand(state, lightId) ||
-    (state.pending.settledAt[lightId] ?? -Infinity) > instant
+    (state.pendingCommands.settledAt[lightId] ?? -Infinity) > instant
 
 export const selectAreCommandsSettled = (state: RootState): boolean =>
-    Object.values(state.pending.byLight).every(({ length }) => length === 0)
+    Object.values(state.pendingCommands.byLight).every(
+        ({ length }) => length === 0,
+    )
 
 // Only the last result is kept for each light. `weakMapMemoize` would add one at each step of a drag.
 const lastShown = new WeakMap<
@@ -86,7 +90,10 @@ function afterChanges(light: Light, changes: PendingChange[]): Light {
 
 /** The lights as the owner should see them: with the commands that are still under way. */
 export const selectLights = createSelector(
-    [selectConfirmedLights, (state: RootState) => state.pending.byLight],
+    [
+        selectConfirmedLights,
+        (state: RootState) => state.pendingCommands.byLight,
+    ],
     (lights, byLight): Lights =>
         mapValues(lights, (light) => {
             const pending = byLight[light.id]

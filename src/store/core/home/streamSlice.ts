@@ -6,15 +6,15 @@ export const streamSlice = createSlice({
     name: 'stream',
     initialState: {
         /** The event stream is open, and all was read after it opened. */
-        isLive: false,
+        isOpen: false,
         lastEventAt: null as number | null,
     },
     reducers: {
         streamOpened(state) {
-            state.isLive = true
+            state.isOpen = true
         },
         streamLost(state) {
-            state.isLive = false
+            state.isOpen = false
         },
         eventsReceived(
             state,
@@ -27,7 +27,7 @@ export const streamSlice = createSlice({
         builder.addMatcher(
             isAnyOf(foregroundChanged, networkChanged),
             (state) => {
-                state.isLive = false
+                state.isOpen = false
             },
         ),
 })

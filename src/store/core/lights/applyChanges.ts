@@ -4,7 +4,7 @@ import { planScene, planVisibleFirst } from '../../../bridge/commands/plans'
 import { ignoring } from '../../../domain/common/appError'
 import type { LightChanges } from '../../../domain/lights/light'
 import type { AppThunk } from '../../types'
-import type { Intent } from '../home/pendingSlice'
+import type { Intent } from '../home/pendingCommandsSlice'
 import { selectHasCommandSince, selectLights } from '../home/selectors'
 import { sendCommands } from './commands'
 

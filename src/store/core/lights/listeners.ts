@@ -7,11 +7,14 @@ import type { ListenerApi, StartListening } from '../../types'
 import { waitForState } from '../async/predicates'
 import { sleep } from '../async/repeat'
 import { selectBridge, selectIsReadOnly } from '../connection/selectors'
-import { commandsIssued, type IssuedCommand } from '../home/pendingSlice'
+import {
+    commandsIssued,
+    type IssuedCommand,
+} from '../home/pendingCommandsSlice'
 import {
     selectAreCommandsSettled,
     selectHasCommandSince,
-    selectIsLive,
+    selectIsStreamOpen,
 } from '../home/selectors'
 import { v2LightsRead } from '../v2/v2Slice'
 import { sendCommands } from './commands'
@@ -29,7 +32,7 @@ export function addLightEffectListeners(startListening: StartListening): void {
         actionCreator: commandsIssued,
         effect: async ({ payload: commands }, api) => {
             const state = api.getState()
-            if (selectIsLive(state) || !selectBridge(state)?.pin) return
+            if (selectIsStreamOpen(state) || !selectBridge(state)?.pin) return
 
             const changes = changesThatEffectsHide(commands)
             if (isEmptyObject(changes)) return
@@ -74,9 +77,9 @@ async function resendIfHidden(
 
     if (!services.lifecycle.isInForeground())
         dispatch(v2LightsRead(await bridge.readV2Lights()))
-    else if (!selectIsLive(api.getState()))
+    else if (!selectIsStreamOpen(api.getState()))
         await Promise.race([
-            api.condition((_action, state) => selectIsLive(state)),
+            api.condition((_action, state) => selectIsStreamOpen(state)),
             sleep(api, STREAM_OPENING_MS),
         ])
 

@@ -28,7 +28,7 @@ export interface Document<State> {
     unload: () => void
     config: PersistConfig<State>
     /** Writes whatever is not stored yet, and gives what went wrong. */
-    settle: () => Promise<ErrorCode | null>
+    flush: () => Promise<ErrorCode | null>
 }
 
 export interface Documents {
@@ -40,7 +40,7 @@ interface Format {
     key: string
     version: number
     parse: (text: string) => Promise<object>
-    /** A change to only these keys is not written until the next `settle`. */
+    /** A change to only these keys is not written until the next `flush`. */
     deferredKeys?: string[]
     onWritten?: (errorCode: ErrorCode | null) => void
 }
@@ -109,7 +109,7 @@ function createDocument<State>(
         return null
     }
 
-    async function settle(): Promise<ErrorCode | null> {
+    async function flush(): Promise<ErrorCode | null> {
         lastWrite = lastWrite.then(writeLatest)
         const errorCode = await lastWrite
         onWritten?.(errorCode)
@@ -127,7 +127,7 @@ function createDocument<State>(
         )
         latest = next
         latestText = null
-        return canWait ? Promise.resolve() : settle()
+        return canWait ? Promise.resolve() : flush()
     }
 
     const getLoaded = (): Promise<PersistedState> =>
@@ -138,7 +138,7 @@ function createDocument<State>(
         unload() {
             loaded = undefined
         },
-        settle,
+        flush,
         config: {
             key,
             version,

@@ -2,7 +2,7 @@ import { unionBy } from 'es-toolkit'
 import { idOf } from '../../../domain/common/idOf'
 import { planInstall } from '../../../domain/snapshot/planInstall'
 import { firedEvents, type Snapshot } from '../../../domain/snapshot/snapshot'
-import { doneAt, NEW_RECORD } from '../../../domain/sync/syncRecord'
+import { doneRecord, NEW_RECORD } from '../../../domain/sync/syncRecord'
 import { parseInstant } from '../../../domain/time/time'
 import type { UserData } from '../../../domain/userData/userData'
 import { MAX_WIDGET_SLOTS, slotKey } from '../../../domain/widget/widgetSlot'
@@ -39,7 +39,7 @@ export function finishPendingBridgeChange({
     })
     const syncRecords = { ...saved.syncRecords }
     for (const { itemId, dueAt } of firedEvents(snapshot, now))
-        syncRecords[itemId] = { ...NEW_RECORD, ...doneAt(dueAt) }
+        syncRecords[itemId] = { ...NEW_RECORD, ...doneRecord(dueAt) }
 
     const address = snapshot.remoteAddress
     return {

@@ -39,8 +39,8 @@ export function createPersistence(
 
             await persistor.flush()
             const [errorCode] = await Promise.all([
-                documents.saved.settle(),
-                documents.cache.settle(),
+                documents.saved.flush(),
+                documents.cache.flush(),
             ])
             if (errorCode !== null) throw new AppError(errorCode)
         },

@@ -10,7 +10,7 @@ import { shownState } from '../../../test/lights'
 import { countRequests, isV2Request, EVENT_MS } from '../../../test/v2'
 import { waitForState } from '../async/predicates'
 import { PING_MS, POLL_MS, SAFETY_READ_MS } from '../home/listeners'
-import { selectIsLive, selectIsOutdated } from '../home/selectors'
+import { selectIsStreamOpen, selectIsOutdated } from '../home/selectors'
 import { switchLights } from '../lights/commands'
 import { selectLightEffects } from '../lights/lightEffects'
 
@@ -120,7 +120,7 @@ describe('a stream that has died silently', () => {
         const tappedAt = clock.now()
 
         await app.dispatch(switchLights('all', false))
-        await app.dispatch(waitForState((state) => !selectIsLive(state)))
+        await app.dispatch(waitForState((state) => !selectIsStreamOpen(state)))
 
         expect(clock.now() - tappedAt).toBeLessThan(5 * SECOND)
     })

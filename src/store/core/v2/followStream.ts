@@ -4,7 +4,7 @@ import type { ListenerApi } from '../../types'
 import { sleep } from '../async/repeat'
 import { pollSucceeded } from '../home/actions'
 import { refreshHome } from '../home/refresh'
-import { selectIsLive } from '../home/selectors'
+import { selectIsStreamOpen } from '../home/selectors'
 import { streamLost, streamOpened } from '../home/streamSlice'
 import { applyEvents } from './applyEvents'
 import { v2Lost, v2Read } from './v2Slice'
@@ -58,7 +58,7 @@ async function followStream(api: ListenerApi): Promise<Outcome> {
         dispatch(streamOpened())
         await Promise.race([
             ended,
-            api.condition((_action, state) => !selectIsLive(state)),
+            api.condition((_action, state) => !selectIsStreamOpen(state)),
         ])
     } catch (error) {
         ignoreAppErrors(error)

@@ -5,8 +5,8 @@ import { whenAny, whenChanged } from '../async/predicates'
 import { sleep } from '../async/repeat'
 import { selectStatus } from '../connection/selectors'
 import { isPolling, whenRoutesChanged } from '../home/listeners'
-import { commandsSettled } from '../home/pendingSlice'
-import { selectConfirmedLights, selectIsLive } from '../home/selectors'
+import { commandsSettled } from '../home/pendingCommandsSlice'
+import { selectConfirmedLights, selectIsStreamOpen } from '../home/selectors'
 import { streamLost } from '../home/streamSlice'
 import { keepStreamOpen } from './followStream'
 import { patchExpired } from './v2Slice'
@@ -56,7 +56,7 @@ export function addStreamListeners(startListening: StartListening): void {
 async function expectEvent(api: ListenerApi): Promise<void> {
     const since = api.extra.services.clock.now() - EVENT_DUE_MS
     const isSilent = (): boolean =>
-        selectIsLive(api.getState()) &&
+        selectIsStreamOpen(api.getState()) &&
         (api.getState().stream.lastEventAt ?? -Infinity) < since
 
     if (!isSilent()) return

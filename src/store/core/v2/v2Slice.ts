@@ -11,7 +11,7 @@ import type {
     V2Resources,
 } from '../../../domain/v2/resource'
 import { bridgePaired } from '../connection/bridgeSlice'
-import { commandsIssued, commandsSettled } from '../home/pendingSlice'
+import { commandsIssued, commandsSettled } from '../home/pendingCommandsSlice'
 import { eventsReceived } from '../home/streamSlice'
 import { bridgeLeft } from '../userData/actions'
 

@@ -35,7 +35,7 @@ import { takeoverEnded, takeoverUpdated } from './takeoversSlice'
  * one that another app uses. It is safe to repeat after any failure. The caller must hold the
  * `sync` mutex, and have read the bridge.
  */
-export function settleWithOtherApps(id: string): AppThunk {
+export function syncTakeover(id: string): AppThunk {
     return async (dispatch, getState) => {
         const state = getState()
         const takeover = selectTakeovers(state)[id]

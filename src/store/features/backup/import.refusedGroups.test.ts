@@ -17,7 +17,7 @@ import {
     retryFailedGroups,
     selectDueGroups,
     skipFailedGroups,
-} from '../snapshot/pending'
+} from '../snapshot/pendingGroups'
 
 describe('a group for which the bridge has no space', () => {
     async function afterRefusal() {

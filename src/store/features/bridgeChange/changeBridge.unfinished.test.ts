@@ -21,7 +21,7 @@ import { aPairedHarness } from '../../../test/harness'
 import { patternsOn } from '../../../test/schedules'
 import { litNames } from '../../../test/study'
 import { applyPreset } from '../presets/apply'
-import { selectAwaitedLights } from '../snapshot/pending'
+import { selectAwaitedLights } from '../snapshot/pendingGroups'
 
 const SETTLE_MS = 10_000
 

@@ -7,7 +7,7 @@ import { foregroundChanged } from '../../core/async/phoneEvents'
 import { whenAny, whenChanged } from '../../core/async/predicates'
 import { repeat } from '../../core/async/repeat'
 import { homeRead } from '../../core/home/actions'
-import { commandsIssued } from '../../core/home/pendingSlice'
+import { commandsIssued } from '../../core/home/pendingCommandsSlice'
 import type { RootState, StartListening } from '../../types'
 import { recordRestores } from './pendingRestores'
 import { brightnessChosen } from './pendingRestoresSlice'
@@ -25,7 +25,7 @@ import { sessionDimmed } from './sessionSlice'
 const RESTORE_RETRY_MS = 5 * SECOND
 
 /** Makes an effect follow what others do to its lights, while it plays and afterwards. */
-export function addLightListeners(startListening: StartListening): void {
+export function addLightChangeListeners(startListening: StartListening): void {
     followCommands(startListening)
     stopWhenSwitchedOff(startListening)
     restoreWhenPossible(startListening)

@@ -11,7 +11,7 @@ import { repeat, sleep } from '../../core/async/repeat'
 import { selectIsReadOnly, selectStatus } from '../../core/connection/selectors'
 import { selectIsLoaded } from '../../core/persistence/savedData'
 import type { AppThunk, RootState, StartListening } from '../../types'
-import { addLightListeners } from './lightListeners'
+import { addLightChangeListeners } from './lightListeners'
 import { PLAYERS } from './players'
 import { verifyPurchases } from './purchases'
 import {
@@ -33,7 +33,7 @@ const SCENE_GRACE_MS = 12 * SECOND
 export function addEffectListeners(startListening: StartListening): void {
     playWhileRunning(startListening)
     stopWhenInterrupted(startListening)
-    addLightListeners(startListening)
+    addLightChangeListeners(startListening)
     clearStartErrors(startListening)
     cleanUpAfterwards(startListening)
     checkOwnership(startListening)

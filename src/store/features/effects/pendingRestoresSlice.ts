@@ -9,7 +9,7 @@ import {
     commandsSettled,
     type Intent,
     type SettledCommand,
-} from '../../core/home/pendingSlice'
+} from '../../core/home/pendingCommandsSlice'
 import { bridgeLeft, lightRemoved } from '../../core/userData/actions'
 
 /** By light id. Null removes a light's restore. */

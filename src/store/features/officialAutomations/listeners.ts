@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit'
 import { officialAutomations } from '../../../domain/v2/officialAutomation'
 import { whenChanged } from '../../core/async/predicates'
-import { selectGroups, selectIsLive } from '../../core/home/selectors'
+import { selectGroups, selectIsStreamOpen } from '../../core/home/selectors'
 import { selectLightIdsByV2Id } from '../../core/v2/selectors'
 import type { StartListening } from '../../types'
 import { officialAutomationsRead } from './automationsSlice'
@@ -11,10 +11,13 @@ export function addOfficialAutomationListeners(
     startListening: StartListening,
 ): void {
     startListening({
-        predicate: whenChanged(selectIsLive, (state) => state.v2.resources),
+        predicate: whenChanged(
+            selectIsStreamOpen,
+            (state) => state.v2.resources,
+        ),
         effect: (_action, api) => {
             const state = api.getState()
-            if (!selectIsLive(state)) return
+            if (!selectIsStreamOpen(state)) return
 
             const automations = officialAutomations(
                 state.v2.resources,

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { mapValues } from 'es-toolkit'
 import type { HeldSchedule, PlanInput } from '../../../domain/plan/planInput'
-import { heldVersion } from '../../../domain/schedules/scheduleSyncItem'
+import { heldVariant } from '../../../domain/schedules/scheduleSyncItem'
 import { dueOnBridge } from '../../../domain/schedules/scheduleView'
 import { isAutomation } from '../../../domain/sync/resource'
 import type { SyncItem } from '../../../domain/sync/syncItem'
@@ -27,7 +27,7 @@ import { selectSyncRecords } from '../../sync/selectors'
 import type { RootState } from '../../types'
 import { selectAwayItem } from '../away/selectors'
 import { selectOfficialAutomations } from '../officialAutomations/automations'
-import { selectScheduleItems } from '../schedules/entries'
+import { selectScheduleEntries } from '../schedules/entries'
 import { selectForeignAutomations } from '../schedules/selectors'
 
 /** When the bridge was last given a schedule or a rule of each item, by its tag prefix. */
@@ -59,7 +59,7 @@ function heldSince(
 
 const selectHeldSchedules = createSelector(
     [
-        selectScheduleItems,
+        selectScheduleEntries,
         selectSyncRecords,
         selectWrittenAt,
         selectZone,
@@ -69,14 +69,14 @@ const selectHeldSchedules = createSelector(
         entries.flatMap(({ schedule, item }) => {
             const record = records[item.id] ?? NEW_RECORD
             const since = heldSince(item, record, writtenAt)
-            const version = heldVersion(item, record)
-            if (since === null || !version) return []
+            const variant = heldVariant(item, record)
+            if (since === null || !variant) return []
 
             const isActive = statusOf(item, record).kind === 'active'
             return [
                 {
                     schedule,
-                    version,
+                    variant,
                     since,
                     dueAt: dueOnBridge(
                         schedule,

@@ -25,7 +25,7 @@ import { selectSyncRecords, selectSyncStatus } from '../../sync/selectors'
 import type { RootState } from '../../types'
 import { selectAwayItem } from '../away/selectors'
 import { selectSceneStates } from '../presets/sceneStates'
-import { selectScheduleItems } from '../schedules/entries'
+import { selectScheduleEntries } from '../schedules/entries'
 import { selectForeignAutomations } from '../schedules/selectors'
 import { selectPlanInput, selectWrittenAt } from './input'
 
@@ -37,7 +37,7 @@ const selectPlanAt = createSelector([selectPlanInput], (input) =>
 )
 
 const selectConfirmedPlanAt = createSelector(
-    [selectPlanAt, selectScheduleItems, selectAwayItem, selectSyncRecords],
+    [selectPlanAt, selectScheduleEntries, selectAwayItem, selectSyncRecords],
     (planAt, entries, awayItem, records) => {
         const activeIds = compact([
             ...entries.map(({ item }) => item),
@@ -71,7 +71,7 @@ const selectSkippedAt = createSelector([selectPlanInput], (input) =>
 
 const selectEvidence = createSelector(
     [
-        selectScheduleItems,
+        selectScheduleEntries,
         selectAway,
         selectSyncRecords,
         selectWrittenAt,
@@ -137,7 +137,7 @@ export function selectHistory(state: RootState, now: number): HistoryEntry[] {
 
 /** How many schedules the plan leaves out, since the bridge does not hold them as they were set. */
 export function selectUnplannedCount(state: RootState): number {
-    return selectScheduleItems(state).filter(({ item }) =>
+    return selectScheduleEntries(state).filter(({ item }) =>
         needsAttention(selectSyncStatus(state, item)),
     ).length
 }

@@ -59,7 +59,7 @@ export const selectScheduleContext = createSelector(
 
 const memoisedSyncItem = weakMapMemoize(scheduleSyncItem)
 
-export const selectScheduleItems = createSelector(
+export const selectScheduleEntries = createSelector(
     [
         selectSchedules,
         selectScheduleContext,
@@ -77,7 +77,7 @@ export const selectScheduleItems = createSelector(
         })),
 )
 
-const selectEntriesById = createSelector([selectScheduleItems], (entries) =>
+const selectEntriesById = createSelector([selectScheduleEntries], (entries) =>
     keyBy(entries, ({ item }) => item.id),
 )
 

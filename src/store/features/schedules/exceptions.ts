@@ -1,5 +1,5 @@
 import {
-    tidied,
+    withoutPastDates,
     withException,
     withoutException,
     withPause,
@@ -82,7 +82,9 @@ function editAlarm(
         const today = wallTimeAt(now, selectZone(getState())).date
         const next = (view.fading ?? view.next)?.date
         await dispatch(
-            saveSchedule(tidied(edit(view.schedule, { today, next }), today)),
+            saveSchedule(
+                withoutPastDates(edit(view.schedule, { today, next }), today),
+            ),
         )
     }
 }

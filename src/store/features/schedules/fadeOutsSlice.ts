@@ -10,7 +10,7 @@ import type { LightChanges } from '../../../domain/lights/light'
 import { stateAfter } from '../../../domain/lights/lightChange'
 import { foregroundChanged } from '../../core/async/phoneEvents'
 import { statusChanged } from '../../core/connection/statusSlice'
-import { commandsIssued } from '../../core/home/pendingSlice'
+import { commandsIssued } from '../../core/home/pendingCommandsSlice'
 import { selectHome } from '../../core/home/selectors'
 import type { RootState } from '../../types'
 

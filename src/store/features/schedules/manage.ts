@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit'
 import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import {
-    startedAt,
+    timerStartedAt,
     type Schedule,
     type TimerSettings,
 } from '../../../domain/schedules/schedule'
@@ -43,7 +43,7 @@ function saveStoppingFade(id: string, ...edits: UnknownAction[]): AppThunk {
 
 export function startTimer(timer: TimerSettings): AppThunk {
     return (dispatch, _getState, { services }) =>
-        dispatch(saveSchedule(startedAt(timer, services.clock.now())))
+        dispatch(saveSchedule(timerStartedAt(timer, services.clock.now())))
 }
 
 export function switchSchedule(schedule: Schedule, enabled: boolean): AppThunk {

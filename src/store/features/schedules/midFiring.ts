@@ -10,7 +10,7 @@ import {
     type RunningFade,
 } from '../../../domain/schedules/midFiring'
 import type { Schedule } from '../../../domain/schedules/schedule'
-import { heldVersion } from '../../../domain/schedules/scheduleSyncItem'
+import { heldVariant } from '../../../domain/schedules/scheduleSyncItem'
 import { leadSec } from '../../../domain/schedules/timings'
 import type { SyncItem } from '../../../domain/sync/syncItem'
 import { isStoredPart } from '../../../domain/sync/tag'
@@ -45,15 +45,15 @@ export function catchUp({ id, hash }: SyncItem): AppThunk {
     return async (dispatch, getState, { bridge, services: { clock } }) => {
         const state = getState()
         const entry = selectScheduleEntry(state, id)
-        const version =
-            entry && heldVersion(entry.item, selectSyncRecord(state, id))
+        const variant =
+            entry && heldVariant(entry.item, selectSyncRecord(state, id))
         // After another edit, the next round has the say.
-        if (!version || entry.item.hash !== hash) return
+        if (!variant || entry.item.hash !== hash) return
 
-        const { schedule, fade } = version
+        const { schedule, fade } = variant
         const now = nowFor(schedule, state, clock)
         const until = now + leadSec(schedule) * SECOND
-        // A simpler version knows of no skip, but a fade that the owner stopped must stay so.
+        // A simpler variant knows of no skip, but a fade that the owner stopped must stay so.
         const [firing, wanted] = [schedule, entry.schedule].map((each) =>
             firingsBetween(each, selectCalendar(state), now, until).at(-1),
         )

@@ -5,7 +5,7 @@ import {
     runningFade,
     type RunningFade,
 } from '../../../domain/schedules/midFiring'
-import { heldVersion } from '../../../domain/schedules/scheduleSyncItem'
+import { heldVariant } from '../../../domain/schedules/scheduleSyncItem'
 import {
     scheduleView,
     type ScheduleView,
@@ -46,13 +46,13 @@ import {
     selectSyncRecords,
 } from '../../sync/selectors'
 import type { RootState } from '../../types'
-import { selectScheduleEntry, selectScheduleItems } from './entries'
+import { selectScheduleEntry, selectScheduleEntries } from './entries'
 import { scheduleKind } from './syncItems'
 
 // The instant is no argument of this selector, whose caches would keep every second asked for.
 const selectViewsAt = createSelector(
     [
-        selectScheduleItems,
+        selectScheduleEntries,
         selectSyncRecords,
         selectCalendar,
         selectPlausibleSkewMs,
@@ -103,7 +103,7 @@ export function selectRunningFade(
 ): RunningFade | null {
     const entry = selectScheduleEntry(state, id)
     const record = selectSyncRecord(state, id)
-    const fade = entry && heldVersion(entry.item, record)?.fade
+    const fade = entry && heldVariant(entry.item, record)?.fade
     if (!entry || !fade?.lengthSec) return null
 
     const view = scheduleView(entry.schedule, entry.item, record, {

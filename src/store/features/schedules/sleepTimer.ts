@@ -2,7 +2,7 @@ import { AppError, ignoreAppErrors } from '../../../domain/common/appError'
 import type { Target } from '../../../domain/lights/target'
 import type { Timer } from '../../../domain/schedules/schedule'
 import {
-    extended,
+    extendedTimer,
     sleepFadeMin,
     sleepTimersOf,
     type SleepTimerLength,
@@ -59,5 +59,5 @@ export function setSleepTimerOnBridge(
 }
 
 export function extendSleepTimer(timer: Timer): AppThunk {
-    return saveSchedule(extended(timer))
+    return saveSchedule(extendedTimer(timer))
 }

@@ -1,10 +1,10 @@
-import { range } from 'es-toolkit'
+import { range, without } from 'es-toolkit'
 import { aFakeLight, homeOf } from '../../../../dev/fake-bridge/homes'
-import { numbered } from '../../../test/lights'
 import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY } from '../../../domain/time/time'
 import { keepFailing } from '../../../test/connection'
 import { requestTo, type TestHarnessOptions } from '../../../test/harness'
+import { numbered } from '../../../test/lights'
 import { firstIds, statesOf } from '../../../test/presets'
 import {
     aScheduleHarness,
@@ -67,7 +67,7 @@ describe('twenty sunrises of four lights, only when dark and with an end,', () =
             harness
                 .list()
                 .map(({ status, limitations }) =>
-                    [status.kind, ...limitations].join(),
+                    [status.kind, ...without(limitations, 'amber')].join(),
                 )
         return { ...harness, outcomes }
     }
@@ -104,6 +104,15 @@ describe('twenty sunrises of four lights, only when dark and with an end,', () =
         const { outcomes } = await twentyAlarms(changes, fourth)
 
         expect(outcomes()).toEqual(ALL_WHOLE)
+    })
+
+    it('say that they leave out the amber', async () => {
+        const { list } = await twentyAlarms({})
+
+        expect(list()[0]).toMatchObject({
+            limitations: ['amber'],
+            limitReason: 'manyFades',
+        })
     })
 
     it('go from deep red to their look', async () => {

@@ -33,7 +33,7 @@ import type { RootState } from '../../types'
 import { selectAwayItem } from '../away/selectors'
 import {
     selectScheduleContext,
-    selectScheduleItems,
+    selectScheduleEntries,
     type ScheduleEntry,
 } from './entries'
 
@@ -80,7 +80,9 @@ export function selectMaxDates(
     const context = selectScheduleContext(state)
     const entries = unionBy(
         [{ schedule, item: scheduleSyncItem(schedule, context, now, 1) }],
-        selectScheduleItems(state).filter((each) => dueAt(each.schedule) > now),
+        selectScheduleEntries(state).filter(
+            (each) => dueAt(each.schedule) > now,
+        ),
         ({ item }: ScheduleEntry) => item.id,
     )
     const awayItems = compact([selectAwayItem(state)])

@@ -13,7 +13,7 @@ import type { AppThunk, RootState } from '../../types'
 import {
     selectScheduleContext,
     selectScheduleEntry,
-    selectScheduleItems,
+    selectScheduleEntries,
     type ScheduleEntry,
 } from './entries'
 import { catchUp, nowFor, stopInterruptedFade } from './midFiring'
@@ -21,7 +21,7 @@ import { runUpdated } from './scheduleRunsSlice'
 import { selectWritableDates } from './space'
 
 export const scheduleKind: ItemKind = {
-    selectItems: createSelector([selectScheduleItems], (entries) =>
+    selectItems: createSelector([selectScheduleEntries], (entries) =>
         entries.map(({ item }) => item),
     ),
     beforeSync: (id) => async (dispatch) => {

@@ -3,7 +3,7 @@ import { ignoreAppErrors } from '../../../domain/common/appError'
 import { pollSucceeded } from '../../core/home/actions'
 import { userDataReplaced } from '../../core/userData/actions'
 import type { StartListening } from '../../types'
-import { createDueGroups } from './pending'
+import { createDueGroups } from './pendingGroups'
 
 export function addSnapshotListeners(startListening: StartListening): void {
     startListening({

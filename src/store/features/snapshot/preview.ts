@@ -1,7 +1,7 @@
 import { noop, pick } from 'es-toolkit'
 import { createBridgeApi, type BridgeApi } from '../../../bridge/api'
 import { AppError } from '../../../domain/common/appError'
-import { canFollowSun, type Bridge } from '../../../domain/connection/bridge'
+import { canUseRules, type Bridge } from '../../../domain/connection/bridge'
 import { presentGroup } from '../../../domain/lights/knownGroups'
 import {
     createLightIdMap,
@@ -123,6 +123,6 @@ async function readRest(
         bridge,
         ...known,
         freeGroupSlots,
-        daylight: canFollowSun(bridge) ? daylight : null,
+        daylight: canUseRules(bridge) ? daylight : null,
     }
 }
