@@ -37,9 +37,9 @@ export function timeAt(minutes: number): string {
         .join(':')
 }
 
-/** Seconds since midnight of an "HH:MM" time. */
+/** Seconds since midnight of an "HH:MM" or "HH:MM:SS" time. */
 export function secondsOf(time: string): number {
-    return minutesOf(time) * 60
+    return minutesOf(time) * 60 + Number(time.slice(6, 8))
 }
 
 /** The second of its own day that lies so many seconds after, or before, a midnight. */

@@ -1,19 +1,21 @@
 import { tzOffset } from '@date-fns/tz/tzOffset'
-import { getDay } from 'date-fns/getDay'
-import { parseISO } from 'date-fns/parseISO'
-import { range, uniq } from 'es-toolkit'
+import { memoize, range, uniq } from 'es-toolkit'
 import {
     DAY,
     MINUTE,
     MINUTES_PER_DAY,
     minutesOf,
     parseInstant,
+    SECOND,
+    secondsOf,
     timeAt,
     type Weekday,
 } from './time'
 
 const WEEK = 7 * DAY
 const CLOCKS_CHANGE_BEFORE = '04:00'
+/** Clocks change only on a quarter of an hour. */
+const OFFSET_STEP_MS = 15 * MINUTE
 
 export interface Zone {
     /** An IANA name. */
@@ -39,10 +41,17 @@ export interface WallTime {
     time: string
 }
 
+// A week's plan asks for the same few dates and offsets thousands of times. Parsing a date is
+// slow, and so is Intl.
+const utcMidnightOf = memoize((date: string) => parseInstant(`${date}T00:00Z`))
+const offsetsOf = memoize((zoneName: string) =>
+    memoize((instant: number) => tzOffset(zoneName, new Date(instant))),
+)
+
 export function offsetMinAt(instant: number, zone: Zone): number {
     return zone.isFixed
         ? zone.offsetMin
-        : tzOffset(zone.name, new Date(instant))
+        : offsetsOf(zone.name)(instant - (instant % OFFSET_STEP_MS))
 }
 
 /** The bridge fires by its own offset, so that wins where the phone's zone table has another. */
@@ -76,7 +85,7 @@ export function wallTimeAt(instant: number, zone: Zone): WallTime {
 
 /** Null in the hour that daylight saving skips; the earlier instant in the hour that it repeats. */
 export function instantAt({ date, time }: WallTime, zone: Zone): number | null {
-    const asUtc = parseInstant(`${date}T${time}Z`)
+    const asUtc = utcMidnightOf(date) + secondsOf(time) * SECOND
     const offsets = [
         offsetMinAt(asUtc - DAY, zone),
         offsetMinAt(asUtc + DAY, zone),
@@ -88,9 +97,7 @@ export function instantAt({ date, time }: WallTime, zone: Zone): number | null {
 }
 
 export function shiftDate(date: string, days: number): string {
-    return new Date(parseInstant(`${date}T00:00Z`) + days * DAY)
-        .toISOString()
-        .slice(0, 10)
+    return new Date(utcMidnightOf(date) + days * DAY).toISOString().slice(0, 10)
 }
 
 /** In order, and each only once. */
@@ -99,7 +106,7 @@ export function sortedDates(dates: string[]): string[] {
 }
 
 export function weekdayOf(date: string): Weekday {
-    return getDay(parseISO(date)) as Weekday
+    return new Date(utcMidnightOf(date)).getUTCDay() as Weekday
 }
 
 export function shiftWallTime(
