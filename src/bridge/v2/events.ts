@@ -35,16 +35,16 @@ export function readEvents(
     }
 
     function update(id: string, fields: Fields): void {
-        const before = known.get(id)
-        if (before) {
-            const after = withUpdate(before, fields)
-            if (fields.type !== 'light' || changesV2Light(before, after))
-                add(after)
-            else known.set(id, after)
+        const resource = known.get(id)
+        if (resource) {
+            const needsRereading =
+                fields.type !== 'light' || changesV2Light(resource, fields)
+            applyUpdate(resource, fields)
+            if (needsRereading) add(resource)
         }
         if (fields.type !== 'light' || !hasAny(fields, STATE_FIELDS)) return
 
-        const state = readLightState(known.get(id) ?? {})
+        const state = readLightState(resource ?? {})
         if (state) events.lightStates.push({ id, state })
         else events.needsReading = true
     }
@@ -74,12 +74,10 @@ function hasAny(fields: Fields, names: string[]): boolean {
 
 // An update leaves out what did not change, also inside a field such as `gradient`.
 // Deeper values are replaced whole, or an automation could never lose its weekdays.
-function withUpdate(resource: Fields, update: Fields): Fields {
-    const updated = { ...resource }
+function applyUpdate(resource: Fields, update: Fields): void {
     for (const [key, value] of Object.entries(update)) {
-        updated[key] = isFields(value)
-            ? { ...fieldsOf(resource[key]), ...value }
-            : value
+        const field = resource[key]
+        if (isFields(field) && isFields(value)) Object.assign(field, value)
+        else resource[key] = value
     }
-    return updated
 }

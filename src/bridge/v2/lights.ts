@@ -19,9 +19,9 @@ const MAX_GRADIENT_COLORS = 5
 const BRI_PER_PERCENT = (MAX_BRI - MIN_BRI) / 100
 
 /** False for the usual update, which only switches, dims or colours the light. */
-export function changesV2Light(light: Fields, updated: Fields): boolean {
+export function changesV2Light(light: Fields, update: Fields): boolean {
     return ['id_v1', 'effects', 'effects_v2', 'gradient'].some(
-        (name) => light[name] !== updated[name],
+        (name) => name in update && update[name] !== light[name],
     )
 }
 
