@@ -6,7 +6,7 @@ import {
 } from '@reduxjs/toolkit'
 import { persistReducer } from 'redux-persist'
 import { accessoriesSlice } from './core/bridgeResources/accessoriesSlice'
-import { bridgeResourcesSlice } from './core/bridgeResources/bridgeResourcesSlice'
+import { bridgeResourcesReducer } from './core/bridgeResources/bridgeResourcesSlice'
 import { bridgeSlice } from './core/connection/bridgeSlice'
 import { statusSlice } from './core/connection/statusSlice'
 import { movesSlice } from './core/groups/movesSlice'
@@ -79,7 +79,7 @@ function savedReducer(
 /** What the bridge said last, kept so that the app has something to draw at once. */
 const cacheReducer = combineReducers({
     lights: lightsReducer,
-    bridgeResources: bridgeResourcesSlice.reducer,
+    bridgeResources: bridgeResourcesReducer,
     sceneStates: sceneStatesSlice.reducer,
     accessories: accessoriesSlice.reducer,
     officialAutomations: officialAutomationsSlice.reducer,

@@ -1,4 +1,5 @@
 import hash from '@emotion/hash'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import { isEqual } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
 import { lightIdsOf } from './contents'
@@ -87,12 +88,13 @@ const NOT_PART_OF_REVISION = {
     lightRequest: undefined,
 }
 
-export function revisionOf(resource: BridgeResource): string {
+// Each sync asks for the revision of every resource, and few of them have changed.
+export const revisionOf = weakMapMemoize((resource: BridgeResource): string => {
     const ownEdits = isStoredPart(resource) && { revision: null }
     return hash(
         JSON.stringify({ ...resource, ...NOT_PART_OF_REVISION, ...ownEdits }),
     )
-}
+})
 
 export function revisionsOf(
     resources: BridgeResource[],

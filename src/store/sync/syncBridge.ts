@@ -31,13 +31,17 @@ const OPTIONAL_WORK_MS = 2000
 
 /** One round of making the bridge hold what the features want. It is safe at any time. */
 export function syncBridge(): AppThunk {
-    return (dispatch, _getState, { mutexes, services }) =>
+    return (dispatch, _getState, { mutexes, persistence, services }) =>
         services.lifecycle.finishInBackground(() =>
             mutexes.sync.coalesce(async () => {
-                // One lost reply must not cost a wake-up, and the owner may leave before the next round.
-                const hasFailures = await dispatch(syncRequiredItems())
-                if (hasFailures) await dispatch(syncRequiredItems())
-                await dispatch(syncOptionalItems())
+                try {
+                    // One lost reply must not cost a wake-up, and the owner may leave before the next round.
+                    const hasFailures = await dispatch(syncRequiredItems())
+                    if (hasFailures) await dispatch(syncRequiredItems())
+                    await dispatch(syncOptionalItems())
+                } finally {
+                    await persistence.flushAll().catch(ignoreAppErrors)
+                }
             }),
         )
 }

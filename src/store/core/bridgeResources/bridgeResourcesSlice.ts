@@ -1,5 +1,5 @@
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit'
-import { differenceBy, isEqual, unionBy } from 'es-toolkit'
+import { createAction, type UnknownAction } from '@reduxjs/toolkit'
+import { isEqual, unionBy } from 'es-toolkit'
 import type { ResourceLists } from '../../../bridge/api'
 import { capacityAfter } from '../../../domain/sync/capacity'
 import type { RuleRun } from '../../../domain/sync/lightRequest'
@@ -18,58 +18,74 @@ export interface BridgeResources extends ResourceLists {
     clock: BridgeClock
 }
 
-export const bridgeResourcesSlice = createSlice({
-    name: 'bridgeResources',
-    initialState: null as BridgeResources | null,
-    reducers: {
-        // What has not changed keeps its identity, so that nothing is drawn or stored again.
-        bridgeResourcesRead(
-            state,
-            { payload }: PayloadAction<BridgeResources>,
-        ) {
-            const { clock, resources, daylight, capacity } = payload
-            const next = state ?? { ...payload, clock: { ...clock, skewMs: 0 } }
-            if (Math.abs(next.clock.skewMs - clock.skewMs) > SKEW_NOISE_MS)
-                next.clock.skewMs = clock.skewMs
-            if (!isEqual(next.clock.zone, clock.zone))
-                next.clock.zone = clock.zone
-            // Comparing the draft would make a proxy of each part of each resource.
-            if (state && !isEqual(current(state.resources), resources))
-                next.resources = resources
-            if (!isEqual(next.capacity, capacity)) next.capacity = capacity
-            // The sensor is built in, so a reply that lacks it is incomplete.
-            if (daylight && !isEqual(next.daylight, daylight))
-                next.daylight = daylight
-            // The bridge tells only each rule's last run, so the earlier ones are kept.
-            const newRuns = differenceBy(
-                payload.ruleRuns,
-                next.ruleRuns,
-                runKeyOf,
-            )
-            if (newRuns.length > 0)
-                next.ruleRuns = unionBy(
-                    payload.ruleRuns,
-                    next.ruleRuns,
-                    runKeyOf,
-                ).slice(0, MAX_RULE_RUNS)
-            return next
+export const bridgeResourcesRead = createAction<BridgeResources>(
+    'bridgeResources/read',
+)
+export const resourceCreated = createAction<BridgeResource>(
+    'bridgeResources/resourceCreated',
+)
+export const resourceUpdated = createAction<BridgeResource>(
+    'bridgeResources/resourceUpdated',
+)
+export const resourceDeleted = createAction<BridgeResource>(
+    'bridgeResources/resourceDeleted',
+)
+
+/** A plain reducer, since Immer would walk every resource after each write. */
+export function bridgeResourcesReducer(
+    state: BridgeResources | null = null,
+    action: UnknownAction,
+): BridgeResources | null {
+    if (bridgeResourcesRead.match(action))
+        return afterReading(state, action.payload)
+    if (state === null || bridgeLeft.match(action)) return null
+    if (resourceCreated.match(action))
+        return {
+            ...state,
+            resources: [...allBut(action.payload, state), action.payload],
+            capacity: capacityAfter(state.capacity, [action.payload], 1),
+        }
+    if (resourceUpdated.match(action))
+        return {
+            ...state,
+            resources: [...allBut(action.payload, state), action.payload],
+        }
+    if (resourceDeleted.match(action))
+        return {
+            ...state,
+            resources: allBut(action.payload, state),
+            capacity: capacityAfter(state.capacity, [action.payload], -1),
+        }
+    return state
+}
+
+function afterReading(
+    state: BridgeResources | null,
+    reading: BridgeResources,
+): BridgeResources {
+    const { clock, resources, daylight, capacity, ruleRuns } = reading
+    const old = state ?? { ...reading, clock: { ...clock, skewMs: 0 } }
+    const isNoise = Math.abs(old.clock.skewMs - clock.skewMs) <= SKEW_NOISE_MS
+    // The bridge tells only each rule's last run, so the earlier ones are kept.
+    const allRuns = unionBy(ruleRuns, old.ruleRuns, runKeyOf)
+
+    return keepIfEqual(old, {
+        clock: {
+            zone: keepIfEqual(old.clock.zone, clock.zone),
+            skewMs: isNoise ? old.clock.skewMs : clock.skewMs,
         },
-        resourceCreated(state, { payload }: PayloadAction<BridgeResource>) {
-            if (state === null) return
-            state.resources = [...allBut(payload, state), payload]
-            state.capacity = capacityAfter(state.capacity, [payload], 1)
-        },
-        resourceUpdated(state, { payload }: PayloadAction<BridgeResource>) {
-            if (state) state.resources = [...allBut(payload, state), payload]
-        },
-        resourceDeleted(state, { payload }: PayloadAction<BridgeResource>) {
-            if (state === null) return
-            state.resources = allBut(payload, state)
-            state.capacity = capacityAfter(state.capacity, [payload], -1)
-        },
-    },
-    extraReducers: (builder) => builder.addCase(bridgeLeft, () => null),
-})
+        resources: keepIfEqual(old.resources, resources),
+        capacity: keepIfEqual(old.capacity, capacity),
+        // The sensor is built in, so a reply that lacks it is incomplete.
+        daylight: keepIfEqual(old.daylight, daylight ?? old.daylight),
+        ruleRuns: keepIfEqual(old.ruleRuns, allRuns.slice(0, MAX_RULE_RUNS)),
+    })
+}
+
+/** What has not changed keeps its identity, so that nothing is drawn or stored again. */
+function keepIfEqual<T>(old: T, next: T): T {
+    return isEqual(old, next) ? old : next
+}
 
 function runKeyOf({ ruleId, at }: RuleRun): string {
     return `${ruleId}@${String(at)}`
@@ -77,18 +93,11 @@ function runKeyOf({ ruleId, at }: RuleRun): string {
 
 function allBut(
     resource: BridgeResource,
-    state: BridgeResources,
+    { resources }: BridgeResources,
 ): BridgeResource[] {
-    return current(state.resources).filter(
+    return resources.filter(
         (other) =>
             other.id !== resource.id ||
             identityOf(other) !== identityOf(resource),
     )
 }
-
-export const {
-    bridgeResourcesRead,
-    resourceCreated,
-    resourceUpdated,
-    resourceDeleted,
-} = bridgeResourcesSlice.actions

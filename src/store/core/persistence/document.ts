@@ -40,8 +40,8 @@ interface Format {
     key: string
     version: number
     parse: (text: string) => Promise<object>
-    /** A change to only these keys is not written until the next `flush`. */
-    deferredKeys?: string[]
+    /** A change is not written until the next `flush`. */
+    isDeferred?: boolean
     onWritten?: (errorCode: ErrorCode | null) => void
 }
 
@@ -60,21 +60,15 @@ export function createDocuments(
             key: CACHE_KEY,
             version: CACHE_VERSION,
             parse: parseCache,
-            // A light or a sensor can change every second for hours. Each sync stores these,
-            // and so does leaving the app.
-            deferredKeys: [
-                'lights',
-                'sceneStates',
-                'accessories',
-                'officialAutomations',
-            ] satisfies (keyof RootState['cache'])[],
+            // A light or a sensor can change every second for hours.
+            isDeferred: true,
         }),
     }
 }
 
 function createDocument<State>(
     storage: Storage,
-    { key, version, parse, deferredKeys = [], onWritten }: Format,
+    { key, version, parse, isDeferred = false, onWritten }: Format,
 ): Document<State> {
     let loaded: object | undefined
     let storedText: string | null = null
@@ -120,14 +114,9 @@ function createDocument<State>(
         _key: string,
         state: Record<string, unknown>,
     ): Promise<unknown> {
-        const next = omit(state, ['_persist'])
-        const canWait = Object.keys(next).every(
-            (name) =>
-                next[name] === latest?.[name] || deferredKeys.includes(name),
-        )
-        latest = next
+        latest = omit(state, ['_persist'])
         latestText = null
-        return canWait ? Promise.resolve() : flush()
+        return isDeferred ? Promise.resolve() : flush()
     }
 
     const getLoaded = (): Promise<PersistedState> =>

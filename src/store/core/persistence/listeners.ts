@@ -14,7 +14,7 @@ export function addPersistenceListeners(startListening: StartListening): void {
         effect: async ({ payload: isInForeground }, { extra }) => {
             if (isInForeground) return
             await extra.services.lifecycle
-                .finishInBackground(extra.persistence.flush)
+                .finishInBackground(extra.persistence.flushAll)
                 .catch(ignoreAppErrors)
         },
     })

@@ -10,8 +10,10 @@ export interface Persistence {
     dropCache: () => void
     /** Puts what was loaded into the store. Nothing is written before this. */
     start: () => Promise<void>
-    /** Resolves once the state is stored, and rejects if it is not. */
+    /** Resolves once the saved data is stored, and rejects if it is not. */
     flush: () => Promise<void>
+    /** The same, and stores the cache too. */
+    flushAll: () => Promise<void>
 }
 
 export function createPersistence(
@@ -19,6 +21,15 @@ export function createPersistence(
     getStore: () => Store,
 ): Persistence {
     let persistor: Persistor | null = null
+
+    async function flush(...others: Documents['cache'][]): Promise<void> {
+        if (persistor === null) throw new AppError('storageFailed')
+        await persistor.flush()
+        const [errorCode] = await Promise.all(
+            [documents.saved, ...others].map((each) => each.flush()),
+        )
+        if (errorCode) throw new AppError(errorCode)
+    }
 
     return {
         async load() {
@@ -34,15 +45,7 @@ export function createPersistence(
                     persistor = persistStore(getStore(), null, resolve)
                 }),
         ),
-        async flush() {
-            if (persistor === null) throw new AppError('storageFailed')
-
-            await persistor.flush()
-            const [errorCode] = await Promise.all([
-                documents.saved.flush(),
-                documents.cache.flush(),
-            ])
-            if (errorCode !== null) throw new AppError(errorCode)
-        },
+        flush: () => flush(),
+        flushAll: () => flush(documents.cache),
     }
 }

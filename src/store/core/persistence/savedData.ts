@@ -64,7 +64,7 @@ export function startAfresh(): AppThunk {
         persistence.dropCache()
         await persistence.start()
         dispatch(loadProgressed('loaded'))
-        await persistence.flush()
+        await persistence.flushAll()
     }
 }
 
@@ -77,5 +77,5 @@ async function setAside({ storage, clock }: Services): Promise<void> {
 }
 
 export function saveNow(): AppThunk {
-    return (_dispatch, _getState, { persistence }) => persistence.flush()
+    return (_dispatch, _getState, { persistence }) => persistence.flushAll()
 }

@@ -51,7 +51,7 @@ export function restoreLights(): AppThunk {
                 throw error
             } finally {
                 if (stopped) dispatch(sessionEnded())
-                await persistence.flush().catch(ignoreAppErrors)
+                await persistence.flushAll().catch(ignoreAppErrors)
             }
         })
     }

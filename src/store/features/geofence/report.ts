@@ -63,7 +63,7 @@ export function handleReport(
                     }),
                 )
         }
-        await persistence.flush()
+        await persistence.flushAll()
     }
 }
 

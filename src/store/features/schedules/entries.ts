@@ -1,5 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
-import { keyBy } from 'es-toolkit'
+import { compact, keyBy } from 'es-toolkit'
+import { presetOfAction } from '../../../domain/presets/action'
+import type { Preset } from '../../../domain/presets/preset'
 import { mustSaveRules } from '../../../domain/schedules/ruleBudget'
 import type { Schedule } from '../../../domain/schedules/schedule'
 import {
@@ -17,62 +19,80 @@ import { selectSyncLayout } from '../../core/home/selectors'
 import { selectPresets, selectSchedules } from '../../core/userData/selectors'
 import type { RootState } from '../../types'
 import { selectAwayPauses } from '../away/selectors'
+import type { ScheduleRun } from './scheduleRunsSlice'
 
 export interface ScheduleEntry {
     schedule: Schedule
     item: ScheduleItem
 }
 
-const selectRuleUse = createSelector(
-    [selectCanUseRules, createSelector([selectSchedules], mustSaveRules)],
-    (canUseRules, savesRules) => ({ canUseRules, savesRules }),
-)
+type SharedContext = Omit<ScheduleContext, 'presets'>
 
-export const selectScheduleContext = createSelector(
+const selectSharedContext = createSelector(
     [
-        selectPresets,
         selectSyncLayout,
         selectZone,
         selectLacksZone,
         selectDaylight,
         selectAwayPauses,
-        selectRuleUse,
+        selectCanUseRules,
+        createSelector([selectSchedules], mustSaveRules),
     ],
     (
-        presets,
         layout,
         zone,
         lacksZone,
         daylight,
         awayPauses,
-        ruleUse,
-    ): ScheduleContext => ({
-        presets,
+        canUseRules,
+        savesRules,
+    ): SharedContext => ({
         layout,
         zone,
         lacksZone,
         daylight,
         awayPauses,
-        ...ruleUse,
+        canUseRules,
+        savesRules,
     }),
 )
 
-const memoisedSyncItem = weakMapMemoize(scheduleSyncItem)
+export const selectScheduleContext = createSelector(
+    [selectSharedContext, selectPresets],
+    (context, presets): ScheduleContext => ({ ...context, presets }),
+)
+
+// It takes only the schedule's own preset, so that saving another compiles nothing again.
+const memoisedSyncItem = weakMapMemoize(
+    (
+        schedule: Schedule,
+        preset: Preset | undefined,
+        context: SharedContext,
+        run: ScheduleRun | undefined,
+    ): ScheduleItem =>
+        scheduleSyncItem(
+            schedule,
+            { ...context, presets: compact([preset]) },
+            run?.plannedAt ?? 0,
+            run?.maxDates,
+        ),
+)
 
 export const selectScheduleEntries = createSelector(
     [
         selectSchedules,
-        selectScheduleContext,
+        selectPresets,
+        selectSharedContext,
         (state: RootState) => state.saved.scheduleRuns,
     ],
-    (schedules, context, runs): ScheduleEntry[] =>
+    (schedules, presets, context, runs): ScheduleEntry[] =>
         schedules.map((schedule) => ({
             schedule,
             item: memoisedSyncItem(
                 schedule,
+                presetOfAction(schedule.action, presets),
                 context,
-                runs[schedule.id]?.plannedAt ?? 0,
-                runs[schedule.id]?.maxDates,
+                runs[schedule.id],
             ),
         })),
 )

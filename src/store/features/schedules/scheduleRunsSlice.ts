@@ -5,7 +5,7 @@ import { bridgeLeft, userDataReplaced } from '../../core/userData/actions'
 import { itemErased } from '../../core/userData/userDataSlice'
 
 /** What the reconciler must remember of a schedule besides its sync record. */
-interface ScheduleRun {
+export interface ScheduleRun {
     /** The instant from which its resources were last worked out. */
     plannedAt?: number
     /** How many of its dates the bridge had space for then. */

@@ -39,7 +39,7 @@ export function pressWidgetButton(key: string): AppThunk {
                 .run(() => dispatch(tap))
                 .then(() => null, errorCodeOf)
             dispatch(widgetTapEnded(errorCode))
-            await persistence.flush().catch(ignoreAppErrors)
+            await persistence.flushAll().catch(ignoreAppErrors)
         })
 }
 
