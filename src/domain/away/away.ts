@@ -61,6 +61,11 @@ export function awayPhase(
     return wallTimeAt(now, zone).date < away.firstDay ? 'ahead' : 'on'
 }
 
+/** Without rooms, it only pauses alarms. */
+export function hasRooms({ target }: Away): boolean {
+    return target.groupIds.length + target.lightIds.length > 0
+}
+
 export function isAwayEvening(
     date: string,
     { enabled, firstDay, lastDay, skippedDays }: Away,

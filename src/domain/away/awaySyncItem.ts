@@ -2,7 +2,7 @@ import type { ErrorCode } from '../common/appError'
 import type { ScheduleContext } from '../schedules/scheduleSyncItem'
 import { createSyncItem, type SyncItem } from '../sync/syncItem'
 import { wallTextAt } from '../time/wallTime'
-import type { Away } from './away'
+import { hasRooms, type Away } from './away'
 import { gateChanges } from './awayGate'
 import { awayResources } from './awayResources'
 import { awayRooms } from './awayRooms'
@@ -18,11 +18,10 @@ export function awaySyncItem(
     context: Context,
     plannedAt: number,
 ): SyncItem {
-    const { id, target } = away
+    const { id } = away
     const { layout, zone, daylight } = context
     const wallTime = wallTextAt(plannedAt, zone)
-    const hasRooms = target.groupIds.length + target.lightIds.length > 0
-    if (!hasRooms || gateChanges(away, wallTime).length === 0)
+    if (!hasRooms(away) || gateChanges(away, wallTime).length === 0)
         return createSyncItem({ id, resources: [] })
 
     const rooms = awayRooms(away, layout, daylight)

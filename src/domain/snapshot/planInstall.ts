@@ -1,10 +1,12 @@
 import { differenceBy } from 'es-toolkit'
+import { awayPhase, hasRooms, type Away } from '../away/away'
 import { idOf } from '../common/idOf'
 import type { Group } from '../lights/group'
 import type { KnownGroup } from '../lights/knownGroups'
 import { NO_BRIDGE_GROUP_ID } from '../lights/pending'
 import { followsSun } from '../schedules/end'
 import { upcomingSchedules, type Schedule } from '../schedules/schedule'
+import { UTC } from '../time/wallTime'
 import { withoutGroup } from '../userData/removals'
 import type { UserData } from '../userData/userData'
 import {
@@ -32,7 +34,7 @@ export interface InstallPlan extends Omit<LightsPlan, 'groups'> {
     endingTimers: Schedule[]
     /** These have only pending lights, and start once one of them joins the bridge. */
     waiting: SwitchableItems
-    /** An alarm depends on dusk or dawn, and the bridge has no location to work them out. */
+    /** An alarm or Away depends on dusk or dawn, and the bridge has no location to work them out. */
     lacksLocation: boolean
 }
 
@@ -85,7 +87,8 @@ export function planInstall(
         waiting: { ...waiting, schedules: upcoming(waiting) },
         lacksLocation:
             destination.daylight?.hasLocation === false &&
-            upcoming(userData).some(followsSun),
+            (upcoming(userData).some(followsSun) ||
+                needsDusk(userData.away, now)),
     }
 }
 
@@ -108,6 +111,13 @@ function pendingGroup(group: Group, now: number): KnownGroup {
         absence: { since: now, isConfirmed: true },
         absentMembers: {},
     }
+}
+
+// The destination's zone is not known here, and a few hours do not matter to an offer.
+function needsDusk(away: Away | null, now: number): boolean {
+    return (
+        away !== null && hasRooms(away) && awayPhase(away, UTC, now) !== 'over'
+    )
 }
 
 function isTimer({ kind }: Schedule): boolean {

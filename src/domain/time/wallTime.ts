@@ -26,6 +26,8 @@ export interface Zone {
     isFixed: boolean
 }
 
+export const UTC: Zone = { name: 'UTC', offsetMin: 0, isFixed: true }
+
 /** The bridge's clock, which all schedules follow. */
 export interface BridgeClock {
     zone: Zone | null

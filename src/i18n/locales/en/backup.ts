@@ -127,7 +127,7 @@ export const backup = {
             'These do not run until one of their lights has joined: {{names}}.',
         giveLocation: 'Give the bridge your home’s location',
         needLocation:
-            'Dusk and dawn alarms do not run until the bridge has a location.',
+            'Away, and alarms at dusk or dawn, do not run until the bridge has a location.',
         conflicts_one:
             'The bridge does not hold your version of {{count}} schedule. Its card on Schedules lets you put that right.',
         conflicts_other:

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { isEqual } from 'es-toolkit'
-import type { Zone } from '../../../domain/time/wallTime'
+import { UTC, type Zone } from '../../../domain/time/wallTime'
 import type { PhoneLocale } from '../../../services/locale'
 
 /** The phone's own settings, as last seen. */
@@ -10,7 +10,7 @@ export interface PhoneSettings extends Omit<PhoneLocale, 'timeZone'> {
 
 const initialState: PhoneSettings = {
     languages: [],
-    zone: { name: 'UTC', offsetMin: 0, isFixed: true },
+    zone: UTC,
     uses24HourClock: true,
     firstWeekday: 1,
 }
