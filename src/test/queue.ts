@@ -23,7 +23,7 @@ export function aQueue({ latencyMs = 0, errorCodes = [] as ErrorCode[] } = {}) {
 
     const enqueue = createQueue(
         clock,
-        { open: () => Promise.resolve(answer) },
+        { reuse: () => null, open: () => Promise.resolve(answer) },
         (command) =>
             command.kind === 'patch'
                 ? patchRequestOf(command, new Map())

@@ -27,6 +27,8 @@ export type Send = (request: BridgeRequest) => Promise<unknown>
 export interface Connection {
     /** Finds a route to the bridge, or keeps the one in use. Calls must not overlap. */
     open: () => Promise<Send>
+    /** Like `open`, for a route that needs no check. Null for any other. */
+    reuse: () => Send | null
     /** Reads the event stream on the route in use, until it ends. */
     stream: (reader: Pick<StreamRequest, 'onText' | 'signal'>) => Promise<void>
     /** Makes the next request choose its route again. */
@@ -187,8 +189,16 @@ export function createConnection(
         return (request) => send(active, request)
     }
 
+    function reuse(): Send | null {
+        const active = current
+        return active?.route.secure && active.route.kind === 'local'
+            ? (request) => send(active, request)
+            : null
+    }
+
     return {
         open,
+        reuse,
         async stream(reader) {
             if (!current) throw new AppError('offline')
             const target = eventStreamRequest(current.route, current.credential)

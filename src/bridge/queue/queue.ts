@@ -25,7 +25,7 @@ export type Enqueue = (task: Task) => Promise<unknown>
  */
 export function createQueue(
     clock: Clock,
-    connection: Pick<Connection, 'open'>,
+    connection: Pick<Connection, 'open' | 'reuse'>,
     toRequest: (command: AnyCommand) => BridgeRequest,
 ): Enqueue {
     let waiting: Job[] = []
@@ -38,7 +38,8 @@ export function createQueue(
 
         isOpening = true
         try {
-            const send = await connection.open()
+            // With any `await`, a tap's request would leave only after React has drawn the tap.
+            const send = connection.reuse() ?? (await connection.open())
             // Finding a route takes time, so the next job is picked only now.
             dropLateJobs()
             const job = nextJob(waiting, inFlight, activeLimits)

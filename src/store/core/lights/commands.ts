@@ -35,9 +35,8 @@ export function sendCommands(
             intent,
             commandId: nanoid(),
         }))
-        dispatch(commandsIssued(issued))
-
-        const results = await Promise.allSettled(
+        // Sent first, so that the lights do not wait for the screen.
+        const sending = Promise.allSettled(
             issued.map(async (command) => {
                 let succeeded = false
                 try {
@@ -52,6 +51,9 @@ export function sendCommands(
                 }
             }),
         )
+        dispatch(commandsIssued(issued))
+
+        const results = await sending
         // An effect that could not be ended shows as running again, and fails nothing else.
         const failure = results
             .slice(endings.length)
