@@ -9,13 +9,9 @@ import {
     isAutomation,
     type BridgeResource,
 } from './resource'
+import { revisionOf } from './revision'
 import { alternativesOf, type SyncItem } from './syncItem'
-import {
-    isConflict,
-    revisionOf,
-    type Conflict,
-    type SyncRecord,
-} from './syncRecord'
+import { isConflict, type Conflict, type SyncRecord } from './syncRecord'
 import { withoutRepeat } from './tag'
 
 /** What someone else did to an item on the bridge, such that these operations would undo it. */

@@ -1,12 +1,10 @@
-import hash from '@emotion/hash'
-import { weakMapMemoize } from '@reduxjs/toolkit'
 import { isEqual } from 'es-toolkit'
 import type { ErrorCode } from '../common/appError'
 import { lightIdsOf } from './contents'
 import type { IdsByTag } from './resolveTags'
-import { identityOf, isAutomation, type BridgeResource } from './resource'
+import { isAutomation, type BridgeResource } from './resource'
+import { revisionsOf } from './revision'
 import type { SyncItem } from './syncItem'
-import { isStoredPart } from './tag'
 import type { OneOffTiming } from './timing'
 
 /** Someone else removed the item from the bridge, changed it, or wrote it from another phone. */
@@ -60,6 +58,9 @@ export interface SyncRecord {
     emptySince: number | null
 }
 
+/** By item id. */
+export type SyncRecords = Record<string, SyncRecord>
+
 export const NEW_RECORD: SyncRecord = {
     status: { kind: 'saving' },
     hash: null,
@@ -76,35 +77,6 @@ export const NEW_RECORD: SyncRecord = {
 /** What the record says of an event that fired at this instant, on another bridge or for another phone. */
 export function doneRecord(dueAt: number): Partial<SyncRecord> {
     return { status: { kind: 'done' }, oneOff: { dueAt, timing: null } }
-}
-
-// These change without anyone editing what a resource does. The bridge itself
-// takes a removed light out of its scenes.
-const NOT_PART_OF_REVISION = {
-    name: null,
-    hasOurCredential: null,
-    isLocked: null,
-    lightIds: null,
-    lightRequest: undefined,
-}
-
-// Each sync asks for the revision of every resource, and few of them have changed.
-export const revisionOf = weakMapMemoize((resource: BridgeResource): string => {
-    const ownEdits = isStoredPart(resource) && { revision: null }
-    return hash(
-        JSON.stringify({ ...resource, ...NOT_PART_OF_REVISION, ...ownEdits }),
-    )
-})
-
-export function revisionsOf(
-    resources: BridgeResource[],
-): Record<string, string> {
-    return Object.fromEntries(
-        resources.map((resource) => [
-            identityOf(resource),
-            revisionOf(resource),
-        ]),
-    )
 }
 
 /** Whether the item was in sync, and neither it nor the bridge has changed since. */
@@ -152,4 +124,8 @@ export function statusOf(item: SyncItem, record: SyncRecord): SyncStatus {
     const isOutdated = (record.hash ?? item.hash) !== item.hash
     const isBeingWritten = isWriteUnconfirmed && status.kind !== 'failed'
     return isOutdated || isBeingWritten ? { kind: 'saving' } : status
+}
+
+export function statusIn(records: SyncRecords, item: SyncItem): SyncStatus {
+    return statusOf(item, records[item.id] ?? NEW_RECORD)
 }

@@ -5,12 +5,9 @@ import { lightIdsOf, readsSensor } from '../../domain/sync/contents'
 import { diff, isCleanUp, type Actual } from '../../domain/sync/diff'
 import { tagKeyOf } from '../../domain/sync/resolveTags'
 import type { BridgeResource } from '../../domain/sync/resource'
+import { revisionsOf } from '../../domain/sync/revision'
 import { alternativesOf, type SyncItem } from '../../domain/sync/syncItem'
-import {
-    revisionsOf,
-    type Conflict,
-    type SyncRecord,
-} from '../../domain/sync/syncRecord'
+import type { Conflict, SyncRecord } from '../../domain/sync/syncRecord'
 import { selectDaylight, selectSkewMs } from '../core/bridgeResources/calendar'
 import { readBridgeResources } from '../core/bridgeResources/refresh'
 import { selectHeld } from '../core/bridgeResources/selectors'

@@ -5,15 +5,15 @@ import {
     NEW_RECORD,
     statusOf,
     type SyncRecord,
+    type SyncRecords,
     type SyncStatus,
 } from '../../domain/sync/syncRecord'
 import { tagFor } from '../../domain/sync/tag'
 import type { RootState } from '../types'
 import type { ItemKind } from './itemKind'
 
-export const selectSyncRecords = (
-    state: RootState,
-): Record<string, SyncRecord> => state.saved.syncRecords
+export const selectSyncRecords = (state: RootState): SyncRecords =>
+    state.saved.syncRecords
 
 export const selectSyncRecord = (
     state: RootState,

@@ -4,10 +4,9 @@ import {
     doneRecord,
     NEW_RECORD,
     type SyncRecord,
+    type SyncRecords,
 } from '../../domain/sync/syncRecord'
 import { bridgeLeft, userDataReplaced } from '../core/userData/actions'
-
-type SyncRecords = Record<string, SyncRecord>
 
 export type RecordChange = { id: string } & Partial<SyncRecord>
 
@@ -18,7 +17,6 @@ const WRITE_REQUEST: Partial<SyncRecord> = {
     isWriteRequested: true,
 }
 
-/** By item id. */
 export const syncRecordsSlice = createSlice({
     name: 'syncRecords',
     initialState,

@@ -15,8 +15,7 @@ import { canFire, type Scene } from '../../../domain/sync/resource'
 import {
     ENDINGS,
     needsAttention,
-    NEW_RECORD,
-    statusOf,
+    statusIn,
 } from '../../../domain/sync/syncRecord'
 import { selectResources } from '../../core/bridgeResources/selectors'
 import { selectStatus } from '../../core/connection/selectors'
@@ -43,11 +42,7 @@ const selectConfirmedPlanAt = createSelector(
             ...entries.map(({ item }) => item),
             awayItem,
         ])
-            .filter(
-                (item) =>
-                    statusOf(item, records[item.id] ?? NEW_RECORD).kind ===
-                    'active',
-            )
+            .filter((item) => statusIn(records, item).kind === 'active')
             .map(({ id }) => id)
         return lruMemoize((now: number) =>
             planAt(now).filter(({ source }) => activeIds.includes(source.id)),
@@ -91,7 +86,7 @@ const selectEvidence = createSelector(
             ...(away ? [{ kind: 'away' as const, id: away.id }] : []),
         ],
         endings: entries.flatMap(({ schedule, item }) => {
-            const { kind } = statusOf(item, records[item.id] ?? NEW_RECORD)
+            const { kind } = statusIn(records, item)
             const ending = ENDINGS.find((each) => each === kind)
             return ending && schedule.enabled ? { schedule, ending } : []
         }),

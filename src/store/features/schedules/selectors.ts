@@ -21,7 +21,7 @@ import {
     keyOf,
     type Automation,
 } from '../../../domain/sync/resource'
-import { NEW_RECORD, statusOf } from '../../../domain/sync/syncRecord'
+import { NEW_RECORD, statusIn } from '../../../domain/sync/syncRecord'
 import {
     isMainPart,
     isSupportingPart,
@@ -46,7 +46,7 @@ import {
     selectSyncRecords,
 } from '../../sync/selectors'
 import type { RootState } from '../../types'
-import { selectScheduleEntry, selectScheduleEntries } from './entries'
+import { selectScheduleEntries, selectScheduleEntry } from './entries'
 import { scheduleKind } from './syncItems'
 
 // The instant is no argument of this selector, whose caches would keep every second asked for.
@@ -137,7 +137,7 @@ export const selectWaitingScheduleIds = createSelector(
         if (pendingIds.length === 0) return []
 
         const withoutLights = items.filter((item) => {
-            const status = statusOf(item, records[item.id] ?? NEW_RECORD)
+            const status = statusIn(records, item)
             return status.kind === 'failed' && status.errorCode === 'noLights'
         })
         const withoutPending = itemsWithoutLights(userData, groups, pendingIds)
@@ -152,9 +152,7 @@ export const selectFailedScheduleIds = createSelector(
     [scheduleKind.selectItems, selectSyncRecords, selectWaitingScheduleIds],
     (items, records, waitingIds): string[] => {
         const failed = items.filter(
-            (item) =>
-                statusOf(item, records[item.id] ?? NEW_RECORD).kind ===
-                'failed',
+            (item) => statusIn(records, item).kind === 'failed',
         )
         return difference(failed.map(idOf), waitingIds)
     },
