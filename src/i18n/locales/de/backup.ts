@@ -130,7 +130,7 @@ export const backup = {
             'Diese laufen erst, wenn eine ihrer Lampen da ist: {{names}}.',
         giveLocation: 'Der Bridge den Standort deines Zuhauses mitteilen',
         needLocation:
-            '„Abwesend“ und Wecker zur Dämmerung laufen erst, wenn die Bridge einen Standort hat.',
+            'Die Abwesenheit und Wecker zur Dämmerung laufen erst, wenn die Bridge einen Standort hat.',
         conflicts_one:
             'Bei {{count}} Zeitplan hat die Bridge nicht deine Fassung. Auf seiner Karte unter „Zeitpläne“ kannst du das ändern.',
         conflicts_other:
