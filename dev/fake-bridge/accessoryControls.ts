@@ -1,4 +1,5 @@
-import { cloneDeep, range } from 'es-toolkit'
+import { range } from 'es-toolkit'
+import { cloneJson } from './cloneJson'
 import type { Model } from './simulation/model'
 import { setSensorState } from './simulation/sensor'
 import { runBehaviors } from './v2/accessoryBehaviors'
@@ -91,7 +92,7 @@ export function createAccessoryControls(
             reportAfter(PRESENCE_MS, id, { presence: false })
         },
         addNewSensors(sensors) {
-            current().sensorSearch.waiting.push(...cloneDeep(sensors))
+            current().sensorSearch.waiting.push(...cloneJson(sensors))
         },
         setContact(id, contact) {
             current().v2.contacts[id] = { ...contact }

@@ -1,15 +1,15 @@
-import { cloneDeep } from 'es-toolkit'
 import { addLight } from './api/membership'
 import { addUser, pressLinkButton } from './api/pairing'
 import { parseBody } from './api/router'
+import { cloneJson } from './cloneJson'
 import { jumpClock } from './simulation/clockChanges'
 import type { Update } from './simulation/firmware'
 import { OTHER_APP, type Model } from './simulation/model'
 import { changeAtWall } from './simulation/radio'
 import { factoryReset, restart } from './simulation/restart'
 import { setSensorState } from './simulation/sensor'
-import { putResource } from './v2/router'
 import { v2Id } from './v2/ids'
+import { putResource } from './v2/router'
 import type { Body, WireLight, WireLightState, WireSensor } from './wire'
 
 /** What people, and other apps, can do in the home. */
@@ -61,7 +61,7 @@ export function createControls(current: () => Model): Controls {
             jumpClock(current(), ms)
         },
         call: (method, path, body = null) =>
-            cloneDeep(
+            cloneJson(
                 current().perform({
                     method,
                     path: `/api/${OTHER_APP}${path}`,
@@ -80,9 +80,9 @@ export function createControls(current: () => Model): Controls {
         setSensor: (id, state) => {
             setSensorState(current(), id, state)
         },
-        joinLight: (light) => addLight(current(), cloneDeep(light)),
+        joinLight: (light) => addLight(current(), cloneJson(light)),
         addNewLight: (light, serial) => {
-            current().search.waiting.push({ light: cloneDeep(light), serial })
+            current().search.waiting.push({ light: cloneJson(light), serial })
         },
     }
 }

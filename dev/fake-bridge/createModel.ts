@@ -1,6 +1,5 @@
-import { cloneDeep } from 'es-toolkit'
 import { serve } from './api/router'
-import type { FakeHome, WireIdentity } from './wire'
+import { cloneJson } from './cloneJson'
 import { EventQueue } from './simulation/eventQueue'
 import { createLight } from './simulation/light'
 import { limitsFor, type Limits } from './simulation/limits'
@@ -13,6 +12,7 @@ import {
 import { planRules } from './simulation/ruleEngine'
 import { planSchedule } from './simulation/scheduler'
 import { isTimeZone, stamp } from './simulation/wallClock'
+import type { FakeHome, WireIdentity } from './wire'
 
 export interface ModelOptions {
     bridgeId?: string
@@ -48,7 +48,7 @@ export function createModel(
     options: ModelOptions,
     now: number,
 ): Model {
-    const home = cloneDeep(original)
+    const home = cloneJson(original)
     const { clockSkewMs = 0 } = options
     const timeZone = options.timeZone ?? home.config.timezone ?? 'Europe/Berlin'
     if (timeZone !== 'none' && !isTimeZone(timeZone)) {
@@ -119,7 +119,7 @@ export function createModel(
         deliveries: [],
         search: { lastscan: 'none', foundIds: [], waiting: [] },
         sensorSearch: { lastscan: 'none', foundIds: [], waiting: [] },
-        perform: (request) => serve(model, cloneDeep(request)),
+        perform: (request) => serve(model, cloneJson(request)),
     }
     for (const id of model.schedules.keys()) planSchedule(model, id)
     planRules(model)

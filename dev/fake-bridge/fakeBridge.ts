@@ -1,4 +1,3 @@
-import { cloneDeep } from 'es-toolkit'
 import type { Clock } from '../../src/services/clock'
 import { realClock } from '../stand-ins/clocks'
 import {
@@ -13,6 +12,7 @@ import { viewRules } from './api/rules'
 import { viewScenes } from './api/sceneViews'
 import { viewSchedules } from './api/schedules'
 import { viewSensors } from './api/sensors'
+import { cloneJson } from './cloneJson'
 import { createControls, type Controls } from './controls'
 import { createModel, type ModelOptions } from './createModel'
 import { demoHome } from './homes'
@@ -67,19 +67,19 @@ function createViews(current: () => Model): Views {
     return {
         light: (id) => {
             const model = current()
-            return cloneDeep(shownAt(lightOf(model, id), model.now))
+            return cloneJson(shownAt(lightOf(model, id), model.now))
         },
         deliveries: () => [...current().deliveries],
         lightChanges: () => [...current().lightChanges],
-        lights: () => cloneDeep(viewLights(current())),
-        groups: () => cloneDeep(viewGroups(current())),
-        scenes: () => cloneDeep(viewScenes(current())),
-        schedules: () => cloneDeep(viewSchedules(current())),
-        rules: () => cloneDeep(viewRules(current())),
-        sensors: () => cloneDeep(viewSensors(current())),
-        resourcelinks: () => cloneDeep(viewResourcelinks(current())),
-        config: () => cloneDeep(viewConfig(current())),
-        v2: () => cloneDeep(current().v2),
+        lights: () => cloneJson(viewLights(current())),
+        groups: () => cloneJson(viewGroups(current())),
+        scenes: () => cloneJson(viewScenes(current())),
+        schedules: () => cloneJson(viewSchedules(current())),
+        rules: () => cloneJson(viewRules(current())),
+        sensors: () => cloneJson(viewSensors(current())),
+        resourcelinks: () => cloneJson(viewResourcelinks(current())),
+        config: () => cloneJson(viewConfig(current())),
+        v2: () => cloneJson(current().v2),
     }
 }
 

@@ -1,6 +1,7 @@
-import { cloneDeep, without } from 'es-toolkit'
+import { without } from 'es-toolkit'
 import type { Clock } from '../../src/services/clock'
 import { parseBody } from './api/router'
+import { cloneJson } from './cloneJson'
 import { OUTCOMES, type Fault } from './faults'
 import {
     htmlReply,
@@ -53,7 +54,8 @@ export interface Network {
     requests: LoggedRequest[]
     peakInFlight: number
     answer: (request: FakeRequest) => Promise<FakeAnswer>
-    failNext: (fault: Fault, matches?: Matcher) => void
+    /** Fails the next matching request, or the next `count` of them. */
+    failNext: (fault: Fault, matches?: Matcher, count?: number) => void
     /**
      * Passes the JSON of each v1 GET reply through `edit`. Returns a stop function.
      * No event could tell what then seems to change, so open streams end at both moments.
@@ -68,7 +70,7 @@ export function createNetwork(
     initial: Pick<Switches, 'generation' | 'hasV2'>,
     backend: Backend,
 ): Network {
-    let faults: { fault: Fault; matches: Matcher }[] = []
+    let faults: { fault: Fault; matches: Matcher; count: number }[] = []
     let distortions: Distortion[] = []
     let inFlight = 0
 
@@ -84,8 +86,11 @@ export function createNetwork(
             return switches.redirectsHttp ? 'redirect' : 'blocked'
         }
         const queued = faults.find(({ matches }) => matches(request))
-        faults = faults.filter((other) => other !== queued)
-        if (queued) return queued.fault
+        if (queued) {
+            queued.count -= 1
+            faults = faults.filter(({ count }) => count > 0)
+            return queued.fault
+        }
         return switches.refusing && request.method !== 'GET'
             ? 'refusal'
             : 'none'
@@ -100,7 +105,7 @@ export function createNetwork(
         let reply = backend.callV1(request)
         if (request.method === 'GET') {
             for (const edit of distortions)
-                reply = edit(request, cloneDeep(reply))
+                reply = edit(request, cloneJson(reply))
         }
         return jsonReply(reply)
     }
@@ -139,8 +144,8 @@ export function createNetwork(
         requests: [],
         peakInFlight: 0,
         answer,
-        failNext: (fault, matches = () => true) => {
-            faults.push({ fault, matches })
+        failNext: (fault, matches = () => true, count = 1) => {
+            faults.push({ fault, matches, count })
         },
         distort: (edit) => {
             setDistortions([...distortions, edit])

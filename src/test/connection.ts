@@ -3,6 +3,7 @@ import {
     type FakeBridge,
     type FakeBridgeOptions,
 } from '../../dev/fake-bridge/fakeBridge'
+import type { Fault, LoggedRequest } from '../../dev/fake-bridge/network'
 import { inProcessDevice } from '../../dev/harness/devices'
 import { BRIDGE_HOST, pairAt, type Harness } from '../../dev/harness/harness'
 import type { RunningApp } from '../../dev/harness/runningApp'
@@ -95,7 +96,8 @@ export function badGatewayAtNext(
 /** Fails every such request, until `bridge.clearFaults()`. */
 export function keepFailing(
     bridge: FakeBridge,
-    ...fault: Parameters<FakeBridge['failNext']>
+    fault: Fault,
+    matches: (request: LoggedRequest) => boolean,
 ) {
-    for (let count = 0; count < 500; count += 1) bridge.failNext(...fault)
+    bridge.failNext(fault, matches, Infinity)
 }

@@ -1,6 +1,6 @@
-import { cloneDeep } from 'es-toolkit'
-import type { WireLight, WireLightState } from '../wire'
+import { cloneJson } from '../cloneJson'
 import { patched } from '../simulation/lightState'
+import type { WireLight, WireLightState } from '../wire'
 
 export type LightKind =
     | 'color'
@@ -116,7 +116,7 @@ export function aFakeLight(
     name: string,
     state: Partial<WireLightState> = {},
 ): WireLight {
-    const model = cloneDeep(MODELS[kind])
+    const model = cloneJson(MODELS[kind])
     return {
         ...model,
         name,

@@ -1,4 +1,4 @@
-import { cloneDeep } from 'es-toolkit'
+import { cloneJson } from '../cloneJson'
 import { newDaylightSensor } from '../simulation/daylight'
 import { buttonIdOf, reference } from '../v2/ids'
 import type { Body, ById, WireSensor } from '../wire'
@@ -38,7 +38,7 @@ export function aFakeSwitch(
         config: { ...(hasBattery ? POWERED : { on: true }), ...config },
     }
     const dial: WireSensor = {
-        ...cloneDeep(buttons),
+        ...cloneJson(buttons),
         type: 'ZLLRelativeRotary',
         uniqueid: `${address}-01-fc00-0014`,
         state: { expectedrotation: null, lastupdated: 'none' },

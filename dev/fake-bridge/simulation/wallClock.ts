@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz'
-import { attempt } from 'es-toolkit'
+import { attempt, memoize } from 'es-toolkit'
 
 // A wall time is a local date and time, stored as a timestamp as if it were UTC:
 // 07:00 in Berlin is stored as 07:00Z.
@@ -22,11 +22,11 @@ export function parseTimeOfDay(text: string): number | null {
     return parseStamp(`1970-01-01T${text}`)
 }
 
-export function isTimeZone(name: unknown): boolean {
+export const isTimeZone = memoize((name: unknown): boolean => {
     if (typeof name !== 'string' || !/^[A-Z]/.test(name)) return false
     const [error] = attempt(() => Intl.DateTimeFormat('en', { timeZone: name }))
     return error === null
-}
+})
 
 function offsetAt(instant: number, zone: string): number {
     return zone === 'none' ? 0 : tzOffset(zone, new Date(instant)) * MINUTE_MS

@@ -1,7 +1,12 @@
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import { isEqual, mapValues, pick, pickBy } from 'es-toolkit'
 import { isBody } from '../api/checks'
 import type { Body } from '../wire'
 import type { WireResource } from './home'
+
+const jsonOf = weakMapMemoize((resource: WireResource): string =>
+    JSON.stringify(resource),
+)
 
 function changedFields(before: Body, after: Body): Body {
     return pickBy(after, (value, key) => !isEqual(value, before[key]))
@@ -28,9 +33,7 @@ export function eventsBetween(
     const updates = [...after.values()].flatMap((resource) => {
         const old = before.get(resource.id)
         const hasChanged =
-            old &&
-            old !== resource &&
-            JSON.stringify(old) !== JSON.stringify(resource)
+            old && old !== resource && jsonOf(old) !== jsonOf(resource)
         return hasChanged ? [updateOf(old, resource)] : []
     })
     const deleted = [...before.values()]
