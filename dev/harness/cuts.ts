@@ -1,24 +1,37 @@
+import type { TransportRequest } from '../../src/services/transport'
 import type { AppThunk } from '../../src/store/types'
 import { BRIDGE_HOST, type Harness } from './harness'
-import type { RunningApp } from './runningApp'
+import { waitForSync, type RunningApp } from './runningApp'
 
 /** In each, the bridge carries a request out and the app never hears of it. */
 export const CUTS = ['kill', 'lostReply', 'lostConnection'] as const
 export type Cut = (typeof CUTS)[number]
 
-/** Waits for the rounds that have been asked for, and starts none. */
-export const waitForSync: AppThunk = (_dispatch, _getState, { mutexes }) =>
-    mutexes.sync.run(() => Promise.resolve())
+interface CutOptions {
+    cut: Cut
+    /** Counted from 1. */
+    request: number
+    /** The requests that are counted. By default, all. */
+    counts?: (sent: TransportRequest) => boolean
+}
+
+/** False for the lists that every sync reads first, whatever the edit was. */
+export function dependsOnEdit({ method, url }: TransportRequest): boolean {
+    return (
+        method !== 'GET' ||
+        !/\/(config|lights|groups|scenes|schedules|rules|sensors)$/.test(url)
+    )
+}
 
 /**
- * Makes an edit, and cuts the sync that follows at its nth request, counted from 1.
+ * Makes an edit, and cuts the sync that follows at one of its requests.
  * False if the sync had fewer requests. The caller restarts the app or rejoins the Wi-Fi.
  */
 export async function editWithCut(
     harness: Pick<Harness, 'net' | 'phone' | 'killApp'>,
     app: RunningApp,
     edit: AppThunk,
-    { cut, request }: { cut: Cut; request: number },
+    { cut, request, counts = () => true }: CutOptions,
 ): Promise<boolean> {
     const { net, phone, killApp } = harness
     const device = net.wifi.get(BRIDGE_HOST)
@@ -28,6 +41,7 @@ export async function editWithCut(
     await new Promise<void>((resolve, reject) => {
         net.wifi.set(BRIDGE_HOST, async (sent) => {
             const reply = await device(sent)
+            if (!counts(sent)) return reply
             count += 1
             if (count !== request) return reply
 

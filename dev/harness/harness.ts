@@ -6,7 +6,6 @@ import {
     lookUpBridge,
     pairBridge,
 } from '../../src/store/features/pairing/pairing'
-import { syncBridge } from '../../src/store/sync/syncBridge'
 import {
     createFakeBridge,
     type FakeBridge,
@@ -15,7 +14,7 @@ import {
 import { createFakePhone, type FakePhone } from '../stand-ins/phone'
 import { inProcessDevice } from './devices'
 import { createFakeNet, type FakeNet } from './fakeNet'
-import { runApp, type RunningApp } from './runningApp'
+import { runApp, waitForSync, type RunningApp } from './runningApp'
 
 export const BRIDGE_HOST = '192.0.2.20'
 
@@ -97,7 +96,9 @@ function addPhone<C extends Clock>(
     async function pair(): Promise<RunningApp> {
         const started = await launch()
         await pairAt(BRIDGE_HOST, started, bridge)
-        await started.dispatch(syncBridge())
+        await started.dispatch(waitForSync)
+        // Lets the event stream open.
+        await clock.delay(0)
         await started.dispatch(saveNow())
         return started
     }

@@ -3,7 +3,7 @@ import type { Runtime } from '../../src/context/runtime'
 import { createRuntime } from '../../src/createRuntime'
 import type { Services } from '../../src/services/services'
 import { saveNow } from '../../src/store/core/persistence/savedData'
-import type { AppDispatch, RootState } from '../../src/store/types'
+import type { AppDispatch, AppThunk, RootState } from '../../src/store/types'
 
 /** One run of the app's process. */
 export interface RunningApp {
@@ -12,6 +12,18 @@ export interface RunningApp {
     state: () => RootState
     /** As when the system ends the process: from now on it sends, stores and finishes nothing. */
     kill: () => void
+}
+
+/** Waits until no sync is running or waiting, and starts none. */
+export const waitForSync: AppThunk = async (
+    dispatch,
+    _getState,
+    { mutexes: { sync } },
+) => {
+    const isMoreWaiting = await sync.run(() =>
+        Promise.resolve(sync.isContended()),
+    )
+    if (isMoreWaiting) await dispatch(waitForSync)
 }
 
 export function runApp(services: Services): RunningApp {

@@ -1,7 +1,7 @@
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
 import type { LoggedRequest } from '../../dev/fake-bridge/network'
 import { BRIDGE_HOST, type Harness } from '../../dev/harness/harness'
-import type { RunningApp } from '../../dev/harness/runningApp'
+import { waitForSync, type RunningApp } from '../../dev/harness/runningApp'
 import { ignoreAppErrors } from '../domain/common/appError'
 import { ALL_OFF, type LightAction } from '../domain/presets/action'
 import type { Preset } from '../domain/presets/preset'
@@ -192,7 +192,8 @@ function withScheduleHelpers(harness: Harness, firstRun: RunningApp) {
             clock.delay(Date.parse(instant) - clock.now()),
         reopen: async () => {
             app = await harness.launch()
-            await editAndSync(app)
+            await app.dispatch(waitForSync)
+            await app.dispatch(saveNow())
         },
         pairAgain: async () => {
             app = await harness.pair()
@@ -229,6 +230,7 @@ export async function aSunlitHarness(
     position = BERLIN,
 ) {
     const harness = await aScheduleHarness(options)
-    await harness.edit(saveSunrise(), settleAt(position))
+    await harness.app().dispatch(saveSunrise())
+    await harness.app().dispatch(settleAt(position))
     return harness
 }

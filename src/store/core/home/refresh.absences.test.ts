@@ -28,9 +28,9 @@ it('takes a light out of its room’s alarm ten minutes after it left the room',
 })
 
 it('fires an alarm whose lights return after all were missing for ten minutes', async () => {
-    const { bridge, clock, waitForPolls, litInTheMorning } = await aStudy()
+    const { bridge, waitForPolls, litInTheMorning, ...harness } = await aStudy()
     hideAll(bridge, 'lights')
-    await clock.delay(LONG_ABSENCE_MS)
+    await leaveAppFor(harness, LONG_ABSENCE_MS)
 
     bridge.clearFaults()
     await waitForPolls()
@@ -70,9 +70,9 @@ describe.each([
     { when: 'a minute later', ms: MINUTE },
     { when: 'after more than ten minutes', ms: LONG_ABSENCE_MS },
 ])('a light that is added again $when, under another number', ({ ms }) => {
-    async function renumberDesk({ bridge, clock, waitForPolls }: Study) {
+    async function renumberDesk({ bridge, waitForPolls, ...harness }: Study) {
         bridge.call('DELETE', `/lights/${DESK}`)
-        await clock.delay(ms)
+        if (ms > 0) await leaveAppFor(harness, ms)
         bridge.joinLight(aFakeLight('color', 'Nursery'))
         bridge.joinLight(aFakeLight('color', 'Desk'))
         await waitForPolls()

@@ -8,6 +8,7 @@ import {
     uninstall,
 } from '../../../test/backup'
 import { anAlarm } from '../../../test/builders'
+import { leaveAppFor } from '../../../test/harness'
 import {
     hideAll,
     hideLight,
@@ -77,9 +78,9 @@ describe.each(ODD_REPLIES)(
         })
 
         it('writes nothing to the bridge in nine minutes', async () => {
-            const { bridge, clock } = await duringOddReplies()
+            const { bridge, ...harness } = await duringOddReplies()
 
-            await clock.delay(9 * MINUTE)
+            await leaveAppFor(harness, 9 * MINUTE)
 
             expect(
                 bridge.requests.filter(({ method }) => method !== 'GET'),

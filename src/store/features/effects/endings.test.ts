@@ -1,70 +1,63 @@
-import { isEqual, omit, pickBy } from 'es-toolkit'
+import { isEqual, omit, once, pickBy } from 'es-toolkit'
 import { groupTarget } from '../../../domain/lights/target'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
 import {
-    SETTLE_MS,
     aRunningEffect,
     EVERY_EFFECT_AND_SIZE,
     framesOf,
     isRecall,
     mostCommandsInASecond,
+    SETTLE_MS,
     visibleStates,
 } from '../../../test/effects'
 import { selectGroups } from '../../core/home/selectors'
-import { presetSaved } from '../../core/userData/userDataSlice'
 import { switchLights } from '../../core/lights/commands'
+import { presetSaved } from '../../core/userData/userDataSlice'
 import { applyPreset } from '../presets/apply'
 import { startEffect, stopEffect } from './session'
 
 describe.each(EVERY_EFFECT_AND_SIZE)(
     '%s on %i lights',
     (effect, lightCount) => {
-        it('every light takes part', async () => {
-            const { bridge, before } = await aRunningEffect(effect, lightCount)
-
-            const unchanged = pickBy(visibleStates(bridge), (look, id) =>
-                isEqual(look, before[id]),
-            )
-
-            expect(unchanged).toEqual({})
-        })
-
-        it('the bridge never sees more than ten commands in a second', async () => {
-            const { app, bridge, clock } = await aRunningEffect(
+        const aStoppedEffect = once(async () => {
+            const { app, bridge, clock, before } = await aRunningEffect(
                 effect,
                 lightCount,
             )
+            const whilePlaying = visibleStates(bridge)
             await clock.delay(10 * SECOND)
+            const framesBeforeStop = framesOf(bridge)
 
             await app.dispatch(stopEffect())
+            await clock.delay(SETTLE_MS)
+            return { bridge, before, whilePlaying, framesBeforeStop }
+        })
+
+        it('every light takes part', async () => {
+            const { before, whilePlaying } = await aStoppedEffect()
+
+            expect(
+                pickBy(whilePlaying, (look, id) => isEqual(look, before[id])),
+            ).toEqual({})
+        })
+
+        it('the bridge never sees more than ten commands in a second', async () => {
+            const { bridge } = await aStoppedEffect()
 
             expect(mostCommandsInASecond(bridge)).toBeLessThanOrEqual(10)
         })
 
         it('Stop restores the room', async () => {
-            const { app, bridge, clock, before } = await aRunningEffect(
-                effect,
-                lightCount,
-            )
-
-            await app.dispatch(stopEffect())
-            await clock.delay(SETTLE_MS)
+            const { bridge, before } = await aStoppedEffect()
 
             expect(visibleStates(bridge)).toEqual(before)
         })
 
         it('no frame is sent after Stop', async () => {
-            const { app, bridge, clock } = await aRunningEffect(
-                effect,
-                lightCount,
-            )
-            const sent = framesOf(bridge)
+            const { bridge, framesBeforeStop } = await aStoppedEffect()
 
-            await app.dispatch(stopEffect())
-            await clock.delay(SETTLE_MS)
-
-            expect(framesOf(bridge)).toEqual(sent)
+            expect(framesOf(bridge)).toEqual(framesBeforeStop)
         })
 
         it('leaving the app restores the room with one scene recall', async () => {
@@ -154,18 +147,6 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
             await clock.delay(MINUTE)
             bridge.switches.unreachable = false
             await clock.delay(SETTLE_MS)
-
-            expect(visibleStates(bridge)).toEqual(before)
-        })
-
-        it('a refund ends it within a minute, and restores the room', async () => {
-            const { phone, bridge, clock, before } = await aRunningEffect(
-                effect,
-                lightCount,
-            )
-
-            phone.billing.setOwned(effect, false)
-            await clock.delay(MINUTE)
 
             expect(visibleStates(bridge)).toEqual(before)
         })

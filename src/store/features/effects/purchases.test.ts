@@ -1,8 +1,12 @@
 import type { RunningApp } from '../../../../dev/harness/runningApp'
 import { PRODUCTS } from '../../../domain/effects/product'
 import { MINUTE, SECOND } from '../../../domain/time/time'
-import { aHomeWithEffects, aRunningEffect } from '../../../test/effects'
-import { aPairedHarness, aHarness } from '../../../test/harness'
+import {
+    aHomeWithEffects,
+    aRunningEffect,
+    visibleStates,
+} from '../../../test/effects'
+import { aHarness, aPairedHarness } from '../../../test/harness'
 import {
     buyEffect,
     loadOffers,
@@ -72,6 +76,18 @@ it('a running effect goes on while the store is unreachable', async () => {
 
     expect(selectRunningSession(app.state())?.effect).toBe('lava')
 })
+
+it.each(PRODUCTS)(
+    'a refund ends %s within a minute, and restores the room',
+    async (effect) => {
+        const { phone, bridge, clock, before } = await aRunningEffect(effect, 3)
+
+        phone.billing.setOwned(effect, false)
+        await clock.delay(MINUTE)
+
+        expect(visibleStates(bridge)).toEqual(before)
+    },
+)
 
 it('a refunded effect is locked when the owner comes back to the app', async () => {
     const { app, phone, clock } = await aHomeWithEffects()

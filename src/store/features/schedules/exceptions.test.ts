@@ -1,4 +1,5 @@
-import { CUTS, editWithCut } from '../../../../dev/harness/cuts'
+import { once } from 'es-toolkit'
+import { CUTS, dependsOnEdit, editWithCut } from '../../../../dev/harness/cuts'
 import { withPause } from '../../../domain/schedules/exceptions'
 import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
@@ -99,10 +100,14 @@ describe.each([
         expect(await daysIn(4)).toEqual(days)
     })
 
+    const usualLooks = once(async () =>
+        (await anAlarmHarness(alarm)).looksIn(3),
+    )
+
     it.each(['05:00', '18:30'])(
         'fires once at %s when it is moved there, and then as usual',
         async (time) => {
-            const usual = await (await anAlarmHarness(alarm)).looksIn(3)
+            const usual = await usualLooks()
             const { edit, looksIn } = await anAlarmHarness(alarm)
 
             await edit(moveTo(time))
@@ -185,6 +190,7 @@ it.each(CUTS)(
             const wasCut = await editWithCut(harness, harness.app(), SKIP, {
                 cut,
                 request,
+                counts: dependsOnEdit,
             })
 
             expect((await harness.looksIn(2)).at(-1)).toBe('Thu 07:00')

@@ -15,6 +15,8 @@ import {
     WARDROBE,
     writesDuring,
 } from '../../../test/schedules'
+import { saveEdit } from '../../core/userData/saveEdit'
+import { scheduleSaved } from '../../core/userData/userDataSlice'
 import { skipNextFiring, stopFade } from './exceptions'
 import { deleteSchedule, saveSchedule } from './manage'
 
@@ -59,9 +61,11 @@ describe('twenty sunrises of four lights, only when dark and with an end,', () =
                 ...changes,
             }),
         )
+        // In the background, the app does not work out every alarm again after each one.
+        harness.phone.lifecycle.setForeground(false)
         await harness.edit(
             saveSunrise(statesOf(firstIds(4), LOOK)),
-            ...alarms.map(saveSchedule),
+            saveEdit(...alarms.map((alarm) => scheduleSaved(alarm))),
         )
         const outcomes = () =>
             harness
