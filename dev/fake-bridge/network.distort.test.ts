@@ -1,34 +1,24 @@
 import type { FakeBridge } from './fakeBridge'
 import { OTHER_APP } from './simulation/model'
-import { testBench } from './testBench'
+import { ask, testBench } from './testBench'
 import type { WireSensor } from './wire'
 
-async function ask(
-    bridge: FakeBridge,
-    method: string,
-    address: string,
-): Promise<unknown> {
-    const path = `/api/${OTHER_APP}${address}`
-    const answer = await bridge.answer({
-        method,
-        path,
-        body: null,
-        secure: true,
-    })
-    return typeof answer === 'string' ? answer : JSON.parse(answer.body)
-}
+const askAsOtherApp = (bridge: FakeBridge, method: string, address: string) =>
+    ask(bridge, method, `/api/${OTHER_APP}${address}`)
 
 it('passes the reply to a read through the edit', async () => {
     const { bridge } = testBench()
     bridge.distort(({ path }, reply) => (path.endsWith('/groups') ? {} : reply))
-    expect(await ask(bridge, 'GET', '/groups')).toEqual({})
-    expect(await ask(bridge, 'GET', '/lights')).toHaveProperty('1')
+    expect(await askAsOtherApp(bridge, 'GET', '/groups')).toEqual({})
+    expect(await askAsOtherApp(bridge, 'GET', '/lights')).toHaveProperty('1')
 })
 
 it('leaves the reply to a write alone', async () => {
     const { bridge } = testBench()
     bridge.distort(() => ({}))
-    expect(await ask(bridge, 'DELETE', '/groups/1')).toHaveProperty('0.success')
+    expect(await askAsOtherApp(bridge, 'DELETE', '/groups/1')).toHaveProperty(
+        '0.success',
+    )
 })
 
 it('hands the edit a copy, so the bridge keeps its data', async () => {
@@ -36,7 +26,7 @@ it('hands the edit a copy, so the bridge keeps its data', async () => {
     bridge.distort((_, reply) =>
         Object.assign((reply as WireSensor).config, { on: false }),
     )
-    await ask(bridge, 'GET', '/sensors/1')
+    await askAsOtherApp(bridge, 'GET', '/sensors/1')
     expect(bridge.sensors()[1]?.config.on).toBe(true)
 })
 
@@ -45,12 +35,12 @@ it('ends only the distortion whose stop function is called', async () => {
     bridge.distort(() => 'first')
     const stop = bridge.distort(() => 'second')
     stop()
-    expect(await ask(bridge, 'GET', '/groups')).toBe('first')
+    expect(await askAsOtherApp(bridge, 'GET', '/groups')).toBe('first')
 })
 
 it('ends every distortion when the faults are cleared', async () => {
     const { bridge } = testBench()
     bridge.distort(() => ({}))
     bridge.clearFaults()
-    expect(await ask(bridge, 'GET', '/groups')).toHaveProperty('1')
+    expect(await askAsOtherApp(bridge, 'GET', '/groups')).toHaveProperty('1')
 })

@@ -73,6 +73,13 @@ it('a fault strikes once, at the first request that it matches', async () => {
     expect(answers).toMatchObject([{ status: 200 }, 'reset', { status: 200 }])
 })
 
+it('a fault with a count strikes that often', async () => {
+    const { bridge, read } = setUp()
+    bridge.failNext('reset', () => true, 2)
+    const answers = [await read(), await read(), await read()]
+    expect(answers).toMatchObject(['reset', 'reset', { status: 200 }])
+})
+
 it('cleared faults do not strike', async () => {
     const { bridge, read } = setUp()
     bridge.failNext('reset')

@@ -5,8 +5,8 @@ import { DAY, HOUR, SECOND } from '../domain/time/time'
 import { setGeoHomeHere } from '../store/features/geofence/setup'
 import { aGeofenceHarness, outcomesIn } from '../test/background'
 import { sentCommands } from '../test/commands'
+import { BEDSIDE, FLOOR_LAMP } from '../test/demoHome'
 import { location } from './location'
-import { BEDSIDE, FLOOR_LAMP } from '../test/schedules'
 
 type Task = (body: object) => Promise<void>
 

@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit'
+import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
 import { homeOf } from '../../dev/fake-bridge/homes'
 import { demoHome } from '../../dev/fake-bridge/homes/demoHome'
 import {
@@ -22,12 +24,23 @@ import {
 } from '../store/features/accessories/setups'
 import { selectAccessoryView } from '../store/features/accessories/views'
 import { aPreset } from './builders'
+import { BEDSIDE, WARDROBE } from './demoHome'
 import type { TestHarnessOptions } from './harness'
 import { groupNamed, statesOf, storePresets } from './presets'
-import { aScheduleHarness, WARDROBE } from './schedules'
+import { aScheduleHarness } from './schedules'
 
 export const SWITCH_ID = DEMO_DIMMER.address
 export const MOTION_ID = DEMO_MOTION.address
+
+/** The brightness of the harness's presets, and of the ready-made looks that a default set-up uses. */
+export const LEVELS = {
+    high: 250,
+    mid: 150,
+    low: 20,
+    reading: 235,
+    supper: 150,
+    nightLight: 3,
+}
 
 /** The demo home with this switch in place of its dimmer, and nothing set up by the official app. */
 export function homeWithSwitch(
@@ -46,6 +59,20 @@ export function homeWithSwitch(
     return homeOf({ ...demoHome(), schedules: {}, v2: {}, sensors, ...parts })
 }
 
+/** For `homeWithSwitch`: a set-up that the official app has made. */
+export function officialSetup(
+    script: 'motion' | 'accessory',
+    configuration: Record<string, unknown>,
+) {
+    const theirs = { name: 'Theirs', script, enabled: true, configuration }
+    return { v2: { behaviors: { theirs } } }
+}
+
+export const setupsOn = (bridge: FakeBridge) => [
+    bridge.rules(),
+    bridge.v2().behaviors,
+]
+
 export function aButton(
     press: ButtonAction,
     hold: ButtonAction = { kind: 'none' },
@@ -61,13 +88,13 @@ export async function anAccessoryHarness(options: TestHarnessOptions = {}) {
     })
     const { app, bridge, clock, edit } = harness
     const groupId = groupNamed(app(), 'Bedroom').id
-    const presets = Object.entries({ high: 250, mid: 150, low: 20 }).map(
+    const presets = Object.entries(pick(LEVELS, ['high', 'mid', 'low'])).map(
         ([id, bri]) =>
             aPreset({
                 id,
                 name: id,
                 groupId,
-                states: statesOf(['8', WARDROBE], { on: true, bri }),
+                states: statesOf([BEDSIDE, WARDROBE], { on: true, bri }),
             }),
     )
     await storePresets(app(), ...presets)

@@ -12,15 +12,16 @@ import {
 } from '../store/core/userData/userDataSlice'
 import { aPreset, aProfile, BERLIN } from './builders'
 import { setUpRemote } from './connection'
-import { groupNamed } from './presets'
+import { BALCONY, BEDSIDE } from './demoHome'
 import { aPairedHarness, type TestHarnessOptions } from './harness'
+import { groupNamed } from './presets'
 
 export const REGION = { ...BERLIN, radiusM: 200 }
 
 /** Switches on the bedside light, which is off in the demo home. */
 export const EVENING = aPreset({
     id: 'evening',
-    states: { 8: { on: true, bri: 200, ct: 400 } },
+    states: { [BEDSIDE]: { on: true, bri: 200, ct: 400 } },
 })
 
 /** Evening on arriving and all off on leaving, at any time. */
@@ -77,7 +78,7 @@ export async function aWidgetHarness(options: Options = {}) {
     const slots = {
         preset: { kind: 'preset', presetId: EVENING.id },
         kitchen: { kind: 'group', groupId: kitchen.id },
-        balcony: { kind: 'lights', name: 'Balcony', lightIds: ['12'] },
+        balcony: { kind: 'lights', name: 'Balcony', lightIds: [BALCONY] },
         allOff: { kind: 'allOff' },
     } satisfies Record<string, WidgetSlot>
     harness.app.dispatch(presetSaved(EVENING))

@@ -10,6 +10,9 @@ import { WEEKDAYS } from '../domain/time/time'
 
 export const BERLIN = { lat: 52.52, lng: 13.405 }
 
+export const [SUNDAY, MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY] =
+    [0, 1, 2, 3, 4, 5, 6] as const
+
 function builder<T>(defaults: T) {
     return (changes: Partial<T> = {}): T => ({ ...defaults, ...changes })
 }

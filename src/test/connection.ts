@@ -8,7 +8,7 @@ import { inProcessDevice } from '../../dev/harness/devices'
 import { BRIDGE_HOST, pairAt, type Harness } from '../../dev/harness/harness'
 import type { RunningApp } from '../../dev/harness/runningApp'
 import { saveRemote } from '../store/features/remoteAccess/remote'
-import { requestTo } from './harness'
+import { recordValues, requestTo } from './harness'
 
 export const HOME_ADDRESS = { host: BRIDGE_HOST, port: null }
 export const REMOTE_HOST = 'home.example'
@@ -63,12 +63,8 @@ export function pairAgain({ app, bridge }: HarnessParts & { app: RunningApp }) {
 }
 
 /** The list grows by each status that the badge goes through from now on. */
-export function recordStatuses({ runtime, state }: RunningApp) {
-    const statuses = [state().status]
-    runtime.store.subscribe(() => {
-        if (state().status !== statuses.at(-1)) statuses.push(state().status)
-    })
-    return statuses
+export function recordStatuses(app: RunningApp) {
+    return recordValues(app, ({ status }) => status)
 }
 
 /** Answers the next such request with HTTP 502, whether or not the bridge has carried it out. */

@@ -30,6 +30,9 @@ function nthLight(number: number) {
     return aFakeLight('color', name, { on: true, bri, xy: [0.3, 0.4] })
 }
 
+/** Light 2 is off before an effect, and would come on like this. */
+export const WARM_WHITE = { on: true, bri: 62, ct: 447 }
+
 export function aRoomWithEffects(
     lightCount: number,
     options?: TestHarnessOptions,

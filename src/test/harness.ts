@@ -1,11 +1,13 @@
 import type { LoggedRequest } from '../../dev/fake-bridge/network'
-import { createVirtualClock } from '../../dev/harness/virtualClock'
 import {
     createHarness,
     type Harness,
     type HarnessOptions,
 } from '../../dev/harness/harness'
+import type { RunningApp } from '../../dev/harness/runningApp'
+import { createVirtualClock } from '../../dev/harness/virtualClock'
 import { SECOND } from '../domain/time/time'
+import type { RootState } from '../store/types'
 
 /** A Tuesday, 19:00 in Berlin, where the fake bridge and the fake phone are. */
 export const TEST_START = '2027-01-12T18:00:00Z'
@@ -60,4 +62,16 @@ export function isCommand({ method, path }: LoggedRequest) {
 export function requestTo(method: string, pathPart: string) {
     return (request: Pick<LoggedRequest, 'method' | 'path'>) =>
         request.method === method && request.path.includes(pathPart)
+}
+
+/** The list grows by each value that the screen goes through from now on. */
+export function recordValues<T>(
+    { runtime, state }: RunningApp,
+    select: (state: RootState) => T,
+) {
+    const values = [select(state())]
+    runtime.store.subscribe(() => {
+        if (select(state()) !== values.at(-1)) values.push(select(state()))
+    })
+    return values
 }

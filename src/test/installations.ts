@@ -5,6 +5,7 @@ import { inProcessDevice } from '../../dev/harness/devices'
 import { MINUTE } from '../domain/time/time'
 import { CACHE_KEY, SAVED_KEY } from '../store/core/persistence/document'
 import { REGION } from './background'
+import { locateInBerlin } from './demoHome'
 import { aHarness, type TestHarnessOptions } from './harness'
 
 /** What the app had stored on a phone and on its bridge when it was closed. */
@@ -52,10 +53,7 @@ export async function anInstallation(
     })
     const { bridge, clock, net, phone } = harness
     net.wifi.set(saved.bridge.address.host, inProcessDevice(bridge, clock))
-    bridge.call('PUT', '/sensors/1/config', {
-        lat: '052.5200N',
-        long: '013.4050E',
-    })
+    locateInBerlin(bridge)
     phone.secrets.items.set(bridge.id, credential)
     phone.storage.items.set(SAVED_KEY, JSON.stringify(saved))
     phone.storage.items.set(CACHE_KEY, JSON.stringify(cache))

@@ -8,7 +8,13 @@ import { selectGroups, selectLight } from '../store/core/home/selectors'
 import { sentCommands } from './commands'
 import { aPairedHarness } from './harness'
 
-export const DEMO_GROUP_COUNT = 5
+export { DEMO_GROUP_COUNT } from './demoHome'
+
+/** Midway from the least brightness, 1, to the most, 254. */
+export const HALF_BRI = 128
+
+/** The warmest white of the fake bridge's white lights. */
+export const WARMEST_CT = 454
 
 export function sentBodies(bridge: FakeBridge) {
     return sentCommands(bridge).map(({ body }) => body)

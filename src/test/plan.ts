@@ -1,17 +1,28 @@
 import { TZDate } from '@date-fns/tz'
 import { format } from 'date-fns'
-import { chunk, range } from 'es-toolkit'
+import { chunk, compact, range } from 'es-toolkit'
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
+import { OTHER_APP } from '../../dev/fake-bridge/simulation/model'
 import type { RunningApp } from '../../dev/harness/runningApp'
 import type { Away } from '../domain/away/away'
+import { lanesOf } from '../domain/plan/lanes'
+import { planDay } from '../domain/plan/plan'
 import { DAY } from '../domain/time/time'
+import { selectZone } from '../store/core/bridgeResources/calendar'
+import { selectLayout } from '../store/core/home/selectors'
+import { saveAway } from '../store/features/away/manage'
+import { applyFix } from '../store/features/plan/manage'
+import {
+    selectClashes,
+    selectHistory,
+    selectPlan,
+} from '../store/features/plan/selectors'
+import { selectAwayStatus } from '../store/features/schedules/awayStatus'
+import { saveSchedule } from '../store/features/schedules/manage'
 import { anAway } from './builders'
+import type { TestHarnessOptions } from './harness'
 import { groupNamed } from './presets'
-
-/** More lights of the demo home: one each of the living room and the kitchen, and the one in no room. */
-export const SOFA = '2'
-export const PANTRY = '7'
-export const BALCONY = '12'
+import { aSunlitHarness, aWakeUp, inBerlin, onOffDeliveries } from './schedules'
 
 /** The living room and the kitchen look lived in. */
 export function anAwayIn(
@@ -42,14 +53,7 @@ export function berlinText(instant: number) {
 
 /** Each time that the bridge itself had a light on. `until` is infinite if it stayed on. */
 export function litTimesOf(bridge: FakeBridge, lightId: string) {
-    const switchings = bridge
-        .deliveries()
-        .filter((each) => each.lightId === lightId)
-        .filter(
-            ({ state }, index, all) =>
-                state.on !== (all[index - 1]?.state.on ?? false),
-        )
-        .map(({ at }) => at)
+    const switchings = onOffDeliveries(bridge, lightId).map(({ at }) => at)
     return chunk(switchings, 2).map(([from = 0, until = Infinity]) => ({
         from,
         until,
@@ -60,4 +64,71 @@ export function litDatesOf(bridge: FakeBridge, lightId: string) {
     return litTimesOf(bridge, lightId).map(({ from }) =>
         berlinText(from).slice(0, 10),
     )
+}
+
+export async function aPlannedHome(options?: TestHarnessOptions) {
+    const harness = await aSunlitHarness({ hasV2: false, ...options })
+    const { app, bridge, clock } = harness
+    const plan = () => selectPlan(app().state(), clock.now())
+    const clashes = () => selectClashes(app().state(), clock.now())
+    return {
+        ...harness,
+        plan,
+        clashes,
+        fixFirstClash: () =>
+            harness.edit(...compact([clashes()[0]?.fix]).map(applyFix)),
+        history: () =>
+            selectHistory(app().state(), clock.now())
+                .filter(
+                    (entry) =>
+                        !('source' in entry) ||
+                        entry.source.kind !== 'otherApp',
+                )
+                .map(({ kind, at }) => `${inBerlin(at)} ${kind}`),
+        lanesOn: (date: string) =>
+            lanesOf(
+                plan(),
+                selectLayout(app().state()),
+                planDay(date, selectZone(app().state())),
+            ),
+        addForeign: (
+            name: string,
+            localtime: string,
+            path: string,
+            body: object,
+        ) =>
+            bridge.call('POST', '/schedules', {
+                name,
+                localtime,
+                command: {
+                    address: `/api/${OTHER_APP}${path}`,
+                    method: 'PUT',
+                    body,
+                },
+            }),
+        openAt: async (instant: string) => {
+            await harness.closeApp()
+            await harness.waitUntil(instant)
+            await harness.reopen()
+        },
+    }
+}
+
+/** Away is on, and the app is open at 20:00 on its third evening. */
+export async function duringAway() {
+    const harness = await aSunlitHarness()
+    const away = anAwayIn(harness, { pausedAlarmIds: ['alarm'] })
+    await harness.edit(
+        saveSchedule(aWakeUp({ end: { kind: 'after', minutes: 30 } })),
+        saveAway(away),
+    )
+    await harness.closeApp()
+    await harness.waitUntil('2027-01-18T20:00+01:00')
+    await harness.reopen()
+    return {
+        ...harness,
+        away,
+        awayStatus: () =>
+            selectAwayStatus(harness.app().state(), harness.clock.now()),
+    }
 }

@@ -8,9 +8,13 @@ import { selectGroups, selectLayout } from '../store/core/home/selectors'
 import { selectScene } from '../store/features/presets/scenes'
 import { selectIsTileApplied } from '../store/features/presets/tiles'
 import { seed } from './backup'
+import { DEMO_SCENE_COUNT } from './demoHome'
 
-/** The demo home has five scenes, and presets leave twenty free. */
-export const SPACE_FOR_ONE_PRESET = { scenes: 5 + 20 + 1 }
+/** Presets leave this many of the bridge's scenes free. */
+export const SPARE_SCENES = 20
+export const SPACE_FOR_ONE_PRESET = {
+    scenes: DEMO_SCENE_COUNT + SPARE_SCENES + 1,
+}
 
 export const aScene = (changes: Partial<Scene> = {}): Scene => ({
     type: 'scene',

@@ -15,13 +15,18 @@ import { selectScheduleViews } from '../store/features/schedules/selectors'
 import { syncBridge } from '../store/sync/syncBridge'
 import type { AppThunk } from '../store/types'
 import { anAlarm, aPreset, BERLIN } from './builders'
+import { PLUG, WARDROBE } from './demoHome'
 import { aPairedHarness, type TestHarnessOptions } from './harness'
 
-// Lights of the demo home. Only the floor light is lit at the start.
-export const FLOOR_LAMP = '1'
-export const PLUG = '4'
-export const BEDSIDE = '8'
-export const WARDROBE = '9'
+export { BEDSIDE, FLOOR_LAMP, WARDROBE } from './demoHome'
+
+/** Where a sunrise starts. */
+export const DEEP_RED = [0.67, 0.32]
+
+export const WITH_PLUG = {
+    [WARDROBE]: { on: true, bri: 254 },
+    [PLUG]: { on: true },
+}
 
 export const SUNRISE: LightAction = { kind: 'preset', presetId: 'sunrise' }
 
@@ -128,8 +133,8 @@ export function inBerlin(instant: number) {
     return BERLIN_TIME.format(instant + 30_000)
 }
 
-/** Each time that a light, dark at first, went on or off: "Wed 07:00 on". */
-export function switchingsOf(bridge: FakeBridge, lightId = WARDROBE) {
+/** The commands that turned a light, dark at first, on or off. */
+export function onOffDeliveries(bridge: FakeBridge, lightId: string) {
     return bridge
         .deliveries()
         .filter((each) => each.lightId === lightId)
@@ -137,7 +142,13 @@ export function switchingsOf(bridge: FakeBridge, lightId = WARDROBE) {
             ({ state }, index, all) =>
                 state.on !== (all[index - 1]?.state.on ?? false),
         )
-        .map(({ at, state }) => `${inBerlin(at)} ${state.on ? 'on' : 'off'}`)
+}
+
+/** The same, as "Wed 07:00 on". */
+export function switchingsOf(bridge: FakeBridge, lightId = WARDROBE) {
+    return onOffDeliveries(bridge, lightId).map(
+        ({ at, state }) => `${inBerlin(at)} ${state.on ? 'on' : 'off'}`,
+    )
 }
 
 /** The writes that the bridge gets during some work. */
@@ -172,6 +183,12 @@ export async function aSecondPhone(first: Pick<Harness, 'addPhone'>) {
 }
 
 export type ScheduleHarness = ReturnType<typeof withScheduleHelpers>
+
+/** For the helpers that take a harness with one run of the app. */
+export const withApp = (harness: ScheduleHarness) => ({
+    ...harness,
+    app: harness.app(),
+})
 
 function withScheduleHelpers(harness: Harness, firstRun: RunningApp) {
     const { clock, net } = harness

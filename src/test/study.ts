@@ -10,9 +10,10 @@ import { anAlarm, aPreset, aProfile } from './builders'
 import { groupNamed, statesOf } from './presets'
 import { aScheduleHarness } from './schedules'
 
-/** The lights 1 to 4, which make up group 1. Light 5, the Porch, is in no group. */
+/** The lights 1 to 4, which make up group 1. The porch is in no group. */
 export const STUDY_LIGHTS = ['Ceiling', 'Desk', 'Shelf', 'Window']
 export const DESK = '2'
+export const PORCH = '5'
 
 /** Over the ten minutes after which the app believes that a light or group is gone. */
 export const LONG_ABSENCE_MS = 11 * MINUTE

@@ -1,19 +1,8 @@
 import fc from 'fast-check'
-import type { FakeBridge } from '../fakeBridge'
 import { demoHome } from '../homes'
-import { MINUTE, SECOND, testBench } from '../testBench'
+import { ask, MINUTE, SECOND, testBench } from '../testBench'
 
 const PAIRING = '{"devicetype":"evenglow#phone"}'
-
-async function ask(
-    bridge: FakeBridge,
-    method: string,
-    path: string,
-    body: string | null = null,
-): Promise<unknown> {
-    const answer = await bridge.answer({ method, path, body, secure: true })
-    return typeof answer === 'string' ? answer : JSON.parse(answer.body)
-}
 
 it('pairing after a press gives a credential of 40 characters', async () => {
     const { bridge, pass } = testBench()

@@ -1,9 +1,7 @@
 import fc from 'fast-check'
-import { aProfile } from '../../test/builders'
-import { pickProfile } from './profileChoice'
+import { aProfile, FRIDAY, SATURDAY, SUNDAY } from '../../test/builders'
 import { MINUTES_PER_DAY, WEEKDAYS, type Weekday } from '../time/time'
-
-const [SUNDAY, FRIDAY, SATURDAY] = [0, 5, 6] as const
+import { pickProfile } from './profileChoice'
 
 const at = (weekday: Weekday, time: string, isDark = false) => ({
     weekday,
@@ -11,7 +9,7 @@ const at = (weekday: Weekday, time: string, isDark = false) => ({
     isDark,
 })
 
-describe('Window over midnight', () => {
+describe('a window over midnight', () => {
     const fridays = aProfile({
         weekdays: [FRIDAY],
         startTime: '09:00',

@@ -1,4 +1,4 @@
-import { anAlarm, anEvent } from '../../test/builders'
+import { anAlarm, anEvent, SUNDAY, TUESDAY } from '../../test/builders'
 import { atTime, aWakeUp } from '../../test/schedules'
 import { DAY } from '../time/time'
 import { withPause } from './exceptions'
@@ -22,7 +22,7 @@ it('is today while the time is still ahead', () => {
 })
 
 it('is a week away once the only weekday’s time has come', () => {
-    const alarm = anAlarm({ weekdays: [2] })
+    const alarm = anAlarm({ weekdays: [TUESDAY] })
 
     expect(nextTime(alarm, CALENDAR, tuesdayAt('07:00'))).toBe(
         tuesdayAt('07:00') + 7 * DAY,
@@ -40,7 +40,7 @@ it('is the end of a running fade that the bridge held from its start', () => {
 it('leaves out the Sunday on which the clocks skip its time', () => {
     const alarm = anAlarm({
         trigger: { kind: 'time', time: '02:30' },
-        weekdays: [0],
+        weekdays: [SUNDAY],
     })
 
     expect(

@@ -19,11 +19,17 @@ it('follows a light’s radio address before its name', () => {
     expect(matcher([light('1', 'Desk', 'a')], now, false)('1')).toBe('2')
 })
 
-it('only suggests a new light of the same name for the old one', () => {
+it('does not take a new light of the same name for the old one', () => {
     const before = [light('1', 'Küche', 'a')]
     const now = [light('7', ' KÜCHE'.normalize('NFD'), 'b')]
 
     expect(matcher(before, now, true)('1')).toBeNull()
+})
+
+it('suggests a new light of the same name', () => {
+    const before = [light('1', 'Küche', 'a')]
+    const now = [light('7', ' KÜCHE'.normalize('NFD'), 'b')]
+
     expect(suggestByName(before, now).get('1')).toBe(now[0])
 })
 

@@ -1,5 +1,6 @@
 import { aWidgetHarness } from '../../test/background'
-import { drawn, drawings, runTask, tapTile } from '../../test/nativeWidget'
+import { BALCONY, BEDSIDE, COUNTER, ENTRANCE } from '../../test/demoHome'
+import { drawings, drawn, runTask, tapTile } from '../../test/nativeWidget'
 import { androidWidget } from './androidWidget'
 
 jest.mock('react-native-android-widget', () =>
@@ -28,10 +29,10 @@ async function aClosedApp() {
 }
 
 it.each([
-    ['Evening', '8', { on: true, bri: 200 }],
-    ['Kitchen', '5', { on: false }],
-    ['Balcony', '12', { on: true }],
-    ['All off', '10', { on: false }],
+    ['Evening', BEDSIDE, { on: true, bri: 200 }],
+    ['Kitchen', COUNTER, { on: false }],
+    ['Balcony', BALCONY, { on: true }],
+    ['All off', ENTRANCE, { on: false }],
 ])(
     'carries out "%s" from stored data, with no screen',
     async (label, lightId, state) => {

@@ -4,6 +4,7 @@ import { aFakeLight } from '../../../dev/fake-bridge/homes'
 import type { Preset } from '../../domain/presets/preset'
 import { DAY, MINUTE } from '../../domain/time/time'
 import { anAlarm } from '../../test/builders'
+import { PLUG, WARDROBE } from '../../test/demoHome'
 import {
     aDuskAlarm,
     aScheduleHarness,
@@ -13,17 +14,14 @@ import {
     firingsOf,
     heldBy,
     NOTHING_HELD,
-    PLUG,
     saveSunrise,
     SUNRISE,
-    WARDROBE,
+    WITH_PLUG,
     writesDuring,
 } from '../../test/schedules'
 import { deleteSchedule, saveSchedule } from '../features/schedules/manage'
 import type { AppThunk } from '../types'
 import { rewriteItems } from './syncBridge'
-
-const WITH_PLUG = { [WARDROBE]: { on: true, bri: 254 }, [PLUG]: { on: true } }
 
 function distortLists(
     bridge: FakeBridge,

@@ -1,9 +1,10 @@
 import { DAY, SECOND } from '../../domain/time/time'
 import { anAlarm, anEvent } from '../../test/builders'
+import { credentialOf } from '../../test/connection'
+import { FLOOR_LAMP } from '../../test/demoHome'
 import {
     aScheduleHarness,
     aTimer,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     settleAt,
@@ -14,9 +15,7 @@ import type { AppThunk } from '../types'
 async function revokedAfter(save: AppThunk) {
     const harness = await aScheduleHarness()
     await harness.edit(settleAt(), save)
-    harness.bridge.revoke(
-        harness.phone.secrets.items.get(harness.bridge.id) ?? '',
-    )
+    harness.bridge.revoke(credentialOf(harness))
     await harness.clock.delay(3 * SECOND)
     return harness
 }
@@ -72,10 +71,10 @@ it.each([
 )
 
 it('pairing again also rewrites an alarm whose old credential still works', async () => {
-    const { bridge, clock, phone, edit, pairAgain, closeApp } =
-        await aScheduleHarness()
+    const harness = await aScheduleHarness()
+    const { bridge, clock, edit, pairAgain, closeApp } = harness
     await edit(saveSchedule(anAlarm()))
-    const oldCredential = phone.secrets.items.get(bridge.id) ?? ''
+    const oldCredential = credentialOf(harness)
 
     await pairAgain()
     await closeApp()

@@ -10,28 +10,26 @@ import {
 } from '../../../dev/harness/cuts'
 import { waitForSync } from '../../../dev/harness/runningApp'
 import { DAY, MINUTE } from '../../domain/time/time'
+import { FRIDAY, WEDNESDAY } from '../../test/builders'
+import { BEDSIDE, COUNTER, PLUG, WARDROBE } from '../../test/demoHome'
 import {
     aScheduleHarness,
     atTime,
     aWakeUp,
-    BEDSIDE,
     heldBy,
     inBerlin,
     NOTHING_HELD,
-    PLUG,
     saveSunrise,
-    WARDROBE,
     type ScheduleHarness,
 } from '../../test/schedules'
 import { deleteSchedule, saveSchedule } from '../features/schedules/manage'
 import { selectPossibleFirings } from '../features/schedules/selectors'
 import type { AppThunk } from '../types'
 
-const COUNTER = '5'
 const BRIGHT = { on: true, bri: 254 }
 const LIGHTS = { [WARDROBE]: BRIGHT, [BEDSIDE]: BRIGHT }
 
-const ALARM = aWakeUp({ weekdays: [3] })
+const ALARM = aWakeUp({ weekdays: [WEDNESDAY] })
 const OLD = { at: 'Wed 07:00', bri: 254 }
 
 const EDITS = [
@@ -48,7 +46,7 @@ const EDITS = [
     },
     {
         name: 'moving a fade to another weekday',
-        edit: saveSchedule({ ...ALARM, weekdays: [5] }),
+        edit: saveSchedule({ ...ALARM, weekdays: [FRIDAY] }),
         next: { ...OLD, at: 'Fri 07:00' },
     },
     {

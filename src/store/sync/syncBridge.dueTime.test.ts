@@ -1,17 +1,16 @@
 import { HOUR, MINUTE, SECOND } from '../../domain/time/time'
 import { anEvent } from '../../test/builders'
+import { FLOOR_LAMP, WARDROBE } from '../../test/demoHome'
+import { requestTo } from '../../test/harness'
 import {
     aScheduleHarness,
     aTimer,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     ownPath,
     saveSunrise,
     SUNRISE,
-    WARDROBE,
 } from '../../test/schedules'
-import { requestTo } from '../../test/harness'
 import {
     retryFailedSchedules,
     saveSchedule,

@@ -1,7 +1,8 @@
 import { DAY, SECOND } from '../../domain/time/time'
 import { anAlarm } from '../../test/builders'
+import { DEMO_SCENE_COUNT, WARDROBE } from '../../test/demoHome'
 import { requestTo } from '../../test/harness'
-import { firstIds, statesOf, SPACE_FOR_ONE_PRESET } from '../../test/presets'
+import { firstIds, SPACE_FOR_ONE_PRESET, statesOf } from '../../test/presets'
 import {
     aScheduleHarness,
     atTime,
@@ -11,7 +12,6 @@ import {
     patternsOn,
     saveSunrise,
     SUNRISE,
-    WARDROBE,
 } from '../../test/schedules'
 import {
     deleteSchedule,
@@ -54,11 +54,18 @@ describe.each([
     })
 })
 
+it('shows what is saved offline as failed', async () => {
+    const { phone, edit, status } = await aScheduleHarness()
+    phone.network.join('none')
+    await edit(saveSchedule(anAlarm()))
+
+    expect(status()).toEqual({ kind: 'failed', errorCode: 'offline' })
+})
+
 it('writes what was saved offline as soon as the bridge is back', async () => {
     const { phone, clock, edit, status } = await aScheduleHarness()
     phone.network.join('none')
     await edit(saveSchedule(anAlarm()))
-    expect(status()).toEqual({ kind: 'failed', errorCode: 'offline' })
 
     phone.network.join('wifi')
     await clock.delay(3 * SECOND)
@@ -113,20 +120,26 @@ describe.each(['lostReply', 'lostRequest', 'truncated'] as const)(
     },
 )
 
-it.each([
+describe.each([
     [{ schedules: 1 }, 'schedulesFull'],
-    [{ scenes: 5 }, 'scenesFull'],
-])(
-    'says what is full at %j, and leaves no half of a fade',
-    async (limits, errorCode) => {
-        const { bridge, edit, status } = await aScheduleHarness({ limits })
+    [{ scenes: DEMO_SCENE_COUNT }, 'scenesFull'],
+])('with the limit %j', (limits, errorCode) => {
+    it('says what is full', async () => {
+        const { edit, status } = await aScheduleHarness({ limits })
 
         await edit(saveSunrise(), saveSchedule(aWakeUp()))
 
         expect(status()).toEqual({ kind: 'failed', errorCode })
+    })
+
+    it('leaves no half of a fade', async () => {
+        const { bridge, edit } = await aScheduleHarness({ limits })
+
+        await edit(saveSunrise(), saveSchedule(aWakeUp()))
+
         expect(heldBy(bridge)).toEqual(NOTHING_HELD)
-    },
-)
+    })
+})
 
 it('writes the other schedules when one is refused', async () => {
     const { bridge, edit, list } = await aScheduleHarness()

@@ -1,22 +1,25 @@
 import type { FakeBridge } from '../../../dev/fake-bridge/fakeBridge'
 import { DAY, SECOND } from '../../domain/time/time'
 import { anAlarm } from '../../test/builders'
+import {
+    BALCONY,
+    DAYLIGHT_SENSOR,
+    FLOOR_LAMP,
+    SOFA,
+    WARDROBE,
+} from '../../test/demoHome'
 import { requestTo } from '../../test/harness'
 import {
     aScheduleHarness,
     aTimer,
     atTime,
-    aWakeUp,
     firingsOf,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     ownPath,
     ownSceneIds,
     saveSunrise,
-    settleAt,
     SUNRISE,
-    WARDROBE,
 } from '../../test/schedules'
 import {
     deleteSchedule,
@@ -28,7 +31,7 @@ import { RECHECK_MS } from './listeners'
 import { rewriteItems } from './syncBridge'
 
 const OTHER_COMMAND = {
-    address: '/api/other/lights/12/state',
+    address: `/api/other/lights/${BALCONY}/state`,
     method: 'PUT',
     body: { on: true },
 }
@@ -61,14 +64,14 @@ describe.each([
         'changed',
         'PUT',
         'scenes',
-        { lights: ['2'] },
+        { lights: [SOFA] },
     ],
     [
         'changes its scene',
         'changed',
         'PUT',
         'scenes',
-        { lightstates: { 1: { on: true } } },
+        { lightstates: { [FLOOR_LAMP]: { on: true } } },
     ],
 ] as const)('when another app %s', (_, kind, method, resource, body) => {
     async function aMeddledAlarm() {
@@ -139,18 +142,6 @@ describe('when another app’s schedule takes the id of ours in mid-round', () =
     })
 })
 
-it('leaves the bridge as it found it after an alarm is made, edited and deleted', async () => {
-    const { bridge, edit, list } = await aScheduleHarness()
-    const before = [bridge.schedules(), bridge.scenes()]
-
-    await edit(saveSunrise(), saveSchedule(aWakeUp()))
-    await edit(saveSchedule(aWakeUp(atTime('08:00'))))
-    await edit(deleteSchedule('alarm'))
-
-    expect([bridge.schedules(), bridge.scenes()]).toEqual(before)
-    expect(list()).toEqual([])
-})
-
 describe('when another app’s rule uses the scene of an alarm', () => {
     async function aLockedScene() {
         const harness = await aScheduleHarness()
@@ -161,7 +152,10 @@ describe('when another app’s rule uses the scene of an alarm', () => {
         const [scene] = ownSceneIds(harness.bridge)
         harness.bridge.call('POST', '/rules', {
             conditions: [
-                { address: '/sensors/1/state/daylight', operator: 'dx' },
+                {
+                    address: `/sensors/${DAYLIGHT_SENSOR}/state/daylight`,
+                    operator: 'dx',
+                },
             ],
             actions: [
                 { address: '/groups/0/action', method: 'PUT', body: { scene } },
@@ -218,40 +212,4 @@ it('keeps a timer active when another app only renames its scene', async () => {
     await edit()
 
     expect(status()?.kind).toBe('active')
-})
-
-it('removes a second copy of an alarm that a late request made', async () => {
-    const { bridge, edit, status } = await aScheduleHarness()
-    await edit(saveSchedule(anAlarm()))
-    const sent = bridge.requests.find(requestTo('POST', '/schedules'))
-
-    bridge.call('POST', '/schedules', sent?.body)
-    await edit()
-
-    expect(status()?.kind).toBe('active')
-    expect(heldBy(bridge).schedules).toBe(1)
-})
-
-it('writes nothing, and reads no scene, when all is as it should be', async () => {
-    const { bridge, clock, edit, closeApp, reopen } = await aScheduleHarness()
-    const dusk = anAlarm({ id: 'dusk', trigger: { kind: 'dusk', delayMin: 5 } })
-    await edit(
-        settleAt(),
-        saveSunrise(),
-        saveSchedule(aWakeUp()),
-        saveSchedule(dusk),
-        startTimer(aTimer({ durationSec: 86_400 })),
-    )
-    await edit()
-    await closeApp()
-    await clock.delay(DAY / 2)
-    bridge.requests.length = 0
-
-    await reopen()
-
-    expect(
-        bridge.requests.filter(
-            ({ method, path }) => method !== 'GET' || path.includes('/scenes/'),
-        ),
-    ).toEqual([])
 })

@@ -16,6 +16,7 @@ import {
     firingsOf,
     saveSunrise,
     SUNRISE,
+    withApp,
     writesDuring,
     type ScheduleHarness,
 } from '../../test/schedules'
@@ -32,11 +33,6 @@ const AT_EIGHT = Date.parse('2027-01-13T08:00+01:00')
 /** Large enough for a scene of its own. */
 const saveLook = (bri: number) =>
     saveSunrise(statesOf(firstIds(9), { on: true, bri }))
-
-const withApp = (harness: ScheduleHarness) => ({
-    ...harness,
-    app: harness.app(),
-})
 
 /** The second phone has imported the backup of the first. */
 async function twoPhones(

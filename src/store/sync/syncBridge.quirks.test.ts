@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time/time'
 import { anAlarm, anEvent } from '../../test/builders'
+import { WARDROBE } from '../../test/demoHome'
 import { requestTo } from '../../test/harness'
 import { firstIds, statesOf } from '../../test/presets'
 import {
@@ -14,7 +15,6 @@ import {
     NOTHING_HELD,
     ownSceneIds,
     saveSunrise,
-    WARDROBE,
     writesDuring,
 } from '../../test/schedules'
 import { saveSchedule, startTimer } from '../features/schedules/manage'
@@ -38,7 +38,7 @@ describe('on diyHue', () => {
         expect(firingsOf(bridge)).toHaveLength(1)
     })
 
-    it('an event that stays enabled after it fired reads past, and is cleared away', async () => {
+    it('an event that stays enabled after it fired reads past', async () => {
         const { bridge, clock, edit, status } = await aScheduleHarness(DIY_HUE)
         await edit(saveSchedule(anEvent({ at: '2027-01-12T18:01:00Z' })))
 
@@ -46,6 +46,14 @@ describe('on diyHue', () => {
 
         expect(firingsOf(bridge)).toHaveLength(1)
         expect(status()).toEqual({ kind: 'past' })
+    })
+
+    it('an event that stays enabled after it fired is cleared away', async () => {
+        const { bridge, clock, edit } = await aScheduleHarness(DIY_HUE)
+        await edit(saveSchedule(anEvent({ at: '2027-01-12T18:01:00Z' })))
+
+        await clock.delay(3 * MINUTE)
+
         expect(heldBy(bridge)).toEqual(NOTHING_HELD)
     })
 })

@@ -3,12 +3,12 @@ import { withDaylightSensor } from '../../../dev/fake-bridge/homes/fakeAccessori
 import { createSyncItem, type SyncItem } from '../../domain/sync/syncItem'
 import { tagFor } from '../../domain/sync/tag'
 import { DAY, WEEKDAYS } from '../../domain/time/time'
+import { WARDROBE } from '../../test/demoHome'
 import {
     aScheduleHarness,
     firingsOf,
     heldBy,
     NOTHING_HELD,
-    WARDROBE,
     writesDuring,
 } from '../../test/schedules'
 import type { AppThunk } from '../types'

@@ -7,19 +7,15 @@ import {
     keepFailing,
     recordStatuses,
 } from '../../../test/connection'
+import { DEMO_GROUP_COUNT, FLOOR_LAMP, GROUPS } from '../../../test/demoHome'
 import { aHarness, aPairedHarness, requestTo } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
-import {
-    aScheduleHarness,
-    patternsOn,
-    FLOOR_LAMP,
-} from '../../../test/schedules'
+import { aScheduleHarness, patternsOn } from '../../../test/schedules'
 import { lookUpBridge, searchForBridges } from '../../features/pairing/pairing'
 import { saveSchedule } from '../../features/schedules/manage'
 import { removeGroup, saveGroup } from '../groups/manage'
 import { selectAbsentGroups } from '../home/selectors'
 import { switchLights } from '../lights/commands'
-import { DEMO_GROUP_COUNT } from '../../../test/lights'
 
 const isProbe = requestTo('GET', '/api/config')
 
@@ -77,7 +73,9 @@ describe.each([false, true])(
                 isCarriedOut,
             })
 
-            await harness.app.dispatch(switchLights(lightTarget('1'), false))
+            await harness.app.dispatch(
+                switchLights(lightTarget(FLOOR_LAMP), false),
+            )
 
             expect(harness.bridge.lights()[FLOOR_LAMP]?.state.on).toBe(false)
         })
@@ -105,7 +103,7 @@ describe.each([false, true])(
                 removeGroup(groupNamed(harness.app, 'Bedroom').id),
             )
 
-            expect(harness.bridge.groups()[3]).toBeUndefined()
+            expect(harness.bridge.groups()[GROUPS.bedroom]).toBeUndefined()
             expect(selectAbsentGroups(harness.app.state())).toEqual([])
         })
 

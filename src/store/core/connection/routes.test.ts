@@ -1,5 +1,6 @@
 import { inProcessDevice } from '../../../../dev/harness/devices'
 import { BRIDGE_HOST } from '../../../../dev/harness/harness'
+import { lightTarget } from '../../../domain/lights/target'
 import { SECOND } from '../../../domain/time/time'
 import { sentCommands } from '../../../test/commands'
 import {
@@ -8,12 +9,11 @@ import {
     REMOTE_HOST,
     setUpRemote,
 } from '../../../test/connection'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
-import { switchLights } from '../lights/commands'
 import { saveRemote } from '../../features/remoteAccess/remote'
+import { switchLights } from '../lights/commands'
 import { selectIsReadOnly } from './selectors'
-
-const FLOOR_LAMP = { lightIds: ['1'], groupIds: [] }
 
 async function aHarnessWithRemote() {
     const harness = await aPairedHarness()
@@ -108,7 +108,7 @@ describe('off Wi-Fi', () => {
         const { app, bridge, phone } = await aHarnessWithRemote()
 
         phone.network.join('other')
-        await app.dispatch(switchLights(FLOOR_LAMP, false))
+        await app.dispatch(switchLights(lightTarget(FLOOR_LAMP), false))
 
         expect(sentCommands(bridge)).toHaveLength(1)
     })
@@ -154,7 +154,17 @@ describe('off Wi-Fi', () => {
 })
 
 describe('Offline', () => {
-    it('is read-only on the last known lights', async () => {
+    it('is read-only', async () => {
+        const { phone, clock, launch } = await aPairedHarness()
+        phone.network.join('none')
+
+        const later = await launch()
+        await clock.delay(SECOND)
+
+        expect(selectIsReadOnly(later.state())).toBe(true)
+    })
+
+    it('shows the last known lights', async () => {
         const { app, phone, clock, launch } = await aPairedHarness()
         const { lights } = app.state().cache
         phone.network.join('none')
@@ -162,7 +172,6 @@ describe('Offline', () => {
         const later = await launch()
         await clock.delay(SECOND)
 
-        expect(selectIsReadOnly(later.state())).toBe(true)
         expect(later.state().cache.lights).toEqual(lights)
     })
 

@@ -1,7 +1,7 @@
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import { hideAll, hideMember } from '../../../test/oddReplies'
 import { firstIds, groupNamed } from '../../../test/presets'
-import { aStudy, DESK } from '../../../test/study'
+import { aStudy, DESK, PORCH } from '../../../test/study'
 import { removeGroup, saveGroup } from './manage'
 import { movesBegun } from './movesSlice'
 
@@ -19,7 +19,7 @@ async function withDeskLeftOut() {
 describe('a member that the replies leave out', () => {
     it('stays when another light is added', async () => {
         const { app, bridge, shown } = await withDeskLeftOut()
-        const draft = { ...shown, lightIds: [...shown.lightIds, '5'] }
+        const draft = { ...shown, lightIds: [...shown.lightIds, PORCH] }
 
         await app().dispatch(saveGroup(draft, shown.id, shown))
 
@@ -61,20 +61,20 @@ it('does not put back a light that another app has just taken out', async () => 
     bridge.call('PUT', '/groups/1', { lights: firstIds(3) })
     await waitForPolls()
     const shown = groupNamed(app(), 'Study')
-    const draft = { ...shown, lightIds: [...shown.lightIds, '5'] }
+    const draft = { ...shown, lightIds: [...shown.lightIds, PORCH] }
 
     await app().dispatch(saveGroup(draft, shown.id, shown))
 
-    expect(membersOfStudy(bridge)).toEqual(new Set(['1', '2', '3', '5']))
+    expect(membersOfStudy(bridge)).toEqual(new Set([...firstIds(3), PORCH]))
 })
 
 it('edits a group whose member has just been removed from the bridge', async () => {
     const { app, bridge, study } = await aStudy()
     bridge.call('DELETE', `/lights/${DESK}`)
 
-    await app().dispatch(saveGroup({ ...study, lightIds: ['5'] }, study.id))
+    await app().dispatch(saveGroup({ ...study, lightIds: [PORCH] }, study.id))
 
-    expect(membersOfStudy(bridge)).toEqual(new Set(['5']))
+    expect(membersOfStudy(bridge)).toEqual(new Set([PORCH]))
 })
 
 it('returns a stranded light to a room that was left out of some replies', async () => {

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit'
+import { sortBy, without } from 'es-toolkit'
 import fc from 'fast-check'
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import type { Fault } from '../../../../dev/fake-bridge/network'
@@ -6,25 +6,35 @@ import { ignoreAppErrors } from '../../../domain/common/appError'
 import type { GroupDraft } from '../../../domain/lights/group'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { keepFailing } from '../../../test/connection'
+import {
+    BALCONY,
+    BEDSIDE,
+    COUNTER,
+    DEMO_GROUP_COUNT,
+    DEMO_LIGHT_COUNT,
+    DINING_TABLE,
+    GROUPS,
+    PANTRY,
+    WARDROBE,
+} from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { firstIds, groupNamed } from '../../../test/presets'
 import { writesDuring } from '../../../test/schedules'
 import { selectGroups, selectKnownGroups } from '../home/selectors'
 import { saveGroup } from './manage'
-import { DEMO_GROUP_COUNT } from '../../../test/lights'
 
 const den: GroupDraft = {
     name: 'Den',
     kind: 'room',
     roomClass: 'Office',
-    lightIds: ['5', '8', '9'],
+    lightIds: [COUNTER, BEDSIDE, WARDROBE],
 }
 
-/** The move takes light 5 from the Kitchen, group 2, to the Bedroom, group 3. */
+/** The move takes the counter from the kitchen to the bedroom. */
 async function aHarnessWithMove() {
     const harness = await aPairedHarness()
     const bedroom = groupNamed(harness.app, 'Bedroom')
-    const draft = { ...bedroom, lightIds: ['8', '9', '5'] }
+    const draft = { ...bedroom, lightIds: [BEDSIDE, WARDROBE, COUNTER] }
     return {
         ...harness,
         move: () => harness.app.dispatch(saveGroup(draft, bedroom.id)),
@@ -48,8 +58,8 @@ it('takes a light out of its old room', async () => {
     await move()
 
     expect(bridge.groups()).toMatchObject({
-        2: { lights: ['6', '7'] },
-        3: { lights: ['8', '9', '5'] },
+        [GROUPS.kitchen]: { lights: [DINING_TABLE, PANTRY] },
+        [GROUPS.bedroom]: { lights: [BEDSIDE, WARDROBE, COUNTER] },
     })
 })
 
@@ -58,7 +68,8 @@ it('never shows the light in both rooms', async () => {
     const counts: number[] = []
     app.runtime.store.subscribe(() => {
         const rooms = selectGroups(app.state()).filter(
-            ({ kind, lightIds }) => kind === 'room' && lightIds.includes('5'),
+            ({ kind, lightIds }) =>
+                kind === 'room' && lightIds.includes(COUNTER),
         )
         counts.push(rooms.length)
     })
@@ -70,25 +81,28 @@ it('never shows the light in both rooms', async () => {
 
 it('puts the light back when the new room refuses it', async () => {
     const { bridge, move } = await aHarnessWithMove()
-    bridge.failNext('refusal', requestTo('PUT', '/groups/3'))
+    bridge.failNext('refusal', requestTo('PUT', `/groups/${GROUPS.bedroom}`))
 
     await expect(move()).rejects.toThrow('refused')
 
-    expect(bridge.groups()[2]?.lights).toContain('5')
+    expect(bridge.groups()[GROUPS.kitchen]?.lights).toContain(COUNTER)
 })
 
 it('puts the light back after the app was ended halfway', async () => {
     const { bridge, clock, move, killApp, launch } = await aHarnessWithMove()
-    bridge.failNext('lostRequest', requestTo('PUT', '/groups/3'))
+    bridge.failNext(
+        'lostRequest',
+        requestTo('PUT', `/groups/${GROUPS.bedroom}`),
+    )
     void move()
     await clock.delay(SECOND)
     killApp()
-    expect(bridge.groups()[2]?.lights).not.toContain('5')
+    expect(bridge.groups()[GROUPS.kitchen]?.lights).not.toContain(COUNTER)
 
     await launch()
     await clock.delay(SECOND)
 
-    expect(bridge.groups()[2]?.lights).toContain('5')
+    expect(bridge.groups()[GROUPS.kitchen]?.lights).toContain(COUNTER)
 })
 
 it('moves nothing where the phone cannot note the move', async () => {
@@ -114,7 +128,10 @@ it('keeps the old rooms’ scenes when the bridge has no space for the new room'
 describe('a failed move to a new room', () => {
     async function aFailingMove() {
         const harness = await aPairedHarness()
-        harness.bridge.failNext('refusal', requestTo('PUT', '/groups/6'))
+        harness.bridge.failNext(
+            'refusal',
+            requestTo('PUT', `/groups/${GROUPS.next}`),
+        )
         return {
             ...harness,
             scenes: scenesOn(harness.bridge),
@@ -166,7 +183,7 @@ describe('a failed move to a new room', () => {
 
 it('makes the new room once on a retry', async () => {
     const { app, bridge } = await aPairedHarness()
-    bridge.failNext('refusal', requestTo('PUT', '/groups/2'))
+    bridge.failNext('refusal', requestTo('PUT', `/groups/${GROUPS.kitchen}`))
     await expect(app.dispatch(saveGroup(den))).rejects.toThrow('refused')
 
     await app.dispatch(saveGroup(den))
@@ -199,7 +216,9 @@ it('completes or undoes a move, whichever writes fail', async () => {
             const housed = Object.values(bridge.groups())
                 .filter(({ type }) => type === 'Room')
                 .flatMap(({ lights }) => lights)
-            expect(new Set(housed)).toEqual(new Set(firstIds(11)))
+            expect(new Set(housed)).toEqual(
+                new Set(without(firstIds(DEMO_LIGHT_COUNT), BALCONY)),
+            )
             const isDone = densOn(bridge).length > 0
             expect(isDone ? densOn(bridge) : scenesOn(bridge)).toMatchObject(
                 isDone ? [{ lights: den.lightIds }] : scenes,

@@ -1,11 +1,13 @@
 import { HOUR, MINUTE, SECOND } from '../../../domain/time/time'
-import { aPairedHarness, aHarness } from '../../../test/harness'
-import { saveNow } from '../persistence/savedData'
+import { FLOOR_LAMP } from '../../../test/demoHome'
+import { aHarness, aPairedHarness } from '../../../test/harness'
 import type { RootState } from '../../types'
 import { requireBridge } from '../connection/selectors'
+import { saveNow } from '../persistence/savedData'
 import { POLL_MS } from './listeners'
 
-const isFloorLampOn = ({ cache }: RootState) => cache.lights?.['1']?.state.on
+const isFloorLampOn = ({ cache }: RootState) =>
+    cache.lights?.[FLOOR_LAMP]?.state.on
 const lastSeenIn = (state: RootState) =>
     Date.parse(requireBridge(state).lastSeen)
 
@@ -13,7 +15,7 @@ describe('polling', () => {
     it('shows a wall switch', async () => {
         const { app, bridge, clock } = await aPairedHarness({ hasV2: false })
 
-        bridge.setLight('1', { on: false })
+        bridge.setLight(FLOOR_LAMP, { on: false })
         await clock.delay(POLL_MS)
 
         expect(isFloorLampOn(app.state())).toBe(false)
@@ -43,7 +45,7 @@ describe('polling', () => {
     it('goes on at once when the app is back in front', async () => {
         const { app, bridge, clock, phone } = await aPairedHarness()
         phone.lifecycle.setForeground(false)
-        bridge.setLight('1', { on: false })
+        bridge.setLight(FLOOR_LAMP, { on: false })
         await clock.delay(HOUR)
 
         phone.lifecycle.setForeground(true)
@@ -75,7 +77,7 @@ describe('polling', () => {
         phone.network.join('wifi')
         await clock.delay(SECOND)
 
-        bridge.setLight('1', { on: false })
+        bridge.setLight(FLOOR_LAMP, { on: false })
         await clock.delay(POLL_MS)
 
         expect(isFloorLampOn(app.state())).toBe(false)

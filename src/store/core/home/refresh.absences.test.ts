@@ -2,21 +2,22 @@ import { aFakeLight } from '../../../../dev/fake-bridge/homes'
 import { lightTarget } from '../../../domain/lights/target'
 import { DAY, MINUTE } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
+import { leaveAppFor } from '../../../test/harness'
 import { hideAll, hideLight, zeroUniqueId } from '../../../test/oddReplies'
 import { groupNamed, statesOf, storePresets } from '../../../test/presets'
 import {
     aStudy,
     DESK,
     litNames,
+    LONG_ABSENCE_MS,
+    PORCH,
     STUDY_LIGHTS,
     type Study,
-    LONG_ABSENCE_MS,
 } from '../../../test/study'
 import { applyPreset } from '../../features/presets/apply'
 import { deleteSchedule } from '../../features/schedules/manage'
 import { saveGroup } from '../groups/manage'
 import { switchLights } from '../lights/commands'
-import { leaveAppFor } from '../../../test/harness'
 
 it('takes a light out of its room’s alarm ten minutes after it left the room', async () => {
     const { bridge, clock, litInTheMorning } = await aStudy()
@@ -136,7 +137,7 @@ describe('a room that another app deleted', () => {
         const { app, bridge, study, waitForPolls } = await aStudy()
 
         bridge.call('DELETE', '/groups/1')
-        bridge.call('POST', '/groups', { name: 'Outside', lights: ['5'] })
+        bridge.call('POST', '/groups', { name: 'Outside', lights: [PORCH] })
         bridge.call('POST', '/groups', {
             name: 'Study',
             type: 'Room',
@@ -168,14 +169,14 @@ describe('what has been missing for a long time', () => {
         harness.bridge.call('POST', '/groups', {
             name: 'Outside',
             type: 'Zone',
-            lights: ['5'],
+            lights: [PORCH],
         })
         await harness.waitForPolls()
         for (const path of [
             '/groups/1',
             '/groups/2',
             `/lights/${DESK}`,
-            '/lights/5',
+            `/lights/${PORCH}`,
         ])
             harness.bridge.call('DELETE', path)
         // With the alarm off, later readings find no light changed either.

@@ -16,6 +16,7 @@ import {
     misreportLight,
     zeroUniqueId,
 } from '../../../test/oddReplies'
+import { withApp } from '../../../test/schedules'
 import { aStudy, DESK, litNames, STUDY_LIGHTS } from '../../../test/study'
 import { draftPreset } from '../../features/presets/drafts'
 import { saveSchedule } from '../../features/schedules/manage'
@@ -137,7 +138,7 @@ describe.each(ODD_REPLIES)(
 
         it('makes an export from which a reinstall gets everything back', async () => {
             const harness = await duringOddReplies()
-            const text = await exportText({ ...harness, app: harness.app() })
+            const text = await exportText(withApp(harness))
             harness.bridge.clearFaults()
             uninstall(harness)
             harness.bridge.factoryReset()
@@ -145,7 +146,7 @@ describe.each(ODD_REPLIES)(
                 harness.bridge.joinLight(aFakeLight('color', name))
             await harness.pairAgain()
 
-            await importText({ ...harness, app: harness.app() }, text)
+            await importText(withApp(harness), text)
 
             expect(await harness.litInTheMorning()).toEqual(STUDY_LIGHTS)
         })

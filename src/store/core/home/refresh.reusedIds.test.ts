@@ -7,7 +7,8 @@ import { applying } from '../../../test/backup'
 import { anAlarm, aPreset } from '../../../test/builders'
 import { setUpRemote } from '../../../test/connection'
 import { statesOf, storePresets } from '../../../test/presets'
-import { aStudy, DESK, type Study } from '../../../test/study'
+import { withApp } from '../../../test/schedules'
+import { aStudy, DESK, PORCH, type Study } from '../../../test/study'
 import { applyPreset } from '../../features/presets/apply'
 import { saveSchedule } from '../../features/schedules/manage'
 import { adjustLights, switchLights } from '../lights/commands'
@@ -26,9 +27,9 @@ const REUSES: Record<string, (bridge: FakeBridge) => string[]> = {
         bridge.call('POST', '/groups', {
             name: 'Outside',
             type: 'Room',
-            lights: ['5'],
+            lights: [PORCH],
         })
-        return ['5']
+        return [PORCH]
     },
 }
 
@@ -78,7 +79,7 @@ const ON_SCREEN: Record<string, Step> = {
 /** A preset of so few lights has no scene, so it addresses them by number. */
 async function aStudyWithSmallPreset() {
     const harness = await aStudy()
-    await setUpRemote({ ...harness, app: harness.app() })
+    await setUpRemote(withApp(harness))
     await storePresets(
         harness.app(),
         aPreset({

@@ -1,18 +1,19 @@
 import { aFakeLight, largeHome } from '../../../../dev/fake-bridge/homes'
 import { lightTarget } from '../../../domain/lights/target'
+import { SECOND } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
 import { sentCommands } from '../../../test/commands'
-import { aRoomOf, litLights, sentBodies } from '../../../test/lights'
 import { aPairedHarness } from '../../../test/harness'
-import { presetSaved } from '../userData/userDataSlice'
+import { aRoomOf, litLights, sentBodies } from '../../../test/lights'
 import { applyPreset } from '../../features/presets/apply'
-import { adjustLights, switchLights } from './commands'
+import { presetSaved } from '../userData/userDataSlice'
 import { applyChanges } from './applyChanges'
+import { adjustLights, switchLights } from './commands'
 
 const FIRST = lightTarget('1')
 const FADE_OUT = { on: false, transitiontime: 4 }
 
-describe('Dimming a light that is off', () => {
+describe('a brightness for a light that is off', () => {
     it('switches it on in the same command', async () => {
         const { app, bridge } = await aRoomOf([aFakeLight('color', 'Desk')])
 
@@ -34,11 +35,11 @@ describe('Dimming a light that is off', () => {
     })
 })
 
-describe('Back on at 1%', () => {
+describe('switching on', () => {
     it('returns a light that faded out to its brightness', async () => {
         const { app, bridge, clock } = await aRoomOf(litLights(1))
         bridge.call('PUT', '/lights/1/state', FADE_OUT)
-        await clock.delay(5000)
+        await clock.delay(5 * SECOND)
 
         await app.dispatch(switchLights(FIRST, true))
 
@@ -48,7 +49,7 @@ describe('Back on at 1%', () => {
     it('does so also when the light reports its minimum while off', async () => {
         const { app, bridge, clock } = await aRoomOf(litLights(1))
         bridge.setLight('1', { on: false, bri: 1 })
-        await clock.delay(5000)
+        await clock.delay(5 * SECOND)
 
         await app.dispatch(switchLights(FIRST, true))
 
@@ -63,7 +64,7 @@ describe('Back on at 1%', () => {
             ),
         )
         bridge.call('PUT', '/groups/1/action', FADE_OUT)
-        await clock.delay(5000)
+        await clock.delay(5 * SECOND)
 
         await app.dispatch(switchLights(room, true))
 
@@ -73,8 +74,8 @@ describe('Back on at 1%', () => {
     })
 })
 
-describe('Lights skipped under load', () => {
-    it('brings all of 40 lights to the target through a 503, a 429 and a 901', async () => {
+describe('a busy bridge', () => {
+    it('gets every command for 40 lights through a 503, a 429 and a 901', async () => {
         const { app, bridge, ids, lightStates } = await aRoomOf(litLights(40))
         bridge.failNext('http503', ({ path }) => path.endsWith('/7/state'))
         bridge.failNext('http429', ({ path }) => path.endsWith('/21/state'))

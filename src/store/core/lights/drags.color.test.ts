@@ -2,11 +2,10 @@ import { range } from 'es-toolkit'
 import { aFakeLight } from '../../../../dev/fake-bridge/homes'
 import { SECOND } from '../../../domain/time/time'
 import { sentCommands } from '../../../test/commands'
-import { aRoomOf, litLights } from '../../../test/lights'
+import { aRoomOf, litLights, WARMEST_CT } from '../../../test/lights'
 import { adjustLights, switchLights } from './commands'
 
 const WHITE = '5'
-const WARMEST_CT = 454
 
 /** Drags a room of four colour lights and a white one from blue to red. */
 async function afterColorDrag() {

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit'
 import { lightTarget } from '../../../domain/lights/target'
+import { SECOND } from '../../../domain/time/time'
 import { gapsBetween, sentCommands } from '../../../test/commands'
 import { aRoomOf, litLights, shownState } from '../../../test/lights'
 import { adjustLights, switchLights } from './commands'
@@ -59,7 +60,7 @@ it('lands the last value on a slow bridge', async () => {
     harness.bridge.switches.slow = true
 
     await drag(harness)
-    await harness.clock.delay(2000)
+    await harness.clock.delay(2 * SECOND)
 
     expect(harness.bridge.light('1').bri).toBe(200)
 })
@@ -84,7 +85,7 @@ it.each([1, 3, 8])(
 
         await drag(harness)
         await harness.app.dispatch(switchLights(harness.room, false))
-        await harness.clock.delay(3000)
+        await harness.clock.delay(3 * SECOND)
 
         expect(harness.lightStates().filter(({ on }) => on)).toEqual([])
     },

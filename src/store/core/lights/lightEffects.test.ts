@@ -1,46 +1,57 @@
-import type { Xy } from '../../../domain/lights/light'
 import { groupTarget, lightTarget } from '../../../domain/lights/target'
 import { SECOND } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
+import { gapsBetween } from '../../../test/commands'
+import {
+    BEDSIDE,
+    COUNTER,
+    demoState,
+    DINING_TABLE,
+    FLOOR_LAMP,
+    IKEA_BOOKSHELF,
+    PANTRY,
+    SOFA,
+    STAIRS,
+} from '../../../test/demoHome'
 import { aRoomWithEffects, aRunningEffect } from '../../../test/effects'
-import { aPairedHarness, requestTo } from '../../../test/harness'
+import { aPairedHarness, recordValues } from '../../../test/harness'
 import { groupNamed, statesOf, storePresets } from '../../../test/presets'
-import { recordValues } from '../../../test/v2'
+import { writesV2 } from '../../../test/v2'
 import { selectLiveSession } from '../../features/effects/selectors'
 import { startEffect } from '../../features/effects/session'
 import { applyPreset, runAction } from '../../features/presets/apply'
 import type { RootState } from '../../types'
-import { selectV2Light } from '../v2/selectors'
 import { adjustLights } from './commands'
-import { setGradient } from './gradients'
 import {
     selectLightEffects,
     selectRunningLightEffect,
     setLightEffect,
 } from './lightEffects'
-import { gapsBetween } from '../../../test/commands'
-
-const FLOOR_LAMP = lightTarget('1')
-const writesV2 = requestTo('PUT', '/clip/v2')
-const shownEffect = (state: RootState) => selectRunningLightEffect(state, '1')
+const shownEffect = (state: RootState) =>
+    selectRunningLightEffect(state, FLOOR_LAMP)
 
 async function aCandle() {
     const harness = await aPairedHarness()
     await storePresets(
         harness.app,
         aPreset({
-            states: statesOf(['1', '2', '5', '6'], { on: true, bri: 90 }),
+            states: statesOf([FLOOR_LAMP, SOFA, COUNTER, DINING_TABLE], {
+                on: true,
+                bri: 90,
+            }),
         }),
     )
-    await harness.app.dispatch(setLightEffect(FLOOR_LAMP, 'candle'))
+    await harness.app.dispatch(
+        setLightEffect(lightTarget(FLOOR_LAMP), 'candle'),
+    )
     await harness.clock.delay(5 * SECOND)
     return harness
 }
 
 describe('a light effect', () => {
     it.each([
-        ['a plain Hue light', '7', ['candle']],
-        ['another maker’s light', '3', []],
+        ['a plain Hue light', PANTRY, ['candle']],
+        ['another maker’s light', IKEA_BOOKSHELF, []],
     ])('is offered as %s lists it', async (_, id, effects) => {
         const { app } = await aPairedHarness()
 
@@ -56,10 +67,13 @@ describe('a light effect', () => {
                 quirks: { oldEffects },
             })
 
-            await app.dispatch(setLightEffect(lightTarget('8'), 'fire'))
+            await app.dispatch(setLightEffect(lightTarget(BEDSIDE), 'fire'))
 
-            expect(bridge.v2().effects).toEqual({ 8: 'fire' })
-            expect(bridge.light('8')).toMatchObject({ on: true, bri: 77 })
+            expect(bridge.v2().effects).toEqual({ [BEDSIDE]: 'fire' })
+            expect(bridge.light(BEDSIDE)).toMatchObject({
+                on: true,
+                bri: demoState(BEDSIDE).bri,
+            })
         },
     )
 
@@ -69,7 +83,10 @@ describe('a light effect', () => {
 
         await app.dispatch(setLightEffect(room, 'fire'))
 
-        expect(bridge.v2().effects).toEqual({ 1: 'fire', 2: 'fire' })
+        expect(bridge.v2().effects).toEqual({
+            [FLOOR_LAMP]: 'fire',
+            [SOFA]: 'fire',
+        })
     })
 
     it('keeps to ten commands a second', async () => {
@@ -87,7 +104,7 @@ describe('a light effect', () => {
         const { app } = await aPairedHarness()
 
         await expect(
-            app.dispatch(setLightEffect(lightTarget('11'), 'candle')),
+            app.dispatch(setLightEffect(lightTarget(STAIRS), 'candle')),
         ).resolves.toBeUndefined()
     })
 
@@ -95,7 +112,7 @@ describe('a light effect', () => {
         const { app, bridge, clock } = await aPairedHarness()
 
         bridge.streams.close()
-        bridge.putV2('light', '1', { effects: { effect: 'prism' } })
+        bridge.putV2('light', FLOOR_LAMP, { effects: { effect: 'prism' } })
         await clock.delay(5 * SECOND)
 
         expect(shownEffect(app.state())).toBe('prism')
@@ -107,7 +124,7 @@ describe('a light effect', () => {
         bridge.failNext('refusal', writesV2)
 
         await expect(
-            app.dispatch(setLightEffect(FLOOR_LAMP, 'fire')),
+            app.dispatch(setLightEffect(lightTarget(FLOOR_LAMP), 'fire')),
         ).rejects.toThrow('refused')
 
         expect(shown).toEqual([null, 'fire', null])
@@ -118,21 +135,29 @@ describe('a light effect', () => {
         const shown = recordValues(app, shownEffect)
         bridge.switches.streamLagMs = 1500
 
-        await app.dispatch(setLightEffect(FLOOR_LAMP, 'candle'))
+        await app.dispatch(setLightEffect(lightTarget(FLOOR_LAMP), 'candle'))
         await clock.delay(300)
-        await app.dispatch(setLightEffect(FLOOR_LAMP, 'fire'))
+        await app.dispatch(setLightEffect(lightTarget(FLOOR_LAMP), 'fire'))
         await clock.delay(10 * SECOND)
 
         expect(shown).toEqual([null, 'candle', 'fire'])
     })
 
-    it('ends Lava lamp, and outlasts its restore', async () => {
-        const { app, bridge, clock } = await aRunningEffect('lava', 3)
+    it('ends Lava lamp', async () => {
+        const { app, clock } = await aRunningEffect('lava', 3)
 
-        await app.dispatch(setLightEffect(FLOOR_LAMP, 'fire'))
+        await app.dispatch(setLightEffect(lightTarget('1'), 'fire'))
         await clock.delay(10 * SECOND)
 
         expect(selectLiveSession(app.state())).toBeFalsy()
+    })
+
+    it('outlasts the restore of the Lava lamp that it ends', async () => {
+        const { app, bridge, clock } = await aRunningEffect('lava', 3)
+
+        await app.dispatch(setLightEffect(lightTarget('1'), 'fire'))
+        await clock.delay(10 * SECOND)
+
         expect(bridge.v2().effects['1']).toBe('fire')
     })
 })
@@ -141,13 +166,13 @@ describe('a running light effect', () => {
     it('goes on when the light is dimmed', async () => {
         const { app, bridge } = await aCandle()
 
-        await app.dispatch(adjustLights(FLOOR_LAMP, { bri: 20 }))
+        await app.dispatch(adjustLights(lightTarget(FLOOR_LAMP), { bri: 20 }))
 
-        expect(bridge.v2().effects['1']).toBe('candle')
+        expect(bridge.v2().effects[FLOOR_LAMP]).toBe('candle')
     })
 
     it.each([
-        ['a colour', adjustLights(FLOOR_LAMP, { xy: [0.3, 0.2] })],
+        ['a colour', adjustLights(lightTarget(FLOOR_LAMP), { xy: [0.3, 0.2] })],
         ['a white', adjustLights('all', { ct: 300 })],
         ['a preset', applyPreset('preset')],
     ])('is ended by %s', async (_name, change) => {
@@ -155,7 +180,7 @@ describe('a running light effect', () => {
 
         await app.dispatch(change)
 
-        expect(bridge.v2().effects).toEqual({ 1: 'no_effect' })
+        expect(bridge.v2().effects).toEqual({ [FLOOR_LAMP]: 'no_effect' })
         expect(shownEffect(app.state())).toBeNull()
     })
 
@@ -168,13 +193,13 @@ describe('a running light effect', () => {
         await app.dispatch(runAction({ kind: 'preset', presetId: 'preset' }))
         await clock.delay(SECOND)
 
-        expect(bridge.v2().effects).toEqual({ 1: 'no_effect' })
-        expect(bridge.light('1').bri).toBe(90)
+        expect(bridge.v2().effects).toEqual({ [FLOOR_LAMP]: 'no_effect' })
+        expect(bridge.light(FLOOR_LAMP).bri).toBe(90)
     })
 
     it('is ended by Lava lamp', async () => {
         const { app, bridge } = await aRoomWithEffects(3)
-        await app.dispatch(setLightEffect(FLOOR_LAMP, 'fire'))
+        await app.dispatch(setLightEffect(lightTarget('1'), 'fire'))
 
         await app.dispatch(startEffect('lava'))
 
@@ -185,43 +210,9 @@ describe('a running light effect', () => {
         const { app, bridge } = await aCandle()
         bridge.failNext('refusal', writesV2)
 
-        await app.dispatch(adjustLights(FLOOR_LAMP, { ct: 300 }))
+        await app.dispatch(adjustLights(lightTarget(FLOOR_LAMP), { ct: 300 }))
 
-        expect(bridge.light('1').ct).toBe(300)
+        expect(bridge.light(FLOOR_LAMP).ct).toBe(300)
         expect(shownEffect(app.state())).toBe('candle')
-    })
-})
-
-describe('a gradient', () => {
-    const STRIP = '12'
-    const endingIn = (x: number): Xy[] => [
-        [0.6, 0.32],
-        [x, 0.3],
-    ]
-
-    it('switches its light on, and shows once the bridge has told of it', async () => {
-        const { app, bridge, clock } = await aPairedHarness()
-
-        await app.dispatch(setGradient(STRIP, endingIn(0.2)))
-        await clock.delay(5 * SECOND)
-
-        expect(bridge.light(STRIP)).toMatchObject({ on: true, bri: 180 })
-        expect(selectV2Light(app.state(), STRIP)?.gradient).toEqual(
-            endingIn(0.2),
-        )
-    })
-
-    it('skips the steps of a drag that a slow bridge has no time for', async () => {
-        const { app, bridge, clock } = await aPairedHarness()
-        bridge.switches.slow = true
-
-        for (const x of [0.2, 0.25, 0.3, 0.35, 0.4]) {
-            void app.dispatch(setGradient(STRIP, endingIn(x)))
-            await clock.delay(150)
-        }
-        await clock.delay(5 * SECOND)
-
-        expect(bridge.requests.filter(writesV2)).toHaveLength(2)
-        expect(bridge.v2().gradients[STRIP]).toEqual(endingIn(0.4))
     })
 })

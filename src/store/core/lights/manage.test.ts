@@ -2,6 +2,13 @@ import { seed, switchingOff } from '../../../test/backup'
 import { anAlarm, aPreset } from '../../../test/builders'
 import { sentCommands } from '../../../test/commands'
 import { keepFailing } from '../../../test/connection'
+import {
+    BEDSIDE,
+    FLOOR_LAMP,
+    GROUPS,
+    PANTRY,
+    SOFA,
+} from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
 import { selectLight } from '../home/selectors'
@@ -18,66 +25,70 @@ import {
 it('shows the name that the bridge made of a duplicate', async () => {
     const { app } = await aPairedHarness()
 
-    await app.dispatch(renameLight('1', 'Sofa'))
+    await app.dispatch(renameLight(FLOOR_LAMP, 'Sofa'))
 
-    expect(selectLight(app.state(), '1')?.name).toMatch(/^Sofa \d$/)
+    expect(selectLight(app.state(), FLOOR_LAMP)?.name).toMatch(/^Sofa \d$/)
 })
 
 it('blinks a light without changing its look', async () => {
     const { app, bridge } = await aPairedHarness()
-    const before = bridge.light('7')
+    const before = bridge.light(PANTRY)
 
-    await app.dispatch(blinkLight('7'))
+    await app.dispatch(blinkLight(PANTRY))
 
     expect(sentCommands(bridge)).toMatchObject([
-        { path: '/lights/7/state', body: { alert: 'select' } },
+        { path: `/lights/${PANTRY}/state`, body: { alert: 'select' } },
     ])
-    expect(bridge.light('7')).toEqual(before)
+    expect(bridge.light(PANTRY)).toEqual(before)
 })
 
 it('takes a removed light out of its presets', async () => {
     const { app } = await aPairedHarness()
     app.dispatch(
-        presetSaved(aPreset({ states: { 1: { on: true }, 2: { on: false } } })),
+        presetSaved(
+            aPreset({
+                states: { [FLOOR_LAMP]: { on: true }, [SOFA]: { on: false } },
+            }),
+        ),
     )
 
-    await app.dispatch(removeLight('1'))
+    await app.dispatch(removeLight(FLOOR_LAMP))
 
     expect(selectPreset(app.state(), 'preset')?.states).toEqual({
-        2: { on: false },
+        [SOFA]: { on: false },
     })
 })
 
 it('removes a light that another app has just removed', async () => {
     const { app, bridge } = await aPairedHarness()
-    bridge.call('DELETE', '/lights/1')
+    bridge.call('DELETE', `/lights/${FLOOR_LAMP}`)
 
-    await app.dispatch(removeLight('1'))
+    await app.dispatch(removeLight(FLOOR_LAMP))
 
-    expect(selectLight(app.state(), '1')).toBeUndefined()
+    expect(selectLight(app.state(), FLOOR_LAMP)).toBeUndefined()
 })
 
 it.each([
-    ['removal', removeLight('1')],
-    ['name', renameLight('1', 'Reading')],
-    ['power-on setting', setPowerOn('1', 'powerfail')],
+    ['removal', removeLight(FLOOR_LAMP)],
+    ['name', renameLight(FLOOR_LAMP, 'Reading')],
+    ['power-on setting', setPowerOn(FLOOR_LAMP, 'powerfail')],
 ])('keeps a light as it was when its %s is refused', async (_, edit) => {
     const { app, bridge } = await aPairedHarness()
-    const before = selectLight(app.state(), '1')
+    const before = selectLight(app.state(), FLOOR_LAMP)
     bridge.switches.refusing = true
 
     await expect(app.dispatch(edit)).rejects.toThrow('refused')
 
-    expect(selectLight(app.state(), '1')).toBe(before)
+    expect(selectLight(app.state(), FLOOR_LAMP)).toBe(before)
 })
 
 it('reports no failure when only the reading after a new name fails', async () => {
     const { app, bridge } = await aPairedHarness()
     keepFailing(bridge, 'http503', requestTo('GET', '/lights'))
 
-    await app.dispatch(renameLight('1', 'Reading'))
+    await app.dispatch(renameLight(FLOOR_LAMP, 'Reading'))
 
-    expect(bridge.lights()[1]?.name).toBe('Reading')
+    expect(bridge.lights()[FLOOR_LAMP]?.name).toBe('Reading')
 })
 
 it('tells from a fresh reading what goes with a room’s last light', async () => {
@@ -87,14 +98,14 @@ it('tells from a fresh reading what goes with a room’s last light', async () =
         { app },
         { schedules: [anAlarm({ action }), anAlarm({ id: 'all-off' })] },
     )
-    bridge.call('PUT', '/groups/3', { lights: ['8'] })
+    bridge.call('PUT', `/groups/${GROUPS.bedroom}`, { lights: [BEDSIDE] })
     bridge.call('POST', '/scenes', {
         name: 'Nap',
         type: 'GroupScene',
-        group: '3',
+        group: GROUPS.bedroom,
     })
 
-    expect(await app.dispatch(previewLightRemoval('8'))).toMatchObject({
+    expect(await app.dispatch(previewLightRemoval(BEDSIDE))).toMatchObject({
         emptiedGroups: [{ name: 'Bedroom' }],
         deletedScenes: [{ name: 'Relax' }, { name: 'Nap' }],
         stoppedSchedules: [{ id: 'alarm' }],

@@ -1,5 +1,6 @@
 import { aFakeLight } from '../../../../dev/fake-bridge/homes/aFakeLight'
 import { MINUTE, SECOND } from '../../../domain/time/time'
+import { DEMO_LIGHT_COUNT, NEW_LIGHT } from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { selectLight } from '../home/selectors'
 import {
@@ -8,7 +9,7 @@ import {
     type LightSearchProgress,
 } from './search'
 
-const FOUND_ONE = { isRunning: false, foundIds: ['13'] }
+const FOUND_ONE = { isRunning: false, foundIds: [NEW_LIGHT] }
 
 function aSearch(serials: string[] = []) {
     const reports: LightSearchProgress[] = []
@@ -37,7 +38,7 @@ it('lists a light as soon as it is found', async () => {
 
     await clock.delay(10 * SECOND)
 
-    expect(reports.at(-1)).toEqual({ isRunning: true, foundIds: ['13'] })
+    expect(reports.at(-1)).toEqual({ isRunning: true, foundIds: [NEW_LIGHT] })
 })
 
 it('finds a light from another bridge by its serial', async () => {
@@ -46,7 +47,7 @@ it('finds a light from another bridge by its serial', async () => {
 
     await app.dispatch(aSearch(['0A1B2C']).search)
 
-    expect(selectLight(app.state(), '13')?.name).toBe('Second-hand')
+    expect(selectLight(app.state(), NEW_LIGHT)?.name).toBe('Second-hand')
 })
 
 it('reports that it found none only at its end', async () => {
@@ -70,7 +71,9 @@ it('reports no failure after it is cancelled', async () => {
 })
 
 it('says when the bridge is full', async () => {
-    const { app } = await aPairedHarness({ limits: { lights: 12 } })
+    const { app } = await aPairedHarness({
+        limits: { lights: DEMO_LIGHT_COUNT },
+    })
 
     await expect(app.dispatch(aSearch().search)).rejects.toThrow('lightsFull')
 })

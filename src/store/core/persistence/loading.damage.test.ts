@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit'
 import fc from 'fast-check'
 import { userDataIn } from '../../../test/backup'
-import { anyDamageTo } from '../../../test/backupArbitraries'
+import { anyDamageTo } from '../../../test/damage'
 import { anInstallation } from '../../../test/installations'
 import unfinishedV1 from '../../../test/samples/installation-v1-unfinished.json'
 import installationV2 from '../../../test/samples/installation-v2.json'

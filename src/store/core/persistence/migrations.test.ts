@@ -1,22 +1,12 @@
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import { tagPrefixFor } from '../../../domain/sync/tag'
 import { DAY, MINUTE } from '../../../domain/time/time'
-import { outcomesIn } from '../../../test/background'
 import { aBackup, importText, statusesIn } from '../../../test/backup'
-import { anAlarm } from '../../../test/builders'
-import { anInstallation, SAMPLE_HOME } from '../../../test/installations'
+import { anInstallation } from '../../../test/installations'
 import { hideAll } from '../../../test/oddReplies'
-import bridgeChangeV1 from '../../../test/samples/installation-v1-bridge-change.json'
-import unfinishedV1 from '../../../test/samples/installation-v1-unfinished.json'
 import installationV1 from '../../../test/samples/installation-v1.json'
-import {
-    editAndSync,
-    heldBy,
-    NOTHING_HELD,
-    patternsOn,
-} from '../../../test/schedules'
+import { editAndSync, heldBy, NOTHING_HELD } from '../../../test/schedules'
 import { litNames } from '../../../test/study'
-import { applyPreset } from '../../features/presets/apply'
 import { deleteSchedule } from '../../features/schedules/manage'
 import { selectScheduleViews } from '../../features/schedules/selectors'
 import { selectLights } from '../home/selectors'
@@ -64,9 +54,8 @@ describe('an update from version 1', () => {
         expect(statusesIn(await open())).toEqual(STATUSES)
     })
 
-    it('gives its fade the new rules, and wakes once', async () => {
-        const { bridge, clock, open, closeApp } =
-            await anInstallation(installationV1)
+    it('gives its fade the new rules', async () => {
+        const { clock, open, closeApp } = await anInstallation(installationV1)
         const { app } = await open()
         const views = selectScheduleViews(app.state(), clock.now())
         await closeApp()
@@ -74,6 +63,16 @@ describe('an update from version 1', () => {
         await clock.delay(DAY)
 
         expect(views.flatMap(({ limitations }) => limitations)).toEqual([])
+    })
+
+    it('starts its fade once', async () => {
+        const { bridge, clock, open, closeApp } =
+            await anInstallation(installationV1)
+        await open()
+        await closeApp()
+
+        await clock.delay(DAY)
+
         expect(
             bridge
                 .deliveries()
@@ -103,13 +102,21 @@ describe('an update from version 1', () => {
         expect(rewrittenIds()).toEqual(COLORING_IDS)
     })
 
-    it('shows its schedules and its lights while offline', async () => {
+    it('shows its schedules while offline', async () => {
         const { phone, open } = await anInstallation(installationV1)
         phone.network.join('none')
 
         const harness = await open()
 
         expect(statusesIn(harness)).toEqual(STATUSES)
+    })
+
+    it('shows its lights while offline', async () => {
+        const { phone, open } = await anInstallation(installationV1)
+        phone.network.join('none')
+
+        const harness = await open()
+
         expect(selectLights(harness.app.state())).toEqual(
             installationV1.cache.lights,
         )
@@ -169,80 +176,5 @@ describe('before the app is opened after the update', () => {
         await clock.delay(MINUTE)
 
         expect(phone.widget.shown()?.plans).toHaveProperty(['preset:evening'])
-    })
-})
-
-describe('what version 1 left unfinished', () => {
-    it('is finished: a moved alarm, a refused one and a deletion', async () => {
-        const { bridge, open } = await anInstallation(unfinishedV1)
-
-        expect(statusesIn(await open())).toEqual({
-            'wake-up': 'active',
-            refused: 'active',
-        })
-        expect(patternsOn(bridge)).toEqual([
-            'PT00:01:00',
-            'PT00:01:00',
-            'W127/T06:44:55',
-            'W127/T22:00:00',
-        ])
-        expect(heldBy(bridge).scenes).toBe(5)
-    })
-
-    it('shows as failed while offline', async () => {
-        const { phone, open } = await anInstallation(unfinishedV1)
-        phone.network.join('none')
-
-        expect(statusesIn(await open())).toEqual({
-            'wake-up': 'failed',
-            refused: 'failed',
-            deleted: 'failed',
-        })
-    })
-
-    it('keeps the reason why a geofence event failed', async () => {
-        const { open } = await anInstallation(unfinishedV1)
-
-        expect(outcomesIn((await open()).app)).toEqual([
-            { kind: 'failed', errorCode: 'tooLate' },
-        ])
-    })
-
-    it('runs what it can of a change of bridge, beside what was made meanwhile', async () => {
-        const { saved } = bridgeChangeV1
-        const library = { ...saved.library, schedules: [anAlarm()] }
-        const sample = { ...bridgeChangeV1, saved: { ...saved, library } }
-        const { bridge, open } = await anInstallation(sample, {
-            parts: { lights: { 1: SAMPLE_HOME.lights[3] } },
-        })
-
-        const harness = await open()
-        await harness.app.dispatch(applyPreset('evening'))
-
-        expect(litNames(bridge)).toEqual(['Sofa'])
-        expect(statusesIn(harness)).toEqual({
-            'wake-up': 'failed',
-            alarm: 'active',
-        })
-    })
-
-    it('ends a change of bridge once the lights have joined', async () => {
-        const { 3: sofa, ...others } = SAMPLE_HOME.lights
-        const { bridge, clock, open } = await anInstallation(bridgeChangeV1, {
-            parts: { lights: { 1: sofa } },
-        })
-        await open()
-
-        for (const light of Object.values(others)) bridge.joinLight(light)
-        await clock.delay(MINUTE)
-
-        expect(Object.values(bridge.groups())).toMatchObject([
-            { name: 'Bedroom', lights: ['2', '3'] },
-        ])
-        expect(patternsOn(bridge)).toEqual([
-            'PT00:01:00',
-            'PT00:01:00',
-            'W127/T06:29:55',
-        ])
     })
 })

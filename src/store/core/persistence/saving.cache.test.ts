@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { POLL_MS } from '../home/listeners'
 import { selectLight } from '../home/selectors'
@@ -14,7 +15,7 @@ it.each([true, false])(
         const writes = phone.storage.writeCount()
 
         for (const bri of range(10, 200, 10)) {
-            bridge.setLight('1', { bri })
+            bridge.setLight(FLOOR_LAMP, { bri })
             await clock.delay(POLL_MS)
             jest.advanceTimersByTime(POLL_MS)
         }
@@ -25,12 +26,14 @@ it.each([true, false])(
 
 it('shows the last state of a light after the app was left', async () => {
     const { bridge, clock, closeApp, launch, phone } = await aPairedHarness()
-    bridge.setLight('1', { on: false })
+    bridge.setLight(FLOOR_LAMP, { on: false })
     await clock.delay(POLL_MS)
     jest.advanceTimersByTime(POLL_MS)
 
     await closeApp()
     phone.network.join('none')
 
-    expect(selectLight((await launch()).state(), '1')?.state.on).toBe(false)
+    expect(selectLight((await launch()).state(), FLOOR_LAMP)?.state.on).toBe(
+        false,
+    )
 })

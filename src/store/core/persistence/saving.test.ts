@@ -58,10 +58,15 @@ describe('after a write that failed', () => {
         return { ...harness, edit }
     }
 
-    it('the editor and the banner are told', async () => {
-        const { app, edit } = await aFailedWrite()
+    it('the editor is told', async () => {
+        const { edit } = await aFailedWrite()
 
         expect(edit).toMatchObject({ reason: { errorCode: 'storageFailed' } })
+    })
+
+    it('the banner shows', async () => {
+        const { app } = await aFailedWrite()
+
         expect(app.state().storage.saveErrorCode).toBe('storageFailed')
     })
 
@@ -71,13 +76,20 @@ describe('after a write that failed', () => {
         expect(presetIdsIn((await launch()).state())).toEqual(['a'])
     })
 
-    it('a retry stores the edit, and ends the banner', async () => {
+    it('a retry stores the edit', async () => {
         const { app, launch } = await aFailedWrite()
 
         await app.dispatch(saveNow())
 
-        expect(app.state().storage.saveErrorCode).toBeNull()
         expect(presetIdsIn((await launch()).state())).toEqual(['a', 'b'])
+    })
+
+    it('a retry ends the banner', async () => {
+        const { app } = await aFailedWrite()
+
+        await app.dispatch(saveNow())
+
+        expect(app.state().storage.saveErrorCode).toBeNull()
     })
 
     it('leaving the app tries once more', async () => {

@@ -1,6 +1,7 @@
 import { groupTarget } from '../../../domain/lights/target'
 import { DAY, SECOND } from '../../../domain/time/time'
 import { anAlarm, aPreset } from '../../../test/builders'
+import { COUNTER, DINING_TABLE, FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import {
     firstIds,
@@ -64,8 +65,8 @@ it('still switches off the lights of a room that was deleted', async () => {
     await clock.delay(DAY)
 
     expect(bridge.lightChanges().map(({ lightId }) => lightId)).toEqual([
-        '5',
-        '6',
+        COUNTER,
+        DINING_TABLE,
     ])
 })
 
@@ -74,7 +75,7 @@ it('keeps the very same user data when a wall switch is used', async () => {
     await storePresets(app, aPreset())
     const userData = selectUserData(app.state())
 
-    bridge.setLight('1', { on: false })
+    bridge.setLight(FLOOR_LAMP, { on: false })
     await clock.delay(5 * SECOND)
 
     expect(selectUserData(app.state())).toBe(userData)

@@ -3,21 +3,30 @@ import { aFakeLight } from '../../../../dev/fake-bridge/homes'
 import type { WireLightState } from '../../../../dev/fake-bridge/wire'
 import { lightTarget } from '../../../domain/lights/target'
 import { SECOND } from '../../../domain/time/time'
-import { aPairedHarness, requestTo } from '../../../test/harness'
+import {
+    FLOOR_LAMP,
+    FLOOR_LAMP_BRI,
+    GROUPS,
+    PLUG,
+    SOFA,
+} from '../../../test/demoHome'
+import { aPairedHarness, recordValues, requestTo } from '../../../test/harness'
 import { shownState } from '../../../test/lights'
-import { countRequests, recordValues, EVENT_MS } from '../../../test/v2'
+import { countRequests, EVENT_MS } from '../../../test/v2'
 import { refreshHome } from '../home/refresh'
 import { selectGroups, selectLight } from '../home/selectors'
 import { adjustLights, switchLights } from '../lights/commands'
 
-const FLOOR_LAMP = lightTarget('1')
-
 describe('an event', () => {
     it.each<[string, Partial<WireLightState>, object]>([
-        ['1', { on: false }, { on: false, bri: 183, xy: [0.5612, 0.4042] }],
-        ['1', { bri: 1, ct: 300 }, { on: true, bri: 1, ct: 300 }],
-        ['2', { xy: [0.3, 0.2] }, { on: true, bri: 140, xy: [0.3, 0.2] }],
-        ['4', { on: true }, { on: true }],
+        [
+            FLOOR_LAMP,
+            { on: false },
+            { on: false, bri: FLOOR_LAMP_BRI, xy: [0.5612, 0.4042] },
+        ],
+        [FLOOR_LAMP, { bri: 1, ct: 300 }, { on: true, bri: 1, ct: 300 }],
+        [SOFA, { xy: [0.3, 0.2] }, { on: true, bri: 140, xy: [0.3, 0.2] }],
+        [PLUG, { on: true }, { on: true }],
     ])(
         'shows light %s set to %j, with no reading',
         async (id, change, shown) => {
@@ -35,10 +44,10 @@ describe('an event', () => {
     it('shows a light that lost its power', async () => {
         const { app, bridge, clock } = await aPairedHarness()
 
-        bridge.setLight('1', { reachable: false })
+        bridge.setLight(FLOOR_LAMP, { reachable: false })
         await clock.delay(EVENT_MS)
 
-        expect(selectLight(app.state(), '1')?.reachable).toBe(false)
+        expect(selectLight(app.state(), FLOOR_LAMP)?.reachable).toBe(false)
     })
 
     it('shows a new light', async () => {
@@ -53,7 +62,7 @@ describe('an event', () => {
     it('shows a room that another app renamed', async () => {
         const { app, bridge, clock } = await aPairedHarness()
 
-        bridge.call('PUT', '/groups/1', { name: 'Lounge' })
+        bridge.call('PUT', `/groups/${GROUPS.livingRoom}`, { name: 'Lounge' })
         await clock.delay(EVENT_MS)
 
         expect(selectGroups(app.state()).map(({ name }) => name)).toContain(
@@ -67,22 +76,22 @@ describe('an event', () => {
         const reading = app.dispatch(refreshHome())
         await clock.delay(100)
 
-        bridge.setLight('1', { on: false })
+        bridge.setLight(FLOOR_LAMP, { on: false })
         await reading
         await clock.delay(EVENT_MS)
 
-        expect(shownState(app, '1')?.on).toBe(false)
+        expect(shownState(app, FLOOR_LAMP)?.on).toBe(false)
     })
 
     it('shows a wall switch that undoes a tap', async () => {
         const { app, bridge, clock } = await aPairedHarness()
-        await app.dispatch(switchLights(FLOOR_LAMP, false))
+        await app.dispatch(switchLights(lightTarget(FLOOR_LAMP), false))
         await clock.delay(100)
 
-        bridge.setLight('1', { on: true })
+        bridge.setLight(FLOOR_LAMP, { on: true })
         await clock.delay(SECOND)
 
-        expect(shownState(app, '1')?.on).toBe(true)
+        expect(shownState(app, FLOOR_LAMP)?.on).toBe(true)
     })
 
     it('costs no reading when it only confirms a tap', async () => {
@@ -105,13 +114,18 @@ describe('an event', () => {
             fc.asyncProperty(pauses, fc.nat(8000), async (pausesMs, lagMs) => {
                 const { app, bridge, clock, killApp } = await aPairedHarness()
                 bridge.switches.streamLagMs = lagMs
-                const shown = recordValues(app, () => shownState(app, '1')?.bri)
-                const dragged = [bridge.light('1').bri]
+                const shown = recordValues(
+                    app,
+                    () => shownState(app, FLOOR_LAMP)?.bri,
+                )
+                const dragged = [bridge.light(FLOOR_LAMP).bri]
 
                 for (const pauseMs of pausesMs) {
                     const bri = 180 - 20 * dragged.length
                     dragged.push(bri)
-                    await app.dispatch(adjustLights(FLOOR_LAMP, { bri }))
+                    await app.dispatch(
+                        adjustLights(lightTarget(FLOOR_LAMP), { bri }),
+                    )
                     await clock.delay(pauseMs)
                 }
                 await clock.delay(12 * SECOND)

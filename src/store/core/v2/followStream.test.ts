@@ -5,24 +5,33 @@ import {
     recordStatuses,
     setUpRemote,
 } from '../../../test/connection'
+import { FLOOR_LAMP, SOFA } from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { shownState } from '../../../test/lights'
-import { countRequests, isV2Request, EVENT_MS } from '../../../test/v2'
+import { countRequests, EVENT_MS, isV2Request } from '../../../test/v2'
 import { waitForState } from '../async/predicates'
 import { PING_MS, POLL_MS, SAFETY_READ_MS } from '../home/listeners'
-import { selectIsStreamOpen, selectIsOutdated } from '../home/selectors'
+import { selectIsOutdated, selectIsStreamOpen } from '../home/selectors'
 import { switchLights } from '../lights/commands'
 import { selectLightEffects } from '../lights/lightEffects'
 
 describe('the event stream', () => {
     it('leaves one reading of the lights a minute', async () => {
-        const { app, bridge, clock } = await aPairedHarness()
+        const { bridge, clock } = await aPairedHarness()
         bridge.requests.length = 0
 
         await clock.delay(3 * MINUTE)
 
         expect(countRequests(bridge, '/lights')).toBe(3)
         expect(countRequests(bridge, '/capabilities')).toBe(0)
+    })
+
+    it('keeps the lights from counting as outdated', async () => {
+        const { app, bridge, clock } = await aPairedHarness()
+        bridge.requests.length = 0
+
+        await clock.delay(3 * MINUTE)
+
         expect(selectIsOutdated(app.state())).toBe(false)
     })
 
@@ -53,12 +62,12 @@ describe('the event stream', () => {
         phone.network.join('other')
         await clock.delay(5 * SECOND)
 
-        bridge.setLight('1', { on: false })
+        bridge.setLight(FLOOR_LAMP, { on: false })
         await clock.delay(EVENT_MS)
 
         expect(app.state().status).toBe('remote')
         expect(bridge.streams.openCount()).toBe(1)
-        expect(shownState(app, '1')?.on).toBe(false)
+        expect(shownState(app, FLOOR_LAMP)?.on).toBe(false)
     })
 
     it('is not used over plain HTTP', async () => {
@@ -76,19 +85,32 @@ describe('the event stream', () => {
         expect(selectLightEffects(app.state(), 'all')).toEqual([])
     })
 
-    it.each([
+    describe.each([
         ['too long', `data: ${'x'.repeat(1_000_001)}`],
         ['no JSON', 'data: [{"type"\n\n'],
-    ])('is opened anew after a message that is %s', async (_name, text) => {
-        const { bridge, clock, phone } = await aPairedHarness()
+    ])('after a message that is %s', (_name, text) => {
+        it('is closed and opened anew', async () => {
+            const { bridge, clock } = await aPairedHarness()
 
-        bridge.streams.send(text)
-        await clock.delay(EVENT_MS)
-        expect(bridge.streams.openCount()).toBe(0)
+            bridge.streams.send(text)
+            await clock.delay(EVENT_MS)
 
-        await clock.delay(5 * SECOND)
-        expect(bridge.streams.openCount()).toBe(1)
-        expect(phone.crashReports.reported).toEqual([])
+            expect(bridge.streams.openCount()).toBe(0)
+
+            await clock.delay(5 * SECOND)
+            expect(bridge.streams.openCount()).toBe(1)
+        })
+
+        it('reports no bug', async () => {
+            const { bridge, clock, phone } = await aPairedHarness()
+
+            bridge.streams.send(text)
+            await clock.delay(EVENT_MS)
+
+            await clock.delay(5 * SECOND)
+
+            expect(phone.crashReports.reported).toEqual([])
+        })
     })
 
     it('is tried ever more rarely on a bridge that lacks it', async () => {
@@ -105,13 +127,13 @@ describe('a stream that has died silently', () => {
         const { app, bridge, clock } = await aPairedHarness()
         bridge.streams.silence()
         keepFailing(bridge, 'lostRequest', requestTo('GET', '/eventstream'))
-        bridge.setLight('1', { on: false })
+        bridge.setLight(FLOOR_LAMP, { on: false })
         await clock.delay(SAFETY_READ_MS)
 
-        bridge.setLight('2', { on: false })
+        bridge.setLight(SOFA, { on: false })
         await clock.delay(POLL_MS)
 
-        expect(shownState(app, '2')?.on).toBe(false)
+        expect(shownState(app, SOFA)?.on).toBe(false)
     })
 
     it('is found within seconds of a tap', async () => {
@@ -163,10 +185,10 @@ it.each(['html', 'http503', 'lostRequest', 'refusal', 'reset'] as const)(
         keepFailing(bridge, fault, isV2Request)
         await clock.delay(45 * SECOND)
 
-        bridge.setLight('1', { on: false })
+        bridge.setLight(FLOOR_LAMP, { on: false })
         await clock.delay(POLL_MS)
 
-        expect(shownState(app, '1')?.on).toBe(false)
+        expect(shownState(app, FLOOR_LAMP)?.on).toBe(false)
         expect(selectLightEffects(app.state(), 'all')).toEqual([])
         expect(statuses).toEqual(['local'])
     },

@@ -5,10 +5,11 @@ import {
     aButton,
     anAccessoryHarness,
     homeWithSwitch,
+    officialSetup,
     SWITCH_ID,
 } from '../../../test/accessories'
+import { GROUPS, WARDROBE } from '../../../test/demoHome'
 import { groupNamed } from '../../../test/presets'
-import { WARDROBE } from '../../../test/schedules'
 import type { AppThunk } from '../../types'
 import { deleteAccessorySetup, saveAccessorySetup } from './setups'
 
@@ -17,21 +18,14 @@ type AccessoryHarness = Awaited<ReturnType<typeof anAccessoryHarness>>
 const OFF = aButton({ kind: 'off' })
 const HIGH = aButton({ kind: 'preset', presetId: 'high' })
 
-function homeWithOfficialSetup() {
-    const configuration = officialDimmerSetup(SWITCH_ID, '3')
-    return homeWithSwitch('RWL021', {
-        v2: {
-            behaviors: {
-                theirs: {
-                    name: 'Theirs',
-                    script: 'accessory',
-                    enabled: true,
-                    configuration,
-                },
-            },
-        },
-    })
-}
+const homeWithOfficialSetup = () =>
+    homeWithSwitch(
+        'RWL021',
+        officialSetup(
+            'accessory',
+            officialDimmerSetup(SWITCH_ID, GROUPS.bedroom),
+        ),
+    )
 
 /** The official app has these two the other way round. */
 const upsideDown = ({ aSwitch }: AccessoryHarness) =>

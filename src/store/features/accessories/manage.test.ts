@@ -11,8 +11,10 @@ import { MINUTE, SECOND } from '../../../domain/time/time'
 import {
     anAccessoryHarness,
     homeWithSwitch,
+    LEVELS,
     MOTION_ID,
 } from '../../../test/accessories'
+import { DAYLIGHT_SENSOR } from '../../../test/demoHome'
 import { heldBy, NOTHING_HELD } from '../../../test/schedules'
 import {
     followAccessories,
@@ -111,8 +113,8 @@ it('renames a device on the bridge', async () => {
     expect(bridge.sensors()[DEMO_MOTION.sensorId]?.name).toBe('Landing')
 })
 
-it('sets the sensitivity, which is pending until the sensor has it', async () => {
-    const { app, view, clock } = await anAccessoryHarness()
+it('shows a new sensitivity as pending at first', async () => {
+    const { app, view } = await anAccessoryHarness()
 
     await app().dispatch(setSensitivity(MOTION_ID, 0))
 
@@ -121,19 +123,33 @@ it('sets the sensitivity, which is pending until the sensor has it', async () =>
         max: 2,
         isPending: true,
     })
+})
+
+it('stops showing a sensitivity as pending once the sensor has it', async () => {
+    const { app, view, clock } = await anAccessoryHarness()
+
+    await app().dispatch(setSensitivity(MOTION_ID, 0))
     await clock.delay(2 * MINUTE)
+
     expect(view(MOTION_ID).state.sensitivity?.isPending).toBe(false)
 })
 
-it('switches a sensor on that another app has switched off', async () => {
-    const { bridge, edit, setUp, view, walkPast } = await anAccessoryHarness()
-    bridge.call('PUT', '/sensors/41/config', { on: false })
+it('offers to switch a sensor on that another app has switched off', async () => {
+    const { bridge, setUp, view } = await anAccessoryHarness()
+    bridge.call('PUT', `/sensors/${DEMO_MOTION.sensorId}/config`, { on: false })
     await setUp(MOTION_ID)
+
     expect(nextStepFor(view(MOTION_ID))).toBe('switchOn')
+})
+
+it('switches a sensor on that another app has switched off', async () => {
+    const { bridge, edit, setUp, walkPast } = await anAccessoryHarness()
+    bridge.call('PUT', `/sensors/${DEMO_MOTION.sensorId}/config`, { on: false })
+    await setUp(MOTION_ID)
 
     await edit(switchAccessoryOn(MOTION_ID))
 
-    expect(await walkPast()).toBe(235)
+    expect(await walkPast()).toBe(LEVELS.reading)
 })
 
 it('removes a device with all that was set up for it', async () => {
@@ -142,7 +158,10 @@ it('removes a device with all that was set up for it', async () => {
 
     await edit(removeAccessory(MOTION_ID))
 
-    expect(Object.keys(bridge.sensors())).toEqual(['1', '40'])
+    expect(Object.keys(bridge.sensors())).toEqual([
+        DAYLIGHT_SENSOR,
+        DEMO_DIMMER.sensorId,
+    ])
     expect(heldBy(bridge)).toEqual(NOTHING_HELD)
     expect(namesIn(app())).toEqual(['Switch'])
 })

@@ -2,7 +2,13 @@ import { DEMO_MOTION } from '../../../../dev/fake-bridge/homes/fakeAccessories'
 import type { PauseLength } from '../../../domain/accessories/motionPause'
 import type { MotionSetup } from '../../../domain/accessories/setup'
 import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time/time'
-import { anAccessoryHarness, MOTION_ID } from '../../../test/accessories'
+import {
+    anAccessoryHarness,
+    LEVELS,
+    MOTION_ID,
+} from '../../../test/accessories'
+import { BEDSIDE, GROUPS, WARDROBE } from '../../../test/demoHome'
+import { HALF_BRI } from '../../../test/lights'
 import { firingsOf } from '../../../test/schedules'
 import { pauseMotion, resumeMotion } from './pause'
 import { saveAccessorySetup } from './setups'
@@ -11,6 +17,9 @@ import { saveAccessorySetup } from './setups'
 const PRESENCE_MS = 15 * SECOND
 const UNTIL_WARNING_MS = PRESENCE_MS + 4.5 * MINUTE
 
+/** The warning takes away half of the full range. */
+const WARNING_LEVEL = LEVELS.high - HALF_BRI
+
 async function aClosedAppWith(changes?: Partial<MotionSetup>) {
     const harness = await anAccessoryHarness()
     await harness.edit(saveAccessorySetup(harness.aSensor(changes)))
@@ -18,23 +27,30 @@ async function aClosedAppWith(changes?: Partial<MotionSetup>) {
     return harness
 }
 
-it('is bright by day and a night light at night, by default', async () => {
-    const { setUp, closeApp, walkPast, waitUntil } = await anAccessoryHarness()
+it('is bright by day, by default', async () => {
+    const { setUp, closeApp, walkPast } = await anAccessoryHarness()
     await setUp(MOTION_ID)
     await closeApp()
 
-    expect(await walkPast()).toBeGreaterThan(200)
+    expect(await walkPast()).toBe(LEVELS.reading)
+})
+
+it('is a night light at night, by default', async () => {
+    const { setUp, closeApp, walkPast, waitUntil } = await anAccessoryHarness()
+    await setUp(MOTION_ID)
+    await closeApp()
     await waitUntil('2027-01-13T02:00:00+01:00')
-    expect(await walkPast()).toBe(3)
+
+    expect(await walkPast()).toBe(LEVELS.nightLight)
 })
 
 it('dims 30 seconds before it switches off', async () => {
     const { walkPast, levelAfter } = await aClosedAppWith()
     await walkPast()
 
-    expect(await levelAfter(UNTIL_WARNING_MS - 3 * SECOND)).toBe(250)
-    expect(await levelAfter(2 * SECOND)).toBe(122)
-    expect(await levelAfter(28 * SECOND)).toBe(122)
+    expect(await levelAfter(UNTIL_WARNING_MS - 3 * SECOND)).toBe(LEVELS.high)
+    expect(await levelAfter(2 * SECOND)).toBe(WARNING_LEVEL)
+    expect(await levelAfter(28 * SECOND)).toBe(WARNING_LEVEL)
     expect(await levelAfter(2 * SECOND)).toBe(0)
 })
 
@@ -44,44 +60,56 @@ it('counts from the last motion', async () => {
     await levelAfter(4 * MINUTE)
     await walkPast()
 
-    expect(await levelAfter(4 * MINUTE)).toBe(250)
+    expect(await levelAfter(4 * MINUTE)).toBe(LEVELS.high)
     expect(await levelAfter(2 * MINUTE)).toBe(0)
 })
 
 it('undoes the warning at motion, back to what someone had set meanwhile', async () => {
     const { walkPast, levelAfter, bridge } = await aClosedAppWith()
     await walkPast()
-    bridge.call('PUT', '/lights/9/state', { bri: 180 })
+    bridge.call('PUT', `/lights/${WARDROBE}/state`, { bri: 180 })
     await levelAfter(UNTIL_WARNING_MS + 10 * SECOND)
 
     expect(await walkPast()).toBe(180)
+})
+
+it('counts its minutes afresh after an undone warning', async () => {
+    const { walkPast, levelAfter, bridge } = await aClosedAppWith()
+    await walkPast()
+    bridge.call('PUT', `/lights/${WARDROBE}/state`, { bri: 180 })
+    await levelAfter(UNTIL_WARNING_MS + 10 * SECOND)
+    await walkPast()
+
     expect(await levelAfter(4 * MINUTE)).toBe(180)
     expect(await levelAfter(2 * MINUTE)).toBe(0)
 })
 
 it('neither changes nor switches off a room that was already lit', async () => {
     const { walkPast, clock, bridge } = await aClosedAppWith()
-    bridge.setLight('8', { on: true })
+    bridge.setLight(BEDSIDE, { on: true })
 
     await walkPast()
     await clock.delay(DAY)
 
-    expect([...firingsOf(bridge), ...firingsOf(bridge, '8')]).toEqual([])
+    expect([...firingsOf(bridge), ...firingsOf(bridge, BEDSIDE)]).toEqual([])
 })
 
 it('lets go of a room that someone switches off and then lights', async () => {
     const { walkPast, levelAfter, bridge } = await aClosedAppWith()
     await walkPast()
     await levelAfter(MINUTE)
-    bridge.call('PUT', '/groups/3/action', { on: false })
-    bridge.call('PUT', '/groups/3/action', { on: true, bri: 99 })
+    bridge.call('PUT', `/groups/${GROUPS.bedroom}/action`, { on: false })
+    bridge.call('PUT', `/groups/${GROUPS.bedroom}/action`, {
+        on: true,
+        bri: 99,
+    })
     await walkPast()
 
     expect(await levelAfter(HOUR)).toBe(99)
 })
 
 it.each([
-    [16_000, 250],
+    [16_000, LEVELS.high],
     [16_001, 0],
 ])(
     'at light level %i, with a threshold of 16000, gives brightness %i',
@@ -111,7 +139,7 @@ describe('a time of day that does nothing', () => {
         await walkPast()
         await levelAfter(4 * MINUTE)
 
-        expect(await walkPast()).toBe(250)
+        expect(await walkPast()).toBe(LEVELS.high)
         expect(await levelAfter(6 * MINUTE)).toBe(0)
     })
 })
@@ -143,29 +171,33 @@ describe('a pause', () => {
         return harness
     }
 
-    it.each([
+    describe.each([
         ['hour', '2027-01-12T20:00:00+01:00'],
         ['morning', '2027-01-13T07:00:00+01:00'],
-    ] as const)(
-        'of the length "%s" ends by itself at %s',
-        async (length, end) => {
-            const { view, closeApp, walkPast, clock } =
-                await aPausedSensor(length)
+    ] as const)('of the length "%s", until %s,', (length, end) => {
+        it('shows its end', async () => {
+            const { view } = await aPausedSensor(length)
+
             expect(view(MOTION_ID).state.pausedUntil).toBe(Date.parse(end))
+        })
+
+        it('ends by itself', async () => {
+            const { closeApp, walkPast, clock } = await aPausedSensor(length)
             await closeApp()
 
             await clock.delay(Date.parse(end) - MINUTE - clock.now())
+
             expect(await walkPast()).toBe(0)
             await clock.delay(2 * MINUTE)
-            expect(await walkPast()).toBe(250)
-        },
-    )
+            expect(await walkPast()).toBe(LEVELS.high)
+        })
+    })
 
     it('can be ended early', async () => {
         const { edit, walkPast } = await aPausedSensor('morning')
         await edit(resumeMotion(MOTION_ID))
 
-        expect(await walkPast()).toBe(250)
+        expect(await walkPast()).toBe(LEVELS.high)
     })
 
     it('is ended by the app if the bridge missed its end', async () => {
@@ -177,7 +209,7 @@ describe('a pause', () => {
         await clock.delay(2 * HOUR)
         await reopen()
 
-        expect(await walkPast()).toBe(250)
+        expect(await walkPast()).toBe(LEVELS.high)
     })
 
     it.each([MINUTE, UNTIL_WARNING_MS])(
@@ -191,7 +223,7 @@ describe('a pause', () => {
             await edit(pauseMotion(MOTION_ID, 'hour'))
             await closeApp()
 
-            expect(await levelAfter(HOUR)).toBe(250)
+            expect(await levelAfter(HOUR)).toBe(LEVELS.high)
             expect(await levelAfter(6 * MINUTE)).toBe(0)
         },
     )

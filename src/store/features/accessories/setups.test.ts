@@ -1,7 +1,9 @@
-import { isPlainObject, omit } from 'es-toolkit'
+import { findKey, isPlainObject, omit, without } from 'es-toolkit'
+import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import {
     addressEndingIn,
     aFakeSwitch,
+    DEMO_MOTION,
     withDaylightSensor,
 } from '../../../../dev/fake-bridge/homes/fakeAccessories'
 import type { HomeParts } from '../../../../dev/fake-bridge/homes/homeOf'
@@ -11,17 +13,24 @@ import {
     aButton,
     anAccessoryHarness,
     homeWithSwitch,
+    LEVELS,
     MOTION_ID,
     SWITCH_ID,
 } from '../../../test/accessories'
 import { exportText, importText } from '../../../test/backup'
 import { aPreset } from '../../../test/builders'
+import {
+    BEDSIDE,
+    DAYLIGHT_SENSOR,
+    PANTRY,
+    WARDROBE,
+} from '../../../test/demoHome'
 import type { TestHarnessOptions } from '../../../test/harness'
 import {
     heldBy,
     NOTHING_HELD,
     ownPath,
-    WARDROBE,
+    withApp,
     writesDuring,
 } from '../../../test/schedules'
 import { removeGroup } from '../../core/groups/manage'
@@ -65,12 +74,19 @@ it('still switches the room on after the button’s preset is deleted', async ()
     expect(await press(1)).toBe(254)
 })
 
-it('takes its rules off the bridge, and asks for a room, when its room is deleted', async () => {
-    const { edit, groupId, bridge, view } = await aWorkingSwitch()
+it('takes its rules off the bridge when its room is deleted', async () => {
+    const { edit, groupId, bridge } = await aWorkingSwitch()
 
     await edit(removeGroup(groupId))
 
     expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+})
+
+it('asks for another room when its room is deleted', async () => {
+    const { edit, groupId, view } = await aWorkingSwitch()
+
+    await edit(removeGroup(groupId))
+
     expect(nextStepFor(view())).toBe('chooseRoom')
 })
 
@@ -91,32 +107,42 @@ it('writes nothing again after the devices have been used', async () => {
     ])
 })
 
-it.each([[['40', '41', '42', '43']], [['42']]])(
-    'changes nothing while a reply leaves out the sensors %j',
-    async (ids) => {
-        const { setUp, bridge, clock } = await aWorkingSwitch()
-        await setUp(MOTION_ID)
-        bridge.distort(({ path }, reply) =>
-            path.endsWith('/sensors') && isPlainObject(reply)
-                ? omit(reply, ids)
-                : reply,
-        )
+it.each([
+    [
+        'all their sensors',
+        without(Object.keys(homeWithSwitch().sensors), DAYLIGHT_SENSOR),
+    ],
+    ['the light level', [DEMO_MOTION.lightLevelId]],
+])('changes no set-up while a reply leaves out %s', async (_, ids) => {
+    const { setUp, bridge, clock } = await aWorkingSwitch()
+    await setUp(MOTION_ID)
+    bridge.distort(({ path }, reply) =>
+        path.endsWith('/sensors') && isPlainObject(reply)
+            ? omit(reply, ids)
+            : reply,
+    )
 
-        expect(
-            await writesDuring(bridge, () => clock.delay(5 * MINUTE)),
-        ).toEqual([])
-    },
-)
+    expect(await writesDuring(bridge, () => clock.delay(5 * MINUTE))).toEqual(
+        [],
+    )
+})
 
-it('says so when someone deletes one of its rules, and can take it back', async () => {
-    const { bridge, edit, view, press } = await aWorkingSwitch()
+it('says so when someone deletes one of its rules', async () => {
+    const { bridge, edit, view } = await aWorkingSwitch()
     bridge.call('DELETE', ownPath(bridge, 'rules'))
     await edit()
+
     expect(nextStepFor(view())).toBe('takeBack')
+})
+
+it('can put a deleted rule back', async () => {
+    const { bridge, edit, press } = await aWorkingSwitch()
+    bridge.call('DELETE', ownPath(bridge, 'rules'))
+    await edit()
 
     await edit(rewriteItems([SWITCH_ID]))
 
-    expect([await press(1), await press(2)]).toEqual([250, 0])
+    expect([await press(1), await press(2)]).toEqual([LEVELS.high, 0])
 })
 
 describe('on a bridge with no rule to spare', () => {
@@ -140,19 +166,22 @@ describe('on a bridge with no rule to spare', () => {
             ),
         )
 
-        expect(await press(1)).toBe(20)
+        expect(await press(1)).toBe(LEVELS.low)
     })
 })
 
 describe('a backup', () => {
+    const sensorNamed = (bridge: FakeBridge, name: string) =>
+        findKey(bridge.sensors(), (sensor) => sensor.name === name) ?? ''
+
     async function importInto(parts: Partial<Omit<HomeParts, 'config'>>) {
         const first = await aWorkingSwitch()
-        const text = await exportText({ ...first, app: first.app() })
+        const text = await exportText(withApp(first))
         const second = await anAccessoryHarness({
             bridgeId: '020000FFFE111111',
             home: homeWithSwitch('RWL021', parts),
         })
-        await importText({ ...second, app: second.app() }, text)
+        await importText(withApp(second), text)
         return second
     }
 
@@ -164,8 +193,8 @@ describe('a backup', () => {
         const { press, bridge, levelAfter } = await importInto({ sensors })
 
         expect(await press(1)).toBe(0)
-        bridge.pressButton('41', 1)
-        expect(await levelAfter(SECOND)).toBe(250)
+        bridge.pressButton(sensorNamed(bridge, 'Renamed'), 1)
+        expect(await levelAfter(SECOND)).toBe(LEVELS.high)
     })
 
     it('keeps the room although that has gained a light', async () => {
@@ -174,25 +203,33 @@ describe('a backup', () => {
                 7: {
                     name: 'Bedroom',
                     class: 'Bedroom',
-                    lights: ['7', '8', '9'],
+                    lights: [PANTRY, BEDSIDE, WARDROBE],
                 },
             },
             scenes: {},
         })
 
-        expect([await press(1), await press(2)]).toEqual([250, 0])
+        expect([await press(1), await press(2)]).toEqual([LEVELS.high, 0])
     })
 
-    it('waits for a switch that the bridge lacks, until a search finds it', async () => {
-        const { view, bridge, edit, levelAfter } = await importInto({
+    it('shows a switch that the bridge lacks as missing', async () => {
+        const { view } = await importInto({
             sensors: withDaylightSensor([]),
         })
+
         expect(view().isMissing).toBe(true)
+    })
+
+    it('sets a missing switch up once a search finds it', async () => {
+        const { bridge, edit, levelAfter } = await importInto({
+            sensors: withDaylightSensor([]),
+        })
 
         bridge.addNewSensors(aFakeSwitch('RWL021', 'Switch', SWITCH_ID))
         await edit(searchForAccessories(new AbortController().signal))
 
-        bridge.pressButton('2', 1)
-        expect(await levelAfter(SECOND)).toBe(250)
+        bridge.pressButton(sensorNamed(bridge, 'Switch'), 1)
+
+        expect(await levelAfter(SECOND)).toBe(LEVELS.high)
     })
 })

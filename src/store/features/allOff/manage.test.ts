@@ -1,5 +1,6 @@
-import { ALL_OFF } from '../../../domain/presets/action'
+import { without } from 'es-toolkit'
 import { groupTarget } from '../../../domain/lights/target'
+import { ALL_OFF } from '../../../domain/presets/action'
 import { DAY, MINUTE, SECOND } from '../../../domain/time/time'
 import { aGeofenceHarness, aWidgetHarness } from '../../../test/background'
 import {
@@ -11,16 +12,14 @@ import {
 } from '../../../test/backup'
 import { anAlarm } from '../../../test/builders'
 import { pathsSentBy } from '../../../test/commands'
+import { COUNTER, DEMO_LIGHT_COUNT } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { hideLight } from '../../../test/oddReplies'
-import { groupNamed } from '../../../test/presets'
+import { firstIds, groupNamed } from '../../../test/presets'
 import { litNames } from '../../../test/study'
 import { switchLights } from '../../core/lights/commands'
 import { selectWidgetRequests } from '../widget/selectors'
 import { prepareUndoAllOff, setExempt } from './manage'
-
-/** It is lit in the demo home. */
-const COUNTER = '5'
 
 it('undoes All off for just the lights that were on', async () => {
     const { app, bridge, clock } = await aPairedHarness()
@@ -91,10 +90,12 @@ describe('an exempt light', () => {
             selectWidgetRequests(getState(), bridge),
         )
         expect(plans[keys.allOff]).toMatchObject({
-            requests: [1, 2, 3, 4, 6, 7, 8, 9, 10, 11, 12].map((id) => ({
-                path: `/lights/${String(id)}/state`,
-                body: '{"on":false}',
-            })),
+            requests: without(firstIds(DEMO_LIGHT_COUNT), COUNTER).map(
+                (id) => ({
+                    path: `/lights/${id}/state`,
+                    body: '{"on":false}',
+                }),
+            ),
         })
     })
 

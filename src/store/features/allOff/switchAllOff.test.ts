@@ -2,12 +2,13 @@ import { largeHome } from '../../../../dev/fake-bridge/homes'
 import { lightTarget } from '../../../domain/lights/target'
 import { SECOND } from '../../../domain/time/time'
 import { aWidgetHarness } from '../../../test/background'
+import { COUNTER } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { litNames } from '../../../test/study'
 import { switchLights } from '../../core/lights/commands'
 import { syncBridge } from '../../sync/syncBridge'
-import { setExempt } from './manage'
 import { selectWidgetRequests } from '../widget/selectors'
+import { setExempt } from './manage'
 import { switchAllOff } from './switchAllOff'
 import { selectAllOffSceneId } from './syncItems'
 
@@ -67,7 +68,7 @@ it('takes the scene off the bridge once no light is exempt', async () => {
 it('gives the iOS widget one request for all but the exempt light', async () => {
     const { app, keys } = await aWidgetHarness()
 
-    await app.dispatch(setExempt('5', true))
+    await app.dispatch(setExempt(COUNTER, true))
     await app.dispatch(syncBridge())
 
     const { plans } = app.dispatch((_dispatch, getState, { bridge }) =>

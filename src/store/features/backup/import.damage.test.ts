@@ -2,16 +2,16 @@ import fc from 'fast-check'
 import { BackupError } from '../../../domain/backup/backupError'
 import {
     exportText,
-    seed,
     importText,
-    userDataIn,
     previewOf,
+    seed,
     statusesIn,
+    userDataIn,
 } from '../../../test/backup'
-import { anyDamageTo } from '../../../test/backupArbitraries'
 import { anAlarm, aPreset, aProfile } from '../../../test/builders'
-import exportV1 from '../../../test/samples/export-v1.json'
+import { anyDamageTo } from '../../../test/damage'
 import { aPairedHarness } from '../../../test/harness'
+import exportV1 from '../../../test/samples/export-v1.json'
 
 const OLD = {
     presets: [aPreset()],

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit'
-import { explicitPresets } from '../../../domain/presets/preset'
 import { ALL_OFF } from '../../../domain/presets/action'
-import { aButton, anAccessoryHarness } from '../../../test/accessories'
+import { explicitPresets } from '../../../domain/presets/preset'
+import { aButton, anAccessoryHarness, LEVELS } from '../../../test/accessories'
 import {
     aBackup,
     aVersion1Backup,
@@ -9,24 +9,24 @@ import {
     userDataIn,
 } from '../../../test/backup'
 import { aPreset } from '../../../test/builders'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
+import { withApp } from '../../../test/schedules'
 import { saveAccessorySetup } from '../accessories/setups'
 import { setExempt } from '../allOff/manage'
 import { moveRoom, selectRooms } from '../overview/rooms'
 import { runAction } from '../presets/apply'
 
-const LIT_LIGHT = '1'
-
 describe('a version 1 file', () => {
     it('leaves a light out of All off as before', async () => {
         const harness = await aPairedHarness()
-        await harness.app.dispatch(setExempt(LIT_LIGHT, true))
+        await harness.app.dispatch(setExempt(FLOOR_LAMP, true))
 
         await importText(harness, aVersion1Backup())
         await harness.app.dispatch(runAction(ALL_OFF))
 
-        expect(harness.bridge.light(LIT_LIGHT).on).toBe(true)
+        expect(harness.bridge.light(FLOOR_LAMP).on).toBe(true)
     })
 
     it('keeps the order of the rooms', async () => {
@@ -70,7 +70,7 @@ describe('a version 1 file', () => {
             const button = aButton({ kind: 'preset', presetId: 'mid' })
             await harness.edit(saveAccessorySetup(harness.aSwitch(button)))
             const { userData } = await importText(
-                { ...harness, app: harness.app() },
+                withApp(harness),
                 aVersion1Backup(),
             )
             return { ...harness, userData }
@@ -79,7 +79,7 @@ describe('a version 1 file', () => {
         it('leaves the switch doing the same', async () => {
             const { press } = await afterImport()
 
-            expect(await press(1)).toBe(150)
+            expect(await press(1)).toBe(LEVELS.mid)
         })
 
         it('takes the preset’s tile away', async () => {
@@ -92,7 +92,7 @@ describe('a version 1 file', () => {
 
 it('takes the exemptions of a file that lists them, even if there are none', async () => {
     const harness = await aPairedHarness()
-    await harness.app.dispatch(setExempt(LIT_LIGHT, true))
+    await harness.app.dispatch(setExempt(FLOOR_LAMP, true))
 
     await importText(harness, aBackup({ exemptLightIds: [] }))
 

@@ -1,4 +1,4 @@
-import { HOUR } from '../../../domain/time/time'
+import { HOUR, SECOND } from '../../../domain/time/time'
 import {
     aBackup,
     applying,
@@ -14,6 +14,7 @@ import {
 } from '../../../test/backup'
 import { anAlarm, anEvent, aPreset, BERLIN } from '../../../test/builders'
 import { credentialOf } from '../../../test/connection'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { aTimer, patternsOn } from '../../../test/schedules'
 import { syncBridge } from '../../sync/syncBridge'
@@ -51,7 +52,7 @@ it('makes an alarm from before a reinstall independent of the old credential', a
     await harness.clock.delay(13 * HOUR)
 
     expect(patternsOn(harness.bridge)).toEqual([ALARM_TIME])
-    expect(harness.bridge.light('1').on).toBe(false)
+    expect(harness.bridge.light(FLOOR_LAMP).on).toBe(false)
 })
 
 it('takes the alarms that it replaces off the bridge, and no other app’s', async () => {
@@ -70,16 +71,23 @@ it('writes the alarms at the next start if the app ends right after the import',
     await harness.app.dispatch(installSnapshot(preview))
 
     await harness.launch()
-    await harness.clock.delay(5000)
+    await harness.clock.delay(5 * SECOND)
 
     expect(patternsOn(harness.bridge)).toEqual([ALARM_TIME])
 })
 
-it('keeps an alarm that the bridge refuses, for a retry', async () => {
+it('shows an alarm that the bridge refuses as failed', async () => {
     const harness = await aPairedHarness()
     harness.bridge.switches.refusing = true
     await importText(harness, WITH_ALARM)
+
     expect(statusesIn(harness)).toEqual({ alarm: 'failed' })
+})
+
+it('writes a refused alarm at a retry', async () => {
+    const harness = await aPairedHarness()
+    harness.bridge.switches.refusing = true
+    await importText(harness, WITH_ALARM)
 
     harness.bridge.switches.refusing = false
     await harness.app.dispatch(retryFailedSchedules())

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit'
 import { MAX_BACKUP_BYTES } from '../../../domain/backup/parse'
 import { NO_CHOICES } from '../../../domain/snapshot/preview'
+import { SECOND } from '../../../domain/time/time'
 import {
     aBackup,
     applying,
@@ -13,6 +14,7 @@ import {
 } from '../../../test/backup'
 import { anAlarm, aPreset, aProfile } from '../../../test/builders'
 import { REMOTE_ADDRESS, setUpRemote } from '../../../test/connection'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { patternsOn } from '../../../test/schedules'
 import { applyPreset } from '../presets/apply'
@@ -130,7 +132,7 @@ it('keeps the old data, on the phone and the bridge, when the new cannot be stor
 
     await expect(importText(harness, BACKUP)).rejects.toThrow('storageFailed')
     harness.phone.storage.faults.failsWrites = false
-    await harness.clock.delay(5000)
+    await harness.clock.delay(5 * SECOND)
     await harness.closeApp()
 
     expect(userDataIn({ ...harness, app: await harness.launch() })).toEqual(
@@ -142,7 +144,7 @@ it('keeps the old data, on the phone and the bridge, when the new cannot be stor
 it('drops the light ids "__proto__" and "constructor"', async () => {
     const harness = await aPairedHarness()
     const states = {
-        1: { on: true },
+        [FLOOR_LAMP]: { on: true },
         first: { on: true },
         second: { on: true },
     }
@@ -159,7 +161,7 @@ it('drops the light ids "__proto__" and "constructor"', async () => {
     )
 
     expect(userDataIn(harness).presets[0]?.states).toStrictEqual({
-        1: { on: true },
+        [FLOOR_LAMP]: { on: true },
     })
     expect({}).not.toHaveProperty('on')
 })
@@ -199,7 +201,7 @@ it('changes nothing when it is cancelled while the bridge is slow', async () => 
 it('changes nothing if a light has gone since the preview', async () => {
     const harness = await aSeededHarness()
     const preview = await previewOf(harness, BACKUP)
-    harness.bridge.call('DELETE', '/lights/1')
+    harness.bridge.call('DELETE', `/lights/${FLOOR_LAMP}`)
 
     await expect(
         harness.app.dispatch(installSnapshot(preview)),

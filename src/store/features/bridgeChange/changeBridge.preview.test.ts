@@ -60,14 +60,21 @@ describe('another light of the same name', () => {
         return harness
     }
 
-    it('is asked about, and left alone with no answer', async () => {
-        const { move, switchedOff } = await aHomeWithNamesake()
+    it('is asked about', async () => {
+        const { move } = await aHomeWithNamesake()
 
         const { unmatchedLights } = await move()
 
         expect(unmatchedLights).toMatchObject([
             { light: { name: 'A' }, suggestion: { id: '1' } },
         ])
+    })
+
+    it('is left alone with no answer', async () => {
+        const { move, switchedOff } = await aHomeWithNamesake()
+
+        await move()
+
         expect(await switchedOff()).toEqual(['B', 'C', 'D'])
     })
 
@@ -112,11 +119,22 @@ it('lets only the alarm wait whose own light is missing', async () => {
     })
 
     const { waiting } = await harness.move()
+
     expect(waiting.schedules).toMatchObject([{ id: 'shed' }])
     expect(statusesIn(harness)).toEqual({ alarm: 'active', shed: 'failed' })
+})
+
+it('runs a waiting alarm once its light has joined', async () => {
+    const harness = await aHomeMovingTo(FOUR)
+    await seed(harness, {
+        schedules: [anAlarm({ id: 'shed', action: switchingOff(['5']) })],
+    })
+
+    await harness.move()
 
     harness.next.joinLight(aFakeLight('color', 'Shed'))
     await harness.clock.delay(MINUTE)
+
     expect(statusesIn(harness)).toEqual({ alarm: 'active', shed: 'active' })
 })
 

@@ -1,14 +1,15 @@
-import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import { demoHome } from '../../../../dev/fake-bridge/homes/demoHome'
 import { BRIDGE_HOST } from '../../../../dev/harness/harness'
 import { NO_CHOICES } from '../../../domain/snapshot/preview'
-import { anAccessoryHarness, SWITCH_ID } from '../../../test/accessories'
+import {
+    anAccessoryHarness,
+    setupsOn,
+    SWITCH_ID,
+} from '../../../test/accessories'
 import { aNewBridge, pairWith, previewMoveTo } from '../../../test/backup'
 import { requestTo } from '../../../test/harness'
 import { deleteAccessorySetup } from '../accessories/setups'
 import { changeBridge } from './changeBridge'
-
-const setupsOn = (bridge: FakeBridge) => [bridge.rules(), bridge.v2().behaviors]
 
 /** The official app uses the dimmer on both bridges. It is taken over on the old one. */
 async function aTakenOverSwitch() {

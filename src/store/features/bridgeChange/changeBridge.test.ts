@@ -1,13 +1,13 @@
 import { ALL_OFF } from '../../../domain/presets/action'
-import { MINUTE } from '../../../domain/time/time'
+import { MINUTE, SECOND } from '../../../domain/time/time'
 import {
     aNewBridge,
     applying,
-    seed,
     homeWithLights,
-    userDataIn,
     pairWith,
+    seed,
     statusesIn,
+    userDataIn,
 } from '../../../test/backup'
 import { anAlarm, anEvent, aPreset } from '../../../test/builders'
 import {
@@ -16,8 +16,8 @@ import {
     REMOTE_ADDRESS,
     setUpRemote,
 } from '../../../test/connection'
-import { patternsOn } from '../../../test/schedules'
 import { aPairedHarness } from '../../../test/harness'
+import { patternsOn } from '../../../test/schedules'
 import { deleteSchedule, startTimer } from '../schedules/manage'
 
 const SETTLE_MS = 10_000
@@ -138,7 +138,7 @@ it('remembers an event that has only just fired', async () => {
     await seed(harness, {
         schedules: [anEvent({ at: '2027-01-12T18:00:30.000Z' })],
     })
-    await harness.clock.delay(40_000)
+    await harness.clock.delay(40 * SECOND)
 
     await harness.move()
 

@@ -77,7 +77,13 @@ it('takes in each light as they join the new bridge one by one', async () => {
 it('goes on waiting after a restart', async () => {
     const harness = await aHomeMovingTo(['C', 'A'])
     const app = await harness.launch()
+
     expect(selectAwaitedLights(app.state())).toMatchObject([{ name: 'B' }])
+})
+
+it('takes in a light that joins after a restart', async () => {
+    const harness = await aHomeMovingTo(['C', 'A'])
+    const app = await harness.launch()
 
     await harness.addLight('B')
 

@@ -1,14 +1,16 @@
 import { aFakeLight } from '../../../../dev/fake-bridge/homes'
 import { NO_CHOICES } from '../../../domain/snapshot/preview'
 import { setUpAgain } from '../../../test/backup'
+import { leaveAppFor } from '../../../test/harness'
 import { hideAll } from '../../../test/oddReplies'
 import { heldBy, patternsOn } from '../../../test/schedules'
 import {
     aStudy,
     DESK,
+    LONG_ABSENCE_MS,
+    PORCH,
     STUDY_LIGHTS,
     type Study,
-    LONG_ABSENCE_MS,
 } from '../../../test/study'
 import { installSnapshot } from '../snapshot/install'
 import {
@@ -16,7 +18,6 @@ import {
     previewSetUpAgain,
     selectIsResetSuspected,
 } from './reset'
-import { leaveAppFor } from '../../../test/harness'
 
 const isOffered = ({ app }: Study) => selectIsResetSuspected(app().state())
 
@@ -45,13 +46,20 @@ const IN_ANOTHER_ORDER = [
 ]
 
 describe('the offer to set up again', () => {
-    it('is made after a reset, with the user data untouched', async () => {
+    it('is made after a reset', async () => {
+        const harness = await aStudy()
+
+        await afterReset(harness)
+
+        expect(isOffered(harness)).toBe(true)
+    })
+
+    it('leaves the user data as it is', async () => {
         const harness = await aStudy()
         const before = harness.userData()
 
         await afterReset(harness)
 
-        expect(isOffered(harness)).toBe(true)
         expect(harness.userData()).toEqual(before)
     })
 
@@ -136,7 +144,7 @@ describe('setting up again', () => {
         bridge.call('POST', '/groups', {
             name: 'Outside',
             type: 'Zone',
-            lights: ['5'],
+            lights: [PORCH],
         })
         bridge.call('POST', '/groups', {
             name: 'Unwanted',

@@ -1,6 +1,7 @@
 import { lightTarget } from '../../../domain/lights/target'
 import { SECOND } from '../../../domain/time/time'
 import { gapsBetween } from '../../../test/commands'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { shownState } from '../../../test/lights'
 import { adjustLights } from '../../core/lights/commands'
@@ -37,7 +38,7 @@ describe('a dynamic scene', () => {
         await app.dispatch(setScenePlaying(scene, true))
         await clock.delay(PALETTE_STEP_MS)
 
-        expect(shownState(app, '1')?.xy).toEqual([0.5, 0.25])
+        expect(shownState(app, FLOOR_LAMP)?.xy).toEqual([0.5, 0.25])
     })
 
     it('stops in its own colours', async () => {
@@ -47,7 +48,7 @@ describe('a dynamic scene', () => {
         await app.dispatch(setScenePlaying(scene, false))
         await clock.delay(PALETTE_STEP_MS)
 
-        expect(bridge.light('1').xy).toEqual([0.17, 0.09])
+        expect(bridge.light(FLOOR_LAMP).xy).toEqual([0.17, 0.09])
     })
 
     it('gets its commands a second apart', async () => {
@@ -79,7 +80,7 @@ describe('a dynamic scene', () => {
         const { app, clock, scene } = await aHomeWithScenes()
         await app.dispatch(setScenePlaying(scene, true))
 
-        await app.dispatch(adjustLights(lightTarget('1'), { ct: 300 }))
+        await app.dispatch(adjustLights(lightTarget(FLOOR_LAMP), { ct: 300 }))
         await clock.delay(5 * SECOND)
 
         expect(selectDynamicScenes(app.state())).toMatchObject([
@@ -98,7 +99,11 @@ describe('a smart scene', () => {
         expect(selectSmartScenes(app.state())).toMatchObject([
             { name: 'Natural light', isActive: true },
         ])
-        expect(shownState(app, '1')).toEqual({ on: true, bri: 144, ct: 447 })
+        expect(shownState(app, FLOOR_LAMP)).toEqual({
+            on: true,
+            bri: 144,
+            ct: 447,
+        })
     })
 
     it('ends up deactivated though the reply to its activation was lost', async () => {

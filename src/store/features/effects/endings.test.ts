@@ -1,5 +1,5 @@
 import { isEqual, omit, once, pickBy } from 'es-toolkit'
-import { groupTarget } from '../../../domain/lights/target'
+import { groupTarget, lightTarget } from '../../../domain/lights/target'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
 import {
@@ -95,9 +95,7 @@ describe.each(EVERY_EFFECT_AND_SIZE)(
                 lightCount,
             )
 
-            await app.dispatch(
-                switchLights({ lightIds: ['1'], groupIds: [] }, false),
-            )
+            await app.dispatch(switchLights(lightTarget('1'), false))
             await clock.delay(SETTLE_MS)
 
             expect(visibleStates(bridge)).toEqual({

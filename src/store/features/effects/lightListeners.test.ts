@@ -2,6 +2,7 @@ import { pickBy, range } from 'es-toolkit'
 import { PRODUCTS } from '../../../domain/effects/product'
 import { SECOND } from '../../../domain/time/time'
 import { SILENCE_DB } from '../../../services/microphone'
+import { keepFailing } from '../../../test/connection'
 import {
     aRoomWithEffects,
     aRunningEffect,
@@ -134,9 +135,7 @@ describe.each(PRODUCTS)('%s', (effect) => {
     it('ends with the reason when the bridge stays busy', async () => {
         const { app, bridge, clock } = await aRunningEffect(effect, 3)
 
-        range(200).forEach(() => {
-            bridge.failNext('error901', isCommand)
-        })
+        keepFailing(bridge, 'error901', isCommand)
         await clock.delay(15 * SECOND)
 
         expect(selectInterruption(app.state())?.errorCode).toBe('busy')

@@ -4,15 +4,17 @@ import { PRODUCTS } from '../../../domain/effects/product'
 import { PALETTES } from '../../../domain/effects/settings'
 import { lightTarget } from '../../../domain/lights/target'
 import { HOUR, SECOND } from '../../../domain/time/time'
-import { aRunningEffect, SETTLE_MS, visibleStates } from '../../../test/effects'
+import {
+    aRunningEffect,
+    SETTLE_MS,
+    visibleStates,
+    WARM_WHITE,
+} from '../../../test/effects'
 import { adjustLights, switchLights } from '../../core/lights/commands'
 import { saveNow } from '../../core/persistence/savedData'
 import { effectTuned } from './effectsSlice'
 import { selectPendingRestores } from './selectors'
 import { startEffect, stopEffect } from './session'
-
-/** Light 2 is off before the effect, and would come on like this. */
-const WARM_WHITE = { on: true, bri: 62, ct: 447 }
 
 describe.each(PRODUCTS)('after %s', (effect) => {
     it('brings a light on in its own white once the app was left', async () => {

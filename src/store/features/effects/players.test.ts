@@ -1,8 +1,15 @@
 import { countBy, isEqual, uniq, windowed } from 'es-toolkit'
 import { drumAt } from '../../../../dev/stand-ins/microphone'
+import { lightTarget } from '../../../domain/lights/target'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { SILENCE_DB } from '../../../services/microphone'
 import { gapsBetween, sentCommands } from '../../../test/commands'
+import {
+    COUNTER,
+    FLOOR_LAMP,
+    IKEA_BOOKSHELF,
+    SOFA,
+} from '../../../test/demoHome'
 import {
     aHomeWithEffects,
     aRoomWithEffects,
@@ -15,7 +22,9 @@ import { effectTuned } from './effectsSlice'
 import { followMeter } from './meter'
 import { startEffect } from './session'
 
-const JUST_AFTER_FIRST_BEAT_MS = 510
+/** The fake microphone hears a drum at 120 BPM. */
+const BEAT_MS = 500
+const JUST_AFTER_FIRST_BEAT_MS = BEAT_MS + 10
 
 const differentGaps = (frames: { at: number }[]) => uniq(gapsBetween(frames))
 
@@ -90,7 +99,7 @@ describe('Music', () => {
             differentGaps(framesOf(bridge, id)),
         )
 
-        expect(gaps).toEqual([[500], [500], [500]])
+        expect(gaps).toEqual([[BEAT_MS], [BEAT_MS], [BEAT_MS]])
     })
 
     it.each(ROOM_SIZES)(
@@ -141,15 +150,13 @@ describe('Music', () => {
         await app.dispatch(startEffect('music'))
         await clock.delay(JUST_AFTER_FIRST_BEAT_MS)
 
-        await app.dispatch(
-            switchLights({ lightIds: ['5'], groupIds: [] }, false),
-        )
+        await app.dispatch(switchLights(lightTarget(COUNTER), false))
         await clock.delay(300)
 
         const served = sentCommands(bridge).map(({ path }) =>
             path.split('/').at(-2),
         )
-        expect(served).toEqual(['1', '5', '2', '3'])
+        expect(served).toEqual([FLOOR_LAMP, COUNTER, SOFA, IKEA_BOOKSHELF])
     })
 
     it('reports twenty readings a second to the meter, with the beats marked', async () => {

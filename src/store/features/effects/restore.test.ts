@@ -1,9 +1,9 @@
-import { range } from 'es-toolkit'
 import fc from 'fast-check'
 import type { Fault } from '../../../../dev/fake-bridge/network'
 import { MAX_ATTEMPTS } from '../../../bridge/http/backOff'
 import { ignoreAppErrors } from '../../../domain/common/appError'
 import { PRODUCTS } from '../../../domain/effects/product'
+import { lightTarget } from '../../../domain/lights/target'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import {
     aRunningEffect,
@@ -11,6 +11,7 @@ import {
     ROOM_SIZES,
     SETTLE_MS,
     visibleStates,
+    WARM_WHITE,
 } from '../../../test/effects'
 import { isCommand } from '../../../test/harness'
 import { switchLights } from '../../core/lights/commands'
@@ -24,7 +25,7 @@ it('a light that was off comes on in its earlier colour after Stop', async () =>
     bridge.call('PUT', '/lights/2/state', { on: true })
     await clock.delay(SECOND)
 
-    expect(bridge.light('2')).toMatchObject({ on: true, bri: 62, ct: 447 })
+    expect(bridge.light('2')).toMatchObject(WARM_WHITE)
 })
 
 it.each(ROOM_SIZES)(
@@ -47,7 +48,7 @@ it('a command given while the room is being restored stands', async () => {
     void app.dispatch(stopEffect())
     await clock.delay(500)
 
-    await app.dispatch(switchLights({ lightIds: ['1'], groupIds: [] }, false))
+    await app.dispatch(switchLights(lightTarget('1'), false))
     await clock.delay(SETTLE_MS)
 
     expect(visibleStates(bridge)).toEqual({ ...before, 1: { on: false } })
@@ -55,9 +56,7 @@ it('a command given while the room is being restored stands', async () => {
 
 it('a restore that a busy bridge turned down is repeated', async () => {
     const { app, bridge, clock, before } = await aRunningEffect('lava', 3)
-    range(MAX_ATTEMPTS).forEach(() => {
-        bridge.failNext('http503', isRecall)
-    })
+    bridge.failNext('http503', isRecall, MAX_ATTEMPTS)
 
     await expect(app.dispatch(stopEffect())).rejects.toThrow('busy')
     await clock.delay(SETTLE_MS)

@@ -1,17 +1,25 @@
 import { uniq } from 'es-toolkit'
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import type { RunningApp } from '../../../../dev/harness/runningApp'
+import { lightTarget } from '../../../domain/lights/target'
 import { SECOND } from '../../../domain/time/time'
 import { sentCommands } from '../../../test/commands'
 import {
-    SETTLE_MS,
+    COUNTER,
+    ENTRANCE,
+    FLOOR_LAMP,
+    IKEA_BOOKSHELF,
+    SOFA,
+} from '../../../test/demoHome'
+import {
     aHomeWithEffects,
     aRoomWithEffects,
     aRunningEffect,
     framesOf,
     ROOM_SIZES,
+    SETTLE_MS,
 } from '../../../test/effects'
-import { selectGroups } from '../../core/home/selectors'
+import { groupNamed } from '../../../test/presets'
 import { switchLights } from '../../core/lights/commands'
 import { effectTuned } from './effectsSlice'
 import { selectInterruption, selectRunningSession } from './selectors'
@@ -22,10 +30,8 @@ const playedLights = (bridge: FakeBridge) =>
     uniq(framesOf(bridge).map(({ lightId }) => lightId))
 
 function chooseGroup(app: RunningApp, name: string) {
-    const group = selectGroups(app.state()).find((each) => each.name === name)
-    app.dispatch(
-        effectTuned({ effect: 'lava', change: { groupId: group?.id } }),
-    )
+    const groupId = groupNamed(app, name).id
+    app.dispatch(effectTuned({ effect: 'lava', change: { groupId } }))
 }
 
 it('a new effect plays in the most colourful room, without its plug', async () => {
@@ -34,7 +40,7 @@ it('a new effect plays in the most colourful room, without its plug', async () =
     await app.dispatch(startEffect('lava'))
     await clock.delay(6 * SECOND)
 
-    expect(playedLights(bridge)).toEqual(['1', '2', '3'])
+    expect(playedLights(bridge)).toEqual([FLOOR_LAMP, SOFA, IKEA_BOOKSHELF])
 })
 
 it('an unreachable light of the chosen group is left out', async () => {
@@ -44,7 +50,7 @@ it('an unreachable light of the chosen group is left out', async () => {
     await app.dispatch(startEffect('lava'))
     await clock.delay(6 * SECOND)
 
-    expect(playedLights(bridge)).toEqual(['10'])
+    expect(playedLights(bridge)).toEqual([ENTRANCE])
 })
 
 it('a home with no groups plays on all its lights', async () => {
@@ -60,7 +66,7 @@ it('a home with no groups plays on all its lights', async () => {
 it('a group with no usable light is refused', async () => {
     const { app, bridge } = await aHomeWithEffects()
     chooseGroup(app, 'Hallway')
-    bridge.setLight('10', { reachable: false })
+    bridge.setLight(ENTRANCE, { reachable: false })
 
     await expect(app.dispatch(startEffect('lava'))).rejects.toThrow('noLights')
 })
@@ -69,7 +75,7 @@ it('a command to a light of another room does not end the effect', async () => {
     const { app } = await aHomeWithEffects()
     await app.dispatch(startEffect('lava'))
 
-    await app.dispatch(switchLights({ lightIds: ['5'], groupIds: [] }, false))
+    await app.dispatch(switchLights(lightTarget(COUNTER), false))
 
     expect(running(app)).toBe('lava')
 })

@@ -1,8 +1,9 @@
+import { once } from 'es-toolkit'
 import { homeOf } from '../../../../dev/fake-bridge/homes'
 import type { Update } from '../../../../dev/fake-bridge/simulation/firmware'
 import { MINUTE, SECOND } from '../../../domain/time/time'
-import { aPairedHarness, requestTo } from '../../../test/harness'
-import { recordValues } from '../../../test/v2'
+import { COUNTER } from '../../../test/demoHome'
+import { aPairedHarness, recordValues, requestTo } from '../../../test/harness'
 import { selectIsOutdated } from '../../core/home/selectors'
 import type { RootState } from '../../types'
 import {
@@ -28,7 +29,10 @@ async function aReadyUpdate(update: Update = { bridge: NEW_VERSION }) {
 }
 
 it('finds the updates of the bridge and its lights', async () => {
-    const { app } = await aReadyUpdate({ bridge: NEW_VERSION, lightIds: ['5'] })
+    const { app } = await aReadyUpdate({
+        bridge: NEW_VERSION,
+        lightIds: [COUNTER],
+    })
 
     expect(selectFirmware(app.state())).toMatchObject({
         state: 'ready',
@@ -69,7 +73,7 @@ it('claims nothing about a bridge that is too old to tell', async () => {
 
 describe('installing', () => {
     describe.each(['slowReply', 'lostReply'] as const)('with a %s', (fault) => {
-        async function afterInstalling() {
+        const afterInstalling = once(async () => {
             const { app, bridge, clock } = await aReadyUpdate()
             const faults = recordValues(app, showsFault)
             const restarting = recordValues(app, selectIsBridgeRestarting)
@@ -77,13 +81,23 @@ describe('installing', () => {
 
             await app.dispatch(installUpdates())
             await clock.delay(MINUTE)
-            return { app, bridge, faults, restarting }
-        }
+            return {
+                app,
+                faults,
+                restarting,
+                openStreams: bridge.streams.openCount(),
+            }
+        })
 
-        it('shows a restart, and no fault', async () => {
-            const { faults, restarting } = await afterInstalling()
+        it('shows a restart', async () => {
+            const { restarting } = await afterInstalling()
 
             expect(restarting).toEqual([false, true, false])
+        })
+
+        it('shows no fault', async () => {
+            const { faults } = await afterInstalling()
+
             expect(faults).toEqual([false])
         })
 
@@ -97,9 +111,9 @@ describe('installing', () => {
         })
 
         it('opens the event stream again', async () => {
-            const { bridge } = await afterInstalling()
+            const { openStreams } = await afterInstalling()
 
-            expect(bridge.streams.openCount()).toBe(1)
+            expect(openStreams).toBe(1)
         })
     })
 
@@ -114,7 +128,7 @@ describe('installing', () => {
     })
 
     it('expects no restart for an update of lights alone', async () => {
-        const { app } = await aReadyUpdate({ lightIds: ['5'] })
+        const { app } = await aReadyUpdate({ lightIds: [COUNTER] })
 
         await app.dispatch(installUpdates())
 

@@ -4,15 +4,16 @@ import {
     aGeofenceHarness,
     ANY_TIME,
 } from '../../../test/background'
+import { SATURDAY, SUNDAY, TUESDAY } from '../../../test/builders'
 import { sentCommands } from '../../../test/commands'
+import { BEDSIDE, FLOOR_LAMP, SOFA } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { phoneSettingsRead } from '../../core/preferences/phoneSlice'
 import { actOnCrossing } from './crossing'
-import { BEDSIDE } from '../../../test/schedules'
 
 it('does nothing where no profile matches', async () => {
     const harness = await aPairedHarness()
-    addProfiles(harness.app, { ...ANY_TIME, weekdays: [0, 6] })
+    addProfiles(harness.app, { ...ANY_TIME, weekdays: [SUNDAY, SATURDAY] })
 
     expect(await harness.app.dispatch(actOnCrossing('leave'))).toEqual({
         kind: 'noProfile',
@@ -38,14 +39,14 @@ it('switches off only the chosen lights', async () => {
     const { app, bridge } = await aPairedHarness()
     addProfiles(app, {
         ...ANY_TIME,
-        leave: { kind: 'off', target: lightTarget('1') },
+        leave: { kind: 'off', target: lightTarget(FLOOR_LAMP) },
     })
 
     await app.dispatch(actOnCrossing('leave'))
 
     expect(bridge.lights()).toMatchObject({
-        1: { state: { on: false } },
-        2: { state: { on: true } },
+        [FLOOR_LAMP]: { state: { on: false } },
+        [SOFA]: { state: { on: true } },
     })
 })
 
@@ -79,7 +80,7 @@ it('uses the bridge’s clock, whatever the phone’s zone', async () => {
     const { app } = await aPairedHarness()
     addProfiles(app, {
         ...ANY_TIME,
-        weekdays: [2],
+        weekdays: [TUESDAY],
         startTime: '18:30',
         endTime: '19:30',
     })

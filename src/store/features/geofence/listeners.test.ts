@@ -1,14 +1,14 @@
 import { HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import { aHarnessWithPhone, outcomesIn } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { isCommand } from '../../../test/harness'
-import { FLOOR_LAMP } from '../../../test/schedules'
 
 const IOS_BUDGET_MS = 10 * SECOND
 /** With replies this slow, the task sends its command but ends before the answer. */
 const TOO_SLOW_MS = 4200
 
-describe('Stale route on leaving', () => {
+describe('leaving while the app still has its local route', () => {
     // A suspended app hears of no change of network.
     async function leaveUnnoticed(hasRemote: boolean) {
         const harness = await aHarnessWithPhone('inside', { hasRemote })
@@ -38,7 +38,7 @@ describe('Stale route on leaving', () => {
     })
 })
 
-describe('Locked phone', () => {
+describe('a crossing while the phone is locked', () => {
     async function openAfterLockedEvent() {
         const harness = await aHarnessWithPhone('inside')
         harness.phone.secrets.setLocked(true)

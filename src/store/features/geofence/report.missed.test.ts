@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '../../../domain/time/time'
 import { aHarnessWithPhone, outcomesIn } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
-import { FLOOR_LAMP } from '../../../test/schedules'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 
 it.each([
     ['inside', 'outside'],

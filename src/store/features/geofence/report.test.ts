@@ -5,8 +5,8 @@ import {
     outcomesIn,
 } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
+import { BEDSIDE, FLOOR_LAMP } from '../../../test/demoHome'
 import { MAX_ACTIVITY } from './presenceSlice'
-import { BEDSIDE, FLOOR_LAMP } from '../../../test/schedules'
 
 it('applies the preset on arriving', async () => {
     const { wakeWith, bridge } = await aHarnessWithPhone('outside')
@@ -46,7 +46,7 @@ it('has stored the event and its outcome when the task ends', async () => {
     ])
 })
 
-it('Geofence fires on launch: a report of the same side switches nothing', async () => {
+it('switches nothing when the same side is reported at a launch', async () => {
     const harness = await aHarnessWithPhone('inside')
     await harness.clock.delay(3 * HOUR)
     const app = await harness.launch()
@@ -148,7 +148,7 @@ describe('an exit on home Wi-Fi', () => {
         return harness
     }
 
-    it('Drift at night: neither it nor the return switches anything', async () => {
+    it('switches nothing, and neither does the return', async () => {
         const harness = await aDriftingPhone()
 
         await harness.wakeWith('inside')

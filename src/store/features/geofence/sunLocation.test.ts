@@ -1,13 +1,14 @@
 import { DAY, MINUTE, SECOND } from '../../../domain/time/time'
 import { aGeofenceHarness } from '../../../test/background'
 import { aBackup, importText } from '../../../test/backup'
+import { DAYLIGHT_SENSOR } from '../../../test/demoHome'
 import { requestTo } from '../../../test/harness'
 import { aDuskAlarm, aSunlitHarness, firingsOf } from '../../../test/schedules'
 import { saveSchedule } from '../schedules/manage'
 import { setGeoHomeHere } from './setup'
 
 const COLOGNE = { lat: 50.9375, lng: 6.9603 }
-const isLocationWrite = requestTo('PUT', '/sensors/1/config')
+const isLocationWrite = requestTo('PUT', `/sensors/${DAYLIGHT_SENSOR}/config`)
 
 async function aDuskAlarmInBerlin() {
     const harness = await aSunlitHarness()

@@ -1,11 +1,19 @@
 import { groupTarget, lightTarget } from '../../../domain/lights/target'
+import {
+    FRIDAY,
+    MONDAY,
+    THURSDAY,
+    TUESDAY,
+    WEDNESDAY,
+} from '../../../test/builders'
+import { BEDSIDE } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
+import { EVENT_MS } from '../../../test/v2'
 import {
     selectOfficialAutomations,
     switchOfficialAutomation,
 } from './automations'
-import { EVENT_MS } from '../../../test/v2'
 
 it('lists the official automations, and not what a switch does', async () => {
     const { app } = await aPairedHarness()
@@ -14,7 +22,7 @@ it('lists the official automations, and not what a switch does', async () => {
         {
             kind: 'wakeUp',
             time: '06:45',
-            weekdays: [1, 2, 3, 4, 5],
+            weekdays: [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY],
             fadeSec: 1800,
             target: groupTarget(groupNamed(app, 'Bedroom').id),
             enabled: true,
@@ -22,7 +30,7 @@ it('lists the official automations, and not what a switch does', async () => {
         {
             kind: 'goToSleep',
             time: '22:45',
-            target: lightTarget('8'),
+            target: lightTarget(BEDSIDE),
             enabled: false,
         },
         { kind: 'timer', durationSec: 420 },

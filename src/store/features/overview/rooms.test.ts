@@ -1,11 +1,12 @@
 import { largeHome } from '../../../../dev/fake-bridge/homes'
 import type { RunningApp } from '../../../../dev/harness/runningApp'
 import { exportText, importText } from '../../../test/backup'
+import { BALCONY, BEDSIDE, GROUPS, WARDROBE } from '../../../test/demoHome'
 import { aPairedHarness, leaveAppFor } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
+import { LONG_ABSENCE_MS } from '../../../test/study'
 import { roomFolded } from '../../core/preferences/preferencesSlice'
 import { moveRoom, selectCollapsedRoomIds, selectRooms } from './rooms'
-import { LONG_ABSENCE_MS } from '../../../test/study'
 
 const roomNames = (app: RunningApp) =>
     selectRooms(app.state()).map(({ name }) => name)
@@ -30,7 +31,9 @@ describe('the order of the rooms', () => {
     it('comes back from a backup, also for a room whose lights have changed', async () => {
         const backup = await exportText(await withBedroomFirst())
         const second = await aPairedHarness()
-        second.bridge.call('PUT', '/groups/3', { lights: ['8', '9', '12'] })
+        second.bridge.call('PUT', `/groups/${GROUPS.bedroom}`, {
+            lights: [BEDSIDE, WARDROBE, BALCONY],
+        })
 
         await importText(second, backup)
 
@@ -39,7 +42,7 @@ describe('the order of the rooms', () => {
 
     it('keeps no deleted room in the backup', async () => {
         const harness = await withBedroomFirst()
-        harness.bridge.call('DELETE', '/groups/3')
+        harness.bridge.call('DELETE', `/groups/${GROUPS.bedroom}`)
         await leaveAppFor(harness, LONG_ABSENCE_MS)
 
         expect(await exportText(harness)).not.toContain('Bedroom')

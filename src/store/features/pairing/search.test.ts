@@ -63,13 +63,21 @@ describe('the search', () => {
         expect(probed).toHaveLength(MAX_CONCURRENT_PROBES)
     })
 
-    it('ends at full progress, having tried each address once', async () => {
+    it('tries each address once', async () => {
         const { probed, search } = await aSubnet()
         const onProgress = jest.fn()
 
         await search({ onProgress })
 
         expect(probed).toHaveLength(SILENT_HOST_COUNT)
+    })
+
+    it('ends at full progress', async () => {
+        const { search } = await aSubnet()
+        const onProgress = jest.fn()
+
+        await search({ onProgress })
+
         expect(onProgress).toHaveBeenLastCalledWith(1)
     })
 

@@ -1,94 +1,31 @@
 import { compact, zipWith } from 'es-toolkit'
-import { OTHER_APP } from '../../../../dev/fake-bridge/simulation/model'
-import { lanesOf, type Lane } from '../../../domain/plan/lanes'
-import { planDay } from '../../../domain/plan/plan'
+import type { Lane } from '../../../domain/plan/lanes'
 import {
     canSkip,
     entryKey,
     type PlanEntry,
 } from '../../../domain/plan/planEntry'
 import { DAY, MINUTE } from '../../../domain/time/time'
-import { anAlarm, anAway, anEvent } from '../../../test/builders'
-import type { TestHarnessOptions } from '../../../test/harness'
+import { anAlarm, anAway, WEDNESDAY } from '../../../test/builders'
 import {
-    anAwayIn,
-    BALCONY,
-    litDatesOf,
-    litTimesOf,
+    FLOOR_LAMP,
+    GROUPS,
     PANTRY,
     SOFA,
-} from '../../../test/plan'
-import {
-    aDuskAlarm,
-    aSunlitHarness,
-    atTime,
-    aWakeUp,
-    inBerlin,
-    saveSunrise,
-    SUNRISE,
     WARDROBE,
-} from '../../../test/schedules'
-import { selectZone } from '../../core/bridgeResources/calendar'
-import { selectLayout } from '../../core/home/selectors'
-import { endAway, saveAway } from '../away/manage'
-import { activityLogged } from '../geofence/presenceSlice'
+} from '../../../test/demoHome'
+import {
+    anAwayIn,
+    aPlannedHome,
+    litDatesOf,
+    litTimesOf,
+} from '../../../test/plan'
+import { atTime, aWakeUp, inBerlin, SUNRISE } from '../../../test/schedules'
+import { saveAway } from '../away/manage'
 import { prefetchSceneStates } from '../presets/sceneStates'
 import { saveSchedule } from '../schedules/manage'
-import { applyFix, skipEntry } from './manage'
-import {
-    selectClashes,
-    selectHistory,
-    selectPlan,
-    selectUnreadScenes,
-} from './selectors'
-
-async function aPlannedHome(options?: TestHarnessOptions) {
-    const harness = await aSunlitHarness({ hasV2: false, ...options })
-    const { app, bridge, clock } = harness
-    const plan = () => selectPlan(app().state(), clock.now())
-    const clashes = () => selectClashes(app().state(), clock.now())
-    return {
-        ...harness,
-        plan,
-        clashes,
-        fixFirstClash: () =>
-            harness.edit(...compact([clashes()[0]?.fix]).map(applyFix)),
-        history: () =>
-            selectHistory(app().state(), clock.now())
-                .filter(
-                    (entry) =>
-                        !('source' in entry) ||
-                        entry.source.kind !== 'otherApp',
-                )
-                .map(({ kind, at }) => `${inBerlin(at)} ${kind}`),
-        lanesOn: (date: string) =>
-            lanesOf(
-                plan(),
-                selectLayout(app().state()),
-                planDay(date, selectZone(app().state())),
-            ),
-        addForeign: (
-            name: string,
-            localtime: string,
-            path: string,
-            body: object,
-        ) =>
-            bridge.call('POST', '/schedules', {
-                name,
-                localtime,
-                command: {
-                    address: `/api/${OTHER_APP}${path}`,
-                    method: 'PUT',
-                    body,
-                },
-            }),
-        openAt: async (instant: string) => {
-            await harness.closeApp()
-            await harness.waitUntil(instant)
-            await harness.reopen()
-        },
-    }
-}
+import { skipEntry } from './manage'
+import { selectPlan, selectUnreadScenes } from './selectors'
 
 describe('lanes', () => {
     const barsIn = (lanes: Lane[], name: string) =>
@@ -151,10 +88,15 @@ describe('what others have made', () => {
 
     it('reads another app’s command to a room', async () => {
         const { addForeign, edit, plan } = await aPlannedHome()
-        addForeign('Breakfast', 'W127/T07:15:00A00:10:00', '/groups/2/action', {
-            on: true,
-            bri: 90,
-        })
+        addForeign(
+            'Breakfast',
+            'W127/T07:15:00A00:10:00',
+            `/groups/${GROUPS.kitchen}/action`,
+            {
+                on: true,
+                bri: 90,
+            },
+        )
         await edit()
 
         expect(named(plan(), 'Breakfast')).toMatchObject({
@@ -167,9 +109,14 @@ describe('what others have made', () => {
 
     it('has the colours of another app’s scene once that is read', async () => {
         const { app, addForeign, edit, plan } = await aPlannedHome()
-        addForeign('Film', 'W127/T20:15:00', '/groups/1/action', {
-            scene: 'filmNight',
-        })
+        addForeign(
+            'Film',
+            'W127/T20:15:00',
+            `/groups/${GROUPS.livingRoom}/action`,
+            {
+                scene: 'filmNight',
+            },
+        )
         await edit()
 
         await edit(
@@ -177,7 +124,7 @@ describe('what others have made', () => {
         )
 
         expect(named(plan(), 'Film')?.look).toMatchObject({
-            1: { on: true, xy: [0.17, 0.09] },
+            [FLOOR_LAMP]: { on: true, xy: [0.17, 0.09] },
             [SOFA]: { on: false },
         })
     })
@@ -259,7 +206,7 @@ it('ends a firing that is moved to before the previous day’s end at that end',
             anAlarm({
                 ...atTime('22:45'),
                 action: SUNRISE,
-                weekdays: [3],
+                weekdays: [WEDNESDAY],
                 end: { kind: 'time', time: '22:25' },
                 exceptions: [{ date, movedTo: { date, time: '22:00' } }],
             }),
@@ -284,144 +231,4 @@ it('has the plan also after a start with no connection', async () => {
     const app = await launch()
 
     expect(selectPlan(app.state(), clock.now()).map(entryKey)).toEqual(online)
-})
-
-describe('clashes', () => {
-    it('finds none in an ordinary day', async () => {
-        const { edit, clashes } = await aPlannedHome()
-        await edit(
-            saveSchedule(aWakeUp()),
-            saveSchedule(aDuskAlarm(0, { id: 'dusk' })),
-            saveSchedule(anAlarm({ id: 'night', ...atTime('23:00') })),
-        )
-
-        expect(clashes()).toEqual([])
-    })
-
-    it('finds an “off” in the midst of a sunrise, and its fix lets the sunrise finish', async () => {
-        const { bridge, edit, clashes, fixFirstClash, closeApp, waitUntil } =
-            await aPlannedHome()
-        await edit(
-            saveSchedule(aWakeUp()),
-            saveSchedule(anAlarm({ id: 'off', ...atTime('06:45') })),
-        )
-        expect(clashes()[0]).toMatchObject({
-            kind: 'fight',
-            lightIds: [WARDROBE],
-        })
-
-        await fixFirstClash()
-        await closeApp()
-        await waitUntil('2027-01-13T07:01+01:00')
-
-        expect([bridge.light(WARDROBE).bri, bridge.light(SOFA).on]).toEqual([
-            254,
-            false,
-        ])
-    })
-
-    it('finds another app’s “off” that cuts an outdoor light short', async () => {
-        const { edit, clashes } = await aPlannedHome()
-        await edit(
-            saveSunrise({ [BALCONY]: { on: true } }),
-            saveSchedule(aDuskAlarm(0, { end: { kind: 'dawn' } })),
-        )
-
-        expect(clashes()[0]).toMatchObject({
-            kind: 'fight',
-            source: { name: 'Balcony off' },
-        })
-    })
-
-    it('finds a dusk that comes after its “off”, and its fix keeps the light from burning all night', async () => {
-        const { bridge, edit, clashes, fixFirstClash, closeApp, waitUntil } =
-            await aPlannedHome({ now: '2027-06-20T10:00Z' })
-        await edit(
-            saveSchedule(aDuskAlarm()),
-            saveSchedule(anAlarm({ id: 'off', ...atTime('20:30') })),
-        )
-        expect(clashes()[0]).toMatchObject({
-            kind: 'onAfterOff',
-            lightIds: [WARDROBE],
-        })
-
-        await fixFirstClash()
-        await closeApp()
-        await waitUntil('2027-06-21T02:00+02:00')
-
-        expect(bridge.light(WARDROBE).on).toBe(false)
-    })
-
-    it('finds a start in the hour that the clocks skip, and its fix makes it fire', async () => {
-        const { bridge, edit, clashes, fixFirstClash, closeApp, clock } =
-            await aPlannedHome({ now: '2027-03-27T10:00Z' })
-        await edit(saveSchedule(aWakeUp(atTime('03:10'))))
-        expect(clashes()).toMatchObject([{ kind: 'skippedHour' }])
-
-        await fixFirstClash()
-        await closeApp()
-        await clock.delay(DAY)
-
-        expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 254 })
-    })
-})
-
-describe('history', () => {
-    it('says “ran” where a rule shows it, and “due” for the day before', async () => {
-        const { edit, openAt, history } = await aPlannedHome()
-        await edit(saveSchedule(aWakeUp()))
-
-        await openAt('2027-01-14T09:00+01:00')
-
-        expect(history()).toEqual(['Thu 06:30 ran', 'Wed 07:00 due'])
-    })
-
-    it('remembers a run that the bridge has forgotten', async () => {
-        const { bridge, edit, openAt, history } = await aPlannedHome()
-        await edit(saveSchedule(aWakeUp()))
-        await openAt('2027-01-13T09:00+01:00')
-
-        bridge.restart()
-        await openAt('2027-01-13T12:00+01:00')
-
-        expect(history()).toEqual(['Wed 06:30 ran'])
-    })
-
-    it('goes back two days, and only calls a plain alarm due', async () => {
-        const { edit, openAt, history } = await aPlannedHome()
-        await edit(saveSchedule(anAlarm()))
-
-        await openAt('2027-01-18T06:00+01:00')
-
-        expect(history()).toEqual(['Sun 07:00 due', 'Sat 07:00 due'])
-    })
-
-    it('has a fired event and an arrival', async () => {
-        const { app, edit, openAt, history } = await aPlannedHome()
-        app().dispatch(
-            activityLogged({
-                at: '2027-01-12T17:30:00.000Z',
-                crossing: 'arrive',
-                outcome: { kind: 'noProfile' },
-            }),
-        )
-        await edit(saveSchedule(anEvent()))
-
-        await openAt('2027-01-13T06:00+01:00')
-
-        expect(history()).toEqual(['Tue 21:00 ran', 'Tue 18:30 crossing'])
-    })
-
-    it('does not call an alarm due that Away had paused', async () => {
-        const { edit, openAt, history } = await aPlannedHome()
-        await edit(
-            saveSchedule(anAlarm()),
-            saveAway(anAway({ pausedAlarmIds: ['alarm'] })),
-        )
-        await openAt('2027-01-20T12:00+01:00')
-
-        await edit(endAway())
-
-        expect(history()).toEqual([])
-    })
 })

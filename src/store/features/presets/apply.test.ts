@@ -107,7 +107,7 @@ it.each([1, 8])('takes the transition time over %i lights', async (count) => {
     await apply()
     await clock.delay(30 * SECOND)
 
-    expect(bridge.light('1').bri).toBe(154)
+    expect(bridge.light('1').bri).toBe((254 + 54) / 2)
 })
 
 it('counts as applied once lights of every type have changed', async () => {

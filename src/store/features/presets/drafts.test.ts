@@ -1,6 +1,16 @@
 import { aPreset } from '../../../test/builders'
-import { groupNamed, statesOf, storePresets } from '../../../test/presets'
+import {
+    BEDSIDE,
+    FLOOR_LAMP,
+    FLOOR_LAMP_BRI,
+    IKEA_BOOKSHELF,
+    PLUG,
+    SOFA,
+    WARDROBE,
+} from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
+import { WARMEST_CT } from '../../../test/lights'
+import { groupNamed, statesOf, storePresets } from '../../../test/presets'
 import { refreshHome } from '../../core/home/refresh'
 import { selectPresets } from '../../core/userData/selectors'
 import { draftPreset, duplicatePreset } from './drafts'
@@ -13,22 +23,22 @@ it('keeps of each light the colour that its mode names', async () => {
     )
 
     expect(draft.states).toEqual({
-        1: { on: true, bri: 183, xy: [0.5612, 0.4042] },
-        2: { on: true, bri: 140, ct: 400 },
-        3: { on: true, bri: 102, xy: [0.3826, 0.1597] },
-        4: { on: false },
+        [FLOOR_LAMP]: { on: true, bri: FLOOR_LAMP_BRI, xy: [0.5612, 0.4042] },
+        [SOFA]: { on: true, bri: 140, ct: 400 },
+        [IKEA_BOOKSHELF]: { on: true, bri: 102, xy: [0.3826, 0.1597] },
+        [PLUG]: { on: false },
     })
 })
 
 it('keeps the hue and saturation that another app set', async () => {
     const { app, bridge } = await aPairedHarness()
-    bridge.call('PUT', '/lights/1/state', { hue: 46000, sat: 200 })
+    bridge.call('PUT', `/lights/${FLOOR_LAMP}/state`, { hue: 46000, sat: 200 })
     await app.dispatch(refreshHome())
 
-    const draft = await app.dispatch(draftPreset({ lightId: '1' }))
+    const draft = await app.dispatch(draftPreset({ lightId: FLOOR_LAMP }))
 
     expect(draft.states).toEqual({
-        1: { on: true, bri: 183, hue: 46000, sat: 200 },
+        [FLOOR_LAMP]: { on: true, bri: FLOOR_LAMP_BRI, hue: 46000, sat: 200 },
     })
 })
 
@@ -40,7 +50,10 @@ it('starts from a ready-made look as the group’s lights can show it', async ()
         await app.dispatch(draftPreset({ lookId: 'ember', groupId })),
     ).toMatchObject({
         groupId,
-        states: { 8: { bri: 70, ct: 480 }, 9: { bri: 70, ct: 454 } },
+        states: {
+            [BEDSIDE]: { bri: 70, ct: 480 },
+            [WARDROBE]: { bri: 70, ct: WARMEST_CT },
+        },
     })
 })
 
@@ -53,8 +66,8 @@ it('starts from a scene with its name, room and states', async () => {
         name: 'Film night',
         groupId: groupNamed(app, 'Living room').id,
         states: {
-            1: { on: true, bri: 60, xy: [0.17, 0.09] },
-            2: { on: false },
+            [FLOOR_LAMP]: { on: true, bri: 60, xy: [0.17, 0.09] },
+            [SOFA]: { on: false },
         },
     })
 })
@@ -64,12 +77,15 @@ it('leaves a light that has left the group out of an edit', async () => {
     const groupId = groupNamed(app, 'Bedroom').id
     await storePresets(
         app,
-        aPreset({ groupId, states: statesOf(['1', '8'], { on: true }) }),
+        aPreset({
+            groupId,
+            states: statesOf([FLOOR_LAMP, BEDSIDE], { on: true }),
+        }),
     )
 
     const draft = await app.dispatch(draftPreset({ id: 'preset' }))
 
-    expect(Object.keys(draft.states)).toEqual(['8'])
+    expect(Object.keys(draft.states)).toEqual([BEDSIDE])
 })
 
 it.each([{ id: 'gone' }, { sceneId: 'gone' }])(

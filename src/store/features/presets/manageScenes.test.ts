@@ -1,4 +1,5 @@
 import { OTHER_APP } from '../../../../dev/fake-bridge/simulation/model'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { sceneWithId } from '../../../test/presets'
 import { selectPinnedTiles } from '../../core/userData/selectors'
@@ -13,7 +14,7 @@ it('renames a scene, and leaves its lights as they are stored', async () => {
 
     expect(bridge.call('GET', '/scenes/filmNight')).toMatchObject({
         name: 'Cinema',
-        lightstates: { 1: { bri: 60 } },
+        lightstates: { [FLOOR_LAMP]: { bri: 60 } },
     })
 })
 

@@ -5,7 +5,7 @@ import type { LightKind } from '../../../../dev/fake-bridge/homes/aFakeLight'
 import { LOOKS, type Look } from '../../../domain/presets/looks'
 import { SECOND } from '../../../domain/time/time'
 import { pathsSentBy } from '../../../test/commands'
-import { aRoomOf } from '../../../test/lights'
+import { aRoomOf, WARMEST_CT } from '../../../test/lights'
 import { applyLook } from './apply'
 
 type Light = [kind: LightKind, on: boolean]
@@ -93,9 +93,6 @@ it('says so when a group has only plugs', async () => {
 
     await expect(apply(white)).rejects.toThrow('noLights')
 })
-
-/** The warmest white of the fake bridge's white lights. */
-const WARMEST_CT = 454
 
 function expectedOf([kind, wasOn]: Light, { bri, ct, colors }: Look) {
     const lit = { on: true, bri }

@@ -2,6 +2,7 @@ import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import { largeHome } from '../../../../dev/fake-bridge/homes/largeHome'
 import type { RunningApp } from '../../../../dev/harness/runningApp'
 import { sceneTile } from '../../../domain/presets/tile'
+import { SOFA } from '../../../test/demoHome'
 import { aPairedHarness, isCommand, requestTo } from '../../../test/harness'
 import { sceneWithId } from '../../../test/presets'
 import { selectLayout } from '../../core/home/selectors'
@@ -31,7 +32,10 @@ it('reads a scene only when asked, and only once, also across a restart', async 
 it('reads a scene again after another app has changed it', async () => {
     const { app, bridge } = await aPairedHarness()
     await prefetch(app)
-    bridge.call('PUT', '/scenes/filmNight/lightstates/2', { on: true, bri: 9 })
+    bridge.call('PUT', `/scenes/filmNight/lightstates/${SOFA}`, {
+        on: true,
+        bri: 9,
+    })
     await app.dispatch(syncBridge())
 
     await prefetch(app)
@@ -39,7 +43,7 @@ it('reads a scene again after another app has changed it', async () => {
     expect(
         selectSceneStates(app.state(), sceneWithId(app, 'filmNight')),
     ).toMatchObject({
-        2: { on: true, bri: 9 },
+        [SOFA]: { on: true, bri: 9 },
     })
 })
 

@@ -1,4 +1,5 @@
 import { demoHome } from '../../../../dev/fake-bridge/homes'
+import { FLOOR_LAMP, SOFA } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { aScene, firstIds } from '../../../test/presets'
 import { selectLight } from '../../core/home/selectors'
@@ -11,7 +12,7 @@ it('shows a recalled scene without waiting for the next poll', async () => {
 
     await app.dispatch(recallScene(filmNight))
 
-    expect(selectLight(app.state(), '1')?.state.bri).toBe(60)
+    expect(selectLight(app.state(), FLOOR_LAMP)?.state.bri).toBe(60)
 })
 
 it('drops a scene that another app has deleted, and says so', async () => {
@@ -30,7 +31,7 @@ it('fills in what a scene leaves open from the light as it is', async () => {
 
     const states = await app.dispatch(readSceneStates(filmNight))
 
-    expect(states[2]).toEqual({ on: false, bri: 140, ct: 400 })
+    expect(states[SOFA]).toEqual({ on: false, bri: 140, ct: 400 })
 })
 
 it('says that a scene which lives in the lights cannot be read', async () => {

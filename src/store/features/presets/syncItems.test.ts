@@ -2,20 +2,26 @@ import { largeHome } from '../../../../dev/fake-bridge/homes'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { anAlarm, aPreset } from '../../../test/builders'
 import { pathsSentBy } from '../../../test/commands'
-import { firstIds, statesOf, storePresets } from '../../../test/presets'
-import { ownSceneIds } from '../../../test/schedules'
+import { DEMO_LIGHT_COUNT, DEMO_SCENE_COUNT } from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
+import {
+    firstIds,
+    SPARE_SCENES,
+    statesOf,
+    storePresets,
+} from '../../../test/presets'
+import { ownSceneIds } from '../../../test/schedules'
 import { presetSaved } from '../../core/userData/userDataSlice'
-import { applyPreset } from './apply'
-import { saveSchedule } from '../schedules/manage'
 import { syncBridge } from '../../sync/syncBridge'
+import { saveSchedule } from '../schedules/manage'
+import { applyPreset } from './apply'
 
 const large = aPreset({ states: statesOf(firstIds(5), { on: true, bri: 99 }) })
 const copies = (count: number) =>
     firstIds(count).map((id) => ({ ...large, id }))
 
-/** Beside the five scenes of the demo home, this leaves space for three presets. */
-const TIGHT = { limits: { scenes: 28 } }
+/** This leaves space for three presets. */
+const TIGHT = { limits: { scenes: DEMO_SCENE_COUNT + SPARE_SCENES + 3 } }
 
 it('stores no scene for a preset of three lights', async () => {
     const { app, bridge } = await aPairedHarness()
@@ -57,16 +63,21 @@ it('gives the scene back when the preset shrinks', async () => {
 })
 
 it('leaves 20 scenes free with 300 presets', async () => {
-    const { app, bridge } = await aPairedHarness({ home: largeHome(40) })
+    const { app, bridge } = await aPairedHarness({
+        home: largeHome(40),
+        limits: { scenes: 200 },
+    })
 
     await storePresets(app, ...copies(300))
 
-    expect(Object.keys(bridge.scenes())).toHaveLength(180)
+    expect(Object.keys(bridge.scenes())).toHaveLength(200 - SPARE_SCENES)
 })
 
 it('leaves space for the lights of 20 more scenes', async () => {
-    // The demo home has 12 lights, and its scenes hold 16 states.
-    const lightstates = 16 + 20 * 12 + 2 * 5
+    const inDemoScenes = 16
+    const forTwoPresets = 2 * Object.keys(large.states).length
+    const lightstates =
+        inDemoScenes + SPARE_SCENES * DEMO_LIGHT_COUNT + forTwoPresets
     const { app, bridge } = await aPairedHarness({ limits: { lightstates } })
 
     await storePresets(app, ...copies(4))

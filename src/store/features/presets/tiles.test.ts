@@ -11,6 +11,7 @@ import { lookTiles, sceneTile } from '../../../domain/presets/tile'
 import { HOUR } from '../../../domain/time/time'
 import { applying, exportText, importText, seed } from '../../../test/backup'
 import { anEvent, aPreset, aProfile } from '../../../test/builders'
+import { FLOOR_LAMP, PLUG, SOFA } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
 import { groupNamed, sceneWithId } from '../../../test/presets'
 import { ownSceneIds } from '../../../test/schedules'
@@ -53,19 +54,19 @@ describe('a chosen scene or look', () => {
 
         await clock.delay(3 * HOUR)
 
-        expect(bridge.light('1')).toMatchObject({ on: true, bri: 60 })
-        expect(bridge.light('2').on).toBe(false)
+        expect(bridge.light(FLOOR_LAMP)).toMatchObject({ on: true, bri: 60 })
+        expect(bridge.light(SOFA).on).toBe(false)
     })
 
     it('switches a plug on', async () => {
         const { app, bridge } = await aPairedHarness()
         const id = await app.dispatch(
-            ensurePreset(lookTile(app, 'on', lightTarget('4'))),
+            ensurePreset(lookTile(app, 'on', lightTarget(PLUG))),
         )
 
         await app.dispatch(applyPreset(id))
 
-        expect(bridge.light('4').on).toBe(true)
+        expect(bridge.light(PLUG).on).toBe(true)
     })
 
     it.each([ember, filmNight])('reuses an equal preset', async (tileOf) => {
@@ -77,7 +78,7 @@ describe('a chosen scene or look', () => {
         expect(selectPresets(app.state())).toHaveLength(1)
     })
 
-    it('reaches neither the bridge nor a backup while nothing uses it', async () => {
+    it('gets no scene while nothing uses it', async () => {
         const harness = await aPairedHarness()
         const { app, bridge } = harness
         await app.dispatch(ensurePreset(ember(app)))
@@ -85,6 +86,15 @@ describe('a chosen scene or look', () => {
         await app.dispatch(syncBridge())
 
         expect(ownSceneIds(bridge)).toEqual([])
+    })
+
+    it('is in no backup while nothing uses it', async () => {
+        const harness = await aPairedHarness()
+        const { app } = harness
+        await app.dispatch(ensurePreset(ember(app)))
+
+        await app.dispatch(syncBridge())
+
         expect(parseBackup(await exportText(harness)).presets).toEqual([])
     })
 

@@ -1,10 +1,10 @@
 import { HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import { anAlarm, anEvent } from '../../../test/builders'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import {
     aScheduleHarness,
     aTimer,
     atTime,
-    FLOOR_LAMP,
     patternsOn,
 } from '../../../test/schedules'
 import { giveBridgeZone, saveSchedule, startTimer } from './manage'

@@ -2,13 +2,13 @@ import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY } from '../../../domain/time/time'
 import { anAway } from '../../../test/builders'
+import { PANTRY, WARDROBE } from '../../../test/demoHome'
 import {
     anAwayIn,
     berlinText,
     datesFrom,
     litDatesOf,
     litTimesOf,
-    PANTRY,
 } from '../../../test/plan'
 import {
     aSunlitHarness,
@@ -16,7 +16,6 @@ import {
     aWakeUp,
     heldBy,
     NOTHING_HELD,
-    WARDROBE,
 } from '../../../test/schedules'
 import { saveAway } from '../away/manage'
 import { moveFiring, skipNextFiring } from './exceptions'
@@ -71,28 +70,36 @@ it('fires at dusk on its dates only', async () => {
     expect(litDatesOf(bridge, WARDROBE)).toEqual(dates)
 })
 
-it('skips, moves and pauses single dates', async () => {
-    const { bridge, clock, edit, closeApp } = await aSunlitHarness()
-    await edit(saveSchedule(aShift('04:45', datesFrom('2027-01-13', 4))))
-
-    await edit(
-        skipNextFiring('alarm'),
+it.each([
+    ['skips', skipNextFiring('alarm'), []],
+    [
+        'moves',
         moveFiring('alarm', {
-            date: '2027-01-14',
-            movedTo: { date: '2027-01-14', time: '06:00' },
+            date: '2027-01-13',
+            movedTo: { date: '2027-01-13', time: '06:00' },
         }),
+        ['2027-01-13 06:00'],
+    ],
+    [
+        'pauses',
         saveAway(
             anAway({
-                firstDay: '2027-01-15',
-                lastDay: '2027-01-15',
+                firstDay: '2027-01-13',
+                lastDay: '2027-01-13',
                 pausedAlarmIds: ['alarm'],
             }),
         ),
-    )
+        [],
+    ],
+])('%s a single date', async (_, change, startsThatDay) => {
+    const { bridge, clock, edit, closeApp } = await aSunlitHarness()
+    await edit(saveSchedule(aShift('04:45', ['2027-01-13', '2027-01-14'])))
+
+    await edit(change)
     await closeApp()
     await clock.delay(10 * DAY)
 
-    expect(startsOn(bridge)).toEqual(['2027-01-14 06:00', '2027-01-16 04:45'])
+    expect(startsOn(bridge)).toEqual([...startsThatDay, '2027-01-14 04:45'])
 })
 
 it('names a next date that is months away', async () => {

@@ -1,14 +1,13 @@
 import { DAY, HOUR, SECOND } from '../../../domain/time/time'
 import { anAlarm, anEvent } from '../../../test/builders'
+import { FLOOR_LAMP, WARDROBE } from '../../../test/demoHome'
 import {
     aScheduleHarness,
     aTimer,
     atTime,
     aWakeUp,
-    FLOOR_LAMP,
     saveSunrise,
     SUNRISE,
-    WARDROBE,
 } from '../../../test/schedules'
 import { saveSchedule, startTimer } from './manage'
 

@@ -1,18 +1,24 @@
 import { getTimes } from 'suncalc'
 import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY, MINUTE, SECOND } from '../../../domain/time/time'
-import { anAlarm, BERLIN } from '../../../test/builders'
+import {
+    anAlarm,
+    BERLIN,
+    SATURDAY,
+    TUESDAY,
+    WEDNESDAY,
+} from '../../../test/builders'
+import { PLUG, WARDROBE } from '../../../test/demoHome'
 import { berlinText, datesFrom } from '../../../test/plan'
 import {
     aDuskAlarm,
     aSunlitHarness,
     atTime,
     aWakeUp,
-    PLUG,
     saveSunrise,
     SUNRISE,
     switchingsOf,
-    WARDROBE,
+    WITH_PLUG,
 } from '../../../test/schedules'
 import { pauseAlarm, skipNextFiring } from './exceptions'
 import { saveSchedule } from './manage'
@@ -47,7 +53,7 @@ it('lights a porch from dusk to 23:00', async () => {
 it('counts a length of time from the end of the fade', async () => {
     expect(
         await twoDaysOf({
-            weekdays: [3],
+            weekdays: [WEDNESDAY],
             fadeMin: 30,
             end: { kind: 'after', minutes: 45 },
         }),
@@ -59,7 +65,7 @@ it('ends after midnight on a weekday that is not its own', async () => {
         await twoDaysOf({
             ...atTime('22:00'),
             ...until('01:00'),
-            weekdays: [2],
+            weekdays: [TUESDAY],
         }),
     ).toEqual(['Tue 22:00 on', 'Wed 01:00 off'])
 })
@@ -77,7 +83,7 @@ it('lights from 06:00 until dawn in January', async () => {
     expect(
         await twoDaysOf({
             ...atTime('06:00'),
-            weekdays: [3],
+            weekdays: [WEDNESDAY],
             onlyWhenDark: true,
             end: { kind: 'dawn' },
         }),
@@ -156,7 +162,7 @@ it.each([
     async (now, time, off) => {
         expect(
             await twoDaysOf(
-                { ...atTime('22:00'), ...until(time), weekdays: [6] },
+                { ...atTime('22:00'), ...until(time), weekdays: [SATURDAY] },
                 now,
             ),
         ).toEqual(['Sat 22:00 on', off])
@@ -183,10 +189,7 @@ it('switches nothing off on a day on which it did not start', async () => {
 it('switches no plug on after a dawn that came during the fade', async () => {
     const { bridge, clock, edit, closeApp } = await aSunlitHarness()
     await edit(
-        saveSunrise({
-            [WARDROBE]: { on: true, bri: 254 },
-            [PLUG]: { on: true },
-        }),
+        saveSunrise(WITH_PLUG),
         saveSchedule(aWakeUp({ ...atTime('09:00'), end: { kind: 'dawn' } })),
     )
     await closeApp()

@@ -4,6 +4,7 @@ import { withPause } from '../../../domain/schedules/exceptions'
 import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
 import { anAlarm } from '../../../test/builders'
+import { WARDROBE } from '../../../test/demoHome'
 import {
     aDuskAlarm,
     aSunlitHarness,
@@ -12,7 +13,6 @@ import {
     heldBy,
     inBerlin,
     SUNRISE,
-    WARDROBE,
 } from '../../../test/schedules'
 import {
     moveFiring,
@@ -23,11 +23,11 @@ import {
 } from './exceptions'
 import { saveSchedule } from './manage'
 
-const WEDNESDAY = '2027-01-13'
+const TOMORROW = '2027-01-13'
 const PLAIN = anAlarm({ action: SUNRISE })
 const SKIP = skipNextFiring('alarm')
-const moveTo = (time: string, date = WEDNESDAY) =>
-    moveFiring('alarm', { date: WEDNESDAY, movedTo: { date, time } })
+const moveTo = (time: string, date = TOMORROW) =>
+    moveFiring('alarm', { date: TOMORROW, movedTo: { date, time } })
 
 async function anAlarmHarness(alarm: Alarm, now?: string) {
     const harness = await aSunlitHarness({ now })
@@ -67,7 +67,7 @@ describe.each([
         ['two skips', [SKIP, SKIP], ['Fri', 'Sat']],
         [
             'a skip that is undone',
-            [SKIP, undoException('alarm', WEDNESDAY)],
+            [SKIP, undoException('alarm', TOMORROW)],
             ['Wed', 'Thu', 'Fri', 'Sat'],
         ],
         [

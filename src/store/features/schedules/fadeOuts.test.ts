@@ -2,11 +2,11 @@ import { lightTarget } from '../../../domain/lights/target'
 import { MINUTE, SECOND } from '../../../domain/time/time'
 import { anAlarm } from '../../../test/builders'
 import {
-    aScheduleHarness,
-    atTime,
     FLOOR_LAMP,
+    HALF_FLOOR_LAMP_BRI,
     WARDROBE,
-} from '../../../test/schedules'
+} from '../../../test/demoHome'
+import { aScheduleHarness, atTime } from '../../../test/schedules'
 import { PING_MS } from '../../core/home/listeners'
 import { switchLights } from '../../core/lights/commands'
 import { stopFade } from './exceptions'
@@ -45,7 +45,7 @@ it.each([true, false])(
 it('shows half the brightness halfway', async () => {
     const { shown } = await openedAt('23:25')
 
-    expect(shown()).toMatchObject({ on: true, bri: 92 })
+    expect(shown()).toMatchObject({ on: true, bri: HALF_FLOOR_LAMP_BRI })
 })
 
 it('shows a light that was off before as off', async () => {

@@ -1,19 +1,24 @@
 import { DAY } from '../../../domain/time/time'
-import { anAlarm } from '../../../test/builders'
+import { anAlarm, MONDAY, SUNDAY } from '../../../test/builders'
+import {
+    DEMO_SCENE_COUNT,
+    FLOOR_LAMP,
+    FLOOR_LAMP_BRI,
+    HALF_FLOOR_LAMP_BRI,
+    PLUG,
+    WARDROBE,
+} from '../../../test/demoHome'
+import { HALF_BRI } from '../../../test/lights'
 import {
     aScheduleHarness,
     atTime,
     aWakeUp,
-    FLOOR_LAMP,
     heldBy,
     patternsOn,
-    PLUG,
     saveSunrise,
-    WARDROBE,
+    WITH_PLUG,
 } from '../../../test/schedules'
 import { saveSchedule } from './manage'
-
-const WITH_PLUG = { [WARDROBE]: { on: true, bri: 254 }, [PLUG]: { on: true } }
 
 it.each([
     { apiVersion: '1.72.0', generation: 'httpBlocked' },
@@ -32,7 +37,7 @@ it.each([
         await waitUntil('2027-01-13T06:30+01:00')
         expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 1 })
         await waitUntil('2027-01-13T06:45+01:00')
-        expect(bridge.light(WARDROBE).bri).toBe(128)
+        expect(bridge.light(WARDROBE).bri).toBe(HALF_BRI)
         await waitUntil('2027-01-13T07:00+01:00')
         expect(bridge.light(WARDROBE).bri).toBe(254)
     },
@@ -42,7 +47,7 @@ it('starts a fade over midnight on the day before', async () => {
     const { bridge, edit, closeApp, waitUntil } = await aScheduleHarness()
     await edit(
         saveSunrise(),
-        saveSchedule(aWakeUp({ ...atTime('00:10'), weekdays: [0] })),
+        saveSchedule(aWakeUp({ ...atTime('00:10'), weekdays: [SUNDAY] })),
     )
     await closeApp()
 
@@ -59,7 +64,7 @@ it('sets off a fade that starts at midnight on the weekday before', async () => 
 
     await edit(
         saveSunrise(),
-        saveSchedule(aWakeUp({ ...atTime('00:30'), weekdays: [1] })),
+        saveSchedule(aWakeUp({ ...atTime('00:30'), weekdays: [MONDAY] })),
     )
 
     expect(patternsOn(bridge)).toEqual(['W001/T23:59:55'])
@@ -71,9 +76,15 @@ it('fades out towards an alarm that switches lights off', async () => {
     await closeApp()
 
     await waitUntil('2027-01-12T23:20+01:00')
-    expect(bridge.light(FLOOR_LAMP)).toMatchObject({ on: true, bri: 183 })
+    expect(bridge.light(FLOOR_LAMP)).toMatchObject({
+        on: true,
+        bri: FLOOR_LAMP_BRI,
+    })
     await waitUntil('2027-01-12T23:25+01:00')
-    expect(bridge.light(FLOOR_LAMP)).toMatchObject({ on: true, bri: 92 })
+    expect(bridge.light(FLOOR_LAMP)).toMatchObject({
+        on: true,
+        bri: HALF_FLOOR_LAMP_BRI,
+    })
     await waitUntil('2027-01-12T23:30+01:00')
     expect(bridge.light(FLOOR_LAMP).on).toBe(false)
 })
@@ -143,7 +154,7 @@ it('does not leave the lights at their minimum when the preset is edited as the 
 
 it('follows an edit of its preset on a bridge with no scene to spare', async () => {
     const { bridge, clock, edit, closeApp } = await aScheduleHarness({
-        limits: { scenes: 6 },
+        limits: { scenes: DEMO_SCENE_COUNT + 1 },
     })
     await edit(saveSunrise(), saveSchedule(aWakeUp()))
 

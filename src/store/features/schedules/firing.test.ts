@@ -1,15 +1,24 @@
+import { lightTarget } from '../../../domain/lights/target'
 import { DAY } from '../../../domain/time/time'
-import { anAlarm, anEvent } from '../../../test/builders'
+import {
+    anAlarm,
+    anEvent,
+    FRIDAY,
+    MONDAY,
+    SUNDAY,
+    THURSDAY,
+    TUESDAY,
+    WEDNESDAY,
+} from '../../../test/builders'
+import { FLOOR_LAMP, WARDROBE } from '../../../test/demoHome'
 import {
     aScheduleHarness,
     atTime,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     patternsOn,
     saveSunrise,
     SUNRISE,
-    WARDROBE,
 } from '../../../test/schedules'
 import { saveSchedule, switchSchedule } from './manage'
 
@@ -29,7 +38,7 @@ describe('an alarm', () => {
         const { bridge, clock, edit, closeApp } = await aScheduleHarness()
         await edit(
             saveSunrise(),
-            saveSchedule(anAlarm({ action: SUNRISE, weekdays: [0] })),
+            saveSchedule(anAlarm({ action: SUNRISE, weekdays: [SUNDAY] })),
         )
         await closeApp()
 
@@ -50,7 +59,7 @@ describe('an alarm', () => {
 
     it('switches off only the chosen lights', async () => {
         const { bridge, clock, edit, closeApp } = await aScheduleHarness()
-        const target = { lightIds: [FLOOR_LAMP], groupIds: [] }
+        const target = lightTarget(FLOOR_LAMP)
         await edit(saveSchedule(anAlarm({ action: { kind: 'off', target } })))
         await closeApp()
 
@@ -70,6 +79,16 @@ describe('an alarm', () => {
         await clock.delay(DAY)
 
         expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 90 })
+    })
+
+    it('takes no more space after its preset is edited', async () => {
+        const { bridge, clock, edit, closeApp } = await aScheduleHarness()
+        await edit(saveSunrise(), saveSchedule(anAlarm({ action: SUNRISE })))
+        await edit(saveSunrise({ [WARDROBE]: { on: true, bri: 90 } }))
+        await closeApp()
+
+        await clock.delay(DAY)
+
         expect(heldBy(bridge)).toEqual({ schedules: 1, rules: 0, scenes: 1 })
     })
 
@@ -79,7 +98,10 @@ describe('an alarm', () => {
 
         await edit(
             saveSchedule(
-                anAlarm({ ...atTime('08:15'), weekdays: [5, 1, 2, 4, 3] }),
+                anAlarm({
+                    ...atTime('08:15'),
+                    weekdays: [FRIDAY, MONDAY, TUESDAY, THURSDAY, WEDNESDAY],
+                }),
             ),
         )
 
@@ -87,12 +109,20 @@ describe('an alarm', () => {
     })
 
     it('takes no space on the bridge while it is switched off', async () => {
-        const { bridge, edit, list } = await aScheduleHarness()
+        const { bridge, edit } = await aScheduleHarness()
         await edit(saveSchedule(anAlarm()))
 
         await edit(switchSchedule(anAlarm(), false))
 
         expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+    })
+
+    it('promises no time while it is switched off', async () => {
+        const { edit, list } = await aScheduleHarness()
+        await edit(saveSchedule(anAlarm()))
+
+        await edit(switchSchedule(anAlarm(), false))
+
         expect(list()).toMatchObject([
             { status: { kind: 'off' }, firesAt: null },
         ])

@@ -1,5 +1,6 @@
 import { FADE_LEAD_SEC } from '../../../domain/schedules/timings'
 import { anAlarm } from '../../../test/builders'
+import { DEMO_SCENE_COUNT } from '../../../test/demoHome'
 import { requestTo } from '../../../test/harness'
 import {
     aScheduleHarness,
@@ -94,5 +95,5 @@ it('deletes the fade of another Evenglow with all its parts', async () => {
     await edit(...foreign().map(deleteForeignAutomation))
 
     expect(heldBy(bridge)).toEqual(NOTHING_HELD)
-    expect(Object.keys(bridge.scenes())).toHaveLength(5)
+    expect(Object.keys(bridge.scenes())).toHaveLength(DEMO_SCENE_COUNT)
 })

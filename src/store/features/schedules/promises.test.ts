@@ -1,5 +1,4 @@
 import fc from 'fast-check'
-import { FADE_LEAD_SEC } from '../../../domain/schedules/timings'
 import {
     DAY,
     MINUTE,
@@ -7,14 +6,22 @@ import {
     timeAt,
     WEEKDAYS,
 } from '../../../domain/time/time'
+import { anAlarm, SUNDAY } from '../../../test/builders'
+import { WARDROBE } from '../../../test/demoHome'
+import { datesFrom, litTimesOf } from '../../../test/plan'
+import { anyAlarmFrom } from '../../../test/scheduleArbitraries'
 import {
     aScheduleHarness,
+    aSunlitHarness,
     atTime,
     aWakeUp,
     saveSunrise,
-    WARDROBE,
+    SUNRISE,
 } from '../../../test/schedules'
 import { saveSchedule } from './manage'
+
+/** The bridge puts the lights at their minimum this long before a fade. */
+const FADE_LEAD_MS = 5 * SECOND
 
 // Each is the Saturday evening before that zone's clocks change.
 const eve = fc.constantFrom(
@@ -42,7 +49,7 @@ it('lights the light just when the list said, for any alarm in the nights around
                         aWakeUp({
                             ...atTime(time),
                             fadeMin,
-                            weekdays: [0, ...otherDays],
+                            weekdays: [SUNDAY, ...otherDays],
                         }),
                     ),
                 )
@@ -58,9 +65,48 @@ it('lights the light just when the list said, for any alarm in the nights around
                 })
                 expect(
                     Math.abs((first?.at ?? NaN) - startsAt),
-                ).toBeLessThanOrEqual(FADE_LEAD_SEC * SECOND)
+                ).toBeLessThanOrEqual(FADE_LEAD_MS)
             },
         ),
         { seed: 1, numRuns: 40 },
     )
 })
+
+it.each(['2027-03-21', '2027-10-24'])(
+    'promises the time of its first firing, for an alarm with any options in the two weeks from %s',
+    async (firstDate) => {
+        const dates = datesFrom(firstDate, 14)
+
+        await fc.assert(
+            fc.asyncProperty(
+                fc.noBias(anyAlarmFrom(dates, [SUNRISE])),
+                async (options) => {
+                    const { bridge, clock, edit, closeApp, firesAt } =
+                        await aSunlitHarness({
+                            now: `${firstDate}T11:00:30Z`,
+                        })
+                    await edit(saveSchedule(anAlarm(options)))
+                    const end = clock.now() + dates.length * DAY
+                    // A fade ends at a time of day, but starts at dusk or dawn.
+                    const fadeMs =
+                        options.trigger.kind === 'time'
+                            ? options.fadeMin * MINUTE
+                            : 0
+                    const promisedStart = Math.min(
+                        (firesAt() ?? Infinity) - fadeMs,
+                        end,
+                    )
+
+                    await closeApp()
+                    await clock.delay(dates.length * DAY)
+
+                    const start = litTimesOf(bridge, WARDROBE)[0]?.from ?? end
+                    expect(Math.abs(start - promisedStart)).toBeLessThanOrEqual(
+                        FADE_LEAD_MS,
+                    )
+                },
+            ),
+            { seed: Date.parse(firstDate) / DAY, numRuns: 12 },
+        )
+    },
+)

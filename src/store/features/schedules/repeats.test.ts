@@ -1,11 +1,12 @@
 import { MINUTE } from '../../../domain/time/time'
 import { anAlarm } from '../../../test/builders'
+import { FLOOR_LAMP, IKEA_BOOKSHELF } from '../../../test/demoHome'
+import { HALF_BRI } from '../../../test/lights'
 import {
     aScheduleHarness,
     aTimer,
     atTime,
     aWakeUp,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     patternsOn,
@@ -16,7 +17,6 @@ import {
 import { rewriteItems } from '../../sync/syncBridge'
 import { saveSchedule, startTimer } from './manage'
 
-const IKEA_BOOKSHELF = '3'
 const ALARM = anAlarm({ action: SUNRISE })
 
 const saveWhiteOn = (id: string) =>
@@ -75,7 +75,7 @@ it('still brightens an IKEA light slowly', async () => {
 
     await waitUntil('2027-01-13T06:45+01:00')
 
-    expect(bridge.light(IKEA_BOOKSHELF).bri).toBe(128)
+    expect(bridge.light(IKEA_BOOKSHELF).bri).toBe(HALF_BRI)
 })
 
 it('does not rewrite an IKEA light’s scene on a bridge that hides a transition of 0', async () => {

@@ -1,10 +1,10 @@
 import { lightTarget } from '../../../domain/lights/target'
 import { HOUR, MINUTE } from '../../../domain/time/time'
 import { slotKey, type WidgetSlot } from '../../../domain/widget/widgetSlot'
+import { FLOOR_LAMP, HALF_FLOOR_LAMP_BRI } from '../../../test/demoHome'
 import {
     aScheduleHarness,
     firingsOf,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
 } from '../../../test/schedules'
@@ -101,7 +101,7 @@ it('leaves nothing on the phone or the bridge', async () => {
     expect(heldBy(bridge)).toEqual(NOTHING_HELD)
 })
 
-it('fades out in its last minutes, and later still when it is extended then', async () => {
+it('holds its fade-out when it is extended halfway through it', async () => {
     const { app, bridge, clock, edit, closeApp, reopen } =
         await aScheduleHarness()
     await edit(startSleepTimer(TARGET, { minutes: 20, fades: true }))
@@ -117,7 +117,10 @@ it('fades out in its last minutes, and later still when it is extended then', as
     await closeApp()
 
     await clock.delay(4 * MINUTE)
-    expect(bridge.light(FLOOR_LAMP)).toMatchObject({ on: true, bri: 92 })
+    expect(bridge.light(FLOOR_LAMP)).toMatchObject({
+        on: true,
+        bri: HALF_FLOOR_LAMP_BRI,
+    })
     await clock.delay(12 * MINUTE)
     expect(bridge.light(FLOOR_LAMP).on).toBe(false)
 })

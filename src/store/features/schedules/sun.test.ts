@@ -1,12 +1,12 @@
 import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
-import { anAlarm } from '../../../test/builders'
+import { anAlarm, FRIDAY } from '../../../test/builders'
+import { PLUG, WARDROBE } from '../../../test/demoHome'
 import {
     aDuskAlarm,
     aSunlitHarness,
-    PLUG,
     saveSunrise,
     SUNRISE,
-    WARDROBE,
+    WITH_PLUG,
 } from '../../../test/schedules'
 import { saveSchedule } from './manage'
 
@@ -36,7 +36,7 @@ it.each([
 
 it('fires only on its weekdays', async () => {
     const { bridge, edit, closeApp, waitUntil } = await aSunlitHarness()
-    await edit(saveSchedule(aDuskAlarm(0, { weekdays: [5] })))
+    await edit(saveSchedule(aDuskAlarm(0, { weekdays: [FRIDAY] })))
     await closeApp()
 
     await waitUntil('2027-01-15T12:00+01:00')
@@ -55,7 +55,7 @@ describe('at midsummer in Helsinki, where dusk is at 22:20', () => {
     it('follows Friday’s dusk into Saturday, and not Thursday’s into Friday', async () => {
         const { bridge, clock, edit, closeApp, firesAt } =
             await aNorthernHarness()
-        await edit(saveSchedule(aDuskAlarm(120, { weekdays: [5] })))
+        await edit(saveSchedule(aDuskAlarm(120, { weekdays: [FRIDAY] })))
         const promised = firesAt() ?? NaN
         await closeApp()
 
@@ -70,11 +70,8 @@ describe('at midsummer in Helsinki, where dusk is at 22:20', () => {
     it('keeps the parts of a fade together across midnight', async () => {
         const { bridge, edit, closeApp, waitUntil } = await aNorthernHarness()
         await edit(
-            saveSunrise({
-                [WARDROBE]: { on: true, bri: 254 },
-                [PLUG]: { on: true },
-            }),
-            saveSchedule(aDuskAlarm(90, { weekdays: [5], fadeMin: 30 })),
+            saveSunrise(WITH_PLUG),
+            saveSchedule(aDuskAlarm(90, { weekdays: [FRIDAY], fadeMin: 30 })),
         )
         await closeApp()
 

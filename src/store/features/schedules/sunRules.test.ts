@@ -1,5 +1,10 @@
 import { BERLIN } from '../../../test/builders'
 import {
+    DAYLIGHT_SENSOR,
+    locateInBerlin,
+    WARDROBE,
+} from '../../../test/demoHome'
+import {
     aDuskAlarm,
     aScheduleHarness,
     aSunlitHarness,
@@ -7,7 +12,6 @@ import {
     NOTHING_HELD,
     ownPath,
     saveSunrise,
-    WARDROBE,
 } from '../../../test/schedules'
 import { rewriteItems } from '../../sync/syncBridge'
 import { deleteSchedule, giveBridgeLocation, saveSchedule } from './manage'
@@ -18,7 +22,7 @@ it('fails rather than give the bridge a location unasked', async () => {
     await edit(saveSunrise(), saveSchedule(aDuskAlarm()))
 
     expect(status()).toEqual({ kind: 'failed', errorCode: 'noSunLocation' })
-    expect(bridge.sensors()[1]?.config.configured).toBe(false)
+    expect(bridge.sensors()[DAYLIGHT_SENSOR]?.config.configured).toBe(false)
 })
 
 it('writes a failed alarm once the bridge is given a location', async () => {
@@ -41,14 +45,23 @@ it('gives the bridge only the position, and leaves the shared offsets alone', as
     ])
 })
 
-it('says that the rules are full, and leaves no half of a fade', async () => {
-    const { bridge, edit, status } = await aSunlitHarness({
+it('says that the rules are full', async () => {
+    const { edit, status } = await aSunlitHarness({
         limits: { rules: 1 },
     })
 
     await edit(saveSchedule(aDuskAlarm(0, { fadeMin: 10 })))
 
     expect(status()).toEqual({ kind: 'failed', errorCode: 'rulesFull' })
+})
+
+it('leaves no half of a fade when the rules are full', async () => {
+    const { bridge, edit } = await aSunlitHarness({
+        limits: { rules: 1 },
+    })
+
+    await edit(saveSchedule(aDuskAlarm(0, { fadeMin: 10 })))
+
     expect(heldBy(bridge)).toEqual(NOTHING_HELD)
 })
 
@@ -56,10 +69,7 @@ it('writes no rule to a bridge that is too old for its conditions', async () => 
     const { bridge, edit, status } = await aScheduleHarness({
         apiVersion: '1.13.0',
     })
-    bridge.call('PUT', '/sensors/1/config', {
-        lat: '052.5200N',
-        long: '013.4050E',
-    })
+    locateInBerlin(bridge)
 
     await edit(saveSunrise(), saveSchedule(aDuskAlarm()))
 
@@ -81,7 +91,9 @@ describe('after another app switched the Daylight sensor off', () => {
     async function aHarnessWithoutDusk() {
         const harness = await aSunlitHarness()
         await harness.edit(saveSchedule(aDuskAlarm()))
-        harness.bridge.call('PUT', '/sensors/1/config', { on: false })
+        harness.bridge.call('PUT', `/sensors/${DAYLIGHT_SENSOR}/config`, {
+            on: false,
+        })
         await harness.reopen()
         return harness
     }
@@ -95,7 +107,7 @@ describe('after another app switched the Daylight sensor off', () => {
     it('does not switch the sensor on unasked', async () => {
         const { bridge } = await aHarnessWithoutDusk()
 
-        expect(bridge.sensors()[1]?.config.on).toBe(false)
+        expect(bridge.sensors()[DAYLIGHT_SENSOR]?.config.on).toBe(false)
     })
 
     it('fires again once the alarm is put back', async () => {
@@ -112,17 +124,23 @@ describe('after another app switched the Daylight sensor off', () => {
     it('shows the alarm as active once the sensor is on again', async () => {
         const { bridge, reopen, status } = await aHarnessWithoutDusk()
 
-        bridge.call('PUT', '/sensors/1/config', { on: true })
+        bridge.call('PUT', `/sensors/${DAYLIGHT_SENSOR}/config`, { on: true })
         await reopen()
 
         expect(status()?.kind).toBe('active')
     })
 })
 
+it('takes two rules and a scene for a fade at dusk', async () => {
+    const { bridge, edit } = await aSunlitHarness()
+    await edit(saveSchedule(aDuskAlarm(0, { fadeMin: 10 })))
+
+    expect(heldBy(bridge)).toEqual({ schedules: 0, rules: 2, scenes: 1 })
+})
+
 it('leaves no rule or scene behind when it is deleted', async () => {
     const { bridge, edit } = await aSunlitHarness()
     await edit(saveSchedule(aDuskAlarm(0, { fadeMin: 10 })))
-    expect(heldBy(bridge)).toEqual({ schedules: 0, rules: 2, scenes: 1 })
 
     await edit(deleteSchedule('alarm'))
 

@@ -2,16 +2,21 @@ import type { LightState } from '../../../domain/lights/light'
 import type { Preset } from '../../../domain/presets/preset'
 import { DAY, MINUTE } from '../../../domain/time/time'
 import {
+    BEDSIDE,
+    FLOOR_LAMP,
+    FLOOR_LAMP_BRI,
+    IKEA_BOOKSHELF,
+    WARDROBE,
+} from '../../../test/demoHome'
+import { WARMEST_CT } from '../../../test/lights'
+import {
     aScheduleHarness,
     aWakeUp,
-    FLOOR_LAMP,
+    DEEP_RED,
     saveSunrise,
-    WARDROBE,
 } from '../../../test/schedules'
 import { saveSchedule } from './manage'
 
-const BEDSIDE = '8'
-const IKEA_BOOKSHELF = '3'
 const WHITE = { on: true, bri: 254, ct: 250 }
 
 async function aMorning(states: Preset['states'], isSunrise = true) {
@@ -34,7 +39,7 @@ it('takes a colour light from deep red through amber to the preset', async () =>
 
     expect(await lookAt('06:30', BEDSIDE)).toMatchObject({
         bri: 1,
-        xy: [0.67, 0.32],
+        xy: DEEP_RED,
     })
     const [x, y] = (await lookAt('06:47', BEDSIDE)).xy ?? []
     // A candle's flame, at about 1,700 K.
@@ -48,7 +53,10 @@ it('takes a colour light from deep red through amber to the preset', async () =>
 it('starts a white light at its warmest', async () => {
     const { lookAt } = await aMorning({ [WARDROBE]: WHITE })
 
-    expect(await lookAt('06:30', WARDROBE)).toMatchObject({ bri: 1, ct: 454 })
+    expect(await lookAt('06:30', WARDROBE)).toMatchObject({
+        bri: 1,
+        ct: WARMEST_CT,
+    })
     expect(await lookAt('07:00', WARDROBE)).toMatchObject(WHITE)
 })
 
@@ -106,7 +114,7 @@ describe.each([
             { [FLOOR_LAMP]: WHITE },
             isSunrise,
         )
-        expect((await lookAt('06:30', FLOOR_LAMP)).bri).toBe(183)
+        expect((await lookAt('06:30', FLOOR_LAMP)).bri).toBe(FLOOR_LAMP_BRI)
 
         bridge.setLight(FLOOR_LAMP, { on: false })
         await clock.delay(DAY / 2)

@@ -1,13 +1,12 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time/time'
+import { FLOOR_LAMP, WARDROBE } from '../../../test/demoHome'
 import {
     aScheduleHarness,
     aTimer,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     saveSunrise,
     SUNRISE,
-    WARDROBE,
 } from '../../../test/schedules'
 import { selectSchedules } from '../../core/userData/selectors'
 import type { AppThunk } from '../../types'
@@ -47,10 +46,9 @@ it('runs a full 24 hours, less the second that a bridge cannot count', async () 
     expect(await runOut()).toBe(86_399)
 })
 
-it.each([60, 86_400])(
-    'is done after its %i seconds, and gives its slots back',
-    async (durationSec) => {
-        const { bridge, runOut, reopen, status } = await aRunningTimer(
+describe.each([60, 86_400])('after its %i seconds', (durationSec) => {
+    it('is done', async () => {
+        const { runOut, reopen, status } = await aRunningTimer(
             aTimer({ durationSec }),
         )
 
@@ -58,9 +56,19 @@ it.each([60, 86_400])(
         await reopen()
 
         expect(status()).toEqual({ kind: 'done' })
+    })
+
+    it('gives its slots back', async () => {
+        const { bridge, runOut, reopen } = await aRunningTimer(
+            aTimer({ durationSec }),
+        )
+
+        await runOut()
+        await reopen()
+
         expect(heldBy(bridge)).toEqual(NOTHING_HELD)
-    },
-)
+    })
+})
 
 it('keeps its end across a restart of the app', async () => {
     const { clock, closeApp, reopen, firesAt, startedAt } =

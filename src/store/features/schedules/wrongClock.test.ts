@@ -45,15 +45,24 @@ describe.each([
     ['to the year 2000', -27 * YEAR],
     ['to the year 2036', 9 * YEAR],
 ])('when the bridge’s clock jumps %s', (_, jumpMs) => {
-    it('there is a warning until it is right again', async () => {
+    it('there is a warning', async () => {
         const { app, bridge, edit } = await aScheduleHarness()
 
         bridge.jumpClock(jumpMs)
         await edit()
+
         expect(selectIsClockWrong(app().state())).toBe(true)
+    })
+
+    it('the warning ends once it is right again', async () => {
+        const { app, bridge, edit } = await aScheduleHarness()
+
+        bridge.jumpClock(jumpMs)
+        await edit()
 
         bridge.jumpClock(-jumpMs)
         await edit()
+
         expect(selectIsClockWrong(app().state())).toBe(false)
     })
 

@@ -1,15 +1,21 @@
 import { SECOND } from '../../../domain/time/time'
+import {
+    BEDSIDE,
+    FLOOR_LAMP,
+    IKEA_BOOKSHELF,
+    PANTRY,
+    WARDROBE,
+} from '../../../test/demoHome'
 import { statesOf } from '../../../test/presets'
 import {
     aScheduleHarness,
-    FLOOR_LAMP,
+    DEEP_RED,
     saveSunrise,
     SUNRISE,
-    WARDROBE,
 } from '../../../test/schedules'
 import { previewSunrise } from './preview'
 
-const IDS = [FLOOR_LAMP, '3', '7', '8', WARDROBE]
+const IDS = [FLOOR_LAMP, IKEA_BOOKSHELF, PANTRY, BEDSIDE, WARDROBE]
 
 async function aPreview() {
     const harness = await aScheduleHarness()
@@ -32,7 +38,7 @@ it('plays from deep red to the preset in 20 seconds', async () => {
     const { bridge, clock } = await aPreview()
 
     await clock.delay(0.8 * SECOND)
-    expect(bridge.light(FLOOR_LAMP)).toMatchObject({ bri: 1, xy: [0.67, 0.32] })
+    expect(bridge.light(FLOOR_LAMP)).toMatchObject({ bri: 1, xy: DEEP_RED })
     await clock.delay(19 * SECOND)
     expect(bridge.light(FLOOR_LAMP)).toMatchObject({ bri: 220, ct: 250 })
 })

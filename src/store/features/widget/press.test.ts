@@ -4,8 +4,8 @@ import { BRIDGE_HOST } from '../../../../dev/harness/harness'
 import { HOUR, SECOND } from '../../../domain/time/time'
 import { aWidgetHarness } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
+import { BEDSIDE, COUNTER, FLOOR_LAMP, GROUPS } from '../../../test/demoHome'
 import { loadSavedData } from '../../core/persistence/savedData'
-import { BEDSIDE, FLOOR_LAMP } from '../../../test/schedules'
 
 async function aColdStart() {
     const harness = await aWidgetHarness()
@@ -16,11 +16,11 @@ async function aColdStart() {
 
 it('toggles by how the lights are now, not by what the app last saw', async () => {
     const { phone, bridge, keys } = await aColdStart()
-    bridge.call('PUT', '/groups/2/action', { on: false })
+    bridge.call('PUT', `/groups/${GROUPS.kitchen}/action`, { on: false })
 
     await phone.widget.tap(keys.kitchen)
 
-    expect(bridge.lights()[5]?.state.on).toBe(true)
+    expect(bridge.lights()[COUNTER]?.state.on).toBe(true)
 })
 
 it('undoes one toggle with a second that follows at once', async () => {
@@ -66,6 +66,13 @@ it('switches nothing for a button that has been removed', async () => {
     await harness.phone.widget.tap('preset:deleted')
 
     expect(sentCommands(harness.bridge)).toEqual([])
+})
+
+it('says that a removed button no longer exists', async () => {
+    const harness = await aColdStart()
+
+    await harness.phone.widget.tap('preset:deleted')
+
     expect(harness.phone.widget.shown()?.failure).toBe('That no longer exists.')
 })
 

@@ -1,8 +1,9 @@
 import { lightTarget } from '../../../domain/lights/target'
 import { slotKey, type WidgetSlot } from '../../../domain/widget/widgetSlot'
 import { keepFailing } from '../../../test/connection'
+import { FLOOR_LAMP } from '../../../test/demoHome'
 import { requestTo } from '../../../test/harness'
-import { aScheduleHarness, FLOOR_LAMP, heldBy } from '../../../test/schedules'
+import { aScheduleHarness, heldBy } from '../../../test/schedules'
 import { saveEdit } from '../../core/userData/saveEdit'
 import { widgetSlotsSaved } from '../../core/userData/userDataSlice'
 
