@@ -5,7 +5,7 @@ import { chromium, type Browser } from 'playwright-core'
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
 /** Starts the Chromium that CHROMIUM names, or the first on the PATH. */
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(args: string[] = []): Promise<Browser> {
     const onPath = (process.env.PATH ?? '')
         .split(path.delimiter)
         .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
@@ -15,5 +15,5 @@ export function launchChromium(): Promise<Browser> {
         throw new Error(
             'Chromium was not found. Install it, or set CHROMIUM to its path.',
         )
-    return chromium.launch({ executablePath })
+    return chromium.launch({ executablePath, args })
 }

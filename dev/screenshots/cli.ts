@@ -4,7 +4,6 @@ import { readFileSync } from 'node:fs'
 import { createServer, type AddressInfo } from 'node:net'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
-import type { Browser } from 'playwright-core'
 import { familyHome, parseHome } from '../fake-bridge/homes'
 import { startFakeBridge } from '../fake-bridge/start'
 import type { FakeHome } from '../fake-bridge/wire'
@@ -13,9 +12,9 @@ import { launchChromium } from './chromium'
 import { createStage, type Tour } from './stage'
 import { accessories } from './tours/accessories'
 import { anyHome } from './tours/anyHome'
-import { away } from './tours/away'
 import { bridgeChange } from './tours/bridgeChange'
 import { effects } from './tours/effects'
+import { geofence } from './tours/geofence'
 import { groups } from './tours/groups'
 import { lights } from './tours/lights'
 import { outsideChanges } from './tours/outsideChanges'
@@ -25,8 +24,9 @@ import { remote } from './tours/remote'
 import { schedules } from './tours/schedules'
 import { settings } from './tours/settings'
 import { setup } from './tours/setup'
-import { v2 } from './tours/v2'
 import { today } from './tours/today'
+import { v2 } from './tours/v2'
+import { widget } from './tours/widget'
 
 // npm run screenshots -- [--tours lights,presets] [--looks light,dark,narrow]
 //                        [--homes demo,family,capture.json]
@@ -40,7 +40,8 @@ const TOURS = {
     presets,
     schedules,
     today,
-    away,
+    geofence,
+    widget,
     remote,
     effects,
     settings,
@@ -83,6 +84,7 @@ const LOOKS = [
 
 interface Ports {
     app: number
+    /** Where the preview looks for the bridge. */
     bridge: number
 }
 
@@ -114,16 +116,16 @@ const urlOf = (port: number): string => `http://localhost:${String(port)}`
 
 /** Gives the errors of the tour and of the page. */
 async function runTour(
-    browser: Browser,
     ports: Ports,
     tour: Tour,
     look: (typeof LOOKS)[number],
     { home, suffix }: NamedHome,
 ): Promise<string[]> {
-    const { bridge, server } = await startFakeBridge({
-        port: ports.bridge,
-        home,
-    })
+    const { bridge, server } = await startFakeBridge({ port: 0, home })
+    // Several tours run at once, so each browser is led to a bridge of its own.
+    const browser = await launchChromium([
+        `--host-resolver-rules=MAP 127.0.0.1:${String(ports.bridge)} 127.0.0.1:${String(server.port)}`,
+    ])
     const { colorScheme, language, width, height } = look
     const page = await browser.newPage({
         colorScheme,
@@ -153,9 +155,15 @@ async function runTour(
         errors.push(String(error))
         await stage.shoot(`failed-${tour.name}`)
     }
-    await page.close()
+    await browser.close()
     await server.close()
     return errors
+}
+
+function report(run: string, errors: string[]): void {
+    const verdict = errors.length > 0 ? 'failed' : 'ok'
+    console.log([`${run}: ${verdict}`, ...new Set(errors)].join('\n  '))
+    if (errors.length > 0) process.exitCode = 1
 }
 
 async function main(): Promise<void> {
@@ -169,13 +177,7 @@ async function main(): Promise<void> {
     const isWanted = (name: string, list?: string): boolean =>
         list?.split(',').includes(name) ?? true
     const looks = LOOKS.filter(({ name }) => isWanted(name, values.looks))
-    const runs = values.homes
-        .split(',')
-        .flatMap((name) =>
-            looks.map((look) => ({ look, home: loadHome(name) })),
-        )
     const ports = { app: await freePort(), bridge: await freePort() }
-    const browser = await launchChromium()
     // With this, Expo does not reload the page when a file changes.
     process.env.CI = '1'
     const expo = startExpo(
@@ -192,19 +194,18 @@ async function main(): Promise<void> {
         for (const [name, tour] of Object.entries(TOURS).filter(([key]) =>
             isWanted(key, values.tours),
         )) {
-            for (const { look, home } of runs) {
-                const errors = await runTour(browser, ports, tour, look, home)
-                console.log(
-                    [
-                        `${name}${home.suffix}, ${look.name}: ${errors.length > 0 ? 'failed' : 'ok'}`,
-                        ...new Set(errors),
-                    ].join('\n  '),
+            for (const homeName of values.homes.split(','))
+                await Promise.all(
+                    looks.map(async (look) => {
+                        const home = loadHome(homeName)
+                        report(
+                            `${name}${home.suffix}, ${look.name}`,
+                            await runTour(ports, tour, look, home),
+                        )
+                    }),
                 )
-                if (errors.length > 0) process.exitCode = 1
-            }
         }
     } finally {
-        await browser.close()
         expo.kill()
     }
 }

@@ -5,11 +5,9 @@ import path from 'node:path'
 // The second half of `npm run pictures`. It needs ImageMagick: `convert` on the PATH, or the
 // program that MAGICK names.
 
-/** Effects is not among them, since its prices here are the stand-in's. */
-const STORE_PICTURES = ['lights', 'room', 'alarms', 'today', 'light']
+const STORE_PICTURES = ['lights', 'room', 'alarms', 'today', 'light', 'effects']
 const DOCS_PICTURES = [
     ...STORE_PICTURES,
-    'effects',
     'presets',
     'away',
     'switch',

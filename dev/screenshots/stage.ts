@@ -29,6 +29,8 @@ export interface Stage {
     /** Pairs, imports a backup (by default the demo one), and ends on Lights. */
     pairAndImport: (backup?: BackupFile) => Promise<void>
     shoot: (name: string) => Promise<void>
+    /** Presses a control, shoots the dialog that it opens, and cancels that. */
+    shootDialog: (control: string, name: string) => Promise<void>
 }
 
 /** A walk through some screens that starts from a fresh install. */
@@ -110,6 +112,13 @@ export function createStage(
             await page.mouse.move(0, 0)
             await untilStill(page)
             await page.screenshot({ path: fileOf(name) })
+        },
+
+        async shootDialog(control, name) {
+            await stage.press(control)
+            await stage.see(t('common.cancel'))
+            await stage.shoot(name)
+            await stage.press(t('common.cancel'))
         },
     }
     return stage

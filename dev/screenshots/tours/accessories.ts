@@ -14,6 +14,7 @@ export const accessories: Tour = async ({
     scrollTo,
     pair,
     shoot,
+    shootDialog,
 }) => {
     const others = [
         ['RDM002', 'Sofa dial', { battery: 8 }],
@@ -45,14 +46,17 @@ export const accessories: Tour = async ({
     await press(t('accessories.takeOver.button'))
     await shoot('accessory-take-over')
     await press(t('accessories.takeOver.button'))
+    await shoot('accessory-room')
     await press('Bedroom')
     await see(t('accessories.does.dims', { room: 'Bedroom' }))
     bridge.pressButton(DEMO_DIMMER.sensorId, 2)
     await see(t('accessories.pressed', { button: t('accessories.button.up') }))
     await shoot('accessory-switch')
+    await shootDialog(t('accessories.giveBack.button'), 'accessory-give-back')
     await press(t('accessories.button.on'))
     await see(t('accessories.editor.addStep'))
     await shoot('accessory-switch-editor')
+    await shootDialog(t('accessories.gesture.press'), 'accessory-actions')
     await press(t('common.back'))
     await press(t('common.back'))
 
@@ -64,8 +68,21 @@ export const accessories: Tour = async ({
     await shoot('accessory-motion')
     await scrollTo(t('accessories.device'))
     await shoot('accessory-device')
+    await shootDialog(
+        t('accessories.sensitivity.title'),
+        'accessory-sensitivity',
+    )
+    await shootDialog(t('accessories.clear'), 'accessory-clear')
+    await shootDialog(t('accessories.remove'), 'accessory-remove')
+    await press(t('common.rename'))
+    await shoot('accessory-rename')
+    await press(t('common.back'))
     await press(t('accessories.edit'))
     await shoot('accessory-motion-editor')
+    await press(t('accessories.editor.room'))
+    await shootDialog('Hallway', 'accessory-other-room')
+    await scrollTo(t('accessories.editor.motionHint'))
+    await shoot('accessory-motion-editor-end')
     await press(t('common.back'))
     await press(t('common.back'))
 

@@ -53,6 +53,8 @@ async function moveTo(
     await press(t('connection.pairAgain'))
     await fill(t('setup.address'), address)
     await press(t('setup.connect'))
+    await see(t('setup.anotherTitle'))
+    await shoot('bridge-change-question')
     await press(t('common.continue'))
 
     await see(t('backup.lights.title'))

@@ -3,11 +3,11 @@ import type { Tour } from '../stage'
 export const groups: Tour = async ({
     t,
     press,
-    see,
     scrollTo,
     openMenu,
     pair,
     shoot,
+    shootDialog,
 }) => {
     await pair()
     await openMenu(t('groups.title'))
@@ -18,13 +18,13 @@ export const groups: Tour = async ({
     await scrollTo(t('groups.members'))
     await shoot('group-end')
     await press(t('groups.members'))
-    await press('Counter')
-    await see(t('groups.move'))
-    await shoot('group-move')
-    await press(t('common.cancel'))
-    await press(t('groups.delete'))
-    await shoot('group-delete')
-    await press(t('common.cancel'))
+    await shoot('group-members')
+    await shootDialog('Counter', 'group-move')
+    await shootDialog('Sofa', 'group-take-out')
+    await shootDialog(t('groups.delete'), 'group-delete')
+    await press(t('groups.edit'))
+    await shoot('group-edit')
+    await press(t('common.back'))
     await press(t('common.back'))
 
     await press(t('groups.new'))

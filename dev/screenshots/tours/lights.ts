@@ -6,6 +6,10 @@ export const lights: Tour = async (stage) => {
     await shoot('lights')
 
     await roomActions(stage)
+    // A large home starts with its rooms folded.
+    const unfold = page.getByLabel(t('lights.expand', { name: 'Living room' }))
+    if (await unfold.isVisible()) await unfold.click()
+    await shoot('lights-unfolded')
     await colorLight(stage)
     await lowerList(stage)
     await newLight(stage)
@@ -25,6 +29,10 @@ export const lights: Tour = async (stage) => {
 
     await page.getByRole('button', { name: t('shell.menu') }).click()
     await shoot('drawer')
+
+    await page.goto(new URL('/light?id=99', page.url()).href)
+    await see(t('common.goneTitle'))
+    await shoot('light-gone')
 }
 
 async function roomActions({ t, press, shoot }: Stage): Promise<void> {
@@ -45,9 +53,9 @@ async function colorLight({
     t,
     page,
     press,
-    see,
     scrollTo,
     shoot,
+    shootDialog,
 }: Stage): Promise<void> {
     await press(t('lights.percent', { percent: 72 }))
     await page
@@ -67,14 +75,9 @@ async function colorLight({
     await scrollTo(t('light.remove'))
     await shoot('light-white')
 
-    await press(t('light.powerOn'))
-    await shoot('light-power-on')
-    await press(t('common.cancel'))
-    await press(t('light.remove'))
-    await see(t('common.remove'))
-    await shoot('light-remove')
-    await press(t('common.cancel'))
-
+    await shootDialog(t('groups.kind.room'), 'light-room')
+    await shootDialog(t('light.powerOn'), 'light-power-on')
+    await shootDialog(t('light.remove'), 'light-remove')
     await press(t('common.rename'))
     await shoot('light-rename')
     await press(t('common.back'))
@@ -97,13 +100,15 @@ async function newLight({ t, press, see, shoot }: Stage): Promise<void> {
     await press(t('common.back'))
 }
 
-async function lowerList({ t, press, scrollTo, shoot }: Stage): Promise<void> {
-    for (const name of ['Living room', 'Kitchen', 'Bedroom'])
-        await press(t('lights.collapse', { name }))
-    await scrollTo(t('lights.noRoom'))
+async function lowerList({ t, page, press, shoot }: Stage): Promise<void> {
+    await page.mouse.move(10, 300)
+    await page.mouse.wheel(0, 5000)
     await shoot('lights-end')
 
+    await press(t('lights.search'))
+    await page.getByPlaceholder(t('lights.searchHint')).fill('Stairs')
     await press(t('lights.unreachable'))
     await shoot('light-unreachable')
     await press(t('common.back'))
+    await press(t('lights.closeSearch'))
 }

@@ -1,6 +1,7 @@
 import { aFullDay, locateBridge } from '../fullDay'
 import { backupTextIn, nameIn, translateBridge } from '../germanNames'
 import type { Tour } from '../stage'
+import { buyAndStart, reduceMotion } from './effects'
 
 /** The screens that the docs and the store listings show. `npm run pictures` puts them in place. */
 export const pictures: Tour = async (stage) => {
@@ -91,7 +92,10 @@ const drawer: Tour = async ({ t, language, press, see, openMenu, shoot }) => {
     await press(t('common.back'))
 }
 
-const effects: Tour = async ({ t, openTab, shoot }) => {
+const effects: Tour = async (stage) => {
+    const { t, openTab, shoot } = stage
+    await reduceMotion(stage)
     await openTab(t('effects.title'))
+    await buyAndStart(stage, { name: t('effects.lava.title') })
     await shoot('effects')
 }

@@ -10,6 +10,7 @@ export const presets: Tour = async (stage) => {
     await shoot('scene-menu')
     await press(t('presets.pin'))
     await shoot('presets')
+    await sceneEdits(stage)
 
     await press(t('common.moreFor', { name: 'Cooking' }))
     await press(t('presets.hide'))
@@ -27,6 +28,7 @@ export const presets: Tour = async (stage) => {
     await press(t('common.edit'))
     await press(t('lights.percent', { percent: 55 }))
     await shoot('preset-editor')
+    await stage.shootDialog(t('presets.target'), 'preset-target')
     await press(t('common.back'))
 
     leaveScenesBehind(stage)
@@ -39,6 +41,24 @@ export const presets: Tour = async (stage) => {
     await page.getByPlaceholder(t('presets.search')).fill('relax')
     await press(t('presets.showScenes', { count: 12 }))
     await shoot('presets-search')
+}
+
+async function sceneEdits({
+    t,
+    press,
+    fill,
+    shootDialog,
+}: Stage): Promise<void> {
+    const menu = t('common.moreFor', { name: 'Film night' })
+    await press(menu)
+    await shootDialog(t('common.delete'), 'scene-delete')
+
+    await press(menu)
+    await press(t('common.rename'))
+    await fill(t('common.name'), 'Cinema')
+    await shootDialog(t('common.save'), 'scene-rename')
+    await press(t('common.back'))
+    await press(t('common.discard'))
 }
 
 function leaveScenesBehind({ bridge }: Stage): void {

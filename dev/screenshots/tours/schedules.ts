@@ -7,6 +7,7 @@ export const schedules: Tour = async (stage) => {
     await stage.shoot('alarms-empty')
     await wakeUp(stage)
     await outdoorLight(stage)
+    await alarmDialogs(stage)
     await timerAndEvent(stage)
     await failures(stage)
 }
@@ -34,6 +35,7 @@ const wakeUp: Tour = async (stage) => {
 const outdoorLight: Tour = async (stage) => {
     const { t, page, press, shoot } = stage
     await press(t('schedules.alarm.new'))
+    await shoot('alarm-starting-points')
     await press(t('schedules.start.outdoor.name'))
     await shoot('alarm-editor-location-question')
     await press(t('geofence.useCurrent'))
@@ -43,13 +45,31 @@ const outdoorLight: Tour = async (stage) => {
     await shoot('alarms')
 }
 
+const alarmDialogs: Tour = async ({ t, page, press, shoot, shootDialog }) => {
+    const name = t('schedules.start.wakeUp.name')
+    await press(t('common.moreFor', { name }))
+    await shoot('alarm-menu')
+    await press(t('schedules.exception.pause'))
+    await press(t('common.ok'))
+    await shoot('alarm-paused')
+
+    await page.getByText(name, { exact: true }).click()
+    await shootDialog(t('schedules.end.label'), 'alarm-end')
+    await shootDialog(t('schedules.alarm.delete'), 'alarm-delete')
+    await press(t('common.back'))
+    await shootDialog(
+        t('common.deleteNamed', { name: 'Balcony off' }),
+        'foreign-delete',
+    )
+}
+
 const timerAndEvent: Tour = async (stage) => {
     const { t, page, press, shoot } = stage
     await press(t('schedules.timer.tab'))
+    await shoot('timers-empty')
     await press(t('schedules.timer.new'))
     await press(t('time.minutes', { minutes: 5 }))
     await chooseLight(stage, t('lights.off'), t('action.allLights'))
-    // The middle of the slider is longer than the timer, which then fades from its start.
     await page
         .getByLabel(t('schedules.fade.out'), { exact: true })
         .last()

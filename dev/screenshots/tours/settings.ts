@@ -31,6 +31,8 @@ export const settings: Tour = async ({
     await press(t('common.cancel'))
     await chooseFile(JSON.stringify(demoBackup()))
     await shoot('import-preview')
+    await scrollTo(t('backup.confirm'))
+    await shoot('import-preview-end')
     await press(t('backup.confirm'))
     await see(t('backup.doneTitle'))
     await shoot('import-done')

@@ -40,6 +40,8 @@ const updates: Tour = async ({ t, bridge, page, press, see, shoot }) => {
     await shoot('v2-settings')
     await press(t('firmware.title'))
     await press(t('firmware.check'))
+    await see(t('firmware.install'))
+    await shoot('v2-updates')
     await press(t('firmware.install'))
     await shoot('v2-update-question')
     await press(t('firmware.installYes'))
