@@ -25,7 +25,10 @@ import type { RootState } from '../../types'
 import { selectAwayItem } from '../away/selectors'
 import { selectSceneStates } from '../presets/sceneStates'
 import { selectScheduleEntries } from '../schedules/entries'
-import { selectForeignAutomations } from '../schedules/selectors'
+import {
+    selectForeignAutomations,
+    selectWaitingScheduleIds,
+} from '../schedules/selectors'
 import { selectPlanInput, selectWrittenAt } from './input'
 
 // The instant is no argument of these selectors, whose caches would keep every minute asked for.
@@ -132,8 +135,12 @@ export function selectHistory(state: RootState, now: number): HistoryEntry[] {
 
 /** How many schedules the plan leaves out, since the bridge does not hold them as they were set. */
 export function selectUnplannedCount(state: RootState): number {
-    return selectScheduleEntries(state).filter(({ item }) =>
-        needsAttention(selectSyncStatus(state, item)),
+    // One that waits for its lights has no fault, and a notice of its own.
+    const waitingIds = selectWaitingScheduleIds(state)
+    return selectScheduleEntries(state).filter(
+        ({ item }) =>
+            needsAttention(selectSyncStatus(state, item)) &&
+            !waitingIds.includes(item.id),
     ).length
 }
 
