@@ -17,6 +17,7 @@ interface Props {
     action: LightAction | null
     /** The fade starts at the schedule's time, and does not end at it. */
     startsOnTime?: boolean
+    maxMinutes?: number
 }
 
 export function FadeField({
@@ -24,6 +25,7 @@ export function FadeField({
     isSunrise,
     action,
     startsOnTime = false,
+    maxMinutes = MAX_FADE_MIN,
 }: Readonly<Props>): ReactElement {
     const { t } = useTranslation()
     const fadesOut = action?.kind === 'off'
@@ -33,9 +35,9 @@ export function FadeField({
         <Panel padded>
             <LabelledSlider
                 name={t(fadesOut ? 'schedules.fade.out' : 'schedules.fade.in')}
-                value={minutes.value}
+                value={Math.min(minutes.value, maxMinutes)}
                 min={0}
-                max={MAX_FADE_MIN}
+                max={maxMinutes}
                 describe={(value) =>
                     value > 0
                         ? t('time.minutes', { minutes: value })

@@ -10,6 +10,7 @@ import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Muted } from '../../components/layout/Muted'
 import {
+    MAX_FADE_MIN,
     MAX_TIMER_SEC,
     MIN_TIMER_SEC,
     timerStartedAt,
@@ -50,6 +51,13 @@ function isAllowed(duration: TypedDuration): boolean {
     )
 }
 
+/** A fade cannot begin before its timer does. */
+function maxFadeMinOf(duration: TypedDuration): number {
+    return isAllowed(duration)
+        ? Math.min(MAX_FADE_MIN, secondsOf(duration) / 60)
+        : MAX_FADE_MIN
+}
+
 const schema: ObjectSchema<Values> = object({
     duration: mixed<TypedDuration>()
         .required()
@@ -74,7 +82,11 @@ export function TimerEditorScreen(): ReactElement {
     const fadeMin = useField(form, 'fadeMin')
     const isSunrise = useField(form, 'isSunrise')
     const name = useField(form, 'name')
-    const shared = sharedFieldsOf(id, useValues(form))
+    const maxFadeMin = maxFadeMinOf(duration.value)
+    const shared = sharedFieldsOf(id, {
+        ...useValues(form),
+        fadeMin: Math.min(fadeMin.value, maxFadeMin),
+    })
     const durationSec = secondsOf(duration.value)
     const timer =
         shared && isAllowed(duration.value)
@@ -94,6 +106,7 @@ export function TimerEditorScreen(): ReactElement {
                 minutes={fadeMin}
                 isSunrise={isSunrise}
                 action={action.value}
+                maxMinutes={maxFadeMin}
             />
             <TextField label={t('schedules.name')} {...name} />
             {timer && <ForecastNotice schedule={timer} />}
