@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit'
 import { LinearGradient } from 'expo-linear-gradient'
 import { useState, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated'
 
 const FADE_MS = 240
@@ -33,7 +33,13 @@ export function FadingGradient({
 }
 
 function Gradient({ colors }: Readonly<{ colors: string[] }>): ReactElement {
-    const [first = 'transparent', second = first, ...rest] = colors
+    const [first = 'transparent', second, ...rest] = colors
+    if (second === undefined)
+        return (
+            <View
+                style={[StyleSheet.absoluteFill, { backgroundColor: first }]}
+            />
+        )
     return (
         <LinearGradient
             testID="gradient"

@@ -42,20 +42,16 @@ export function TileList<Item extends { name: string }>({
     const items = sections.flatMap((section) =>
         tileListItems(section, { columns, search, openKeys }),
     )
-    const revealIndex = shouldReveal
-        ? items.findIndex(
-              (item) => item.type === 'row' && item.tiles.some(shouldReveal),
-          )
-        : -1
 
     useEffect(() => {
-        if (revealIndex < 0) return
-        void list.current?.scrollToIndex({
-            index: revealIndex,
-            viewPosition: 0.3,
-        })
+        if (!shouldReveal) return
+        const index = items.findIndex(
+            (item) => item.type === 'row' && item.tiles.some(shouldReveal),
+        )
+        if (index < 0) return
+        void list.current?.scrollToIndex({ index, viewPosition: 0.3 })
         onRevealed?.()
-    }, [revealIndex, onRevealed])
+    }, [items, shouldReveal, onRevealed])
 
     function changeSearch(text: string): void {
         setSearch(text)

@@ -38,26 +38,22 @@ export function MainDrawer(): ReactElement {
                 swipeEdgeWidth: 16,
                 overlayAccessibilityLabel: t('shell.closeMenu'),
             }}
-            drawerContent={({ navigation }) => (
-                <Menu
-                    onLeave={() => {
-                        navigation.closeDrawer()
-                    }}
-                />
-            )}
+            drawerContent={({ navigation }) => <Menu navigation={navigation} />}
         >
             <DrawerNavigator.Screen name="(tabs)" />
         </DrawerNavigator>
     )
 }
 
-function Menu({ onLeave }: Readonly<{ onLeave: () => void }>): ReactElement {
+function Menu({
+    navigation,
+}: Readonly<{ navigation: { closeDrawer: () => void } }>): ReactElement {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const router = useRouter()
 
     const goTo = (href: string) => () => {
-        onLeave()
+        navigation.closeDrawer()
         router.push(href)
     }
 
