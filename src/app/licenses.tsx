@@ -1,1 +1,1 @@
-export { CreditsScreen as default } from '../screens/about/CreditsScreen'
+export { LicensesScreen as default } from '../screens/about/LicensesScreen'

@@ -7,6 +7,7 @@ export const GAP = 12
 export const CORNER = 20
 /** The minimum size of anything that can be tapped. */
 export const TOUCH_SIZE = 48
+export const DISABLED_OPACITY = 0.55
 /** Text that cannot wrap follows the phone's text size only this far, so that it is not cut off. */
 export const MAX_LABEL_SCALE = 1.5
 export const MAX_HEADER_SCALE = 1.2

@@ -85,7 +85,8 @@ export function createFormats(
     function day(text: string): string {
         if (text === today) return t('schedules.day.today')
         if (text === shiftDate(today, 1)) return t('schedules.day.tomorrow')
-        return t('schedules.day.other', { date: date(text) })
+        if (text === shiftDate(today, -1)) return t('schedules.day.yesterday')
+        return t('schedules.day.other', { date: calendarDate(text) })
     }
 
     function span(ms: number): string {

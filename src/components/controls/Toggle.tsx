@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Switch } from 'react-native-paper'
 import { useServices } from '../../context/RuntimeProvider'
-import { TOUCH_SIZE } from '../../context/theme'
+import { DISABLED_OPACITY, TOUCH_SIZE } from '../../context/theme'
 
 interface Props {
     name: string
@@ -47,7 +47,7 @@ export function Toggle({
 }
 
 const styles = StyleSheet.create({
-    disabled: { opacity: 0.55 },
+    disabled: { opacity: DISABLED_OPACITY },
     area: {
         minHeight: TOUCH_SIZE,
         paddingHorizontal: 8,

@@ -7,7 +7,7 @@ import {
 } from '../../store/features/dynamicScenes/selectors'
 import { Heading } from '../layout/Heading'
 import { Panel } from '../layout/Panel'
-import { sortByName } from '../light/sortedByName'
+import { sortByName } from '../light/sortByName'
 import { DynamicSceneRow, SmartSceneRow } from './SceneRows'
 
 /** The smart and dynamic scenes of a room or zone. */

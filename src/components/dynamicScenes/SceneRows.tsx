@@ -16,7 +16,7 @@ import type {
 } from '../../store/features/dynamicScenes/selectors'
 import { AppIconButton } from '../controls/AppIconButton'
 import { LabelledSlider } from '../controls/LabelledSlider'
-import { Toggle } from '../controls/Toggle'
+import { ToggleRow } from '../controls/ToggleRow'
 import { Row } from '../layout/Row'
 import { screenColor, xyToHex } from '../light/screenColor'
 import { Swatch } from '../light/Swatch'
@@ -88,7 +88,7 @@ export function SmartSceneRow({
     const isReadOnly = useAppSelector(selectIsReadOnly)
 
     return (
-        <Row
+        <ToggleRow
             title={scene.name}
             detail={t('dynamicScenes.smart', { place: scene.group.name })}
             leading={
@@ -98,15 +98,10 @@ export function SmartSceneRow({
                     size={36}
                 />
             }
-            controls={
-                <Toggle
-                    name={scene.name}
-                    value={scene.isActive}
-                    disabled={isReadOnly}
-                    onChange={(isActive) =>
-                        void run(setSmartSceneActive(scene, isActive))
-                    }
-                />
+            value={scene.isActive}
+            disabled={isReadOnly}
+            onChange={(isActive) =>
+                void run(setSmartSceneActive(scene, isActive))
             }
         />
     )

@@ -1,9 +1,6 @@
 import { compact } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Toggle } from '../controls/Toggle'
-import { Row } from '../layout/Row'
-import { describeTarget } from '../light/describe'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { targetLights } from '../../domain/lights/target'
 import { SECOND } from '../../domain/time/time'
@@ -13,6 +10,8 @@ import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
 import { selectLayout } from '../../store/core/home/selectors'
 import { switchOfficialAutomation } from '../../store/features/officialAutomations/automations'
+import { ToggleRow } from '../controls/ToggleRow'
+import { describeTarget } from '../light/describe'
 
 export function OfficialAutomationRow({
     automation,
@@ -47,20 +46,15 @@ export function OfficialAutomationRow({
         targetLights(target, layout).length > 0 &&
         describeTarget(target, layout, t)
     return (
-        <Row
+        <ToggleRow
             title={name}
             detail={compact([what, compact([place, days]).join(' · ')]).join(
                 '\n',
             )}
-            controls={
-                <Toggle
-                    name={name}
-                    value={automation.enabled}
-                    disabled={isReadOnly || !automation.canSwitch}
-                    onChange={(enabled) =>
-                        void run(switchOfficialAutomation(id, enabled))
-                    }
-                />
+            value={automation.enabled}
+            disabled={isReadOnly || !automation.canSwitch}
+            onChange={(enabled) =>
+                void run(switchOfficialAutomation(id, enabled))
             }
         />
     )

@@ -9,7 +9,6 @@ import {
     groupTarget,
     lightTarget,
     targetLights,
-    type Selection,
     type Target,
 } from '../../domain/lights/target'
 import { targetOfAction, type LightAction } from '../../domain/presets/action'
@@ -20,16 +19,14 @@ import { selectPresets } from '../../store/core/userData/selectors'
 import { Notice } from '../controls/Notice'
 import { Sheet } from '../controls/Sheet'
 import { Muted } from '../layout/Muted'
-import { sortByName } from '../light/sortedByName'
+import { sortByName } from '../light/sortByName'
 import { NO_ROOM_SECTION, type TileSection } from '../tiles/sections'
 import { TileList } from '../tiles/TileList'
 import { useTileSections } from '../tiles/useTiles'
 import { ChoiceTiles, type ButtonTile, type ChoiceTile } from './ChoiceTiles'
 import { LightChips } from './LightChips'
-import { TargetField } from './TargetField'
+import { NO_LIGHTS, TargetField } from './TargetField'
 import { useChooseTile } from './useChooseTile'
-
-const NO_LIGHTS: Selection = { lightIds: [], groupIds: [] }
 
 interface Props {
     title: string

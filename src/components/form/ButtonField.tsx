@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
-import { GAP, GUTTER } from '../../context/theme'
+import { DISABLED_OPACITY, GAP, GUTTER } from '../../context/theme'
 import { singleTap } from '../../hooks/singleTap'
-import type { InputErrorCode } from './inputRules'
 import { Muted } from '../layout/Muted'
 import { FieldError } from './FieldError'
+import type { InputErrorCode } from './inputRules'
 
 interface Props {
     label: string
@@ -63,7 +63,7 @@ export function ButtonField({
 
 const styles = StyleSheet.create({
     outline: { borderWidth: 1, borderRadius: 4 },
-    disabled: { opacity: 0.55 },
+    disabled: { opacity: DISABLED_OPACITY },
     content: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -2,7 +2,7 @@ import { xor } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
-import { GUTTER, TOUCH_SIZE } from '../../context/theme'
+import { DISABLED_OPACITY, GUTTER, TOUCH_SIZE } from '../../context/theme'
 import { singleTap } from '../../hooks/singleTap'
 import { Muted } from '../layout/Muted'
 
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
         paddingVertical: 6,
     },
     texts: { flex: 1 },
-    disabled: { opacity: 0.55 },
+    disabled: { opacity: DISABLED_OPACITY },
 })

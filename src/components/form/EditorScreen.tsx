@@ -11,8 +11,8 @@ import { GAP, MAX_HEADER_SCALE } from '../../context/theme'
 import { hideToast, showToast } from '../../hooks/toast'
 import { AllowLeavingContext, useLeave } from '../../hooks/useLeave'
 import { AppButton } from '../controls/AppButton'
-import { useAsk } from '../controls/Questions'
 import { Screen } from '../screen/Screen'
+import { useAskToDiscard } from './useAskToDiscard'
 
 interface Props<Values extends FieldValues> {
     title: string
@@ -34,17 +34,12 @@ export function EditorScreen<Values extends FieldValues>({
 }: Readonly<Props<Values>>): ReactElement {
     const { t } = useTranslation()
     const leave = useLeave()
-    const ask = useAsk()
+    const askToDiscard = useAskToDiscard()
     const { isDirty, isSubmitting } = useFormState({ control: form.control })
     const [canLeave, setCanLeave] = useState(false)
 
-    async function askToDiscard(proceed: () => void): Promise<void> {
-        const question = {
-            title: t('common.discardTitle'),
-            text: t('common.discardText'),
-            yes: t('common.discard'),
-        }
-        if (!(await ask({ ...question, isDestructive: true }))) return
+    async function confirmLeaving(proceed: () => void): Promise<void> {
+        if (!(await askToDiscard())) return
         setCanLeave(true)
         proceed()
     }
@@ -53,7 +48,7 @@ export function EditorScreen<Values extends FieldValues>({
         (isDirty || isSubmitting) && !canLeave,
         ({ repeat }) => {
             if (isSubmitting) showToast('error', t('common.stillSaving'))
-            else void askToDiscard(repeat)
+            else void confirmLeaving(repeat)
         },
     )
 

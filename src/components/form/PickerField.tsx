@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useAppSelector, useServices } from '../../context/RuntimeProvider'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useFormats } from '../../hooks/useFormats'
 import { ButtonField } from './ButtonField'
+import { PickerDialog } from './PickerDialog'
 import type { Field } from './useField'
 
 interface Props extends Field<string> {
@@ -17,12 +17,8 @@ export function PickerField({
     errorCode,
     onChange,
 }: Readonly<Props>): ReactElement {
-    const { Picker } = useServices()
     const formats = useFormats()
     const picker = useDisclosure()
-    const uses24HourClock = useAppSelector(
-        (state) => state.phone.uses24HourClock,
-    )
     const [text, icon] =
         mode === 'date'
             ? [formats.date(value), 'calendar']
@@ -38,16 +34,12 @@ export function PickerField({
                 onPress={picker.open}
             />
             {picker.isOpen && (
-                <Picker
+                <PickerDialog
                     mode={mode}
                     title={label}
                     value={value}
-                    uses24HourClock={uses24HourClock}
+                    onPick={onChange}
                     onDismiss={picker.close}
-                    onPick={(picked) => {
-                        picker.close()
-                        onChange(picked)
-                    }}
                 />
             )}
         </>

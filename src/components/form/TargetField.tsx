@@ -20,7 +20,7 @@ import type { Field } from './useField'
 import { useLastValue } from './useLastValue'
 import { useMissingItems } from './useMissingItems'
 
-const NOTHING: Selection = { lightIds: [], groupIds: [] }
+export const NO_LIGHTS: Selection = { lightIds: [], groupIds: [] }
 
 /** Chooses all lights, or some groups and lights. */
 export function TargetField({
@@ -31,9 +31,9 @@ export function TargetField({
     const { t } = useTranslation()
     const dialog = useDisclosure()
     const layout = useAppSelector(selectLayout)
-    const selection = value === 'all' ? NOTHING : value
+    const selection = value === 'all' ? NO_LIGHTS : value
     const lastSelection =
-        useLastValue(value === 'all' ? null : value) ?? NOTHING
+        useLastValue(value === 'all' ? null : value) ?? NO_LIGHTS
     const missingGroups = useMissingItems(
         selectAbsentGroups,
         selection.groupIds,

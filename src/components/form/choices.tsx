@@ -2,6 +2,7 @@ import type { Group } from '../../domain/lights/group'
 import type { Layout } from '../../domain/lights/home'
 import type { Choice } from '../controls/ChoiceDialog'
 import { groupIcon } from '../light/icons'
+import { lightsByRoom } from '../light/lightsByRoom'
 import type { ChecklistItem } from './Checklist'
 
 export function groupChoices(groups: Group[]): Choice<string>[] {
@@ -12,12 +13,9 @@ export function groupChoices(groups: Group[]): Choice<string>[] {
     }))
 }
 
-/** Each with its room, since lights often share a name. */
-export function lightItems({ lights, groups }: Layout): ChecklistItem[] {
-    const rooms = groups.filter(({ kind }) => kind === 'room')
-    return Object.values(lights).map(({ id, name }) => ({
-        id,
-        name,
-        detail: rooms.find(({ lightIds }) => lightIds.includes(id))?.name,
-    }))
+/** Room by room, each with its room, since lights often share a name. */
+export function lightItems(layout: Layout): ChecklistItem[] {
+    return lightsByRoom(layout).flatMap(({ room, lights }) =>
+        lights.map(({ id, name }) => ({ id, name, detail: room?.name })),
+    )
 }

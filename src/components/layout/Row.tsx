@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
-import { GAP, GUTTER } from '../../context/theme'
+import { DISABLED_OPACITY, GAP, GUTTER } from '../../context/theme'
 import { singleTap } from '../../hooks/singleTap'
 import { Muted } from './Muted'
 
@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
     dense: { gap: GAP, paddingLeft: GAP, paddingVertical: 4 },
     beforeControls: { paddingRight: 4 },
     controls: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
-    disabled: { opacity: 0.55 },
+    disabled: { opacity: DISABLED_OPACITY },
 })

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { shallowEqual } from 'react-redux'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { TOUCH_SIZE } from '../../context/theme'
+import { DISABLED_OPACITY, TOUCH_SIZE } from '../../context/theme'
 import type { Target } from '../../domain/lights/target'
 import { useRun } from '../../hooks/useRun'
 import { selectIsReadOnly } from '../../store/core/connection/selectors'
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_SIZE,
         paddingHorizontal: 14,
     },
-    disabled: { opacity: 0.55 },
+    disabled: { opacity: DISABLED_OPACITY },
 })

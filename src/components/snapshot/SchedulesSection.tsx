@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next'
 import type { SwitchableItems } from '../../domain/snapshot/itemsWithoutLights'
 import { useScheduleName } from '../../hooks/useScheduleName'
 import { Notice } from '../controls/Notice'
-import { Toggle } from '../controls/Toggle'
+import { ToggleRow } from '../controls/ToggleRow'
 import { Heading } from '../layout/Heading'
 import { Panel } from '../layout/Panel'
-import { Row } from '../layout/Row'
 import { listNames } from '../light/describe'
 import type { SectionProps } from './sectionProps'
 
@@ -53,7 +52,7 @@ export function SchedulesSection({
             )}
             {plan.lacksLocation && hasHome && (
                 <Panel>
-                    <Row
+                    <ToggleRow
                         title={t('backup.schedules.giveLocation')}
                         detail={t(
                             choices.givesLocation
@@ -61,15 +60,10 @@ export function SchedulesSection({
                                 : 'backup.schedules.needLocation',
                         )}
                         leading="weather-sunset-down"
-                        controls={
-                            <Toggle
-                                name={t('backup.schedules.giveLocation')}
-                                value={choices.givesLocation}
-                                onChange={(givesLocation) => {
-                                    onChoose({ givesLocation })
-                                }}
-                            />
-                        }
+                        value={choices.givesLocation}
+                        onChange={(givesLocation) => {
+                            onChoose({ givesLocation })
+                        }}
                     />
                 </Panel>
             )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useServices } from '../../context/RuntimeProvider'
+import { DISABLED_OPACITY } from '../../context/theme'
 import type { LightStates } from '../../domain/lights/light'
 import { singleTap } from '../../hooks/singleTap'
 import { AppIconButton } from '../controls/AppIconButton'
@@ -130,7 +131,7 @@ const styles = StyleSheet.create({
         borderColor: TILE_RIM,
     },
     content: { flexGrow: 1, minHeight: 88, padding: 10 },
-    disabled: { opacity: 0.55 },
+    disabled: { opacity: DISABLED_OPACITY },
     icons: {
         flexGrow: 1,
         flexDirection: 'row',

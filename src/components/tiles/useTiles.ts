@@ -24,7 +24,7 @@ import {
     selectSceneStates,
 } from '../../store/features/presets/sceneStates'
 import { selectTileStates } from '../../store/features/presets/tiles'
-import { sortByName } from '../light/sortedByName'
+import { sortByName } from '../light/sortByName'
 import { tileSections, type TileSection } from './sections'
 
 /** Every tile of the home: presets and scenes in order of name, then the ready-made looks. */

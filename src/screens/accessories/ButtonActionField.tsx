@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { PresetIdField } from '../../components/form/PresetIdField'
 import { SelectField } from '../../components/form/SelectField'
 import type { Field } from '../../components/form/useField'
 import { Muted } from '../../components/layout/Muted'
@@ -15,7 +16,6 @@ import {
 import { BUTTON_ACTION_ICONS } from './describeAccessory'
 import {
     MinutesUntilOffField,
-    PresetIdField,
     RemovableField,
     TimeSlotsField,
 } from './setupFields'

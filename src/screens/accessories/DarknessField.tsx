@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, useTheme } from 'react-native-paper'
 import { LabelledSlider } from '../../components/controls/LabelledSlider'
-import { Toggle } from '../../components/controls/Toggle'
+import { ToggleRow } from '../../components/controls/ToggleRow'
 import type { Field } from '../../components/form/useField'
 import { useLastValue } from '../../components/form/useLastValue'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
-import { Row } from '../../components/layout/Row'
 import { GUTTER } from '../../context/theme'
 import { DARK_LEVELS } from '../../domain/accessories/setup'
 import { describeLightLevel } from './describeAccessory'
@@ -29,22 +28,16 @@ export function DarknessField({
 >): ReactElement {
     const { t } = useTranslation()
     const lastLevel = useLastValue(value) ?? DARK_LEVELS.default
-    const name = t('accessories.editor.onlyWhenDark')
 
     return (
         <Panel>
-            <Row
-                title={name}
+            <ToggleRow
+                title={t('accessories.editor.onlyWhenDark')}
                 leading="weather-night"
-                controls={
-                    <Toggle
-                        name={name}
-                        value={value !== null}
-                        onChange={(isOn) => {
-                            onChange(isOn ? lastLevel : null)
-                        }}
-                    />
-                }
+                value={value !== null}
+                onChange={(isOn) => {
+                    onChange(isOn ? lastLevel : null)
+                }}
             />
             {value !== null && (
                 <View style={styles.threshold}>

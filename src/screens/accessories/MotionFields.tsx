@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { PresetIdField } from '../../components/form/PresetIdField'
 import type { Field } from '../../components/form/useField'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
@@ -10,11 +11,7 @@ import { slotsOutsideRoom } from '../../domain/accessories/validSetup'
 import { selectLayout } from '../../store/core/home/selectors'
 import { selectPresets } from '../../store/core/userData/selectors'
 import { DarknessField } from './DarknessField'
-import {
-    MinutesUntilOffField,
-    PresetIdField,
-    TimeSlotsField,
-} from './setupFields'
+import { MinutesUntilOffField, TimeSlotsField } from './setupFields'
 
 export function MotionFields({
     reading,

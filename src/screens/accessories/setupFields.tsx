@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native'
 import { AppButton } from '../../components/controls/AppButton'
 import { AppIconButton } from '../../components/controls/AppIconButton'
 import { LabelledSlider } from '../../components/controls/LabelledSlider'
-import { ActionField } from '../../components/form/ActionField'
-import type { InputErrorCode } from '../../components/form/inputRules'
 import { PickerField } from '../../components/form/PickerField'
 import type { Field } from '../../components/form/useField'
 import { Panel } from '../../components/layout/Panel'
@@ -17,32 +15,6 @@ import {
 import { withAnotherSlot } from '../../domain/accessories/timeSlots'
 import { MINUTE } from '../../domain/time/time'
 import { useFormats } from '../../hooks/useFormats'
-
-interface PresetProps {
-    label: string
-    value: string | null
-    errorCode?: InputErrorCode
-    onChange: (presetId: string) => void
-    /** If set, "Nothing" is offered too. */
-    onClear?: () => void
-}
-
-export function PresetIdField({
-    value,
-    onChange,
-    ...props
-}: Readonly<PresetProps>): ReactElement {
-    return (
-        <ActionField
-            {...props}
-            withoutOff
-            value={value === null ? null : { kind: 'preset', presetId: value }}
-            onChange={(action) => {
-                if (action.kind === 'preset') onChange(action.presetId)
-            }}
-        />
-    )
-}
 
 export function MinutesUntilOffField({
     value,

@@ -5,7 +5,7 @@ import { AppButton } from '../../components/controls/AppButton'
 import { LabelledSlider } from '../../components/controls/LabelledSlider'
 import { Notice } from '../../components/controls/Notice'
 import { useAsk } from '../../components/controls/Questions'
-import { Toggle } from '../../components/controls/Toggle'
+import { ToggleRow } from '../../components/controls/ToggleRow'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
@@ -144,17 +144,12 @@ function EnableSwitch(): ReactElement {
     return (
         <>
             <Panel>
-                <Row
+                <ToggleRow
                     title={t('geofence.enable')}
                     detail={t('geofence.enableHint')}
-                    controls={
-                        <Toggle
-                            name={t('geofence.enable')}
-                            value={isActive}
-                            disabled={geoHome === null}
-                            onChange={(enabled) => void switchTo(enabled)}
-                        />
-                    }
+                    value={isActive}
+                    disabled={geoHome === null}
+                    onChange={(enabled) => void switchTo(enabled)}
                 />
             </Panel>
             {lacksAccess && (

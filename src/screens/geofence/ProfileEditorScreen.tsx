@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { boolean, object, string, type ObjectSchema } from 'yup'
 import { DeleteButton } from '../../components/controls/DeleteButton'
-import { Toggle } from '../../components/controls/Toggle'
+import { ToggleRow } from '../../components/controls/ToggleRow'
 import { ActionField } from '../../components/form/ActionField'
 import { EditorScreen } from '../../components/form/EditorScreen'
 import {
@@ -14,13 +14,13 @@ import {
     weekdaysRule,
 } from '../../components/form/inputRules'
 import { PickerField } from '../../components/form/PickerField'
+import { PresetIdField } from '../../components/form/PresetIdField'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { WeekdaysField } from '../../components/form/WeekdaysField'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
-import { Row } from '../../components/layout/Row'
 import { useAppSelector, useServices } from '../../context/RuntimeProvider'
 import type { GeoProfile } from '../../domain/geofence/geofence'
 import { WEEKDAYS } from '../../domain/time/time'
@@ -103,32 +103,17 @@ export function ProfileEditorScreen(): ReactElement {
                 <Muted>{t('geofence.profile.overnightHint')}</Muted>
             )}
             <Panel>
-                <Row
+                <ToggleRow
+                    {...afterDark}
                     title={t('geofence.profile.afterDark')}
                     detail={t('geofence.profile.afterDarkHint')}
                     leading="weather-night"
-                    controls={
-                        <Toggle
-                            name={t('geofence.profile.afterDark')}
-                            value={afterDark.value}
-                            onChange={afterDark.onChange}
-                        />
-                    }
                 />
             </Panel>
             <Heading>{t('lights.title')}</Heading>
-            <ActionField
-                withoutOff
+            <PresetIdField
+                {...arrive}
                 label={t('geofence.profile.onArrive')}
-                value={
-                    arrive.value === null
-                        ? null
-                        : { kind: 'preset', presetId: arrive.value }
-                }
-                onChange={(action) => {
-                    if (action.kind === 'preset')
-                        arrive.onChange(action.presetId)
-                }}
                 onClear={() => {
                     arrive.onChange(null)
                 }}

@@ -13,7 +13,6 @@ import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Heading } from '../../components/layout/Heading'
 import { Panel } from '../../components/layout/Panel'
-import { sortByName } from '../../components/light/sortedByName'
 import { useSaveGroup } from '../../components/light/useSaveGroup'
 import { GoneScreen } from '../../components/screen/GoneScreen'
 import { useAppSelector } from '../../context/RuntimeProvider'
@@ -93,7 +92,7 @@ export function GroupEditorScreen(): ReactElement {
                     <FieldError errorCode={lightIds.errorCode} />
                     <Panel>
                         <Checklist
-                            items={sortByName(lightItems(layout))}
+                            items={lightItems(layout)}
                             value={lightIds.value}
                             onChange={lightIds.onChange}
                         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { sortByName } from '../../components/light/sortedByName'
+import { sortByName } from '../../components/light/sortByName'
 import { LightRow } from '../../components/lightCards/LightRow'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import type { Group } from '../../domain/lights/group'

@@ -7,7 +7,6 @@ import { lightItems } from '../../components/form/choices'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
 import { Row } from '../../components/layout/Row'
-import { sortByName } from '../../components/light/sortedByName'
 import { useSaveGroup } from '../../components/light/useSaveGroup'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import {
@@ -42,7 +41,7 @@ export function Members({
     // is ticked.
     const [initialIds] = useState(group.lightIds)
     const [members, others] = partition(
-        sortByName(lightItems(useAppSelector(selectLayout))),
+        lightItems(useAppSelector(selectLayout)),
         ({ id }) => initialIds.includes(id),
     )
 

@@ -6,7 +6,7 @@ import {
     DeleteButton,
     type DeleteQuestion,
 } from '../../components/controls/DeleteButton'
-import { Toggle } from '../../components/controls/Toggle'
+import { ToggleRow } from '../../components/controls/ToggleRow'
 import { Heading } from '../../components/layout/Heading'
 import { Muted } from '../../components/layout/Muted'
 import { Panel } from '../../components/layout/Panel'
@@ -75,17 +75,12 @@ export function LightSettings({
             <Heading>{t('light.title')}</Heading>
             <Panel>
                 <RoomRow light={light} />
-                <Row
+                <ToggleRow
                     title={t('light.exempt')}
                     detail={t('light.exemptHelp')}
                     leading="shield-outline"
-                    controls={
-                        <Toggle
-                            name={t('light.exempt')}
-                            value={isExempt}
-                            onChange={(value) => void run(setExempt(id, value))}
-                        />
-                    }
+                    value={isExempt}
+                    onChange={(value) => void run(setExempt(id, value))}
                 />
                 <Row
                     title={t('light.blink')}

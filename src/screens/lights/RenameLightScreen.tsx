@@ -1,40 +1,22 @@
-import { yupResolver } from '@hookform/resolvers/yup'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useForm } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
-import { object } from 'yup'
-import { EditorScreen } from '../../components/form/EditorScreen'
-import { TextField } from '../../components/form/TextField'
-import { useField } from '../../components/form/useField'
-import { useRun } from '../../hooks/useRun'
+import { RenameScreen } from '../../components/form/RenameScreen'
 import { useAppSelector } from '../../context/RuntimeProvider'
-import { bridgeNameRule } from '../../components/form/inputRules'
+import { useRun } from '../../hooks/useRun'
 import { selectLight } from '../../store/core/home/selectors'
 import { renameLight } from '../../store/core/lights/manage'
 
-const schema = object({ name: bridgeNameRule })
-
 export function RenameLightScreen(): ReactElement {
-    const { t } = useTranslation()
     const run = useRun()
     const { id } = useLocalSearchParams<{ id: string }>()
     const currentName = useAppSelector(
         (state) => selectLight(state, id)?.name ?? '',
     )
-    const form = useForm({
-        resolver: yupResolver(schema),
-        defaultValues: { name: currentName },
-    })
-    const name = useField(form, 'name')
 
     return (
-        <EditorScreen
-            title={t('common.rename')}
-            form={form}
-            onSave={(values) => run(renameLight(id, values.name))}
-        >
-            <TextField {...name} label={t('common.name')} />
-        </EditorScreen>
+        <RenameScreen
+            currentName={currentName}
+            onSave={(name) => run(renameLight(id, name))}
+        />
     )
 }

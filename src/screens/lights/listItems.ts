@@ -1,4 +1,4 @@
-import { sortByName } from '../../components/light/sortedByName'
+import { sortByName } from '../../components/light/sortByName'
 import type { Edges } from '../../components/lightCards/edges'
 import { matchesSearch } from '../../domain/common/search'
 import type { Group } from '../../domain/lights/group'

@@ -1,17 +1,12 @@
 import { useLocalSearchParams } from 'expo-router'
-import { useEffect, useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native-paper'
 import { Notice } from '../../components/controls/Notice'
 import { Screen } from '../../components/screen/Screen'
-import { useAppDispatch } from '../../context/RuntimeProvider'
-import {
-    errorCodeOf,
-    isTransient,
-    type ErrorCode,
-} from '../../domain/common/appError'
+import { isTransient } from '../../domain/common/appError'
 import { LOOKS } from '../../domain/presets/looks'
-import type { Preset } from '../../domain/presets/preset'
+import { useLoad } from '../../hooks/useLoad'
 import {
     draftPreset,
     type DraftSource,
@@ -21,18 +16,9 @@ import { PresetForm } from './PresetForm'
 /** Prepares the draft, which for a scene takes a request, then shows the form. */
 export function PresetEditorScreen(): ReactElement {
     const { t } = useTranslation()
-    const dispatch = useAppDispatch()
-    const [source] = useState(useLocalSearchParams<DraftSource>())
-    const [draft, setDraft] = useState<Preset | null>(null)
-    const [errorCode, setErrorCode] = useState<ErrorCode | null>(null)
+    const source = useLocalSearchParams<DraftSource>()
+    const { value: draft, errorCode, retry } = useLoad(draftPreset(source))
     const title = t(source.id === undefined ? 'presets.new' : 'presets.edit')
-
-    useEffect(() => {
-        if (errorCode !== null) return
-        dispatch(draftPreset(source)).then(setDraft, (error: unknown) => {
-            setErrorCode(errorCodeOf(error))
-        })
-    }, [source, errorCode, dispatch])
 
     if (draft) {
         const look = LOOKS.find(({ id }) => id === source.lookId)
@@ -40,12 +26,8 @@ export function PresetEditorScreen(): ReactElement {
         return <PresetForm title={title} draft={{ ...draft, name }} />
     }
 
-    const retry = {
-        label: t('common.retry'),
-        onPress: () => {
-            setErrorCode(null)
-        },
-    }
+    const retryAction = { label: t('common.retry'), onPress: retry }
+
     return (
         <Screen title={title}>
             {errorCode === null ? (
@@ -54,7 +36,7 @@ export function PresetEditorScreen(): ReactElement {
                 <Notice
                     tone="error"
                     text={t(`errorCode.${errorCode}`)}
-                    action={isTransient(errorCode) ? retry : undefined}
+                    action={isTransient(errorCode) ? retryAction : undefined}
                 />
             )}
         </Screen>

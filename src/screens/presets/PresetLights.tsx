@@ -16,7 +16,7 @@ import {
     type PresetEdit,
 } from '../../domain/presets/presetEdit'
 import { selectAbsentLights } from '../../store/core/home/selectors'
-import { lightsByRoom } from './lightsByRoom'
+import { lightsByRoom } from '../../components/light/lightsByRoom'
 import { PresetLight } from './PresetLight'
 
 interface Props {

@@ -1,20 +1,12 @@
-import { yupResolver } from '@hookform/resolvers/yup'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { object } from 'yup'
 import { useAsk } from '../../components/controls/Questions'
-import { EditorScreen } from '../../components/form/EditorScreen'
-import { bridgeNameRule } from '../../components/form/inputRules'
-import { TextField } from '../../components/form/TextField'
-import { useField } from '../../components/form/useField'
+import { RenameScreen } from '../../components/form/RenameScreen'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { useRun } from '../../hooks/useRun'
 import { renameScene } from '../../store/features/presets/manageScenes'
 import { selectScene } from '../../store/features/presets/scenes'
-
-const schema = object({ name: bridgeNameRule })
 
 export function RenameSceneScreen(): ReactElement {
     const { t } = useTranslation()
@@ -24,25 +16,16 @@ export function RenameSceneScreen(): ReactElement {
     const currentName = useAppSelector(
         (state) => selectScene(state, id)?.name ?? '',
     )
-    const form = useForm({
-        resolver: yupResolver(schema),
-        defaultValues: { name: currentName },
-    })
-    const name = useField(form, 'name')
 
-    async function save(values: { name: string }): Promise<object | null> {
-        if (values.name === currentName) return values
+    async function save(name: string): Promise<object | null> {
+        if (name === currentName) return { name }
         const isAgreed = await ask({
             title: t('presets.renameTitle', { name: currentName }),
-            text: t('presets.renameText', values),
+            text: t('presets.renameText', { name }),
             yes: t('common.rename'),
         })
-        return isAgreed ? run(renameScene(id, values.name)) : null
+        return isAgreed ? run(renameScene(id, name)) : null
     }
 
-    return (
-        <EditorScreen title={t('common.rename')} form={form} onSave={save}>
-            <TextField {...name} label={t('common.name')} />
-        </EditorScreen>
-    )
+    return <RenameScreen currentName={currentName} onSave={save} />
 }

@@ -5,14 +5,13 @@ import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { array, boolean, mixed, object, string, type ObjectSchema } from 'yup'
-import { Toggle } from '../../components/controls/Toggle'
+import { ToggleRow } from '../../components/controls/ToggleRow'
 import { ActionField } from '../../components/form/ActionField'
 import { EditorScreen } from '../../components/form/EditorScreen'
 import { errorKey, weekdaysRule } from '../../components/form/inputRules'
 import { TextField } from '../../components/form/TextField'
 import { useField } from '../../components/form/useField'
 import { Panel } from '../../components/layout/Panel'
-import { Row } from '../../components/layout/Row'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { hasUsableEnd, sunEventsOf } from '../../domain/schedules/end'
 import type {
@@ -175,15 +174,9 @@ export function AlarmEditorScreen(): ReactElement {
             {action.value?.kind !== 'off' && <EndField {...end} />}
             {isAtTime && (
                 <Panel>
-                    <Row
+                    <ToggleRow
+                        {...onlyWhenDark}
                         title={t('schedules.alarm.onlyWhenDark')}
-                        controls={
-                            <Toggle
-                                name={t('schedules.alarm.onlyWhenDark')}
-                                value={onlyWhenDark.value}
-                                onChange={onlyWhenDark.onChange}
-                            />
-                        }
                     />
                 </Panel>
             )}

@@ -15,7 +15,7 @@ import {
     moveFiring,
     pauseAlarm,
 } from '../../store/features/schedules/exceptions'
-import { PickerDialog } from './PickerDialog'
+import { PickerDialog } from '../../components/form/PickerDialog'
 
 const ICONS = { move: 'clock-edit-outline', pause: 'pause' }
 const SUGGESTED_PAUSE_DAYS = 7

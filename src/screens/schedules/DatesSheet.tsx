@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { Calendar, de, en, registerTranslation } from 'react-native-paper-dates'
 import { AppButton } from '../../components/controls/AppButton'
-import { useAsk } from '../../components/controls/Questions'
 import { Sheet } from '../../components/controls/Sheet'
+import { useAskToDiscard } from '../../components/form/useAskToDiscard'
 import { Muted } from '../../components/layout/Muted'
 import { useAppSelector } from '../../context/RuntimeProvider'
 import { GAP, GUTTER } from '../../context/theme'
@@ -40,7 +40,7 @@ export function DatesSheet({
     const { t } = useTranslation()
     const { colors } = useTheme()
     const formats = useFormats()
-    const ask = useAsk()
+    const askToDiscard = useAskToDiscard()
     const today = parseISO(useToday())
     const language = useAppSelector(selectLanguage)
     const otherDates = useAppSelector(selectSchedules)
@@ -50,13 +50,7 @@ export function DatesSheet({
     const [dates, setDates] = useState(initial)
 
     async function dismiss(): Promise<void> {
-        const question = {
-            title: t('common.discardTitle'),
-            text: t('common.discardText'),
-            yes: t('common.discard'),
-            isDestructive: true,
-        }
-        if (isEqual(dates, initial) || (await ask(question))) onDismiss()
+        if (isEqual(dates, initial) || (await askToDiscard())) onDismiss()
     }
 
     // The library's days do not tell a screen reader whether they are chosen.

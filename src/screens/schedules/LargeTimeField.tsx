@@ -9,7 +9,7 @@ import { GUTTER, MAX_HEADER_SCALE } from '../../context/theme'
 import { singleTap } from '../../hooks/singleTap'
 import { useDisclosure } from '../../hooks/useDisclosure'
 import { useFormats } from '../../hooks/useFormats'
-import { PickerDialog } from './PickerDialog'
+import { PickerDialog } from '../../components/form/PickerDialog'
 
 /** The time of an alarm or an event, as the main value of its editor. */
 export function LargeTimeField({

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native-paper'
 import { Notice } from '../../components/controls/Notice'
@@ -6,10 +6,8 @@ import { Muted } from '../../components/layout/Muted'
 import { Screen } from '../../components/screen/Screen'
 import { InstallPreview } from '../../components/snapshot/InstallPreview'
 import { InstallProgress } from '../../components/snapshot/InstallProgress'
-import { useAppDispatch } from '../../context/RuntimeProvider'
-import { errorCodeOf, type ErrorCode } from '../../domain/common/appError'
-import type { Preview } from '../../domain/snapshot/preview'
 import { useLeave } from '../../hooks/useLeave'
+import { useLoad } from '../../hooks/useLoad'
 import { previewSetUpAgain } from '../../store/features/bridgeChange/reset'
 import { installSnapshot } from '../../store/features/snapshot/install'
 
@@ -33,29 +31,15 @@ function SetUpPreview({
     onInstalled,
 }: Readonly<{ onInstalled: (isInstalled: boolean) => void }>): ReactElement {
     const { t } = useTranslation()
-    const dispatch = useAppDispatch()
     const leave = useLeave()
-    const [preview, setPreview] = useState<Preview | null>(null)
-    const [errorCode, setErrorCode] = useState<ErrorCode | null>(null)
-
-    useEffect(() => {
-        if (errorCode !== null) return
-        dispatch(previewSetUpAgain()).then(setPreview, (error: unknown) => {
-            setErrorCode(errorCodeOf(error))
-        })
-    }, [errorCode, dispatch])
+    const { value: preview, errorCode, retry } = useLoad(previewSetUpAgain())
 
     if (errorCode !== null)
         return (
             <Notice
                 tone="error"
                 text={t(`errorCode.${errorCode}`)}
-                action={{
-                    label: t('common.retry'),
-                    onPress: () => {
-                        setErrorCode(null)
-                    },
-                }}
+                action={{ label: t('common.retry'), onPress: retry }}
             />
         )
     if (preview === null)

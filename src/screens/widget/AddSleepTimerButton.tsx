@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppButton } from '../../components/controls/AppButton'
-import { ChoiceDialog } from '../../components/controls/ChoiceDialog'
+import {
+    ChoiceDialog,
+    type Choice,
+} from '../../components/controls/ChoiceDialog'
+import { groupChoices, lightItems } from '../../components/form/choices'
 import { describeTarget } from '../../components/light/describe'
 import { SleepTimerDialog } from '../../components/sleepTimer/SleepTimerDialog'
 import { useAppSelector } from '../../context/RuntimeProvider'
@@ -22,10 +26,24 @@ export function AddSleepTimerButton({
     const choosing = useDisclosure()
     const layout = useAppSelector(selectLayout)
     const [target, setTarget] = useState<Target | undefined>()
-    const targets: Target[] = [
-        'all',
-        ...layout.groups.map(({ id }) => groupTarget(id)),
-        ...Object.keys(layout.lights).map(lightTarget),
+    const choices: (Choice<string> & { target: Target })[] = [
+        {
+            value: 'all',
+            label: t('action.allLights'),
+            leading: 'home-outline',
+            target: 'all',
+        },
+        ...groupChoices(layout.groups).map((choice) => ({
+            ...choice,
+            target: groupTarget(choice.value),
+        })),
+        ...lightItems(layout).map(({ id, name, detail }) => ({
+            value: `light-${id}`,
+            label: name,
+            detail,
+            leading: 'lightbulb-outline',
+            target: lightTarget(id),
+        })),
     ]
 
     return (
@@ -36,12 +54,12 @@ export function AddSleepTimerButton({
             {choosing.isOpen && (
                 <ChoiceDialog
                     title={t('schedules.sleep.title')}
-                    choices={targets.map((each, index) => ({
-                        value: String(index),
-                        label: describeTarget(each, layout, t),
-                    }))}
-                    onChoose={(index) => {
-                        setTarget(targets[Number(index)])
+                    choices={choices}
+                    onChoose={(chosen) => {
+                        setTarget(
+                            choices.find(({ value }) => value === chosen)
+                                ?.target,
+                        )
                     }}
                     onDismiss={choosing.close}
                 />

@@ -48,7 +48,7 @@ export const accessories = {
         otherPhone:
             'Evenglow auf einem anderen Telefon oder eine frühere Installation bestimmt, was er tut.',
         saving: 'Wird auf die Bridge geschrieben …',
-        deleting: 'Seine Einrichtung wird von der Bridge entfernt…',
+        deleting: 'Seine Einrichtung wird von der Bridge entfernt …',
         missing: 'Jemand hat seine Einrichtung von der Bridge entfernt.',
         changed:
             'Jemand hat seine Einrichtung auf der Bridge geändert. Er tut vielleicht nicht, was du eingestellt hast.',

@@ -31,7 +31,7 @@ export const backup = {
         nameTooLong: 'Der Name {{value}} bei {{path}} hat mehr als 32 Zeichen.',
         duplicate: 'Der Wert {{value}} bei {{path}} kommt doppelt vor.',
     },
-    exportedAt: 'Exportiert: {{moment}}',
+    exportedAt: 'Sie wurde {{day}} um {{time}} exportiert.',
     contents: 'Was ersetzt wird',
     kept: 'Was bleibt',
     omitted: 'Dazu steht nichts in der Datei.',
@@ -49,9 +49,16 @@ export const backup = {
         home: 'Standort des Zuhauses',
         buttons: 'Widget-Tasten',
     },
-    replaces: 'In der Datei: {{incoming}} · bisher:\u00a0{{current}}',
-    set: 'festgelegt',
-    none: 'keiner',
+    change: {
+        replaced: 'Bisher hast du {{current}}, die Datei enthält {{incoming}}.',
+        added: 'Bisher hast du keine, die Datei enthält {{incoming}}.',
+        removed: 'Bisher hast du {{current}}, die Datei enthält keine.',
+    },
+    settingChange: {
+        replaced: 'Die Einstellung aus der Datei ersetzt deine.',
+        added: 'Die Datei legt das zum ersten Mal fest.',
+        removed: 'Die Datei legt das nicht fest. Deine Einstellung entfällt.',
+    },
     dropped_one:
         '{{count}} Verweis auf eine Lampe, die dieser Bridge fehlt, entfällt.',
     dropped_other:

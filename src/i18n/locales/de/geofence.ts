@@ -42,8 +42,8 @@ export const geofence = {
     allDay: 'Ganztägig',
     whenDark: '{{hours}}, bei Dunkelheit',
     does: {
-        arrive: 'Ankommen: {{action}}',
-        leave: 'Weggehen: {{action}}',
+        arrive: 'Beim Ankommen: {{action}}',
+        leave: 'Beim Weggehen: {{action}}',
     },
     test: 'Ausprobieren',
     simulate: {
@@ -54,20 +54,22 @@ export const geofence = {
     noActivity:
         'Hier erscheinen deine letzten 50 Ereignisse. Sie bleiben auf diesem Telefon.',
     crossed: {
-        arrive: 'Angekommen · {{moment}}',
-        leave: 'Weggegangen · {{moment}}',
+        arrive: 'Du bist {{day}} um {{time}} angekommen',
+        leave: 'Du bist {{day}} um {{time}} weggegangen',
     },
     outcome: {
-        applied: '{{preset}} angewendet ({{profile}})',
-        switchedOff: 'Licht ausgeschaltet ({{profile}})',
-        nothingToDo: 'Nichts zu tun ({{profile}})',
-        noProfile: 'Kein Profil passte',
-        tooSoon: 'Ignoriert: keine 2 Minuten nach dem letzten Ereignis',
-        drift: 'Ignoriert: noch im WLAN zu Hause',
-        missed: 'Ignoriert: vom Telefon zu spät bemerkt',
+        applied: 'Das Profil „{{profile}}“ hat „{{preset}}“ angewendet.',
+        switchedOff: 'Das Profil „{{profile}}“ hat das Licht ausgeschaltet.',
+        nothingToDo:
+            'Das Profil „{{profile}}“ hat das Licht gelassen, wie es war.',
+        noProfile: 'Kein Profil hat gepasst, also hat sich nichts geändert.',
+        tooSoon:
+            'Nichts hat sich geändert, weil du keine 2 Minuten zuvor gekommen oder gegangen warst.',
+        drift: 'Nichts hat sich geändert, weil das Telefon noch in deinem WLAN war.',
+        missed: 'Nichts hat sich geändert, weil das Telefon es zu spät bemerkt hat.',
         unconfirmed:
-            'Gesendet, aber von der Bridge nicht bestätigt ({{profile}})',
-        unreachable: 'Bridge nicht erreichbar',
+            'Das Profil „{{profile}}“ hat seine Änderung gesendet, aber die Bridge hat sie nicht bestätigt.',
+        unreachable: 'Die Bridge war nicht erreichbar.',
     },
     profile: {
         new: 'Neues Profil',

@@ -83,7 +83,12 @@ export const schedules = {
         dawn: '{{start}} bis es hell wird',
         dusk: '{{start}} bis es dunkel wird',
     },
-    day: { today: 'heute', tomorrow: 'morgen', other: 'am {{date}}' },
+    day: {
+        today: 'heute',
+        tomorrow: 'morgen',
+        yesterday: 'gestern',
+        other: 'am {{date}}',
+    },
     next: {
         preset: {
             atOnce: 'Geht {{day}} um {{time}} an, in {{span}}',

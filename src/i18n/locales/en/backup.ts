@@ -31,7 +31,7 @@ export const backup = {
             'The name {{value}} at {{path}} has more than 32 characters.',
         duplicate: 'The value {{value}} at {{path}} is used twice.',
     },
-    exportedAt: 'Exported: {{moment}}',
+    exportedAt: 'It was exported {{day}} at {{time}}.',
     contents: 'What is replaced',
     kept: 'What stays',
     omitted: 'The file says nothing about this.',
@@ -49,9 +49,16 @@ export const backup = {
         home: 'Home location',
         buttons: 'Widget buttons',
     },
-    replaces: 'In the file: {{incoming}} · now: {{current}}',
-    set: 'set',
-    none: 'none',
+    change: {
+        replaced: 'You have {{current}} now, and the file has {{incoming}}.',
+        added: 'You have none now, and the file has {{incoming}}.',
+        removed: 'You have {{current}} now, and the file has none.',
+    },
+    settingChange: {
+        replaced: 'The file’s setting replaces yours.',
+        added: 'You have not set this yet, and the file does.',
+        removed: 'The file does not set this, so your setting is removed.',
+    },
     dropped_one:
         '{{count}} reference to a light that this bridge lacks is dropped.',
     dropped_other:

@@ -42,8 +42,8 @@ export const geofence = {
     allDay: 'All day',
     whenDark: '{{hours}}, after dark',
     does: {
-        arrive: 'Arrive: {{action}}',
-        leave: 'Leave: {{action}}',
+        arrive: 'On arriving: {{action}}',
+        leave: 'On leaving: {{action}}',
     },
     test: 'Try it',
     simulate: {
@@ -54,19 +54,21 @@ export const geofence = {
     noActivity:
         'Your last 50 arrivals and departures will appear here. They stay on this phone.',
     crossed: {
-        arrive: 'Arrived · {{moment}}',
-        leave: 'Left · {{moment}}',
+        arrive: 'You arrived {{day}} at {{time}}',
+        leave: 'You left {{day}} at {{time}}',
     },
     outcome: {
-        applied: '{{preset}} applied ({{profile}})',
-        switchedOff: 'Lights switched off ({{profile}})',
-        nothingToDo: 'Nothing to do ({{profile}})',
-        noProfile: 'No profile matched',
-        tooSoon: 'Ignored: within 2 minutes of the last arrival or departure',
-        drift: 'Ignored: still on home Wi-Fi',
-        missed: 'Ignored: the phone noticed it too late',
-        unconfirmed: 'Sent, but not confirmed by the bridge ({{profile}})',
-        unreachable: 'Bridge not reachable',
+        applied: 'The profile “{{profile}}” applied “{{preset}}”.',
+        switchedOff: 'The profile “{{profile}}” switched the lights off.',
+        nothingToDo: 'The profile “{{profile}}” left the lights as they were.',
+        noProfile: 'No profile matched, so nothing changed.',
+        tooSoon:
+            'Nothing changed, since you had arrived or left less than 2 minutes before.',
+        drift: 'Nothing changed, since the phone was still on your home Wi-Fi.',
+        missed: 'Nothing changed, since the phone noticed it too late.',
+        unconfirmed:
+            'The profile “{{profile}}” sent its change, but the bridge did not confirm it.',
+        unreachable: 'The bridge could not be reached.',
     },
     profile: {
         new: 'New profile',

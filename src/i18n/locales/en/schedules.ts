@@ -81,7 +81,12 @@ export const schedules = {
         dawn: '{{start}} to dawn',
         dusk: '{{start}} to dusk',
     },
-    day: { today: 'today', tomorrow: 'tomorrow', other: 'on {{date}}' },
+    day: {
+        today: 'today',
+        tomorrow: 'tomorrow',
+        yesterday: 'yesterday',
+        other: 'on {{date}}',
+    },
     next: {
         preset: {
             atOnce: 'Turns on {{day}} at {{time}}, in {{span}}',

@@ -1,10 +1,7 @@
 import { compact } from 'es-toolkit'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-    CROSSING_ICONS,
-    describeOutcome,
-} from '../../../components/geofence/describeOutcome'
+import { CrossingRow } from '../../../components/geofence/CrossingRow'
 import { Heading } from '../../../components/layout/Heading'
 import { Muted } from '../../../components/layout/Muted'
 import { Panel } from '../../../components/layout/Panel'
@@ -71,16 +68,8 @@ function HistoryRow({
     const zone = useAppSelector(selectZone)
     const moment = useFormats().moment(wallTimeAt(entry.at, zone))
 
-    if (entry.kind === 'crossing') {
-        const { crossing, outcome } = entry.activity
-        return (
-            <Row
-                title={describeOutcome(outcome, t)}
-                detail={t(`geofence.crossed.${crossing}`, { moment })}
-                leading={CROSSING_ICONS[crossing]}
-            />
-        )
-    }
+    if (entry.kind === 'crossing')
+        return <CrossingRow activity={entry.activity} />
 
     const isSensor = entry.kind === 'sensor'
     const details = [

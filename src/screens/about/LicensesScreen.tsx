@@ -7,7 +7,7 @@ import { Row } from '../../components/layout/Row'
 import { Screen } from '../../components/screen/Screen'
 import licenses from './licenses.json'
 
-export function CreditsScreen(): ReactElement {
+export function LicensesScreen(): ReactElement {
     const { t } = useTranslation()
     const [openName, setOpenName] = useState<string | null>(null)
     const open = licenses.find(({ name }) => name === openName)

@@ -3,7 +3,7 @@ import { aPreset } from '../../test/builders'
 import { aPairedHarness } from '../../test/harness'
 import { firstIds, statesOf, storePresets } from '../../test/presets'
 import { ownSceneIds } from '../../test/schedules'
-import { sortByName } from './sortedByName'
+import { sortByName } from './sortByName'
 
 it('sorts numbers by value, and ignores case and accents', () => {
     const names = ['Zen', 'Scene 10', 'Éclair', 'Scene 2', 'dawn']
