@@ -15,10 +15,22 @@ import {
 import { shiftDate, type WallTime } from '../domain/time/wallTime'
 import type { Language } from '../i18n/languages'
 
+// A no-break space keeps the day on one line with its month.
 const DATE_STYLES = {
-    en: { locale: enUS, thisYear: 'EEE, MMM d', otherYear: 'MMM d, yyyy' },
-    de: { locale: de, thisYear: 'EEE, d. MMM', otherYear: 'd. MMM yyyy' },
+    en: {
+        locale: enUS,
+        thisYear: 'EEE, MMM\u00a0d',
+        otherYear: 'MMM\u00a0d, yyyy',
+    },
+    de: {
+        locale: de,
+        thisYear: 'EEE, d.\u00a0MMM',
+        otherYear: 'd.\u00a0MMM yyyy',
+    },
 }
+
+/** So many weekdays in a row are written as a range. */
+const MIN_RANGE_DAYS = 3
 
 export interface ClockStyle {
     uses24HourClock: boolean
@@ -36,7 +48,7 @@ export interface Formats {
     moment: (moment: WallTime) => string
     /** "07:00", or with an end "Dusk to 23:00". */
     trigger: (trigger: AlarmTrigger, end?: AlarmEnd) => string
-    /** "7 h 20 min", rounded up to a minute. */
+    /** "7 h 20 min", rounded up to a minute. From a day on it has whole hours, and from two whole days. */
     span: (ms: number) => string
     /** The weekdays in the order of the owner's calendar. */
     week: Weekday[]
@@ -92,7 +104,9 @@ export function createFormats(
     function span(ms: number): string {
         const total = Math.ceil(ms / MINUTE)
         if (total >= 2 * MINUTES_PER_DAY)
-            return t('time.days', { days: Math.round(total / MINUTES_PER_DAY) })
+            return t('time.days', { days: Math.floor(total / MINUTES_PER_DAY) })
+        if (total >= MINUTES_PER_DAY)
+            return t('time.hours', { hours: Math.round(total / 60) })
 
         const [hours, minutes] = [Math.floor(total / 60), total % 60]
         if (hours === 0) return t('time.minutes', { minutes })
@@ -124,10 +138,14 @@ export function createFormats(
 
     function weekdays(days: Weekday[]): string {
         if (days.length === WEEKDAYS.length) return t('time.everyDay')
-        return week
-            .filter((day) => days.includes(day))
-            .map((day) => weekday(day, 'abbreviated'))
-            .join(', ')
+
+        const chosen = week.filter((day) => days.includes(day))
+        const names = chosen.map((day) => weekday(day, 'abbreviated'))
+        const first = week.findIndex((day) => days.includes(day))
+        const isRange =
+            chosen.length >= MIN_RANGE_DAYS &&
+            chosen.every((day, index) => day === week[first + index])
+        return isRange ? [names[0], names.at(-1)].join(' – ') : names.join(', ')
     }
 
     return {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useAppSelector } from '../context/RuntimeProvider'
 import type { Schedule } from '../domain/schedules/schedule'
+import { isSleepTimer } from '../domain/schedules/sleepTimer'
 import { parseInstant, SECOND } from '../domain/time/time'
 import { wallTimeAt } from '../domain/time/wallTime'
 import { selectZone } from '../store/core/bridgeResources/calendar'
@@ -22,5 +23,7 @@ export function useScheduleName(): (schedule: Schedule) => string {
 
     return (schedule) =>
         schedule.name ??
-        t(`schedules.${schedule.kind}.name`, { time: timeOf(schedule) })
+        (isSleepTimer(schedule)
+            ? t('schedules.sleep.title')
+            : t(`schedules.${schedule.kind}.name`, { time: timeOf(schedule) }))
 }

@@ -1,3 +1,4 @@
+import { aFakeLight } from '../../fake-bridge/homes/aFakeLight'
 import type { Stage, Tour } from '../stage'
 
 export const lights: Tour = async (stage) => {
@@ -91,11 +92,18 @@ async function typedAddress({ t, press, shoot }: Stage): Promise<void> {
     await press(t('common.back'))
 }
 
-async function newLight({ t, press, see, shoot }: Stage): Promise<void> {
+async function newLight({
+    t,
+    bridge,
+    press,
+    scrollTo,
+    shoot,
+}: Stage): Promise<void> {
+    bridge.addNewLight(aFakeLight('white', 'Hue white lamp 1'))
     await press(t('light.add'))
     await shoot('lights-add')
     await press(t('light.search'))
-    await see(t('light.found'))
+    await scrollTo(t('light.found'))
     await shoot('lights-found')
     await press(t('common.back'))
 }

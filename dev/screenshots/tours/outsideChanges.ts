@@ -1,4 +1,5 @@
 import { findKey, range, retry } from 'es-toolkit'
+import { listNames } from '../../../src/components/light/describe'
 import { tagFor } from '../../../src/domain/sync/tag'
 import { DAY, MINUTE } from '../../../src/domain/time/time'
 import type { FakeBridge } from '../../fake-bridge/fakeBridge'
@@ -52,7 +53,12 @@ const presets: Tour = async ({ t, press, see, scrollTo, openTab, shoot }) => {
 const alarms: Tour = async ({ t, page, press, openTab, shoot }) => {
     await openTab(t('schedules.title'))
     await shoot('alarms-missing')
-    await press(t('action.missing', { names: 'Living room, Wardrobe' }))
+    await press(
+        t('action.missing', {
+            count: 2,
+            names: listNames(['Living room', 'Wardrobe'], t),
+        }),
+    )
     await page.getByLabel(`${t('presets.chooser.label')}: `).click()
     await press(t('presets.chooser.someLights'))
     await page.getByLabel(`${t('lights.title')}: `).click()
@@ -106,7 +112,7 @@ const reset: Tour = async ({ t, bridge, press, see, scrollTo, shoot }) => {
     await press(t('connection.reset.setUp'))
     await see(t('backup.lights.title'))
     await shoot('reset-preview')
-    await scrollTo(t('backup.lights.drop'))
+    await scrollTo(t('groups.title'))
     await shoot('reset-preview-end')
     await press(t('backup.again.confirm'))
     await see(t('backup.again.doneTitle'))

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { Dialog, Modal, Portal, useTheme } from 'react-native-paper'
@@ -56,12 +56,7 @@ export function AppDialog({
                 <Dialog.Title maxFontSizeMultiplier={MAX_HEADER_SCALE}>
                     {title}
                 </Dialog.Title>
-                <ScrollView
-                    persistentScrollbar
-                    contentContainerStyle={styles.content}
-                >
-                    {children}
-                </ScrollView>
+                <Content>{children}</Content>
                 <Dialog.Actions style={styles.actions}>
                     <AppButton onPress={onDismiss}>
                         {dismissLabel ?? t('common.cancel')}
@@ -82,11 +77,44 @@ export function AppDialog({
     )
 }
 
+/** Content that scrolls lies between two lines, since it can end exactly at a row's edge. */
+function Content({
+    children,
+}: Readonly<{ children: ReactNode }>): ReactElement {
+    const { colors } = useTheme()
+    const [visibleHeight, setVisibleHeight] = useState(Infinity)
+    const [contentHeight, setContentHeight] = useState(0)
+    const scrolls = contentHeight > visibleHeight
+
+    return (
+        <ScrollView
+            persistentScrollbar
+            style={[
+                styles.scrollArea,
+                { borderColor: scrolls ? colors.outline : 'transparent' },
+            ]}
+            contentContainerStyle={styles.content}
+            onLayout={({ nativeEvent }) => {
+                setVisibleHeight(nativeEvent.layout.height)
+            }}
+            onContentSizeChange={(_width, height) => {
+                setContentHeight(height)
+            }}
+        >
+            {children}
+        </ScrollView>
+    )
+}
+
 const styles = StyleSheet.create({
     dialog: {
         marginHorizontal: 24,
         paddingTop: 8,
         borderRadius: 28,
+    },
+    scrollArea: {
+        borderTopWidth: StyleSheet.hairlineWidth,
+        borderBottomWidth: StyleSheet.hairlineWidth,
     },
     content: { paddingHorizontal: 24, paddingBottom: 8 },
     actions: { flexWrap: 'wrap', paddingTop: 8 },

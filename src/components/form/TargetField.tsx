@@ -13,6 +13,7 @@ import {
 } from '../../store/core/home/selectors'
 import { AppDialog } from '../controls/AppDialog'
 import { describeTarget } from '../light/describe'
+import { roomsFirst } from '../light/roomsFirst'
 import { ButtonField } from './ButtonField'
 import { Checklist } from './Checklist'
 import { lightItems } from './choices'
@@ -69,7 +70,10 @@ export function TargetField({
                         />
                         <Divider />
                         <Checklist
-                            items={[...missingGroups, ...layout.groups]}
+                            items={[
+                                ...missingGroups,
+                                ...roomsFirst(layout.groups),
+                            ]}
                             value={selection.groupIds}
                             onChange={(groupIds) => {
                                 onChange({ ...selection, groupIds })

@@ -26,7 +26,10 @@ export function useMissingText(usedBy: Partial<UserData>): string | null {
     ].map(({ name }) => name)
     if (names.length === 0) return null
 
-    return t('action.missing', { names: listNames(names, t) })
+    return t('action.missing', {
+        count: names.length,
+        names: listNames(names, t),
+    })
 }
 
 export function MissingNote({

@@ -54,7 +54,12 @@ export function describeTarget(
 }
 
 export function listNames(names: string[], t: TFunction): string {
-    if (names.length <= MAX_NAMES) return names.join(', ')
+    if (names.length <= 1) return names.join('')
+    if (names.length <= MAX_NAMES)
+        return t('action.and', {
+            names: names.slice(0, -1).join(', '),
+            last: names.at(-1) ?? '',
+        })
 
     const shown = names.slice(0, MAX_NAMES - 1)
     return t('action.andMore', {

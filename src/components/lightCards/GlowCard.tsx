@@ -35,22 +35,23 @@ export function OnGlow({
     children,
 }: Readonly<Props>): ReactElement {
     const theme = useTheme()
-    const overrides =
+    const themeOnGlow =
         text === undefined
-            ? {}
+            ? theme
             : {
-                  onSurface: text,
-                  onSurfaceVariant: text,
-                  primary: switchColor(text),
-                  outlineVariant: RIM_ON_GLOW,
+                  ...theme,
+                  // Paper takes the track of a disabled switch from this.
+                  dark: colord(text).isLight(),
+                  colors: {
+                      ...theme.colors,
+                      onSurface: text,
+                      onSurfaceVariant: text,
+                      primary: switchColor(text),
+                      outlineVariant: RIM_ON_GLOW,
+                  },
               }
-    return (
-        <ThemeProvider
-            theme={{ ...theme, colors: { ...theme.colors, ...overrides } }}
-        >
-            {children}
-        </ThemeProvider>
-    )
+
+    return <ThemeProvider theme={themeOnGlow}>{children}</ThemeProvider>
 }
 
 // On iOS this colours the track, and the thumb is always white.

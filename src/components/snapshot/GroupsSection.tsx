@@ -11,6 +11,7 @@ import {
 import { Notice } from '../controls/Notice'
 import { Toggle } from '../controls/Toggle'
 import { Heading } from '../layout/Heading'
+import { Muted } from '../layout/Muted'
 import { Panel } from '../layout/Panel'
 import { Row } from '../layout/Row'
 import { listNames } from '../light/describe'
@@ -41,6 +42,9 @@ export function GroupsSection({
                     tone="error"
                     text={t('backup.groups.space', { count: free, needed })}
                 />
+            )}
+            {changed.some(({ kind }) => kind === 'differs') && (
+                <Muted>{t('backup.groups.canFollow')}</Muted>
             )}
             <Panel>
                 {changed.map((each) => {
@@ -110,7 +114,6 @@ function describe(
                     : 'backup.groups.created',
             ),
         isCreated && onBridge.kind !== group.kind && t('backup.groups.plain'),
-        !isUsed && t('backup.groups.keepsLights'),
-        kind === 'differs' && !isUsed && t('backup.groups.canFollow'),
+        kind !== 'differs' && !isUsed && t('backup.groups.keepsLights'),
     ]).join(' ')
 }

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { listedGroups } from '../../domain/snapshot/preview'
+import { useDisclosure } from '../../hooks/useDisclosure'
+import { AppButton } from '../controls/AppButton'
 import { Notice } from '../controls/Notice'
 import { Heading } from '../layout/Heading'
 import { LightQuestion } from './LightQuestion'
 import type { SectionProps } from './sectionProps'
+
+const FOLDED_COUNT = 3
 
 /** The lights that the bridge lacks, and what becomes of the references to them. */
 export function LightsSection({
@@ -14,9 +18,18 @@ export function LightsSection({
     onChoose,
 }: Readonly<SectionProps>): ReactElement | null {
     const { t } = useTranslation()
+    const all = useDisclosure()
     const { unmatchedLights, missingLights, droppedCount } = plan
     if (unmatchedLights.length + droppedCount === 0) return null
 
+    // A new bridge can lack dozens. A light with a question or an answer is never folded away.
+    const shown = unmatchedLights.filter(
+        ({ light, suggestion }, index) =>
+            all.isOpen ||
+            index < FOLDED_COUNT ||
+            Boolean(suggestion) ||
+            light.id in choices.replacements,
+    )
     const canWait = preview.kind === 'bridgeChange' && missingLights.length > 0
     const changeMind = {
         label: t(
@@ -31,7 +44,7 @@ export function LightsSection({
     return (
         <>
             <Heading>{t('backup.lights.title')}</Heading>
-            {unmatchedLights.map((unmatched) => (
+            {shown.map((unmatched) => (
                 <LightQuestion
                     key={unmatched.light.id}
                     unmatched={unmatched}
@@ -47,6 +60,13 @@ export function LightsSection({
                     }}
                 />
             ))}
+            {shown.length < unmatchedLights.length && (
+                <AppButton icon="chevron-down" onPress={all.open}>
+                    {t('backup.lights.showAll', {
+                        total: unmatchedLights.length,
+                    })}
+                </AppButton>
+            )}
             {canWait && !choices.dropsMissingLights && (
                 <Notice
                     icon="timer-sand"

@@ -1,4 +1,4 @@
-import { differenceBy, groupBy, partition, sortBy } from 'es-toolkit'
+import { differenceBy, groupBy, partition } from 'es-toolkit'
 import type { TFunction } from 'i18next'
 import type { Group } from '../../domain/lights/group'
 import type { LightInfo } from '../../domain/lights/light'
@@ -6,6 +6,7 @@ import { isLeftover } from '../../domain/presets/scene'
 import type { Tile } from '../../domain/presets/tile'
 import { tileKey, type TileRef } from '../../domain/presets/tileRef'
 import { groupIcon } from '../light/icons'
+import { roomsFirst } from '../light/roomsFirst'
 
 export interface TileSection<Item = Tile> {
     key: string
@@ -49,7 +50,7 @@ export function tileSections(
 
     return [
         section(NO_ROOM_SECTION, t('presets.noRoom'), 'home-outline'),
-        ...sortBy(groups, [({ kind }) => kind !== 'room']).map((group) => ({
+        ...roomsFirst(groups).map((group) => ({
             ...section(group.id, group.name, groupIcon(group)),
             group,
         })),

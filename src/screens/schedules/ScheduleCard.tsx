@@ -33,8 +33,7 @@ export function ScheduleCard({
     const isReadOnly = useAppSelector(selectIsReadOnly)
     const nameOf = useScheduleName()
     const { schedule, firesAt, fading, isBeingDeleted, isPast } = view
-    const name =
-        schedule.name ?? (isSleepTimer(schedule) && t('schedules.sleep.title'))
+    const hasTitle = schedule.name !== undefined || isSleepTimer(schedule)
 
     function edit(): void {
         router.push({
@@ -61,7 +60,11 @@ export function ScheduleCard({
             >
                 <View style={styles.body}>
                     <View style={styles.time}>
-                        {name && <Text variant="titleMedium">{name}</Text>}
+                        {hasTitle && (
+                            <Text variant="titleMedium">
+                                {nameOf(schedule)}
+                            </Text>
+                        )}
                         <ScheduleTime view={view} now={now} />
                     </View>
                     <ScheduleLook action={schedule.action} />

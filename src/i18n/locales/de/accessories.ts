@@ -4,7 +4,7 @@ export const accessories = {
     emptyTitle: 'Noch keine Schalter oder Sensoren',
     emptyText:
         'Einmal eingerichtet, funktionieren sie auch, wenn dein Telefon aus ist.',
-    searching: 'Die Bridge sucht neue Geräte …',
+    searching: 'Die Bridge sucht neue Geräte\u00a0…',
     searchHint:
         'Halte die Setup-Taste des Geräts gedrückt, bis seine Anzeige blinkt. Für einen Schalter ohne Batterie stehen die Schritte in seiner Anleitung.',
     found: 'Die Bridge hat {{names}} gefunden.',
@@ -32,10 +32,10 @@ export const accessories = {
         other: 'Schalter oder Sensor',
     },
     does: {
-        switches: 'Er schaltet {{room}}.',
-        dims: 'Er schaltet und dimmt {{room}}.',
-        lights: 'Bewegung schaltet {{room}} ein.',
-        lightsInDark: 'Bewegung schaltet {{room}} ein, wenn es dunkel ist.',
+        switches: 'Er schaltet „{{room}}“.',
+        dims: 'Er schaltet und dimmt „{{room}}“.',
+        lights: 'Bewegung schaltet „{{room}}“ ein.',
+        lightsInDark: 'Bewegung schaltet „{{room}}“ ein, wenn es dunkel ist.',
         withoutDial:
             'Seine Tasten funktionieren, sein Drehring aber nicht. {{reason}}',
         paused: 'Er pausiert bis {{time}}.',
@@ -47,8 +47,8 @@ export const accessories = {
         shared: 'Eine andere App hat ihn ebenfalls eingerichtet.',
         otherPhone:
             'Evenglow auf einem anderen Telefon oder eine frühere Installation bestimmt, was er tut.',
-        saving: 'Wird auf die Bridge geschrieben …',
-        deleting: 'Seine Einrichtung wird von der Bridge entfernt …',
+        saving: 'Wird auf die Bridge geschrieben\u00a0…',
+        deleting: 'Seine Einrichtung wird von der Bridge entfernt\u00a0…',
         missing: 'Jemand hat seine Einrichtung von der Bridge entfernt.',
         changed:
             'Jemand hat seine Einrichtung auf der Bridge geändert. Er tut vielleicht nicht, was du eingestellt hast.',
@@ -162,7 +162,7 @@ export const accessories = {
     slotDoes: '{{name}}, aus nach {{span}}',
     editor: {
         room: 'Raum',
-        otherRoomTitle: 'Mit {{room}} neu beginnen?',
+        otherRoomTitle: 'Mit „{{room}}“ neu beginnen?',
         otherRoomText:
             'Was du hier gewählt hast, wird durch die Voreinstellung für diesen Raum ersetzt.',
         chooseButton: 'Wähle eine Taste oder drücke sie am Schalter.',

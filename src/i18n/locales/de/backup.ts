@@ -2,7 +2,7 @@ export const backup = {
     title: 'Sicherung',
     export: 'Exportieren',
     exportHint:
-        'Sicherungsdatei teilen. Sie enthält den Standort deines Zuhauses.',
+        'Teile eine Sicherungsdatei. Sie enthält den Standort deines Zuhauses.',
     import: 'Importieren',
     importHint: 'Daten dieses Telefons durch eine Sicherung ersetzen',
     chooseTitle: 'Sicherung importieren',
@@ -85,6 +85,7 @@ export const backup = {
         choose: 'Welche Lampe ersetzt {{name}}?',
         replacedBy: 'Ersetzt durch {{name}}',
         noReplacement: 'Kein Ersatz',
+        showAll: 'Alle {{total}} Lampen zeigen',
         kept_one:
             'Die fehlende Lampe bleibt in deinen Presets, Zeitplänen und Gruppen. Sie macht mit, sobald du sie dieser Bridge hinzufügst.',
         kept_other:
@@ -106,21 +107,21 @@ export const backup = {
         plain: 'Sie wird eine einfache Gruppe, weil ihre Lampen in einem anderen Raum sind oder die Bridge zu alt ist.',
         notCreated: 'Die Gruppe wird nicht angelegt.',
         notCreatable: 'Evenglow kann die Gruppe nicht anlegen.',
-        lacks: 'Auf der Bridge ist sie ohne {{names}}.',
+        lacks: 'Auf der Bridge enthält sie {{names}} nicht.',
         alsoHas: 'Auf der Bridge enthält sie auch {{names}}.',
-        used: 'Was sie verwendet, folgt der Gruppe der Bridge.',
-        keepsLights: 'Was sie verwendet, behält seine Lampen.',
+        used: 'Presets und Zeitpläne folgen der Gruppe auf der Bridge.',
+        keepsLights: 'Presets und Zeitpläne behalten ihre Lampen.',
         canFollow:
-            'Schalte dies ein, um stattdessen der Gruppe der Bridge zu folgen.',
+            'Weicht eine Gruppe ab, behalten deine Presets und Zeitpläne ihre Lampen. Mit dem Schalter lässt du sie der Gruppe auf der Bridge folgen.',
         space_one:
             'Die Bridge hat für alle Apps zusammen noch Platz für {{count}} Gruppe, und hierfür braucht es {{needed}}.',
         space_other:
             'Die Bridge hat für alle Apps zusammen noch Platz für {{count}} Gruppen, und hierfür braucht es {{needed}}.',
-        creating: 'Gruppen werden auf der Bridge angelegt …',
+        creating: 'Gruppen werden auf der Bridge angelegt\u00a0…',
         failed_one:
-            'Die Gruppe {{name}} ließ sich nicht anlegen. Was sie verwendet, erreicht ihre Lampen trotzdem.\n{{reason}}',
+            'Die Gruppe {{name}} ließ sich nicht anlegen. Presets und Zeitpläne erreichen ihre Lampen trotzdem.\n{{reason}}',
         failed_other:
-            '{{count}} Gruppen ließen sich nicht anlegen, darunter {{name}}. Was sie verwendet, erreicht ihre Lampen trotzdem.\n{{reason}}',
+            '{{count}} Gruppen ließen sich nicht anlegen, darunter {{name}}. Presets und Zeitpläne erreichen ihre Lampen trotzdem.\n{{reason}}',
         skip: 'Auslassen',
     },
     schedules: {
@@ -147,7 +148,7 @@ export const backup = {
         title: 'Bridge wechseln',
         text: 'Deine Räume, Presets, Zeitpläne, Profile und Widget-Tasten ziehen auf diese Bridge um.',
         willClear:
-            'Wenn die alte Bridge antwortet, werden Evenglows Zeitpläne und Szenen von ihr entfernt.',
+            'Wenn die alte Bridge antwortet, werden die Zeitpläne und Szenen von Evenglow dort entfernt.',
         willStay:
             'Die alte Bridge ist nicht erreichbar. Evenglows Zeitpläne und Szenen bleiben deshalb auf ihr.',
         willGiveBack:
@@ -155,7 +156,7 @@ export const backup = {
         willNotGiveBack:
             'Ohne die alte Bridge kann kein übernommenes Gerät an die App zurückgehen, die es dort verwendet hat.\n{{names}}',
         notGivenBack:
-            'Nicht jedes Gerät ist an die App zurückgegangen, die es auf der alten Bridge verwendet hat. Kopple diese Bridge erneut, um es zurückzugeben, oder richte es in jener App neu ein.\n{{names}}',
+            'Nicht jedes Gerät ist an die App zurückgegangen, die es auf der alten Bridge verwendet hat. Kopple die alte Bridge erneut, um es zurückzugeben, oder richte es in jener App neu ein.\n{{names}}',
         confirm: 'Jetzt umziehen',
         doneTitle: 'Bridge gewechselt',
         cleared:
@@ -163,9 +164,9 @@ export const backup = {
         scenesStayed:
             'Einige verborgene Szenen von Evenglow sind auf der alten Bridge geblieben, ebenso ihre Lampen und Räume.',
         stayed_one:
-            '{{names}} ist auf der alten Bridge geblieben und kann dort weiter Lampen schalten. Lass diese Bridge ausgesteckt oder setze sie zurück.',
+            '{{names}} ist auf der alten Bridge geblieben und kann dort weiter Lampen schalten. Lass die alte Bridge ausgesteckt oder setze sie zurück.',
         stayed_other:
-            'Diese sind auf der alten Bridge geblieben und können dort weiter Lampen schalten. Lass diese Bridge ausgesteckt oder setze sie zurück.\n{{names}}',
+            'Diese Zeitpläne sind auf der alten Bridge geblieben und können dort weiter Lampen schalten. Lass die alte Bridge ausgesteckt oder setze sie zurück.\n{{names}}',
     },
     again: {
         reading: 'Bridge wird gelesen',

@@ -18,7 +18,7 @@ export const common = {
     takeBack: 'Wieder übernehmen',
     retry: 'Erneut versuchen',
     name: 'Name',
-    choose: 'Auswählen …',
+    choose: 'Auswählen\u00a0…',
     loading: 'Wird geladen',
     moreFor: 'Mehr zu {{name}}',
     openSettings: 'Einstellungen öffnen',

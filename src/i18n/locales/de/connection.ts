@@ -52,7 +52,7 @@ export const setup = {
     promise: 'Deine Hue-Lampen, ohne Konto und ohne Cloud.',
     again: 'Wenn du dieselbe Bridge neu koppelst, bleibt alles erhalten.',
     bridges: 'Wähle deine Bridge',
-    searching: 'Netzwerk wird durchsucht …',
+    searching: 'Netzwerk wird durchsucht\u00a0…',
     searchAgain: 'Erneut suchen',
     noneFound:
         'Keine Bridge gefunden. Prüfe, ob dieses Telefon im selben WLAN wie die Bridge ist, oder gib unten ihre Adresse ein.',

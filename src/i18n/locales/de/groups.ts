@@ -4,7 +4,7 @@ export const groups = {
     edit: 'Gruppe ändern',
     delete: 'Gruppe löschen',
     deleteText:
-        'Sie verschwindet samt ihren Szenen aus allen Apps in deinem Zuhause. Ihre Lampen bleiben, auch in Presets und Zeitplänen.',
+        'Die Gruppe verschwindet samt ihren Szenen aus allen Apps in deinem Zuhause. Ihre Lampen bleiben, auch in Presets und Zeitplänen.',
     color: 'Farbe aller Lampen',
     members: 'Zugehörige Lampen',
     emptyTitle: 'Noch keine Gruppen',

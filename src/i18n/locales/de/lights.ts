@@ -103,8 +103,8 @@ export const light = {
     firmware: 'Software-Version',
     remove: 'Lampe entfernen',
     removeTitle: '„{{name}}“ entfernen?',
-    removeText: 'Sie verschwindet aus allen Apps in deinem Zuhause.',
-    removePresets: 'Diese Presets verlieren sie: {{names}}.',
+    removeText: 'Die Lampe verschwindet aus allen Apps in deinem Zuhause.',
+    removePresets: 'Sie fehlt dann in diesen Presets: {{names}}.',
     removeTooOld: 'Die Software der Bridge ist zu alt, um Lampen zu entfernen.',
     add: 'Lampen hinzufügen',
     addTitle: 'Neue Lampen finden',
@@ -114,7 +114,7 @@ export const light = {
     serialsHelp:
         'Für eine Lampe von einer anderen Bridge brauchst du die 6 aufgedruckten Zeichen.',
     search: 'Suchen',
-    searching: 'Die Bridge sucht …',
+    searching: 'Die Bridge sucht\u00a0…',
     noneFound:
         'Keine neuen Lampen gefunden. Bring sie näher zur Bridge oder gib ihre Seriennummern ein.',
     searchEnded:
@@ -130,7 +130,9 @@ export const action = {
     allLights: 'Alle Lampen',
     noLights: 'Keine Lampen',
     missingItem: 'Fehlt auf der Bridge',
-    missing: 'Fehlt auf der Bridge: {{names}}',
+    missing_one: '{{names}} fehlt auf der Bridge.',
+    missing_other: '{{names}} fehlen auf der Bridge.',
+    and: '{{names}} und {{last}}',
     andMore: '{{names}} und {{more}} weitere',
     allOff: 'Alle Lampen aus',
     someOff: '{{target}} aus',

@@ -1,6 +1,6 @@
 export const plan = {
     strip: 'Der Plan für heute',
-    open: 'Plan für heute ansehen',
+    open: 'Plan für heute',
     previousDay: 'Voriger Tag',
     nextDay: 'Nächster Tag',
     dragHint:

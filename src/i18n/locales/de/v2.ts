@@ -26,9 +26,9 @@ export const dynamicScenes = {
     stop: 'Abspielen beenden',
     playNamed: '{{name}} abspielen',
     stopNamed: '{{name}} stoppen',
-    playing: 'Läuft in {{place}}',
+    playing: 'Läuft in „{{place}}“',
     speed: 'Tempo',
-    smart: 'Passt {{place}} der Tageszeit an',
+    smart: 'Passt „{{place}}“ der Tageszeit an',
 }
 
 export const officialAutomations = {

@@ -99,7 +99,7 @@ export const accessories = {
     giveBack: {
         button: 'Give back',
         title: 'Give “{{name}}” back?',
-        text: 'It does again what the other app had set up. Its set-up in Evenglow is deleted.',
+        text: 'It goes back to what the other app had set up. Its set-up in Evenglow is deleted.',
     },
     pause: {
         title: 'Pause',

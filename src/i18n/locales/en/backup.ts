@@ -56,7 +56,7 @@ export const backup = {
     },
     settingChange: {
         replaced: 'The file’s setting replaces yours.',
-        added: 'You have not set this yet, and the file does.',
+        added: 'The file sets this for the first time.',
         removed: 'The file does not set this, so your setting is removed.',
     },
     dropped_one:
@@ -84,6 +84,7 @@ export const backup = {
         choose: 'Which light replaces {{name}}?',
         replacedBy: 'Replaced by {{name}}',
         noReplacement: 'No replacement',
+        showAll: 'Show all {{total}} lights',
         kept_one:
             'The missing light stays in your presets, schedules and groups, and takes part as soon as you add it to this bridge.',
         kept_other:
@@ -106,18 +107,19 @@ export const backup = {
         notCreatable: 'Evenglow cannot create it.',
         lacks: 'On the bridge, it lacks {{names}}.',
         alsoHas: 'On the bridge, it also has {{names}}.',
-        used: 'Whatever uses it will follow the bridge’s group.',
-        keepsLights: 'Whatever uses it keeps its own lights.',
-        canFollow: 'Switch this on to follow the bridge’s group instead.',
+        used: 'Presets and schedules will follow the bridge’s group.',
+        keepsLights: 'Presets and schedules keep their own lights.',
+        canFollow:
+            'Where a group differs, your presets and schedules keep their own lights. Switch it on to have them follow the bridge’s group.',
         space_one:
             'The bridge has space for {{count}} more group, for all apps together, and this needs {{needed}}.',
         space_other:
             'The bridge has space for {{count}} more groups, for all apps together, and this needs {{needed}}.',
         creating: 'Creating groups on the bridge…',
         failed_one:
-            'The group {{name}} could not be created. Whatever uses it still reaches its lights.\n{{reason}}',
+            'The group {{name}} could not be created. Presets and schedules still reach its lights.\n{{reason}}',
         failed_other:
-            '{{count}} groups could not be created, among them {{name}}. Whatever uses them still reaches their lights.\n{{reason}}',
+            '{{count}} groups could not be created, among them {{name}}. Presets and schedules still reach their lights.\n{{reason}}',
         skip: 'Skip',
     },
     schedules: {
@@ -162,7 +164,7 @@ export const backup = {
         stayed_one:
             '{{names}} stayed on the old bridge, and can still switch the lights there. Leave that bridge unplugged, or reset it.',
         stayed_other:
-            'These stayed on the old bridge, and can still switch the lights there. Leave that bridge unplugged, or reset it.\n{{names}}',
+            'These schedules stayed on the old bridge, and can still switch the lights there. Leave that bridge unplugged, or reset it.\n{{names}}',
     },
     again: {
         reading: 'Reading the bridge',

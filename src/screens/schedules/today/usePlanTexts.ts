@@ -3,12 +3,11 @@ import { describeTarget } from '../../../components/light/describe'
 import { useAppSelector } from '../../../context/RuntimeProvider'
 import type { TimeSpan } from '../../../domain/plan/lanes'
 import {
-    powerOf,
     onlyEndsFrom,
+    powerOf,
     type PlanEntry,
     type PlanSource,
 } from '../../../domain/plan/planEntry'
-import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
 import { MINUTE } from '../../../domain/time/time'
 import { wallTimeAt } from '../../../domain/time/wallTime'
 import { useFormats } from '../../../hooks/useFormats'
@@ -48,10 +47,7 @@ export function usePlanTexts(): PlanTexts {
     }
 
     function name(source: PlanSource): string {
-        if (source.kind === 'schedule')
-            return isSleepTimer(source.schedule)
-                ? t('schedules.sleep.title')
-                : nameOf(source.schedule)
+        if (source.kind === 'schedule') return nameOf(source.schedule)
         if (source.kind === 'away') return t('away.title')
         return (
             source.name ??

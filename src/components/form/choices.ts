@@ -3,10 +3,11 @@ import type { Layout } from '../../domain/lights/home'
 import type { Choice } from '../controls/ChoiceDialog'
 import { groupIcon } from '../light/icons'
 import { lightsByRoom } from '../light/lightsByRoom'
+import { roomsFirst } from '../light/roomsFirst'
 import type { ChecklistItem } from './Checklist'
 
 export function groupChoices(groups: Group[]): Choice<string>[] {
-    return groups.map((group) => ({
+    return roomsFirst(groups).map((group) => ({
         value: group.id,
         label: group.name,
         leading: groupIcon(group),
