@@ -142,7 +142,7 @@ it('Geofence profile matches', async () => {
             aPreset({
                 id: 'party',
                 name: 'Party',
-                states: { 8: { on: true, bri: 30 } },
+                states: { [BEDSIDE]: { on: true, bri: 30 } },
             }),
         ),
     )
@@ -169,7 +169,9 @@ it('Geofence profile matches', async () => {
     await tapText('Simulate arrive')
 
     expect(
-        await screen.findByText('Evening applied (Weekday evening)'),
+        await screen.findByText(
+            'The profile “Weekday evening” applied “Evening”.',
+        ),
     ).toBeOnTheScreen()
     expect(bridge.lights()[BEDSIDE]?.state).toMatchObject({
         on: true,
@@ -197,7 +199,7 @@ it('Lava lamp locked', async () => {
     await openApp('/effects')
 
     await tapLabel('Start Lava lamp')
-    await clock.delay(500)
+    await clock.delay(SECOND)
 
     expect(await screen.findByText('Unlock Lava lamp')).toBeOnTheScreen()
     expect(bridge.requests.filter(isCommand)).toEqual([])

@@ -3,6 +3,8 @@ import { Dimensions, Keyboard, StyleSheet, type ViewStyle } from 'react-native'
 import { aFakeLight } from '../../dev/fake-bridge/homes'
 import { refreshHome } from '../store/core/home/refresh'
 import { tapText, typeInto } from '../test/gestures'
+import { SOFA } from '../test/plan'
+import { FLOOR_LAMP } from '../test/schedules'
 import { percentagesInsideSurfaces } from '../test/surfaces'
 import { aPairedInstall } from '../test/wholeApp'
 
@@ -10,7 +12,7 @@ import { aPairedInstall } from '../test/wholeApp'
 
 /** The screens that the acceptance checks do not open, each with a text that it shows. */
 const OTHER_SCREENS = [
-    ['/light?id=1', 'Blink to identify'],
+    [`/light?id=${FLOOR_LAMP}`, 'Blink to identify'],
     ['/add-lights', 'Search'],
     ['/room-order', 'Hallway'],
     ['/edit-group', 'Zone'],
@@ -61,7 +63,7 @@ it('sizes a timer’s quick durations by their row', async () => {
 
 it('closes the keyboard, which would cover a toast', async () => {
     const { openApp } = await aPairedInstall()
-    await openApp('/rename-light?id=1')
+    await openApp(`/rename-light?id=${FLOOR_LAMP}`)
     await typeInto('Name', ' ')
     const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear()
 
@@ -83,7 +85,7 @@ it('hands no switch on to other lights when rows are recycled', async () => {
         )
     const before = namesBySwitch()
 
-    bridge.call('DELETE', '/lights/2')
+    bridge.call('DELETE', `/lights/${SOFA}`)
     bridge.joinLight(aFakeLight('color', 'Newcomer'))
     await app.dispatch(refreshHome())
     await screen.findByText('Newcomer')

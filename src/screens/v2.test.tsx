@@ -1,35 +1,37 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { flipSwitch, slideTo, tapLabel, tapText } from '../test/gestures'
+import { BALCONY } from '../test/plan'
 import { groupNamed } from '../test/presets'
+import { FLOOR_LAMP } from '../test/schedules'
 import { aPairedInstall } from '../test/wholeApp'
 
 it('starts a light’s own effect, and says that it runs', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=1')
+    await openApp(`/light?id=${FLOOR_LAMP}`)
 
     await tapLabel('Candle')
 
     expect(await screen.findByText('72% · Candle')).toBeOnTheScreen()
     await waitFor(() => {
-        expect(bridge.v2().effects).toEqual({ 1: 'candle' })
+        expect(bridge.v2().effects).toEqual({ [FLOOR_LAMP]: 'candle' })
     })
 })
 
 it('adds a colour to a gradient', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=12')
+    await openApp(`/light?id=${BALCONY}`)
 
     await tapLabel('Colour 3')
     await tapText('Add a colour')
 
     await waitFor(() => {
-        expect(bridge.v2().gradients['12']).toHaveLength(4)
+        expect(bridge.v2().gradients[BALCONY]).toHaveLength(4)
     })
 })
 
 it('shows neither on a bridge without API v2', async () => {
     const { openApp } = await aPairedInstall({ hasV2: false })
-    const app = await openApp('/light?id=12')
+    const app = await openApp(`/light?id=${BALCONY}`)
 
     await waitFor(() => {
         expect(app.state().status).toBe('local')
@@ -53,10 +55,18 @@ it('plays a room’s dynamic scene at a chosen speed', async () => {
     })
 })
 
-it('lists an official wake-up with its time and room, and switches it off', async () => {
+it('lists an official wake-up with its time and room', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp('/schedules')
+
+    expect(
+        await screen.findByText(/^Wakes you at 06:45\sBedroom/),
+    ).toBeOnTheScreen()
+})
+
+it('switches an official wake-up off', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp('/schedules')
-    await screen.findByText(/^Wakes you at 06:45\sBedroom/)
 
     await flipSwitch('Rise and shine')
 

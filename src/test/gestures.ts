@@ -1,7 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import {
+    act,
+    fireEvent,
+    screen,
+    userEvent,
+} from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { PICKER_PATTERNS } from '../../dev/stand-ins/TypedPicker'
 
-// What a person does to the app. Each waits for its control to appear.
+// What a person does to the app. Each waits for its control to appear. Taps use `fireEvent`,
+// which also ignores disabled controls: `userEvent` would hold each press for 130 ms.
 
 type Name = string | RegExp
 type Target = ReturnType<typeof screen.getByText>
@@ -9,15 +16,15 @@ type Target = ReturnType<typeof screen.getByText>
 /** If several elements have the text, taps the last, which is the one in a dialog. */
 export async function tapText(text: Name) {
     const matches = await screen.findAllByText(text)
-    await userEvent.press(matches.at(-1) ?? screen.getByText(text))
+    await fireEvent.press(matches.at(-1) ?? screen.getByText(text))
 }
 
 export async function tapLabel(label: Name) {
-    await userEvent.press(await screen.findByLabelText(label))
+    await fireEvent.press(await screen.findByLabelText(label))
 }
 
 export async function tick(name: Name) {
-    await userEvent.press(await screen.findByRole('checkbox', { name }))
+    await fireEvent.press(await screen.findByRole('checkbox', { name }))
 }
 
 let doubleTapCount = 0
@@ -93,4 +100,11 @@ export async function openTab(title: string) {
 export async function openMenuEntry(title: string) {
     await tapLabel('Open menu')
     await tapText(title)
+}
+
+/** Opens a screen above the present one, without the taps that lead there. */
+export async function goTo(path: string) {
+    await act(() => {
+        router.push(path)
+    })
 }

@@ -1,9 +1,4 @@
-import {
-    act,
-    fireEvent,
-    screen,
-    userEvent,
-} from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { parseISO } from 'date-fns/parseISO'
 import {
     fireGestureHandler,
@@ -77,6 +72,6 @@ export async function tapDates(...dates: string[]) {
             day.getMonth(),
             day.getDate(),
         ].join('-')
-        await userEvent.press(await screen.findByTestId(testId))
+        await fireEvent.press(await screen.findByTestId(testId))
     }
 }

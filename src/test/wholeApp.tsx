@@ -15,20 +15,33 @@ jest.mock('@expo/ui/jetpack-compose', () => ({}))
 
 const harnesses: Harness<RunningClock>[] = []
 
+// While a test only waits, its clock gains this much at each tick. Work delays the ticks,
+// so a busy machine does not run into the app's timeouts any sooner.
+const TICK_MS = 5
+const GAIN_MS = 25
+let ticker: ReturnType<typeof setInterval> | undefined
+
 // The bridge and timers update the app at any time, as on a phone, so React must not expect
 // `act` around updates.
 beforeEach(() => {
     Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
 })
 
+beforeEach(() => {
+    ticker = setInterval(() => {
+        for (const { clock } of harnesses) clock.skip(GAIN_MS)
+    }, TICK_MS)
+})
+
 afterEach(() => {
+    clearInterval(ticker)
     for (const harness of harnesses.splice(0)) {
         harness.killApp()
         harness.clock.stop()
     }
 })
 
-/** A fake bridge, and a phone on which the app has never run. Time runs at its real pace. */
+/** A fake bridge, and a phone on which the app has never run. */
 export function aFreshInstall({
     now = TEST_START,
     ...options

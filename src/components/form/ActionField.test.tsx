@@ -4,6 +4,7 @@ import type { LightAction } from '../../domain/presets/action'
 import { applying, seed, switchingOff } from '../../test/backup'
 import { aPreset, aProfile } from '../../test/builders'
 import { tapLabel, tapText } from '../../test/gestures'
+import { SOFA } from '../../test/plan'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -57,19 +58,19 @@ it('keeps the choice when the chooser is cancelled', async () => {
 })
 
 it('adds a light to those that go off', async () => {
-    await editProfileWith(switchingOff(['2']))
+    await editProfileWith(switchingOff([SOFA]))
     await chooseLight('Choose lights', FIELD)
 
     await tapLabel('Lights: Sofa')
     await tapLabel('Pantry')
     await tapText('Done')
-    await tapLabel('Off, Sofa, Pantry')
+    await tapLabel('Off, Sofa and Pantry')
 
-    expect(await findChoice('Off, Sofa, Pantry')).toBeOnTheScreen()
+    expect(await findChoice('Off, Sofa and Pantry')).toBeOnTheScreen()
 })
 
 it('keeps the chosen lights when All lights is ticked and unticked', async () => {
-    await editProfileWith(switchingOff(['2']))
+    await editProfileWith(switchingOff([SOFA]))
     await chooseLight('Choose lights', FIELD)
     await tapLabel('Lights: Sofa')
 

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { BEDROOM_GROUP } from '../../test/demoIds'
 import { doubleTap, tapLabel, tapText, typeInto } from '../../test/gestures'
 import { requestTo } from '../../test/harness'
+import { PANTRY } from '../../test/plan'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('opens no new editor after a double tap on Save', async () => {
@@ -19,10 +21,10 @@ it('opens no new editor after a double tap on Save', async () => {
 
 it('stays open after Back during a slow save, and then closes only itself', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=7')
+    await openApp(`/light?id=${PANTRY}`)
     await tapLabel('Rename')
     await typeInto('Name', 'Larder')
-    bridge.failNext('slowReply', requestTo('PUT', '/lights/7'))
+    bridge.failNext('slowReply', requestTo('PUT', `/lights/${PANTRY}`))
 
     await tapText('Save')
     await tapLabel('Back')
@@ -35,7 +37,10 @@ it('closes no other screen when a slow deletion ends after Back', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp('/groups')
     await tapText('Bedroom')
-    bridge.failNext('slowReply', requestTo('DELETE', '/groups/3'))
+    bridge.failNext(
+        'slowReply',
+        requestTo('DELETE', `/groups/${BEDROOM_GROUP}`),
+    )
     await tapText('Delete group')
     await tapText('Delete')
 

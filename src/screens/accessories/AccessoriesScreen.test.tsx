@@ -11,14 +11,17 @@ import { homeWithSwitch, MOTION_ID, SWITCH_ID } from '../../test/accessories'
 import { aPreset } from '../../test/builders'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { groupNamed } from '../../test/presets'
-import { editAndSync } from '../../test/schedules'
+import { editAndSync, WARDROBE } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function withBedroomOn(id: string) {
     const install = await aPairedInstall({ home: homeWithSwitch() })
     const { app } = install
     const groupId = groupNamed(app, 'Bedroom').id
-    const preset = aPreset({ groupId, states: { 9: { on: true, bri: 99 } } })
+    const preset = aPreset({
+        groupId,
+        states: { [WARDROBE]: { on: true, bri: 99 } },
+    })
     const accessory = selectKnownAccessories(app.state()).find(
         (each) => each.id === id,
     )

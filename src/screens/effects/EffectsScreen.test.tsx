@@ -4,6 +4,7 @@ import { buyEffect } from '../../store/features/effects/purchases'
 import { startEffect } from '../../store/features/effects/session'
 import { framesOf, visibleStates } from '../../test/effects'
 import { slideTo, tapLabel, tapText } from '../../test/gestures'
+import { BEDSIDE } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openAsOwnerOf(effect: Product) {
@@ -66,7 +67,7 @@ it('Lava plays in the chosen group at the chosen speed', async () => {
 
     await waitFor(() => {
         expect(framesOf(bridge)[0]).toMatchObject({
-            lightId: '8',
+            lightId: BEDSIDE,
             transitiontime: 10,
         })
     })

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { framesOf } from '../../test/effects'
 import { tapLabel, tapText } from '../../test/gestures'
+import { FLOOR_LAMP } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('locked cards show the store’s prices and their previews', async () => {
@@ -23,7 +24,7 @@ it('an effect bought in the sheet starts with one more tap', async () => {
     await tapLabel('Start Lava lamp')
 
     await waitFor(() => {
-        expect(framesOf(bridge, '1')).not.toEqual([])
+        expect(framesOf(bridge, FLOOR_LAMP)).not.toEqual([])
     })
 })
 

@@ -29,7 +29,9 @@ describe('with two profiles that match', () => {
         await tapText('Simulate leave')
 
         expect(
-            await screen.findByText('Nothing to do (Guests)'),
+            await screen.findByText(
+                'The profile “Guests” left the lights as they were.',
+            ),
         ).toBeOnTheScreen()
     })
 
@@ -40,7 +42,9 @@ describe('with two profiles that match', () => {
         await tapText('Simulate leave')
 
         expect(
-            await screen.findByText('Nothing to do (Guests)'),
+            await screen.findByText(
+                'The profile “Guests” left the lights as they were.',
+            ),
         ).toBeOnTheScreen()
     })
 })
@@ -58,8 +62,10 @@ it('lists a departure that could not reach the bridge', async () => {
 
     await openApp('/geofence')
 
-    expect(await screen.findByText('Bridge not reachable')).toBeOnTheScreen()
-    expect(screen.getByText(/^Left · Today/)).toBeOnTheScreen()
+    expect(
+        await screen.findByText('The bridge could not be reached.'),
+    ).toBeOnTheScreen()
+    expect(screen.getByText(/^You left today at 19:0\d$/)).toBeOnTheScreen()
 })
 
 it('leads to remote access where that is not set up', async () => {

@@ -63,13 +63,20 @@ it('asks before it replaces the home location', async () => {
     })
 })
 
-it('explains, asks, and then watches the geofence at the chosen radius', async () => {
+it('explains itself before the phone asks for access', async () => {
     const { phone } = await openWithGeoHome(false)
-    await slideTo('Radius', 450)
 
     await flipSwitch(SWITCH)
+
     await screen.findByText('Allow location all the time')
     expect(await phone.location.access()).toBe('foregroundOnly')
+})
+
+it('watches the geofence at the chosen radius', async () => {
+    const { phone } = await openWithGeoHome(false)
+
+    await slideTo('Radius', 450)
+    await flipSwitch(SWITCH)
     await tapText('Continue')
 
     await waitFor(() => {

@@ -62,7 +62,7 @@ it('shows an edit in the list', async () => {
     await chooseLight('Nothing', 'On leaving')
     await tapText('Save')
 
-    expect(await screen.findByText(/Leave: Nothing/)).toBeOnTheScreen()
+    expect(await screen.findByText(/On leaving: Nothing/)).toBeOnTheScreen()
 })
 
 it('deletes a profile after a question', async () => {

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native'
+import { BEDROOM_GROUP, NEXT_GROUP } from '../../test/demoIds'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
-import { aPairedInstall } from '../../test/wholeApp'
 import { DEMO_GROUP_COUNT } from '../../test/lights'
+import { BEDSIDE, WARDROBE } from '../../test/schedules'
+import { aPairedInstall } from '../../test/wholeApp'
 
 it('asks for a name and a light', async () => {
     const { openApp } = await aPairedInstall()
@@ -13,7 +15,20 @@ it('asks for a name and a light', async () => {
     expect(screen.getByText('Pick at least one light')).toBeOnTheScreen()
 })
 
-it('creates a room of a kind, after a warning about the room that it empties', async () => {
+it('warns about the room that a new one would empty', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp(`/edit-group?roomFor=${BEDSIDE}`)
+
+    await typeInto('Name', 'Den')
+    await tapLabel('Wardrobe')
+    await tapText('Save')
+
+    expect(
+        await screen.findByText(/deletes all scenes .*: Bedroom/),
+    ).toBeOnTheScreen()
+})
+
+it('creates a room of a kind', async () => {
     const { bridge, openApp } = await aPairedInstall()
     await openApp('/groups')
     await tapLabel('New group')
@@ -25,18 +40,17 @@ it('creates a room of a kind, after a warning about the room that it empties', a
     await tapLabel('Bedside')
     await tapLabel('Wardrobe')
     await tapText('Save')
-    await screen.findByText(/deletes all scenes .*: Bedroom/)
     await tapText('Move')
 
     await screen.findByText('Rooms')
     expect(screen.getByText('Den')).toBeOnTheScreen()
     expect(bridge.groups()).toMatchObject({
-        3: { lights: [] },
-        6: {
+        [BEDROOM_GROUP]: { lights: [] },
+        [NEXT_GROUP]: {
             name: 'Den',
             type: 'Room',
             class: 'Guest room',
-            lights: ['8', '9'],
+            lights: [BEDSIDE, WARDROBE],
         },
     })
 })
@@ -80,5 +94,5 @@ it.each([
     await tapText('Save')
 
     await screen.findByText('Rooms')
-    expect(bridge.groups()[6]).toMatchObject({ name: 'Corner', type })
+    expect(bridge.groups()[NEXT_GROUP]).toMatchObject({ name: 'Corner', type })
 })

@@ -1,8 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import {
+    BEDROOM_GROUP,
+    COUNTER,
+    DOWNSTAIRS_GROUP,
+    KITCHEN_GROUP,
+} from '../../test/demoIds'
 import { slideTo, tapLabel, tapText, tick, typeInto } from '../../test/gestures'
-import { groupNamed } from '../../test/presets'
-import { aPairedInstall } from '../../test/wholeApp'
 import { requestTo } from '../../test/harness'
+import { groupNamed } from '../../test/presets'
+import { BEDSIDE, WARDROBE } from '../../test/schedules'
+import { aPairedInstall } from '../../test/wholeApp'
 
 async function openBedroom() {
     const { app, bridge, openApp } = await aPairedInstall()
@@ -16,7 +23,7 @@ it('recalls the room’s own scene', async () => {
     await tapText('Relax')
 
     await waitFor(() => {
-        expect(bridge.light('8')).toMatchObject({ on: true, bri: 144 })
+        expect(bridge.light(BEDSIDE)).toMatchObject({ on: true, bri: 144 })
     })
     expect(screen.getAllByText('Relax')).toHaveLength(1)
 })
@@ -27,7 +34,7 @@ it('applies a ready-made look to the room', async () => {
     await tapText('Work light')
 
     await waitFor(() => {
-        expect(bridge.light('9')).toMatchObject({ on: true, ct: 200 })
+        expect(bridge.light(WARDROBE)).toMatchObject({ on: true, ct: 200 })
     })
 })
 
@@ -49,7 +56,7 @@ it('lists the room’s own lights with their controls', async () => {
     await slideTo('Wardrobe brightness', 50)
 
     await waitFor(() => {
-        expect(bridge.light('9')).toMatchObject({ on: true, bri: 50 })
+        expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 50 })
     })
 })
 
@@ -62,14 +69,14 @@ it('starts with its members folded', async () => {
 
 it('leaves a light in its old room when the move is refused halfway', async () => {
     const bridge = await openBedroom()
-    bridge.failNext('refusal', requestTo('PUT', '/groups/3'))
+    bridge.failNext('refusal', requestTo('PUT', `/groups/${BEDROOM_GROUP}`))
     await tapText('Members')
 
     await tick('Counter')
     await tapText('Move')
 
     await screen.findByText('The bridge refused the change.')
-    expect(bridge.groups()[2]?.lights).toContain('5')
+    expect(bridge.groups()[KITCHEN_GROUP]?.lights).toContain(COUNTER)
     expect(screen.getByRole('checkbox', { name: 'Counter' })).not.toBeChecked()
 })
 
@@ -81,14 +88,14 @@ it('asks before a light leaves the room’s scenes', async () => {
     await tapText('Take out')
 
     await waitFor(() => {
-        expect(bridge.groups()[3]?.lights).toEqual(['8'])
+        expect(bridge.groups()[BEDROOM_GROUP]?.lights).toEqual([BEDSIDE])
     })
     expect(screen.getByRole('checkbox', { name: 'Wardrobe' })).not.toBeChecked()
 })
 
 it('renames a room that has no lights', async () => {
     const { app, bridge, openApp } = await aPairedInstall()
-    bridge.call('PUT', '/groups/3', { lights: [] })
+    bridge.call('PUT', `/groups/${BEDROOM_GROUP}`, { lights: [] })
     await openApp(`/group?id=${groupNamed(app, 'Bedroom').id}`)
     await screen.findByRole('checkbox', { name: 'Bedside', checked: false })
 
@@ -97,7 +104,7 @@ it('renames a room that has no lights', async () => {
     await tapText('Save')
 
     expect(await screen.findByText('Spare room')).toBeOnTheScreen()
-    expect(bridge.groups()[3]?.name).toBe('Spare room')
+    expect(bridge.groups()[BEDROOM_GROUP]?.name).toBe('Spare room')
 })
 
 it('warns that a room goes from every app before it deletes it', async () => {
@@ -111,13 +118,16 @@ it('warns that a room goes from every app before it deletes it', async () => {
 
     await screen.findByText('Rooms')
     expect(screen.queryByText('Bedroom')).not.toBeOnTheScreen()
-    expect(bridge.groups()[3]).toBeUndefined()
+    expect(bridge.groups()[BEDROOM_GROUP]).toBeUndefined()
 })
 
 it('shows and saves every tick while the bridge is slow', async () => {
     const { app, bridge, openApp } = await aPairedInstall()
     await openApp(`/group?id=${groupNamed(app, 'Downstairs').id}`)
-    bridge.failNext('slowReply', requestTo('PUT', '/groups/5'))
+    bridge.failNext(
+        'slowReply',
+        requestTo('PUT', `/groups/${DOWNSTAIRS_GROUP}`),
+    )
     await tapText('Members')
 
     for (const name of ['Bedside', 'Wardrobe', 'Entrance', 'Stairs', 'Balcony'])
@@ -125,6 +135,6 @@ it('shows and saves every tick while the bridge is slow', async () => {
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(12)
     await waitFor(() => {
-        expect(bridge.groups()[5]?.lights).toHaveLength(12)
+        expect(bridge.groups()[DOWNSTAIRS_GROUP]?.lights).toHaveLength(12)
     })
 })

@@ -3,9 +3,20 @@ import { aFakeLight, homeOf } from '../../../dev/fake-bridge/homes'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { switchingOff } from '../../test/backup'
 import { anAlarm } from '../../test/builders'
+import { BOOKSHELF, COUNTER } from '../../test/demoIds'
 import { flipSwitch, slideTo, tapLabel, tapText } from '../../test/gestures'
 import { dragWheel, perform } from '../../test/lightGestures'
-import { atTime, aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
+import { BALCONY, PANTRY } from '../../test/plan'
+import {
+    atTime,
+    aWakeUp,
+    BEDSIDE,
+    editAndSync,
+    FLOOR_LAMP,
+    PLUG,
+    saveSunrise,
+    WARDROBE,
+} from '../../test/schedules'
 import { litNames } from '../../test/study'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -13,15 +24,17 @@ import { aPairedInstall } from '../../test/wholeApp'
 const RED_EDGE = { x: 280, y: 140 }
 const CYAN_EDGE = { x: 0, y: 140 }
 
+/** In mireds. The track runs from warm to cool, so it starts at the coolest white's number. */
+const COUNTER_WHITES = { coolest: 153, warmest: 454 }
 const SRGB_RED: unknown[] = [expect.closeTo(0.64), expect.closeTo(0.33)]
 
 const findControl = (name: string) => screen.findByRole('adjustable', { name })
 
 it.each([
-    ['a plug', '4', []],
-    ['a plain light', '7', ['Brightness']],
-    ['a white light', '5', ['Colour temperature', 'Brightness']],
-    ['a colour light', '3', ['Colour wheel', 'Brightness']],
+    ['a plug', PLUG, []],
+    ['a plain light', PANTRY, ['Brightness']],
+    ['a white light', COUNTER, ['Colour temperature', 'Brightness']],
+    ['a colour light', BOOKSHELF, ['Colour wheel', 'Brightness']],
 ])('offers %s only what it can do', async (_, id, expected) => {
     const { openApp } = await aPairedInstall()
 
@@ -37,37 +50,37 @@ it.each([
 
 it('gives a light the colour under the finger', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=3')
+    await openApp(`/light?id=${BOOKSHELF}`)
 
     await dragWheel(RED_EDGE)
 
     await waitFor(() => {
-        expect(bridge.light('3').xy).toEqual(SRGB_RED)
+        expect(bridge.light(BOOKSHELF).xy).toEqual(SRGB_RED)
     })
 })
 
 it('ends the warm side of the track at the warmest white of the light', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=5')
+    await openApp(`/light?id=${COUNTER}`)
 
-    await slideTo('Colour temperature', 153)
+    await slideTo('Colour temperature', COUNTER_WHITES.coolest)
 
     await waitFor(() => {
-        expect(bridge.light('5').ct).toBe(454)
+        expect(bridge.light(COUNTER).ct).toBe(COUNTER_WHITES.warmest)
     })
 })
 
 it('offers the colour at which a drag ended to another light', async () => {
     const { bridge, openApp, quitApp } = await aPairedInstall()
-    await openApp('/light?id=3')
+    await openApp(`/light?id=${BOOKSHELF}`)
     await dragWheel(CYAN_EDGE, RED_EDGE)
     await quitApp()
-    await openApp('/light?id=8')
+    await openApp(`/light?id=${BEDSIDE}`)
 
     await tapLabel(/saturated$/)
 
     await waitFor(() => {
-        expect(bridge.light('8').xy).toEqual(SRGB_RED)
+        expect(bridge.light(BEDSIDE).xy).toEqual(SRGB_RED)
     })
 })
 
@@ -76,7 +89,7 @@ it('lists just the schedules that act on the light', async () => {
     const other = anAlarm({
         id: 'other',
         ...atTime('09:00'),
-        action: switchingOff(['1']),
+        action: switchingOff([FLOOR_LAMP]),
     })
     await editAndSync(
         app,
@@ -85,15 +98,15 @@ it('lists just the schedules that act on the light', async () => {
         saveSchedule(other),
     )
 
-    await openApp('/light?id=9')
+    await openApp(`/light?id=${WARDROBE}`)
 
     expect(await screen.findByText('Alarm 07:00')).toBeOnTheScreen()
     expect(screen.queryByText('Alarm 09:00')).not.toBeOnTheScreen()
 })
 
 it.each([
-    ['another app', '12', 'Balcony off', 'Rise and shine'],
-    ['the official app', '9', 'Rise and shine', 'Wind down'],
+    ['another app', BALCONY, 'Balcony off', 'Rise and shine'],
+    ['the official app', WARDROBE, 'Rise and shine', 'Wind down'],
 ])(
     'lists just those schedules of %s that act on the light',
     async (_, id, acting, other) => {
@@ -108,7 +121,7 @@ it.each([
 
 it('starts a sleep timer from anywhere on its row', async () => {
     const { openApp } = await aPairedInstall()
-    await openApp('/light?id=1')
+    await openApp(`/light?id=${FLOOR_LAMP}`)
 
     await tapText('Turns the light off after a while.')
     await tapLabel('Off in 10 minutes')
@@ -137,7 +150,7 @@ describe('a screen reader', () => {
     it('finds a name, a role and a value on the colour wheel', async () => {
         const { openApp } = await aPairedInstall()
 
-        await openApp('/light?id=1')
+        await openApp(`/light?id=${FLOOR_LAMP}`)
 
         expect(await findControl('Colour wheel')).toHaveAccessibilityValue({
             text: /^Orange, \d+% saturated$/,
@@ -152,7 +165,7 @@ describe('a screen reader', () => {
         const { openApp } = await aPairedInstall({
             home: homeOf({ lights: { 1: old } }),
         })
-        await openApp('/light?id=1')
+        await openApp(`/light?id=${FLOOR_LAMP}`)
 
         for (const text of [/^Lime/, /^Green/, /^Mint/, /^Cyan/]) {
             await perform('Colour wheel', 'increment')
@@ -165,7 +178,7 @@ describe('a screen reader', () => {
 
     it('dims by about 5% with one swipe', async () => {
         const { openApp } = await aPairedInstall()
-        await openApp('/light?id=1')
+        await openApp(`/light?id=${FLOOR_LAMP}`)
 
         await perform('Brightness', 'decrement')
 

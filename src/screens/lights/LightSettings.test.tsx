@@ -5,26 +5,34 @@ import { saveEdit } from '../../store/core/userData/saveEdit'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { aPreset } from '../../test/builders'
+import { BEDROOM_GROUP, BOOKSHELF, DEMO_LIGHT_COUNT } from '../../test/demoIds'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { sentBodies } from '../../test/lights'
-import { aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
+import { PANTRY } from '../../test/plan'
+import {
+    aWakeUp,
+    editAndSync,
+    PLUG,
+    saveSunrise,
+    WARDROBE,
+} from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('renames a light', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=7')
+    await openApp(`/light?id=${PANTRY}`)
 
     await tapLabel('Rename')
     await typeInto('Name', ' Larder ')
     await tapText('Save')
 
     expect(await screen.findByText('Larder')).toBeOnTheScreen()
-    expect(bridge.lights()[7]?.name).toBe('Larder')
+    expect(bridge.lights()[PANTRY]?.name).toBe('Larder')
 })
 
 it('blinks a light', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=7')
+    await openApp(`/light?id=${PANTRY}`)
 
     await tapText('Blink to identify')
 
@@ -36,7 +44,7 @@ it('blinks a light', async () => {
 it('tells the model and firmware', async () => {
     const { openApp } = await aPairedInstall()
 
-    await openApp('/light?id=7')
+    await openApp(`/light?id=${PANTRY}`)
 
     expect(await screen.findByText(/^Hue white lamp/)).toBeOnTheScreen()
     expect(screen.getByText('1.122.2')).toBeOnTheScreen()
@@ -44,35 +52,34 @@ it('tells the model and firmware', async () => {
 
 it('sets what a light does after a power cut', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=7')
+    await openApp(`/light?id=${PANTRY}`)
 
     await tapText('After a power cut')
     await tapText('As before, on or off')
 
     await waitFor(() => {
-        expect(bridge.lights()[7]?.config?.startup?.mode).toBe('powerfail')
+        expect(bridge.lights()[PANTRY]?.config?.startup?.mode).toBe('powerfail')
     })
 })
 
 it('describes a plug’s power-on mode without a colour', async () => {
     const { openApp } = await aPairedInstall()
 
-    await openApp('/light?id=4')
+    await openApp(`/light?id=${PLUG}`)
 
     expect(
         await screen.findByRole('button', { name: /power cut\s*On$/ }),
     ).toBeOnTheScreen()
 })
 
-it('says what an old bridge and its light cannot do', async () => {
+it.each([
+    ['remove a light', /too old to remove lights/],
+    ['set what follows a power cut', /offers no choice/],
+])('says that an old bridge cannot %s', async (_, text) => {
     const { openApp } = await aPairedInstall({ apiVersion: '1.6.0' })
+    await openApp(`/light?id=${BOOKSHELF}`)
 
-    await openApp('/light?id=3')
-
-    expect(
-        await screen.findByText(/too old to remove lights/),
-    ).toBeOnTheScreen()
-    expect(screen.getByText(/offers no choice/)).toBeOnTheScreen()
+    expect(await screen.findByText(text)).toBeOnTheScreen()
 })
 
 it('removes a light after a question that names its presets', async () => {
@@ -80,25 +87,25 @@ it('removes a light after a question that names its presets', async () => {
     const snack = aPreset({
         id: 'snack',
         name: 'Snack',
-        states: { 7: { on: true } },
+        states: { [PANTRY]: { on: true } },
     })
     await app.dispatch(saveEdit(presetSaved(aPreset())))
     await app.dispatch(saveEdit(presetSaved(snack)))
-    await openApp('/light?id=7')
+    await openApp(`/light?id=${PANTRY}`)
 
     await tapText('Remove from bridge')
     await screen.findByText(/These presets lose it: Snack\./)
     await tapText('Remove')
 
     expect(await screen.findByText('All off')).toBeOnTheScreen()
-    expect(bridge.lights()[7]).toBeUndefined()
+    expect(bridge.lights()[PANTRY]).toBeUndefined()
 })
 
 it('names the scene and the alarm that go with a room’s last light', async () => {
     const { app, bridge, openApp } = await aPairedInstall()
     await editAndSync(app, saveSunrise(), saveSchedule(aWakeUp()))
-    await openApp('/light?id=9')
-    bridge.call('PUT', '/groups/3', { lights: ['9'] })
+    await openApp(`/light?id=${WARDROBE}`)
+    bridge.call('PUT', `/groups/${BEDROOM_GROUP}`, { lights: [WARDROBE] })
 
     await tapText('Remove from bridge')
 
@@ -167,7 +174,9 @@ describe('Add lights', () => {
     })
 
     it('says when the bridge is full', async () => {
-        const { openApp } = await aPairedInstall({ limits: { lights: 12 } })
+        const { openApp } = await aPairedInstall({
+            limits: { lights: DEMO_LIGHT_COUNT },
+        })
         await openApp('/add-lights')
 
         await tapText('Search')

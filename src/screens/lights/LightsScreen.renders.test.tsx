@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
 import { BRIDGE_HOST } from '../../../dev/harness/harness'
 import { refreshHome } from '../../store/core/home/refresh'
+import { COUNTER } from '../../test/demoIds'
 import { isSwitchOn } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -33,7 +34,7 @@ it('renders no unrelated row when one light changes', async () => {
     const app = await openApp()
     const redrawn = await watchRows()
 
-    bridge.setLight('5', { on: false })
+    bridge.setLight(COUNTER, { on: false })
     await app.dispatch(refreshHome())
 
     await waitFor(() => {

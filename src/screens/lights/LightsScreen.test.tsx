@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { homeOf } from '../../../dev/fake-bridge/homes'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm } from '../../test/builders'
+import { STAIRS } from '../../test/demoIds'
 import {
     flipSwitch,
     isSwitchOn,
@@ -11,7 +12,7 @@ import {
     tapText,
 } from '../../test/gestures'
 import { dragSlider, thumbOf } from '../../test/lightGestures'
-import { editAndSync } from '../../test/schedules'
+import { editAndSync, FLOOR_LAMP } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('switches a light from its row', async () => {
@@ -21,7 +22,7 @@ it('switches a light from its row', async () => {
     await flipSwitch('Floor lamp')
 
     await waitFor(() => {
-        expect(bridge.light('1').on).toBe(false)
+        expect(bridge.light(FLOOR_LAMP).on).toBe(false)
     })
 })
 
@@ -32,7 +33,7 @@ it('dims a light from its row', async () => {
     await slideTo('Floor lamp brightness', 50)
 
     await waitFor(() => {
-        expect(bridge.light('1').bri).toBe(50)
+        expect(bridge.light(FLOOR_LAMP).bri).toBe(50)
     })
 })
 
@@ -57,11 +58,13 @@ it('puts the thumb back after a refused drag', async () => {
     await dragSlider('Floor lamp brightness', 90, 50)
 
     await waitFor(() => {
-        expect(thumbOf('Floor lamp brightness')).toBe(bridge.light('1').bri)
+        expect(thumbOf('Floor lamp brightness')).toBe(
+            bridge.light(FLOOR_LAMP).bri,
+        )
     })
 })
 
-it('marks an unreachable light, and does not count it as lit', async () => {
+it('marks an unreachable light', async () => {
     const { openApp } = await aPairedInstall()
 
     await openApp()
@@ -69,7 +72,13 @@ it('marks an unreachable light, and does not count it as lit', async () => {
     expect(
         await screen.findByRole('button', { name: /Stairs.*Unreachable/ }),
     ).toBeOnTheScreen()
-    expect(screen.getByText('6 lights on')).toBeOnTheScreen()
+})
+
+it('does not count an unreachable light as lit', async () => {
+    const { openApp } = await aPairedInstall()
+    await openApp()
+
+    expect(await screen.findByText('6 lights on')).toBeOnTheScreen()
 })
 
 it('still switches an unreachable light', async () => {
@@ -79,7 +88,7 @@ it('still switches an unreachable light', async () => {
     await flipSwitch('Stairs')
 
     await waitFor(() => {
-        expect(bridge.lights()[11]?.state.on).toBe(false)
+        expect(bridge.lights()[STAIRS]?.state.on).toBe(false)
     })
 })
 

@@ -1,25 +1,33 @@
 import { waitFor } from '@testing-library/react-native'
 import { aFakeLight } from '../../../dev/fake-bridge/homes'
 import { LIGHT_SEARCH_MS } from '../../store/core/lights/search'
+import {
+    BEDROOM_GROUP,
+    COUNTER,
+    HALLWAY_GROUP,
+    NEXT_GROUP,
+    NEXT_LIGHT,
+} from '../../test/demoIds'
 import { tapText, typeInto } from '../../test/gestures'
+import { BALCONY } from '../../test/plan'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('moves a light to another room, after a question', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=5')
+    await openApp(`/light?id=${COUNTER}`)
 
     await tapText('Kitchen')
     await tapText('Bedroom')
     await tapText('Move')
 
     await waitFor(() => {
-        expect(bridge.groups()[3]?.lights).toContain('5')
+        expect(bridge.groups()[BEDROOM_GROUP]?.lights).toContain(COUNTER)
     })
 })
 
 it('makes a new room for a light', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp('/light?id=12')
+    await openApp(`/light?id=${BALCONY}`)
 
     await tapText('Choose a room')
     await tapText('New room')
@@ -27,10 +35,10 @@ it('makes a new room for a light', async () => {
     await tapText('Save')
 
     await waitFor(() => {
-        expect(bridge.groups()[6]).toMatchObject({
+        expect(bridge.groups()[NEXT_GROUP]).toMatchObject({
             name: 'Outside',
             type: 'Room',
-            lights: ['12'],
+            lights: [BALCONY],
         })
     })
 })
@@ -46,6 +54,6 @@ it('offers a newly found light a room', async () => {
     await tapText('Hallway')
 
     await waitFor(() => {
-        expect(bridge.groups()[4]?.lights).toContain('13')
+        expect(bridge.groups()[HALLWAY_GROUP]?.lights).toContain(NEXT_LIGHT)
     })
 })

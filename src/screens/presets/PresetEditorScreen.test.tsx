@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { selectPresets } from '../../store/core/userData/selectors'
 import { aPreset } from '../../test/builders'
+import { DEMO_LIGHT_COUNT, STAIRS } from '../../test/demoIds'
 import {
     flipSwitch,
     slideTo,
@@ -8,7 +9,9 @@ import {
     tapText,
     typeInto,
 } from '../../test/gestures'
+import { SOFA } from '../../test/plan'
 import { firstIds, groupNamed, storePresets } from '../../test/presets'
+import { BEDSIDE, FLOOR_LAMP, PLUG, WARDROBE } from '../../test/schedules'
 import { chooseFromMenu, searchFor } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -45,8 +48,8 @@ it('saves the edited name, group, transition and lights in place', async () => {
             groupId: groupNamed(app, 'Bedroom').id,
             transitionSec: 30,
             states: {
-                8: { on: true, bri: 77, ct: 447 },
-                9: { on: false, bri: 254, ct: 366 },
+                [BEDSIDE]: { on: true, bri: 77, ct: 447 },
+                [WARDROBE]: { on: false, bri: 254, ct: 366 },
             },
         }),
     ])
@@ -55,7 +58,7 @@ it('saves the edited name, group, transition and lights in place', async () => {
 it('marks an unreachable light, and captures it as off', async () => {
     const { openApp } = await aPairedInstall()
 
-    await openApp('/preset?lightId=11')
+    await openApp(`/preset?lightId=${STAIRS}`)
 
     expect(await screen.findByLabelText('Adjust Stairs, Off')).toBeOnTheScreen()
     expect(screen.getByText('Unreachable')).toBeOnTheScreen()
@@ -71,7 +74,10 @@ it('saves a scene as a preset', async () => {
 
     await screen.findByText('Living room')
     expect(selectPresets(app.state())).toMatchObject([
-        { name: 'Film night', states: { 1: { bri: 60 }, 2: { on: false } } },
+        {
+            name: 'Film night',
+            states: { [FLOOR_LAMP]: { bri: 60 }, [SOFA]: { on: false } },
+        },
     ])
 })
 
@@ -87,7 +93,9 @@ it('saves a look on all lights as a preset of every light but the plug', async (
     const lightIds = selectPresets(app.state()).flatMap(({ states }) =>
         Object.keys(states),
     )
-    expect(lightIds).toEqual(firstIds(12).filter((id) => id !== '4'))
+    expect(lightIds).toEqual(
+        firstIds(DEMO_LIGHT_COUNT).filter((id) => id !== PLUG),
+    )
 })
 
 it('says that a bridge is too old to hand out a scene', async () => {
@@ -131,23 +139,24 @@ describe('a missing light', () => {
         const harness = await aPairedInstall()
         await storePresets(
             harness.app,
-            aPreset({ states: { 1: { on: true }, 2: { on: true } } }),
+            aPreset({
+                states: { [FLOOR_LAMP]: { on: true }, [SOFA]: { on: true } },
+            }),
         )
-        harness.bridge.call('DELETE', '/lights/2')
-        const app = await harness.openApp('/presets')
-        await screen.findByText('Missing from the bridge: Sofa')
-        await tapLabel('More for Evening')
-        await tapText('Edit')
+        harness.bridge.call('DELETE', `/lights/${SOFA}`)
+        const app = await harness.openApp('/preset?id=preset')
+        await screen.findByText('Missing from the bridge')
 
         await tapLabel(label)
         await tapText('Save')
-
-        await screen.findByLabelText('More for Evening')
+        await screen.findByText('All off')
         return selectPresets(app.state())[0]?.states
     }
 
     it('leaves the preset when it is unticked', async () => {
-        expect(await statesAfterTapOn('Sofa')).toEqual({ 1: { on: true } })
+        expect(await statesAfterTapOn('Sofa')).toEqual({
+            [FLOOR_LAMP]: { on: true },
+        })
     })
 
     it('stays in the preset when all lights are selected', async () => {

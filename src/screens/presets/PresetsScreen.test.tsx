@@ -13,9 +13,9 @@ import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm, aPreset, aProfile } from '../../test/builders'
 import { tapLabel, tapText } from '../../test/gestures'
 import { firstIds, groupNamed, storePresets } from '../../test/presets'
+import { BEDSIDE, FLOOR_LAMP, WARDROBE } from '../../test/schedules'
 import { chooseFromMenu, searchFor } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
-import { BEDSIDE, WARDROBE } from '../../test/schedules'
 
 it('duplicates a preset from the menu of a long press', async () => {
     const { app, openApp } = await aPairedInstall()
@@ -28,31 +28,44 @@ it('duplicates a preset from the menu of a long press', async () => {
     expect(await screen.findByText('Evening 2')).toBeOnTheScreen()
 })
 
-it('names what uses a preset before it deletes it', async () => {
-    const { app, openApp } = await aPairedInstall()
-    const action = { kind: 'preset', presetId: 'preset' } as const
-    app.dispatch(profileSaved(aProfile({ arrivePresetId: 'preset' })))
-    app.dispatch(widgetSlotsSaved([action]))
-    await storePresets(app, aPreset())
-    await app.dispatch(saveSchedule(anAlarm({ action })))
-    const { state } = await openApp('/presets')
+describe('deleting a preset that is in use', () => {
+    async function askToDelete() {
+        const { app, openApp } = await aPairedInstall()
+        const action = { kind: 'preset', presetId: 'preset' } as const
+        app.dispatch(profileSaved(aProfile({ arrivePresetId: 'preset' })))
+        app.dispatch(widgetSlotsSaved([action]))
+        await storePresets(app, aPreset())
+        await app.dispatch(saveSchedule(anAlarm({ action })))
+        const { state } = await openApp('/presets')
 
-    await tapLabel('More for Evening')
-    await tapText('Delete')
+        await tapLabel('More for Evening')
+        await tapText('Delete')
 
-    expect(
-        await screen.findByText(
-            /Alarm 0?7:00.*“Any time”.*The widget.*switched off/s,
-        ),
-    ).toBeOnTheScreen()
-    expect(selectPresets(state())).toHaveLength(1)
-    await tapText('Delete')
-    await waitFor(() => {
-        expect(selectPresets(state())).toEqual([])
+        return state
+    }
+
+    it('first names what uses it', async () => {
+        const state = await askToDelete()
+
+        expect(
+            await screen.findByText(
+                /Alarm 0?7:00.*“Any time”.*The widget.*switched off/s,
+            ),
+        ).toBeOnTheScreen()
+        expect(selectPresets(state())).toHaveLength(1)
     })
-    expect(selectUserData(state()).schedules).toMatchObject([
-        { enabled: false },
-    ])
+
+    it('switches its alarm off', async () => {
+        const state = await askToDelete()
+
+        await tapText('Delete')
+        await waitFor(() => {
+            expect(selectPresets(state())).toEqual([])
+        })
+        expect(selectUserData(state()).schedules).toMatchObject([
+            { enabled: false },
+        ])
+    })
 })
 
 it('finds one of 300 presets by its name', async () => {
@@ -107,7 +120,7 @@ it('folds away the scenes that other apps left behind', async () => {
     const { bridge, openApp } = await aPairedInstall()
     bridge.call('POST', '/scenes', {
         name: 'Off fon 0',
-        lights: ['1'],
+        lights: [FLOOR_LAMP],
         recycle: true,
     })
     await openApp('/presets')
@@ -143,7 +156,7 @@ it('keeps a room’s ready-made look as a preset, in the look’s place', async 
     expect(
         await screen.findByRole('button', { name: /Ember/, selected: true }),
     ).toBeOnTheScreen()
-    expect(bridge.light('9')).toMatchObject({ on: true, bri: 70, ct: 454 })
+    expect(bridge.light(WARDROBE)).toMatchObject({ on: true, bri: 70, ct: 454 })
     expect(selectPresets(app.state())).toMatchObject([
         { groupId: groupNamed(app, 'Bedroom').id },
     ])
@@ -163,11 +176,11 @@ it('does not mark a look that the bridge refused', async () => {
 it('names a preset’s missing light under its tile', async () => {
     const { app, bridge, openApp } = await aPairedInstall()
     await storePresets(app, aPreset())
-    bridge.call('DELETE', '/lights/1')
+    bridge.call('DELETE', `/lights/${FLOOR_LAMP}`)
 
     await openApp('/presets')
 
     expect(
-        await screen.findByText('Missing from the bridge: Floor lamp'),
+        await screen.findByText('Floor lamp is missing from the bridge.'),
     ).toBeOnTheScreen()
 })

@@ -6,6 +6,7 @@ import {
     aDuskAlarm,
     aWakeUp,
     editAndSync,
+    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     ownSceneIds,
@@ -14,6 +15,9 @@ import {
 } from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
+
+/** The bridge counts a transition in tenths of a second. */
+const TENTHS_PER_MINUTE = 600
 
 it('writes an alarm with its time, weekdays and fade to the bridge', async () => {
     const { bridge, openApp } = await aPairedInstall()
@@ -46,7 +50,9 @@ it('writes an alarm that fades chosen lights out', async () => {
     await screen.findByText('Skip next')
     expect(
         bridge.call('GET', `/scenes/${ownSceneIds(bridge).at(-1) ?? ''}`),
-    ).toHaveProperty('lightstates', { 1: { on: false, transitiontime: 6000 } })
+    ).toHaveProperty('lightstates', {
+        [FLOOR_LAMP]: { on: false, transitiontime: 10 * TENTHS_PER_MINUTE },
+    })
 })
 
 it('needs a weekday and a preset', async () => {

@@ -33,22 +33,35 @@ async function anInstallWithAlarm(options?: TestHarnessOptions) {
     return install
 }
 
-it('warns that an alarm may still fire until its switch-off is retried', async () => {
-    const { bridge, openApp } = await anInstallWithAlarm()
-    await openApp('/schedules')
-    bridge.switches.refusing = true
+describe('a switch-off that the bridge refuses', () => {
+    async function switchOffInVain() {
+        const { bridge, openApp } = await anInstallWithAlarm()
+        await openApp('/schedules')
+        bridge.switches.refusing = true
+        await flipSwitch('Alarm 07:00')
+        await screen.findByText(BANNER)
+        return bridge
+    }
 
-    await flipSwitch('Alarm 07:00')
-    await screen.findByText(
-        'It was not switched off, so it may still fire. The bridge refused the change.',
-    )
-    expect(screen.getByText(BANNER)).toBeOnTheScreen()
+    it('warns that the alarm may still fire', async () => {
+        await switchOffInVain()
 
-    bridge.switches.refusing = false
-    await tapText('Retry')
-    await screen.findByText('Off')
-    expect(screen.queryByText(BANNER)).not.toBeOnTheScreen()
-    expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+        expect(
+            screen.getByText(
+                'It was not switched off, so it may still fire. The bridge refused the change.',
+            ),
+        ).toBeOnTheScreen()
+    })
+
+    it('goes through at a retry', async () => {
+        const bridge = await switchOffInVain()
+
+        bridge.switches.refusing = false
+        await tapText('Retry')
+        await screen.findByText('Off')
+        expect(screen.queryByText(BANNER)).not.toBeOnTheScreen()
+        expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+    })
 })
 
 it.each([
@@ -96,15 +109,25 @@ it('gives a bridge with no zone the phone’s in one tap', async () => {
     expect(bridge.config().timezone).toBe('Europe/Berlin')
 })
 
-it('shows the next firing while offline, and disables the switch', async () => {
-    const { phone, openApp } = await anInstallWithAlarm()
-    phone.network.join('none')
+describe('while offline', () => {
+    async function openOffline() {
+        const { phone, openApp } = await anInstallWithAlarm()
+        phone.network.join('none')
+        await openApp('/schedules')
+        await screen.findByText('Offline')
+    }
 
-    await openApp('/schedules')
-    await screen.findByText('Offline')
+    it('shows the next firing', async () => {
+        await openOffline()
 
-    expect(screen.getByText(UNTIL_MORNING)).toBeOnTheScreen()
-    expect(isSwitchEnabled('Alarm 07:00')).toBe(false)
+        expect(screen.getByText(UNTIL_MORNING)).toBeOnTheScreen()
+    })
+
+    it('disables the switch', async () => {
+        await openOffline()
+
+        expect(isSwitchEnabled('Alarm 07:00')).toBe(false)
+    })
 })
 
 it('shows the very next firing in the summary on Lights', async () => {
@@ -129,15 +152,21 @@ it('shows the very next firing in the summary on Lights', async () => {
     ).toBeOnTheScreen()
 })
 
-it('lists the schedules of others apart, and says what it cannot see', async () => {
+it('lists the schedules of others apart', async () => {
     const { openApp } = await aPairedInstall({ hasV2: false })
 
     await openApp('/schedules')
 
     expect(await screen.findByText('Made by others')).toBeOnTheScreen()
     expect(screen.getByText('23:30 · Every day')).toBeOnTheScreen()
+})
+
+it('says that it cannot see the official app’s automations without API v2', async () => {
+    const { openApp } = await aPairedInstall({ hasV2: false })
+    await openApp('/schedules')
+
     expect(
-        screen.getByText(/newer automations cannot be seen/),
+        await screen.findByText(/newer automations cannot be seen/),
     ).toBeOnTheScreen()
 })
 

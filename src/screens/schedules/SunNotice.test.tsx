@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
-import { slideTo, tapLabel, tapText } from '../../test/gestures'
+import { goTo, slideTo, tapText } from '../../test/gestures'
 import { requestTo, type TestHarnessOptions } from '../../test/harness'
 import {
     editAndSync,
@@ -21,9 +21,7 @@ async function anInstallWithPreset(options?: TestHarnessOptions) {
 
     async function startDuskAlarm() {
         const app = await install.openApp('/schedules')
-        await tapText('Blank')
-        await tapLabel(/^Light: /)
-        await tapLabel(/^Sunrise/)
+        await goTo('/alarm?presetId=sunrise')
         await tapText('Dusk')
         return app
     }

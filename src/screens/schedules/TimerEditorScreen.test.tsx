@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
 import { startTimer } from '../../store/features/schedules/manage'
@@ -40,7 +40,7 @@ it('has six of ten minutes left after four, on a phone restarted in another zone
     const { app, clock, phone, openApp } = await aPairedInstall({
         now: '2027-01-12T20:00Z',
     })
-    await editAndSync(app, startTimer(aTimer({ durationSec: 600 })))
+    await editAndSync(app, startTimer(aTimer({ durationSec: 10 * 60 })))
     clock.skip(4 * MINUTE)
     phone.locale.set({ timeZone: 'America/New_York' })
 
@@ -56,7 +56,7 @@ it('has six of ten minutes left after four, on a phone restarted in another zone
 
 it('is cancelled by its switch, and then starts afresh', async () => {
     const { app, bridge, clock, openApp } = await aPairedInstall()
-    await editAndSync(app, startTimer(aTimer({ durationSec: 600 })))
+    await editAndSync(app, startTimer(aTimer({ durationSec: 10 * 60 })))
     clock.skip(4 * MINUTE)
     await openApp('/schedules')
     await tapText('Timers')
@@ -67,6 +67,20 @@ it('is cancelled by its switch, and then starts afresh', async () => {
 
     await flipSwitch('Timer 10 min')
     expect(await screen.findByText(/^9:\d\d$/)).toBeOnTheScreen()
+})
+
+it('shortens the fade along with the timer', async () => {
+    const { app, openApp } = await aPairedInstall()
+    const timer = aTimer({ durationSec: 30 * 60, fadeMin: 20 })
+    await editAndSync(app, startTimer(timer))
+    const { state } = await openApp(`/timer?id=${timer.id}`)
+
+    await tapText('5 min')
+    await tapText('Save')
+
+    await waitFor(() => {
+        expect(selectSchedules(state())).toMatchObject([{ fadeMin: 5 }])
+    })
 })
 
 it('takes a full 24 hours', async () => {

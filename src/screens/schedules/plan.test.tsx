@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import type { Schedule } from '../../domain/schedules/schedule'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import {
+    aNewBridge,
+    homeWithLights,
+    pairWith,
+    switchingOff,
+} from '../../test/backup'
 import { anAlarm } from '../../test/builders'
 import { openMenuEntry, pick, tapLabel, tapText } from '../../test/gestures'
 import { dragChartTo, tapDates } from '../../test/lightGestures'
@@ -28,7 +34,7 @@ async function openWith(path: string, ...schedules: Schedule[]) {
 }
 
 describe('Today', () => {
-    it('opens from the summary, and marks another app’s schedule as theirs', async () => {
+    it('opens from the summary', async () => {
         await openWith('/')
 
         await tapText('See today’s plan')
@@ -36,9 +42,43 @@ describe('Today', () => {
         expect(
             await screen.findByText('Balcony turns off at 23:30'),
         ).toBeVisible()
+    })
+
+    it('marks another app’s schedule as theirs', async () => {
+        await openWith('/today')
+
         expect(
-            screen.getByText('Balcony off · Made by another app'),
+            await screen.findByText('Balcony off · Made by another app'),
         ).toBeVisible()
+    })
+
+    it('warns that a schedule which failed is left out', async () => {
+        const { app, bridge, openApp } = await aPairedInstall()
+        bridge.switches.refusing = true
+        await editAndSync(app, saveSchedule(anAlarm()))
+        await openApp('/today')
+
+        expect(await screen.findByText(/^1 schedule is left out/)).toBeVisible()
+    })
+
+    it('does not warn of an alarm that waits for its light to join a new bridge', async () => {
+        const install = await aPairedInstall({
+            home: homeWithLights(['Desk', 'Shed']),
+        })
+        const shed = '2'
+        await editAndSync(
+            install.app,
+            saveSchedule(anAlarm({ action: switchingOff([shed]) })),
+        )
+        await pairWith(
+            install,
+            aNewBridge(install, { home: homeWithLights(['Desk']) }),
+        )
+
+        await editAndSync(await install.openApp('/today'))
+
+        await screen.findByText(/^Shed has not joined/)
+        expect(screen.queryByText(/is left out/)).not.toBeOnTheScreen()
     })
 
     it('skips an entry of the next day, and offers to undo that', async () => {
@@ -80,12 +120,17 @@ describe('Today', () => {
 })
 
 describe('Away', () => {
-    it('starts with the wake-up ticked, and Lights then says until when it is on', async () => {
-        await openWith('/', aWakeUp({ name: 'Wake up' }))
-        await openMenuEntry('Away')
+    it('starts with the wake-up ticked', async () => {
+        await openWith('/away', aWakeUp({ name: 'Wake up' }))
+
         expect(
             await screen.findByRole('checkbox', { name: 'Wake up' }),
         ).toBeChecked()
+    })
+
+    it('shows on Lights until when it is on', async () => {
+        await openWith('/')
+        await openMenuEntry('Away')
 
         await pick('From', '2027-01-12')
         await tapText('Save')

@@ -3,9 +3,11 @@ import { DAY, HOUR } from '../../domain/time/time'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm, anEvent } from '../../test/builders'
 import { openTab, pick, tapLabel, tapText, typeInto } from '../../test/gestures'
+import { BALCONY, PANTRY } from '../../test/plan'
 import {
     atTime,
     aWakeUp,
+    BEDSIDE,
     editAndSync,
     heldBy,
     NOTHING_HELD,
@@ -36,7 +38,7 @@ it('sets a sunrise wake-up in 7 taps from Lights', async () => {
     expect(screen.getByText('Bedroom')).toBeOnTheScreen()
     await quitApp()
     clock.skip(Date.parse('2027-01-13T06:00+01:00') - clock.now())
-    expect(bridge.light('8')).toMatchObject({
+    expect(bridge.light(BEDSIDE)).toMatchObject({
         on: true,
         bri: 1,
         xy: [0.67, 0.32],
@@ -60,13 +62,13 @@ it('sets a porch light in 8 taps from Lights, the location included', async () =
     expect(screen.getByText('Dusk to 23:00')).toBeOnTheScreen()
     await quitApp()
     clock.skip(DAY + 5 * HOUR)
-    expect(switchingsOf(bridge, '12')).toEqual([
+    expect(switchingsOf(bridge, BALCONY)).toEqual([
         expect.stringMatching(/^Wed 15:\d\d on$/),
         'Wed 23:00 off',
     ])
 })
 
-it('skips an alarm in 2 taps from Lights, and undoes that', async () => {
+it('skips an alarm in 2 taps from Lights', async () => {
     const { app, openApp } = await aPairedInstall()
     await editAndSync(app, saveSchedule(anAlarm()))
     await openApp()
@@ -75,7 +77,20 @@ it('skips an alarm in 2 taps from Lights, and undoes that', async () => {
     await tapText('Skip next')
 
     expect(await screen.findByText('Skipped tomorrow')).toBeOnTheScreen()
-    await screen.findByText(/^Turns off on Thu, Jan 14 at 07:00/)
+    expect(
+        await screen.findByText(/^Turns off on Thu, Jan 14 at 07:00/),
+    ).toBeOnTheScreen()
+})
+
+it('undoes a skip', async () => {
+    const { app, openApp } = await aPairedInstall()
+    await editAndSync(
+        app,
+        saveSchedule(
+            anAlarm({ exceptions: [{ date: '2027-01-13', movedTo: null }] }),
+        ),
+    )
+    await openApp('/schedules')
     await tapText('Undo')
     expect(
         await screen.findByText(/^Turns off tomorrow at 07:00/),
@@ -143,35 +158,61 @@ it('warns in the editor of what a full bridge would leave out', async () => {
     ).toBeOnTheScreen()
 })
 
-it('folds past events away, and clears them', async () => {
-    const { app, openApp } = await aPairedInstall()
-    await editAndSync(
-        app,
-        saveSchedule(anEvent({ at: '2027-01-10T17:00:00Z' })),
-    )
-    await openApp('/schedules')
-    await tapText('Events')
-    await screen.findByText('1 past event')
-    expect(screen.queryByText('Did not fire')).not.toBeOnTheScreen()
+describe('an event of two days ago', () => {
+    async function openEvents() {
+        const { app, openApp } = await aPairedInstall()
+        await editAndSync(
+            app,
+            saveSchedule(anEvent({ at: '2027-01-10T17:00:00Z' })),
+        )
+        await openApp('/schedules')
+        await tapText('Events')
+        await screen.findByText('1 past event')
+    }
 
-    await tapText('Clear')
+    it('is folded away', async () => {
+        await openEvents()
 
-    expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+        expect(screen.queryByText('Did not fire')).not.toBeOnTheScreen()
+    })
+
+    it('can be cleared', async () => {
+        await openEvents()
+
+        await tapText('Clear')
+
+        expect(await screen.findByText('No events yet')).toBeOnTheScreen()
+    })
 })
 
-it('sets a sleep timer in 2 taps from Lights, then extends and cancels it', async () => {
-    const { bridge, openApp } = await aPairedInstall()
-    await openApp()
+describe('a running sleep timer', () => {
+    async function startTenMinutes() {
+        const { bridge, openApp } = await aPairedInstall()
+        await openApp(`/light?id=${PANTRY}`)
+        await tapText('Sleep timer')
+        await tapLabel('Off in 10 minutes')
+        await screen.findByText(/^Turns off in (10:00|9:\d\d)$/)
+        return bridge
+    }
 
-    await tapLabel('Sleep timer for Kitchen')
-    await tapLabel('Off in 10 minutes')
+    it('can be extended', async () => {
+        await startTenMinutes()
 
-    await screen.findByText(/^Turns off in (10:00|9:\d\d)$/)
-    await tapText('+10 min')
-    await screen.findByText(/^Turns off in 19:\d\d$/)
-    await tapText('Cancel')
-    await waitFor(() => {
-        expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+        await tapText('+10 min')
+
+        expect(
+            await screen.findByText(/^Turns off in 19:\d\d$/),
+        ).toBeOnTheScreen()
+    })
+
+    it('leaves the bridge when it is cancelled', async () => {
+        const bridge = await startTenMinutes()
+
+        await tapText('Cancel')
+
+        await waitFor(() => {
+            expect(heldBy(bridge)).toEqual(NOTHING_HELD)
+        })
     })
 })
 
@@ -180,11 +221,11 @@ it('puts a sleep timer on the widget', async () => {
     await openApp('/widget-settings')
 
     await tapText('Add a sleep timer')
-    await tapText('Kitchen')
+    await tapText('Downstairs')
     await tapLabel('Off in 20 minutes')
 
     await screen.findByText('Starts a sleep timer')
     expect(phone.widget.shown()?.buttons.at(-1)?.label).toBe(
-        'Kitchen off in 20 min',
+        'Downstairs off in 20 min',
     )
 })

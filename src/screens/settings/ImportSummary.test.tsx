@@ -6,7 +6,7 @@ import { aPairedInstall } from '../../test/wholeApp'
 
 it.each([
     ['stay', aVersion1Backup(), 'The file says nothing about this.'],
-    ['are replaced', aBackup(), 'In the file: 0 · now: 1'],
+    ['are replaced', aBackup(), 'You have 1 now, and the file has none.'],
 ])('says that the exemptions from All off %s', async (_, file, detail) => {
     const { app, phone, openApp } = await aPairedInstall()
     await app.dispatch(setExempt('1', true))

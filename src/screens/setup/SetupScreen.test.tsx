@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
 import { DeviceEventEmitter, Platform } from 'react-native'
 import { BRIDGE_HOST } from '../../../dev/harness/harness'
+import { PAIRING_WINDOW_MS } from '../../bridge/connection/linkButton'
+import { SECOND } from '../../domain/time/time'
 import { aStrangerAt, requestsSeenBy } from '../../test/connection'
 import { tapText, typeInto } from '../../test/gestures'
 import { aFreshInstall, aPairedInstall } from '../../test/wholeApp'
@@ -19,7 +21,7 @@ it('pairs at a retry after the time ran out', async () => {
     await openApp()
     await tapText('Hue Bridge')
     await screen.findByText(PRESS_THE_BUTTON)
-    clock.skip(30_000)
+    clock.skip(PAIRING_WINDOW_MS)
     await screen.findByText('Retry')
 
     bridge.pressLinkButton()
@@ -88,7 +90,7 @@ it('does not resume a search that was cancelled', async () => {
     candidates.mockClear()
 
     phone.lifecycle.setForeground(true)
-    await clock.delay(200)
+    await clock.delay(SECOND)
 
     expect(candidates).not.toHaveBeenCalled()
 })

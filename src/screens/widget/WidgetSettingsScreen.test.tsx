@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
 import { doubleTap, tapLabel, tapText } from '../../test/gestures'
+import { FLOOR_LAMP } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 const findInPreview = async (text: string) =>
@@ -41,7 +42,7 @@ it('makes a button of another app’s scene', async () => {
     phone.quickActions.tap(phone.widget.shown()?.buttons[1]?.key ?? '')
 
     await waitFor(() => {
-        expect(bridge.light('1').bri).toBe(60)
+        expect(bridge.light(FLOOR_LAMP).bri).toBe(60)
     })
 })
 
