@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit'
+import { delay, retry } from 'es-toolkit'
 import type { TFunction } from 'i18next'
 import type { Locator, Page } from 'playwright-core'
 import type { BackupFile } from '../../src/domain/backup/fileSchema'
@@ -54,7 +54,8 @@ export function createStage(
 
     // The app would take a quick second press on the same spot for a double tap.
     async function press(name: string): Promise<void> {
-        await find(name).scrollIntoViewIfNeeded()
+        // A list can replace the row in the meantime.
+        await retry(() => find(name).scrollIntoViewIfNeeded(), { retries: 1 })
         const box = await find(name).boundingBox()
         const centre = box && {
             x: box.x + box.width / 2,

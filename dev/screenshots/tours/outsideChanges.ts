@@ -1,4 +1,4 @@
-import { findKey, range, retry } from 'es-toolkit'
+import { delay, findKey, range, retry } from 'es-toolkit'
 import { listNames } from '../../../src/components/light/describe'
 import { tagFor } from '../../../src/domain/sync/tag'
 import { DAY, MINUTE } from '../../../src/domain/time/time'
@@ -6,6 +6,8 @@ import type { FakeBridge } from '../../fake-bridge/fakeBridge'
 import { OTHER_APP } from '../../fake-bridge/simulation/model'
 import { demoBackup } from '../demoBackup'
 import type { Tour } from '../stage'
+
+const READ_BACK_MS = 3000
 
 const LIVING_ROOM_OFF = {
     id: 'living-room-off',
@@ -133,6 +135,8 @@ async function writeAsOtherPhone(bridge: FakeBridge): Promise<void> {
         },
         { retries: 100, delay: 200 },
     )
+    // Until the app has read its scene back, it would simply write it again.
+    await delay(READ_BACK_MS)
     bridge.call('DELETE', `/scenes/${sceneId}`)
     addScene(bridge, 'evening')
     bridge.call('POST', '/schedules', {
