@@ -4,6 +4,7 @@ import { MINUTE, SECOND } from '../domain/time/time'
 import { saveNow } from '../store/core/persistence/savedData'
 import { selectSchedules } from '../store/core/userData/selectors'
 import { presetSaved } from '../store/core/userData/userDataSlice'
+import { BEDSIDE, FLOOR_LAMP } from '../test/demoHome'
 import { addProfiles } from '../test/background'
 import { applying, seed, uninstall } from '../test/backup'
 import { anAlarm, aPreset, aProfile } from '../test/builders'
@@ -22,11 +23,9 @@ import {
 import { isCommand } from '../test/harness'
 import {
     editAndSync,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     patternsOn,
-    BEDSIDE,
 } from '../test/schedules'
 import { serveOnSockets } from '../test/sockets'
 import { chooseLight } from '../test/tiles'

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { BALCONY, FLOOR_LAMP } from '../test/demoHome'
 import { flipSwitch, slideTo, tapLabel, tapText } from '../test/gestures'
-import { BALCONY } from '../test/plan'
 import { groupNamed } from '../test/presets'
-import { FLOOR_LAMP } from '../test/schedules'
 import { aPairedInstall } from '../test/wholeApp'
 
 it('starts a light’s own effect, and says that it runs', async () => {

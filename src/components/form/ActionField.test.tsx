@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { demoHome } from '../../../dev/fake-bridge/homes/demoHome'
 import type { LightAction } from '../../domain/presets/action'
+import { SOFA } from '../../test/demoHome'
 import { applying, seed, switchingOff } from '../../test/backup'
 import { aPreset, aProfile } from '../../test/builders'
 import { tapLabel, tapText } from '../../test/gestures'
-import { SOFA } from '../../test/plan'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 

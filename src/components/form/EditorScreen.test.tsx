@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import { BEDROOM_GROUP } from '../../test/demoIds'
+import { GROUPS, PANTRY } from '../../test/demoHome'
 import { doubleTap, tapLabel, tapText, typeInto } from '../../test/gestures'
 import { requestTo } from '../../test/harness'
-import { PANTRY } from '../../test/plan'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('opens no new editor after a double tap on Save', async () => {
@@ -39,7 +38,7 @@ it('closes no other screen when a slow deletion ends after Back', async () => {
     await tapText('Bedroom')
     bridge.failNext(
         'slowReply',
-        requestTo('DELETE', `/groups/${BEDROOM_GROUP}`),
+        requestTo('DELETE', `/groups/${GROUPS.bedroom}`),
     )
     await tapText('Delete group')
     await tapText('Delete')

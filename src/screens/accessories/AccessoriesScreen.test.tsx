@@ -7,11 +7,12 @@ import { saveEdit } from '../../store/core/userData/saveEdit'
 import { selectAccessorySetups } from '../../store/core/userData/selectors'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
 import { saveAccessorySetup } from '../../store/features/accessories/setups'
+import { WARDROBE } from '../../test/demoHome'
 import { homeWithSwitch, MOTION_ID, SWITCH_ID } from '../../test/accessories'
 import { aPreset } from '../../test/builders'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { groupNamed } from '../../test/presets'
-import { editAndSync, WARDROBE } from '../../test/schedules'
+import { editAndSync } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function withBedroomOn(id: string) {

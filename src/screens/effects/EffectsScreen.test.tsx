@@ -2,9 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import type { Product } from '../../domain/effects/product'
 import { buyEffect } from '../../store/features/effects/purchases'
 import { startEffect } from '../../store/features/effects/session'
+import { BEDSIDE } from '../../test/demoHome'
 import { framesOf, visibleStates } from '../../test/effects'
 import { slideTo, tapLabel, tapText } from '../../test/gestures'
-import { BEDSIDE } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openAsOwnerOf(effect: Product) {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { FLOOR_LAMP } from '../../test/demoHome'
 import { framesOf } from '../../test/effects'
 import { tapLabel, tapText } from '../../test/gestures'
-import { FLOOR_LAMP } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('locked cards show the store’s prices and their previews', async () => {

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native'
-import { BEDROOM_GROUP, NEXT_GROUP } from '../../test/demoIds'
+import {
+    BEDSIDE,
+    DEMO_GROUP_COUNT,
+    GROUPS,
+    WARDROBE,
+} from '../../test/demoHome'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
-import { DEMO_GROUP_COUNT } from '../../test/lights'
-import { BEDSIDE, WARDROBE } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('asks for a name and a light', async () => {
@@ -45,8 +48,8 @@ it('creates a room of a kind', async () => {
     await screen.findByText('Rooms')
     expect(screen.getByText('Den')).toBeOnTheScreen()
     expect(bridge.groups()).toMatchObject({
-        [BEDROOM_GROUP]: { lights: [] },
-        [NEXT_GROUP]: {
+        [GROUPS.bedroom]: { lights: [] },
+        [GROUPS.next]: {
             name: 'Den',
             type: 'Room',
             class: 'Guest room',
@@ -94,5 +97,5 @@ it.each([
     await tapText('Save')
 
     await screen.findByText('Rooms')
-    expect(bridge.groups()[NEXT_GROUP]).toMatchObject({ name: 'Corner', type })
+    expect(bridge.groups()[GROUPS.next]).toMatchObject({ name: 'Corner', type })
 })

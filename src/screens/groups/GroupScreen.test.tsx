@@ -1,14 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
-import {
-    BEDROOM_GROUP,
-    COUNTER,
-    DOWNSTAIRS_GROUP,
-    KITCHEN_GROUP,
-} from '../../test/demoIds'
+import { BEDSIDE, COUNTER, GROUPS, WARDROBE } from '../../test/demoHome'
 import { slideTo, tapLabel, tapText, tick, typeInto } from '../../test/gestures'
 import { requestTo } from '../../test/harness'
 import { groupNamed } from '../../test/presets'
-import { BEDSIDE, WARDROBE } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openBedroom() {
@@ -69,14 +63,14 @@ it('starts with its members folded', async () => {
 
 it('leaves a light in its old room when the move is refused halfway', async () => {
     const bridge = await openBedroom()
-    bridge.failNext('refusal', requestTo('PUT', `/groups/${BEDROOM_GROUP}`))
+    bridge.failNext('refusal', requestTo('PUT', `/groups/${GROUPS.bedroom}`))
     await tapText('Members')
 
     await tick('Counter')
     await tapText('Move')
 
     await screen.findByText('The bridge refused the change.')
-    expect(bridge.groups()[KITCHEN_GROUP]?.lights).toContain(COUNTER)
+    expect(bridge.groups()[GROUPS.kitchen]?.lights).toContain(COUNTER)
     expect(screen.getByRole('checkbox', { name: 'Counter' })).not.toBeChecked()
 })
 
@@ -88,14 +82,14 @@ it('asks before a light leaves the room’s scenes', async () => {
     await tapText('Take out')
 
     await waitFor(() => {
-        expect(bridge.groups()[BEDROOM_GROUP]?.lights).toEqual([BEDSIDE])
+        expect(bridge.groups()[GROUPS.bedroom]?.lights).toEqual([BEDSIDE])
     })
     expect(screen.getByRole('checkbox', { name: 'Wardrobe' })).not.toBeChecked()
 })
 
 it('renames a room that has no lights', async () => {
     const { app, bridge, openApp } = await aPairedInstall()
-    bridge.call('PUT', `/groups/${BEDROOM_GROUP}`, { lights: [] })
+    bridge.call('PUT', `/groups/${GROUPS.bedroom}`, { lights: [] })
     await openApp(`/group?id=${groupNamed(app, 'Bedroom').id}`)
     await screen.findByRole('checkbox', { name: 'Bedside', checked: false })
 
@@ -104,7 +98,7 @@ it('renames a room that has no lights', async () => {
     await tapText('Save')
 
     expect(await screen.findByText('Spare room')).toBeOnTheScreen()
-    expect(bridge.groups()[BEDROOM_GROUP]?.name).toBe('Spare room')
+    expect(bridge.groups()[GROUPS.bedroom]?.name).toBe('Spare room')
 })
 
 it('warns that a room goes from every app before it deletes it', async () => {
@@ -118,7 +112,7 @@ it('warns that a room goes from every app before it deletes it', async () => {
 
     await screen.findByText('Rooms')
     expect(screen.queryByText('Bedroom')).not.toBeOnTheScreen()
-    expect(bridge.groups()[BEDROOM_GROUP]).toBeUndefined()
+    expect(bridge.groups()[GROUPS.bedroom]).toBeUndefined()
 })
 
 it('shows and saves every tick while the bridge is slow', async () => {
@@ -126,7 +120,7 @@ it('shows and saves every tick while the bridge is slow', async () => {
     await openApp(`/group?id=${groupNamed(app, 'Downstairs').id}`)
     bridge.failNext(
         'slowReply',
-        requestTo('PUT', `/groups/${DOWNSTAIRS_GROUP}`),
+        requestTo('PUT', `/groups/${GROUPS.downstairs}`),
     )
     await tapText('Members')
 
@@ -135,6 +129,6 @@ it('shows and saves every tick while the bridge is slow', async () => {
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(12)
     await waitFor(() => {
-        expect(bridge.groups()[DOWNSTAIRS_GROUP]?.lights).toHaveLength(12)
+        expect(bridge.groups()[GROUPS.downstairs]?.lights).toHaveLength(12)
     })
 })

@@ -1,22 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { aFakeLight, homeOf } from '../../../dev/fake-bridge/homes'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import {
+    BALCONY,
+    BEDSIDE,
+    COUNTER,
+    FLOOR_LAMP,
+    IKEA_BOOKSHELF,
+    PANTRY,
+    PLUG,
+    WARDROBE,
+} from '../../test/demoHome'
 import { switchingOff } from '../../test/backup'
 import { anAlarm } from '../../test/builders'
-import { BOOKSHELF, COUNTER } from '../../test/demoIds'
 import { flipSwitch, slideTo, tapLabel, tapText } from '../../test/gestures'
 import { dragWheel, perform } from '../../test/lightGestures'
-import { BALCONY, PANTRY } from '../../test/plan'
-import {
-    atTime,
-    aWakeUp,
-    BEDSIDE,
-    editAndSync,
-    FLOOR_LAMP,
-    PLUG,
-    saveSunrise,
-    WARDROBE,
-} from '../../test/schedules'
+import { atTime, aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
 import { litNames } from '../../test/study'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -34,7 +33,7 @@ it.each([
     ['a plug', PLUG, []],
     ['a plain light', PANTRY, ['Brightness']],
     ['a white light', COUNTER, ['Colour temperature', 'Brightness']],
-    ['a colour light', BOOKSHELF, ['Colour wheel', 'Brightness']],
+    ['a colour light', IKEA_BOOKSHELF, ['Colour wheel', 'Brightness']],
 ])('offers %s only what it can do', async (_, id, expected) => {
     const { openApp } = await aPairedInstall()
 
@@ -50,12 +49,12 @@ it.each([
 
 it('gives a light the colour under the finger', async () => {
     const { bridge, openApp } = await aPairedInstall()
-    await openApp(`/light?id=${BOOKSHELF}`)
+    await openApp(`/light?id=${IKEA_BOOKSHELF}`)
 
     await dragWheel(RED_EDGE)
 
     await waitFor(() => {
-        expect(bridge.light(BOOKSHELF).xy).toEqual(SRGB_RED)
+        expect(bridge.light(IKEA_BOOKSHELF).xy).toEqual(SRGB_RED)
     })
 })
 
@@ -72,7 +71,7 @@ it('ends the warm side of the track at the warmest white of the light', async ()
 
 it('offers the colour at which a drag ended to another light', async () => {
     const { bridge, openApp, quitApp } = await aPairedInstall()
-    await openApp(`/light?id=${BOOKSHELF}`)
+    await openApp(`/light?id=${IKEA_BOOKSHELF}`)
     await dragWheel(CYAN_EDGE, RED_EDGE)
     await quitApp()
     await openApp(`/light?id=${BEDSIDE}`)

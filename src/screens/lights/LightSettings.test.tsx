@@ -4,18 +4,18 @@ import { LIGHT_SEARCH_MS } from '../../store/core/lights/search'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import {
+    DEMO_LIGHT_COUNT,
+    GROUPS,
+    IKEA_BOOKSHELF,
+    PANTRY,
+    PLUG,
+    WARDROBE,
+} from '../../test/demoHome'
 import { aPreset } from '../../test/builders'
-import { BEDROOM_GROUP, BOOKSHELF, DEMO_LIGHT_COUNT } from '../../test/demoIds'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { sentBodies } from '../../test/lights'
-import { PANTRY } from '../../test/plan'
-import {
-    aWakeUp,
-    editAndSync,
-    PLUG,
-    saveSunrise,
-    WARDROBE,
-} from '../../test/schedules'
+import { aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('renames a light', async () => {
@@ -77,7 +77,7 @@ it.each([
     ['set what follows a power cut', /offers no choice/],
 ])('says that an old bridge cannot %s', async (_, text) => {
     const { openApp } = await aPairedInstall({ apiVersion: '1.6.0' })
-    await openApp(`/light?id=${BOOKSHELF}`)
+    await openApp(`/light?id=${IKEA_BOOKSHELF}`)
 
     expect(await screen.findByText(text)).toBeOnTheScreen()
 })
@@ -105,7 +105,7 @@ it('names the scene and the alarm that go with a room’s last light', async () 
     const { app, bridge, openApp } = await aPairedInstall()
     await editAndSync(app, saveSunrise(), saveSchedule(aWakeUp()))
     await openApp(`/light?id=${WARDROBE}`)
-    bridge.call('PUT', `/groups/${BEDROOM_GROUP}`, { lights: [WARDROBE] })
+    bridge.call('PUT', `/groups/${GROUPS.bedroom}`, { lights: [WARDROBE] })
 
     await tapText('Remove from bridge')
 

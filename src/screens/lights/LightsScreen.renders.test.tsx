@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
 import { BRIDGE_HOST } from '../../../dev/harness/harness'
 import { refreshHome } from '../../store/core/home/refresh'
-import { COUNTER } from '../../test/demoIds'
+import { COUNTER } from '../../test/demoHome'
 import { isSwitchOn } from '../../test/gestures'
 import { aPairedInstall } from '../../test/wholeApp'
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { homeOf } from '../../../dev/fake-bridge/homes'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import { FLOOR_LAMP, STAIRS } from '../../test/demoHome'
 import { anAlarm } from '../../test/builders'
-import { STAIRS } from '../../test/demoIds'
 import {
     flipSwitch,
     isSwitchOn,
@@ -12,7 +12,7 @@ import {
     tapText,
 } from '../../test/gestures'
 import { dragSlider, thumbOf } from '../../test/lightGestures'
-import { editAndSync, FLOOR_LAMP } from '../../test/schedules'
+import { editAndSync } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('switches a light from its row', async () => {

@@ -1,15 +1,8 @@
 import { waitFor } from '@testing-library/react-native'
 import { aFakeLight } from '../../../dev/fake-bridge/homes'
 import { LIGHT_SEARCH_MS } from '../../store/core/lights/search'
-import {
-    BEDROOM_GROUP,
-    COUNTER,
-    HALLWAY_GROUP,
-    NEXT_GROUP,
-    NEXT_LIGHT,
-} from '../../test/demoIds'
+import { BALCONY, COUNTER, GROUPS, NEW_LIGHT } from '../../test/demoHome'
 import { tapText, typeInto } from '../../test/gestures'
-import { BALCONY } from '../../test/plan'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('moves a light to another room, after a question', async () => {
@@ -21,7 +14,7 @@ it('moves a light to another room, after a question', async () => {
     await tapText('Move')
 
     await waitFor(() => {
-        expect(bridge.groups()[BEDROOM_GROUP]?.lights).toContain(COUNTER)
+        expect(bridge.groups()[GROUPS.bedroom]?.lights).toContain(COUNTER)
     })
 })
 
@@ -35,7 +28,7 @@ it('makes a new room for a light', async () => {
     await tapText('Save')
 
     await waitFor(() => {
-        expect(bridge.groups()[NEXT_GROUP]).toMatchObject({
+        expect(bridge.groups()[GROUPS.next]).toMatchObject({
             name: 'Outside',
             type: 'Room',
             lights: [BALCONY],
@@ -54,6 +47,6 @@ it('offers a newly found light a room', async () => {
     await tapText('Hallway')
 
     await waitFor(() => {
-        expect(bridge.groups()[HALLWAY_GROUP]?.lights).toContain(NEXT_LIGHT)
+        expect(bridge.groups()[GROUPS.hallway]?.lights).toContain(NEW_LIGHT)
     })
 })

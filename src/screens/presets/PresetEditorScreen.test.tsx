@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native'
 import { selectPresets } from '../../store/core/userData/selectors'
+import {
+    BEDSIDE,
+    DEMO_LIGHT_COUNT,
+    FLOOR_LAMP,
+    PLUG,
+    SOFA,
+    STAIRS,
+    WARDROBE,
+} from '../../test/demoHome'
 import { aPreset } from '../../test/builders'
-import { DEMO_LIGHT_COUNT, STAIRS } from '../../test/demoIds'
 import {
     flipSwitch,
     slideTo,
@@ -9,9 +17,7 @@ import {
     tapText,
     typeInto,
 } from '../../test/gestures'
-import { SOFA } from '../../test/plan'
 import { firstIds, groupNamed, storePresets } from '../../test/presets'
-import { BEDSIDE, FLOOR_LAMP, PLUG, WARDROBE } from '../../test/schedules'
 import { chooseFromMenu, searchFor } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 

@@ -10,10 +10,10 @@ import {
     widgetSlotsSaved,
 } from '../../store/core/userData/userDataSlice'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import { BEDSIDE, FLOOR_LAMP, WARDROBE } from '../../test/demoHome'
 import { anAlarm, aPreset, aProfile } from '../../test/builders'
 import { tapLabel, tapText } from '../../test/gestures'
 import { firstIds, groupNamed, storePresets } from '../../test/presets'
-import { BEDSIDE, FLOOR_LAMP, WARDROBE } from '../../test/schedules'
 import { chooseFromMenu, searchFor } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 

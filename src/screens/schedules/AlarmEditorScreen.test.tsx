@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import { FLOOR_LAMP } from '../../test/demoHome'
 import { anAlarm } from '../../test/builders'
 import { pick, slideTo, tapLabel, tapText } from '../../test/gestures'
 import {
     aDuskAlarm,
     aWakeUp,
     editAndSync,
-    FLOOR_LAMP,
     heldBy,
     NOTHING_HELD,
     ownSceneIds,

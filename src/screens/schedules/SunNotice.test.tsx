@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
+import { WARDROBE, locateInBerlin } from '../../test/demoHome'
 import { goTo, slideTo, tapText } from '../../test/gestures'
 import { requestTo, type TestHarnessOptions } from '../../test/harness'
 import {
@@ -8,7 +9,6 @@ import {
     heldBy,
     saveSunrise,
     settleAt,
-    WARDROBE,
 } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
@@ -96,10 +96,7 @@ describe('on a bridge with no location', () => {
 
 it('needs no position from the phone where the bridge already has one', async () => {
     const { bridge, startDuskAlarm } = await anInstallWithPreset()
-    bridge.call('PUT', '/sensors/1/config', {
-        lat: '052.5200N',
-        long: '013.4050E',
-    })
+    locateInBerlin(bridge)
     await startDuskAlarm()
     await screen.findByText(/To show you the time/)
 

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
 import { startTimer } from '../../store/features/schedules/manage'
+import { FLOOR_LAMP } from '../../test/demoHome'
 import {
     flipSwitch,
     isSwitchOn,
@@ -9,13 +10,7 @@ import {
     tapText,
     typeInto,
 } from '../../test/gestures'
-import {
-    aTimer,
-    editAndSync,
-    FLOOR_LAMP,
-    heldBy,
-    NOTHING_HELD,
-} from '../../test/schedules'
+import { aTimer, editAndSync, heldBy, NOTHING_HELD } from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 

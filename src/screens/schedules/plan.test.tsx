@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import type { Schedule } from '../../domain/schedules/schedule'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import { WARDROBE } from '../../test/demoHome'
 import {
     aNewBridge,
     homeWithLights,
@@ -16,7 +17,6 @@ import {
     patternsOn,
     saveSunrise,
     settleAt,
-    WARDROBE,
 } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 

@@ -1,19 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { DAY, HOUR } from '../../domain/time/time'
 import { saveSchedule } from '../../store/features/schedules/manage'
+import { BALCONY, BEDSIDE, PANTRY, WARDROBE } from '../../test/demoHome'
 import { anAlarm, anEvent } from '../../test/builders'
 import { openTab, pick, tapLabel, tapText, typeInto } from '../../test/gestures'
-import { BALCONY, PANTRY } from '../../test/plan'
 import {
     atTime,
     aWakeUp,
-    BEDSIDE,
     editAndSync,
     heldBy,
     NOTHING_HELD,
     saveSunrise,
     switchingsOf,
-    WARDROBE,
 } from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'

@@ -1,8 +1,8 @@
 import { screen, waitFor, within } from '@testing-library/react-native'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { widgetSlotsSaved } from '../../store/core/userData/userDataSlice'
+import { FLOOR_LAMP } from '../../test/demoHome'
 import { doubleTap, tapLabel, tapText } from '../../test/gestures'
-import { FLOOR_LAMP } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 const findInPreview = async (text: string) =>
