@@ -4,33 +4,29 @@ import { MINUTE, SECOND } from '../domain/time/time'
 import { saveNow } from '../store/core/persistence/savedData'
 import { selectSchedules } from '../store/core/userData/selectors'
 import { presetSaved } from '../store/core/userData/userDataSlice'
-import { BEDSIDE, FLOOR_LAMP } from '../test/demoHome'
+import { buyEffect } from '../store/features/effects/purchases'
 import { addProfiles } from '../test/background'
 import { applying, seed, uninstall } from '../test/backup'
 import { anAlarm, aPreset, aProfile } from '../test/builders'
 import { REMOTE_HOST } from '../test/connection'
+import { BEDSIDE, FLOOR_LAMP } from '../test/demoHome'
 import {
-    tapText,
-    typeInto,
+    flipSwitch,
+    isSwitchEnabled,
+    openMenuEntry,
     openTab,
+    pick,
     slideTo,
     tapLabel,
-    flipSwitch,
-    pick,
-    openMenuEntry,
-    isSwitchEnabled,
+    tapText,
+    typeInto,
 } from '../test/gestures'
 import { isCommand } from '../test/harness'
-import {
-    editAndSync,
-    heldBy,
-    NOTHING_HELD,
-    patternsOn,
-} from '../test/schedules'
+import { heldBy, NOTHING_HELD, patternsOn } from '../test/onBridge'
+import { editAndSync } from '../test/schedules'
 import { serveOnSockets } from '../test/sockets'
 import { chooseLight } from '../test/tiles'
 import { aFreshInstall } from '../test/wholeApp'
-import { buyEffect } from '../store/features/effects/purchases'
 
 // The specification's eleven acceptance checks, under its names and in its order.
 

@@ -7,8 +7,7 @@ import {
 import { router } from 'expo-router'
 import { PICKER_PATTERNS } from '../../dev/stand-ins/TypedPicker'
 
-// What a person does to the app. Each waits for its control to appear. Taps use `fireEvent`,
-// which also ignores disabled controls: `userEvent` would hold each press for 130 ms.
+// What a person does to the app. Each waits for its control to appear.
 
 type Name = string | RegExp
 type Target = ReturnType<typeof screen.getByText>
@@ -16,15 +15,15 @@ type Target = ReturnType<typeof screen.getByText>
 /** If several elements have the text, taps the last, which is the one in a dialog. */
 export async function tapText(text: Name) {
     const matches = await screen.findAllByText(text)
-    await fireEvent.press(matches.at(-1) ?? screen.getByText(text))
+    await userEvent.press(matches.at(-1) ?? screen.getByText(text))
 }
 
 export async function tapLabel(label: Name) {
-    await fireEvent.press(await screen.findByLabelText(label))
+    await userEvent.press(await screen.findByLabelText(label))
 }
 
 export async function tick(name: Name) {
-    await fireEvent.press(await screen.findByRole('checkbox', { name }))
+    await userEvent.press(await screen.findByRole('checkbox', { name }))
 }
 
 let doubleTapCount = 0

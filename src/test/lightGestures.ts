@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import {
+    act,
+    fireEvent,
+    screen,
+    userEvent,
+} from '@testing-library/react-native'
 import { parseISO } from 'date-fns/parseISO'
 import {
     fireGestureHandler,
@@ -72,6 +77,6 @@ export async function tapDates(...dates: string[]) {
             day.getMonth(),
             day.getDate(),
         ].join('-')
-        await fireEvent.press(await screen.findByTestId(testId))
+        await userEvent.press(await screen.findByTestId(testId))
     }
 }

@@ -8,8 +8,6 @@ import { selectGroups, selectLight } from '../store/core/home/selectors'
 import { sentCommands } from './commands'
 import { aPairedHarness } from './harness'
 
-export { DEMO_GROUP_COUNT } from './demoHome'
-
 /** Midway from the least brightness, 1, to the most, 254. */
 export const HALF_BRI = 128
 

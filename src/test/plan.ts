@@ -21,8 +21,9 @@ import { selectAwayStatus } from '../store/features/schedules/awayStatus'
 import { saveSchedule } from '../store/features/schedules/manage'
 import { anAway } from './builders'
 import type { TestHarnessOptions } from './harness'
+import { inBerlin, onOffDeliveries } from './onBridge'
 import { groupNamed } from './presets'
-import { aSunlitHarness, aWakeUp, inBerlin, onOffDeliveries } from './schedules'
+import { aSunlitHarness, aWakeUp } from './schedules'
 
 /** The living room and the kitchen look lived in. */
 export function anAwayIn(

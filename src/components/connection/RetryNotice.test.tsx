@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import { anAlarm } from '../../test/builders'
 import { keepFailing } from '../../test/connection'
+import { heldBy } from '../../test/onBridge'
 import { firstIds, statesOf } from '../../test/presets'
-import { editAndSync, heldBy, saveSunrise, SUNRISE } from '../../test/schedules'
+import { editAndSync, saveSunrise, SUNRISE } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 describe('on Presets, an edit that the bridge refuses', () => {

@@ -1,8 +1,8 @@
 import { selectOtherAppsScenes } from '../../store/features/presets/scenes'
 import { aPreset } from '../../test/builders'
 import { aPairedHarness } from '../../test/harness'
+import { ownSceneIds } from '../../test/onBridge'
 import { firstIds, statesOf, storePresets } from '../../test/presets'
-import { ownSceneIds } from '../../test/schedules'
 import { sortByName } from './sortByName'
 
 it('sorts numbers by value, and ignores case and accents', () => {

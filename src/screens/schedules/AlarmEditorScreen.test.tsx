@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native'
 import { saveSchedule } from '../../store/features/schedules/manage'
-import { FLOOR_LAMP } from '../../test/demoHome'
 import { anAlarm } from '../../test/builders'
+import { FLOOR_LAMP } from '../../test/demoHome'
 import { pick, slideTo, tapLabel, tapText } from '../../test/gestures'
 import {
-    aDuskAlarm,
-    aWakeUp,
-    editAndSync,
     heldBy,
     NOTHING_HELD,
     ownSceneIds,
     patternsOn,
+} from '../../test/onBridge'
+import {
+    aDuskAlarm,
+    aWakeUp,
+    editAndSync,
     saveSunrise,
 } from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'

@@ -11,18 +11,10 @@ import {
     tapLabel,
     tapText,
 } from '../../test/gestures'
-import {
-    atTime,
-    editAndSync,
-    heldBy,
-    NOTHING_HELD,
-    ownPath,
-    patternsOn,
-    saveSunrise,
-    SUNRISE,
-} from '../../test/schedules'
-import { aPairedInstall } from '../../test/wholeApp'
 import type { TestHarnessOptions } from '../../test/harness'
+import { heldBy, NOTHING_HELD, ownPath, patternsOn } from '../../test/onBridge'
+import { atTime, editAndSync, saveSunrise, SUNRISE } from '../../test/schedules'
+import { aPairedInstall } from '../../test/wholeApp'
 
 const UNTIL_MORNING = /^Turns off tomorrow at 07:00, in (12 h|11 h 5\d min)$/
 const BANNER = '1 schedule could not be written to the bridge.'

@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native'
 import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
-import { WARDROBE, locateInBerlin } from '../../test/demoHome'
+import { locateInBerlin, WARDROBE } from '../../test/demoHome'
 import { goTo, slideTo, tapText } from '../../test/gestures'
 import { requestTo, type TestHarnessOptions } from '../../test/harness'
-import {
-    editAndSync,
-    heldBy,
-    saveSunrise,
-    settleAt,
-} from '../../test/schedules'
+import { heldBy } from '../../test/onBridge'
+import { editAndSync, saveSunrise, settleAt } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 const TODAYS_DUSK =

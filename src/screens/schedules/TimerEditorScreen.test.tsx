@@ -10,7 +10,8 @@ import {
     tapText,
     typeInto,
 } from '../../test/gestures'
-import { aTimer, editAndSync, heldBy, NOTHING_HELD } from '../../test/schedules'
+import { heldBy, NOTHING_HELD } from '../../test/onBridge'
+import { aTimer, editAndSync } from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 

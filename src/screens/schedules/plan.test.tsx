@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import type { Schedule } from '../../domain/schedules/schedule'
 import { saveSchedule } from '../../store/features/schedules/manage'
-import { WARDROBE } from '../../test/demoHome'
 import {
     aNewBridge,
     homeWithLights,
@@ -9,12 +8,13 @@ import {
     switchingOff,
 } from '../../test/backup'
 import { anAlarm } from '../../test/builders'
+import { WARDROBE } from '../../test/demoHome'
 import { openMenuEntry, pick, tapLabel, tapText } from '../../test/gestures'
 import { dragChartTo, tapDates } from '../../test/lightGestures'
+import { patternsOn } from '../../test/onBridge'
 import {
     aWakeUp,
     editAndSync,
-    patternsOn,
     saveSunrise,
     settleAt,
 } from '../../test/schedules'

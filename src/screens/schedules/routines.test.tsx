@@ -1,18 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { DAY, HOUR } from '../../domain/time/time'
 import { saveSchedule } from '../../store/features/schedules/manage'
-import { BALCONY, BEDSIDE, PANTRY, WARDROBE } from '../../test/demoHome'
 import { anAlarm, anEvent } from '../../test/builders'
+import { BALCONY, BEDSIDE, PANTRY, WARDROBE } from '../../test/demoHome'
 import { openTab, pick, tapLabel, tapText, typeInto } from '../../test/gestures'
-import {
-    atTime,
-    aWakeUp,
-    editAndSync,
-    heldBy,
-    NOTHING_HELD,
-    saveSunrise,
-    switchingsOf,
-} from '../../test/schedules'
+import { heldBy, NOTHING_HELD, switchingsOf } from '../../test/onBridge'
+import { atTime, aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
 import { chooseLight } from '../../test/tiles'
 import { aPairedInstall } from '../../test/wholeApp'
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { tagFor } from '../../domain/sync/tag'
 import { tapText } from '../../test/gestures'
-import { heldBy } from '../../test/schedules'
+import { heldBy } from '../../test/onBridge'
 import { aPairedInstall } from '../../test/wholeApp'
 
 it('frees the space of a stranded scene once the owner agrees', async () => {

@@ -4,8 +4,8 @@ import { aBackup, applying, seed } from '../../test/backup'
 import { aGroup, anAlarm, aPreset } from '../../test/builders'
 import { tapText } from '../../test/gestures'
 import { requestTo } from '../../test/harness'
+import { patternsOn } from '../../test/onBridge'
 import { statesOf } from '../../test/presets'
-import { patternsOn } from '../../test/schedules'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openImport() {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { version } from '../../../package.json'
-import { aNewBridge, seed, homeWithLights, pairWith } from '../../test/backup'
+import { aNewBridge, homeWithLights, pairWith, seed } from '../../test/backup'
 import { anAlarm, aPreset } from '../../test/builders'
 import { tapText } from '../../test/gestures'
-import { patternsOn } from '../../test/schedules'
+import { patternsOn } from '../../test/onBridge'
 import { aPairedInstall } from '../../test/wholeApp'
 
 async function openSettings() {

@@ -1,10 +1,10 @@
 import { BRIDGE_HOST, type Harness } from '../../../dev/harness/harness'
 import { SECOND } from '../../domain/time/time'
+import { presetSaved } from '../../store/core/userData/userDataSlice'
+import { saveRemote } from '../../store/features/remoteAccess/remote'
 import { aWidgetHarness, EVENING } from '../../test/background'
 import { REMOTE_HOST } from '../../test/connection'
-import { saveRemote } from '../../store/features/remoteAccess/remote'
-import { presetSaved } from '../../store/core/userData/userDataSlice'
-import { BEDSIDE } from '../../test/schedules'
+import { BEDSIDE } from '../../test/demoHome'
 
 /** Does with a plan what targets/widget/PlanRunner.swift does, and gives the number of writes. */
 function runPlan({ phone, bridge }: Harness, key: string) {

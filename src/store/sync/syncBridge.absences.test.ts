@@ -6,18 +6,20 @@ import { DAY, MINUTE } from '../../domain/time/time'
 import { anAlarm } from '../../test/builders'
 import { PLUG, WARDROBE } from '../../test/demoHome'
 import {
+    firingsOf,
+    heldBy,
+    NOTHING_HELD,
+    writesDuring,
+} from '../../test/onBridge'
+import {
     aDuskAlarm,
     aScheduleHarness,
     aSunlitHarness,
     atTime,
     aWakeUp,
-    firingsOf,
-    heldBy,
-    NOTHING_HELD,
     saveSunrise,
     SUNRISE,
     WITH_PLUG,
-    writesDuring,
 } from '../../test/schedules'
 import { deleteSchedule, saveSchedule } from '../features/schedules/manage'
 import type { AppThunk } from '../types'

@@ -2,13 +2,8 @@ import { DAY, SECOND } from '../../domain/time/time'
 import { anAlarm, anEvent } from '../../test/builders'
 import { credentialOf } from '../../test/connection'
 import { FLOOR_LAMP } from '../../test/demoHome'
-import {
-    aScheduleHarness,
-    aTimer,
-    heldBy,
-    NOTHING_HELD,
-    settleAt,
-} from '../../test/schedules'
+import { heldBy, NOTHING_HELD } from '../../test/onBridge'
+import { aScheduleHarness, aTimer, settleAt } from '../../test/schedules'
 import { saveSchedule, startTimer } from '../features/schedules/manage'
 import type { AppThunk } from '../types'
 

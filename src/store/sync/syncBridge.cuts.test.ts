@@ -12,13 +12,11 @@ import { waitForSync } from '../../../dev/harness/runningApp'
 import { DAY, MINUTE } from '../../domain/time/time'
 import { FRIDAY, WEDNESDAY } from '../../test/builders'
 import { BEDSIDE, COUNTER, PLUG, WARDROBE } from '../../test/demoHome'
+import { heldBy, inBerlin, NOTHING_HELD } from '../../test/onBridge'
 import {
     aScheduleHarness,
     atTime,
     aWakeUp,
-    heldBy,
-    inBerlin,
-    NOTHING_HELD,
     saveSunrise,
     type ScheduleHarness,
 } from '../../test/schedules'

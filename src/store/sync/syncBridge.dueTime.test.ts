@@ -2,12 +2,10 @@ import { HOUR, MINUTE, SECOND } from '../../domain/time/time'
 import { anEvent } from '../../test/builders'
 import { FLOOR_LAMP, WARDROBE } from '../../test/demoHome'
 import { requestTo } from '../../test/harness'
+import { heldBy, NOTHING_HELD, ownPath } from '../../test/onBridge'
 import {
     aScheduleHarness,
     aTimer,
-    heldBy,
-    NOTHING_HELD,
-    ownPath,
     saveSunrise,
     SUNRISE,
 } from '../../test/schedules'

@@ -2,14 +2,12 @@ import { DAY, SECOND } from '../../domain/time/time'
 import { anAlarm } from '../../test/builders'
 import { DEMO_SCENE_COUNT, WARDROBE } from '../../test/demoHome'
 import { requestTo } from '../../test/harness'
+import { heldBy, NOTHING_HELD, patternsOn } from '../../test/onBridge'
 import { firstIds, SPACE_FOR_ONE_PRESET, statesOf } from '../../test/presets'
 import {
     aScheduleHarness,
     atTime,
     aWakeUp,
-    heldBy,
-    NOTHING_HELD,
-    patternsOn,
     saveSunrise,
     SUNRISE,
 } from '../../test/schedules'

@@ -1,11 +1,11 @@
 import { MINUTE, SECOND } from '../../domain/time/time'
 import { aPreset } from '../../test/builders'
 import { aHomeWithEffects } from '../../test/effects'
-import { firstIds, statesOf } from '../../test/presets'
-import { ownSceneIds } from '../../test/schedules'
 import { aPairedHarness, requestTo } from '../../test/harness'
-import { startEffect } from '../features/effects/session'
+import { ownSceneIds } from '../../test/onBridge'
+import { firstIds, statesOf } from '../../test/presets'
 import { presetSaved } from '../core/userData/userDataSlice'
+import { startEffect } from '../features/effects/session'
 import { syncBridge } from './syncBridge'
 
 it('stores no scene for a preset that the phone could not store', async () => {

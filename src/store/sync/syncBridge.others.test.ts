@@ -10,14 +10,16 @@ import {
 } from '../../test/demoHome'
 import { requestTo } from '../../test/harness'
 import {
-    aScheduleHarness,
-    aTimer,
-    atTime,
     firingsOf,
     heldBy,
     NOTHING_HELD,
     ownPath,
     ownSceneIds,
+} from '../../test/onBridge'
+import {
+    aScheduleHarness,
+    aTimer,
+    atTime,
     saveSunrise,
     SUNRISE,
 } from '../../test/schedules'

@@ -5,6 +5,7 @@ import { aBackup, exportText, importText, previewOf } from '../../test/backup'
 import { anAlarm, anEvent } from '../../test/builders'
 import { credentialOf } from '../../test/connection'
 import { requestTo, type TestHarnessOptions } from '../../test/harness'
+import { firingsOf, writesDuring } from '../../test/onBridge'
 import { firstIds, statesOf } from '../../test/presets'
 import {
     aDuskAlarm,
@@ -13,11 +14,9 @@ import {
     aSunlitHarness,
     atTime,
     aWakeUp,
-    firingsOf,
     saveSunrise,
     SUNRISE,
     withApp,
-    writesDuring,
     type ScheduleHarness,
 } from '../../test/schedules'
 import { saveNow } from '../core/persistence/savedData'

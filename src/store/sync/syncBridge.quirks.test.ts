@@ -2,6 +2,13 @@ import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time/time'
 import { anAlarm, anEvent } from '../../test/builders'
 import { WARDROBE } from '../../test/demoHome'
 import { requestTo } from '../../test/harness'
+import {
+    firingsOf,
+    heldBy,
+    NOTHING_HELD,
+    ownSceneIds,
+    writesDuring,
+} from '../../test/onBridge'
 import { firstIds, statesOf } from '../../test/presets'
 import {
     aDuskAlarm,
@@ -10,12 +17,7 @@ import {
     aTimer,
     atTime,
     aWakeUp,
-    firingsOf,
-    heldBy,
-    NOTHING_HELD,
-    ownSceneIds,
     saveSunrise,
-    writesDuring,
 } from '../../test/schedules'
 import { saveSchedule, startTimer } from '../features/schedules/manage'
 import { rewriteItems } from './syncBridge'

@@ -1,13 +1,8 @@
 import { SECOND } from '../../domain/time/time'
 import { anAlarm } from '../../test/builders'
 import { requestTo } from '../../test/harness'
-import {
-    aScheduleHarness,
-    atTime,
-    heldBy,
-    ownPath,
-    patternsOn,
-} from '../../test/schedules'
+import { heldBy, ownPath, patternsOn } from '../../test/onBridge'
+import { aScheduleHarness, atTime } from '../../test/schedules'
 import {
     deleteSchedule,
     saveSchedule,

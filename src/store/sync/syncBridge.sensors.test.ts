@@ -5,12 +5,12 @@ import { tagFor } from '../../domain/sync/tag'
 import { DAY, WEEKDAYS } from '../../domain/time/time'
 import { WARDROBE } from '../../test/demoHome'
 import {
-    aScheduleHarness,
     firingsOf,
     heldBy,
     NOTHING_HELD,
     writesDuring,
-} from '../../test/schedules'
+} from '../../test/onBridge'
+import { aScheduleHarness } from '../../test/schedules'
 import type { AppThunk } from '../types'
 import { rewriteItems, syncBridge } from './syncBridge'
 

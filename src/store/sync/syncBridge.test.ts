@@ -1,12 +1,12 @@
 import { DAY } from '../../domain/time/time'
 import { anAlarm } from '../../test/builders'
 import { requestTo } from '../../test/harness'
+import { heldBy } from '../../test/onBridge'
 import {
     aScheduleHarness,
     aTimer,
     atTime,
     aWakeUp,
-    heldBy,
     saveSunrise,
     settleAt,
 } from '../../test/schedules'

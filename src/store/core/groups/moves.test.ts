@@ -18,8 +18,8 @@ import {
     WARDROBE,
 } from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
+import { writesDuring } from '../../../test/onBridge'
 import { firstIds, groupNamed } from '../../../test/presets'
-import { writesDuring } from '../../../test/schedules'
 import { selectGroups, selectKnownGroups } from '../home/selectors'
 import { saveGroup } from './manage'
 

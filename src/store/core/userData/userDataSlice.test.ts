@@ -3,13 +3,13 @@ import { DAY, SECOND } from '../../../domain/time/time'
 import { anAlarm, aPreset } from '../../../test/builders'
 import { COUNTER, DINING_TABLE, FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
+import { ownSceneIds } from '../../../test/onBridge'
 import {
     firstIds,
     groupNamed,
     statesOf,
     storePresets,
 } from '../../../test/presets'
-import { ownSceneIds } from '../../../test/schedules'
 import { saveSchedule } from '../../features/schedules/manage'
 import { syncBridge } from '../../sync/syncBridge'
 import { removeGroup } from '../groups/manage'

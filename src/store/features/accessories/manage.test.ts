@@ -15,7 +15,7 @@ import {
     MOTION_ID,
 } from '../../../test/accessories'
 import { DAYLIGHT_SENSOR } from '../../../test/demoHome'
-import { heldBy, NOTHING_HELD } from '../../../test/schedules'
+import { heldBy, NOTHING_HELD } from '../../../test/onBridge'
 import {
     followAccessories,
     removeAccessory,

@@ -9,7 +9,7 @@ import {
 } from '../../../test/accessories'
 import { BEDSIDE, GROUPS, WARDROBE } from '../../../test/demoHome'
 import { HALF_BRI } from '../../../test/lights'
-import { firingsOf } from '../../../test/schedules'
+import { firingsOf } from '../../../test/onBridge'
 import { pauseMotion, resumeMotion } from './pause'
 import { saveAccessorySetup } from './setups'
 

@@ -30,9 +30,9 @@ import {
     heldBy,
     NOTHING_HELD,
     ownPath,
-    withApp,
     writesDuring,
-} from '../../../test/schedules'
+} from '../../../test/onBridge'
+import { withApp } from '../../../test/schedules'
 import { removeGroup } from '../../core/groups/manage'
 import { saveEdit } from '../../core/userData/saveEdit'
 import { presetDeleted, presetSaved } from '../../core/userData/userDataSlice'

@@ -7,7 +7,7 @@ import {
     LEVELS,
 } from '../../../test/accessories'
 import { COUNTER, GROUPS } from '../../../test/demoHome'
-import { firingsOf, switchingsOf } from '../../../test/schedules'
+import { firingsOf, switchingsOf } from '../../../test/onBridge'
 import { saveEdit } from '../../core/userData/saveEdit'
 import { exemptionChanged } from '../../core/userData/userDataSlice'
 import { saveAccessorySetup } from './setups'

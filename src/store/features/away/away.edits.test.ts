@@ -1,15 +1,17 @@
 import { DAY, SECOND } from '../../../domain/time/time'
 import { anAway } from '../../../test/builders'
 import { PANTRY, SOFA, WARDROBE } from '../../../test/demoHome'
+import {
+    firingsOf,
+    heldBy,
+    NOTHING_HELD,
+    writesDuring,
+} from '../../../test/onBridge'
 import { anAwayIn, duringAway, litDatesOf } from '../../../test/plan'
 import {
     aScheduleHarness,
     aSunlitHarness,
     aWakeUp,
-    firingsOf,
-    heldBy,
-    NOTHING_HELD,
-    writesDuring,
 } from '../../../test/schedules'
 import { selectAwayStatus } from '../schedules/awayStatus'
 import { saveSchedule } from '../schedules/manage'

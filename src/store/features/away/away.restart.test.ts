@@ -1,6 +1,7 @@
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import { DAY } from '../../../domain/time/time'
 import { PANTRY, SOFA, WARDROBE } from '../../../test/demoHome'
+import { firingsOf } from '../../../test/onBridge'
 import {
     anAwayIn,
     berlinText,
@@ -8,7 +9,7 @@ import {
     duringAway,
     litDatesOf,
 } from '../../../test/plan'
-import { aSunlitHarness, aWakeUp, firingsOf } from '../../../test/schedules'
+import { aSunlitHarness, aWakeUp } from '../../../test/schedules'
 import { saveSchedule } from '../schedules/manage'
 import { saveAway } from './manage'
 

@@ -5,6 +5,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import { shiftDate } from '../../../domain/time/wallTime'
 import { BERLIN } from '../../../test/builders'
 import { PANTRY, PLUG, SOFA, WARDROBE } from '../../../test/demoHome'
+import { firingsOf } from '../../../test/onBridge'
 import {
     anAwayIn,
     berlinText,
@@ -12,7 +13,7 @@ import {
     litDatesOf,
     litTimesOf,
 } from '../../../test/plan'
-import { aSunlitHarness, aWakeUp, firingsOf } from '../../../test/schedules'
+import { aSunlitHarness, aWakeUp } from '../../../test/schedules'
 import { saveSchedule } from '../schedules/manage'
 import { saveAway } from './manage'
 

@@ -16,7 +16,8 @@ import { anAlarm, anEvent, aPreset, BERLIN } from '../../../test/builders'
 import { credentialOf } from '../../../test/connection'
 import { FLOOR_LAMP } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
-import { aTimer, patternsOn } from '../../../test/schedules'
+import { patternsOn } from '../../../test/onBridge'
+import { aTimer } from '../../../test/schedules'
 import { syncBridge } from '../../sync/syncBridge'
 import {
     deleteSchedule,

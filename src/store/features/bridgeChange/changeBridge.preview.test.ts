@@ -14,8 +14,8 @@ import {
 } from '../../../test/backup'
 import { anAlarm } from '../../../test/builders'
 import { aPairedHarness } from '../../../test/harness'
+import { patternsOn } from '../../../test/onBridge'
 import { groupNamed } from '../../../test/presets'
-import { patternsOn } from '../../../test/schedules'
 import { selectFailedScheduleIds } from '../schedules/selectors'
 import { changeBridge } from './changeBridge'
 

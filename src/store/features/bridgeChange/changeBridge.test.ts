@@ -17,7 +17,7 @@ import {
     setUpRemote,
 } from '../../../test/connection'
 import { aPairedHarness } from '../../../test/harness'
-import { patternsOn } from '../../../test/schedules'
+import { patternsOn } from '../../../test/onBridge'
 import { deleteSchedule, startTimer } from '../schedules/manage'
 
 const SETTLE_MS = 10_000

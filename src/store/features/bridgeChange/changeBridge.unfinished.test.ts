@@ -18,7 +18,7 @@ import {
 import { anAlarm, aPreset } from '../../../test/builders'
 import { aStrangerAt } from '../../../test/connection'
 import { aPairedHarness } from '../../../test/harness'
-import { patternsOn } from '../../../test/schedules'
+import { patternsOn } from '../../../test/onBridge'
 import { litNames } from '../../../test/study'
 import { applyPreset } from '../presets/apply'
 import { selectAwaitedLights } from '../snapshot/pendingGroups'

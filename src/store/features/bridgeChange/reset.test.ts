@@ -3,7 +3,7 @@ import { NO_CHOICES } from '../../../domain/snapshot/preview'
 import { setUpAgain } from '../../../test/backup'
 import { leaveAppFor } from '../../../test/harness'
 import { hideAll } from '../../../test/oddReplies'
-import { heldBy, patternsOn } from '../../../test/schedules'
+import { heldBy, patternsOn } from '../../../test/onBridge'
 import {
     aStudy,
     DESK,

@@ -4,14 +4,9 @@ import { tagFor } from '../../../domain/sync/tag'
 import { DAY } from '../../../domain/time/time'
 import { exportText, importText, seed, uninstall } from '../../../test/backup'
 import { anAlarm, anEvent, aPreset } from '../../../test/builders'
+import { heldBy, NOTHING_HELD, ownSceneIds } from '../../../test/onBridge'
 import { firstIds, statesOf, storePresets } from '../../../test/presets'
-import {
-    aScheduleHarness,
-    heldBy,
-    NOTHING_HELD,
-    ownSceneIds,
-    withApp,
-} from '../../../test/schedules'
+import { aScheduleHarness, withApp } from '../../../test/schedules'
 import { selectCapacity } from '../../core/bridgeResources/selectors'
 import { removeUnusedResources, selectUnusedResources } from './unusedResources'
 

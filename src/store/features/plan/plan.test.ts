@@ -14,13 +14,14 @@ import {
     SOFA,
     WARDROBE,
 } from '../../../test/demoHome'
+import { inBerlin } from '../../../test/onBridge'
 import {
     anAwayIn,
     aPlannedHome,
     litDatesOf,
     litTimesOf,
 } from '../../../test/plan'
-import { atTime, aWakeUp, inBerlin, SUNRISE } from '../../../test/schedules'
+import { atTime, aWakeUp, SUNRISE } from '../../../test/schedules'
 import { saveAway } from '../away/manage'
 import { prefetchSceneStates } from '../presets/sceneStates'
 import { saveSchedule } from '../schedules/manage'

@@ -3,13 +3,13 @@ import { SECOND } from '../../../domain/time/time'
 import { aPreset } from '../../../test/builders'
 import { pathsSentBy } from '../../../test/commands'
 import { aPairedHarness, type TestHarnessOptions } from '../../../test/harness'
+import { ownSceneIds } from '../../../test/onBridge'
 import {
     firstIds,
     isMarked,
     statesOf,
     storePresets,
 } from '../../../test/presets'
-import { ownSceneIds } from '../../../test/schedules'
 import { refreshHome } from '../../core/home/refresh'
 import { presetSaved } from '../../core/userData/userDataSlice'
 import { applyPreset, runAction } from './apply'

@@ -4,13 +4,13 @@ import { anAlarm, aPreset } from '../../../test/builders'
 import { pathsSentBy } from '../../../test/commands'
 import { DEMO_LIGHT_COUNT, DEMO_SCENE_COUNT } from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
+import { ownSceneIds } from '../../../test/onBridge'
 import {
     firstIds,
     SPARE_SCENES,
     statesOf,
     storePresets,
 } from '../../../test/presets'
-import { ownSceneIds } from '../../../test/schedules'
 import { presetSaved } from '../../core/userData/userDataSlice'
 import { syncBridge } from '../../sync/syncBridge'
 import { saveSchedule } from '../schedules/manage'

@@ -13,8 +13,8 @@ import { applying, exportText, importText, seed } from '../../../test/backup'
 import { anEvent, aPreset, aProfile } from '../../../test/builders'
 import { FLOOR_LAMP, PLUG, SOFA } from '../../../test/demoHome'
 import { aPairedHarness } from '../../../test/harness'
+import { ownSceneIds } from '../../../test/onBridge'
 import { groupNamed, sceneWithId } from '../../../test/presets'
-import { ownSceneIds } from '../../../test/schedules'
 import { selectLayout } from '../../core/home/selectors'
 import {
     selectPinnedTiles,

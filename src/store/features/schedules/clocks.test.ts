@@ -1,12 +1,8 @@
 import { HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import { anAlarm, anEvent } from '../../../test/builders'
 import { FLOOR_LAMP } from '../../../test/demoHome'
-import {
-    aScheduleHarness,
-    aTimer,
-    atTime,
-    patternsOn,
-} from '../../../test/schedules'
+import { patternsOn } from '../../../test/onBridge'
+import { aScheduleHarness, aTimer, atTime } from '../../../test/schedules'
 import { giveBridgeZone, saveSchedule, startTimer } from './manage'
 
 describe('with the phone in New York and the bridge in Berlin', () => {

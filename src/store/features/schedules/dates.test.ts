@@ -3,6 +3,7 @@ import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY } from '../../../domain/time/time'
 import { anAway } from '../../../test/builders'
 import { PANTRY, WARDROBE } from '../../../test/demoHome'
+import { heldBy, NOTHING_HELD } from '../../../test/onBridge'
 import {
     anAwayIn,
     berlinText,
@@ -10,13 +11,7 @@ import {
     litDatesOf,
     litTimesOf,
 } from '../../../test/plan'
-import {
-    aSunlitHarness,
-    atTime,
-    aWakeUp,
-    heldBy,
-    NOTHING_HELD,
-} from '../../../test/schedules'
+import { aSunlitHarness, atTime, aWakeUp } from '../../../test/schedules'
 import { saveAway } from '../away/manage'
 import { moveFiring, skipNextFiring } from './exceptions'
 import { saveSchedule } from './manage'

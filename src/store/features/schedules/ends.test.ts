@@ -9,6 +9,7 @@ import {
     WEDNESDAY,
 } from '../../../test/builders'
 import { PLUG, WARDROBE } from '../../../test/demoHome'
+import { switchingsOf } from '../../../test/onBridge'
 import { berlinText, datesFrom } from '../../../test/plan'
 import {
     aDuskAlarm,
@@ -17,7 +18,6 @@ import {
     aWakeUp,
     saveSunrise,
     SUNRISE,
-    switchingsOf,
     WITH_PLUG,
 } from '../../../test/schedules'
 import { pauseAlarm, skipNextFiring } from './exceptions'

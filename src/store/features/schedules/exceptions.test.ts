@@ -5,13 +5,12 @@ import type { Alarm } from '../../../domain/schedules/schedule'
 import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
 import { anAlarm } from '../../../test/builders'
 import { WARDROBE } from '../../../test/demoHome'
+import { heldBy, inBerlin } from '../../../test/onBridge'
 import {
     aDuskAlarm,
     aSunlitHarness,
     atTime,
     aWakeUp,
-    heldBy,
-    inBerlin,
     SUNRISE,
 } from '../../../test/schedules'
 import {

@@ -9,12 +9,11 @@ import {
     WARDROBE,
 } from '../../../test/demoHome'
 import { HALF_BRI } from '../../../test/lights'
+import { heldBy, patternsOn } from '../../../test/onBridge'
 import {
     aScheduleHarness,
     atTime,
     aWakeUp,
-    heldBy,
-    patternsOn,
     saveSunrise,
     WITH_PLUG,
 } from '../../../test/schedules'

@@ -11,12 +11,10 @@ import {
     WEDNESDAY,
 } from '../../../test/builders'
 import { FLOOR_LAMP, WARDROBE } from '../../../test/demoHome'
+import { heldBy, NOTHING_HELD, patternsOn } from '../../../test/onBridge'
 import {
     aScheduleHarness,
     atTime,
-    heldBy,
-    NOTHING_HELD,
-    patternsOn,
     saveSunrise,
     SUNRISE,
 } from '../../../test/schedules'

@@ -2,13 +2,8 @@ import { FADE_LEAD_SEC } from '../../../domain/schedules/timings'
 import { anAlarm } from '../../../test/builders'
 import { DEMO_SCENE_COUNT } from '../../../test/demoHome'
 import { requestTo } from '../../../test/harness'
-import {
-    aScheduleHarness,
-    aWakeUp,
-    heldBy,
-    NOTHING_HELD,
-    saveSunrise,
-} from '../../../test/schedules'
+import { heldBy, NOTHING_HELD } from '../../../test/onBridge'
+import { aScheduleHarness, aWakeUp, saveSunrise } from '../../../test/schedules'
 import { deleteForeignAutomation, deleteSchedule, saveSchedule } from './manage'
 import { selectForeignAutomations } from './selectors'
 

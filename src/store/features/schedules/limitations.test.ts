@@ -3,13 +3,8 @@ import { keepFailing } from '../../../test/connection'
 import { WARDROBE } from '../../../test/demoHome'
 import { requestTo, type TestHarnessOptions } from '../../../test/harness'
 import { HALF_BRI } from '../../../test/lights'
-import {
-    aScheduleHarness,
-    aWakeUp,
-    saveSunrise,
-    switchingsOf,
-    writesDuring,
-} from '../../../test/schedules'
+import { switchingsOf, writesDuring } from '../../../test/onBridge'
+import { aScheduleHarness, aWakeUp, saveSunrise } from '../../../test/schedules'
 import { skipNextFiring, stopFade } from './exceptions'
 import { deleteSchedule, saveSchedule } from './manage'
 

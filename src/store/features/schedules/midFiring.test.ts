@@ -7,16 +7,14 @@ import {
     WARDROBE,
 } from '../../../test/demoHome'
 import { HALF_BRI } from '../../../test/lights'
+import { heldBy, NOTHING_HELD, switchingsOf } from '../../../test/onBridge'
 import {
     aScheduleHarness,
     aTimer,
     atTime,
     aWakeUp,
-    heldBy,
-    NOTHING_HELD,
     saveSunrise,
     SUNRISE,
-    switchingsOf,
     WITH_PLUG,
 } from '../../../test/schedules'
 import { stopFade, undoException } from './exceptions'

@@ -3,16 +3,18 @@ import { anAlarm } from '../../../test/builders'
 import { FLOOR_LAMP, IKEA_BOOKSHELF } from '../../../test/demoHome'
 import { HALF_BRI } from '../../../test/lights'
 import {
+    heldBy,
+    NOTHING_HELD,
+    patternsOn,
+    writesDuring,
+} from '../../../test/onBridge'
+import {
     aScheduleHarness,
     aTimer,
     atTime,
     aWakeUp,
-    heldBy,
-    NOTHING_HELD,
-    patternsOn,
     saveSunrise,
     SUNRISE,
-    writesDuring,
 } from '../../../test/schedules'
 import { rewriteItems } from '../../sync/syncBridge'
 import { saveSchedule, startTimer } from './manage'

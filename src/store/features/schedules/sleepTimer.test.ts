@@ -2,12 +2,8 @@ import { lightTarget } from '../../../domain/lights/target'
 import { HOUR, MINUTE } from '../../../domain/time/time'
 import { slotKey, type WidgetSlot } from '../../../domain/widget/widgetSlot'
 import { FLOOR_LAMP, HALF_FLOOR_LAMP_BRI } from '../../../test/demoHome'
-import {
-    aScheduleHarness,
-    firingsOf,
-    heldBy,
-    NOTHING_HELD,
-} from '../../../test/schedules'
+import { firingsOf, heldBy, NOTHING_HELD } from '../../../test/onBridge'
+import { aScheduleHarness } from '../../../test/schedules'
 import { saveEdit } from '../../core/userData/saveEdit'
 import { selectSchedules } from '../../core/userData/selectors'
 import { widgetSlotsSaved } from '../../core/userData/userDataSlice'

@@ -4,13 +4,11 @@ import {
     locateInBerlin,
     WARDROBE,
 } from '../../../test/demoHome'
+import { heldBy, NOTHING_HELD, ownPath } from '../../../test/onBridge'
 import {
     aDuskAlarm,
     aScheduleHarness,
     aSunlitHarness,
-    heldBy,
-    NOTHING_HELD,
-    ownPath,
     saveSunrise,
 } from '../../../test/schedules'
 import { rewriteItems } from '../../sync/syncBridge'

@@ -1,10 +1,9 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import { FLOOR_LAMP, WARDROBE } from '../../../test/demoHome'
+import { heldBy, NOTHING_HELD } from '../../../test/onBridge'
 import {
     aScheduleHarness,
     aTimer,
-    heldBy,
-    NOTHING_HELD,
     saveSunrise,
     SUNRISE,
 } from '../../../test/schedules'

@@ -1,12 +1,8 @@
 import type { FakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import { DAY, HOUR, MINUTE } from '../../../domain/time/time'
 import { anAlarm, anEvent } from '../../../test/builders'
-import {
-    aScheduleHarness,
-    aTimer,
-    firingsOf,
-    writesDuring,
-} from '../../../test/schedules'
+import { firingsOf, writesDuring } from '../../../test/onBridge'
+import { aScheduleHarness, aTimer } from '../../../test/schedules'
 import { selectIsClockWrong } from '../../core/bridgeResources/calendar'
 import { saveSchedule, startTimer } from './manage'
 
