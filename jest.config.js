@@ -1,27 +1,36 @@
 const { availableParallelism } = require('node:os')
 
-// These need only their types stripped and their imports converted, which SWC does
-// many times faster than Babel.
-const PLAIN_FOLDERS = ['src/(store|bridge|services|domain|i18n)/', 'dev/']
-const PLAIN_PACKAGES = [
-    '@reduxjs',
-    '@sentry',
-    '@shopify/flash-list',
-    'color[/-]',
-    'immer',
-    'react-native-(gesture-handler|reanimated)',
-    'react-redux',
+const ES_MODULE_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
     'standard-navigation',
+    '@reduxjs',
+    'immer',
+    'react-redux',
+    '@shopify/flash-list',
+    '@sentry',
+    '@bacons',
+    'color[/-]',
 ]
-// These need Expo's Babel preset, for Flow and for the platform's name.
-const PRESET_PACKAGES = ['@?react-native', '@?expo', '@bacons']
 
-const SWC = [
+const FLOW = { syntax: 'flow', jsx: true, enums: true, components: true }
+
+// Expo's packages expect the compiler to fill in the platform's name.
+const swcFor = (platform, parser) => [
     '@swc/jest',
     {
         jsc: {
+            parser,
             target: 'es2022',
-            transform: { react: { runtime: 'automatic' } },
+            transform: {
+                react: { runtime: 'automatic' },
+                optimizer: {
+                    simplify: false,
+                    globals: { envs: { EXPO_OS: JSON.stringify(platform) } },
+                },
+            },
         },
     },
 ]
@@ -61,12 +70,15 @@ const onPhone = (platform, testMatch) => ({
         SILENT_CONSOLE,
         '<rootDir>/src/test/phoneEnvironment.ts',
     ],
+    // Only the app's React code needs Babel, for React Compiler. SWC is many times faster.
     transform: {
-        [`^(?!.*/node_modules/).*/(${PLAIN_FOLDERS.join('|')}).+\\.ts$`]: SWC,
-        [`/node_modules/(${PLAIN_PACKAGES.join('|')}).+\\.[jt]sx?$`]: SWC,
+        '/node_modules/.+\\.js$': swcFor(platform, FLOW),
+        '/node_modules/.+\\.tsx?$': swcFor(platform),
+        '/(src/(store|bridge|domain|i18n)|dev/fake-bridge)/.+\\.ts$':
+            swcFor(platform),
     },
     transformIgnorePatterns: [
-        `/node_modules/(?!${[...PLAIN_PACKAGES, ...PRESET_PACKAGES].join('|')})`,
+        `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
         '/node_modules/@react-native/babel-preset/',
         '/node_modules/.+/(commonjs|cjs)/.+\\.js$',
     ],
@@ -78,7 +90,7 @@ const logic = {
     testPathIgnorePatterns: ['<rootDir>/src/phone/'],
     sandboxInjectedGlobals,
     setupFilesAfterEnv: [SILENT_CONSOLE],
-    transform: { '\\.ts$': SWC },
+    transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
 }
 
 module.exports = {

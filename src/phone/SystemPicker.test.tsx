@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { createInstance } from 'i18next'
 import { I18nextProvider } from 'react-i18next'
 import { Platform } from 'react-native'

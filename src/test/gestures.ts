@@ -1,10 +1,4 @@
-import {
-    act,
-    fireEvent,
-    screen,
-    userEvent,
-} from '@testing-library/react-native'
-import { router } from 'expo-router'
+import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 import { PICKER_PATTERNS } from '../../dev/stand-ins/TypedPicker'
 
 // What a person does to the app. Each waits for its control to appear.
@@ -99,11 +93,4 @@ export async function openTab(title: string) {
 export async function openMenuEntry(title: string) {
     await tapLabel('Open menu')
     await tapText(title)
-}
-
-/** Opens a screen above the present one, without the taps that lead there. */
-export async function goTo(path: string) {
-    await act(() => {
-        router.push(path)
-    })
 }

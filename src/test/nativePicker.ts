@@ -1,7 +1,8 @@
 import { TZDate } from '@date-fns/tz'
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, screen, userEvent } from '@testing-library/react-native'
-import { type DateValues, set } from 'date-fns'
+import type { DateValues } from 'date-fns'
+import { set } from 'date-fns/set'
 import { Platform } from 'react-native'
 
 // The library does not load on Android until its native modules exist.

@@ -1,4 +1,5 @@
-import { AppRegistry, NativeModules, Platform } from 'react-native'
+import { NativeModules, Platform } from 'react-native'
+import { spyOnHeadlessTasks } from './headlessTasks'
 
 // Stands in for the native half of react-native-android-widget, with one widget placed.
 
@@ -11,9 +12,7 @@ const PLACED = { widgetName: 'Lights', widgetId: 1, width: 320, height: 100 }
 
 export const drawings: { light: View; dark: View }[] = []
 
-const registerTask = jest
-    .spyOn(AppRegistry, 'registerHeadlessTask')
-    .mockReturnValue()
+const registerTask = spyOnHeadlessTasks()
 
 /** For `jest.mock`: the real library, which loads its native module on Android only. */
 export function libraryOnAndroid() {

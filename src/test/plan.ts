@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { chunk, compact, range } from 'es-toolkit'
 import type { FakeBridge } from '../../dev/fake-bridge/fakeBridge'
 import { OTHER_APP } from '../../dev/fake-bridge/simulation/model'

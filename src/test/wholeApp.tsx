@@ -1,12 +1,12 @@
-import { render, screen } from '@testing-library/react-native'
-import { ExpoRoot } from 'expo-router'
+import { act, render, screen } from '@testing-library/react-native'
+import { ExpoRoot, router } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
-import { TypedPicker } from '../../dev/stand-ins/TypedPicker'
+import { createHarness, type Harness } from '../../dev/harness/harness'
 import {
     createRunningClock,
     type RunningClock,
 } from '../../dev/harness/runningClock'
-import { createHarness, type Harness } from '../../dev/harness/harness'
+import { TypedPicker } from '../../dev/stand-ins/TypedPicker'
 import { RuntimeProvider } from '../context/RuntimeProvider'
 import { TEST_START, type TestHarnessOptions } from './harness'
 
@@ -82,4 +82,11 @@ export function aFreshInstall({
 export async function aPairedInstall(options?: TestHarnessOptions) {
     const harness = aFreshInstall(options)
     return { ...harness, app: await harness.pair() }
+}
+
+/** Opens a screen above the present one, without the taps that lead there. */
+export async function goTo(path: string) {
+    await act(() => {
+        router.push(path)
+    })
 }

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { addDays } from 'date-fns/addDays'
 import { MINUTE_MS } from '../../fake-bridge/simulation/wallClock'
 import { commandFor, isPlug, lightIdsIn } from './actions'

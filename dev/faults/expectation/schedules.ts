@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import type { Schedule } from '../../../src/domain/schedules/schedule'
 import { MINUTE_MS } from '../../fake-bridge/simulation/wallClock'
 import {

@@ -1,9 +1,10 @@
 import { ExtensionStorage } from '@bacons/apple-targets'
-import { AppRegistry, AppState, Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
+import { HOUR } from '../../domain/time/time'
 import type { WidgetContent } from '../../services/widget'
+import { spyOnHeadlessTasks } from '../../test/headlessTasks'
 import { iosWidget } from './iosWidget'
 import { widget } from './widget'
-import { HOUR } from '../../domain/time/time'
 
 const mockShared = new Map<string, string | undefined>()
 
@@ -50,7 +51,7 @@ beforeEach(() => {
 })
 
 it('registers a headless task at once, on Android only', () => {
-    const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask')
+    const registerTask = spyOnHeadlessTasks()
 
     widget.register(handlers)
 

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native'
 import { HOUR, MINUTE } from '../../domain/time/time'
 import { selectSchedules } from '../../store/core/userData/selectors'
 import { locateInBerlin, WARDROBE } from '../../test/demoHome'
-import { goTo, slideTo, tapText } from '../../test/gestures'
+import { slideTo, tapText } from '../../test/gestures'
 import { requestTo, type TestHarnessOptions } from '../../test/harness'
 import { heldBy } from '../../test/onBridge'
 import { editAndSync, saveSunrise, settleAt } from '../../test/schedules'
-import { aPairedInstall } from '../../test/wholeApp'
+import { aPairedInstall, goTo } from '../../test/wholeApp'
 
 const TODAYS_DUSK =
     /^Dusk is 30 min before sunset\. Today that is about 15:4\d\.$/
