@@ -55,9 +55,10 @@ export interface RunningStore {
 
 /** Synchronous, since the phone expects its background handlers right at the start. */
 export function startStore(services: Services): RunningStore {
-    const documents = createDocuments(services.storage, (errorCode) =>
-        store.dispatch(saveEnded(errorCode)),
-    )
+    const documents = createDocuments(services.storage, (errorCode) => {
+        if (errorCode !== store.getState().storage.saveErrorCode)
+            store.dispatch(saveEnded(errorCode))
+    })
     const extra: ThunkExtra = {
         services,
         bridge: createBridgeApi(services, {

@@ -68,6 +68,8 @@ export function forgetClearedOrphans(): AppThunk<void> {
                 selectIsOrphan(state, itemKinds, id) &&
                 selectHeld(state, id).length === 0,
         )
+        if (cleared.length === 0) return
+
         const newlyCleared = cleared
             .filter(([, { emptySince }]) => emptySince === null)
             .map(([id]) => ({ id, ...NEW_RECORD, emptySince: now }))

@@ -29,6 +29,8 @@ export function recordIdleItems(readAt: number): AppThunk<void> {
                     return [endedRecord(item, { kind: progress })]
                 return item.resources.length === 0 ? [idleRecord(item)] : []
             })
+        if (outcomes.length === 0) return
+
         dispatch(
             recordsUpdated(
                 outcomes.map((outcome) => ({
