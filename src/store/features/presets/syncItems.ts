@@ -3,7 +3,11 @@ import { union } from 'es-toolkit'
 import { explicitPresets, type Preset } from '../../../domain/presets/preset'
 import { presetSyncItem } from '../../../domain/presets/presetSyncItem'
 import { referencesIn } from '../../../domain/userData/uses'
-import { selectLayout, selectSyncLayout } from '../../core/home/selectors'
+import {
+    selectHasUnconfirmedAbsence,
+    selectLayout,
+    selectSyncLayout,
+} from '../../core/home/selectors'
 import {
     selectPresets,
     selectProfiles,
@@ -51,7 +55,11 @@ export function selectPresetSceneId(
     state: RootState,
     preset: Preset,
 ): string | null {
-    return selectSceneId(state, memoisedSyncItem(preset, selectLayout(state)))
+    // Usually the two layouts give the same item, and the reconciler has worked its own out already.
+    const layout = selectHasUnconfirmedAbsence(state)
+        ? selectLayout(state)
+        : selectSyncLayout(state)
+    return selectSceneId(state, memoisedSyncItem(preset, layout))
 }
 
 /** Another phone has put its own version on the bridge, so this one goes light by light. */
