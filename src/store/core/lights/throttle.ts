@@ -35,8 +35,10 @@ export function createThrottle(clock: Clock): Throttle {
     async function drain(): Promise<void> {
         isPausing = true
         while (waiting.size > 0) {
+            // Started first, so that it ends just before the queue's own pause, and not just after.
+            const pause = clock.delay(THROTTLE_MS)
             startWaiting()
-            await clock.delay(THROTTLE_MS)
+            await pause
         }
         isPausing = false
     }
