@@ -1,11 +1,8 @@
+import { isPlainObject } from 'es-toolkit'
 import { array, lazy, mixed, object, type ObjectShape } from 'yup'
 import { POWER_ON_MODES } from '../../../domain/lights/light'
 import { CAPACITY_KEYS } from '../../../domain/sync/capacity'
-import type {
-    BridgeAction,
-    Condition,
-    ResourceType,
-} from '../../../domain/sync/resource'
+import type { ResourceType } from '../../../domain/sync/resource'
 import type { Timing } from '../../../domain/sync/timing'
 import {
     MINUTES_PER_DAY,
@@ -27,6 +24,7 @@ import {
     lightChange,
     lightIdentity,
     listOfShape,
+    listWhere,
     milliseconds,
     ONE_OFF_TIMINGS,
     orNull,
@@ -70,28 +68,17 @@ const daylight = object({
 
 const usage = object({ used: amount, total: amount }).required()
 
-const action = byKind<BridgeAction['kind']>({
-    recallScene: { sceneId: text },
-    storeScene: { sceneId: text },
-    setStatus: { sensorId: text, status: amount },
-    setLight: { lightId: text, change: object().required() },
-    stopFade: { lightId: text },
-    startTimer: { scheduleId: text, delaySec: amount },
-    repeatTimer: { scheduleId: text, intervalSec: amount },
-    stopTimer: { scheduleId: text },
-    switchGroup: { bridgeGroupId: text, on: flag },
-    dimGroup: { bridgeGroupId: text, step: amount, transitionMs: amount },
-})
+// A bridge has thousands of actions and conditions, and yup would hold up each start. Until the
+// bridge has been read again, the app only compares them, and shows a rule's days and delay.
+const actions = listWhere(isPlainObject).nullable()
+const conditions = listWhere(isCondition).nullable()
 
-const condition = byKind<Condition['kind']>({
-    lightIsOn: { lightId: text, value: flag },
-    groupIsOn: { bridgeGroupId: text, value: flag },
-    sensorAbove: { sensorId: text, attribute: text, value: amount },
-    sensorBelow: { sensorId: text, attribute: text, value: amount },
-    sensorEquals: { sensorId: text, attribute: text },
-    sensorChanged: { sensorId: text, attribute: text, delaySec: amount },
-    timeWindow: { weekdays, fromSec: secondOfDay, toSec: secondOfDay },
-})
+function isCondition(value: unknown): boolean {
+    if (!isPlainObject(value)) return false
+    if (value.kind === 'timeWindow')
+        return weekdays.isValidSync(value.weekdays, { strict: true })
+    return value.kind !== 'sensorChanged' || Number.isFinite(value.delaySec)
+}
 
 const timing = byKind<Timing['kind']>({
     ...ONE_OFF_TIMINGS,
@@ -117,7 +104,7 @@ const automation = {
     ...anyResource,
     enabled: flag,
     createdAt: milliseconds.nullable(),
-    actions: orNull(array(action).required()),
+    actions,
 }
 
 const resource = unionOn('type', {
@@ -135,7 +122,7 @@ const resource = unionOn('type', {
         timing: orNull(timing),
         lightRequest: lightRequest.optional(),
     },
-    rule: { ...automation, conditions: orNull(array(condition).required()) },
+    rule: { ...automation, conditions },
 } satisfies Record<ResourceType, ObjectShape>)
 
 const officialAutomation = {

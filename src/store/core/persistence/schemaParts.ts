@@ -11,6 +11,7 @@ import {
     string,
     type AnySchema,
     type Lazy,
+    type MixedSchema,
     type NumberSchema,
     type ObjectShape,
 } from 'yup'
@@ -24,9 +25,7 @@ export type ShapeOf<Type> = Record<keyof Type, ObjectShape[string]>
 
 export const text = string().defined()
 export const id = text.test({ skipAbsent: true, test: isId })
-export const ids = mixed(
-    (list): list is string[] => Array.isArray(list) && list.every(isId),
-).required()
+export const ids = listWhere(isId)
 export const amount = number().required()
 export const flag = boolean().required()
 export const instant = text.test((value) => isValid(parseISO(value)))
@@ -44,6 +43,15 @@ export function between(min: number, max: number): NumberSchema<number> {
 
 export function listOfShape(shape: ObjectShape): AnySchema {
     return array(object(shape).required()).required()
+}
+
+/** A list whose entries all pass the test. */
+export function listWhere(
+    isEntry: (value: unknown) => boolean,
+): MixedSchema<unknown[]> {
+    return mixed(
+        (list): list is unknown[] => Array.isArray(list) && list.every(isEntry),
+    ).required()
 }
 
 /** An object whose values all pass the test. */
