@@ -22,10 +22,18 @@ export const selectExemptLightIds = (state: RootState): string[] =>
 export const selectPresets = (state: RootState): Preset[] =>
     selectUserData(state).presets
 
+export const selectPresetsById = createSelector(
+    [selectPresets],
+    (presets) =>
+        new Map<string | undefined, Preset>(
+            presets.map((preset) => [preset.id, preset]),
+        ),
+)
+
 export const selectPreset = (
     state: RootState,
     id: string | undefined,
-): Preset | undefined => selectPresets(state).find((preset) => preset.id === id)
+): Preset | undefined => selectPresetsById(state).get(id)
 
 export const selectPinnedTiles = (state: RootState): TileRef[] =>
     selectUserData(state).pinnedTiles

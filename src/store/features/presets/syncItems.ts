@@ -9,7 +9,7 @@ import {
     selectSyncLayout,
 } from '../../core/home/selectors'
 import {
-    selectPresets,
+    selectPresetsById,
     selectProfiles,
     selectWidgetSlots,
 } from '../../core/userData/selectors'
@@ -23,13 +23,12 @@ const memoisedSyncItem = weakMapMemoize(presetSyncItem)
 // little time to go light by light.
 const selectPresetsByPriority = createSelector(
     [
-        selectPresets,
+        selectPresetsById,
         selectProfiles,
         selectWidgetSlots,
         (state: RootState) => state.saved.recentPresetIds,
     ],
-    (presets, geoProfiles, widgetSlots, recentIds): Preset[] => {
-        const byId = new Map(presets.map((preset) => [preset.id, preset]))
+    (byId, geoProfiles, widgetSlots, recentIds): Preset[] => {
         const firstIds = [
             ...referencesIn({ geoProfiles, widgetSlots }).preset,
             ...recentIds,
@@ -37,7 +36,7 @@ const selectPresetsByPriority = createSelector(
         return union(
             firstIds.flatMap((id) => byId.get(id) ?? []),
             // No tile applies an implicit preset, and a schedule has scenes of its own.
-            explicitPresets(presets),
+            explicitPresets([...byId.values()]),
         )
     },
 )
