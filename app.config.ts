@@ -6,7 +6,7 @@ import { androidWidget, appGroup } from './src/phone/widget/identifiers.json'
 
 const APP_ID = 'app.evenglow'
 /** Each upload to a store needs a higher one. */
-const BUILD_NUMBER = 2
+const BUILD_NUMBER = 3
 const BACKGROUND = { light: '#FFF8F4', dark: '#19120C' }
 const PRIMARY = { light: '#855318', dark: '#FDB975' }
 
