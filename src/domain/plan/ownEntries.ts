@@ -7,12 +7,8 @@ import {
 } from '../away/awayRooms'
 import type { LightStates } from '../lights/light'
 import { offChanges } from '../schedules/endResources'
-import {
-    firingsBetween,
-    missesItsTrigger,
-    oneOffFiring,
-    type Firing,
-} from '../schedules/firing'
+import { oneOffFiring, type Firing } from '../schedules/firing'
+import { firingsBetween, missesItsTrigger } from '../schedules/nextFirings'
 import type { Variant } from '../schedules/variants'
 import { tagPrefixFor, tagPrefixOf } from '../sync/tag'
 import { MINUTE, SECOND } from '../time/time'

@@ -2,7 +2,7 @@ import { anAlarm, anEvent, SUNDAY, TUESDAY } from '../../test/builders'
 import { atTime, aWakeUp } from '../../test/schedules'
 import { DAY } from '../time/time'
 import { withPause } from './exceptions'
-import { firingsBetween, nextFiring } from './firing'
+import { firingsBetween, nextFiring } from './nextFirings'
 import type { Alarm } from './schedule'
 
 const CALENDAR = {

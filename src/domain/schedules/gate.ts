@@ -13,13 +13,8 @@ import {
     weekdayOf,
     type Zone,
 } from '../time/wallTime'
-import {
-    DAYS_AHEAD,
-    exceptionOn,
-    movedStarts,
-    pauseOn,
-    startBefore,
-} from './firing'
+import { exceptionOn, movedStarts, pauseOn, startBefore } from './firing'
+import { DAYS_AHEAD } from './nextFirings'
 import { PARTS, type PlanContext } from './parts'
 import { isAlarmDay, type Alarm } from './schedule'
 import { onceAt, weeklyTiming } from './timings'

@@ -2,14 +2,8 @@ import type { ErrorCode } from '../common/appError'
 import { statusOf, type SyncRecord, type SyncStatus } from '../sync/syncRecord'
 import { firingInstant } from '../sync/timing'
 import type { Zone } from '../time/wallTime'
-import {
-    firingsBetween,
-    missesItsTrigger,
-    nextFiring,
-    oneOffFiring,
-    type Calendar,
-    type Firing,
-} from './firing'
+import { oneOffFiring, type Calendar, type Firing } from './firing'
+import { firingsBetween, missesItsTrigger, nextFiring } from './nextFirings'
 import { dueAt, type Schedule } from './schedule'
 import { heldVariant, type ScheduleItem } from './scheduleSyncItem'
 import type { Limitation } from './variants'

@@ -1,7 +1,6 @@
 import { omit } from 'es-toolkit'
 import { ignoring } from '../../../domain/common/appError'
 import type { LightChanges } from '../../../domain/lights/light'
-import { firingsBetween } from '../../../domain/schedules/firing'
 import {
     catchUpActions,
     fadeOutLevels,
@@ -9,6 +8,7 @@ import {
     wasStoredFor,
     type RunningFade,
 } from '../../../domain/schedules/midFiring'
+import { firingsBetween } from '../../../domain/schedules/nextFirings'
 import type { Schedule } from '../../../domain/schedules/schedule'
 import { heldVariant } from '../../../domain/schedules/scheduleSyncItem'
 import { leadSec } from '../../../domain/schedules/timings'

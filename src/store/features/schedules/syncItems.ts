@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { firingsBetween } from '../../../domain/schedules/firing'
+import { firingsBetween } from '../../../domain/schedules/nextFirings'
 import { MAX_SUN_DELAY_MIN } from '../../../domain/schedules/schedule'
 import { scheduleSyncItem } from '../../../domain/schedules/scheduleSyncItem'
 import { isSleepTimer } from '../../../domain/schedules/sleepTimer'
@@ -12,8 +12,8 @@ import { selectSyncRecord, selectSyncStatus } from '../../sync/selectors'
 import type { AppThunk, RootState } from '../../types'
 import {
     selectScheduleContext,
-    selectScheduleEntry,
     selectScheduleEntries,
+    selectScheduleEntry,
     type ScheduleEntry,
 } from './entries'
 import { catchUp, nowFor, stopInterruptedFade } from './midFiring'
