@@ -1,4 +1,5 @@
 import { compact, range } from 'es-toolkit'
+import { nextStepFor } from '../../src/domain/accessories/accessoryView'
 import { changeActionKind } from '../../src/domain/accessories/buttonActions'
 import {
     BUTTON_ACTION_KINDS,
@@ -17,7 +18,10 @@ import {
     deleteAccessorySetup,
     saveAccessorySetup,
 } from '../../src/store/features/accessories/setups'
-import { selectAccessoryView } from '../../src/store/features/accessories/views'
+import {
+    selectAccessoryView,
+    selectAccessoryViews,
+} from '../../src/store/features/accessories/views'
 import { DEMO_DIMMER, DEMO_MOTION } from '../fake-bridge/homes/fakeAccessories'
 import { anyName } from './randomItems'
 import type { FaultRun, Step } from './run'
@@ -67,6 +71,14 @@ export async function saveSetup(
             saveAccessorySetup(setup, { takesOver: setup.kind === 'switch' }),
         ),
     )
+}
+
+/** An import can bring a set-up for a switch that was given back. It waits until the owner taps Take over. */
+export async function takeOverImportedSetups(run: FaultRun): Promise<void> {
+    for (const view of selectAccessoryViews(run.app.state())) {
+        if (view.setup && !view.canGiveBack && nextStepFor(view) === 'takeOver')
+            await saveSetup(run, view.setup)
+    }
 }
 
 /** What people do with the demo home's dimmer and motion sensor. */

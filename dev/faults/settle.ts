@@ -7,6 +7,7 @@ import { retryFailedSchedules } from '../../src/store/features/schedules/manage'
 import { selectSyncRecord } from '../../src/store/sync/selectors'
 import { rewriteItems, syncBridge } from '../../src/store/sync/syncBridge'
 import { failedSetupIds } from './accessoryChecks'
+import { takeOverImportedSetups } from './accessorySteps'
 import { awaySyncStatus } from './awaySteps'
 import { CHECKS } from './checks'
 import { assertNone, type FaultRun } from './run'
@@ -40,6 +41,7 @@ export async function settleAndCheck(run: FaultRun): Promise<void> {
     await app.dispatch(saveNow())
     await app.dispatch(retryFailedSchedules())
     await app.dispatch(rewriteItems(failedSetupIds(run)))
+    await takeOverImportedSetups(run)
     if (awaySyncStatus(run).kind === 'failed')
         await app.dispatch(rewriteItems(['away']))
     await app.dispatch(rewriteItems(idsThatFellBack(run)))
