@@ -1,4 +1,3 @@
-import hash from '@emotion/hash'
 import { TIMER_PART } from '../sync/tag'
 import type { Zone } from '../time/wallTime'
 
