@@ -1,11 +1,21 @@
 import { createFakeBridge } from '../../../../dev/fake-bridge/fakeBridge'
 import { inProcessDevice } from '../../../../dev/harness/devices'
 import { BRIDGE_HOST } from '../../../../dev/harness/harness'
-import { HOUR, SECOND } from '../../../domain/time/time'
+import { groupTarget } from '../../../domain/lights/target'
+import { HOUR, MINUTE, SECOND } from '../../../domain/time/time'
 import { aWidgetHarness } from '../../../test/background'
 import { sentCommands } from '../../../test/commands'
-import { BEDSIDE, COUNTER, FLOOR_LAMP, GROUPS } from '../../../test/demoHome'
+import {
+    BALCONY,
+    BEDSIDE,
+    COUNTER,
+    FLOOR_LAMP,
+    GROUPS,
+} from '../../../test/demoHome'
+import { groupNamed } from '../../../test/presets'
+import { editAndSync } from '../../../test/schedules'
 import { loadSavedData } from '../../core/persistence/savedData'
+import { startSleepTimer } from '../schedules/sleepTimer'
 
 async function aColdStart() {
     const harness = await aWidgetHarness()
@@ -33,6 +43,47 @@ it('undoes one toggle with a second that follows at once', async () => {
         { body: { on: true } },
         { body: { on: false } },
     ])
+})
+
+describe('while the kitchen fades out', () => {
+    async function aColdStartInFade() {
+        const harness = await aWidgetHarness()
+        const kitchen = groupTarget(groupNamed(harness.app, 'Kitchen').id)
+        await editAndSync(
+            harness.app,
+            startSleepTimer(kitchen, { minutes: 30, fades: true }),
+        )
+        await harness.closeApp()
+        await harness.clock.delay(28 * MINUTE)
+        harness.start('background')
+        return harness
+    }
+
+    it('switches the kitchen off, though the bridge calls it off already', async () => {
+        const { phone, bridge, clock, keys } = await aColdStartInFade()
+
+        await phone.widget.tap(keys.kitchen)
+        await clock.delay(SECOND)
+
+        expect(bridge.light(COUNTER).on).toBe(false)
+    })
+
+    it('switches the kitchen on with a second tap', async () => {
+        const { phone, bridge, keys } = await aColdStartInFade()
+
+        await phone.widget.tap(keys.kitchen)
+        await phone.widget.tap(keys.kitchen)
+
+        expect(bridge.lights()[COUNTER]?.state.on).toBe(true)
+    })
+
+    it('switches a dark light elsewhere on', async () => {
+        const { phone, bridge, keys } = await aColdStartInFade()
+
+        await phone.widget.tap(keys.balcony)
+
+        expect(bridge.lights()[BALCONY]?.state.on).toBe(true)
+    })
 })
 
 it('works away from home', async () => {

@@ -19,6 +19,7 @@ import { whenLoaded } from '../../core/persistence/savedData'
 import { selectWidgetSlots } from '../../core/userData/selectors'
 import type { AppThunk } from '../../types'
 import { runAction } from '../presets/apply'
+import { readFadeOuts } from '../schedules/fadeOuts'
 import { setSleepTimerOnBridge } from '../schedules/sleepTimer'
 import { widgetTapEnded } from './failureSlice'
 
@@ -80,6 +81,11 @@ function toggle(target: Target, expiresAt: number): AppThunk {
         await dispatch(refreshHome())
         const lights = targetLights(target, selectHome(getState()))
         if (lights.length === 0) throw new AppError('noLights')
-        await dispatch(switchLights(target, !isSwitchedOn(lights), expiresAt))
+
+        // The bridge reports a light as off from the first second of its fade-out.
+        const fadeOuts = await dispatch(readFadeOuts())
+        const isOn =
+            isSwitchedOn(lights) || lights.some(({ id }) => id in fadeOuts)
+        await dispatch(switchLights(target, !isOn, expiresAt))
     }
 }
