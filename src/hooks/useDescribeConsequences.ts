@@ -10,7 +10,7 @@ export function useDescribeConsequences(): (
     const { t } = useTranslation()
     const nameOf = useScheduleName()
 
-    return ({ emptiedGroups, deletedScenes, stoppedSchedules }) =>
+    return ({ emptiedGroups, deletedScenes, stoppedSchedules, stopsAway }) =>
         compact([
             emptiedGroups.length > 0 &&
                 t('groups.emptiedText', { rooms: namesOf(emptiedGroups) }),
@@ -20,6 +20,7 @@ export function useDescribeConsequences(): (
                 t('groups.schedulesStop', {
                     names: stoppedSchedules.map(nameOf).join(', '),
                 }),
+            stopsAway && t('groups.awayStops'),
         ])
 }
 

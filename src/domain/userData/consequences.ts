@@ -1,4 +1,6 @@
 import { difference, isEmptyObject, omit } from 'es-toolkit'
+import { awayPhase } from '../away/away'
+import { awayRooms } from '../away/awayRooms'
 import { roomsLosingLights, type Group, type GroupDraft } from '../lights/group'
 import type { Layout } from '../lights/home'
 import { pickLights, type LightInfo } from '../lights/light'
@@ -7,6 +9,7 @@ import { actionChanges } from '../presets/action'
 import { explicitPresets, type Preset } from '../presets/preset'
 import { upcomingSchedules, type Schedule } from '../schedules/schedule'
 import type { Scene } from '../sync/resource'
+import type { Zone } from '../time/wallTime'
 import type { UserData } from './userData'
 
 /** The bridge and the user data before a change. */
@@ -14,6 +17,7 @@ export interface BeforeChange {
     layout: Layout
     scenes: Scene[]
     userData: UserData
+    zone: Zone
     now: number
 }
 
@@ -22,6 +26,7 @@ export interface Consequences {
     emptiedGroups: Group[]
     deletedScenes: Scene[]
     stoppedSchedules: Schedule[]
+    stopsAway: boolean
 }
 
 export interface RemovalConsequences extends Consequences {
@@ -82,9 +87,10 @@ export function consequencesOfDraft(
 }
 
 function consequencesOf(
-    { layout, scenes, userData, now }: BeforeChange,
+    { layout, scenes, userData, zone, now }: BeforeChange,
     after: Layout,
 ): Consequences {
+    const { away } = userData
     const losesAll = (hasLightsIn: (layout: Layout) => boolean): boolean =>
         hasLightsIn(layout) && !hasLightsIn(after)
 
@@ -105,6 +111,10 @@ function consequencesOf(
                         ),
                 ),
         ),
+        stopsAway:
+            away !== null &&
+            awayPhase(away, zone, now) !== 'over' &&
+            losesAll((each) => awayRooms(away, each, null).length > 0),
     }
 }
 

@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { aFakeLight } from '../../../dev/fake-bridge/homes'
+import { lightTarget } from '../../domain/lights/target'
 import { LIGHT_SEARCH_MS } from '../../store/core/lights/search'
 import { saveEdit } from '../../store/core/userData/saveEdit'
 import { presetSaved } from '../../store/core/userData/userDataSlice'
+import { saveAway } from '../../store/features/away/manage'
 import { saveSchedule } from '../../store/features/schedules/manage'
 import {
     DEMO_LIGHT_COUNT,
@@ -12,7 +14,7 @@ import {
     PLUG,
     WARDROBE,
 } from '../../test/demoHome'
-import { aPreset } from '../../test/builders'
+import { anAway, aPreset } from '../../test/builders'
 import { tapLabel, tapText, typeInto } from '../../test/gestures'
 import { sentBodies } from '../../test/lights'
 import { aWakeUp, editAndSync, saveSunrise } from '../../test/schedules'
@@ -114,6 +116,16 @@ it('names the scene and the alarm that go with a room’s last light', async () 
             /scenes are deleted: Relax\.\s+These schedules stop.*: Alarm 07:00\./,
         ),
     ).toBeOnTheScreen()
+})
+
+it('warns before Away’s only light is removed', async () => {
+    const { app, openApp } = await aPairedInstall()
+    await editAndSync(app, saveAway(anAway({ target: lightTarget(WARDROBE) })))
+    await openApp(`/light?id=${WARDROBE}`)
+
+    await tapText('Remove from bridge')
+
+    expect(await screen.findByText(/Away has no light left/)).toBeOnTheScreen()
 })
 
 describe('Add lights', () => {

@@ -35,6 +35,8 @@ export const groups = {
     scenesDeleted: 'Diese Szenen werden gelöscht: {{names}}.',
     schedulesStop:
         'Diese Zeitpläne lösen nicht mehr aus, weil ihnen keine Lampe bleibt: {{names}}',
+    awayStops:
+        'Für die Abwesenheit bleibt keine Lampe, die dein Zuhause bewohnt wirken lässt.',
     takeOut: 'Herausnehmen',
     takeOutTitle: 'Aus „{{name}}“ nehmen?',
     takeOutText:

@@ -35,6 +35,8 @@ export const groups = {
     scenesDeleted: 'These scenes are deleted: {{names}}.',
     schedulesStop:
         'These schedules stop, since they have no light left: {{names}}.',
+    awayStops:
+        'Away has no light left, so it cannot make your home look lived in.',
     takeOut: 'Take out',
     takeOutTitle: 'Take out of “{{name}}”?',
     takeOutText:

@@ -1,5 +1,6 @@
 import type { BeforeChange } from '../../../domain/userData/consequences'
 import type { AppThunk } from '../../types'
+import { selectZone } from '../bridgeResources/calendar'
 import { selectUserData } from '../userData/selectors'
 import { refreshHome } from './refresh'
 import { selectLayout } from './selectors'
@@ -13,6 +14,7 @@ export function readBeforeChange(): AppThunk<Promise<BeforeChange>> {
             scenes,
             layout: selectLayout(getState()),
             userData: selectUserData(getState()),
+            zone: selectZone(getState()),
             now: services.clock.now(),
         }
     }

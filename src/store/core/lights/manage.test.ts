@@ -1,5 +1,6 @@
+import type { Away } from '../../../domain/away/away'
 import { seed, switchingOff } from '../../../test/backup'
-import { anAlarm, aPreset } from '../../../test/builders'
+import { anAlarm, anAway, aPreset } from '../../../test/builders'
 import { sentCommands } from '../../../test/commands'
 import { keepFailing } from '../../../test/connection'
 import {
@@ -8,9 +9,11 @@ import {
     GROUPS,
     PANTRY,
     SOFA,
+    WARDROBE,
 } from '../../../test/demoHome'
 import { aPairedHarness, requestTo } from '../../../test/harness'
 import { groupNamed } from '../../../test/presets'
+import { saveAway } from '../../features/away/manage'
 import { selectLight } from '../home/selectors'
 import { selectPreset } from '../userData/selectors'
 import { presetSaved } from '../userData/userDataSlice'
@@ -109,5 +112,44 @@ it('tells from a fresh reading what goes with a room’s last light', async () =
         emptiedGroups: [{ name: 'Bedroom' }],
         deletedScenes: [{ name: 'Relax' }, { name: 'Nap' }],
         stoppedSchedules: [{ id: 'alarm' }],
+    })
+})
+
+describe('with Away set for the bedroom', () => {
+    async function anAppWithAway(changes: Partial<Away> = {}) {
+        const { app } = await aPairedHarness()
+        const groupIds = [groupNamed(app, 'Bedroom').id]
+        const away = anAway({ target: { groupIds, lightIds: [] }, ...changes })
+        await app.dispatch(saveAway(away))
+        return app
+    }
+
+    it('tells that Away stops with the room’s last light', async () => {
+        const app = await anAppWithAway()
+        await app.dispatch(removeLight(WARDROBE))
+
+        const { stopsAway } = await app.dispatch(previewLightRemoval(BEDSIDE))
+
+        expect(stopsAway).toBe(true)
+    })
+
+    it('does not name Away while it keeps a light', async () => {
+        const app = await anAppWithAway()
+
+        const { stopsAway } = await app.dispatch(previewLightRemoval(BEDSIDE))
+
+        expect(stopsAway).toBe(false)
+    })
+
+    it('does not name an Away that is over', async () => {
+        const app = await anAppWithAway({
+            firstDay: '2027-01-02',
+            lastDay: '2027-01-09',
+        })
+        await app.dispatch(removeLight(WARDROBE))
+
+        const { stopsAway } = await app.dispatch(previewLightRemoval(BEDSIDE))
+
+        expect(stopsAway).toBe(false)
     })
 })
