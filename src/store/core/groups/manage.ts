@@ -16,7 +16,7 @@ import {
 } from '../../../domain/userData/consequences'
 import type { AppThunk, RootState } from '../../types'
 import { groupWritten } from '../home/knownGroupsSlice'
-import { readBeforeChange } from '../home/readBeforeChange'
+import { readBeforeChange } from '../lights/readBeforeChange'
 import { editHome } from '../home/refresh'
 import {
     selectAbsentGroups,

@@ -7,9 +7,9 @@ import {
     type RemovalConsequences,
 } from '../../../domain/userData/consequences'
 import type { AppThunk, RootState } from '../../types'
-import { readBeforeChange } from '../home/readBeforeChange'
 import { editHome, readHome } from '../home/refresh'
 import { lightRemoved } from '../userData/actions'
+import { readBeforeChange } from './readBeforeChange'
 
 const REMOVAL_SINCE = 7
 

@@ -1,9 +1,9 @@
 import type { BeforeChange } from '../../../domain/userData/consequences'
 import type { AppThunk } from '../../types'
 import { selectZone } from '../bridgeResources/calendar'
+import { refreshHome } from '../home/refresh'
+import { selectLayout } from '../home/selectors'
 import { selectUserData } from '../userData/selectors'
-import { refreshHome } from './refresh'
-import { selectLayout } from './selectors'
 
 /** Reads the bridge afresh, so that a question names what a change would really do. */
 export function readBeforeChange(): AppThunk<Promise<BeforeChange>> {
