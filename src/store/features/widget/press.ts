@@ -3,6 +3,7 @@ import {
     errorCodeOf,
     ignoreAppErrors,
 } from '../../../domain/common/appError'
+import type { Light } from '../../../domain/lights/light'
 import { isSwitchedOn } from '../../../domain/lights/lightSet'
 import {
     groupTarget,
@@ -82,10 +83,16 @@ function toggle(target: Target, expiresAt: number): AppThunk {
         const lights = targetLights(target, selectHome(getState()))
         if (lights.length === 0) throw new AppError('noLights')
 
-        // The bridge reports a light as off from the first second of its fade-out.
-        const fadeOuts = await dispatch(readFadeOuts())
         const isOn =
-            isSwitchedOn(lights) || lights.some(({ id }) => id in fadeOuts)
+            isSwitchedOn(lights) || (await dispatch(isAnyFadingOut(lights)))
         await dispatch(switchLights(target, !isOn, expiresAt))
+    }
+}
+
+// The bridge reports a light as off from the first second of its fade-out.
+function isAnyFadingOut(lights: Light[]): AppThunk<Promise<boolean>> {
+    return async (dispatch) => {
+        const fadeOuts = await dispatch(readFadeOuts())
+        return lights.some(({ id }) => id in fadeOuts)
     }
 }
